@@ -1,0 +1,64 @@
+/** The work order fields that a resident's report suggests. */
+import truncate from "lodash/truncate.js";
+
+import { CATEGORY_LABELS } from "./enums.js";
+import { MIN_TITLE_LENGTH } from "./limits.js";
+
+const SUGGESTED_TITLE_LENGTH = 80;
+
+// Lighting comes first, because "street light" also names a street.
+const CATEGORY_PATTERNS = [
+  ["lighting", /\b(street)?(light|lamp)|\b(lantern|bulb)/i],
+  [
+    "road",
+    /pot ?hole|sidewalk|pavement|\b(curb|kerb|asphalt|crosswalk|manhole|drain|traffic)/i,
+  ],
+  [
+    "common_space",
+    /common.space|\b(parks?|playground|trees?|bench|fountain|grass|graffiti|litter|garden|trail)\b/i,
+  ],
+  ["road", /\b(road|street|highway|signs?\b|snow)/i],
+];
+
+function matchCategory(text) {
+  return CATEGORY_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0];
+}
+
+/** A report keeps its category as sent, which may or may not be one of our four codes. */
+export function getIssueCategoryLabel({ category }) {
+  return Object.hasOwn(CATEGORY_LABELS, category)
+    ? CATEGORY_LABELS[category]
+    : category;
+}
+
+export function suggestCategory({ category, text }) {
+  if (Object.hasOwn(CATEGORY_LABELS, category)) return category;
+  return matchCategory(category) ?? matchCategory(text) ?? "other";
+}
+
+export function suggestTitle(issue) {
+  // FixMyStreet starts a description with a "title:" line.
+  const [firstLine] = issue.text.replace(/^title:\s*/i, "").split("\n");
+  const title = truncate(firstLine.trim(), {
+    length: SUGGESTED_TITLE_LENGTH,
+    separator: /[,.;]? +/,
+    omission: "…",
+  });
+  return title.length >= MIN_TITLE_LENGTH
+    ? title
+    : truncate(`${getIssueCategoryLabel(issue)} report`, {
+        length: SUGGESTED_TITLE_LENGTH,
+      });
+}
+
+export function suggestWorkOrderFields(issue) {
+  return {
+    title: suggestTitle(issue),
+    description: issue.text,
+    category: suggestCategory(issue),
+    priority: "normal",
+    lat: issue.lat,
+    lng: issue.lng,
+    address: issue.address,
+  };
+}

@@ -1,0 +1,72 @@
+/**
+ * Due dates of a recurrence `{ firstDueDate, every: { count, unit }, months }`.
+ * `months` (1 to 12) limits the dates to those months; empty means all year.
+ */
+import moment from "moment";
+
+import { DATE_FORMAT } from "./calendar.js";
+
+// Bounds the search for a recurrence that never falls in one of its months.
+const MAX_SCANNED_OCCURRENCES = 1000;
+const MAX_YEAR = 9999;
+
+export const UPCOMING_DATE_COUNT = 6;
+
+// Counting from the first date, not the previous one, lets the 31st return after a short month.
+function getOccurrence({ firstDueDate, every }, index) {
+  return moment.utc(firstDueDate).add(index * every.count, every.unit);
+}
+
+/** The index of the last occurrence on or before `date`, or -1. */
+function findIndexOnOrBefore(recurrence, date) {
+  const { firstDueDate, every } = recurrence;
+  if (date < firstDueDate) return -1;
+  const index = Math.floor(
+    moment.utc(date).diff(moment.utc(firstDueDate), every.unit) / every.count,
+  );
+  // moment counts January 31 to February 28 as less than one month.
+  return getOccurrence(recurrence, index + 1).isAfter(moment.utc(date))
+    ? index
+    : index + 1;
+}
+
+function isInActiveMonth({ months }, occurrence) {
+  return months.length === 0 || months.includes(occurrence.month() + 1);
+}
+
+/** Up to `count` due dates later than `afterDate`, or from the first when it is null. */
+export function listDueDatesAfter(recurrence, afterDate, count) {
+  const firstIndex = afterDate
+    ? findIndexOnOrBefore(recurrence, afterDate) + 1
+    : 0;
+  const dueDates = [];
+  for (
+    let offset = 0;
+    offset < MAX_SCANNED_OCCURRENCES && dueDates.length < count;
+    offset += 1
+  ) {
+    const occurrence = getOccurrence(recurrence, firstIndex + offset);
+    if (occurrence.year() > MAX_YEAR) break;
+    if (isInActiveMonth(recurrence, occurrence))
+      dueDates.push(occurrence.format(DATE_FORMAT));
+  }
+  return dueDates;
+}
+
+/**
+ * The due dates whose work orders must be created on `today`: those after `lastDueDate` and
+ * within `leadDays`. Of the dates up to today, only the latest is kept.
+ */
+export function listPendingDueDates(schedule, today) {
+  const horizon = moment
+    .utc(today)
+    .add(schedule.leadDays, "days")
+    .format(DATE_FORMAT);
+  let dueDates = [];
+  let [dueDate] = listDueDatesAfter(schedule, schedule.lastDueDate, 1);
+  while (dueDate && dueDate <= horizon) {
+    dueDates = dueDate <= today ? [dueDate] : [...dueDates, dueDate];
+    [dueDate] = listDueDatesAfter(schedule, dueDate, 1);
+  }
+  return dueDates;
+}

@@ -1,0 +1,38 @@
+import { EQUIPMENT_STATUS_LABELS } from "../enums.js";
+import {
+  allowBlank,
+  booleanSchema,
+  buildCreateSchema,
+  buildPatchSchema,
+  createDecimalSchema,
+  createEnumSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+} from "./fields.js";
+import { buildListQuerySchema, searchTextSchema } from "./queryParameters.js";
+
+const equipmentStatusSchema = createEnumSchema(
+  EQUIPMENT_STATUS_LABELS,
+  "Choose a status.",
+);
+
+const equipmentFields = {
+  name: createRequiredTextSchema("Enter a name."),
+  type: createTextSchema().default(""),
+  identifier: createTextSchema().default(""),
+  hourlyRate: createDecimalSchema().default(0),
+  status: equipmentStatusSchema.default("available"),
+};
+
+export const createEquipmentSchema = buildCreateSchema(equipmentFields);
+
+/** `priceEarlierWork` applies a first rate to the item's unpriced, uninvoiced uses. */
+export const patchEquipmentSchema = buildPatchSchema({
+  ...equipmentFields,
+  priceEarlierWork: booleanSchema,
+});
+
+export const equipmentListQuerySchema = buildListQuerySchema({
+  q: searchTextSchema,
+  status: allowBlank(equipmentStatusSchema),
+});

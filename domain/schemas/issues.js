@@ -1,0 +1,109 @@
+import { z } from "zod/v3";
+
+import { ISSUE_STATE_LABELS } from "../enums.js";
+import { hasPosition } from "../geo.js";
+import {
+  MAX_BATCH_SIZE,
+  MAX_LONG_TEXT_LENGTH,
+  MAX_PHOTOS_PER_RECORD,
+} from "../limits.js";
+import {
+  addressSchema,
+  allowBlank,
+  buildCreateSchema,
+  createArraySchema,
+  createEnumSchema,
+  createIdSetSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  photoKeysSchema,
+  timestampSchema,
+} from "./fields.js";
+import {
+  bboxSchema,
+  buildListQuerySchema,
+  buildMapQuerySchema,
+  searchTextSchema,
+} from "./queryParameters.js";
+import { workOrderFields } from "./workOrders.js";
+
+const photoUrlSchema = createTextSchema(2000).regex(
+  /^https?:\/\/\S+$/i,
+  "A photo link must start with http:// or https://.",
+);
+
+function validateLocation(issue, context) {
+  if (hasPosition(issue)) return;
+  if (typeof issue.lat === "number" || typeof issue.lng === "number") {
+    context.addIssue({
+      code: "custom",
+      path: ["lat"],
+      message: "Give both latitude and longitude.",
+    });
+  } else if (!issue.address) {
+    context.addIssue({
+      code: "custom",
+      path: ["address"],
+      message: "Enter an address or place a pin.",
+    });
+  }
+}
+
+export const issueFields = {
+  category: createRequiredTextSchema("Choose a category."),
+  text: createRequiredTextSchema("Describe the problem.", MAX_LONG_TEXT_LENGTH),
+  lat: latitudeSchema.nullish(),
+  lng: longitudeSchema.nullish(),
+  address: addressSchema,
+  reporterContact: allowBlank(createTextSchema(1000)),
+  photoUrls: createArraySchema(
+    photoUrlSchema,
+    MAX_PHOTOS_PER_RECORD,
+    "photo links",
+  ).default([]),
+  photoKeys: photoKeysSchema.default([]),
+  submittedAt: allowBlank(timestampSchema),
+};
+
+/** `overrides` adapts the fields to a source other than the app's own forms. */
+export function buildIssueSchema(overrides) {
+  return buildCreateSchema({ ...issueFields, ...overrides }).superRefine(
+    validateLocation,
+  );
+}
+
+export const createIssueSchema = buildIssueSchema({});
+
+export const patchIssueSchema = z.object({
+  addPhotoKeys: photoKeysSchema.default([]),
+});
+
+/** Further reports that the same decision applies to. A conversion marks them as duplicates. */
+const otherIssueIds = createIdSetSchema(MAX_BATCH_SIZE, "reports").default([]);
+
+export const convertIssueSchema = buildCreateSchema(workOrderFields)
+  .partial()
+  .extend({ otherIssueIds });
+
+export const duplicateIssueSchema = z.object({
+  workOrderId: idSchema,
+  otherIssueIds,
+});
+
+export const rejectIssueSchema = z.object({
+  reason: createRequiredTextSchema("Give a reason.", 2000),
+  otherIssueIds,
+});
+
+export const issueFilters = {
+  state: allowBlank(createEnumSchema(ISSUE_STATE_LABELS, "Choose a state.")),
+  q: searchTextSchema,
+  bbox: allowBlank(bboxSchema),
+};
+
+export const issueListQuerySchema = buildListQuerySchema(issueFilters);
+
+export const issueMapQuerySchema = buildMapQuerySchema(issueFilters);

@@ -1,0 +1,72 @@
+import { z } from "zod/v3";
+
+import { MAX_ASSIGNEES, MAX_MATERIALS_PER_ENTRY } from "../limits.js";
+import { canSplitSpan } from "../timeSpans.js";
+import {
+  booleanSchema,
+  buildCreateSchema,
+  buildPatchSchema,
+  createArraySchema,
+  createDecimalSchema,
+  createIdSetSchema,
+  createRequiredTextSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  longTextSchema,
+  photoKeysSchema,
+  timestampSchema,
+  validateSpan,
+} from "./fields.js";
+import { buildListQuerySchema, searchTextSchema } from "./queryParameters.js";
+
+const materialSchema = z.object({
+  desc: createRequiredTextSchema("Describe the material."),
+  qty: createDecimalSchema(),
+  unitCost: createDecimalSchema(),
+});
+
+const logEntryFields = {
+  workOrderId: idSchema,
+  memberId: idSchema.optional(),
+  start: timestampSchema,
+  end: timestampSchema,
+  notes: longTextSchema,
+  materials: createArraySchema(
+    materialSchema,
+    MAX_MATERIALS_PER_ENTRY,
+    "materials",
+  ).default([]),
+  photoKeys: photoKeysSchema.default([]),
+  lat: latitudeSchema.nullish(),
+  lng: longitudeSchema.nullish(),
+  overtime: booleanSchema.default(false),
+};
+
+export const createLogEntrySchema = buildCreateSchema({
+  ...logEntryFields,
+  savedAt: timestampSchema.optional(),
+}).superRefine(validateSpan);
+
+export const patchLogEntrySchema = buildPatchSchema({
+  ...logEntryFields,
+  addPhotoKeys: photoKeysSchema,
+  removePhotoKeys: photoKeysSchema,
+});
+
+/** The form that logs a whole crew and its equipment. With `splitShift` it may exceed one entry's limit. */
+export const crewLogSchema = buildCreateSchema({
+  ...logEntryFields,
+  memberIds: createIdSetSchema(MAX_ASSIGNEES, "people").refine(
+    (ids) => ids.length > 0,
+    "Choose who did the work.",
+  ),
+  equipmentIds: createIdSetSchema(MAX_ASSIGNEES, "equipment items"),
+  splitShift: booleanSchema,
+}).superRefine((log, context) => {
+  if (!(log.splitShift && canSplitSpan(log))) validateSpan(log, context);
+});
+
+export const materialListQuerySchema = buildListQuerySchema({
+  q: searchTextSchema,
+});

@@ -1,0 +1,42 @@
+import { ROLE_LABELS } from "../enums.js";
+import {
+  allowBlank,
+  booleanSchema,
+  buildCreateSchema,
+  buildPatchSchema,
+  createDecimalSchema,
+  createEnumSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  emailSchema,
+} from "./fields.js";
+import {
+  booleanParameterSchema,
+  buildListQuerySchema,
+  searchTextSchema,
+} from "./queryParameters.js";
+
+const roleSchema = createEnumSchema(ROLE_LABELS, "Choose a role.");
+
+const memberFields = {
+  name: createRequiredTextSchema("Enter a name."),
+  email: allowBlank(emailSchema),
+  phone: allowBlank(createTextSchema(50)),
+  role: roleSchema.default("field"),
+  hourlyRate: createDecimalSchema().default(0),
+  active: booleanSchema.default(true),
+};
+
+export const createMemberSchema = buildCreateSchema(memberFields);
+
+/** `priceEarlierWork` applies a first rate to the member's unpriced, uninvoiced entries. */
+export const patchMemberSchema = buildPatchSchema({
+  ...memberFields,
+  priceEarlierWork: booleanSchema,
+});
+
+export const memberListQuerySchema = buildListQuerySchema({
+  q: searchTextSchema,
+  role: allowBlank(roleSchema),
+  active: booleanParameterSchema,
+});

@@ -1,0 +1,5 @@
+import { buildCreateSchema, createRequiredTextSchema } from "./fields.js";
+
+export const createPairingSchema = buildCreateSchema({
+  name: createRequiredTextSchema("Enter the app's name."),
+});

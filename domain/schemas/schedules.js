@@ -1,0 +1,79 @@
+import pick from "lodash/pick.js";
+import { z } from "zod/v3";
+
+import { RECURRENCE_UNIT_LABELS } from "../enums.js";
+import { hasPosition } from "../geo.js";
+import { MAX_ASSETS_PER_SCHEDULE } from "../limits.js";
+import { listDueDatesAfter } from "../recurrence.js";
+import {
+  booleanSchema,
+  buildCreateSchema,
+  buildPatchSchema,
+  createArraySchema,
+  createEnumSchema,
+  createIdSetSchema,
+  createIntegerSchema,
+  dateSchema,
+  latitudeSchema,
+  longitudeSchema,
+} from "./fields.js";
+import { workOrderFields } from "./workOrders.js";
+
+/** The fields that a schedule copies to each of its work orders. */
+export const TEMPLATE_FIELD_NAMES = [
+  "title",
+  "description",
+  "category",
+  "priority",
+  "address",
+  "assigneeIds",
+  "checklist",
+];
+
+export const recurrenceSchema = z.object({
+  every: z.object(
+    {
+      count: createIntegerSchema({ min: 1, max: 999 }),
+      unit: createEnumSchema(
+        RECURRENCE_UNIT_LABELS,
+        "Choose days, weeks, months or years.",
+      ),
+    },
+    { message: "Say how often it repeats." },
+  ),
+  months: createArraySchema(
+    createIntegerSchema({ min: 1, max: 12 }),
+    12,
+    "months",
+  ).default([]),
+  firstDueDate: dateSchema,
+});
+
+const scheduleFields = {
+  ...pick(workOrderFields, TEMPLATE_FIELD_NAMES),
+  ...recurrenceSchema.shape,
+  leadDays: createIntegerSchema({ min: 0, max: 365 }).default(0),
+  assetIds: createIdSetSchema(MAX_ASSETS_PER_SCHEDULE, "assets").default([]),
+  lat: latitudeSchema.nullish(),
+  lng: longitudeSchema.nullish(),
+  paused: booleanSchema.default(false),
+};
+
+function hasAnyDueDate(schedule) {
+  return (
+    !recurrenceSchema.safeParse(schedule).success ||
+    listDueDatesAfter(schedule, null, 1).length > 0
+  );
+}
+
+export const createScheduleSchema = buildCreateSchema(scheduleFields)
+  .refine((schedule) => schedule.assetIds.length > 0 || hasPosition(schedule), {
+    path: ["assetIds"],
+    message: "Choose assets or place a pin.",
+  })
+  .refine(hasAnyDueDate, {
+    path: ["months"],
+    message: "The schedule never falls in those months.",
+  });
+
+export const patchScheduleSchema = buildPatchSchema(scheduleFields);

@@ -1,0 +1,122 @@
+import { z } from "zod/v3";
+
+import {
+  CATEGORY_LABELS,
+  PRIORITY_LABELS,
+  WORK_ORDER_STATUS_LABELS,
+} from "../enums.js";
+import {
+  MAX_ASSIGNEES,
+  MAX_BATCH_SIZE,
+  MAX_CHECKLIST_ITEMS,
+  MAX_LONG_TEXT_LENGTH,
+  MAX_TITLE_LENGTH,
+  MIN_TITLE_LENGTH,
+} from "../limits.js";
+import {
+  addressSchema,
+  allowBlank,
+  booleanSchema,
+  buildCreateSchema,
+  buildPatchSchema,
+  createArraySchema,
+  createEnumSchema,
+  createIdSetSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  latitudeSchema,
+  longitudeSchema,
+  longTextSchema,
+  timestampSchema,
+} from "./fields.js";
+import {
+  bboxSchema,
+  booleanParameterSchema,
+  buildListQuerySchema,
+  buildMapQuerySchema,
+  createCommaListSchema,
+  searchTextSchema,
+} from "./queryParameters.js";
+
+const statusSchema = createEnumSchema(
+  WORK_ORDER_STATUS_LABELS,
+  "Choose a status.",
+);
+
+export const workOrderFields = {
+  title: createRequiredTextSchema("Enter a title.", MAX_TITLE_LENGTH).min(
+    MIN_TITLE_LENGTH,
+    `Use at least ${MIN_TITLE_LENGTH} characters.`,
+  ),
+  description: longTextSchema,
+  category: createEnumSchema(CATEGORY_LABELS, "Choose a category."),
+  priority: createEnumSchema(PRIORITY_LABELS, "Choose a priority."),
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+  address: addressSchema,
+  assetId: allowBlank(idSchema),
+  assigneeIds: createIdSetSchema(MAX_ASSIGNEES, "assignees").default([]),
+  dueDate: allowBlank(dateSchema),
+  checklist: createArraySchema(
+    createTextSchema(),
+    MAX_CHECKLIST_ITEMS,
+    "checklist items",
+  )
+    .transform((texts) => texts.filter(Boolean))
+    .default([]),
+};
+
+export const createWorkOrderSchema = buildCreateSchema(workOrderFields);
+
+export const patchWorkOrderSchema = buildPatchSchema(workOrderFields);
+
+export const workOrderFilters = {
+  status: allowBlank(createCommaListSchema(statusSchema)),
+  assigneeId: allowBlank(idSchema),
+  assetId: allowBlank(idSchema),
+  category: allowBlank(workOrderFields.category),
+  from: allowBlank(dateSchema),
+  to: allowBlank(dateSchema),
+  overdue: booleanParameterSchema,
+  unassigned: booleanParameterSchema,
+  dueFrom: allowBlank(dateSchema),
+  dueTo: allowBlank(dateSchema),
+  undated: booleanParameterSchema,
+  scheduleId: allowBlank(idSchema),
+  uninvoiced: booleanParameterSchema,
+  bbox: allowBlank(bboxSchema),
+  q: searchTextSchema,
+};
+
+export const workOrderMapQuerySchema = buildMapQuerySchema(workOrderFilters);
+
+export const workOrderListQuerySchema = buildListQuerySchema({
+  ...workOrderFilters,
+  sort: allowBlank(
+    z.enum(["newest", "priority"], { message: "Sort by newest or priority." }),
+  ),
+});
+
+export const createStatusChangeSchema = buildCreateSchema({
+  workOrderId: idSchema,
+  to: statusSchema,
+  from: allowBlank(statusSchema),
+  at: allowBlank(timestampSchema),
+  note: allowBlank(createTextSchema(MAX_LONG_TEXT_LENGTH)),
+});
+
+/** The query of the lists that belong to one work order. */
+export const workOrderChildListQuerySchema = buildListQuerySchema({
+  workOrderId: idSchema,
+});
+
+export const assignWorkOrdersSchema = z.object({
+  workOrderIds: createIdSetSchema(MAX_BATCH_SIZE, "work orders"),
+  assigneeIds: createIdSetSchema(MAX_ASSIGNEES, "assignees"),
+});
+
+export const patchChecklistItemSchema = buildPatchSchema({
+  done: booleanSchema,
+});

@@ -1,0 +1,17 @@
+import { normalizeSearchText } from "@townkeep/domain/searchText.js";
+import Database from "better-sqlite3";
+
+/** Opens a connection with the settings that every thread must share. */
+export function openDatabase(filePath, { readonly = false } = {}) {
+  const db = new Database(filePath, { readonly });
+  db.pragma("journal_mode = WAL");
+  // better-sqlite3 defaults to NORMAL under WAL, which can lose the last commits on power loss.
+  db.pragma("synchronous = FULL");
+  db.pragma("foreign_keys = ON");
+  db.function(
+    "normalize_search_text",
+    { deterministic: true },
+    normalizeSearchText,
+  );
+  return db;
+}

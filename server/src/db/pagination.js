@@ -1,0 +1,73 @@
+import { createFieldError } from "@townkeep/domain/errors.js";
+import { DEFAULT_PAGE_SIZE } from "@townkeep/domain/limits.js";
+import { z } from "zod/v3";
+
+import { getStatement } from "./statements.js";
+
+// better-sqlite3 binds a number as REAL and a BigInt as INTEGER, which a rowid seek needs.
+const cursorSchema = z.array(
+  z.union([z.string(), z.number().int().safe().transform(BigInt)]),
+);
+
+function encodeCursor(keyValues) {
+  return Buffer.from(JSON.stringify(keyValues)).toString("base64url");
+}
+
+function decodeCursor(cursor, keyCount) {
+  try {
+    return cursorSchema
+      .length(keyCount)
+      .parse(JSON.parse(Buffer.from(cursor, "base64url")));
+  } catch {
+    throw createFieldError(
+      "cursor",
+      "That page is no longer available. Reload the list.",
+    );
+  }
+}
+
+/**
+ * Reads one keyset page as `{ items, nextCursor }`.
+ * `conditions` are SQL fragments with named `params`; falsy entries are skipped.
+ * `sortKeys` maps selected fields to their SQL expressions, and must identify a row uniquely.
+ */
+export function selectPage(
+  db,
+  {
+    select,
+    conditions,
+    params,
+    sortKeys,
+    descending = false,
+    mapRow = (row) => row,
+  },
+  { limit, cursor },
+) {
+  const pageSize = limit ?? DEFAULT_PAGE_SIZE;
+  const sortExpressions = Object.values(sortKeys);
+  const clauses = conditions.filter(Boolean);
+  const keyValues = cursor ? decodeCursor(cursor, sortExpressions.length) : [];
+  if (cursor) {
+    const placeholders = keyValues.map(() => "?");
+    // First in the list, so that SQLite seeks by the cursor rather than by a wider bound.
+    clauses.unshift(
+      `(${sortExpressions.join(", ")}) ${descending ? "<" : ">"} (${placeholders.join(", ")})`,
+    );
+  }
+  const ordering = sortExpressions.map(
+    (expression) => `${expression} ${descending ? "DESC" : "ASC"}`,
+  );
+
+  // The unary plus stops SQLite from planning the statement again for each bound limit.
+  const sql = `${select} WHERE ${clauses.join(" AND ")} ORDER BY ${ordering.join(", ")} LIMIT +?`;
+  const rows = getStatement(db, sql).all(params, ...keyValues, pageSize + 1);
+
+  const pageRows = rows.slice(0, pageSize);
+  const nextCursor =
+    rows.length > pageSize
+      ? encodeCursor(
+          Object.keys(sortKeys).map((field) => pageRows.at(-1)[field]),
+        )
+      : null;
+  return { items: pageRows.map(mapRow), nextCursor };
+}

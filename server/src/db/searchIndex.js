@@ -1,0 +1,73 @@
+/**
+ * Word-prefix search over a table `T` through the FTS5 table `T_search`, joined on `seq`.
+ * Each organization owns a range of `seq` values, so a search never visits another's rows.
+ */
+import { normalizeSearchText } from "@townkeep/domain/searchText.js";
+
+import { getStatement } from "./statements.js";
+
+const SEQ_RANGE_SIZE = 2 ** 32;
+
+function extractWords(text) {
+  return (
+    normalizeSearchText(text).match(/[\p{Letter}\p{Number}\p{Mark}]+/gu) ?? []
+  );
+}
+
+// The underscore keeps a tag apart from every word that a user can type.
+function toTagTerm(tag) {
+  return `_${tag.replaceAll("-", "")}`;
+}
+
+export function getSeqRange(db, orgId) {
+  const orgSeq = getStatement(db, "SELECT seq FROM organizations WHERE id = ?")
+    .pluck()
+    .get(orgId);
+  return {
+    minSeq: (orgSeq - 1) * SEQ_RANGE_SIZE + 1,
+    maxSeq: orgSeq * SEQ_RANGE_SIZE,
+  };
+}
+
+/** The organization's next `seq` in the table, and its one-based `ordinal` within the range. */
+export function allocateSeq(db, tableName, orgId) {
+  const { minSeq, maxSeq } = getSeqRange(db, orgId);
+  const sql = `SELECT seq + 1 FROM ${tableName} WHERE seq BETWEEN ? AND ? ORDER BY seq DESC LIMIT 1`;
+  const seq = getStatement(db, sql).pluck().get(minSeq, maxSeq) ?? minSeq;
+  return { seq, ordinal: seq - minSeq + 1 };
+}
+
+/** `tags` are ids and enum values, which let the index intersect filters as well as words. */
+export function indexRecord(db, tableName, seq, { texts, tags = [] }) {
+  const terms = [
+    ...extractWords(texts.join(" ")),
+    ...tags.filter(Boolean).map(toTagTerm),
+  ];
+  const sql = `INSERT OR REPLACE INTO ${tableName}_search (rowid, terms) VALUES (?, ?)`;
+  getStatement(db, sql).run(BigInt(seq), terms.join(" "));
+}
+
+/**
+ * An FTS5 query for records that have every word of `text` as a prefix and one tag of each
+ * group. Empty when there is nothing to match.
+ */
+export function buildMatchExpression(text, tagGroups = []) {
+  const wordTerms = extractWords(text ?? "").map((word) => `"${word}"*`);
+  // Text made only of punctuation matches nothing, rather than everything.
+  if (text && wordTerms.length === 0) return toTagTerm("");
+  const tagTerms = tagGroups
+    .filter(Boolean)
+    .map((tags) => `(${tags.map(toTagTerm).join(" OR ")})`);
+  return [...wordTerms, ...tagTerms].join(" AND ");
+}
+
+/** Takes the parameters `match`, `minSeq` and `maxSeq`. FTS5 ignores bounds that are not integers. */
+export function buildMatchCondition(tableName) {
+  return `${tableName}_search MATCH @match
+    AND ${tableName}_search.rowid BETWEEN CAST(@minSeq AS INTEGER) AND CAST(@maxSeq AS INTEGER)`;
+}
+
+/** A subquery for `seq IN (…)`, with the parameters of buildMatchCondition. */
+export function buildMatchSubquery(tableName) {
+  return `SELECT rowid FROM ${tableName}_search WHERE ${buildMatchCondition(tableName)}`;
+}

@@ -1,0 +1,62 @@
+/** The few helpers over better-sqlite3 that every query module uses. */
+import memoize from "lodash/memoize.js";
+import snakeCase from "lodash/snakeCase.js";
+
+const statementsByConnection = new WeakMap();
+const toColumnName = memoize(snakeCase);
+
+/** Returns the cached prepared statement for `sql`, which must hold no user input. */
+export function getStatement(db, sql) {
+  if (!statementsByConnection.has(db))
+    statementsByConnection.set(db, new Map());
+  const statements = statementsByConnection.get(db);
+  if (!statements.has(sql)) statements.set(sql, db.prepare(sql));
+  return statements.get(sql);
+}
+
+// An array or object is stored as JSON in the column `<name>_json`, and a boolean as 0 or 1.
+function toColumnAndValue([fieldName, value]) {
+  const column = toColumnName(fieldName);
+  if (typeof value === "object" && value !== null)
+    return [`${column}_json`, JSON.stringify(value)];
+  return [column, typeof value === "boolean" ? Number(value) : value];
+}
+
+function toColumnsAndValues(record) {
+  const pairs = Object.entries(record)
+    .filter(([, value]) => value !== undefined)
+    .map(toColumnAndValue);
+  return {
+    columns: pairs.map(([column]) => column),
+    values: pairs.map(([, value]) => value),
+  };
+}
+
+/** Creates the inverse mapping for selected rows. It changes the row in place and passes undefined through. */
+export function createRowMapper({ jsonFields = [], booleanFields = [] }) {
+  return (row) => {
+    if (!row) return row;
+    for (const fieldName of jsonFields)
+      row[fieldName] = JSON.parse(row[fieldName]);
+    for (const fieldName of booleanFields)
+      row[fieldName] = Boolean(row[fieldName]);
+    return row;
+  };
+}
+
+/** Inserts `record`, whose camelCase keys name the columns, and returns the new rowid. */
+export function insertRow(db, tableName, record) {
+  const { columns, values } = toColumnsAndValues(record);
+  const placeholders = columns.map(() => "?");
+  const sql = `INSERT INTO ${tableName} (${columns.join(", ")}) VALUES (${placeholders.join(", ")})`;
+  return getStatement(db, sql).run(values).lastInsertRowid;
+}
+
+/** Sets the columns named by the camelCase keys of `changes` on one organization's row. */
+export function updateRow(db, tableName, { orgId, id }, changes) {
+  const { columns, values } = toColumnsAndValues(changes);
+  if (columns.length === 0) return;
+  const assignments = columns.map((column) => `${column} = ?`);
+  const sql = `UPDATE ${tableName} SET ${assignments.join(", ")} WHERE org_id = ? AND id = ?`;
+  getStatement(db, sql).run(values, orgId, id);
+}

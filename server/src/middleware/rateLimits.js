@@ -1,0 +1,74 @@
+import { ApiError } from "@townkeep/domain/errors.js";
+import { emailSchema } from "@townkeep/domain/schemas/fields.js";
+import { HOUR_MS, MINUTE_MS } from "@townkeep/domain/timeSpans.js";
+import { ipKeyGenerator, rateLimit } from "express-rate-limit";
+
+const getAddressKey = (req) => ipKeyGenerator(req.ip);
+const getEmailKey = (req) => emailSchema.safeParse(req.body?.email).data ?? "";
+
+/** An express-rate-limit middleware that fails with `rate_limited` and `message`. */
+export function createRateLimit({ message, ...options }) {
+  return rateLimit({
+    standardHeaders: true,
+    legacyHeaders: false,
+    keyGenerator: getAddressKey,
+    handler: (req, res, next) =>
+      next(new ApiError("rate_limited", { message })),
+    ...options,
+  });
+}
+
+function limitPasswordFailures(limit, keyGenerator) {
+  return createRateLimit({
+    windowMs: 15 * MINUTE_MS,
+    limit,
+    keyGenerator,
+    skipSuccessfulRequests: true,
+    requestWasSuccessful: (req, res) => !res.locals.isWrongPassword,
+    message: `The limit of ${limit} failed attempts in 15 minutes was reached. Try again later.`,
+  });
+}
+
+export function limitFailedSignIns() {
+  return [
+    limitPasswordFailures(100, getAddressKey),
+    limitPasswordFailures(
+      10,
+      (req) => `${getAddressKey(req)} ${getEmailKey(req)}`,
+    ),
+  ];
+}
+
+export function limitFailedPasswordChanges() {
+  return limitPasswordFailures(10, (req) => req.session.accountId);
+}
+
+export function limitSignUps() {
+  return createRateLimit({
+    windowMs: HOUR_MS,
+    limit: 20,
+    message:
+      "The limit of 20 sign-ups an hour from this address was reached. Try again later.",
+  });
+}
+
+/** Past the limit the answer is the usual 202, so that it reveals nothing about the account. */
+export function limitResetMails() {
+  return createRateLimit({
+    windowMs: HOUR_MS,
+    limit: 5,
+    standardHeaders: false,
+    keyGenerator: getEmailKey,
+    skip: (req) => !getEmailKey(req),
+    handler: (req, res) => res.status(202).json({}),
+  });
+}
+
+export function limitInvites() {
+  return createRateLimit({
+    windowMs: HOUR_MS,
+    limit: 200,
+    keyGenerator: (req) => req.member.orgId,
+    message: "The limit of 200 invites an hour was reached. Try again later.",
+  });
+}

@@ -1,0 +1,112 @@
+import { randomUUID } from "node:crypto";
+
+import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
+
+import { composeResetMail } from "../mail/messages.js";
+import {
+  findAccount,
+  findAccountByEmail,
+  insertAccount,
+  updateAccountPassword,
+} from "../queries/accounts.js";
+import { findMemberByAccount } from "../queries/members.js";
+import { hasAnyOrganization } from "../queries/organizations.js";
+import {
+  deleteAccountSessions,
+  insertSession,
+  recordSessionUse,
+} from "../queries/sessions.js";
+import { generateSecret, hashSecret } from "../utils/secrets.js";
+import { enqueueMail } from "./mail.js";
+import { requireCodeSubjectId, revokeCode } from "./oneTimeCodes.js";
+
+export function isSignUpOpen({ db, settings }) {
+  return settings.signUp === "open" || !hasAnyOrganization(db);
+}
+
+export function assertSignUpOpen(context) {
+  if (!isSignUpOpen(context)) {
+    throw new ApiError("forbidden", {
+      message:
+        "This server is by invitation. Ask your administrator for an invite.",
+    });
+  }
+}
+
+/** Returns `{ token, member }`; `member` is null for an account with no membership. */
+export function startSession({ db, clock }, accountId) {
+  const token = generateSecret();
+  const session = {
+    tokenHash: hashSecret(token),
+    accountId,
+    lastUsedAt: clock.now(),
+  };
+  insertSession(db, session);
+  recordSessionUse(db, session, session.lastUsedAt);
+
+  const member = findMemberByAccount(db, accountId) ?? null;
+  if (member && !member.active) throw new ApiError("inactive");
+  return { token, member };
+}
+
+/** `account` was read before its password was verified, so a reset may have replaced it since. */
+export function signInVerifiedAccount(context, account) {
+  if (findAccount(context.db, account.id).passwordHash !== account.passwordHash)
+    throw new ApiError("bad_credentials");
+  return startSession(context, account.id);
+}
+
+/** Returns the new account's id. */
+export function createAccount({ db, clock }, { name, email, passwordHash }) {
+  const id = randomUUID();
+  insertAccount(db, { id, name, email, passwordHash, createdAt: clock.now() });
+  return id;
+}
+
+export function assertEmailHasNoAccount({ db }, email) {
+  if (findAccountByEmail(db, email)) {
+    throw createFieldError(
+      "email",
+      "An account with this e-mail already exists.",
+      "taken",
+    );
+  }
+}
+
+export function registerAccount(context, details) {
+  assertSignUpOpen(context);
+  assertEmailHasNoAccount(context, details.email);
+  return startSession(context, createAccount(context, details));
+}
+
+/** Ends every session but `keptTokenHash`, and cancels any pending reset. */
+export function replacePassword(
+  context,
+  accountId,
+  passwordHash,
+  keptTokenHash,
+) {
+  updateAccountPassword(context.db, accountId, passwordHash);
+  deleteAccountSessions(context.db, accountId, keptTokenHash);
+  revokeCode(context, "reset", accountId);
+}
+
+export function requestPasswordReset(context, email) {
+  const account = findAccountByEmail(context.db, email);
+  if (!account) return;
+  revokeCode(context, "reset", account.id);
+  enqueueMail(context, {
+    ...composeResetMail(account),
+    recipient: email,
+    codePurpose: "reset",
+    codeSubjectId: account.id,
+  });
+}
+
+export function resetPassword(context, { code, passwordHash }) {
+  replacePassword(
+    context,
+    requireCodeSubjectId(context, "reset", code),
+    passwordHash,
+  );
+}

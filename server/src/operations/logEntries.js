@@ -1,0 +1,227 @@
+import {
+  calculateLaborCents,
+  calculateMaterialsCents,
+} from "@townkeep/domain/costing.js";
+import { ApiError, requireRecord } from "@townkeep/domain/errors.js";
+import { assertNotInvoiced } from "@townkeep/domain/lifecycle.js";
+import { assertWithinAmountLimit } from "@townkeep/domain/money.js";
+import { canLogTimeFor } from "@townkeep/domain/permissions.js";
+import difference from "lodash/difference.js";
+import intersection from "lodash/intersection.js";
+import isEmpty from "lodash/isEmpty.js";
+import omit from "lodash/omit.js";
+import union from "lodash/union.js";
+
+import {
+  deleteLogEntryRow,
+  findLogEntry,
+  hasLogEntry,
+  insertLogEntry,
+  updateLogEntry,
+} from "../queries/logEntries.js";
+import { recordMaterialPrices } from "../queries/materials.js";
+import { findMember } from "../queries/members.js";
+import { findOrganization } from "../queries/organizations.js";
+import { getRateAt } from "../queries/rateHistory.js";
+import { findWorkOrder } from "../queries/workOrders.js";
+import { clampSavedAt } from "../utils/timestamps.js";
+import { linkOwnUploads } from "./media.js";
+import { createOnce } from "./shared/createOnce.js";
+import { mergePatch } from "./shared/mergePatch.js";
+import { recordAudit } from "./shared/recordAudit.js";
+import { startIfOpen } from "./statusChanges.js";
+import {
+  assertValidSpan,
+  deleteWorkRecord,
+  finishCorrection,
+  refreshCostTotal,
+  requireCorrectionAccess,
+  requireOrderAcceptingWork,
+} from "./workRecords.js";
+
+const recordType = "logEntry";
+
+/** Checks that `actor` may log for the entry's member, and returns that member's rate at `savedAt`. */
+function resolveHourlyRate({ db }, actor, workOrder, { memberId, savedAt }) {
+  const member = requireRecord(findMember(db, actor.orgId, memberId));
+  if (!canLogTimeFor(actor, workOrder, memberId)) {
+    throw new ApiError("forbidden", {
+      message: "You can log time only for people assigned to this work order.",
+    });
+  }
+  return getRateAt(db, actor.orgId, member, savedAt);
+}
+
+function calculateCosts(entry) {
+  const laborCents = calculateLaborCents(entry);
+  const materialsCents = calculateMaterialsCents(entry.materials);
+  assertWithinAmountLimit(laborCents + materialsCents);
+  return { laborCents, materialsCents };
+}
+
+function assertCompletedOrderHasEntry({ db }, orgId, workOrderId) {
+  if (
+    findWorkOrder(db, orgId, workOrderId).status === "completed" &&
+    !hasLogEntry(db, orgId, workOrderId)
+  ) {
+    throw new ApiError("needs_log_entry", {
+      message:
+        "A completed work order needs at least one log entry. Reopen it first.",
+    });
+  }
+}
+
+function isOnlyAddingPhotos(
+  before,
+  { photoKeys = before.photoKeys, ...otherChanges },
+) {
+  return (
+    isEmpty(omit(otherChanges, "updatedAt")) &&
+    difference(before.photoKeys, photoKeys).length === 0
+  );
+}
+
+function correctLogEntry(context, actor, before, patch) {
+  const { db, clock } = context;
+  const { workOrderId } = before;
+  const sourceOrder = requireCorrectionAccess(
+    context,
+    actor,
+    before,
+    clampSavedAt(patch.updatedAt, clock),
+  );
+  const { changes, superseded } = mergePatch(context, actor, {
+    recordType,
+    record: before,
+    patch,
+    workOrderId,
+  });
+  if (isEmpty(changes)) return superseded;
+  if (!isOnlyAddingPhotos(before, changes)) assertNotInvoiced(sourceOrder);
+
+  const after = { ...before, ...changes };
+  assertValidSpan(after);
+  const targetOrder = changes.workOrderId
+    ? requireOrderAcceptingWork(context, actor, after)
+    : sourceOrder;
+  if (changes.memberId || changes.workOrderId) {
+    const hourlyRate = resolveHourlyRate(context, actor, targetOrder, after);
+    if (changes.memberId) after.hourlyRate = hourlyRate;
+  }
+  if (changes.photoKeys)
+    linkOwnUploads(context, actor, before, changes.photoKeys);
+  if (changes.materials)
+    recordMaterialPrices(db, actor.orgId, changes.materials, before.savedAt);
+
+  updateLogEntry(db, actor.orgId, before.id, {
+    ...changes,
+    hourlyRate: after.hourlyRate,
+    ...calculateCosts(after),
+  });
+  finishCorrection(context, actor, recordType, before, after);
+  assertCompletedOrderHasEntry(context, actor.orgId, workOrderId);
+  startIfOpen(context, actor, after.workOrderId, clock.now());
+  return superseded;
+}
+
+// Adding and removing are set operations, so they need no field time and lose to no other edit.
+function changePhotos(
+  context,
+  actor,
+  entry,
+  { addPhotoKeys = [], removePhotoKeys = [] },
+) {
+  const isRemoving = intersection(entry.photoKeys, removePhotoKeys).length > 0;
+  if (isRemoving || entry.createdBy !== actor.id) {
+    const workOrder = requireCorrectionAccess(context, actor, entry);
+    if (isRemoving) assertNotInvoiced(workOrder);
+  }
+  const photoKeys = union(
+    difference(entry.photoKeys, removePhotoKeys),
+    addPhotoKeys,
+  );
+  if (!isRemoving && photoKeys.length === entry.photoKeys.length) return;
+
+  linkOwnUploads(context, actor, entry, photoKeys);
+  updateLogEntry(context.db, actor.orgId, entry.id, {
+    photoKeys,
+    updatedAt: context.clock.now(),
+  });
+  recordAudit(context, actor, {
+    recordType,
+    recordId: entry.id,
+    workOrderId: entry.workOrderId,
+    action: "update",
+    before: { photoKeys: entry.photoKeys },
+    after: { photoKeys },
+  });
+}
+
+export function createLogEntry(context, actor, input) {
+  const { db, clock } = context;
+  const { orgId } = actor;
+
+  function create(id) {
+    const now = clock.now();
+    const entry = {
+      ...input,
+      id,
+      memberId: input.memberId ?? actor.id,
+      savedAt: clampSavedAt(input.savedAt, clock),
+      overtimeMultiplier: findOrganization(db, orgId).overtimeMultiplier,
+      createdBy: actor.id,
+      createdAt: now,
+      updatedAt: now,
+    };
+    entry.hourlyRate = resolveHourlyRate(
+      context,
+      actor,
+      requireOrderAcceptingWork(context, actor, entry),
+      entry,
+    );
+
+    linkOwnUploads(context, actor, { id, photoKeys: [] }, entry.photoKeys);
+    insertLogEntry(db, orgId, { ...entry, ...calculateCosts(entry) });
+    recordMaterialPrices(db, orgId, entry.materials, entry.savedAt);
+    refreshCostTotal(context, orgId, entry.workOrderId);
+    startIfOpen(context, actor, entry.workOrderId, entry.savedAt);
+  }
+
+  return createOnce(context, actor, {
+    recordType,
+    id: input.id,
+    create,
+    find: (id) => findLogEntry(db, orgId, id),
+  });
+}
+
+export function patchLogEntry(
+  context,
+  actor,
+  id,
+  { addPhotoKeys, removePhotoKeys, ...patch },
+) {
+  const requireEntry = () =>
+    requireRecord(findLogEntry(context.db, actor.orgId, id));
+  const hasFieldEdits = !isEmpty(omit(patch, "updatedAt"));
+
+  const superseded = hasFieldEdits
+    ? correctLogEntry(context, actor, requireEntry(), patch)
+    : [];
+  changePhotos(context, actor, requireEntry(), {
+    addPhotoKeys,
+    removePhotoKeys,
+  });
+  return { ...requireEntry(), superseded };
+}
+
+export function deleteLogEntry(context, actor, id) {
+  const entry = deleteWorkRecord(context, actor, {
+    recordType,
+    id,
+    findRow: findLogEntry,
+    deleteRow: deleteLogEntryRow,
+  });
+  if (entry)
+    assertCompletedOrderHasEntry(context, actor.orgId, entry.workOrderId);
+}

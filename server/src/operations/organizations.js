@@ -1,0 +1,74 @@
+import { randomUUID } from "node:crypto";
+
+import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
+
+import { findAccount } from "../queries/accounts.js";
+import { findMemberByAccount, insertMember } from "../queries/members.js";
+import {
+  findOrganization,
+  hasRecordedCost,
+  insertOrganization,
+  updateOrganization,
+} from "../queries/organizations.js";
+import { assertSignUpOpen } from "./accounts.js";
+import { createOnce } from "./shared/createOnce.js";
+import { mergePatch } from "./shared/mergePatch.js";
+
+/** Creates the organization with the account as its first administrator. */
+export function createOrganization(
+  context,
+  accountId,
+  { id = randomUUID(), hourlyRate, ...fields },
+) {
+  const { db, clock } = context;
+  const existingMember = findMemberByAccount(db, accountId);
+  const founder = existingMember ?? { id: randomUUID(), orgId: id };
+
+  function create() {
+    assertSignUpOpen(context);
+    if (existingMember) throw new ApiError("already_member");
+    const now = clock.now();
+    const { name, email } = findAccount(db, accountId);
+    insertOrganization(db, { ...fields, id, createdAt: now, updatedAt: now });
+    insertMember(db, id, {
+      id: founder.id,
+      accountId,
+      name,
+      email,
+      role: "admin",
+      hourlyRate: hourlyRate ?? 0,
+      active: true,
+      lastSeenAt: now,
+      createdAt: now,
+      updatedAt: now,
+    });
+  }
+
+  return createOnce(context, founder, {
+    recordType: "organization",
+    id,
+    create,
+    find: () => findOrganization(db, id),
+  });
+}
+
+export function patchOrganization(context, actor, patch) {
+  const { db } = context;
+  const record = findOrganization(db, actor.orgId);
+  const { changes, superseded } = mergePatch(context, actor, {
+    recordType: "organization",
+    record,
+    patch,
+  });
+
+  if ("currency" in changes && hasRecordedCost(db, actor.orgId))
+    throw new ApiError("currency_locked");
+  if (changes.nextInvoiceNo < record.nextInvoiceNo) {
+    throw createFieldError(
+      "nextInvoiceNo",
+      `The next invoice number can only move forward from ${record.nextInvoiceNo}.`,
+    );
+  }
+  updateOrganization(db, { ...record, ...changes });
+  return { ...findOrganization(db, actor.orgId), superseded };
+}

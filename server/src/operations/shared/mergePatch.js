@@ -1,0 +1,47 @@
+import { mergeFields } from "@townkeep/domain/fieldMerge.js";
+import isEmpty from "lodash/isEmpty.js";
+import isEqual from "lodash/isEqual.js";
+import omitBy from "lodash/omitBy.js";
+import pick from "lodash/pick.js";
+
+import { getFieldTimes, setFieldTimes } from "../../queries/fieldTimes.js";
+import { capAtNow } from "../../utils/timestamps.js";
+import { recordAudit } from "./recordAudit.js";
+
+/**
+ * Merges `patch` into `record` field by field and audits the difference. Returns `superseded`
+ * and the `changes` that the caller must store: empty, or the new values with `updatedAt`.
+ * A caller that then rejects the changes throws, which rolls all of this back.
+ */
+export function mergePatch(
+  context,
+  actor,
+  { recordType, record, patch, workOrderId },
+) {
+  const { db, clock } = context;
+  const { updatedAt, ...values } = patch;
+  const editedAt = capAtNow(updatedAt, clock);
+
+  const { accepted, superseded } = mergeFields(
+    getFieldTimes(db, actor.orgId, record.id),
+    values,
+    editedAt,
+  );
+  setFieldTimes(db, actor.orgId, record.id, Object.keys(accepted), editedAt);
+
+  const after = omitBy(accepted, (value, fieldName) =>
+    isEqual(value, record[fieldName]),
+  );
+  if (isEmpty(after)) return { changes: {}, superseded };
+
+  const before = pick(record, Object.keys(after));
+  recordAudit(context, actor, {
+    recordType,
+    recordId: record.id,
+    workOrderId,
+    action: "update",
+    before,
+    after,
+  });
+  return { changes: { ...after, updatedAt: clock.now() }, superseded };
+}

@@ -1,0 +1,134 @@
+/** Decisions on reports. Each result carries `nextIssueId`, the report to open next, or null. */
+import { ApiError, requireRecord } from "@townkeep/domain/errors.js";
+import { suggestWorkOrderFields } from "@townkeep/domain/issueConversion.js";
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
+
+import {
+  findIssue,
+  findNextNewIssueId,
+  updateIssue,
+} from "../queries/issues.js";
+import { findWorkOrder } from "../queries/workOrders.js";
+import { publishIssueProgress } from "./issueProgress.js";
+import { recordAudit } from "./shared/recordAudit.js";
+import { requireWorkOrder } from "./workOrderAccess.js";
+import { createWorkOrder } from "./workOrders.js";
+
+function setTriageState(
+  context,
+  actor,
+  issue,
+  { state, workOrderId = null, rejectReason = null },
+) {
+  const { db, clock } = context;
+  const { orgId, id } = issue;
+  const after = { state, workOrderId, rejectReason };
+  updateIssue(db, orgId, id, { ...after, updatedAt: clock.now() });
+  recordAudit(context, actor, {
+    recordType: "issue",
+    recordId: id,
+    action: "update",
+    before: {
+      state: issue.state,
+      workOrderId: issue.workOrderId,
+      rejectReason: issue.rejectReason,
+    },
+    after,
+  });
+  publishIssueProgress(
+    context,
+    findIssue(db, orgId, id),
+    findWorkOrder(db, orgId, workOrderId),
+  );
+}
+
+function requireNewIssue({ db }, actor, id) {
+  const issue = requireRecord(findIssue(db, actor.orgId, id));
+  if (issue.state !== "new") throw new ApiError("already_triaged");
+  return issue;
+}
+
+function decideIssues(context, actor, ids, decision) {
+  for (const id of new Set(ids))
+    setTriageState(
+      context,
+      actor,
+      requireNewIssue(context, actor, id),
+      decision,
+    );
+}
+
+function findDecidedIssue({ db }, actor, id) {
+  const issue = findIssue(db, actor.orgId, id);
+  return { ...issue, nextIssueId: findNextNewIssueId(db, actor.orgId, issue) };
+}
+
+export function convertIssue(context, actor, id, { otherIssueIds, ...fields }) {
+  const issue = requireRecord(findIssue(context.db, actor.orgId, id));
+  const isReplay =
+    issue.state === "converted" && issue.workOrderId === fields.id;
+  if (!isReplay) requireNewIssue(context, actor, id);
+
+  const input = parseInput(createWorkOrderSchema, {
+    ...suggestWorkOrderFields(issue),
+    ...fields,
+  });
+  const { record, created } = createWorkOrder(context, actor, {
+    ...input,
+    sourceIssueId: id,
+  });
+  if (!isReplay) {
+    if (!created) throw new ApiError("taken");
+    decideIssues(context, actor, [id], {
+      state: "converted",
+      workOrderId: record.id,
+    });
+    const duplicateIds = otherIssueIds.filter((otherId) => otherId !== id);
+    decideIssues(context, actor, duplicateIds, {
+      state: "duplicate",
+      workOrderId: record.id,
+    });
+  }
+  return {
+    record: {
+      ...record,
+      nextIssueId: findNextNewIssueId(context.db, actor.orgId, issue),
+    },
+    created,
+  };
+}
+
+export function markIssueDuplicate(
+  context,
+  actor,
+  id,
+  { workOrderId, otherIssueIds },
+) {
+  requireWorkOrder(context, actor, workOrderId);
+  decideIssues(context, actor, [id, ...otherIssueIds], {
+    state: "duplicate",
+    workOrderId,
+  });
+  return findDecidedIssue(context, actor, id);
+}
+
+export function rejectIssue(context, actor, id, { reason, otherIssueIds }) {
+  decideIssues(context, actor, [id, ...otherIssueIds], {
+    state: "rejected",
+    rejectReason: reason,
+  });
+  return findDecidedIssue(context, actor, id);
+}
+
+export function restoreIssue(context, actor, id) {
+  const issue = requireRecord(findIssue(context.db, actor.orgId, id));
+  if (issue.state === "converted") {
+    throw new ApiError("already_triaged", {
+      message: "A converted report cannot be returned to the inbox.",
+    });
+  }
+  if (issue.state !== "new")
+    setTriageState(context, actor, issue, { state: "new" });
+  return findDecidedIssue(context, actor, id);
+}

@@ -1,0 +1,114 @@
+import { createFieldError, requireRecord } from "@townkeep/domain/errors.js";
+import difference from "lodash/difference.js";
+
+import { findAsset } from "../queries/assets.js";
+import { listAllChecklistItems } from "../queries/checklistItems.js";
+import { findMember } from "../queries/members.js";
+import { recordUnassignment } from "../queries/unassignments.js";
+import {
+  findWorkOrder,
+  insertWorkOrder,
+  updateWorkOrder,
+} from "../queries/workOrders.js";
+import { replaceChecklist } from "./checklists.js";
+import { notifyWorkOrderChange } from "./notifications.js";
+import { createOnce } from "./shared/createOnce.js";
+import { mergePatch } from "./shared/mergePatch.js";
+import { requireWorkOrder } from "./workOrderAccess.js";
+
+export function assertAssignable({ db }, orgId, memberIds) {
+  for (const memberId of memberIds) {
+    const member = requireRecord(findMember(db, orgId, memberId));
+    if (!member.active)
+      throw createFieldError(
+        "assigneeIds",
+        `${member.name} is deactivated and cannot be assigned.`,
+      );
+  }
+}
+
+/** An `isAutomatic` order is nobody's own act, so its creator is notified like any assignee. */
+export function createWorkOrder(
+  context,
+  actor,
+  { checklist, ...input },
+  { isAutomatic = false } = {},
+) {
+  const { db, clock } = context;
+  const { orgId } = actor;
+
+  function create(id) {
+    if (input.assetId) requireRecord(findAsset(db, orgId, input.assetId));
+    assertAssignable(context, orgId, input.assigneeIds);
+    const now = clock.now();
+    const after = insertWorkOrder(db, orgId, {
+      ...input,
+      id,
+      status: "open",
+      createdBy: actor.id,
+      createdAt: now,
+      updatedAt: now,
+    });
+    if (checklist.length > 0) replaceChecklist(context, orgId, id, checklist);
+    notifyWorkOrderChange(context, {
+      actorId: isAutomatic ? null : actor.id,
+      before: { ...after, assigneeIds: [] },
+      after,
+    });
+  }
+
+  return createOnce(context, actor, {
+    recordType: "workOrder",
+    id: input.id,
+    create,
+    find: (id) => findWorkOrder(db, orgId, id),
+  });
+}
+
+export function patchWorkOrder(context, actor, id, patch) {
+  const { db, clock } = context;
+  const { orgId } = actor;
+  const before = requireWorkOrder(context, actor, id);
+  const record = {
+    ...before,
+    checklist: listAllChecklistItems(db, orgId, id).map((item) => item.text),
+  };
+  const merged = mergePatch(context, actor, {
+    recordType: "workOrder",
+    record,
+    patch,
+    workOrderId: id,
+  });
+  const { checklist, ...changes } = merged.changes;
+
+  if (changes.assetId) requireRecord(findAsset(db, orgId, changes.assetId));
+  if (changes.assigneeIds) {
+    assertAssignable(
+      context,
+      orgId,
+      difference(changes.assigneeIds, before.assigneeIds),
+    );
+    for (const memberId of difference(
+      before.assigneeIds,
+      changes.assigneeIds,
+    )) {
+      recordUnassignment(db, orgId, id, memberId, clock.now());
+    }
+  }
+  if (checklist) replaceChecklist(context, orgId, id, checklist);
+
+  const after = updateWorkOrder(db, orgId, id, changes);
+  notifyWorkOrderChange(context, { actorId: actor.id, before, after });
+  return { ...after, superseded: merged.superseded };
+}
+
+/** Replaces the assignees of every order, or of none when one is refused. */
+export function assignWorkOrders(
+  context,
+  actor,
+  { workOrderIds, assigneeIds },
+) {
+  return workOrderIds.map((id) =>
+    patchWorkOrder(context, actor, id, { assigneeIds }),
+  );
+}

@@ -1,0 +1,31 @@
+import {
+  listDueDatesAfter,
+  UPCOMING_DATE_COUNT,
+} from "@townkeep/domain/recurrence.js";
+import pick from "lodash/pick.js";
+
+import { findAsset } from "../queries/assets.js";
+import { getMemberNames } from "../queries/members.js";
+
+export function presentSchedule(schedule) {
+  return {
+    ...schedule,
+    upcoming: listDueDatesAfter(
+      schedule,
+      schedule.lastDueDate,
+      UPCOMING_DATE_COUNT,
+    ),
+  };
+}
+
+export function presentScheduleDetail(db, schedule) {
+  const { orgId, assetIds, assigneeIds } = schedule;
+  const names = getMemberNames(db, orgId, assigneeIds);
+  return {
+    ...presentSchedule(schedule),
+    assets: assetIds.map((id) =>
+      pick(findAsset(db, orgId, id), ["id", "name", "archived"]),
+    ),
+    assignees: assigneeIds.map((id) => ({ id, name: names.get(id) })),
+  };
+}

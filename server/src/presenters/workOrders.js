@@ -1,0 +1,76 @@
+/** Shapes work orders for the member who asked, leaving out what their role may not see. */
+import { toAmount, toCents } from "@townkeep/domain/money.js";
+import { hasPermission, isOfficeMember } from "@townkeep/domain/permissions.js";
+import omit from "lodash/omit.js";
+
+import { findAsset } from "../queries/assets.js";
+import { listWorkOrderAuditEntries } from "../queries/auditLog.js";
+import { listAllChecklistItems } from "../queries/checklistItems.js";
+import { listAllEquipmentUses } from "../queries/equipmentUses.js";
+import { listAllLinkedIssues } from "../queries/issues.js";
+import {
+  getOthersLaborCents,
+  listAllLogEntries,
+} from "../queries/logEntries.js";
+import { getMemberNames } from "../queries/members.js";
+import { listAllStatusChanges } from "../queries/statusChanges.js";
+import { presentIssue } from "./issues.js";
+
+export function presentLogEntry(viewer, entry) {
+  const canSeeLaborCost =
+    hasPermission(viewer, "viewAllLaborCosts") || entry.memberId === viewer.id;
+  return canSeeLaborCost ? entry : omit(entry, ["hourlyRate", "laborCost"]);
+}
+
+/** Adds `assignees`, and removes other people's labor from a field worker's totals, in place. */
+export function presentWorkOrders(db, viewer, workOrders) {
+  const { orgId } = viewer;
+  const names = getMemberNames(
+    db,
+    orgId,
+    workOrders.flatMap((workOrder) => workOrder.assigneeIds),
+  );
+  const hiddenCentsByOrder = hasPermission(viewer, "viewAllLaborCosts")
+    ? new Map()
+    : getOthersLaborCents(
+        db,
+        orgId,
+        workOrders.map((workOrder) => workOrder.id),
+        viewer.id,
+      );
+
+  for (const workOrder of workOrders) {
+    workOrder.assignees = workOrder.assigneeIds.map((id) => ({
+      id,
+      name: names.get(id),
+    }));
+    if (hiddenCentsByOrder.has(workOrder.id)) {
+      workOrder.costTotal = toAmount(
+        toCents(workOrder.costTotal) - hiddenCentsByOrder.get(workOrder.id),
+      );
+      workOrder.costExcludesOthersLabor = true;
+    }
+  }
+  return workOrders;
+}
+
+export function presentWorkOrderDetail(db, viewer, workOrder) {
+  const { orgId, id, assetId } = workOrder;
+  const [summary] = presentWorkOrders(db, viewer, [workOrder]);
+  return {
+    ...summary,
+    asset: assetId ? findAsset(db, orgId, assetId) : null,
+    checklist: listAllChecklistItems(db, orgId, id),
+    statusChanges: listAllStatusChanges(db, orgId, id),
+    logEntries: listAllLogEntries(db, orgId, id).map((entry) =>
+      presentLogEntry(viewer, entry),
+    ),
+    equipmentUses: listAllEquipmentUses(db, orgId, id),
+    issues: listAllLinkedIssues(db, orgId, id).map((issue) =>
+      presentIssue(viewer, issue),
+    ),
+    audit: isOfficeMember(viewer)
+      ? listWorkOrderAuditEntries(db, orgId, id)
+      : undefined,
+  };
+}

@@ -1,0 +1,136 @@
+import { selectPage } from "../db/pagination.js";
+import {
+  allocateSeq,
+  buildMatchExpression,
+  buildMatchSubquery,
+  getSeqRange,
+  indexRecord,
+} from "../db/searchIndex.js";
+import {
+  buildBoundsCondition,
+  selectClusters,
+  selectNearby,
+} from "../db/spatial.js";
+import {
+  createRowMapper,
+  getStatement,
+  insertRow,
+  updateRow,
+} from "../db/statements.js";
+
+const SELECT_ISSUE = `
+  SELECT seq, id, org_id AS orgId, category, text, photo_urls_json AS photoUrls,
+         photo_keys_json AS photoKeys, lat, lng, address, reporter_contact AS reporterContact,
+         external_id AS externalId, submitted_at AS submittedAt, state, work_order_id AS workOrderId,
+         (SELECT number FROM work_orders WHERE id = r.work_order_id) AS workOrderNumber,
+         reject_reason AS rejectReason, created_by AS createdBy,
+         (SELECT name FROM members WHERE id = r.created_by) AS createdByName, updated_at AS updatedAt
+  FROM issues r`;
+
+const mapIssue = createRowMapper({ jsonFields: ["photoUrls", "photoKeys"] });
+
+function buildIssueFilter(db, orgId, { state, q, bbox }) {
+  return {
+    conditions: [
+      "org_id = @orgId",
+      state && "state = @state",
+      bbox && buildBoundsCondition(bbox),
+      q && `+seq IN (${buildMatchSubquery("issues")})`,
+    ],
+    params: {
+      orgId,
+      state,
+      match: buildMatchExpression(q),
+      ...getSeqRange(db, orgId),
+      ...bbox,
+    },
+  };
+}
+
+function indexIssue(db, { seq, category, text, address, externalId }) {
+  indexRecord(db, "issues", seq, {
+    texts: [category, text, address, externalId],
+  });
+}
+
+export function findIssue(db, orgId, id) {
+  return mapIssue(
+    getStatement(db, `${SELECT_ISSUE} WHERE org_id = ? AND id = ?`).get(
+      orgId,
+      id,
+    ),
+  );
+}
+
+/** Newest first. */
+export function listIssues(db, orgId, query) {
+  const filter = buildIssueFilter(db, orgId, query);
+  const sortKeys = { submittedAt: "submitted_at", seq: "seq" };
+  return selectPage(
+    db,
+    {
+      select: SELECT_ISSUE,
+      ...filter,
+      sortKeys,
+      descending: true,
+      mapRow: mapIssue,
+    },
+    query,
+  );
+}
+
+export function listIssueClusters(db, orgId, query) {
+  const filter = buildIssueFilter(db, orgId, query);
+  return selectClusters(
+    db,
+    {
+      tableName: "issues",
+      from: "issues r",
+      labelColumn: "address",
+      ...filter,
+    },
+    query,
+  );
+}
+
+export function listAllLinkedIssues(db, orgId, workOrderId) {
+  const sql = `${SELECT_ISSUE} INDEXED BY issues_by_work_order WHERE org_id = ? AND work_order_id = ? ORDER BY seq`;
+  return getStatement(db, sql).all(orgId, workOrderId).map(mapIssue);
+}
+
+export function listNearbyNewIssues(db, orgId, position, radiusMeters) {
+  const query = {
+    select: SELECT_ISSUE,
+    conditions: ["org_id = @orgId", "state = 'new'"],
+    params: { orgId },
+  };
+  return selectNearby(db, query, position, radiusMeters).map(mapIssue);
+}
+
+/** The new report that follows `issue` in the inbox, wrapping around to the newest. */
+export function findNextNewIssueId(db, orgId, { submittedAt, seq }) {
+  const findNewestId = (condition) =>
+    getStatement(
+      db,
+      `SELECT id FROM issues WHERE org_id = @orgId AND state = 'new' AND ${condition}
+       ORDER BY submitted_at DESC, seq DESC LIMIT 1`,
+    )
+      .pluck()
+      .get({ orgId, submittedAt, seq });
+  return (
+    findNewestId("(submitted_at, seq) < (@submittedAt, @seq)") ??
+    findNewestId("seq <> @seq") ??
+    null
+  );
+}
+
+export function insertIssue(db, orgId, issue) {
+  const row = { ...issue, orgId, seq: allocateSeq(db, "issues", orgId).seq };
+  insertRow(db, "issues", row);
+  indexIssue(db, row);
+}
+
+export function updateIssue(db, orgId, id, changes) {
+  updateRow(db, "issues", { orgId, id }, changes);
+  indexIssue(db, findIssue(db, orgId, id));
+}

@@ -1,0 +1,106 @@
+import { selectPage } from "../db/pagination.js";
+import {
+  createRowMapper,
+  getStatement,
+  insertRow,
+  updateRow,
+} from "../db/statements.js";
+
+const SELECT_LOG_ENTRY = `
+  SELECT e.id, e.work_order_id AS workOrderId, e.member_id AS memberId, m.name AS memberName,
+         e.start_at AS start, e.end_at AS "end", e.notes, e.photo_keys_json AS photoKeys, e.lat, e.lng,
+         e.hourly_rate AS hourlyRate, e.overtime, e.overtime_multiplier AS overtimeMultiplier,
+         e.labor_cents / 100.0 AS laborCost, e.materials_json AS materials,
+         e.materials_cents / 100.0 AS materialsCost, e.saved_at AS savedAt,
+         e.created_by AS createdBy, e.created_at AS createdAt, e.updated_at AS updatedAt
+  FROM log_entries e CROSS JOIN members m ON m.id = e.member_id`;
+
+const UNPRICED_CONDITION = `e.org_id = ? AND e.member_id = ? AND e.hourly_rate = 0
+  AND (SELECT invoice_id FROM work_orders WHERE id = e.work_order_id) IS NULL`;
+
+const mapLogEntry = createRowMapper({
+  jsonFields: ["photoKeys", "materials"],
+  booleanFields: ["overtime"],
+});
+
+function toRow({ start, end, ...fields }) {
+  return { ...fields, startAt: start, endAt: end };
+}
+
+export function findLogEntry(db, orgId, id) {
+  return mapLogEntry(
+    getStatement(db, `${SELECT_LOG_ENTRY} WHERE e.org_id = ? AND e.id = ?`).get(
+      orgId,
+      id,
+    ),
+  );
+}
+
+export function listAllLogEntries(db, orgId, workOrderId) {
+  const sql = `${SELECT_LOG_ENTRY} WHERE e.org_id = ? AND e.work_order_id = ? ORDER BY e.start_at, e.seq`;
+  return getStatement(db, sql).all(orgId, workOrderId).map(mapLogEntry);
+}
+
+export function listLogEntries(db, orgId, { workOrderId, ...page }) {
+  return selectPage(
+    db,
+    {
+      select: SELECT_LOG_ENTRY,
+      conditions: ["e.org_id = @orgId", "e.work_order_id = @workOrderId"],
+      params: { orgId, workOrderId },
+      sortKeys: { start: "e.start_at", id: "e.id" },
+      mapRow: mapLogEntry,
+    },
+    page,
+  );
+}
+
+export function hasLogEntry(db, orgId, workOrderId) {
+  const sql =
+    "SELECT 1 FROM log_entries WHERE org_id = ? AND work_order_id = ?";
+  return Boolean(getStatement(db, sql).get(orgId, workOrderId));
+}
+
+/** The member's entries that were logged without a rate and are not invoiced. */
+export function listUnpricedLogEntries(db, orgId, memberId) {
+  return getStatement(db, `${SELECT_LOG_ENTRY} WHERE ${UNPRICED_CONDITION}`)
+    .all(orgId, memberId)
+    .map(mapLogEntry);
+}
+
+export function countUnpricedLogEntries(db, orgId, memberId) {
+  return getStatement(
+    db,
+    `SELECT count(*) FROM log_entries e WHERE ${UNPRICED_CONDITION}`,
+  )
+    .pluck()
+    .get(orgId, memberId);
+}
+
+/** Maps each order that has labor by anyone but `memberId` to that labor's cost in cents. */
+export function getOthersLaborCents(db, orgId, workOrderIds, memberId) {
+  const rows = getStatement(
+    db,
+    `SELECT e.work_order_id, sum(e.labor_cents)
+     FROM json_each(?) ids CROSS JOIN log_entries e ON e.work_order_id = ids.value
+     WHERE e.org_id = ? AND e.member_id <> ? GROUP BY e.work_order_id`,
+  )
+    .raw()
+    .all(JSON.stringify(workOrderIds), orgId, memberId);
+  return new Map(rows);
+}
+
+export function insertLogEntry(db, orgId, entry) {
+  insertRow(db, "log_entries", toRow({ ...entry, orgId }));
+}
+
+export function updateLogEntry(db, orgId, id, changes) {
+  updateRow(db, "log_entries", { orgId, id }, toRow(changes));
+}
+
+export function deleteLogEntryRow(db, orgId, id) {
+  getStatement(db, "DELETE FROM log_entries WHERE org_id = ? AND id = ?").run(
+    orgId,
+    id,
+  );
+}

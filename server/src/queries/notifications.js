@@ -1,0 +1,42 @@
+import { selectPage } from "../db/pagination.js";
+import { getStatement, insertRow } from "../db/statements.js";
+
+const MAX_UNREAD_COUNT = 1000;
+
+/** Newest first. */
+export function listNotifications(db, orgId, memberId, page) {
+  return selectPage(
+    db,
+    {
+      select: `SELECT n.seq, n.id, n.kind, n.work_order_id AS workOrderId, n.work_order_number AS workOrderNumber,
+                      n.work_order_title AS workOrderTitle, m.name AS actorName,
+                      n.created_at AS createdAt, n.read_at AS readAt
+               FROM notifications n LEFT JOIN members m ON m.id = n.actor_id`,
+      conditions: ["n.org_id = @orgId", "n.member_id = @memberId"],
+      params: { orgId, memberId },
+      sortKeys: { seq: "n.seq" },
+      descending: true,
+    },
+    page,
+  );
+}
+
+export function countUnreadNotifications(db, orgId, memberId) {
+  const sql = `SELECT count(*) FROM (
+    SELECT 1 FROM notifications WHERE org_id = ? AND member_id = ? AND read_at IS NULL LIMIT ${MAX_UNREAD_COUNT})`;
+  return getStatement(db, sql).pluck().get(orgId, memberId);
+}
+
+export function insertNotification(db, orgId, notification) {
+  insertRow(db, "notifications", { ...notification, orgId });
+}
+
+/** Without `ids`, marks all of the member's notifications. */
+export function markNotificationsRead(db, orgId, memberId, { ids, now }) {
+  getStatement(
+    db,
+    `UPDATE notifications SET read_at = @now
+     WHERE org_id = @orgId AND member_id = @memberId AND read_at IS NULL
+       AND (@idsJson IS NULL OR id IN (SELECT value FROM json_each(@idsJson)))`,
+  ).run({ orgId, memberId, now, idsJson: ids ? JSON.stringify(ids) : null });
+}

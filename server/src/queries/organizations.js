@@ -1,0 +1,50 @@
+import { createRowMapper, getStatement, insertRow } from "../db/statements.js";
+
+const mapOrganization = createRowMapper({ booleanFields: ["notifyReporters"] });
+
+export function findOrganization(db, orgId) {
+  const row = getStatement(
+    db,
+    `SELECT id, name, currency, tax_rate_pct AS taxRatePct, time_zone AS timeZone,
+            overtime_multiplier AS overtimeMultiplier, next_invoice_no AS nextInvoiceNo, address,
+            payment_instructions AS paymentInstructions, notify_reporters AS notifyReporters,
+            created_at AS createdAt, updated_at AS updatedAt
+     FROM organizations WHERE id = ?`,
+  ).get(orgId);
+  return mapOrganization(row);
+}
+
+export function hasAnyOrganization(db) {
+  return Boolean(getStatement(db, "SELECT 1 FROM organizations LIMIT 1").get());
+}
+
+export function insertOrganization(db, organization) {
+  insertRow(db, "organizations", organization);
+}
+
+export function updateOrganization(db, organization) {
+  getStatement(
+    db,
+    `UPDATE organizations
+     SET name = @name, currency = @currency, tax_rate_pct = @taxRatePct, time_zone = @timeZone,
+         overtime_multiplier = @overtimeMultiplier, next_invoice_no = @nextInvoiceNo, address = @address,
+         payment_instructions = @paymentInstructions, notify_reporters = @notifyReporters,
+         updated_at = @updatedAt
+     WHERE id = @id`,
+  ).run({
+    ...organization,
+    notifyReporters: Number(organization.notifyReporters),
+  });
+}
+
+export function hasRecordedCost(db, orgId) {
+  const sql = `SELECT EXISTS (SELECT 1 FROM work_orders WHERE org_id = @orgId AND cost_total_cents > 0)
+                   OR EXISTS (SELECT 1 FROM invoices WHERE org_id = @orgId)`;
+  return Boolean(getStatement(db, sql).pluck().get({ orgId }));
+}
+
+export function hasOtherStaffOrWork(db, orgId, memberId) {
+  const sql = `SELECT EXISTS (SELECT 1 FROM members WHERE org_id = @orgId AND id <> @memberId)
+                   OR EXISTS (SELECT 1 FROM work_orders WHERE org_id = @orgId)`;
+  return Boolean(getStatement(db, sql).pluck().get({ orgId, memberId }));
+}

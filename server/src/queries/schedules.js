@@ -1,0 +1,60 @@
+import { selectPage } from "../db/pagination.js";
+import {
+  createRowMapper,
+  getStatement,
+  insertRow,
+  updateRow,
+} from "../db/statements.js";
+
+const SELECT_SCHEDULE = `
+  SELECT id, org_id AS orgId, title, description, category, priority, lat, lng, address,
+         asset_ids_json AS assetIds, assignee_ids_json AS assigneeIds, checklist_json AS checklist,
+         every_json AS every, months_json AS months, first_due_date AS firstDueDate,
+         lead_days AS leadDays, paused, last_due_date AS lastDueDate,
+         created_by AS createdBy, created_at AS createdAt, updated_at AS updatedAt
+  FROM schedules`;
+
+const mapSchedule = createRowMapper({
+  jsonFields: ["assetIds", "assigneeIds", "checklist", "every", "months"],
+  booleanFields: ["paused"],
+});
+
+export function findSchedule(db, orgId, id) {
+  return mapSchedule(
+    getStatement(db, `${SELECT_SCHEDULE} WHERE org_id = ? AND id = ?`).get(
+      orgId,
+      id,
+    ),
+  );
+}
+
+export function listSchedules(db, orgId, page) {
+  const sortKeys = { title: "title", id: "id" };
+  const conditions = ["org_id = @orgId"];
+  return selectPage(
+    db,
+    {
+      select: SELECT_SCHEDULE,
+      conditions,
+      params: { orgId },
+      sortKeys,
+      mapRow: mapSchedule,
+    },
+    page,
+  );
+}
+
+/** Unscoped: the scheduler serves every organization. */
+export function listAllActiveSchedules(db) {
+  return getStatement(db, `${SELECT_SCHEDULE} WHERE NOT paused`)
+    .all()
+    .map(mapSchedule);
+}
+
+export function insertSchedule(db, orgId, schedule) {
+  insertRow(db, "schedules", { ...schedule, orgId });
+}
+
+export function updateSchedule(db, orgId, id, changes) {
+  updateRow(db, "schedules", { orgId, id }, changes);
+}

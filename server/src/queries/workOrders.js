@@ -1,0 +1,97 @@
+import { selectPage } from "../db/pagination.js";
+import { allocateSeq, indexRecord } from "../db/searchIndex.js";
+import { selectClusters, selectNearby } from "../db/spatial.js";
+import {
+  createRowMapper,
+  getStatement,
+  insertRow,
+  updateRow,
+} from "../db/statements.js";
+import { buildWorkOrderFilter, getSearchTags } from "./workOrderFilter.js";
+
+const WORK_ORDER_COLUMNS = `
+  r.seq, r.id, r.org_id AS orgId, r.number, r.title, r.description, r.category, r.priority, r.status,
+  r.lat, r.lng, r.address, r.asset_id AS assetId, r.assignee_ids_json AS assigneeIds,
+  r.due_date AS dueDate, r.source_issue_id AS sourceIssueId, r.schedule_id AS scheduleId,
+  r.invoice_id AS invoiceId, r.cost_total_cents / 100.0 AS costTotal, r.finished_at AS finishedAt,
+  r.created_by AS createdBy, r.created_at AS createdAt, r.updated_at AS updatedAt`;
+
+const mapWorkOrder = createRowMapper({ jsonFields: ["assigneeIds"] });
+
+function reindexWorkOrder(db, orgId, id) {
+  const workOrder = findWorkOrder(db, orgId, id);
+  const { seq, number, title, description, address } = workOrder;
+  indexRecord(db, "work_orders", seq, {
+    texts: [number, title, description, address],
+    tags: getSearchTags(workOrder),
+  });
+  return workOrder;
+}
+
+export function findWorkOrder(db, orgId, id) {
+  const sql = `SELECT ${WORK_ORDER_COLUMNS} FROM work_orders r WHERE r.org_id = ? AND r.id = ?`;
+  return mapWorkOrder(getStatement(db, sql).get(orgId, id));
+}
+
+/** `query.now` dates the `overdue` filter. */
+export function listWorkOrders(db, orgId, query) {
+  const { from, sortKeys, descending, conditions, params } =
+    buildWorkOrderFilter(db, orgId, query);
+  const sortColumn = sortKeys.priorityKey
+    ? `, ${sortKeys.priorityKey} AS priorityKey`
+    : "";
+  const select = `SELECT ${WORK_ORDER_COLUMNS} ${sortColumn} FROM ${from}`;
+  return selectPage(
+    db,
+    { select, conditions, params, sortKeys, descending, mapRow: mapWorkOrder },
+    query,
+  );
+}
+
+export function listWorkOrderClusters(db, orgId, query) {
+  const filter = buildWorkOrderFilter(db, orgId, query);
+  return selectClusters(
+    db,
+    { tableName: "work_orders", labelColumn: "title", ...filter },
+    query,
+  );
+}
+
+export function listNearbyUnfinishedOrders(db, orgId, position, radiusMeters) {
+  const select = `SELECT id, number, title, category, status, lat, lng
+                  FROM work_orders INDEXED BY unfinished_orders_by_position`;
+  const conditions = ["org_id = @orgId", "finished_at IS NULL"];
+  return selectNearby(
+    db,
+    { select, conditions, params: { orgId } },
+    position,
+    radiusMeters,
+  );
+}
+
+/** Gives the order the organization's next number and returns the stored record. */
+export function insertWorkOrder(db, orgId, workOrder) {
+  const { seq, ordinal } = allocateSeq(db, "work_orders", orgId);
+  insertRow(db, "work_orders", { ...workOrder, orgId, seq, number: ordinal });
+  return reindexWorkOrder(db, orgId, workOrder.id);
+}
+
+/** Returns the stored record. */
+export function updateWorkOrder(db, orgId, id, changes) {
+  updateRow(db, "work_orders", { orgId, id }, changes);
+  return reindexWorkOrder(db, orgId, id);
+}
+
+/** Sets the order's total to the sum of its entries and uses, and returns it in cents. */
+export function recalculateCostTotal(db, orgId, id, now) {
+  return getStatement(
+    db,
+    `UPDATE work_orders
+     SET updated_at = @now, cost_total_cents =
+       (SELECT coalesce(sum(labor_cents + materials_cents), 0) FROM log_entries WHERE work_order_id = @id)
+       + (SELECT coalesce(sum(cost_cents), 0) FROM equipment_uses WHERE work_order_id = @id)
+     WHERE org_id = @orgId AND id = @id RETURNING cost_total_cents`,
+  )
+    .pluck()
+    .get({ orgId, id, now });
+}

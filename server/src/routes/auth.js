@@ -1,0 +1,116 @@
+import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
+import {
+  changePasswordSchema,
+  forgotPasswordSchema,
+  loginSchema,
+  registerSchema,
+  resetPasswordSchema,
+} from "@townkeep/domain/schemas/accounts.js";
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import { Router } from "express";
+
+import {
+  limitFailedPasswordChanges,
+  limitFailedSignIns,
+  limitResetMails,
+  limitSignUps,
+} from "../middleware/rateLimits.js";
+import { requireSession } from "../middleware/session.js";
+import {
+  registerAccount,
+  replacePassword,
+  requestPasswordReset,
+  resetPassword,
+  signInVerifiedAccount,
+} from "../operations/accounts.js";
+import { assertMailAvailable } from "../operations/mail.js";
+import { requireCodeSubjectId } from "../operations/oneTimeCodes.js";
+import { findAccount, findAccountByEmail } from "../queries/accounts.js";
+import { deleteSession } from "../queries/sessions.js";
+import { hashPassword, verifyPassword } from "../utils/passwords.js";
+
+export function createAuthRouter(context) {
+  const { db, log, runTransaction } = context;
+  const router = Router();
+
+  function requireMail(req, res, next) {
+    assertMailAvailable(context);
+    next();
+  }
+
+  router.post("/register", limitSignUps(), async (req, res) => {
+    const { password, ...details } = parseInput(registerSchema, req.body);
+    const passwordHash = await hashPassword(password);
+    res
+      .status(201)
+      .json(
+        await runTransaction(() =>
+          registerAccount(context, { ...details, passwordHash }),
+        ),
+      );
+  });
+
+  router.post("/login", limitFailedSignIns(), async (req, res) => {
+    const { email, password } = parseInput(loginSchema, req.body);
+    const account = findAccountByEmail(db, email);
+    res.locals.isWrongPassword = !(await verifyPassword(account, password));
+    if (res.locals.isWrongPassword) throw new ApiError("bad_credentials");
+    res.json(
+      await runTransaction(() => signInVerifiedAccount(context, account)),
+    );
+  });
+
+  router.post("/logout", requireSession(context), async (req, res) => {
+    await runTransaction(() => deleteSession(db, req.session.tokenHash));
+    res.status(204).end();
+  });
+
+  router.post("/forgot", requireMail, limitResetMails(), (req, res) => {
+    const { email } = parseInput(forgotPasswordSchema, req.body);
+    // The write starts after the response, so that timing does not reveal whether the account exists.
+    res.once("close", () =>
+      runTransaction(() => requestPasswordReset(context, email)).catch(
+        (error) => log.error({ err: error }, "Queueing a reset mail failed"),
+      ),
+    );
+    res.status(202).json({});
+  });
+
+  router.post("/reset", async (req, res) => {
+    const { code, password } = parseInput(resetPasswordSchema, req.body);
+    // Checked before hashing too, so that a wrong code costs no Argon2 run.
+    requireCodeSubjectId(context, "reset", code);
+    const passwordHash = await hashPassword(password);
+    await runTransaction(() => resetPassword(context, { code, passwordHash }));
+    res.status(204).end();
+  });
+
+  router.post(
+    "/password",
+    requireSession(context),
+    limitFailedPasswordChanges(),
+    async (req, res) => {
+      const { currentPassword, password } = parseInput(
+        changePasswordSchema,
+        req.body,
+      );
+      const { accountId, tokenHash } = req.session;
+      res.locals.isWrongPassword = !(await verifyPassword(
+        findAccount(db, accountId),
+        currentPassword,
+      ));
+      if (res.locals.isWrongPassword)
+        throw createFieldError(
+          "currentPassword",
+          "That is not your current password.",
+        );
+      const passwordHash = await hashPassword(password);
+      await runTransaction(() =>
+        replacePassword(context, accountId, passwordHash, tokenHash),
+      );
+      res.status(204).end();
+    },
+  );
+
+  return router;
+}

@@ -1,0 +1,74 @@
+import { assertPermission } from "@townkeep/domain/permissions.js";
+import {
+  createEquipmentUseSchema,
+  equipmentUseListQuerySchema,
+  overlapQuerySchema,
+  patchEquipmentUseSchema,
+} from "@townkeep/domain/schemas/equipmentUses.js";
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import { Router } from "express";
+
+import {
+  createEquipmentUse,
+  deleteEquipmentUse,
+  patchEquipmentUse,
+} from "../operations/equipmentUses.js";
+import { requireWorkOrder } from "../operations/workOrderAccess.js";
+import {
+  listEquipmentUses,
+  listOverlappingSpans,
+} from "../queries/equipmentUses.js";
+import { sendCreateResult } from "../utils/responses.js";
+
+export function createEquipmentUsesRouter(context) {
+  const { db, runTransaction } = context;
+  const router = Router();
+
+  router.get("/", (req, res) => {
+    const query = parseInput(equipmentUseListQuerySchema, req.query);
+    if (query.workOrderId) {
+      requireWorkOrder(context, req.member, query.workOrderId);
+    } else {
+      assertPermission(req.member, "manageEquipment");
+    }
+    res.json(listEquipmentUses(db, req.member.orgId, query));
+  });
+
+  router.get("/overlaps", (req, res) => {
+    res.json({
+      items: listOverlappingSpans(
+        db,
+        req.member.orgId,
+        parseInput(overlapQuerySchema, req.query),
+      ),
+    });
+  });
+
+  router.post("/", async (req, res) => {
+    const input = parseInput(createEquipmentUseSchema, req.body);
+    sendCreateResult(
+      res,
+      await runTransaction(() =>
+        createEquipmentUse(context, req.member, input),
+      ),
+    );
+  });
+
+  router.patch("/:id", async (req, res) => {
+    const patch = parseInput(patchEquipmentUseSchema, req.body);
+    res.json(
+      await runTransaction(() =>
+        patchEquipmentUse(context, req.member, req.params.id, patch),
+      ),
+    );
+  });
+
+  router.delete("/:id", async (req, res) => {
+    await runTransaction(() =>
+      deleteEquipmentUse(context, req.member, req.params.id),
+    );
+    res.status(204).end();
+  });
+
+  return router;
+}

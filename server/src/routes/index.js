@@ -1,0 +1,77 @@
+import {
+  MAX_INVOICE_JSON_BYTES,
+  MAX_JSON_BYTES,
+} from "@townkeep/domain/limits.js";
+
+import { parseJsonBody } from "../middleware/requestBody.js";
+import { requireMembership, requireSession } from "../middleware/session.js";
+import { createAssetsRouter } from "./assets.js";
+import { createAuthRouter } from "./auth.js";
+import { createChecklistItemsRouter } from "./checklistItems.js";
+import { createConfigRouter } from "./config.js";
+import { createDashboardRouter } from "./dashboard.js";
+import { createEquipmentRouter } from "./equipment.js";
+import { createEquipmentUsesRouter } from "./equipmentUses.js";
+import { createExportsRouter } from "./exports.js";
+import { createHealthRouter } from "./health.js";
+import { createImportsRouter } from "./imports.js";
+import { createInvitesRouter } from "./invites.js";
+import { createInvoicesRouter } from "./invoices.js";
+import { createIssuesRouter } from "./issues.js";
+import { createLogEntriesRouter } from "./logEntries.js";
+import { createMaterialsRouter } from "./materials.js";
+import { createMeRouter } from "./me.js";
+import { createMediaRouter } from "./media.js";
+import { createMembersRouter } from "./members.js";
+import { createNotificationsRouter } from "./notifications.js";
+import { createOpen311Router } from "./open311.js";
+import { createOrganizationsRouter } from "./organizations.js";
+import { createPairingsRouter } from "./pairings.js";
+import { createReportCsvRouter, createReportsRouter } from "./reports.js";
+import { createSavedReportsRouter } from "./savedReports.js";
+import { createSchedulesRouter } from "./schedules.js";
+import { createStatusChangesRouter } from "./statusChanges.js";
+import { createWorkOrdersRouter } from "./workOrders.js";
+
+/** Every API router as `[path, middleware, router]`. A body is parsed only after authentication. */
+export function createApiRouters(context) {
+  const anyone = [parseJsonBody(MAX_JSON_BYTES)];
+  const signedIn = [requireSession(context), ...anyone];
+  const authenticateMember = [requireSession(context), requireMembership];
+  const members = [...authenticateMember, ...anyone];
+
+  return [
+    ["/healthz", [], createHealthRouter(context)],
+    ["/work-orders", members, createWorkOrdersRouter(context)],
+    ["/status-changes", members, createStatusChangesRouter(context)],
+    ["/log-entries", members, createLogEntriesRouter(context)],
+    ["/equipment-uses", members, createEquipmentUsesRouter(context)],
+    ["/checklist-items", members, createChecklistItemsRouter(context)],
+    ["/materials", members, createMaterialsRouter(context)],
+    ["/media", authenticateMember, createMediaRouter(context)],
+    ["/dashboard", members, createDashboardRouter(context)],
+    ["/notifications", members, createNotificationsRouter(context)],
+    ["/issues", members, createIssuesRouter(context)],
+    ["/schedules", members, createSchedulesRouter(context)],
+    ["/assets", members, createAssetsRouter(context)],
+    ["/equipment", members, createEquipmentRouter(context)],
+    ["/members", members, createMembersRouter(context)],
+    ["/me", members, createMeRouter(context)],
+    [
+      "/invoices",
+      [...authenticateMember, parseJsonBody(MAX_INVOICE_JSON_BYTES)],
+      createInvoicesRouter(context),
+    ],
+    ["/reports", members, createReportsRouter(context)],
+    ["/reports.csv", members, createReportCsvRouter(context)],
+    ["/saved-reports", members, createSavedReportsRouter(context)],
+    ["/imports", authenticateMember, createImportsRouter(context)],
+    ["/export", authenticateMember, createExportsRouter(context)],
+    ["/pairings", members, createPairingsRouter(context)],
+    ["/open311", [], createOpen311Router(context)],
+    ["/organizations", signedIn, createOrganizationsRouter(context)],
+    ["/invites", anyone, createInvitesRouter(context)],
+    ["/auth", anyone, createAuthRouter(context)],
+    ["/config", [], createConfigRouter(context)],
+  ];
+}

@@ -1,0 +1,116 @@
+import { requireRecord } from "@townkeep/domain/errors.js";
+import {
+  convertIssueSchema,
+  createIssueSchema,
+  duplicateIssueSchema,
+  issueListQuerySchema,
+  issueMapQuerySchema,
+  patchIssueSchema,
+  rejectIssueSchema,
+} from "@townkeep/domain/schemas/issues.js";
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import { Router } from "express";
+
+import { requirePermission } from "../middleware/requirePermission.js";
+import { addIssuePhotos, createIssue } from "../operations/issues.js";
+import {
+  convertIssue,
+  markIssueDuplicate,
+  rejectIssue,
+  restoreIssue,
+} from "../operations/triage.js";
+import { presentIssue, presentIssueDetail } from "../presenters/issues.js";
+import { presentWorkOrderDetail } from "../presenters/workOrders.js";
+import { findIssue, listIssues } from "../queries/issues.js";
+import { LIST_CLUSTERS_TASK } from "../tasks/listClusters.js";
+import { sendCreateResult } from "../utils/responses.js";
+
+export function createIssuesRouter(context) {
+  const { db, runTransaction, taskRunner } = context;
+  const router = Router();
+  const requireOffice = requirePermission("triageIssues");
+
+  router.post("/", async (req, res) => {
+    const input = parseInput(createIssueSchema, req.body);
+    const result = await runTransaction(() =>
+      createIssue(context, req.member, input),
+    );
+    sendCreateResult(res, result, (issue) => presentIssue(req.member, issue));
+  });
+
+  router.patch("/:id", async (req, res) => {
+    const { addPhotoKeys } = parseInput(patchIssueSchema, req.body);
+    const issue = await runTransaction(() =>
+      addIssuePhotos(context, req.member, req.params.id, addPhotoKeys),
+    );
+    res.json(presentIssue(req.member, issue));
+  });
+
+  router.get("/", requireOffice, (req, res) => {
+    res.json(
+      listIssues(
+        db,
+        req.member.orgId,
+        parseInput(issueListQuerySchema, req.query),
+      ),
+    );
+  });
+
+  router.get("/map", requireOffice, async (req, res) => {
+    const query = parseInput(issueMapQuerySchema, req.query);
+    res.json(
+      await taskRunner.runTask(LIST_CLUSTERS_TASK, {
+        layer: "issues",
+        orgId: req.member.orgId,
+        query,
+      }),
+    );
+  });
+
+  router.get("/:id", requireOffice, (req, res) => {
+    res.json(
+      presentIssueDetail(
+        db,
+        requireRecord(findIssue(db, req.member.orgId, req.params.id)),
+      ),
+    );
+  });
+
+  router.post("/:id/convert", requireOffice, async (req, res) => {
+    const input = parseInput(convertIssueSchema, req.body);
+    const result = await runTransaction(() =>
+      convertIssue(context, req.member, req.params.id, input),
+    );
+    sendCreateResult(res, result, (workOrder) =>
+      presentWorkOrderDetail(db, req.member, workOrder),
+    );
+  });
+
+  router.post("/:id/duplicate", requireOffice, async (req, res) => {
+    const input = parseInput(duplicateIssueSchema, req.body);
+    res.json(
+      await runTransaction(() =>
+        markIssueDuplicate(context, req.member, req.params.id, input),
+      ),
+    );
+  });
+
+  router.post("/:id/reject", requireOffice, async (req, res) => {
+    const input = parseInput(rejectIssueSchema, req.body);
+    res.json(
+      await runTransaction(() =>
+        rejectIssue(context, req.member, req.params.id, input),
+      ),
+    );
+  });
+
+  router.post("/:id/restore", requireOffice, async (req, res) => {
+    res.json(
+      await runTransaction(() =>
+        restoreIssue(context, req.member, req.params.id),
+      ),
+    );
+  });
+
+  return router;
+}

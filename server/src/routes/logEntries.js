@@ -1,0 +1,59 @@
+import {
+  createLogEntrySchema,
+  patchLogEntrySchema,
+} from "@townkeep/domain/schemas/logEntries.js";
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import { workOrderChildListQuerySchema } from "@townkeep/domain/schemas/workOrders.js";
+import { Router } from "express";
+
+import {
+  createLogEntry,
+  deleteLogEntry,
+  patchLogEntry,
+} from "../operations/logEntries.js";
+import { requireWorkOrder } from "../operations/workOrderAccess.js";
+import { presentLogEntry } from "../presenters/workOrders.js";
+import { listLogEntries } from "../queries/logEntries.js";
+import { sendCreateResult } from "../utils/responses.js";
+
+export function createLogEntriesRouter(context) {
+  const { db, runTransaction } = context;
+  const router = Router();
+
+  router.get("/", (req, res) => {
+    const query = parseInput(workOrderChildListQuerySchema, req.query);
+    requireWorkOrder(context, req.member, query.workOrderId);
+    const { items, nextCursor } = listLogEntries(db, req.member.orgId, query);
+    res.json({
+      items: items.map((entry) => presentLogEntry(req.member, entry)),
+      nextCursor,
+    });
+  });
+
+  router.post("/", async (req, res) => {
+    const input = parseInput(createLogEntrySchema, req.body);
+    const result = await runTransaction(() =>
+      createLogEntry(context, req.member, input),
+    );
+    sendCreateResult(res, result, (entry) =>
+      presentLogEntry(req.member, entry),
+    );
+  });
+
+  router.patch("/:id", async (req, res) => {
+    const patch = parseInput(patchLogEntrySchema, req.body);
+    const entry = await runTransaction(() =>
+      patchLogEntry(context, req.member, req.params.id, patch),
+    );
+    res.json(presentLogEntry(req.member, entry));
+  });
+
+  router.delete("/:id", async (req, res) => {
+    await runTransaction(() =>
+      deleteLogEntry(context, req.member, req.params.id),
+    );
+    res.status(204).end();
+  });
+
+  return router;
+}

@@ -1,0 +1,65 @@
+import { requireRecord } from "@townkeep/domain/errors.js";
+import { assertPermission } from "@townkeep/domain/permissions.js";
+import {
+  createMemberSchema,
+  memberListQuerySchema,
+  patchMemberSchema,
+} from "@townkeep/domain/schemas/members.js";
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import { Router } from "express";
+
+import { requirePermission } from "../middleware/requirePermission.js";
+import { createMember, patchMember } from "../operations/members.js";
+import { countUnpricedLogEntries } from "../queries/logEntries.js";
+import { findMember, listMembers } from "../queries/members.js";
+import { sendCreateResult } from "../utils/responses.js";
+
+function requireSelfOrOffice(req, res, next) {
+  if (req.params.id !== req.member.id)
+    assertPermission(req.member, "manageFieldStaff");
+  next();
+}
+
+export function createMembersRouter(context) {
+  const { db, runTransaction } = context;
+  const router = Router();
+
+  router.get("/", requirePermission("manageFieldStaff"), (req, res) => {
+    res.json(
+      listMembers(
+        db,
+        req.member.orgId,
+        parseInput(memberListQuerySchema, req.query),
+      ),
+    );
+  });
+
+  router.get("/:id", requireSelfOrOffice, (req, res) => {
+    const member = requireRecord(
+      findMember(db, req.member.orgId, req.params.id),
+    );
+    res.json({
+      ...member,
+      unpricedWorkCount: countUnpricedLogEntries(db, member.orgId, member.id),
+    });
+  });
+
+  router.post("/", requirePermission("manageFieldStaff"), async (req, res) => {
+    const input = parseInput(createMemberSchema, req.body);
+    sendCreateResult(
+      res,
+      await runTransaction(() => createMember(context, req.member, input)),
+    );
+  });
+
+  router.patch("/:id", requireSelfOrOffice, async (req, res) => {
+    const patch = parseInput(patchMemberSchema, req.body);
+    res.json(
+      await runTransaction(() =>
+        patchMember(context, req.member, req.params.id, patch),
+      ),
+    );
+  });
+
+  return router;
+}

@@ -1,0 +1,96 @@
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import {
+  assignWorkOrdersSchema,
+  createWorkOrderSchema,
+  patchWorkOrderSchema,
+  workOrderListQuerySchema,
+  workOrderMapQuerySchema,
+} from "@townkeep/domain/schemas/workOrders.js";
+import { Router } from "express";
+
+import { requirePermission } from "../middleware/requirePermission.js";
+import {
+  requireWorkOrder,
+  scopeWorkOrderQuery,
+} from "../operations/workOrderAccess.js";
+import {
+  assignWorkOrders,
+  createWorkOrder,
+  patchWorkOrder,
+} from "../operations/workOrders.js";
+import {
+  presentWorkOrderDetail,
+  presentWorkOrders,
+} from "../presenters/workOrders.js";
+import { listWorkOrders } from "../queries/workOrders.js";
+import { LIST_CLUSTERS_TASK } from "../tasks/listClusters.js";
+import { sendCreateResult } from "../utils/responses.js";
+
+export function createWorkOrdersRouter(context) {
+  const { db, runTransaction, taskRunner } = context;
+  const router = Router();
+  const requireOffice = requirePermission("manageWorkOrders");
+
+  router.get("/", (req, res) => {
+    const query = scopeWorkOrderQuery(
+      context,
+      req.member,
+      parseInput(workOrderListQuerySchema, req.query),
+    );
+    const { items, nextCursor } = listWorkOrders(db, req.member.orgId, query);
+    res.json({ items: presentWorkOrders(db, req.member, items), nextCursor });
+  });
+
+  router.get("/map", async (req, res) => {
+    const query = scopeWorkOrderQuery(
+      context,
+      req.member,
+      parseInput(workOrderMapQuerySchema, req.query),
+    );
+    res.json(
+      await taskRunner.runTask(LIST_CLUSTERS_TASK, {
+        layer: "workOrders",
+        orgId: req.member.orgId,
+        query,
+      }),
+    );
+  });
+
+  router.get("/:id", (req, res) => {
+    res.json(
+      presentWorkOrderDetail(
+        db,
+        req.member,
+        requireWorkOrder(context, req.member, req.params.id),
+      ),
+    );
+  });
+
+  router.post("/", requireOffice, async (req, res) => {
+    const input = parseInput(createWorkOrderSchema, req.body);
+    const result = await runTransaction(() =>
+      createWorkOrder(context, req.member, input),
+    );
+    sendCreateResult(res, result, (workOrder) =>
+      presentWorkOrderDetail(db, req.member, workOrder),
+    );
+  });
+
+  router.post("/assign", requireOffice, async (req, res) => {
+    const input = parseInput(assignWorkOrdersSchema, req.body);
+    const workOrders = await runTransaction(() =>
+      assignWorkOrders(context, req.member, input),
+    );
+    res.json({ items: presentWorkOrders(db, req.member, workOrders) });
+  });
+
+  router.patch("/:id", requireOffice, async (req, res) => {
+    const patch = parseInput(patchWorkOrderSchema, req.body);
+    const workOrder = await runTransaction(() =>
+      patchWorkOrder(context, req.member, req.params.id, patch),
+    );
+    res.json(presentWorkOrderDetail(db, req.member, workOrder));
+  });
+
+  return router;
+}

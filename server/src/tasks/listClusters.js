@@ -1,0 +1,15 @@
+import { listAssetClusters } from "../queries/assets.js";
+import { listIssueClusters } from "../queries/issues.js";
+import { listWorkOrderClusters } from "../queries/workOrders.js";
+
+const QUERIES_BY_LAYER = {
+  assets: listAssetClusters,
+  issues: listIssueClusters,
+  workOrders: listWorkOrderClusters,
+};
+
+export const LIST_CLUSTERS_TASK = import.meta.url;
+
+export default function listClusters(db, { layer, orgId, query }) {
+  return QUERIES_BY_LAYER[layer](db, orgId, query);
+}
