@@ -1,0 +1,92 @@
+import { useEffect, useState } from "react";
+import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
+import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
+import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
+import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
+import Ionicons from "@expo/vector-icons/Ionicons";
+import { QueryClientProvider } from "@tanstack/react-query";
+import { useFonts } from "expo-font";
+import {
+  hide as hideSplashScreen,
+  preventAutoHideAsync,
+} from "expo-splash-screen";
+import { StatusBar } from "expo-status-bar";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { enableScreens } from "react-native-screens";
+import { useStore } from "zustand";
+
+import ErrorBoundary from "./src/components/layout/ErrorBoundary";
+import FeedbackHost from "./src/components/layout/FeedbackHost";
+import MessagePage from "./src/components/layout/MessagePage";
+import SessionNavigator from "./src/navigation/SessionNavigator";
+import { RuntimeContext } from "./src/services/RuntimeContext";
+import { startBackgroundSync } from "./src/store/backgroundSync";
+import { createRuntime } from "./src/store/createRuntime";
+
+const FONTS = {
+  Inter_500Medium,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  Inter_800ExtraBold,
+  ...Ionicons.font,
+};
+
+preventAutoHideAsync();
+// Off by default in browsers, where hidden screens would then keep taking keyboard focus.
+enableScreens(true);
+
+async function restoreDeviceState({ services, clock, session }) {
+  if (services.unsupportedReason) throw new Error(services.unsupportedReason);
+  await Promise.all([clock.restore(), session.restore()]);
+}
+
+/** The whole app. The entry point hands in `services` (see src/services/RuntimeContext.js). */
+export default function App({ services }) {
+  const [runtime] = useState(() => createRuntime(services));
+  const [restoration, setRestoration] = useState(null);
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const sessionKey = useStore(
+    runtime.session.store,
+    ({ token, member }) => token && `${token}:${member?.id}`,
+  );
+  const isReady =
+    Boolean(restoration) && (areFontsLoaded || Boolean(fontError));
+
+  useEffect(() => {
+    restoreDeviceState(runtime).then(
+      () => setRestoration({}),
+      (error) => setRestoration({ error }),
+    );
+  }, [runtime]);
+
+  useEffect(
+    () => (sessionKey ? startBackgroundSync(runtime) : undefined),
+    [runtime, sessionKey],
+  );
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
+  if (restoration.error)
+    return (
+      <MessagePage
+        title="Townkeep could not start"
+        message={restoration.error.message}
+      />
+    );
+  return (
+    <RuntimeContext value={runtime}>
+      <QueryClientProvider client={runtime.queryClient}>
+        <SafeAreaProvider>
+          <StatusBar style="dark" />
+          <ErrorBoundary>
+            <SessionNavigator />
+          </ErrorBoundary>
+          <FeedbackHost />
+        </SafeAreaProvider>
+      </QueryClientProvider>
+    </RuntimeContext>
+  );
+}

@@ -1,0 +1,6 @@
+import "react-native-gesture-handler";
+
+import { registerApp } from "./registerApp";
+import { createPhoneServices } from "./src/platform/phone/createPhoneServices";
+
+registerApp(createPhoneServices());

@@ -1,0 +1,4 @@
+import { registerApp } from "./registerApp";
+import { createBrowserServices } from "./src/platform/browser/createBrowserServices";
+
+registerApp(createBrowserServices());

@@ -1,0 +1,23 @@
+export function createAccountsApi(http) {
+  return {
+    getConfig: (serverUrl) =>
+      http.get("/config", undefined, {
+        credentials: { serverUrl, token: null },
+      }),
+    register: (details) => http.post("/auth/register", details),
+    signIn: (credentials) => http.post("/auth/login", credentials),
+    signOut: () => http.post("/auth/logout"),
+    requestPasswordReset: (details) => http.post("/auth/forgot", details),
+    resetPassword: (details) => http.post("/auth/reset", details),
+    changePassword: (details) => http.post("/auth/password", details),
+    previewInvite: (code) => http.post("/invites/preview", { code }),
+    acceptInvite: (details) => http.post("/invites/accept", details),
+    getProfile: (token) =>
+      http.get("/me", undefined, { credentials: { token } }),
+    getMapSettings: () => http.get("/me/map"),
+    createOrganization: (organization) =>
+      http.post("/organizations", organization),
+    getOrganization: (id) => http.get(`/organizations/${id}`),
+    patchOrganization: (id, patch) => http.patch(`/organizations/${id}`, patch),
+  };
+}

@@ -1,0 +1,22 @@
+import { createAccountsApi } from "./accounts";
+import { createDataTransferApi } from "./dataTransfer";
+import { createFinanceApi } from "./finance";
+import { createHttpClient } from "./httpClient";
+import { createIssuesApi } from "./issues";
+import { createPlanningApi } from "./planning";
+import { createRecordsApi } from "./records";
+import { createWorkApi } from "./work";
+
+/** The API interface: one named function per call. `options` are those of createHttpClient. */
+export function createApi(options) {
+  const http = createHttpClient(options);
+  return {
+    ...createAccountsApi(http),
+    ...createRecordsApi(http),
+    ...createWorkApi(http),
+    ...createIssuesApi(http),
+    ...createPlanningApi(http),
+    ...createFinanceApi(http),
+    ...createDataTransferApi(http),
+  };
+}

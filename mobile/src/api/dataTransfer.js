@@ -1,0 +1,5 @@
+export function createDataTransferApi(http) {
+  return {
+    describeFullExportDownload: () => http.describeDownload("/export"),
+  };
+}

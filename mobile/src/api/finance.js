@@ -1,0 +1,5 @@
+export function createFinanceApi(http) {
+  return {
+    listInvoices: (query) => http.get("/invoices", query),
+  };
+}

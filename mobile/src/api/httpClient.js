@@ -1,0 +1,85 @@
+import { create as createAxios } from "axios";
+
+import { createNetworkError, RequestError } from "./RequestError";
+
+const DEFAULT_TIMEOUT_MS = 15_000;
+
+export const UPLOAD_OPTIONS = {
+  timeout: 180_000,
+  // React Native drops the file part when the content type is left as JSON.
+  headers: { "Content-Type": "multipart/form-data" },
+};
+
+function buildAuthorizationHeader(token) {
+  return token ? { Authorization: `Bearer ${token}` } : {};
+}
+
+/**
+ * One axios instance whose methods resolve to the response body and reject with a RequestError.
+ * `getCredentials` returns `{ serverUrl, token }`; a call may override them in its options.
+ * `onExchange` receives `{ token, error, serverTime, sentAtMs }` after every request.
+ */
+export function createHttpClient({ getCredentials, onExchange, adapter }) {
+  const instance = createAxios({
+    adapter,
+    timeout: DEFAULT_TIMEOUT_MS,
+    validateStatus: null,
+  });
+
+  function toRequestError(response) {
+    if (!response) return createNetworkError();
+    const { status, data, headers } = response;
+    if (headers["x-server-time"])
+      return status < 400 ? null : new RequestError({ ...data, status });
+    // Without that header the answer came from a proxy or a Wi-Fi sign-in page. Believing its
+    // 200 would drop unsent work, and believing its 401 would sign the member out.
+    if (status === 413)
+      return new RequestError({
+        status,
+        code: "too_large",
+        message: "That is too large to send.",
+      });
+    return createNetworkError();
+  }
+
+  async function request({ credentials, headers, ...config }) {
+    const { serverUrl, token } = { ...getCredentials(), ...credentials };
+    const sentAtMs = Date.now();
+    const response = await instance
+      .request({
+        ...config,
+        baseURL: serverUrl,
+        headers: { ...headers, ...buildAuthorizationHeader(token) },
+      })
+      .catch(() => null);
+
+    const error = toRequestError(response);
+    onExchange({
+      token,
+      error,
+      serverTime: response?.headers["x-server-time"],
+      sentAtMs,
+    });
+    if (error) throw error;
+    return response.data;
+  }
+
+  return {
+    get: (url, params, options) =>
+      request({ method: "get", url, params, ...options }),
+    post: (url, data = {}, options) =>
+      request({ method: "post", url, data, ...options }),
+    patch: (url, data, options) =>
+      request({ method: "patch", url, data, ...options }),
+    delete: (url) => request({ method: "delete", url }),
+
+    /** `{ uri, headers }` for a platform service that fetches the file itself. */
+    describeDownload(url, params) {
+      const { serverUrl, token } = getCredentials();
+      return {
+        uri: instance.getUri({ baseURL: serverUrl, url, params }),
+        headers: buildAuthorizationHeader(token),
+      };
+    },
+  };
+}

@@ -1,0 +1,19 @@
+export function createIssuesApi(http) {
+  return {
+    listIssues: (query) => http.get("/issues", query),
+    listIssueClusters: (query) => http.get("/issues/map", query),
+    getIssue: (id) => http.get(`/issues/${id}`),
+    createIssue: (issue) => http.post("/issues", issue),
+    patchIssue: (id, patch) => http.patch(`/issues/${id}`, patch),
+    convertIssue: (id, workOrder) =>
+      http.post(`/issues/${id}/convert`, workOrder),
+    markIssueDuplicate: (id, decision) =>
+      http.post(`/issues/${id}/duplicate`, decision),
+    rejectIssue: (id, decision) => http.post(`/issues/${id}/reject`, decision),
+    restoreIssue: (id) => http.post(`/issues/${id}/restore`),
+
+    listPairings: (query) => http.get("/pairings", query),
+    createPairing: (pairing) => http.post("/pairings", pairing),
+    revokePairing: (id) => http.delete(`/pairings/${id}`),
+  };
+}

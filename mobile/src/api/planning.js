@@ -1,0 +1,11 @@
+export function createPlanningApi(http) {
+  return {
+    listSchedules: (query) => http.get("/schedules", query),
+    getSchedule: (id) => http.get(`/schedules/${id}`),
+    createSchedule: (schedule) => http.post("/schedules", schedule),
+    patchSchedule: (id, patch) => http.patch(`/schedules/${id}`, patch),
+
+    listNotifications: (query) => http.get("/notifications", query),
+    markNotificationsRead: (ids) => http.post("/notifications/read", { ids }),
+  };
+}

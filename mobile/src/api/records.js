@@ -1,0 +1,20 @@
+export function createRecordsApi(http) {
+  return {
+    listMembers: (query) => http.get("/members", query),
+    getMember: (id) => http.get(`/members/${id}`),
+    createMember: (member) => http.post("/members", member),
+    patchMember: (id, patch) => http.patch(`/members/${id}`, patch),
+    inviteMember: (memberId) => http.post("/invites", { memberId }),
+
+    listEquipment: (query) => http.get("/equipment", query),
+    getEquipment: (id) => http.get(`/equipment/${id}`),
+    createEquipment: (equipment) => http.post("/equipment", equipment),
+    patchEquipment: (id, patch) => http.patch(`/equipment/${id}`, patch),
+
+    listAssets: (query) => http.get("/assets", query),
+    listAssetClusters: (query) => http.get("/assets/map", query),
+    getAsset: (id) => http.get(`/assets/${id}`),
+    createAsset: (asset) => http.post("/assets", asset),
+    patchAsset: (id, patch) => http.patch(`/assets/${id}`, patch),
+  };
+}

@@ -1,0 +1,42 @@
+import { UPLOAD_OPTIONS } from "./httpClient";
+
+export function createWorkApi(http) {
+  return {
+    getDashboard: () => http.get("/dashboard"),
+    getSetupStatus: () => http.get("/dashboard/setup"),
+
+    listWorkOrders: (query) => http.get("/work-orders", query),
+    listWorkOrderClusters: (query) => http.get("/work-orders/map", query),
+    getWorkOrder: (id) => http.get(`/work-orders/${id}`),
+    createWorkOrder: (workOrder) => http.post("/work-orders", workOrder),
+    patchWorkOrder: (id, patch) => http.patch(`/work-orders/${id}`, patch),
+    assignWorkOrders: (assignment) =>
+      http.post("/work-orders/assign", assignment),
+    changeStatus: (statusChange) => http.post("/status-changes", statusChange),
+    patchChecklistItem: (id, patch) =>
+      http.patch(`/checklist-items/${id}`, patch),
+
+    createLogEntry: (entry) => http.post("/log-entries", entry),
+    patchLogEntry: (id, patch) => http.patch(`/log-entries/${id}`, patch),
+    deleteLogEntry: (id) => http.delete(`/log-entries/${id}`),
+    listMaterials: (query) => http.get("/materials", query),
+
+    listEquipmentUses: (query) => http.get("/equipment-uses", query),
+    listEquipmentOverlaps: (query) =>
+      http.get("/equipment-uses/overlaps", query),
+    createEquipmentUse: (use) => http.post("/equipment-uses", use),
+    patchEquipmentUse: (id, patch) =>
+      http.patch(`/equipment-uses/${id}`, patch),
+    deleteEquipmentUse: (id) => http.delete(`/equipment-uses/${id}`),
+
+    /** `filePart` is a Blob in a browser and `{ uri, name, type }` on a phone. */
+    uploadPhoto(id, filePart) {
+      const body = new FormData();
+      body.append("id", id);
+      body.append("file", filePart);
+      return http.post("/media", body, UPLOAD_OPTIONS);
+    },
+    describePhotoDownload: (key, size) =>
+      http.describeDownload(`/media/${key}`, { size }),
+  };
+}

@@ -1,0 +1,28 @@
+import { previewInviteSchema } from "@townkeep/domain/schemas/accounts.js";
+
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { parseCodeOrLink } from "../../utils/links";
+import TextField from "../form/TextField";
+import AuthForm from "./AuthForm";
+
+/** Asks for an invite's code or link, and passes `{ code, server }` to `onEntered`. */
+export default function CodeForm({ onEntered }) {
+  const form = useSchemaForm({
+    schema: previewInviteSchema,
+    defaultValues: { code: "" },
+    save: ({ code }) => onEntered(parseCodeOrLink(code)),
+  });
+  return (
+    <AuthForm form={form} submitLabel="Continue">
+      <TextField
+        control={form.control}
+        name="code"
+        label="Invite code"
+        kind="code"
+        icon="key-outline"
+        hint="Paste the code or the whole link from your e-mail."
+        onSubmitEditing={form.submit}
+      />
+    </AuthForm>
+  );
+}

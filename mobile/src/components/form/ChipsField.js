@@ -1,0 +1,90 @@
+import { useState } from "react";
+import unionBy from "lodash/unionBy";
+import xor from "lodash/xor";
+import { useController } from "react-hook-form";
+
+import Chip from "../ui/Chip";
+import ChipRow from "../ui/ChipRow";
+import Field from "./Field";
+
+/**
+ * Chooses among `records` (`{ id, name, isUnavailable }`) with one tap each. The value is an array of ids, or
+ * one id with `isSingle`. Records past `maxChips` are reached through `PickerSheet`, and
+ * `onPick(record)` reports one that was chosen there. `emptyLabel` adds a chip for choosing none.
+ */
+export default function ChipsField({
+  control,
+  name,
+  label,
+  hint,
+  records,
+  maxChips = 10,
+  PickerSheet,
+  onPick,
+  emptyLabel,
+  isSingle = false,
+}) {
+  const { field, fieldState } = useController({ control, name });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const selectedIds = isSingle ? [field.value] : field.value;
+  const selectedRecords = records.filter(({ id }) => selectedIds.includes(id));
+  const offeredRecords = records
+    .filter((record) => !record.isUnavailable)
+    .slice(0, maxChips);
+  const shownRecords = unionBy(offeredRecords, selectedRecords, "id");
+  const hasMore = records.length > shownRecords.length;
+
+  function handleToggle({ id }) {
+    field.onChange(isSingle ? id : xor(selectedIds, [id]));
+  }
+
+  function handlePick(record) {
+    onPick?.(record);
+    handleToggle(record);
+  }
+
+  return (
+    <Field label={label} hint={hint} error={fieldState.error?.message}>
+      <ChipRow role="group" aria-label={label}>
+        {emptyLabel ? (
+          <Chip
+            role="checkbox"
+            label={emptyLabel}
+            isSelected={selectedIds.length === 0}
+            onPress={() => field.onChange([])}
+          />
+        ) : null}
+        {shownRecords.map((record) => (
+          <Chip
+            key={record.id}
+            role={isSingle ? "radio" : "checkbox"}
+            label={record.name}
+            icon={
+              selectedIds.includes(record.id)
+                ? "checkmark-circle"
+                : "ellipse-outline"
+            }
+            isSelected={selectedIds.includes(record.id)}
+            onPress={() => handleToggle(record)}
+          />
+        ))}
+        {hasMore && (
+          <Chip
+            label="More…"
+            aria-label={`More ${label.toLowerCase()}`}
+            icon="search"
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
+      </ChipRow>
+      {isPickerOpen && (
+        <PickerSheet
+          title={label}
+          selectedIds={isSingle ? undefined : selectedIds}
+          onSelect={handlePick}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,96 @@
+import { StyleSheet, View } from "react-native";
+import { DrawerActions, useNavigation } from "@react-navigation/native";
+import { formatCount } from "@townkeep/domain/format.js";
+
+import { palette } from "../../constants/colors";
+import { corners } from "../../constants/corners";
+import { space } from "../../constants/spacing";
+import { useIsWide } from "../../hooks/useIsWide";
+import {
+  useIsOffline,
+  useMemberValue,
+  useSession,
+} from "../../hooks/useSession";
+import { useOutboxItems } from "../../hooks/useWorkOrders";
+import NotificationBell from "../layout/NotificationBell";
+import HeroCard from "../ui/HeroCard";
+import IconButton from "../ui/IconButton";
+import Row from "../ui/Row";
+import Typography from "../ui/Typography";
+import Greeting from "./Greeting";
+
+function SyncSummary() {
+  const isOffline = useIsOffline();
+  const hasSynced = Boolean(useMemberValue("lastSyncedAt"));
+  const unsentCount = useOutboxItems().length;
+
+  function getMessage() {
+    if (unsentCount > 0)
+      return `${formatCount(unsentCount, "item")} saved on this device`;
+    if (hasSynced)
+      return isOffline
+        ? "Working without a signal"
+        : "All work sent. Ready to work offline.";
+    return isOffline
+      ? "Connect once to fetch your work"
+      : "Fetching your work…";
+  }
+
+  return (
+    <Row style={styles.strip}>
+      <View
+        style={[
+          styles.dot,
+          (isOffline || !hasSynced || unsentCount > 0) && styles.warningDot,
+        ]}
+      />
+      <Typography variant="label" color="onNavy">
+        {getMessage()}
+      </Typography>
+    </Row>
+  );
+}
+
+/** The field worker's Home opens with this in place of the header. */
+export default function FieldHero() {
+  const navigation = useNavigation();
+  const { organization } = useSession();
+  const isWide = useIsWide();
+  return (
+    <HeroCard style={styles.hero}>
+      {!isWide && (
+        <Row spread style={styles.topRow}>
+          <IconButton
+            icon="menu"
+            label="Open menu"
+            variant="onNavy"
+            onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+          />
+          <Typography variant="overline" color="onNavy" numberOfLines={1}>
+            {organization.name}
+          </Typography>
+          <NotificationBell variant="onNavy" />
+        </Row>
+      )}
+      <Greeting nameVariant="figure" level={1} />
+      <SyncSummary />
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: space.md },
+  topRow: { margin: -space.xs },
+  strip: {
+    padding: space.md,
+    borderRadius: corners.control,
+    backgroundColor: palette.onNavyShade,
+  },
+  dot: {
+    width: 8,
+    height: 8,
+    borderRadius: corners.round,
+    backgroundColor: palette.successDot,
+  },
+  warningDot: { backgroundColor: palette.warningDot },
+});

@@ -1,0 +1,71 @@
+import { ISSUE_STATE_LABELS } from "@townkeep/domain/enums.js";
+import {
+  getIssueCategoryLabel,
+  suggestCategory,
+} from "@townkeep/domain/issueConversion.js";
+
+import {
+  CATEGORY_APPEARANCE,
+  ISSUE_STATE_APPEARANCE,
+} from "../../constants/appearance";
+import { useFormat } from "../../hooks/useFormat";
+import { formatPosition } from "../../utils/mapBounds";
+import Photo, { listPhotos } from "../photos/Photo";
+import Card from "../ui/Card";
+import IconCaption from "../ui/IconCaption";
+import IconTile from "../ui/IconTile";
+import Row from "../ui/Row";
+import Stack from "../ui/Stack";
+import Tag from "../ui/Tag";
+import Typography from "../ui/Typography";
+
+export function getIssueLocation(issue) {
+  return issue.address ?? formatPosition(issue);
+}
+
+export function IssueStateTag({ state }) {
+  return (
+    <Tag label={ISSUE_STATE_LABELS[state]} {...ISSUE_STATE_APPEARANCE[state]} />
+  );
+}
+
+/** The report's first photo, or its category's icon. */
+export function IssueThumbnail({ issue, size }) {
+  const [photo] = listPhotos(issue);
+  return photo ? (
+    <Photo photo={photo} size={size} />
+  ) : (
+    <IconTile {...CATEGORY_APPEARANCE[suggestCategory(issue)]} size={size} />
+  );
+}
+
+export function IssueAge({ issue }) {
+  return (
+    <Typography variant="caption">
+      {useFormat().formatAge(issue.submittedAt)}
+    </Typography>
+  );
+}
+
+export default function IssueCard({ item: issue, onPress }) {
+  return (
+    <Card onPress={onPress}>
+      <Row gap="md" align="flex-start">
+        <IssueThumbnail issue={issue} size={64} />
+        <Stack gap="xs" grow>
+          <Typography variant="overline" color="link" numberOfLines={1}>
+            {getIssueCategoryLabel(issue)}
+          </Typography>
+          <Typography variant="strong" numberOfLines={2}>
+            {issue.text}
+          </Typography>
+          <IconCaption icon="location-outline" text={getIssueLocation(issue)} />
+        </Stack>
+      </Row>
+      <Row spread wrap>
+        <IssueAge issue={issue} />
+        <IssueStateTag state={issue.state} />
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,43 @@
+import { getIssueCategoryLabel } from "@townkeep/domain/issueConversion.js";
+
+import { useOpenRecord } from "../../hooks/useOpenRecord";
+import { listPhotos } from "../photos/Photo";
+import PhotoGrid from "../photos/PhotoGrid";
+import Card from "../ui/Card";
+import FactRow from "../ui/FactRow";
+import Row from "../ui/Row";
+import Typography from "../ui/Typography";
+import { IssueAge, IssueStateTag } from "./IssueCard";
+
+export default function IssueSummary({ issue }) {
+  const openWorkOrder = useOpenRecord("WorkOrderDetail");
+  return (
+    <Card role="region" aria-label="Summary">
+      <Row spread wrap>
+        <IssueStateTag state={issue.state} />
+        <IssueAge issue={issue} />
+      </Row>
+      <Typography variant="heading" level={2}>
+        {getIssueCategoryLabel(issue)}
+      </Typography>
+      <Typography selectable>{issue.text}</Typography>
+      <PhotoGrid photos={listPhotos(issue)} size={140} />
+      {issue.workOrderId ? (
+        <FactRow
+          icon="construct-outline"
+          label={issue.state === "converted" ? "Became" : "Same as"}
+          value={`Work order #${issue.workOrderNumber}`}
+          onPress={() => openWorkOrder({ id: issue.workOrderId })}
+        />
+      ) : null}
+      {issue.rejectReason ? (
+        <FactRow
+          icon="close-circle-outline"
+          tone="grey"
+          label="Reason"
+          value={issue.rejectReason}
+        />
+      ) : null}
+    </Card>
+  );
+}

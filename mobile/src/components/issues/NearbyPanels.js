@@ -1,0 +1,73 @@
+import { WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
+import truncate from "lodash/truncate";
+import xor from "lodash/xor";
+
+import { CATEGORY_APPEARANCE } from "../../constants/appearance";
+import { useFormat } from "../../hooks/useFormat";
+import { useOpenRecord } from "../../hooks/useOpenRecord";
+import { getWorkOrderName, joinFacts } from "../../utils/text";
+import Button from "../ui/Button";
+import CheckboxRow from "../ui/CheckboxRow";
+import InsetPanel from "../ui/InsetPanel";
+import ListRow from "../ui/ListRow";
+import Panel from "../ui/Panel";
+import Typography from "../ui/Typography";
+
+export function NearbyWorkOrdersPanel({ workOrders, onMarkDuplicate }) {
+  const openWorkOrder = useOpenRecord("WorkOrderDetail");
+  return (
+    <Panel title="Unfinished work nearby">
+      {workOrders.map((workOrder) => (
+        <InsetPanel key={workOrder.id}>
+          <ListRow
+            {...CATEGORY_APPEARANCE[workOrder.category]}
+            title={getWorkOrderName(workOrder)}
+            subtitle={joinFacts(
+              `${workOrder.distanceMeters} m away`,
+              WORK_ORDER_STATUS_LABELS[workOrder.status],
+            )}
+            onPress={() => openWorkOrder(workOrder)}
+          />
+          <Button
+            label={`Mark as duplicate of #${workOrder.number}`}
+            icon="copy-outline"
+            variant="tinted"
+            onPress={() => onMarkDuplicate(workOrder)}
+          />
+        </InsetPanel>
+      ))}
+    </Panel>
+  );
+}
+
+export function NearbyIssuesPanel({ issues, selectedIds, onChange }) {
+  const { formatAge } = useFormat();
+  const areAllSelected = selectedIds.length === issues.length;
+  const selectAllButton = (
+    <Button
+      label={areAllSelected ? "Select none" : `Select all ${issues.length}`}
+      variant="link"
+      onPress={() => onChange(areAllSelected ? [] : issues.map(({ id }) => id))}
+    />
+  );
+  return (
+    <Panel title="Similar reports nearby" action={selectAllButton}>
+      <Typography variant="secondary">
+        Tick the ones about the same problem. Your decision then applies to them
+        too.
+      </Typography>
+      {issues.map((issue) => (
+        <CheckboxRow
+          key={issue.id}
+          title={truncate(issue.text, { length: 140 })}
+          subtitle={joinFacts(
+            `${issue.distanceMeters} m away`,
+            formatAge(issue.submittedAt),
+          )}
+          isChecked={selectedIds.includes(issue.id)}
+          onChange={() => onChange(xor(selectedIds, [issue.id]))}
+        />
+      ))}
+    </Panel>
+  );
+}

@@ -1,0 +1,51 @@
+import { formatCount } from "@townkeep/domain/format.js";
+import { rejectIssueSchema } from "@townkeep/domain/schemas/issues.js";
+
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import FormSheet from "../form/FormSheet";
+import TextField from "../form/TextField";
+import Chip from "../ui/Chip";
+import ChipRow from "../ui/ChipRow";
+
+const COMMON_REASONS = [
+  "This is on private property.",
+  "Another agency looks after this.",
+  "We found no problem on site.",
+];
+
+export default function RejectIssueSheet({ issueCount, onReject, onClose }) {
+  const form = useSchemaForm({
+    schema: rejectIssueSchema,
+    defaultValues: { reason: "" },
+    save: ({ reason }) => onReject(reason),
+    onSaved: onClose,
+  });
+  return (
+    <FormSheet
+      form={form}
+      title={`Reject ${formatCount(issueCount, "report")}`}
+      submitLabel="Reject"
+      submitVariant="danger"
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        kind="multiline"
+        hint="Residents see this reason."
+      />
+      <ChipRow>
+        {COMMON_REASONS.map((reason) => (
+          <Chip
+            key={reason}
+            label={reason}
+            onPress={() =>
+              form.setValue("reason", reason, { shouldValidate: true })
+            }
+          />
+        ))}
+      </ChipRow>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,60 @@
+import { StyleSheet } from "react-native";
+
+import { sizes } from "../../constants/spacing";
+import { useIsWide } from "../../hooks/useIsWide";
+import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import FormError from "../form/FormError";
+import SubmitButton from "../form/SubmitButton";
+import Row from "../ui/Row";
+import Stack from "../ui/Stack";
+import ScrollScreen from "./ScrollScreen";
+
+/**
+ * A screen for a `form` from useSchemaForm, with its Save button and errors in the footer. It
+ * saves once, so `onSaved` must leave the screen. A form that `keepsDraft` can be left freely.
+ */
+export default function FormScreen({
+  form,
+  submitLabel = "Save",
+  secondaryButton,
+  keepsDraft = false,
+  ...screenProps
+}) {
+  const isWide = useIsWide();
+  useLeaveGuard(form, !keepsDraft);
+
+  // The button stays on screen during the closing transition.
+  function handleSubmit() {
+    if (!form.hasSaved()) form.submit();
+  }
+
+  const footer = (
+    <Stack gap="sm" style={styles.footer}>
+      <FormError control={form.control} />
+      <Row wrap style={styles.buttons}>
+        {secondaryButton}
+        <SubmitButton
+          form={form}
+          label={submitLabel}
+          grow={!isWide}
+          onPress={handleSubmit}
+          style={styles.submit}
+        />
+      </Row>
+    </Stack>
+  );
+  return (
+    <ScrollScreen
+      {...screenProps}
+      isNarrow
+      canRefresh={false}
+      footer={footer}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { maxWidth: sizes.form },
+  buttons: { justifyContent: "flex-end" },
+  submit: { minWidth: 160 },
+});

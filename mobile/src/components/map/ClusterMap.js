@@ -1,0 +1,146 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { keepPreviousData } from "@tanstack/react-query";
+import { formatCount } from "@townkeep/domain/format.js";
+import { formatBbox, getBoundsDiagonalMeters } from "@townkeep/domain/geo.js";
+import sumBy from "lodash/sumBy";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { space } from "../../constants/spacing";
+import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery";
+import { padBounds } from "../../utils/mapBounds";
+import { useContentStyle } from "../layout/useContentStyle";
+import Banner from "../ui/Banner";
+import Button from "../ui/Button";
+import QueryStatus from "../ui/QueryStatus";
+import Sheet from "../ui/Sheet";
+import Stack from "../ui/Stack";
+import Typography from "../ui/Typography";
+import MapPanel from "./MapPanel";
+
+// Zooming cannot separate pins that are closer than this.
+const SAME_SPOT_METERS = 20;
+const MAX_USEFUL_ZOOM = 19;
+
+function ClusterSheet({ cluster, layer, filters, onOpen, onClose }) {
+  const { listMethodName, noun, CardComponent } = layer;
+  const { query, items } = usePagedQuery(listMethodName, {
+    ...filters,
+    bbox: formatBbox(cluster.bounds),
+  });
+
+  function handleOpen(item) {
+    onClose();
+    onOpen(item);
+  }
+
+  return (
+    <Sheet
+      title={`${formatCount(cluster.count, noun)} here`}
+      icon="location"
+      onClose={onClose}
+    >
+      {!query.data && <QueryStatus query={query} />}
+      {items.map((item) => (
+        <CardComponent
+          key={item.id}
+          item={item}
+          onPress={() => handleOpen(item)}
+        />
+      ))}
+      {query.hasNextPage && (
+        <Button
+          label="Show more"
+          variant="tinted"
+          isBusy={query.isFetchingNextPage}
+          onPress={query.fetchNextPage}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+/**
+ * A list's records as pins, clustered by the server under the same `filters`.
+ * `layer` is `{ clustersMethodName, listMethodName, noun, CardComponent }`.
+ */
+export default function ClusterMap({ layer, filters, header, onOpen }) {
+  const contentStyle = useContentStyle();
+  const insets = useSafeAreaInsets();
+  const [viewport, setViewport] = useState(null);
+  const [bounds, setBounds] = useState();
+  const [listedCluster, setListedCluster] = useState(null);
+
+  const viewportQuery = viewport && {
+    ...filters,
+    bbox: formatBbox(viewport.bounds),
+    zoom: Math.floor(viewport.zoom),
+  };
+  const query = useApiQuery(layer.clustersMethodName, viewportQuery, {
+    enabled: Boolean(viewport),
+    placeholderData: keepPreviousData,
+  });
+  const clusters = query.data?.items ?? [];
+
+  function handleMarkerPress(cluster) {
+    if (cluster.count === 1) {
+      onOpen(cluster);
+    } else if (
+      getBoundsDiagonalMeters(cluster.bounds) < SAME_SPOT_METERS ||
+      viewport.zoom >= MAX_USEFUL_ZOOM
+    ) {
+      setListedCluster(cluster);
+    } else {
+      setBounds(padBounds(cluster.bounds));
+    }
+  }
+
+  const markers = clusters.map((cluster) => ({
+    key: cluster.id ?? `${cluster.lat},${cluster.lng},${cluster.count}`,
+    lat: cluster.lat,
+    lng: cluster.lng,
+    count: cluster.count,
+    label: cluster.label ?? formatCount(cluster.count, layer.noun),
+    onPress: () => handleMarkerPress(cluster),
+  }));
+
+  return (
+    <Stack
+      gap="sm"
+      grow
+      style={[contentStyle, { paddingBottom: insets.bottom + space.md }]}
+    >
+      <Stack gap="sm">{header}</Stack>
+      {query.error && (
+        <Banner
+          tone="amber"
+          message={query.error.message}
+          action={{ label: "Try again", onPress: query.refetch }}
+        />
+      )}
+      <MapPanel
+        bounds={bounds}
+        markers={markers}
+        onViewportChange={setViewport}
+      />
+      <Typography variant="caption" aria-live="polite" style={styles.count}>
+        {query.data
+          ? `${formatCount(sumBy(clusters, "count"), layer.noun)} in view`
+          : " "}
+      </Typography>
+      {listedCluster && (
+        <ClusterSheet
+          cluster={listedCluster}
+          layer={layer}
+          filters={filters}
+          onOpen={onOpen}
+          onClose={() => setListedCluster(null)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  count: { flexShrink: 0 },
+});

@@ -1,0 +1,66 @@
+import { StyleSheet } from "react-native";
+import {
+  PRIORITY_LABELS,
+  WORK_ORDER_STATUS_LABELS,
+} from "@townkeep/domain/enums.js";
+import { isOverdue } from "@townkeep/domain/lifecycle.js";
+
+import { STATUS_APPEARANCE } from "../../constants/appearance";
+import { tones } from "../../constants/colors";
+import { corners } from "../../constants/corners";
+import { sizes, space } from "../../constants/spacing";
+import { useFormat } from "../../hooks/useFormat";
+import {
+  getAssigneeNames,
+  getWorkOrderName,
+  joinFacts,
+} from "../../utils/text";
+import Touchable from "../ui/Touchable";
+import Typography from "../ui/Typography";
+
+export default function BoardCard({
+  workOrder,
+  showsAssignees = false,
+  onPress,
+}) {
+  const { getToday } = useFormat();
+  const { status, priority } = workOrder;
+  const isLate = isOverdue(workOrder, getToday());
+  const tone = isLate ? "red" : STATUS_APPEARANCE[status].tone;
+  return (
+    <Touchable
+      onPress={onPress}
+      style={[
+        styles.card,
+        {
+          backgroundColor: tones[tone].fill,
+          borderLeftColor: tones[tone].accent,
+        },
+      ]}
+    >
+      <Typography variant="tag" numberOfLines={3}>
+        {getWorkOrderName(workOrder)}
+      </Typography>
+      <Typography variant="caption" tone={tone} numberOfLines={2}>
+        {joinFacts(
+          isLate ? "Overdue" : WORK_ORDER_STATUS_LABELS[status],
+          ["urgent", "high"].includes(priority) && PRIORITY_LABELS[priority],
+          showsAssignees && getAssigneeNames(workOrder),
+        )}
+      </Typography>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    minHeight: sizes.touchTarget,
+    gap: 2,
+    padding: space.sm,
+    paddingRight: space.xs,
+    borderRadius: corners.tag,
+    borderLeftWidth: 3,
+    userSelect: "none",
+  },
+});

@@ -1,0 +1,114 @@
+import { StyleSheet, View } from "react-native";
+import groupBy from "lodash/groupBy";
+
+import { palette } from "../../constants/colors";
+import { corners } from "../../constants/corners";
+import { space } from "../../constants/spacing";
+import { formatDay } from "../../utils/board";
+import Typography from "../ui/Typography";
+import BoardCard from "./BoardCard";
+import { Draggable, DropTarget } from "./DragAndDrop";
+
+/** Staff by day. Must be inside a DragArea. */
+export default function BoardGrid({
+  dates,
+  today,
+  members,
+  workOrders,
+  onSelect,
+}) {
+  const ordersByDate = groupBy(workOrders, "dueDate");
+
+  function renderCell(member, date) {
+    const cellOrders = (ordersByDate[date] ?? []).filter(({ assigneeIds }) =>
+      assigneeIds.includes(member.id),
+    );
+    return (
+      <DropTarget
+        key={date}
+        targetKey={`${member.id}/${date}`}
+        value={{ memberId: member.id, date }}
+        role="group"
+        aria-label={`${member.name}, ${formatDay(date, "dddd")}`}
+        style={[styles.cell, date === today && styles.todayCell]}
+      >
+        {cellOrders.map((workOrder) => (
+          <Draggable
+            key={workOrder.id}
+            item={{ workOrder, fromMemberId: member.id }}
+          >
+            <BoardCard
+              workOrder={workOrder}
+              onPress={() => onSelect(workOrder)}
+            />
+          </Draggable>
+        ))}
+      </DropTarget>
+    );
+  }
+
+  return (
+    <View style={styles.grid}>
+      <View style={[styles.row, styles.headingRow]}>
+        <View style={styles.nameCell}>
+          <Typography variant="overline">Staff</Typography>
+        </View>
+        {dates.map((date) => (
+          <View
+            key={date}
+            style={[
+              styles.cell,
+              styles.headingCell,
+              date === today && styles.todayHeading,
+            ]}
+          >
+            <Typography
+              variant="overline"
+              color={date === today ? "onNavy" : undefined}
+            >
+              {date === today ? "Today" : formatDay(date)}
+            </Typography>
+          </View>
+        ))}
+      </View>
+      {members.map((member) => (
+        <View key={member.id} style={[styles.row, styles.memberRow]}>
+          <View style={styles.nameCell}>
+            <Typography variant="label" numberOfLines={3}>
+              {member.name}
+            </Typography>
+          </View>
+          {dates.map((date) => renderCell(member, date))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: {
+    overflow: "hidden",
+    borderRadius: corners.control,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.card,
+  },
+  row: { flexDirection: "row" },
+  headingRow: { backgroundColor: palette.brandTint },
+  memberRow: {
+    minHeight: 56,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+  },
+  nameCell: { width: 112, padding: space.md },
+  cell: {
+    flex: 1,
+    gap: space.xs,
+    padding: space.xs,
+    borderLeftWidth: 1,
+    borderLeftColor: palette.hairline,
+  },
+  headingCell: { alignItems: "center", justifyContent: "center" },
+  todayHeading: { backgroundColor: palette.royalNavy },
+  todayCell: { backgroundColor: palette.inset },
+});

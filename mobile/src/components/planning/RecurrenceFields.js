@@ -1,0 +1,133 @@
+import { RECURRENCE_UNIT_LABELS } from "@townkeep/domain/enums.js";
+import { formatCalendarDate } from "@townkeep/domain/format.js";
+import {
+  listDueDatesAfter,
+  listPendingDueDates,
+  UPCOMING_DATE_COUNT,
+} from "@townkeep/domain/recurrence.js";
+import { recurrenceSchema } from "@townkeep/domain/schemas/schedules.js";
+import sortBy from "lodash/sortBy";
+import xor from "lodash/xor";
+import moment from "moment";
+import { useController, useWatch } from "react-hook-form";
+
+import { useFormat } from "../../hooks/useFormat";
+import { toOptions } from "../../utils/text";
+import DateField from "../form/DateField";
+import Field from "../form/Field";
+import FieldRow from "../form/FieldRow";
+import PickerField from "../form/PickerField";
+import TextField from "../form/TextField";
+import Chip from "../ui/Chip";
+import ChipRow from "../ui/ChipRow";
+import InsetPanel from "../ui/InsetPanel";
+import Panel from "../ui/Panel";
+import Row from "../ui/Row";
+import Tag from "../ui/Tag";
+import Typography from "../ui/Typography";
+
+const UNIT_OPTIONS = toOptions(RECURRENCE_UNIT_LABELS);
+
+function MonthsField({ control }) {
+  const { field, fieldState } = useController({ control, name: "months" });
+  return (
+    <Field label="Months" error={fieldState.error?.message}>
+      <ChipRow role="group" aria-label="Months">
+        <Chip
+          role="checkbox"
+          label="All year"
+          isSelected={field.value.length === 0}
+          onPress={() => field.onChange([])}
+        />
+        {moment.monthsShort().map((label, index) => (
+          <Chip
+            key={label}
+            role="checkbox"
+            label={label}
+            isSelected={field.value.includes(index + 1)}
+            onPress={() =>
+              field.onChange(sortBy(xor(field.value, [index + 1])))
+            }
+          />
+        ))}
+      </ChipRow>
+    </Field>
+  );
+}
+
+function DueDatePreview({ control, lastDueDate }) {
+  const today = useFormat().getToday();
+  const [every, months, firstDueDate] = useWatch({
+    control,
+    name: ["every", "months", "firstDueDate"],
+  });
+  const recurrence = recurrenceSchema.safeParse({
+    every,
+    months,
+    firstDueDate,
+  }).data;
+
+  const currentDates = recurrence
+    ? listPendingDueDates({ ...recurrence, lastDueDate, leadDays: 0 }, today)
+    : [];
+  const laterDates = recurrence
+    ? listDueDatesAfter(
+        recurrence,
+        currentDates[0] ?? lastDueDate,
+        UPCOMING_DATE_COUNT - currentDates.length,
+      )
+    : [];
+  const dueDates = [...currentDates, ...laterDates];
+
+  return (
+    <InsetPanel role="group" aria-label="Next due dates">
+      <Typography variant="overline">Next due dates</Typography>
+      <Row gap="xs" wrap>
+        {dueDates.map((date) => (
+          <Tag key={date} label={formatCalendarDate(date)} tone="brand" />
+        ))}
+        {dueDates.length === 0 && (
+          <Typography variant="secondary">None with these settings.</Typography>
+        )}
+      </Row>
+    </InsetPanel>
+  );
+}
+
+/** `lastDueDate` is the latest date that already has work orders, if any. */
+export default function RecurrenceFields({ control, lastDueDate }) {
+  return (
+    <Panel title="When">
+      <FieldRow minWidth={140}>
+        <TextField
+          control={control}
+          name="every.count"
+          label="Repeat every"
+          kind="integer"
+        />
+        <PickerField
+          control={control}
+          name="every.unit"
+          label="Unit"
+          options={UNIT_OPTIONS}
+        />
+      </FieldRow>
+      <FieldRow minWidth={200}>
+        <DateField
+          control={control}
+          name="firstDueDate"
+          label="First due date"
+        />
+        <TextField
+          control={control}
+          name="leadDays"
+          label="Days ahead"
+          kind="integer"
+          hint="How early each work order is created."
+        />
+      </FieldRow>
+      <MonthsField control={control} />
+      <DueDatePreview control={control} lastDueDate={lastDueDate} />
+    </Panel>
+  );
+}

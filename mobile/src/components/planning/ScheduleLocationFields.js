@@ -1,0 +1,80 @@
+import { useState } from "react";
+import { formatCount } from "@townkeep/domain/format.js";
+import unionBy from "lodash/unionBy";
+import xor from "lodash/xor";
+import { useController } from "react-hook-form";
+
+import Field from "../form/Field";
+import LocationField from "../form/LocationField";
+import TextField from "../form/TextField";
+import AssetPickerSheet from "../records/AssetPickerSheet";
+import Button from "../ui/Button";
+import Chip from "../ui/Chip";
+import ChipRow from "../ui/ChipRow";
+import Panel from "../ui/Panel";
+
+/** Edits `assetIds`, or a single pin while no asset is chosen. `savedAssets` supplies their names. */
+export default function ScheduleLocationFields({ control, savedAssets = [] }) {
+  const { field, fieldState } = useController({ control, name: "assetIds" });
+  const [knownAssets, setKnownAssets] = useState(savedAssets);
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const assetIds = field.value;
+
+  function handleToggle(asset) {
+    setKnownAssets(unionBy(knownAssets, [asset], "id"));
+    field.onChange(xor(assetIds, [asset.id]));
+  }
+
+  return (
+    <Panel title="Where">
+      <Field
+        hint={
+          assetIds.length > 0
+            ? `Each due date creates ${formatCount(assetIds.length, "work order")}. Archived assets are passed over.`
+            : "Choose assets to get a work order for each, or pin one place below."
+        }
+        error={fieldState.error?.message}
+      >
+        <ChipRow>
+          {knownAssets
+            .filter(({ id }) => assetIds.includes(id))
+            .map((asset) => (
+              <Chip
+                key={asset.id}
+                label={asset.name}
+                aria-label={`Remove ${asset.name}`}
+                icon="close"
+                isSelected
+                onPress={() => handleToggle(asset)}
+              />
+            ))}
+        </ChipRow>
+        <Button
+          label="Choose assets"
+          icon="cube-outline"
+          variant="tinted"
+          onPress={() => setIsPickerOpen(true)}
+        />
+      </Field>
+      {assetIds.length === 0 && (
+        <>
+          <LocationField control={control} />
+          <TextField
+            control={control}
+            name="address"
+            label="Address"
+            icon="location-outline"
+          />
+        </>
+      )}
+      {isPickerOpen && (
+        <AssetPickerSheet
+          title="Assets"
+          selectedIds={assetIds}
+          onSelect={handleToggle}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Panel>
+  );
+}

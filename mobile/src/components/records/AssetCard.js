@@ -1,0 +1,36 @@
+import {
+  ASSET_TYPE_LABELS,
+  CATEGORY_BY_ASSET_TYPE,
+} from "@townkeep/domain/enums.js";
+
+import { CATEGORY_APPEARANCE } from "../../constants/appearance";
+import { joinFacts } from "../../utils/text";
+import IconTile from "../ui/IconTile";
+import Tag from "../ui/Tag";
+import RecordCard from "./RecordCard";
+
+/** ListRow props for an asset. */
+export function describeAsset({ name, type, tag, address }) {
+  return {
+    ...CATEGORY_APPEARANCE[CATEGORY_BY_ASSET_TYPE[type]],
+    title: name,
+    subtitle: joinFacts(tag, ASSET_TYPE_LABELS[type], address),
+  };
+}
+
+export function ArchivedTag() {
+  return <Tag label="Archived" icon="archive" />;
+}
+
+export default function AssetCard({ item: asset, onPress }) {
+  const { icon, tone, title, subtitle } = describeAsset(asset);
+  return (
+    <RecordCard
+      leading={<IconTile icon={icon} tone={tone} size={48} />}
+      title={title}
+      facts={subtitle}
+      tags={asset.archived && <ArchivedTag />}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,35 @@
+import { useState } from "react";
+import { ROLE_LABELS } from "@townkeep/domain/enums.js";
+
+import { usePickList } from "../../hooks/usePickList";
+import { joinFacts } from "../../utils/text";
+import OptionSheet from "../ui/OptionSheet";
+
+function describeMember(member) {
+  return {
+    icon: "person-outline",
+    title: member.name,
+    subtitle: joinFacts(
+      ROLE_LABELS[member.role],
+      !member.active && "Deactivated",
+    ),
+  };
+}
+
+/** An OptionSheet of the staff who pass `isEligible`: by default, the active ones. */
+export default function MemberPickerSheet({
+  isEligible = (member) => member.active,
+  ...sheetProps
+}) {
+  const [searchText, setSearchText] = useState("");
+  const { query, items } = usePickList("members", { searchText });
+  return (
+    <OptionSheet
+      {...sheetProps}
+      list={{ query, items: items.filter(isEligible) }}
+      searchText={searchText}
+      onSearch={setSearchText}
+      describeItem={describeMember}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { formatCount } from "@townkeep/domain/format.js";
+
+import { useSession } from "../../hooks/useSession";
+import CheckboxField from "../form/CheckboxField";
+import TextField from "../form/TextField";
+
+/** Edits `hourlyRate`. For a first rate it offers to price the `record`'s earlier work. */
+export default function RateField({ control, record, isReadOnly = false }) {
+  const { currency } = useSession().organization;
+  const hasUnpricedWork =
+    record?.hourlyRate === 0 && record.unpricedWorkCount > 0;
+  return (
+    <>
+      <TextField
+        control={control}
+        name="hourlyRate"
+        label={`Hourly rate (${currency})`}
+        kind="decimal"
+        icon="cash-outline"
+        readOnly={isReadOnly}
+        hint={
+          isReadOnly
+            ? "An administrator sets rates."
+            : "Time that is already logged keeps the rate it had."
+        }
+      />
+      {hasUnpricedWork && !isReadOnly && (
+        <CheckboxField
+          control={control}
+          name="priceEarlierWork"
+          label="Price earlier work at this rate"
+          hint={`${formatCount(record.unpricedWorkCount, "uninvoiced entry was", "uninvoiced entries were")} logged without a rate.`}
+        />
+      )}
+    </>
+  );
+}

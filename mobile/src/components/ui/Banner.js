@@ -1,0 +1,53 @@
+import { StyleSheet, View } from "react-native";
+
+import { tones } from "../../constants/colors";
+import { corners } from "../../constants/corners";
+import { space } from "../../constants/spacing";
+import Button from "./Button";
+import Icon from "./Icon";
+import Row from "./Row";
+import Typography from "./Typography";
+
+const ICON_BY_TONE = {
+  red: "alert-circle",
+  amber: "warning",
+  green: "checkmark-circle",
+};
+
+/** A tinted message. `action` is `{ label, onPress }`. Red and amber ones are announced at once. */
+export default function Banner({
+  message,
+  tone = "blue",
+  icon = ICON_BY_TONE[tone] ?? "information-circle",
+  action,
+}) {
+  const role = ["red", "amber"].includes(tone) ? "alert" : "status";
+  return (
+    <View style={[styles.banner, { backgroundColor: tones[tone].fill }]}>
+      <Row role={role} aria-live="polite" style={styles.message}>
+        <Icon name={icon} tone={tone} />
+        <Typography variant="label" tone={tone}>
+          {message}
+        </Typography>
+      </Row>
+      {action ? <Button variant="link" {...action} /> : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    paddingHorizontal: space.md,
+    borderRadius: corners.control,
+  },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 180,
+    paddingVertical: space.md,
+  },
+});

@@ -1,0 +1,69 @@
+import { useState } from "react";
+import { StyleSheet, TextInput } from "react-native";
+
+import { palette } from "../../constants/colors";
+import { space } from "../../constants/spacing";
+import { textStyles } from "../../constants/typography";
+import InputFrame from "./InputFrame";
+
+/** A framed TextInput. */
+export default function Input({
+  icon,
+  trailing,
+  hasError,
+  frameStyle,
+  onFocus,
+  onBlur,
+  ...inputProps
+}) {
+  const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocus(event) {
+    setIsFocused(true);
+    onFocus?.(event);
+  }
+
+  function handleBlur(event) {
+    setIsFocused(false);
+    onBlur?.(event);
+  }
+
+  return (
+    <InputFrame
+      icon={icon}
+      trailing={trailing}
+      hasError={hasError}
+      isFocused={isFocused}
+      isDisabled={inputProps.readOnly}
+      style={frameStyle}
+    >
+      <TextInput
+        placeholderTextColor={palette.textMuted}
+        aria-invalid={hasError}
+        {...inputProps}
+        onFocus={handleFocus}
+        onBlur={handleBlur}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
+      />
+    </InputFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The frame draws the focus ring.
+  input: {
+    ...textStyles.input,
+    flex: 1,
+    minWidth: 0,
+    alignSelf: "stretch",
+    padding: 0,
+    color: palette.text,
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
+  multiline: {
+    minHeight: 104,
+    paddingVertical: space.md,
+    textAlignVertical: "top",
+  },
+});

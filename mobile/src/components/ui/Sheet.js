@@ -1,0 +1,128 @@
+import {
+  KeyboardAvoidingView,
+  Modal,
+  ScrollView,
+  StyleSheet,
+  View,
+} from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { palette } from "../../constants/colors";
+import { corners } from "../../constants/corners";
+import { sizes, space } from "../../constants/spacing";
+import { useIsWide } from "../../hooks/useIsWide";
+import Icon from "./Icon";
+import IconButton from "./IconButton";
+import Row from "./Row";
+import Rule from "./Rule";
+import SlideUp from "./SlideUp";
+import Typography from "./Typography";
+
+/**
+ * A bottom sheet on a phone, and a centred dialog on a desktop or with `isDialog`. Render it only
+ * while it is open. iOS shows one modal at a time, so close a sheet before calling `confirm`.
+ */
+export default function Sheet({
+  title,
+  icon,
+  onClose,
+  footer,
+  isDialog = false,
+  children,
+}) {
+  const isCentered = useIsWide() || isDialog;
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, isCentered && styles.centered]}
+      >
+        <View
+          style={styles.backdrop}
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+        />
+        <SlideUp
+          distance={isCentered ? 12 : 160}
+          style={[
+            styles.surface,
+            isCentered ? styles.dialog : { paddingBottom: insets.bottom },
+          ]}
+        >
+          {!isCentered && <View style={styles.handle} />}
+          <Row style={styles.header}>
+            {icon ? <Icon name={icon} size={22} /> : null}
+            <Typography variant="heading" level={2} style={styles.title}>
+              {title}
+            </Typography>
+            <IconButton
+              icon="close"
+              label="Close"
+              variant="quiet"
+              onPress={onClose}
+            />
+          </Row>
+          <Rule />
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
+            {children}
+          </ScrollView>
+          {footer ? (
+            <Row wrap style={styles.footer}>
+              {footer}
+            </Row>
+          ) : null}
+        </SlideUp>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flex: 1, justifyContent: "flex-end" },
+  centered: { alignItems: "center", justifyContent: "center" },
+  backdrop: {
+    position: "absolute",
+    inset: 0,
+    backgroundColor: palette.backdrop,
+  },
+  surface: {
+    maxHeight: "86%",
+    borderTopLeftRadius: corners.sheet,
+    borderTopRightRadius: corners.sheet,
+    backgroundColor: palette.card,
+  },
+  dialog: { width: "90%", maxWidth: sizes.dialog, borderRadius: corners.sheet },
+  handle: {
+    alignSelf: "center",
+    width: 50,
+    height: 5,
+    marginTop: space.sm,
+    borderRadius: corners.round,
+    backgroundColor: palette.handle,
+  },
+  header: {
+    paddingLeft: space.gutter,
+    paddingRight: space.md,
+    paddingVertical: space.sm,
+  },
+  title: { flex: 1 },
+  content: { gap: space.lg, padding: space.gutter },
+  footer: {
+    flexShrink: 0,
+    paddingHorizontal: space.gutter,
+    paddingVertical: space.lg,
+    borderTopWidth: 1,
+    borderTopColor: palette.hairline,
+  },
+});

@@ -1,0 +1,12 @@
+import { useWorkOrder } from "../../hooks/useWorkOrders";
+import LoadingScreen from "../layout/LoadingScreen";
+
+/** Calls `children(workOrder)` with the stored or fetched order, so that it also works offline. */
+export default function WorkOrderLoader({ id, title, children }) {
+  const { query, workOrder } = useWorkOrder(id);
+  return workOrder ? (
+    children(workOrder)
+  ) : (
+    <LoadingScreen title={title} query={query} />
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+
+import { useLocalAction } from "../../hooks/useAction";
+import { useRuntime } from "../../services/RuntimeContext";
+import { moveRecord } from "../../utils/workRecords";
+import Button from "../ui/Button";
+import Row from "../ui/Row";
+import WorkOrderPickerSheet from "../workOrders/WorkOrderPickerSheet";
+
+/** Move and Delete for the record `target` that `form` edits. Both leave the screen. */
+export default function WorkRecordActions({ form, target, noun }) {
+  const { outbox, feedback } = useRuntime();
+  const navigation = useNavigation();
+  const [isMoving, setIsMoving] = useState(false);
+
+  function leaveScreen() {
+    form.markSaved();
+    navigation.goBack();
+  }
+
+  const move = useLocalAction(async (workOrder) => {
+    await moveRecord(outbox, target, workOrder);
+    leaveScreen();
+  });
+
+  const remove = useLocalAction(async () => {
+    const isConfirmed = await feedback.confirm({
+      title: `Delete this ${noun}?`,
+      message:
+        "Its cost is taken off the work order. The office can still see it in the edit history.",
+      confirmLabel: "Delete",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await outbox.deleteRecord(target);
+    leaveScreen();
+  });
+
+  return (
+    <Row wrap>
+      <Button
+        label="Move to another work order"
+        icon="swap-horizontal"
+        variant="outlined"
+        grow
+        onPress={() => setIsMoving(true)}
+      />
+      <Button
+        label={`Delete ${noun}`}
+        icon="trash-outline"
+        variant="dangerTinted"
+        grow
+        onPress={remove.run}
+      />
+      {isMoving && (
+        <WorkOrderPickerSheet
+          title="Move to"
+          onSelect={move.run}
+          onClose={() => setIsMoving(false)}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,27 @@
+import { useFormat } from "../../hooks/useFormat";
+import { joinFacts } from "../../utils/text";
+import { listPhotos } from "../photos/Photo";
+import PhotoGrid from "../photos/PhotoGrid";
+import InsetPanel from "../ui/InsetPanel";
+import Panel from "../ui/Panel";
+import Typography from "../ui/Typography";
+
+export default function LinkedIssuesPanel({ issues }) {
+  const { formatDateTime } = useFormat();
+  return (
+    <Panel title="Resident reports">
+      {issues.map((issue) => (
+        <InsetPanel key={issue.id}>
+          <Typography selectable>{issue.text}</Typography>
+          <PhotoGrid photos={listPhotos(issue)} size={80} />
+          <Typography variant="caption" selectable>
+            {joinFacts(
+              formatDateTime(issue.submittedAt),
+              issue.reporterContact,
+            )}
+          </Typography>
+        </InsetPanel>
+      ))}
+    </Panel>
+  );
+}

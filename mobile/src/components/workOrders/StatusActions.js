@@ -1,0 +1,104 @@
+import { useState } from "react";
+import { formatCount } from "@townkeep/domain/format.js";
+import {
+  assertTransition,
+  getStatusActions,
+} from "@townkeep/domain/lifecycle.js";
+
+import { useLocalAction } from "../../hooks/useAction";
+import { useMemberValue, useSession } from "../../hooks/useSession";
+import { useRuntime } from "../../services/RuntimeContext";
+import { buildStatusChange } from "../../utils/workRecords";
+import Banner from "../ui/Banner";
+import Button from "../ui/Button";
+import Row from "../ui/Row";
+import StatusNoteSheet from "./StatusNoteSheet";
+
+const BUTTON_PROPS_BY_ACTION = {
+  start: { icon: "play", variant: "primary" },
+  resume: { icon: "play", variant: "primary" },
+  pause: { icon: "pause", variant: "tinted" },
+  complete: { icon: "checkmark-circle", variant: "success" },
+  reopen: { icon: "arrow-undo", variant: "tinted" },
+  cancel: { variant: "dangerTinted" },
+};
+
+const ACTIONS_WITH_NOTE = ["pause", "cancel"];
+
+/** The buttons that the order's status and the member's role allow. */
+export default function StatusActions({ workOrder }) {
+  const runtime = useRuntime();
+  const { member } = useSession();
+  const isTimerRunning = useMemberValue("timer")?.workOrderId === workOrder.id;
+  const [refusal, setRefusal] = useState(null);
+  const [actionAwaitingNote, setActionAwaitingNote] = useState(null);
+  const hasLogEntry = workOrder.logEntries.length > 0;
+  const actions = getStatusActions(workOrder, member);
+
+  function queueStatusChange(to, note) {
+    return runtime.outbox.createRecords([
+      buildStatusChange(runtime, workOrder, { to, note }),
+    ]);
+  }
+
+  function confirmCompletion() {
+    const untickedCount = workOrder.checklist.filter(
+      (item) => !item.done,
+    ).length;
+    const reminders = [
+      untickedCount > 0 &&
+        `${formatCount(untickedCount, "checklist item is", "checklist items are")} not ticked.`,
+      isTimerRunning &&
+        "Your timer is still running, and its time is not logged yet.",
+    ].filter(Boolean);
+    if (reminders.length === 0) return true;
+    return runtime.feedback.confirm({
+      title: "Complete this work order?",
+      message: reminders.join(" "),
+      confirmLabel: "Complete anyway",
+      cancelLabel: "Not yet",
+    });
+  }
+
+  const performAction = useLocalAction(async (action) => {
+    try {
+      assertTransition(workOrder, { to: action.to, hasLogEntry });
+    } catch (error) {
+      setRefusal(error.message);
+      return;
+    }
+    if (ACTIONS_WITH_NOTE.includes(action.name)) {
+      setActionAwaitingNote(action);
+    } else if (action.name !== "complete" || (await confirmCompletion())) {
+      await queueStatusChange(action.to);
+    }
+  });
+
+  if (actions.length === 0) return null;
+  return (
+    <>
+      {refusal && !hasLogEntry ? <Banner tone="red" message={refusal} /> : null}
+      <Row wrap>
+        {actions.map((action, index) => (
+          // Keyed by position, so that keyboard focus stays when Start turns into Pause.
+          <Button
+            key={index}
+            label={action.label}
+            {...BUTTON_PROPS_BY_ACTION[action.name]}
+            grow
+            onPress={() => performAction.run(action)}
+          />
+        ))}
+      </Row>
+      {actionAwaitingNote && (
+        <StatusNoteSheet
+          actionName={actionAwaitingNote.name}
+          onConfirm={({ note }) =>
+            queueStatusChange(actionAwaitingNote.to, note)
+          }
+          onClose={() => setActionAwaitingNote(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import { CATEGORY_LABELS } from "@townkeep/domain/enums.js";
+
+import { getAssigneeNames } from "../../utils/text";
+import SyncTag from "../outbox/SyncTag";
+import Card from "../ui/Card";
+import IconCaption from "../ui/IconCaption";
+import Row from "../ui/Row";
+import Stack from "../ui/Stack";
+import Tag from "../ui/Tag";
+import Typography from "../ui/Typography";
+import { DueDateLabel, PriorityTag, StatusTag } from "./WorkOrderTags";
+
+export default function WorkOrderCard({ item: workOrder, onPress }) {
+  return (
+    <Card onPress={onPress}>
+      <Row spread wrap>
+        <Row gap="xs" wrap>
+          <Tag label={`#${workOrder.number}`} />
+          <PriorityTag priority={workOrder.priority} />
+        </Row>
+        <StatusTag status={workOrder.status} />
+      </Row>
+      <Stack gap="xs">
+        <Typography variant="title" numberOfLines={2}>
+          {workOrder.title}
+        </Typography>
+        {workOrder.address ? (
+          <IconCaption icon="location-outline" text={workOrder.address} />
+        ) : null}
+        <IconCaption icon="people-outline" text={getAssigneeNames(workOrder)} />
+      </Stack>
+      <Row spread wrap>
+        <DueDateLabel workOrder={workOrder} />
+        <SyncTag syncState={workOrder.syncState} />
+        <Typography variant="tag" color="link">
+          {CATEGORY_LABELS[workOrder.category]}
+        </Typography>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,46 @@
+import {
+  PRIORITY_LABELS,
+  WORK_ORDER_STATUS_LABELS,
+} from "@townkeep/domain/enums.js";
+import { formatCalendarDate } from "@townkeep/domain/format.js";
+import { isOverdue } from "@townkeep/domain/lifecycle.js";
+
+import {
+  PRIORITY_APPEARANCE,
+  STATUS_APPEARANCE,
+} from "../../constants/appearance";
+import { useFormat } from "../../hooks/useFormat";
+import Tag from "../ui/Tag";
+import Typography from "../ui/Typography";
+
+export function StatusTag({ status }) {
+  return (
+    <Tag
+      label={WORK_ORDER_STATUS_LABELS[status]}
+      {...STATUS_APPEARANCE[status]}
+    />
+  );
+}
+
+export function PriorityTag({ priority }) {
+  return (
+    <Tag
+      label={PRIORITY_LABELS[priority]}
+      tone={PRIORITY_APPEARANCE[priority].tone}
+    />
+  );
+}
+
+export function DueDateLabel({ workOrder }) {
+  const { getToday } = useFormat();
+  if (!workOrder.dueDate)
+    return <Typography variant="caption">No due date</Typography>;
+  const dueDate = formatCalendarDate(workOrder.dueDate);
+  if (!isOverdue(workOrder, getToday()))
+    return <Typography variant="caption">Due {dueDate}</Typography>;
+  return (
+    <Typography variant="tag" tone="red">
+      Overdue · {dueDate}
+    </Typography>
+  );
+}

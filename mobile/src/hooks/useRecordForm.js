@@ -1,0 +1,55 @@
+import { useRef, useState } from "react";
+import isEmpty from "lodash/isEmpty";
+
+import { useRuntime } from "../services/RuntimeContext";
+import { describeSupersededFields } from "../utils/fieldLabels";
+import { getChangedFields } from "../utils/getChangedFields";
+import { useSchemaForm } from "./useSchemaForm";
+
+/**
+ * A form that calls `create(values)`, or `patch(id, changes)` with only the fields that differ
+ * from `record` as it was when the form opened.
+ */
+export function useRecordForm({ record, create, patch, ...formOptions }) {
+  const { services, clock, feedback } = useRuntime();
+  const [originalRecord] = useState(record);
+  const [id] = useState(() => record?.id ?? services.createId());
+  const attemptedValuesRef = useRef([]);
+
+  async function saveChanges(changes) {
+    const savedRecord = await patch(id, { ...changes, updatedAt: clock.now() });
+    if (savedRecord.superseded?.length > 0) {
+      feedback.showToast(describeSupersededFields(savedRecord.superseded), {
+        isPersistent: true,
+      });
+    }
+    return savedRecord;
+  }
+
+  // If an earlier attempt arrived and its reply was lost, the server answers with that attempt's
+  // record, so whatever was edited since must follow as a patch.
+  async function createRecord(values) {
+    const laterEdits = Object.assign(
+      {},
+      ...attemptedValuesRef.current.map((attempt) =>
+        getChangedFields(attempt, values),
+      ),
+    );
+    attemptedValuesRef.current.push(values);
+    const createdRecord = await create({ ...values, id }).catch((error) => {
+      if (error.isRejection) attemptedValuesRef.current.pop();
+      throw error;
+    });
+    return isEmpty(laterEdits)
+      ? createdRecord
+      : { ...createdRecord, ...(await saveChanges(laterEdits)) };
+  }
+
+  return useSchemaForm({
+    ...formOptions,
+    save: (values) =>
+      originalRecord
+        ? saveChanges(getChangedFields(originalRecord, values))
+        : createRecord(values),
+  });
+}

@@ -1,0 +1,25 @@
+import { useEffect, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
+
+import { useSession } from "./useSession";
+
+function getStartScreenName({ token, member }) {
+  if (member) return "Main";
+  return token ? "NoMembership" : "SignIn";
+}
+
+/**
+ * Returns a function that goes to the first screen for the session. It navigates in an effect,
+ * because after a sign-in that screen exists only from the next render on.
+ */
+export function useReturnToStart() {
+  const navigation = useNavigation();
+  const startScreenName = getStartScreenName(useSession());
+  const [isRequested, setIsRequested] = useState(false);
+
+  useEffect(() => {
+    if (isRequested) navigation.reset({ routes: [{ name: startScreenName }] });
+  }, [isRequested, navigation, startScreenName]);
+
+  return () => setIsRequested(true);
+}

@@ -1,0 +1,4 @@
+/** `{ importAction, exportAction }` for the list of `kind` under `filters`, as header actions. */
+export function useTransferActions() {
+  return {};
+}

@@ -1,0 +1,67 @@
+import { getDrawerStatusFromState } from "@react-navigation/drawer";
+import { StackActions } from "@react-navigation/native";
+import { isOfficeMember } from "@townkeep/domain/permissions.js";
+
+import { useBadgeCounts } from "../hooks/useBadgeCounts";
+import { useIsWide } from "../hooks/useIsWide";
+import { useSession } from "../hooks/useSession";
+import { listDestinations, MENU_GROUPS } from "./destinations";
+import PhoneMenu from "./PhoneMenu";
+import Sidebar from "./Sidebar";
+import { useCurrentRouteName } from "./useCurrentRouteName";
+
+function getPathSection({ path }) {
+  return path.split("/")[0];
+}
+
+/** Chooses the member's menu items, and shows them as the drawer or the sidebar. */
+export default function Menu({ state, navigation }) {
+  const isWide = useIsWide();
+  const { member } = useSession();
+  const counts = useBadgeCounts();
+  const currentName = useCurrentRouteName();
+  const destinations = listDestinations(member);
+  const current =
+    destinations.find(({ name }) => name === currentName) ?? destinations[0];
+
+  function openDestination({ name, tabLabel }) {
+    navigation.closeDrawer();
+    if (name === current.name) return;
+    const target = tabLabel ? ["Tabs", { screen: name }] : [name];
+    if (!isWide) {
+      // On a phone, Back from any section leads to the tabs.
+      if (!current.tabLabel) navigation.dispatch(StackActions.popToTop());
+      navigation.navigate("Stack", { screen: target[0], params: target[1] });
+    } else if (current.isForm) {
+      navigation.dispatch(StackActions.replace(...target));
+    } else {
+      navigation.navigate("Stack", { screen: target[0], params: target[1] });
+    }
+  }
+
+  // The office rarely has unsent work, so that item shows for them only while there is some.
+  const isListed = ({ name }) =>
+    name !== "UnsentWork" || !isOfficeMember(member) || counts.UnsentWork > 0;
+  const groups = MENU_GROUPS.map((title) => ({
+    title,
+    items: destinations
+      .filter(
+        (destination) =>
+          destination.menuGroup === title && isListed(destination),
+      )
+      .map((destination) => ({
+        ...destination,
+        count: counts[destination.name],
+        isCurrent: getPathSection(destination) === getPathSection(current),
+        onPress: () => openDestination(destination),
+      })),
+  })).filter(({ items }) => items.length > 0);
+
+  if (isWide) return <Sidebar groups={groups} />;
+  return (
+    <PhoneMenu
+      groups={groups}
+      isOpen={getDrawerStatusFromState(state) === "open"}
+    />
+  );
+}

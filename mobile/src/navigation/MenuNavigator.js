@@ -1,0 +1,43 @@
+import { StyleSheet } from "react-native";
+import { createDrawerNavigator } from "@react-navigation/drawer";
+
+import { palette } from "../constants/colors";
+import { sizes } from "../constants/spacing";
+import { useIsWide } from "../hooks/useIsWide";
+import Menu from "./Menu";
+import StackNavigator from "./StackNavigator";
+
+const Drawer = createDrawerNavigator();
+
+const renderMenu = (drawerProps) => <Menu {...drawerProps} />;
+
+/** A drawer on a phone, and a permanent sidebar on a desktop. */
+export default function MenuNavigator() {
+  const isWide = useIsWide();
+  const screenOptions = {
+    headerShown: false,
+    drawerType: isWide ? "permanent" : "slide",
+    drawerStyle: [
+      styles.drawer,
+      { width: isWide ? sizes.sidebar : sizes.drawer },
+    ],
+    overlayColor: palette.backdrop,
+    overlayAccessibilityLabel: "Close menu",
+    // An edge swipe belongs to the stack's back gesture.
+    swipeEdgeWidth: 0,
+  };
+  return (
+    <Drawer.Navigator drawerContent={renderMenu} screenOptions={screenOptions}>
+      <Drawer.Screen name="Stack" component={StackNavigator} />
+    </Drawer.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawer: {
+    borderRightWidth: 0,
+    borderTopRightRadius: 0,
+    borderBottomRightRadius: 0,
+    backgroundColor: palette.inset,
+  },
+});

@@ -1,0 +1,27 @@
+import { Suspense } from "react";
+import { useNavigationState } from "@react-navigation/native";
+
+import ErrorBoundary from "../components/layout/ErrorBoundary";
+import Spinner from "../components/ui/Spinner";
+
+const MAX_MOUNTED_DEPTH = 6;
+
+// A browser's history grows all day, so screens far down the stack are unmounted until shown again.
+function ScreenBoundary({ routeKey, children }) {
+  const isBuried = useNavigationState(
+    ({ type, routes }) =>
+      type === "stack" &&
+      routes.slice(0, -MAX_MOUNTED_DEPTH).some(({ key }) => key === routeKey),
+  );
+  if (isBuried) return null;
+  return (
+    <ErrorBoundary>
+      <Suspense fallback={<Spinner />}>{children}</Suspense>
+    </ErrorBoundary>
+  );
+}
+
+/** A navigator's `screenLayout`. */
+export function renderScreenBoundary({ route, children }) {
+  return <ScreenBoundary routeKey={route.key}>{children}</ScreenBoundary>;
+}

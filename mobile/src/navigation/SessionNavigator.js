@@ -1,0 +1,64 @@
+import { useState } from "react";
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createStackNavigator } from "@react-navigation/stack";
+
+import { palette } from "../constants/colors";
+import { useSession } from "../hooks/useSession";
+import { AUTH_DESTINATIONS } from "./destinations/auth";
+import { createLinking } from "./linking";
+import MenuNavigator from "./MenuNavigator";
+import { STACK_OPTIONS } from "./stackOptions";
+
+const Stack = createStackNavigator();
+
+const THEME = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    primary: palette.royalNavy,
+    background: palette.page,
+  },
+};
+const DOCUMENT_TITLE = {
+  formatter: (options) =>
+    options?.title ? `${options.title} · Townkeep` : "Townkeep",
+};
+
+function getSessionKind({ token, member }) {
+  if (member) return "member";
+  return token ? "noMembership" : "signedOut";
+}
+
+export default function SessionNavigator() {
+  const sessionKind = getSessionKind(useSession());
+  const [linking] = useState(createLinking);
+  const authDestinations = AUTH_DESTINATIONS.filter((destination) =>
+    [undefined, sessionKind].includes(destination.sessionKind),
+  );
+
+  return (
+    <NavigationContainer
+      linking={linking}
+      theme={THEME}
+      documentTitle={DOCUMENT_TITLE}
+    >
+      {/* "lastUnhandled" opens a link that needed a session once the member has signed in. */}
+      <Stack.Navigator
+        screenOptions={STACK_OPTIONS}
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+      >
+        {sessionKind === "member" && (
+          <Stack.Screen name="Main" component={MenuNavigator} />
+        )}
+        {authDestinations.map(({ name, title, component }) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component}
+            options={{ title }}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,35 @@
+import { createURL } from "expo-linking";
+import partition from "lodash/partition";
+
+import { DESTINATIONS } from "./destinations";
+import { AUTH_DESTINATIONS } from "./destinations/auth";
+
+function toPathConfig(destinations) {
+  return Object.fromEntries(destinations.map(({ name, path }) => [name, path]));
+}
+
+/** React Navigation's mapping between URLs and screens. */
+export function createLinking() {
+  const [tabDestinations, stackDestinations] = partition(
+    DESTINATIONS,
+    "tabLabel",
+  );
+  const stackConfig = {
+    // A link to an inner screen still has Home to go back to.
+    initialRouteName: "Tabs",
+    screens: {
+      Tabs: { screens: toPathConfig(tabDestinations) },
+      ...toPathConfig(stackDestinations),
+    },
+  };
+  return {
+    prefixes: ["townkeep://", createURL("/")],
+    config: {
+      path: "app",
+      screens: {
+        Main: { screens: { Stack: stackConfig } },
+        ...toPathConfig(AUTH_DESTINATIONS),
+      },
+    },
+  };
+}

@@ -1,0 +1,61 @@
+import noop from "lodash/noop";
+
+import { onForeground } from "../shared/onForeground";
+
+const UPDATE_CHECK_INTERVAL_MS = 15 * 60_000;
+
+export const appLifecycle = {
+  onForeground,
+
+  preventExit() {
+    const handleUnload = (event) => event.preventDefault();
+    window.addEventListener("beforeunload", handleUnload);
+    return () => window.removeEventListener("beforeunload", handleUnload);
+  },
+
+  /**
+   * Registers the service worker. A new one waits until the user agrees to reload, because the
+   * open page may still need the previous release's script chunks.
+   */
+  onUpdateReady(listener) {
+    let interval;
+
+    function announce(worker) {
+      listener(function applyUpdate() {
+        if (worker.state !== "installed") window.location.reload();
+        navigator.serviceWorker.addEventListener(
+          "controllerchange",
+          () => window.location.reload(),
+          { once: true },
+        );
+        worker.postMessage({ type: "SKIP_WAITING" });
+      });
+    }
+
+    function watchRegistration(registration) {
+      function announceIfWaiting() {
+        if (registration.waiting && registration.active)
+          announce(registration.waiting);
+      }
+      const watchInstallation = () =>
+        registration.installing?.addEventListener(
+          "statechange",
+          announceIfWaiting,
+        );
+      announceIfWaiting();
+      watchInstallation();
+      registration.addEventListener("updatefound", watchInstallation);
+      interval = setInterval(
+        () => registration.update().catch(noop),
+        UPDATE_CHECK_INTERVAL_MS,
+      );
+    }
+
+    // Registration fails offline and is absent in some private windows; the app runs without it.
+    navigator.serviceWorker
+      ?.register("/app/service-worker.js")
+      .then(watchRegistration)
+      .catch(noop);
+    return () => clearInterval(interval);
+  },
+};

@@ -1,0 +1,31 @@
+import { lazy } from "react";
+
+import { sharedServices } from "../shared/sharedServices";
+import { appLifecycle } from "./appLifecycle";
+import { fetchBlob, toDataUri } from "./blobs";
+import BrowserDateTimeInput from "./BrowserDateTimeInput";
+import { documents } from "./documents";
+import { photoStore } from "./photoStore";
+
+export function createBrowserServices() {
+  return {
+    ...sharedServices,
+    defaultServerUrl: window.location.origin,
+    canChangeServer: false,
+    // Random ids, Web Locks and service workers exist only in a secure context.
+    unsupportedReason: window.isSecureContext
+      ? null
+      : "Townkeep needs a secure connection. Open it at an address that starts with https://.",
+    withLock: (name, task) =>
+      navigator.locks.request(`townkeep:${name}`, () => task()),
+    // An <img> cannot send the token, and the token must not go in a URL.
+    loadImageSource: async (download) => ({
+      uri: await toDataUri(await fetchBlob(download)),
+    }),
+    appLifecycle,
+    photoStore,
+    documents,
+    DateTimeInput: BrowserDateTimeInput,
+    MapView: lazy(() => import("./BrowserMapView")),
+  };
+}

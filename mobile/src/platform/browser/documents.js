@@ -1,0 +1,47 @@
+import { getDocumentAsync } from "expo-document-picker";
+
+import { fetchBlob } from "./blobs";
+
+const PRINT_FRAME_ID = "print-frame";
+const OBJECT_URL_LIFETIME_MS = 60_000;
+
+function saveBlob(blob, fileName) {
+  const link = document.createElement("a");
+  link.href = URL.createObjectURL(blob);
+  link.download = fileName;
+  link.click();
+  setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
+}
+
+export const documents = {
+  /** expo-print would print the app's own page, so the HTML is printed from a frame. */
+  async sharePdf({ html }) {
+    document.getElementById(PRINT_FRAME_ID)?.remove();
+    const frame = Object.assign(document.createElement("iframe"), {
+      id: PRINT_FRAME_ID,
+      srcdoc: html,
+      sandbox: "allow-same-origin allow-modals",
+      style: "position: fixed; width: 0; height: 0; visibility: hidden",
+    });
+    await new Promise((resolve) => {
+      frame.onload = resolve;
+      document.body.append(frame);
+    });
+    frame.contentWindow.print();
+  },
+
+  async shareText({ text, fileName, mimeType }) {
+    saveBlob(new Blob([text], { type: mimeType }), fileName);
+  },
+
+  async shareDownload({ uri, headers, fileName }) {
+    saveBlob(await fetchBlob({ uri, headers }), fileName);
+  },
+
+  async pickFile() {
+    const { canceled, assets } = await getDocumentAsync({ base64: false });
+    if (canceled) return null;
+    const { name, size, file } = assets[0];
+    return { name, size, filePart: file };
+  },
+};

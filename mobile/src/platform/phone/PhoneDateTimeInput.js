@@ -1,0 +1,105 @@
+import { useState } from "react";
+import { Keyboard, Platform, StyleSheet } from "react-native";
+import DateTimePicker from "@react-native-community/datetimepicker";
+import { DATE_FORMAT } from "@townkeep/domain/calendar.js";
+import moment from "moment";
+
+import Button from "../../components/ui/Button";
+import Sheet from "../../components/ui/Sheet";
+import Touchable from "../../components/ui/Touchable";
+import Typography from "../../components/ui/Typography";
+import { TIME_FORMAT } from "../../utils/spanEditing";
+
+const MODES = {
+  date: {
+    valueFormat: DATE_FORMAT,
+    displayFormat: "ll",
+    placeholder: "Choose a date",
+    iosDisplay: "inline",
+  },
+  time: {
+    valueFormat: TIME_FORMAT,
+    displayFormat: "LT",
+    placeholder: "Choose a time",
+    iosDisplay: "spinner",
+  },
+};
+
+// The picker works in the device's zone and only its wall-clock reading is used. A time is put
+// on a day without a clock change, on which every time exists.
+function toPickerDate(mode, value) {
+  if (!value) return new Date();
+  return moment(
+    mode === "date" ? `${value}T12:00` : `2001-01-15T${value}`,
+  ).toDate();
+}
+
+export default function PhoneDateTimeInput({ mode, value, onChange, label }) {
+  const [pickerDate, setPickerDate] = useState(null);
+  const { valueFormat, displayFormat, placeholder, iosDisplay } = MODES[mode];
+  const displayText = value
+    ? moment(toPickerDate(mode, value)).format(displayFormat)
+    : placeholder;
+
+  function handleOpen() {
+    Keyboard.dismiss();
+    setPickerDate(toPickerDate(mode, value));
+  }
+
+  function handleClose() {
+    setPickerDate(null);
+  }
+
+  function handleConfirm(date) {
+    handleClose();
+    onChange(moment(date).format(valueFormat));
+  }
+
+  return (
+    <>
+      <Touchable
+        aria-label={label}
+        aria-valuetext={displayText}
+        onPress={handleOpen}
+        style={styles.input}
+      >
+        <Typography variant="input" color={value ? "text" : "textMuted"}>
+          {displayText}
+        </Typography>
+      </Touchable>
+      {pickerDate && Platform.OS === "android" && (
+        <DateTimePicker
+          mode={mode}
+          value={pickerDate}
+          onValueChange={(event, date) => handleConfirm(date)}
+          onDismiss={handleClose}
+        />
+      )}
+      {pickerDate && Platform.OS === "ios" && (
+        <Sheet
+          title={label}
+          onClose={handleClose}
+          footer={
+            <Button
+              label="Done"
+              grow
+              onPress={() => handleConfirm(pickerDate)}
+            />
+          }
+        >
+          <DateTimePicker
+            mode={mode}
+            value={pickerDate}
+            display={iosDisplay}
+            themeVariant="light"
+            onValueChange={(event, date) => setPickerDate(date)}
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { flex: 1, alignSelf: "stretch", justifyContent: "center" },
+});

@@ -1,0 +1,31 @@
+import Constants from "expo-constants";
+import noop from "lodash/noop";
+
+import { onForeground } from "../shared/onForeground";
+import { sharedServices } from "../shared/sharedServices";
+import ConfiguredMapView from "./ConfiguredMapView";
+import { createInProcessLock } from "./createInProcessLock";
+import { documents } from "./documents";
+import PhoneDateTimeInput from "./PhoneDateTimeInput";
+import { photoStore } from "./photoStore";
+
+export function createPhoneServices() {
+  return {
+    ...sharedServices,
+    defaultServerUrl: Constants.expoConfig?.extra?.serverUrl ?? null,
+    canChangeServer: true,
+    withLock: createInProcessLock(),
+    // A phone app cannot intercept its own exit, and its store delivers updates.
+    appLifecycle: {
+      onForeground,
+      preventExit: () => noop,
+      onUpdateReady: () => noop,
+    },
+    // The native Image component sends the headers itself.
+    loadImageSource: async (download) => download,
+    photoStore,
+    documents,
+    DateTimeInput: PhoneDateTimeInput,
+    MapView: ConfiguredMapView,
+  };
+}

@@ -1,0 +1,84 @@
+import { patchOrganizationSchema } from "@townkeep/domain/schemas/organizations.js";
+
+import OrganizationFields from "../../components/account/OrganizationFields";
+import CheckboxField from "../../components/form/CheckboxField";
+import TextField from "../../components/form/TextField";
+import FormScreen from "../../components/layout/FormScreen";
+import RecordLoader from "../../components/layout/RecordLoader";
+import Panel from "../../components/ui/Panel";
+import { useRecordForm } from "../../hooks/useRecordForm";
+import { useSession } from "../../hooks/useSession";
+import { useRuntime } from "../../services/RuntimeContext";
+import { synchronize } from "../../store/backgroundSync";
+
+const TITLE = "Organization settings";
+
+function OrganizationForm({ organization, navigation }) {
+  const runtime = useRuntime();
+  const form = useRecordForm({
+    schema: patchOrganizationSchema,
+    record: organization,
+    defaultValues: organization,
+    patch: runtime.api.patchOrganization,
+    onSaved() {
+      synchronize(runtime);
+      runtime.feedback.showToast("Settings saved.");
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+
+  return (
+    <FormScreen title={TITLE} form={form}>
+      <OrganizationFields control={control} />
+      <TextField
+        control={control}
+        name="overtimeMultiplier"
+        label="Overtime multiplier"
+        kind="decimal"
+        hint="1.5 is time and a half. Entries already logged keep theirs."
+      />
+      <CheckboxField
+        control={control}
+        name="notifyReporters"
+        label="E-mail residents the outcome"
+        hint="A reporter who left an e-mail address is told once, when the work is completed or the report is rejected."
+      />
+      <Panel title="On invoices">
+        <TextField
+          control={control}
+          name="address"
+          label="Your address"
+          kind="multiline"
+        />
+        <TextField
+          control={control}
+          name="paymentInstructions"
+          label="Payment instructions"
+          kind="multiline"
+        />
+        <TextField
+          control={control}
+          name="nextInvoiceNo"
+          label="Next invoice number"
+          kind="integer"
+          hint="It can only move forward."
+        />
+      </Panel>
+    </FormScreen>
+  );
+}
+
+export default function OrganizationSettingsScreen({ navigation }) {
+  return (
+    <RecordLoader
+      methodName="getOrganization"
+      id={useSession().organization.id}
+      title={TITLE}
+    >
+      {(organization) => (
+        <OrganizationForm organization={organization} navigation={navigation} />
+      )}
+    </RecordLoader>
+  );
+}

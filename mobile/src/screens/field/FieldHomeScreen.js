@@ -1,0 +1,61 @@
+import { isOverdue, isUnfinished } from "@townkeep/domain/lifecycle.js";
+import partition from "lodash/partition";
+
+import FieldHero from "../../components/home/FieldHero";
+import Screen from "../../components/layout/Screen";
+import EmptyCard from "../../components/ui/EmptyCard";
+import Row from "../../components/ui/Row";
+import Stack from "../../components/ui/Stack";
+import Tag from "../../components/ui/Tag";
+import Typography from "../../components/ui/Typography";
+import RunningTimer from "../../components/workLog/RunningTimer";
+import WorkOrderList from "../../components/workOrders/WorkOrderList";
+import { useFormat } from "../../hooks/useFormat";
+import { useMemberValue } from "../../hooks/useSession";
+import { useAssignedWorkOrders } from "../../hooks/useWorkOrders";
+
+export default function FieldHomeScreen() {
+  const { query, items } = useAssignedWorkOrders();
+  const timer = useMemberValue("timer");
+  const today = useFormat().getToday();
+  // The server has sorted them; an order completed offline still has to move down.
+  const [unfinishedOrders, finishedOrders] = partition(items, isUnfinished);
+  const overdueCount = unfinishedOrders.filter((workOrder) =>
+    isOverdue(workOrder, today),
+  ).length;
+
+  const header = (
+    <Stack gap="lg">
+      <FieldHero />
+      {timer && <RunningTimer timer={timer} />}
+      <Row spread wrap>
+        <Typography variant="heading" level={2}>
+          My work orders
+        </Typography>
+        <Row gap="xs">
+          {overdueCount > 0 && (
+            <Tag label={`${overdueCount} overdue`} tone="red" />
+          )}
+          {query.data && (
+            <Tag label={`${unfinishedOrders.length} to do`} tone="blue" />
+          )}
+        </Row>
+      </Row>
+    </Stack>
+  );
+  return (
+    <Screen hasHeader={false}>
+      <WorkOrderList
+        list={{ query, items: [...unfinishedOrders, ...finishedOrders] }}
+        header={header}
+        empty={
+          <EmptyCard
+            icon="construct-outline"
+            title="No work orders yet"
+            message="Work that the office assigns to you appears here."
+          />
+        }
+      />
+    </Screen>
+  );
+}

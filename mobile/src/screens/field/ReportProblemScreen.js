@@ -1,0 +1,72 @@
+import { useState } from "react";
+import { createIssueSchema } from "@townkeep/domain/schemas/issues.js";
+
+import DraftBanner from "../../components/form/DraftBanner";
+import IssueFields, { EMPTY_ISSUE } from "../../components/issues/IssueFields";
+import FormScreen from "../../components/layout/FormScreen";
+import { useDraftWriter, useStoredDraft } from "../../hooks/useDraft";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { usePermission } from "../../hooks/useSession";
+import { useOutboxItems } from "../../hooks/useWorkOrders";
+import { useRuntime } from "../../services/RuntimeContext";
+
+const DRAFT_NAME = "reportDraft";
+
+function ReportForm({ navigation, onDraftDiscarded }) {
+  const { services, outbox, clock, memberState, feedback } = useRuntime();
+  const isOffice = usePermission("triageIssues");
+  const outboxItems = useOutboxItems();
+  const draft = useStoredDraft(DRAFT_NAME, ({ id }) =>
+    outboxItems.some((item) => item.recordId === id),
+  );
+  const [defaultValues] = useState(
+    () => draft ?? { ...EMPTY_ISSUE, id: services.createId() },
+  );
+
+  const form = useSchemaForm({
+    schema: createIssueSchema,
+    defaultValues,
+    save: ({ id, photoKeys, ...fields }) =>
+      outbox.createRecords([
+        {
+          recordType: "issue",
+          recordId: id,
+          payload: { ...fields, submittedAt: clock.now() },
+          photoKeys,
+        },
+      ]),
+    async onSaved() {
+      feedback.showToast("Report saved for the inbox.");
+      navigation.goBack();
+      await memberState.setValue(DRAFT_NAME, null);
+    },
+  });
+  useDraftWriter(DRAFT_NAME, form);
+
+  return (
+    <FormScreen
+      title={isOffice ? "Take a report" : "Report a problem"}
+      subtitle="It goes to the inbox, where the office decides what to do"
+      form={form}
+      submitLabel="Save report"
+      keepsDraft
+    >
+      {draft && (
+        <DraftBanner draftName={DRAFT_NAME} onDiscarded={onDraftDiscarded} />
+      )}
+      <IssueFields form={form} asksForContact={isOffice} />
+    </FormScreen>
+  );
+}
+
+/** The field's "Report a problem" and the office's "Take a report". Both go through the outbox. */
+export default function ReportProblemScreen({ navigation }) {
+  const [formVersion, setFormVersion] = useState(0);
+  return (
+    <ReportForm
+      key={formVersion}
+      navigation={navigation}
+      onDraftDiscarded={() => setFormVersion(formVersion + 1)}
+    />
+  );
+}

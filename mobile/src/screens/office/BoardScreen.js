@@ -1,0 +1,160 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+import { addDays } from "@townkeep/domain/calendar.js";
+import { formatCalendarDate } from "@townkeep/domain/format.js";
+import { dateSchema } from "@townkeep/domain/schemas/fields.js";
+import isEmpty from "lodash/isEmpty";
+import pick from "lodash/pick";
+import unionBy from "lodash/unionBy";
+
+import ScrollScreen from "../../components/layout/ScrollScreen";
+import BoardAgenda from "../../components/planning/BoardAgenda";
+import BoardCard from "../../components/planning/BoardCard";
+import BoardGrid from "../../components/planning/BoardGrid";
+import BoardTray from "../../components/planning/BoardTray";
+import { DragArea } from "../../components/planning/DragAndDrop";
+import PlanSheet from "../../components/planning/PlanSheet";
+import Banner from "../../components/ui/Banner";
+import Button from "../../components/ui/Button";
+import IconButton from "../../components/ui/IconButton";
+import QueryStatus from "../../components/ui/QueryStatus";
+import Row from "../../components/ui/Row";
+import Typography from "../../components/ui/Typography";
+import { space } from "../../constants/spacing";
+import { useAction } from "../../hooks/useAction";
+import { useBoard } from "../../hooks/useBoard";
+import { useFormat } from "../../hooks/useFormat";
+import { useIsWide } from "../../hooks/useIsWide";
+import { usePickList } from "../../hooks/usePickList";
+import { useRuntime } from "../../services/RuntimeContext";
+import { formatDay, getDropChanges, getWeekDates } from "../../utils/board";
+
+function WeekPicker({ dates, today, onChange }) {
+  return (
+    <Row gap="xs" wrap>
+      <IconButton
+        icon="chevron-back"
+        label="Previous week"
+        variant="outlined"
+        onPress={() => onChange(addDays(dates[0], -7))}
+      />
+      <Typography variant="title" aria-live="polite">
+        {formatDay(dates[0], "MMM D")} – {formatCalendarDate(dates.at(-1))}
+      </Typography>
+      <IconButton
+        icon="chevron-forward"
+        label="Next week"
+        variant="outlined"
+        onPress={() => onChange(addDays(dates[0], 7))}
+      />
+      {!dates.includes(today) && (
+        <Button
+          label="This week"
+          variant="link"
+          onPress={() => onChange(undefined)}
+        />
+      )}
+    </Row>
+  );
+}
+
+export default function BoardScreen({ navigation, route }) {
+  const { api, feedback } = useRuntime();
+  const isWide = useIsWide();
+  const today = useFormat().getToday();
+  const dates = getWeekDates(
+    dateSchema.safeParse(route.params?.week).data ?? today,
+  );
+  const query = useBoard(dates);
+  const fieldStaff = usePickList("members").items.filter(
+    ({ active, role }) => active && role === "field",
+  );
+  const [plannedOrder, setPlannedOrder] = useState(null);
+
+  const undoMove = useAction(api.patchWorkOrder);
+  const move = useAction(async ({ workOrder, fromMemberId }, cell) => {
+    const changes = getDropChanges(workOrder, fromMemberId, cell);
+    if (isEmpty(changes)) return;
+    await api.patchWorkOrder(workOrder.id, changes);
+    const undoAction = {
+      label: "Undo",
+      onPress: () =>
+        undoMove.run(workOrder.id, pick(workOrder, Object.keys(changes))),
+    };
+    feedback.showToast(`#${workOrder.number} moved.`, { action: undoAction });
+  });
+
+  function renderBoard({ week, trays }) {
+    const weekProps = {
+      dates,
+      today,
+      workOrders: week.items,
+      onSelect: setPlannedOrder,
+    };
+    const members = unionBy(
+      fieldStaff,
+      week.items.flatMap(({ assignees }) => assignees),
+      "id",
+    );
+    return (
+      <DragArea
+        onDrop={move.run}
+        renderPreview={({ workOrder }) => <BoardCard workOrder={workOrder} />}
+        style={styles.board}
+      >
+        <BoardTray
+          trays={trays}
+          isDraggable={isWide}
+          onSelect={setPlannedOrder}
+          onShowAll={(filters) => navigation.navigate("WorkOrders", filters)}
+        />
+        {week.nextCursor ? (
+          <Banner
+            tone="amber"
+            message={`This week has more work orders than the board can show. These are the ${week.items.length} most pressing.`}
+          />
+        ) : null}
+        {isWide ? (
+          <BoardGrid {...weekProps} members={members} />
+        ) : (
+          <BoardAgenda {...weekProps} />
+        )}
+        {members.length === 0 && (
+          <Banner
+            message="Add field staff to plan their week here."
+            action={{
+              label: "Add staff member",
+              onPress: () => navigation.navigate("NewMember"),
+            }}
+          />
+        )}
+      </DragArea>
+    );
+  }
+
+  return (
+    <ScrollScreen
+      title="Week board"
+      subtitle="Drag a work order to a person and a day, or select it to change both"
+      isTopLevel
+    >
+      <WeekPicker
+        dates={dates}
+        today={today}
+        onChange={(week) => navigation.setParams({ week })}
+      />
+      {query.data ? renderBoard(query.data) : <QueryStatus query={query} />}
+      {plannedOrder && (
+        <PlanSheet
+          workOrder={plannedOrder}
+          dates={dates}
+          onClose={() => setPlannedOrder(null)}
+        />
+      )}
+    </ScrollScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  board: { gap: space.md },
+});

@@ -1,0 +1,142 @@
+import { ISSUE_STATE_LABELS } from "@townkeep/domain/enums.js";
+import { getIssueCategoryLabel } from "@townkeep/domain/issueConversion.js";
+
+import IssueCard, {
+  getIssueLocation,
+  IssueAge,
+  IssueStateTag,
+  IssueThumbnail,
+} from "../../components/issues/IssueCard";
+import TriageButtons from "../../components/issues/TriageButtons";
+import EmptyList from "../../components/layout/EmptyList";
+import ListToolbar from "../../components/layout/ListToolbar";
+import RecordList from "../../components/layout/RecordList";
+import Screen from "../../components/layout/Screen";
+import SelectionBar from "../../components/layout/SelectionBar";
+import ClusterMap from "../../components/map/ClusterMap";
+import ChipChoice from "../../components/ui/ChipChoice";
+import { usePagedQuery } from "../../hooks/useApiQuery";
+import { useIsWide } from "../../hooks/useIsWide";
+import { useOpenRecord } from "../../hooks/useOpenRecord";
+import { useSelection } from "../../hooks/useSelection";
+import { useTransferActions } from "../../hooks/useTransferActions";
+import { useTriage } from "../../hooks/useTriage";
+import { toOptions } from "../../utils/text";
+
+const STATE_OPTIONS = [
+  ...toOptions(ISSUE_STATE_LABELS),
+  { value: "all", label: "All" },
+];
+
+const MAP_LAYER = {
+  clustersMethodName: "listIssueClusters",
+  listMethodName: "listIssues",
+  noun: "report",
+  CardComponent: IssueCard,
+};
+
+const COLUMNS = [
+  {
+    title: "",
+    width: 34,
+    render: (issue) => <IssueThumbnail issue={issue} size={34} />,
+  },
+  { title: "Report", flex: 3, isPrimary: true, render: ({ text }) => text },
+  { title: "Category", isOptional: true, render: getIssueCategoryLabel },
+  { title: "Location", flex: 1.5, render: getIssueLocation },
+  { title: "Age", width: 104, render: (issue) => <IssueAge issue={issue} /> },
+  {
+    title: "State",
+    width: 96,
+    render: ({ state }) => <IssueStateTag state={state} />,
+  },
+];
+
+export default function InboxScreen({ navigation, route }) {
+  const params = route.params ?? {};
+  // React Navigation reserves the parameter name "state".
+  const { show: state = "new", q } = params;
+  const filters = { state: state === "all" ? undefined : state, q };
+  const isMap = params.view === "map";
+  const isWide = useIsWide();
+  const list = usePagedQuery("listIssues", filters, { enabled: !isMap });
+  const selection = useSelection(list.items);
+  const triage = useTriage(selection.ids, selection.clear);
+  const openIssue = useOpenRecord("IssueDetail");
+  const { importAction, exportAction } = useTransferActions("issues", filters);
+
+  const canSelect = state === "new" && !isMap;
+  const addAction = {
+    label: "Take a report",
+    onPress: () => navigation.navigate("TakeReport"),
+  };
+  const selectAction = canSelect &&
+    !isWide && {
+      label: "Select several",
+      icon: "checkbox-outline",
+      onPress: selection.begin,
+    };
+  const header = (
+    <>
+      <ListToolbar
+        searchLabel="Search reports"
+        params={params}
+        onChange={navigation.setParams}
+        hasMap
+      />
+      <ChipChoice
+        label="State"
+        scrolls
+        options={STATE_OPTIONS}
+        value={state}
+        onChange={(value) => navigation.setParams({ show: value })}
+      />
+    </>
+  );
+  const footer = canSelect && selection.isActive && (
+    <SelectionBar selection={selection}>
+      <TriageButtons triage={triage} />
+    </SelectionBar>
+  );
+  const empty = (
+    <EmptyList
+      isFiltered={Boolean(q)}
+      onClearFilters={() => navigation.setParams({ q: undefined })}
+      icon="file-tray-outline"
+      title="No resident reports"
+      message="Reports arrive from paired apps, from your crews, and from calls that you take."
+      addAction={addAction}
+      importAction={importAction}
+    />
+  );
+
+  return (
+    <Screen
+      title="Inbox"
+      isTopLevel
+      actions={[selectAction, importAction, exportAction]}
+      primaryAction={isWide || !isMap ? addAction : undefined}
+      footer={footer}
+    >
+      {isMap ? (
+        <ClusterMap
+          layer={MAP_LAYER}
+          filters={filters}
+          header={header}
+          onOpen={openIssue}
+        />
+      ) : (
+        <RecordList
+          list={list}
+          header={header}
+          empty={empty}
+          columns={COLUMNS}
+          CardComponent={IssueCard}
+          onOpen={openIssue}
+          selection={canSelect ? selection : undefined}
+          getItemLabel={(issue) => issue.text.slice(0, 80)}
+        />
+      )}
+    </Screen>
+  );
+}

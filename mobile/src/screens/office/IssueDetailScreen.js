@@ -1,0 +1,112 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import IssueSummary from "../../components/issues/IssueSummary";
+import {
+  NearbyIssuesPanel,
+  NearbyWorkOrdersPanel,
+} from "../../components/issues/NearbyPanels";
+import TriageButtons from "../../components/issues/TriageButtons";
+import Columns from "../../components/layout/Columns";
+import LoadingScreen from "../../components/layout/LoadingScreen";
+import ScrollScreen from "../../components/layout/ScrollScreen";
+import LocationFacts from "../../components/map/LocationFacts";
+import Button from "../../components/ui/Button";
+import FactRow from "../../components/ui/FactRow";
+import Panel from "../../components/ui/Panel";
+import Row from "../../components/ui/Row";
+import { useApiQuery } from "../../hooks/useApiQuery";
+import { useFormat } from "../../hooks/useFormat";
+import { useOpenNextIssue, useTriage } from "../../hooks/useTriage";
+
+const TITLE = "Resident report";
+
+function IssueDetail({ issue }) {
+  const { formatDateTime } = useFormat();
+  const openNextIssue = useOpenNextIssue();
+  const [tickedIds, setTickedIds] = useState([]);
+  const { nearbyIssues, nearbyWorkOrders, nextIssueId, state } = issue;
+  const otherIssueIds = tickedIds.filter((id) =>
+    nearbyIssues.some((other) => other.id === id),
+  );
+  const triage = useTriage([issue.id, ...otherIssueIds], openNextIssue);
+
+  const footer = state !== "converted" && (
+    <Row wrap style={styles.buttons}>
+      {state === "new" ? (
+        <TriageButtons triage={triage} />
+      ) : (
+        <Button
+          label="Return to inbox"
+          icon="arrow-undo"
+          variant="tinted"
+          isBusy={triage.restore.isRunning}
+          onPress={() => triage.restore.run([issue.id])}
+        />
+      )}
+    </Row>
+  );
+  const main = (
+    <>
+      <IssueSummary issue={issue} />
+      {nearbyWorkOrders.length > 0 && (
+        <NearbyWorkOrdersPanel
+          workOrders={nearbyWorkOrders}
+          onMarkDuplicate={triage.markDuplicate.run}
+        />
+      )}
+      {nearbyIssues.length > 0 && (
+        <NearbyIssuesPanel
+          issues={nearbyIssues}
+          selectedIds={otherIssueIds}
+          onChange={setTickedIds}
+        />
+      )}
+    </>
+  );
+  const side = (
+    <Panel title="Details">
+      <FactRow
+        icon="time-outline"
+        label="Received"
+        value={formatDateTime(issue.submittedAt)}
+        subtitle={issue.createdByName && `Entered by ${issue.createdByName}`}
+      />
+      <FactRow
+        icon="person-outline"
+        label="Reporter"
+        value={issue.reporterContact ?? "No contact details"}
+      />
+      <LocationFacts record={issue} />
+    </Panel>
+  );
+
+  return (
+    <ScrollScreen
+      title={TITLE}
+      actions={[
+        nextIssueId && {
+          label: "Next report",
+          icon: "arrow-forward",
+          onPress: () => openNextIssue(nextIssueId),
+        },
+      ]}
+      footer={footer}
+    >
+      <Columns main={main} side={side} />
+    </ScrollScreen>
+  );
+}
+
+export default function IssueDetailScreen({ route }) {
+  const query = useApiQuery("getIssue", route.params.id);
+  return query.data ? (
+    <IssueDetail key={query.data.id} issue={query.data} />
+  ) : (
+    <LoadingScreen title={TITLE} query={query} />
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: { justifyContent: "flex-end" },
+});

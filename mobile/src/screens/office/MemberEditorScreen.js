@@ -1,0 +1,174 @@
+import { useRef } from "react";
+import { ROLE_LABELS } from "@townkeep/domain/enums.js";
+import { createFieldError } from "@townkeep/domain/errors.js";
+import { getEditableMemberFields } from "@townkeep/domain/permissions.js";
+import { patchMemberSchema } from "@townkeep/domain/schemas/members.js";
+import pick from "lodash/pick";
+import { useWatch } from "react-hook-form";
+
+import CheckboxField from "../../components/form/CheckboxField";
+import FieldRow from "../../components/form/FieldRow";
+import PickerField from "../../components/form/PickerField";
+import TextField from "../../components/form/TextField";
+import FormScreen from "../../components/layout/FormScreen";
+import RecordLoader from "../../components/layout/RecordLoader";
+import DeactivationNotice from "../../components/records/DeactivationNotice";
+import InviteStatusBanner from "../../components/records/InviteStatusBanner";
+import RateField from "../../components/records/RateField";
+import Button from "../../components/ui/Button";
+import { useRecordForm } from "../../hooks/useRecordForm";
+import { usePermission, useSession } from "../../hooks/useSession";
+import { useRuntime } from "../../services/RuntimeContext";
+import { synchronize } from "../../store/backgroundSync";
+import { toOptions } from "../../utils/text";
+
+const ROLE_OPTIONS = toOptions(ROLE_LABELS);
+const EMPTY_MEMBER = {
+  name: "",
+  email: "",
+  phone: "",
+  role: "field",
+  hourlyRate: 0,
+  active: true,
+};
+
+const ROLE_HINTS = {
+  field: "Sees and logs only the work orders assigned to them.",
+  supervisor: "Runs the inbox, work orders and reports. No rates or invoices.",
+  admin: "Can do everything, including rates, invites and invoices.",
+};
+
+function MemberForm({ title, member, navigation }) {
+  const runtime = useRuntime();
+  const { api, feedback } = runtime;
+  const actor = useSession().member;
+  const canInvite = usePermission("administerStaff") && !member?.hasLogin;
+  const editableFields = getEditableMemberFields(actor, member ?? EMPTY_MEMBER);
+  const isEmailLocked = Boolean(member?.hasLogin) && member.id !== actor.id;
+  const shouldInviteRef = useRef(false);
+
+  function confirmSave(values) {
+    if (shouldInviteRef.current && !values.email)
+      throw createFieldError(
+        "email",
+        "Enter the address to send the invite to.",
+      );
+    if (!member?.active || values.active) return true;
+    return feedback.confirm({
+      title: `Deactivate ${member.name}?`,
+      message:
+        "They are signed out, and cannot be assigned. Their past work is kept, and you can activate them again.",
+      confirmLabel: "Deactivate",
+      isDestructive: true,
+    });
+  }
+
+  async function sendInvite({ id, name, email }) {
+    try {
+      await api.inviteMember(id);
+      feedback.showToast(`An invite is on its way to ${email}.`);
+    } catch (error) {
+      feedback.showToast(
+        `${name} was saved, but not invited. ${error.message}`,
+        { isPersistent: true },
+      );
+    }
+  }
+
+  const form = useRecordForm({
+    schema: patchMemberSchema,
+    record: member,
+    defaultValues: {
+      ...EMPTY_MEMBER,
+      ...pick(member, Object.keys(EMPTY_MEMBER)),
+      priceEarlierWork: true,
+    },
+    confirmSave,
+    create: api.createMember,
+    patch: api.patchMember,
+    async onSaved(savedMember) {
+      if (shouldInviteRef.current) await sendInvite(savedMember);
+      if (savedMember.id === actor.id) synchronize(runtime);
+      navigation.popTo("Staff", undefined, { merge: true });
+    },
+  });
+  const { control } = form;
+  const [role, isActive] = useWatch({ control, name: ["role", "active"] });
+
+  async function handleInvite() {
+    if (form.hasSaved() || shouldInviteRef.current) return;
+    shouldInviteRef.current = true;
+    await form.submit();
+    shouldInviteRef.current = false;
+  }
+
+  const inviteButton = canInvite && isActive && (
+    <Button
+      label={member?.invitedAt ? "Invite again" : "Invite"}
+      icon="paper-plane-outline"
+      variant="tinted"
+      onPress={handleInvite}
+    />
+  );
+  return (
+    <FormScreen title={title} form={form} secondaryButton={inviteButton}>
+      {member && <InviteStatusBanner member={member} />}
+      <TextField
+        control={control}
+        name="name"
+        label="Name"
+        kind="name"
+        icon="person-outline"
+      />
+      <FieldRow>
+        <TextField
+          control={control}
+          name="email"
+          label="E-mail"
+          kind="email"
+          readOnly={isEmailLocked || !editableFields.includes("email")}
+          hint={
+            member?.hasLogin
+              ? "Used to sign in, so nobody else can change it."
+              : "Needed only to invite them."
+          }
+        />
+        <TextField control={control} name="phone" label="Phone" kind="phone" />
+      </FieldRow>
+      <PickerField
+        control={control}
+        name="role"
+        label="Role"
+        icon="shield-outline"
+        options={ROLE_OPTIONS}
+        hint={ROLE_HINTS[role]}
+        isDisabled={!editableFields.includes("role")}
+      />
+      <RateField
+        control={control}
+        record={member}
+        isReadOnly={!editableFields.includes("hourlyRate")}
+      />
+      <CheckboxField
+        control={control}
+        name="active"
+        label="Active"
+        hint="Can be assigned work, and sign in once invited"
+        isDisabled={!editableFields.includes("active")}
+      />
+      {member && !isActive && <DeactivationNotice member={member} />}
+    </FormScreen>
+  );
+}
+
+export default function MemberEditorScreen({ navigation, route }) {
+  const id = route.params?.id;
+  const title = id ? "Edit staff member" : "Add staff member";
+  return (
+    <RecordLoader methodName="getMember" id={id} title={title}>
+      {(member) => (
+        <MemberForm title={title} member={member} navigation={navigation} />
+      )}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,68 @@
+import AttentionCard from "../../components/home/AttentionCard";
+import OfficeHero from "../../components/home/OfficeHero";
+import SetupPrompts from "../../components/home/SetupPrompts";
+import ShortcutTiles from "../../components/home/ShortcutTiles";
+import Columns from "../../components/layout/Columns";
+import ScrollScreen from "../../components/layout/ScrollScreen";
+import CostTrendPanel from "../../components/reports/CostTrendPanel";
+import QueryStatus from "../../components/ui/QueryStatus";
+import Row from "../../components/ui/Row";
+import RunningTimer from "../../components/workLog/RunningTimer";
+import { useApiQuery } from "../../hooks/useApiQuery";
+import { useMemberValue } from "../../hooks/useSession";
+
+export default function OfficeHomeScreen({ navigation }) {
+  const query = useApiQuery("getDashboard");
+  const timer = useMemberValue("timer");
+  const dashboard = query.data;
+  const openWorkOrders = (filters) =>
+    navigation.navigate("WorkOrders", filters);
+
+  return (
+    <ScrollScreen title="Home" isTopLevel>
+      <OfficeHero
+        countsByStatus={dashboard?.byStatus}
+        onOpenStatus={(status) => openWorkOrders({ status })}
+      />
+      {timer && <RunningTimer timer={timer} />}
+      {dashboard ? (
+        <>
+          <SetupPrompts
+            hasWorkOrders={Object.values(dashboard.byStatus).some(
+              (count) => count > 0,
+            )}
+          />
+          <Row gap="md" wrap align="stretch">
+            <AttentionCard
+              icon="file-tray-outline"
+              tone="blue"
+              title="New resident reports"
+              subtitle="Waiting in the inbox"
+              count={dashboard.newIssues}
+              onPress={() => navigation.navigate("Inbox", {})}
+            />
+            <AttentionCard
+              icon="alarm-outline"
+              tone="red"
+              title="Overdue"
+              subtitle="Past their due date"
+              count={dashboard.overdue}
+              onPress={() => openWorkOrders({ overdue: "true" })}
+            />
+            <AttentionCard
+              icon="person-add-outline"
+              tone="amber"
+              title="Unassigned"
+              subtitle="Nobody is on them yet"
+              count={dashboard.unassigned}
+              onPress={() => openWorkOrders({ unassigned: "true" })}
+            />
+          </Row>
+          <Columns main={<CostTrendPanel />} side={<ShortcutTiles />} />
+        </>
+      ) : (
+        <QueryStatus query={query} />
+      )}
+    </ScrollScreen>
+  );
+}

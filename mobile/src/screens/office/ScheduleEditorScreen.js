@@ -1,0 +1,95 @@
+import { createScheduleSchema } from "@townkeep/domain/schemas/schedules.js";
+import pick from "lodash/pick";
+
+import CheckboxField from "../../components/form/CheckboxField";
+import ChecklistField from "../../components/form/ChecklistField";
+import FormScreen from "../../components/layout/FormScreen";
+import RecordLoader from "../../components/layout/RecordLoader";
+import RecurrenceFields from "../../components/planning/RecurrenceFields";
+import ScheduleLocationFields from "../../components/planning/ScheduleLocationFields";
+import WorkDescriptionFields, {
+  EMPTY_WORK_VALUES,
+} from "../../components/workOrders/WorkDescriptionFields";
+import { useFormat } from "../../hooks/useFormat";
+import { useRecordForm } from "../../hooks/useRecordForm";
+import { useRuntime } from "../../services/RuntimeContext";
+
+function getEmptySchedule(today) {
+  return {
+    ...EMPTY_WORK_VALUES,
+    every: { count: 1, unit: "month" },
+    months: [],
+    firstDueDate: today,
+    leadDays: 7,
+    assetIds: [],
+    paused: false,
+  };
+}
+
+function ScheduleForm({ title, schedule, navigation }) {
+  const { api } = useRuntime();
+  const emptySchedule = getEmptySchedule(useFormat().getToday());
+  const form = useRecordForm({
+    schema: createScheduleSchema,
+    record: schedule,
+    defaultValues: schedule
+      ? pick(schedule, Object.keys(emptySchedule))
+      : emptySchedule,
+    create: api.createSchedule,
+    patch: api.patchSchedule,
+    onSaved: () => navigation.popTo("Schedules"),
+  });
+  const { control } = form;
+  const ordersAction = schedule && {
+    label: "Its work orders",
+    icon: "construct-outline",
+    onPress: () =>
+      navigation.push("Tabs", {
+        screen: "WorkOrders",
+        params: { scheduleId: schedule.id },
+      }),
+  };
+
+  return (
+    <FormScreen
+      title={title}
+      subtitle={
+        schedule && "Changes apply to work orders that are not created yet"
+      }
+      form={form}
+      actions={[ordersAction]}
+    >
+      {schedule && (
+        <CheckboxField
+          control={control}
+          name="paused"
+          label="Paused"
+          hint="No work orders are created. Dates that pass meanwhile are skipped."
+        />
+      )}
+      <WorkDescriptionFields control={control} />
+      <RecurrenceFields control={control} lastDueDate={schedule?.lastDueDate} />
+      <ScheduleLocationFields
+        control={control}
+        savedAssets={schedule?.assets}
+      />
+      <ChecklistField control={control} />
+    </FormScreen>
+  );
+}
+
+export default function ScheduleEditorScreen({ navigation, route }) {
+  const id = route.params?.id;
+  const title = id ? "Edit schedule" : "New schedule";
+  return (
+    <RecordLoader methodName="getSchedule" id={id} title={title}>
+      {(schedule) => (
+        <ScheduleForm
+          title={title}
+          schedule={schedule}
+          navigation={navigation}
+        />
+      )}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,127 @@
+import { createLogEntrySchema } from "@townkeep/domain/schemas/logEntries.js";
+import pick from "lodash/pick";
+import unionBy from "lodash/unionBy";
+import { useWatch } from "react-hook-form";
+
+import ChipsField from "../../components/form/ChipsField";
+import FormScreen from "../../components/layout/FormScreen";
+import MemberPickerSheet from "../../components/records/MemberPickerSheet";
+import Banner from "../../components/ui/Banner";
+import EntryDetailFields from "../../components/workLog/EntryDetailFields";
+import SpanField from "../../components/workLog/SpanField";
+import SpanWarnings from "../../components/workLog/SpanWarnings";
+import WorkOrderCaption from "../../components/workLog/WorkOrderCaption";
+import WorkRecordActions from "../../components/workLog/WorkRecordActions";
+import WorkRecordLoader from "../../components/workLog/WorkRecordLoader";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useCrewChoices } from "../../hooks/useWorkChoices";
+import { useRuntime } from "../../services/RuntimeContext";
+import {
+  buildTarget,
+  getMemberPreview,
+  getRecordUpdate,
+} from "../../utils/workRecords";
+
+const TITLE = "Edit log entry";
+const FIELD_NAMES = [
+  "workOrderId",
+  "memberId",
+  "start",
+  "end",
+  "overtime",
+  "notes",
+  "materials",
+  "photoKeys",
+];
+
+function CorrectionForm({ workOrder, entry, onSaved }) {
+  const { outbox } = useRuntime();
+  const crewChoices = useCrewChoices(workOrder);
+  const members = unionBy(
+    crewChoices.records,
+    [{ id: entry.memberId, name: entry.memberName }],
+    "id",
+  );
+  const target = buildTarget(workOrder, "logEntry", entry.id, {
+    memberName: entry.memberName,
+  });
+  const isLastEntry =
+    workOrder.status === "completed" && workOrder.logEntries.length === 1;
+
+  function queueCorrection(values) {
+    const update = getRecordUpdate(entry, values);
+    const newMember = members.find(({ id }) => id === update.changes.memberId);
+    return outbox.updateRecord(
+      newMember
+        ? buildTarget(
+            workOrder,
+            "logEntry",
+            entry.id,
+            getMemberPreview(newMember),
+          )
+        : target,
+      update,
+    );
+  }
+
+  const form = useSchemaForm({
+    schema: createLogEntrySchema,
+    defaultValues: pick(entry, FIELD_NAMES),
+    save: queueCorrection,
+    onSaved,
+  });
+  const { control } = form;
+  const memberId = useWatch({ control, name: "memberId" });
+
+  return (
+    <FormScreen title={TITLE} form={form}>
+      <WorkOrderCaption workOrder={workOrder} />
+      {entry.syncError ? <Banner tone="red" message={entry.syncError} /> : null}
+      <SpanField control={control} />
+      <SpanWarnings
+        control={control}
+        workOrder={workOrder}
+        memberIds={[memberId]}
+        excludeId={entry.id}
+      />
+      <ChipsField
+        control={control}
+        name="memberId"
+        label="Who worked"
+        isSingle
+        {...crewChoices}
+        records={members}
+        PickerSheet={MemberPickerSheet}
+      />
+      <EntryDetailFields
+        form={form}
+        overtimeMultiplier={entry.overtimeMultiplier}
+      />
+      {isLastEntry ? (
+        <Banner message="This is the completed work order's only entry. Reopen the work order to move or delete it." />
+      ) : (
+        <WorkRecordActions form={form} target={target} noun="entry" />
+      )}
+    </FormScreen>
+  );
+}
+
+export default function EditLogEntryScreen({ navigation, route }) {
+  const { workOrderId, id } = route.params;
+  return (
+    <WorkRecordLoader
+      workOrderId={workOrderId}
+      id={id}
+      listName="logEntries"
+      title={TITLE}
+    >
+      {(workOrder, entry) => (
+        <CorrectionForm
+          workOrder={workOrder}
+          entry={entry}
+          onSaved={() => navigation.goBack()}
+        />
+      )}
+    </WorkRecordLoader>
+  );
+}

@@ -1,0 +1,125 @@
+import Columns from "../../components/layout/Columns";
+import LoadingScreen from "../../components/layout/LoadingScreen";
+import ScrollScreen from "../../components/layout/ScrollScreen";
+import Banner from "../../components/ui/Banner";
+import Button from "../../components/ui/Button";
+import Row from "../../components/ui/Row";
+import RunningTimer from "../../components/workLog/RunningTimer";
+import WorkRecordsPanel from "../../components/workLog/WorkRecordsPanel";
+import AuditPanel from "../../components/workOrders/AuditPanel";
+import ChecklistPanel from "../../components/workOrders/ChecklistPanel";
+import CostCard from "../../components/workOrders/CostCard";
+import LinkedIssuesPanel from "../../components/workOrders/LinkedIssuesPanel";
+import StatusActions from "../../components/workOrders/StatusActions";
+import StatusHistoryPanel from "../../components/workOrders/StatusHistoryPanel";
+import WorkOrderFacts from "../../components/workOrders/WorkOrderFacts";
+import WorkOrderSummary from "../../components/workOrders/WorkOrderSummary";
+import { useIsWide } from "../../hooks/useIsWide";
+import { useMemberValue, usePermission } from "../../hooks/useSession";
+import { useStartTimer } from "../../hooks/useStartTimer";
+import { useWorkOrder } from "../../hooks/useWorkOrders";
+
+export default function WorkOrderDetailScreen({ navigation, route }) {
+  const { id } = route.params;
+  const { query, workOrder } = useWorkOrder(id);
+  const isWide = useIsWide();
+  const canEdit = usePermission("manageWorkOrders");
+  const timer = useMemberValue("timer");
+  const startTimer = useStartTimer();
+  // A rejection means that access was withdrawn, so the stored copy is no longer shown.
+  if (!workOrder || query.error?.isRejection)
+    return <LoadingScreen title="Work order" query={query} />;
+
+  const acceptsWork = workOrder.status !== "cancelled" && !workOrder.invoiceId;
+  const editAction = canEdit && {
+    label: "Edit",
+    icon: "pencil",
+    onPress: () => navigation.navigate("EditWorkOrder", { id }),
+  };
+  const logAction = acceptsWork && {
+    label: "Log work",
+    icon: "add",
+    onPress: () => navigation.navigate("LogWork", { workOrderId: id }),
+  };
+  const timerAction = acceptsWork &&
+    !timer && {
+      label: "Start timer",
+      icon: "stopwatch-outline",
+      onPress: () => startTimer.run(workOrder),
+    };
+  const phoneFooter = logAction && (
+    <Row wrap>
+      {timerAction && <Button {...timerAction} variant="tinted" grow isTall />}
+      <Button {...logAction} grow isTall />
+    </Row>
+  );
+  const actionProps = isWide
+    ? { actions: [editAction, timerAction], primaryAction: logAction }
+    : { actions: [editAction], footer: phoneFooter };
+  const costCard = <CostCard workOrder={workOrder} />;
+
+  const main = (
+    <>
+      <WorkOrderSummary workOrder={workOrder}>
+        <StatusActions workOrder={workOrder} />
+      </WorkOrderSummary>
+      {timer?.workOrderId === id && <RunningTimer timer={timer} />}
+      {workOrder.checklist.length > 0 && (
+        <ChecklistPanel workOrder={workOrder} />
+      )}
+      {!isWide && costCard}
+      <WorkRecordsPanel
+        title="Work log"
+        emptyMessage="No time is logged yet."
+        workOrder={workOrder}
+        records={workOrder.logEntries}
+        editScreenName="EditLogEntry"
+      />
+      <WorkRecordsPanel
+        title="Equipment use"
+        emptyMessage="No equipment is allocated."
+        workOrder={workOrder}
+        records={workOrder.equipmentUses}
+        editScreenName="EditEquipmentUse"
+      >
+        {acceptsWork && (
+          <Button
+            label="Allocate equipment"
+            icon="bus-outline"
+            variant="tinted"
+            onPress={() =>
+              navigation.navigate("AllocateEquipment", { workOrderId: id })
+            }
+          />
+        )}
+      </WorkRecordsPanel>
+      {workOrder.issues.length > 0 && (
+        <LinkedIssuesPanel issues={workOrder.issues} />
+      )}
+    </>
+  );
+  const side = (
+    <>
+      {isWide && costCard}
+      <WorkOrderFacts workOrder={workOrder} />
+      <StatusHistoryPanel workOrder={workOrder} />
+      {workOrder.audit?.length > 0 && <AuditPanel workOrder={workOrder} />}
+    </>
+  );
+
+  return (
+    <ScrollScreen title={`Work order #${workOrder.number}`} {...actionProps}>
+      {workOrder.syncError ? (
+        <Banner
+          tone="red"
+          message={`Not sent: ${workOrder.syncError}`}
+          action={{
+            label: "Review",
+            onPress: () => navigation.navigate("UnsentWork"),
+          }}
+        />
+      ) : null}
+      <Columns main={main} side={side} />
+    </ScrollScreen>
+  );
+}

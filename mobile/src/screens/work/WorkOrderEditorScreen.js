@@ -1,0 +1,77 @@
+import { CATEGORY_BY_ASSET_TYPE } from "@townkeep/domain/enums.js";
+import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
+import pick from "lodash/pick";
+
+import FormScreen from "../../components/layout/FormScreen";
+import RecordLoader from "../../components/layout/RecordLoader";
+import WorkOrderFields, {
+  EMPTY_WORK_ORDER,
+} from "../../components/workOrders/WorkOrderFields";
+import { useRecordForm } from "../../hooks/useRecordForm";
+import { useRuntime } from "../../services/RuntimeContext";
+
+function getAssetValues(asset) {
+  return (
+    asset && {
+      assetId: asset.id,
+      category: CATEGORY_BY_ASSET_TYPE[asset.type],
+      ...pick(asset, ["lat", "lng", "address"]),
+    }
+  );
+}
+
+function WorkOrderForm({ title, workOrder, asset, onSaved }) {
+  const { api } = useRuntime();
+  const record = workOrder && {
+    ...workOrder,
+    checklist: workOrder.checklist.map((item) => item.text),
+  };
+  const form = useRecordForm({
+    schema: createWorkOrderSchema,
+    record,
+    defaultValues: {
+      ...EMPTY_WORK_ORDER,
+      ...getAssetValues(asset),
+      ...pick(record, Object.keys(EMPTY_WORK_ORDER)),
+    },
+    create: api.createWorkOrder,
+    patch: api.patchWorkOrder,
+    onSaved,
+  });
+  return (
+    <FormScreen title={title} form={form}>
+      <WorkOrderFields form={form} />
+    </FormScreen>
+  );
+}
+
+export default function WorkOrderEditorScreen({ navigation, route }) {
+  const { id, assetId } = route.params ?? {};
+  const title = id ? "Edit work order" : "New work order";
+  if (id) {
+    return (
+      <RecordLoader methodName="getWorkOrder" id={id} title={title}>
+        {(workOrder) => (
+          <WorkOrderForm
+            title={title}
+            workOrder={workOrder}
+            onSaved={() => navigation.popTo("WorkOrderDetail", { id })}
+          />
+        )}
+      </RecordLoader>
+    );
+  }
+  return (
+    <RecordLoader methodName="getAsset" id={assetId} title={title}>
+      {(asset) => (
+        <WorkOrderForm
+          title={title}
+          asset={asset}
+          onSaved={(workOrder) =>
+            navigation.replace("WorkOrderDetail", { id: workOrder.id })
+          }
+        />
+      )}
+    </RecordLoader>
+  );
+}

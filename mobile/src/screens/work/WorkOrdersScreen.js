@@ -1,0 +1,130 @@
+import { useState } from "react";
+import pick from "lodash/pick";
+import pickBy from "lodash/pickBy";
+
+import EmptyList from "../../components/layout/EmptyList";
+import Screen from "../../components/layout/Screen";
+import SelectionBar from "../../components/layout/SelectionBar";
+import ClusterMap from "../../components/map/ClusterMap";
+import Button from "../../components/ui/Button";
+import AssignSheet from "../../components/workOrders/AssignSheet";
+import WorkOrderCard from "../../components/workOrders/WorkOrderCard";
+import WorkOrderFilterBar from "../../components/workOrders/WorkOrderFilterBar";
+import WorkOrderList from "../../components/workOrders/WorkOrderList";
+import { useIsWide } from "../../hooks/useIsWide";
+import { useOpenRecord } from "../../hooks/useOpenRecord";
+import { useSelection } from "../../hooks/useSelection";
+import { usePermission } from "../../hooks/useSession";
+import { useTransferActions } from "../../hooks/useTransferActions";
+import {
+  useAssignedWorkOrders,
+  useWorkOrderList,
+} from "../../hooks/useWorkOrders";
+import { FILTER_NAMES, NO_FILTERS } from "../../utils/workOrderFilters";
+
+const MAP_LAYER = {
+  clustersMethodName: "listWorkOrderClusters",
+  listMethodName: "listWorkOrders",
+  noun: "work order",
+  CardComponent: WorkOrderCard,
+};
+
+export default function WorkOrdersScreen({ navigation, route }) {
+  const params = route.params ?? {};
+  const filters = pickBy(pick(params, [...FILTER_NAMES, "q"]));
+  const isFiltered = Object.keys(filters).length > 0;
+  const isMap = params.view === "map";
+  const isWide = useIsWide();
+  const isOffice = usePermission("manageWorkOrders");
+  const openWorkOrder = useOpenRecord("WorkOrderDetail");
+  const { exportAction } = useTransferActions("workOrders", filters);
+  const [isAssigning, setIsAssigning] = useState(false);
+
+  const serverList = useWorkOrderList(filters, { enabled: !isMap });
+  const storedList = useAssignedWorkOrders();
+  const usesStoredList =
+    !isOffice &&
+    !isFiltered &&
+    !serverList.query.data &&
+    serverList.query.error?.isNetworkError;
+  const list = usesStoredList ? storedList : serverList;
+  const selection = useSelection(list.items);
+
+  const addAction = isOffice
+    ? {
+        label: "New work order",
+        onPress: () => navigation.navigate("NewWorkOrder"),
+      }
+    : undefined;
+  const selectAction = !isWide &&
+    !isMap && {
+      label: "Assign several",
+      icon: "checkbox-outline",
+      onPress: selection.begin,
+    };
+  const header = (
+    <WorkOrderFilterBar
+      params={params}
+      isOffice={isOffice}
+      onChange={navigation.setParams}
+    />
+  );
+  const footer = selection.isActive && !isMap && (
+    <SelectionBar selection={selection}>
+      <Button
+        label="Assign"
+        icon="people"
+        onPress={() => setIsAssigning(true)}
+      />
+    </SelectionBar>
+  );
+  const empty = (
+    <EmptyList
+      isFiltered={isFiltered}
+      onClearFilters={() =>
+        navigation.setParams({ ...NO_FILTERS, q: undefined })
+      }
+      icon="construct-outline"
+      title="No work orders yet"
+      message={
+        isOffice
+          ? "Create one, or convert a resident's report from the inbox."
+          : "Work that the office assigns to you appears here."
+      }
+      addAction={addAction}
+    />
+  );
+
+  return (
+    <Screen
+      title="Work orders"
+      isTopLevel
+      actions={isOffice ? [selectAction, exportAction] : []}
+      primaryAction={isWide || !isMap ? addAction : undefined}
+      footer={footer}
+    >
+      {isMap ? (
+        <ClusterMap
+          layer={MAP_LAYER}
+          filters={filters}
+          header={header}
+          onOpen={openWorkOrder}
+        />
+      ) : (
+        <WorkOrderList
+          list={list}
+          header={header}
+          empty={empty}
+          selection={isOffice ? selection : undefined}
+        />
+      )}
+      {isAssigning && (
+        <AssignSheet
+          workOrderIds={selection.ids}
+          onAssigned={selection.clear}
+          onClose={() => setIsAssigning(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+/**
+ * The services that an entry point hands to App. Only `platform/` imports device libraries.
+ *
+ * @typedef {object} Services
+ * @property {Function} createApi See api/createApi.js.
+ * @property {string | null} defaultServerUrl
+ * @property {boolean} canChangeServer False in a browser, which uses its own origin.
+ * @property {string | null} [unsupportedReason] Shown in place of the app when it cannot run.
+ * @property {object} storage AsyncStorage's interface.
+ * @property {() => string} createId A random UUID.
+ * @property {(name: string, task: Function) => Promise} withLock Runs tasks of one name serially.
+ * @property {object} network `subscribe(serverUrl, onChange)` reports the connectivity hint.
+ * @property {object} appLifecycle `onForeground(listener)`; `preventExit()`; `onUpdateReady(listener)`,
+ *   whose listener receives a function that loads the new release. Each returns its own undo.
+ * @property {object} location `getPosition()` resolves to `{ lat, lng }`, or null when unavailable.
+ * @property {object} photoPicker `takePhoto(limit)`, `choosePhotos(limit)` and `recoverPhotos(limit)`
+ *   resolve to temporary URIs of resized JPEGs.
+ * @property {object} photoStore Unsent photos: `save(id, uri)`, `getUri(id)`, `getFilePart(id)`,
+ *   `remove(id)` and `listIds()`. The getters resolve to null for a missing photo.
+ * @property {(download: object) => Promise<object>} loadImageSource An Image source for `{ uri, headers }`.
+ * @property {object} documents `sharePdf({ html, fileName })`, `shareText({ text, fileName, mimeType })`,
+ *   `shareDownload({ uri, headers, fileName, mimeType })`, and `pickFile()`, which resolves to
+ *   `{ name, size, filePart }` or null.
+ * @property {(text: string) => Promise} copyText
+ * @property {Function} DateTimeInput Props: `mode` ("date" or "time"), `value` (YYYY-MM-DD, HH:mm
+ *   or empty), `onChange(value)`, `label`.
+ * @property {Function} MapView Props: `bounds` (fitted whenever it changes), `markers`
+ *   (`{ key, lat, lng, count, label, onPress }`), `settings` (GET /me/map), `onPress(position)`,
+ *   `onViewportChange({ bounds, zoom })`, `onLoad()`, `onError()`.
+ */
+import { createContext, useContext } from "react";
+
+export const RuntimeContext = createContext(null);
+
+/** The services together with the stores built on them (see store/createRuntime.js). */
+export function useRuntime() {
+  return useContext(RuntimeContext);
+}
+
+/** @returns {Services} */
+export function useServices() {
+  return useRuntime().services;
+}

@@ -1,0 +1,60 @@
+import noop from "lodash/noop";
+
+import { prefetchOfflineQueries } from "./offlineQueries";
+
+/** Short enough that open screens show other people's changes within half a minute. */
+export const REFRESH_INTERVAL_MS = 25_000;
+
+/** Refreshes the profile and everything that must be available offline. Rejects without a connection. */
+export async function refreshOfflineData(runtime) {
+  const { session, offlineCache, memberState, clock } = runtime;
+  await session.refreshProfile();
+  const { member } = session.store.getState();
+  if (!member) return;
+  await prefetchOfflineQueries(runtime, member).finally(offlineCache.save);
+  await memberState.setValue("lastSyncedAt", clock.now());
+}
+
+/** Sends and receives now. A failure shows in the sync strip, and the next call tries again. */
+export function synchronize(runtime) {
+  return Promise.all([
+    runtime.outbox.flush(),
+    refreshOfflineData(runtime).catch(noop),
+  ]);
+}
+
+/** Synchronizes now, on a timer, on reconnection and in the foreground. Returns its undo. */
+export function startBackgroundSync(runtime) {
+  const { services, session, queryClient, connectionStore } = runtime;
+
+  function handleResume() {
+    queryClient.invalidateQueries(undefined, { cancelRefetch: false });
+    synchronize(runtime);
+  }
+
+  let wasConnected = true;
+  function handleConnectivityHint(isConnected) {
+    if (isConnected === wasConnected) return;
+    wasConnected = isConnected;
+    if (isConnected) {
+      handleResume();
+    } else {
+      connectionStore.setState({ isOffline: true });
+    }
+  }
+
+  synchronize(runtime);
+  const interval = setInterval(() => synchronize(runtime), REFRESH_INTERVAL_MS);
+  const stopWatchingNetwork = services.network.subscribe(
+    session.store.getState().serverUrl,
+    handleConnectivityHint,
+  );
+  const stopWatchingForeground =
+    services.appLifecycle.onForeground(handleResume);
+
+  return function stopBackgroundSync() {
+    clearInterval(interval);
+    stopWatchingNetwork();
+    stopWatchingForeground();
+  };
+}

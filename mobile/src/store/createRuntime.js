@@ -1,0 +1,98 @@
+import { QueryClient } from "@tanstack/react-query";
+import { createStore } from "zustand";
+
+import { describeSupersededFields } from "../utils/fieldLabels";
+import { cacheAcceptedItem } from "./cacheAcceptedItem";
+import { createFeedback } from "./feedback";
+import { createMemberState } from "./memberState";
+import { createOfflineCache, createPriorityStorage } from "./offlineCache";
+import { createOutbox } from "./outbox/createOutbox";
+import { removeUnusedPhotos } from "./removeUnusedPhotos";
+import { createServerClock } from "./serverClock";
+import { createSession, createSessionStore } from "./session";
+import { createTimer } from "./timer";
+
+const SESSION_ENDING_CODES = ["unauthenticated", "inactive"];
+
+// The connectivity flag is only a hint, so requests are always tried and fail fast.
+const QUERY_DEFAULTS = {
+  queries: { networkMode: "always", retry: false, staleTime: 2000 },
+};
+
+/** Builds the API and every store from the platform's services. It starts no timers. */
+export function createRuntime(services) {
+  const queryClient = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
+  const offlineCache = createOfflineCache({ ...services, queryClient });
+  const storage = createPriorityStorage(services.storage, offlineCache);
+  const clock = createServerClock(services.storage);
+  const feedback = createFeedback();
+  const memberState = createMemberState(storage);
+  const sessionStore = createSessionStore(services.defaultServerUrl);
+  const connectionStore = createStore(() => ({ isOffline: false }));
+
+  const api = services.createApi({
+    getCredentials: sessionStore.getState,
+    onExchange({ token, error, serverTime, sentAtMs }) {
+      connectionStore.setState({ isOffline: Boolean(error?.isNetworkError) });
+      if (serverTime) clock.synchronize(serverTime, sentAtMs);
+      if (token && SESSION_ENDING_CODES.includes(error?.code))
+        session.handleUnauthorized(token, error);
+    },
+  });
+
+  const outbox = createOutbox({
+    services,
+    storage,
+    api,
+    clock,
+    async onAccepted(item, record) {
+      await cacheAcceptedItem(queryClient, item, record);
+      await offlineCache.save();
+      if (record?.superseded?.length > 0) {
+        feedback.showToast(describeSupersededFields(record.superseded), {
+          isPersistent: true,
+        });
+      }
+    },
+    onPassEnd: () => queryClient.invalidateQueries(),
+  });
+
+  const memberData = {
+    load: (member, serverUrl) =>
+      Promise.all([
+        offlineCache.load(member.id),
+        memberState.load(member.id),
+        outbox.setOwner({ ownerId: member.id, serverUrl }),
+      ]),
+
+    async clear({ keepDrafts }) {
+      await Promise.all([
+        outbox.setOwner(null),
+        offlineCache.clear(),
+        memberState.unload({ keepStoredValues: keepDrafts }),
+      ]);
+      await removeUnusedPhotos(services);
+    },
+  };
+  const session = createSession({
+    store: sessionStore,
+    api,
+    storage,
+    memberData,
+  });
+  const timer = createTimer({ memberState, clock });
+
+  return {
+    services,
+    api,
+    clock,
+    queryClient,
+    offlineCache,
+    connectionStore,
+    session,
+    outbox,
+    memberState,
+    timer,
+    feedback,
+  };
+}

@@ -1,0 +1,129 @@
+/** The queries that are kept on the device, so that the app starts with no signal. */
+import { MAX_PAGE_SIZE } from "@townkeep/domain/limits.js";
+import { isOfficeMember } from "@townkeep/domain/permissions.js";
+import chunk from "lodash/chunk";
+import pick from "lodash/pick";
+
+import { fetchAllPages } from "../api/fetchAllPages";
+import { UNFINISHED_FILTER } from "../utils/workOrderFilters";
+
+const PICK_LIST_STALE_TIME_MS = 5 * 60_000;
+const DETAIL_FETCH_CONCURRENCY = 4;
+const SUMMARY_FIELDS = [
+  "id",
+  "number",
+  "title",
+  "category",
+  "priority",
+  "status",
+  "address",
+  "dueDate",
+  "assignees",
+  "createdAt",
+  "updatedAt",
+];
+
+export const ASSIGNED_ORDERS_KEY = ["assignedWorkOrders"];
+
+export function getWorkOrderKey(id) {
+  return ["getWorkOrder", id];
+}
+
+export function getWorkOrderQuery(api, id) {
+  return { queryKey: getWorkOrderKey(id), queryFn: () => api.getWorkOrder(id) };
+}
+
+/** The member's unfinished orders by priority, then their newest finished ones. */
+export function getAssignedOrdersQuery(api, member) {
+  async function fetchAssignedOrders() {
+    const assigneeId = member.id;
+    const unfinished = await fetchAllPages(api.listWorkOrders, {
+      assigneeId,
+      sort: "priority",
+      status: UNFINISHED_FILTER,
+    });
+    const finished = await api.listWorkOrders({
+      assigneeId,
+      status: "completed,cancelled",
+    });
+    // An order that finished between the two requests is in both lists.
+    const finishedIds = new Set(finished.items.map(({ id }) => id));
+    const workOrders = [
+      ...unfinished.items.filter(({ id }) => !finishedIds.has(id)),
+      ...finished.items,
+    ];
+    return workOrders.map((workOrder) => pick(workOrder, SUMMARY_FIELDS));
+  }
+  return { queryKey: ASSIGNED_ORDERS_KEY, queryFn: fetchAssignedOrders };
+}
+
+function pickItemFields(page, fieldNames) {
+  return { ...page, items: page.items.map((item) => pick(item, fieldNames)) };
+}
+
+const PICK_LIST_FETCHERS = {
+  equipment: async (api) =>
+    pickItemFields(await fetchAllPages(api.listEquipment), [
+      "id",
+      "name",
+      "identifier",
+      "hourlyRate",
+      "status",
+    ]),
+  members: async (api) =>
+    pickItemFields(await fetchAllPages(api.listMembers), [
+      "id",
+      "name",
+      "role",
+      "hourlyRate",
+      "active",
+    ]),
+  materials: async (api) =>
+    pickItemFields(await api.listMaterials({ limit: MAX_PAGE_SIZE }), [
+      "desc",
+      "unitCost",
+    ]),
+};
+
+const getPickListKey = (name) => ["pickList", name];
+
+export const PICK_LIST_KEYS =
+  Object.keys(PICK_LIST_FETCHERS).map(getPickListKey);
+
+/** `name` is "equipment", "materials" or, for the office, "members". */
+export function getPickListQuery(api, name) {
+  return {
+    queryKey: getPickListKey(name),
+    queryFn: () => PICK_LIST_FETCHERS[name](api),
+  };
+}
+
+/** Fetches the pick lists, the assigned orders, and the detail of each order that has changed. */
+export async function prefetchOfflineQueries({ api, queryClient }, member) {
+  const pickListNames = [
+    "equipment",
+    "materials",
+    ...(isOfficeMember(member) ? ["members"] : []),
+  ];
+  const [workOrders] = await Promise.all([
+    queryClient.fetchQuery(getAssignedOrdersQuery(api, member)),
+    ...pickListNames.map((name) =>
+      queryClient.fetchQuery({
+        ...getPickListQuery(api, name),
+        staleTime: PICK_LIST_STALE_TIME_MS,
+      }),
+    ),
+  ]);
+
+  const changedOrders = workOrders.filter(
+    ({ id, updatedAt }) =>
+      queryClient.getQueryData(getWorkOrderKey(id))?.updatedAt !== updatedAt,
+  );
+  for (const batch of chunk(changedOrders, DETAIL_FETCH_CONCURRENCY)) {
+    await Promise.all(
+      batch.map(({ id }) =>
+        queryClient.fetchQuery({ ...getWorkOrderQuery(api, id), staleTime: 0 }),
+      ),
+    );
+  }
+}

@@ -1,0 +1,36 @@
+import { getBoundsAround } from "@townkeep/domain/geo.js";
+
+const STREET_RADIUS_METERS = 160;
+const PADDING_FRACTION = 0.12;
+const MIN_PADDING_DEGREES = 0.0002;
+
+export const WORLD_BOUNDS = { west: -150, south: -50, east: 150, north: 65 };
+
+export function getStreetBounds(position) {
+  return getBoundsAround(position, STREET_RADIUS_METERS);
+}
+
+/** Adds a margin, so that pins on the edge stay in view and a single point has an area. */
+export function padBounds(
+  { west, south, east, north },
+  minPaddingDegrees = MIN_PADDING_DEGREES,
+) {
+  const latPadding = Math.max(
+    (north - south) * PADDING_FRACTION,
+    minPaddingDegrees,
+  );
+  const lngPadding = Math.max(
+    (east - west) * PADDING_FRACTION,
+    minPaddingDegrees,
+  );
+  return {
+    west: Math.max(-180, west - lngPadding),
+    south: Math.max(-85, south - latPadding),
+    east: Math.min(180, east + lngPadding),
+    north: Math.min(85, north + latPadding),
+  };
+}
+
+export function formatPosition({ lat, lng }) {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

@@ -1,0 +1,21 @@
+/** Joins the parts that are present with a middle dot. */
+export function joinFacts(...parts) {
+  return parts.filter(Boolean).join(" · ");
+}
+
+/** `[{ value, label, tone, icon }]` from an enum's labels and optional appearance. */
+export function toOptions(labels, appearance = {}) {
+  return Object.entries(labels).map(([value, label]) => ({
+    value,
+    label,
+    ...appearance[value],
+  }));
+}
+
+export function getWorkOrderName({ number, title }) {
+  return `#${number} ${title}`;
+}
+
+export function getAssigneeNames({ assignees }) {
+  return assignees.map(({ name }) => name).join(", ") || "Unassigned";
+}

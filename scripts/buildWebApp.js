@@ -1,0 +1,37 @@
+import { rename, rm } from "node:fs/promises";
+import path from "node:path";
+
+import { generateSW } from "workbox-build";
+
+import { exportBundle, REPOSITORY_ROOT } from "./expoCli.js";
+
+const MAX_PRECACHED_FILE_BYTES = 10 * 1024 * 1024;
+
+/** Exports the browser app of the workspace `project` to `dist/<outputName>`, with its service worker. */
+export async function buildWebApp({ project, outputName }) {
+  const outputDirectory = path.join(REPOSITORY_ROOT, "dist", outputName);
+  // Built beside the target and then renamed, so that a running server never serves half a build.
+  const stagingDirectory = `${outputDirectory}-staging`;
+  await exportBundle({
+    project,
+    platform: "web",
+    outputDirectory: stagingDirectory,
+  });
+  await generateSW({
+    globDirectory: stagingDirectory,
+    globPatterns: ["**/*.{html,js,css,ttf,png,ico}"],
+    // The default ignores node_modules, which is part of the bundled fonts' paths.
+    globIgnores: [],
+    swDest: path.join(stagingDirectory, "service-worker.js"),
+    maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+    navigateFallback: "index.html",
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    mode: "production",
+    sourcemap: false,
+  });
+  await rm(outputDirectory, { recursive: true, force: true });
+  await rename(stagingDirectory, outputDirectory);
+  return outputDirectory;
+}
