@@ -7,7 +7,7 @@ export const palette = {
   chartHighlight: "#2563EB",
   sidebarMark: "#60A5FA",
 
-  page: "#F4F7FB",
+  page: "#F8FAFC",
   card: "#FFFFFF",
   inset: "#F8FAFC",
   track: "#F1F5F9",

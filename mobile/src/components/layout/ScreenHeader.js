@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
     width: "100%",
     maxWidth: sizes.content,
     minHeight: 72,
+    alignContent: "center",
     paddingHorizontal: space.xxl,
     paddingTop: space.lg,
     paddingBottom: space.xs,

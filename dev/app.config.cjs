@@ -1,0 +1,3 @@
+const createAppConfig = require("@townkeep/mobile/app.config");
+
+module.exports = createAppConfig;

@@ -1,0 +1,21 @@
+import { once } from "node:events";
+import http from "node:http";
+
+import { createProxyMiddleware } from "http-proxy-middleware";
+
+// The bundler serves its files under /assets too, but always with this parameter.
+const BUNDLER_URL_PATTERN =
+  /^\/(app|hot|message|symbolicate|_expo|favicon\.ico)\b|^[^?]*\.(bundle|map)\b|[?&]unstable_path=/;
+
+/** Puts the API and the bundler behind one origin, as the production server is. */
+export async function startProxy({ port, host, apiUrl, bundlerUrl }) {
+  const proxy = createProxyMiddleware({
+    router: (req) => (BUNDLER_URL_PATTERN.test(req.url) ? bundlerUrl : apiUrl),
+  });
+  const server = http.createServer((req, res) => {
+    if (req.url === "/") return res.writeHead(302, { location: "/app/" }).end();
+    return proxy(req, res);
+  });
+  server.on("upgrade", proxy.upgrade);
+  await once(server.listen(port, host), "listening");
+}

@@ -1,0 +1,96 @@
+import { createIssueSchema } from "@townkeep/domain/schemas/issues.js";
+import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
+import { createIssue } from "@townkeep/server/src/operations/issues.js";
+import { uploadPhoto } from "@townkeep/server/src/operations/media.js";
+import {
+  convertIssue,
+  rejectIssue,
+} from "@townkeep/server/src/operations/triage.js";
+
+import { POTHOLE_REPORT_TEXTS, REPORT_TEXTS, REPORTERS } from "./catalog.js";
+import { getStreetLocation, PARKS, STREETS, toPosition } from "./geography.js";
+import { drawSamplePhoto } from "./photos.js";
+
+async function seedIssue(town, { hasPhoto, ...fields }) {
+  const { context, admin, random, choose } = town;
+  const resident = { id: null, orgId: admin.orgId };
+  const upload =
+    hasPhoto &&
+    (await uploadPhoto(context, resident, {
+      buffer: await drawSamplePhoto(fields.category, random),
+    }));
+  const input = createIssueSchema.parse({
+    ...fields,
+    reporterContact: choose(REPORTERS),
+    photoKeys: upload ? [upload.record.key] : [],
+    submittedAt: addMilliseconds(
+      town.now,
+      -Math.round(random() * 70 * HOUR_MS),
+    ),
+  });
+  return createIssue(context, resident, input).record;
+}
+
+function chooseLocation({ random, choose }, category) {
+  if (category !== "common_space")
+    return getStreetLocation(choose(STREETS), random());
+  const { name, center, size } = choose(PARKS);
+  return {
+    ...toPosition(
+      center.map(
+        (meters, axis) => meters + (random() - 0.5) * size[axis] * 0.4,
+      ),
+    ),
+    address: name,
+  };
+}
+
+/** A busy inbox, with one pothole reported many times, and a report in each other state. */
+export async function seedIssues(town) {
+  const { context, supervisor, crew, random } = town;
+  town.setTime(town.now);
+
+  for (const [category, texts] of Object.entries(REPORT_TEXTS)) {
+    for (const [index, text] of texts.entries()) {
+      await seedIssue(town, {
+        category,
+        text,
+        ...chooseLocation(town, category),
+        hasPhoto:
+          index !== 1 && ["lighting", "common_space"].includes(category),
+      });
+    }
+  }
+
+  const potholeIds = [];
+  for (const [index, text] of POTHOLE_REPORT_TEXTS.entries()) {
+    const location = getStreetLocation(STREETS[0], 0.565 + random() * 0.008);
+    potholeIds.push(
+      (
+        await seedIssue(town, {
+          category: "Pothole",
+          text,
+          ...location,
+          hasPhoto: index % 2 === 0,
+        })
+      ).id,
+    );
+  }
+  convertIssue(context, supervisor, potholeIds[0], {
+    title: "Patch pothole outside the bakery",
+    priority: "urgent",
+    dueDate: town.today,
+    assigneeIds: crew.slice(0, 3).map(({ id }) => id),
+    otherIssueIds: [potholeIds[1]],
+  });
+
+  const hedge = await seedIssue(town, {
+    category: "other",
+    text: "My neighbor's hedge is too tall.",
+    address: "31 Orchard Lane",
+  });
+  rejectIssue(context, supervisor, hedge.id, {
+    reason: "This is on private property.",
+    otherIssueIds: [],
+  });
+}

@@ -1,0 +1,71 @@
+import {
+  addDays,
+  getDayStart,
+  getLocalDate,
+} from "@townkeep/domain/calendar.js";
+import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
+import { hashPassword } from "@townkeep/server/src/utils/passwords.js";
+import seedrandom from "seedrandom";
+
+import { seedFinance } from "./finance.js";
+import { seedIssues } from "./issues.js";
+import { SAMPLE_PASSWORD } from "./logins.js";
+import { SAMPLE_TIME_ZONE, seedOrganization } from "./organization.js";
+import { seedPairings } from "./pairings.js";
+import { seedSchedules } from "./schedules.js";
+import { seedWorkOrders } from "./workOrders.js";
+
+function createSeedTools(serverContext) {
+  const now = serverContext.clock.now();
+  const today = getLocalDate(now, SAMPLE_TIME_ZONE);
+  const random = seedrandom("Alder Falls");
+  let simulatedTime = now;
+
+  return {
+    // History is written through the real operations, with a clock that is set back and no mail.
+    context: {
+      ...serverContext,
+      mailer: null,
+      clock: { now: () => simulatedTime },
+    },
+    now,
+    today,
+    timeZone: SAMPLE_TIME_ZONE,
+    random,
+    choose: (values) => values[Math.floor(random() * values.length)],
+
+    setTime(timestamp) {
+      simulatedTime = timestamp;
+    },
+
+    /** Sets the clock to the morning of an earlier day, and returns that date. */
+    setDaysAgo(dayCount) {
+      const date = addDays(today, -dayCount);
+      simulatedTime = addMilliseconds(
+        getDayStart(date, SAMPLE_TIME_ZONE),
+        9.25 * HOUR_MS,
+      );
+      return date;
+    },
+  };
+}
+
+/** Fills an idle server with Alder Falls, dated from today. It is one transaction, so it is never half there. */
+export async function seedSampleTown(serverContext) {
+  const { db } = serverContext;
+  const passwordHash = await hashPassword(SAMPLE_PASSWORD);
+  const tools = createSeedTools(serverContext);
+
+  db.exec("BEGIN IMMEDIATE");
+  tools.setDaysAgo(370);
+  const town = { ...tools, ...seedOrganization(tools.context, passwordHash) };
+  await seedPairings(town);
+  seedWorkOrders(town);
+  db.prepare(
+    "UPDATE notifications SET read_at = created_at WHERE org_id = ? AND created_at < ?",
+  ).run(town.admin.orgId, addDays(town.today, -3));
+  await seedFinance(town);
+  await seedIssues(town);
+  seedSchedules(town);
+  db.exec("COMMIT");
+}

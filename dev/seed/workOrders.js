@@ -1,0 +1,157 @@
+import { addDays, getDayStart } from "@townkeep/domain/calendar.js";
+import { CATEGORY_BY_ASSET_TYPE } from "@townkeep/domain/enums.js";
+import { createLogEntrySchema } from "@townkeep/domain/schemas/logEntries.js";
+import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
+import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
+import { createEquipmentUse } from "@townkeep/server/src/operations/equipmentUses.js";
+import { createLogEntry } from "@townkeep/server/src/operations/logEntries.js";
+import { changeStatus } from "@townkeep/server/src/operations/statusChanges.js";
+import { createWorkOrder } from "@townkeep/server/src/operations/workOrders.js";
+
+import { JOB_KINDS } from "./catalog.js";
+import { getStreetLocation, STREETS } from "./geography.js";
+
+const HISTORY_DAY_COUNT = 365;
+const RECENT_DAY_COUNT = 12;
+const PRIORITIES = [
+  "low",
+  "normal",
+  "normal",
+  "normal",
+  "normal",
+  "high",
+  "high",
+  "urgent",
+];
+
+function choosePlace({ assets, random, choose }, { category }) {
+  const assetCategory = category === "other" ? "road" : category;
+  const asset = choose(
+    assets.filter(({ type }) => CATEGORY_BY_ASSET_TYPE[type] === assetCategory),
+  );
+  const street = STREETS.find(({ name }) => asset.name.startsWith(name));
+  const { lat, lng, address } =
+    asset.type === "road_segment" ? getStreetLocation(street, random()) : asset;
+  return {
+    assetId: asset.id,
+    lat,
+    lng,
+    address: address ?? asset.name,
+    suffix: street ? `on ${street.name}` : `at ${asset.name}`,
+  };
+}
+
+function chooseFinalStatus({ random, choose }, daysAgo) {
+  if (daysAgo > RECENT_DAY_COUNT)
+    return random() < 0.04 ? "cancelled" : "completed";
+  return daysAgo < 2
+    ? "open"
+    : choose([
+        "open",
+        "open",
+        "in_progress",
+        "in_progress",
+        "on_hold",
+        "completed",
+        "completed",
+      ]);
+}
+
+function logShift(town, workOrder, job, workers, date) {
+  const { context, choose, equipment } = town;
+  const start = addMilliseconds(
+    getDayStart(date, town.timeZone),
+    choose([7.5, 8, 9, 10.5, 13]) * HOUR_MS,
+  );
+  const span = {
+    workOrderId: workOrder.id,
+    start,
+    end: addMilliseconds(start, choose([1, 1.5, 2, 2.25, 3, 4]) * HOUR_MS),
+  };
+  town.setTime(span.end);
+
+  const [leader, ...helpers] = workers;
+  const overtime = town.random() < 0.08;
+  const materials = job.material
+    ? [
+        {
+          ...job.material,
+          qty: job.material.unitCost > 40 ? 1 : choose([1, 2, 3, 4]),
+        },
+      ]
+    : [];
+  createLogEntry(
+    context,
+    leader,
+    createLogEntrySchema.parse({
+      ...span,
+      overtime,
+      materials,
+      notes: job.note,
+    }),
+  );
+  for (const { id } of helpers)
+    createLogEntry(
+      context,
+      leader,
+      createLogEntrySchema.parse({ ...span, overtime, memberId: id }),
+    );
+  createEquipmentUse(context, leader, {
+    ...span,
+    equipmentId: equipment.find(
+      ({ identifier }) => identifier === job.equipment,
+    ).id,
+  });
+}
+
+function seedWorkOrder(town, daysAgo) {
+  const { context, supervisor, crew, random, choose } = town;
+  const job = choose(JOB_KINDS);
+  const { suffix, ...place } = choosePlace(town, job);
+  const status = chooseFinalStatus(town, daysAgo);
+  const isUnassigned = status === "open" && random() < 0.3;
+  const workers = isUnassigned
+    ? []
+    : [...new Set([random() < 0.3 ? crew[0] : choose(crew), choose(crew)])];
+  const createdDate = town.setDaysAgo(daysAgo);
+
+  const { record: workOrder } = createWorkOrder(
+    context,
+    supervisor,
+    createWorkOrderSchema.parse({
+      ...job,
+      ...place,
+      title: `${job.title} ${suffix}`,
+      priority: choose(PRIORITIES),
+      assigneeIds: workers.map(({ id }) => id),
+      dueDate:
+        random() < 0.1 ? null : addDays(createdDate, choose([3, 5, 7, 10])),
+    }),
+  );
+
+  const workOrderId = workOrder.id;
+  if (status === "cancelled") {
+    changeStatus(context, supervisor, {
+      workOrderId,
+      to: status,
+      note: "The utility company has already repaired it.",
+    });
+  } else if (status !== "open") {
+    logShift(town, workOrder, job, workers, addDays(createdDate, 1));
+    changeStatus(context, workers[0], {
+      workOrderId,
+      to: status,
+      note: status === "on_hold" ? "Waiting for parts." : null,
+    });
+  }
+}
+
+/** A year of work, finished but for the last two weeks. */
+export function seedWorkOrders(town) {
+  for (let daysAgo = HISTORY_DAY_COUNT; daysAgo >= 1; daysAgo -= 1) {
+    const orderCount =
+      daysAgo > RECENT_DAY_COUNT ? town.choose([0, 1, 1, 2]) : 3;
+    for (let index = 0; index < orderCount; index += 1)
+      seedWorkOrder(town, daysAgo);
+  }
+}

@@ -1,0 +1,80 @@
+import { once } from "node:events";
+import http from "node:http";
+import { duplexPair } from "node:stream";
+import { text } from "node:stream/consumers";
+
+import { systemClock } from "@townkeep/server/src/adapters/systemClock.js";
+import { createContext } from "@townkeep/server/src/createContext.js";
+import { createServer } from "@townkeep/server/src/createServer.js";
+import { migrateDatabase } from "@townkeep/server/src/db/migrate.js";
+import { openDatabase } from "@townkeep/server/src/db/openDatabase.js";
+import { deliverMail } from "@townkeep/server/src/jobs/deliverMail.js";
+import { readSettings } from "@townkeep/server/src/settings.js";
+import pino from "pino";
+
+function createInMemoryContext(sentMail) {
+  const db = openDatabase(":memory:");
+  migrateDatabase(db);
+  const photos = new Map();
+  return createContext({
+    db,
+    clock: systemClock,
+    log: pino({ level: "error" }),
+    settings: readSettings({ SIGN_UP: "open" }),
+    mailer: { sendMail: async (message) => sentMail.push(message) },
+    mediaStore: {
+      savePhoto: async (key, buffersBySize) => photos.set(key, buffersBySize),
+      readPhoto: async (key, size) => photos.get(key)[size],
+    },
+    // A worker thread cannot open another thread's in-memory database.
+    taskRunner: {
+      runTask: async (moduleUrl, input) =>
+        (await import(moduleUrl)).default(db, input),
+    },
+  });
+}
+
+/** The real server on a `:memory:` database, reached through in-process streams in place of a socket. */
+export function createInMemoryServer() {
+  const sentMail = [];
+  const context = createInMemoryContext(sentMail);
+  const httpServer = http.createServer(createServer(context));
+
+  function createConnection() {
+    const [clientSide, serverSide] = duplexPair();
+    httpServer.emit(
+      "connection",
+      Object.assign(serverSide, { remoteAddress: "127.0.0.1" }),
+    );
+    return clientSide;
+  }
+
+  return {
+    context,
+
+    /** `body` is a string or a FormData. Resolves to `{ status, headers, data }`, with `data` as text. */
+    async sendRequest({ method, path, headers, body }) {
+      const encodedBody = new Response(body);
+      const request = http.request({ method, path, headers, createConnection });
+      if (body && typeof body !== "string")
+        request.setHeader(
+          "content-type",
+          encodedBody.headers.get("content-type"),
+        );
+      request.end(Buffer.from(await encodedBody.arrayBuffer()));
+      const [response] = await once(request, "response");
+      return {
+        status: response.statusCode,
+        headers: response.headers,
+        data: await text(response),
+      };
+    },
+
+    async readSentMail() {
+      await deliverMail(context);
+      return sentMail;
+    },
+
+    close: () => context.runExclusive(() => context.db.close()),
+  };
+}

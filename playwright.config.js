@@ -1,0 +1,25 @@
+import { defineConfig } from "@playwright/test";
+
+import { getChromiumLaunchOptions } from "./test/e2e/support/chromium.js";
+
+export default defineConfig({
+  testDir: "test/e2e",
+  globalSetup: "./test/e2e/support/buildApp.js",
+  fullyParallel: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  forbidOnly: true,
+  reporter: "list",
+  use: {
+    actionTimeout: 20_000,
+    viewport: { width: 1280, height: 800 },
+    // Not the test organization's zone, so that any use of the device's zone shows.
+    timezoneId: "Europe/Lisbon",
+    locale: "en-US",
+    // Precaching the app in every test is slow. Tests that reload offline allow it.
+    serviceWorkers: "block",
+    screenshot: "only-on-failure",
+    launchOptions: getChromiumLaunchOptions(),
+  },
+});

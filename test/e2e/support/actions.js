@@ -1,0 +1,70 @@
+/** Locators and steps shared by the browser tests. Covered screens stay in the DOM, hidden. */
+import { TEST_PASSWORD } from "../../support/factories.js";
+
+export function getButton(scope, name) {
+  return scope.getByRole("button", { name, exact: true });
+}
+
+export function getCheckbox(scope, name) {
+  return scope.getByRole("checkbox", { name });
+}
+
+export function getRadio(scope, name) {
+  return scope.getByRole("radio", { name, exact: true });
+}
+
+export function getField(scope, label) {
+  return scope.getByLabel(label, { exact: true }).filter({ visible: true });
+}
+
+export function getText(scope, text) {
+  return scope.getByText(text).filter({ visible: true });
+}
+
+export function getTitle(page) {
+  return page.getByRole("heading", { level: 1 });
+}
+
+export function getMenuItem(page, title) {
+  return page
+    .getByRole("navigation", { name: "Menu" })
+    .getByRole("button", { name: title });
+}
+
+export function getTotalCost(page) {
+  return page.getByRole("group", { name: "Total cost" });
+}
+
+export function getSummary(page) {
+  return page.getByRole("region", { name: "Summary" });
+}
+
+export async function fillFields(scope, valuesByLabel) {
+  for (const [label, value] of Object.entries(valuesByLabel))
+    await getField(scope, label).fill(value);
+}
+
+export function clickInDialog(page, name) {
+  return getButton(page.getByRole("dialog"), name).click();
+}
+
+/** Signs in through the form that the page shows. */
+export async function signIn(page, { email, password = TEST_PASSWORD }) {
+  await fillFields(page, { "E-mail": email, Password: password });
+  await getButton(page, "Sign in").click();
+}
+
+/** Opens `/app/<path>` with the session of an API `client`, without going through Sign in. */
+export async function openApp(page, client, path = "") {
+  const session = { token: client.token, ...(await client.get("/me")) };
+  await page.goto("/healthz");
+  await page.evaluate(
+    (stored) =>
+      localStorage.setItem(
+        "townkeep:session",
+        JSON.stringify({ ...stored, serverUrl: location.origin }),
+      ),
+    session,
+  );
+  await page.goto(`/app/${path}`);
+}

@@ -1,0 +1,18 @@
+const { TestEnvironment } = require("jest-environment-node");
+
+/**
+ * Loads the server outside Jest's module sandbox, where its ES modules and native addons run
+ * unchanged, and offers it to tests as `globalThis.serverSide`.
+ */
+module.exports = class ServerSideEnvironment extends TestEnvironment {
+  async setup() {
+    await super.setup();
+    this.global.serverSide = {
+      ...require("../../../dev/standIns/inMemoryServer.js"),
+      ...require("../../support/testServer.js"),
+      ...require("../../support/inMemoryTestServer.js"),
+      ...require("../../support/factories.js"),
+      ...require("../../support/waitUntil.js"),
+    };
+  }
+};

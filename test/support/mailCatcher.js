@@ -1,0 +1,59 @@
+import { once } from "node:events";
+
+import { simpleParser } from "mailparser";
+import { SMTPServer } from "smtp-server";
+
+import { waitUntil } from "./waitUntil.js";
+
+/** A real SMTP server on loopback. Set `rejectionCode` to make it refuse recipients with that reply. */
+export async function startMailCatcher() {
+  const messages = [];
+  const catcher = { messages, rejectionCode: null };
+
+  const smtpServer = new SMTPServer({
+    disabledCommands: ["AUTH", "STARTTLS"],
+    disableReverseLookup: true,
+    closeTimeout: 100,
+    onRcptTo(address, session, callback) {
+      const responseCode = catcher.rejectionCode;
+      callback(
+        responseCode
+          ? Object.assign(new Error("Recipient refused"), { responseCode })
+          : undefined,
+      );
+    },
+    async onData(stream, session, callback) {
+      const { subject, text, html, headers } = await simpleParser(stream);
+      const recipients = session.envelope.rcptTo.map(({ address }) => address);
+      messages.push({
+        to: recipients.join(),
+        subject,
+        text,
+        html,
+        headers,
+        link: text.match(/http\S+/)?.[0],
+        code: text.match(/code=(\w+)/)?.[1],
+      });
+      callback();
+    },
+  });
+  // A client that is killed mid-connection raises an error on the server.
+  smtpServer.on("error", () => {});
+  const listener = smtpServer.listen(0, "127.0.0.1");
+  await once(listener, "listening");
+
+  return Object.assign(catcher, {
+    url: `smtp://127.0.0.1:${listener.address().port}`,
+    close: () => new Promise((resolve) => smtpServer.close(resolve)),
+
+    /** Waits for the oldest mail to `recipient`, and removes it from `messages`. */
+    async takeMail(recipient) {
+      const message = await waitUntil(
+        () => messages.find(({ to }) => to === recipient),
+        `mail to ${recipient}`,
+      );
+      messages.splice(messages.indexOf(message), 1);
+      return message;
+    },
+  });
+}

@@ -1,0 +1,57 @@
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import { readSettings } from "@townkeep/server/src/settings.js";
+import { startServer } from "@townkeep/server/src/startServer.js";
+import pino from "pino";
+
+import { createApiClient } from "./apiClient.js";
+import { startMailCatcher } from "./mailCatcher.js";
+
+/**
+ * The real server on a temporary data directory, with real HTTP and SMTP on loopback.
+ * `environment` overrides settings by their variable names.
+ */
+export async function startTestServer({
+  environment,
+  clock,
+  webApp,
+  log = pino({ level: "error" }),
+} = {}) {
+  const mail = await startMailCatcher();
+  const dataDirectory = await mkdtemp(path.join(tmpdir(), "townkeep-test-"));
+  const settings = {
+    ...readSettings({
+      DATA_DIR: dataDirectory,
+      SMTP_URL: mail.url,
+      MAIL_FROM: "townkeep@town.example",
+      SIGN_UP: "open",
+      TRUST_PROXY: "1",
+      ...environment,
+    }),
+    port: 0,
+  };
+  const { context, httpServer, stop } = await startServer({
+    settings,
+    log,
+    clock,
+    webApp,
+  });
+  const url = `http://127.0.0.1:${httpServer.address().port}`;
+  // The port is known only now.
+  settings.publicUrl = url;
+
+  return {
+    url,
+    context,
+    mail,
+    dataDirectory,
+    createClient: (token) => createApiClient(url, token),
+    async stop() {
+      await stop();
+      await mail.close();
+      await rm(dataDirectory, { recursive: true });
+    },
+  };
+}
