@@ -1,6 +1,7 @@
 import { rename, rm } from "node:fs/promises";
 import path from "node:path";
 
+import { HASHED_FILE_PATTERN } from "@townkeep/server/src/routes/webApp.js";
 import { generateSW } from "workbox-build";
 
 import { exportBundle, REPOSITORY_ROOT } from "./expoCli.js";
@@ -24,7 +25,7 @@ export async function buildWebApp({ project, outputName }) {
     globIgnores: [],
     swDest: path.join(stagingDirectory, "service-worker.js"),
     maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
-    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+    dontCacheBustURLsMatching: HASHED_FILE_PATTERN,
     navigateFallback: "index.html",
     clientsClaim: true,
     inlineWorkboxRuntime: true,

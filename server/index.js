@@ -1,23 +1,57 @@
 import { fileURLToPath } from "node:url";
 
+import once from "lodash/once.js";
 import pino from "pino";
 
+import { runCommand } from "./commands/runCommand.js";
 import { createWebAppRouter } from "./src/routes/webApp.js";
-import { readSettings } from "./src/settings.js";
 import { startServer } from "./src/startServer.js";
 
 const WEB_APP_DIRECTORY = fileURLToPath(
   new URL("../dist/web", import.meta.url),
 );
 
-const log = pino();
-const settings = readSettings(process.env);
-const server = await startServer({
-  settings,
-  log,
-  webApp: createWebAppRouter(WEB_APP_DIRECTORY),
-});
-log.info(`Townkeep is listening on ${settings.host}:${settings.port}`);
+function createLog(level) {
+  // Buffered, so that a request never waits for standard output. pino flushes on exit.
+  const destination = pino.destination({
+    sync: false,
+    minLength: 4096,
+    maxLength: 16 * 1024 * 1024,
+    periodicFlush: 250,
+  });
+  // A log file on a full disk must not end the process, which can still serve reads. Nor may
+  // it block the exit, where pino would retry its last write forever.
+  destination.on(
+    "error",
+    once(() => process.prependListener("exit", () => destination.destroy())),
+  );
+  return pino(
+    { level, base: null, timestamp: pino.stdTimeFunctions.isoTime },
+    destination,
+  );
+}
 
-process.once("SIGTERM", server.stop);
-process.once("SIGINT", server.stop);
+await runCommand(async (settings) => {
+  const log = createLog(settings.logLevel);
+  const server = await startServer({
+    settings,
+    log,
+    webApp: createWebAppRouter(WEB_APP_DIRECTORY),
+  });
+
+  function handleSignal(signal) {
+    log.info({ signal }, "Finishing open requests before exit");
+    return server.stop();
+  }
+  // Not `once`: under npm, Ctrl-C arrives from both the terminal and npm.
+  process.on("SIGTERM", handleSignal);
+  process.on("SIGINT", handleSignal);
+
+  const { port } = server.httpServer.address();
+  log.info(
+    { host: settings.host, port },
+    `Townkeep is listening. Open ${settings.publicUrl}`,
+  );
+  if (!settings.smtpUrl)
+    log.warn("SMTP_URL is not set, so invites and password resets are off");
+});

@@ -1,6 +1,6 @@
-import { once } from "node:events";
-import { mkdirSync } from "node:fs";
 import path from "node:path";
+
+import once from "lodash/once.js";
 
 import { createDiskMediaStore } from "./adapters/diskMediaStore.js";
 import { createSmtpMailer } from "./adapters/smtpMailer.js";
@@ -8,46 +8,71 @@ import { systemClock } from "./adapters/systemClock.js";
 import { createWorkerTaskRunner } from "./adapters/workerTaskRunner.js";
 import { createContext } from "./createContext.js";
 import { createServer } from "./createServer.js";
+import {
+  DATABASE_FILE_NAME,
+  lockDataDirectory,
+  PHOTOS_DIRECTORY_NAME,
+} from "./dataDirectory.js";
 import { migrateDatabase } from "./db/migrate.js";
 import { openDatabase } from "./db/openDatabase.js";
+import { startHttpListener } from "./httpListener.js";
 import { startJobs } from "./jobs/startJobs.js";
 
-/** Opens the data directory, listens and starts the jobs. Resolves to `{ context, httpServer, stop }`. */
+function openContext({ settings, log, clock }) {
+  const databasePath = path.join(settings.dataDirectory, DATABASE_FILE_NAME);
+  const db = openDatabase(databasePath);
+  migrateDatabase(db);
+  const mediaStore = createDiskMediaStore(
+    path.join(settings.dataDirectory, PHOTOS_DIRECTORY_NAME),
+  );
+  mediaStore.deleteTemporaryFiles();
+
+  return createContext({
+    db,
+    clock,
+    log,
+    settings,
+    mailer: settings.smtpUrl ? createSmtpMailer(settings) : null,
+    mediaStore,
+    taskRunner: createWorkerTaskRunner(databasePath),
+  });
+}
+
+// Queued behind the pending writes, so that an import whose client has left still finishes.
+function closeContext({ db, taskRunner, runExclusive }) {
+  return runExclusive(async () => {
+    await taskRunner.close();
+    db.close();
+  });
+}
+
+/** Listens, opens the data directory and starts the jobs. Resolves to `{ context, httpServer, stop }`. */
 export async function startServer({
   settings,
   log,
   webApp,
   clock = systemClock,
 }) {
-  mkdirSync(settings.dataDirectory, { recursive: true, mode: 0o700 });
-  const databasePath = path.join(settings.dataDirectory, "townkeep.sqlite");
-  const db = openDatabase(databasePath);
-  migrateDatabase(db);
+  // Listening comes first, so that a taken port changes nothing on disk. What follows is
+  // synchronous, so no request arrives before its handler.
+  const { httpServer, close: closeListener } =
+    await startHttpListener(settings);
+  let unlockDataDirectory;
+  try {
+    unlockDataDirectory = lockDataDirectory(settings.dataDirectory);
+    const context = openContext({ settings, log, clock });
+    httpServer.on("request", createServer(context, webApp));
+    const stopJobs = startJobs(context);
 
-  const context = createContext({
-    db,
-    clock,
-    log,
-    settings,
-    mailer: settings.smtpUrl ? createSmtpMailer(settings) : null,
-    mediaStore: createDiskMediaStore(
-      path.join(settings.dataDirectory, "photos"),
-    ),
-    taskRunner: createWorkerTaskRunner(databasePath),
-  });
-
-  const httpServer = createServer(context, webApp).listen(
-    settings.port,
-    settings.host,
-  );
-  await once(httpServer, "listening");
-  const stopJobs = startJobs(context);
-
-  async function stop() {
-    await Promise.all([once(httpServer.close(), "close"), stopJobs()]);
-    await context.taskRunner.close();
-    await context.runExclusive(() => db.close());
+    const stop = once(async () => {
+      await Promise.all([closeListener(), stopJobs()]);
+      await closeContext(context);
+      unlockDataDirectory();
+    });
+    return { context, httpServer, stop };
+  } catch (error) {
+    unlockDataDirectory?.();
+    await closeListener();
+    throw error;
   }
-
-  return { context, httpServer, stop };
 }

@@ -13,5 +13,9 @@ export function createSmtpMailer({ smtpUrl, mailFrom }) {
     },
     { from: mailFrom },
   );
-  return { sendMail: (message) => transport.sendMail(message) };
+  return {
+    // nodemailer parses a string as a list of recipients, and an object as exactly one.
+    sendMail: ({ to, subject, text }) =>
+      transport.sendMail({ to: { address: to }, subject, text }),
+  };
 }

@@ -16,6 +16,7 @@ import { findInvitedMember, updateMember } from "../queries/members.js";
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 const MAX_QUEUE_AGE_MS = 7 * DAY_MS;
+const UNKNOWN_MAILBOX_CODES = [501, 550, 551, 553];
 
 function prepareNextMail(context) {
   const mail = findNextDueMail(context.db, context.clock.now());
@@ -39,11 +40,18 @@ function recordDelivery({ db }, mail) {
   if (deleteQueuedMail(db, mail.seq)) setInviteStatus(db, mail, "sent");
 }
 
+// A relay also answers RCPT TO with 530 or a 5.7.x status when the login or the sender is not
+// allowed. Those are configuration errors, so that mail waits for their correction.
+function isUnknownMailbox({ command, responseCode, response }) {
+  return (
+    command === "RCPT TO" &&
+    UNKNOWN_MAILBOX_CODES.includes(responseCode) &&
+    !/^\d+[ -]5\.7\./.test(response)
+  );
+}
+
 function recordFailure({ db, clock }, mail, error) {
   const now = clock.now();
-  // Other 5xx replies, such as a failed login, are configuration errors that can be corrected.
-  const isRecipientRejected =
-    error.command === "RCPT TO" && error.responseCode >= 500;
   const isExpired = now > addMilliseconds(mail.createdAt, MAX_QUEUE_AGE_MS);
   const delayMs = Math.min(
     FIRST_RETRY_DELAY_MS * 2 ** mail.attemptCount,
@@ -51,7 +59,7 @@ function recordFailure({ db, clock }, mail, error) {
   );
 
   const wasQueued =
-    isRecipientRejected || isExpired
+    isUnknownMailbox(error) || isExpired
       ? deleteQueuedMail(db, mail.seq)
       : postponeQueuedMail(db, mail.seq, addMilliseconds(now, delayMs));
   if (wasQueued) setInviteStatus(db, mail, "failed");

@@ -1,24 +1,30 @@
 import { setTimeout as delay } from "node:timers/promises";
 
-import { MINUTE_MS } from "@townkeep/domain/timeSpans.js";
+import { HOUR_MS, MINUTE_MS } from "@townkeep/domain/timeSpans.js";
 import noop from "lodash/noop.js";
 
 import { deliverMail } from "./deliverMail.js";
+import { runNightlyBackup } from "./runNightlyBackup.js";
 import { runSchedules } from "./runSchedules.js";
+import { sweepExpiredRecords } from "./sweepExpiredRecords.js";
 
 const JOBS = [
   { run: deliverMail, intervalMs: 250 },
   { run: runSchedules, intervalMs: MINUTE_MS },
+  { run: sweepExpiredRecords, intervalMs: HOUR_MS },
+  { run: runNightlyBackup, intervalMs: MINUTE_MS, retryDelayMs: HOUR_MS },
 ];
 
-async function repeatJob(context, { run, intervalMs }, signal) {
+async function repeatJob(context, job, signal) {
+  const { run, intervalMs, retryDelayMs = MINUTE_MS } = job;
   while (!signal.aborted) {
     let delayMs = intervalMs;
     try {
       await run(context, signal);
     } catch (error) {
+      if (error === signal.reason) return;
       context.log.error({ err: error, job: run.name }, "Job failed");
-      delayMs = Math.max(intervalMs, MINUTE_MS);
+      delayMs = retryDelayMs;
     }
     // The delay rejects only when the signal aborts, which also ends the loop.
     await delay(delayMs, undefined, { signal }).catch(noop);

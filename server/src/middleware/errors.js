@@ -3,10 +3,10 @@ import { ApiError } from "@townkeep/domain/errors.js";
 /** Maps any thrown value to an ApiError, and logs those that are the server's own fault. */
 export function toApiError(error, log) {
   if (error instanceof ApiError) return error;
-  // Express marks a path that cannot be percent-decoded with status 400.
-  if (error.status === 400)
+  // Express gives a 4xx status to a malformed path, and to a bad Range or precondition on a file.
+  if (error.status >= 400 && error.status < 500)
     return new ApiError("invalid", {
-      message: "The request's address is not valid.",
+      message: "The request's address or headers are not valid.",
     });
   log.error({ err: error }, "Request failed");
   return new ApiError("server_error");
@@ -22,6 +22,9 @@ export function handleErrors({ log }) {
   return (error, req, res, next) => {
     const { status, code, message, fields } = toApiError(error, log);
     if (res.headersSent) return next(error);
-    return res.status(status).json({ code, message, fields });
+    // The route may have set the headers of a file before it failed.
+    res.removeHeader("Content-Disposition");
+    res.setHeader("Cache-Control", "no-store");
+    return res.status(status).type("json").json({ code, message, fields });
   };
 }

@@ -1,4 +1,5 @@
 import { ApiError } from "@townkeep/domain/errors.js";
+import { registerSchema } from "@townkeep/domain/schemas/accounts.js";
 import { emailSchema } from "@townkeep/domain/schemas/fields.js";
 import { HOUR_MS, MINUTE_MS } from "@townkeep/domain/timeSpans.js";
 import { ipKeyGenerator, rateLimit } from "express-rate-limit";
@@ -47,6 +48,8 @@ export function limitSignUps() {
   return createRateLimit({
     windowMs: HOUR_MS,
     limit: 20,
+    // Invalid input creates no account and reveals none.
+    skip: (req) => !registerSchema.safeParse(req.body).success,
     message:
       "The limit of 20 sign-ups an hour from this address was reached. Try again later.",
   });

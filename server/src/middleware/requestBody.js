@@ -2,7 +2,14 @@ import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
 import express from "express";
 import multer from "multer";
 
-const MAX_MULTIPART_FIELDS = 100;
+// multer's defaults leave all of these unlimited but fieldSize, which allows 1 MB a field.
+const MULTIPART_FIELD_LIMITS = {
+  fields: 100,
+  fieldSize: 128 * 1024,
+  fieldNameSize: 200,
+  fieldNestingDepth: 3,
+  fieldArrayIndexLimit: 1000,
+};
 
 function createTooLargeError(subject, maxBytes) {
   return new ApiError("too_large", {
@@ -29,7 +36,7 @@ export function parseMultipartBody({ maxFileBytes, maxFileCount = 1 }) {
     limits: {
       fileSize: maxFileBytes,
       files: maxFileCount,
-      fields: MAX_MULTIPART_FIELDS,
+      ...MULTIPART_FIELD_LIMITS,
     },
   }).any();
   return (req, res, next) =>

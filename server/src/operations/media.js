@@ -6,44 +6,73 @@ import {
   canReadWorkOrder,
   isOfficeMember,
 } from "@townkeep/domain/permissions.js";
+import { addMilliseconds, DAY_MS } from "@townkeep/domain/timeSpans.js";
 import difference from "lodash/difference.js";
 
 import {
+  deleteMediaIfExpired,
   findMedia,
   insertMedia,
   insertMediaLink,
   listMediaWorkOrderIds,
+  postponeMediaExpiry,
 } from "../queries/media.js";
-import { findRecordId } from "../queries/recordIds.js";
+import { deleteRecordId, findRecordId } from "../queries/recordIds.js";
 import { findWorkOrder } from "../queries/workOrders.js";
+import { createKeyedLock } from "../utils/keyedLock.js";
 import { processPhoto } from "../utils/photos.js";
 import { createOnce } from "./shared/createOnce.js";
+
+const UNATTACHED_UPLOAD_LIFETIME_MS = 90 * DAY_MS;
+
+// A photo's files and row change in separate steps, which an upload and the sweep must not interleave.
+const withPhotoLock = createKeyedLock();
+
+function recordUpload(context, actor, id) {
+  const { db, clock } = context;
+  const createdAt = clock.now();
+  const expiresAt = addMilliseconds(createdAt, UNATTACHED_UPLOAD_LIFETIME_MS);
+  const result = createOnce(context, actor, {
+    recordType: "media",
+    id,
+    create: () =>
+      insertMedia(db, actor.orgId, {
+        id,
+        uploadedBy: actor.id,
+        createdAt,
+        expiresAt,
+      }),
+    find: () => ({ key: id }),
+  });
+  // An outbox uploads again before each attempt to attach, so a replay means that one is coming.
+  if (!result.created) postponeMediaExpiry(db, actor.orgId, id, expiresAt);
+  return result;
+}
 
 /**
  * Stores an upload under `id` and returns the result of createOnce. The files are written
  * before the row, so a row always has its photo. `actor.id` is null for a paired public app.
  */
-export async function uploadPhoto(
-  context,
-  actor,
-  { id = randomUUID(), buffer },
-) {
+export function uploadPhoto(context, actor, { id = randomUUID(), buffer }) {
+  const { db, mediaStore, runTransaction } = context;
+  return withPhotoLock(id, async () => {
+    if (!findRecordId(db, id))
+      await mediaStore.savePhoto(id, await processPhoto(buffer));
+    return runTransaction(() => recordUpload(context, actor, id));
+  });
+}
+
+/** Also frees `id`, so that an outbox which still holds the photo can upload it again. */
+export function deleteExpiredUpload(context, id) {
   const { db, clock, mediaStore, runTransaction } = context;
-  if (!findRecordId(db, id))
-    await mediaStore.savePhoto(id, await processPhoto(buffer));
-  return runTransaction(() =>
-    createOnce(context, actor, {
-      recordType: "media",
-      id,
-      create: () =>
-        insertMedia(db, actor.orgId, {
-          id,
-          uploadedBy: actor.id,
-          createdAt: clock.now(),
-        }),
-      find: () => ({ key: id }),
-    }),
-  );
+  return withPhotoLock(id, async () => {
+    const wasDeleted = await runTransaction(() => {
+      if (!deleteMediaIfExpired(db, id, clock.now())) return false;
+      deleteRecordId(db, id);
+      return true;
+    });
+    if (wasDeleted) await mediaStore.deletePhoto(id);
+  });
 }
 
 /** Links the `photoKeys` that `record` does not have yet. Each must be an upload by `actor`. */

@@ -11,6 +11,14 @@ export function insertMedia(db, orgId, media) {
   insertRow(db, "media", { ...media, orgId });
 }
 
+/** Does nothing to an attached photo, which never expires. */
+export function postponeMediaExpiry(db, orgId, id, expiresAt) {
+  getStatement(
+    db,
+    "UPDATE media SET expires_at = ? WHERE org_id = ? AND id = ? AND expires_at IS NOT NULL",
+  ).run(expiresAt, orgId, id);
+}
+
 export function insertMediaLink(db, mediaId, recordId) {
   getStatement(
     db,
@@ -30,4 +38,21 @@ export function listMediaWorkOrderIds(db, orgId, mediaId) {
   )
     .pluck()
     .all({ orgId, mediaId });
+}
+
+// The queries below serve the sweep and backups, which span every organization.
+
+export function listAllMediaIds(db) {
+  return getStatement(db, "SELECT id FROM media").pluck().all();
+}
+
+export function listExpiredMediaIds(db, now) {
+  const sql = "SELECT id FROM media WHERE expires_at <= ?";
+  return getStatement(db, sql).pluck().all(now);
+}
+
+/** Returns false when the photo was attached or uploaded again in the meantime. */
+export function deleteMediaIfExpired(db, id, now) {
+  const sql = "DELETE FROM media WHERE id = ? AND expires_at <= ?";
+  return getStatement(db, sql).run(id, now).changes > 0;
 }

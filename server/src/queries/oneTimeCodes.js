@@ -21,3 +21,7 @@ export function deleteCode(db, purpose, subjectId) {
     "DELETE FROM one_time_codes WHERE purpose = ? AND subject_id = ?",
   ).run(purpose, subjectId);
 }
+
+export function deleteExpiredCodes(db, now) {
+  getStatement(db, "DELETE FROM one_time_codes WHERE expires_at <= ?").run(now);
+}

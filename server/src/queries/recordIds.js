@@ -11,3 +11,7 @@ export function findRecordId(db, id) {
 export function insertRecordId(db, orgId, { id, recordType, createdBy }) {
   insertRow(db, "record_ids", { id, orgId, recordType, createdBy });
 }
+
+export function deleteRecordId(db, id) {
+  getStatement(db, "DELETE FROM record_ids WHERE id = ?").run(id);
+}

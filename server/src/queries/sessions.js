@@ -33,3 +33,9 @@ export function deleteAccountSessions(db, accountId, keptTokenHash = null) {
     "DELETE FROM sessions WHERE account_id = ? AND token_hash IS NOT ?",
   ).run(accountId, keptTokenHash);
 }
+
+export function deleteSessionsUnusedSince(db, timestamp) {
+  getStatement(db, "DELETE FROM sessions WHERE last_used_at < ?").run(
+    timestamp,
+  );
+}

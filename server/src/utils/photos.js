@@ -3,9 +3,14 @@ import {
   MAX_PHOTO_EDGE_PIXELS,
   MAX_PHOTO_PIXELS,
 } from "@townkeep/domain/limits.js";
+import PQueue from "p-queue";
 import sharp from "sharp";
 
 const THUMBNAIL_EDGE_PIXELS = 320;
+
+// sharp shares libuv's four threads with file access and password hashing, and it holds a
+// progressive JPEG or an interlaced PNG in memory whole.
+const encodingQueue = new PQueue({ concurrency: 2 });
 
 // Every upload is decoded once, so libvips's operation cache would only hold memory.
 sharp.cache(false);
@@ -17,11 +22,12 @@ sharp.unblock({
 
 // sharp writes no metadata unless asked to, which removes EXIF and its GPS position.
 function encodeJpeg(buffer, edgePixels) {
-  return sharp(buffer, { autoOrient: true, failOn: "error" })
+  // The default failOn, "warning", rejects intact photos from some phones' cameras.
+  const image = sharp(buffer, { autoOrient: true, failOn: "error" })
     .resize(edgePixels, edgePixels, { fit: "inside", withoutEnlargement: true })
     .flatten({ background: "white" })
-    .jpeg({ quality: 82 })
-    .toBuffer();
+    .jpeg({ quality: 82 });
+  return encodingQueue.add(() => image.toBuffer());
 }
 
 function rejectUnreadablePhoto() {

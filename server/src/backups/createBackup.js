@@ -1,0 +1,93 @@
+import { existsSync } from "node:fs";
+import { link, mkdir, rename, rm, writeFile } from "node:fs/promises";
+import path from "node:path";
+
+import { listPhotoPaths } from "../adapters/diskMediaStore.js";
+import { DATABASE_FILE_NAME, PHOTOS_DIRECTORY_NAME } from "../dataDirectory.js";
+import { copyFileDurably, flushDirectory, hashFile } from "../utils/files.js";
+import {
+  formatTimeForFileName,
+  listBackups,
+  MANIFEST_FILE_NAME,
+} from "./backupCatalog.js";
+
+/** Returns the file's checksum. A file that the previous backup holds intact is hard-linked. */
+async function backUpPhotoFile({ sourcePath, previousPath, outputPath }) {
+  const checksum = await hashFile(sourcePath);
+  const copySource = () => copyFileDurably(sourcePath, outputPath);
+  const isUnchanged =
+    previousPath &&
+    existsSync(previousPath) &&
+    (await hashFile(previousPath)) === checksum;
+
+  await mkdir(path.dirname(outputPath), { recursive: true });
+  // exFAT and some network shares have no hard links.
+  if (isUnchanged) await link(previousPath, outputPath).catch(copySource);
+  else await copySource();
+  return checksum;
+}
+
+async function backUpPhotos(
+  photoKeys,
+  { dataDirectory, previousDirectory, outputDirectory, abortSignal },
+) {
+  const checksums = {};
+  const missingPaths = [];
+  for (const photoPath of photoKeys.flatMap(listPhotoPaths)) {
+    abortSignal?.throwIfAborted();
+    const relativePath = `${PHOTOS_DIRECTORY_NAME}/${photoPath}`;
+    const sourcePath = path.join(dataDirectory, relativePath);
+    // One lost photo must not prevent every later backup of everything else.
+    if (!existsSync(sourcePath)) {
+      missingPaths.push(relativePath);
+      continue;
+    }
+    checksums[relativePath] = await backUpPhotoFile({
+      sourcePath,
+      previousPath:
+        previousDirectory && path.join(previousDirectory, relativePath),
+      outputPath: path.join(outputDirectory, relativePath),
+    });
+  }
+  return { checksums, missingPaths };
+}
+
+/**
+ * Writes a backup under `backupsDirectory`, and resolves to `{ directory, missingPaths }`.
+ * `takeSnapshot({ outputPath })` runs tasks/snapshotDatabase.js. Photos are copied after it: a
+ * photo is stored before its row and never changes, so the two are consistent.
+ */
+export async function createBackup(
+  { dataDirectory, backupsDirectory },
+  { kind, createdAt, takeSnapshot, abortSignal },
+) {
+  const [previousBackup] = await listBackups(backupsDirectory);
+  const directory = path.join(
+    backupsDirectory,
+    `${formatTimeForFileName(createdAt)}-${kind}`,
+  );
+  const stagingDirectory = `${directory}.partial`;
+  await mkdir(stagingDirectory, { recursive: true, mode: 0o700 });
+
+  try {
+    const databasePath = path.join(stagingDirectory, DATABASE_FILE_NAME);
+    const photoKeys = await takeSnapshot({ outputPath: databasePath });
+    const { checksums, missingPaths } = await backUpPhotos(photoKeys, {
+      dataDirectory,
+      previousDirectory: previousBackup?.directory,
+      outputDirectory: stagingDirectory,
+      abortSignal,
+    });
+    checksums[DATABASE_FILE_NAME] = await hashFile(databasePath);
+    await writeFile(
+      path.join(stagingDirectory, MANIFEST_FILE_NAME),
+      JSON.stringify({ createdAt, checksums }, null, 2),
+      { flush: true },
+    );
+    await rename(stagingDirectory, directory);
+    await flushDirectory(backupsDirectory);
+    return { directory, missingPaths };
+  } finally {
+    await rm(stagingDirectory, { recursive: true, force: true });
+  }
+}
