@@ -3,5 +3,197 @@ CREATE TABLE invoices (
   org_id TEXT NOT NULL REFERENCES organizations (id),
   number INTEGER NOT NULL,
   status TEXT NOT NULL CHECK (status IN ('draft', 'issued', 'paid', 'void')),
+  bill_to TEXT NOT NULL COLLATE NOCASE,
+  bill_to_address TEXT,
+  reference TEXT,
+  due_date TEXT,
+  tax_rate_pct REAL NOT NULL,
+  subtotal_cents INTEGER NOT NULL CHECK (subtotal_cents >= 0),
+  tax_cents INTEGER NOT NULL,
+  total_cents INTEGER NOT NULL CHECK (total_cents = subtotal_cents + tax_cents),
+  issued_at TEXT,
+  paid_at TEXT,
+  voided_at TEXT,
+  created_by TEXT NOT NULL REFERENCES members (id),
+  created_at TEXT NOT NULL,
+  updated_at TEXT NOT NULL,
+  note TEXT NOT NULL,
+  -- Kept here because voiding clears work_orders.invoice_id.
+  work_order_ids_json TEXT NOT NULL,
+  -- The organization's printed details, frozen when the invoice is issued.
+  issuer_json TEXT,
+  -- An array of { desc, qty, unitPrice }. Last, so that lists never read its overflow pages.
+  lines_json TEXT NOT NULL,
   UNIQUE (org_id, number)
 ) STRICT;
+
+CREATE INDEX invoices_by_status ON invoices (org_id, status, number, due_date, total_cents);
+
+CREATE TABLE saved_reports (
+  id TEXT PRIMARY KEY,
+  org_id TEXT NOT NULL REFERENCES organizations (id),
+  name TEXT NOT NULL COLLATE NOCASE,
+  measures_json TEXT NOT NULL,
+  group_by TEXT NOT NULL,
+  -- When set, it takes precedence over the two dates.
+  rolling_range TEXT,
+  from_date TEXT,
+  to_date TEXT,
+  owner_id TEXT NOT NULL REFERENCES members (id),
+  created_at TEXT NOT NULL,
+  updated_at TEXT NOT NULL
+) STRICT;
+
+CREATE INDEX saved_reports_by_name ON saved_reports (org_id, name, id);
+
+-- Everything that dates an order in a report: its creation, its log entries and its equipment uses.
+-- Times are milliseconds since the epoch, so nothing here depends on an organization's time zone.
+CREATE VIEW order_activity_source AS
+SELECT o.seq AS org_seq,
+       CAST(round(unixepoch(s.start_at, 'subsec') * 1000) AS INTEGER) AS at_ms,
+       s.record_type,
+       s.record_seq,
+       CAST(round(unixepoch(s.created_at, 'subsec') * 1000) AS INTEGER) AS order_created_ms,
+       s.work_order_seq, s.category, s.labor_cents, s.equipment_cents, s.materials_cents,
+       CAST(round(s.labor_seconds * 1000) AS INTEGER) AS labor_ms
+FROM (
+  SELECT 'order' AS record_type, w.seq AS record_seq, w.created_at AS start_at,
+         w.org_id, w.seq AS work_order_seq, w.category, w.created_at,
+         0 AS labor_cents, 0 AS equipment_cents, 0 AS materials_cents, 0 AS labor_seconds
+  FROM work_orders w
+  UNION ALL
+  SELECT 'entry', e.seq, e.start_at, w.org_id, w.seq, w.category, w.created_at,
+         e.labor_cents, 0, e.materials_cents, unixepoch(e.end_at, 'subsec') - unixepoch(e.start_at, 'subsec')
+  FROM log_entries e JOIN work_orders w ON w.id = e.work_order_id
+  UNION ALL
+  SELECT 'use', u.seq, u.start_at, w.org_id, w.seq, w.category, w.created_at, 0, u.cost_cents, 0, 0
+  FROM equipment_uses u JOIN work_orders w ON w.id = u.work_order_id
+) s
+CROSS JOIN organizations o ON o.id = s.org_id;
+
+-- The view above, stored in time order by the triggers below.
+CREATE TABLE order_activity (
+  org_seq INTEGER NOT NULL,
+  at_ms INTEGER NOT NULL,
+  record_type TEXT NOT NULL,
+  record_seq INTEGER NOT NULL,
+  order_created_ms INTEGER NOT NULL,
+  work_order_seq INTEGER NOT NULL,
+  category TEXT NOT NULL,
+  labor_cents INTEGER NOT NULL,
+  equipment_cents INTEGER NOT NULL,
+  materials_cents INTEGER NOT NULL,
+  labor_ms INTEGER NOT NULL,
+  day_start_ms INTEGER GENERATED ALWAYS AS (unixepoch(at_ms / 1000.0, 'unixepoch', 'start of day') * 1000),
+  PRIMARY KEY (org_seq, at_ms, record_type, record_seq)
+) STRICT, WITHOUT ROWID;
+
+-- order_activity, summed by UTC day and category.
+CREATE TABLE daily_activity (
+  org_seq INTEGER NOT NULL,
+  day_start_ms INTEGER NOT NULL,
+  category TEXT NOT NULL,
+  created_count INTEGER NOT NULL,
+  labor_cents INTEGER NOT NULL,
+  equipment_cents INTEGER NOT NULL,
+  materials_cents INTEGER NOT NULL,
+  labor_ms INTEGER NOT NULL,
+  PRIMARY KEY (org_seq, day_start_ms, category)
+) STRICT, WITHOUT ROWID;
+
+CREATE TRIGGER order_activity_after_insert AFTER INSERT ON order_activity
+BEGIN
+  INSERT INTO daily_activity VALUES (
+    new.org_seq, new.day_start_ms, new.category, new.record_type = 'order',
+    new.labor_cents, new.equipment_cents, new.materials_cents, new.labor_ms
+  ) ON CONFLICT DO UPDATE SET
+    created_count = created_count + excluded.created_count,
+    labor_cents = labor_cents + excluded.labor_cents,
+    equipment_cents = equipment_cents + excluded.equipment_cents,
+    materials_cents = materials_cents + excluded.materials_cents,
+    labor_ms = labor_ms + excluded.labor_ms;
+END;
+
+CREATE TRIGGER order_activity_after_delete AFTER DELETE ON order_activity
+BEGIN
+  UPDATE daily_activity SET
+    created_count = created_count - (old.record_type = 'order'),
+    labor_cents = labor_cents - old.labor_cents,
+    equipment_cents = equipment_cents - old.equipment_cents,
+    materials_cents = materials_cents - old.materials_cents,
+    labor_ms = labor_ms - old.labor_ms
+  WHERE org_seq = old.org_seq AND day_start_ms = old.day_start_ms AND category = old.category;
+END;
+
+-- Rows of order_activity are never updated: a change deletes them before and inserts them after.
+
+CREATE TRIGGER work_orders_activity_after_insert AFTER INSERT ON work_orders
+BEGIN
+  INSERT INTO order_activity SELECT * FROM order_activity_source WHERE record_type = 'order' AND record_seq = new.seq;
+END;
+
+CREATE TRIGGER work_orders_activity_before_update
+BEFORE UPDATE OF category ON work_orders
+BEGIN
+  DELETE FROM order_activity WHERE (org_seq, at_ms, record_type, record_seq) IN (
+    SELECT org_seq, at_ms, record_type, record_seq FROM order_activity_source WHERE work_order_seq = old.seq
+  );
+END;
+
+CREATE TRIGGER work_orders_activity_after_update
+AFTER UPDATE OF category ON work_orders
+BEGIN
+  INSERT INTO order_activity SELECT * FROM order_activity_source WHERE work_order_seq = new.seq;
+END;
+
+CREATE TRIGGER log_entries_activity_after_insert AFTER INSERT ON log_entries
+BEGIN
+  INSERT INTO order_activity SELECT * FROM order_activity_source WHERE record_type = 'entry' AND record_seq = new.seq;
+END;
+
+CREATE TRIGGER log_entries_activity_before_update
+BEFORE UPDATE OF work_order_id, start_at, end_at, labor_cents, materials_cents ON log_entries
+BEGIN
+  DELETE FROM order_activity WHERE (org_seq, at_ms, record_type, record_seq) IN (
+    SELECT org_seq, at_ms, record_type, record_seq FROM order_activity_source WHERE record_type = 'entry' AND record_seq = old.seq
+  );
+END;
+
+CREATE TRIGGER log_entries_activity_after_update
+AFTER UPDATE OF work_order_id, start_at, end_at, labor_cents, materials_cents ON log_entries
+BEGIN
+  INSERT INTO order_activity SELECT * FROM order_activity_source WHERE record_type = 'entry' AND record_seq = new.seq;
+END;
+
+CREATE TRIGGER log_entries_activity_before_delete BEFORE DELETE ON log_entries
+BEGIN
+  DELETE FROM order_activity WHERE (org_seq, at_ms, record_type, record_seq) IN (
+    SELECT org_seq, at_ms, record_type, record_seq FROM order_activity_source WHERE record_type = 'entry' AND record_seq = old.seq
+  );
+END;
+
+CREATE TRIGGER equipment_uses_activity_after_insert AFTER INSERT ON equipment_uses
+BEGIN
+  INSERT INTO order_activity SELECT * FROM order_activity_source WHERE record_type = 'use' AND record_seq = new.seq;
+END;
+
+CREATE TRIGGER equipment_uses_activity_before_update
+BEFORE UPDATE OF work_order_id, start_at, cost_cents ON equipment_uses
+BEGIN
+  DELETE FROM order_activity WHERE (org_seq, at_ms, record_type, record_seq) IN (
+    SELECT org_seq, at_ms, record_type, record_seq FROM order_activity_source WHERE record_type = 'use' AND record_seq = old.seq
+  );
+END;
+
+CREATE TRIGGER equipment_uses_activity_after_update
+AFTER UPDATE OF work_order_id, start_at, cost_cents ON equipment_uses
+BEGIN
+  INSERT INTO order_activity SELECT * FROM order_activity_source WHERE record_type = 'use' AND record_seq = new.seq;
+END;
+
+CREATE TRIGGER equipment_uses_activity_before_delete BEFORE DELETE ON equipment_uses
+BEGIN
+  DELETE FROM order_activity WHERE (org_seq, at_ms, record_type, record_seq) IN (
+    SELECT org_seq, at_ms, record_type, record_seq FROM order_activity_source WHERE record_type = 'use' AND record_seq = old.seq
+  );
+END;

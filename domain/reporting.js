@@ -1,0 +1,79 @@
+/** The vocabulary of reports, and their date ranges. A range includes both `from` and `to`. */
+import moment from "moment-timezone";
+
+import { addDays, DATE_FORMAT } from "./calendar.js";
+
+const MONTH_KEY_FORMAT = "YYYY-MM";
+
+export const MEASURE_LABELS = { cost: "Cost", hours: "Hours", count: "Count" };
+
+export const COST_PART_LABELS = {
+  laborCost: "Labor",
+  equipmentCost: "Equipment",
+  materialsCost: "Materials",
+};
+
+export const GROUPING_LABELS = {
+  category: "Category",
+  asset: "Asset",
+  assignee: "Assignee",
+  status: "Status",
+  month: "Month",
+};
+
+export const ROLLING_RANGE_LABELS = {
+  last_30_days: "Last 30 days",
+  this_month: "This month",
+  last_month: "Last month",
+  this_year: "This year",
+  last_12_months: "Last 12 months",
+};
+
+function buildCalendarRange(unit, first, last = first) {
+  return {
+    from: first.clone().startOf(unit).format(DATE_FORMAT),
+    to: last.clone().endOf(unit).format(DATE_FORMAT),
+  };
+}
+
+function subtractMonths(date, monthCount) {
+  return moment.utc(date).subtract(monthCount, "months");
+}
+
+const ROLLING_RANGE_BUILDERS = {
+  last_30_days: (today) => ({ from: addDays(today, -29), to: today }),
+  this_month: (today) => buildCalendarRange("month", moment.utc(today)),
+  last_month: (today) => buildCalendarRange("month", subtractMonths(today, 1)),
+  this_year: (today) => buildCalendarRange("year", moment.utc(today)),
+  last_12_months: (today) =>
+    buildCalendarRange("month", subtractMonths(today, 11), moment.utc(today)),
+};
+
+/** `{ from, to }` as of the date `today`. A `rollingRange` takes precedence over fixed dates. */
+export function resolveDateRange({ rollingRange, from, to }, today) {
+  return rollingRange
+    ? ROLLING_RANGE_BUILDERS[rollingRange](today)
+    : { from, to };
+}
+
+/** `{ month, from, to }` for each calendar month of the range, clipped to the range. */
+export function splitIntoMonths({ from, to }) {
+  const months = [];
+  const lastDay = moment.utc(to);
+  const month = moment.utc(from).startOf("month");
+  while (month.isSameOrBefore(lastDay)) {
+    months.push({
+      month: month.format(MONTH_KEY_FORMAT),
+      ...buildCalendarRange("month", month),
+    });
+    month.add(1, "month");
+  }
+  months[0].from = from;
+  months.at(-1).to = to;
+  return months;
+}
+
+/** Formats a month key such as "2026-01". */
+export function formatMonth(monthKey, pattern = "MMM YYYY") {
+  return moment.utc(monthKey, MONTH_KEY_FORMAT).format(pattern);
+}

@@ -1,0 +1,76 @@
+import { z } from "zod/v3";
+
+import {
+  GROUPING_LABELS,
+  MEASURE_LABELS,
+  ROLLING_RANGE_LABELS,
+} from "../reporting.js";
+import {
+  allowBlank,
+  buildCreateSchema,
+  buildPatchSchema,
+  createArraySchema,
+  createEnumSchema,
+  createRequiredTextSchema,
+  dateSchema,
+} from "./fields.js";
+import {
+  buildListQuerySchema,
+  createCommaListSchema,
+} from "./queryParameters.js";
+
+const MEASURES = Object.keys(MEASURE_LABELS);
+const MEASURE_MESSAGE = "Choose cost, hours or count.";
+
+const measureSchema = createEnumSchema(MEASURE_LABELS, MEASURE_MESSAGE);
+const groupingSchema = createEnumSchema(
+  GROUPING_LABELS,
+  "Group by category, asset, assignee, status or month.",
+);
+
+function validateDateOrder({ from, to }, context) {
+  if (from <= to) return;
+  context.addIssue({
+    code: "custom",
+    path: ["to"],
+    message: "The last day cannot be before the first.",
+  });
+}
+
+const dateRangeFields = { from: dateSchema, to: dateSchema };
+
+export const dateRangeSchema = z
+  .object(dateRangeFields)
+  .superRefine(validateDateOrder);
+
+const reportQueryFields = {
+  ...dateRangeFields,
+  measures: createCommaListSchema(measureSchema).default(MEASURES.join(",")),
+  groupBy: groupingSchema,
+};
+
+export const reportQuerySchema = z
+  .object(reportQueryFields)
+  .superRefine(validateDateOrder);
+
+export const reportOrdersQuerySchema = buildListQuerySchema({
+  ...reportQueryFields,
+  key: createRequiredTextSchema("Give the key of a report row."),
+}).superRefine(validateDateOrder);
+
+// The dates are checked against each other once an edit is merged into the stored report.
+const savedReportFields = {
+  name: createRequiredTextSchema("Enter a name."),
+  measures: createArraySchema(measureSchema, MEASURES.length, "measures")
+    .refine((measures) => measures.length > 0, MEASURE_MESSAGE)
+    .transform((measures) => [...new Set(measures)]),
+  groupBy: groupingSchema,
+  rollingRange: allowBlank(
+    createEnumSchema(ROLLING_RANGE_LABELS, "Choose a date range."),
+  ),
+  from: allowBlank(dateSchema),
+  to: allowBlank(dateSchema),
+};
+
+export const createSavedReportSchema = buildCreateSchema(savedReportFields);
+export const patchSavedReportSchema = buildPatchSchema(savedReportFields);

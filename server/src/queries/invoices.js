@@ -1,0 +1,123 @@
+import { selectPage } from "../db/pagination.js";
+import {
+  createRowMapper,
+  getStatement,
+  insertRow,
+  updateRow,
+} from "../db/statements.js";
+
+const OVERDUE_CONDITION = "(status = 'issued' AND due_date < @today) IS TRUE";
+
+const INVOICE_COLUMNS = `
+  id, org_id AS orgId, number, status, bill_to AS billTo, bill_to_address AS billToAddress, reference,
+  due_date AS dueDate, ${OVERDUE_CONDITION} AS overdue, note, tax_rate_pct AS taxRatePct,
+  subtotal_cents / 100.0 AS subtotal, tax_cents / 100.0 AS tax, total_cents / 100.0 AS total,
+  issued_at AS issuedAt, paid_at AS paidAt, voided_at AS voidedAt, work_order_ids_json AS workOrderIds,
+  created_by AS createdBy, created_at AS createdAt, updated_at AS updatedAt`;
+
+const mapListItem = createRowMapper({
+  jsonFields: ["workOrderIds"],
+  booleanFields: ["overdue"],
+});
+const mapDetailFields = createRowMapper({ jsonFields: ["issuer", "lines"] });
+
+function buildSearchCondition(textExpression) {
+  return `instr(normalize_search_text(${textExpression}), normalize_search_text(@q))`;
+}
+
+/** `today` dates the `overdue` field. `issuer` is null until the invoice is issued. */
+export function findInvoice(db, orgId, id, today) {
+  const sql = `SELECT ${INVOICE_COLUMNS}, issuer_json AS issuer, lines_json AS lines
+               FROM invoices WHERE org_id = @orgId AND id = @id`;
+  return mapDetailFields(
+    mapListItem(getStatement(db, sql).get({ orgId, id, today })),
+  );
+}
+
+/** Newest first, without lines. */
+export function listInvoices(
+  db,
+  orgId,
+  { status, overdue, q, today, ...page },
+) {
+  return selectPage(
+    db,
+    {
+      select: `SELECT ${INVOICE_COLUMNS} FROM invoices`,
+      conditions: [
+        "org_id = @orgId",
+        status && "status IN (SELECT value FROM json_each(@statusesJson))",
+        overdue && OVERDUE_CONDITION,
+        q &&
+          buildSearchCondition(
+            "concat_ws(' ', '#' || number, bill_to, reference)",
+          ),
+      ],
+      params: { orgId, statusesJson: JSON.stringify(status), q, today },
+      sortKeys: { number: "number" },
+      descending: true,
+      mapRow: mapListItem,
+    },
+    page,
+  );
+}
+
+/** `{ count, total }` of the draft, the outstanding and the overdue invoices. */
+export function summarizeInvoices(db, orgId, today) {
+  const sumInvoices = (condition) =>
+    getStatement(
+      db,
+      `SELECT count(*) AS count, coalesce(sum(total_cents), 0) / 100.0 AS total
+       FROM invoices WHERE org_id = @orgId AND ${condition}`,
+    ).get({ orgId, today });
+  return {
+    draft: sumInvoices("status = 'draft'"),
+    outstanding: sumInvoices("status = 'issued'"),
+    overdue: sumInvoices(OVERDUE_CONDITION),
+  };
+}
+
+/** Each party that was billed, most recent first, with the address on its latest invoice. */
+export function listBillingParties(db, orgId, { q, ...page }) {
+  return selectPage(
+    db,
+    {
+      // SQLite takes the other columns from the row that has the max().
+      select: `SELECT * FROM (
+        SELECT org_id AS orgId, bill_to AS billTo, bill_to_address AS billToAddress,
+               max(number) AS lastInvoiceNumber
+        FROM invoices GROUP BY org_id, bill_to)`,
+      conditions: ["orgId = @orgId", q && buildSearchCondition("billTo")],
+      params: { orgId, q },
+      sortKeys: { lastInvoiceNumber: "lastInvoiceNumber" },
+      descending: true,
+    },
+    page,
+  );
+}
+
+export function listInvoiceOrders(db, orgId, workOrderIds) {
+  return getStatement(
+    db,
+    `SELECT w.id, w.number, w.title FROM json_each(?) ids CROSS JOIN work_orders w ON w.id = ids.value
+     WHERE w.org_id = ? ORDER BY w.number`,
+  ).all(JSON.stringify(workOrderIds), orgId);
+}
+
+/** Returns the organization's next invoice number and increments it. */
+export function allocateInvoiceNumber(db, orgId) {
+  return getStatement(
+    db,
+    "UPDATE organizations SET next_invoice_no = next_invoice_no + 1 WHERE id = ? RETURNING next_invoice_no - 1",
+  )
+    .pluck()
+    .get(orgId);
+}
+
+export function insertInvoice(db, orgId, invoice) {
+  insertRow(db, "invoices", { ...invoice, orgId });
+}
+
+export function updateInvoice(db, orgId, id, changes) {
+  updateRow(db, "invoices", { orgId, id }, changes);
+}

@@ -1,0 +1,48 @@
+import {
+  formatReportCsv,
+  presentReport,
+  presentReportOrder,
+} from "../presenters/reports.js";
+import { findOrganization } from "../queries/organizations.js";
+import { listReportRowOrders, listReportRows } from "../queries/reports.js";
+
+function buildReport(db, organization, query) {
+  return presentReport(listReportRows(db, organization, query), query);
+}
+
+function buildReportCsv(db, organization, query) {
+  return formatReportCsv(
+    buildReport(db, organization, query),
+    query,
+    organization.currency,
+  );
+}
+
+function buildOrdersPage(db, organization, query) {
+  const row = listReportRows(db, organization, query).find(
+    ({ key }) => key === query.key,
+  );
+  if (!row) return { items: [], nextCursor: null };
+  const { items, nextCursor } = listReportRowOrders(
+    db,
+    organization,
+    query,
+    row,
+  );
+  return { items: items.map(presentReportOrder), nextCursor };
+}
+
+const BUILDERS_BY_OUTPUT = {
+  report: buildReport,
+  csv: buildReportCsv,
+  orders: buildOrdersPage,
+};
+
+export const RUN_REPORT_TASK = import.meta.url;
+
+/** One read transaction gives every statement the same snapshot. */
+export default function runReport(db, { output, orgId, query }) {
+  return db.transaction(() =>
+    BUILDERS_BY_OUTPUT[output](db, findOrganization(db, orgId), query),
+  )();
+}
