@@ -24,8 +24,12 @@ const SELECT_ISSUE = `
          external_id AS externalId, submitted_at AS submittedAt, state, work_order_id AS workOrderId,
          (SELECT number FROM work_orders WHERE id = r.work_order_id) AS workOrderNumber,
          reject_reason AS rejectReason, created_by AS createdBy,
-         (SELECT name FROM members WHERE id = r.created_by) AS createdByName, updated_at AS updatedAt
+         (SELECT name FROM members WHERE id = r.created_by) AS createdByName,
+         pairing_id AS pairingId, (SELECT name FROM pairings WHERE id = r.pairing_id) AS pairingName,
+         updated_at AS updatedAt
   FROM issues r`;
+
+const SEARCHED_FIELDS = ["category", "text", "address", "externalId"];
 
 const mapIssue = createRowMapper({ jsonFields: ["photoUrls", "photoKeys"] });
 
@@ -47,9 +51,9 @@ function buildIssueFilter(db, orgId, { state, q, bbox }) {
   };
 }
 
-function indexIssue(db, { seq, category, text, address, externalId }) {
-  indexRecord(db, "issues", seq, {
-    texts: [category, text, address, externalId],
+function indexIssue(db, issue) {
+  indexRecord(db, "issues", issue.seq, {
+    texts: SEARCHED_FIELDS.map((fieldName) => issue[fieldName]),
   });
 }
 
@@ -132,5 +136,6 @@ export function insertIssue(db, orgId, issue) {
 
 export function updateIssue(db, orgId, id, changes) {
   updateRow(db, "issues", { orgId, id }, changes);
-  indexIssue(db, findIssue(db, orgId, id));
+  if (SEARCHED_FIELDS.some((fieldName) => fieldName in changes))
+    indexIssue(db, findIssue(db, orgId, id));
 }

@@ -1,5 +1,129 @@
+/** Open311 GeoReport v2, under one endpoint per pairing. */
+import { ApiError } from "@townkeep/domain/errors.js";
 import { Router } from "express";
+import compact from "lodash/compact.js";
 
-export function createOpen311Router() {
-  return Router();
+import { handleUnknownRoute } from "../middleware/errors.js";
+import {
+  assertServiceExists,
+  buildDiscovery,
+  buildRequestUpdate,
+  buildServiceDefinition,
+  buildServiceRequest,
+  buildServices,
+} from "../open311/documents.js";
+import {
+  parseRequestFilter,
+  parseRequestIds,
+  parseUpdateFilter,
+} from "../open311/filters.js";
+import {
+  collapseSlashes,
+  handleOpen311Errors,
+  limitPosts,
+  parseFormBody,
+  requireApiKey,
+  requirePairing,
+  sendDocument,
+} from "../open311/middleware.js";
+import { collectParameters } from "../open311/parameters.js";
+import { getPhotoBuffers, parseSubmission } from "../open311/submission.js";
+import { receivePairedIssue } from "../operations/pairedIssues.js";
+import { getEndpointUrl } from "../presenters/pairings.js";
+import { findOrganization } from "../queries/organizations.js";
+import {
+  findPairedIssue,
+  listIssueUpdates,
+  listPairedIssues,
+} from "../queries/pairedIssues.js";
+
+const addFormats = (path) => [`${path}.json`, `${path}.xml`];
+
+function createEndpointRouter(context) {
+  const { db, clock, settings } = context;
+  const router = Router();
+
+  router.get(addFormats("/discovery"), ({ pairing }, res) => {
+    const discovery = buildDiscovery({
+      pairing,
+      organization: findOrganization(db, pairing.orgId),
+      endpointUrl: getEndpointUrl(settings, pairing),
+    });
+    sendDocument(res, "discovery", discovery);
+  });
+
+  router.get(addFormats("/services"), (req, res) => {
+    sendDocument(res, "services", buildServices());
+  });
+
+  router.get(addFormats("/services/:code"), (req, res) => {
+    const { code } = req.params;
+    assertServiceExists(code);
+    sendDocument(res, "service_definition", buildServiceDefinition(code));
+  });
+
+  router.post(
+    addFormats("/requests"),
+    parseFormBody(),
+    requireApiKey,
+    limitPosts(),
+    async (req, res) => {
+      const id = await receivePairedIssue(
+        context,
+        req.pairing,
+        parseSubmission(collectParameters(req)),
+        getPhotoBuffers(req.files),
+      );
+      sendDocument(res, "service_requests", [{ service_request_id: id }]);
+    },
+  );
+
+  router.get(addFormats("/requests"), (req, res) => {
+    const { pairing } = req;
+    const parameters = collectParameters(req);
+    const ids = parseRequestIds(parameters);
+    const issues = ids
+      ? compact(ids.map((id) => findPairedIssue(db, pairing, id)))
+      : listPairedIssues(
+          db,
+          pairing,
+          parseRequestFilter(parameters, clock.now()),
+        );
+    sendDocument(res, "service_requests", issues.map(buildServiceRequest));
+  });
+
+  router.get(addFormats("/requests/:id"), (req, res) => {
+    const issue = findPairedIssue(db, req.pairing, req.params.id);
+    if (!issue)
+      throw new ApiError("not_found", { message: "There is no such request." });
+    sendDocument(res, "service_requests", [buildServiceRequest(issue)]);
+  });
+
+  router.get(
+    addFormats("/servicerequestupdates"),
+    requireApiKey,
+    (req, res) => {
+      const filter = parseUpdateFilter(collectParameters(req), clock.now());
+      const updates = listIssueUpdates(db, req.pairing, filter);
+      sendDocument(
+        res,
+        "service_request_updates",
+        updates.map(buildRequestUpdate),
+      );
+    },
+  );
+
+  return router;
+}
+
+export function createOpen311Router(context) {
+  const router = Router();
+  router.use(collapseSlashes);
+  router.use(
+    "/:endpointId",
+    requirePairing(context),
+    createEndpointRouter(context),
+  );
+  router.use(handleUnknownRoute, handleOpen311Errors(context));
+  return router;
 }

@@ -1,5 +1,42 @@
+import {
+  createPairingSchema,
+  pairingListQuerySchema,
+} from "@townkeep/domain/schemas/pairings.js";
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
 
-export function createPairingsRouter() {
-  return Router();
+import { requirePermission } from "../middleware/requirePermission.js";
+import { createPairing, revokePairing } from "../operations/pairings.js";
+import { presentPairing } from "../presenters/pairings.js";
+import { listActivePairings } from "../queries/pairings.js";
+import { sendCreateResult } from "../utils/responses.js";
+
+export function createPairingsRouter(context) {
+  const { db, runTransaction } = context;
+  const router = Router();
+  const presentRecord = (pairing) => presentPairing(context, pairing);
+  router.use(requirePermission("manageOrganization"));
+
+  router.post("/", async (req, res) => {
+    const input = parseInput(createPairingSchema, req.body);
+    const result = await runTransaction(() =>
+      createPairing(context, req.member, input),
+    );
+    sendCreateResult(res, result, presentRecord);
+  });
+
+  router.get("/", (req, res) => {
+    const query = parseInput(pairingListQuerySchema, req.query);
+    const page = listActivePairings(db, req.member.orgId, query);
+    res.json({ ...page, items: page.items.map(presentRecord) });
+  });
+
+  router.delete("/:id", async (req, res) => {
+    await runTransaction(() =>
+      revokePairing(context, req.member, req.params.id),
+    );
+    res.status(204).end();
+  });
+
+  return router;
 }

@@ -1,0 +1,100 @@
+import { ApiError } from "@townkeep/domain/errors.js";
+import { formatNumber } from "@townkeep/domain/format.js";
+import {
+  MAX_JSON_BYTES,
+  MAX_PHOTO_BYTES,
+  MAX_PHOTOS_PER_RECORD,
+} from "@townkeep/domain/limits.js";
+import { MINUTE_MS } from "@townkeep/domain/timeSpans.js";
+import express from "express";
+
+import { toApiError } from "../middleware/errors.js";
+import { createRateLimit } from "../middleware/rateLimits.js";
+import { parseMultipartBody } from "../middleware/requestBody.js";
+import { findPairingByEndpoint } from "../queries/pairings.js";
+import { hashSecret } from "../utils/secrets.js";
+import { collectParameters } from "./parameters.js";
+import { serializeXml } from "./xml.js";
+
+const MAX_POSTS_PER_MINUTE = 3000;
+
+/** Sends `body` in the format that the path's extension names. `rootName` is its XML root element. */
+export function sendDocument(res, rootName, body) {
+  if (res.req.path.endsWith(".xml"))
+    res.type("text/xml").send(serializeXml(rootName, body));
+  else res.json(body);
+}
+
+/** Some clients add a slash of their own after the endpoint's. */
+export function collapseSlashes(req, res, next) {
+  req.url = req.url.replace(/^(\/[^/?]+)\/+/, "$1/");
+  next();
+}
+
+/** Sets `req.pairing` from the path's `endpointId`. */
+export function requirePairing({ db }) {
+  return (req, res, next) => {
+    req.pairing = findPairingByEndpoint(db, req.params.endpointId);
+    if (!req.pairing)
+      throw new ApiError("not_found", {
+        message: "There is no such endpoint.",
+      });
+    if (req.pairing.revokedAt)
+      throw new ApiError("forbidden", { message: "This pairing was revoked." });
+    next();
+  };
+}
+
+export function requireApiKey(req, res, next) {
+  const apiKey = collectParameters(req).get("api_key");
+  if (!apiKey || hashSecret(apiKey.trim()) !== req.pairing.keyHash)
+    throw new ApiError("forbidden", {
+      message: "api_key is missing or wrong.",
+    });
+  next();
+}
+
+function parseUrlEncodedBody() {
+  const parse = express.urlencoded({ limit: MAX_JSON_BYTES });
+  return (req, res, next) =>
+    parse(req, res, (error) => {
+      if (!error) return next();
+      if (error.type === "entity.too.large") {
+        const message = `A form can be at most ${MAX_JSON_BYTES / 1024 / 1024} MB.`;
+        return next(new ApiError("too_large", { message }));
+      }
+      const message = `The form could not be read: ${error.message}.`;
+      return next(new ApiError("invalid", { message }));
+    });
+}
+
+/** Parses a form-encoded or multipart body. */
+export function parseFormBody() {
+  return [
+    parseUrlEncodedBody(),
+    parseMultipartBody({
+      maxFileBytes: MAX_PHOTO_BYTES,
+      maxFileCount: MAX_PHOTOS_PER_RECORD,
+    }),
+  ];
+}
+
+/** Goes after requireApiKey, so that posts without the key cannot use up a pairing's quota. */
+export function limitPosts() {
+  return createRateLimit({
+    windowMs: MINUTE_MS,
+    limit: MAX_POSTS_PER_MINUTE,
+    keyGenerator: (req) => req.pairing.id,
+    message: `The limit of ${formatNumber(MAX_POSTS_PER_MINUTE)} reports a minute was reached. Try again later.`,
+  });
+}
+
+export function handleOpen311Errors({ log }) {
+  return (error, req, res, next) => {
+    const { status, message } = toApiError(error, log);
+    if (res.headersSent) return next(error);
+    return sendDocument(res.status(status), "errors", [
+      { code: status, description: message },
+    ]);
+  };
+}

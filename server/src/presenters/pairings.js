@@ -1,0 +1,17 @@
+import { findLastReportTime } from "../queries/pairedIssues.js";
+
+export function getEndpointUrl({ publicUrl }, pairing) {
+  return `${publicUrl}/open311/${pairing.endpointId}/`;
+}
+
+export function presentPairing({ db, settings }, pairing) {
+  const { id, name, apiKey, createdAt } = pairing;
+  return {
+    id,
+    name,
+    endpoint: getEndpointUrl(settings, pairing),
+    apiKey,
+    createdAt,
+    lastReportAt: findLastReportTime(db, pairing),
+  };
+}
