@@ -1,3 +1,4 @@
+import { CATEGORY_LABELS } from "@townkeep/domain/enums.js";
 import { createIssueSchema } from "@townkeep/domain/schemas/issues.js";
 import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
 import { createIssue } from "@townkeep/server/src/operations/issues.js";
@@ -9,6 +10,7 @@ import {
 
 import { POTHOLE_REPORT_TEXTS, REPORT_TEXTS, REPORTERS } from "./catalog.js";
 import { getStreetLocation, PARKS, STREETS, toPosition } from "./geography.js";
+import { SAMPLE_PAIRING } from "./pairings.js";
 import { drawSamplePhoto } from "./photos.js";
 
 async function seedIssue(town, { hasPhoto, ...fields }) {
@@ -28,7 +30,10 @@ async function seedIssue(town, { hasPhoto, ...fields }) {
       -Math.round(random() * 70 * HOUR_MS),
     ),
   });
-  return createIssue(context, resident, input).record;
+  // Open311 takes only our four categories, so the others stand for imported reports.
+  const pairingId =
+    input.category in CATEGORY_LABELS ? SAMPLE_PAIRING.id : null;
+  return createIssue(context, resident, { ...input, pairingId }).record;
 }
 
 function chooseLocation({ random, choose }, category) {
