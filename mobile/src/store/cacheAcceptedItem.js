@@ -3,9 +3,8 @@ import { applyAcceptedItem } from "./outbox/overlay";
 
 const LIST_KEY = ["listWorkOrders", "pages"];
 
-/** Writes the server's answer into the query cache, so nothing flickers when the item is removed. */
-export async function cacheAcceptedItem(queryClient, item, record) {
-  const detailKey = getWorkOrderKey(item.workOrderId);
+async function updateCachedOrder(queryClient, workOrderId, item, record) {
+  const detailKey = getWorkOrderKey(workOrderId);
   if (!queryClient.getQueryData(detailKey)) return;
 
   // A response to a request that started before this write would undo it.
@@ -39,4 +38,11 @@ export async function cacheAcceptedItem(queryClient, item, record) {
         })),
       },
   );
+}
+
+/** Writes the server's answer into the query cache, so nothing flickers when the item is removed. */
+export async function cacheAcceptedItem(queryClient, item, record) {
+  for (const workOrderId of [item.sourceWorkOrderId, item.workOrderId]) {
+    await updateCachedOrder(queryClient, workOrderId, item, record);
+  }
 }

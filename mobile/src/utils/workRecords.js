@@ -1,6 +1,8 @@
 /** Builds the outbox records for a member's acts on a work order. */
 import { splitSpan } from "@townkeep/domain/timeSpans.js";
 import difference from "lodash/difference";
+import omit from "lodash/omit";
+import pick from "lodash/pick";
 import sortBy from "lodash/sortBy";
 
 import { getChangedFields } from "./getChangedFields";
@@ -124,8 +126,22 @@ export function buildCrewRecords(runtime, workOrder, log) {
   ];
 }
 
-export function moveRecord(outbox, { recordType, recordId }, workOrder) {
-  return outbox.updateRecord(buildTarget(workOrder, recordType, recordId), {
+/** `record` lets the receiving order show it before the server has moved it. */
+export function moveRecord(
+  outbox,
+  { recordType, recordId, workOrderId },
+  workOrder,
+  record,
+) {
+  const preview = record && {
+    ...pick(record, ["memberName", "equipmentName"]),
+    movedRecord: omit(record, ["movedRecord", "syncState", "syncError"]),
+  };
+  const target = {
+    ...buildTarget(workOrder, recordType, recordId, preview),
+    sourceWorkOrderId: workOrderId,
+  };
+  return outbox.updateRecord(target, {
     changes: { workOrderId: workOrder.id },
   });
 }

@@ -9,7 +9,7 @@ import Row from "../ui/Row";
 import WorkOrderPickerSheet from "../workOrders/WorkOrderPickerSheet";
 
 /** Move and Delete for the record `target` that `form` edits. Both leave the screen. */
-export default function WorkRecordActions({ form, target, noun }) {
+export default function WorkRecordActions({ form, target, record, noun }) {
   const { outbox, feedback } = useRuntime();
   const navigation = useNavigation();
   const [isMoving, setIsMoving] = useState(false);
@@ -20,7 +20,7 @@ export default function WorkRecordActions({ form, target, noun }) {
   }
 
   const move = useLocalAction(async (workOrder) => {
-    await moveRecord(outbox, target, workOrder);
+    await moveRecord(outbox, target, workOrder, record);
     leaveScreen();
   });
 

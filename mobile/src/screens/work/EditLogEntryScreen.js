@@ -100,7 +100,12 @@ function CorrectionForm({ workOrder, entry, onSaved }) {
       {isLastEntry ? (
         <Banner message="This is the completed work order's only entry. Reopen the work order to move or delete it." />
       ) : (
-        <WorkRecordActions form={form} target={target} noun="entry" />
+        <WorkRecordActions
+          form={form}
+          target={target}
+          record={entry}
+          noun="entry"
+        />
       )}
     </FormScreen>
   );

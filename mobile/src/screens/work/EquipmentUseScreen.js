@@ -104,6 +104,7 @@ function EquipmentUseForm({ title, workOrder, equipmentUse, onSaved }) {
         <WorkRecordActions
           form={form}
           target={getTarget(allocatedItem)}
+          record={equipmentUse}
           noun="equipment use"
         />
       )}

@@ -9,6 +9,7 @@
  * @property {string} serverUrl
  * @property {number} sequence
  * @property {string | null} workOrderId
+ * @property {string} [sourceWorkOrderId] The order that a moved record leaves.
  * @property {"logEntry" | "equipmentUse" | "statusChange" | "checklistItem" | "issue"} recordType
  * @property {string} recordId
  * @property {"create" | "patch" | "delete" | "attachPhoto"} action

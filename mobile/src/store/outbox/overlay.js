@@ -7,6 +7,7 @@ import {
 import { isNoOpTransition } from "@townkeep/domain/lifecycle.js";
 import { sumAmounts, toAmount } from "@townkeep/domain/money.js";
 import difference from "lodash/difference";
+import sortBy from "lodash/sortBy";
 import union from "lodash/union";
 
 import { getPayloadFields } from "./plans";
@@ -73,11 +74,9 @@ function getStatusAfter(workOrder, item) {
   if (needsAttention(item) || status === "cancelled") return status;
   if (item.recordType === "statusChange")
     return isNoOpTransition(workOrder, item.payload) ? status : item.payload.to;
-  return item.recordType === "logEntry" &&
-    item.action === "create" &&
-    status === "open"
-    ? "in_progress"
-    : status;
+  const addsLogEntry =
+    item.recordType === "logEntry" && item.payload.workOrderId === workOrder.id;
+  return addsLogEntry && status === "open" ? "in_progress" : status;
 }
 
 function mergeSyncState(record, item) {
@@ -114,13 +113,10 @@ function predictRecord(existing, item) {
 function applyPendingItem(workOrder, item) {
   const existing = findRecord(workOrder, item);
   if (item.workOrderId !== workOrder.id)
-    return existing ? setRecord(workOrder, item, null) : workOrder;
+    return setRecord(workOrder, item, null);
 
-  const record = predictRecord(existing, item);
-  const status =
-    item.action === "create" && existing
-      ? workOrder.status
-      : getStatusAfter(workOrder, item);
+  const record = predictRecord(existing ?? item.preview.movedRecord, item);
+  const status = existing ? workOrder.status : getStatusAfter(workOrder, item);
   return mergeSyncState(
     {
       ...setRecord(workOrder, item, record && mergeSyncState(record, item)),
@@ -132,9 +128,11 @@ function applyPendingItem(workOrder, item) {
 
 /** The order and each affected record gain `syncState` and `syncError`. */
 export function overlayWorkOrderDetail(workOrder, items) {
-  return items
-    .filter((item) => item.workOrderId)
-    .reduce(applyPendingItem, workOrder);
+  const orderItems = items.filter((item) =>
+    [item.workOrderId, item.sourceWorkOrderId].includes(workOrder.id),
+  );
+  // Photos go last, because one can be older than the move that brings its entry to this order.
+  return sortBy(orderItems, isPhotoItem).reduce(applyPendingItem, workOrder);
 }
 
 /** For a list row, which has no records: only `status` and `syncState` change. */

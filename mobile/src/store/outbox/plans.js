@@ -4,6 +4,8 @@
  */
 import isEmpty from "lodash/isEmpty";
 import omit from "lodash/omit";
+import partition from "lodash/partition";
+import pick from "lodash/pick";
 
 import { isPhotoItem, needsAttention } from "./sendOrder";
 
@@ -25,6 +27,19 @@ function listRecordItems(items, recordId) {
   };
 }
 
+// A queued Pause or Complete can rely on an earlier entry having started its order.
+function hasDependentStatusChange(items, recordItems) {
+  const isDependent = (statusChange) =>
+    recordItems.some(
+      ({ workOrderId, sequence }) =>
+        workOrderId === statusChange.workOrderId &&
+        sequence < statusChange.sequence,
+    );
+  return items
+    .filter((item) => item.recordType === "statusChange")
+    .some(isDependent);
+}
+
 /** Each record is `{ ...target, payload, photoKeys }`. */
 export function planCreate(records) {
   return {
@@ -36,8 +51,8 @@ export function planCreate(records) {
 }
 
 /**
- * The changes are merged into the record's queued create and rejected patches, which gives those
- * a new chance. A PATCH follows unless the create is certain not to have arrived.
+ * The changes are merged into the record's rejected items, which gives those a new chance, and
+ * into a create that was never sent. A PATCH follows unless that create alone carries them.
  */
 export function planUpdate(
   items,
@@ -45,26 +60,33 @@ export function planUpdate(
   { changes, updatedAt, addedPhotoKeys = [], removedPhotoKeys = [] },
 ) {
   const { recordItems, createItem } = listRecordItems(items, target.recordId);
-  const removedItems = recordItems.filter((item) =>
-    removedPhotoKeys.includes(item.payload.photoKey),
-  );
+  const canRewriteCreate =
+    createItem?.wasSent === false &&
+    !recordItems.some((item) => item.action === "patch") &&
+    !(changes.workOrderId && hasDependentStatusChange(items, recordItems));
 
-  function reviseItem(item) {
-    const revisedItem = {
-      ...item,
-      workOrderId: target.workOrderId,
-      preview: { ...item.preview, ...target.preview },
-    };
-    const takesChanges =
-      item === createItem || (item.action === "patch" && needsAttention(item));
-    return takesChanges
-      ? {
-          ...revisedItem,
-          payload: { ...item.payload, ...changes },
-          ...RETRY_STATE,
-        }
-      : revisedItem;
-  }
+  const isRejectedEdit = (item) =>
+    needsAttention(item) && ["create", "patch"].includes(item.action);
+  const revisedItems = (
+    canRewriteCreate ? [createItem] : recordItems.filter(isRejectedEdit)
+  ).map((item) => ({
+    ...item,
+    ...RETRY_STATE,
+    workOrderId: changes.workOrderId ?? item.workOrderId,
+    payload: { ...item.payload, ...changes },
+    preview: { ...item.preview, ...target.preview },
+  }));
+
+  const [removedPhotoItems, keptPhotoItems] = partition(
+    recordItems.filter(isPhotoItem),
+    (item) => removedPhotoKeys.includes(item.payload.photoKey),
+  );
+  const movedPhotoItems = changes.workOrderId
+    ? keptPhotoItems.map((item) => ({
+        ...item,
+        ...pick(target, ["workOrderId", "preview"]),
+      }))
+    : [];
 
   const patch =
     removedPhotoKeys.length > 0
@@ -72,26 +94,26 @@ export function planUpdate(
       : changes;
   // The server has no way to edit a report, so only its rejected create can be revised.
   const needsPatch =
-    !isEmpty(patch) &&
-    (!createItem || createItem.wasSent) &&
-    target.recordType !== "issue";
+    !isEmpty(patch) && !canRewriteCreate && target.recordType !== "issue";
   const patchItems = needsPatch
     ? [{ ...target, action: "patch", payload: { ...patch, updatedAt } }]
     : [];
 
   return {
     add: [...patchItems, ...buildPhotoItems(target, addedPhotoKeys)],
-    replace: recordItems
-      .filter((item) => !removedItems.includes(item))
-      .map(reviseItem),
-    remove: removedItems,
+    replace: [...revisedItems, ...movedPhotoItems],
+    remove: removedPhotoItems,
   };
 }
 
 /** A create that may still be on its way stays ahead of the DELETE, so it cannot arrive after it. */
 export function planDelete(items, target) {
   const { recordItems, createItem } = listRecordItems(items, target.recordId);
-  if (createItem && !createItem.wasSent) return { remove: recordItems };
+  const isUnknownToServer =
+    createItem &&
+    (needsAttention(createItem) ||
+      (!createItem.wasSent && !hasDependentStatusChange(items, recordItems)));
+  if (isUnknownToServer) return { remove: recordItems };
   return {
     add: [
       {
@@ -101,7 +123,7 @@ export function planDelete(items, target) {
       },
     ],
     remove: recordItems.filter(
-      (item) => item !== createItem || needsAttention(item),
+      (item) => isPhotoItem(item) || needsAttention(item),
     ),
   };
 }

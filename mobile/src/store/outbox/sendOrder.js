@@ -16,25 +16,31 @@ export function needsAttention(item) {
  * own record and that order's later status changes.
  */
 export function findNextRecordItem(items, failedIds) {
-  const blockedRecordIds = new Set();
-  const ordersWithRejection = new Set();
-  const ordersAwaitingRetry = new Set();
+  const idsWithRejection = new Set();
+  const idsAwaitingRetry = new Set();
 
   for (const item of items.filter((candidate) => !isPhotoItem(candidate))) {
-    const orderKey = item.workOrderId ?? item.recordId;
+    const affectedIds = [
+      item.recordId,
+      item.workOrderId,
+      item.sourceWorkOrderId,
+    ].filter(Boolean);
     const isBlockedByRejection =
       needsAttention(item) ||
-      blockedRecordIds.has(item.recordId) ||
-      (item.recordType === "statusChange" && ordersWithRejection.has(orderKey));
+      idsWithRejection.has(item.recordId) ||
+      (item.recordType === "statusChange" &&
+        idsWithRejection.has(item.workOrderId));
 
     if (isBlockedByRejection) {
-      ordersWithRejection.add(orderKey);
-    } else if (failedIds.has(item.id) || ordersAwaitingRetry.has(orderKey)) {
-      ordersAwaitingRetry.add(orderKey);
+      affectedIds.forEach((id) => idsWithRejection.add(id));
+    } else if (
+      failedIds.has(item.id) ||
+      affectedIds.some((id) => idsAwaitingRetry.has(id))
+    ) {
+      affectedIds.forEach((id) => idsAwaitingRetry.add(id));
     } else {
       return item;
     }
-    blockedRecordIds.add(item.recordId);
   }
   return undefined;
 }

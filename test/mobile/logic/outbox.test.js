@@ -1,0 +1,332 @@
+import { getRetryDelayMs } from "@townkeep/mobile/src/store/outbox/sender";
+
+import { setUpCrewFixture } from "../support/crewFixture";
+
+const { changeStatus, createEquipment } = globalThis.serverSide;
+
+const fixture = setUpCrewFixture();
+
+// Orders two events that would otherwise share a millisecond.
+const waitForClockTick = () => new Promise((resolve) => setTimeout(resolve, 5));
+
+describe("pending work", () => {
+  test("counts in the order's cost and status", async () => {
+    const { device, order } = fixture;
+    await device.logWork(order, {
+      materials: [{ desc: "Cold patch", qty: 2, unitCost: 18.5 }],
+    });
+
+    expect(device.getWorkOrder(order)).toMatchObject({
+      status: "in_progress",
+      costTotal: 97,
+      logEntries: [{ syncState: "pending" }],
+    });
+  });
+
+  test("is not counted twice when the server has it and its reply was lost", async () => {
+    const { device, order } = fixture;
+    Object.assign(device.switches, {
+      isOffline: false,
+      override: ({ method }) => ({ dropsReplies: method === "POST" }),
+    });
+    await device.logWork(order);
+    await device.flush();
+    await device.runtime.queryClient.refetchQueries();
+
+    expect(device.getWorkOrder(order)).toMatchObject({
+      costTotal: 60,
+      logEntries: [{ syncState: "pending", createdAt: expect.any(String) }],
+    });
+  });
+
+  test("leaves a colleague's labor out of a field worker's total", async () => {
+    const { device, order, worker, colleague } = fixture;
+    await device.logWork(order, {
+      members: [worker.member, { id: colleague.member.id, name: "Carl" }],
+    });
+
+    expect(device.getWorkOrder(order)).toMatchObject({
+      costTotal: 60,
+      costExcludesOthersLabor: true,
+    });
+  });
+
+  test("is saved while a request hangs", async () => {
+    const { device, order, server } = fixture;
+    device.switches.isOffline = false;
+    server.sendRequest = () => new Promise(() => {});
+    await device.logWork(order);
+    await device.logWork(order, { hours: 1 });
+
+    expect(device.getItems().map(({ state }) => state)).toEqual([
+      "pending",
+      "pending",
+    ]);
+  });
+
+  test("shows a moved entry on the receiving order before it syncs", async () => {
+    const { device, order, otherOrder, reconnect } = fixture;
+    const entryId = await device.logWork(order);
+    await reconnect();
+    device.switches.isOffline = true;
+    await device.moveEntry(order, entryId, otherOrder);
+
+    expect(
+      [order, otherOrder].map(
+        (workOrder) => device.getWorkOrder(workOrder).costTotal,
+      ),
+    ).toEqual([0, 60]);
+  });
+});
+
+describe("sending", () => {
+  test("Start, an entry whose reply is lost, and Complete give one entry", async () => {
+    const { device, order, reconnect, fetchOrder } = fixture;
+    await device.changeStatus(order, "in_progress");
+    await device.logWork(order);
+    await device.changeStatus(order, "completed");
+
+    device.switches.override = ({ path }) => ({
+      dropsReplies: path === "/log-entries",
+    });
+    await reconnect();
+    device.switches.override = null;
+    await device.flush();
+
+    expect(await fetchOrder()).toMatchObject({
+      status: "completed",
+      costTotal: 60,
+      logEntries: [{ laborCost: 60 }],
+    });
+    expect(device.getItems()).toEqual([]);
+  });
+
+  test("a crew of three with a truck costs 168.00 in labor and 130.00 in equipment", async () => {
+    const { device, order, admin, worker, colleague, reconnect, fetchOrder } =
+      fixture;
+    await admin.patch(`/members/${worker.member.id}`, { hourlyRate: 32 });
+    const members = [
+      worker.member,
+      colleague.member,
+      await admin.post("/members", { name: "Seasonal", hourlyRate: 24 }),
+    ];
+    await admin.patch(`/work-orders/${order.id}`, {
+      assigneeIds: members.map(({ id }) => id),
+    });
+
+    await device.logWork(order, {
+      members,
+      equipment: [await createEquipment(admin)],
+    });
+    await reconnect();
+
+    expect(await fetchOrder()).toMatchObject({
+      costTotal: 298,
+      logEntries: [{ laborCost: 64 }, { laborCost: 56 }, { laborCost: 48 }],
+      equipmentUses: [{ cost: 130 }],
+    });
+  });
+
+  test("a crew's materials are counted once", async () => {
+    const { device, order, worker, colleague, reconnect, fetchOrder } = fixture;
+    await device.logWork(order, {
+      members: [worker.member, colleague.member],
+      materials: [{ desc: "Sign", qty: 1, unitCost: 100 }],
+    });
+    await reconnect();
+
+    expect((await fetchOrder()).costTotal).toBe(60 + 56 + 100);
+  });
+
+  test("overtime keeps its cost through a raise and two edits", async () => {
+    const { device, order, admin, worker, reconnect, fetchOrder } = fixture;
+    const entryId = await device.logWork(order, { overtime: true });
+    const pendingCost = device.getWorkOrder(order).costTotal;
+    await waitForClockTick();
+    await admin.patch(`/members/${worker.member.id}`, { hourlyRate: 34 });
+    await device.correctEntry(order, entryId, { notes: "First" });
+    await reconnect();
+    await device.correctEntry(order, entryId, { notes: "Second" });
+    await device.flush();
+
+    expect(pendingCost).toBe(90);
+    expect((await fetchOrder()).logEntries).toMatchObject([
+      { laborCost: 90, notes: "Second" },
+    ]);
+  });
+
+  test.each([500, 503, 408, 429])(
+    "status %i leaves the item pending",
+    async (status) => {
+      const { device, order, reconnect } = fixture;
+      device.switches.refusal = {
+        status,
+        code: "temporary",
+        message: "Try later.",
+      };
+      await device.logWork(order);
+      await reconnect();
+
+      expect(device.getItems()).toMatchObject([{ state: "pending" }]);
+    },
+  );
+
+  test("a failed item is retried without being asked", async () => {
+    const { device, order } = fixture;
+    await device.logWork(order);
+    await device.flush();
+    device.switches.isOffline = false;
+
+    await globalThis.serverSide.waitUntil(() => device.getItems().length === 0);
+    expect(device.getWorkOrder(order).logEntries).toMatchObject([
+      { laborCost: 60 },
+    ]);
+  });
+
+  test("the retry delay doubles up to two minutes", () => {
+    jest.spyOn(Math, "random").mockReturnValue(1);
+    const delays = [1, 2, 3, 50].map(getRetryDelayMs);
+    jest.restoreAllMocks();
+
+    expect(delays).toEqual([2000, 4000, 8000, 120_000]);
+  });
+
+  test("a photo that cannot upload does not hold back Complete", async () => {
+    const { device, order, reconnect, fetchOrder } = fixture;
+    await device.logWork(order, { photoKeys: [await device.storePhoto()] });
+    await device.changeStatus(order, "completed");
+    device.switches.override = ({ path }) => ({ isOffline: path === "/media" });
+    await reconnect();
+
+    expect((await fetchOrder()).status).toBe("completed");
+  });
+
+  test("a local photo is deleted once the server has attached it", async () => {
+    const { device, order, reconnect, fetchOrder } = fixture;
+    const photoKey = await device.storePhoto();
+    await device.logWork(order, { photoKeys: [photoKey] });
+    await reconnect();
+
+    expect((await fetchOrder()).logEntries[0].photoKeys).toEqual([photoKey]);
+    expect(device.photos.size).toBe(0);
+  });
+
+  test("deleting an entry that may have arrived deletes it on the server", async () => {
+    const { device, order, reconnect, fetchOrder } = fixture;
+    const entryId = await device.logWork(order);
+    device.switches.dropsReplies = true;
+    await reconnect();
+    await device.deleteEntry(order, entryId);
+    device.switches.dropsReplies = false;
+    await device.flush();
+
+    expect(await fetchOrder()).toMatchObject({
+      logEntries: [],
+      audit: [{ action: "delete" }],
+    });
+  });
+
+  test("the member whose edit lost is told which field", async () => {
+    const { device, order, admin, reconnect } = fixture;
+    const entryId = await device.logWork(order);
+    await reconnect();
+    device.switches.isOffline = true;
+    await device.correctEntry(order, entryId, { notes: "Older" });
+    await waitForClockTick();
+    await admin.patch(`/log-entries/${entryId}`, { notes: "Newer" });
+    await reconnect();
+
+    expect(device.runtime.feedback.store.getState().toasts).toMatchObject([
+      { message: expect.stringContaining("notes") },
+    ]);
+  });
+});
+
+describe("a rejected entry", () => {
+  let entryId;
+
+  beforeEach(async () => {
+    const { device, order, reconnect } = fixture;
+    entryId = await device.logWork(order, {
+      notes: "Rejected",
+      photoKeys: [await device.storePhoto()],
+    });
+    const refusal = {
+      status: 400,
+      code: "invalid",
+      message: "The server says no.",
+    };
+    device.switches.override = ({ body }) =>
+      String(body).includes("Rejected") &&
+      String(body).includes(order.id) && { refusal };
+    await reconnect();
+  });
+
+  test("needs attention, with the server's message", () => {
+    expect(fixture.device.getItems()[0]).toMatchObject({
+      state: "needs_attention",
+      lastError: "The server says no.",
+    });
+  });
+
+  test("holds back that order's later status changes, but not its other entries", async () => {
+    const { device, order, fetchOrder } = fixture;
+    await device.logWork(order, { hours: 1 });
+    await device.changeStatus(order, "completed");
+    await device.flush();
+
+    expect(await fetchOrder()).toMatchObject({
+      status: "in_progress",
+      costTotal: 30,
+    });
+  });
+
+  test("is sent once it is edited", async () => {
+    const { device, order, fetchOrder } = fixture;
+    await device.correctEntry(order, entryId, { notes: "Corrected" });
+    await device.flush();
+
+    expect((await fetchOrder()).logEntries).toMatchObject([
+      { notes: "Corrected" },
+    ]);
+  });
+
+  test("is sent with its photo once it is moved", async () => {
+    const { device, order, otherOrder, fetchOrder } = fixture;
+    await device.moveEntry(order, entryId, otherOrder);
+    await device.flush();
+
+    expect((await fetchOrder(otherOrder)).logEntries).toMatchObject([
+      { id: entryId, photoKeys: [expect.any(String)] },
+    ]);
+  });
+
+  test("is sent when it is retried", async () => {
+    const { device, fetchOrder } = fixture;
+    device.switches.override = null;
+    await device.runtime.outbox.retryItem(device.getItems()[0].id);
+    await device.flush();
+
+    expect((await fetchOrder()).costTotal).toBe(60);
+  });
+
+  test("takes its photos with it when it is discarded", async () => {
+    const { device } = fixture;
+    await device.runtime.outbox.discardItem(device.getItems()[0].id);
+
+    expect([device.getItems(), device.photos.size]).toEqual([[], 0]);
+  });
+});
+
+test("work saved before the order was cancelled is accepted after it", async () => {
+  const { device, order, admin, reconnect, fetchOrder } = fixture;
+  await device.logWork(order);
+  await waitForClockTick();
+  await changeStatus(admin, order, "cancelled");
+  await reconnect();
+
+  expect(await fetchOrder()).toMatchObject({
+    status: "cancelled",
+    costTotal: 60,
+  });
+});

@@ -1,0 +1,129 @@
+import { createHttpClient } from "@townkeep/mobile/src/api/httpClient";
+import { createServerClock } from "@townkeep/mobile/src/store/serverClock";
+
+import { setUpCrewFixture } from "../support/crewFixture";
+import { createMemoryStorage } from "../support/memoryStorage";
+
+const { waitUntil } = globalThis.serverSide;
+
+describe("on a shared phone", () => {
+  const fixture = setUpCrewFixture();
+
+  beforeEach(async () => {
+    const { device, order } = fixture;
+    for (const hours of [1, 2, 3]) await device.logWork(order, { hours });
+    await device.runtime.memberState.setValue("reportDraft", {
+      text: "Unsaved",
+    });
+  });
+
+  async function switchMember(client) {
+    const { device } = fixture;
+    await device.runtime.session.signOut();
+    device.switches.isOffline = false;
+    await device.signIn(client);
+    await device.flush();
+  }
+
+  test("a colleague neither sees nor sends another member's items", async () => {
+    await switchMember(fixture.colleague);
+
+    expect(fixture.device.getItems()).toEqual([]);
+    expect((await fixture.fetchOrder()).logEntries).toEqual([]);
+  });
+
+  test("items sync once, as their author, when the author signs in again", async () => {
+    const { worker, colleague, fetchOrder } = fixture;
+    await switchMember(colleague);
+    await switchMember(worker);
+
+    const authorIds = (await fetchOrder()).logEntries.map(
+      ({ createdBy }) => createdBy,
+    );
+    expect(authorIds).toEqual(Array(3).fill(worker.member.id));
+  });
+
+  test("signing out clears everything but the outbox", async () => {
+    const { device } = fixture;
+    await device.runtime.session.signOut();
+
+    const otherValues = [...device.storage.values].filter(
+      ([key]) => !/:(outbox:|clockOffset)/.test(key),
+    );
+    expect(otherValues.map(([, json]) => JSON.parse(json))).toEqual([
+      {
+        serverUrl: "https://town.example",
+        token: null,
+        member: null,
+        organization: null,
+      },
+    ]);
+  });
+
+  test("items are not sent to another server", async () => {
+    const { device, worker } = fixture;
+    await device.runtime.session.signOut();
+    device.switches.isOffline = false;
+    await device.runtime.session.changeServer("https://other.example");
+    await device.signIn(worker);
+
+    expect(device.getItems()).toEqual([]);
+  });
+
+  test("a network failure signs nobody out", async () => {
+    const { device } = fixture;
+    await expect(device.refresh()).rejects.toMatchObject({
+      isNetworkError: true,
+    });
+    await device.restart();
+
+    expect(device.getSession().token).toEqual(expect.any(String));
+  });
+
+  test("an expired session keeps the items and drafts for the same member", async () => {
+    const { device, server, worker, reconnect } = fixture;
+    await server.createClient(device.getSession().token).post("/auth/logout");
+    await reconnect();
+    await waitUntil(() => !device.getSession().token);
+    await device.signIn(worker);
+
+    expect(device.getItems().map(({ state }) => state)).toEqual([
+      "pending",
+      "pending",
+      "pending",
+    ]);
+    expect(device.runtime.memberState.getValue("reportDraft")).toEqual({
+      text: "Unsaved",
+    });
+  });
+});
+
+test("a Wi-Fi sign-in page's 200 is a network error, not an acceptance", async () => {
+  const http = createHttpClient({
+    getCredentials: () => ({}),
+    onExchange: jest.fn(),
+    adapter: async (config) => ({
+      status: 200,
+      headers: {},
+      data: "<html>Accept the terms</html>",
+      config,
+    }),
+  });
+
+  await expect(http.post("/log-entries")).rejects.toMatchObject({
+    isNetworkError: true,
+  });
+});
+
+test("the clock follows a server that is an hour ahead, also after a restart", async () => {
+  const storage = createMemoryStorage().methods;
+  jest.useFakeTimers({ now: Date.parse("2026-01-12T08:00:00Z") });
+  createServerClock(storage).synchronize("2026-01-12T09:00:00Z", Date.now());
+
+  const restartedClock = createServerClock(storage);
+  await restartedClock.restore();
+  const now = restartedClock.now();
+  jest.useRealTimers();
+
+  expect(now).toBe("2026-01-12T09:00:00.000Z");
+});
