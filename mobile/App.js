@@ -40,6 +40,15 @@ async function restoreDeviceState({ services, clock, session }) {
   await Promise.all([clock.restore(), session.restore()]);
 }
 
+function offerUpdates({ services, feedback }) {
+  return services.appLifecycle.onUpdateReady((applyUpdate) =>
+    feedback.showToast("A new version of Townkeep is ready.", {
+      action: { label: "Reload", onPress: applyUpdate },
+      isPersistent: true,
+    }),
+  );
+}
+
 /** The whole app. The entry point hands in `services` (see src/services/RuntimeContext.js). */
 export default function App({ services }) {
   const [runtime] = useState(() => createRuntime(services));
@@ -63,6 +72,8 @@ export default function App({ services }) {
     () => (sessionKey ? startBackgroundSync(runtime) : undefined),
     [runtime, sessionKey],
   );
+
+  useEffect(() => offerUpdates(runtime), [runtime]);
 
   useEffect(() => {
     if (isReady) hideSplashScreen();

@@ -40,7 +40,7 @@ export default function FormSheet({
     </>
   );
   return (
-    <Sheet {...sheetProps} onClose={handleDismiss} footer={footer}>
+    <Sheet footer={footer} {...sheetProps} onClose={handleDismiss}>
       {isConfirmingClose && (
         <Banner
           tone="amber"

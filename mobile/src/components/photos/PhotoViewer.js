@@ -20,6 +20,7 @@ export default function PhotoViewer({ photos, initialIndex, onClose }) {
 
   return (
     <Modal
+      supportedOrientations={["portrait", "landscape"]}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label="Photo viewer"
@@ -29,7 +30,12 @@ export default function PhotoViewer({ photos, initialIndex, onClose }) {
       <View
         style={[
           styles.viewer,
-          { paddingTop: insets.top, paddingBottom: insets.bottom },
+          {
+            paddingTop: insets.top,
+            paddingBottom: insets.bottom,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
         ]}
       >
         <Row spread style={styles.bar}>

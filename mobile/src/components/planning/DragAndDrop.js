@@ -36,6 +36,8 @@ export function DragArea({ renderPreview, onDrop, style, children }) {
         framesRef.current.set(key, { x, y, width, height }),
       );
     }
+    // Keeps Android's ScrollView from taking over the gesture.
+    return true;
   }
 
   function moveDrag(item, pointer) {

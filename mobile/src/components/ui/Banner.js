@@ -1,4 +1,5 @@
-import { StyleSheet, View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform, StyleSheet, View } from "react-native";
 
 import { tones } from "../../constants/colors";
 import { corners } from "../../constants/corners";
@@ -22,6 +23,13 @@ export default function Banner({
   action,
 }) {
   const role = ["red", "amber"].includes(tone) ? "alert" : "status";
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === "ios" && role === "alert")
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [role, message]);
+
   return (
     <View style={[styles.banner, { backgroundColor: tones[tone].fill }]}>
       <Row role={role} aria-live="polite" style={styles.message}>

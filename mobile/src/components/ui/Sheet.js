@@ -20,7 +20,8 @@ import Typography from "./Typography";
 
 /**
  * A bottom sheet on a phone, and a centred dialog on a desktop or with `isDialog`. Render it only
- * while it is open. iOS shows one modal at a time, so close a sheet before calling `confirm`.
+ * while it is open. iOS cannot present a modal while a sibling is open or closing: to follow a
+ * sheet with `confirm`, clear `isVisible` and wait for `onDismiss`, as MenuButton does.
  */
 export default function Sheet({
   title,
@@ -28,6 +29,8 @@ export default function Sheet({
   onClose,
   footer,
   isDialog = false,
+  isVisible = true,
+  onDismiss,
   children,
 }) {
   const isCentered = useIsWide() || isDialog;
@@ -35,6 +38,9 @@ export default function Sheet({
 
   return (
     <Modal
+      visible={isVisible}
+      onDismiss={onDismiss}
+      supportedOrientations={["portrait", "landscape"]}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -54,7 +60,13 @@ export default function Sheet({
           distance={isCentered ? 12 : 160}
           style={[
             styles.surface,
-            isCentered ? styles.dialog : { paddingBottom: insets.bottom },
+            isCentered
+              ? styles.dialog
+              : {
+                  paddingBottom: insets.bottom,
+                  paddingLeft: insets.left,
+                  paddingRight: insets.right,
+                },
           ]}
         >
           {!isCentered && <View style={styles.handle} />}
