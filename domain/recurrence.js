@@ -4,7 +4,7 @@
  */
 import moment from "moment";
 
-import { DATE_FORMAT } from "./calendar.js";
+import { addDays, DATE_FORMAT } from "./calendar.js";
 
 // Bounds the search for a recurrence that never falls in one of its months.
 const MAX_SCANNED_OCCURRENCES = 1000;
@@ -58,15 +58,20 @@ export function listDueDatesAfter(recurrence, afterDate, count) {
  * within `leadDays`. Of the dates up to today, only the latest is kept.
  */
 export function listPendingDueDates(schedule, today) {
-  const horizon = moment
-    .utc(today)
-    .add(schedule.leadDays, "days")
-    .format(DATE_FORMAT);
-  let dueDates = [];
-  let [dueDate] = listDueDatesAfter(schedule, schedule.lastDueDate, 1);
-  while (dueDate && dueDate <= horizon) {
-    dueDates = dueDate <= today ? [dueDate] : [...dueDates, dueDate];
-    [dueDate] = listDueDatesAfter(schedule, dueDate, 1);
+  const { leadDays, lastDueDate } = schedule;
+  const horizon = addDays(today, leadDays);
+  const dueDates = [];
+  for (
+    let index = findIndexOnOrBefore(schedule, horizon);
+    index >= 0;
+    index -= 1
+  ) {
+    const occurrence = getOccurrence(schedule, index);
+    const dueDate = occurrence.format(DATE_FORMAT);
+    if (lastDueDate && dueDate <= lastDueDate) break;
+    if (!isInActiveMonth(schedule, occurrence)) continue;
+    dueDates.unshift(dueDate);
+    if (dueDate <= today) break;
   }
   return dueDates;
 }

@@ -117,7 +117,7 @@ function seedWorkOrder(town, daysAgo) {
 
   const { record: workOrder } = createWorkOrder(
     context,
-    supervisor,
+    random() < 0.25 ? town.admin : supervisor,
     createWorkOrderSchema.parse({
       ...job,
       ...place,

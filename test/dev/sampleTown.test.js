@@ -1,0 +1,44 @@
+import assert from "node:assert/strict";
+import { after, test } from "node:test";
+
+import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from "../../dev/seed/logins.js";
+import { seedSampleTown } from "../../dev/seed/seedSampleTown.js";
+import { startTestServer } from "../support/testServer.js";
+
+const LIST_PATHS = [
+  "/work-orders",
+  "/issues",
+  "/assets",
+  "/equipment",
+  "/members",
+  "/schedules",
+  "/notifications",
+  "/invoices",
+  "/saved-reports",
+  "/pairings",
+];
+
+const server = await startTestServer();
+after(server.stop);
+await seedSampleTown(server.context);
+
+function signIn(role) {
+  return server
+    .createClient()
+    .post("/auth/login", {
+      email: SAMPLE_LOGINS[role].email,
+      password: SAMPLE_PASSWORD,
+    });
+}
+
+for (const role of Object.keys(SAMPLE_LOGINS)) {
+  test(`the printed ${role} login has that role`, async () => {
+    assert.equal((await signIn(role)).member.role, role);
+  });
+}
+
+test("no list in the sample town is empty", async () => {
+  const admin = server.createClient((await signIn("admin")).token);
+  for (const path of LIST_PATHS)
+    assert.notDeepEqual((await admin.get(path)).items, [], path);
+});
