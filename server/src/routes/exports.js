@@ -1,5 +1,57 @@
+import { pipeline } from "node:stream/promises";
+
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
 
-export function createExportsRouter() {
-  return Router();
+import { createCsvStream } from "../exports/csvStream.js";
+import { FORMAT_LIST_PAGE_TASK } from "../exports/formatListPage.js";
+import { createFullExportStream } from "../exports/fullExport.js";
+import { EXPORTED_LISTS } from "../exports/lists.js";
+import { requirePermission } from "../middleware/requirePermission.js";
+
+/** A failure midway breaks the connection, so a partial file never looks complete. */
+async function sendDownload(res, fileName, stream) {
+  try {
+    await pipeline(stream, res.attachment(fileName));
+  } catch (error) {
+    // This code means that the client cancelled the download.
+    if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
+  }
+}
+
+export function createExportsRouter(context) {
+  const { clock, taskRunner } = context;
+  const router = Router();
+
+  router.get("/", requirePermission("manageOrganization"), (req, res) =>
+    sendDownload(
+      res,
+      "townkeep-export.zip",
+      createFullExportStream(context, req.member.orgId),
+    ),
+  );
+
+  for (const [listName, { permission, querySchema }] of Object.entries(
+    EXPORTED_LISTS,
+  )) {
+    router.get(
+      `/${listName}.csv`,
+      requirePermission(permission),
+      (req, res) => {
+        const input = {
+          listName,
+          viewer: req.member,
+          query: parseInput(querySchema, req.query),
+          now: clock.now(),
+        };
+        return sendDownload(
+          res,
+          `${listName}.csv`,
+          createCsvStream(taskRunner, FORMAT_LIST_PAGE_TASK, input),
+        );
+      },
+    );
+  }
+
+  return router;
 }

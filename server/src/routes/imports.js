@@ -1,5 +1,70 @@
+import { createFieldError } from "@townkeep/domain/errors.js";
+import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
+import { MAX_IMPORT_BYTES } from "@townkeep/domain/limits.js";
+import {
+  importKindSchema,
+  importOptionsSchema,
+} from "@townkeep/domain/schemas/imports.js";
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
+import attempt from "lodash/attempt.js";
+import isPlainObject from "lodash/isPlainObject.js";
 
-export function createImportsRouter() {
-  return Router();
+import { createImportRunner } from "../imports/importRunner.js";
+import {
+  parseMultipartBody,
+  requireUploadedFile,
+} from "../middleware/requestBody.js";
+import { requirePermission } from "../middleware/requirePermission.js";
+import { formatCsv } from "../utils/csv.js";
+
+function parseImportRequest(req, optionOverrides) {
+  const { originalname, buffer } = requireUploadedFile(req);
+  const options = attempt(JSON.parse, req.body.options ?? "{}");
+  if (!isPlainObject(options))
+    throw createFieldError(
+      "options",
+      'Send the options as JSON text, such as {"kind":"assets"}.',
+    );
+  return {
+    actor: req.member,
+    file: { name: originalname, bytes: buffer },
+    options: parseInput(importOptionsSchema, {
+      ...options,
+      ...optionOverrides,
+    }),
+  };
+}
+
+export function createImportsRouter(context) {
+  const { runImport, getProgress } = createImportRunner(context);
+  const parseUpload = parseMultipartBody({ maxFileBytes: MAX_IMPORT_BYTES });
+  const router = Router();
+  router.use(requirePermission("importRecords"));
+
+  router.post("/", parseUpload, async (req, res) => {
+    const result = await runImport(parseImportRequest(req));
+    if (result.question)
+      throw createFieldError(result.question.option, result.question.message);
+    res.json(result);
+  });
+
+  // A dry run that returns its question as data, together with the columns found so far.
+  router.post("/preview", parseUpload, async (req, res) => {
+    res.json(await runImport(parseImportRequest(req, { dryRun: true })));
+  });
+
+  router.get("/progress", (req, res) => {
+    res.json(getProgress(req.member.id));
+  });
+
+  router.get("/templates/:kind.csv", (req, res) => {
+    const { kind } = parseInput(importKindSchema, req.params);
+    const headings = Object.values(IMPORT_FIELDS[kind])
+      .filter(({ isAlternative }) => !isAlternative)
+      .map(({ label }) => label);
+    res.attachment(`${kind}-template.csv`).send(formatCsv([headings]));
+  });
+
+  return router;
 }

@@ -1,0 +1,159 @@
+/**
+ * The lists that export as CSV. `listPage(context, viewer, query)` reads a page as its screen does, and
+ * `columns` maps each heading to a function from `(record, timeZone)` to the cell.
+ */
+import {
+  CATEGORY_LABELS,
+  INVOICE_STATUS_LABELS,
+  ISSUE_STATE_LABELS,
+  PRIORITY_LABELS,
+  WORK_ORDER_STATUS_LABELS,
+} from "@townkeep/domain/enums.js";
+import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
+import { assetListQuerySchema } from "@townkeep/domain/schemas/assets.js";
+import { equipmentListQuerySchema } from "@townkeep/domain/schemas/equipment.js";
+import { invoiceListQuerySchema } from "@townkeep/domain/schemas/invoices.js";
+import { issueListQuerySchema } from "@townkeep/domain/schemas/issues.js";
+import { memberListQuerySchema } from "@townkeep/domain/schemas/members.js";
+import { workOrderListQuerySchema } from "@townkeep/domain/schemas/workOrders.js";
+import memoize from "lodash/memoize.js";
+import moment from "moment-timezone";
+
+import { getToday } from "../operations/shared/getToday.js";
+import { scopeWorkOrderQuery } from "../operations/workOrderAccess.js";
+import { presentWorkOrders } from "../presenters/workOrders.js";
+import { findAsset, listAssets } from "../queries/assets.js";
+import { listEquipment } from "../queries/equipment.js";
+import { listInvoices } from "../queries/invoices.js";
+import { listIssues } from "../queries/issues.js";
+import { listMembers } from "../queries/members.js";
+import { listWorkOrders } from "../queries/workOrders.js";
+
+// Spreadsheets recognize this form as a date in every locale, and none accepts a UTC offset.
+function formatLocalTime(timestamp, timeZone) {
+  return (
+    timestamp &&
+    moment.tz(new Date(timestamp), timeZone).format("YYYY-MM-DD HH:mm:ss")
+  );
+}
+
+function formatField(value, { type, labels }, timeZone) {
+  if (type === "enum") return labels[value];
+  if (type === "boolean") return value ? "Yes" : "No";
+  if (type === "urls") return value.join(" ");
+  if (type === "timestamp") return formatLocalTime(value, timeZone);
+  return value;
+}
+
+/** The columns that an import of `kind` reads back. */
+function buildImportableColumns(kind) {
+  return Object.fromEntries(
+    Object.entries(IMPORT_FIELDS[kind])
+      .filter(([, field]) => !field.isAlternative && field.type !== "closure")
+      .map(([fieldName, field]) => [
+        field.label,
+        (record, timeZone) => formatField(record[fieldName], field, timeZone),
+      ]),
+  );
+}
+
+function listWorkOrderPage(context, viewer, query) {
+  const { db } = context;
+  const { items, nextCursor } = listWorkOrders(
+    db,
+    viewer.orgId,
+    scopeWorkOrderQuery(context, viewer, query),
+  );
+  const getAsset = memoize(
+    (assetId) => assetId && findAsset(db, viewer.orgId, assetId),
+  );
+  return {
+    items: presentWorkOrders(db, viewer, items).map((order) => ({
+      ...order,
+      asset: getAsset(order.assetId),
+    })),
+    nextCursor,
+  };
+}
+
+export const EXPORTED_LISTS = {
+  assets: {
+    permission: "manageAssets",
+    querySchema: assetListQuerySchema,
+    listPage: ({ db }, { orgId }, query) => listAssets(db, orgId, query),
+    columns: buildImportableColumns("assets"),
+  },
+  equipment: {
+    permission: "manageEquipment",
+    querySchema: equipmentListQuerySchema,
+    listPage: ({ db }, { orgId }, query) => listEquipment(db, orgId, query),
+    columns: buildImportableColumns("equipment"),
+  },
+  members: {
+    permission: "manageFieldStaff",
+    querySchema: memberListQuerySchema,
+    listPage: ({ db }, { orgId }, query) => listMembers(db, orgId, query),
+    columns: buildImportableColumns("members"),
+  },
+  issues: {
+    permission: "triageIssues",
+    querySchema: issueListQuerySchema,
+    listPage: ({ db }, { orgId }, query) => listIssues(db, orgId, query),
+    columns: {
+      ...buildImportableColumns("issues"),
+      Status: ({ state }) => ISSUE_STATE_LABELS[state],
+      "Work order": ({ workOrderNumber }) => workOrderNumber,
+      "Reason for rejection": ({ rejectReason }) => rejectReason,
+    },
+  },
+  "work-orders": {
+    permission: "manageWorkOrders",
+    querySchema: workOrderListQuerySchema,
+    listPage: listWorkOrderPage,
+    columns: {
+      Number: ({ number }) => number,
+      Title: ({ title }) => title,
+      Status: ({ status }) => WORK_ORDER_STATUS_LABELS[status],
+      Priority: ({ priority }) => PRIORITY_LABELS[priority],
+      Category: ({ category }) => CATEGORY_LABELS[category],
+      Assignees: ({ assignees }) =>
+        assignees.map(({ name }) => name).join("; "),
+      "Due date": ({ dueDate }) => dueDate,
+      Cost: ({ costTotal }) => costTotal,
+      Asset: ({ asset }) => asset?.name,
+      "Asset tag": ({ asset }) => asset?.tag,
+      Address: ({ address }) => address,
+      Latitude: ({ lat }) => lat,
+      Longitude: ({ lng }) => lng,
+      Created: ({ createdAt }, timeZone) =>
+        formatLocalTime(createdAt, timeZone),
+      Finished: ({ finishedAt }, timeZone) =>
+        formatLocalTime(finishedAt, timeZone),
+      Description: ({ description }) => description,
+    },
+  },
+  invoices: {
+    permission: "manageInvoices",
+    querySchema: invoiceListQuerySchema,
+    listPage: (context, { orgId }, query) =>
+      listInvoices(context.db, orgId, {
+        ...query,
+        today: getToday(context, orgId),
+      }),
+    columns: {
+      Number: ({ number }) => number,
+      Status: ({ status }) => INVOICE_STATUS_LABELS[status],
+      "Bill to": ({ billTo }) => billTo,
+      "Billing address": ({ billToAddress }) => billToAddress,
+      Reference: ({ reference }) => reference,
+      Subtotal: ({ subtotal }) => subtotal,
+      "Tax rate (%)": ({ taxRatePct }) => taxRatePct,
+      Tax: ({ tax }) => tax,
+      Total: ({ total }) => total,
+      Issued: ({ issuedAt }, timeZone) => formatLocalTime(issuedAt, timeZone),
+      "Due date": ({ dueDate }) => dueDate,
+      Paid: ({ paidAt }, timeZone) => formatLocalTime(paidAt, timeZone),
+      Note: ({ note }) => note,
+    },
+  },
+};

@@ -1,0 +1,45 @@
+/** Every table of the database is in one of these two lists, which a test checks. */
+
+/** Each needs a rowid and, but for organizations, an org_id column. */
+export const EXPORTED_TABLES = [
+  "organizations",
+  "members",
+  "rate_history",
+  "assets",
+  "equipment",
+  "issues",
+  "work_orders",
+  "status_changes",
+  "checklist_items",
+  "log_entries",
+  "equipment_uses",
+  "schedules",
+  "notifications",
+  "invoices",
+  "saved_reports",
+  "pairings",
+  "media",
+  "audit_log",
+];
+
+export const OMITTED_TABLES = {
+  credentials: ["accounts", "sessions", "one_time_codes"],
+  deliveryAndSyncState: [
+    "mail_queue",
+    "record_ids",
+    "field_times",
+    "unassignments",
+  ],
+  derivedFromExportedTables: [
+    "assets_search",
+    "issues_search",
+    "work_orders_search",
+    "work_order_assignees",
+    "work_order_counts",
+    "work_order_days",
+    "order_activity",
+    "daily_activity",
+    "materials",
+    "media_links",
+  ],
+};

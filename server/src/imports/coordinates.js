@@ -1,0 +1,141 @@
+/** Parses the cells that hold a position into a point `[x, y]` in the file's own coordinate system. */
+import { wktToGeoJSON } from "@terraformer/wkt";
+import { pointOnFeature } from "@turf/point-on-feature";
+import isObject from "lodash/isObject.js";
+
+import { parseNumberCell } from "./cells.js";
+import { createRowError, quoteCell } from "./errors.js";
+
+const SRID_PREFIX = /^SRID=(\d{4,6});\s*/i;
+const WKT_START =
+  /^(SRID=\d+;\s*)?(MULTI)?(POINT|LINESTRING|POLYGON|GEOMETRYCOLLECTION)\s?(Z|M|ZM)?\s*(\(|EMPTY)/i;
+const GEOJSON_START = /^\{\s*"(type|coordinates)"/;
+const MAX_PAIR_LENGTH = 100;
+const PAIR_SEPARATORS = [/\s*;\s*/, /\s*,\s+/, /\s+/, /,/, /(?<=[NS])\s+/];
+// 41.6775° N, or 41°40'39"N.
+const ANGLE =
+  /^(-?[\d.,]+)\s?[°º]?\s?(?:([\d.,]+)\s?['′’]\s?(?:([\d.,]+)\s?(?:["″”]|'')\s?)?)?([NSEW])?$/i;
+const ANGLE_MARK = /[°º]|[NSEW]$/i;
+
+/** Returns NaN when `cell` is not a coordinate. */
+function parseCoordinate(cell, { isGrid, decimalMark }) {
+  if (typeof cell === "number") return cell;
+  if (cell.length > MAX_PAIR_LENGTH) return NaN;
+
+  const angle = ANGLE_MARK.test(cell) && ANGLE.exec(cell);
+  if (angle) {
+    const [degrees, minutes, seconds] = angle
+      .slice(1, 4)
+      .map((part = "0") => Number(part.replace(",", ".")));
+    if (minutes >= 60 || seconds > 60) return NaN;
+    const sign = /^-|[SW]$/i.test(cell) ? -1 : 1;
+    return sign * (Math.abs(degrees) + minutes / 60 + seconds / 3600);
+  }
+  // Degrees never reach a thousand, so their only separator is a decimal mark.
+  const degreeMark = cell.includes(",") ? "," : ".";
+  return parseNumberCell(cell, isGrid ? decimalMark : degreeMark).value ?? NaN;
+}
+
+function splitPair(text) {
+  if (text.length > MAX_PAIR_LENGTH) return undefined;
+  const bareText = text.replace(/^[([]\s*|\s*[)\]]$/g, "");
+  return PAIR_SEPARATORS.map((separator) => bareText.split(separator)).find(
+    (parts) => parts.length === 2,
+  );
+}
+
+function isShape(cell) {
+  return isObject(cell) || WKT_START.test(cell) || GEOJSON_START.test(cell);
+}
+
+function toGeometry(cell) {
+  if (isObject(cell)) return cell;
+  return cell.startsWith("{")
+    ? JSON.parse(cell)
+    : wktToGeoJSON(cell.replace(SRID_PREFIX, "").toUpperCase());
+}
+
+/** A point that lies on the shape. Turf measures in degrees, so `toDegrees` is applied first. */
+function findPointOnGeometry({ type, coordinates, geometries }, toDegrees) {
+  if (type === "GeometryCollection")
+    return findPointOnGeometry(geometries[0], toDegrees);
+
+  function convertCoordinates(values) {
+    if (Array.isArray(values[0])) return values.map(convertCoordinates);
+    const point = [values[0], values[1]];
+    if (!point.every(Number.isFinite))
+      throw new TypeError("coordinates must be finite numbers");
+    return toDegrees(point);
+  }
+  const geometry = { type, coordinates: convertCoordinates(coordinates) };
+  return type === "Point"
+    ? geometry.coordinates
+    : pointOnFeature(geometry).geometry.coordinates;
+}
+
+function parseShape(cell, toDegrees) {
+  try {
+    return findPointOnGeometry(toGeometry(cell), toDegrees);
+  } catch {
+    throw createRowError(
+      "The shape is empty or damaged, so it has no position.",
+    );
+  }
+}
+
+function parsePair(cell, format) {
+  const values = splitPair(String(cell))?.map((part) =>
+    parseCoordinate(part, format),
+  );
+  if (!values?.every(Number.isFinite))
+    throw createRowError(
+      `${quoteCell(cell)} is not a position, such as 42.3601, -71.0589.`,
+    );
+  // By convention degrees are written latitude first, and grid coordinates easting first.
+  return format.isGrid || format.isLongitudeFirst ? values : values.reverse();
+}
+
+function parseAxis(label, cell, format) {
+  if (cell === undefined) throw createRowError(`${label} is empty.`);
+  const value = parseCoordinate(cell, format);
+  if (!Number.isFinite(value))
+    throw createRowError(`${label}: ${quoteCell(cell)} is not a coordinate.`);
+  return value;
+}
+
+/** Whether `cell` is a shape, or a pair of numbers that both have decimals. */
+export function looksLikePosition(cell) {
+  if (isShape(cell)) return true;
+  const parts = splitPair(String(cell));
+  return Boolean(
+    parts?.every(
+      (part) =>
+        /\d[.,°º]/.test(part) && Number.isFinite(parseCoordinate(part, {})),
+    ),
+  );
+}
+
+/** The EPSG code that extended WKT declares, as in "SRID=27700;POINT(…)". */
+export function findSrid(cell) {
+  const match = typeof cell === "string" && SRID_PREFIX.exec(cell);
+  return match ? Number(match[1]) : undefined;
+}
+
+/**
+ * The point of a row's `lat`, `lng` and `position` cells, or undefined when all are empty.
+ * `format` is `{ isGrid, decimalMark, isLongitudeFirst }`, and `transform` is applied to each vertex.
+ */
+export function parsePoint(
+  { lat, lng, position },
+  format,
+  transform = (point) => point,
+) {
+  if (lat !== undefined || lng !== undefined) {
+    const y = parseAxis("Latitude", lat, format);
+    return transform([parseAxis("Longitude", lng, format), y]);
+  }
+  if (position === undefined) return undefined;
+  return isShape(position)
+    ? parseShape(position, transform)
+    : transform(parsePair(position, format));
+}

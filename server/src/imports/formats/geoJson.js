@@ -1,0 +1,62 @@
+import { createFieldError } from "@townkeep/domain/errors.js";
+import isObject from "lodash/isObject.js";
+
+import { createSheet } from "./sheet.js";
+
+function parseDocument(text) {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw createFieldError(
+      "file",
+      "This GeoJSON file is damaged or incomplete. Export it again.",
+    );
+  }
+}
+
+function toCell(value) {
+  return isObject(value) ? JSON.stringify(value) : value;
+}
+
+/** One Sheet with a row for each feature: its properties, its id if any has one, and its geometry. */
+export function readGeoJson(text) {
+  const document = parseDocument(text);
+  const features = document.type === "Feature" ? [document] : document.features;
+  if (
+    !["Feature", "FeatureCollection"].includes(document.type) ||
+    !Array.isArray(features)
+  )
+    throw createFieldError(
+      "file",
+      "This is JSON but not GeoJSON. Export the layer as a GeoJSON feature collection.",
+    );
+
+  const nameSet = new Set();
+  for (const feature of features) {
+    for (const name of Object.keys(feature?.properties ?? {}))
+      nameSet.add(name);
+  }
+  const propertyNames = [...nameSet];
+  const hasIds = features.some((feature) => feature?.id !== undefined);
+  const toCells = (feature) => [
+    ...propertyNames.map((name) => toCell(feature?.properties?.[name])),
+    ...(hasIds ? [toCell(feature?.id)] : []),
+    feature?.geometry,
+  ];
+
+  // The 2008 specification names a system as "EPSG:27700" or "urn:ogc:def:crs:EPSG::27700".
+  const epsgMatch = /EPSG.{1,12}?(\d{4,6})$/i.exec(
+    toCell(document.crs?.properties?.name),
+  );
+  return [
+    {
+      ...createSheet(features, toCells),
+      headings: [
+        ...propertyNames,
+        ...(hasIds ? ["Feature id"] : []),
+        "geometry",
+      ],
+      epsg: epsgMatch ? Number(epsgMatch[1]) : undefined,
+    },
+  ];
+}

@@ -1,0 +1,24 @@
+/**
+ * Every file format is read into sheets.
+ *
+ * @typedef {object} Sheet
+ * @property {Array[]} leadingRows The first rows, empty ones included, from which columns are guessed.
+ * @property {(visit: (cells: Array, rowNumber: number) => void) => void} forEachRow
+ * @property {string} [name] The name of a workbook's sheet.
+ * @property {string[]} [headings] Set when the format has no heading row.
+ * @property {number} [epsg] The coordinate system that the file declares.
+ */
+
+export const LEADING_ROW_COUNT = 1000;
+
+// The height of an Excel sheet. It bounds the time spent on empty rows, which are not records.
+export const MAX_ROW_NUMBER = 1_048_576;
+
+/** A Sheet over `rows` in memory. `toCells(row)` returns a row's cells. */
+export function createSheet(rows, toCells) {
+  return {
+    leadingRows: rows.slice(0, LEADING_ROW_COUNT).map(toCells),
+    forEachRow: (visit) =>
+      rows.forEach((row, index) => visit(toCells(row), index + 1)),
+  };
+}

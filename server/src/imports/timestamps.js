@@ -1,0 +1,115 @@
+/** Parses a column of dates, with or without times, as spreadsheets and 311 systems write them. */
+import { DATE_FORMAT } from "@townkeep/domain/calendar.js";
+import memoize from "lodash/memoize.js";
+import moment from "moment-timezone";
+
+import { MissingOptionError, quoteCell } from "./errors.js";
+
+const MAX_TIMESTAMP_LENGTH = 60;
+const MONTH_COUNT = 12;
+const NUMERIC_DATE = /^(\d{1,2})[-/. ]+(\d{1,2})[-/. ]+\d{2,4}/;
+const WEEKDAY = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?,?\s+/i;
+const TIME =
+  /(?:T|,?\s+(?:at\s+)?)(\d{1,2}):(\d\d)(:\d\d(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|GMT)?([-+]\d\d(?::?\d\d)?)?$/i;
+// ArcGIS writes dates as Unix time in milliseconds.
+const UNIX_MILLISECONDS = /^\d{13}$/;
+
+// Separators are replaced by spaces before these formats are tried.
+const UNAMBIGUOUS_FORMATS = [
+  "YYYY M D",
+  "YYYYMMDD",
+  "D MMM YYYY",
+  "D MMMM YYYY",
+  "D MMM YY",
+  "MMM D YYYY",
+  "MMMM D YYYY",
+];
+const FORMATS_BY_ORDER = {
+  dmy: ["D M YYYY", "D M YY"],
+  mdy: ["M D YYYY", "M D YY"],
+};
+
+function parseDate(text, dateOrder) {
+  const formats = NUMERIC_DATE.test(text)
+    ? FORMATS_BY_ORDER[dateOrder]
+    : UNAMBIGUOUS_FORMATS;
+  const bareText = text
+    .replace(/(?<=\d)(st|nd|rd|th)\b/i, "")
+    .replace(/[-/.,\s]+/g, " ")
+    .trim()
+    // Strict parsing rejects a leading zero under D and M, and requires it under a final YY.
+    .replace(/\b0(?=\d )|(?<=^\d{4} \d+ )0/g, "");
+  return moment.utc(bareText, formats, true);
+}
+
+function createDateOrderError(dateText) {
+  const toChoice = (description, dateOrder) => ({
+    label: `${description}: ${parseDate(dateText, dateOrder).format("MMMM D, YYYY")}`,
+    options: { dateOrder },
+  });
+  return new MissingOptionError(
+    "dateOrder",
+    `Does the day or the month come first in dates such as ${quoteCell(dateText)}?`,
+    [toChoice("Day first", "dmy"), toChoice("Month first", "mdy")],
+  );
+}
+
+/** The order that a day above 12 proves. Asks when the column proves neither order, or both. */
+function inferDateOrder(cells) {
+  const provenOrders = new Set();
+  let ambiguousDate;
+  for (const cell of cells) {
+    const match = NUMERIC_DATE.exec(String(cell).replace(WEEKDAY, ""));
+    if (!match) continue;
+    const [first, second] = [Number(match[1]), Number(match[2])];
+    if (
+      Math.max(first, second) > 31 ||
+      Math.min(first, second) > MONTH_COUNT ||
+      first * second === 0
+    )
+      continue;
+    if (first > MONTH_COUNT) provenOrders.add("dmy");
+    else if (second > MONTH_COUNT) provenOrders.add("mdy");
+    else if (first !== second) ambiguousDate ??= match[0];
+  }
+  if (ambiguousDate && provenOrders.size !== 1)
+    throw createDateOrderError(ambiguousDate);
+  return [...provenOrders][0] ?? "dmy";
+}
+
+function toIsoTime([
+  ,
+  hourText,
+  minutes,
+  seconds = ":00",
+  meridiem,
+  utcName,
+  offset,
+]) {
+  let hour = Number(hourText);
+  if (meridiem && hour <= 12)
+    hour = (hour % 12) + (/p/i.test(meridiem) ? 12 : 0);
+  return `${String(hour).padStart(2, "0")}:${minutes}${seconds}${offset ?? (utcName ? "Z" : "")}`;
+}
+
+/**
+ * Returns a function from a cell of the column `cells` to a UTC timestamp, or to null when the
+ * cell is not a date. A time without an offset is local to `timeZone`.
+ */
+export function createTimestampParser(cells, { dateOrder, timeZone }) {
+  const order = dateOrder ?? inferDateOrder(cells);
+  const toIsoDate = memoize((text) =>
+    parseDate(text, order).format(DATE_FORMAT),
+  );
+
+  return (cell) => {
+    const text = String(cell).replace(WEEKDAY, "");
+    if (text.length > MAX_TIMESTAMP_LENGTH) return null;
+    if (UNIX_MILLISECONDS.test(text))
+      return new Date(Number(text)).toISOString();
+
+    const time = TIME.exec(text);
+    const isoText = `${toIsoDate(text.slice(0, time?.index))}T${time ? toIsoTime(time) : "00:00"}`;
+    return moment.tz(isoText, moment.ISO_8601, true, timeZone).toISOString();
+  };
+}
