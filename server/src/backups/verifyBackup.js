@@ -14,7 +14,7 @@ import { MANIFEST_FILE_NAME } from "./backupCatalog.js";
 // No segment starts with a dot, so that a path cannot leave the directory that it is joined to.
 const relativePathSchema = z.string().regex(/^\w[\w.-]*(\/\w[\w.-]*)*$/);
 const manifestSchema = z.object({
-  createdAt: z.iso.datetime(),
+  createdAt: z.string().datetime(),
   checksums: z
     .record(relativePathSchema, z.string())
     .refine((checksums) => DATABASE_FILE_NAME in checksums),
