@@ -7,6 +7,9 @@ import { normalizeSearchText } from "@townkeep/domain/searchText.js";
 import { getStatement } from "./statements.js";
 
 const SEQ_RANGE_SIZE = 2 ** 32;
+// The underscores keep a tag apart from every word that a user can type. It is as long as the
+// longest indexed prefix, so that all tags share one entry in each prefix index.
+const TAG_PREFIX = "_filter_tag_";
 
 function extractWords(text) {
   return (
@@ -14,9 +17,8 @@ function extractWords(text) {
   );
 }
 
-// The underscore keeps a tag apart from every word that a user can type.
 function toTagTerm(tag) {
-  return `_${tag.replaceAll("-", "")}`;
+  return `${TAG_PREFIX}${tag.replaceAll("-", "")}`;
 }
 
 export function getSeqRange(db, orgId) {

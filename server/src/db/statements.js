@@ -15,21 +15,21 @@ export function getStatement(db, sql) {
 }
 
 // An array or object is stored as JSON in the column `<name>_json`, and a boolean as 0 or 1.
-function toColumnAndValue([fieldName, value]) {
-  const column = toColumnName(fieldName);
-  if (typeof value === "object" && value !== null)
-    return [`${column}_json`, JSON.stringify(value)];
-  return [column, typeof value === "boolean" ? Number(value) : value];
-}
-
 function toColumnsAndValues(record) {
-  const pairs = Object.entries(record)
-    .filter(([, value]) => value !== undefined)
-    .map(toColumnAndValue);
-  return {
-    columns: pairs.map(([column]) => column),
-    values: pairs.map(([, value]) => value),
-  };
+  const columns = [];
+  const values = [];
+  for (const fieldName of Object.keys(record)) {
+    const value = record[fieldName];
+    if (value === undefined) continue;
+    if (typeof value === "object" && value !== null) {
+      columns.push(`${toColumnName(fieldName)}_json`);
+      values.push(JSON.stringify(value));
+    } else {
+      columns.push(toColumnName(fieldName));
+      values.push(typeof value === "boolean" ? Number(value) : value);
+    }
+  }
+  return { columns, values };
 }
 
 /** Creates the inverse mapping for selected rows. It changes the row in place and passes undefined through. */

@@ -18,13 +18,17 @@ const WORK_ORDER_COLUMNS = `
 
 const mapWorkOrder = createRowMapper({ jsonFields: ["assigneeIds"] });
 
-function reindexWorkOrder(db, orgId, id) {
-  const workOrder = findWorkOrder(db, orgId, id);
+export function indexWorkOrder(db, workOrder) {
   const { seq, number, title, description, address } = workOrder;
   indexRecord(db, "work_orders", seq, {
     texts: [number, title, description, address],
     tags: getSearchTags(workOrder),
   });
+}
+
+function reindexWorkOrder(db, orgId, id) {
+  const workOrder = findWorkOrder(db, orgId, id);
+  indexWorkOrder(db, workOrder);
   return workOrder;
 }
 
