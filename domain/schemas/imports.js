@@ -11,7 +11,7 @@ import {
 const EPSG_MESSAGE = "Enter an EPSG code of 4 to 6 digits, such as 27700.";
 
 /** Accepts 27700, "27700" and "EPSG:27700". */
-export const epsgSchema = z
+const epsgSchema = z
   .union([z.string(), z.number()], { message: EPSG_MESSAGE })
   .transform((code) =>
     String(code)
@@ -24,6 +24,8 @@ export const epsgSchema = z
       .regex(/^\d{4,6}$/, EPSG_MESSAGE)
       .transform(Number),
   );
+
+export const epsgAnswerSchema = z.object({ epsg: epsgSchema });
 
 export const importKindSchema = z.object({
   kind: createEnumSchema(

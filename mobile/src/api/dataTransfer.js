@@ -1,5 +1,28 @@
+import kebabCase from "lodash/kebabCase";
+
+import { UPLOAD_OPTIONS } from "./httpClient";
+
+// The largest file, on a slow connection and behind another import.
+const IMPORT_OPTIONS = { ...UPLOAD_OPTIONS, timeout: 600_000 };
+
+function buildImportForm({ file, options }) {
+  const form = new FormData();
+  form.append("options", JSON.stringify(options));
+  form.append("file", file.filePart);
+  return form;
+}
+
 export function createDataTransferApi(http) {
   return {
+    previewImport: (request) =>
+      http.post("/imports/preview", buildImportForm(request), IMPORT_OPTIONS),
+    importFile: (request) =>
+      http.post("/imports", buildImportForm(request), IMPORT_OPTIONS),
+    getImportProgress: () => http.get("/imports/progress"),
+    describeTemplateDownload: (kind) =>
+      http.describeDownload(`/imports/templates/${kind}.csv`),
+    describeListDownload: (kind, filters) =>
+      http.describeDownload(`/export/${kebabCase(kind)}.csv`, filters),
     describeFullExportDownload: () => http.describeDownload("/export"),
   };
 }

@@ -8,6 +8,7 @@ export const EXPORTED_TABLES = [
   "assets",
   "equipment",
   "issues",
+  "issue_updates",
   "work_orders",
   "status_changes",
   "checklist_items",
@@ -26,6 +27,7 @@ export const OMITTED_TABLES = {
   credentials: ["accounts", "sessions", "one_time_codes"],
   deliveryAndSyncState: [
     "mail_queue",
+    "outcome_mails",
     "record_ids",
     "field_times",
     "unassignments",

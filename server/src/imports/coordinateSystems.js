@@ -15,6 +15,8 @@ const SUPPORTED_KINDS = [
 // Countries use one UTM zone far beyond its nominal width.
 const LONGITUDE_MARGIN_DEGREES = 15;
 const LATITUDE_MARGIN_DEGREES = 2;
+// No single shift keeps NAD27 within 10 m across North America.
+const NAD27_CODE = "4267";
 
 const DATUM_SHIFT = / \+(towgs84|nadgrids)=("[^"]*"|\S+)/g;
 const SATELLITE_DATUM =
@@ -42,7 +44,8 @@ function createProjection({ proj4: projString, wkt }) {
 
   const spheroid = WKT_SPHEROID.exec(wkt);
   const geographicCode = WKT_GEOGRAPHIC_CODE.exec(wkt)?.[1];
-  if (!spheroid || !geographicCode) return undefined;
+  if (!spheroid || !geographicCode || geographicCode === NAD27_CODE)
+    return undefined;
   const projection = new proj4.Proj(
     `${projString.replace(DATUM_SHIFT, "")} +datum=EPSG_${geographicCode} +a=${spheroid[1]} +rf=${spheroid[2]}`,
   );

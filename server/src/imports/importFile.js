@@ -64,7 +64,7 @@ function applyRows(
 
   const transaction = context.db.transaction(() => {
     const planRow = createRowPlanner(context, actor, { kind, rows, defaults });
-    const summary = createSummary(kind, warnings);
+    const summary = createSummary(options, warnings);
     rows.forEach((row, index) => {
       const plan = planRow(row);
       summary.addRow(row, plan);

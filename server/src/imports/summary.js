@@ -1,44 +1,18 @@
 /** Adds up the plans of an import: the counts, the problems, and the preview's rows and map. */
 import { getDistanceMeters, hasPosition } from "@townkeep/domain/geo.js";
 import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
-import groupBy from "lodash/groupBy.js";
-import maxBy from "lodash/maxBy.js";
-import meanBy from "lodash/meanBy.js";
-import minBy from "lodash/minBy.js";
 import pick from "lodash/pick.js";
 
-const PREVIEW_ROW_COUNT = 6;
-const MAX_UNCLUSTERED_POINTS = 40;
-const CLUSTER_CELLS_PER_AXIS = 4;
+const PREVIEW_ROW_COUNT = 5;
+const MAX_MAP_POINTS = 10_000;
 const FAR_MOVE_METERS = 200;
 
-function buildMap(positions) {
-  if (positions.length === 0) return null;
-  const west = minBy(positions, "lng").lng;
-  const south = minBy(positions, "lat").lat;
-  const east = maxBy(positions, "lng").lng;
-  const north = maxBy(positions, "lat").lat;
-
-  const getCellIndex = (value, min, max) =>
-    Math.min(
-      Math.floor(((value - min) / (max - min || 1)) * CLUSTER_CELLS_PER_AXIS),
-      CLUSTER_CELLS_PER_AXIS - 1,
-    );
-  const getCellKey = ({ lat, lng }) =>
-    getCellIndex(lat, south, north) * CLUSTER_CELLS_PER_AXIS +
-    getCellIndex(lng, west, east);
-  const groups =
-    positions.length > MAX_UNCLUSTERED_POINTS
-      ? Object.values(groupBy(positions, getCellKey))
-      : positions.map((position) => [position]);
-  return {
-    bounds: { west, south, east, north },
-    clusters: groups.map((group) => ({
-      lat: meanBy(group, "lat"),
-      lng: meanBy(group, "lng"),
-      count: group.length,
-    })),
-  };
+/** Evenly spaced through the file, when there are too many to send. */
+function sampleMapPoints(positions) {
+  const step = Math.ceil(positions.length / MAX_MAP_POINTS);
+  return positions
+    .filter((position, index) => index % step === 0)
+    .map(({ lat, lng }) => ({ lat, lng }));
 }
 
 function movesFar({ stored }, values) {
@@ -50,7 +24,7 @@ function movesFar({ stored }, values) {
   );
 }
 
-export function createSummary(kind, warnings) {
+export function createSummary({ kind, dryRun }, warnings) {
   const counts = { created: 0, updated: 0, unchanged: 0, skipped: 0 };
   const problems = [];
   const firstRows = [];
@@ -63,7 +37,7 @@ export function createSummary(kind, warnings) {
         problems.push({ row: rowNumber, message: plan.problem });
         return;
       }
-      if (hasPosition(values)) positions.push(values);
+      if (dryRun && hasPosition(values)) positions.push(values);
       if (movesFar(plan, values)) {
         warnings.addForRow(
           rowNumber,
@@ -83,7 +57,10 @@ export function createSummary(kind, warnings) {
       ...counts,
       problems,
       firstRows,
-      map: buildMap(positions),
+      map:
+        positions.length > 0
+          ? { count: positions.length, points: sampleMapPoints(positions) }
+          : null,
     }),
   };
 }

@@ -1,0 +1,53 @@
+import { StyleSheet } from "react-native";
+import { formatCount } from "@townkeep/domain/format.js";
+
+import { useIsWide } from "../../hooks/useIsWide";
+import Banner from "../ui/Banner";
+import Button from "../ui/Button";
+import Stack from "../ui/Stack";
+import { IMPORT_KINDS } from "./importKinds";
+
+function describeImportError(error) {
+  return error.isNetworkError
+    ? "The connection was lost, so the import may not have finished. Importing again is safe: nothing is added twice."
+    : `Nothing was imported. ${error.message}`;
+}
+
+/** The Import button of `flow` (from useImportFlow), or the failure that stands in its way. */
+export default function ImportFooter({ flow }) {
+  const { options, preview, previewError, importError, isPreviewing } = flow;
+  const isWide = useIsWide();
+
+  if (previewError) {
+    const action = previewError.isRejection
+      ? { label: "Choose another file", onPress: flow.pickFile.run }
+      : { label: "Try again", onPress: flow.retryPreview };
+    return <Banner tone="red" message={previewError.message} action={action} />;
+  }
+
+  const changeCount = preview.created + preview.updated;
+  const label =
+    changeCount > 0
+      ? `Import ${formatCount(changeCount, ...IMPORT_KINDS[options.kind].nouns)}`
+      : "Nothing to import";
+  return (
+    <Stack gap="sm">
+      {importError && (
+        <Banner tone="red" message={describeImportError(importError)} />
+      )}
+      <Button
+        label={isPreviewing ? "Checking…" : label}
+        icon="cloud-upload-outline"
+        isTall
+        isBusy={isPreviewing}
+        disabled={isPreviewing || changeCount === 0}
+        onPress={flow.startImport}
+        style={isWide && styles.wideButton}
+      />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  wideButton: { alignSelf: "flex-end", minWidth: 220 },
+});

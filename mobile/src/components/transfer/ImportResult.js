@@ -1,0 +1,41 @@
+import { formatCount } from "@townkeep/domain/format.js";
+
+import Button from "../ui/Button";
+import EmptyCard from "../ui/EmptyCard";
+import Stack from "../ui/Stack";
+import { IMPORT_KINDS } from "./importKinds";
+import { OutcomeTiles } from "./ImportOutcomes";
+import SkippedRowsPanel from "./SkippedRowsPanel";
+
+/** What the finished import of `flow` (from useImportFlow) did. */
+export default function ImportResult({ flow, onOpenList }) {
+  const { file, options, result } = flow;
+  const { nouns, listLabel } = IMPORT_KINDS[options.kind];
+
+  return (
+    <>
+      <Stack role="alert">
+        <EmptyCard
+          icon="checkmark-circle-outline"
+          tone="green"
+          title={`${formatCount(result.created + result.updated, ...nouns)} imported`}
+          message={`From ${file.name}`}
+        >
+          <Button label={listLabel} onPress={onOpenList} />
+          <Button
+            label="Import another file"
+            variant="outlined"
+            onPress={flow.pickFile.run}
+          />
+        </EmptyCard>
+      </Stack>
+      <OutcomeTiles counts={result} />
+      {result.skipped > 0 && (
+        <SkippedRowsPanel
+          problems={result.problems}
+          download={flow.downloadSkippedRows}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,65 @@
+import ScrollScreen from "../../components/layout/ScrollScreen";
+import ImportFooter from "../../components/transfer/ImportFooter";
+import { IMPORT_KINDS } from "../../components/transfer/importKinds";
+import ImportPreview from "../../components/transfer/ImportPreview";
+import ImportProgressCard from "../../components/transfer/ImportProgressCard";
+import ImportResult from "../../components/transfer/ImportResult";
+import ImportStart from "../../components/transfer/ImportStart";
+import EmptyCard from "../../components/ui/EmptyCard";
+import { useImportFlow } from "../../hooks/useImportFlow";
+
+function ImportSteps({ kind, navigation }) {
+  const flow = useImportFlow(kind);
+  const { title, listRoute } = IMPORT_KINDS[kind];
+  const screenProps = { title, canRefresh: false };
+
+  if (!flow.file) {
+    return (
+      <ScrollScreen {...screenProps}>
+        <ImportStart kind={kind} onPickFile={flow.pickFile.run} />
+      </ScrollScreen>
+    );
+  }
+  // The key resets the scroll position that the long preview was left at.
+  if (flow.isImporting || flow.result) {
+    return (
+      <ScrollScreen key="import" {...screenProps} isNarrow>
+        {flow.result ? (
+          <ImportResult
+            flow={flow}
+            onOpenList={() => navigation.popTo(...listRoute)}
+          />
+        ) : (
+          <ImportProgressCard fileName={flow.file.name} />
+        )}
+      </ScrollScreen>
+    );
+  }
+  return (
+    <ScrollScreen
+      {...screenProps}
+      isNarrow={!flow.hasOutcome}
+      footer={
+        (flow.hasOutcome || flow.previewError) && <ImportFooter flow={flow} />
+      }
+    >
+      <ImportPreview flow={flow} />
+    </ScrollScreen>
+  );
+}
+
+export default function ImportScreen({ navigation, route }) {
+  const { kind } = route.params;
+  if (Object.hasOwn(IMPORT_KINDS, kind))
+    return <ImportSteps key={kind} kind={kind} navigation={navigation} />;
+
+  return (
+    <ScrollScreen title="Import" canRefresh={false} isNarrow>
+      <EmptyCard
+        icon="help-circle-outline"
+        title="Choose what to import"
+        message="Open Assets, Equipment, Staff or the Inbox, and choose Import there."
+      />
+    </ScrollScreen>
+  );
+}
