@@ -2,7 +2,7 @@
 import truncate from "lodash/truncate.js";
 
 import { CATEGORY_LABELS } from "./enums.js";
-import { MIN_TITLE_LENGTH } from "./limits.js";
+import { MAX_TITLE_LENGTH, MIN_TITLE_LENGTH } from "./limits.js";
 
 const SUGGESTED_TITLE_LENGTH = 80;
 
@@ -36,19 +36,29 @@ export function suggestCategory({ category, text }) {
   return matchCategory(category) ?? matchCategory(text) ?? "other";
 }
 
-export function suggestTitle(issue) {
-  // FixMyStreet starts a description with a "title:" line.
-  const [firstLine] = issue.text.replace(/^title:\s*/i, "").split("\n");
-  const title = truncate(firstLine.trim(), {
+function shortenTitle(text) {
+  return truncate(text.trim(), {
     length: SUGGESTED_TITLE_LENGTH,
     separator: /[,.;]? +/,
     omission: "…",
   });
-  return title.length >= MIN_TITLE_LENGTH
-    ? title
-    : truncate(`${getIssueCategoryLabel(issue)} report`, {
-        length: SUGGESTED_TITLE_LENGTH,
-      });
+}
+
+// truncate counts an emoji as one character, so its result can still exceed MAX_TITLE_LENGTH.
+function hasValidTitleLength(title) {
+  return title.length >= MIN_TITLE_LENGTH && title.length <= MAX_TITLE_LENGTH;
+}
+
+export function suggestTitle(issue) {
+  // FixMyStreet starts a description with a "title:" line.
+  const [firstLine] = issue.text.replace(/^title:\s*/i, "").split("\n");
+  return [
+    firstLine,
+    `${getIssueCategoryLabel(issue)} report`,
+    "Resident report",
+  ]
+    .map(shortenTitle)
+    .find(hasValidTitleLength);
 }
 
 export function suggestWorkOrderFields(issue) {

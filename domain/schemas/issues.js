@@ -98,6 +98,8 @@ export const rejectIssueSchema = z.object({
   otherIssueIds,
 });
 
+export const restoreIssueSchema = z.object({ otherIssueIds });
+
 export const issueFilters = {
   state: allowBlank(createEnumSchema(ISSUE_STATE_LABELS, "Choose a state.")),
   q: searchTextSchema,

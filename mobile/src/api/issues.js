@@ -10,7 +10,8 @@ export function createIssuesApi(http) {
     markIssueDuplicate: (id, decision) =>
       http.post(`/issues/${id}/duplicate`, decision),
     rejectIssue: (id, decision) => http.post(`/issues/${id}/reject`, decision),
-    restoreIssue: (id) => http.post(`/issues/${id}/restore`),
+    restoreIssue: (id, decision) =>
+      http.post(`/issues/${id}/restore`, decision),
 
     listPairings: (query) => http.get("/pairings", query),
     createPairing: (pairing) => http.post("/pairings", pairing),

@@ -8,13 +8,13 @@ import { useAction } from "./useAction";
 export function useTriage(issueIds, onDecided) {
   const { api, feedback } = useRuntime();
   const [id, ...otherIssueIds] = issueIds;
-  const restore = useAction((ids) => Promise.all(ids.map(api.restoreIssue)));
+  const restore = useAction(() => api.restoreIssue(id, { otherIssueIds }));
 
   function finishDecision(issue, outcome) {
     feedback.showToast(
       `${formatCount(issueIds.length, "report")} ${outcome}.`,
       {
-        action: { label: "Undo", onPress: () => restore.run(issueIds) },
+        action: { label: "Undo", onPress: restore.run },
       },
     );
     onDecided(issue.nextIssueId);

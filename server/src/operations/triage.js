@@ -121,7 +121,7 @@ export function rejectIssue(context, actor, id, { reason, otherIssueIds }) {
   return findDecidedIssue(context, actor, id);
 }
 
-export function restoreIssue(context, actor, id) {
+function returnToInbox(context, actor, id) {
   const issue = requireRecord(findIssue(context.db, actor.orgId, id));
   if (issue.state === "converted") {
     throw new ApiError("already_triaged", {
@@ -130,5 +130,10 @@ export function restoreIssue(context, actor, id) {
   }
   if (issue.state !== "new")
     setTriageState(context, actor, issue, { state: "new" });
+}
+
+export function restoreIssue(context, actor, id, { otherIssueIds }) {
+  for (const issueId of [id, ...otherIssueIds])
+    returnToInbox(context, actor, issueId);
   return findDecidedIssue(context, actor, id);
 }

@@ -7,6 +7,7 @@ import {
   issueMapQuerySchema,
   patchIssueSchema,
   rejectIssueSchema,
+  restoreIssueSchema,
 } from "@townkeep/domain/schemas/issues.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
@@ -105,9 +106,10 @@ export function createIssuesRouter(context) {
   });
 
   router.post("/:id/restore", requireOffice, async (req, res) => {
+    const input = parseInput(restoreIssueSchema, req.body);
     res.json(
       await runTransaction(() =>
-        restoreIssue(context, req.member, req.params.id),
+        restoreIssue(context, req.member, req.params.id, input),
       ),
     );
   });

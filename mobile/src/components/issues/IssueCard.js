@@ -19,6 +19,11 @@ import Stack from "../ui/Stack";
 import Tag from "../ui/Tag";
 import Typography from "../ui/Typography";
 
+/** A paired app may send a report with no description. */
+export function getIssueText(issue) {
+  return issue.text || "No description";
+}
+
 export function getIssueLocation(issue) {
   return issue.address ?? formatPosition(issue);
 }
@@ -57,7 +62,7 @@ export default function IssueCard({ item: issue, onPress }) {
             {getIssueCategoryLabel(issue)}
           </Typography>
           <Typography variant="strong" numberOfLines={2}>
-            {issue.text}
+            {getIssueText(issue)}
           </Typography>
           <IconCaption icon="location-outline" text={getIssueLocation(issue)} />
         </Stack>

@@ -7,7 +7,7 @@ import Card from "../ui/Card";
 import FactRow from "../ui/FactRow";
 import Row from "../ui/Row";
 import Typography from "../ui/Typography";
-import { IssueAge, IssueStateTag } from "./IssueCard";
+import { getIssueText, IssueAge, IssueStateTag } from "./IssueCard";
 
 export default function IssueSummary({ issue }) {
   const openWorkOrder = useOpenRecord("WorkOrderDetail");
@@ -20,7 +20,7 @@ export default function IssueSummary({ issue }) {
       <Typography variant="heading" level={2}>
         {getIssueCategoryLabel(issue)}
       </Typography>
-      <Typography selectable>{issue.text}</Typography>
+      <Typography selectable>{getIssueText(issue)}</Typography>
       <PhotoGrid photos={listPhotos(issue)} size={140} />
       {issue.workOrderId ? (
         <FactRow

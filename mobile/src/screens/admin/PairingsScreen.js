@@ -14,10 +14,11 @@ import { useAction } from "../../hooks/useAction";
 import { usePagedQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
 import { useRuntime } from "../../services/RuntimeContext";
+import { joinFacts } from "../../utils/text";
 
 function PairingCard({ item: pairing }) {
   const { api, feedback } = useRuntime();
-  const { formatDate } = useFormat();
+  const { formatAge, formatDate } = useFormat();
   const revoke = useAction(async () => {
     const isConfirmed = await feedback.confirm({
       title: `Revoke ${pairing.name}?`,
@@ -33,7 +34,12 @@ function PairingCard({ item: pairing }) {
       <ListRow
         icon="phone-portrait-outline"
         title={pairing.name}
-        subtitle={`Paired ${formatDate(pairing.createdAt)}`}
+        subtitle={joinFacts(
+          `Paired ${formatDate(pairing.createdAt)}`,
+          pairing.lastReportAt
+            ? `Last report ${formatAge(pairing.lastReportAt)}`
+            : "No reports yet",
+        )}
         trailing={
           <Button label="Revoke" variant="dangerTinted" onPress={revoke.run} />
         }

@@ -3,6 +3,7 @@ import { getIssueCategoryLabel } from "@townkeep/domain/issueConversion.js";
 
 import IssueCard, {
   getIssueLocation,
+  getIssueText,
   IssueAge,
   IssueStateTag,
   IssueThumbnail,
@@ -41,7 +42,7 @@ const COLUMNS = [
     width: 34,
     render: (issue) => <IssueThumbnail issue={issue} size={34} />,
   },
-  { title: "Report", flex: 3, isPrimary: true, render: ({ text }) => text },
+  { title: "Report", flex: 3, isPrimary: true, render: getIssueText },
   { title: "Category", isOptional: true, render: getIssueCategoryLabel },
   { title: "Location", flex: 1.5, render: getIssueLocation },
   { title: "Age", width: 104, render: (issue) => <IssueAge issue={issue} /> },
@@ -134,7 +135,7 @@ export default function InboxScreen({ navigation, route }) {
           CardComponent={IssueCard}
           onOpen={openIssue}
           selection={canSelect ? selection : undefined}
-          getItemLabel={(issue) => issue.text.slice(0, 80)}
+          getItemLabel={(issue) => getIssueText(issue).slice(0, 80)}
         />
       )}
     </Screen>

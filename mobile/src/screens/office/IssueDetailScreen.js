@@ -21,6 +21,11 @@ import { useOpenNextIssue, useTriage } from "../../hooks/useTriage";
 
 const TITLE = "Resident report";
 
+function describeSource({ pairingName, createdByName }) {
+  if (pairingName) return `Sent from ${pairingName}`;
+  return createdByName && `Entered by ${createdByName}`;
+}
+
 function IssueDetail({ issue }) {
   const { formatDateTime } = useFormat();
   const openNextIssue = useOpenNextIssue();
@@ -41,7 +46,7 @@ function IssueDetail({ issue }) {
           icon="arrow-undo"
           variant="tinted"
           isBusy={triage.restore.isRunning}
-          onPress={() => triage.restore.run([issue.id])}
+          onPress={triage.restore.run}
         />
       )}
     </Row>
@@ -70,7 +75,7 @@ function IssueDetail({ issue }) {
         icon="time-outline"
         label="Received"
         value={formatDateTime(issue.submittedAt)}
-        subtitle={issue.createdByName && `Entered by ${issue.createdByName}`}
+        subtitle={describeSource(issue)}
       />
       <FactRow
         icon="person-outline"
