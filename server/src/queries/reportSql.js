@@ -2,7 +2,7 @@
  * The SQL of reports. A "share" is what one order contributes to one row. Every statement yields
  * the four sums `labor_cents`, `equipment_cents`, `materials_cents` and `labor_ms`.
  */
-import { HOUR_MS } from "@townkeep/domain/timeSpans.js";
+import { DAY_MS, HOUR_MS } from "@townkeep/domain/timeSpans.js";
 
 import { ORG_CONDITION, PERIOD_CONDITION } from "./reportPeriods.js";
 
@@ -62,10 +62,25 @@ function buildRowsFromShares(groupBy, nameExpression = "NULL") {
     FROM shares a GROUP BY key`;
 }
 
+// The values of order_activity.max_gap_days.
+const MAX_GAP_DAYS = [1, 4, 16, 1_000_000];
+
+/**
+ * FROM and WHERE clauses for one row per "resumed" order: active in a period of `periodsSql`, and
+ * also before it. That row is at most its own gap after the period's start, which bounds the scan.
+ */
+function buildResumedOrders(periodsSql) {
+  return `
+    FROM ${periodsSql} p CROSS JOIN json_each('${JSON.stringify(MAX_GAP_DAYS)}') gap
+    CROSS JOIN order_activity a INDEXED BY order_activity_by_gap
+    WHERE ${ORG_CONDITION} AND a.max_gap_days = gap.value AND a.previous_ms < p.start_ms
+      AND a.at_ms >= p.start_ms AND a.at_ms < min(p.end_ms, p.start_ms + gap.value * ${DAY_MS})`;
+}
+
 /**
  * Reads whole UTC days from daily_activity, and the partial days at both ends of each period in
- * `periodsJson` from order_activity. A period counts the orders created in it plus the "carried"
- * ones: worked on in it, but created outside it.
+ * `periodsJson` from order_activity. A period counts the orders that are first active in it plus
+ * the resumed ones, which equals count(DISTINCT) without visiting every row.
  */
 function buildRowsFromDailyActivity(keyExpression) {
   return `
@@ -77,27 +92,21 @@ function buildRowsFromDailyActivity(keyExpression) {
       SELECT month, start_ms, days_start_ms AS end_ms FROM periods
       UNION ALL
       SELECT month, days_end_ms, end_ms FROM periods
-    ), carried_orders AS MATERIALIZED (
-      SELECT DISTINCT ${keyExpression} AS key, a.work_order_seq, a.order_created_ms
-      FROM periods p CROSS JOIN order_activity a
-      WHERE ${ORG_CONDITION} AND a.at_ms >= p.start_ms AND a.at_ms < p.end_ms
-        AND (a.order_created_ms < p.start_ms OR a.order_created_ms >= p.end_ms)
     )
-    SELECT key, NULL AS name, sum(created_count + carried_count) AS count, ${SUMS},
-           sum(sum(created_count)) OVER () + (
-             SELECT count(DISTINCT work_order_seq) FROM carried_orders
-             WHERE order_created_ms < @startMs OR order_created_ms >= @endMs
+    SELECT key, NULL AS name, sum(first_count + resumed_count) AS count, ${SUMS},
+           sum(sum(first_count)) OVER () + (
+             SELECT count(*) ${buildResumedOrders("(SELECT @startMs AS start_ms, @endMs AS end_ms)")}
            ) AS total_count
     FROM (
-      SELECT ${keyExpression} AS key, a.created_count, 0 AS carried_count, ${VALUES}
+      SELECT ${keyExpression} AS key, a.first_count, 0 AS resumed_count, ${VALUES}
       FROM periods p CROSS JOIN daily_activity a
       WHERE ${ORG_CONDITION} AND a.day_start_ms >= p.days_start_ms AND a.day_start_ms < p.days_end_ms
       UNION ALL
-      SELECT ${keyExpression}, a.record_type = 'order', 0, ${VALUES}
+      SELECT ${keyExpression}, a.previous_ms IS NULL, 0, ${VALUES}
       FROM partial_days p CROSS JOIN order_activity a
       WHERE ${ORG_CONDITION} AND a.at_ms >= p.start_ms AND a.at_ms < p.end_ms
       UNION ALL
-      SELECT key, 0, 1, ${ZEROS} FROM carried_orders
+      SELECT ${keyExpression}, 0, count(*), ${ZEROS} ${buildResumedOrders("periods")} GROUP BY 1
     ) a GROUP BY key HAVING count > 0`;
 }
 

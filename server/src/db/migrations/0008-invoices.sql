@@ -53,20 +53,21 @@ SELECT o.seq AS org_seq,
        CAST(round(unixepoch(s.start_at, 'subsec') * 1000) AS INTEGER) AS at_ms,
        s.record_type,
        s.record_seq,
-       CAST(round(unixepoch(s.created_at, 'subsec') * 1000) AS INTEGER) AS order_created_ms,
        s.work_order_seq, s.category, s.labor_cents, s.equipment_cents, s.materials_cents,
-       CAST(round(s.labor_seconds * 1000) AS INTEGER) AS labor_ms
+       CAST(round(s.labor_seconds * 1000) AS INTEGER) AS labor_ms,
+       -- Set by order_activity_after_insert.
+       NULL AS previous_ms
 FROM (
   SELECT 'order' AS record_type, w.seq AS record_seq, w.created_at AS start_at,
-         w.org_id, w.seq AS work_order_seq, w.category, w.created_at,
+         w.org_id, w.seq AS work_order_seq, w.category,
          0 AS labor_cents, 0 AS equipment_cents, 0 AS materials_cents, 0 AS labor_seconds
   FROM work_orders w
   UNION ALL
-  SELECT 'entry', e.seq, e.start_at, w.org_id, w.seq, w.category, w.created_at,
+  SELECT 'entry', e.seq, e.start_at, w.org_id, w.seq, w.category,
          e.labor_cents, 0, e.materials_cents, unixepoch(e.end_at, 'subsec') - unixepoch(e.start_at, 'subsec')
   FROM log_entries e JOIN work_orders w ON w.id = e.work_order_id
   UNION ALL
-  SELECT 'use', u.seq, u.start_at, w.org_id, w.seq, w.category, w.created_at, 0, u.cost_cents, 0, 0
+  SELECT 'use', u.seq, u.start_at, w.org_id, w.seq, w.category, 0, u.cost_cents, 0, 0
   FROM equipment_uses u JOIN work_orders w ON w.id = u.work_order_id
 ) s
 CROSS JOIN organizations o ON o.id = s.org_id;
@@ -77,23 +78,35 @@ CREATE TABLE order_activity (
   at_ms INTEGER NOT NULL,
   record_type TEXT NOT NULL,
   record_seq INTEGER NOT NULL,
-  order_created_ms INTEGER NOT NULL,
   work_order_seq INTEGER NOT NULL,
   category TEXT NOT NULL,
   labor_cents INTEGER NOT NULL,
   equipment_cents INTEGER NOT NULL,
   materials_cents INTEGER NOT NULL,
   labor_ms INTEGER NOT NULL,
+  -- The time of the order's preceding row; null on its first.
+  previous_ms INTEGER,
+  -- An upper bound on the gap since previous_ms. queries/reportSql.js lists the same values.
+  max_gap_days INTEGER GENERATED ALWAYS AS (
+    CASE WHEN at_ms - previous_ms <= 86400000 THEN 1
+         WHEN at_ms - previous_ms <= 86400000 * 4 THEN 4
+         WHEN at_ms - previous_ms <= 86400000 * 16 THEN 16
+         ELSE 1000000 END
+  ) STORED,
   day_start_ms INTEGER GENERATED ALWAYS AS (unixepoch(at_ms / 1000.0, 'unixepoch', 'start of day') * 1000),
   PRIMARY KEY (org_seq, at_ms, record_type, record_seq)
 ) STRICT, WITHOUT ROWID;
 
--- order_activity, summed by UTC day and category.
+CREATE INDEX order_activity_by_order ON order_activity (work_order_seq, at_ms, record_type, record_seq);
+CREATE INDEX order_activity_by_gap ON order_activity (org_seq, max_gap_days, at_ms, previous_ms, category)
+  WHERE previous_ms IS NOT NULL;
+
+-- order_activity, summed by UTC day and category. first_count counts the rows without a previous_ms.
 CREATE TABLE daily_activity (
   org_seq INTEGER NOT NULL,
   day_start_ms INTEGER NOT NULL,
   category TEXT NOT NULL,
-  created_count INTEGER NOT NULL,
+  first_count INTEGER NOT NULL,
   labor_cents INTEGER NOT NULL,
   equipment_cents INTEGER NOT NULL,
   materials_cents INTEGER NOT NULL,
@@ -104,28 +117,56 @@ CREATE TABLE daily_activity (
 CREATE TRIGGER order_activity_after_insert AFTER INSERT ON order_activity
 BEGIN
   INSERT INTO daily_activity VALUES (
-    new.org_seq, new.day_start_ms, new.category, new.record_type = 'order',
+    new.org_seq, new.day_start_ms, new.category, new.previous_ms IS NULL,
     new.labor_cents, new.equipment_cents, new.materials_cents, new.labor_ms
   ) ON CONFLICT DO UPDATE SET
-    created_count = created_count + excluded.created_count,
+    first_count = first_count + excluded.first_count,
     labor_cents = labor_cents + excluded.labor_cents,
     equipment_cents = equipment_cents + excluded.equipment_cents,
     materials_cents = materials_cents + excluded.materials_cents,
     labor_ms = labor_ms + excluded.labor_ms;
+  UPDATE order_activity SET previous_ms = (
+    SELECT at_ms FROM order_activity
+    WHERE work_order_seq = new.work_order_seq
+      AND (at_ms, record_type, record_seq) < (new.at_ms, new.record_type, new.record_seq)
+    ORDER BY at_ms DESC LIMIT 1
+  )
+  WHERE (org_seq, at_ms, record_type, record_seq) = (new.org_seq, new.at_ms, new.record_type, new.record_seq);
+  UPDATE order_activity SET previous_ms = new.at_ms
+  WHERE (org_seq, at_ms, record_type, record_seq) = (
+    SELECT org_seq, at_ms, record_type, record_seq FROM order_activity
+    WHERE work_order_seq = new.work_order_seq
+      AND (at_ms, record_type, record_seq) > (new.at_ms, new.record_type, new.record_seq)
+    ORDER BY at_ms, record_type, record_seq LIMIT 1
+  );
 END;
 
 CREATE TRIGGER order_activity_after_delete AFTER DELETE ON order_activity
 BEGIN
   UPDATE daily_activity SET
-    created_count = created_count - (old.record_type = 'order'),
+    first_count = first_count - (old.previous_ms IS NULL),
     labor_cents = labor_cents - old.labor_cents,
     equipment_cents = equipment_cents - old.equipment_cents,
     materials_cents = materials_cents - old.materials_cents,
     labor_ms = labor_ms - old.labor_ms
   WHERE org_seq = old.org_seq AND day_start_ms = old.day_start_ms AND category = old.category;
+  UPDATE order_activity SET previous_ms = old.previous_ms
+  WHERE (org_seq, at_ms, record_type, record_seq) = (
+    SELECT org_seq, at_ms, record_type, record_seq FROM order_activity
+    WHERE work_order_seq = old.work_order_seq
+      AND (at_ms, record_type, record_seq) > (old.at_ms, old.record_type, old.record_seq)
+    ORDER BY at_ms, record_type, record_seq LIMIT 1
+  );
 END;
 
--- Rows of order_activity are never updated: a change deletes them before and inserts them after.
+CREATE TRIGGER order_activity_after_update AFTER UPDATE OF previous_ms ON order_activity
+WHEN (old.previous_ms IS NULL) <> (new.previous_ms IS NULL)
+BEGIN
+  UPDATE daily_activity SET first_count = first_count + iif(new.previous_ms IS NULL, 1, -1)
+  WHERE org_seq = new.org_seq AND day_start_ms = new.day_start_ms AND category = new.category;
+END;
+
+-- An edit to a record deletes its rows of order_activity beforehand, and inserts them afterwards.
 
 CREATE TRIGGER work_orders_activity_after_insert AFTER INSERT ON work_orders
 BEGIN
