@@ -4,7 +4,8 @@ import { normalizeSearchText } from "@townkeep/domain/searchText.js";
 
 const NULL_MARKER = /^(|#?N\/A|n\/a|NULL|null|<Null>|\\N|[-–—])$/;
 const NULL_WORD = /^(na|nan|none|nil|unknown|n\.a\.|-+)$/i;
-const ZERO_WIDTH_SPACES = /[\u200b\u2060\ufeff]/g;
+const INVISIBLE_CHARACTERS = /[\0\u200b\u2060\ufeff]/g;
+const NO_BREAK_SPACES = /[\u00a0\u202f]/g;
 // The apostrophe that formatCsv puts before text that starts like a formula.
 const FORMULA_ESCAPE = /^'(?=[-=+@\uff1d\uff0b\uff0d\uff20])/;
 // ="01035" is how programs make Excel keep leading zeros.
@@ -28,7 +29,8 @@ export function cleanCell(cell) {
   if (typeof cell === "boolean") return String(cell);
   if (typeof cell !== "string") return cell ?? undefined;
   const text = cell
-    .replace(ZERO_WIDTH_SPACES, "")
+    .replace(INVISIBLE_CHARACTERS, "")
+    .replace(NO_BREAK_SPACES, " ")
     .replace(/\r\n?/g, "\n")
     .trim()
     .replace(FORMULA_ESCAPE, "")

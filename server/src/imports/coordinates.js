@@ -62,7 +62,9 @@ function findPointOnGeometry({ type, coordinates, geometries }, toDegrees) {
 
   function convertCoordinates(values) {
     if (Array.isArray(values[0])) return values.map(convertCoordinates);
-    const point = [values[0], values[1]];
+    const point = [values[0], values[1]].map((value) =>
+      parseCoordinate(value, {}),
+    );
     if (!point.every(Number.isFinite))
       throw new TypeError("coordinates must be finite numbers");
     return toDegrees(point);

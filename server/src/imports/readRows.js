@@ -23,6 +23,8 @@ import { createTimestampParser } from "./timestamps.js";
 
 // Excel shows a long number as 1.01004E+11, and saves it to CSV that way.
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d\d$/i;
+const FORMATTED_INTEGER = /^(\d+\.0+|[1-9]\d{0,2}([,. ]\d{3})+)$/;
+const THREE_DECIMALS = /[1-9][.,]\d{3}(?!\d)/;
 const RATE_UNITS =
   /^[A-Z]{3}(?![A-Za-z])|(?<![A-Za-z])[A-Z]{3}\b|(\/ ?|per )(hour|hr|h)$/g;
 const CLOSED_STATUS =
@@ -35,6 +37,21 @@ function assertStillOpen({ closedAt, status }) {
       findBooleanValue(closedAt, "Closed") !== false) ||
     (status !== undefined && CLOSED_STATUS.test(toSlug(status)));
   if (isClosed) throw createRowError("This report is already closed.");
+}
+
+/** Numbers that are read as written, but that a spreadsheet's display format may have changed. */
+function listNumberWarnings(cells, values, kind) {
+  const keyField = IMPORT_KEY_FIELDS[kind];
+  const hasThreeDecimals =
+    isString(cells.hourlyRate) &&
+    THREE_DECIMALS.test(cells.hourlyRate) &&
+    values.hourlyRate < 10;
+  return [
+    FORMATTED_INTEGER.test(cells[keyField]) &&
+      `the ${IMPORT_FIELDS[kind][keyField].label.toLowerCase()} has a decimal or thousands separator, which is kept. If a spreadsheet added it, format the column as text.`,
+    hasThreeDecimals &&
+      "a rate such as 1.250 is read as 1.25. If it means 1250, write it without the separator.",
+  ].filter(Boolean);
 }
 
 /** Maps each field type to a function from `(cell, field)` to `{ value }` or `{ error }`. */
@@ -172,6 +189,8 @@ export function readRows(table, settings) {
     try {
       if (options.kind === "issues") assertStillOpen(cells);
       const values = readValues(cells);
+      for (const message of listNumberWarnings(cells, values, options.kind))
+        warnings.addForRow(rowNumber, message);
       // A report is stored as no later than now, so a future date could never match it again.
       if (values.submittedAt > now) {
         delete values.submittedAt;

@@ -12,6 +12,8 @@ import { countKnownHeadings } from "./headingPatterns.js";
 
 const MAX_COLUMN_COUNT = 1000;
 const HEADING_SEARCH_ROW_COUNT = 50;
+const FOOTNOTE =
+  /^(# |[-=_*`.]{3}|(source|notes?|total):|(exported|generated|printed|last updated)\b|page \d|\(?\d+ (rows|records))/i;
 const TOTAL_LABEL = /^(grand |sub)?totals?:?$/i;
 
 function isFilled(cell) {
@@ -98,12 +100,16 @@ function findLayoutProblem(cells, headingCells) {
   if (headingCells.every((heading, index) => heading === cells[index]))
     return "This row repeats the headings.";
 
-  const firstCell = cells.find(isFilled);
-  const isTotal =
-    typeof firstCell === "string" &&
-    TOTAL_LABEL.test(firstCell.trim()) &&
-    cells.filter(isFilled).slice(1).every(isNumeric);
-  return isTotal ? "This row is a total, not a record." : undefined;
+  const firstCell = cleanCell(cells.find(isFilled));
+  if (typeof firstCell !== "string") return undefined;
+  if (
+    TOTAL_LABEL.test(firstCell) &&
+    cells.filter(isFilled).slice(1).every(isNumeric)
+  )
+    return "This row is a total, not a record.";
+  if (FOOTNOTE.test(firstCell) && cells.filter(isFilled).length === 1)
+    return "This row is a note, not a record.";
+  return undefined;
 }
 
 /**

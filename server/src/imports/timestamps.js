@@ -1,5 +1,6 @@
 /** Parses a column of dates, with or without times, as spreadsheets and 311 systems write them. */
 import { DATE_FORMAT } from "@townkeep/domain/calendar.js";
+import { DAY_MS } from "@townkeep/domain/timeSpans.js";
 import memoize from "lodash/memoize.js";
 import moment from "moment-timezone";
 
@@ -13,6 +14,9 @@ const TIME =
   /(?:T|,?\s+(?:at\s+)?)(\d{1,2}):(\d\d)(:\d\d(?:[.,]\d+)?)?\s*(?:([ap])\.?m\.?)?\s*(Z|UTC|GMT)?([-+]\d\d(?::?\d\d)?)?$/i;
 // ArcGIS writes dates as Unix time in milliseconds.
 const UNIX_MILLISECONDS = /^\d{13}$/;
+// A spreadsheet date that lost its format is a count of days. This range covers 1982 to 2064.
+const SERIAL_DATE = /^[345]\d{4}([.,]\d+)?$/;
+const SERIAL_EPOCH = "1899-12-30";
 
 // Separators are replaced by spaces before these formats are tried.
 const UNAMBIGUOUS_FORMATS = [
@@ -107,6 +111,17 @@ export function createTimestampParser(cells, { dateOrder, timeZone }) {
     if (text.length > MAX_TIMESTAMP_LENGTH) return null;
     if (UNIX_MILLISECONDS.test(text))
       return new Date(Number(text)).toISOString();
+
+    if (SERIAL_DATE.test(text)) {
+      const seconds = Math.round(
+        (Number(text.replace(",", ".")) * DAY_MS) / 1000,
+      );
+      return moment
+        .utc(SERIAL_EPOCH)
+        .add(seconds, "seconds")
+        .tz(timeZone, true)
+        .toISOString();
+    }
 
     const time = TIME.exec(text);
     const isoText = `${toIsoDate(text.slice(0, time?.index))}T${time ? toIsoTime(time) : "00:00"}`;

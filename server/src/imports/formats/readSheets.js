@@ -9,6 +9,8 @@ import { readGeoJson } from "./geoJson.js";
 import { readWorkbook } from "./workbook.js";
 
 const ZIP_SIGNATURE = "PK\x03\x04";
+// UTF-16 that was decoded one byte at a time has a NUL beside every letter.
+const WIDE_CHARACTERS = /\w\0\w\0/;
 const BINARY_FILE_NAME =
   /\.(xls[xbm]?|pdf|doc|shp|dbf|gpkg|mdb|accdb|gz|jpe?g|png)$/i;
 
@@ -46,7 +48,7 @@ function decodeText(buffer, encoding) {
     );
 
   const text = iconv.decode(buffer, encoding ?? "utf-8");
-  if (text.includes("\0"))
+  if (WIDE_CHARACTERS.test(text))
     throw createEncodingError(
       `This file is not readable text as ${encoding ?? "UTF-8"}.`,
     );
