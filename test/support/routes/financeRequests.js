@@ -1,0 +1,85 @@
+import {
+  CREATE_FIELDS,
+  DATE_RANGE,
+  PAGE_QUERY,
+  PATCH_FIELDS,
+  SEARCH_QUERY,
+} from "./sampleValues.js";
+
+export function buildInvoiceRequests(ids) {
+  const access = "admin";
+  const params = { id: ids.draftInvoiceId };
+  const query = { ...SEARCH_QUERY, status: "", overdue: "" };
+  const billing = {
+    billTo: "Granite Mutual",
+    billToAddress: "9 Quarry Road",
+    reference: "Claim 12",
+    dueDate: "2199-01-01",
+    note: "Guardrail",
+    taxRatePct: 5,
+  };
+  const lines = [{ desc: "Labor", qty: 2, unitPrice: 60 }];
+
+  return {
+    "GET /invoices": { access, query },
+    "GET /export/invoices.csv": { access, query },
+    "GET /invoices/summary": { access },
+    "GET /invoices/billing-parties": { access, query: SEARCH_QUERY },
+    "GET /invoices/:id": { access, params },
+    "POST /invoices": {
+      access,
+      body: {
+        ...CREATE_FIELDS,
+        ...billing,
+        workOrderIds: [ids.completedOrderId],
+      },
+    },
+    "PATCH /invoices/:id": {
+      access,
+      params,
+      body: { ...PATCH_FIELDS, ...billing, lines },
+    },
+    "POST /invoices/:id/issue": { access, params },
+    "POST /invoices/:id/pay": { access, params: { id: ids.issuedInvoiceId } },
+    "POST /invoices/:id/void": { access, params },
+  };
+}
+
+export function buildReportRequests(ids) {
+  const access = "office";
+  const params = { id: ids.savedReportId };
+  const query = {
+    ...DATE_RANGE,
+    measures: "cost,hours,count",
+    groupBy: "asset",
+  };
+  const savedReport = {
+    name: "Hours",
+    measures: ["hours"],
+    groupBy: "month",
+    ...DATE_RANGE,
+    rollingRange: null,
+  };
+
+  return {
+    "GET /reports": { access, query },
+    "GET /reports.csv": { access, query },
+    "GET /reports/orders": {
+      access,
+      query: { ...query, ...PAGE_QUERY, key: ids.assetId },
+    },
+    "GET /reports/work-log.csv": { access, query: DATE_RANGE },
+    "GET /saved-reports": { access, query: PAGE_QUERY },
+    "GET /saved-reports/:id": { access, params },
+    "POST /saved-reports": {
+      access,
+      body: { ...CREATE_FIELDS, ...savedReport },
+    },
+    "PATCH /saved-reports/:id": {
+      access,
+      params,
+      body: { ...PATCH_FIELDS, ...savedReport },
+    },
+    "DELETE /saved-reports/:id": { access, params },
+  };
+}

@@ -1,0 +1,114 @@
+import {
+  allocateEquipment,
+  createAsset,
+  createEquipment,
+  createIssue,
+  createTown,
+  createUniqueEmail,
+  createWorkOrder,
+  logWork,
+  registerAccount,
+  TEST_POSITION,
+  uploadPhoto,
+} from "../factories.js";
+import { createCompletedOrder, createInvoice } from "../financeFactories.js";
+import { createPairedApp } from "../open311Client.js";
+
+async function createWorkRecords({ admin, worker }) {
+  const asset = await createAsset(admin);
+  const equipment = await createEquipment(admin);
+  const workOrder = await createWorkOrder(admin, {
+    assignees: [worker],
+    assetId: asset.id,
+    checklist: ["Set out cones"],
+  });
+  const photoKey = await uploadPhoto(worker);
+  const logEntry = await logWork(worker, workOrder, {
+    photoKeys: [photoKey],
+    materials: [{ desc: "Cold patch", qty: 2, unitCost: 15 }],
+  });
+  const schedule = await admin.post("/schedules", {
+    title: "Inspect lights",
+    category: "lighting",
+    priority: "low",
+    ...TEST_POSITION,
+    every: { count: 1, unit: "year" },
+    firstDueDate: new Date().toISOString().slice(0, 10),
+    leadDays: 7,
+  });
+  const rejectedIssue = await createIssue(admin);
+  await admin.post(`/issues/${rejectedIssue.id}/reject`, {
+    reason: "Private road",
+  });
+
+  return {
+    assetId: asset.id,
+    equipmentId: equipment.id,
+    workOrderId: workOrder.id,
+    checklistItemId: workOrder.checklist[0].id,
+    photoKey,
+    adminUploadKey: await uploadPhoto(admin),
+    logEntryId: logEntry.id,
+    equipmentUseId: (await allocateEquipment(worker, workOrder, equipment)).id,
+    scheduleId: schedule.id,
+    issueId: (await createIssue(worker)).id,
+    otherIssueId: (await createIssue(admin)).id,
+    rejectedIssueId: rejectedIssue.id,
+  };
+}
+
+async function createFinanceRecords({ admin }) {
+  const draft = await createInvoice(admin, [await createCompletedOrder(admin)]);
+  const issued = await createInvoice(admin, [
+    await createCompletedOrder(admin),
+  ]);
+  await admin.post(`/invoices/${issued.id}/issue`);
+  const savedReport = await admin.post("/saved-reports", {
+    name: "January",
+    measures: ["cost"],
+    groupBy: "category",
+    from: "2026-01-01",
+    to: "2026-01-31",
+  });
+
+  return {
+    draftInvoiceId: draft.id,
+    issuedInvoiceId: issued.id,
+    completedOrderId: (await createCompletedOrder(admin)).id,
+    savedReportId: savedReport.id,
+  };
+}
+
+/** A town with one record of every kind. Resolves to its clients, `ids` and `secrets`. */
+export async function createTownWithRecords(server) {
+  const town = await createTown(server);
+  const { admin, worker, organization } = town;
+  const pairedApp = await createPairedApp(admin);
+  const invitee = await admin.post("/members", {
+    name: "Ivy Invitee",
+    email: createUniqueEmail(),
+  });
+  await admin.post("/invites", { memberId: invitee.id });
+  const { email: resetEmail } = await registerAccount(server);
+  await admin.post("/auth/forgot", { email: resetEmail });
+
+  return {
+    ...town,
+    ids: {
+      ...(await createWorkRecords(town)),
+      ...(await createFinanceRecords(town)),
+      organizationId: organization.id,
+      workerId: worker.member.id,
+      inviteeId: invitee.id,
+      pairingId: pairedApp.id,
+      pairedIssueId: await pairedApp.submitReport(),
+    },
+    secrets: {
+      adminEmail: admin.email,
+      inviteCode: (await server.mail.takeMail(invitee.email)).code,
+      resetCode: (await server.mail.takeMail(resetEmail)).code,
+      endpointId: pairedApp.endpoint.split("/").at(-2),
+      apiKey: pairedApp.apiKey,
+    },
+  };
+}
