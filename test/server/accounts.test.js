@@ -5,7 +5,6 @@ import { DAY_MS, HOUR_MS } from "@townkeep/domain/timeSpans.js";
 
 import {
   createAdmin,
-  createUniqueEmail,
   createWorkOrder,
   logWork,
   registerAccount,

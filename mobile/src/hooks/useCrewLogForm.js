@@ -40,7 +40,7 @@ export function useCrewLogForm({ workOrder, members, equipment, onSaved }) {
   const { services, clock, memberState, outbox, timer } = runtime;
   const { member } = useSession();
   const { getToday } = useFormat();
-  const getLatestPosition = useLatestPosition();
+  const { hasFix, getLatestPosition } = useLatestPosition();
 
   const draftName = getLogDraftName(workOrder.id);
   const draft = useStoredDraft(draftName, ({ id }) =>
@@ -115,5 +115,6 @@ export function useCrewLogForm({ workOrder, members, equipment, onSaved }) {
     setTimedSpan,
     spanVersion,
     draftName,
+    hasFix,
   };
 }

@@ -1,36 +1,30 @@
-import { useEffect, useRef } from "react";
+import { useEffect, useState } from "react";
 
 import { useServices } from "../services/RuntimeContext";
 
 const POLL_INTERVAL_MS = 20_000;
 const MAX_FIX_AGE_MS = 120_000;
 
-/** Follows the device while a form is open. Returns a getter, so that Save never waits for a fix. */
+/** Follows the device while a form is open, so that Save never waits. Returns `{ hasFix, getLatestPosition }`. */
 export function useLatestPosition() {
   const { location } = useServices();
-  const fixRef = useRef(null);
+  const [fix, setFix] = useState(null);
 
   useEffect(() => {
-    let timeout;
-    let isMounted = true;
     async function updateFix() {
       const position = await location.getPosition();
-      if (position) fixRef.current = { position, receivedAtMs: Date.now() };
-      // Without any fix the permission is probably denied, and asking again would prompt again.
-      if (isMounted && fixRef.current)
-        timeout = setTimeout(updateFix, POLL_INTERVAL_MS);
+      if (position) setFix({ position, receivedAtMs: Date.now() });
     }
-    updateFix();
-    return () => {
-      isMounted = false;
-      clearTimeout(timeout);
-    };
-  }, [location]);
+    // Each fix schedules the next. After a denial nothing does, so the prompt is not repeated.
+    const timeout = setTimeout(updateFix, fix ? POLL_INTERVAL_MS : 0);
+    return () => clearTimeout(timeout);
+  }, [location, fix]);
 
-  return function getLatestPosition() {
-    const fix = fixRef.current;
-    return fix && Date.now() - fix.receivedAtMs <= MAX_FIX_AGE_MS
-      ? fix.position
-      : null;
+  return {
+    hasFix: Boolean(fix),
+    getLatestPosition: () =>
+      fix && Date.now() - fix.receivedAtMs <= MAX_FIX_AGE_MS
+        ? fix.position
+        : null,
   };
 }

@@ -1,5 +1,9 @@
+import { useContext } from "react";
 import { getDrawerStatusFromState } from "@react-navigation/drawer";
-import { StackActions } from "@react-navigation/native";
+import {
+  NavigationContainerRefContext,
+  StackActions,
+} from "@react-navigation/native";
 import { isOfficeMember } from "@townkeep/domain/permissions.js";
 
 import { useBadgeCounts } from "../hooks/useBadgeCounts";
@@ -19,7 +23,9 @@ export default function Menu({ state, navigation }) {
   const isWide = useIsWide();
   const { member } = useSession();
   const counts = useBadgeCounts();
-  const currentName = useCurrentRouteName();
+  // Unlike the drawer's own navigation, the container reaches the stack inside the drawer.
+  const container = useContext(NavigationContainerRefContext);
+  const currentName = useCurrentRouteName(container);
   const destinations = listDestinations(member);
   const current =
     destinations.find(({ name }) => name === currentName) ?? destinations[0];
@@ -28,14 +34,13 @@ export default function Menu({ state, navigation }) {
     navigation.closeDrawer();
     if (name === current.name) return;
     const target = tabLabel ? ["Tabs", { screen: name }] : [name];
-    if (!isWide) {
-      // On a phone, Back from any section leads to the tabs.
-      if (!current.tabLabel) navigation.dispatch(StackActions.popToTop());
-      navigation.navigate("Stack", { screen: target[0], params: target[1] });
-    } else if (current.isForm) {
-      navigation.dispatch(StackActions.replace(...target));
+    // On a phone, Back from any section leads to the tabs.
+    if (!isWide && !current.tabLabel)
+      container.dispatch(StackActions.popToTop());
+    if (isWide && current.isForm) {
+      container.dispatch(StackActions.replace(...target));
     } else {
-      navigation.navigate("Stack", { screen: target[0], params: target[1] });
+      container.navigate(...target);
     }
   }
 

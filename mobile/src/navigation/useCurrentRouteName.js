@@ -1,9 +1,7 @@
-import { useCallback, useContext, useSyncExternalStore } from "react";
-import { NavigationContainerRefContext } from "@react-navigation/native";
+import { useCallback, useSyncExternalStore } from "react";
 
 /** The name of the innermost focused screen. */
-export function useCurrentRouteName() {
-  const container = useContext(NavigationContainerRefContext);
+export function useCurrentRouteName(container) {
   const subscribe = useCallback(
     (listener) => container.addListener("state", listener),
     [container],

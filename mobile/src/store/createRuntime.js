@@ -54,7 +54,7 @@ export function createRuntime(services) {
         });
       }
     },
-    onPassEnd: () => queryClient.invalidateQueries(),
+    onItemsSent: () => queryClient.invalidateQueries(),
   });
 
   const memberData = {

@@ -68,3 +68,8 @@ export async function openApp(page, client, path = "") {
   );
   await page.goto(`/app/${path}`);
 }
+
+/** Waits on a field worker's Home until the device holds everything that it needs offline. */
+export function waitUntilReadyOffline(page) {
+  return getText(page, "Ready to work offline").waitFor();
+}

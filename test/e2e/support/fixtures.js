@@ -1,7 +1,12 @@
 import { test as baseTest, expect } from "@playwright/test";
 import { createWebAppRouter } from "@townkeep/server/src/routes/webApp.js";
 
-import { createAdmin, createStaffClient } from "../../support/factories.js";
+import {
+  createAdmin,
+  createStaffClient,
+  createWorkOrder,
+} from "../../support/factories.js";
+import { createTestClock } from "../../support/testClock.js";
 import { startTestServer } from "../../support/testServer.js";
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -13,20 +18,39 @@ const EXPECTED_CONSOLE_MESSAGE =
 /** Adds `server`, a new organization's `admin` and `worker`, and fails a test that logs an error. */
 export const test = baseTest.extend({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provide) => {
+      const clock = createTestClock();
       const server = await startTestServer({
+        clock,
         webApp: createWebAppRouter(process.env.E2E_APP_DIRECTORY),
       });
-      await provide(server);
+      await provide({ ...server, clock });
       await server.stop();
     },
     { scope: "worker" },
   ],
 
-  baseURL: ({ server }, provide) => provide(server.url),
+  async baseURL({ server }, provide) {
+    await provide(server.url);
+    // A test may have moved the shared server's clock.
+    server.clock.set(new Date().toISOString());
+  },
+
   admin: async ({ server }, provide) => provide(await createAdmin(server)),
   worker: async ({ server, admin }, provide) =>
     provide(await createStaffClient(server, admin)),
+
+  /** An open order assigned to `worker`. */
+  workOrder: async ({ admin, worker }, provide) =>
+    provide(await createWorkOrder(admin, { assignees: [worker] })),
+
+  /** A second device. */
+  async otherPage({ browser }, provide) {
+    const context = await browser.newContext();
+    await provide(await context.newPage());
+    await context.close();
+  },
 
   async page({ page }, provide) {
     const problems = [];

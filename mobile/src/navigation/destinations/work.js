@@ -16,7 +16,8 @@ import WorkOrdersScreen from "../../screens/work/WorkOrdersScreen";
 export const WORK_DESTINATIONS = [
   {
     name: "Home",
-    path: "",
+    // Not "", which would give /app: a URL outside the service worker's scope of /app/.
+    path: "home",
     title: "Home",
     component: HomeScreen,
     icon: "home",

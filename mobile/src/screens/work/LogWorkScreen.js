@@ -10,6 +10,7 @@ import FormScreen from "../../components/layout/FormScreen";
 import EquipmentPickerSheet from "../../components/records/EquipmentPickerSheet";
 import MemberPickerSheet from "../../components/records/MemberPickerSheet";
 import Banner from "../../components/ui/Banner";
+import IconCaption from "../../components/ui/IconCaption";
 import EntryDetailFields from "../../components/workLog/EntryDetailFields";
 import SpanField from "../../components/workLog/SpanField";
 import SpanWarnings from "../../components/workLog/SpanWarnings";
@@ -63,12 +64,13 @@ function CrewLogForm({ workOrder, onSaved, onDraftDiscarded }) {
   const crewChoices = useCrewChoices(workOrder);
   const equipmentChoices = useEquipmentChoices();
   const equipment = equipmentChoices.records;
-  const { form, draft, draftName, setTimedSpan, spanVersion } = useCrewLogForm({
-    workOrder,
-    members: crewChoices.records,
-    equipment,
-    onSaved,
-  });
+  const { form, draft, draftName, setTimedSpan, spanVersion, hasFix } =
+    useCrewLogForm({
+      workOrder,
+      members: crewChoices.records,
+      equipment,
+      onSaved,
+    });
   const { control } = form;
   const isTiming = timer?.workOrderId === workOrder.id;
 
@@ -129,6 +131,12 @@ function CrewLogForm({ workOrder, onSaved, onDraftDiscarded }) {
         form={form}
         overtimeMultiplier={organization.overtimeMultiplier}
       />
+      {hasFix && (
+        <IconCaption
+          icon="locate"
+          text="Your location is saved with this entry."
+        />
+      )}
     </FormScreen>
   );
 }

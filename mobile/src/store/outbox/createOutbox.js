@@ -23,24 +23,30 @@ export function createOutbox({
   api,
   clock,
   onAccepted,
-  onPassEnd,
+  onItemsSent,
 }) {
   const { photoStore, withLock, createId } = services;
-  const itemStore = createItemStore({ storage, withLock, createId, clock });
+  const itemStore = createItemStore({
+    storage,
+    withLock,
+    createId,
+    clock,
+    onSentElsewhere: onItemsSent,
+  });
   const senderOptions = {
     itemStore,
     api,
     photoStore,
     withLock,
     onAccepted,
-    onPassEnd,
+    onItemsSent,
   };
   const recordSender = createSender({
     ...senderOptions,
     lockName: "outboxRecords",
     findNextItem: findNextRecordItem,
-    onPassEnd() {
-      onPassEnd();
+    onItemsSent() {
+      onItemsSent();
       photoSender.flush();
     },
   });

@@ -21,6 +21,7 @@
  * @property {string | null} lastError
  */
 import { replaceEqualDeep } from "@tanstack/react-query";
+import differenceBy from "lodash/differenceBy";
 import sortBy from "lodash/sortBy";
 import { createStore } from "zustand";
 
@@ -37,7 +38,14 @@ export async function readAllItems(storage) {
   return (await readEntries(storage, OUTBOX_PREFIX)).map(([, item]) => item);
 }
 
-export function createItemStore({ storage, withLock, createId, clock }) {
+/** `onSentElsewhere` is called when another browser tab has removed items. */
+export function createItemStore({
+  storage,
+  withLock,
+  createId,
+  clock,
+  onSentElsewhere,
+}) {
   const store = createStore(() => ({ items: [] }));
   let currentOwner = null;
 
@@ -104,6 +112,8 @@ export function createItemStore({ storage, withLock, createId, clock }) {
         .filter((item) => !remove.includes(item))
         .map((item) => replace.find(({ id }) => id === item.id) ?? item);
       if (owner === currentOwner) {
+        if (differenceBy(store.getState().items, items, "id").length > 0)
+          onSentElsewhere();
         store.setState((state) => ({
           items: replaceEqualDeep(state.items, [...keptItems, ...addedItems]),
         }));

@@ -40,7 +40,7 @@ export function createSender({
   photoStore,
   withLock,
   onAccepted,
-  onPassEnd,
+  onItemsSent,
 }) {
   let failureCount = 0;
   let retryTimeout;
@@ -96,7 +96,7 @@ export function createSender({
         if (error.isNetworkError || error.status === 401) break;
       }
     }
-    if (attemptCount > failedIds.size) onPassEnd();
+    if (attemptCount > failedIds.size) onItemsSent();
     return failedIds.size > 0;
   }
 

@@ -1,0 +1,102 @@
+import { getLocalDate } from "@townkeep/domain/calendar.js";
+
+import {
+  createAsset,
+  createWorkOrder,
+  getWorkOrder,
+} from "../support/factories.js";
+import {
+  clickInDialog,
+  getButton,
+  getCheckbox,
+  getField,
+  getMenuItem,
+  getRadio,
+  getSummary,
+  getTitle,
+  openApp,
+  waitUntilReadyOffline,
+} from "./support/actions.js";
+import { expect, PHONE_VIEWPORT, test } from "./support/fixtures.js";
+
+const PARK_NAMES = ["Town Common", "Veterans Park", "Orchard Fields"];
+
+async function scheduleInspection(page, admin) {
+  await openApp(page, admin, "schedules/new");
+  await getField(page, "Title").fill("Playground inspection");
+  await getRadio(page, "Common space").click();
+  await getButton(page, "Choose assets").click();
+  for (const name of PARK_NAMES) await getCheckbox(page, name).click();
+  await clickInDialog(page, "Done");
+  for (const [index, text] of ["Swings", "Slide"].entries()) {
+    await getButton(page, "Add checklist item").click();
+    await getField(page, `Checklist item ${index + 1}`).fill(text);
+  }
+  await getButton(page, "Save").click();
+  await expect(
+    page.getByRole("button", { name: "Playground inspection" }),
+  ).toContainText(/Every month.*3 assets/);
+}
+
+test("a scheduled inspection is moved on the board, then ticked offline and completed by the notified worker", async ({
+  page,
+  otherPage: phone,
+  admin,
+  worker,
+}) => {
+  for (const name of PARK_NAMES)
+    await createAsset(admin, { name, type: "common_space" });
+  await scheduleInspection(page, admin);
+
+  await getMenuItem(page, "Week board").click();
+  const sundayCell = page.getByRole("group", { name: "Ana Field, Sunday" });
+  await page
+    .getByRole("button", { name: "#2 Playground" })
+    .dragTo(sundayCell, { steps: 40 });
+  await expect(sundayCell).toContainText("#2 Playground inspection");
+
+  await phone.setViewportSize(PHONE_VIEWPORT);
+  await openApp(phone, worker);
+  await waitUntilReadyOffline(phone);
+  await getButton(phone, "Notifications, 1 unread").click();
+  await phone.getByRole("button", { name: "Assigned to you" }).click();
+  await expect(getTitle(phone)).toHaveText("Work order #2");
+
+  await phone.context().setOffline(true);
+  await getCheckbox(phone, "Swings").click();
+  await getButton(phone, "Log work").click();
+  await getButton(phone, "Save").click();
+  await getButton(phone, "Complete").click();
+  await expect(phone.getByRole("dialog")).toContainText(
+    "1 checklist item is not ticked",
+  );
+  await clickInDialog(phone, "Complete anyway");
+  await expect(getSummary(phone)).toContainText(/Completed.*Pending sync/);
+  await phone.context().setOffline(false);
+
+  const [workOrder] = (await worker.get("/work-orders")).items;
+  await expect
+    .poll(() => getWorkOrder(admin, workOrder))
+    .toMatchObject({
+      status: "completed",
+      checklist: [{ doneBy: worker.member.id }, { done: false }],
+    });
+});
+
+test("the board reassigns by keyboard alone", async ({
+  page,
+  server,
+  admin,
+  worker,
+}) => {
+  const dueDate = getLocalDate(server.clock.now(), admin.organization.timeZone);
+  const workOrder = await createWorkOrder(admin, { dueDate });
+  await openApp(page, admin, "board");
+  await page.getByRole("button", { name: "#1 Patch pothole" }).press("Enter");
+  await getCheckbox(page, worker.member.name).press("Space");
+  await getButton(page, "Save").press("Enter");
+
+  await expect
+    .poll(async () => (await getWorkOrder(admin, workOrder)).assigneeIds)
+    .toEqual([worker.member.id]);
+});
