@@ -1,3 +1,5 @@
+import { getBoundsAround } from "@townkeep/domain/geo.js";
+
 import { selectPage } from "../db/pagination.js";
 import {
   allocateSeq,
@@ -28,6 +30,9 @@ const SELECT_ISSUE = `
          pairing_id AS pairingId, (SELECT name FROM pairings WHERE id = r.pairing_id) AS pairingName,
          updated_at AS updatedAt
   FROM issues r`;
+
+// Some systems put every report that they cannot locate on one point, so thousands can be "nearby".
+const MAX_NEARBY_CANDIDATES = 500;
 
 const SEARCHED_FIELDS = ["category", "text", "address", "externalId"];
 
@@ -103,10 +108,14 @@ export function listAllLinkedIssues(db, orgId, workOrderId) {
 }
 
 export function listNearbyNewIssues(db, orgId, position, radiusMeters) {
+  const bounds = getBoundsAround(position, radiusMeters);
+  const candidates = `
+    SELECT seq FROM issues WHERE org_id = @orgId AND state = 'new' AND ${buildBoundsCondition(bounds)}
+    ORDER BY abs(lat - @lat) + abs(lng - @lng) LIMIT ${MAX_NEARBY_CANDIDATES}`;
   const query = {
     select: SELECT_ISSUE,
-    conditions: ["org_id = @orgId", "state = 'new'"],
-    params: { orgId },
+    conditions: [`seq IN (${candidates})`],
+    params: { orgId, lat: position.lat, lng: position.lng },
   };
   return selectNearby(db, query, position, radiusMeters).map(mapIssue);
 }

@@ -11,7 +11,6 @@ import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
 import InsetPanel from "../ui/InsetPanel";
 import Row from "../ui/Row";
-import Sheet from "../ui/Sheet";
 import Stack from "../ui/Stack";
 import Typography from "../ui/Typography";
 
@@ -28,7 +27,7 @@ export function CopyableValue({ label, value }) {
         </Stack>
         <IconButton
           icon={isCopied ? "checkmark" : "copy-outline"}
-          label={isCopied ? "Copied" : "Copy"}
+          label={`${isCopied ? "Copied" : "Copy"} ${label}`}
           variant="outlined"
           onPress={copy.run}
         />
@@ -45,7 +44,10 @@ export function NewPairingSheet({ onClose }) {
     schema: createPairingSchema,
     defaultValues: { name: "" },
     save: api.createPairing,
-    onSaved: setPairing,
+    onSaved(createdPairing) {
+      form.reset();
+      setPairing(createdPairing);
+    },
   });
 
   if (!pairing) {
@@ -67,8 +69,10 @@ export function NewPairingSheet({ onClose }) {
       </FormSheet>
     );
   }
+  // The same component as above, because iOS cannot present one modal while another closes.
   return (
-    <Sheet
+    <FormSheet
+      form={form}
       title={pairing.name}
       icon="link"
       onClose={onClose}
@@ -80,6 +84,6 @@ export function NewPairingSheet({ onClose }) {
       />
       <CopyableValue label="Open311 endpoint" value={pairing.endpoint} />
       <CopyableValue label="API key" value={pairing.apiKey} />
-    </Sheet>
+    </FormSheet>
   );
 }

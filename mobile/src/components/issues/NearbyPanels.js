@@ -12,6 +12,7 @@ import InsetPanel from "../ui/InsetPanel";
 import ListRow from "../ui/ListRow";
 import Panel from "../ui/Panel";
 import Typography from "../ui/Typography";
+import { getIssueText } from "./IssueCard";
 
 export function NearbyWorkOrdersPanel({ workOrders, onMarkDuplicate }) {
   const openWorkOrder = useOpenRecord("WorkOrderDetail");
@@ -59,10 +60,11 @@ export function NearbyIssuesPanel({ issues, selectedIds, onChange }) {
       {issues.map((issue) => (
         <CheckboxRow
           key={issue.id}
-          title={truncate(issue.text, { length: 140 })}
+          title={truncate(getIssueText(issue), { length: 140 })}
           subtitle={joinFacts(
             `${issue.distanceMeters} m away`,
             formatAge(issue.submittedAt),
+            issue.address,
           )}
           isChecked={selectedIds.includes(issue.id)}
           onChange={() => onChange(xor(selectedIds, [issue.id]))}

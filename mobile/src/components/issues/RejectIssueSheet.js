@@ -2,6 +2,7 @@ import { formatCount } from "@townkeep/domain/format.js";
 import { rejectIssueSchema } from "@townkeep/domain/schemas/issues.js";
 
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSession } from "../../hooks/useSession";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";
 import Chip from "../ui/Chip";
@@ -14,6 +15,7 @@ const COMMON_REASONS = [
 ];
 
 export default function RejectIssueSheet({ issueCount, onReject, onClose }) {
+  const { organization } = useSession();
   const form = useSchemaForm({
     schema: rejectIssueSchema,
     defaultValues: { reason: "" },
@@ -33,7 +35,11 @@ export default function RejectIssueSheet({ issueCount, onReject, onClose }) {
         name="reason"
         label="Reason"
         kind="multiline"
-        hint="Residents see this reason."
+        hint={
+          organization.notifyReporters
+            ? "Residents see this reason. Those who left an e-mail address are sent it at once."
+            : "Residents see this reason."
+        }
       />
       <ChipRow>
         {COMMON_REASONS.map((reason) => (

@@ -42,8 +42,13 @@ const COLUMNS = [
     width: 34,
     render: (issue) => <IssueThumbnail issue={issue} size={34} />,
   },
-  { title: "Report", flex: 3, isPrimary: true, render: getIssueText },
-  { title: "Category", isOptional: true, render: getIssueCategoryLabel },
+  { title: "Report", flex: 2.5, isPrimary: true, render: getIssueText },
+  {
+    title: "Category",
+    flex: 1.25,
+    isOptional: true,
+    render: getIssueCategoryLabel,
+  },
   { title: "Location", flex: 1.5, render: getIssueLocation },
   { title: "Age", width: 104, render: (issue) => <IssueAge issue={issue} /> },
   {
@@ -52,6 +57,12 @@ const COLUMNS = [
     render: ({ state }) => <IssueStateTag state={state} />,
   },
 ];
+
+function getEmptyTitle(state) {
+  return ["new", "all"].includes(state)
+    ? "No resident reports"
+    : `No ${state} reports`;
+}
 
 export default function InboxScreen({ navigation, route }) {
   const params = route.params ?? {};
@@ -104,7 +115,7 @@ export default function InboxScreen({ navigation, route }) {
       isFiltered={Boolean(q)}
       onClearFilters={() => navigation.setParams({ q: undefined })}
       icon="file-tray-outline"
-      title="No resident reports"
+      title={getEmptyTitle(state)}
       message="Reports arrive from paired apps, from your crews, and from calls that you take."
       addAction={addAction}
       importAction={importAction}
