@@ -4,6 +4,14 @@ import { onForeground } from "../shared/onForeground";
 
 const UPDATE_CHECK_INTERVAL_MS = 15 * 60_000;
 
+// Browsers check only when a page loads, and this page can stay open for days.
+function checkForUpdate() {
+  navigator.serviceWorker
+    ?.getRegistration()
+    .then((registration) => registration?.update())
+    .catch(noop);
+}
+
 export const appLifecycle = {
   onForeground,
 
@@ -18,8 +26,6 @@ export const appLifecycle = {
    * open page may still need the previous release's script chunks.
    */
   onUpdateReady(listener) {
-    let interval;
-
     function announce(worker) {
       listener(function applyUpdate() {
         if (worker.state !== "installed") window.location.reload();
@@ -45,10 +51,6 @@ export const appLifecycle = {
       announceIfWaiting();
       watchInstallation();
       registration.addEventListener("updatefound", watchInstallation);
-      interval = setInterval(
-        () => registration.update().catch(noop),
-        UPDATE_CHECK_INTERVAL_MS,
-      );
     }
 
     // Registration fails offline and is absent in some private windows; the app runs without it.
@@ -56,6 +58,11 @@ export const appLifecycle = {
       ?.register("/app/service-worker.js")
       .then(watchRegistration)
       .catch(noop);
-    return () => clearInterval(interval);
+    const interval = setInterval(checkForUpdate, UPDATE_CHECK_INTERVAL_MS);
+    const removeForegroundListener = onForeground(checkForUpdate);
+    return () => {
+      clearInterval(interval);
+      removeForegroundListener();
+    };
   },
 };
