@@ -2,7 +2,7 @@ import { createFieldError } from "@townkeep/domain/errors.js";
 import { DEFAULT_PAGE_SIZE } from "@townkeep/domain/limits.js";
 import { z } from "zod/v3";
 
-import { getStatement } from "./statements.js";
+import { selectRows } from "./statements.js";
 
 // better-sqlite3 binds a number as REAL and a BigInt as INTEGER, which a rowid seek needs.
 const cursorSchema = z.array(
@@ -13,7 +13,7 @@ function encodeCursor(keyValues) {
   return Buffer.from(JSON.stringify(keyValues)).toString("base64url");
 }
 
-function decodeCursor(cursor, keyCount) {
+export function decodeCursor(cursor, keyCount) {
   try {
     return cursorSchema
       .length(keyCount)
@@ -60,7 +60,7 @@ export function selectPage(
 
   // The unary plus stops SQLite from planning the statement again for each bound limit.
   const sql = `${select} WHERE ${clauses.join(" AND ")} ORDER BY ${ordering.join(", ")} LIMIT +?`;
-  const rows = getStatement(db, sql).all(params, ...keyValues, pageSize + 1);
+  const rows = selectRows(db, sql, params, ...keyValues, pageSize + 1);
 
   const pageRows = rows.slice(0, pageSize);
   const nextCursor =

@@ -10,6 +10,7 @@ const SEQ_RANGE_SIZE = 2 ** 32;
 // The underscores keep a tag apart from every word that a user can type. It is as long as the
 // longest indexed prefix, so that all tags share one entry in each prefix index.
 const TAG_PREFIX = "_filter_tag_";
+const MAX_SORTED_MATCHES = 1000;
 
 function extractWords(text) {
   return (
@@ -72,4 +73,10 @@ export function buildMatchCondition(tableName) {
 /** A subquery for `seq IN (…)`, with the parameters of buildMatchCondition. */
 export function buildMatchSubquery(tableName) {
   return `SELECT rowid FROM ${tableName}_search WHERE ${buildMatchCondition(tableName)}`;
+}
+
+/** Whether it is cheaper to read and sort every match than to look for them along another index. */
+export function hasFewMatches(db, tableName, params) {
+  const sql = `${buildMatchSubquery(tableName)} LIMIT 1 OFFSET ${MAX_SORTED_MATCHES}`;
+  return !getStatement(db, sql).get(params);
 }

@@ -9,6 +9,8 @@ const MAX_CELLS_PER_AXIS = 20;
 // A quarter of a 256-pixel map tile.
 const CELL_DEGREES_AT_ZOOM_0 = 90;
 const MAX_ZOOM = 22;
+// Row and column in one integer, which SQLite sorts faster than a pair.
+const CELL_NUMBER = `(CAST((lat + 90) / @cellDegrees AS INTEGER) << 32) + CAST((lng + 180) / @cellDegrees AS INTEGER)`;
 
 /** Takes the parameters `west`, `south`, `east` and `north`. */
 export function buildBoundsCondition({ west, east }) {
@@ -44,7 +46,7 @@ export function selectClusters(
        SELECT avg(lat) AS lat, avg(lng) AS lng, count(*) AS count, min(r.seq) AS seq,
               min(lng) AS west, min(lat) AS south, max(lng) AS east, max(lat) AS north
        FROM ${from} WHERE ${conditions.filter(Boolean).join(" AND ")}
-       GROUP BY CAST((lat + 90) / @cellDegrees AS INTEGER), CAST((lng + 180) / @cellDegrees AS INTEGER)
+       GROUP BY ${CELL_NUMBER}
      ) c LEFT JOIN ${tableName} single ON c.count = 1 AND single.seq = c.seq`,
   ).all({ ...params, cellDegrees: getCellDegrees(bbox, zoom) });
 

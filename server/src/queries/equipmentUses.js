@@ -47,7 +47,8 @@ export function listEquipmentUses(
       conditions: [
         "u.org_id = @orgId",
         workOrderId && "u.work_order_id = @workOrderId",
-        equipmentId && "u.equipment_id = @equipmentId",
+        // With both, the unary plus keeps SQLite on the order's few uses, not the item's many.
+        equipmentId && `${workOrderId ? "+" : ""}u.equipment_id = @equipmentId`,
       ],
       params: { orgId, workOrderId, equipmentId },
       sortKeys: { start: "u.start_at", id: "u.id" },

@@ -1,23 +1,18 @@
-/**
- * Translates the work order filters to SQL. The conditions alone decide which rows match; the
- * access path only chooses the index that reaches them soonest.
- */
+/** Translates the work order filters to SQL, for lists and maps alike. */
 import {
   getDayStart,
   getLocalDate,
   getNextDayStart,
 } from "@townkeep/domain/calendar.js";
 import { UNFINISHED_STATUSES } from "@townkeep/domain/lifecycle.js";
+import uniq from "lodash/uniq.js";
 
-import {
-  buildMatchCondition,
-  buildMatchExpression,
-  buildMatchSubquery,
-  getSeqRange,
-} from "../db/searchIndex.js";
+import { decodeCursor } from "../db/pagination.js";
+import { buildMatchExpression, getSeqRange } from "../db/searchIndex.js";
 import { buildBoundsCondition } from "../db/spatial.js";
 import { getStatement } from "../db/statements.js";
 import { findOrganization } from "./organizations.js";
+import { chooseAccessPath } from "./workOrderAccessPaths.js";
 
 /** The filter values under which the search index lists an order. */
 export function getSearchTags(workOrder) {
@@ -38,11 +33,13 @@ function impliesUnfinished(query) {
   return query.overdue || query.unassigned || query.undated;
 }
 
-function isLimitedToUnfinished(query) {
-  return (
-    impliesUnfinished(query) ||
-    query.status?.every((status) => UNFINISHED_STATUSES.includes(status))
-  );
+function describeStatuses(query) {
+  const isUnfinishedStatus = (status) => UNFINISHED_STATUSES.includes(status);
+  return {
+    isUnfinishedOnly:
+      impliesUnfinished(query) || query.status?.every(isUnfinishedStatus),
+    isFinishedOnly: query.status && !query.status.some(isUnfinishedStatus),
+  };
 }
 
 function getTagGroups(query) {
@@ -58,13 +55,13 @@ function getTagGroups(query) {
   ];
   const statuses =
     query.status ?? (impliesUnfinished(query) && UNFINISHED_STATUSES);
-  return [statuses, ...singleTags.filter(Boolean).map((tag) => [tag])];
+  return [statuses, ...uniq(singleTags.filter(Boolean)).map((tag) => [tag])];
 }
 
 function getConditions(query) {
   return [
     "r.org_id = @orgId",
-    isLimitedToUnfinished(query) && "r.finished_at IS NULL",
+    query.isUnfinishedOnly && "r.finished_at IS NULL",
     query.status && "r.status IN (SELECT value FROM json_each(@statusesJson))",
     query.category && "r.category = @category",
     query.assetId && "r.asset_id = @assetId",
@@ -99,84 +96,49 @@ function getDateParams(db, orgId, query) {
   return { today, createdFrom, createdBefore, ...seqRange };
 }
 
-function chooseSecondaryIndex(query) {
-  if (query.assetId && (query.bbox || query.sort === "priority"))
-    return "work_orders_by_asset";
-  if (query.bbox)
-    return isLimitedToUnfinished(query)
-      ? "unfinished_orders_by_position"
-      : "work_orders_by_position";
-  if (query.dueFrom && query.dueTo) return "work_orders_by_due_date";
-  return null;
+function getParams(db, orgId, query) {
+  const params = {
+    ...query,
+    ...query.bbox,
+    ...getSeqRange(db, orgId),
+    ...getDateParams(db, orgId, query),
+    orgId,
+    match: buildMatchExpression(query.q, getTagGroups(query)),
+    statusesJson: JSON.stringify(query.status),
+  };
+  // SQLite seeks to only one upper bound, so this one has to be as tight as the cursor's.
+  if (query.cursor && query.sort !== "priority") {
+    const [cursorSeq] = decodeCursor(query.cursor, 1);
+    params.maxSeq = Math.min(params.maxSeq, Number(cursorSeq));
+  }
+  return params;
 }
 
-function chooseAccessPath(query, match) {
-  const isByPriority = query.sort === "priority";
-  const textCondition =
-    query.q && `+r.seq IN (${buildMatchSubquery("work_orders")})`;
-  const sortKeys = isByPriority
-    ? { priorityKey: "r.priority_key", seq: "r.seq" }
-    : { seq: "r.seq" };
-
-  const indexName = chooseSecondaryIndex(query);
-  if (indexName)
-    return {
-      from: `work_orders r INDEXED BY ${indexName}`,
-      sortKeys,
-      conditions: [textCondition],
-    };
-
-  if (isByPriority && query.assigneeId) {
-    return {
-      from: "work_order_assignees a CROSS JOIN work_orders r ON r.seq = a.work_order_seq",
-      sortKeys: { priorityKey: "a.priority_key", seq: "a.work_order_seq" },
-      conditions: [
-        "a.member_id = @assigneeId",
-        isLimitedToUnfinished(query) && "a.priority_key < '1'",
-        textCondition,
-      ],
-    };
-  }
-  if (isByPriority) {
-    return {
-      from: "work_orders r INDEXED BY work_orders_by_priority",
-      sortKeys,
-      conditions: [
-        isLimitedToUnfinished(query) && "r.priority_key < '1'",
-        textCondition,
-      ],
-    };
-  }
-  if (match) {
-    return {
-      from: "work_orders_search CROSS JOIN work_orders r ON r.seq = work_orders_search.rowid",
-      sortKeys: { seq: "work_orders_search.rowid" },
-      conditions: [buildMatchCondition("work_orders")],
-    };
-  }
+function getOrdering(query, { seqColumn, priorityColumn }) {
+  if (query.sort !== "priority")
+    return { sortKeys: { seq: seqColumn }, descending: true, conditions: [] };
   return {
-    from: "work_orders r NOT INDEXED",
-    sortKeys,
-    conditions: ["r.seq BETWEEN @minSeq AND @maxSeq"],
+    sortKeys: { priorityKey: priorityColumn, seq: seqColumn },
+    descending: false,
+    // The key starts with 1 for a finished order, so these bounds skip the other part of an index.
+    conditions: [
+      query.isUnfinishedOnly && `${priorityColumn} < '1'`,
+      query.isFinishedOnly && `${priorityColumn} > '1'`,
+    ],
   };
 }
 
 /** Returns `{ from, conditions, params, sortKeys, descending }`, with work_orders aliased as `r`. */
-export function buildWorkOrderFilter(db, orgId, query) {
-  const match = buildMatchExpression(query.q, getTagGroups(query));
-  const accessPath = chooseAccessPath(query, match);
+export function buildWorkOrderFilter(db, orgId, filters) {
+  const query = { ...filters, ...describeStatuses(filters) };
+  const params = getParams(db, orgId, query);
+  const path = chooseAccessPath(db, query, params);
+  const { sortKeys, descending, conditions } = getOrdering(query, path);
   return {
-    ...accessPath,
-    descending: query.sort !== "priority",
-    conditions: [...accessPath.conditions, ...getConditions(query)],
-    params: {
-      ...query,
-      ...query.bbox,
-      ...getSeqRange(db, orgId),
-      ...getDateParams(db, orgId, query),
-      orgId,
-      match,
-      statusesJson: JSON.stringify(query.status),
-    },
+    from: path.from,
+    conditions: [path.condition, ...conditions, ...getConditions(query)],
+    params,
+    sortKeys,
+    descending,
   };
 }

@@ -5,6 +5,7 @@ import {
   createRowMapper,
   getStatement,
   insertRow,
+  selectRows,
   updateRow,
 } from "../db/statements.js";
 import { buildWorkOrderFilter, getSearchTags } from "./workOrderFilter.js";
@@ -39,17 +40,21 @@ export function findWorkOrder(db, orgId, id) {
 
 /** `query.now` dates the `overdue` filter. */
 export function listWorkOrders(db, orgId, query) {
-  const { from, sortKeys, descending, conditions, params } =
-    buildWorkOrderFilter(db, orgId, query);
-  const sortColumn = sortKeys.priorityKey
-    ? `, ${sortKeys.priorityKey} AS priorityKey`
-    : "";
-  const select = `SELECT ${WORK_ORDER_COLUMNS} ${sortColumn} FROM ${from}`;
-  return selectPage(
+  const filter = buildWorkOrderFilter(db, orgId, query);
+  // The keys come first, so that a filter that needs sorting sorts index entries, not whole rows.
+  const keyColumns = Object.entries(filter.sortKeys).map(
+    ([field, expression]) => `${expression} AS ${field}`,
+  );
+  const select = `SELECT ${keyColumns.join(", ")} FROM ${filter.from}`;
+  const { items: keys, nextCursor } = selectPage(
     db,
-    { select, conditions, params, sortKeys, descending, mapRow: mapWorkOrder },
+    { ...filter, select },
     query,
   );
+
+  const sql = `SELECT ${WORK_ORDER_COLUMNS} FROM json_each(?) keys CROSS JOIN work_orders r ON r.seq = keys.value ORDER BY keys.rowid`;
+  const rows = selectRows(db, sql, JSON.stringify(keys.map(({ seq }) => seq)));
+  return { items: rows.map(mapWorkOrder), nextCursor };
 }
 
 export function listWorkOrderClusters(db, orgId, query) {

@@ -32,23 +32,28 @@ CREATE TABLE work_orders (
   UNIQUE (org_id, number)
 ) STRICT;
 
-CREATE INDEX work_orders_by_priority ON work_orders (org_id, priority_key);
-CREATE INDEX work_orders_by_position ON work_orders (org_id, lat, lng);
-CREATE INDEX work_orders_by_due_date ON work_orders (org_id, due_date) WHERE due_date IS NOT NULL;
+-- Trailing columns let an index apply the usual filters without reading the rows.
+CREATE INDEX work_orders_by_priority
+  ON work_orders (org_id, priority_key, seq, status, category, due_date, invoice_id);
+CREATE INDEX work_orders_by_position ON work_orders (org_id, lat, lng, status, category);
+CREATE INDEX work_orders_by_due_date ON work_orders (org_id, due_date, priority_key, status)
+  WHERE due_date IS NOT NULL;
 CREATE INDEX work_orders_by_asset ON work_orders (asset_id) WHERE asset_id IS NOT NULL;
-CREATE INDEX work_orders_by_schedule ON work_orders (schedule_id) WHERE schedule_id IS NOT NULL;
 CREATE INDEX work_orders_by_invoice ON work_orders (invoice_id) WHERE invoice_id IS NOT NULL;
-CREATE INDEX unfinished_orders_by_position ON work_orders (org_id, lat, lng, status, finished_at)
-  WHERE finished_at IS NULL;
+CREATE INDEX unfinished_orders_by_position
+  ON work_orders (org_id, lat, lng, status, category, due_date, finished_at) WHERE finished_at IS NULL;
 CREATE INDEX unfinished_orders_by_due_date ON work_orders (org_id, due_date, finished_at)
   WHERE finished_at IS NULL;
-CREATE INDEX unassigned_orders ON work_orders (org_id, finished_at, assignee_ids_json)
+CREATE INDEX unassigned_orders ON work_orders (org_id, priority_key, seq, finished_at, assignee_ids_json)
   WHERE finished_at IS NULL AND assignee_ids_json = '[]';
 
 CREATE VIRTUAL TABLE work_orders_search USING fts5 (
   terms, content = '', contentless_delete = 1, detail = none,
   tokenize = "ascii tokenchars '_'", prefix = '1 2 3 4 5 6 7 8 9 10 11 12'
 );
+
+-- FTS5 seeks to a page and then steps through it, so small pages make cursors and combined filters fast.
+INSERT INTO work_orders_search (work_orders_search, rank) VALUES ('pgsz', 500);
 
 -- The next three tables are derived from work_orders by the triggers below.
 

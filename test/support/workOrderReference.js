@@ -1,0 +1,68 @@
+/** What the work order list must answer, worked out in plain JavaScript over all the orders. */
+import { getLocalDate } from "@townkeep/domain/calendar.js";
+import { isOverdue, isUnfinished } from "@townkeep/domain/lifecycle.js";
+import orderBy from "lodash/orderBy.js";
+
+const PRIORITY_RANKS = { urgent: 0, high: 1, normal: 2, low: 3 };
+
+function isWithinBox({ lat, lng }, bbox) {
+  const [west, south, east, north] = bbox.split(",").map(Number);
+  return lat >= south && lat <= north && lng >= west && lng <= east;
+}
+
+// Only for texts in ASCII; accents and other scripts have tests of their own.
+function hasWordPrefixes({ number, title, description, address }, text) {
+  const words = [number, title, description, address]
+    .join(" ")
+    .toLowerCase()
+    .split(/\W+/);
+  return text
+    .split(" ")
+    .every((prefix) => words.some((word) => word.startsWith(prefix)));
+}
+
+const PREDICATES = {
+  status: (order, statuses) => statuses.split(",").includes(order.status),
+  category: (order, category) => order.category === category,
+  assigneeId: (order, id) => order.assigneeIds.includes(id),
+  assetId: (order, id) => order.assetId === id,
+  scheduleId: (order, id) => order.scheduleId === id,
+  from: (order, date, { timeZone }) =>
+    getLocalDate(order.createdAt, timeZone) >= date,
+  to: (order, date, { timeZone }) =>
+    getLocalDate(order.createdAt, timeZone) <= date,
+  dueFrom: (order, date) => order.dueDate !== null && order.dueDate >= date,
+  dueTo: (order, date) => order.dueDate !== null && order.dueDate <= date,
+  overdue: (order, value, { today }) => isOverdue(order, today),
+  unassigned: (order) => isUnfinished(order) && order.assigneeIds.length === 0,
+  undated: (order) => isUnfinished(order) && order.dueDate === null,
+  uninvoiced: (order) => order.invoiceId === null,
+  bbox: isWithinBox,
+  q: hasWordPrefixes,
+};
+
+/** `calendar` is `{ today, timeZone }`. */
+export function selectExpectedOrders(orders, { sort, ...filters }, calendar) {
+  const matches = orders.filter((order) =>
+    Object.entries(filters).every(([name, value]) =>
+      PREDICATES[name](order, value, calendar),
+    ),
+  );
+  if (sort !== "priority") return orderBy(matches, "number", "desc");
+  return orderBy(matches, [
+    (order) => !isUnfinished(order),
+    (order) => PRIORITY_RANKS[order.priority],
+    (order) => order.dueDate ?? "9999-12-31",
+    "number",
+  ]);
+}
+
+/** Follows `nextCursor` to the last page. */
+export async function fetchAllItems(client, path, query) {
+  const { items, nextCursor } = await client.get(path, query);
+  if (nextCursor === null) return items;
+  return [
+    ...items,
+    ...(await fetchAllItems(client, path, { ...query, cursor: nextCursor })),
+  ];
+}
