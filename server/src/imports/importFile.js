@@ -12,7 +12,7 @@ import { readSheets } from "./formats/readSheets.js";
 import { mapColumns } from "./mapColumns.js";
 import { createRowPlanner } from "./planRows.js";
 import { writeProgress } from "./progress.js";
-import { readRows } from "./readRows.js";
+import { createRowReader } from "./rowReader.js";
 import { RECORD_KINDS } from "./recordKinds.js";
 import { formatSkippedRows } from "./skippedRows.js";
 import { createSummary } from "./summary.js";
@@ -57,15 +57,16 @@ function assertRequiredColumns(mapping, { kind, defaults }) {
 function applyRows(
   context,
   { actor, options, progress },
-  { rows, defaults, warnings },
+  { rowReader, warnings },
 ) {
   const { kind, dryRun } = options;
   const { createRecord, patchRecord, searchTableName } = RECORD_KINDS[kind];
 
   const transaction = context.db.transaction(() => {
-    const planRow = createRowPlanner(context, actor, { kind, rows, defaults });
+    const planRow = createRowPlanner(context, actor, { kind, rowReader });
     const summary = createSummary(options, warnings);
-    rows.forEach((row, index) => {
+    let processedCount = 0;
+    rowReader.forEachRow((row) => {
       const plan = planRow(row);
       summary.addRow(row, plan);
       if (dryRun) return;
@@ -73,9 +74,10 @@ function applyRows(
       if (plan.outcome === "created") createRecord(context, actor, plan.input);
       if (plan.outcome === "updated")
         patchRecord(context, actor, plan.stored.id, plan.changes);
+      processedCount += 1;
       writeProgress(progress, {
-        processedCount: index + 1,
-        totalCount: rows.length,
+        processedCount,
+        totalCount: rowReader.rowCount,
       });
     });
 
@@ -96,7 +98,7 @@ function importTable(db, input, { table, mapping, warnings }) {
   assertRequiredColumns(mapping, options);
 
   const area = findMapArea(db, actor.orgId);
-  const { rows, defaults, systemName } = readRows(table, {
+  const rowReader = createRowReader(table, {
     mapping,
     options,
     now,
@@ -104,7 +106,7 @@ function importTable(db, input, { table, mapping, warnings }) {
     timeZone: findOrganization(db, actor.orgId).timeZone,
     townCenter: area && getBoundsCenter(area),
   });
-  if (rows.length === 0)
+  if (rowReader.rowCount === 0)
     warnings.add("The file has no rows below its headings.");
   if (table.sheetNames.length > 1 && !options.sheet)
     warnings.add(
@@ -112,13 +114,12 @@ function importTable(db, input, { table, mapping, warnings }) {
     );
 
   const result = applyRows({ db, clock: { now: () => now } }, input, {
-    rows,
-    defaults,
+    rowReader,
     warnings,
   });
   return {
     ...result,
-    coordinateSystem: systemName ?? null,
+    coordinateSystem: rowReader.systemName ?? null,
     warnings: warnings.listMessages(),
     skippedRowsCsv: options.includeSkippedRows
       ? formatSkippedRows(table, result.problems)

@@ -31,16 +31,19 @@ function getFingerprint(record, fieldNames) {
   return hash("sha256", JSON.stringify(entries), "base64");
 }
 
-/** Maps the fingerprint of each of `keylessRows` to the number of stored records with its values. */
-function countStoredMatches(keylessRows, listPage) {
+/** Maps the fingerprint of each row without a key to the number of stored records with its values. */
+function countStoredMatches(rowReader, keyField, listPage) {
   const matchCounts = new Map();
+  if (!rowReader.hasKeylessRows || listPage({ limit: 1 }).items.length === 0)
+    return matchCounts;
+
   const fieldSets = new Map();
-  for (const { values } of keylessRows) {
+  rowReader.forEachRow(({ values }) => {
+    if (!values || values[keyField]) return;
     const fieldNames = Object.keys(values);
     fieldSets.set(fieldNames.join(), fieldNames);
     matchCounts.set(getFingerprint(values, fieldNames), 0);
-  }
-  if (matchCounts.size === 0) return matchCounts;
+  });
 
   let cursor;
   do {
@@ -58,20 +61,20 @@ function countStoredMatches(keylessRows, listPage) {
 }
 
 /**
- * Returns `planRow(row)`, which must be called once for each of `rows`, in order. A plan has an
+ * Returns `planRow(row)`, which must be called once for each row, in order. A plan has an
  * `outcome` and with it: "created" `input`; "updated" `stored` and `changes`; "unchanged" `stored`
  * if the row has a key; "skipped" `problem`.
  */
-export function createRowPlanner(context, actor, { kind, rows, defaults }) {
+export function createRowPlanner(context, actor, { kind, rowReader }) {
   const { db } = context;
+  const { defaults } = rowReader;
   const recordKind = RECORD_KINDS[kind];
   const fields = IMPORT_FIELDS[kind];
   const keyField = IMPORT_KEY_FIELDS[kind];
   const firstRowByKey = new Map();
   const firstRowByFingerprint = new Map();
-  const matchCounts = countStoredMatches(
-    rows.filter(({ values }) => values && !values[keyField]),
-    (page) => recordKind.listPage(db, actor.orgId, page),
+  const matchCounts = countStoredMatches(rowReader, keyField, (page) =>
+    recordKind.listPage(db, actor.orgId, page),
   );
 
   function planCreate(input) {

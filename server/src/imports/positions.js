@@ -16,7 +16,7 @@ const WGS84 = {
   toDegrees: (point) => point,
   covers: () => true,
 };
-const SAMPLE_SIZE = 200;
+
 // About a centimeter.
 const CONVERTED_DECIMAL_PLACES = 7;
 const MIN_INHABITED_LATITUDE = -56;
@@ -42,12 +42,7 @@ function holdsForMost(points, predicate) {
 }
 
 function listSamplePoints(rows, format) {
-  const locatedRows = rows.filter(
-    ({ lat, position }) => lat !== undefined || position !== undefined,
-  );
-  const step = Math.ceil(locatedRows.length / SAMPLE_SIZE);
-  return locatedRows
-    .filter((cells, index) => index % step === 0)
+  return rows
     .map((cells) => attempt(parsePoint, cells, format))
     .filter((point) => Array.isArray(point) && !isOrigin(point));
 }
@@ -108,7 +103,7 @@ function createSwapError({ lat, lng, position }) {
 
 /**
  * Returns `{ systemName, readPosition }`. `readPosition(cells)` returns `{ lat, lng }`, or
- * undefined for a row without a position. `rows` are the cells of every row, by field.
+ * undefined for a row without a position. `rows` are the cells of some rows, by field.
  */
 export function createPositionReader(
   rows,

@@ -10,9 +10,7 @@ const FAR_MOVE_METERS = 200;
 /** Evenly spaced through the file, when there are too many to send. */
 function sampleMapPoints(positions) {
   const step = Math.ceil(positions.length / MAX_MAP_POINTS);
-  return positions
-    .filter((position, index) => index % step === 0)
-    .map(({ lat, lng }) => ({ lat, lng }));
+  return positions.filter((position, index) => index % step === 0);
 }
 
 function movesFar({ stored }, values) {
@@ -31,13 +29,15 @@ export function createSummary({ kind, dryRun }, warnings) {
   const positions = [];
 
   return {
-    addRow({ rowNumber, values }, plan) {
+    addRow({ rowNumber, values, warnings: rowWarnings }, plan) {
       counts[plan.outcome] += 1;
       if (plan.outcome === "skipped") {
         problems.push({ row: rowNumber, message: plan.problem });
         return;
       }
-      if (dryRun && hasPosition(values)) positions.push(values);
+      if (dryRun && hasPosition(values))
+        positions.push({ lat: values.lat, lng: values.lng });
+      for (const message of rowWarnings) warnings.addForRow(rowNumber, message);
       if (movesFar(plan, values)) {
         warnings.addForRow(
           rowNumber,

@@ -7,6 +7,8 @@ import {
 } from "@townkeep/domain/importFields.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import isString from "lodash/isString.js";
+import pick from "lodash/pick.js";
+import pickBy from "lodash/pickBy.js";
 
 import {
   cleanCell,
@@ -30,13 +32,21 @@ const RATE_UNITS =
 const CLOSED_STATUS =
   /^(closed|resolved|completed?$|fixed|done$|cancell?ed|converted|duplicate|rejected)/;
 const TEXT_TYPES = [undefined, "identifier"];
+const SURVEYED_FIELD_NAMES = [
+  "hourlyRate",
+  "submittedAt",
+  "lat",
+  "lng",
+  "position",
+];
+const POSITION_SAMPLE_SIZE = 1000;
 
-function assertStillOpen({ closedAt, status }) {
-  const isClosed =
+function isClosed({ closedAt, status }) {
+  return (
     (closedAt !== undefined &&
       findBooleanValue(closedAt, "Closed") !== false) ||
-    (status !== undefined && CLOSED_STATUS.test(toSlug(status)));
-  if (isClosed) throw createRowError("This report is already closed.");
+    (status !== undefined && CLOSED_STATUS.test(toSlug(status)))
+  );
 }
 
 /** Numbers that are read as written, but that a spreadsheet's display format may have changed. */
@@ -55,17 +65,12 @@ function listNumberWarnings(cells, values, kind) {
 }
 
 /** Maps each field type to a function from `(cell, field)` to `{ value }` or `{ error }`. */
-function createCellParsers(cellRows, { options, timeZone }) {
-  const decimalMark = inferDecimalMark(
-    cellRows
-      .map(({ hourlyRate }) => hourlyRate)
-      .filter(isString)
-      .map((text) => text.replace(RATE_UNITS, "")),
-  );
-  const parseTimestamp = createTimestampParser(
-    cellRows.map(({ submittedAt }) => submittedAt).filter(Boolean),
-    { dateOrder: options.dateOrder, timeZone },
-  );
+function createCellParsers({ rateTexts, dateCells }, { options, timeZone }) {
+  const decimalMark = inferDecimalMark(rateTexts);
+  const parseTimestamp = createTimestampParser(dateCells, {
+    dateOrder: options.dateOrder,
+    timeZone,
+  });
   const toResult = (value, error) =>
     value === undefined || value === null ? { error } : { value };
 
@@ -129,38 +134,59 @@ function collectCells(fields, getCell) {
   return cells;
 }
 
+/** A first pass that counts the rows, and keeps the cells that show how their columns are written. */
+function surveyTable(table, keyField, getCells) {
+  const survey = {
+    rowCount: 0,
+    hasKeylessRows: false,
+    rateTexts: [],
+    dateCells: [],
+    locatedRows: [],
+  };
+  table.forEachRow((rawCells) => {
+    const cells = getCells(rawCells);
+    survey.rowCount += 1;
+    if (!(keyField in cells)) survey.hasKeylessRows = true;
+    if (isString(cells.hourlyRate))
+      survey.rateTexts.push(cells.hourlyRate.replace(RATE_UNITS, ""));
+    if (cells.submittedAt) survey.dateCells.push(cells.submittedAt);
+    if (
+      (cells.lat || cells.position) &&
+      survey.locatedRows.length < POSITION_SAMPLE_SIZE
+    )
+      survey.locatedRows.push(cells);
+  });
+  return survey;
+}
+
 /**
- * Returns `{ rows, defaults, systemName }`. A row is `{ rowNumber, values }`, where `values` has
+ * Returns what the first pass found, the parsed `defaults`, and `forEachRow`, which parses the rows anew on
+ * each call, so they are never all in memory. A row is `{ rowNumber, values }`, where `values` has
  * only the fields whose cells are filled, or `{ rowNumber, problem }`.
  */
-export function readRows(table, settings) {
-  const { mapping, options, now, warnings } = settings;
+export function createRowReader(table, settings) {
+  const { mapping, options, now } = settings;
   const fields = IMPORT_FIELDS[options.kind];
+  const keyField = IMPORT_KEY_FIELDS[options.kind];
   const { valuesSchema } = RECORD_KINDS[options.kind];
+  const mappedFields = pickBy(fields, (field, fieldName) => mapping[fieldName]);
+  const createCellGetter = (selectedFields) => (rawCells) =>
+    collectCells(
+      selectedFields,
+      (fieldName) => rawCells[mapping[fieldName].index],
+    );
+  const getCells = createCellGetter(mappedFields);
 
-  const rows = [];
-  table.forEachRow((rawCells, rowNumber) => {
-    const problem = table.findLayoutProblem(rawCells);
-    const cells = problem
-      ? {}
-      : collectCells(
-          fields,
-          (fieldName) =>
-            mapping[fieldName] && rawCells[mapping[fieldName].index],
-        );
-    rows.push({ rowNumber, problem, cells });
-  });
-
+  const surveyedFields = pick(mappedFields, keyField, SURVEYED_FIELD_NAMES);
+  const survey = surveyTable(table, keyField, createCellGetter(surveyedFields));
   const defaultCells = collectCells(
     fields,
     (fieldName) => options.defaults[fieldName],
   );
-  const cellParsers = createCellParsers(
-    [defaultCells, ...rows.map(({ cells }) => cells)],
-    settings,
-  );
+  if (defaultCells.submittedAt) survey.dateCells.push(defaultCells.submittedAt);
+  const cellParsers = createCellParsers(survey, settings);
   const { systemName, readPosition } = createPositionReader(
-    rows.map(({ cells }) => cells),
+    survey.locatedRows,
     { ...settings, declaredEpsg: table.epsg },
   );
   const readValues = (cells) =>
@@ -174,9 +200,9 @@ export function readRows(table, settings) {
 
   function readDefaults() {
     try {
-      if (IMPORT_KEY_FIELDS[options.kind] in defaultCells)
+      if (keyField in defaultCells)
         throw createRowError(
-          `${IMPORT_KEY_FIELDS[options.kind]} identifies a record, so it cannot have a default.`,
+          `${keyField} identifies a record, so it cannot have a default.`,
         );
       return readValues(defaultCells);
     } catch (error) {
@@ -184,31 +210,36 @@ export function readRows(table, settings) {
     }
   }
 
-  function readRow({ rowNumber, problem, cells }) {
+  function readRow(rawCells, rowNumber) {
+    const problem = table.findLayoutProblem(rawCells);
     if (problem) return { rowNumber, problem };
     try {
-      if (options.kind === "issues") assertStillOpen(cells);
+      const cells = getCells(rawCells);
+      if (isClosed(cells))
+        return { rowNumber, problem: "This report is already closed." };
       const values = readValues(cells);
-      for (const message of listNumberWarnings(cells, values, options.kind))
-        warnings.addForRow(rowNumber, message);
+      const warnings = listNumberWarnings(cells, values, options.kind);
       // A report is stored as no later than now, so a future date could never match it again.
       if (values.submittedAt > now) {
         delete values.submittedAt;
-        warnings.addForRow(
-          rowNumber,
+        warnings.push(
           "the date is in the future, so the time of the import is used.",
         );
       }
-      return { rowNumber, values };
+      return { rowNumber, values, warnings };
     } catch (error) {
       return { rowNumber, problem: describeRowError(error, fields) };
     }
   }
 
-  const defaults = readDefaults();
-  // In place, so that a large file's cells are released as its values are built.
-  rows.forEach((row, index) => {
-    rows[index] = readRow(row);
-  });
-  return { rows, defaults, systemName };
+  return {
+    rowCount: survey.rowCount,
+    hasKeylessRows: survey.hasKeylessRows,
+    defaults: readDefaults(),
+    systemName,
+    forEachRow: (visit) =>
+      table.forEachRow((rawCells, rowNumber) =>
+        visit(readRow(rawCells, rowNumber)),
+      ),
+  };
 }
