@@ -7,6 +7,9 @@ import { createProxyMiddleware } from "http-proxy-middleware";
 const BUNDLER_URL_PATTERN =
   /^\/(app|hot|message|symbolicate|_expo|favicon\.ico)\b|^[^?]*\.(bundle|map)\b|[?&]unstable_path=/;
 
+// Caches nothing, and replaces the worker of a production build that ran on the same port.
+const EMPTY_SERVICE_WORKER = "self.skipWaiting();";
+
 /** Puts the API and the bundler behind one origin, as the production server is. */
 export async function startProxy({ port, host, apiUrl, bundlerUrl }) {
   const proxy = createProxyMiddleware({
@@ -14,6 +17,11 @@ export async function startProxy({ port, host, apiUrl, bundlerUrl }) {
   });
   const server = http.createServer((req, res) => {
     if (req.url === "/") return res.writeHead(302, { location: "/app/" }).end();
+    if (req.url === "/app/service-worker.js") {
+      return res
+        .writeHead(200, { "content-type": "text/javascript" })
+        .end(EMPTY_SERVICE_WORKER);
+    }
     return proxy(req, res);
   });
   server.on("upgrade", proxy.upgrade);

@@ -149,8 +149,12 @@ function seedWorkOrder(town, daysAgo) {
 /** A year of work, finished but for the last two weeks. */
 export function seedWorkOrders(town) {
   for (let daysAgo = HISTORY_DAY_COUNT; daysAgo >= 1; daysAgo -= 1) {
+    const isEveOfWeekend = [5, 6].includes(
+      new Date(addDays(town.today, -daysAgo)).getUTCDay(),
+    );
+    if (isEveOfWeekend) continue;
     const orderCount =
-      daysAgo > RECENT_DAY_COUNT ? town.choose([0, 1, 1, 2]) : 3;
+      daysAgo > RECENT_DAY_COUNT ? town.choose([1, 1, 2, 2]) : 4;
     for (let index = 0; index < orderCount; index += 1)
       seedWorkOrder(town, daysAgo);
   }
