@@ -55,13 +55,14 @@ export function createInMemoryServer() {
     /** `body` is a string or a FormData. Resolves to `{ status, headers, data }`, with `data` as text. */
     async sendRequest({ method, path, headers, body }) {
       const encodedBody = new Response(body);
+      const bodyBytes = Buffer.from(await encodedBody.arrayBuffer());
       const request = http.request({ method, path, headers, createConnection });
       if (body && typeof body !== "string")
         request.setHeader(
           "content-type",
           encodedBody.headers.get("content-type"),
         );
-      request.end(Buffer.from(await encodedBody.arrayBuffer()));
+      request.end(bodyBytes);
       const [response] = await once(request, "response");
       return {
         status: response.statusCode,

@@ -4,6 +4,7 @@ import { createDrawerNavigator } from "@react-navigation/drawer";
 import { palette } from "../constants/colors";
 import { sizes } from "../constants/spacing";
 import { useIsWide } from "../hooks/useIsWide";
+import { useSession } from "../hooks/useSession";
 import Menu from "./Menu";
 import StackNavigator from "./StackNavigator";
 
@@ -14,6 +15,10 @@ const renderMenu = (drawerProps) => <Menu {...drawerProps} />;
 /** A drawer on a phone, and a permanent sidebar on a desktop. */
 export default function MenuNavigator() {
   const isWide = useIsWide();
+  const { member } = useSession();
+  // On a phone this screen stays mounted after sign-out, until its closing transition ends.
+  if (!member) return null;
+
   const screenOptions = {
     headerShown: false,
     drawerType: isWide ? "permanent" : "slide",
