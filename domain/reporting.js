@@ -29,6 +29,19 @@ export const ROLLING_RANGE_LABELS = {
   last_12_months: "Last 12 months",
 };
 
+/** The fields into which a report with these `measures` splits its cost. */
+export function listCostParts(measures) {
+  return measures.includes("cost") ? Object.keys(COST_PART_LABELS) : [];
+}
+
+export function getReportFileName({ groupBy, from, to }) {
+  return `report-by-${groupBy}-${from}-to-${to}.csv`;
+}
+
+export function getWorkLogFileName({ from, to }) {
+  return `work-log-${from}-to-${to}.csv`;
+}
+
 function buildCalendarRange(unit, first, last = first) {
   return {
     from: first.clone().startOf(unit).format(DATE_FORMAT),

@@ -34,7 +34,7 @@ export const MAX_INVOICE_LINES = 60_000;
 const MAX_LINE_DESCRIPTION_LENGTH = 500;
 
 /** A line's `unitPrice` can be a whole order's labor, or negative for a discount. */
-export const invoiceLineFields = {
+const invoiceLineFields = {
   desc: createRequiredTextSchema(
     "Describe the line.",
     MAX_LINE_DESCRIPTION_LENGTH,
@@ -42,6 +42,14 @@ export const invoiceLineFields = {
   qty: createDecimalSchema(),
   unitPrice: createDecimalSchema({ min: -MAX_AMOUNT, max: MAX_AMOUNT }),
 };
+
+/** A phone's decimal keypad has no minus key, so the form asks for the sign as `kind`. */
+export const invoiceLineFormSchema = z
+  .object({ ...invoiceLineFields, kind: z.enum(["charge", "discount"]) })
+  .transform(({ kind, unitPrice, ...line }) => ({
+    ...line,
+    unitPrice: kind === "discount" ? -Math.abs(unitPrice) : unitPrice,
+  }));
 
 // Piped, so that amounts are calculated only from valid lines.
 const linesSchema = createArraySchema(
@@ -65,7 +73,7 @@ const linesSchema = createArraySchema(
     ),
 );
 
-export const taxRateSchema = createDecimalSchema({ max: 100 });
+const taxRateSchema = createDecimalSchema({ max: 100 });
 
 const billingFields = {
   billTo: createRequiredTextSchema("Enter who is billed.", MAX_ADDRESS_LENGTH),

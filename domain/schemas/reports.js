@@ -27,6 +27,10 @@ const groupingSchema = createEnumSchema(
   GROUPING_LABELS,
   "Group by category, asset, assignee, status or month.",
 );
+const rollingRangeSchema = createEnumSchema(
+  ROLLING_RANGE_LABELS,
+  "Choose a date range.",
+);
 
 function validateDateOrder({ from, to }, context) {
   if (from <= to) return;
@@ -58,6 +62,13 @@ export const reportOrdersQuerySchema = buildListQuerySchema({
   key: createRequiredTextSchema("Give the key of a report row."),
 }).superRefine(validateDateOrder);
 
+/** The params of the app's Reports screen, in which anything invalid takes its default. */
+export const reportLinkSchema = z.object({
+  measures: reportQueryFields.measures.catch(MEASURES),
+  groupBy: groupingSchema.catch("category"),
+  rollingRange: rollingRangeSchema.optional().catch(undefined),
+});
+
 // The dates are checked against each other once an edit is merged into the stored report.
 const savedReportFields = {
   name: createRequiredTextSchema("Enter a name."),
@@ -65,9 +76,7 @@ const savedReportFields = {
     .refine((measures) => measures.length > 0, MEASURE_MESSAGE)
     .transform((measures) => [...new Set(measures)]),
   groupBy: groupingSchema,
-  rollingRange: allowBlank(
-    createEnumSchema(ROLLING_RANGE_LABELS, "Choose a date range."),
-  ),
+  rollingRange: allowBlank(rollingRangeSchema),
   from: allowBlank(dateSchema),
   to: allowBlank(dateSchema),
 };

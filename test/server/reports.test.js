@@ -17,6 +17,7 @@ import {
 import {
   createCompletedOrder,
   createInvoice,
+  pickColumns,
 } from "../support/financeFactories.js";
 import { createTestClock } from "../support/testClock.js";
 import { startTestServer } from "../support/testServer.js";
@@ -42,10 +43,6 @@ function getReport(groupBy, query) {
 
 function listRowOrders(groupBy, key, query) {
   return admin.get("/reports/orders", { groupBy, key, ...JANUARY, ...query });
-}
-
-function pickColumns(rows, ...fields) {
-  return rows.map((row) => fields.map((field) => row[field]));
 }
 
 function createMember(name, hourlyRate) {

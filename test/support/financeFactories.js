@@ -29,3 +29,7 @@ export function parseCsv(buffer) {
     skipEmptyLines: true,
   }).data;
 }
+
+export function pickColumns(rows, ...fields) {
+  return rows.map((row) => fields.map((field) => row[field]));
+}

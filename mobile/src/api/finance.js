@@ -1,5 +1,24 @@
 export function createFinanceApi(http) {
   return {
     listInvoices: (query) => http.get("/invoices", query),
+    getInvoiceSummary: () => http.get("/invoices/summary"),
+    listBillingParties: (query) => http.get("/invoices/billing-parties", query),
+    getInvoice: (id) => http.get(`/invoices/${id}`),
+    createInvoice: (invoice) => http.post("/invoices", invoice),
+    patchInvoice: (id, patch) => http.patch(`/invoices/${id}`, patch),
+    applyInvoiceAction: (id, actionName) =>
+      http.post(`/invoices/${id}/${actionName}`),
+
+    getReport: (query) => http.get("/reports", query),
+    listReportOrders: (query) => http.get("/reports/orders", query),
+    describeReportDownload: (query) =>
+      http.describeDownload("/reports.csv", query),
+    describeWorkLogDownload: (range) =>
+      http.describeDownload("/reports/work-log.csv", range),
+
+    listSavedReports: (query) => http.get("/saved-reports", query),
+    createSavedReport: (report) => http.post("/saved-reports", report),
+    patchSavedReport: (id, patch) => http.patch(`/saved-reports/${id}`, patch),
+    deleteSavedReport: (id) => http.delete(`/saved-reports/${id}`),
   };
 }

@@ -8,6 +8,7 @@ import {
   COST_PART_LABELS,
   formatMonth,
   GROUPING_LABELS,
+  listCostParts,
   MEASURE_LABELS,
   splitIntoMonths,
 } from "@townkeep/domain/reporting.js";
@@ -97,9 +98,6 @@ export function formatReportCsv(
   { measures, groupBy },
   currency,
 ) {
-  const costParts = measures.includes("cost")
-    ? Object.keys(COST_PART_LABELS)
-    : [];
   const headings = {
     ...MEASURE_LABELS,
     ...mapValues(
@@ -108,7 +106,7 @@ export function formatReportCsv(
     ),
     label: GROUPING_LABELS[groupBy],
   };
-  const fields = ["label", ...measures, ...costParts];
+  const fields = ["label", ...measures, ...listCostParts(measures)];
   return formatCsv(
     [headings, ...rows, { ...total, label: "Total" }].map((row) =>
       fields.map((field) => row[field]),

@@ -3,6 +3,10 @@ import { tmpdir } from "node:os";
 import path from "node:path";
 import { pipeline } from "node:stream";
 
+import {
+  getReportFileName,
+  getWorkLogFileName,
+} from "@townkeep/domain/reporting.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import {
   dateRangeSchema,
@@ -48,7 +52,7 @@ export function createReportsRouter(context) {
   router.get("/work-log.csv", async (req, res) => {
     const range = parseInput(dateRangeSchema, req.query);
     const stream = await createWorkLogStream(context, req.member, range);
-    res.attachment(`work-log-${range.from}-to-${range.to}.csv`);
+    res.attachment(getWorkLogFileName(range));
     pipeline(stream, res, (error) => {
       if (error)
         context.log.warn({ err: error }, "Work log download ended early");
@@ -64,9 +68,7 @@ export function createReportCsvRouter(context) {
   router.get("/", requirePermission("runReports"), async (req, res) => {
     const query = parseInput(reportQuerySchema, req.query);
     const csv = await runReport(context, req.member, "csv", query);
-    res.attachment(
-      `report-by-${query.groupBy}-${query.from}-to-${query.to}.csv`,
-    );
+    res.attachment(getReportFileName(query));
     res.send(csv);
   });
 

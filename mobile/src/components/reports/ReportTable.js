@@ -1,0 +1,132 @@
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import {
+  COST_PART_LABELS,
+  GROUPING_LABELS,
+  listCostParts,
+  MEASURE_LABELS,
+} from "@townkeep/domain/reporting.js";
+
+import { palette } from "../../constants/colors";
+import { sizes, space } from "../../constants/spacing";
+import { useFormat } from "../../hooks/useFormat";
+import { useIsWide } from "../../hooks/useIsWide";
+import { useVisibleRows } from "../../hooks/useVisibleRows";
+import { formatFigure } from "../../utils/reportFigures";
+import Button from "../ui/Button";
+import Touchable from "../ui/Touchable";
+import Typography from "../ui/Typography";
+
+const FIELD_LABELS = { ...MEASURE_LABELS, ...COST_PART_LABELS };
+const CHARACTER_WIDTH = 8.5;
+
+/** Every row and the total. A row's name calls `onOpenRow(row)`. */
+export default function ReportTable({ report, groupBy, measures, onOpenRow }) {
+  const format = useFormat();
+  const isWide = useIsWide();
+  const { fontScale } = useWindowDimensions();
+  const { visibleRows, showMoreAction } = useVisibleRows(report.rows);
+  const fields = isWide ? [...listCostParts(measures), ...measures] : measures;
+
+  // No figure is negative, so a column's total is its longest value.
+  const columns = fields.map((field) => {
+    const label = FIELD_LABELS[field];
+    const characterCount = Math.max(
+      label.length,
+      formatFigure(report.total, field, format).length,
+    );
+    const gap = isWide ? space.xl : space.sm;
+    return {
+      field,
+      label,
+      width: characterCount * CHARACTER_WIDTH * fontScale + gap,
+    };
+  });
+
+  const renderCells = (figures, variant) =>
+    columns.map(({ field, width }) => (
+      <Typography
+        key={field}
+        role="cell"
+        variant={variant}
+        style={[styles.figure, { width }]}
+      >
+        {formatFigure(figures, field, format)}
+      </Typography>
+    ));
+
+  return (
+    <>
+      <View role="table" aria-label="Report">
+        <View role="row" style={styles.row}>
+          <Typography
+            role="columnheader"
+            variant="tag"
+            color="textSecondary"
+            style={styles.name}
+          >
+            {GROUPING_LABELS[groupBy]}
+          </Typography>
+          {columns.map(({ field, label, width }) => (
+            <Typography
+              key={field}
+              role="columnheader"
+              variant="tag"
+              color="textSecondary"
+              style={[styles.figure, { width }]}
+            >
+              {label}
+            </Typography>
+          ))}
+        </View>
+        {visibleRows.map((row) => (
+          <View key={row.key} role="row" style={styles.row}>
+            <View role="rowheader" style={styles.name}>
+              <Touchable onPress={() => onOpenRow(row)} style={styles.link}>
+                <Typography variant="label" color="link">
+                  {row.label}
+                </Typography>
+              </Touchable>
+            </View>
+            {renderCells(row, "secondary")}
+          </View>
+        ))}
+        <View role="row" style={[styles.row, styles.totalRow]}>
+          <Typography role="rowheader" variant="strong" style={styles.name}>
+            Total
+          </Typography>
+          {renderCells(report.total, "label")}
+        </View>
+      </View>
+      {showMoreAction && <Button variant="quiet" {...showMoreAction} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // With large text or long figures, the figures wrap below the name.
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    justifyContent: "flex-end",
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+  },
+  totalRow: {
+    paddingTop: space.xs,
+    borderTopWidth: 2,
+    borderBottomWidth: 0,
+    borderColor: palette.deepNavy,
+  },
+  name: { flexGrow: 1, flexBasis: 72 },
+  link: {
+    minHeight: sizes.touchTarget,
+    justifyContent: "center",
+    paddingVertical: space.xs,
+  },
+  figure: {
+    paddingVertical: space.sm,
+    textAlign: "right",
+    fontVariant: ["tabular-nums"],
+  },
+});

@@ -1,0 +1,145 @@
+import ConnectionBanner from "../../components/invoices/ConnectionBanner";
+import InvoiceActions from "../../components/invoices/InvoiceActions";
+import InvoiceLinesPanel from "../../components/invoices/InvoiceLinesPanel";
+import InvoiceStatusTag from "../../components/invoices/InvoiceStatusTag";
+import Columns from "../../components/layout/Columns";
+import LoadingScreen from "../../components/layout/LoadingScreen";
+import ScrollScreen from "../../components/layout/ScrollScreen";
+import Banner from "../../components/ui/Banner";
+import Button from "../../components/ui/Button";
+import Card from "../../components/ui/Card";
+import FactRow from "../../components/ui/FactRow";
+import FigureHero from "../../components/ui/FigureHero";
+import ListRow from "../../components/ui/ListRow";
+import Panel from "../../components/ui/Panel";
+import Row from "../../components/ui/Row";
+import Typography from "../../components/ui/Typography";
+import { useApiQuery } from "../../hooks/useApiQuery";
+import { useFormat } from "../../hooks/useFormat";
+import { useIsWide } from "../../hooks/useIsWide";
+import { useOpenRecord } from "../../hooks/useOpenRecord";
+import { useVisibleRows } from "../../hooks/useVisibleRows";
+import { getTaxLabel, listInvoiceFacts } from "../../utils/invoiceFacts";
+import { getWorkOrderName } from "../../utils/text";
+
+function TotalsCard({ invoice }) {
+  const { formatMoney } = useFormat();
+  return (
+    <FigureHero
+      label="Invoice total"
+      value={formatMoney(invoice.total)}
+      parts={[
+        { label: "Subtotal", value: formatMoney(invoice.subtotal) },
+        { label: getTaxLabel(invoice), value: formatMoney(invoice.tax) },
+      ]}
+    />
+  );
+}
+
+function DetailsPanel({ invoice, onEdit }) {
+  const { formatDate } = useFormat();
+  const editButton = onEdit && (
+    <Button
+      label="Edit details"
+      icon="pencil"
+      variant="tinted"
+      onPress={onEdit}
+    />
+  );
+  return (
+    <Panel title="Details" action={editButton}>
+      <FactRow
+        label="Created on"
+        icon="create-outline"
+        value={formatDate(invoice.createdAt)}
+      />
+      {listInvoiceFacts(invoice).map((fact) => (
+        <FactRow key={fact.label} {...fact} />
+      ))}
+      {invoice.note ? (
+        <FactRow
+          label="Note"
+          icon="document-text-outline"
+          value={invoice.note}
+        />
+      ) : null}
+    </Panel>
+  );
+}
+
+function WorkOrdersPanel({ workOrders }) {
+  const openWorkOrder = useOpenRecord("WorkOrderDetail");
+  const { visibleRows, showMoreAction } = useVisibleRows(workOrders);
+  return (
+    <Panel title="Work orders">
+      {visibleRows.map((workOrder) => (
+        <ListRow
+          key={workOrder.id}
+          title={getWorkOrderName(workOrder)}
+          onPress={() => openWorkOrder(workOrder)}
+        />
+      ))}
+      {showMoreAction && <Button variant="quiet" {...showMoreAction} />}
+    </Panel>
+  );
+}
+
+export default function InvoiceDetailScreen({ navigation, route }) {
+  const { id } = route.params;
+  const isWide = useIsWide();
+  const query = useApiQuery("getInvoice", id);
+  const invoice = query.data;
+  if (!invoice) return <LoadingScreen title="Invoice" query={query} />;
+
+  const isDraft = invoice.status === "draft";
+  const { address, paymentInstructions } = invoice.issuer;
+
+  const main = (
+    <>
+      <Card role="region" aria-label="Summary">
+        <Row spread>
+          <Typography variant="overline">Bill to</Typography>
+          <InvoiceStatusTag invoice={invoice} />
+        </Row>
+        <Typography variant="figure" level={2} selectable>
+          {invoice.billTo}
+        </Typography>
+        {invoice.billToAddress ? (
+          <Typography color="textSecondary" selectable>
+            {invoice.billToAddress}
+          </Typography>
+        ) : null}
+        <InvoiceActions invoice={invoice} />
+      </Card>
+      {!isWide && <TotalsCard invoice={invoice} />}
+      <InvoiceLinesPanel invoice={invoice} />
+    </>
+  );
+  const side = (
+    <>
+      {isWide && <TotalsCard invoice={invoice} />}
+      <DetailsPanel
+        invoice={invoice}
+        onEdit={
+          isDraft ? () => navigation.navigate("EditInvoice", { id }) : undefined
+        }
+      />
+      <WorkOrdersPanel workOrders={invoice.workOrders} />
+    </>
+  );
+  return (
+    <ScrollScreen title={`Invoice #${invoice.number}`}>
+      <ConnectionBanner />
+      {isDraft && !(address && paymentInstructions) && (
+        <Banner
+          message="Add your address and payment instructions before you issue this invoice."
+          action={{
+            label: "Open settings",
+            onPress: () => navigation.navigate("OrganizationSettings"),
+          }}
+        />
+      )}
+      <Columns main={main} side={side} />
+    </ScrollScreen>
+  );
+}
