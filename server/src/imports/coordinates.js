@@ -1,10 +1,12 @@
-/** Parses the cells that hold a position into a point `[x, y]` in the file's own coordinate system. */
+/** Parses the cells that hold a position into a point `[x, y]`. */
 import { wktToGeoJSON } from "@terraformer/wkt";
-import { pointOnFeature } from "@turf/point-on-feature";
+import flattenDeep from "lodash/flattenDeep.js";
+import identity from "lodash/identity.js";
 import isObject from "lodash/isObject.js";
 
 import { parseNumberCell } from "./cells.js";
 import { createRowError, quoteCell } from "./errors.js";
+import { findPointOnShape } from "./pointOnShape.js";
 
 const SRID_PREFIX = /^SRID=(\d{4,6});\s*/i;
 const WKT_START =
@@ -55,10 +57,10 @@ function toGeometry(cell) {
     : wktToGeoJSON(cell.replace(SRID_PREFIX, "").toUpperCase());
 }
 
-/** A point that lies on the shape. Turf measures in degrees, so `toDegrees` is applied first. */
-function findPointOnGeometry({ type, coordinates, geometries }, toDegrees) {
+/** Applies `transform` to each vertex. A collection is represented by its first geometry. */
+function transformGeometry({ type, coordinates, geometries }, transform) {
   if (type === "GeometryCollection")
-    return findPointOnGeometry(geometries[0], toDegrees);
+    return transformGeometry(geometries[0], transform);
 
   function convertCoordinates(values) {
     if (Array.isArray(values[0])) return values.map(convertCoordinates);
@@ -67,17 +69,14 @@ function findPointOnGeometry({ type, coordinates, geometries }, toDegrees) {
     );
     if (!point.every(Number.isFinite))
       throw new TypeError("coordinates must be finite numbers");
-    return toDegrees(point);
+    return transform(point);
   }
-  const geometry = { type, coordinates: convertCoordinates(coordinates) };
-  return type === "Point"
-    ? geometry.coordinates
-    : pointOnFeature(geometry).geometry.coordinates;
+  return { type, coordinates: convertCoordinates(coordinates) };
 }
 
-function parseShape(cell, toDegrees) {
+function parseShape(cell, transform) {
   try {
-    return findPointOnGeometry(toGeometry(cell), toDegrees);
+    return findPointOnShape(transformGeometry(toGeometry(cell), transform));
   } catch {
     throw createRowError(
       "The shape is empty or damaged, so it has no position.",
@@ -125,13 +124,9 @@ export function findSrid(cell) {
 
 /**
  * The point of a row's `lat`, `lng` and `position` cells, or undefined when all are empty.
- * `format` is `{ isGrid, decimalMark, isLongitudeFirst }`, and `transform` is applied to each vertex.
+ * `format` is `{ isGrid, decimalMark, isLongitudeFirst }`, and `transform` converts a vertex to degrees.
  */
-export function parsePoint(
-  { lat, lng, position },
-  format,
-  transform = (point) => point,
-) {
+export function parsePoint({ lat, lng, position }, format, transform) {
   if (lat !== undefined || lng !== undefined) {
     const y = parseAxis("Latitude", lat, format);
     return transform([parseAxis("Longitude", lng, format), y]);
@@ -140,4 +135,12 @@ export function parsePoint(
   return isShape(position)
     ? parseShape(position, transform)
     : transform(parsePair(position, format));
+}
+
+/** Like parsePoint, in the file's own coordinates. A shape is represented by its first vertex. */
+export function parseFirstVertex(cells, format) {
+  if (!isShape(cells.position)) return parsePoint(cells, format, identity);
+  return flattenDeep(
+    transformGeometry(toGeometry(cells.position), identity).coordinates,
+  ).slice(0, 2);
 }

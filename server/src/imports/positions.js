@@ -6,7 +6,7 @@ import isString from "lodash/isString.js";
 import round from "lodash/round.js";
 
 import { toSlug } from "./cells.js";
-import { findSrid, parsePoint } from "./coordinates.js";
+import { findSrid, parseFirstVertex, parsePoint } from "./coordinates.js";
 import { loadCoordinateSystem } from "./coordinateSystems.js";
 import { createRowError, MissingOptionError, quoteCell } from "./errors.js";
 
@@ -43,7 +43,7 @@ function holdsForMost(points, predicate) {
 
 function listSamplePoints(rows, format) {
   return rows
-    .map((cells) => attempt(parsePoint, cells, format))
+    .map((cells) => attempt(parseFirstVertex, cells, format))
     .filter((point) => Array.isArray(point) && !isOrigin(point));
 }
 
