@@ -78,9 +78,7 @@ function parseShape(cell, transform) {
   try {
     return findPointOnShape(transformGeometry(toGeometry(cell), transform));
   } catch {
-    throw createRowError(
-      "The shape is empty or damaged, so it has no position.",
-    );
+    throw createRowError("The shape is empty, damaged or off the map.");
   }
 }
 

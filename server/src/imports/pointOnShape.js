@@ -1,10 +1,13 @@
 import { along } from "@turf/along";
 import { length } from "@turf/length";
+import max from "lodash/max.js";
 import maxBy from "lodash/maxBy.js";
+import min from "lodash/min.js";
+import unzip from "lodash/unzip.js";
 import polylabel from "polylabel";
 
-// About 10 cm for each kilometer of outline, which bounds the search on a long, narrow shape.
-const POLYGON_PRECISION_DEGREES = 0.000001;
+// As fractions of a polygon's extent. Only a long, narrow polygon needs the slower, finer search.
+const SEARCH_PRECISIONS = [1 / 50, 1 / 2000];
 
 function getLineLength(coordinates) {
   return length({ type: "LineString", coordinates });
@@ -19,11 +22,16 @@ function findLineMidpoint(coordinates) {
 
 // The point farthest from any edge. A centroid can lie outside a curved park, or in its lake.
 function findInnermostPoint(rings) {
-  const [lng, lat] = polylabel(
-    rings,
-    POLYGON_PRECISION_DEGREES * Math.max(1, getLineLength(rings[0])),
+  const [outerRing] = rings;
+  const extent = max(
+    unzip(outerRing).map((values) => max(values) - min(values)),
   );
-  return [lng, lat];
+  if (!(extent > 0)) return outerRing[0];
+  for (const fraction of SEARCH_PRECISIONS) {
+    const point = polylabel(rings, extent * fraction);
+    if (point.distance > 0) return [point[0], point[1]];
+  }
+  return outerRing[0];
 }
 
 const POINT_FINDERS = {
@@ -42,6 +50,11 @@ const POINT_FINDERS = {
 export function findPointOnShape({ type, coordinates }) {
   if (!Object.hasOwn(POINT_FINDERS, type))
     throw new TypeError(`Unsupported geometry type: ${type}`);
+  const isInRange = (value, index) =>
+    Math.abs(value) <= (index % 2 === 0 ? 180 : 90);
+  if (!coordinates.flat(Infinity).every(isInRange))
+    throw new RangeError("coordinates must be in degrees");
+
   const point = POINT_FINDERS[type](coordinates);
   if (!point.every(Number.isFinite))
     throw new TypeError(`coordinates are not those of a ${type}`);

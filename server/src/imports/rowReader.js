@@ -7,6 +7,7 @@ import {
 } from "@townkeep/domain/importFields.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import isString from "lodash/isString.js";
+import memoize from "lodash/memoize.js";
 import pick from "lodash/pick.js";
 import pickBy from "lodash/pickBy.js";
 
@@ -91,11 +92,13 @@ function createCellParsers({ rateTexts, dateCells }, { options, timeZone }) {
         isString(cell) ? cell.replace(RATE_UNITS, "") : cell,
         decimalMark,
       ),
-    enum: (cell, { labels }) =>
+    // Memoized by cell alone, since no kind has two enum fields.
+    enum: memoize((cell, { labels }) =>
       toResult(
         findEnumValue(cell, labels),
         `Use one of ${Object.values(labels).join(", ")}.`,
       ),
+    ),
     boolean: (cell, { label }) =>
       toResult(findBooleanValue(cell, label), "Use Yes or No."),
     timestamp: (cell) =>

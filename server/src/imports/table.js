@@ -1,6 +1,5 @@
 /** Finds the table in a file's sheets: its heading row, its columns and its data rows. */
-import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
-import { formatNumber } from "@townkeep/domain/format.js";
+import { createFieldError } from "@townkeep/domain/errors.js";
 import { MAX_IMPORT_ROWS } from "@townkeep/domain/limits.js";
 import maxBy from "lodash/maxBy.js";
 import orderBy from "lodash/orderBy.js";
@@ -8,9 +7,9 @@ import sortBy from "lodash/sortBy.js";
 
 import { cleanCell, parseNumberCell } from "./cells.js";
 import { createRowLimitError, quoteCell } from "./errors.js";
+import { assertColumnCount } from "./formats/sheet.js";
 import { countKnownHeadings } from "./headingPatterns.js";
 
-const MAX_COLUMN_COUNT = 1000;
 const HEADING_SEARCH_ROW_COUNT = 50;
 const FOOTNOTE =
   /^(# |[-=_*`.]{3}|(source|notes?|total):|(exported|generated|printed|last updated)\b|page \d|\(?\d+ (rows|records))/i;
@@ -118,11 +117,7 @@ function findLayoutProblem(cells, headingCells) {
  */
 export function findTable(sheets, options) {
   const { sheet, headingRow } = chooseSheet(sheets, options);
-  if (headingRow.cells.length > MAX_COLUMN_COUNT) {
-    throw new ApiError("too_large", {
-      message: `A file can have at most ${formatNumber(MAX_COLUMN_COUNT)} columns.`,
-    });
-  }
+  assertColumnCount(headingRow.cells.length);
 
   const sampleRows = sheet.leadingRows.slice(headingRow.rowNumber);
   return {

@@ -54,6 +54,7 @@ export default function ImportColumnsPanel({ options, preview, onChange }) {
       >
         <SelectControl
           label={label}
+          icon="chevron-expand-outline"
           selectedName={column?.heading}
           placeholder="No column"
           hint={

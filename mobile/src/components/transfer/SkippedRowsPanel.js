@@ -10,16 +10,21 @@ import Typography from "../ui/Typography";
 
 const MAX_SHOWN_REASONS = 5;
 
+// Messages that differ only in a quoted value or a number give the same reason.
+function getReasonKey({ message }) {
+  return message.replace(/“[^”]*”|\d+/g, "");
+}
+
 function describeRows([{ row }, ...others]) {
   return others.length > 0
-    ? `Row ${row} and ${formatCount(others.length, "other")}`
+    ? `Row ${row} and ${formatCount(others.length, "other")} like it`
     : `Row ${row}`;
 }
 
 /** The commonest reasons among `problems`. `download` is the action that saves every skipped row. */
 export default function SkippedRowsPanel({ problems, download }) {
   const groups = useMemo(
-    () => orderBy(groupBy(problems, "message"), "length", "desc"),
+    () => orderBy(groupBy(problems, getReasonKey), "length", "desc"),
     [problems],
   );
 

@@ -1,7 +1,9 @@
 import { createFieldError } from "@townkeep/domain/errors.js";
+import { MAX_IMPORT_ROWS } from "@townkeep/domain/limits.js";
 import isObject from "lodash/isObject.js";
 
-import { createSheet } from "./sheet.js";
+import { createRowLimitError } from "../errors.js";
+import { assertColumnCount, createSheet } from "./sheet.js";
 
 function parseDocument(text) {
   try {
@@ -31,11 +33,14 @@ export function readGeoJson(text) {
       "This is JSON but not GeoJSON. Export the layer as a GeoJSON feature collection.",
     );
 
+  if (features.length > MAX_IMPORT_ROWS) throw createRowLimitError();
+
   const nameSet = new Set();
   for (const feature of features) {
     for (const name of Object.keys(feature?.properties ?? {}))
       nameSet.add(name);
   }
+  assertColumnCount(nameSet.size);
   const propertyNames = [...nameSet];
   const hasIds = features.some((feature) => feature?.id !== undefined);
   const toCells = (feature) => [

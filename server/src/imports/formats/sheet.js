@@ -9,10 +9,23 @@
  * @property {number} [epsg] The coordinate system that the file declares.
  */
 
+import { ApiError } from "@townkeep/domain/errors.js";
+import { formatNumber } from "@townkeep/domain/format.js";
+
+const MAX_COLUMN_COUNT = 1000;
+
 export const LEADING_ROW_COUNT = 1000;
 
 // The height of an Excel sheet. It bounds the time spent on empty rows, which are not records.
 export const MAX_ROW_NUMBER = 1_048_576;
+
+export function assertColumnCount(columnCount) {
+  if (columnCount > MAX_COLUMN_COUNT) {
+    throw new ApiError("too_large", {
+      message: `A file can have at most ${formatNumber(MAX_COLUMN_COUNT)} columns.`,
+    });
+  }
+}
 
 /** A Sheet over `rows` in memory. `toCells(row)` returns a row's cells. */
 export function createSheet(rows, toCells) {

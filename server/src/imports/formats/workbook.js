@@ -1,5 +1,6 @@
 import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
-import readExcelFile from "read-excel-file/node";
+// Unlike the Node build, this one unzips by the central directory, which is what the limits check.
+import readExcelFile from "read-excel-file/universal";
 
 import { createSheet } from "./sheet.js";
 import { assertWorkbookWithinLimits } from "./workbookLimits.js";
@@ -20,7 +21,7 @@ function toCell(value) {
 export async function readWorkbook(buffer) {
   try {
     await assertWorkbookWithinLimits(buffer);
-    const worksheets = await readExcelFile(buffer);
+    const worksheets = await readExcelFile(new Blob([buffer]));
     return worksheets.map(({ sheet, data }) => ({
       ...createSheet(data, (values) => values.map(toCell)),
       name: sheet,
