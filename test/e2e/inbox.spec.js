@@ -179,7 +179,8 @@ test("several reports are rejected together on a phone", async ({
   await page.setViewportSize(PHONE_VIEWPORT);
   await openApp(page, admin, "inbox");
 
-  await getButton(page, "Select several").click();
+  await getButton(page, "More actions").click();
+  await clickInDialog(page, /Select several/);
   await getRow(page, "First hole").click();
   await getRow(page, "Second hole").click();
   await getButton(page, "Reject").click();
@@ -190,7 +191,7 @@ test("several reports are rejected together on a phone", async ({
   expect(await listIssues(admin, "rejected")).toHaveLength(2);
 });
 
-test("the office takes a report with an address, a contact and a photo", async ({
+test("the office takes a report with an address and a contact", async ({
   page,
   admin,
 }) => {
@@ -203,6 +204,27 @@ test("the office takes a report with an address, a contact and a photo", async (
     "Reporter's contact": "413-555-0188",
     Address: "9 Mill Road",
   });
+  await getButton(page, "Save report").click();
+
+  await expect(getRow(page, "The lamp is out")).toContainText("9 Mill Road");
+  expect(await listIssues(admin, "new")).toMatchObject([
+    { category: "lighting", reporterContact: "413-555-0188" },
+  ]);
+});
+
+test("a problem reported offline reaches the inbox with its photo", async ({
+  page,
+  context,
+  admin,
+  worker,
+}) => {
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await openApp(page, worker, "report-a-problem");
+  await getRadio(page, "Lighting").click();
+  await fillFields(page, {
+    "What is the problem?": "The lamp is out",
+    Address: "9 Mill Road",
+  });
   const fileChooser = page.waitForEvent("filechooser");
   await getButton(page, "Choose photos").click();
   await (
@@ -213,17 +235,16 @@ test("the office takes a report with an address, a contact and a photo", async (
     buffer: await createImage().jpeg().toBuffer(),
   });
   await expect(getButton(page, /Remove photo/)).toBeVisible();
-  await getButton(page, "Save report").click();
 
-  await expect(getRow(page, "The lamp is out")).toContainText("9 Mill Road");
+  await context.setOffline(true);
+  await getButton(page, "Save report").click();
+  await expect(getText(page, "Report saved for the inbox.")).toBeVisible();
+  await context.setOffline(false);
+
   await expect
     .poll(() => listIssues(admin, "new"))
     .toMatchObject([
-      {
-        category: "lighting",
-        reporterContact: "413-555-0188",
-        photoKeys: [expect.any(String)],
-      },
+      { createdBy: worker.member.id, photoKeys: [expect.any(String)] },
     ]);
 });
 

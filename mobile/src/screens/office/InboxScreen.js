@@ -42,7 +42,7 @@ const COLUMNS = [
     width: 34,
     render: (issue) => <IssueThumbnail issue={issue} size={34} />,
   },
-  { title: "Report", flex: 2.5, isPrimary: true, render: getIssueText },
+  { title: "Report", flex: 3, isPrimary: true, render: getIssueText },
   {
     title: "Category",
     flex: 1.25,
