@@ -56,7 +56,10 @@ export async function signIn(page, { email, password = TEST_PASSWORD }) {
 
 /** Opens `/app/<path>` with the session of an API `client`, without going through Sign in. */
 export async function openApp(page, client, path = "") {
-  const session = { token: client.token, ...(await client.get("/me")) };
+  const { member = null, organization = null } = (
+    await client.request("GET", "/me")
+  ).body;
+  const session = { token: client.token, member, organization };
   await page.goto("/healthz");
   await page.evaluate(
     (stored) =>

@@ -1,5 +1,6 @@
 import { useFormat } from "../../hooks/useFormat";
 import { joinFacts } from "../../utils/text";
+import { getIssueText } from "../issues/IssueCard";
 import { listPhotos } from "../photos/Photo";
 import PhotoGrid from "../photos/PhotoGrid";
 import InsetPanel from "../ui/InsetPanel";
@@ -12,7 +13,7 @@ export default function LinkedIssuesPanel({ issues }) {
     <Panel title="Resident reports">
       {issues.map((issue) => (
         <InsetPanel key={issue.id}>
-          <Typography selectable>{issue.text}</Typography>
+          <Typography selectable>{getIssueText(issue)}</Typography>
           <PhotoGrid photos={listPhotos(issue)} size={80} />
           <Typography variant="caption" selectable>
             {joinFacts(

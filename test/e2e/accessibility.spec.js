@@ -1,0 +1,207 @@
+import { readdirSync, readFileSync } from "node:fs";
+
+import { getLocalDate } from "@townkeep/domain/calendar.js";
+
+import {
+  allocateEquipment,
+  changeStatus,
+  createAdmin,
+  createAsset,
+  createEquipment,
+  createIssue,
+  createStaffClient,
+  createWorkOrder,
+  logWork,
+  registerAccount,
+  uploadPhoto,
+} from "../support/factories.js";
+import { getButton, getTitle, openApp } from "./support/actions.js";
+import { auditPage } from "./support/audit.js";
+import { test as baseTest, expect } from "./support/fixtures.js";
+
+const DESTINATIONS_DIRECTORY = new URL(
+  "../../mobile/src/navigation/destinations/",
+  import.meta.url,
+);
+const SMALL_PHONE_VIEWPORT = { width: 360, height: 740 };
+const LONG_NAME =
+  "Llanfairpwllgwyngyllgogerychwyrndrobwllllantysiliogogogoch and District Joint Maintenance Board";
+const NO_MEMBERSHIP_PATHS = ["welcome", "create-organization"];
+
+// Read as text, because Node cannot import the screens that the table refers to.
+function readPaths(fileName) {
+  return [
+    ...readFileSync(new URL(fileName, DESTINATIONS_DIRECTORY), "utf8").matchAll(
+      / path: "(.+?)"/g,
+    ),
+  ].map((match) => match[1]);
+}
+
+/** One record of each kind, all with very long names, and the URL prefixes that open them. */
+async function createLongNamedTown(server) {
+  const admin = await createAdmin(server, { name: LONG_NAME });
+  const worker = await createStaffClient(server, admin, { name: LONG_NAME });
+  const today = getLocalDate(server.clock.now(), admin.organization.timeZone);
+  const texts = {
+    name: LONG_NAME,
+    title: LONG_NAME,
+    address: LONG_NAME,
+    description: LONG_NAME,
+    notes: LONG_NAME,
+    text: LONG_NAME,
+  };
+  const asset = await createAsset(admin, texts);
+  const equipment = await createEquipment(admin, texts);
+  const orderFields = {
+    ...texts,
+    assignees: [worker],
+    assetId: asset.id,
+    dueDate: today,
+    checklist: [LONG_NAME],
+  };
+  const [workOrder, billedOrder] = [
+    await createWorkOrder(admin, orderFields),
+    await createWorkOrder(admin, orderFields),
+  ];
+
+  const entryFields = {
+    ...texts,
+    start: server.clock.now(),
+    materials: [{ desc: LONG_NAME, qty: 1000, unitCost: 1234.5 }],
+    photoKeys: [await uploadPhoto(worker)],
+  };
+  const entry = await logWork(worker, workOrder, entryFields);
+  const use = await allocateEquipment(worker, workOrder, equipment);
+  await logWork(worker, billedOrder, entryFields);
+  await changeStatus(worker, billedOrder, "completed");
+  const invoice = await admin.post("/invoices", {
+    workOrderIds: [billedOrder.id],
+    billTo: LONG_NAME,
+  });
+  const [issue] = await Promise.all([
+    createIssue(admin, texts),
+    createIssue(admin, texts),
+  ]);
+  const recurrence = {
+    every: { count: 1, unit: "year" },
+    firstDueDate: today,
+    assetIds: [asset.id],
+  };
+  const schedule = await admin.post("/schedules", {
+    ...texts,
+    category: "road",
+    priority: "low",
+    ...recurrence,
+  });
+  await admin.post("/pairings", texts);
+
+  const replacements = {
+    ":workOrderId/log/:id": `:id/log/${entry.id}`,
+    ":workOrderId/equipment/:id": `:id/equipment/${use.id}`,
+    ":workOrderId": ":id",
+    "work-orders/:id": `work-orders/${workOrder.id}`,
+    "inbox/:id": `inbox/${issue.id}`,
+    "unsent/:id": `unsent/${issue.id}`,
+    "assets/:id": `assets/${asset.id}`,
+    "equipment/:id": `equipment/${equipment.id}`,
+    "staff/:id": `staff/${worker.member.id}`,
+    "schedules/:id": `schedules/${schedule.id}`,
+    "invoices/:id": `invoices/${invoice.id}`,
+    ":kind": "assets",
+  };
+  const resolvePath = (path) =>
+    Object.entries(replacements).reduce(
+      (resolved, [pattern, value]) => resolved.replace(pattern, value),
+      path,
+    );
+  return { admin, worker, resolvePath };
+}
+
+const test = baseTest.extend({
+  town: [
+    async ({ server }, provide) => provide(await createLongNamedTown(server)),
+    { scope: "worker" },
+  ],
+});
+
+async function expectNoProblems(page) {
+  await expect(getTitle(page)).toBeVisible();
+  await expect(page.getByRole("progressbar")).toHaveCount(0);
+  expect(await auditPage(page)).toEqual([]);
+}
+
+async function expectNoProblemsAtBothWidths(page) {
+  await expectNoProblems(page);
+  await page.setViewportSize(SMALL_PHONE_VIEWPORT);
+  await expect(page.getByRole("navigation", { name: "Menu" })).toBeHidden();
+  await expectNoProblems(page);
+}
+
+test.describe("with very long names, at desktop and phone width", () => {
+  for (const path of readPaths("auth.js")) {
+    test(`/${path} passes the audit`, async ({ page, server }) => {
+      if (NO_MEMBERSHIP_PATHS.includes(path)) {
+        await openApp(page, await registerAccount(server), path);
+      } else {
+        await page.goto(`/app/${path}`);
+      }
+      await expectNoProblemsAtBothWidths(page);
+    });
+  }
+
+  const memberPaths = readdirSync(DESTINATIONS_DIRECTORY)
+    .filter((fileName) => fileName !== "auth.js")
+    .flatMap(readPaths);
+  const visits = [
+    ...memberPaths.map((path) => [
+      path === "report-a-problem" ? "worker" : "admin",
+      path,
+    ]),
+    ["worker", "home"],
+    ["worker", "work-orders?view=map"],
+  ];
+  for (const [role, path] of visits) {
+    test(`/${path} passes the audit for the ${role}`, async ({
+      page,
+      town,
+    }) => {
+      await openApp(page, town[role], town.resolvePath(path));
+      await expectNoProblemsAtBothWidths(page);
+    });
+  }
+
+  const DIALOG_BUTTONS = [
+    ["work-orders", "Filters"],
+    ["work-orders/:id", "Cancel"],
+    ["work-orders/:id", "View photo 1"],
+    ["inbox/:id", "Duplicate"],
+    ["assets/:id", "Archive"],
+  ];
+  for (const [path, buttonName] of DIALOG_BUTTONS) {
+    test(`the dialog behind "${buttonName}" passes the audit`, async ({
+      page,
+      town,
+    }) => {
+      await openApp(page, town.admin, town.resolvePath(path));
+      await getButton(page, buttonName).click();
+      await expectNoProblemsAtBothWidths(page);
+    });
+  }
+});
+
+test("the audit reports each kind of problem", async ({ page }) => {
+  await page.setContent(
+    '<button style="margin-left: 2000px">in_progress</button>',
+  );
+  const problemKinds = (await auditPage(page)).map(
+    (problem) => problem.split(":")[0],
+  );
+  expect(problemKinds).toEqual(
+    expect.arrayContaining([
+      "html-has-lang",
+      "small target",
+      "off screen",
+      "raw value",
+    ]),
+  );
+});

@@ -1,0 +1,58 @@
+import { AxeBuilder } from "@axe-core/playwright";
+
+const WCAG_AA_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"];
+
+/** Runs in the page. */
+function findLayoutProblems() {
+  const MIN_TARGET_HEIGHT = 44;
+  const RAW_VALUE =
+    /[0-9a-f]{8}-[0-9a-f]{4}-|\d{4}-\d\d-\d\d|\b[a-z]+_[a-z]+\b|undefined|NaN|\[object/;
+  const root =
+    [...document.querySelectorAll("[role=dialog]")].at(-1) ?? document.body;
+  const describe = (element) =>
+    (element.ariaLabel ?? element.textContent).slice(0, 50);
+  const listVisible = (selector) =>
+    [...root.querySelectorAll(selector)].filter((element) =>
+      element.checkVisibility(),
+    );
+
+  function isInHorizontalScroller(element) {
+    if (!element) return false;
+    return (
+      ["auto", "scroll"].includes(getComputedStyle(element).overflowX) ||
+      isInHorizontalScroller(element.parentElement)
+    );
+  }
+
+  const controls = listVisible(
+    "button, input, select, textarea, [role=checkbox], [role=radio]",
+  );
+  const smallTargets = controls.filter(
+    (control) =>
+      Math.round(control.getBoundingClientRect().height) < MIN_TARGET_HEIGHT,
+  );
+  const clippedElements = [...controls, ...listVisible("[dir=auto]")].filter(
+    (element) =>
+      element.getBoundingClientRect().right > innerWidth + 1 &&
+      !isInHorizontalScroller(element),
+  );
+  const rawValue = root.innerText.match(RAW_VALUE)?.[0];
+
+  return [
+    ...smallTargets.map((element) => `small target: ${describe(element)}`),
+    ...clippedElements.map((element) => `off screen: ${describe(element)}`),
+    ...(rawValue ? [`raw value: ${rawValue}`] : []),
+  ];
+}
+
+/** WCAG 2.1 AA violations, small targets, content past the right edge, and raw ids, enums or dates. */
+export async function auditPage(page) {
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(WCAG_AA_TAGS)
+    .analyze();
+  const axeProblems = violations.flatMap(({ id, nodes }) =>
+    nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
+  );
+  return [...axeProblems, ...(await page.evaluate(findLayoutProblems))];
+}
