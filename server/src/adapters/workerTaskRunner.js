@@ -14,6 +14,8 @@ export function createWorkerTaskRunner(databasePath) {
     minThreads: 0,
     maxThreads: 2,
     idleTimeout: IDLE_TIMEOUT_MS,
+    // By default each thread grows its space for short-lived objects to 48 MB.
+    resourceLimits: { maxYoungGenerationSizeMb: 12 },
   });
 
   return {

@@ -1,12 +1,16 @@
 import { normalizeSearchText } from "@townkeep/domain/searchText.js";
 import Database from "better-sqlite3";
 
+const MAX_IDLE_WAL_BYTES = 16 * 1024 * 1024;
+
 /** Opens a connection with the settings that every thread must share. */
 export function openDatabase(filePath, { readonly = false } = {}) {
   const db = new Database(filePath, { readonly });
   db.pragma("journal_mode = WAL");
   // better-sqlite3 defaults to NORMAL under WAL, which can lose the last commits on power loss.
   db.pragma("synchronous = FULL");
+  // Otherwise the write-ahead log keeps the size of the largest import.
+  db.pragma(`journal_size_limit = ${MAX_IDLE_WAL_BYTES}`);
   db.pragma("foreign_keys = ON");
   db.function(
     "normalize_search_text",

@@ -80,3 +80,18 @@ export function hasFewMatches(db, tableName, params) {
   const sql = `${buildMatchSubquery(tableName)} LIMIT 1 OFFSET ${MAX_SORTED_MATCHES}`;
   return !getStatement(db, sql).get(params);
 }
+
+/** `{ from, condition, params }` for the rows of the table (aliased `r`) that match `text`, if any. */
+export function buildTextFilter(db, tableName, orgId, text) {
+  const from = `${tableName} r`;
+  if (!text) return { from };
+  const params = {
+    match: buildMatchExpression(text),
+    ...getSeqRange(db, orgId),
+  };
+  const condition = `r.seq IN (${buildMatchSubquery(tableName)})`;
+  // NOT INDEXED leaves only the lookup by seq, and the unary plus rules that lookup out.
+  return hasFewMatches(db, tableName, params)
+    ? { from: `${from} NOT INDEXED`, condition, params }
+    : { from, condition: `+${condition}`, params };
+}

@@ -1,3 +1,5 @@
+import { setImmediate } from "node:timers/promises";
+
 import PQueue from "p-queue";
 
 /**
@@ -11,7 +13,11 @@ export function createWriteQueue(db) {
   return {
     /** Runs the synchronous `operation` in one transaction and resolves after its commit. */
     runTransaction: (operation) =>
-      queue.add(() => transaction.immediate(operation)),
+      queue.add(async () => {
+        // One write per turn of the event loop, so that reads do not wait for a whole burst of writes.
+        await setImmediate();
+        return transaction.immediate(operation);
+      }),
     /** Holds back every other write until the asynchronous `task` settles. */
     runExclusive: (task) => queue.add(task),
   };

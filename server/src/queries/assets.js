@@ -3,9 +3,7 @@ import { toAmount } from "@townkeep/domain/money.js";
 import { selectPage } from "../db/pagination.js";
 import {
   allocateSeq,
-  buildMatchExpression,
-  buildMatchSubquery,
-  getSeqRange,
+  buildTextFilter,
   indexRecord,
 } from "../db/searchIndex.js";
 import {
@@ -20,29 +18,25 @@ import {
   updateRow,
 } from "../db/statements.js";
 
-const SELECT_ASSET = `
-  SELECT seq, id, org_id AS orgId, name, type, tag, lat, lng, address, notes, archived,
-         created_at AS createdAt, updated_at AS updatedAt
-  FROM assets`;
+const ASSET_COLUMNS = `
+  seq, id, org_id AS orgId, name, type, tag, lat, lng, address, notes, archived,
+  created_at AS createdAt, updated_at AS updatedAt`;
+const SELECT_ASSET = `SELECT ${ASSET_COLUMNS} FROM assets`;
 
 const mapAsset = createRowMapper({ booleanFields: ["archived"] });
 
 function buildAssetFilter(db, orgId, { q, type, archived, bbox }) {
+  const { from, condition, params } = buildTextFilter(db, "assets", orgId, q);
   return {
+    from,
     conditions: [
       "org_id = @orgId",
       !archived && "NOT archived",
       type && "type = @type",
       bbox && buildBoundsCondition(bbox),
-      q && `seq IN (${buildMatchSubquery("assets")})`,
+      condition,
     ],
-    params: {
-      orgId,
-      type,
-      match: buildMatchExpression(q),
-      ...getSeqRange(db, orgId),
-      ...bbox,
-    },
+    params: { orgId, type, ...params, ...bbox },
   };
 }
 
@@ -70,10 +64,11 @@ export function findAssetByTag(db, orgId, tag) {
 
 export function listAssets(db, orgId, query) {
   const filter = buildAssetFilter(db, orgId, query);
+  const select = `SELECT ${ASSET_COLUMNS} FROM ${filter.from}`;
   const sortKeys = { name: "name", seq: "seq" };
   return selectPage(
     db,
-    { select: SELECT_ASSET, ...filter, sortKeys, mapRow: mapAsset },
+    { select, ...filter, sortKeys, mapRow: mapAsset },
     query,
   );
 }
@@ -82,7 +77,7 @@ export function listAssetClusters(db, orgId, query) {
   const filter = buildAssetFilter(db, orgId, query);
   return selectClusters(
     db,
-    { tableName: "assets", from: "assets r", labelColumn: "name", ...filter },
+    { tableName: "assets", labelColumn: "name", ...filter },
     query,
   );
 }

@@ -87,8 +87,13 @@ export function insertWorkOrder(db, orgId, workOrder) {
 
 /** Returns the stored record. */
 export function updateWorkOrder(db, orgId, id, changes) {
-  updateRow(db, "work_orders", { orgId, id }, changes);
-  return reindexWorkOrder(db, orgId, id);
+  return updateWorkOrders(db, orgId, [id], changes)[0];
+}
+
+/** Indexes after all the updates, because FTS5 would otherwise write a segment for each order. */
+export function updateWorkOrders(db, orgId, ids, changes) {
+  for (const id of ids) updateRow(db, "work_orders", { orgId, id }, changes);
+  return ids.map((id) => reindexWorkOrder(db, orgId, id));
 }
 
 /** Sets the order's total to the sum of its entries and uses, and returns it in cents. */
