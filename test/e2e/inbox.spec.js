@@ -1,12 +1,12 @@
 import {
   createAsset,
-  createImage,
   createIssue,
   createWorkOrder,
   logWork,
   TEST_POSITION,
 } from "../support/factories.js";
 import {
+  attachPhoto,
   clickInDialog,
   fillFields,
   getButton,
@@ -225,16 +225,7 @@ test("a problem reported offline reaches the inbox with its photo", async ({
     "What is the problem?": "The lamp is out",
     Address: "9 Mill Road",
   });
-  const fileChooser = page.waitForEvent("filechooser");
-  await getButton(page, "Choose photos").click();
-  await (
-    await fileChooser
-  ).setFiles({
-    name: "lamp.jpg",
-    mimeType: "image/jpeg",
-    buffer: await createImage().jpeg().toBuffer(),
-  });
-  await expect(getButton(page, /Remove photo/)).toBeVisible();
+  await attachPhoto(page);
 
   await context.setOffline(true);
   await getButton(page, "Save report").click();

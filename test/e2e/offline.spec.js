@@ -7,6 +7,7 @@ import {
   getWorkOrder,
 } from "../support/factories.js";
 import {
+  attachPhoto,
   fillFields,
   getButton,
   getRadio,
@@ -18,19 +19,6 @@ import {
 import { expect, PHONE_VIEWPORT, test } from "./support/fixtures.js";
 
 test.use({ viewport: PHONE_VIEWPORT });
-
-async function attachPhoto(page, image = createImage()) {
-  const chooser = page.waitForEvent("filechooser");
-  await getButton(page, "Take photo").click();
-  await (
-    await chooser
-  ).setFiles({
-    name: "photo.jpg",
-    mimeType: "image/jpeg",
-    buffer: await image.jpeg().toBuffer(),
-  });
-  await expect(getButton(page, "View photo 1")).toBeVisible();
-}
 
 async function openAppAndLoseSignal(page, worker) {
   await openApp(page, worker);

@@ -1,5 +1,5 @@
 /** Locators and steps shared by the browser tests. Covered screens stay in the DOM, hidden. */
-import { TEST_PASSWORD } from "../../support/factories.js";
+import { createImage, TEST_PASSWORD } from "../../support/factories.js";
 
 export function getButton(scope, name) {
   return scope.getByRole("button", { name, exact: true });
@@ -75,4 +75,17 @@ export async function openApp(page, client, path = "") {
 /** Waits on a field worker's Home until the device holds everything that it needs offline. */
 export function waitUntilReadyOffline(page) {
   return getText(page, "Ready to work offline").waitFor();
+}
+
+export async function attachPhoto(page, image = createImage()) {
+  const chooser = page.waitForEvent("filechooser");
+  await getButton(page, "Take photo").click();
+  await (
+    await chooser
+  ).setFiles({
+    name: "photo.jpg",
+    mimeType: "image/jpeg",
+    buffer: await image.jpeg().toBuffer(),
+  });
+  await expect(getButton(page, "View photo 1")).toBeVisible();
 }

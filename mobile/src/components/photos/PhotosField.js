@@ -38,6 +38,13 @@ export default function PhotosField({ form }) {
     form.delaySubmitUntil(storePhotos(pickPhotos)),
   );
 
+  const removePhoto = useLocalAction(async ({ key }) => {
+    field.onChange(photoKeys.filter((otherKey) => otherKey !== key));
+    // A photo that the form opened with can still belong to an outbox item.
+    if (!form.formState.defaultValues.photoKeys.includes(key))
+      await photoStore.remove(key);
+  });
+
   const recoverPhotos = useEffectEvent(() =>
     addPhotos.run(photoPicker.recoverPhotos),
   );
@@ -60,9 +67,7 @@ export default function PhotosField({ form }) {
       <Stack gap="sm">
         <PhotoGrid
           photos={listPhotos({ photoKeys })}
-          onRemove={(photo) =>
-            field.onChange(photoKeys.filter((key) => key !== photo.key))
-          }
+          onRemove={removePhoto.run}
         />
         <Row wrap>
           <Button
