@@ -7,7 +7,7 @@ import sortBy from "lodash/sortBy.js";
 
 import { cleanCell, parseNumberCell } from "./cells.js";
 import { createRowLimitError, quoteCell } from "./errors.js";
-import { assertColumnCount } from "./formats/sheet.js";
+import { assertColumnCount, MAX_COLUMN_COUNT } from "./formats/sheet.js";
 import { countKnownHeadings } from "./headingPatterns.js";
 
 const HEADING_SEARCH_ROW_COUNT = 50;

@@ -12,7 +12,7 @@
 import { ApiError } from "@townkeep/domain/errors.js";
 import { formatNumber } from "@townkeep/domain/format.js";
 
-const MAX_COLUMN_COUNT = 1000;
+export const MAX_COLUMN_COUNT = 1000;
 
 export const LEADING_ROW_COUNT = 1000;
 

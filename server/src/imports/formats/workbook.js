@@ -21,7 +21,7 @@ function toCell(value) {
 export async function readWorkbook(buffer) {
   try {
     await assertWorkbookWithinLimits(buffer);
-    const worksheets = await readExcelFile(new Blob([buffer]));
+    const worksheets = await readExcelFile(buffer);
     return worksheets.map(({ sheet, data }) => ({
       ...createSheet(data, (values) => values.map(toCell)),
       name: sheet,
