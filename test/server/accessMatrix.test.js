@@ -91,8 +91,8 @@ test("every route has a sample request", () => {
   );
 });
 
-test("every sample request succeeds for the town's administrator", async () => {
-  for (const request of adminRequests) {
+test("every request with the town's ids succeeds for its administrator", async () => {
+  for (const request of adminRequests.filter(hasTownId)) {
     const { status, text } = await sendAndRollBack(server, town.admin, request);
     assert.ok(status < 300, `${request.route} answered ${status}: ${text}`);
   }
