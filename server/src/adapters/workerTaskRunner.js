@@ -14,8 +14,11 @@ export function createWorkerTaskRunner(databasePath) {
     minThreads: 0,
     maxThreads: 2,
     idleTimeout: IDLE_TIMEOUT_MS,
-    // By default each thread grows its space for short-lived objects to 48 MB.
-    resourceLimits: { maxYoungGenerationSizeMb: 12 },
+    // V8 collects garbage sooner under lower limits, which saves memory.
+    resourceLimits: {
+      maxYoungGenerationSizeMb: 12,
+      maxOldGenerationSizeMb: 1024,
+    },
   });
 
   return {

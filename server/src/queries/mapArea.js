@@ -1,4 +1,6 @@
-import { getSeqRange } from "../db/searchIndex.js";
+import range from "lodash/range.js";
+
+import { allocateSeq } from "../db/searchIndex.js";
 import { getStatement } from "../db/statements.js";
 
 const SAMPLE_SIZE = 200;
@@ -11,15 +13,22 @@ function getTrimmedRange(values) {
   return [sortedValues.at(trimCount), sortedValues.at(-1 - trimCount)];
 }
 
-/** The bounds of the organization's recent records, or null when none has a position. */
+// Spread over all rows, because an imported file lists one neighborhood after another.
+function samplePositions(db, tableName, orgId) {
+  const { seq: nextSeq, ordinal } = allocateSeq(db, tableName, orgId);
+  const seqs = range(
+    nextSeq - 1,
+    nextSeq - ordinal,
+    -Math.ceil(ordinal / SAMPLE_SIZE),
+  );
+  const sql = `SELECT lat, lng FROM ${tableName} WHERE seq IN (SELECT value FROM json_each(?)) AND lat IS NOT NULL`;
+  return getStatement(db, sql).all(JSON.stringify(seqs));
+}
+
+/** The bounds of a sample of the organization's records, or null when none has a position. */
 export function findMapArea(db, orgId) {
-  const seqRange = getSeqRange(db, orgId);
   const positions = ["work_orders", "assets", "issues"].flatMap((tableName) =>
-    getStatement(
-      db,
-      `SELECT lat, lng FROM ${tableName} WHERE seq BETWEEN @minSeq AND @maxSeq AND lat IS NOT NULL
-       ORDER BY seq DESC LIMIT ${SAMPLE_SIZE}`,
-    ).all(seqRange),
+    samplePositions(db, tableName, orgId),
   );
   if (positions.length === 0) return null;
   const [south, north] = getTrimmedRange(positions.map(({ lat }) => lat));
