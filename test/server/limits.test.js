@@ -210,6 +210,16 @@ describe("other size limits", SUITE_OPTIONS, () => {
     });
   });
 
+  test("an upload has at most one file", async () => {
+    const form = buildUploadForm(jpeg);
+    form.append("file", new Blob([jpeg]), "second.jpg");
+
+    await assert.rejects(admin.post("/media", form), {
+      status: 400,
+      message: /at most 1 file/,
+    });
+  });
+
   test("an import has at most 25 MB", async () => {
     const file = Buffer.alloc(25 * MEGABYTE + 1, "x");
 

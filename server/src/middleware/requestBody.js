@@ -1,4 +1,5 @@
 import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
+import { formatCount } from "@townkeep/domain/format.js";
 import express from "express";
 import multer from "multer";
 
@@ -44,6 +45,10 @@ export function parseMultipartBody({ maxFileBytes, maxFileCount = 1 }) {
       if (!error) return next();
       if (error.code === "LIMIT_FILE_SIZE")
         return next(createTooLargeError("A file", maxFileBytes));
+      if (error.code === "LIMIT_FILE_COUNT") {
+        const message = `Attach at most ${formatCount(maxFileCount, "file")}.`;
+        return next(createFieldError("file", message));
+      }
       return next(
         createFieldError(
           "file",
