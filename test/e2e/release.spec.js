@@ -7,6 +7,7 @@ import pino from "pino";
 
 import { createWorkOrder, getWorkOrder } from "../support/factories.js";
 import { createTemporaryDirectory } from "../support/temporaryDirectory.js";
+import { createTestClock } from "../support/testClock.js";
 import { startTestServer } from "../support/testServer.js";
 import { getButton, getText, openApp } from "./support/actions.js";
 import { test as appTest, expect, PHONE_VIEWPORT } from "./support/fixtures.js";
@@ -20,11 +21,13 @@ const test = appTest.extend({
     async ({}, provide) => {
       const appDirectory = createTemporaryDirectory();
       cpSync(process.env.E2E_APP_DIRECTORY, appDirectory, { recursive: true });
+      const clock = createTestClock();
       const server = await startTestServer({
+        clock,
         webApp: createWebAppRouter(appDirectory),
         log: pino({ level: "silent" }),
       });
-      await provide({ ...server, appDirectory });
+      await provide({ ...server, clock, appDirectory });
       await server.stop();
     },
     { scope: "worker" },
