@@ -6,10 +6,21 @@ const NAVY = "#0B2253";
 const {
   TOWNKEEP_SERVER_URL,
   TOWNKEEP_APP_ID,
+  TOWNKEEP_BUILD_NUMBER,
   GOOGLE_MAPS_IOS_KEY,
   GOOGLE_MAPS_ANDROID_KEY,
 } = process.env;
 const applicationId = TOWNKEEP_APP_ID || "org.townkeep.app";
+const buildNumber = TOWNKEEP_BUILD_NUMBER || "1";
+
+if (!/^[1-9]\d{0,8}$/.test(buildNumber))
+  throw new Error(
+    `TOWNKEEP_BUILD_NUMBER must be an integer from 1 to 999999999, not "${buildNumber}".`,
+  );
+if (TOWNKEEP_SERVER_URL && !/^https?:\/\/[^/]/.test(TOWNKEEP_SERVER_URL))
+  throw new Error(
+    `TOWNKEEP_SERVER_URL must be a URL such as https://works.example.gov, not "${TOWNKEEP_SERVER_URL}".`,
+  );
 
 module.exports = ({ projectRoot }) => {
   // Relative to the project that reads this file, which need not be this directory.
@@ -24,9 +35,15 @@ module.exports = ({ projectRoot }) => {
     platforms: ["ios", "android", "web"],
     icon: resolveFile("assets/icon.png"),
     userInterfaceStyle: "light",
-    ios: { bundleIdentifier: applicationId, supportsTablet: true },
+    ios: { bundleIdentifier: applicationId, buildNumber, supportsTablet: true },
     android: {
       package: applicationId,
+      versionCode: Number(buildNumber),
+      // Expo's template requests these, and the app uses neither.
+      blockedPermissions: [
+        "android.permission.SYSTEM_ALERT_WINDOW",
+        "android.permission.VIBRATE",
+      ],
       // A restored backup would copy a session token and an outbox to another phone.
       allowBackup: false,
       adaptiveIcon: {
@@ -67,6 +84,9 @@ module.exports = ({ projectRoot }) => {
             "Townkeep uses your location to place work orders and to record where work was logged.",
           locationAlwaysPermission: false,
           locationAlwaysAndWhenInUsePermission: false,
+          // Never shown. expo-location links Core Motion, so the App Store requires a text for it.
+          motionUsagePermission:
+            "Townkeep does not read or record your motion activity.",
         },
       ],
       [

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { Platform, StyleSheet } from "react-native";
+import { Keyboard, Platform, StyleSheet } from "react-native";
 import { Picker } from "@react-native-picker/picker";
 import { useController } from "react-hook-form";
 
@@ -17,13 +17,19 @@ import Field from "./Field";
 function WheelSheetButton({ label, selectedLabel, isDisabled, children }) {
   const [isOpen, setIsOpen] = useState(false);
   const handleClose = () => setIsOpen(false);
+
+  function handleOpen() {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
   return (
     <>
       <Touchable
         aria-label={label}
         aria-valuetext={selectedLabel}
         disabled={isDisabled}
-        onPress={() => setIsOpen(true)}
+        onPress={handleOpen}
         style={styles.wheelButton}
       >
         <Typography variant="input">{selectedLabel}</Typography>
@@ -56,7 +62,8 @@ export function PickerInput({
   const picker = (
     <Picker
       aria-label={label}
-      accessibilityLabel={Platform.OS === "android" ? label : undefined}
+      // The native pickers do not read aria-label.
+      accessibilityLabel={Platform.select({ native: label })}
       selectedValue={value}
       onValueChange={(selectedValue) => onChange(selectedValue)}
       enabled={!isDisabled}

@@ -1,5 +1,6 @@
-import { Suspense, useCallback, useEffect, useState } from "react";
+import { useCallback, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
 import noop from "lodash/noop";
 
 import { palette } from "../../constants/colors";
@@ -18,44 +19,89 @@ const LOAD_TIMEOUT_MS = 20_000;
 const MIN_AREA_PADDING_DEGREES = 0.002;
 const NO_SETTINGS = { area: null, browserKey: null, mapId: null };
 
-function MapAttempt({
+function MapFailure({ onRetry }) {
+  return (
+    <View style={styles.failure}>
+      <Icon name="map-outline" size={28} color="textSecondary" />
+      <Typography variant="secondary" role="status" style={styles.failureText}>
+        The map could not load. Lists still work, and a pin can be placed once
+        it is back.
+      </Typography>
+      <Button label="Reload map" variant="outlined" onPress={onRetry} />
+    </View>
+  );
+}
+
+function RetryingMap({
   bounds,
   settings,
-  onError,
+  onRetry,
   onReadyChange = noop,
   onViewportChange = noop,
   ...mapProps
 }) {
   const { MapView } = useServices();
-  const [isLoaded, setIsLoaded] = useState(false);
-  const handleLoad = useCallback(() => setIsLoaded(true), []);
+  const isFocused = useIsFocused();
+  const isOffline = useIsOffline();
+  const [wasOffline, setWasOffline] = useState(isOffline);
+  // "loading", "loaded", "timedOut" or "failed".
+  const [status, setStatus] = useState("loading");
+  const [retryCount, setRetryCount] = useState(0);
+  const handleLoad = useCallback(() => setStatus("loaded"), []);
+  const handleError = useCallback(() => setStatus("failed"), []);
   // Fixed at mount, so that a refreshed area does not move a map that the user has panned.
   const [areaBounds] = useState(() =>
     settings.area
       ? padBounds(settings.area, MIN_AREA_PADDING_DEGREES)
       : WORLD_BOUNDS,
   );
+  const isUnavailable = status === "timedOut" || status === "failed";
+
+  function reloadMap() {
+    setStatus("loading");
+    setRetryCount(retryCount + 1);
+  }
+
+  function handleRetry() {
+    onRetry();
+    reloadMap();
+  }
+
+  if (isOffline !== wasOffline) {
+    setWasOffline(isOffline);
+    if (!isOffline && isUnavailable) reloadMap();
+  }
 
   useEffect(() => {
-    if (isLoaded) {
-      onReadyChange(true);
-      return () => onReadyChange(false);
-    }
-    const timeout = setTimeout(onError, LOAD_TIMEOUT_MS);
-    return () => clearTimeout(timeout);
-  }, [isLoaded, onError, onReadyChange]);
+    if (status !== "loaded") return undefined;
+    onReadyChange(true);
+    return () => onReadyChange(false);
+  }, [status, onReadyChange]);
 
+  // A map on a covered screen draws no tiles, which is not a failure.
+  useEffect(() => {
+    if (status !== "loading" || !isFocused) return undefined;
+    const timeout = setTimeout(setStatus, LOAD_TIMEOUT_MS, "timedOut");
+    return () => clearTimeout(timeout);
+  }, [status, isFocused]);
+
+  // After a timeout the map keeps loading under the message, so a slow connection still gets one.
   return (
-    <Suspense fallback={<Spinner />}>
-      <MapView
-        {...mapProps}
-        bounds={bounds ?? areaBounds}
-        settings={settings}
-        onViewportChange={onViewportChange}
-        onLoad={handleLoad}
-        onError={onError}
-      />
-    </Suspense>
+    <>
+      {status !== "failed" && (
+        <View key={retryCount} style={StyleSheet.absoluteFill}>
+          <MapView
+            {...mapProps}
+            bounds={bounds ?? areaBounds}
+            settings={settings}
+            onViewportChange={onViewportChange}
+            onLoad={handleLoad}
+            onError={handleError}
+          />
+        </View>
+      )}
+      {isUnavailable && <MapFailure onRetry={handleRetry} />}
+    </>
   );
 }
 
@@ -67,60 +113,23 @@ export default function MapPanel({ height, ...mapProps }) {
   const settingsQuery = useApiQuery("getMapSettings", undefined, {
     refetchInterval: false,
   });
-  const isOffline = useIsOffline();
-  const [hasFailed, setHasFailed] = useState(false);
-  const [wasOffline, setWasOffline] = useState(isOffline);
-  const handleError = useCallback(() => setHasFailed(true), []);
-
-  if (isOffline !== wasOffline) {
-    setWasOffline(isOffline);
-    if (!isOffline) setHasFailed(false);
-  }
-
-  function handleRetry() {
-    settingsQuery.refetch();
-    setHasFailed(false);
-  }
-
-  function renderContent() {
-    if (hasFailed) {
-      return (
-        <View style={styles.failure}>
-          <Icon name="map-outline" size={28} color="textSecondary" />
-          <Typography
-            variant="secondary"
-            role="status"
-            style={styles.failureText}
-          >
-            The map could not load. Lists still work, and a pin can be placed
-            once it is back.
-          </Typography>
-          <Button label="Reload map" variant="outlined" onPress={handleRetry} />
-        </View>
-      );
-    }
-    if (settingsQuery.isPending) return <Spinner />;
-    const settings = settingsQuery.data ?? NO_SETTINGS;
-    return (
-      <MapAttempt
-        key={Boolean(settings.area)}
-        {...mapProps}
-        settings={settings}
-        onError={handleError}
-      />
-    );
-  }
+  const settings = settingsQuery.data ?? NO_SETTINGS;
 
   return (
     <View
-      style={[
-        styles.frame,
-        height
-          ? { [hasFailed ? "minHeight" : "height"]: height }
-          : styles.filling,
-      ]}
+      style={[styles.frame, height ? { minHeight: height } : styles.filling]}
     >
-      {renderContent()}
+      {settingsQuery.isFetched ? (
+        <RetryingMap
+          // Settings that arrive after a failed request start the map again.
+          key={`${Boolean(settings.area)}:${settings.browserKey}`}
+          {...mapProps}
+          settings={settings}
+          onRetry={settingsQuery.refetch}
+        />
+      ) : (
+        <Spinner />
+      )}
     </View>
   );
 }
@@ -135,6 +144,13 @@ const styles = StyleSheet.create({
     backgroundColor: palette.track,
   },
   filling: { flex: 1 },
-  failure: { alignItems: "center", gap: space.sm, padding: space.lg },
+  failure: {
+    flexGrow: 1,
+    alignItems: "center",
+    justifyContent: "center",
+    gap: space.sm,
+    padding: space.lg,
+    backgroundColor: palette.track,
+  },
   failureText: { maxWidth: 320, textAlign: "center" },
 });

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Platform } from "react-native";
 
 import IconButton from "./IconButton";
 import ListRow from "./ListRow";
@@ -7,11 +8,16 @@ import Sheet from "./Sheet";
 /** A "more" button that lists `actions` (`{ label, icon, onPress }`) in a sheet. */
 export default function MenuButton({ actions }) {
   const [isOpen, setIsOpen] = useState(false);
+  const [pendingAction, setPendingAction] = useState(null);
 
-  function handleSelect(action) {
+  function runAction(action) {
     setIsOpen(false);
+    setPendingAction(null);
     action.onPress();
   }
+
+  // An action may present a dialog or a share sheet, which iOS refuses until this sheet is gone.
+  const handleSelect = Platform.OS === "ios" ? setPendingAction : runAction;
 
   return (
     <>
@@ -22,7 +28,12 @@ export default function MenuButton({ actions }) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Sheet title="More actions" onClose={() => setIsOpen(false)}>
+        <Sheet
+          title="More actions"
+          isVisible={!pendingAction}
+          onDismiss={() => pendingAction && runAction(pendingAction)}
+          onClose={() => setIsOpen(false)}
+        >
           {actions.map((action) => (
             <ListRow
               key={action.label}

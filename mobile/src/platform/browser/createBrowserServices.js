@@ -1,9 +1,8 @@
-import { lazy } from "react";
-
 import { sharedServices } from "../shared/sharedServices";
 import { appLifecycle } from "./appLifecycle";
 import { fetchBlob, toDataUri } from "./blobs";
 import BrowserDateTimeInput from "./BrowserDateTimeInput";
+import BrowserMapView from "./BrowserMapView";
 import { documents } from "./documents";
 import { photoStore } from "./photoStore";
 
@@ -26,6 +25,6 @@ export function createBrowserServices() {
     photoStore,
     documents,
     DateTimeInput: BrowserDateTimeInput,
-    MapView: lazy(() => import("./BrowserMapView")),
+    MapView: BrowserMapView,
   };
 }

@@ -1,6 +1,8 @@
 import { useState } from "react";
 import { Keyboard, Platform, StyleSheet } from "react-native";
-import DateTimePicker from "@react-native-community/datetimepicker";
+import DateTimePicker, {
+  DateTimePickerAndroid,
+} from "@react-native-community/datetimepicker";
 import { DATE_FORMAT } from "@townkeep/domain/calendar.js";
 import moment from "moment";
 
@@ -43,7 +45,17 @@ export default function PhoneDateTimeInput({ mode, value, onChange, label }) {
 
   function handleOpen() {
     Keyboard.dismiss();
-    setPickerDate(toPickerDate(mode, value));
+    const initialDate = toPickerDate(mode, value);
+    if (Platform.OS === "ios") {
+      setPickerDate(initialDate);
+      return;
+    }
+    // Android's component would reset the open dialog to `value` whenever the form rendered.
+    DateTimePickerAndroid.open({
+      mode,
+      value: initialDate,
+      onValueChange: (event, date) => handleConfirm(date),
+    });
   }
 
   function handleClose() {
@@ -67,15 +79,7 @@ export default function PhoneDateTimeInput({ mode, value, onChange, label }) {
           {displayText}
         </Typography>
       </Touchable>
-      {pickerDate && Platform.OS === "android" && (
-        <DateTimePicker
-          mode={mode}
-          value={pickerDate}
-          onValueChange={(event, date) => handleConfirm(date)}
-          onDismiss={handleClose}
-        />
-      )}
-      {pickerDate && Platform.OS === "ios" && (
+      {pickerDate && (
         <Sheet
           title={label}
           onClose={handleClose}
@@ -92,6 +96,7 @@ export default function PhoneDateTimeInput({ mode, value, onChange, label }) {
             value={pickerDate}
             display={iosDisplay}
             themeVariant="light"
+            style={styles.picker}
             onValueChange={(event, date) => setPickerDate(date)}
           />
         </Sheet>
@@ -102,4 +107,5 @@ export default function PhoneDateTimeInput({ mode, value, onChange, label }) {
 
 const styles = StyleSheet.create({
   input: { flex: 1, alignSelf: "stretch", justifyContent: "center" },
+  picker: { alignSelf: "center" },
 });

@@ -1,12 +1,14 @@
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet } from "react-native";
 import { getBoundsCenter } from "@townkeep/domain/geo.js";
+import clamp from "lodash/clamp";
 import NativeMapView, { Marker, PROVIDER_GOOGLE } from "react-native-maps";
 
 import MarkerBadge from "../../components/map/MarkerBadge";
 import { palette } from "../../constants/colors";
 
 const TILE_SIZE = 256;
+const MAX_ZOOM = 22;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 function toRegion(bounds) {
@@ -21,9 +23,9 @@ function toRegion(bounds) {
 
 function toBounds({ latitude, longitude, latitudeDelta, longitudeDelta }) {
   return {
-    west: Math.max(-180, longitude - Math.abs(longitudeDelta) / 2),
+    west: Math.max(-180, longitude - longitudeDelta / 2),
     south: Math.max(-90, latitude - latitudeDelta / 2),
-    east: Math.min(180, longitude + Math.abs(longitudeDelta) / 2),
+    east: Math.min(180, longitude + longitudeDelta / 2),
     north: Math.min(90, latitude + latitudeDelta / 2),
   };
 }
@@ -38,16 +40,29 @@ export default function PhoneMapView({
 }) {
   const mapRef = useRef(null);
   const [width, setWidth] = useState(TILE_SIZE);
+  const [isReady, setIsReady] = useState(false);
 
+  // The native map ignores camera commands until it is ready.
   useEffect(() => {
-    mapRef.current?.animateToRegion(toRegion(bounds));
-  }, [bounds]);
+    if (isReady) mapRef.current.animateToRegion(toRegion(bounds));
+  }, [isReady, bounds]);
 
   function handleRegionChange(region) {
-    const zoom = Math.log2(
-      (360 * width) / (TILE_SIZE * Math.abs(region.longitudeDelta)),
-    );
-    onViewportChange({ bounds: toBounds(region), zoom: Math.max(0, zoom) });
+    // The delta is east minus west, which is negative while the antimeridian is in view.
+    const longitudeDelta =
+      region.longitudeDelta < 0
+        ? region.longitudeDelta + 360
+        : region.longitudeDelta;
+    const zoom = Math.log2((360 * width) / (TILE_SIZE * longitudeDelta));
+    onViewportChange({
+      bounds: toBounds({ ...region, longitudeDelta }),
+      zoom: clamp(zoom, 0, MAX_ZOOM),
+    });
+  }
+
+  function handleReady() {
+    setIsReady(true);
+    handleRegionChange(toRegion(bounds));
   }
 
   function handlePress({ nativeEvent }) {
@@ -65,12 +80,13 @@ export default function PhoneMapView({
       provider={PROVIDER_GOOGLE}
       style={styles.map}
       initialRegion={toRegion(bounds)}
+      userInterfaceStyle="light"
       toolbarEnabled={false}
       rotateEnabled={false}
       pitchEnabled={false}
       moveOnMarkerPress={false}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      onMapReady={() => handleRegionChange(toRegion(bounds))}
+      onMapReady={handleReady}
       onMapLoaded={onLoad}
       onRegionChangeComplete={handleRegionChange}
       onPress={handlePress}

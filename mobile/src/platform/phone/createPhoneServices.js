@@ -21,8 +21,8 @@ export function createPhoneServices() {
       preventExit: () => noop,
       onUpdateReady: () => noop,
     },
-    // The native Image component sends the headers itself.
-    loadImageSource: async (download) => download,
+    // The native Image sends the headers itself, but Android's reads them only from an array.
+    loadImageSource: async (download) => [download],
     photoStore,
     documents,
     DateTimeInput: PhoneDateTimeInput,

@@ -9,6 +9,13 @@ import {
 
 const JPEG_QUALITY = 0.8;
 
+// Android's codes for a phone with no camera app, and for a denial of the storage permission that
+// the camera also needs before Android 10.
+const CAMERA_UNAVAILABLE_CODES = [
+  "ERR_MISSING_ACTIVITY_TO_HANDLE_INTENT",
+  "ERR_USER_REJECTED_PERMISSIONS",
+];
+
 // The picker's own width and height can be zero or ignore EXIF rotation, so the decoded image is measured.
 async function resizePhoto(uri) {
   const context = ImageManipulator.manipulate(uri);
@@ -55,10 +62,13 @@ export const photoPicker = {
   async takePhoto(limit) {
     if (!(await requestCameraPermissionsAsync()).granted)
       return choosePhotos(limit);
-    return resizePickedPhotos(
-      await launchCameraAsync({ mediaTypes: ["images"] }),
-      limit,
-    );
+    try {
+      const result = await launchCameraAsync({ mediaTypes: ["images"] });
+      return await resizePickedPhotos(result, limit);
+    } catch (error) {
+      if (!CAMERA_UNAVAILABLE_CODES.includes(error.code)) throw error;
+      return choosePhotos(limit);
+    }
   },
 
   /** Android can end the app while the camera is open, and keeps the photo for its next start. */
