@@ -19,6 +19,8 @@ function createPhoneProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ["<rootDir>/test/mobile/phone/**/*.test.js"],
+    testEnvironment: "<rootDir>/test/mobile/phone/support/environment.cjs",
+    setupFilesAfterEnv: ["<rootDir>/test/mobile/phone/support/setup.js"],
     testEnvironmentOptions: {
       customExportConditions: ["require", "react-native"],
     },
@@ -37,5 +39,13 @@ export default {
     },
     createPhoneProject("ios"),
     createPhoneProject("android"),
+    {
+      ...shared,
+      displayName: "browser",
+      preset: "jest-expo/web",
+      testEnvironment: "jsdom",
+      testMatch: ["<rootDir>/test/mobile/browser/**/*.test.js"],
+      transform: createTransform("web"),
+    },
   ],
 };

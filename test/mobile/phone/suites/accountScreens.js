@@ -1,0 +1,143 @@
+import {
+  fillFields,
+  findText,
+  pickOption,
+  press,
+  waitFor,
+} from "../support/actions";
+import {
+  admin,
+  createAssignment,
+  createInviteCode,
+  server,
+} from "../support/app";
+import { native } from "../support/nativeModules";
+import { testScreen } from "../support/testScreen";
+
+const { registerAccount, TEST_PASSWORD } = globalThis.serverSide;
+
+describe("signed-out screens", () => {
+  testScreen("SignIn", "opens Home", async (openScreen) => {
+    await openScreen();
+    await fillFields({ "E-mail": admin.email, Password: TEST_PASSWORD });
+    await press("Sign in");
+    await findText("Add your first staff member");
+  });
+
+  testScreen(
+    "CreateAccount",
+    "signs the new account in",
+    async (openScreen) => {
+      await openScreen();
+      await fillFields({
+        "Your name": "Nell New",
+        "E-mail": "nell@town.example",
+        Password: TEST_PASSWORD,
+      });
+      await press("Create account");
+      await findText("Ask your administrator for an invite");
+    },
+  );
+
+  testScreen("ForgotPassword", "mails a reset code", async (openScreen) => {
+    await openScreen();
+    await fillFields({ "E-mail": admin.email });
+    await press("Send link");
+    await findText(/a link is on its way/);
+    expect(
+      (await waitFor(() => server.mail.takeMail(admin.email))).code,
+    ).toBeDefined();
+  });
+
+  testScreen("ResetPassword", "accepts the mailed code", async (openScreen) => {
+    await server.createClient().post("/auth/forgot", { email: admin.email });
+    const { code } = await waitFor(() => server.mail.takeMail(admin.email));
+    await openScreen();
+    await fillFields({
+      "Reset code": code,
+      "New password": `new ${TEST_PASSWORD}`,
+    });
+    await press("Change password");
+    await findText("Password changed. Sign in with the new one.");
+  });
+
+  testScreen("NoMembership", "takes an invite code", async (openScreen) => {
+    const code = await createInviteCode();
+    await openScreen(await registerAccount(server));
+    await fillFields({ "Invite code": code });
+    await press("Continue");
+    await findText("Ivy Invited");
+  });
+
+  testScreen("AcceptInvite", "joins the organization", async (openScreen) => {
+    const code = await createInviteCode();
+    await openScreen();
+    await fillFields({ "Invite code": code });
+    await press("Continue");
+    await fillFields({ "Choose a password": TEST_PASSWORD });
+    await press("Accept invite");
+    await findText("My work orders");
+  });
+
+  testScreen(
+    "CreateOrganization",
+    "saves the picked time zone",
+    async (openScreen) => {
+      const founder = await registerAccount(server);
+      await openScreen(founder);
+      await fillFields({ "Organization name": "Lakeside Parks" });
+      await pickOption("Time zone", "America/Chicago");
+      await press("Create organization");
+      await findText("Add your first staff member");
+      expect((await founder.get("/me")).organization.timeZone).toBe(
+        "America/Chicago",
+      );
+    },
+  );
+});
+
+describe("account screens", () => {
+  testScreen(
+    "Notifications",
+    "opens the assigned order",
+    async (openScreen) => {
+      const { worker } = await createAssignment();
+      await openScreen(worker);
+      await press("Assigned to you");
+      await findText("Work order #1");
+    },
+  );
+
+  testScreen("Settings", "edits the profile", async (openScreen) => {
+    await openScreen(admin);
+    await press("Edit profile");
+    await fillFields({ Name: "Ruth Renamed" });
+    await press("Save");
+    await findText("Ruth Renamed");
+  });
+
+  testScreen(
+    "OrganizationSettings",
+    "saves a tax rate typed with a decimal comma",
+    async (openScreen) => {
+      await openScreen(admin);
+      await fillFields({ "Tax rate (%)": "6,25" });
+      await press("Save");
+      await findText("Settings saved.");
+      expect((await admin.get("/me")).organization.taxRatePct).toBe(6.25);
+    },
+  );
+
+  testScreen("Pairings", "shows a new key to copy", async (openScreen) => {
+    await openScreen(admin);
+    await press("Pair an app");
+    await fillFields({ "App name": "Street reports" });
+    await press("Create pairing");
+    await press("Copy API key");
+    await waitFor(() =>
+      expect(native.clipboard.setStringAsync).toHaveBeenCalled(),
+    );
+    const [apiKey] = native.clipboard.setStringAsync.mock.lastCall;
+    await findText(apiKey);
+  });
+});

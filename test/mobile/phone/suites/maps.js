@@ -1,0 +1,130 @@
+import { act, fireEvent, screen } from "@testing-library/react-native";
+
+import {
+  findLabeled,
+  findText,
+  listNativeViews,
+  press,
+  waitFor,
+} from "../support/actions";
+import { admin, launchApp, setConnected } from "../support/app";
+import {
+  findMap,
+  getCameraRegion,
+  loadMap,
+  MAP_VIEW_NAME,
+  placePin,
+} from "../support/map";
+import { appConfig, native } from "../support/nativeModules";
+
+const { createWorkOrder, TEST_POSITION } = globalThis.serverSide;
+
+const FAILURE_MESSAGE = /The map could not load/;
+const LOAD_TIMEOUT_MS = 20_000;
+
+function openOrderMap() {
+  return launchApp({ client: admin, path: "work-orders?view=map" });
+}
+
+function openPinForm() {
+  return launchApp({ client: admin, path: "assets/new" });
+}
+
+async function timeOutMap() {
+  await findMap();
+  // The first act() runs the effect that starts the timeout.
+  await act(() => new Promise(setImmediate));
+  act(() => jest.advanceTimersByTime(LOAD_TIMEOUT_MS));
+  await findText(FAILURE_MESSAGE);
+}
+
+function waitForRecovery() {
+  return waitFor(() =>
+    expect(screen.queryAllByText(FAILURE_MESSAGE).length).toBe(0),
+  );
+}
+
+describe("the phone's map", () => {
+  test("opens on the organization's area", async () => {
+    await createWorkOrder(admin);
+    await openOrderMap();
+    expect((await findMap()).props.initialRegion).toMatchObject({
+      latitude: expect.closeTo(TEST_POSITION.lat),
+      longitude: expect.closeTo(TEST_POSITION.lng),
+    });
+  });
+
+  test("a pin opens its order", async () => {
+    await createWorkOrder(admin);
+    await openOrderMap();
+    await loadMap();
+    fireEvent.press(await findLabeled(/Patch pothole/));
+    await findText("Work order #1");
+  });
+
+  test("a cluster on one spot lists its orders", async () => {
+    await createWorkOrder(admin);
+    await createWorkOrder(admin);
+    await openOrderMap();
+    await loadMap();
+    fireEvent.press(await findLabeled("2 work orders"));
+    await findText("2 work orders here");
+  });
+
+  test("panning loads the pins of the new region", async () => {
+    await createWorkOrder(admin);
+    await openOrderMap();
+    const map = await loadMap();
+    await findText("1 work order in view");
+    const region = {
+      latitude: 10,
+      longitude: 10,
+      latitudeDelta: 1,
+      longitudeDelta: 1,
+    };
+    fireEvent(map, "regionChangeComplete", { nativeEvent: { region } });
+    await findText("0 work orders in view");
+  });
+
+  test("moves to a position that arrived before it was ready", async () => {
+    await openPinForm();
+    await findMap();
+    await press("Use my location");
+    await findText(/^Pin at/);
+    native.views.dispatchCommand.mockClear();
+    await loadMap();
+    expect(getCameraRegion().latitude).toBeCloseTo(TEST_POSITION.lat);
+  });
+
+  test("is never mounted in a build without a key", async () => {
+    appConfig.extra.hasMapsKey = {};
+    await openOrderMap();
+    await findText(FAILURE_MESSAGE);
+    expect(listNativeViews(MAP_VIEW_NAME).length).toBe(0);
+  });
+
+  test("leaves the list usable when its tiles never load", async () => {
+    const workOrder = await createWorkOrder(admin);
+    await openOrderMap();
+    await timeOutMap();
+    await press("List");
+    await findText(workOrder.title);
+  });
+
+  test("appears when its tiles load after the timeout", async () => {
+    await openPinForm();
+    await timeOutMap();
+    await loadMap();
+    await waitForRecovery();
+  });
+
+  test("takes a pin once the connection returns", async () => {
+    setConnected(false);
+    await openPinForm();
+    await timeOutMap();
+    setConnected(true);
+    await waitForRecovery();
+    await placePin(TEST_POSITION);
+    await findText(/^Pin at 42.61000, -72.93000/);
+  });
+});

@@ -1,0 +1,70 @@
+import { DeviceEventEmitter, Dimensions, Platform } from "react-native";
+import { act, screen } from "@testing-library/react-native";
+
+import { fillFields, findText, press, waitFor } from "../support/actions";
+import { admin, createAssignment, launchApp } from "../support/app";
+
+const TABLET_DIMENSIONS = { width: 1180, height: 820, scale: 2, fontScale: 1 };
+
+function pressHardwareBack() {
+  act(() => DeviceEventEmitter.emit("hardwareBackPress"));
+}
+
+describe("navigation", () => {
+  test("the drawer opens a section", async () => {
+    await launchApp({ client: admin });
+    await press("Open menu");
+    await press("Equipment");
+    await findText("No equipment yet");
+  });
+
+  test("a field worker's drawer has no office sections", async () => {
+    await launchApp({ client: (await createAssignment()).worker });
+    await press("Open menu");
+    await findText("Settings");
+    expect(screen.queryAllByText(/^(Staff|Invoices|Inbox)$/)).toHaveLength(0);
+  });
+
+  test("the drawer signs out", async () => {
+    await launchApp({ client: admin });
+    await press("Open menu");
+    await press("Sign out");
+    await findText("Forgot password?");
+  });
+
+  test("the raised tab button opens the log form of a chosen order", async () => {
+    await launchApp({ client: (await createAssignment()).worker });
+    await press("Log work");
+    await press(/Patch pothole/);
+    await findText("Who worked");
+  });
+
+  test("a tablet has a permanent sidebar", async () => {
+    Dimensions.set({ window: TABLET_DIMENSIONS, screen: TABLET_DIMENSIONS });
+    const { worker } = await createAssignment();
+    await launchApp({ client: admin });
+    await press("Week board");
+    await findText(worker.member.name);
+  });
+});
+
+if (Platform.OS === "android") {
+  describe("the hardware back button", () => {
+    test("closes the drawer", async () => {
+      await launchApp({ client: admin });
+      await press("Open menu");
+      await findText("Sign out");
+      pressHardwareBack();
+      await waitFor(() =>
+        expect(screen.queryAllByText("Sign out").length).toBe(0),
+      );
+    });
+
+    test("asks before it leaves a changed form", async () => {
+      await launchApp({ client: admin, path: "equipment/new" });
+      await fillFields({ Name: "Mower" });
+      pressHardwareBack();
+      await findText("Discard your changes?");
+    });
+  });
+}

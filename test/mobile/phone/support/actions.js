@@ -1,0 +1,142 @@
+/** What a user does on screen. Each action waits for its target, and reaches only the top modal. */
+import { Platform } from "react-native";
+import { act, fireEvent, screen, within } from "@testing-library/react-native";
+
+import { native } from "./nativeModules";
+
+const isIos = Platform.OS === "ios";
+
+/** Calls `check` until it stops throwing, and resolves to its result. */
+export async function waitFor(check) {
+  let result;
+  let lastError;
+  async function attemptCheck() {
+    try {
+      result = await check();
+      return true;
+    } catch (error) {
+      lastError = error;
+      return false;
+    }
+  }
+  await globalThis.serverSide.waitUntil(attemptCheck).catch(() => {
+    throw lastError;
+  });
+  return result;
+}
+
+/** The mounted native views named `viewName`, on covered screens too. */
+export function listNativeViews(viewName) {
+  return screen.UNSAFE_root.findAll(({ type }) => type === viewName);
+}
+
+function getTopLayer() {
+  const modal = listNativeViews("Modal").at(-1);
+  return modal ? within(modal) : screen;
+}
+
+function listRawTexts(node) {
+  if (typeof node === "string") return [node];
+  if (!node || node.type === "Text") return [];
+  return (Array.isArray(node) ? node : (node.children ?? [])).flatMap(
+    listRawTexts,
+  );
+}
+
+async function findLast(listElements, description) {
+  const element = await globalThis.serverSide
+    .waitUntil(() => listElements().at(-1))
+    .catch(() => {
+      const texts = getTopLayer()
+        .queryAllByText(/\w/)
+        .map(({ children }) => children.join(""));
+      throw new Error(
+        `Found no ${description}. Visible text: ${texts.join(" | ")}`,
+      );
+    });
+  // The test renderer accepts a string outside Text, which React Native does not.
+  expect(listRawTexts(screen.toJSON())).toEqual([]);
+  return element;
+}
+
+export function findNativeView(viewName) {
+  return findLast(() => listNativeViews(viewName), `${viewName} view`);
+}
+
+export function findText(text) {
+  return findLast(() => screen.queryAllByText(text), `text ${text}`);
+}
+
+export function findLabeled(label) {
+  return findLast(
+    () => getTopLayer().queryAllByLabelText(label),
+    `label ${label}`,
+  );
+}
+
+function getPressableAncestor(element) {
+  if (!element || element.props.onClick) return element;
+  return getPressableAncestor(element.parent);
+}
+
+/** Presses the last enabled control that has the accessibility label or text `name`. */
+export async function press(name) {
+  function listControls() {
+    const layer = getTopLayer();
+    return [...layer.queryAllByText(name), ...layer.queryAllByLabelText(name)]
+      .map(getPressableAncestor)
+      .filter((control) => {
+        const { disabled, busy } = control?.props.accessibilityState ?? {};
+        return control && !disabled && !busy;
+      });
+  }
+  fireEvent.press(await findLast(listControls, `enabled control ${name}`));
+  // No user presses twice within one turn of the event loop.
+  await act(() => new Promise(setImmediate));
+}
+
+export async function fillFields(textsByLabel) {
+  for (const [label, text] of Object.entries(textsByLabel))
+    fireEvent.changeText(await findLabeled(label), text);
+}
+
+/** Chooses with the wheel on iOS and the dropdown on Android. */
+export async function pickOption(label, optionLabel) {
+  if (isIos) await press(label);
+  const picker = await findLast(
+    () =>
+      getTopLayer()
+        .queryAllByLabelText(label)
+        .filter(({ props }) => props.items),
+    `picker ${label}`,
+  );
+  const index = picker.props.items.findIndex(
+    (item) => item.label === optionLabel,
+  );
+  if (isIos) {
+    const newValue = picker.props.items[index].value;
+    fireEvent(picker, "change", { nativeEvent: { newIndex: index, newValue } });
+    await press("Done");
+  } else {
+    fireEvent(picker, "select", { nativeEvent: { position: index } });
+  }
+}
+
+/** Confirms `wallTime` (YYYY-MM-DDTHH:mm, in the device's zone) in the date or time picker `label`. */
+export async function pickDateTime(label, wallTime) {
+  const timestamp = new Date(wallTime).getTime();
+  native.dateDialog.open.mockResolvedValue({
+    action: "dateSetAction",
+    timestamp,
+  });
+  native.timeDialog.open.mockResolvedValue({
+    action: "timeSetAction",
+    timestamp,
+  });
+  await press(label);
+  if (!isIos) return;
+  fireEvent(await findNativeView("RNDateTimePicker"), "change", {
+    nativeEvent: { timestamp },
+  });
+  await press("Done");
+}
