@@ -34,7 +34,10 @@ function sumByYear(monthRows) {
 /** `{ bars, note }` for rows by month. Month names stand alone while none repeats. */
 export function buildTimeBars(rows) {
   if (rows.length > MAX_MONTH_BARS)
-    return { bars: sumByYear(rows), note: "Each column is a year." };
+    return {
+      bars: sumByYear(rows),
+      note: "Each column adds up a year's months.",
+    };
   if (rows.length > MONTHS_PER_YEAR) return { bars: rows };
   return {
     bars: rows.map((row) => ({ ...row, label: formatMonth(row.key, "MMM") })),

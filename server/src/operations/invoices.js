@@ -22,7 +22,7 @@ import {
 } from "../queries/invoices.js";
 import { listAllLogEntries } from "../queries/logEntries.js";
 import { findOrganization } from "../queries/organizations.js";
-import { updateWorkOrder } from "../queries/workOrders.js";
+import { updateWorkOrders } from "../queries/workOrders.js";
 import { createOnce } from "./shared/createOnce.js";
 import { getToday } from "./shared/getToday.js";
 import { mergePatch } from "./shared/mergePatch.js";
@@ -61,9 +61,10 @@ function buildDraftLines(db, orgId, workOrders) {
 }
 
 function setOrdersInvoiceId({ db, clock }, orgId, workOrderIds, invoiceId) {
-  const updatedAt = clock.now();
-  for (const id of workOrderIds)
-    updateWorkOrder(db, orgId, id, { invoiceId, updatedAt });
+  updateWorkOrders(db, orgId, workOrderIds, {
+    invoiceId,
+    updatedAt: clock.now(),
+  });
 }
 
 /** Creates a draft, which takes its number and reserves its orders at once. */

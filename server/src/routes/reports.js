@@ -1,7 +1,7 @@
-import { mkdtemp, open, rm } from "node:fs/promises";
+import { createReadStream } from "node:fs";
+import { mkdtemp, rm } from "node:fs/promises";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { pipeline } from "node:stream";
 
 import {
   getReportFileName,
@@ -18,18 +18,22 @@ import { Router } from "express";
 import { requirePermission } from "../middleware/requirePermission.js";
 import { RUN_REPORT_TASK } from "../tasks/runReport.js";
 import { WRITE_WORK_LOG_TASK } from "../tasks/writeWorkLog.js";
+import { sendDownload } from "../utils/sendDownload.js";
 
 function runReport({ taskRunner }, { orgId }, output, query) {
   return taskRunner.runTask(RUN_REPORT_TASK, { output, orgId, query });
 }
 
-// The stream keeps the file readable after its directory is removed.
-async function createWorkLogStream({ taskRunner }, { orgId }, range) {
+async function sendWorkLog({ taskRunner }, res, orgId, range) {
   const directory = await mkdtemp(path.join(tmpdir(), "townkeep-work-log-"));
   const filePath = path.join(directory, "work-log.csv");
   try {
     await taskRunner.runTask(WRITE_WORK_LOG_TASK, { orgId, range, filePath });
-    return (await open(filePath)).createReadStream();
+    await sendDownload(
+      res,
+      getWorkLogFileName(range),
+      createReadStream(filePath),
+    );
   } finally {
     await rm(directory, { recursive: true });
   }
@@ -51,12 +55,7 @@ export function createReportsRouter(context) {
 
   router.get("/work-log.csv", async (req, res) => {
     const range = parseInput(dateRangeSchema, req.query);
-    const stream = await createWorkLogStream(context, req.member, range);
-    res.attachment(getWorkLogFileName(range));
-    pipeline(stream, res, (error) => {
-      if (error)
-        context.log.warn({ err: error }, "Work log download ended early");
-    });
+    await sendWorkLog(context, res, req.member.orgId, range);
   });
 
   return router;

@@ -17,6 +17,11 @@ import Touchable from "../ui/Touchable";
 import Typography from "../ui/Typography";
 
 const FIELD_LABELS = { ...MEASURE_LABELS, ...COST_PART_LABELS };
+const HEADING_PROPS = {
+  role: "columnheader",
+  variant: "tag",
+  color: "textSecondary",
+};
 const CHARACTER_WIDTH = 8.5;
 
 /** Every row and the total. A row's name calls `onOpenRow(row)`. */
@@ -29,54 +34,42 @@ export default function ReportTable({ report, groupBy, measures, onOpenRow }) {
 
   // No figure is negative, so a column's total is its longest value.
   const columns = fields.map((field) => {
-    const label = FIELD_LABELS[field];
     const characterCount = Math.max(
-      label.length,
+      FIELD_LABELS[field].length,
       formatFigure(report.total, field, format).length,
     );
     const gap = isWide ? space.xl : space.sm;
     return {
       field,
-      label,
       width: characterCount * CHARACTER_WIDTH * fontScale + gap,
     };
   });
 
-  const renderCells = (figures, variant) =>
-    columns.map(({ field, width }) => (
-      <Typography
-        key={field}
-        role="cell"
-        variant={variant}
-        style={[styles.figure, { width }]}
-      >
-        {formatFigure(figures, field, format)}
-      </Typography>
-    ));
+  const renderCells = (getText, textProps) => (
+    <View style={styles.cells}>
+      {columns.map(({ field, width }) => (
+        <Typography
+          key={field}
+          role="cell"
+          {...textProps}
+          style={[styles.figure, { width }]}
+        >
+          {getText(field)}
+        </Typography>
+      ))}
+    </View>
+  );
+  const renderFigures = (figures, variant) =>
+    renderCells((field) => formatFigure(figures, field, format), { variant });
 
   return (
     <>
       <View role="table" aria-label="Report">
         <View role="row" style={styles.row}>
-          <Typography
-            role="columnheader"
-            variant="tag"
-            color="textSecondary"
-            style={styles.name}
-          >
+          <Typography {...HEADING_PROPS} style={styles.name}>
             {GROUPING_LABELS[groupBy]}
           </Typography>
-          {columns.map(({ field, label, width }) => (
-            <Typography
-              key={field}
-              role="columnheader"
-              variant="tag"
-              color="textSecondary"
-              style={[styles.figure, { width }]}
-            >
-              {label}
-            </Typography>
-          ))}
+          {renderCells((field) => FIELD_LABELS[field], HEADING_PROPS)}
         </View>
         {visibleRows.map((row) => (
           <View key={row.key} role="row" style={styles.row}>
@@ -87,14 +80,14 @@ export default function ReportTable({ report, groupBy, measures, onOpenRow }) {
                 </Typography>
               </Touchable>
             </View>
-            {renderCells(row, "secondary")}
+            {renderFigures(row, "secondary")}
           </View>
         ))}
         <View role="row" style={[styles.row, styles.totalRow]}>
           <Typography role="rowheader" variant="strong" style={styles.name}>
             Total
           </Typography>
-          {renderCells(report.total, "label")}
+          {renderFigures(report.total, "label")}
         </View>
       </View>
       {showMoreAction && <Button variant="quiet" {...showMoreAction} />}
@@ -117,6 +110,12 @@ const styles = StyleSheet.create({
     borderTopWidth: 2,
     borderBottomWidth: 0,
     borderColor: palette.deepNavy,
+  },
+  cells: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    flexShrink: 1,
+    justifyContent: "flex-end",
   },
   name: { flexGrow: 1, flexBasis: 72 },
   link: {
