@@ -184,9 +184,9 @@ describe("the full export", () => {
   });
 
   test("holds no hash, token or key", async () => {
-    const hashes = server.context.db
+    const storedSecrets = server.context.db
       .prepare(
-        "SELECT password_hash FROM accounts UNION SELECT token_hash FROM sessions UNION SELECT key_hash FROM pairings",
+        "SELECT password_hash FROM accounts UNION SELECT token_hash FROM sessions UNION SELECT key_hash FROM pairings UNION SELECT endpoint_id FROM pairings",
       )
       .pluck()
       .all();
@@ -196,7 +196,7 @@ describe("the full export", () => {
     );
 
     assert.deepEqual(
-      [...hashes, pairing.apiKey, town.admin.token].filter((secret) =>
+      [...storedSecrets, pairing.apiKey, town.admin.token].filter((secret) =>
         content.includes(secret),
       ),
       [],

@@ -4,8 +4,10 @@ import camelCase from "lodash/camelCase.js";
 import { listColumnNames, listTableRows } from "../queries/exports.js";
 import { formatCsv } from "../utils/csv.js";
 
-// By pattern, so that a credential column added later is left out too.
-const PRIVATE_COLUMN = /hash|token|secret|password|api_key|^(seq|account_id)$/;
+// By pattern, so that a credential column added later is left out too. A pairing's endpoint_id
+// is one, because its URL can be read without a key.
+const PRIVATE_COLUMN =
+  /hash|token|secret|password|api_key|^(seq|account_id|endpoint_id)$/;
 const CENTS_SUFFIX = /_cents$/;
 
 export const FORMAT_TABLE_PAGE_TASK = import.meta.url;

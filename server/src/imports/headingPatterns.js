@@ -11,7 +11,7 @@ const GENERIC_KEY =
 // A GIS numbers the rows of each layer from 1, so any other identifier makes a better key.
 const GIS_ROW_ID = /^(objectid\d*|ogcfid|[fog]id|featureid|rowid)$/;
 const LOOSE_KEYS = [
-  /^(?!object|ogc|feature|row|global|.*(post|zip|phone|house|street|ward|district|area|type|model|dept|status|owner)).{2,}(id|number|num|no|nr|nummer|code|ref|key|tag)$/,
+  /^(?!object|ogc|feature|row|global|.*(post|zip|phone|house|street|ward|district|area|type|model|dept|status|owner|paid|valid|grid|hybrid)).{2,}(id|number|num|no|nr|nummer|code|ref|key|tag)$/,
   /^(globalid|guid|uuid|uid)$/,
   GIS_ROW_ID,
 ];

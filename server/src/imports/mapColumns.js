@@ -125,6 +125,10 @@ function guessPositionColumns(columns, patterns, named) {
 function resolveAlternatives(mapping, named) {
   if (mapping.closedAt && !named.status) mapping.status = null;
   if ("name" in named || !mapping.name) return;
+  const holdsFullNames = holdsMostly(mapping.name, (cell) =>
+    String(cell).includes(" "),
+  );
+  if (holdsFullNames) return;
   // Beside "First name" alone, "Name" is the surname; beside "Surname" alone, the given name.
   if (mapping.firstName && !("lastName" in mapping))
     Object.assign(mapping, { lastName: mapping.name, name: null });
