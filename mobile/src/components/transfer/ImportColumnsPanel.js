@@ -2,6 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { ASSET_TYPE_LABELS } from "@townkeep/domain/enums.js";
 import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
 import omit from "lodash/omit";
+import pick from "lodash/pick";
 
 import { useIsWide } from "../../hooks/useIsWide";
 import { toOptions } from "../../utils/text";
@@ -37,7 +38,7 @@ export default function ImportColumnsPanel({ options, preview, onChange }) {
       ...omit(preview.columns, POSITION_FIELD_NAMES),
       ...options.columns,
       ...(POSITION_FIELD_NAMES.includes(fieldName) && headingsByField),
-      ...(column && REPLACED_COLUMNS[fieldName]),
+      ...(column && pick(REPLACED_COLUMNS[fieldName], Object.keys(fields))),
       [fieldName]: column?.heading ?? null,
     };
     onChange({ columns });
