@@ -1,4 +1,4 @@
-import { addDays, getLocalDate } from "@townkeep/domain/calendar.js";
+import { addDays } from "@townkeep/domain/calendar.js";
 import { createFieldError, requireRecord } from "@townkeep/domain/errors.js";
 import { formatNumber } from "@townkeep/domain/format.js";
 import { MAX_ORDERS_PER_SCHEDULE_RUN } from "@townkeep/domain/limits.js";
@@ -14,19 +14,15 @@ import pick from "lodash/pick.js";
 
 import { findAsset } from "../queries/assets.js";
 import { findMember } from "../queries/members.js";
-import { findOrganization } from "../queries/organizations.js";
 import {
   findSchedule,
   insertSchedule,
   updateSchedule,
 } from "../queries/schedules.js";
 import { createOnce } from "./shared/createOnce.js";
+import { getToday } from "./shared/getToday.js";
 import { mergePatch } from "./shared/mergePatch.js";
 import { assertAssignable, createWorkOrder } from "./workOrders.js";
-
-function getToday({ db, clock }, orgId) {
-  return getLocalDate(clock.now(), findOrganization(db, orgId).timeZone);
-}
 
 /** One location per asset that is not archived, or the schedule's own pin. */
 function listLocations({ db }, { orgId, assetIds, lat, lng }) {

@@ -1,17 +1,17 @@
-import { getLocalDate } from "@townkeep/domain/calendar.js";
 import { Router } from "express";
 
 import { requirePermission } from "../middleware/requirePermission.js";
+import { getToday } from "../operations/shared/getToday.js";
 import { getDashboardCounts, getSetupStatus } from "../queries/dashboard.js";
-import { findOrganization } from "../queries/organizations.js";
 
-export function createDashboardRouter({ db, clock }) {
+export function createDashboardRouter(context) {
+  const { db } = context;
   const router = Router();
   router.use(requirePermission("manageWorkOrders"));
 
   router.get("/", (req, res) => {
-    const { id, timeZone } = findOrganization(db, req.member.orgId);
-    res.json(getDashboardCounts(db, id, getLocalDate(clock.now(), timeZone)));
+    const { orgId } = req.member;
+    res.json(getDashboardCounts(db, orgId, getToday(context, orgId)));
   });
 
   router.get("/setup", (req, res) => {
