@@ -3,9 +3,7 @@ import { getBoundsAround } from "@townkeep/domain/geo.js";
 import { selectPage } from "../db/pagination.js";
 import {
   allocateSeq,
-  buildMatchExpression,
-  buildMatchSubquery,
-  getSeqRange,
+  buildTextFilter,
   indexRecord,
 } from "../db/searchIndex.js";
 import {
@@ -20,16 +18,16 @@ import {
   updateRow,
 } from "../db/statements.js";
 
-const SELECT_ISSUE = `
-  SELECT seq, id, org_id AS orgId, category, text, photo_urls_json AS photoUrls,
-         photo_keys_json AS photoKeys, lat, lng, address, reporter_contact AS reporterContact,
-         external_id AS externalId, submitted_at AS submittedAt, state, work_order_id AS workOrderId,
-         (SELECT number FROM work_orders WHERE id = r.work_order_id) AS workOrderNumber,
-         reject_reason AS rejectReason, created_by AS createdBy,
-         (SELECT name FROM members WHERE id = r.created_by) AS createdByName,
-         pairing_id AS pairingId, (SELECT name FROM pairings WHERE id = r.pairing_id) AS pairingName,
-         updated_at AS updatedAt
-  FROM issues r`;
+const ISSUE_COLUMNS = `
+  seq, id, org_id AS orgId, category, text, photo_urls_json AS photoUrls,
+  photo_keys_json AS photoKeys, lat, lng, address, reporter_contact AS reporterContact,
+  external_id AS externalId, submitted_at AS submittedAt, state, work_order_id AS workOrderId,
+  (SELECT number FROM work_orders WHERE id = r.work_order_id) AS workOrderNumber,
+  reject_reason AS rejectReason, created_by AS createdBy,
+  (SELECT name FROM members WHERE id = r.created_by) AS createdByName,
+  pairing_id AS pairingId, (SELECT name FROM pairings WHERE id = r.pairing_id) AS pairingName,
+  updated_at AS updatedAt`;
+const SELECT_ISSUE = `SELECT ${ISSUE_COLUMNS} FROM issues r`;
 
 // Some systems put every report that they cannot locate on one point, so thousands can be "nearby".
 const MAX_NEARBY_CANDIDATES = 500;
@@ -39,20 +37,16 @@ const SEARCHED_FIELDS = ["category", "text", "address", "externalId"];
 const mapIssue = createRowMapper({ jsonFields: ["photoUrls", "photoKeys"] });
 
 function buildIssueFilter(db, orgId, { state, q, bbox }) {
+  const { from, condition, params } = buildTextFilter(db, "issues", orgId, q);
   return {
+    from,
     conditions: [
       "org_id = @orgId",
       state && "state = @state",
       bbox && buildBoundsCondition(bbox),
-      q && `+seq IN (${buildMatchSubquery("issues")})`,
+      condition,
     ],
-    params: {
-      orgId,
-      state,
-      match: buildMatchExpression(q),
-      ...getSeqRange(db, orgId),
-      ...bbox,
-    },
+    params: { orgId, state, ...params, ...bbox },
   };
 }
 
@@ -74,11 +68,12 @@ export function findIssue(db, orgId, id) {
 /** Newest first. */
 export function listIssues(db, orgId, query) {
   const filter = buildIssueFilter(db, orgId, query);
+  const select = `SELECT ${ISSUE_COLUMNS} FROM ${filter.from}`;
   const sortKeys = { submittedAt: "submitted_at", seq: "seq" };
   return selectPage(
     db,
     {
-      select: SELECT_ISSUE,
+      select,
       ...filter,
       sortKeys,
       descending: true,
@@ -94,7 +89,6 @@ export function listIssueClusters(db, orgId, query) {
     db,
     {
       tableName: "issues",
-      from: "issues r",
       labelColumn: "address",
       ...filter,
     },
