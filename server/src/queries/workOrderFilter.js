@@ -114,18 +114,12 @@ function getParams(db, orgId, query) {
   return params;
 }
 
-function getOrdering(query, { seqColumn, priorityColumn }) {
-  if (query.sort !== "priority")
-    return { sortKeys: { seq: seqColumn }, descending: true, conditions: [] };
-  return {
-    sortKeys: { priorityKey: priorityColumn, seq: seqColumn },
-    descending: false,
-    // The key starts with 1 for a finished order, so these bounds skip the other part of an index.
-    conditions: [
-      query.isUnfinishedOnly && `${priorityColumn} < '1'`,
-      query.isFinishedOnly && `${priorityColumn} > '1'`,
-    ],
-  };
+// A finished order's key starts with 1, so these bounds skip one part of the index.
+function getPriorityBounds(query, { priorityColumn }) {
+  return [
+    query.isUnfinishedOnly && `${priorityColumn} < '1'`,
+    query.isFinishedOnly && `${priorityColumn} > '1'`,
+  ];
 }
 
 /** Returns `{ from, conditions, params, sortKeys, descending }`, with work_orders aliased as `r`. */
@@ -133,12 +127,18 @@ export function buildWorkOrderFilter(db, orgId, filters) {
   const query = { ...filters, ...describeStatuses(filters) };
   const params = getParams(db, orgId, query);
   const path = chooseAccessPath(db, query, params);
-  const { sortKeys, descending, conditions } = getOrdering(query, path);
+  const isByPriority = query.sort === "priority";
   return {
     from: path.from,
-    conditions: [path.condition, ...conditions, ...getConditions(query)],
+    conditions: [
+      path.condition,
+      ...(path.isInPriorityOrder ? getPriorityBounds(query, path) : []),
+      ...getConditions(query),
+    ],
     params,
-    sortKeys,
-    descending,
+    sortKeys: isByPriority
+      ? { priorityKey: path.priorityColumn, seq: path.seqColumn }
+      : { seq: path.seqColumn },
+    descending: !isByPriority,
   };
 }
