@@ -1,12 +1,15 @@
 /**
  * Word-prefix search over a table `T` through the FTS5 table `T_search`, joined on `seq`.
- * Each organization owns a range of `seq` values, so a search never visits another's rows.
+ * Each organization has its own terms and its own range of `seq` values, so a small one never
+ * pays for a large one's rows.
  */
 import { normalizeSearchText } from "@townkeep/domain/searchText.js";
 
 import { getStatement } from "./statements.js";
 
 const SEQ_RANGE_SIZE = 2 ** 32;
+// The prefix lengths of the FTS5 tables count these characters too.
+const NAMESPACE_LENGTH = 4;
 // The underscores keep a tag apart from every word that a user can type. It is as long as the
 // longest indexed prefix, so that all tags share one entry in each prefix index.
 const TAG_PREFIX = "_filter_tag_";
@@ -16,6 +19,13 @@ function extractWords(text) {
   return (
     normalizeSearchText(text).match(/[\p{Letter}\p{Number}\p{Mark}]+/gu) ?? []
   );
+}
+
+/** The text that starts every term of the organization that owns `seq`. */
+function getNamespace(seq) {
+  return Math.ceil(seq / SEQ_RANGE_SIZE)
+    .toString(36)
+    .padStart(NAMESPACE_LENGTH, "0");
 }
 
 function toTagTerm(tag) {
@@ -42,35 +52,42 @@ export function allocateSeq(db, tableName, orgId) {
 
 /** `tags` are ids and enum values, which let the index intersect filters as well as words. */
 export function indexRecord(db, tableName, seq, { texts, tags = [] }) {
+  const namespace = getNamespace(seq);
   const terms = [
     ...extractWords(texts.join(" ")),
     ...tags.filter(Boolean).map(toTagTerm),
-  ];
+  ].map((term) => `${namespace}${term}`);
   const sql = `INSERT OR REPLACE INTO ${tableName}_search (rowid, terms) VALUES (?, ?)`;
   getStatement(db, sql).run(BigInt(seq), terms.join(" "));
 }
 
 /**
- * An FTS5 query for records that have every word of `text` as a prefix and one tag of each
- * group. Empty when there is nothing to match.
+ * Returns `{ match, minSeq, maxSeq }`. `match` is an FTS5 query for records that have every word of
+ * `text` as a prefix and one tag of each group. It is empty when there is nothing to match.
  */
-export function buildMatchExpression(text, tagGroups = []) {
-  const wordTerms = extractWords(text ?? "").map((word) => `"${word}"*`);
+export function buildMatchParams(db, orgId, text, tagGroups = []) {
+  const seqRange = getSeqRange(db, orgId);
+  const namespace = getNamespace(seqRange.minSeq);
+  const quoteTerm = (term) => `"${namespace}${term}"`;
+
+  const wordTerms = extractWords(text ?? "").map(
+    (word) => `${quoteTerm(word)}*`,
+  );
   // Text made only of punctuation matches nothing, rather than everything.
-  if (text && wordTerms.length === 0) return toTagTerm("");
+  if (text && wordTerms.length === 0) wordTerms.push(quoteTerm(""));
   const tagTerms = tagGroups
     .filter(Boolean)
-    .map((tags) => `(${tags.map(toTagTerm).join(" OR ")})`);
-  return [...wordTerms, ...tagTerms].join(" AND ");
+    .map((tags) => `(${tags.map(toTagTerm).map(quoteTerm).join(" OR ")})`);
+  return { ...seqRange, match: [...wordTerms, ...tagTerms].join(" AND ") };
 }
 
-/** Takes the parameters `match`, `minSeq` and `maxSeq`. FTS5 ignores bounds that are not integers. */
+/** Takes the parameters of buildMatchParams. FTS5 ignores bounds that are not integers. */
 export function buildMatchCondition(tableName) {
   return `${tableName}_search MATCH @match
     AND ${tableName}_search.rowid BETWEEN CAST(@minSeq AS INTEGER) AND CAST(@maxSeq AS INTEGER)`;
 }
 
-/** A subquery for `seq IN (…)`, with the parameters of buildMatchCondition. */
+/** A subquery for `seq IN (…)`, with the parameters of buildMatchParams. */
 export function buildMatchSubquery(tableName) {
   return `SELECT rowid FROM ${tableName}_search WHERE ${buildMatchCondition(tableName)}`;
 }
@@ -85,10 +102,7 @@ export function hasFewMatches(db, tableName, params) {
 export function buildTextFilter(db, tableName, orgId, text) {
   const from = `${tableName} r`;
   if (!text) return { from };
-  const params = {
-    match: buildMatchExpression(text),
-    ...getSeqRange(db, orgId),
-  };
+  const params = buildMatchParams(db, orgId, text);
   const condition = `r.seq IN (${buildMatchSubquery(tableName)})`;
   // NOT INDEXED leaves only the lookup by seq, and the unary plus rules that lookup out.
   return hasFewMatches(db, tableName, params)

@@ -8,7 +8,7 @@ import { UNFINISHED_STATUSES } from "@townkeep/domain/lifecycle.js";
 import uniq from "lodash/uniq.js";
 
 import { decodeCursor } from "../db/pagination.js";
-import { buildMatchExpression, getSeqRange } from "../db/searchIndex.js";
+import { buildMatchParams } from "../db/searchIndex.js";
 import { buildBoundsCondition } from "../db/spatial.js";
 import { getStatement } from "../db/statements.js";
 import { findOrganization } from "./organizations.js";
@@ -100,10 +100,9 @@ function getParams(db, orgId, query) {
   const params = {
     ...query,
     ...query.bbox,
-    ...getSeqRange(db, orgId),
+    ...buildMatchParams(db, orgId, query.q, getTagGroups(query)),
     ...getDateParams(db, orgId, query),
     orgId,
-    match: buildMatchExpression(query.q, getTagGroups(query)),
     statusesJson: JSON.stringify(query.status),
   };
   // SQLite seeks to only one upper bound, so this one has to be as tight as the cursor's.

@@ -20,7 +20,7 @@ CREATE INDEX assets_by_position ON assets (org_id, lat, lng, archived, type);
 
 CREATE VIRTUAL TABLE assets_search USING fts5 (
   terms, content = '', contentless_delete = 1, detail = none,
-  tokenize = "ascii tokenchars '_'", prefix = '1 2 3'
+  tokenize = "ascii tokenchars '_'", prefix = '5 6 7'
 );
 
 CREATE TABLE equipment (

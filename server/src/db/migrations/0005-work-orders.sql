@@ -47,9 +47,10 @@ CREATE INDEX unfinished_orders_by_due_date ON work_orders (org_id, due_date, fin
 CREATE INDEX unassigned_orders ON work_orders (org_id, priority_key, seq, finished_at, assignee_ids_json)
   WHERE finished_at IS NULL AND assignee_ids_json = '[]';
 
+-- Every term starts with four characters that name its organization; see db/searchIndex.js.
 CREATE VIRTUAL TABLE work_orders_search USING fts5 (
   terms, content = '', contentless_delete = 1, detail = none,
-  tokenize = "ascii tokenchars '_'", prefix = '1 2 3 4 5 6 7 8 9 10 11 12'
+  tokenize = "ascii tokenchars '_'", prefix = '5 6 7 8 9 10 11 12 13 14 15 16'
 );
 
 -- FTS5 seeks to a page and then steps through it, so small pages make cursors and combined filters fast.

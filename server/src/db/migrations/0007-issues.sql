@@ -45,7 +45,7 @@ CREATE UNIQUE INDEX issues_by_client_report_id ON issues (pairing_id, client_rep
 
 CREATE VIRTUAL TABLE issues_search USING fts5 (
   terms, content = '', contentless_delete = 1, detail = none,
-  tokenize = "ascii tokenchars '_'", prefix = '1 2 3'
+  tokenize = "ascii tokenchars '_'", prefix = '5 6 7'
 );
 
 -- The Open311 updates feed. Only reports from a paired app have rows here.
