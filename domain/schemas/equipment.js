@@ -26,7 +26,7 @@ const equipmentFields = {
 
 export const createEquipmentSchema = buildCreateSchema(equipmentFields);
 
-/** `priceEarlierWork` applies a first rate to the item's unpriced, uninvoiced uses. */
+/** `priceEarlierWork` applies the rate to the item's unpriced, uninvoiced uses. */
 export const patchEquipmentSchema = buildPatchSchema({
   ...equipmentFields,
   priceEarlierWork: booleanSchema,

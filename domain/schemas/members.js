@@ -29,7 +29,7 @@ const memberFields = {
 
 export const createMemberSchema = buildCreateSchema(memberFields);
 
-/** `priceEarlierWork` applies a first rate to the member's unpriced, uninvoiced entries. */
+/** `priceEarlierWork` applies the rate to the member's unpriced, uninvoiced entries. */
 export const patchMemberSchema = buildPatchSchema({
   ...memberFields,
   priceEarlierWork: booleanSchema,

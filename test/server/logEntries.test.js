@@ -88,6 +88,15 @@ describe("cost", () => {
     });
   }
 
+  test("work that was left unpriced can be priced later", async () => {
+    const member = await createMember(0);
+    const workOrder = await createAssignedOrder();
+    await logWork(admin, workOrder, { memberId: member.id });
+    await admin.patch(`/members/${member.id}`, { hourlyRate: 20 });
+    await admin.patch(`/members/${member.id}`, { priceEarlierWork: true });
+    assert.equal(await getCostTotal(workOrder), 40);
+  });
+
   test("a material is suggested with its last price", async () => {
     const workOrder = await createAssignedOrder();
     for (const unitCost of [18, 19.5])

@@ -5,7 +5,7 @@ import {
   insertEquipment,
   updateEquipment,
 } from "../queries/equipment.js";
-import { changeEquipmentRate } from "./rates.js";
+import { applyEquipmentRate } from "./rates.js";
 import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
 
@@ -45,12 +45,10 @@ export function patchEquipment(
     patch,
   });
 
-  if ("hourlyRate" in changes) {
-    changeEquipmentRate(context, actor, record, {
-      hourlyRate: changes.hourlyRate,
-      priceEarlierWork,
-    });
-  }
+  applyEquipmentRate(context, actor, record, {
+    hourlyRate: changes.hourlyRate ?? record.hourlyRate,
+    priceEarlierWork,
+  });
   if ("status" in changes)
     changes.outOfServiceAt = getOutOfServiceAt(changes.status, clock.now());
   updateEquipment(db, actor.orgId, id, changes);

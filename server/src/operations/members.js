@@ -19,7 +19,7 @@ import {
 } from "../queries/members.js";
 import { assertEmailHasNoAccount } from "./accounts.js";
 import { revokeCode } from "./oneTimeCodes.js";
-import { changeMemberRate } from "./rates.js";
+import { applyMemberRate } from "./rates.js";
 import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
 
@@ -118,12 +118,10 @@ export function patchMember(
     assertNotLastAdmin(context, record);
   if (changes.active === false) cancelInvite(context, record);
   if ("email" in changes) changeEmail(context, actor, record, changes.email);
-  if ("hourlyRate" in changes) {
-    changeMemberRate(context, actor, record, {
-      hourlyRate: changes.hourlyRate,
-      priceEarlierWork,
-    });
-  }
+  applyMemberRate(context, actor, record, {
+    hourlyRate: changes.hourlyRate ?? record.hourlyRate,
+    priceEarlierWork,
+  });
   updateMember(db, actor.orgId, id, changes);
   return { ...findMember(db, actor.orgId, id), superseded };
 }

@@ -1,12 +1,13 @@
 /**
- * The effects of a new hourly rate. Normally the former rate is kept for work that was saved
- * under it. With `priceEarlierWork`, a first rate instead applies to the unpriced work as well,
- * including work that has yet to arrive from a phone.
+ * The effects of a patch on rates. A former rate is kept for work that was saved under it. With
+ * `priceEarlierWork`, the rate also applies to work that has none, including work that has yet to
+ * arrive from a phone.
  */
 import {
   calculateEquipmentCents,
   calculateLaborCents,
 } from "@townkeep/domain/costing.js";
+import { assertPermission } from "@townkeep/domain/permissions.js";
 
 import {
   listUnpricedEquipmentUses,
@@ -16,7 +17,10 @@ import {
   listUnpricedLogEntries,
   updateLogEntry,
 } from "../queries/logEntries.js";
-import { insertFormerRate } from "../queries/rateHistory.js";
+import {
+  deleteZeroFormerRates,
+  insertFormerRate,
+} from "../queries/rateHistory.js";
 import { mergePatch } from "./shared/mergePatch.js";
 import { refreshCostTotal } from "./workRecords.js";
 
@@ -30,17 +34,24 @@ function mergeRate(context, actor, recordType, record, hourlyRate) {
   }).changes;
 }
 
-export function changeMemberRate(
-  context,
-  actor,
-  member,
+/** Updates the rate history, and returns whether the record's unpriced work must be priced. */
+function updateRateHistory(
+  { db, clock },
+  record,
   { hourlyRate, priceEarlierWork },
 ) {
-  const { db, clock } = context;
-  if (!priceEarlierWork || member.hourlyRate !== 0) {
-    insertFormerRate(db, actor.orgId, member, clock.now());
-    return;
-  }
+  if (hourlyRate !== record.hourlyRate)
+    insertFormerRate(db, record.orgId, record, clock.now());
+  if (!priceEarlierWork || hourlyRate === 0) return false;
+  deleteZeroFormerRates(db, record.orgId, record.id);
+  return true;
+}
+
+export function applyMemberRate(context, actor, member, rateChange) {
+  if (!updateRateHistory(context, member, rateChange)) return;
+  assertPermission(actor, "administerStaff");
+  const { db } = context;
+  const { hourlyRate } = rateChange;
   for (const entry of listUnpricedLogEntries(db, actor.orgId, member.id)) {
     const changes = mergeRate(context, actor, "logEntry", entry, hourlyRate);
     updateLogEntry(db, actor.orgId, entry.id, {
@@ -51,17 +62,10 @@ export function changeMemberRate(
   }
 }
 
-export function changeEquipmentRate(
-  context,
-  actor,
-  equipment,
-  { hourlyRate, priceEarlierWork },
-) {
-  const { db, clock } = context;
-  if (!priceEarlierWork || equipment.hourlyRate !== 0) {
-    insertFormerRate(db, actor.orgId, equipment, clock.now());
-    return;
-  }
+export function applyEquipmentRate(context, actor, equipment, rateChange) {
+  if (!updateRateHistory(context, equipment, rateChange)) return;
+  const { db } = context;
+  const { hourlyRate } = rateChange;
   for (const use of listUnpricedEquipmentUses(db, actor.orgId, equipment.id)) {
     const changes = mergeRate(context, actor, "equipmentUse", use, hourlyRate);
     updateEquipmentUse(db, actor.orgId, use.id, {

@@ -21,3 +21,9 @@ export function getRateAt(db, orgId, record, timestamp) {
     .get(orgId, record.id, timestamp);
   return formerRate ?? record.hourlyRate;
 }
+
+export function deleteZeroFormerRates(db, orgId, recordId) {
+  const sql =
+    "DELETE FROM rate_history WHERE org_id = ? AND record_id = ? AND hourly_rate = 0";
+  getStatement(db, sql).run(orgId, recordId);
+}

@@ -4,11 +4,10 @@ import { useSession } from "../../hooks/useSession";
 import CheckboxField from "../form/CheckboxField";
 import TextField from "../form/TextField";
 
-/** Edits `hourlyRate`. For a first rate it offers to price the `record`'s earlier work. */
+/** Edits `hourlyRate`. It offers to price the `record`'s work that was logged without one. */
 export default function RateField({ control, record, isReadOnly = false }) {
   const { currency } = useSession().organization;
-  const hasUnpricedWork =
-    record?.hourlyRate === 0 && record.unpricedWorkCount > 0;
+  const hasUnpricedWork = record?.unpricedWorkCount > 0;
   return (
     <>
       <TextField

@@ -29,7 +29,7 @@ function EquipmentForm({ title, equipment, navigation }) {
     defaultValues: {
       ...EMPTY_EQUIPMENT,
       ...pick(equipment, Object.keys(EMPTY_EQUIPMENT)),
-      priceEarlierWork: true,
+      priceEarlierWork: equipment?.hourlyRate === 0,
     },
     create: api.createEquipment,
     patch: api.patchEquipment,

@@ -81,7 +81,7 @@ function MemberForm({ title, member, navigation }) {
     defaultValues: {
       ...EMPTY_MEMBER,
       ...pick(member, Object.keys(EMPTY_MEMBER)),
-      priceEarlierWork: true,
+      priceEarlierWork: member?.hourlyRate === 0,
     },
     confirmSave,
     create: api.createMember,
