@@ -327,6 +327,13 @@ describeWithNewTown("options and limits", () => {
     );
   });
 
+  test("rejects a row of more than 1,000 columns", async () => {
+    await assert.rejects(
+      importFile(admin, "equipment", ["Name,Type", `Rake${",".repeat(1000)}`]),
+      { status: 413, message: /1,000 columns/ },
+    );
+  });
+
   test("rejects more than 25 MB", async () => {
     await assert.rejects(
       importFile(admin, "equipment", Buffer.alloc(25 * 1024 * 1024 + 1, "a")),

@@ -26,6 +26,7 @@ const FALSE_TEXT = /^(false|f|no|n|0|nein|falsch|non|faux|falso)$/;
 
 /** Removes what saving a file adds to a value. Returns undefined for a cell that has no value. */
 export function cleanCell(cell) {
+  if (cell === "") return undefined;
   if (typeof cell === "boolean") return String(cell);
   if (typeof cell !== "string") return cell ?? undefined;
   const text = cell

@@ -1,5 +1,3 @@
-import { pipeline } from "node:stream/promises";
-
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
 
@@ -8,16 +6,7 @@ import { FORMAT_LIST_PAGE_TASK } from "../exports/formatListPage.js";
 import { createFullExportStream } from "../exports/fullExport.js";
 import { EXPORTED_LISTS } from "../exports/lists.js";
 import { requirePermission } from "../middleware/requirePermission.js";
-
-/** A failure midway breaks the connection, so a partial file never looks complete. */
-async function sendDownload(res, fileName, stream) {
-  try {
-    await pipeline(stream, res.attachment(fileName));
-  } catch (error) {
-    // This code means that the client cancelled the download.
-    if (error.code !== "ERR_STREAM_PREMATURE_CLOSE") throw error;
-  }
-}
+import { sendDownload } from "../utils/sendDownload.js";
 
 export function createExportsRouter(context) {
   const { clock, taskRunner } = context;

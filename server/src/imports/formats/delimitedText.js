@@ -2,7 +2,11 @@ import { createFieldError } from "@townkeep/domain/errors.js";
 import Papa from "papaparse";
 
 import { createRowLimitError } from "../errors.js";
-import { LEADING_ROW_COUNT, MAX_ROW_NUMBER } from "./sheet.js";
+import {
+  assertColumnCount,
+  LEADING_ROW_COUNT,
+  MAX_ROW_NUMBER,
+} from "./sheet.js";
 
 const DELIMITERS = [",", ";", "\t", "|"];
 const LEADING_TEXT_LENGTH = 1024 * 1024;
@@ -30,6 +34,7 @@ function createDelimitedSheet(text, delimiter) {
               `Row ${rowNumber} has a quotation mark that is not closed properly. Correct it and try again.`,
             );
           }
+          assertColumnCount(data.length);
           visit(data, rowNumber);
         },
       });
