@@ -2,7 +2,12 @@
 import { z } from "zod/v3";
 
 import { MAX_PAGE_SIZE } from "../limits.js";
-import { allowBlank, createIntegerSchema, createTextSchema } from "./fields.js";
+import {
+  allowBlank,
+  createIntegerSchema,
+  createTextSchema,
+  timestampSchema,
+} from "./fields.js";
 
 const MAX_CURSOR_LENGTH = 2000;
 
@@ -63,3 +68,8 @@ export function buildMapQuerySchema(filters) {
     zoom: allowBlank(z.coerce.number().min(0).max(30)),
   });
 }
+
+/** `deletedAt` dates a deletion that was made offline, as `savedAt` dates a create. */
+export const deleteQuerySchema = z.object({
+  deletedAt: allowBlank(timestampSchema),
+});

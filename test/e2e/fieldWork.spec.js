@@ -244,3 +244,40 @@ test("an entry can be deleted", async ({ page, admin, worker, workOrder }) => {
 
   await pollLogEntries(admin, workOrder).toEqual([]);
 });
+
+test("a double tap on Complete does not reopen the order", async ({
+  page,
+  admin,
+  worker,
+  workOrder,
+}) => {
+  await logWork(worker, workOrder);
+  await openApp(page, worker, `work-orders/${workOrder.id}`);
+  await getButton(page, "Complete").dblclick({ delay: 50 });
+
+  await expect(getSummary(page)).not.toContainText("Pending sync");
+  await expect
+    .poll(async () => (await getWorkOrder(admin, workOrder)).status)
+    .toBe("completed");
+});
+
+test("timed work stays reachable after the worker is taken off the order", async ({
+  page,
+  admin,
+  worker,
+  workOrder,
+}) => {
+  await openApp(page, worker, `work-orders/${workOrder.id}`);
+  await getButton(page, "Start timer").click();
+  await expect
+    .poll(async () => (await getWorkOrder(admin, workOrder)).status)
+    .toBe("in_progress");
+  await admin.patch(`/work-orders/${workOrder.id}`, { assigneeIds: [] });
+  await page.goto("/app/home");
+  await expect(getText(page, "No work orders yet")).toBeVisible();
+  await page.reload();
+
+  await getButton(page, "Stop and log time").click();
+  await getButton(page, "Save").click();
+  await expect(getText(page, "1 item needs attention")).toBeVisible();
+});

@@ -71,7 +71,7 @@ export function createHttpClient({ getCredentials, onExchange, adapter }) {
       request({ method: "post", url, data, ...options }),
     patch: (url, data, options) =>
       request({ method: "patch", url, data, ...options }),
-    delete: (url) => request({ method: "delete", url }),
+    delete: (url, params) => request({ method: "delete", url, params }),
 
     /** `{ uri, headers }` for a platform service that fetches the file itself. */
     describeDownload(url, params) {

@@ -18,7 +18,7 @@ export function createWorkApi(http) {
 
     createLogEntry: (entry) => http.post("/log-entries", entry),
     patchLogEntry: (id, patch) => http.patch(`/log-entries/${id}`, patch),
-    deleteLogEntry: (id) => http.delete(`/log-entries/${id}`),
+    deleteLogEntry: (id, query) => http.delete(`/log-entries/${id}`, query),
     listMaterials: (query) => http.get("/materials", query),
 
     listEquipmentUses: (query) => http.get("/equipment-uses", query),
@@ -27,7 +27,8 @@ export function createWorkApi(http) {
     createEquipmentUse: (use) => http.post("/equipment-uses", use),
     patchEquipmentUse: (id, patch) =>
       http.patch(`/equipment-uses/${id}`, patch),
-    deleteEquipmentUse: (id) => http.delete(`/equipment-uses/${id}`),
+    deleteEquipmentUse: (id, query) =>
+      http.delete(`/equipment-uses/${id}`, query),
 
     /** `filePart` is a Blob in a browser and `{ uri, name, type }` on a phone. */
     uploadPhoto(id, filePart) {

@@ -49,6 +49,8 @@ export function useCrewLogForm({ workOrder, members, equipment, onSaved }) {
   const [defaultValues] = useState(() => ({
     id: services.createId(),
     workOrderId: workOrder.id,
+    ...pick(workOrder, ["number", "title"]),
+    isTimed: false,
     ...getInitialCrew(
       memberState.getValue("crew"),
       getToday(),
@@ -98,6 +100,7 @@ export function useCrewLogForm({ workOrder, members, equipment, onSaved }) {
   const [spanVersion, setSpanVersion] = useState(0);
 
   function setTimedSpan({ start, end }) {
+    form.setValue("isTimed", true);
     form.setValue("start", start);
     form.setValue("end", end);
     setSpanVersion(spanVersion + 1);

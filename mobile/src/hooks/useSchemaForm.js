@@ -16,7 +16,7 @@ export function useSchemaForm({
   save,
   onSaved,
 }) {
-  const { queryClient } = useRuntime();
+  const { queryClient, feedback } = useRuntime();
   const form = useForm({
     defaultValues,
     resolver: standardSchemaResolver(schema),
@@ -34,6 +34,7 @@ export function useSchemaForm({
       if (confirmSave && !(await confirmSave(values))) return;
       const result = await save(values);
       markSaved();
+      feedback.blockRepeatTap();
       await onSaved?.(result);
       queryClient.invalidateQueries();
     } catch (error) {
@@ -47,8 +48,10 @@ export function useSchemaForm({
     if (isSubmittingRef.current) return;
     isSubmittingRef.current = true;
     try {
-      await Promise.allSettled([pendingTaskRef.current]);
+      await pendingTaskRef.current;
       await form.handleSubmit(saveValues)();
+    } catch (error) {
+      form.setError("root.save", { message: error.message });
     } finally {
       isSubmittingRef.current = false;
     }
@@ -56,8 +59,10 @@ export function useSchemaForm({
 
   /** For a value that is still being prepared, such as a photo that is being resized. */
   function delaySubmitUntil(task) {
-    pendingTaskRef.current = task;
-    return task;
+    pendingTaskRef.current = task.finally(() => {
+      pendingTaskRef.current = null;
+    });
+    return pendingTaskRef.current;
   }
 
   return {

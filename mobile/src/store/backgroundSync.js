@@ -18,6 +18,7 @@ export async function refreshOfflineData(runtime) {
 /** Sends and receives now. A failure shows in the sync strip, and the next call tries again. */
 export function synchronize(runtime) {
   return Promise.all([
+    runtime.memberState.refresh().catch(noop),
     runtime.outbox.flush(),
     refreshOfflineData(runtime).catch(noop),
   ]);

@@ -2,13 +2,25 @@ import uniqueId from "lodash/uniqueId";
 import { createStore } from "zustand";
 
 const MAX_VISIBLE_TOASTS = 3;
+const DOUBLE_TAP_MS = 350;
 
 /** Toasts and the confirmation dialog, which FeedbackHost renders. */
 export function createFeedback() {
-  const store = createStore(() => ({ toasts: [], confirmation: null }));
+  const store = createStore(() => ({
+    toasts: [],
+    confirmation: null,
+    blocksTaps: false,
+  }));
+
+  /** Absorbs the second half of a double tap, which would hit whatever has replaced the button. */
+  function blockRepeatTap() {
+    store.setState({ blocksTaps: true });
+    setTimeout(() => store.setState({ blocksTaps: false }), DOUBLE_TAP_MS);
+  }
 
   return {
     store,
+    blockRepeatTap,
 
     /** `action` is `{ label, onPress }`. An `isPersistent` toast stays until it is dismissed. */
     showToast(message, { action, isPersistent = false } = {}) {
@@ -34,6 +46,7 @@ export function createFeedback() {
       return new Promise((resolve) => {
         function respond(isConfirmed) {
           store.setState({ confirmation: null });
+          blockRepeatTap();
           resolve(isConfirmed);
         }
         store.getState().confirmation?.respond(false);

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore } from "zustand";
 
 import {
@@ -12,19 +13,26 @@ export function createMemberState(storage) {
   const store = createStore(() => ({}));
   let keyPrefix = null;
 
+  /** Reads the values again, because another browser tab may have changed them. */
+  async function refresh() {
+    if (!keyPrefix) return;
+    const prefixLength = keyPrefix.length;
+    const stateBeforeRead = store.getState();
+    const entries = await readEntries(storage, keyPrefix);
+    if (store.getState() !== stateBeforeRead) return;
+    const values = Object.fromEntries(
+      entries.map(([key, value]) => [key.slice(prefixLength), value]),
+    );
+    store.setState(replaceEqualDeep(stateBeforeRead, values), true);
+  }
+
   return {
     store,
+    refresh,
 
-    async load(memberId) {
+    load(memberId) {
       keyPrefix = `${MEMBER_STATE_PREFIX}${memberId}:`;
-      const prefixLength = keyPrefix.length;
-      const entries = await readEntries(storage, keyPrefix);
-      store.setState(
-        Object.fromEntries(
-          entries.map(([key, value]) => [key.slice(prefixLength), value]),
-        ),
-        true,
-      );
+      return refresh();
     },
 
     async unload({ keepStoredValues }) {

@@ -118,10 +118,11 @@ export function patchEquipmentUse(context, actor, id, patch) {
   return { ...findUseWithOverlaps(db, orgId, id), superseded };
 }
 
-export function deleteEquipmentUse(context, actor, id) {
+export function deleteEquipmentUse(context, actor, id, deletedAt) {
   deleteWorkRecord(context, actor, {
     recordType,
     id,
+    deletedAt,
     findRow: findEquipmentUse,
     deleteRow: deleteEquipmentUseRow,
   });

@@ -129,11 +129,16 @@ function changePhotos(
   context,
   actor,
   entry,
-  { addPhotoKeys = [], removePhotoKeys = [] },
+  { addPhotoKeys = [], removePhotoKeys = [], updatedAt },
 ) {
   const isRemoving = intersection(entry.photoKeys, removePhotoKeys).length > 0;
   if (isRemoving || entry.createdBy !== actor.id) {
-    const workOrder = requireCorrectionAccess(context, actor, entry);
+    const workOrder = requireCorrectionAccess(
+      context,
+      actor,
+      entry,
+      clampSavedAt(updatedAt, context.clock),
+    );
     if (isRemoving) assertNotInvoiced(workOrder);
   }
   const photoKeys = union(
@@ -211,14 +216,16 @@ export function patchLogEntry(
   changePhotos(context, actor, requireEntry(), {
     addPhotoKeys,
     removePhotoKeys,
+    updatedAt: patch.updatedAt,
   });
   return { ...requireEntry(), superseded };
 }
 
-export function deleteLogEntry(context, actor, id) {
+export function deleteLogEntry(context, actor, id, deletedAt) {
   const entry = deleteWorkRecord(context, actor, {
     recordType,
     id,
+    deletedAt,
     findRow: findLogEntry,
     deleteRow: deleteLogEntryRow,
   });

@@ -7,6 +7,7 @@ import { getSpanError } from "@townkeep/domain/timeSpans.js";
 
 import { findRecordId } from "../queries/recordIds.js";
 import { recalculateCostTotal } from "../queries/workOrders.js";
+import { clampSavedAt } from "../utils/timestamps.js";
 import { recordAudit } from "./shared/recordAudit.js";
 import { requireWorkOrder } from "./workOrderAccess.js";
 
@@ -64,7 +65,7 @@ export function refreshCostTotal({ db, clock }, orgId, workOrderId) {
 export function deleteWorkRecord(
   context,
   actor,
-  { recordType, id, findRow, deleteRow },
+  { recordType, id, deletedAt, findRow, deleteRow },
 ) {
   const { db } = context;
   const record = findRow(db, actor.orgId, id);
@@ -76,7 +77,14 @@ export function deleteWorkRecord(
   }
 
   const { workOrderId } = record;
-  assertNotInvoiced(requireCorrectionAccess(context, actor, record));
+  assertNotInvoiced(
+    requireCorrectionAccess(
+      context,
+      actor,
+      record,
+      clampSavedAt(deletedAt, context.clock),
+    ),
+  );
   deleteRow(db, actor.orgId, id);
   recordAudit(context, actor, {
     recordType,

@@ -6,6 +6,7 @@ import {
   patchEquipmentUseSchema,
 } from "@townkeep/domain/schemas/equipmentUses.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import { deleteQuerySchema } from "@townkeep/domain/schemas/queryParameters.js";
 import { Router } from "express";
 
 import {
@@ -64,8 +65,9 @@ export function createEquipmentUsesRouter(context) {
   });
 
   router.delete("/:id", async (req, res) => {
+    const { deletedAt } = parseInput(deleteQuerySchema, req.query);
     await runTransaction(() =>
-      deleteEquipmentUse(context, req.member, req.params.id),
+      deleteEquipmentUse(context, req.member, req.params.id, deletedAt),
     );
     res.status(204).end();
   });

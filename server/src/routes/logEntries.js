@@ -3,6 +3,7 @@ import {
   patchLogEntrySchema,
 } from "@townkeep/domain/schemas/logEntries.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import { deleteQuerySchema } from "@townkeep/domain/schemas/queryParameters.js";
 import { workOrderChildListQuerySchema } from "@townkeep/domain/schemas/workOrders.js";
 import { Router } from "express";
 
@@ -49,8 +50,9 @@ export function createLogEntriesRouter(context) {
   });
 
   router.delete("/:id", async (req, res) => {
+    const { deletedAt } = parseInput(deleteQuerySchema, req.query);
     await runTransaction(() =>
-      deleteLogEntry(context, req.member, req.params.id),
+      deleteLogEntry(context, req.member, req.params.id, deletedAt),
     );
     res.status(204).end();
   });

@@ -330,3 +330,28 @@ test("work saved before the order was cancelled is accepted after it", async () 
     costTotal: 60,
   });
 });
+
+test("a deletion made before the worker was taken off the order is accepted after it", async () => {
+  const { device, order, admin, reconnect, fetchOrder } = fixture;
+  const entryId = await device.logWork(order);
+  await device.flush();
+  await device.deleteEntry(order, entryId);
+  await waitForClockTick();
+  await admin.patch(`/work-orders/${order.id}`, { assigneeIds: [] });
+  await reconnect();
+
+  expect([(await fetchOrder()).costTotal, device.getItems()]).toEqual([0, []]);
+});
+
+test("an entry that was moved offline arrives although its first order rejects it", async () => {
+  const { device, order, otherOrder, admin, reconnect, fetchOrder } = fixture;
+  await changeStatus(admin, order, "cancelled");
+  const entryId = await device.logWork(order);
+  await device.flush();
+  await device.moveEntry(order, entryId, otherOrder);
+  await reconnect();
+
+  expect([(await fetchOrder(otherOrder)).costTotal, device.getItems()]).toEqual(
+    [60, []],
+  );
+});

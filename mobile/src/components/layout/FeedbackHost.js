@@ -92,7 +92,7 @@ function ConfirmationDialog({
 /** Renders the toasts and the confirmation dialog of store/feedback.js. */
 export default function FeedbackHost() {
   const { feedback } = useRuntime();
-  const { toasts, confirmation } = useStore(feedback.store);
+  const { toasts, confirmation, blocksTaps } = useStore(feedback.store);
   const insets = useSafeAreaInsets();
   return (
     <>
@@ -108,6 +108,9 @@ export default function FeedbackHost() {
           />
         ))}
       </View>
+      {blocksTaps && (
+        <View collapsable={false} style={StyleSheet.absoluteFill} />
+      )}
       {confirmation && <ConfirmationDialog {...confirmation} />}
     </>
   );

@@ -1,9 +1,9 @@
-import { useWorkOrder } from "../../hooks/useWorkOrders";
+import { useWorkOrderOrStub } from "../../hooks/useWorkOrderOrStub";
 import LoadingScreen from "../layout/LoadingScreen";
 
 /** Calls `children(workOrder)` with the stored or fetched order, so that it also works offline. */
 export default function WorkOrderLoader({ id, title, children }) {
-  const { query, workOrder } = useWorkOrder(id);
+  const { query, workOrder } = useWorkOrderOrStub(id);
   return workOrder ? (
     children(workOrder)
   ) : (

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useNavigation } from "@react-navigation/native";
+import { useFormState } from "react-hook-form";
 
 import { useLocalAction } from "../../hooks/useAction";
 import { useRuntime } from "../../services/RuntimeContext";
@@ -13,6 +14,16 @@ export default function WorkRecordActions({ form, target, record, noun }) {
   const { outbox, feedback } = useRuntime();
   const navigation = useNavigation();
   const [isMoving, setIsMoving] = useState(false);
+
+  const { isDirty } = useFormState({ control: form.control });
+
+  function handleMove() {
+    if (isDirty) {
+      feedback.showToast("Save your changes first, then move it.");
+    } else {
+      setIsMoving(true);
+    }
+  }
 
   function leaveScreen() {
     form.markSaved();
@@ -44,7 +55,7 @@ export default function WorkRecordActions({ form, target, record, noun }) {
         icon="swap-horizontal"
         variant="outlined"
         grow
-        onPress={() => setIsMoving(true)}
+        onPress={handleMove}
       />
       <Button
         label={`Delete ${noun}`}

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useWorkOrder } from "../../hooks/useWorkOrders";
+import { useWorkOrderOrStub } from "../../hooks/useWorkOrderOrStub";
 import LoadingScreen from "../layout/LoadingScreen";
 import ScrollScreen from "../layout/ScrollScreen";
 import EmptyCard from "../ui/EmptyCard";
@@ -13,7 +13,7 @@ export default function WorkRecordLoader({
   title,
   children,
 }) {
-  const { query, workOrder } = useWorkOrder(workOrderId);
+  const { query, workOrder } = useWorkOrderOrStub(workOrderId);
   const [record, setRecord] = useState(null);
   const currentRecord = workOrder?.[listName].find(
     (candidate) => candidate.id === id,

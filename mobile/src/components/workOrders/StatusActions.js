@@ -70,6 +70,7 @@ export default function StatusActions({ workOrder }) {
     if (ACTIONS_WITH_NOTE.includes(action.name)) {
       setActionAwaitingNote(action);
     } else if (action.name !== "complete" || (await confirmCompletion())) {
+      runtime.feedback.blockRepeatTap();
       await queueStatusChange(action.to);
     }
   });

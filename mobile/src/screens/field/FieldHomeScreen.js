@@ -8,6 +8,7 @@ import Row from "../../components/ui/Row";
 import Stack from "../../components/ui/Stack";
 import Tag from "../../components/ui/Tag";
 import Typography from "../../components/ui/Typography";
+import DraftReminders from "../../components/workLog/DraftReminders";
 import RunningTimer from "../../components/workLog/RunningTimer";
 import WorkOrderList from "../../components/workOrders/WorkOrderList";
 import { useFormat } from "../../hooks/useFormat";
@@ -28,6 +29,7 @@ export default function FieldHomeScreen() {
     <Stack gap="lg">
       <FieldHero />
       {timer && <RunningTimer timer={timer} />}
+      <DraftReminders />
       <Row spread wrap>
         <Typography variant="heading" level={2}>
           My work orders

@@ -7,6 +7,7 @@ import ScrollScreen from "../../components/layout/ScrollScreen";
 import CostTrendPanel from "../../components/reports/CostTrendPanel";
 import QueryStatus from "../../components/ui/QueryStatus";
 import Row from "../../components/ui/Row";
+import DraftReminders from "../../components/workLog/DraftReminders";
 import RunningTimer from "../../components/workLog/RunningTimer";
 import { useApiQuery } from "../../hooks/useApiQuery";
 import { useMemberValue } from "../../hooks/useSession";
@@ -25,6 +26,7 @@ export default function OfficeHomeScreen({ navigation }) {
         onOpenStatus={(status) => openWorkOrders({ status })}
       />
       {timer && <RunningTimer timer={timer} />}
+      <DraftReminders />
       {dashboard ? (
         <>
           <SetupPrompts

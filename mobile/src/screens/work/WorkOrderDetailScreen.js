@@ -4,6 +4,7 @@ import ScrollScreen from "../../components/layout/ScrollScreen";
 import Banner from "../../components/ui/Banner";
 import Button from "../../components/ui/Button";
 import Row from "../../components/ui/Row";
+import DraftReminders from "../../components/workLog/DraftReminders";
 import RunningTimer from "../../components/workLog/RunningTimer";
 import WorkRecordsPanel from "../../components/workLog/WorkRecordsPanel";
 import AuditPanel from "../../components/workOrders/AuditPanel";
@@ -119,6 +120,7 @@ export default function WorkOrderDetailScreen({ navigation, route }) {
           }}
         />
       ) : null}
+      <DraftReminders workOrderId={id} />
       <Columns main={main} side={side} />
     </ScrollScreen>
   );

@@ -80,7 +80,8 @@ export function createOutbox({
       applyPlan((items) =>
         planUpdate(items, target, { ...update, updatedAt: clock.now() }),
       ),
-    deleteRecord: (target) => applyPlan((items) => planDelete(items, target)),
+    deleteRecord: (target) =>
+      applyPlan((items) => planDelete(items, target, clock.now())),
     retryItem: (itemId) => applyPlan((items) => planRetry(items, itemId)),
     discardItem: (itemId) => applyPlan((items) => planDiscard(items, itemId)),
     countDeviceItems: async () => (await readAllItems(storage)).length,

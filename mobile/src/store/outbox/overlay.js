@@ -115,7 +115,10 @@ function applyPendingItem(workOrder, item) {
   if (item.workOrderId !== workOrder.id)
     return setRecord(workOrder, item, null);
 
-  const record = predictRecord(existing ?? item.preview.movedRecord, item);
+  const record = predictRecord(
+    item.action === "patch" ? (existing ?? item.preview.movedRecord) : existing,
+    item,
+  );
   const status = existing ? workOrder.status : getStatusAfter(workOrder, item);
   return mergeSyncState(
     {

@@ -27,6 +27,16 @@ function listRecordItems(items, recordId) {
   };
 }
 
+function reviseItem(item, changes, preview) {
+  return {
+    ...item,
+    ...RETRY_STATE,
+    workOrderId: changes.workOrderId ?? item.workOrderId,
+    payload: { ...item.payload, ...changes },
+    preview: { ...item.preview, ...preview },
+  };
+}
+
 // A queued Pause or Complete can rely on an earlier entry having started its order.
 function hasDependentStatusChange(items, recordItems) {
   const isDependent = (statusChange) =>
@@ -69,13 +79,7 @@ export function planUpdate(
     needsAttention(item) && ["create", "patch"].includes(item.action);
   const revisedItems = (
     canRewriteCreate ? [createItem] : recordItems.filter(isRejectedEdit)
-  ).map((item) => ({
-    ...item,
-    ...RETRY_STATE,
-    workOrderId: changes.workOrderId ?? item.workOrderId,
-    payload: { ...item.payload, ...changes },
-    preview: { ...item.preview, ...target.preview },
-  }));
+  ).map((item) => reviseItem(item, changes, target.preview));
 
   const [removedPhotoItems, keptPhotoItems] = partition(
     recordItems.filter(isPhotoItem),
@@ -107,7 +111,7 @@ export function planUpdate(
 }
 
 /** A create that may still be on its way stays ahead of the DELETE, so it cannot arrive after it. */
-export function planDelete(items, target) {
+export function planDelete(items, target, deletedAt) {
   const { recordItems, createItem } = listRecordItems(items, target.recordId);
   const isUnknownToServer =
     createItem &&
@@ -119,13 +123,38 @@ export function planDelete(items, target) {
       {
         ...target,
         action: "delete",
-        payload: { mayNotExist: Boolean(createItem) },
+        payload: { deletedAt },
       },
     ],
     remove: recordItems.filter(
       (item) => isPhotoItem(item) || needsAttention(item),
     ),
   };
+}
+
+/** A rejection needs attention unless the member has since deleted or corrected the record. */
+export function planRejection(items, itemId, message) {
+  const item = items.find(({ id }) => id === itemId);
+  if (!item) return {};
+  const { recordItems, createItem } = listRecordItems(items, item.recordId);
+  if (
+    recordItems.some((other) => other !== item && other.action === "delete")
+  ) {
+    return { remove: item === createItem ? recordItems : [item] };
+  }
+
+  const patchItems = recordItems.filter(({ action }) => action === "patch");
+  if (item !== createItem || patchItems.length === 0) {
+    return {
+      replace: [{ ...item, state: "needs_attention", lastError: message }],
+    };
+  }
+  const correctedItem = patchItems.reduce(
+    (merged, patch) =>
+      reviseItem(merged, getPayloadFields(patch), patch.preview),
+    item,
+  );
+  return { replace: [correctedItem], remove: patchItems };
 }
 
 export function planRetry(items, itemId) {

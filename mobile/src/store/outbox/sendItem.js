@@ -35,23 +35,14 @@ async function attachPhoto(
   return api[API_METHODS[recordType].patch](recordId, { addPhotoKeys: [key] });
 }
 
-async function deleteRecord(api, { recordType, recordId, payload }) {
-  try {
-    await api[API_METHODS[recordType].delete](recordId);
-  } catch (error) {
-    if (!(payload.mayNotExist && error.code === "not_found")) throw error;
-  }
-  return null;
-}
-
 /** Sends one item and resolves to the server's record. Every request is safe to repeat. */
 export function sendItem(dependencies, item) {
   const { api, assertSameOwner } = dependencies;
   const { recordType, recordId, action, payload } = item;
   assertSameOwner();
   if (action === "attachPhoto") return attachPhoto(dependencies, item);
-  if (action === "delete") return deleteRecord(api, item);
-  if (action === "patch")
-    return api[API_METHODS[recordType].patch](recordId, payload);
-  return api[API_METHODS[recordType].create]({ ...payload, id: recordId });
+  const sendRequest = api[API_METHODS[recordType][action]];
+  return action === "create"
+    ? sendRequest({ ...payload, id: recordId })
+    : sendRequest(recordId, payload);
 }

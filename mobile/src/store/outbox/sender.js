@@ -1,3 +1,4 @@
+import { planRejection } from "./plans";
 import { sendItem } from "./sendItem";
 
 const FIRST_RETRY_DELAY_MS = 2000;
@@ -9,23 +10,6 @@ export function getRetryDelayMs(failureCount) {
     MAX_RETRY_DELAY_MS,
   );
   return delayMs * (0.5 + Math.random() / 2);
-}
-
-function planRejection(items, rejectedId, message) {
-  const item = items.find(({ id }) => id === rejectedId);
-  if (!item) return {};
-  const deletion = items.find(
-    (other) =>
-      other !== item &&
-      other.action === "delete" &&
-      other.recordId === item.recordId,
-  );
-  if (!deletion)
-    return {
-      replace: [{ ...item, state: "needs_attention", lastError: message }],
-    };
-  // The member has already deleted this record, so its rejection needs no attention.
-  return { remove: [item] };
 }
 
 /**

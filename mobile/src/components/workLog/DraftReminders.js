@@ -1,0 +1,39 @@
+import { useNavigation } from "@react-navigation/native";
+import { useStore } from "zustand";
+import { useShallow } from "zustand/react/shallow";
+
+import { useRuntime } from "../../services/RuntimeContext";
+import { LOG_DRAFT_PREFIX } from "../../store/timer";
+import Banner from "../ui/Banner";
+
+function getOrderNumbersById(memberValues) {
+  const drafts = Object.entries(memberValues).filter(
+    ([name, draft]) => name.startsWith(LOG_DRAFT_PREFIX) && draft,
+  );
+  return Object.fromEntries(
+    drafts.map(([, { workOrderId, number }]) => [workOrderId, number]),
+  );
+}
+
+/** A banner for each log entry that was begun and not saved, or only for that of `workOrderId`. */
+export default function DraftReminders({ workOrderId }) {
+  const navigation = useNavigation();
+  const numbersById = useStore(
+    useRuntime().memberState.store,
+    useShallow(getOrderNumbersById),
+  );
+  return Object.entries(numbersById)
+    .filter(([id]) => !workOrderId || id === workOrderId)
+    .map(([id, number]) => (
+      <Banner
+        key={id}
+        tone="orange"
+        icon="document-text"
+        message={`Your log entry for #${number} is not saved yet.`}
+        action={{
+          label: "Finish it",
+          onPress: () => navigation.navigate("LogWork", { workOrderId: id }),
+        }}
+      />
+    ));
+}

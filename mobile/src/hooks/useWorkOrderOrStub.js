@@ -1,0 +1,46 @@
+import { overlayWorkOrderDetail } from "../store/outbox/overlay";
+import { getLogDraftName } from "../store/timer";
+import { useMemberValue } from "./useSession";
+import { useOutboxItems, useWorkOrder } from "./useWorkOrders";
+
+const STUB_FIELDS = {
+  category: "other",
+  status: "in_progress",
+  assignees: [],
+  assigneeIds: [],
+  logEntries: [],
+  equipmentUses: [],
+  statusChanges: [],
+  checklist: [],
+};
+
+/**
+ * useWorkOrder for forms. When the order cannot be loaded, for example after the member was taken
+ * off it, a stub named from their timer, draft or outbox keeps that work reachable.
+ */
+export function useWorkOrderOrStub(id) {
+  const { query, workOrder } = useWorkOrder(id);
+  const outboxItems = useOutboxItems();
+  const timer = useMemberValue("timer");
+  const draft = useMemberValue(getLogDraftName(id));
+  // Not query.error, which is cleared while each retry is under way.
+  if (workOrder || query.errorUpdateCount === 0) return { query, workOrder };
+
+  const itemReferences = outboxItems.map(({ workOrderId, preview }) => ({
+    workOrderId,
+    number: preview.workOrderNumber,
+    title: preview.workOrderTitle,
+  }));
+  const reference = [timer, draft, ...itemReferences].find(
+    (candidate) => candidate?.workOrderId === id,
+  );
+  if (!reference) return { query };
+  const { number, title } = reference;
+  return {
+    query,
+    workOrder: overlayWorkOrderDetail(
+      { ...STUB_FIELDS, id, number, title },
+      outboxItems,
+    ),
+  };
+}
