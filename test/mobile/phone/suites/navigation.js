@@ -1,5 +1,6 @@
 import { DeviceEventEmitter, Dimensions, Platform } from "react-native";
 import { act, screen } from "@testing-library/react-native";
+import { REFRESH_INTERVAL_MS } from "@townkeep/mobile/src/store/backgroundSync";
 
 import { fillFields, findText, press, waitFor } from "../support/actions";
 import { admin, createAssignment, launchApp } from "../support/app";
@@ -29,6 +30,15 @@ describe("navigation", () => {
     await launchApp({ client: admin });
     await press("Open menu");
     await press("Sign out");
+    await findText("Forgot password?");
+  });
+
+  test("a deactivated member is returned to Sign in from an inner screen", async () => {
+    const { worker, workOrder } = await createAssignment();
+    await launchApp({ client: worker, path: `work-orders/${workOrder.id}` });
+    await findText("Work order #1");
+    await admin.patch(`/members/${worker.member.id}`, { active: false });
+    act(() => jest.advanceTimersByTime(REFRESH_INTERVAL_MS));
     await findText("Forgot password?");
   });
 

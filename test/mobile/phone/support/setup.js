@@ -79,6 +79,11 @@ installNativeModules();
 removeApisMissingFromHermes();
 globalThis.FormData = ReactNativeFormData;
 
+// React's development build reads the clock and captures a stack for each element. The preset's
+// performance.now is a mock that would record every call, and Jest's stacks have 100 frames.
+performance.now = Date.now;
+Error.stackTraceLimit = 10;
+
 const consoleMessages = [];
 for (const level of ["error", "warn"]) {
   jest.spyOn(console, level).mockImplementation((...args) => {
@@ -109,5 +114,7 @@ beforeEach(async () => {
 
 afterEach(() => {
   jest.clearAllTimers();
+  // Recorded listeners would keep each test's whole app in memory.
+  jest.clearAllMocks();
   expect(consoleMessages.splice(0)).toEqual([]);
 });
