@@ -1,9 +1,14 @@
+import { lazy } from "react";
+
 import NotificationsScreen from "../../screens/account/NotificationsScreen";
 import SettingsScreen from "../../screens/account/SettingsScreen";
-import OrganizationSettingsScreen from "../../screens/admin/OrganizationSettingsScreen";
-import PairingsScreen from "../../screens/admin/PairingsScreen";
 import EditProblemScreen from "../../screens/field/EditProblemScreen";
 import UnsentWorkScreen from "../../screens/field/UnsentWorkScreen";
+
+const OrganizationSettingsScreen = lazy(
+  () => import("../../screens/admin/OrganizationSettingsScreen"),
+);
+const PairingsScreen = lazy(() => import("../../screens/admin/PairingsScreen"));
 
 export const ACCOUNT_DESTINATIONS = [
   {

@@ -1,11 +1,25 @@
-import AssetDetailScreen from "../../screens/office/AssetDetailScreen";
-import AssetEditorScreen from "../../screens/office/AssetEditorScreen";
-import AssetsScreen from "../../screens/office/AssetsScreen";
-import EquipmentDetailScreen from "../../screens/office/EquipmentDetailScreen";
-import EquipmentEditorScreen from "../../screens/office/EquipmentEditorScreen";
-import EquipmentScreen from "../../screens/office/EquipmentScreen";
-import MemberEditorScreen from "../../screens/office/MemberEditorScreen";
-import StaffScreen from "../../screens/office/StaffScreen";
+import { lazy } from "react";
+
+const AssetDetailScreen = lazy(
+  () => import("../../screens/office/AssetDetailScreen"),
+);
+const AssetEditorScreen = lazy(
+  () => import("../../screens/office/AssetEditorScreen"),
+);
+const AssetsScreen = lazy(() => import("../../screens/office/AssetsScreen"));
+const EquipmentDetailScreen = lazy(
+  () => import("../../screens/office/EquipmentDetailScreen"),
+);
+const EquipmentEditorScreen = lazy(
+  () => import("../../screens/office/EquipmentEditorScreen"),
+);
+const EquipmentScreen = lazy(
+  () => import("../../screens/office/EquipmentScreen"),
+);
+const MemberEditorScreen = lazy(
+  () => import("../../screens/office/MemberEditorScreen"),
+);
+const StaffScreen = lazy(() => import("../../screens/office/StaffScreen"));
 
 export const RECORD_DESTINATIONS = [
   {

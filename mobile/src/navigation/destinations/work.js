@@ -1,10 +1,9 @@
+import { lazy } from "react";
+
 import ReportProblemScreen from "../../screens/field/ReportProblemScreen";
-import BoardScreen from "../../screens/office/BoardScreen";
 import ConvertIssueScreen from "../../screens/office/ConvertIssueScreen";
 import InboxScreen from "../../screens/office/InboxScreen";
 import IssueDetailScreen from "../../screens/office/IssueDetailScreen";
-import ScheduleEditorScreen from "../../screens/office/ScheduleEditorScreen";
-import SchedulesScreen from "../../screens/office/SchedulesScreen";
 import EditLogEntryScreen from "../../screens/work/EditLogEntryScreen";
 import EquipmentUseScreen from "../../screens/work/EquipmentUseScreen";
 import HomeScreen from "../../screens/work/HomeScreen";
@@ -12,6 +11,14 @@ import LogWorkScreen from "../../screens/work/LogWorkScreen";
 import WorkOrderDetailScreen from "../../screens/work/WorkOrderDetailScreen";
 import WorkOrderEditorScreen from "../../screens/work/WorkOrderEditorScreen";
 import WorkOrdersScreen from "../../screens/work/WorkOrdersScreen";
+
+const BoardScreen = lazy(() => import("../../screens/office/BoardScreen"));
+const ScheduleEditorScreen = lazy(
+  () => import("../../screens/office/ScheduleEditorScreen"),
+);
+const SchedulesScreen = lazy(
+  () => import("../../screens/office/SchedulesScreen"),
+);
 
 export const WORK_DESTINATIONS = [
   {
