@@ -1,5 +1,5 @@
-import { useMemo } from "react";
-import { useIsFocused } from "@react-navigation/native";
+import { startTransition, useCallback, useMemo, useState } from "react";
+import { useFocusEffect, useNavigation } from "@react-navigation/native";
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -9,9 +9,26 @@ import {
 import { useRuntime } from "../services/RuntimeContext";
 import { REFRESH_INTERVAL_MS } from "../store/backgroundSync";
 
+const PAGES_PER_REFRESH_INTERVAL = 4;
+
+// useIsFocused would re-render the covered screen before the new one could be painted.
+function useDeferredIsFocused() {
+  const [isFocused, setIsFocused] = useState(useNavigation().isFocused);
+  useFocusEffect(
+    useCallback(() => {
+      startTransition(() => setIsFocused(true));
+      return () => startTransition(() => setIsFocused(false));
+    }, []),
+  );
+  return isFocused;
+}
+
 // A screen that is covered stops polling, and refetches when it is shown again.
 function useLiveOptions() {
-  return { subscribed: useIsFocused(), refetchInterval: REFRESH_INTERVAL_MS };
+  return {
+    subscribed: useDeferredIsFocused(),
+    refetchInterval: REFRESH_INTERVAL_MS,
+  };
 }
 
 /** useQuery, kept current while its screen is shown. */
@@ -29,6 +46,20 @@ export function useApiQuery(methodName, argument, options) {
   });
 }
 
+// A refetch requests every loaded page again, so a long list refreshes proportionally less often.
+function getListRefreshIntervalMs({ state }) {
+  const pageCount = state.data?.pages.length ?? 1;
+  return (
+    Math.ceil(pageCount / PAGES_PER_REFRESH_INTERVAL) * REFRESH_INTERVAL_MS
+  );
+}
+
+function shouldRefetchListOnReturn({ state }) {
+  return (
+    state.isInvalidated || state.data.pages.length <= PAGES_PER_REFRESH_INTERVAL
+  );
+}
+
 /** An endless list. Returns `{ query, items }`; the previous rows stay while new filters load. */
 export function usePagedQuery(methodName, filters = {}, options = {}) {
   const { api } = useRuntime();
@@ -40,6 +71,8 @@ export function usePagedQuery(methodName, filters = {}, options = {}) {
     initialPageParam: undefined,
     getNextPageParam: (page) => page.nextCursor,
     placeholderData: keepPreviousData,
+    refetchInterval: getListRefreshIntervalMs,
+    refetchOnMount: shouldRefetchListOnReturn,
     ...options,
   });
   const items = useMemo(

@@ -1,5 +1,5 @@
 /** Work orders from the server, with the outbox laid over them. */
-import { useMemo } from "react";
+import { useCallback, useMemo } from "react";
 import { useStore } from "zustand";
 
 import { useRuntime } from "../services/RuntimeContext";
@@ -31,13 +31,16 @@ function useOverlaidSummaries(workOrders) {
 
 /** Returns `{ query, workOrder }`. */
 export function useWorkOrder(id) {
-  const query = useLiveQuery(getWorkOrderQuery(useRuntime().api, id));
   const outboxItems = useOutboxItems();
-  const workOrder = useMemo(
-    () => query.data && overlayWorkOrderDetail(query.data, outboxItems),
-    [query.data, outboxItems],
-  );
-  return { query, workOrder };
+  const query = useLiveQuery({
+    ...getWorkOrderQuery(useRuntime().api, id),
+    // The parts of a `select` result that have not changed keep their identity, which memo needs.
+    select: useCallback(
+      (workOrder) => overlayWorkOrderDetail(workOrder, outboxItems),
+      [outboxItems],
+    ),
+  });
+  return { query, workOrder: query.data };
 }
 
 /** Returns `{ query, items }`. */

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { DrawerActions, useNavigation } from "@react-navigation/native";
 import { formatCount } from "@townkeep/domain/format.js";
@@ -52,7 +53,7 @@ function SyncSummary() {
 }
 
 /** The field worker's Home opens with this in place of the header. */
-export default function FieldHero() {
+export default memo(function FieldHero() {
   const navigation = useNavigation();
   const { organization } = useSession();
   const isWide = useIsWide();
@@ -76,7 +77,7 @@ export default function FieldHero() {
       <SyncSummary />
     </HeroCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   hero: { gap: space.md },

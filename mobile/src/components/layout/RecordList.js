@@ -160,7 +160,8 @@ export default function RecordList({
       onEndReached={handleEndReached}
       onEndReachedThreshold={1.5}
       initialNumToRender={tableColumns ? 15 : 6}
-      windowSize={7}
+      maxToRenderPerBatch={tableColumns ? 10 : 4}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       contentContainerStyle={contentStyle}

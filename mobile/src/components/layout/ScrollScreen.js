@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { sizes } from "../../constants/spacing";
@@ -15,6 +16,8 @@ export default function ScrollScreen({
 }) {
   const contentStyle = useContentStyle();
   const refreshControl = useRefreshControl();
+  // The header answers the tap at once, and the content follows in a background render.
+  const showsContent = useDeferredValue(true, false);
   return (
     <Screen {...screenProps}>
       <ScrollView
@@ -23,7 +26,7 @@ export default function ScrollScreen({
         contentContainerStyle={contentStyle}
       >
         <Stack gap="lg" style={isNarrow && styles.narrow}>
-          {children}
+          {showsContent && children}
         </Stack>
       </ScrollView>
     </Screen>

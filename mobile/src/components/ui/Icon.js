@@ -1,9 +1,15 @@
+import { memo } from "react";
 import Ionicons from "@expo/vector-icons/Ionicons";
 
 import { palette, tones } from "../../constants/colors";
 
 /** A decorative Ionicons glyph. `color` names a palette entry, and `tone` a tone's ink. */
-export default function Icon({ name, size = 20, color = "royalNavy", tone }) {
+export default memo(function Icon({
+  name,
+  size = 20,
+  color = "royalNavy",
+  tone,
+}) {
   return (
     <Ionicons
       name={name}
@@ -12,4 +18,4 @@ export default function Icon({ name, size = 20, color = "royalNavy", tone }) {
       aria-hidden
     />
   );
-}
+});

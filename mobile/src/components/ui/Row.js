@@ -5,7 +5,7 @@ import Stack from "./Stack";
 /** A horizontal Stack. `spread` pushes its children apart, and `wrap` lets them break into lines. */
 export default function Row({
   gap = "sm",
-  align = "center",
+  align,
   spread = false,
   wrap = false,
   style,
@@ -17,7 +17,7 @@ export default function Row({
       gap={gap}
       style={[
         styles.row,
-        { alignItems: align },
+        align && { alignItems: align },
         spread && styles.spread,
         wrap && styles.wrap,
         style,
@@ -27,7 +27,7 @@ export default function Row({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row" },
+  row: { flexDirection: "row", alignItems: "center" },
   spread: { justifyContent: "space-between" },
   wrap: { flexWrap: "wrap", flexShrink: 1 },
 });

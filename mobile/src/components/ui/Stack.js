@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import mapValues from "lodash/mapValues";
 
 import { space } from "../../constants/spacing";
 
@@ -10,12 +11,11 @@ export default function Stack({
   ...viewProps
 }) {
   return (
-    <View
-      {...viewProps}
-      style={[{ gap: space[gap] }, grow && styles.grow, style]}
-    />
+    <View {...viewProps} style={[gapStyles[gap], grow && styles.grow, style]} />
   );
 }
+
+const gapStyles = StyleSheet.create(mapValues(space, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   grow: { flex: 1 },

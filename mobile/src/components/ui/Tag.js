@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { tones } from "../../constants/colors";
@@ -6,7 +7,7 @@ import { space } from "../../constants/spacing";
 import Icon from "./Icon";
 import Typography from "./Typography";
 
-export default function Tag({ label, tone = "grey", icon }) {
+export default memo(function Tag({ label, tone = "grey", icon }) {
   return (
     <View style={[styles.tag, { backgroundColor: tones[tone].fill }]}>
       {icon ? <Icon name={icon} size={12} tone={tone} /> : null}
@@ -15,7 +16,7 @@ export default function Tag({ label, tone = "grey", icon }) {
       </Typography>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tag: {

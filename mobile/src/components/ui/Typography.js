@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, Text } from "react-native";
 import mapValues from "lodash/mapValues";
 
@@ -7,7 +8,7 @@ import { textStyles } from "../../constants/typography";
 const SECONDARY_VARIANTS = ["secondary", "caption", "overline"];
 
 /** All text. `color` names a palette entry, `tone` a tone's ink, and `level` makes a heading. */
-export default function Typography({
+export default memo(function Typography({
   variant = "body",
   color,
   tone,
@@ -30,7 +31,7 @@ export default function Typography({
       ]}
     />
   );
-}
+});
 
 const variantStyles = StyleSheet.create(
   mapValues(textStyles, (textStyle) => ({ ...textStyle })),

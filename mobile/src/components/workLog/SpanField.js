@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { memo, useState } from "react";
 import { addDays } from "@townkeep/domain/calendar.js";
 import { parseDecimal } from "@townkeep/domain/decimals.js";
 import { formatCalendarDate, formatDuration } from "@townkeep/domain/format.js";
@@ -49,7 +49,7 @@ function describeEndDate({ date, endDate }) {
  * shown. With `keepsEnd`, a duration moves the start until a time is typed. The inputs are read
  * from the form once: remount the field after setting the span from outside.
  */
-export default function SpanField({ control, keepsEnd = false }) {
+export default memo(function SpanField({ control, keepsEnd = false }) {
   const { timeZone } = useSession().organization;
   const start = useController({ control, name: "start" });
   const end = useController({ control, name: "end" });
@@ -140,4 +140,4 @@ export default function SpanField({ control, keepsEnd = false }) {
       </Field>
     </>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { formatDuration, formatNumber } from "@townkeep/domain/format.js";
 import { hasPosition } from "@townkeep/domain/geo.js";
 import { calculateLineCents, toAmount } from "@townkeep/domain/money.js";
@@ -30,7 +31,7 @@ function CostLine({ label, amount }) {
 }
 
 /** A log entry or an equipment use. `cost` is undefined when the member may not see it. */
-export default function WorkRecordRow({ record, name, cost, onEdit }) {
+export default memo(function WorkRecordRow({ record, name, cost, onEdit }) {
   const { formatSpan, formatRate, formatUnitPrice } = useFormat();
   const {
     hourlyRate,
@@ -54,7 +55,7 @@ export default function WorkRecordRow({ record, name, cost, onEdit }) {
             icon="pencil"
             label={`Edit ${name}, ${duration}`}
             variant="outlined"
-            onPress={onEdit}
+            onPress={() => onEdit(record)}
           />
         )}
       </Row>
@@ -99,4 +100,4 @@ export default function WorkRecordRow({ record, name, cost, onEdit }) {
       )}
     </InsetPanel>
   );
-}
+});

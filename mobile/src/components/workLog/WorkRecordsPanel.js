@@ -1,3 +1,4 @@
+import { useCallback } from "react";
 import { useNavigation } from "@react-navigation/native";
 import { formatDuration } from "@townkeep/domain/format.js";
 import { canCorrectWorkRecord } from "@townkeep/domain/permissions.js";
@@ -24,14 +25,15 @@ export default function WorkRecordsPanel({
   const navigation = useNavigation();
   const { member } = useSession();
 
-  function getEditHandler(record) {
+  const openEditor = useCallback(
+    ({ id }) =>
+      navigation.navigate(editScreenName, { workOrderId: workOrder.id, id }),
+    [navigation, editScreenName, workOrder.id],
+  );
+
+  function canEdit(record) {
     const isLocked = workOrder.invoiceId && !record.syncState;
-    if (isLocked || !canCorrectWorkRecord(member, record)) return undefined;
-    return () =>
-      navigation.navigate(editScreenName, {
-        workOrderId: workOrder.id,
-        id: record.id,
-      });
+    return !isLocked && canCorrectWorkRecord(member, record);
   }
 
   return (
@@ -57,7 +59,7 @@ export default function WorkRecordsPanel({
               record={record}
               name={record.memberName ?? record.equipmentName}
               cost={record.laborCost ?? record.cost}
-              onEdit={getEditHandler(record)}
+              onEdit={canEdit(record) ? openEditor : undefined}
             />
           ))}
         </Stack>

@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
 
 import { STATUS_APPEARANCE } from "../../constants/appearance";
@@ -13,16 +14,16 @@ const TITLE_BY_FORMER_STATUS = {
   completed: "Reopened",
 };
 
-export default function StatusHistoryPanel({ workOrder }) {
+export default memo(function StatusHistoryPanel({ createdAt, statusChanges }) {
   const { formatDateTime } = useFormat();
   const creation = {
     key: "created",
     icon: "add",
     tone: "blue",
     title: "Created",
-    subtitle: formatDateTime(workOrder.createdAt),
+    subtitle: formatDateTime(createdAt),
   };
-  const changes = workOrder.statusChanges.map((change) => ({
+  const changes = statusChanges.map((change) => ({
     key: change.id,
     ...STATUS_APPEARANCE[change.to],
     title:
@@ -38,4 +39,4 @@ export default function StatusHistoryPanel({ workOrder }) {
       <Timeline events={[creation, ...changes]} />
     </Panel>
   );
-}
+});

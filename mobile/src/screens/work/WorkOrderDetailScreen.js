@@ -1,3 +1,5 @@
+import { memo } from "react";
+
 import Columns from "../../components/layout/Columns";
 import LoadingScreen from "../../components/layout/LoadingScreen";
 import ScrollScreen from "../../components/layout/ScrollScreen";
@@ -20,16 +22,15 @@ import { useMemberValue, usePermission } from "../../hooks/useSession";
 import { useStartTimer } from "../../hooks/useStartTimer";
 import { useWorkOrder } from "../../hooks/useWorkOrders";
 
-export default function WorkOrderDetailScreen({ navigation, route }) {
-  const { id } = route.params;
-  const { query, workOrder } = useWorkOrder(id);
+const WorkOrderDetail = memo(function WorkOrderDetail({
+  navigation,
+  workOrder,
+}) {
+  const { id } = workOrder;
   const isWide = useIsWide();
   const canEdit = usePermission("manageWorkOrders");
   const timer = useMemberValue("timer");
   const startTimer = useStartTimer();
-  // A rejection means that access was withdrawn, so the stored copy is no longer shown.
-  if (!workOrder || query.error?.isRejection)
-    return <LoadingScreen title="Work order" query={query} />;
 
   const acceptsWork = workOrder.status !== "cancelled" && !workOrder.invoiceId;
   const editAction = canEdit && {
@@ -103,7 +104,10 @@ export default function WorkOrderDetailScreen({ navigation, route }) {
     <>
       {isWide && costCard}
       <WorkOrderFacts workOrder={workOrder} />
-      <StatusHistoryPanel workOrder={workOrder} />
+      <StatusHistoryPanel
+        createdAt={workOrder.createdAt}
+        statusChanges={workOrder.statusChanges}
+      />
       {workOrder.audit?.length > 0 && <AuditPanel workOrder={workOrder} />}
     </>
   );
@@ -124,4 +128,12 @@ export default function WorkOrderDetailScreen({ navigation, route }) {
       <Columns main={main} side={side} />
     </ScrollScreen>
   );
+});
+
+export default function WorkOrderDetailScreen({ navigation, route }) {
+  const { query, workOrder } = useWorkOrder(route.params.id);
+  // A rejection means that access was withdrawn, so the stored copy is no longer shown.
+  if (!workOrder || query.error?.isRejection)
+    return <LoadingScreen title="Work order" query={query} />;
+  return <WorkOrderDetail navigation={navigation} workOrder={workOrder} />;
 }
