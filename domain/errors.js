@@ -23,6 +23,10 @@ const ERROR_CATALOG = {
     "This work order is on an invoice, so it cannot be reopened and its cost cannot change.",
   ],
   read_only: [409, "This record can no longer be edited."],
+  stale: [
+    409,
+    "This was changed elsewhere in the meantime. Check it, then try again.",
+  ],
   already_triaged: [409, "This report has already been handled."],
   out_of_service: [409, "That equipment is out of service."],
   last_admin: [

@@ -21,6 +21,7 @@ import {
   createTextSchema,
   dateSchema,
   longTextSchema,
+  timestampSchema,
 } from "./fields.js";
 import {
   booleanParameterSchema,
@@ -110,4 +111,9 @@ export const invoiceListQuerySchema = buildListQuerySchema({
 
 export const billingPartyListQuerySchema = buildListQuerySchema({
   q: searchTextSchema,
+});
+
+/** The `updatedAt` of the invoice that the user saw, as a precondition of an edit or an action. */
+export const invoicePreconditionSchema = z.object({
+  expectedUpdatedAt: timestampSchema.optional(),
 });

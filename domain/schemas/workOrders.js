@@ -114,7 +114,10 @@ export const workOrderChildListQuerySchema = buildListQuerySchema({
 
 export const assignWorkOrdersSchema = z.object({
   workOrderIds: createIdSetSchema(MAX_BATCH_SIZE, "work orders"),
-  assigneeIds: createIdSetSchema(MAX_ASSIGNEES, "assignees"),
+  assigneeIds: createIdSetSchema(MAX_ASSIGNEES, "assignees").refine(
+    (ids) => ids.length > 0,
+    "Choose at least one person.",
+  ),
 });
 
 export const patchChecklistItemSchema = buildPatchSchema({

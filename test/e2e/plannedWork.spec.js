@@ -100,3 +100,21 @@ test("the board reassigns by keyboard alone", async ({
     .poll(async () => (await getWorkOrder(admin, workOrder)).assigneeIds)
     .toEqual([worker.member.id]);
 });
+
+test("an order lands in the cell under the pointer after scrolling mid-drag", async ({
+  page,
+  admin,
+}) => {
+  for (const letter of "ABCDEFGHIJKL")
+    await admin.post("/members", { name: `Worker ${letter}` });
+  await createWorkOrder(admin);
+  await openApp(page, admin, "board");
+  await page.getByRole("button", { name: "#1 Patch pothole" }).hover();
+  await page.mouse.down();
+  await page.mouse.move(800, 500, { steps: 30 });
+  const lastRowCell = page.getByRole("group", { name: "Worker L, Friday" });
+  await lastRowCell.hover();
+  await page.mouse.up();
+
+  await expect(lastRowCell).toContainText("#1 Patch pothole");
+});

@@ -365,3 +365,18 @@ describe("access", () => {
     );
   });
 });
+
+test("a draft that changed since it was shown is neither edited nor issued", async () => {
+  const draft = await createDraft();
+  await patchInvoice(draft, { taxRatePct: 20 });
+  const precondition = { expectedUpdatedAt: draft.updatedAt };
+
+  await assert.rejects(
+    patchInvoice(draft, { lines: draft.lines, ...precondition }),
+    { status: 409, code: "stale" },
+  );
+  await assert.rejects(
+    admin.post(`/invoices/${draft.id}/issue`, precondition),
+    { code: "stale" },
+  );
+});

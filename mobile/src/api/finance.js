@@ -6,8 +6,8 @@ export function createFinanceApi(http) {
     getInvoice: (id) => http.get(`/invoices/${id}`),
     createInvoice: (invoice) => http.post("/invoices", invoice),
     patchInvoice: (id, patch) => http.patch(`/invoices/${id}`, patch),
-    applyInvoiceAction: (id, actionName) =>
-      http.post(`/invoices/${id}/${actionName}`),
+    applyInvoiceAction: (id, actionName, precondition) =>
+      http.post(`/invoices/${id}/${actionName}`, precondition),
 
     getReport: (query) => http.get("/reports", query),
     listReportOrders: (query) => http.get("/reports/orders", query),

@@ -19,6 +19,8 @@ export function useAction(performAction, { refreshesQueries = true } = {}) {
       await performAction(...args);
       if (refreshesQueries) queryClient.invalidateQueries();
     } catch (error) {
+      // A conflict means that the screen shows outdated records.
+      if (error.status === 409) queryClient.invalidateQueries();
       feedback.showToast(error.message, { isPersistent: true });
     } finally {
       isRunningRef.current = false;

@@ -38,6 +38,8 @@ export function useSchemaForm({
       await onSaved?.(result);
       queryClient.invalidateQueries();
     } catch (error) {
+      // A conflict means that the screen shows outdated records.
+      if (error.status === 409) queryClient.invalidateQueries();
       for (const [fieldName, message] of Object.entries(error.fields ?? {}))
         form.setError(fieldName, { message });
       form.setError("root.save", { message: error.message });

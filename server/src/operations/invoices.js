@@ -1,4 +1,8 @@
-import { createFieldError, requireRecord } from "@townkeep/domain/errors.js";
+import {
+  ApiError,
+  createFieldError,
+  requireRecord,
+} from "@townkeep/domain/errors.js";
 import { formatNumber } from "@townkeep/domain/format.js";
 import {
   assertInvoiceable,
@@ -104,9 +108,17 @@ export function createInvoice(context, actor, input) {
   });
 }
 
-export function patchInvoice(context, actor, id, patch) {
+function assertNotStale(
+  invoice,
+  { expectedUpdatedAt = invoice.updatedAt } = {},
+) {
+  if (expectedUpdatedAt !== invoice.updatedAt) throw new ApiError("stale");
+}
+
+export function patchInvoice(context, actor, id, patch, precondition) {
   const record = requireInvoice(context, actor, id);
   assertInvoiceEditable(record);
+  assertNotStale(record, precondition);
   const { changes, superseded } = mergePatch(context, actor, {
     recordType,
     record,
@@ -120,13 +132,20 @@ export function patchInvoice(context, actor, id, patch) {
 }
 
 /** `actionName` is a key of INVOICE_ACTIONS. Repeating the latest action changes nothing. */
-export function applyInvoiceAction(context, actor, id, actionName) {
+export function applyInvoiceAction(
+  context,
+  actor,
+  id,
+  actionName,
+  precondition,
+) {
   const { db, clock } = context;
   const { orgId } = actor;
   const { to: status, timestampField } = INVOICE_ACTIONS[actionName];
   const invoice = requireInvoice(context, actor, id);
   if (invoice.status === status) return invoice;
   assertInvoiceAction(invoice, actionName);
+  assertNotStale(invoice, precondition);
 
   const now = clock.now();
   const changes = { status, [timestampField]: now, updatedAt: now };

@@ -3,6 +3,7 @@ import {
   billingPartyListQuerySchema,
   createInvoiceSchema,
   invoiceListQuerySchema,
+  invoicePreconditionSchema,
   patchInvoiceSchema,
 } from "@townkeep/domain/schemas/invoices.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
@@ -62,16 +63,24 @@ export function createInvoicesRouter(context) {
 
   router.patch("/:id", async (req, res) => {
     const patch = parseInput(patchInvoiceSchema, req.body);
+    const precondition = parseInput(invoicePreconditionSchema, req.body);
     const invoice = await runTransaction(() =>
-      patchInvoice(context, req.member, req.params.id, patch),
+      patchInvoice(context, req.member, req.params.id, patch, precondition),
     );
     res.json(presentDetail(invoice));
   });
 
   for (const actionName of Object.keys(INVOICE_ACTIONS)) {
     router.post(`/:id/${actionName}`, async (req, res) => {
+      const precondition = parseInput(invoicePreconditionSchema, req.body);
       const invoice = await runTransaction(() =>
-        applyInvoiceAction(context, req.member, req.params.id, actionName),
+        applyInvoiceAction(
+          context,
+          req.member,
+          req.params.id,
+          actionName,
+          precondition,
+        ),
       );
       res.json(presentDetail(invoice));
     });

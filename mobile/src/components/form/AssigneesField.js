@@ -6,7 +6,7 @@ import MemberPickerSheet from "../records/MemberPickerSheet";
 import ChipsField from "./ChipsField";
 
 /** Edits `assigneeIds`. A deactivated member shows only while still assigned. */
-export default function AssigneesField({ control }) {
+export default function AssigneesField({ control, isRequired = false }) {
   const assigneeIds = useWatch({ control, name: "assigneeIds" });
   const members = usePickList("members").items.filter(
     (member) => member.active || assigneeIds.includes(member.id),
@@ -16,7 +16,7 @@ export default function AssigneesField({ control }) {
       control={control}
       name="assigneeIds"
       label="Assignees"
-      emptyLabel="Assign later"
+      emptyLabel={isRequired ? undefined : "Assign later"}
       records={sortBy(members, (member) => member.role !== "field")}
       PickerSheet={MemberPickerSheet}
     />

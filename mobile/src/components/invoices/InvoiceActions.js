@@ -48,7 +48,9 @@ function StatusButton({ invoice, actionName }) {
     if (!(await feedback.confirm(confirmation))) return;
     queryClient.setQueryData(
       ["getInvoice", invoice.id],
-      await api.applyInvoiceAction(invoice.id, actionName),
+      await api.applyInvoiceAction(invoice.id, actionName, {
+        expectedUpdatedAt: invoice.updatedAt,
+      }),
     );
   });
   if (!canApplyInvoiceAction(invoice, actionName)) return null;

@@ -31,7 +31,9 @@ function LineRow({ line: { desc, qty, unitPrice }, onPress }) {
 }
 
 /** An invoice's lines. On a draft, each change to one is saved at once. */
-export default function InvoiceLinesPanel({ invoice: { id, lines, status } }) {
+export default function InvoiceLinesPanel({
+  invoice: { id, lines, status, updatedAt },
+}) {
   const { api, queryClient, feedback } = useRuntime();
   const isEditable = status === "draft";
   const queryKey = ["getInvoice", id];
@@ -40,32 +42,36 @@ export default function InvoiceLinesPanel({ invoice: { id, lines, status } }) {
   const [edit, setEdit] = useState(null);
 
   // The next edit must start from the saved lines, even before the refetch arrives.
-  async function saveLines(newLines) {
+  async function saveLines(newLines, expectedUpdatedAt) {
     queryClient.setQueryData(
       queryKey,
-      await api.patchInvoice(id, { lines: newLines }),
+      await api.patchInvoice(id, { lines: newLines, expectedUpdatedAt }),
     );
   }
 
   // Other lines may have been edited since the removal, so this reads the latest ones.
   const restoreLine = useAction((line, index) => {
-    const newLines = [...queryClient.getQueryData(queryKey).lines];
+    const latest = queryClient.getQueryData(queryKey);
+    const newLines = [...latest.lines];
     newLines.splice(index, 0, line);
-    return saveLines(newLines);
+    return saveLines(newLines, latest.updatedAt);
   });
-  const removeLine = useAction(async ({ before, line, after }) => {
-    setEdit(null);
-    await saveLines([...before, ...after]);
-    feedback.showToast("Line removed.", {
-      action: {
-        label: "Undo",
-        onPress: () => restoreLine.run(line, before.length),
-      },
-    });
-  });
+  const removeLine = useAction(
+    async ({ before, line, after, updatedAt: editedVersion }) => {
+      setEdit(null);
+      await saveLines([...before, ...after], editedVersion);
+      feedback.showToast("Line removed.", {
+        action: {
+          label: "Undo",
+          onPress: () => restoreLine.run(line, before.length),
+        },
+      });
+    },
+  );
 
   function openLine(index) {
     setEdit({
+      updatedAt,
       before: lines.slice(0, index),
       line: lines[index],
       after: lines.slice(index + 1),
@@ -97,7 +103,9 @@ export default function InvoiceLinesPanel({ invoice: { id, lines, status } }) {
       {edit && (
         <InvoiceLineSheet
           line={edit.line}
-          onSave={(line) => saveLines([...edit.before, line, ...edit.after])}
+          onSave={(line) =>
+            saveLines([...edit.before, line, ...edit.after], edit.updatedAt)
+          }
           onRemove={() => removeLine.run(edit)}
           onClose={() => setEdit(null)}
         />

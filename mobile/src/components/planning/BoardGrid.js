@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { isUnfinished } from "@townkeep/domain/lifecycle.js";
 import groupBy from "lodash/groupBy";
 
 import { palette } from "../../constants/colors";
@@ -27,15 +28,20 @@ export default function BoardGrid({
       <DropTarget
         key={date}
         targetKey={`${member.id}/${date}`}
-        value={{ memberId: member.id, date }}
+        value={{ memberId: member.id, memberName: member.name, date }}
         role="group"
         aria-label={`${member.name}, ${formatDay(date, "dddd")}`}
         style={[styles.cell, date === today && styles.todayCell]}
       >
+        {/* The column headings scroll out of sight in a long week. */}
+        <Typography variant="caption" aria-hidden>
+          {formatDay(date)}
+        </Typography>
         {cellOrders.map((workOrder) => (
           <Draggable
             key={workOrder.id}
             item={{ workOrder, fromMemberId: member.id }}
+            isEnabled={isUnfinished(workOrder)}
           >
             <BoardCard
               workOrder={workOrder}

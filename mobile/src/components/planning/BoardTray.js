@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { space } from "../../constants/spacing";
 import { toOptions } from "../../utils/text";
@@ -23,23 +23,18 @@ export default function BoardTray({ trays, isDraggable, onSelect, onShowAll }) {
   );
 
   function renderOrder(workOrder) {
-    const card = (
-      <BoardCard
-        workOrder={workOrder}
-        showsAssignees
-        onPress={() => onSelect(workOrder)}
-      />
-    );
-    if (!isDraggable) {
-      return (
-        <View key={workOrder.id} style={styles.card}>
-          {card}
-        </View>
-      );
-    }
     return (
-      <Draggable key={workOrder.id} item={{ workOrder }} style={styles.card}>
-        {card}
+      <Draggable
+        key={workOrder.id}
+        item={{ workOrder }}
+        isEnabled={isDraggable}
+        style={styles.card}
+      >
+        <BoardCard
+          workOrder={workOrder}
+          showsAssignees
+          onPress={() => onSelect(workOrder)}
+        />
       </Draggable>
     );
   }

@@ -13,26 +13,32 @@ const DragContext = createContext(null);
 /** Calls `onDrop(item, target)` with the values of the Draggable and the DropTarget under it. */
 export function DragArea({ renderPreview, onDrop, style, children }) {
   const areaRef = useRef(null);
-  const areaOriginRef = useRef({ x: 0, y: 0 });
   const [targets] = useState(() => new Map());
   const [previewPosition] = useState(() => new Animated.ValueXY());
   const [draggedItem, setDraggedItem] = useState(null);
   const [hoveredKey, setHoveredKey] = useState(null);
   const framesRef = useRef(new Map());
 
-  function findTargetKey({ pageX, pageY }) {
-    const containsPointer = ([, { x, y, width, height }]) =>
-      pageX >= x && pageX < x + width && pageY >= y && pageY < y + height;
-    return [...framesRef.current].find(containsPointer)?.[0] ?? null;
+  function findTargetKey(point) {
+    const containsPoint = ([, { x, y, width, height }]) =>
+      point.x >= x &&
+      point.x < x + width &&
+      point.y >= y &&
+      point.y < y + height;
+    return [...framesRef.current].find(containsPoint)?.[0] ?? null;
+  }
+
+  // Measured for every event, because the page can scroll during a drag.
+  function measureInArea({ pageX, pageY }, onMeasured) {
+    areaRef.current.measureInWindow((x, y) =>
+      onMeasured({ x: pageX - x, y: pageY - y }),
+    );
   }
 
   function startDrag() {
-    areaRef.current.measureInWindow((x, y) => {
-      areaOriginRef.current = { x, y };
-    });
     framesRef.current.clear();
     for (const [key, { view }] of targets) {
-      view.measureInWindow((x, y, width, height) =>
+      view.measureLayout(areaRef.current, (x, y, width, height) =>
         framesRef.current.set(key, { x, y, width, height }),
       );
     }
@@ -41,24 +47,30 @@ export function DragArea({ renderPreview, onDrop, style, children }) {
   }
 
   function moveDrag(item, pointer) {
-    const origin = areaOriginRef.current;
-    previewPosition.setValue({
-      x: pointer.pageX - origin.x - PREVIEW_WIDTH / 2,
-      y: pointer.pageY - origin.y,
+    measureInArea(pointer, (point) => {
+      previewPosition.setValue({ x: point.x - PREVIEW_WIDTH / 2, y: point.y });
+      setDraggedItem(item);
+      setHoveredKey(findTargetKey(point));
     });
-    setDraggedItem(item);
-    setHoveredKey(findTargetKey(pointer));
+  }
+
+  function cancelDrag() {
+    setDraggedItem(null);
+    setHoveredKey(null);
   }
 
   function endDrag(item, pointer) {
-    const target = pointer && targets.get(findTargetKey(pointer));
-    setDraggedItem(null);
-    setHoveredKey(null);
-    if (target) onDrop(item, target.value);
+    measureInArea(pointer, (point) => {
+      cancelDrag();
+      const target = targets.get(findTargetKey(point));
+      if (target) onDrop(item, target.value);
+    });
   }
 
   return (
-    <DragContext value={{ targets, hoveredKey, startDrag, moveDrag, endDrag }}>
+    <DragContext
+      value={{ targets, hoveredKey, startDrag, moveDrag, endDrag, cancelDrag }}
+    >
       <View ref={areaRef} collapsable={false} style={style}>
         {children}
         {draggedItem && (
@@ -77,8 +89,8 @@ export function DragArea({ renderPreview, onDrop, style, children }) {
   );
 }
 
-export function Draggable({ item, style, children }) {
-  const { startDrag, moveDrag, endDrag } = useContext(DragContext);
+export function Draggable({ item, isEnabled, style, children }) {
+  const { startDrag, moveDrag, endDrag, cancelDrag } = useContext(DragContext);
   const pressOriginRef = useRef(null);
 
   function recordPressOrigin({ nativeEvent }) {
@@ -89,6 +101,7 @@ export function Draggable({ item, style, children }) {
   function hasMovedEnough({ nativeEvent }) {
     const origin = pressOriginRef.current;
     return (
+      isEnabled &&
       Boolean(origin) &&
       Math.hypot(nativeEvent.pageX - origin.x, nativeEvent.pageY - origin.y) >
         DRAG_THRESHOLD
@@ -103,7 +116,7 @@ export function Draggable({ item, style, children }) {
       onResponderGrant={startDrag}
       onResponderMove={({ nativeEvent }) => moveDrag(item, nativeEvent)}
       onResponderRelease={({ nativeEvent }) => endDrag(item, nativeEvent)}
-      onResponderTerminate={() => endDrag(item, null)}
+      onResponderTerminate={cancelDrag}
       onResponderTerminationRequest={() => false}
     >
       {children}

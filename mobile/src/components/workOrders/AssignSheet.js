@@ -30,7 +30,7 @@ export default function AssignSheet({ workOrderIds, onAssigned, onClose }) {
       submitLabel="Set assignees"
       onClose={onClose}
     >
-      <AssigneesField control={form.control} />
+      <AssigneesField control={form.control} isRequired />
       <Field
         hint="This replaces their current assignees."
         error={errors.workOrderIds?.message}

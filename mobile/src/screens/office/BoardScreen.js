@@ -2,6 +2,7 @@ import { useState } from "react";
 import { StyleSheet } from "react-native";
 import { addDays } from "@townkeep/domain/calendar.js";
 import { formatCalendarDate } from "@townkeep/domain/format.js";
+import { isUnfinished } from "@townkeep/domain/lifecycle.js";
 import { dateSchema } from "@townkeep/domain/schemas/fields.js";
 import isEmpty from "lodash/isEmpty";
 import pick from "lodash/pick";
@@ -81,15 +82,26 @@ export default function BoardScreen({ navigation, route }) {
       onPress: () =>
         undoMove.run(workOrder.id, pick(workOrder, Object.keys(changes))),
     };
-    feedback.showToast(`#${workOrder.number} moved.`, { action: undoAction });
+    feedback.showToast(
+      `#${workOrder.number} moved to ${cell.memberName}, ${formatDay(cell.date, "dddd")}.`,
+      { action: undoAction },
+    );
   });
+
+  function handleSelect(workOrder) {
+    if (isUnfinished(workOrder)) {
+      setPlannedOrder(workOrder);
+    } else {
+      navigation.navigate("WorkOrderDetail", { id: workOrder.id });
+    }
+  }
 
   function renderBoard({ week, trays }) {
     const weekProps = {
       dates,
       today,
       workOrders: week.items,
-      onSelect: setPlannedOrder,
+      onSelect: handleSelect,
     };
     const members = unionBy(
       fieldStaff,
