@@ -180,6 +180,14 @@ describe("columns", () => {
     );
   });
 
+  test("does not take a daily rate for an hourly one", async () => {
+    assert.equal(
+      (await guessColumns("equipment", "Name,Rate (per day)\nTruck,520"))
+        .hourlyRate,
+      null,
+    );
+  });
+
   test("a named column replaces the guess, and null leaves a field out", async () => {
     const { name, type } = await guessColumns(
       "equipment",

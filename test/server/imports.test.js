@@ -156,6 +156,23 @@ describeWithNewTown("matching rows to records", () => {
     assert.match(warnings[0], /^Row 2: an existing record moves/);
   });
 
+  test("asks before a second GIS layer's row numbers overwrite the first layer", async () => {
+    await importFile(admin, "assets", [
+      "OBJECTID,Name,Lat,Lng",
+      "1,Grit bin,42.61,-72.93",
+    ]);
+
+    await assert.rejects(
+      importFile(admin, "assets", [
+        "OBJECTID,Name,Lat,Lng",
+        "1,North Park,42.63,-72.95",
+      ]),
+      /Are these rows different things/,
+    );
+
+    assert.equal((await listRecords("/assets"))[0].name, "Grit bin");
+  });
+
   test("skips closed reports", async () => {
     const { problems } = await importFile(admin, "issues", [
       "Description,Address,Closed date",

@@ -1,5 +1,6 @@
 /** The worker task behind POST /imports: file → table → column mapping → values → plans → writes. */
 import { getBoundsCenter } from "@townkeep/domain/geo.js";
+import { IMPORT_KEY_FIELDS } from "@townkeep/domain/importFields.js";
 import isObject from "lodash/isObject.js";
 import mapValues from "lodash/mapValues.js";
 import truncate from "lodash/truncate.js";
@@ -9,6 +10,7 @@ import { optimizeSearchIndex } from "../queries/imports.js";
 import { findOrganization } from "../queries/organizations.js";
 import { MissingOptionError, quoteCell } from "./errors.js";
 import { readSheets } from "./formats/readSheets.js";
+import { countKnownHeadings } from "./headingPatterns.js";
 import { mapColumns } from "./mapColumns.js";
 import { createRowPlanner } from "./planRows.js";
 import { writeProgress } from "./progress.js";
@@ -53,11 +55,29 @@ function assertRequiredColumns(mapping, { kind, defaults }) {
   if (missing) throw new MissingOptionError("columns", missing.message);
 }
 
+/** GIS layers each count from 1, so a weakly guessed key can match unrelated records. */
+function assertKeyIsCertain(mapping, { kind, columns }) {
+  const keyField = IMPORT_KEY_FIELDS[kind];
+  const { heading } = mapping[keyField];
+  if (columns[keyField] || countKnownHeadings(kind, [heading]) > 0) return;
+  throw new MissingOptionError(
+    "columns",
+    `The values under ${quoteCell(heading)} match records that you already have, but in other places. Are these rows different things?`,
+    [
+      { label: "Add them as new", options: { columns: { [keyField]: null } } },
+      {
+        label: "Update my records",
+        options: { columns: { [keyField]: heading } },
+      },
+    ],
+  );
+}
+
 /** Plans every row in one transaction and, unless it is a dry run, writes it. */
 function applyRows(
   context,
   { actor, options, progress },
-  { rowReader, warnings },
+  { rowReader, mapping, warnings },
 ) {
   const { kind, dryRun } = options;
   const { createRecord, patchRecord, searchTableName } = RECORD_KINDS[kind];
@@ -80,6 +100,8 @@ function applyRows(
         totalCount: rowReader.rowCount,
       });
     });
+
+    if (summary.movesMostMatches()) assertKeyIsCertain(mapping, options);
 
     const result = summary.buildResult();
     if (
@@ -115,6 +137,7 @@ function importTable(db, input, { table, mapping, warnings }) {
 
   const result = applyRows({ db, clock: { now: () => now } }, input, {
     rowReader,
+    mapping,
     warnings,
   });
   return {

@@ -18,6 +18,11 @@ import {
 } from "./headingPatterns.js";
 
 const MIN_DISTINCT_KEY_FRACTION = 0.9;
+const CURRENCY_CODE = new RegExp(
+  `\\b(${Intl.supportedValuesOf("currency").join("|")})\\b`,
+  "i",
+);
+const HOURLY_UNIT = /^(in)?((per)?(hour|hourly|hr|h))?$/;
 const POSITION_FIELD_NAMES = ["lat", "lng", "position"];
 
 function holdsMostly({ samples }, predicate) {
@@ -38,8 +43,15 @@ function holdsDistinctValues({ samples }) {
   );
 }
 
-/** Whether the content of `column` could be values of `field`. */
+/** "Rate ($/h)" is hourly. "Rate (per day)", or any other remark in brackets, may not be. */
+function hasHourlyUnit({ heading }) {
+  const [, ...remarks] = heading.split(/[([]/);
+  return HOURLY_UNIT.test(toSlug(remarks.join("").replace(CURRENCY_CODE, "")));
+}
+
+/** Whether `column` could hold values of `field`. */
 function suitsField(column, { type, label, labels }) {
+  if (type === "rate") return hasHourlyUnit(column);
   if (column.samples.length === 0) return true;
   if (type === "enum")
     return holdsMostly(column, (cell) => findEnumValue(cell, labels));
@@ -185,7 +197,7 @@ export function mapColumns(columns, options, warnings) {
     );
     if (column)
       warnings.add(
-        `The column ${quoteCell(column.heading)} is left out, because most of its values do not fit ${fields[fieldName].label}.`,
+        `The column ${quoteCell(column.heading)} is left out, because it does not seem to fit ${fields[fieldName].label}.`,
       );
   }
   return mapValues(fields, (field, fieldName) => mapping[fieldName] ?? null);

@@ -95,8 +95,8 @@ function createSwapError({ lat, lng, position }) {
     "columns",
     `Latitude and longitude look swapped in ${Object.values(columns).map(quoteCell).join(" and ")}: as written, the positions are far from where they are expected. Swap them?`,
     [
-      { label: "Swap them", options: swapOptions },
-      { label: "Keep as written", options: { columns } },
+      { label: "Swap the coordinates", options: swapOptions },
+      { label: "Keep the coordinates", options: { columns } },
     ],
   );
 }

@@ -27,6 +27,7 @@ export function createSummary({ kind, dryRun }, warnings) {
   const problems = [];
   const firstRows = [];
   const positions = [];
+  let movedCount = 0;
 
   return {
     addRow({ rowNumber, values, warnings: rowWarnings }, plan) {
@@ -39,6 +40,7 @@ export function createSummary({ kind, dryRun }, warnings) {
         positions.push({ lat: values.lat, lng: values.lng });
       for (const message of rowWarnings) warnings.addForRow(rowNumber, message);
       if (movesFar(plan, values)) {
+        movedCount += 1;
         warnings.addForRow(
           rowNumber,
           `an existing record moves by more than ${FAR_MOVE_METERS} m. Check that this file does not use the same numbers for different things.`,
@@ -53,6 +55,8 @@ export function createSummary({ kind, dryRun }, warnings) {
         });
       }
     },
+    movesMostMatches: () =>
+      movedCount > (counts.updated + counts.unchanged) / 2,
     buildResult: () => ({
       ...counts,
       problems,

@@ -1,6 +1,9 @@
 import { StyleSheet, View } from "react-native";
 import { ASSET_TYPE_LABELS } from "@townkeep/domain/enums.js";
-import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
+import {
+  IMPORT_FIELDS,
+  IMPORT_KEY_FIELDS,
+} from "@townkeep/domain/importFields.js";
 import omit from "lodash/omit";
 import pick from "lodash/pick";
 
@@ -33,9 +36,15 @@ export default function ImportColumnsPanel({ options, preview, onChange }) {
   const headingsByField = { ...preview.columns, ...options.columns };
 
   function handleColumnChange(fieldName, column) {
+    const keyField = IMPORT_KEY_FIELDS[options.kind];
+    const sharesKeyColumn = column?.heading === preview.columns[keyField];
     const columns = {
-      // Naming the other guesses keeps them still. Positions stay guessed, so a swap is still noticed.
-      ...omit(preview.columns, POSITION_FIELD_NAMES),
+      // Naming the other guesses fixes them. The server checks positions and keys only while they are guessed.
+      ...omit(
+        preview.columns,
+        POSITION_FIELD_NAMES,
+        sharesKeyColumn ? [] : keyField,
+      ),
       ...options.columns,
       ...(POSITION_FIELD_NAMES.includes(fieldName) && headingsByField),
       ...(column && pick(REPLACED_COLUMNS[fieldName], Object.keys(fields))),

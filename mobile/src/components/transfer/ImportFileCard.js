@@ -13,8 +13,8 @@ const ANSWER_APPEARANCE = {
   epsg: { icon: "globe-outline", overline: "Map grid" },
   dateOrder: { icon: "calendar-outline", overline: "Dates" },
   columns: {
-    icon: "swap-horizontal-outline",
-    overline: "Latitude and longitude",
+    icon: "grid-outline",
+    overline: "Columns",
   },
 };
 

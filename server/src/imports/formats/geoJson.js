@@ -5,9 +5,10 @@ import isObject from "lodash/isObject.js";
 import { createRowLimitError } from "../errors.js";
 import { assertColumnCount, createSheet } from "./sheet.js";
 
-function parseDocument(text) {
+/** `convert` is JSON.parse or JSON.stringify, which overflows the stack on very deep nesting. */
+function convertJson(convert, input) {
   try {
-    return JSON.parse(text);
+    return convert(input);
   } catch {
     throw createFieldError(
       "file",
@@ -17,12 +18,12 @@ function parseDocument(text) {
 }
 
 function toCell(value) {
-  return isObject(value) ? JSON.stringify(value) : value;
+  return isObject(value) ? convertJson(JSON.stringify, value) : value;
 }
 
 /** One Sheet with a row for each feature: its properties, its id if any has one, and its geometry. */
 export function readGeoJson(text) {
-  const document = parseDocument(text);
+  const document = convertJson(JSON.parse, text);
   const features = document.type === "Feature" ? [document] : document.features;
   if (
     !["Feature", "FeatureCollection"].includes(document.type) ||
