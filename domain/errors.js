@@ -57,9 +57,11 @@ export class ApiError extends Error {
   }
 }
 
-/** Creates an error whose message belongs to one input field. */
+/** Creates an error whose message belongs to one input field. An undefined `message` means the code's own. */
 export function createFieldError(fieldName, message, code = "invalid") {
-  return new ApiError(code, { message, fields: { [fieldName]: message } });
+  const error = new ApiError(code, { message });
+  error.fields = { [fieldName]: error.message };
+  return error;
 }
 
 /** Returns `record`, or throws `not_found` when the lookup returned nothing. */

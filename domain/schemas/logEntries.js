@@ -1,3 +1,4 @@
+import isNil from "lodash/isNil.js";
 import { z } from "zod/v3";
 
 import { MAX_ASSIGNEES, MAX_MATERIALS_PER_ENTRY } from "../limits.js";
@@ -46,7 +47,12 @@ const logEntryFields = {
 export const createLogEntrySchema = buildCreateSchema({
   ...logEntryFields,
   savedAt: timestampSchema.optional(),
-}).superRefine(validateSpan);
+})
+  .superRefine(validateSpan)
+  .refine(({ lat, lng }) => isNil(lat) === isNil(lng), {
+    path: ["lat"],
+    message: "Give both latitude and longitude.",
+  });
 
 export const patchLogEntrySchema = buildPatchSchema({
   ...logEntryFields,

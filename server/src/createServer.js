@@ -1,6 +1,7 @@
 import express from "express";
 
 import { handleErrors, handleUnknownRoute } from "./middleware/errors.js";
+import { lowerCaseIds } from "./middleware/lowerCaseIds.js";
 import { logRequests } from "./middleware/requestLog.js";
 import { createApiRouters } from "./routes/index.js";
 
@@ -26,6 +27,7 @@ export function createServer(context, webApp) {
     next();
   }
 
+  app.use(lowerCaseIds);
   for (const [path, middleware, router] of createApiRouters(context)) {
     const logging = path === UNLOGGED_PATH ? [] : [logRequests(log, path)];
     app.use(path, setApiHeaders, logging, middleware, router);

@@ -60,6 +60,12 @@ describe("creating", () => {
     );
   });
 
+  test("an id in upper case addresses the record that it created", async () => {
+    const id = randomUUID().toUpperCase();
+    await admin.post("/work-orders", { ...buildInput(), id });
+    assert.equal((await getWorkOrder(admin, { id })).title, "Original");
+  });
+
   test("someone else's id is taken", async () => {
     const input = buildInput();
     await admin.post("/work-orders", input);

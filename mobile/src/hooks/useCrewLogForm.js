@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { canLogTimeFor } from "@townkeep/domain/permissions.js";
 import { crewLogSchema } from "@townkeep/domain/schemas/logEntries.js";
-import { HOUR_MS } from "@townkeep/domain/timeSpans.js";
+import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
 import pick from "lodash/pick";
 
 import { useRuntime } from "../services/RuntimeContext";
@@ -14,7 +14,10 @@ import { useLatestPosition } from "./useLatestPosition";
 import { useSchemaForm } from "./useSchemaForm";
 import { useSession } from "./useSession";
 
-function getInitialCrew(rememberedCrew, today, member, workOrder) {
+function getInitialCrew(
+  rememberedCrew,
+  { today, member, workOrder, equipment },
+) {
   if (rememberedCrew?.date !== today)
     return { memberIds: [member.id], equipmentIds: [] };
   const memberIds = rememberedCrew.memberIds.filter((id) =>
@@ -22,7 +25,18 @@ function getInitialCrew(rememberedCrew, today, member, workOrder) {
   );
   return {
     memberIds: memberIds.length > 0 ? memberIds : [member.id],
-    equipmentIds: rememberedCrew.equipmentIds,
+    equipmentIds: rememberedCrew.equipmentIds.filter(
+      (id) => !equipment.some((item) => item.id === id && item.isUnavailable),
+    ),
+  };
+}
+
+// A draft has no end when it was left with a time half typed.
+function getInitialSpan(draft, now) {
+  if (!draft) return getSpanEndingAt(now, HOUR_MS);
+  return {
+    start: draft.start,
+    end: draft.end ?? addMilliseconds(draft.start, HOUR_MS),
   };
 }
 
@@ -51,19 +65,19 @@ export function useCrewLogForm({ workOrder, members, equipment, onSaved }) {
     workOrderId: workOrder.id,
     ...pick(workOrder, ["number", "title"]),
     isTimed: false,
-    ...getInitialCrew(
-      memberState.getValue("crew"),
-      getToday(),
+    ...getInitialCrew(memberState.getValue("crew"), {
+      today: getToday(),
       member,
       workOrder,
-    ),
+      equipment,
+    }),
     overtime: false,
     splitShift: false,
     notes: "",
     materials: [],
     photoKeys: [],
     ...draft,
-    ...(draft?.end ? {} : getSpanEndingAt(clock.now(), HOUR_MS)),
+    ...getInitialSpan(draft, clock.now()),
   }));
 
   async function queueLog(values) {

@@ -62,7 +62,7 @@ export function patchOrganization(context, actor, patch) {
   });
 
   if ("currency" in changes && hasRecordedCost(db, actor.orgId))
-    throw new ApiError("currency_locked");
+    throw createFieldError("currency", undefined, "currency_locked");
   if (changes.nextInvoiceNo < record.nextInvoiceNo) {
     throw createFieldError(
       "nextInvoiceNo",

@@ -25,6 +25,18 @@ const EDIT_SCREEN_NAMES = {
   issue: "EditProblem",
 };
 
+/** `item`, and the rest of the crew and equipment that were saved and rejected with it. */
+function listRejectedShiftItems(items, item) {
+  if (item.action !== "create") return [item];
+  return items.filter(
+    (other) =>
+      needsAttention(other) &&
+      other.action === "create" &&
+      other.workOrderId === item.workOrderId &&
+      other.payload.start === item.payload.start,
+  );
+}
+
 function RejectedItemActions({ item, title }) {
   const { outbox, feedback } = useRuntime();
   const navigation = useNavigation();
@@ -34,9 +46,13 @@ function RejectedItemActions({ item, title }) {
     EDIT_SCREEN_NAMES[item.recordType];
 
   const retry = useLocalAction(() => outbox.retryItem(item.id));
-  const move = useLocalAction((workOrder) =>
-    moveRecord(outbox, item, workOrder),
-  );
+  const move = useLocalAction(async (workOrder) => {
+    for (const shiftItem of listRejectedShiftItems(
+      outbox.store.getState().items,
+      item,
+    ))
+      await moveRecord(outbox, shiftItem, workOrder);
+  });
   const discard = useLocalAction(async () => {
     const isConfirmed = await feedback.confirm({
       title: "Discard this unsent work?",

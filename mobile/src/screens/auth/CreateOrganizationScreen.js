@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { isTimeZone } from "@townkeep/domain/calendar.js";
 import { createOrganizationSchema } from "@townkeep/domain/schemas/organizations.js";
 import moment from "moment-timezone";
 
@@ -9,6 +10,12 @@ import ReturnButton from "../../components/account/ReturnButton";
 import TextField from "../../components/form/TextField";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
+
+// moment's guess alone turns "UTC" into "Africa/Abidjan".
+function getDeviceTimeZone() {
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
+  return isTimeZone(timeZone) ? timeZone : moment.tz.guess();
+}
 
 export default function CreateOrganizationScreen() {
   const { api, session, services } = useRuntime();
@@ -25,7 +32,7 @@ export default function CreateOrganizationScreen() {
       name: "",
       currency: "USD",
       taxRatePct: "0",
-      timeZone: moment.tz.guess(),
+      timeZone: getDeviceTimeZone(),
       hourlyRate: "",
     },
     save: createOrganization,

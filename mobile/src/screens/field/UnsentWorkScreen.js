@@ -31,7 +31,11 @@ export default function UnsentWorkScreen() {
         header={
           items.some((item) => !needsAttention(item)) && (
             <Banner
-              message="This work is safe on this device, and is sent as soon as there is a signal."
+              message={
+                items.some(needsAttention)
+                  ? "Pending work is safe on this device. Some of it may be waiting for an item that needs attention."
+                  : "This work is safe on this device, and is sent as soon as there is a signal."
+              }
               action={{
                 label: "Send now",
                 isBusy: sendNow.isRunning,
