@@ -53,6 +53,15 @@ export function listDueDatesAfter(recurrence, afterDate, count) {
   return dueDates;
 }
 
+/** The due dates later than `afterDate`, up to and including `lastDate`. */
+export function listDueDatesBetween(recurrence, afterDate, lastDate) {
+  return listDueDatesAfter(
+    recurrence,
+    afterDate,
+    MAX_SCANNED_OCCURRENCES,
+  ).filter((date) => date <= lastDate);
+}
+
 /**
  * The due dates whose work orders must be created on `today`: those after `lastDueDate` and
  * within `leadDays`. Of the dates up to today, only the latest is kept.
@@ -69,7 +78,11 @@ export function listPendingDueDates(schedule, today) {
     const occurrence = getOccurrence(schedule, index);
     const dueDate = occurrence.format(DATE_FORMAT);
     if (lastDueDate && dueDate <= lastDueDate) break;
-    if (!isInActiveMonth(schedule, occurrence)) continue;
+    if (!isInActiveMonth(schedule, occurrence)) {
+      // A schedule that is created out of season has missed nothing.
+      if (!lastDueDate && dueDate <= today) break;
+      continue;
+    }
     dueDates.unshift(dueDate);
     if (dueDate <= today) break;
   }

@@ -179,3 +179,47 @@ test("a schedule that never falls in its months is refused", () =>
     }),
     /never falls/,
   ));
+
+test("moving the first due date cancels the untouched order that was made ahead", async () => {
+  const schedule = await createScheduleOn("2027-01-08", {
+    firstDueDate: "2027-01-10",
+    leadDays: 7,
+  });
+  await admin.patch(`/schedules/${schedule.id}`, {
+    firstDueDate: "2027-01-12",
+  });
+  assert.deepEqual(
+    (await listOrders(schedule)).map(({ dueDate, status }) => [
+      dueDate,
+      status,
+    ]),
+    [
+      ["2027-01-10", "cancelled"],
+      ["2027-01-12", "open"],
+    ],
+  );
+});
+
+test("a more frequent recurrence fills in the new dates and repeats none", async () => {
+  const schedule = await createScheduleOn("2027-01-08", {
+    firstDueDate: "2027-01-25",
+    leadDays: 20,
+  });
+  await admin.patch(`/schedules/${schedule.id}`, {
+    firstDueDate: "2027-01-11",
+    every: { count: 1, unit: "week" },
+  });
+  assert.deepEqual((await listDueDates(schedule)).sort(), [
+    "2027-01-11",
+    "2027-01-18",
+    "2027-01-25",
+  ]);
+});
+
+test("a schedule that is created out of season makes no order for last season", async () => {
+  const schedule = await createScheduleOn("2027-01-08", {
+    firstDueDate: "2026-04-06",
+    months: [4, 5],
+  });
+  assert.deepEqual(await listDueDates(schedule), []);
+});

@@ -2,26 +2,33 @@ import { addDays } from "@townkeep/domain/calendar.js";
 import { createFieldError, requireRecord } from "@townkeep/domain/errors.js";
 import { formatNumber } from "@townkeep/domain/format.js";
 import { MAX_ORDERS_PER_SCHEDULE_RUN } from "@townkeep/domain/limits.js";
-import { listPendingDueDates } from "@townkeep/domain/recurrence.js";
+import {
+  listDueDatesBetween,
+  listPendingDueDates,
+} from "@townkeep/domain/recurrence.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import {
   createScheduleSchema,
   TEMPLATE_FIELD_NAMES,
 } from "@townkeep/domain/schemas/schedules.js";
 import difference from "lodash/difference.js";
+import intersection from "lodash/intersection.js";
 import max from "lodash/max.js";
 import pick from "lodash/pick.js";
+import union from "lodash/union.js";
 
 import { findAsset } from "../queries/assets.js";
 import { findMember } from "../queries/members.js";
 import {
   findSchedule,
   insertSchedule,
+  listUntouchedOrdersDueAfter,
   updateSchedule,
 } from "../queries/schedules.js";
 import { createOnce } from "./shared/createOnce.js";
 import { getToday } from "./shared/getToday.js";
 import { mergePatch } from "./shared/mergePatch.js";
+import { changeStatus } from "./statusChanges.js";
 import { assertAssignable, createWorkOrder } from "./workOrders.js";
 
 /** One location per asset that is not archived, or the schedule's own pin. */
@@ -66,7 +73,10 @@ export function createDueWorkOrders(context, schedule, actor) {
   const locations = listLocations(context, schedule);
 
   for (const dueDate of getPendingDueDates(context, schedule)) {
-    for (const location of locations) {
+    const pendingLocations = schedule.keptDueDates.includes(dueDate)
+      ? []
+      : locations;
+    for (const location of pendingLocations) {
       createWorkOrder(
         context,
         creator,
@@ -76,6 +86,38 @@ export function createDueWorkOrders(context, schedule, actor) {
     }
     updateSchedule(db, orgId, scheduleId, { lastDueDate: dueDate });
   }
+}
+
+/**
+ * Restarts a changed recurrence from today. Orders made ahead for dates that are no longer due
+ * are cancelled, unless someone has worked on or edited them. Returns the fields to store.
+ */
+function restartRecurrence(context, actor, schedule, recurrence) {
+  const today = getToday(context, schedule.orgId);
+  const lastDueDate = max([schedule.lastDueDate, ...schedule.keptDueDates]);
+  if (!lastDueDate || lastDueDate <= today) return {};
+
+  const createdDates = union(
+    schedule.keptDueDates,
+    listDueDatesBetween(schedule, today, schedule.lastDueDate),
+  );
+  const keptDueDates = intersection(
+    createdDates,
+    listDueDatesBetween(recurrence, today, lastDueDate),
+  );
+  for (const { id, dueDate } of listUntouchedOrdersDueAfter(
+    context.db,
+    schedule,
+    today,
+  )) {
+    if (keptDueDates.includes(dueDate)) continue;
+    changeStatus(context, actor, {
+      workOrderId: id,
+      to: "cancelled",
+      note: "Its schedule's dates were changed.",
+    });
+  }
+  return { lastDueDate: today, keptDueDates };
 }
 
 function applySavedSchedule(context, actor, id) {
@@ -131,10 +173,13 @@ export function patchSchedule(context, actor, id, patch) {
     orgId,
     difference(merged.assigneeIds, record.assigneeIds),
   );
+  if (changes.every || changes.months || changes.firstDueDate) {
+    Object.assign(changes, restartRecurrence(context, actor, record, merged));
+  }
   if (changes.paused === false) {
     // Dates that passed during a pause were skipped on purpose, unlike those missed in downtime.
     changes.lastDueDate = max([
-      record.lastDueDate,
+      changes.lastDueDate ?? record.lastDueDate,
       addDays(getToday(context, orgId), -1),
     ]);
   }

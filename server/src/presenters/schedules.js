@@ -7,15 +7,14 @@ import pick from "lodash/pick.js";
 import { findAsset } from "../queries/assets.js";
 import { getMemberNames } from "../queries/members.js";
 
-export function presentSchedule(schedule) {
-  return {
-    ...schedule,
-    upcoming: listDueDatesAfter(
-      schedule,
-      schedule.lastDueDate,
-      UPCOMING_DATE_COUNT,
-    ),
-  };
+export function presentSchedule({ keptDueDates, ...schedule }) {
+  const dueDates = listDueDatesAfter(
+    schedule,
+    schedule.lastDueDate,
+    UPCOMING_DATE_COUNT + keptDueDates.length,
+  );
+  const upcoming = dueDates.filter((date) => !keptDueDates.includes(date));
+  return { ...schedule, upcoming: upcoming.slice(0, UPCOMING_DATE_COUNT) };
 }
 
 export function presentScheduleDetail(db, schedule) {

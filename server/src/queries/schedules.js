@@ -10,12 +10,19 @@ const SELECT_SCHEDULE = `
   SELECT id, org_id AS orgId, title, description, category, priority, lat, lng, address,
          asset_ids_json AS assetIds, assignee_ids_json AS assigneeIds, checklist_json AS checklist,
          every_json AS every, months_json AS months, first_due_date AS firstDueDate,
-         lead_days AS leadDays, paused, last_due_date AS lastDueDate,
+         lead_days AS leadDays, paused, last_due_date AS lastDueDate, kept_due_dates_json AS keptDueDates,
          created_by AS createdBy, created_at AS createdAt, updated_at AS updatedAt
   FROM schedules`;
 
 const mapSchedule = createRowMapper({
-  jsonFields: ["assetIds", "assigneeIds", "checklist", "every", "months"],
+  jsonFields: [
+    "assetIds",
+    "assigneeIds",
+    "checklist",
+    "every",
+    "months",
+    "keptDueDates",
+  ],
   booleanFields: ["paused"],
 });
 
@@ -49,6 +56,16 @@ export function listAllActiveSchedules(db) {
   return getStatement(db, `${SELECT_SCHEDULE} WHERE NOT paused`)
     .all()
     .map(mapSchedule);
+}
+
+/** The schedule's open orders that are due after `date` and that nobody has changed. */
+export function listUntouchedOrdersDueAfter(db, { orgId, id }, date) {
+  return getStatement(
+    db,
+    `SELECT id, due_date AS dueDate FROM work_orders w
+     WHERE org_id = ? AND schedule_id = ? AND due_date > ? AND status = 'open' AND updated_at = created_at
+       AND NOT EXISTS (SELECT 1 FROM audit_log WHERE work_order_id = w.id)`,
+  ).all(orgId, id, date);
 }
 
 export function insertSchedule(db, orgId, schedule) {

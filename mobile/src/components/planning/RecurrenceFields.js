@@ -9,7 +9,7 @@ import { recurrenceSchema } from "@townkeep/domain/schemas/schedules.js";
 import sortBy from "lodash/sortBy";
 import xor from "lodash/xor";
 import moment from "moment";
-import { useController, useWatch } from "react-hook-form";
+import { useController, useFormState, useWatch } from "react-hook-form";
 
 import { useFormat } from "../../hooks/useFormat";
 import { toOptions } from "../../utils/text";
@@ -18,6 +18,7 @@ import Field from "../form/Field";
 import FieldRow from "../form/FieldRow";
 import PickerField from "../form/PickerField";
 import TextField from "../form/TextField";
+import Banner from "../ui/Banner";
 import Chip from "../ui/Chip";
 import ChipRow from "../ui/ChipRow";
 import InsetPanel from "../ui/InsetPanel";
@@ -96,6 +97,13 @@ function DueDatePreview({ control, lastDueDate }) {
 
 /** `lastDueDate` is the latest date that already has work orders, if any. */
 export default function RecurrenceFields({ control, lastDueDate }) {
+  const today = useFormat().getToday();
+  const { dirtyFields } = useFormState({ control });
+  const restartsToday =
+    lastDueDate > today &&
+    Boolean(
+      dirtyFields.every || dirtyFields.months || dirtyFields.firstDueDate,
+    );
   return (
     <Panel title="When">
       <FieldRow minWidth={140}>
@@ -127,7 +135,13 @@ export default function RecurrenceFields({ control, lastDueDate }) {
         />
       </FieldRow>
       <MonthsField control={control} />
-      <DueDatePreview control={control} lastDueDate={lastDueDate} />
+      <DueDatePreview
+        control={control}
+        lastDueDate={restartsToday ? today : lastDueDate}
+      />
+      {restartsToday && (
+        <Banner message="Work orders made ahead for other dates will be cancelled, unless someone has started or edited them." />
+      )}
     </Panel>
   );
 }

@@ -18,6 +18,8 @@ CREATE TABLE schedules (
   paused INTEGER NOT NULL,
   -- The latest due date that has been handled. Only later dates get work orders.
   last_due_date TEXT,
+  -- Later dates that kept their work orders through a change of the recurrence.
+  kept_due_dates_json TEXT NOT NULL DEFAULT '[]',
   created_by TEXT NOT NULL REFERENCES members (id),
   created_at TEXT NOT NULL,
   updated_at TEXT NOT NULL
