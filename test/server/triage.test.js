@@ -227,10 +227,23 @@ describe("several reports at once", () => {
     const [issue, other] = await createIssues(2);
     await decideIssue(other, "reject", { reason: "Private" });
     await assert.rejects(
-      decideIssue(issue, "convert", { otherIssueIds: [other.id] }),
+      decideIssue(issue, "reject", {
+        reason: "Private",
+        otherIssueIds: [other.id],
+      }),
       { code: "already_triaged" },
     );
     assert.deepEqual(await getStates([issue, other]), ["new", "rejected"]);
+  });
+
+  test("are converted without one that was handled meanwhile", async () => {
+    const [issue, other] = await createIssues(2);
+    await decideIssue(other, "reject", { reason: "Private" });
+    await decideIssue(issue, "convert", { otherIssueIds: [other.id] });
+    assert.deepEqual(await getStates([issue, other]), [
+      "converted",
+      "rejected",
+    ]);
   });
 });
 

@@ -21,7 +21,7 @@ export function useAction(performAction, { refreshesQueries = true } = {}) {
     } catch (error) {
       // A conflict means that the screen shows outdated records.
       if (error.status === 409) queryClient.invalidateQueries();
-      feedback.showToast(error.message, { isPersistent: true });
+      feedback.showToast(error.message, { isError: true });
     } finally {
       isRunningRef.current = false;
       setIsRunning(false);

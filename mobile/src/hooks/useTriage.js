@@ -8,7 +8,12 @@ import { useAction } from "./useAction";
 export function useTriage(issueIds, onDecided) {
   const { api, feedback } = useRuntime();
   const [id, ...otherIssueIds] = issueIds;
-  const restore = useAction(() => api.restoreIssue(id, { otherIssueIds }));
+  const restore = useAction(async () => {
+    await api.restoreIssue(id, { otherIssueIds });
+    feedback.showToast(
+      `${formatCount(issueIds.length, "report")} returned to the inbox.`,
+    );
+  });
 
   function finishDecision(issue, outcome) {
     feedback.showToast(

@@ -22,9 +22,9 @@ export function createFeedback() {
     store,
     blockRepeatTap,
 
-    /** `action` is `{ label, onPress }`. An `isPersistent` toast stays until it is dismissed. */
-    showToast(message, { action, isPersistent = false } = {}) {
-      const toast = { id: uniqueId(), message, action, isPersistent };
+    /** `action` is `{ label, onPress }`. An `isError` toast stays longer, and an `isPersistent` one until it is dismissed. */
+    showToast(message, { action, isError = false, isPersistent = false } = {}) {
+      const toast = { id: uniqueId(), message, action, isError, isPersistent };
       store.setState(({ toasts }) => ({
         toasts: [
           ...toasts.filter(

@@ -84,7 +84,12 @@ export function convertIssue(context, actor, id, { otherIssueIds, ...fields }) {
       state: "converted",
       workOrderId: record.id,
     });
-    const duplicateIds = otherIssueIds.filter((otherId) => otherId !== id);
+    // A colleague may have decided on some of them while the form was being filled in.
+    const duplicateIds = otherIssueIds.filter(
+      (otherId) =>
+        requireRecord(findIssue(context.db, actor.orgId, otherId)).state ===
+        "new",
+    );
     decideIssues(context, actor, duplicateIds, {
       state: "duplicate",
       workOrderId: record.id,

@@ -15,22 +15,22 @@ import Sheet from "../ui/Sheet";
 import Typography from "../ui/Typography";
 
 const TOAST_DURATION_MS = 4000;
-const ACTION_TOAST_DURATION_MS = 8000;
+const LONG_TOAST_DURATION_MS = 10_000;
 // Clears the tab bar and a form's footer.
 const TOAST_BOTTOM_OFFSET = 104;
 
 function Toast({ toast, onDismiss }) {
-  const { id, message, action, isPersistent } = toast;
+  const { id, message, action, isError, isPersistent } = toast;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
     if (isPersistent) return undefined;
     const timeout = setTimeout(
       () => onDismiss(id),
-      action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+      action || isError ? LONG_TOAST_DURATION_MS : TOAST_DURATION_MS,
     );
     return () => clearTimeout(timeout);
-  }, [id, message, action, isPersistent, onDismiss]);
+  }, [id, message, action, isError, isPersistent, onDismiss]);
 
   function handleAction() {
     onDismiss(id);

@@ -1,4 +1,5 @@
 import groupBy from "lodash/groupBy";
+import sortBy from "lodash/sortBy";
 
 import { formatDay } from "../../utils/board";
 import Panel from "../ui/Panel";
@@ -7,10 +8,10 @@ import Tag from "../ui/Tag";
 import Typography from "../ui/Typography";
 import BoardCard from "./BoardCard";
 
-/** The week as a list of days, for a phone. */
+/** The week as a list of days, for narrow screens. Days that have passed come last. */
 export default function BoardAgenda({ dates, today, workOrders, onSelect }) {
   const ordersByDate = groupBy(workOrders, "dueDate");
-  return dates.map((date) => (
+  return sortBy(dates, (date) => date < today).map((date) => (
     <Panel
       key={date}
       title={formatDay(date, "dddd, MMM D")}

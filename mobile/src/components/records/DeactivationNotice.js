@@ -1,15 +1,8 @@
 import { useState } from "react";
 import { formatCount } from "@townkeep/domain/format.js";
-import union from "lodash/union";
-import without from "lodash/without";
 
-import { fetchAllPages } from "../../api/fetchAllPages";
-import { useAction } from "../../hooks/useAction";
-import { useLiveQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
-import { useRuntime } from "../../services/RuntimeContext";
 import { getWorkOrderName } from "../../utils/text";
-import { UNFINISHED_FILTER } from "../../utils/workOrderFilters";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import IconCaption from "../ui/IconCaption";
@@ -21,32 +14,11 @@ import MemberPickerSheet from "./MemberPickerSheet";
 
 const MAX_LISTED_ORDERS = 10;
 
-/** What deactivating `member` would leave behind: unsent work and unfinished orders. */
-export default function DeactivationNotice({ member }) {
-  const { api, feedback } = useRuntime();
+/** What deactivating `member` would leave behind: unsent work, and the `assignments` of useMemberAssignments. */
+export default function DeactivationNotice({ member, assignments }) {
+  const { query, workOrders, schedules, reassign } = assignments;
   const { formatAge, formatDateTime } = useFormat();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const query = useLiveQuery({
-    queryKey: ["unfinishedOrdersOfMember", member.id],
-    queryFn: () =>
-      fetchAllPages(api.listWorkOrders, {
-        assigneeId: member.id,
-        status: UNFINISHED_FILTER,
-        sort: "priority",
-      }),
-  });
-  const workOrders = query.data?.items ?? [];
-
-  const reassign = useAction(async (successor) => {
-    for (const { id, assigneeIds } of workOrders) {
-      await api.patchWorkOrder(id, {
-        assigneeIds: union(without(assigneeIds, member.id), [successor.id]),
-      });
-    }
-    feedback.showToast(
-      `${formatCount(workOrders.length, "work order")} reassigned to ${successor.name}.`,
-    );
-  });
 
   return (
     <Panel title={member.active ? "Before you deactivate" : "Deactivated"}>
@@ -75,11 +47,19 @@ export default function DeactivationNotice({ member }) {
               and {workOrders.length - MAX_LISTED_ORDERS} more
             </Typography>
           )}
+          {schedules.length > 0 && (
+            <Typography variant="strong">
+              {formatCount(schedules.length, "schedule")}
+            </Typography>
+          )}
+          {schedules.map(({ id, title }) => (
+            <IconCaption key={id} icon="repeat" text={title} />
+          ))}
         </Stack>
       ) : (
         <QueryStatus query={query} />
       )}
-      {workOrders.length > 0 && (
+      {workOrders.length + schedules.length > 0 && (
         <Button
           label="Reassign their work"
           icon="swap-horizontal"

@@ -13,6 +13,7 @@ import { useAction } from "../../hooks/useAction";
 import { usePagedQuery } from "../../hooks/useApiQuery";
 import { useUnreadNotificationCount } from "../../hooks/useBadgeCounts";
 import { useFormat } from "../../hooks/useFormat";
+import { usePermission } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
 import { getWorkOrderName, joinFacts } from "../../utils/text";
 
@@ -59,12 +60,15 @@ function NoticeCard({ item, onPress }) {
 
 export default function NotificationsScreen({ navigation }) {
   const { api } = useRuntime();
+  const isOffice = usePermission("manageWorkOrders");
   const list = usePagedQuery("listNotifications");
   const unreadCount = useUnreadNotificationCount();
   const markRead = useAction(api.markNotificationsRead);
 
   function handleOpen(notification) {
     if (!notification.readAt) markRead.run([notification.id]);
+    // A field worker can no longer read an order that they were taken off.
+    if (notification.kind === "unassigned" && !isOffice) return;
     navigation.navigate("WorkOrderDetail", { id: notification.workOrderId });
   }
 

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { addDays } from "@townkeep/domain/calendar.js";
 import { formatCalendarDate } from "@townkeep/domain/format.js";
 import { isUnfinished } from "@townkeep/domain/lifecycle.js";
@@ -21,11 +21,10 @@ import IconButton from "../../components/ui/IconButton";
 import QueryStatus from "../../components/ui/QueryStatus";
 import Row from "../../components/ui/Row";
 import Typography from "../../components/ui/Typography";
-import { space } from "../../constants/spacing";
+import { sizes, space } from "../../constants/spacing";
 import { useAction } from "../../hooks/useAction";
 import { useBoard } from "../../hooks/useBoard";
 import { useFormat } from "../../hooks/useFormat";
-import { useIsWide } from "../../hooks/useIsWide";
 import { usePickList } from "../../hooks/usePickList";
 import { useRuntime } from "../../services/RuntimeContext";
 import { formatDay, getDropChanges, getWeekDates } from "../../utils/board";
@@ -61,7 +60,7 @@ function WeekPicker({ dates, today, onChange }) {
 
 export default function BoardScreen({ navigation, route }) {
   const { api, feedback } = useRuntime();
-  const isWide = useIsWide();
+  const hasRoomForGrid = useWindowDimensions().width >= sizes.content;
   const today = useFormat().getToday();
   const dates = getWeekDates(
     dateSchema.safeParse(route.params?.week).data ?? today,
@@ -116,7 +115,7 @@ export default function BoardScreen({ navigation, route }) {
       >
         <BoardTray
           trays={trays}
-          isDraggable={isWide}
+          isDraggable={hasRoomForGrid}
           onSelect={setPlannedOrder}
           onShowAll={(filters) => navigation.navigate("WorkOrders", filters)}
         />
@@ -126,7 +125,7 @@ export default function BoardScreen({ navigation, route }) {
             message={`This week has more work orders than the board can show. These are the ${week.items.length} most pressing.`}
           />
         ) : null}
-        {isWide ? (
+        {hasRoomForGrid ? (
           <BoardGrid {...weekProps} members={members} />
         ) : (
           <BoardAgenda {...weekProps} />
@@ -147,7 +146,10 @@ export default function BoardScreen({ navigation, route }) {
   return (
     <ScrollScreen
       title="Week board"
-      subtitle="Drag a work order to a person and a day, or select it to change both"
+      subtitle={
+        hasRoomForGrid &&
+        "Drag a work order to a person and a day, or select it to change both"
+      }
       isTopLevel
     >
       <WeekPicker

@@ -1,6 +1,7 @@
 import { useRef } from "react";
 import { ROLE_LABELS } from "@townkeep/domain/enums.js";
 import { createFieldError } from "@townkeep/domain/errors.js";
+import { formatCount } from "@townkeep/domain/format.js";
 import { getEditableMemberFields } from "@townkeep/domain/permissions.js";
 import { patchMemberSchema } from "@townkeep/domain/schemas/members.js";
 import pick from "lodash/pick";
@@ -16,6 +17,7 @@ import DeactivationNotice from "../../components/records/DeactivationNotice";
 import InviteStatusBanner from "../../components/records/InviteStatusBanner";
 import RateField from "../../components/records/RateField";
 import Button from "../../components/ui/Button";
+import { useMemberAssignments } from "../../hooks/useMemberAssignments";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import { usePermission, useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
@@ -38,6 +40,13 @@ const ROLE_HINTS = {
   admin: "Can do everything, including rates, invites and invoices.",
 };
 
+function describeDeactivation({ workOrders, schedules }) {
+  const effect =
+    "They are signed out, and cannot be assigned. Their past work is kept, and you can activate them again.";
+  if (workOrders.length + schedules.length === 0) return effect;
+  return `${effect} They are still on ${formatCount(workOrders.length, "unfinished work order")} and ${formatCount(schedules.length, "schedule")}, which you can reassign at the foot of this form.`;
+}
+
 function MemberForm({ title, member, navigation }) {
   const runtime = useRuntime();
   const { api, feedback } = runtime;
@@ -45,6 +54,7 @@ function MemberForm({ title, member, navigation }) {
   const canInvite = usePermission("administerStaff") && !member?.hasLogin;
   const editableFields = getEditableMemberFields(actor, member ?? EMPTY_MEMBER);
   const isEmailLocked = Boolean(member?.hasLogin) && member.id !== actor.id;
+  const assignments = useMemberAssignments(member?.id);
   const shouldInviteRef = useRef(false);
 
   function confirmSave(values) {
@@ -56,8 +66,7 @@ function MemberForm({ title, member, navigation }) {
     if (!member?.active || values.active) return true;
     return feedback.confirm({
       title: `Deactivate ${member.name}?`,
-      message:
-        "They are signed out, and cannot be assigned. Their past work is kept, and you can activate them again.",
+      message: describeDeactivation(assignments),
       confirmLabel: "Deactivate",
       isDestructive: true,
     });
@@ -156,7 +165,9 @@ function MemberForm({ title, member, navigation }) {
         hint="Can be assigned work, and sign in once invited"
         isDisabled={!editableFields.includes("active")}
       />
-      {member && !isActive && <DeactivationNotice member={member} />}
+      {member && !isActive && (
+        <DeactivationNotice member={member} assignments={assignments} />
+      )}
     </FormScreen>
   );
 }
