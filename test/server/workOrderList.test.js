@@ -1,4 +1,5 @@
 import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
 import { after, before, describe, test } from "node:test";
 
 import { addDays } from "@townkeep/domain/calendar.js";
@@ -10,6 +11,7 @@ import {
 import { HOUR_MS } from "@townkeep/domain/timeSpans.js";
 import { insertWorkOrder } from "@townkeep/server/src/queries/workOrders.js";
 import fc from "fast-check";
+import chunk from "lodash/chunk.js";
 import mapValues from "lodash/mapValues.js";
 import sumBy from "lodash/sumBy.js";
 import times from "lodash/times.js";
@@ -34,30 +36,31 @@ const ORDER_COUNT = 1100;
 const CALENDAR = { today: "2026-03-20", timeZone: "America/New_York" };
 const WORLD_BBOX = "-180,-90,180,90";
 
+const orders = [];
 let server;
 let town;
 let neighbor;
-let orders;
 let valuesByFilter;
 
 const getNumbers = (items) => items.map(({ number }) => number);
 
-/** Inserted in one transaction, because this many requests would take seconds. */
-function insertRandomOrders({ assetId, scheduleId }) {
-  const random = seedrandom("work order list");
-  const choose = (values) => values[Math.floor(random() * values.length)];
+const random = seedrandom("work order list");
+const choose = (values) => values[Math.floor(random() * values.length)];
+
+/** Inserted directly, because this many requests would take seconds. */
+function insertRandomOrders(indexes, { assetId, scheduleId }) {
   const [workerId, colleagueId] = [
     town.worker.member.id,
     town.colleague.member.id,
   ];
-  return times(ORDER_COUNT, (index) => {
+  return indexes.map((index) => {
     // Roughly hourly across a change to summer time, and out of order, as after a clock correction.
     const createdAt = new Date(
       Date.parse("2026-02-01") + (index + random() * 30) * HOUR_MS,
     ).toISOString();
     const status = choose(Object.keys(WORK_ORDER_STATUS_LABELS));
     return insertWorkOrder(server.context.db, town.organization.id, {
-      id: crypto.randomUUID(),
+      id: randomUUID(),
       title: `Repair ${choose(["pothole", "pole", "bench"])}`,
       description: choose(["", "Bring cones.", "Beside the school gate"]),
       address: choose([null, "12 Elm Street", "7 Elmwood Road"]),
@@ -118,9 +121,17 @@ before(async () => {
     leadDays: 0,
     ...TEST_POSITION,
   });
-  orders = await server.context.runTransaction(() =>
-    insertRandomOrders({ assetId: asset.id, scheduleId: schedule.id }),
-  );
+  // In batches, so that the client can drop its idle connections before the server resets them.
+  for (const indexes of chunk(times(ORDER_COUNT), 50)) {
+    await server.context.runTransaction(() =>
+      orders.push(
+        ...insertRandomOrders(indexes, {
+          assetId: asset.id,
+          scheduleId: schedule.id,
+        }),
+      ),
+    );
+  }
   await invoiceSomeOrders();
 
   valuesByFilter = {
