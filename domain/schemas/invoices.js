@@ -106,6 +106,7 @@ export const invoiceListQuerySchema = buildListQuerySchema({
     ),
   ),
   overdue: booleanParameterSchema,
+  lines: booleanParameterSchema.default("true"),
   q: searchTextSchema,
 });
 

@@ -1,6 +1,6 @@
 export function createFinanceApi(http) {
   return {
-    listInvoices: (query) => http.get("/invoices", query),
+    listInvoices: (query) => http.get("/invoices", { ...query, lines: false }),
     getInvoiceSummary: () => http.get("/invoices/summary"),
     listBillingParties: (query) => http.get("/invoices/billing-parties", query),
     getInvoice: (id) => http.get(`/invoices/${id}`),

@@ -129,7 +129,7 @@ export function renderInvoiceHtml(invoice) {
   ${renderLines(invoice)}
   ${renderTotals(invoice)}
   ${renderRemark("Note", invoice.note)}
-  ${renderRemark("How to pay", invoice.issuer.paymentInstructions)}
+  ${renderRemark("How to pay", invoice.status === "void" ? null : invoice.issuer.paymentInstructions)}
 </body>
 </html>`;
 }

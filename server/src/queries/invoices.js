@@ -15,11 +15,14 @@ const INVOICE_COLUMNS = `
   issued_at AS issuedAt, paid_at AS paidAt, voided_at AS voidedAt, work_order_ids_json AS workOrderIds,
   created_by AS createdBy, created_at AS createdAt, updated_at AS updatedAt`;
 
+const DETAIL_COLUMNS = `${INVOICE_COLUMNS}, issuer_json AS issuer, lines_json AS lines`;
+
 const mapListItem = createRowMapper({
   jsonFields: ["workOrderIds"],
   booleanFields: ["overdue"],
 });
 const mapDetailFields = createRowMapper({ jsonFields: ["issuer", "lines"] });
+const mapDetail = (row) => mapDetailFields(mapListItem(row));
 
 function buildSearchCondition(textExpression) {
   return `instr(normalize_search_text(${textExpression}), normalize_search_text(@q))`;
@@ -27,23 +30,20 @@ function buildSearchCondition(textExpression) {
 
 /** `today` dates the `overdue` field. `issuer` is null until the invoice is issued. */
 export function findInvoice(db, orgId, id, today) {
-  const sql = `SELECT ${INVOICE_COLUMNS}, issuer_json AS issuer, lines_json AS lines
-               FROM invoices WHERE org_id = @orgId AND id = @id`;
-  return mapDetailFields(
-    mapListItem(getStatement(db, sql).get({ orgId, id, today })),
-  );
+  const sql = `SELECT ${DETAIL_COLUMNS} FROM invoices WHERE org_id = @orgId AND id = @id`;
+  return mapDetail(getStatement(db, sql).get({ orgId, id, today }));
 }
 
-/** Newest first, without lines. */
+/** Newest first. `lines: true` adds the fields that findInvoice has. */
 export function listInvoices(
   db,
   orgId,
-  { status, overdue, q, today, ...page },
+  { status, overdue, q, today, lines, ...page },
 ) {
   return selectPage(
     db,
     {
-      select: `SELECT ${INVOICE_COLUMNS} FROM invoices`,
+      select: `SELECT ${lines ? DETAIL_COLUMNS : INVOICE_COLUMNS} FROM invoices`,
       conditions: [
         "org_id = @orgId",
         status && "status IN (SELECT value FROM json_each(@statusesJson))",
@@ -56,7 +56,7 @@ export function listInvoices(
       params: { orgId, statusesJson: JSON.stringify(status), q, today },
       sortKeys: { number: "number" },
       descending: true,
-      mapRow: mapListItem,
+      mapRow: lines ? mapDetail : mapListItem,
     },
     page,
   );

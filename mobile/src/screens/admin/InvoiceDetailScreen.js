@@ -1,11 +1,11 @@
 import ConnectionBanner from "../../components/invoices/ConnectionBanner";
+import DraftWarnings from "../../components/invoices/DraftWarnings";
 import InvoiceActions from "../../components/invoices/InvoiceActions";
 import InvoiceLinesPanel from "../../components/invoices/InvoiceLinesPanel";
 import InvoiceStatusTag from "../../components/invoices/InvoiceStatusTag";
 import Columns from "../../components/layout/Columns";
 import LoadingScreen from "../../components/layout/LoadingScreen";
 import ScrollScreen from "../../components/layout/ScrollScreen";
-import Banner from "../../components/ui/Banner";
 import Button from "../../components/ui/Button";
 import Card from "../../components/ui/Card";
 import FactRow from "../../components/ui/FactRow";
@@ -92,7 +92,6 @@ export default function InvoiceDetailScreen({ navigation, route }) {
   if (!invoice) return <LoadingScreen title="Invoice" query={query} />;
 
   const isDraft = invoice.status === "draft";
-  const { address, paymentInstructions } = invoice.issuer;
 
   const main = (
     <>
@@ -130,15 +129,7 @@ export default function InvoiceDetailScreen({ navigation, route }) {
   return (
     <ScrollScreen title={`Invoice #${invoice.number}`}>
       <ConnectionBanner />
-      {isDraft && !(address && paymentInstructions) && (
-        <Banner
-          message="Add your address and payment instructions before you issue this invoice."
-          action={{
-            label: "Open settings",
-            onPress: () => navigation.navigate("OrganizationSettings"),
-          }}
-        />
-      )}
+      {isDraft && <DraftWarnings invoice={invoice} />}
       <Columns main={main} side={side} />
     </ScrollScreen>
   );
