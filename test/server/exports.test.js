@@ -57,6 +57,8 @@ before(async () => {
     phone: "+44 20 7946 0000",
     active: false,
   });
+  await createEquipment(admin, { name: "N/A", identifier: "" });
+  await createEquipment(admin, { name: "-", identifier: "T\u00a01" });
   await createIssue(admin, { submittedAt: "2026-01-12T03:30:00Z" });
 
   const workOrder = await createWorkOrder(admin, { assignees: [worker] });
@@ -172,6 +174,19 @@ describe("the full export", () => {
     const files = await downloadFullExport(town.admin);
 
     assert.equal(parseCsv(files["invoices.csv"])[0].total, "41.25");
+  });
+
+  test("no file repeats a heading", async () => {
+    const files = await downloadFullExport(town.admin);
+
+    for (const fileName of Object.keys(files).filter((name) =>
+      name.endsWith(".csv"),
+    )) {
+      const [headings] = Papa.parse(files[fileName].toString(), {
+        delimiter: ",",
+      }).data;
+      assert.deepEqual(headings, [...new Set(headings)], fileName);
+    }
   });
 
   test("holds each photo", async () => {

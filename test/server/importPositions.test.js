@@ -103,6 +103,17 @@ describe("notations", () => {
     );
   });
 
+  test("warns about a position far from the others", async () => {
+    const { warnings } = await importFile(
+      admin,
+      "assets",
+      "Name,Lat,Lng\nA,42.6,-72.9\nB,42.6,72.9\nC,42.61,-72.91",
+      { dryRun: true },
+    );
+
+    assert.match(warnings[0], /^Row 3: the position is more than 100 km/);
+  });
+
   test("takes 0, 0 for no position", async () => {
     const { problems } = await importFile(
       admin,

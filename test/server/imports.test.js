@@ -173,6 +173,48 @@ describeWithNewTown("matching rows to records", () => {
     assert.equal((await listRecords("/assets"))[0].name, "Grit bin");
   });
 
+  test("asks before a generic ID renames most of its matches", async () => {
+    await importFile(admin, "equipment", ["ID,Name", "1,Dump truck"]);
+
+    await assert.rejects(
+      importFile(admin, "equipment", ["ID,Name", "1,Chainsaw"]),
+      /Are these rows different things/,
+    );
+  });
+
+  test("warns when a new row has the name of a record without a key", async () => {
+    await importFile(admin, "members", ["Name", "Seasonal Sam"]);
+
+    const { warnings } = await importFile(
+      admin,
+      "members",
+      ["Name,Rate", "Seasonal Sam,20"],
+      { dryRun: true },
+    );
+
+    assert.match(warnings[0], /^Row 2: this adds a second record/);
+  });
+
+  test("warns that a first rate does not price earlier work", async () => {
+    await createEquipment(admin, { identifier: "T-1", hourlyRate: 0 });
+
+    const { warnings } = await importFile(admin, "equipment", [
+      "Identifier,Rate",
+      "T-1,65",
+    ]);
+
+    assert.match(warnings[0], /stays unpriced/);
+  });
+
+  test("skips a report whose status is Closed although it has no closing date", async () => {
+    const { skipped } = await importFile(admin, "issues", [
+      "Description,Address,Status,Closed date",
+      "Hole,Elm St,Closed,",
+    ]);
+
+    assert.equal(skipped, 1);
+  });
+
   test("skips closed reports", async () => {
     const { problems } = await importFile(admin, "issues", [
       "Description,Address,Closed date",

@@ -10,10 +10,20 @@ const PRIVATE_COLUMN =
   /hash|token|secret|password|api_key|^(seq|account_id|endpoint_id)$/;
 const CENTS_SUFFIX = /_cents$/;
 
+const RENAMED_COLUMNS = {
+  labor_cents: "laborCost",
+  materials_cents: "materialsCost",
+  start_at: "start",
+  end_at: "end",
+};
+
 export const FORMAT_TABLE_PAGE_TASK = import.meta.url;
 
 function toHeading(columnName) {
-  return camelCase(columnName.replace(/_json$/, "").replace(CENTS_SUFFIX, ""));
+  return (
+    RENAMED_COLUMNS[columnName] ??
+    camelCase(columnName.replace(/_json$/, "").replace(CENTS_SUFFIX, ""))
+  );
 }
 
 /** One page of a table as `{ csv, nextCursor }`. The first page starts with the headings. */

@@ -24,19 +24,23 @@ const ENUM_SYNONYMS = {
 const TRUE_TEXT = /^(true|t|yes|y|1|x|ja|wahr|si|oui|vrai|verdadero)$/;
 const FALSE_TEXT = /^(false|f|no|n|0|nein|falsch|non|faux|falso)$/;
 
-/** Removes what saving a file adds to a value. Returns undefined for a cell that has no value. */
-export function cleanCell(cell) {
-  if (cell === "") return undefined;
-  if (typeof cell === "boolean") return String(cell);
-  if (typeof cell !== "string") return cell ?? undefined;
-  const text = cell
+/** Removes what saving a file adds to a text. */
+export function unescapeText(text) {
+  return text
     .replace(INVISIBLE_CHARACTERS, "")
-    .replace(NO_BREAK_SPACES, " ")
     .replace(/\r\n?/g, "\n")
     .trim()
     .replace(FORMULA_ESCAPE, "")
     .replace(TEXT_FORMULA, "$1")
     .normalize();
+}
+
+/** The value of a cell, with ordinary spaces. Returns undefined for a cell that has none. */
+export function cleanCell(cell) {
+  if (cell === "") return undefined;
+  if (typeof cell === "boolean") return String(cell);
+  if (typeof cell !== "string") return cell ?? undefined;
+  const text = unescapeText(cell).replace(NO_BREAK_SPACES, " ");
   return NULL_MARKER.test(text) ? undefined : text;
 }
 

@@ -2,6 +2,11 @@
  * The headings that suggest each field, as patterns over slugs and in order of preference.
  * `exact` patterns name the field outright. `loose` ones apply only to the columns left over.
  */
+import {
+  IMPORT_FIELDS,
+  IMPORT_KEY_FIELDS,
+} from "@townkeep/domain/importFields.js";
+
 import { toSlug } from "./cells.js";
 
 const MAX_HEADING_LENGTH = 100;
@@ -209,4 +214,17 @@ export function countKnownHeadings(kind, cells) {
   return patternGroups.filter((patterns) =>
     patterns.some((pattern) => slugs.some((slug) => pattern.test(slug))),
   ).length;
+}
+
+/** Whether `heading` names the key of `kind` itself, as "Tag" does and "ID" or "OBJECTID" do not. */
+export function isSpecificKeyHeading(kind, heading) {
+  const keyField = IMPORT_KEY_FIELDS[kind];
+  const slug = toHeadingSlug(heading);
+  return (
+    keyField === "email" ||
+    slug === toSlug(IMPORT_FIELDS[kind][keyField].label) ||
+    HEADING_PATTERNS[kind][keyField].exact.some(
+      (pattern) => pattern !== GENERIC_KEY && pattern.test(slug),
+    )
+  );
 }

@@ -10,7 +10,7 @@ import { optimizeSearchIndex } from "../queries/imports.js";
 import { findOrganization } from "../queries/organizations.js";
 import { MissingOptionError, quoteCell } from "./errors.js";
 import { readSheets } from "./formats/readSheets.js";
-import { countKnownHeadings } from "./headingPatterns.js";
+import { isSpecificKeyHeading } from "./headingPatterns.js";
 import { mapColumns } from "./mapColumns.js";
 import { createRowPlanner } from "./planRows.js";
 import { writeProgress } from "./progress.js";
@@ -55,14 +55,14 @@ function assertRequiredColumns(mapping, { kind, defaults }) {
   if (missing) throw new MissingOptionError("columns", missing.message);
 }
 
-/** GIS layers each count from 1, so a weakly guessed key can match unrelated records. */
+/** Files and GIS layers each count from 1, so a guessed generic key can match unrelated records. */
 function assertKeyIsCertain(mapping, { kind, columns }) {
   const keyField = IMPORT_KEY_FIELDS[kind];
   const { heading } = mapping[keyField];
-  if (columns[keyField] || countKnownHeadings(kind, [heading]) > 0) return;
+  if (columns[keyField] || isSpecificKeyHeading(kind, heading)) return;
   throw new MissingOptionError(
     "columns",
-    `The values under ${quoteCell(heading)} match records that you already have, but in other places. Are these rows different things?`,
+    `The values under ${quoteCell(heading)} match records that you already have, but with other names or positions. Are these rows different things?`,
     [
       { label: "Add them as new", options: { columns: { [keyField]: null } } },
       {
@@ -101,7 +101,7 @@ function applyRows(
       });
     });
 
-    if (summary.movesMostMatches()) assertKeyIsCertain(mapping, options);
+    if (summary.areMostMatchesUnrelated()) assertKeyIsCertain(mapping, options);
 
     const result = summary.buildResult();
     if (

@@ -133,9 +133,8 @@ function guessPositionColumns(columns, patterns, named) {
   return candidates.find(hasValues) ?? candidates[0] ?? {};
 }
 
-/** Drops or moves the guesses that another column makes redundant. */
-function resolveAlternatives(mapping, named) {
-  if (mapping.closedAt && !named.status) mapping.status = null;
+/** Moves a guessed Name column that holds only half of each name. */
+function resolveNameColumns(mapping, named) {
   if ("name" in named || !mapping.name) return;
   const holdsFullNames = holdsMostly(mapping.name, (cell) =>
     String(cell).includes(" "),
@@ -188,7 +187,7 @@ export function mapColumns(columns, options, warnings) {
       ? holdsDistinctValues(column)
       : column.samples.length > 0 && !holdsMostly(column, looksLikePosition),
   );
-  resolveAlternatives(mapping, named);
+  resolveNameColumns(mapping, named);
 
   for (const fieldName of listUnmappedFieldNames()) {
     const [column] = listMatchingColumns(

@@ -7,11 +7,15 @@ import {
 } from "@townkeep/domain/importFields.js";
 import isEmpty from "lodash/isEmpty.js";
 import pickBy from "lodash/pickBy.js";
+import toLower from "lodash/toLower.js";
 
+import { listKeylessNames } from "../queries/imports.js";
 import { cleanCell } from "./cells.js";
 import { createRowError, describeRowError, quoteCell } from "./errors.js";
 import { RECORD_KINDS } from "./recordKinds.js";
 
+const FIRST_RATE_WARNING =
+  "this sets a first rate. Any earlier work stays unpriced until you price it in the record's editor.";
 const SCAN_PAGE_SIZE = 1000;
 // A spreadsheet keeps only so many digits of a coordinate. This is about a millimeter.
 const COMPARED_DECIMAL_PLACES = 8;
@@ -63,7 +67,7 @@ function countStoredMatches(rowReader, keyField, listPage) {
 /**
  * Returns `planRow(row)`, which must be called once for each row, in order. A plan has an
  * `outcome` and with it: "created" `input`; "updated" `stored` and `changes`; "unchanged" `stored`
- * if the row has a key; "skipped" `problem`.
+ * if the row has a key; "skipped" `problem`. It may also have `warnings`.
  */
 export function createRowPlanner(context, actor, { kind, rowReader }) {
   const { db } = context;
@@ -77,9 +81,22 @@ export function createRowPlanner(context, actor, { kind, rowReader }) {
     recordKind.listPage(db, actor.orgId, page),
   );
 
+  const keylessNames = new Set(
+    fields.name
+      ? listKeylessNames(db, actor.orgId, {
+          tableName: kind,
+          keyColumn: keyField,
+        }).map(toLower)
+      : [],
+  );
+  const sameNameWarning = `this adds a second record with a name that you already have. To update the first one instead, fill in its ${fields[keyField].label} in the app and in the file.`;
+
   function planCreate(input) {
     recordKind.assertAllowed?.(context, actor, input);
-    return { outcome: "created", input };
+    const warnings = keylessNames.has(toLower(input.name))
+      ? [sameNameWarning]
+      : [];
+    return { outcome: "created", input, warnings };
   }
 
   function findChanges(values, stored) {
@@ -119,7 +136,9 @@ export function createRowPlanner(context, actor, { kind, rowReader }) {
     const [stored] = records;
     const changes = findChanges(values, stored);
     recordKind.assertAllowed?.(context, actor, changes, stored);
-    return { outcome: "updated", stored, changes };
+    const warnings =
+      changes.hourlyRate && stored.hourlyRate === 0 ? [FIRST_RATE_WARNING] : [];
+    return { outcome: "updated", stored, changes, warnings };
   }
 
   function planKeylessRow({ rowNumber, values }) {

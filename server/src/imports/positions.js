@@ -1,9 +1,11 @@
 /** Settles how a file's coordinates are to be read, and converts them to degrees. */
 import { inferDecimalMark } from "@townkeep/domain/decimals.js";
-import { getDistanceMeters } from "@townkeep/domain/geo.js";
+import { getDistanceMeters, hasPosition } from "@townkeep/domain/geo.js";
 import attempt from "lodash/attempt.js";
 import isString from "lodash/isString.js";
 import round from "lodash/round.js";
+import sortBy from "lodash/sortBy.js";
+import unzip from "lodash/unzip.js";
 
 import { toSlug } from "./cells.js";
 import { findSrid, parseFirstVertex, parsePoint } from "./coordinates.js";
@@ -84,6 +86,14 @@ function looksSwapped(point, system, townCenter) {
   return rankPlausibility(swapAxes(point)) > rankPlausibility(point);
 }
 
+/** The median of each axis, which a few stray points do not move. */
+function findMedianPosition(points) {
+  const [lng, lat] = unzip(points).map(
+    (values) => sortBy(values)[Math.floor(values.length / 2)],
+  );
+  return { lat, lng };
+}
+
 function createSwapError({ lat, lng, position }) {
   const columns = position
     ? { position: position.heading }
@@ -102,7 +112,7 @@ function createSwapError({ lat, lng, position }) {
 }
 
 /**
- * Returns `{ systemName, readPosition }`. `readPosition(cells)` returns `{ lat, lng }`, or
+ * The reader's `readPosition(cells)` returns `{ lat, lng }`, or
  * undefined for a row without a position. `rows` are the cells of some rows, by field.
  */
 export function createPositionReader(
@@ -163,5 +173,13 @@ export function createPositionReader(
       lng: round(point[0], CONVERTED_DECIMAL_PLACES),
     };
   }
-  return { systemName: system.name, readPosition };
+
+  const fileCenter = findMedianPosition(points.map(system.toDegrees));
+  const listPositionWarnings = (values) =>
+    hasPosition(values) && getDistanceMeters(fileCenter, values) > NEARBY_METERS
+      ? [
+          `the position is more than ${NEARBY_METERS / 1000} km from most of the others. Check it for a missing minus sign or a swap.`,
+        ]
+      : [];
+  return { systemName: system.name, readPosition, listPositionWarnings };
 }

@@ -1,5 +1,4 @@
 /** Turns a table's rows into validated field values. It reads no stored records. */
-import { inferDecimalMark } from "@townkeep/domain/decimals.js";
 import { createFieldError } from "@townkeep/domain/errors.js";
 import {
   IMPORT_FIELDS,
@@ -7,31 +6,20 @@ import {
 } from "@townkeep/domain/importFields.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import isString from "lodash/isString.js";
-import memoize from "lodash/memoize.js";
 import pick from "lodash/pick.js";
 import pickBy from "lodash/pickBy.js";
 
+import { cleanCell, isNullWord, unescapeText } from "./cells.js";
+import { createRowError, describeRowError } from "./errors.js";
 import {
-  cleanCell,
-  findBooleanValue,
-  findEnumValue,
-  isNullWord,
-  parseNumberCell,
-  toSlug,
-} from "./cells.js";
-import { createRowError, describeRowError, quoteCell } from "./errors.js";
+  createCellParsers,
+  isClosed,
+  listNumberWarnings,
+  parseCells,
+} from "./fieldParsers.js";
 import { createPositionReader } from "./positions.js";
 import { RECORD_KINDS } from "./recordKinds.js";
-import { createTimestampParser } from "./timestamps.js";
 
-// Excel shows a long number as 1.01004E+11, and saves it to CSV that way.
-const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d\d$/i;
-const FORMATTED_INTEGER = /^(\d+\.0+|[1-9]\d{0,2}([,. ]\d{3})+)$/;
-const THREE_DECIMALS = /[1-9][.,]\d{3}(?!\d)/;
-const RATE_UNITS =
-  /^[A-Z]{3}(?![A-Za-z])|(?<![A-Za-z])[A-Z]{3}\b|(\/ ?|per )(hour|hr|h)$/g;
-const CLOSED_STATUS =
-  /^(closed|resolved|completed?$|fixed|done$|cancell?ed|converted|duplicate|rejected)/;
 const TEXT_TYPES = [undefined, "identifier"];
 const SURVEYED_FIELD_NAMES = [
   "hourlyRate",
@@ -40,89 +28,8 @@ const SURVEYED_FIELD_NAMES = [
   "lng",
   "position",
 ];
+const NAME_SOURCES = ["name", "firstName", "lastName", "address"];
 const POSITION_SAMPLE_SIZE = 1000;
-
-function isClosed({ closedAt, status }) {
-  return (
-    (closedAt !== undefined &&
-      findBooleanValue(closedAt, "Closed") !== false) ||
-    (status !== undefined && CLOSED_STATUS.test(toSlug(status)))
-  );
-}
-
-/** Numbers that are read as written, but that a spreadsheet's display format may have changed. */
-function listNumberWarnings(cells, values, kind) {
-  const keyField = IMPORT_KEY_FIELDS[kind];
-  const hasThreeDecimals =
-    isString(cells.hourlyRate) &&
-    THREE_DECIMALS.test(cells.hourlyRate) &&
-    values.hourlyRate < 10;
-  return [
-    FORMATTED_INTEGER.test(cells[keyField]) &&
-      `the ${IMPORT_FIELDS[kind][keyField].label.toLowerCase()} has a decimal or thousands separator, which is kept. If a spreadsheet added it, format the column as text.`,
-    hasThreeDecimals &&
-      "a rate such as 1.250 is read as 1.25. If it means 1250, write it without the separator.",
-  ].filter(Boolean);
-}
-
-/** Maps each field type to a function from `(cell, field)` to `{ value }` or `{ error }`. */
-function createCellParsers({ rateTexts, dateCells }, { options, timeZone }) {
-  const decimalMark = inferDecimalMark(rateTexts);
-  const parseTimestamp = createTimestampParser(dateCells, {
-    dateOrder: options.dateOrder,
-    timeZone,
-  });
-  const toResult = (value, error) =>
-    value === undefined || value === null ? { error } : { value };
-
-  return {
-    text: (cell) => ({ value: String(cell) }),
-    identifier: (cell) =>
-      ROUNDED_NUMBER.test(cell)
-        ? {
-            error:
-              "A spreadsheet has rounded it. Format the column as text and save the file again.",
-          }
-        : { value: String(cell) },
-    urls: (cell) => ({
-      value: String(cell).split(/[\s,;|]{1,10}(?=https?:\/\/)/i),
-    }),
-    rate: (cell) =>
-      parseNumberCell(
-        isString(cell) ? cell.replace(RATE_UNITS, "") : cell,
-        decimalMark,
-      ),
-    // Memoized by cell alone, since no kind has two enum fields.
-    enum: memoize((cell, { labels }) =>
-      toResult(
-        findEnumValue(cell, labels),
-        `Use one of ${Object.values(labels).join(", ")}.`,
-      ),
-    ),
-    boolean: (cell, { label }) =>
-      toResult(findBooleanValue(cell, label), "Use Yes or No."),
-    timestamp: (cell) =>
-      toResult(parseTimestamp(cell), "Write a date such as 2026-03-31 14:30."),
-  };
-}
-
-function parseCells(cells, fields, cellParsers) {
-  const values = {};
-  for (const [fieldName, cell] of Object.entries(cells)) {
-    const field = fields[fieldName];
-    const parseCell = cellParsers[field.type ?? "text"];
-    if (!parseCell) continue;
-    const { value, error } = parseCell(cell, field);
-    if (error)
-      throw createRowError(`${field.label} is ${quoteCell(cell)}. ${error}`);
-    values[fieldName] = value;
-  }
-  if (values.firstName || values.lastName)
-    values.name ??= [values.firstName, values.lastName]
-      .filter(Boolean)
-      .join(" ");
-  return values;
-}
 
 /** The cleaned cells that have a value, by field. `getCell(fieldName)` returns the raw cell. */
 function collectCells(fields, getCell) {
@@ -150,8 +57,7 @@ function surveyTable(table, keyField, getCells) {
     const cells = getCells(rawCells);
     survey.rowCount += 1;
     if (!(keyField in cells)) survey.hasKeylessRows = true;
-    if (isString(cells.hourlyRate))
-      survey.rateTexts.push(cells.hourlyRate.replace(RATE_UNITS, ""));
+    if (isString(cells.hourlyRate)) survey.rateTexts.push(cells.hourlyRate);
     if (cells.submittedAt) survey.dateCells.push(cells.submittedAt);
     if (
       (cells.lat || cells.position) &&
@@ -178,7 +84,21 @@ export function createRowReader(table, settings) {
       selectedFields,
       (fieldName) => rawCells[mapping[fieldName].index],
     );
-  const getCells = createCellGetter(mappedFields);
+  const getCleanCells = createCellGetter(mappedFields);
+
+  // A key must equal the stored one exactly, and "N/A" is a name when the row has no other.
+  function getCells(rawCells) {
+    const cells = getCleanCells(rawCells);
+    const getLiteralText = (fieldName) =>
+      unescapeText(String(rawCells[mapping[fieldName].index] ?? ""));
+    if (keyField in cells) cells[keyField] = getLiteralText(keyField);
+    else if (
+      mapping.name &&
+      !NAME_SOURCES.some((fieldName) => fieldName in cells)
+    )
+      cells.name = getLiteralText("name");
+    return cells;
+  }
 
   const surveyedFields = pick(mappedFields, keyField, SURVEYED_FIELD_NAMES);
   const survey = surveyTable(table, keyField, createCellGetter(surveyedFields));
@@ -188,10 +108,11 @@ export function createRowReader(table, settings) {
   );
   if (defaultCells.submittedAt) survey.dateCells.push(defaultCells.submittedAt);
   const cellParsers = createCellParsers(survey, settings);
-  const { systemName, readPosition } = createPositionReader(
-    survey.locatedRows,
-    { ...settings, declaredEpsg: table.epsg },
-  );
+  const { systemName, readPosition, listPositionWarnings } =
+    createPositionReader(survey.locatedRows, {
+      ...settings,
+      declaredEpsg: table.epsg,
+    });
   const readValues = (cells) =>
     parseInput(
       valuesSchema,
@@ -221,7 +142,10 @@ export function createRowReader(table, settings) {
       if (isClosed(cells))
         return { rowNumber, problem: "This report is already closed." };
       const values = readValues(cells);
-      const warnings = listNumberWarnings(cells, values, options.kind);
+      const warnings = [
+        ...listNumberWarnings(cells, values, options.kind),
+        ...listPositionWarnings(values),
+      ];
       // A report is stored as no later than now, so a future date could never match it again.
       if (values.submittedAt > now) {
         delete values.submittedAt;

@@ -22,12 +22,18 @@ function movesFar({ stored }, values) {
   );
 }
 
+function isRenamedWithoutPosition({ stored, changes }, values) {
+  if (!changes?.name || hasPosition(values)) return false;
+  // A name that fell back to the key was never the record's own.
+  return ![stored.tag, stored.identifier].includes(stored.name);
+}
+
 export function createSummary({ kind, dryRun }, warnings) {
   const counts = { created: 0, updated: 0, unchanged: 0, skipped: 0 };
   const problems = [];
   const firstRows = [];
   const positions = [];
-  let movedCount = 0;
+  let unrelatedCount = 0;
 
   return {
     addRow({ rowNumber, values, warnings: rowWarnings }, plan) {
@@ -39,8 +45,11 @@ export function createSummary({ kind, dryRun }, warnings) {
       if (dryRun && hasPosition(values))
         positions.push({ lat: values.lat, lng: values.lng });
       for (const message of rowWarnings) warnings.addForRow(rowNumber, message);
+      for (const message of plan.warnings ?? [])
+        warnings.addForRow(rowNumber, message);
+      if (movesFar(plan, values) || isRenamedWithoutPosition(plan, values))
+        unrelatedCount += 1;
       if (movesFar(plan, values)) {
-        movedCount += 1;
         warnings.addForRow(
           rowNumber,
           `an existing record moves by more than ${FAR_MOVE_METERS} m. Check that this file does not use the same numbers for different things.`,
@@ -55,8 +64,8 @@ export function createSummary({ kind, dryRun }, warnings) {
         });
       }
     },
-    movesMostMatches: () =>
-      movedCount > (counts.updated + counts.unchanged) / 2,
+    areMostMatchesUnrelated: () =>
+      unrelatedCount > (counts.updated + counts.unchanged) / 2,
     buildResult: () => ({
       ...counts,
       problems,

@@ -11,6 +11,12 @@ export function listIssueIdsByExternalId(db, orgId, externalId) {
   return getStatement(db, sql).pluck().all(orgId, externalId);
 }
 
+/** The distinct names of the records that have nothing in `keyColumn`. */
+export function listKeylessNames(db, orgId, { tableName, keyColumn }) {
+  const sql = `SELECT DISTINCT name FROM ${tableName} WHERE org_id = ? AND coalesce(${keyColumn}, '') = ''`;
+  return getStatement(db, sql).pluck().all(orgId);
+}
+
 /** Merges the index segments that a bulk write leaves behind. */
 export function optimizeSearchIndex(db, tableName) {
   db.exec(

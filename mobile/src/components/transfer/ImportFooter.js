@@ -6,6 +6,7 @@ import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Stack from "../ui/Stack";
 import { IMPORT_KINDS } from "./importKinds";
+import PreviewErrorBanner from "./PreviewErrorBanner";
 
 function describeImportError(error) {
   return error.isNetworkError
@@ -18,12 +19,7 @@ export default function ImportFooter({ flow }) {
   const { options, preview, previewError, importError, isPreviewing } = flow;
   const isWide = useIsWide();
 
-  if (previewError) {
-    const action = previewError.isRejection
-      ? { label: "Choose another file", onPress: flow.pickFile.run }
-      : { label: "Try again", onPress: flow.retryPreview };
-    return <Banner tone="red" message={previewError.message} action={action} />;
-  }
+  if (previewError) return <PreviewErrorBanner flow={flow} />;
 
   const changeCount = preview.created + preview.updated;
   const label =

@@ -7,6 +7,7 @@ import ImportFileCard from "./ImportFileCard";
 import ImportMapPanel from "./ImportMapPanel";
 import { OutcomeTiles } from "./ImportOutcomes";
 import ImportQuestionPanel from "./ImportQuestionPanel";
+import PreviewErrorBanner from "./PreviewErrorBanner";
 import SkippedRowsPanel from "./SkippedRowsPanel";
 
 function PreviewOutcome({ flow, columnsPanel }) {
@@ -57,6 +58,7 @@ export default function ImportPreview({ flow }) {
   return (
     <>
       <ImportFileCard flow={flow} />
+      {flow.previewError && !hasOutcome && <PreviewErrorBanner flow={flow} />}
       {isPreviewing && !preview && <Spinner />}
       {question && (
         <ImportQuestionPanel

@@ -39,9 +39,7 @@ function ImportSteps({ kind, navigation }) {
     <ScrollScreen
       {...screenProps}
       isNarrow={!flow.hasOutcome}
-      footer={
-        (flow.hasOutcome || flow.previewError) && <ImportFooter flow={flow} />
-      }
+      footer={flow.hasOutcome && <ImportFooter flow={flow} />}
     >
       <ImportPreview flow={flow} />
     </ScrollScreen>
