@@ -37,7 +37,7 @@ export const createAssetSchema = buildCreateSchema(assetFields);
 
 export const patchAssetSchema = buildPatchSchema(assetFields);
 
-export const assetFilters = {
+const assetFilters = {
   q: searchTextSchema,
   type: allowBlank(assetTypeSchema),
   archived: booleanParameterSchema,

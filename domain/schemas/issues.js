@@ -100,7 +100,7 @@ export const rejectIssueSchema = z.object({
 
 export const restoreIssueSchema = z.object({ otherIssueIds });
 
-export const issueFilters = {
+const issueFilters = {
   state: allowBlank(createEnumSchema(ISSUE_STATE_LABELS, "Choose a state.")),
   q: searchTextSchema,
   bbox: allowBlank(bboxSchema),

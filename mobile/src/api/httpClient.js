@@ -2,7 +2,9 @@ import { create as createAxios } from "axios";
 
 import { createNetworkError, RequestError } from "./RequestError";
 
-const DEFAULT_TIMEOUT_MS = 15_000;
+const READ_TIMEOUT_MS = 15_000;
+// On the server, a write waits for a running import to finish.
+const WRITE_TIMEOUT_MS = 45_000;
 
 export const UPLOAD_OPTIONS = {
   timeout: 180_000,
@@ -22,7 +24,6 @@ function buildAuthorizationHeader(token) {
 export function createHttpClient({ getCredentials, onExchange, adapter }) {
   const instance = createAxios({
     adapter,
-    timeout: DEFAULT_TIMEOUT_MS,
     validateStatus: null,
   });
 
@@ -47,6 +48,7 @@ export function createHttpClient({ getCredentials, onExchange, adapter }) {
     const sentAtMs = Date.now();
     const response = await instance
       .request({
+        timeout: config.method === "get" ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS,
         ...config,
         baseURL: serverUrl,
         headers: { ...headers, ...buildAuthorizationHeader(token) },
