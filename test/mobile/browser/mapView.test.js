@@ -102,15 +102,20 @@ test.each(["browserKey", "mapId"])(
   "fails without contacting Google when %s is missing",
   async (name) => {
     await renderMap({ settings: { ...SETTINGS, [name]: null } });
-    expect(handlers.onError).toHaveBeenCalled();
+    expect(handlers.onError).toHaveBeenCalledWith("notConfigured");
     expect(listScripts()).toEqual([]);
   },
 );
 
+test("reports a failure that can be retried when the settings are unknown", async () => {
+  await renderMap({ settings: {} });
+  expect(handlers.onError).toHaveBeenCalledWith("failed");
+});
+
 test("reports a script that fails to load", async () => {
   await renderMap();
   await failScript();
-  expect(handlers.onError).toHaveBeenCalled();
+  expect(handlers.onError).toHaveBeenCalledWith();
 });
 
 test("loads on a second attempt after a failed script", async () => {

@@ -17,17 +17,19 @@ import Typography from "../ui/Typography";
 
 const LOAD_TIMEOUT_MS = 20_000;
 const MIN_AREA_PADDING_DEGREES = 0.002;
-const NO_SETTINGS = { area: null, browserKey: null, mapId: null };
+// An undefined key is unknown, whereas the server sends null for one that is not set.
+const UNKNOWN_SETTINGS = { area: null };
 
-function MapFailure({ onRetry }) {
+function MapFailure({ message, onRetry }) {
   return (
     <View style={styles.failure}>
       <Icon name="map-outline" size={28} color="textSecondary" />
       <Typography variant="secondary" role="status" style={styles.failureText}>
-        The map could not load. Lists still work, and a pin can be placed once
-        it is back.
+        {message}
       </Typography>
-      <Button label="Reload map" variant="outlined" onPress={onRetry} />
+      {onRetry && (
+        <Button label="Reload map" variant="outlined" onPress={onRetry} />
+      )}
     </View>
   );
 }
@@ -44,11 +46,11 @@ function RetryingMap({
   const isFocused = useIsFocused();
   const isOffline = useIsOffline();
   const [wasOffline, setWasOffline] = useState(isOffline);
-  // "loading", "loaded", "timedOut" or "failed".
+  // "loading", "loaded", "timedOut", "failed" or "notConfigured".
   const [status, setStatus] = useState("loading");
   const [retryCount, setRetryCount] = useState(0);
   const handleLoad = useCallback(() => setStatus("loaded"), []);
-  const handleError = useCallback(() => setStatus("failed"), []);
+  const handleError = useCallback((reason = "failed") => setStatus(reason), []);
   // Fixed at mount, so that a refreshed area does not move a map that the user has panned.
   const [areaBounds] = useState(() =>
     settings.area
@@ -88,7 +90,7 @@ function RetryingMap({
   // After a timeout the map keeps loading under the message, so a slow connection still gets one.
   return (
     <>
-      {status !== "failed" && (
+      {status !== "failed" && status !== "notConfigured" && (
         <View key={retryCount} style={StyleSheet.absoluteFill}>
           <MapView
             {...mapProps}
@@ -100,7 +102,15 @@ function RetryingMap({
           />
         </View>
       )}
-      {isUnavailable && <MapFailure onRetry={handleRetry} />}
+      {isUnavailable && (
+        <MapFailure
+          message="The map could not load. Lists still work, and a pin can be placed once it is back."
+          onRetry={handleRetry}
+        />
+      )}
+      {status === "notConfigured" && (
+        <MapFailure message="Maps are not set up. Ask whoever runs Townkeep for you. Lists and “Use my location” still work." />
+      )}
     </>
   );
 }
@@ -113,7 +123,7 @@ export default function MapPanel({ height, ...mapProps }) {
   const settingsQuery = useApiQuery("getMapSettings", undefined, {
     refetchInterval: false,
   });
-  const settings = settingsQuery.data ?? NO_SETTINGS;
+  const settings = settingsQuery.data ?? UNKNOWN_SETTINGS;
 
   return (
     <View

@@ -7,7 +7,7 @@ export default function BrowserMapView({ onError, ...mapProps }) {
   useEffect(() => {
     // Without a map ID, Google draws the map but none of its markers.
     if (!browserKey || !mapId) {
-      onError();
+      onError(browserKey === undefined ? "failed" : "notConfigured");
       return;
     }
     // Google reports a rejected key only through this global.
@@ -15,7 +15,8 @@ export default function BrowserMapView({ onError, ...mapProps }) {
     // Not React's lazy(), whose failure would replace the whole form with an error page.
     import("./googleMap")
       .then(({ loadMapView }) => loadMapView(browserKey))
-      .then((MapView) => setLoadedMapView(() => MapView), onError);
+      .then((MapView) => setLoadedMapView(() => MapView))
+      .catch(() => onError());
   }, [browserKey, mapId, onError]);
 
   return LoadedMapView && <LoadedMapView {...mapProps} />;

@@ -11,7 +11,7 @@ export default function ConfiguredMapView({ onError, ...mapProps }) {
   );
 
   useEffect(() => {
-    if (!hasKey) onError();
+    if (!hasKey) onError("notConfigured");
   }, [hasKey, onError]);
 
   return hasKey ? <PhoneMapView {...mapProps} /> : null;

@@ -99,7 +99,7 @@ describe("the phone's map", () => {
   test("is never mounted in a build without a key", async () => {
     appConfig.extra.hasMapsKey = {};
     await openOrderMap();
-    await findText(FAILURE_MESSAGE);
+    await findText(/^Maps are not set up/);
     expect(listNativeViews(MAP_VIEW_NAME).length).toBe(0);
   });
 
