@@ -3,7 +3,11 @@ import { after, test } from "node:test";
 
 import times from "lodash/times.js";
 
-import { createAdmin, createWorkOrder } from "../support/factories.js";
+import {
+  createAdmin,
+  createIssue,
+  createWorkOrder,
+} from "../support/factories.js";
 import { importFile } from "../support/imports.js";
 import { startTestServer } from "../support/testServer.js";
 
@@ -46,4 +50,17 @@ test("the area spans a file that was imported from south to north", async () => 
 test("one misplaced pin does not widen the area", async () => {
   const { north } = await getAreaOfAssets([...times(99, () => 42.5), 43.5]);
   assert.equal(north, 42.5);
+});
+
+test("a report gives the area when there is nothing else", async () => {
+  const admin = await createAdmin(server);
+  const { lat } = await createIssue(admin);
+  assert.equal((await getArea(admin)).south, lat);
+});
+
+test("a stray report does not widen the area of the orders", async () => {
+  const admin = await createAdmin(server);
+  const { lat } = await createWorkOrder(admin);
+  await createIssue(admin, { lat: 0, lng: 0 });
+  assert.equal((await getArea(admin)).south, lat);
 });

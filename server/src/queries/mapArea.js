@@ -27,9 +27,14 @@ function samplePositions(db, tableName, orgId) {
 
 /** The bounds of a sample of the organization's records, or null when none has a position. */
 export function findMapArea(db, orgId) {
-  const positions = ["work_orders", "assets", "issues"].flatMap((tableName) =>
+  const ownPositions = ["work_orders", "assets"].flatMap((tableName) =>
     samplePositions(db, tableName, orgId),
   );
+  // Residents' positions are unchecked, so they count only when there are no others.
+  const positions =
+    ownPositions.length > 0
+      ? ownPositions
+      : samplePositions(db, "issues", orgId);
   if (positions.length === 0) return null;
   const [south, north] = getTrimmedRange(positions.map(({ lat }) => lat));
   const [west, east] = getTrimmedRange(positions.map(({ lng }) => lng));
