@@ -4,9 +4,14 @@ import { workerData } from "piscina";
 
 import { openDatabase } from "../db/openDatabase.js";
 
-const getConnection = memoize((writable) =>
-  openDatabase(workerData.databasePath, { readonly: !writable }),
-);
+// Tasks mostly scan, which gains little from a cache. This also bounds the memory of each sort.
+const PAGE_CACHE_KIB = 4096;
+
+const getConnection = memoize((writable) => {
+  const db = openDatabase(workerData.databasePath, { readonly: !writable });
+  db.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
+  return db;
+});
 
 export default async function executeTask({ moduleUrl, input, writable }) {
   const { default: task } = await import(moduleUrl);
