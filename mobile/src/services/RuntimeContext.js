@@ -26,7 +26,8 @@
  *   or empty), `onChange(value)`, `label`.
  * @property {Function} MapView Props: `bounds` (fitted whenever it changes), `markers`
  *   (`{ key, lat, lng, count, label, onPress }`), `settings` (GET /me/map), `onPress(position)`,
- *   `onViewportChange({ bounds, zoom })`, `onLoad()`, `onError()`.
+ *   `onViewportChange({ bounds, zoom })`, `onLoad()`, and `onError(reason)`, where the reason
+ *   "notConfigured" means that there is no key.
  */
 import { createContext, useContext } from "react";
 
