@@ -4,6 +4,7 @@ import {
   WORK_ORDER_STATUS_LABELS,
 } from "@townkeep/domain/enums.js";
 import { formatCalendarDate } from "@townkeep/domain/format.js";
+import { workOrderListQuerySchema } from "@townkeep/domain/schemas/workOrders.js";
 import pick from "lodash/pick";
 
 import { useFilterNames } from "../../hooks/useFilterNames";
@@ -53,6 +54,12 @@ export default function WorkOrderFilterBar({ params, isOffice, onChange }) {
     (name) => params[name] && !(name === "status" && hasStatusChip),
   );
 
+  // A mistyped link can hold a value that the server refuses. Its chip still removes it.
+  function getFilterLabel(name) {
+    const { success } = workOrderListQuerySchema.safeParse(pick(params, name));
+    return success ? labelByFilter[name] : "Unknown filter";
+  }
+
   return (
     <>
       <ListToolbar
@@ -82,8 +89,8 @@ export default function WorkOrderFilterBar({ params, isOffice, onChange }) {
           {activeFilters.map((name) => (
             <Chip
               key={name}
-              label={labelByFilter[name]}
-              aria-label={`Remove filter: ${labelByFilter[name]}`}
+              label={getFilterLabel(name)}
+              aria-label={`Remove filter: ${getFilterLabel(name)}`}
               icon="close"
               isSelected
               onPress={() => onChange({ [name]: undefined })}
