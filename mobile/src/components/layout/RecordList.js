@@ -9,6 +9,7 @@ import QueryStatus from "../ui/QueryStatus";
 import Spinner from "../ui/Spinner";
 import Stack from "../ui/Stack";
 import Touchable from "../ui/Touchable";
+import ListCell from "./ListCell";
 import TableRow, { TableHeading } from "./TableRow";
 import { useContentStyle } from "./useContentStyle";
 import { useRefreshControl } from "./useRefreshControl";
@@ -114,7 +115,8 @@ export default function RecordList({
         />
       );
     }
-    return query.hasNextPage ? <Spinner /> : null;
+    // A spinner that stays in view starves the idle callbacks in which Chromium renders more rows.
+    return query.isFetchingNextPage ? <Spinner /> : null;
   }
 
   // Being offline is already shown by the sync strip.
@@ -139,6 +141,7 @@ export default function RecordList({
           onToggle={selection?.toggle}
         />
       )}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={
         <>
           <Stack gap="sm" style={styles.header}>
