@@ -8,6 +8,10 @@ import SubmitButton from "../form/SubmitButton";
 import Row from "../ui/Row";
 import Stack from "../ui/Stack";
 import ScrollScreen from "./ScrollScreen";
+import {
+  InvalidViewsContext,
+  useScrollToFirstError,
+} from "./useScrollToFirstError";
 
 /**
  * A screen for a `form` from useSchemaForm, with its Save button and errors in the footer. It
@@ -21,6 +25,9 @@ export default function FormScreen({
   ...screenProps
 }) {
   const isWide = useIsWide();
+  const { invalidViews, scrollViewRef, contentRef } = useScrollToFirstError(
+    form.control,
+  );
   useLeaveGuard(form, !keepsDraft);
 
   // The button stays on screen during the closing transition.
@@ -44,12 +51,16 @@ export default function FormScreen({
     </Stack>
   );
   return (
-    <ScrollScreen
-      {...screenProps}
-      isNarrow
-      canRefresh={false}
-      footer={footer}
-    />
+    <InvalidViewsContext value={invalidViews}>
+      <ScrollScreen
+        {...screenProps}
+        isNarrow
+        canRefresh={false}
+        footer={footer}
+        scrollViewRef={scrollViewRef}
+        contentRef={contentRef}
+      />
+    </InvalidViewsContext>
   );
 }
 

@@ -11,6 +11,8 @@ import { useRefreshControl } from "./useRefreshControl";
 export default function ScrollScreen({
   isNarrow = false,
   canRefresh = true,
+  scrollViewRef,
+  contentRef,
   children,
   ...screenProps
 }) {
@@ -21,11 +23,12 @@ export default function ScrollScreen({
   return (
     <Screen {...screenProps}>
       <ScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         refreshControl={canRefresh ? refreshControl : undefined}
         contentContainerStyle={contentStyle}
       >
-        <Stack gap="lg" style={isNarrow && styles.narrow}>
+        <Stack ref={contentRef} gap="lg" style={isNarrow && styles.narrow}>
           {showsContent && children}
         </Stack>
       </ScrollView>
