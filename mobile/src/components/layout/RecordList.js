@@ -115,8 +115,7 @@ export default function RecordList({
         />
       );
     }
-    // A spinner that stays in view starves the idle callbacks in which Chromium renders more rows.
-    return query.isFetchingNextPage ? <Spinner /> : null;
+    return query.hasNextPage ? <Spinner /> : null;
   }
 
   // Being offline is already shown by the sync strip.
