@@ -47,7 +47,7 @@ async function fetchJson(url, requestOptions) {
   });
   if (!response.ok)
     throw new Error(
-      `${url} answered ${response.status}: ${await response.text()}`,
+      `${url} returned status ${response.status}: ${await response.text()}`,
     );
   return response.json();
 }

@@ -5,7 +5,7 @@ const ERROR_CATALOG = {
   bad_credentials: [401, "That e-mail and password do not match."],
   inactive: [
     401,
-    "Your access has been turned off. Contact your administrator.",
+    "Your access has been deactivated. Contact your administrator.",
   ],
   no_membership: [403, "Ask your administrator for an invite."],
   forbidden: [403, "Your role does not allow this."],

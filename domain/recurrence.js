@@ -68,10 +68,10 @@ export function listDueDatesBetween(recurrence, afterDate, lastDate) {
  */
 export function listPendingDueDates(schedule, today) {
   const { leadDays, lastDueDate } = schedule;
-  const horizon = addDays(today, leadDays);
+  const maxDueDate = addDays(today, leadDays);
   const dueDates = [];
   for (
-    let index = findIndexOnOrBefore(schedule, horizon);
+    let index = findIndexOnOrBefore(schedule, maxDueDate);
     index >= 0;
     index -= 1
   ) {

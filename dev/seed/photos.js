@@ -6,7 +6,7 @@ const HEIGHT = 480;
 
 const createBox = (left, top, right, bottom, color) => ({
   color,
-  contains: (x, y) => x >= left && x <= right && y >= top && y <= bottom,
+  containsPoint: (x, y) => x >= left && x <= right && y >= top && y <= bottom,
 });
 
 function createBlob(
@@ -17,7 +17,7 @@ function createBlob(
   color,
   roughness = 0.08,
 ) {
-  function contains(x, y) {
+  function containsPoint(x, y) {
     const offsetX = (x - centerX) / radiusX;
     const offsetY = (y - centerY) / radiusY;
     const angle = Math.atan2(offsetY, offsetX);
@@ -28,7 +28,7 @@ function createBlob(
           (Math.sin(5 * angle + centerX * 40) + Math.sin(9 * angle) / 2)
     );
   }
-  return { color, contains };
+  return { color, containsPoint };
 }
 
 // Topmost shape first. `x` shifts the subject, so that no two photos are alike.
@@ -71,7 +71,7 @@ export function drawSamplePhoto(category, random) {
     const x = (index % WIDTH) / WIDTH;
     const y = index / WIDTH / HEIGHT;
     const grain = (random() - 0.5) * 22;
-    const { color } = shapes.find((shape) => shape.contains(x, y));
+    const { color } = shapes.find((shape) => shape.containsPoint(x, y));
     pixels.set(
       color.map((channel) => channel + grain),
       index * 3,

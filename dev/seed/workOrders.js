@@ -24,7 +24,7 @@ const PRIORITIES = [
   "urgent",
 ];
 
-function choosePlace({ assets, random, choose }, { category }) {
+function chooseLocation({ assets, random, choose }, { category }) {
   const assetCategory = category === "other" ? "road" : category;
   const asset = choose(
     assets.filter(({ type }) => CATEGORY_BY_ASSET_TYPE[type] === assetCategory),
@@ -107,7 +107,7 @@ function logShift(town, workOrder, job, workers, date) {
 function seedWorkOrder(town, daysAgo) {
   const { context, supervisor, crew, random, choose } = town;
   const job = choose(JOB_KINDS);
-  const { suffix, ...place } = choosePlace(town, job);
+  const { suffix, ...location } = chooseLocation(town, job);
   const status = chooseFinalStatus(town, daysAgo);
   const isUnassigned = status === "open" && random() < 0.3;
   const workers = isUnassigned
@@ -120,7 +120,7 @@ function seedWorkOrder(town, daysAgo) {
     random() < 0.25 ? town.admin : supervisor,
     createWorkOrderSchema.parse({
       ...job,
-      ...place,
+      ...location,
       title: `${job.title} ${suffix}`,
       priority: choose(PRIORITIES),
       assigneeIds: workers.map(({ id }) => id),

@@ -48,16 +48,17 @@ function renderStreetLabels({ name, start, end }, size) {
 
 /** The sample town's river, parks and streets. */
 export default memo(function TownDrawing({ camera, size }) {
-  const project = (point) => toScreenPoint(toPosition(point), camera, size);
-  const pixelsPerMeter = project([1, 0]).x - project([0, 0]).x;
+  const projectPoint = (point) =>
+    toScreenPoint(toPosition(point), camera, size);
+  const pixelsPerMeter = projectPoint([1, 0]).x - projectPoint([0, 0]).x;
   const streets = STREETS.map((street) => ({
     ...street,
-    start: project(street.from),
-    end: project(street.to),
+    start: projectPoint(street.from),
+    end: projectPoint(street.to),
   }));
   const parks = PARKS.map(({ name, center, size: [width, height] }) => ({
     name,
-    ...project(center),
+    ...projectPoint(center),
     width: width * pixelsPerMeter,
     height: height * pixelsPerMeter,
   }));
@@ -66,7 +67,7 @@ export default memo(function TownDrawing({ camera, size }) {
   return (
     <Svg width={size.width} height={size.height} aria-hidden>
       <Polyline
-        points={RIVER.map(project)
+        points={RIVER.map(projectPoint)
           .map(({ x, y }) => `${x},${y}`)
           .join(" ")}
         fill="none"

@@ -20,7 +20,7 @@ export function createInMemoryApi(server) {
     override: null,
   };
 
-  async function adapter(config) {
+  async function handleRequest(config) {
     const path = new Axios({}).getUri({
       url: config.url,
       params: config.params,
@@ -56,6 +56,6 @@ export function createInMemoryApi(server) {
 
   return {
     switches,
-    createApi: (options) => createApi({ ...options, adapter }),
+    createApi: (options) => createApi({ ...options, adapter: handleRequest }),
   };
 }

@@ -72,7 +72,7 @@ export const createWorkOrderSchema = buildCreateSchema(workOrderFields);
 
 export const patchWorkOrderSchema = buildPatchSchema(workOrderFields);
 
-export const workOrderFilters = {
+const workOrderFilters = {
   status: allowBlank(createCommaListSchema(statusSchema)),
   assigneeId: allowBlank(idSchema),
   assetId: allowBlank(idSchema),

@@ -5,7 +5,7 @@ import { lowerCaseIds } from "./middleware/lowerCaseIds.js";
 import { logRequests } from "./middleware/requestLog.js";
 import { createApiRouters } from "./routes/index.js";
 
-// Every phone polls this path to detect its connection, which would drown the log.
+// Every phone polls this path to detect its connection, which would dominate the log.
 const UNLOGGED_PATH = "/healthz";
 
 /**

@@ -23,12 +23,10 @@ after(server.stop);
 await seedSampleTown(server.context);
 
 function signIn(role) {
-  return server
-    .createClient()
-    .post("/auth/login", {
-      email: SAMPLE_LOGINS[role].email,
-      password: SAMPLE_PASSWORD,
-    });
+  return server.createClient().post("/auth/login", {
+    email: SAMPLE_LOGINS[role].email,
+    password: SAMPLE_PASSWORD,
+  });
 }
 
 for (const role of Object.keys(SAMPLE_LOGINS)) {

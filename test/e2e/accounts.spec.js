@@ -111,7 +111,7 @@ test("a deactivated member is signed out with the access message on their next r
   await otherPage.reload();
   await expect(getTitle(otherPage)).toHaveText("Sign in");
   await expect(otherPage.getByRole("alert")).toContainText(
-    "Your access has been turned off",
+    "Your access has been deactivated",
   );
 });
 

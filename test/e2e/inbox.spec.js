@@ -33,7 +33,7 @@ async function createIssuesWithTexts(client, texts) {
   for (const text of texts) await createIssue(client, { text });
 }
 
-test("acceptance check 4: a report is converted and assigned in four clicks", async ({
+test("a report is converted and assigned in four clicks", async ({
   page,
   admin,
   worker,
@@ -58,7 +58,7 @@ test("acceptance check 4: a report is converted and assigned in four clicks", as
   await expect(getRow(page, issue.text)).toContainText("Converted");
 });
 
-test("acceptance check 5: an asset lists its work order and lifetime cost", async ({
+test("an asset lists its work order and lifetime cost", async ({
   page,
   admin,
 }) => {

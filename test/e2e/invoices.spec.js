@@ -34,7 +34,7 @@ async function openDraft(page, admin, fields) {
   await expect(getInvoiceTotal(page)).toContainText("$110.00");
 }
 
-test("acceptance 7: two orders of 200 with 10% tax are billed at 220.00 and locked", async ({
+test("two orders of 200 with 10% tax are billed at 220.00 and locked", async ({
   page,
   admin,
 }) => {

@@ -20,7 +20,7 @@ import { expect, PHONE_VIEWPORT, test } from "./support/fixtures.js";
 
 test.use({ viewport: PHONE_VIEWPORT });
 
-async function openAppAndLoseSignal(page, worker) {
+async function openAppAndGoOffline(page, worker) {
   await openApp(page, worker);
   await waitUntilReadyOffline(page);
   await page.context().setOffline(true);
@@ -101,7 +101,7 @@ test("rejected work shows the server's message and can be moved to another order
     assignees: [worker],
     title: "The right order",
   });
-  await openAppAndLoseSignal(page, worker);
+  await openAppAndGoOffline(page, worker);
   await changeStatus(admin, workOrder, "cancelled");
   await logOneHour(page);
   await context.setOffline(false);
@@ -123,7 +123,7 @@ test("a problem reported offline reaches the inbox with its photo", async ({
   admin,
   worker,
 }) => {
-  await openAppAndLoseSignal(page, worker);
+  await openAppAndGoOffline(page, worker);
   await getButton(page, "Report").click();
   await getRadio(page, "Lighting").click();
   await fillFields(page, {
@@ -148,7 +148,7 @@ test("signing out with unsent work warns first", async ({
   worker,
 }) => {
   await createWorkOrder(admin, { assignees: [worker] });
-  await openAppAndLoseSignal(page, worker);
+  await openAppAndGoOffline(page, worker);
   await logOneHour(page);
   await getButton(page, "Back").click();
   await getButton(page, "Open menu").click();
@@ -186,7 +186,7 @@ test("two tabs share one outbox, and each entry arrives once", async ({
   const secondTab = await context.newPage();
   await openApp(secondTab, worker);
   await waitUntilReadyOffline(secondTab);
-  await openAppAndLoseSignal(page, worker);
+  await openAppAndGoOffline(page, worker);
   await logOneHour(secondTab);
   await openLogForm(page);
   await getButton(page, "Save").click();

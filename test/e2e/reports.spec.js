@@ -24,7 +24,7 @@ function getMonthStart({ organization }, monthsAgo) {
     .toISOString();
 }
 
-test("acceptance 10: last month's cost by category has a chart and a CSV that match the orders", async ({
+test("last month's cost by category has a chart and a CSV that match the orders", async ({
   page,
   admin,
 }) => {

@@ -304,3 +304,8 @@ test("on a phone, the drawer moves between sections", async ({
     await expect(getTitle(page)).toHaveText(title);
   }
 });
+
+test("a link to a missing order says so", async ({ page, admin }) => {
+  await openApp(page, admin, "work-orders/missing");
+  await expect(getText(page, "Not available")).toBeVisible();
+});

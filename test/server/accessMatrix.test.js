@@ -94,7 +94,10 @@ test("every route has a sample request", () => {
 test("every request with the town's ids succeeds for its administrator", async () => {
   for (const request of adminRequests.filter(hasTownId)) {
     const { status, text } = await sendAndRollBack(server, town.admin, request);
-    assert.ok(status < 300, `${request.route} answered ${status}: ${text}`);
+    assert.ok(
+      status < 300,
+      `${request.route} returned status ${status}: ${text}`,
+    );
   }
 });
 
@@ -133,7 +136,7 @@ describe("another organization's administrator", () => {
   }
 
   test("reads the same lists and totals before and after a town is added", async () => {
-    const outsider = await createAdmin(server);
+    const otherOrgClient = await createAdmin(server);
     // A ZIP holds the time of its creation, so the full export has a test of its own.
     const readRequests = adminRequests.filter(
       ({ route }) => route.startsWith("GET") && route !== "GET /export",
@@ -143,7 +146,7 @@ describe("another organization's administrator", () => {
       for (const request of readRequests) {
         const query = omitBy(request.query, hasTownId);
         textByRoute[request.route] = (
-          await sendAndRollBack(server, outsider, { ...request, query })
+          await sendAndRollBack(server, otherOrgClient, { ...request, query })
         ).text;
       }
       return textByRoute;

@@ -50,12 +50,10 @@ describe("invites", () => {
     });
     await acceptInvite(code);
 
-    const session = await server
-      .createClient()
-      .post("/auth/login", {
-        email: "ana@town.example",
-        password: TEST_PASSWORD,
-      });
+    const session = await server.createClient().post("/auth/login", {
+      email: "ana@town.example",
+      password: TEST_PASSWORD,
+    });
     const { items } = await server
       .createClient(session.token)
       .get("/work-orders");
@@ -238,21 +236,22 @@ describe("editing staff", () => {
     ));
 
   test("a deactivated member is blocked at their next request", async () => {
-    const leaver = await createStaffClient(server, admin);
-    await supervisor.patch(getPath(leaver), { active: false });
-    await assert.rejects(leaver.get("/work-orders"), {
+    const departingMember = await createStaffClient(server, admin);
+    await supervisor.patch(getPath(departingMember), { active: false });
+    await assert.rejects(departingMember.get("/work-orders"), {
       status: 401,
       code: "inactive",
     });
   });
 
   test("a deactivated member cannot sign in", async () => {
-    const leaver = await createStaffClient(server, admin);
-    await admin.patch(getPath(leaver), { active: false });
+    const departingMember = await createStaffClient(server, admin);
+    await admin.patch(getPath(departingMember), { active: false });
     await assert.rejects(
-      server
-        .createClient()
-        .post("/auth/login", { email: leaver.email, password: TEST_PASSWORD }),
+      server.createClient().post("/auth/login", {
+        email: departingMember.email,
+        password: TEST_PASSWORD,
+      }),
       { code: "inactive" },
     );
   });

@@ -68,28 +68,28 @@ test("nobody is told of their own act", async () => {
 });
 
 test("only an urgent assignment is mailed", async () => {
-  const newcomer = await createStaffClient(server, admin);
-  await createWorkOrder(admin, { assignees: [newcomer] });
+  const newMember = await createStaffClient(server, admin);
+  await createWorkOrder(admin, { assignees: [newMember] });
   const { number } = await createWorkOrder(admin, {
-    assignees: [newcomer],
+    assignees: [newMember],
     priority: "urgent",
     title: "Sinkhole",
   });
   assert.equal(
-    (await server.mail.takeMail(newcomer.email)).subject,
+    (await server.mail.takeMail(newMember.email)).subject,
     `Urgent: #${number} Sinkhole`,
   );
 });
 
 test("a line break in a title cannot add a mail header", async () => {
-  const newcomer = await createStaffClient(server, admin);
+  const newMember = await createStaffClient(server, admin);
   await createWorkOrder(admin, {
-    assignees: [newcomer],
+    assignees: [newMember],
     priority: "urgent",
     title: "Hole\r\nX-Extra: yes",
   });
   assert.equal(
-    (await server.mail.takeMail(newcomer.email)).headers.has("x-extra"),
+    (await server.mail.takeMail(newMember.email)).headers.has("x-extra"),
     false,
   );
 });

@@ -111,7 +111,7 @@ function listCorruptedCopies(buffer) {
 }
 
 function assertSuccessOrClearRefusal({ status, text }, description) {
-  const message = `${description} answered ${status}: ${text.slice(0, 200)}`;
+  const message = `${description} returned status ${status}: ${text.slice(0, 200)}`;
   assert.ok(status < 500, message);
   // The API's errors have a message, and Open311's a description.
   if (status >= 400)

@@ -235,12 +235,12 @@ describe("checklists", () => {
   test("a tick records who and when", async () => {
     const [item] = (await createAssignedOrder({ checklist: ["Swings"] }))
       .checklist;
-    const tickedAt = clock.now();
+    const checkedAt = clock.now();
     const { doneBy, doneAt } = await worker.patch(
       `/checklist-items/${item.id}`,
-      { done: true, updatedAt: tickedAt },
+      { done: true, updatedAt: checkedAt },
     );
-    assert.deepEqual([doneBy, doneAt], [worker.member.id, tickedAt]);
+    assert.deepEqual([doneBy, doneAt], [worker.member.id, checkedAt]);
   });
 
   test("editing the list keeps the ticks of the items that remain", async () => {

@@ -45,7 +45,7 @@ export function wrapRequest(request, token) {
     const { status, body } = await request(method, path, requestData);
     if (status < 400) return body;
     throw Object.assign(
-      new Error(`${method} ${path} answered ${status}: ${body.message}`),
+      new Error(`${method} ${path} returned status ${status}: ${body.message}`),
       { status, code: body.code, fields: body.fields },
     );
   }

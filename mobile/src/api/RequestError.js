@@ -1,6 +1,6 @@
 const RETRYABLE_CLIENT_STATUSES = [408, 429];
 
-/** A failed API call. `status` is undefined when no answer from the server arrived. */
+/** A failed API call. `status` is undefined when no response from the server arrived. */
 export class RequestError extends Error {
   constructor({ status, code, message, fields }) {
     super(message);

@@ -32,8 +32,8 @@ export function createHttpClient({ getCredentials, onExchange, adapter }) {
     const { status, data, headers } = response;
     if (headers["x-server-time"])
       return status < 400 ? null : new RequestError({ ...data, status });
-    // Without that header the answer came from a proxy or a Wi-Fi sign-in page. Believing its
-    // 200 would drop unsent work, and believing its 401 would sign the member out.
+    // Without that header the response came from a proxy or a Wi-Fi sign-in page. Trusting its
+    // 200 would drop unsent work, and trusting its 401 would sign the member out.
     if (status === 413)
       return new RequestError({
         status,

@@ -85,7 +85,7 @@ export function useCrewLogForm({ workOrder, members, equipment, onSaved }) {
       buildCrewRecords(runtime, workOrder, {
         ...values,
         members: resolveRecords(values.memberIds, members, {
-          name: "Crew member",
+          name: "Staff member",
         }),
         equipment: resolveRecords(values.equipmentIds, equipment, {
           name: "Equipment",

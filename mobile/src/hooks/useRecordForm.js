@@ -26,7 +26,7 @@ export function useRecordForm({ record, create, patch, ...formOptions }) {
     return savedRecord;
   }
 
-  // If an earlier attempt arrived and its reply was lost, the server answers with that attempt's
+  // If an earlier attempt arrived and its reply was lost, the server responds with that attempt's
   // record, so whatever was edited since must follow as a patch.
   async function createRecord(values) {
     const laterEdits = Object.assign(

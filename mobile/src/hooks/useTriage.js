@@ -33,14 +33,14 @@ export function useTriage(issueIds, onDecided) {
     finishDecision(issue, `marked as duplicate of #${workOrder.number}`);
   });
 
-  async function reject(reason) {
+  async function rejectIssues(reason) {
     finishDecision(
       await api.rejectIssue(id, { reason, otherIssueIds }),
       "rejected",
     );
   }
 
-  return { issueIds, markDuplicate, reject, restore };
+  return { issueIds, markDuplicate, rejectIssues, restore };
 }
 
 /** Returns a function that opens the report `nextIssueId`, or the inbox when none is left. */

@@ -1,3 +1,4 @@
+import { useRuntime } from "../services/RuntimeContext";
 import { overlayWorkOrderDetail } from "../store/outbox/overlay";
 import { getLogDraftName } from "../store/timer";
 import { useMemberValue } from "./useSession";
@@ -22,7 +23,8 @@ export function useWorkOrderOrStub(id) {
   const { query, workOrder } = useWorkOrder(id);
   const outboxItems = useOutboxItems();
   const timer = useMemberValue("timer");
-  const draft = useMemberValue(getLogDraftName(id));
+  // Not useMemberValue, which would re-render the form whenever a keystroke updates the draft.
+  const draft = useRuntime().memberState.getValue(getLogDraftName(id));
   // Not query.error, which is cleared while each retry is under way.
   if (workOrder || query.errorUpdateCount === 0) return { query, workOrder };
 

@@ -61,7 +61,7 @@ export default function PhoneMenu({ groups, isOpen }) {
         colors={gradients.brand}
         start={[0, 0]}
         end={[1, 1]}
-        style={[styles.head, { paddingTop: insets.top + space.gutter }]}
+        style={[styles.header, { paddingTop: insets.top + space.gutter }]}
       >
         <Logo size={52} />
         <Stack gap="xs" grow>
@@ -85,7 +85,7 @@ export default function PhoneMenu({ groups, isOpen }) {
       </ScrollView>
       <Stack
         gap="sm"
-        style={[styles.foot, { paddingBottom: insets.bottom + space.md }]}
+        style={[styles.footer, { paddingBottom: insets.bottom + space.md }]}
       >
         <Button
           label="Sign out"
@@ -103,7 +103,7 @@ export default function PhoneMenu({ groups, isOpen }) {
 
 const styles = StyleSheet.create({
   menu: { flex: 1 },
-  head: {
+  header: {
     flexDirection: "row",
     alignItems: "center",
     gap: space.md,
@@ -127,7 +127,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.deepNavy,
   },
   label: { flex: 1 },
-  foot: {
+  footer: {
     padding: space.md,
     borderTopWidth: 1,
     borderTopColor: palette.hairline,

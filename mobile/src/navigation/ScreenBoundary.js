@@ -8,12 +8,12 @@ const MAX_MOUNTED_DEPTH = 6;
 
 // A browser's history grows all day, so screens far down the stack are unmounted until shown again.
 function ScreenBoundary({ routeKey, children }) {
-  const isBuried = useNavigationState(
+  const exceedsMountedDepth = useNavigationState(
     ({ type, routes }) =>
       type === "stack" &&
       routes.slice(0, -MAX_MOUNTED_DEPTH).some(({ key }) => key === routeKey),
   );
-  if (isBuried) return null;
+  if (exceedsMountedDepth) return null;
   return (
     <ErrorBoundary>
       <Suspense fallback={<Spinner />}>{children}</Suspense>

@@ -90,7 +90,7 @@ export default function Sidebar({ groups }) {
           </Fragment>
         ))}
       </ScrollView>
-      <Row style={styles.foot}>
+      <Row style={styles.footer}>
         <Caption title={member.name} subtitle={ROLE_LABELS[member.role]} />
         <IconButton
           icon="log-out-outline"
@@ -131,7 +131,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.onNavyFaintFill,
   },
   label: { flex: 1 },
-  foot: {
+  footer: {
     padding: space.sm,
     paddingLeft: space.gutter,
     backgroundColor: palette.onNavyShade,

@@ -11,7 +11,7 @@
  * @property {(name: string, task: Function) => Promise} withLock Runs tasks of one name serially.
  * @property {object} network `subscribe(serverUrl, onChange)` reports the connectivity hint.
  * @property {object} appLifecycle `onForeground(listener)`; `preventExit()`; `onUpdateReady(listener)`,
- *   whose listener receives a function that loads the new release. Each returns its own undo.
+ *   whose listener receives a function that loads the new release. Each returns a cleanup function.
  * @property {object} location `getPosition()` resolves to `{ lat, lng }`, or null when unavailable.
  * @property {object} photoPicker `takePhoto(limit)`, `choosePhotos(limit)` and `recoverPhotos(limit)`
  *   resolve to temporary URIs of resized JPEGs.

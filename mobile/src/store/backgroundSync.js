@@ -24,7 +24,7 @@ export function synchronize(runtime) {
   ]);
 }
 
-/** Synchronizes now, on a timer, on reconnection and in the foreground. Returns its undo. */
+/** Synchronizes now, on a timer, on reconnection and in the foreground. Returns a cleanup function. */
 export function startBackgroundSync(runtime) {
   const { services, session, queryClient, connectionStore } = runtime;
 

@@ -40,7 +40,7 @@ async function updateCachedOrder(queryClient, workOrderId, item, record) {
   );
 }
 
-/** Writes the server's answer into the query cache, so nothing flickers when the item is removed. */
+/** Writes the server's response into the query cache, so nothing flickers when the item is removed. */
 export async function cacheAcceptedItem(queryClient, item, record) {
   for (const workOrderId of [item.sourceWorkOrderId, item.workOrderId]) {
     await updateCachedOrder(queryClient, workOrderId, item, record);

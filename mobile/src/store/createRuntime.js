@@ -16,7 +16,13 @@ const SESSION_ENDING_CODES = ["unauthenticated", "inactive"];
 
 // The connectivity flag is only a hint, so requests are always tried and fail fast.
 const QUERY_DEFAULTS = {
-  queries: { networkMode: "always", retry: false, staleTime: 2000 },
+  queries: {
+    networkMode: "always",
+    retry: false,
+    staleTime: 2000,
+    // Tracking would miss `error`, which a screen first reads in a later, deferred render.
+    notifyOnChangeProps: "all",
+  },
 };
 
 /** Builds the API and every store from the platform's services. It starts no timers. */

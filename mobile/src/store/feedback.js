@@ -44,13 +44,13 @@ export function createFeedback() {
     /** Takes `{ title, message, confirmLabel, cancelLabel, isDestructive }`; resolves to a boolean. */
     confirm(options) {
       return new Promise((resolve) => {
-        function respond(isConfirmed) {
+        function resolveConfirmation(isConfirmed) {
           store.setState({ confirmation: null });
           blockRepeatTap();
           resolve(isConfirmed);
         }
-        store.getState().confirmation?.respond(false);
-        store.setState({ confirmation: { ...options, respond } });
+        store.getState().confirmation?.resolveConfirmation(false);
+        store.setState({ confirmation: { ...options, resolveConfirmation } });
       });
     },
   };

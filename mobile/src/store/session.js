@@ -32,7 +32,7 @@ export function createSession({ store, api, storage, memberData }) {
     return storage.setItem(SESSION_KEY, JSON.stringify(session));
   }
 
-  async function activate(session) {
+  async function activateSession(session) {
     const current = store.getState();
     if (session.member && session.member.id !== current.member?.id) {
       await memberData.load(
@@ -52,7 +52,7 @@ export function createSession({ store, api, storage, memberData }) {
     }
   }
 
-  async function end({ signOutMessage = null, keepDrafts = false }) {
+  async function endSession({ signOutMessage = null, keepDrafts = false }) {
     store.setState({ ...SIGNED_OUT, signOutMessage });
     await Promise.all([
       memberData.clear({ keepDrafts }),
@@ -65,14 +65,14 @@ export function createSession({ store, api, storage, memberData }) {
 
     async restore() {
       const session = await readStoredSession();
-      if (session) await activate(session);
+      if (session) await activateSession(session);
     },
 
     async start(token) {
       const session = { token, ...(await fetchProfile(token)) };
-      if (store.getState().token) await end({ keepDrafts: true });
+      if (store.getState().token) await endSession({ keepDrafts: true });
       await writeStoredSession(session);
-      await activate(session);
+      await activateSession(session);
     },
 
     async refreshProfile() {
@@ -85,28 +85,28 @@ export function createSession({ store, api, storage, memberData }) {
         isEqual(profile, pick(current, Object.keys(profile)))
       )
         return;
-      await activate(profile);
+      await activateSession(profile);
       await writeStoredSession({});
     },
 
     async signOut() {
       // Offline, the token is forgotten here and expires on the server.
       api.signOut().catch(noop);
-      await end({});
+      await endSession({});
     },
 
     /** Ends the session whose `token` the server refused with `error`. */
     async handleUnauthorized(token, error) {
       const storedSession = await readStoredSession();
       if (token !== store.getState().token) return;
-      await end({
+      await endSession({
         signOutMessage: error.message,
         keepDrafts: error.code !== "inactive",
       });
       // Another browser tab has signed in since this one read its token.
       if (storedSession?.token && storedSession.token !== token) {
         await writeStoredSession(storedSession);
-        await activate(storedSession);
+        await activateSession(storedSession);
       }
     },
 

@@ -1,4 +1,4 @@
-/** Builds the outbox records for a member's acts on a work order. */
+/** Builds the outbox records for a member's actions on a work order. */
 import { splitSpan } from "@townkeep/domain/timeSpans.js";
 import difference from "lodash/difference";
 import omit from "lodash/omit";

@@ -103,7 +103,7 @@ function parseAxis(label, cell, format) {
 }
 
 /** Whether `cell` is a shape, or a pair of numbers that both have decimals. */
-export function looksLikePosition(cell) {
+export function isPositionCell(cell) {
   if (isShape(cell)) return true;
   const parts = splitPair(String(cell));
   return Boolean(

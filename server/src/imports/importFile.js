@@ -56,7 +56,7 @@ function assertRequiredColumns(mapping, { kind, defaults }) {
 }
 
 /** Files and GIS layers each count from 1, so a guessed generic key can match unrelated records. */
-function assertKeyIsCertain(mapping, { kind, columns }) {
+function assertKeyIsUnambiguous(mapping, { kind, columns }) {
   const keyField = IMPORT_KEY_FIELDS[kind];
   const { heading } = mapping[keyField];
   if (columns[keyField] || isSpecificKeyHeading(kind, heading)) return;
@@ -101,7 +101,8 @@ function applyRows(
       });
     });
 
-    if (summary.areMostMatchesUnrelated()) assertKeyIsCertain(mapping, options);
+    if (summary.areMostMatchesUnrelated())
+      assertKeyIsUnambiguous(mapping, options);
 
     const result = summary.buildResult();
     if (

@@ -9,7 +9,7 @@ import mapValues from "lodash/mapValues.js";
 import sortBy from "lodash/sortBy.js";
 
 import { findBooleanValue, findEnumValue, toSlug } from "./cells.js";
-import { looksLikePosition } from "./coordinates.js";
+import { isPositionCell } from "./coordinates.js";
 import { quoteCell } from "./errors.js";
 import {
   AXIS_PATTERNS,
@@ -25,17 +25,17 @@ const CURRENCY_CODE = new RegExp(
 const HOURLY_UNIT = /^(in)?((per)?(hour|hourly|hr|h))?$/;
 const POSITION_FIELD_NAMES = ["lat", "lng", "position"];
 
-function holdsMostly({ samples }, predicate) {
+function matchesHalfOfSamples({ samples }, predicate) {
   return (
     samples.length > 0 && samples.filter(predicate).length >= samples.length / 2
   );
 }
 
-function holdsGeometry({ samples }) {
+function hasGeometry({ samples }) {
   return samples.some(isObject);
 }
 
-function holdsDistinctValues({ samples }) {
+function hasDistinctValues({ samples }) {
   return (
     samples.length > 0 &&
     new Set(samples).size >=
@@ -50,18 +50,18 @@ function hasHourlyUnit({ heading }) {
 }
 
 /** Whether `column` could hold values of `field`. */
-function suitsField(column, { type, label, labels }) {
+function isCompatibleColumn(column, { type, label, labels }) {
   if (type === "rate") return hasHourlyUnit(column);
   if (column.samples.length === 0) return true;
   if (type === "enum")
-    return holdsMostly(column, (cell) => findEnumValue(cell, labels));
+    return matchesHalfOfSamples(column, (cell) => findEnumValue(cell, labels));
   if (type === "boolean")
-    return holdsMostly(
+    return matchesHalfOfSamples(
       column,
       (cell) => findBooleanValue(cell, label) !== undefined,
     );
   if (type === "urls")
-    return holdsMostly(column, (cell) => /^[a-z]{2,}:/i.test(cell));
+    return matchesHalfOfSamples(column, (cell) => /^[a-z]{2,}:/i.test(cell));
   return true;
 }
 
@@ -74,7 +74,7 @@ function findNamedColumn(columns, heading, fieldName) {
       "columns",
       `The file has no column named ${quoteCell(heading)}.`,
     );
-  if (holdsGeometry(column) && fieldName !== "position")
+  if (hasGeometry(column) && fieldName !== "position")
     throw createFieldError(
       "columns",
       `${quoteCell(heading)} holds shapes, so it can only be the position.`,
@@ -112,11 +112,11 @@ function guessPositionColumns(columns, patterns, named) {
     ? [...listMatchingColumns(columns, patterns.position.exact), ...columns]
     : [];
   const candidates = [
-    { position: combinedColumns.find(holdsGeometry) },
+    { position: combinedColumns.find(hasGeometry) },
     degreePair,
     {
       position: combinedColumns.find((column) =>
-        holdsMostly(column, looksLikePosition),
+        matchesHalfOfSamples(column, isPositionCell),
       ),
     },
     axisPair,
@@ -136,7 +136,7 @@ function guessPositionColumns(columns, patterns, named) {
 /** Moves a guessed Name column that holds only half of each name. */
 function resolveNameColumns(mapping, named) {
   if ("name" in named || !mapping.name) return;
-  const holdsFullNames = holdsMostly(mapping.name, (cell) =>
+  const holdsFullNames = matchesHalfOfSamples(mapping.name, (cell) =>
     String(cell).includes(" "),
   );
   if (holdsFullNames) return;
@@ -169,7 +169,7 @@ export function mapColumns(columns, options, warnings) {
         patterns[fieldName][precision],
       ).find(
         (candidate) =>
-          suitsField(candidate, fields[fieldName]) &&
+          isCompatibleColumn(candidate, fields[fieldName]) &&
           isAcceptable(candidate, fieldName),
       );
       if (column) mapping[fieldName] = column;
@@ -184,8 +184,9 @@ export function mapColumns(columns, options, warnings) {
     );
   guessColumns("loose", (column, fieldName) =>
     fieldName === IMPORT_KEY_FIELDS[options.kind]
-      ? holdsDistinctValues(column)
-      : column.samples.length > 0 && !holdsMostly(column, looksLikePosition),
+      ? hasDistinctValues(column)
+      : column.samples.length > 0 &&
+        !matchesHalfOfSamples(column, isPositionCell),
   );
   resolveNameColumns(mapping, named);
 

@@ -39,7 +39,7 @@ function isGridPoint(point) {
   return Math.min(...magnitudes) > 180 || Math.max(...magnitudes) > 10_000;
 }
 
-function holdsForMost(points, predicate) {
+function matchesMajority(points, predicate) {
   return points.filter(predicate).length > points.length / 2;
 }
 
@@ -52,7 +52,7 @@ function listSamplePoints(rows, format) {
 function chooseCoordinateSystem(epsg, points, warnings) {
   const system =
     !epsg || epsg === WGS84_EPSG ? WGS84 : loadCoordinateSystem(epsg);
-  const hasGridPoints = holdsForMost(points, isGridPoint);
+  const hasGridPoints = matchesMajority(points, isGridPoint);
   if (hasGridPoints && !system.isGrid) {
     const example = points.find(isGridPoint).map(Math.round).join(", ");
     throw new MissingOptionError(
@@ -69,7 +69,7 @@ function chooseCoordinateSystem(epsg, points, warnings) {
   return system;
 }
 
-function looksSwapped(point, system, townCenter) {
+function hasSwappedAxes(point, system, townCenter) {
   function rankPlausibility(candidate) {
     const [lng, lat] = system.toDegrees(candidate);
     const isInhabited =
@@ -143,10 +143,14 @@ export function createPositionReader(
   const isGuessed = !lat && !lng && !position && !options.swapCoordinates;
   if (
     isGuessed &&
-    holdsForMost(points, (point) => looksSwapped(point, system, townCenter))
+    matchesMajority(points, (point) =>
+      hasSwappedAxes(point, system, townCenter),
+    )
   )
     throw createSwapError(mapping);
-  if (holdsForMost(points, (point) => !system.covers(system.toDegrees(point))))
+  if (
+    matchesMajority(points, (point) => !system.covers(system.toDegrees(point)))
+  )
     throw new MissingOptionError(
       "epsg",
       `These positions fall outside the area of ${system.name}. Check the code.`,

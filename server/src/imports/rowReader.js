@@ -45,7 +45,7 @@ function collectCells(fields, getCell) {
 }
 
 /** A first pass that counts the rows, and keeps the cells that show how their columns are written. */
-function surveyTable(table, keyField, getCells) {
+function scanTable(table, keyField, getCells) {
   const survey = {
     rowCount: 0,
     hasKeylessRows: false,
@@ -101,7 +101,7 @@ export function createRowReader(table, settings) {
   }
 
   const surveyedFields = pick(mappedFields, keyField, SURVEYED_FIELD_NAMES);
-  const survey = surveyTable(table, keyField, createCellGetter(surveyedFields));
+  const survey = scanTable(table, keyField, createCellGetter(surveyedFields));
   const defaultCells = collectCells(
     fields,
     (fieldName) => options.defaults[fieldName],

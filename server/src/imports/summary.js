@@ -13,7 +13,7 @@ function sampleMapPoints(positions) {
   return positions.filter((position, index) => index % step === 0);
 }
 
-function movesFar({ stored }, values) {
+function exceedsMoveThreshold({ stored }, values) {
   return (
     stored &&
     hasPosition(stored) &&
@@ -47,9 +47,12 @@ export function createSummary({ kind, dryRun }, warnings) {
       for (const message of rowWarnings) warnings.addForRow(rowNumber, message);
       for (const message of plan.warnings ?? [])
         warnings.addForRow(rowNumber, message);
-      if (movesFar(plan, values) || isRenamedWithoutPosition(plan, values))
+      if (
+        exceedsMoveThreshold(plan, values) ||
+        isRenamedWithoutPosition(plan, values)
+      )
         unrelatedCount += 1;
-      if (movesFar(plan, values)) {
+      if (exceedsMoveThreshold(plan, values)) {
         warnings.addForRow(
           rowNumber,
           `an existing record moves by more than ${FAR_MOVE_METERS} m. Check that this file does not use the same numbers for different things.`,

@@ -55,7 +55,7 @@ export function limitSignUps() {
   });
 }
 
-/** Past the limit the answer is the usual 202, so that it reveals nothing about the account. */
+/** Past the limit the response is the usual 202, so that it reveals nothing about the account. */
 export function limitResetMails() {
   return createRateLimit({
     windowMs: HOUR_MS,

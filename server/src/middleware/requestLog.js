@@ -18,7 +18,7 @@ export function logRequests(log, mountPath) {
           durationMs: Math.round(performance.now() - startMs),
           memberId: req.member?.id,
         },
-        res.writableFinished ? "Request answered" : "Request aborted",
+        res.writableFinished ? "Request completed" : "Request aborted",
       ),
     );
     return next();

@@ -28,7 +28,7 @@ export function assertSignUpOpen(context) {
   if (!isSignUpOpen(context)) {
     throw new ApiError("forbidden", {
       message:
-        "This server is by invitation. Ask your administrator for an invite.",
+        "This server is by invite only. Ask your administrator for an invite.",
     });
   }
 }

@@ -3,7 +3,7 @@ import { assertPermission } from "@townkeep/domain/permissions.js";
 import union from "lodash/union.js";
 
 import { findIssue, insertIssue, updateIssue } from "../queries/issues.js";
-import { capAtNow } from "../utils/timestamps.js";
+import { clampTimestampToNow } from "../utils/timestamps.js";
 import { linkOwnUploads } from "./media.js";
 import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
@@ -16,7 +16,7 @@ export function createIssue(context, actor, input) {
     id: input.id,
     create(id) {
       linkOwnUploads(context, actor, { id, photoKeys: [] }, input.photoKeys);
-      const submittedAt = capAtNow(input.submittedAt, clock);
+      const submittedAt = clampTimestampToNow(input.submittedAt, clock);
       insertIssue(db, actor.orgId, {
         ...input,
         id,

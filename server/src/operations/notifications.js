@@ -10,17 +10,21 @@ import { insertNotification } from "../queries/notifications.js";
 import { enqueueMail } from "./mail.js";
 
 function getRecipientIdsByKind(before, after) {
-  const changedTo = (fieldName, value) =>
+  const hasFieldChangedTo = (fieldName, value) =>
     before[fieldName] !== value && after[fieldName] === value;
   return {
     assigned: difference(after.assigneeIds, before.assigneeIds),
     unassigned: difference(before.assigneeIds, after.assigneeIds),
-    urgent: changedTo("priority", "urgent")
+    urgent: hasFieldChangedTo("priority", "urgent")
       ? intersection(before.assigneeIds, after.assigneeIds)
       : [],
-    cancelled: changedTo("status", "cancelled") ? after.assigneeIds : [],
-    on_hold: changedTo("status", "on_hold") ? [after.createdBy] : [],
-    completed: changedTo("status", "completed") ? [after.createdBy] : [],
+    cancelled: hasFieldChangedTo("status", "cancelled")
+      ? after.assigneeIds
+      : [],
+    on_hold: hasFieldChangedTo("status", "on_hold") ? [after.createdBy] : [],
+    completed: hasFieldChangedTo("status", "completed")
+      ? [after.createdBy]
+      : [],
   };
 }
 

@@ -14,7 +14,7 @@ import {
   insertStatusChange,
 } from "../queries/statusChanges.js";
 import { findWorkOrder, updateWorkOrder } from "../queries/workOrders.js";
-import { capAtNow } from "../utils/timestamps.js";
+import { clampTimestampToNow } from "../utils/timestamps.js";
 import { publishIssueProgress } from "./issueProgress.js";
 import { notifyWorkOrderChange } from "./notifications.js";
 import { createOnce } from "./shared/createOnce.js";
@@ -32,7 +32,7 @@ function applyTransition(context, actor, before, { id, to, at, note = null }) {
     from: before.status,
     to,
     by: actor.id,
-    at: capAtNow(at, clock),
+    at: clampTimestampToNow(at, clock),
     note,
   });
   const finishedAt = isUnfinished({ status: to }) ? null : now;

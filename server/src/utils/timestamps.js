@@ -3,14 +3,14 @@ import { addMilliseconds, DAY_MS } from "@townkeep/domain/timeSpans.js";
 const MAX_SAVED_AT_AGE_MS = 30 * DAY_MS;
 
 /** Returns the client's UTC `timestamp`, or the current time when it is missing or in the future. */
-export function capAtNow(timestamp, clock) {
+export function clampTimestampToNow(timestamp, clock) {
   const now = clock.now();
   return timestamp && timestamp < now ? timestamp : now;
 }
 
-/** Like capAtNow, and also no earlier than 30 days ago. */
+/** Like clampTimestampToNow, and also no earlier than 30 days ago. */
 export function clampSavedAt(savedAt, clock) {
   const earliest = addMilliseconds(clock.now(), -MAX_SAVED_AT_AGE_MS);
-  const timestamp = capAtNow(savedAt, clock);
+  const timestamp = clampTimestampToNow(savedAt, clock);
   return timestamp < earliest ? earliest : timestamp;
 }

@@ -7,7 +7,7 @@ import sortBy from "lodash/sortBy";
 import sum from "lodash/sum";
 import seedrandom from "seedrandom";
 
-import { CREW_DAY_ACTS } from "../support/crewDayActs";
+import { CREW_DAY_ACTIONS } from "../support/crewDayActions";
 import { createTestDevice } from "../support/testDevice";
 
 const {
@@ -20,7 +20,7 @@ const {
 const FIRST_DAY = Number(process.env.CREW_FIRST_DAY ?? 1);
 const DAY_COUNT = Number(process.env.CREW_DAYS ?? 40);
 const DAYS_PER_SERVER = 20;
-const ACTS_PER_DAY = 20;
+const ACTIONS_PER_DAY = 20;
 
 const FAULTS = [
   { isOffline: true },
@@ -39,7 +39,7 @@ function summarizeOrder({ status, logEntries, equipmentUses, checklist }) {
     status,
     entries: sortBy(entries, "id"),
     truckHours: sortBy(equipmentUses.map(getHours)),
-    isTicked: checklist[0].done,
+    isChecked: checklist[0].done,
   };
 }
 
@@ -80,7 +80,7 @@ async function startDay(town, dayNumber) {
 
   const expectedOrders = orders.map((order) => [
     order,
-    { status: "open", entries: [], truckHours: [], isTicked: false },
+    { status: "open", entries: [], truckHours: [], isChecked: false },
   ]);
   const choose = (values) => values[Math.floor(random() * values.length)];
   return {
@@ -94,16 +94,20 @@ async function startDay(town, dayNumber) {
   };
 }
 
-async function playDay(day) {
-  for (let index = 0; index < ACTS_PER_DAY; index += 1) {
+async function simulateDay(day) {
+  for (let index = 0; index < ACTIONS_PER_DAY; index += 1) {
     const order = day.choose(day.orders);
-    await day.choose(CREW_DAY_ACTS)(day, order, day.expected.orders.get(order));
+    await day.choose(CREW_DAY_ACTIONS)(
+      day,
+      order,
+      day.expected.orders.get(order),
+    );
   }
   day.device.switches.override = null;
   await day.device.flush();
 }
 
-async function expectServerToHoldTheDay(day) {
+async function expectServerMatchesModel(day) {
   const { name, admin, device, expected } = day;
   expect({ name, unsentItems: device.getItems() }).toEqual({
     name,
@@ -154,8 +158,8 @@ test.each(
     for (const dayNumber of dayNumbers) {
       const day = await startDay(town, dayNumber);
       try {
-        await playDay(day);
-        await expectServerToHoldTheDay(day);
+        await simulateDay(day);
+        await expectServerMatchesModel(day);
       } finally {
         day.device.stop();
       }

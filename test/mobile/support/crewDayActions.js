@@ -1,5 +1,5 @@
 /**
- * What a crew can do in a day. Each act changes the device and, in the simplest possible way,
+ * What a crew can do in a day. Each action changes the device and, in the simplest possible way,
  * `day.expected`: a record of what was entered that shares no code with the outbox.
  */
 import { randomUUID } from "node:crypto";
@@ -99,10 +99,10 @@ async function changeStatus({ device, choose, worker }, order, expectedOrder) {
 }
 
 async function toggleChecklistItem({ device }, order, expectedOrder) {
-  expectedOrder.isTicked = !expectedOrder.isTicked;
+  expectedOrder.isChecked = !expectedOrder.isChecked;
   const target = buildTarget(order, "checklistItem", order.checklist[0].id);
   await device.runtime.outbox.updateRecord(target, {
-    changes: { done: expectedOrder.isTicked },
+    changes: { done: expectedOrder.isChecked },
   });
 }
 
@@ -145,8 +145,8 @@ async function expireSession({ device, server, worker }) {
   device.switches.override = override;
 }
 
-/** An act is listed once for each unit of its likelihood. */
-export const CREW_DAY_ACTS = [
+/** An action is listed once for each unit of its likelihood. */
+export const CREW_DAY_ACTIONS = [
   ...Array(5).fill(logCrewWork),
   ...Array(4).fill(changeStatus),
   ...Array(3).fill(sendOutbox),

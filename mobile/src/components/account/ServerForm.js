@@ -35,7 +35,7 @@ export default function ServerForm({ initialAddress, onConnected }) {
     });
   }
 
-  async function connect({ address }) {
+  async function connectToServer({ address }) {
     if (!(await confirmChange(address))) return;
     await session.changeServer(address).catch((error) => {
       throw error.isNetworkError
@@ -51,7 +51,7 @@ export default function ServerForm({ initialAddress, onConnected }) {
   const form = useSchemaForm({
     schema: serverSchema,
     defaultValues: { address: initialAddress ?? "" },
-    save: connect,
+    save: connectToServer,
   });
   return (
     <AuthForm form={form} submitLabel="Connect">

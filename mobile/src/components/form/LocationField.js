@@ -5,6 +5,7 @@ import { useController } from "react-hook-form";
 import { useLocalAction } from "../../hooks/useAction";
 import { useServices } from "../../services/RuntimeContext";
 import { formatPosition, getStreetBounds } from "../../utils/mapBounds";
+import { joinFacts } from "../../utils/text";
 import MapPanel from "../map/MapPanel";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
@@ -48,11 +49,11 @@ export default function LocationField({ control, label = "Location" }) {
   return (
     <Field
       label={label}
-      hint={
-        positionKey
-          ? `Pin at ${positionKey}. Tap the map to move it.`
-          : "Tap the map to place a pin."
-      }
+      hint={joinFacts(
+        positionKey && `Pin at ${positionKey}`,
+        isMapReady &&
+          `Tap the map to ${positionKey ? "move it" : "place a pin"}.`,
+      )}
       error={
         latitude.fieldState.error?.message ??
         longitude.fieldState.error?.message
@@ -96,7 +97,7 @@ export default function LocationField({ control, label = "Location" }) {
         {isLocationUnavailable && (
           <Banner
             tone="amber"
-            message="Your location is not available. Place the pin by hand."
+            message={`Your location is not available. Place the pin by hand${isMapReady ? "" : " once the map is available"}.`}
           />
         )}
       </Stack>

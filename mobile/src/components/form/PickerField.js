@@ -49,7 +49,7 @@ function WheelSheetButton({ label, selectedLabel, isDisabled, children }) {
 }
 
 /** The platform's picker over `options` (`{ value, label }`), outside a form. Values are strings. */
-export function PickerInput({
+function PickerInput({
   label,
   options,
   value,

@@ -19,11 +19,13 @@ export default function TriageButtons({ triage }) {
       <Button
         label="Reject"
         variant="dangerTinted"
+        grow={!isWide}
         onPress={() => setOpenSheet("reject")}
       />
       <Button
         label="Duplicate"
         variant="tinted"
+        grow={!isWide}
         isBusy={triage.markDuplicate.isRunning}
         onPress={() => setOpenSheet("duplicate")}
       />
@@ -41,7 +43,7 @@ export default function TriageButtons({ triage }) {
       {openSheet === "reject" && (
         <RejectIssueSheet
           issueCount={triage.issueIds.length}
-          onReject={triage.reject}
+          onReject={triage.rejectIssues}
           onClose={handleClose}
         />
       )}

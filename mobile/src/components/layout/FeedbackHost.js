@@ -59,7 +59,7 @@ function ConfirmationDialog({
   confirmLabel,
   cancelLabel = "Cancel",
   isDestructive = false,
-  respond,
+  resolveConfirmation,
 }) {
   const footer = (
     <>
@@ -67,13 +67,13 @@ function ConfirmationDialog({
         label={cancelLabel}
         variant="quiet"
         grow
-        onPress={() => respond(false)}
+        onPress={() => resolveConfirmation(false)}
       />
       <Button
         label={confirmLabel}
         variant={isDestructive ? "danger" : "primary"}
         grow
-        onPress={() => respond(true)}
+        onPress={() => resolveConfirmation(true)}
       />
     </>
   );
@@ -81,7 +81,7 @@ function ConfirmationDialog({
     <Sheet
       isDialog
       title={title}
-      onClose={() => respond(false)}
+      onClose={() => resolveConfirmation(false)}
       footer={footer}
     >
       <Typography color="textSecondary">{message}</Typography>

@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 import { keepPreviousData } from "@tanstack/react-query";
 import { formatCount } from "@townkeep/domain/format.js";
 import { formatBbox, getBoundsDiagonalMeters } from "@townkeep/domain/geo.js";
@@ -19,7 +19,7 @@ import Typography from "../ui/Typography";
 import MapPanel from "./MapPanel";
 
 // Zooming cannot separate pins that are closer than this.
-const SAME_SPOT_METERS = 20;
+const MIN_PIN_SEPARATION_METERS = 20;
 const MAX_USEFUL_ZOOM = 19;
 
 function ClusterSheet({ cluster, layer, filters, onOpen, onClose }) {
@@ -86,7 +86,7 @@ export default function ClusterMap({ layer, filters, header, onOpen }) {
     if (cluster.count === 1) {
       onOpen(cluster);
     } else if (
-      getBoundsDiagonalMeters(cluster.bounds) < SAME_SPOT_METERS ||
+      getBoundsDiagonalMeters(cluster.bounds) < MIN_PIN_SEPARATION_METERS ||
       viewport.zoom >= MAX_USEFUL_ZOOM
     ) {
       setListedCluster(cluster);
@@ -105,10 +105,13 @@ export default function ClusterMap({ layer, filters, header, onOpen }) {
   }));
 
   return (
-    <Stack
-      gap="sm"
-      grow
-      style={[contentStyle, { paddingBottom: insets.bottom + space.md }]}
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        contentStyle,
+        styles.content,
+        { paddingBottom: insets.bottom + space.md },
+      ]}
     >
       <Stack gap="sm">{header}</Stack>
       {query.error && (
@@ -137,10 +140,12 @@ export default function ClusterMap({ layer, filters, header, onOpen }) {
           onClose={() => setListedCluster(null)}
         />
       )}
-    </Stack>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
+  // The map fills the screen, and a very low window scrolls rather than squeezing it.
+  content: { flexGrow: 1, minHeight: 460, gap: space.sm },
   count: { flexShrink: 0 },
 });

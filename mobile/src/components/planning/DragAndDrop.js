@@ -98,7 +98,7 @@ export function Draggable({ item, isEnabled, style, children }) {
     return false;
   }
 
-  function hasMovedEnough({ nativeEvent }) {
+  function exceedsDragThreshold({ nativeEvent }) {
     const origin = pressOriginRef.current;
     return (
       isEnabled &&
@@ -112,7 +112,7 @@ export function Draggable({ item, isEnabled, style, children }) {
     <View
       style={style}
       onStartShouldSetResponderCapture={recordPressOrigin}
-      onMoveShouldSetResponderCapture={hasMovedEnough}
+      onMoveShouldSetResponderCapture={exceedsDragThreshold}
       onResponderGrant={startDrag}
       onResponderMove={({ nativeEvent }) => moveDrag(item, nativeEvent)}
       onResponderRelease={({ nativeEvent }) => endDrag(item, nativeEvent)}

@@ -14,7 +14,7 @@ function describeImportError(error) {
     : `Nothing was imported. ${error.message}`;
 }
 
-/** The Import button of `flow` (from useImportFlow), or the failure that stands in its way. */
+/** The Import button of `flow` (from useImportFlow), or the failure that blocks it. */
 export default function ImportFooter({ flow }) {
   const { options, preview, previewError, importError, isPreviewing } = flow;
   const isWide = useIsWide();

@@ -67,7 +67,7 @@ export const IMPORT_KINDS = {
     listFacts: (item, { formatRate }) => [
       item.identifier,
       item.type,
-      item.hourlyRate ? formatRate(item.hourlyRate) : "No rate",
+      item.hourlyRate ? formatRate(item.hourlyRate) : "No rate set",
       EQUIPMENT_STATUS_LABELS[item.status],
     ],
   },
@@ -93,14 +93,14 @@ export const IMPORT_KINDS = {
     getTitle: ({ name }) => name,
     listFacts: (member, { formatRate }) => [
       ROLE_LABELS[member.role],
-      member.hourlyRate ? formatRate(member.hourlyRate) : "No rate",
-      !member.active && "Inactive",
+      member.hourlyRate ? formatRate(member.hourlyRate) : "No rate set",
+      !member.active && "Deactivated",
       member.email,
       member.phone,
     ],
   },
   issues: {
-    title: "Import reports",
+    title: "Import resident reports",
     nouns: ["report", "reports"],
     listLabel: "View inbox",
     listRoute: ["Tabs", { screen: "Inbox" }],

@@ -16,7 +16,7 @@ export default function SegmentTabs({
   showsLabels = true,
 }) {
   return (
-    <View role="radiogroup" aria-label={label} style={styles.trough}>
+    <View role="radiogroup" aria-label={label} style={styles.container}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? "onNavy" : "textSecondary";
@@ -45,7 +45,7 @@ export default function SegmentTabs({
 }
 
 const styles = StyleSheet.create({
-  trough: {
+  container: {
     flexDirection: "row",
     flexWrap: "wrap",
     padding: 2,

@@ -30,7 +30,7 @@ export default function StatusActions({ workOrder }) {
   const runtime = useRuntime();
   const { member } = useSession();
   const isTimerRunning = useMemberValue("timer")?.workOrderId === workOrder.id;
-  const [refusal, setRefusal] = useState(null);
+  const [transitionError, setTransitionError] = useState(null);
   const [actionAwaitingNote, setActionAwaitingNote] = useState(null);
   const hasLogEntry = workOrder.logEntries.length > 0;
   const actions = getStatusActions(workOrder, member);
@@ -42,12 +42,12 @@ export default function StatusActions({ workOrder }) {
   }
 
   function confirmCompletion() {
-    const untickedCount = workOrder.checklist.filter(
+    const uncheckedCount = workOrder.checklist.filter(
       (item) => !item.done,
     ).length;
     const reminders = [
-      untickedCount > 0 &&
-        `${formatCount(untickedCount, "checklist item is", "checklist items are")} not ticked.`,
+      uncheckedCount > 0 &&
+        `${formatCount(uncheckedCount, "checklist item is", "checklist items are")} not ticked.`,
       isTimerRunning &&
         "Your timer is still running, and its time is not logged yet.",
     ].filter(Boolean);
@@ -64,7 +64,7 @@ export default function StatusActions({ workOrder }) {
     try {
       assertTransition(workOrder, { to: action.to, hasLogEntry });
     } catch (error) {
-      setRefusal(error.message);
+      setTransitionError(error.message);
       return;
     }
     if (ACTIONS_WITH_NOTE.includes(action.name)) {
@@ -78,7 +78,9 @@ export default function StatusActions({ workOrder }) {
   if (actions.length === 0) return null;
   return (
     <>
-      {refusal && !hasLogEntry ? <Banner tone="red" message={refusal} /> : null}
+      {transitionError && !hasLogEntry ? (
+        <Banner tone="red" message={transitionError} />
+      ) : null}
       <Row wrap>
         {actions.map((action, index) => (
           // Keyed by position, so that keyboard focus stays when Start turns into Pause.

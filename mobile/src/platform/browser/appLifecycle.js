@@ -26,7 +26,7 @@ export const appLifecycle = {
    * open page may still need the previous release's script chunks.
    */
   onUpdateReady(listener) {
-    function announce(worker) {
+    function notifyUpdateReady(worker) {
       listener(function applyUpdate() {
         if (worker.state !== "installed") window.location.reload();
         navigator.serviceWorker.addEventListener(
@@ -39,16 +39,16 @@ export const appLifecycle = {
     }
 
     function watchRegistration(registration) {
-      function announceIfWaiting() {
+      function notifyIfWaiting() {
         if (registration.waiting && registration.active)
-          announce(registration.waiting);
+          notifyUpdateReady(registration.waiting);
       }
       const watchInstallation = () =>
         registration.installing?.addEventListener(
           "statechange",
-          announceIfWaiting,
+          notifyIfWaiting,
         );
-      announceIfWaiting();
+      notifyIfWaiting();
       watchInstallation();
       registration.addEventListener("updatefound", watchInstallation);
     }

@@ -1,9 +1,7 @@
 import { useState } from "react";
 
-import {
-  CopyableValue,
-  NewPairingSheet,
-} from "../../components/account/PairingSheets";
+import CopyableValue from "../../components/account/CopyableValue";
+import NewPairingSheet from "../../components/account/NewPairingSheet";
 import EmptyList from "../../components/layout/EmptyList";
 import RecordList from "../../components/layout/RecordList";
 import Screen from "../../components/layout/Screen";

@@ -29,7 +29,7 @@ function PasswordStep({ code, onAccepted }) {
   });
   const invite = query.data;
 
-  async function accept(values) {
+  async function acceptInvite(values) {
     try {
       await session.start((await api.acceptInvite(values)).token);
       onAccepted();
@@ -41,14 +41,14 @@ function PasswordStep({ code, onAccepted }) {
         confirmLabel: "Leave and join",
         isDestructive: true,
       });
-      if (isConfirmed) await accept({ ...values, leaveCurrent: true });
+      if (isConfirmed) await acceptInvite({ ...values, leaveCurrent: true });
     }
   }
 
   const form = useSchemaForm({
     schema: acceptInviteSchema,
     defaultValues: { code, password: "" },
-    save: accept,
+    save: acceptInvite,
   });
 
   if (query.error?.isRejection) {

@@ -60,7 +60,7 @@ function WeekPicker({ dates, today, onChange }) {
 
 export default function BoardScreen({ navigation, route }) {
   const { api, feedback } = useRuntime();
-  const hasRoomForGrid = useWindowDimensions().width >= sizes.content;
+  const showsGrid = useWindowDimensions().width >= sizes.content;
   const today = useFormat().getToday();
   const dates = getWeekDates(
     dateSchema.safeParse(route.params?.week).data ?? today,
@@ -115,7 +115,7 @@ export default function BoardScreen({ navigation, route }) {
       >
         <BoardTray
           trays={trays}
-          isDraggable={hasRoomForGrid}
+          isDraggable={showsGrid}
           onSelect={setPlannedOrder}
           onShowAll={(filters) => navigation.navigate("WorkOrders", filters)}
         />
@@ -125,7 +125,7 @@ export default function BoardScreen({ navigation, route }) {
             message={`This week has more work orders than the board can show. These are the ${week.items.length} most pressing.`}
           />
         ) : null}
-        {hasRoomForGrid ? (
+        {showsGrid ? (
           <BoardGrid {...weekProps} members={members} />
         ) : (
           <BoardAgenda {...weekProps} />
@@ -147,7 +147,7 @@ export default function BoardScreen({ navigation, route }) {
     <ScrollScreen
       title="Week board"
       subtitle={
-        hasRoomForGrid &&
+        showsGrid &&
         "Drag a work order to a person and a day, or select it to change both"
       }
       isTopLevel

@@ -52,7 +52,7 @@ const COLUMNS = [
   { title: "Location", flex: 1.5, render: getIssueLocation },
   { title: "Age", width: 104, render: (issue) => <IssueAge issue={issue} /> },
   {
-    title: "State",
+    title: "Status",
     width: 96,
     render: ({ state }) => <IssueStateTag state={state} />,
   },
@@ -91,13 +91,13 @@ export default function InboxScreen({ navigation, route }) {
   const header = (
     <>
       <ListToolbar
-        searchLabel="Search reports"
+        searchLabel="Search resident reports"
         params={params}
         onChange={navigation.setParams}
         hasMap
       />
       <ChipChoice
-        label="State"
+        label="Status"
         scrolls
         options={STATE_OPTIONS}
         value={state}

@@ -29,9 +29,9 @@ function describeSource({ pairingName, createdByName }) {
 function IssueDetail({ issue }) {
   const { formatDateTime } = useFormat();
   const openNextIssue = useOpenNextIssue();
-  const [tickedIds, setTickedIds] = useState([]);
+  const [selectedIds, setSelectedIds] = useState([]);
   const { nearbyIssues, nearbyWorkOrders, nextIssueId, state } = issue;
-  const otherIssueIds = tickedIds.filter((id) =>
+  const otherIssueIds = selectedIds.filter((id) =>
     nearbyIssues.some((other) => other.id === id),
   );
   const triage = useTriage([issue.id, ...otherIssueIds], openNextIssue);
@@ -64,7 +64,7 @@ function IssueDetail({ issue }) {
         <NearbyIssuesPanel
           issues={nearbyIssues}
           selectedIds={otherIssueIds}
-          onChange={setTickedIds}
+          onChange={setSelectedIds}
         />
       )}
     </>

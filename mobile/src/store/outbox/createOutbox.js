@@ -14,7 +14,7 @@ import {
 } from "./sendOrder";
 
 /**
- * The durable queue for field work. Each act resolves once it is in storage, and never waits
+ * The durable queue for field work. Each action resolves once it is in storage, and never waits
  * for the network. See plans.js for the arguments.
  */
 export function createOutbox({
@@ -31,7 +31,7 @@ export function createOutbox({
     withLock,
     createId,
     clock,
-    onSentElsewhere: onItemsSent,
+    onRemovedByOtherTab: onItemsSent,
   });
   const senderOptions = {
     itemStore,

@@ -38,13 +38,13 @@ export async function readAllItems(storage) {
   return (await readEntries(storage, OUTBOX_PREFIX)).map(([, item]) => item);
 }
 
-/** `onSentElsewhere` is called when another browser tab has removed items. */
+/** `onRemovedByOtherTab` is called when another browser tab has removed items. */
 export function createItemStore({
   storage,
   withLock,
   createId,
   clock,
-  onSentElsewhere,
+  onRemovedByOtherTab,
 }) {
   const store = createStore(() => ({ items: [] }));
   let currentOwner = null;
@@ -113,7 +113,7 @@ export function createItemStore({
         .map((item) => replace.find(({ id }) => id === item.id) ?? item);
       if (owner === currentOwner) {
         if (differenceBy(store.getState().items, items, "id").length > 0)
-          onSentElsewhere();
+          onRemovedByOtherTab();
         store.setState((state) => ({
           items: replaceEqualDeep(state.items, [...keptItems, ...addedItems]),
         }));

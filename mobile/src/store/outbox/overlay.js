@@ -152,7 +152,7 @@ export function overlayWorkOrderSummary(workOrder, items) {
     );
 }
 
-/** Stores the server's answer to `item` in the order's cached detail. */
+/** Stores the server's response to `item` in the order's cached detail. */
 export function applyAcceptedItem(workOrder, item, record) {
   if (record?.unchanged) return workOrder;
   const isOnThisOrder =

@@ -1,5 +1,5 @@
 /**
- * What each act does to the outbox, as pure functions that return `{ add, replace, remove }`.
+ * What each action does to the outbox, as pure functions that return `{ add, replace, remove }`.
  * A `target` is `{ recordType, recordId, workOrderId, preview }`.
  */
 import isEmpty from "lodash/isEmpty";
@@ -61,7 +61,7 @@ export function planCreate(records) {
 }
 
 /**
- * The changes are merged into the record's rejected items, which gives those a new chance, and
+ * The changes are merged into the record's rejected items, which resets them to pending, and
  * into a create that was never sent. A PATCH follows unless that create alone carries them.
  */
 export function planUpdate(

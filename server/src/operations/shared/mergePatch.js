@@ -5,7 +5,7 @@ import omitBy from "lodash/omitBy.js";
 import pick from "lodash/pick.js";
 
 import { getFieldTimes, setFieldTimes } from "../../queries/fieldTimes.js";
-import { capAtNow } from "../../utils/timestamps.js";
+import { clampTimestampToNow } from "../../utils/timestamps.js";
 import { recordAudit } from "./recordAudit.js";
 
 /**
@@ -20,7 +20,7 @@ export function mergePatch(
 ) {
   const { db, clock } = context;
   const { updatedAt, ...values } = patch;
-  const editedAt = capAtNow(updatedAt, clock);
+  const editedAt = clampTimestampToNow(updatedAt, clock);
 
   const { accepted, superseded } = mergeFields(
     getFieldTimes(db, actor.orgId, record.id),
