@@ -91,7 +91,7 @@ async function applyRandomEdits({ admin, worker, colleague }, seed) {
     (order) =>
       admin.post("/work-orders/assign", {
         workOrderIds: [order.id, choose(orders).id],
-        assigneeIds: drawAssigneeIds(),
+        assigneeIds: [choose([worker, colleague]).member.id],
       }),
     (order) =>
       changeStatus(admin, order, choose(Object.keys(WORK_ORDER_STATUS_LABELS))),
