@@ -55,38 +55,38 @@ function ignoreRuleViolation(error) {
 async function applyRandomEdits({ admin, worker, colleague }, seed) {
   const random = seedrandom(seed);
   const choose = (values) => values[Math.floor(random() * values.length)];
-  const drawBoolean = () => random() < 0.5;
+  const generateBoolean = () => random() < 0.5;
   const [asset, equipment] = await Promise.all([
     createAsset(admin),
     createEquipment(admin),
   ]);
-  const drawAssigneeIds = () =>
-    [worker.member.id, colleague.member.id].filter(drawBoolean);
-  const drawFields = () => ({
+  const generateAssigneeIds = () =>
+    [worker.member.id, colleague.member.id].filter(generateBoolean);
+  const generateFields = () => ({
     title: choose(["Patch pothole", "Replace lamp", "Mow verge"]),
     description: choose(["", "Bring cones"]),
     address: choose([null, "12 Elm Street"]),
     category: choose(Object.keys(CATEGORY_LABELS)),
     priority: choose(Object.keys(PRIORITY_LABELS)),
     assetId: choose([null, asset.id]),
-    assigneeIds: drawAssigneeIds(),
+    assigneeIds: generateAssigneeIds(),
     dueDate: choose([null, "2026-02-01", "2026-12-01"]),
   });
 
   const orders = [await createWorkOrder(admin)];
   const entries = [await logWork(admin, orders[0])];
   const edits = [
-    async () => orders.push(await createWorkOrder(admin, drawFields())),
+    async () => orders.push(await createWorkOrder(admin, generateFields())),
     async () => {
       const issue = await createIssue(admin);
       orders.push(
-        await admin.post(`/issues/${issue.id}/convert`, drawFields()),
+        await admin.post(`/issues/${issue.id}/convert`, generateFields()),
       );
     },
     (order) =>
       admin.patch(
         `/work-orders/${order.id}`,
-        pickBy(drawFields(), drawBoolean),
+        pickBy(generateFields(), generateBoolean),
       ),
     (order) =>
       admin.post("/work-orders/assign", {
@@ -108,7 +108,7 @@ async function applyRandomEdits({ admin, worker, colleague }, seed) {
       }),
     async (order) => {
       const use = await allocateEquipment(admin, order, equipment);
-      if (drawBoolean()) await admin.delete(`/equipment-uses/${use.id}`);
+      if (generateBoolean()) await admin.delete(`/equipment-uses/${use.id}`);
     },
     async (order) => {
       await logWork(admin, order);
@@ -117,8 +117,8 @@ async function applyRandomEdits({ admin, worker, colleague }, seed) {
         workOrderIds: [order.id],
         billTo: "County",
       });
-      if (drawBoolean()) await admin.post(`/invoices/${invoice.id}/void`);
-      if (drawBoolean()) await changeStatus(admin, order, "in_progress");
+      if (generateBoolean()) await admin.post(`/invoices/${invoice.id}/void`);
+      if (generateBoolean()) await changeStatus(admin, order, "in_progress");
     },
   ];
 

@@ -14,6 +14,9 @@ import { getStatement } from "../db/statements.js";
 import { findOrganization } from "./organizations.js";
 import { chooseAccessPath } from "./workOrderAccessPaths.js";
 
+// The first character of priority_key for a completed or cancelled order.
+const FINISHED_KEY_PREFIX = "1";
+
 /** The filter values under which the search index lists an order. */
 export function getSearchTags(workOrder) {
   return [
@@ -116,8 +119,8 @@ function getParams(db, orgId, query) {
 // A finished order's key starts with 1, so these bounds skip one part of the index.
 function getPriorityBounds(query, { priorityColumn }) {
   return [
-    query.isUnfinishedOnly && `${priorityColumn} < '1'`,
-    query.isFinishedOnly && `${priorityColumn} > '1'`,
+    query.isUnfinishedOnly && `${priorityColumn} < '${FINISHED_KEY_PREFIX}'`,
+    query.isFinishedOnly && `${priorityColumn} > '${FINISHED_KEY_PREFIX}'`,
   ];
 }
 
