@@ -102,7 +102,7 @@ describe("office screens", () => {
       await fillFields({ Title: "Clear the culvert" });
       await press("Road");
       await press("Use my location");
-      await findText("Your location is not available. Place the pin by hand.");
+      await findText(/Your location is not available\. Place the pin by hand/);
       await placePin({ lat: 42.5, lng: -72.5 });
       await press("Save");
       await findText("42.50000, -72.50000");
