@@ -34,9 +34,11 @@ export default function BoardGrid({
         style={[styles.cell, date === today && styles.todayCell]}
       >
         {/* The column headings scroll out of sight in a long week. */}
-        <Typography variant="caption" aria-hidden>
-          {formatDay(date)}
-        </Typography>
+        {member !== members[0] && (
+          <Typography variant="caption" aria-hidden>
+            {formatDay(date)}
+          </Typography>
+        )}
         {cellOrders.map((workOrder) => (
           <Draggable
             key={workOrder.id}
