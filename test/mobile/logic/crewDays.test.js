@@ -132,6 +132,13 @@ async function expectServerMatchesModel(day) {
   );
 }
 
+// Unassigning keeps the next day's device from fetching this day's orders.
+async function endDay({ device, admin, orders }) {
+  device.stop();
+  for (const { id } of orders)
+    await admin.patch(`/work-orders/${id}`, { assigneeIds: [] });
+}
+
 const dayBatches = chunk(
   range(FIRST_DAY, FIRST_DAY + DAY_COUNT),
   DAYS_PER_SERVER,
@@ -161,7 +168,7 @@ test.each(
         await simulateDay(day);
         await expectServerMatchesModel(day);
       } finally {
-        day.device.stop();
+        await endDay(day);
       }
     }
     await server.stop();

@@ -355,3 +355,15 @@ test("an entry that was moved offline arrives although its first order rejects i
     [60, []],
   );
 });
+
+test("an order stays started when its first entry is deleted before it is sent", async () => {
+  const { device, order, otherOrder, reconnect, fetchOrder } = fixture;
+  await device.logWork(otherOrder);
+  await device.deleteEntry(order, await device.logWork(order));
+  await reconnect();
+
+  expect(await fetchOrder()).toMatchObject({
+    status: "in_progress",
+    logEntries: [],
+  });
+});

@@ -37,19 +37,6 @@ function reviseItem(item, changes, preview) {
   };
 }
 
-// A queued Pause or Complete can rely on an earlier entry having started its order.
-function hasDependentStatusChange(items, recordItems) {
-  const isDependent = (statusChange) =>
-    recordItems.some(
-      ({ workOrderId, sequence }) =>
-        workOrderId === statusChange.workOrderId &&
-        sequence < statusChange.sequence,
-    );
-  return items
-    .filter((item) => item.recordType === "statusChange")
-    .some(isDependent);
-}
-
 /** Each record is `{ ...target, payload, photoKeys }`. */
 export function planCreate(records) {
   return {
@@ -70,10 +57,11 @@ export function planUpdate(
   { changes, updatedAt, addedPhotoKeys = [], removedPhotoKeys = [] },
 ) {
   const { recordItems, createItem } = listRecordItems(items, target.recordId);
+  // A move is never merged, because later items may rely on the record having been on its first order.
   const canRewriteCreate =
     createItem?.wasSent === false &&
     !recordItems.some((item) => item.action === "patch") &&
-    !(changes.workOrderId && hasDependentStatusChange(items, recordItems));
+    !changes.workOrderId;
 
   const isRejectedEdit = (item) =>
     needsAttention(item) && ["create", "patch"].includes(item.action);
@@ -110,14 +98,13 @@ export function planUpdate(
   };
 }
 
-/** A create that may still be on its way stays ahead of the DELETE, so it cannot arrive after it. */
+/**
+ * A pending create stays ahead of the DELETE. It may be in flight, and later items may rely on it,
+ * such as a Pause of the order that it started.
+ */
 export function planDelete(items, target, deletedAt) {
   const { recordItems, createItem } = listRecordItems(items, target.recordId);
-  const isUnknownToServer =
-    createItem &&
-    (needsAttention(createItem) ||
-      (!createItem.wasSent && !hasDependentStatusChange(items, recordItems)));
-  if (isUnknownToServer) return { remove: recordItems };
+  if (createItem && needsAttention(createItem)) return { remove: recordItems };
   return {
     add: [
       {
