@@ -367,3 +367,18 @@ test("an order stays started when its first entry is deleted before it is sent",
     logEntries: [],
   });
 });
+
+test("a photo that is removed while it uploads is not attached", async () => {
+  const { device, order, reconnect, fetchOrder } = fixture;
+  const photoKey = await device.storePhoto();
+  const entryId = await device.logWork(order, { photoKeys: [photoKey] });
+  device.switches.override = ({ path }) => {
+    if (path !== "/media") return {};
+    device.correctEntry(order, entryId, {}, { removedPhotoKeys: [photoKey] });
+    return { delayMs: 100 };
+  };
+  await reconnect();
+  await device.flush();
+
+  expect((await fetchOrder()).logEntries[0].photoKeys).toEqual([]);
+});

@@ -16,11 +16,12 @@ const API_METHODS = {
   issue: { create: "createIssue", patch: "patchIssue" },
 };
 
-async function attachPhoto(
+/** The first step of an "attachPhoto" item. `assertSameOwner` guards the request against a sign-out. */
+export async function uploadPhoto(
   { api, photoStore, assertSameOwner },
-  { recordType, recordId, payload },
+  photoKey,
 ) {
-  const filePart = await photoStore.getFilePart(payload.photoKey);
+  const filePart = await photoStore.getFilePart(photoKey);
   if (!filePart) {
     throw new RequestError({
       status: 410,
@@ -30,19 +31,17 @@ async function attachPhoto(
     });
   }
   assertSameOwner();
-  const { key } = await api.uploadPhoto(payload.photoKey, filePart);
-  assertSameOwner();
-  return api[API_METHODS[recordType].patch](recordId, { addPhotoKeys: [key] });
+  await api.uploadPhoto(photoKey, filePart);
 }
 
 /** Sends one item and resolves to the server's record. Every request is safe to repeat. */
-export function sendItem(dependencies, item) {
-  const { api, assertSameOwner } = dependencies;
-  const { recordType, recordId, action, payload } = item;
-  assertSameOwner();
-  if (action === "attachPhoto") return attachPhoto(dependencies, item);
-  const sendRequest = api[API_METHODS[recordType][action]];
-  return action === "create"
-    ? sendRequest({ ...payload, id: recordId })
-    : sendRequest(recordId, payload);
+export function sendItem(api, { recordType, recordId, action, payload }) {
+  const methodNames = API_METHODS[recordType];
+  if (action === "create")
+    return api[methodNames.create]({ ...payload, id: recordId });
+  if (action === "attachPhoto")
+    return api[methodNames.patch](recordId, {
+      addPhotoKeys: [payload.photoKey],
+    });
+  return api[methodNames[action]](recordId, payload);
 }

@@ -1,5 +1,5 @@
 import { planRejection } from "./plans";
-import { sendItem } from "./sendItem";
+import { sendItem, uploadPhoto } from "./sendItem";
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 120_000;
@@ -47,14 +47,27 @@ export function createSender({
       if (itemStore.getOwner() !== owner)
         throw new Error(`Outbox owner changed while sending item ${item.id}`);
     }
-    const record = await sendItem({ api, photoStore, assertSameOwner }, item);
-    assertSameOwner();
-    await onAccepted(item, record);
+    const { photoKey } = item.payload;
+    if (photoKey)
+      await uploadPhoto({ api, photoStore, assertSameOwner }, photoKey);
+
+    // Both senders share this lock, so that a photo is never attached after its own removal.
+    await withLock("outboxRequests", async () => {
+      const { isQueued } = await itemStore.updateItems(
+        (items) => ({ isQueued: items.some(({ id }) => id === item.id) }),
+        owner,
+      );
+      if (!isQueued) return;
+      assertSameOwner();
+      const record = await sendItem(api, item);
+      assertSameOwner();
+      await onAccepted(item, record);
+    });
     await itemStore.updateItems(
       (items) => ({ remove: items.filter(({ id }) => id === item.id) }),
       owner,
     );
-    if (item.payload.photoKey) await photoStore.remove(item.payload.photoKey);
+    if (photoKey) await photoStore.remove(photoKey);
   }
 
   /** Resolves to whether something must be retried. */
