@@ -29,6 +29,8 @@ function createPhoneProject(platform) {
 }
 
 export default {
+  // The default of one less than the cores would run the two presets one after the other on two.
+  maxWorkers: 2,
   testTimeout: 60_000,
   projects: [
     {

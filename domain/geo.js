@@ -2,6 +2,9 @@
 
 const METERS_PER_DEGREE = 111_195;
 
+/** The side of a cluster cell: a quarter of a 256-pixel map tile. It halves with each zoom level. */
+export const CELL_DEGREES_AT_ZOOM_0 = 90;
+
 function getLongitudeScale(lat) {
   return Math.cos((lat * Math.PI) / 180);
 }

@@ -1,13 +1,15 @@
 /** Queries over tables with `lat` and `lng` columns. */
-import { getBoundsAround, getDistanceMeters } from "@townkeep/domain/geo.js";
+import {
+  CELL_DEGREES_AT_ZOOM_0,
+  getBoundsAround,
+  getDistanceMeters,
+} from "@townkeep/domain/geo.js";
 import sortBy from "lodash/sortBy.js";
 
 import { getStatement } from "./statements.js";
 
 // A box of 20 cells can touch 21, and 21 × 21 is below the limit of 500 clusters.
 const MAX_CELLS_PER_AXIS = 20;
-// A quarter of a 256-pixel map tile.
-const CELL_DEGREES_AT_ZOOM_0 = 90;
 const MAX_ZOOM = 22;
 // Row and column in one integer, which SQLite sorts faster than a pair.
 const CELL_NUMBER = `(CAST((lat + 90) / @cellDegrees AS INTEGER) << 32) + CAST((lng + 180) / @cellDegrees AS INTEGER)`;

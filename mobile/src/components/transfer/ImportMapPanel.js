@@ -1,4 +1,5 @@
 import { useMemo, useState } from "react";
+import { CELL_DEGREES_AT_ZOOM_0 } from "@townkeep/domain/geo.js";
 import { formatCount, formatNumber } from "@townkeep/domain/format.js";
 import groupBy from "lodash/groupBy";
 import maxBy from "lodash/maxBy";
@@ -12,8 +13,6 @@ import Typography from "../ui/Typography";
 
 const MAP_HEIGHT = 280;
 const MIN_PADDING_DEGREES = 0.001;
-// A quarter of a 256-pixel map tile.
-const CELL_DEGREES_AT_ZOOM_0 = 90;
 
 function getPaddedBounds(points) {
   const bounds = {
