@@ -1,6 +1,6 @@
 /** A position is `{ lat, lng }` in degrees. Bounds are `{ west, south, east, north }`. */
 
-const METERS_PER_DEGREE = 111_195;
+export const METERS_PER_DEGREE = 111_195;
 
 /** The side of a cluster cell: a quarter of a 256-pixel map tile. It halves with each zoom level. */
 export const CELL_DEGREES_AT_ZOOM_0 = 90;

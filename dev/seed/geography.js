@@ -1,7 +1,7 @@
 /** The fictional town of Alder Falls. Points are `[metersEast, metersNorth]` of the town hall. */
+import { METERS_PER_DEGREE } from "@townkeep/domain/geo.js";
 
 const CENTER = { lat: 42.61, lng: -72.93 };
-const METERS_PER_DEGREE = 111_195;
 
 export function toPosition([east, north]) {
   return {

@@ -1,12 +1,14 @@
 import { useEffect, useState } from "react";
 import { useNavigation } from "@react-navigation/native";
 
+import { getSessionKind } from "../store/session";
 import { useSession } from "./useSession";
 
-function getStartScreenName({ token, member }) {
-  if (member) return "Main";
-  return token ? "NoMembership" : "SignIn";
-}
+const START_SCREEN_BY_SESSION_KIND = {
+  member: "Main",
+  noMembership: "NoMembership",
+  signedOut: "SignIn",
+};
 
 /**
  * Returns a function that goes to the first screen for the session. It navigates in an effect,
@@ -14,7 +16,8 @@ function getStartScreenName({ token, member }) {
  */
 export function useReturnToStart() {
   const navigation = useNavigation();
-  const startScreenName = getStartScreenName(useSession());
+  const startScreenName =
+    START_SCREEN_BY_SESSION_KIND[getSessionKind(useSession())];
   const [isRequested, setIsRequested] = useState(false);
 
   useEffect(() => {

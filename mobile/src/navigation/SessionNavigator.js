@@ -4,6 +4,7 @@ import { createStackNavigator } from "@react-navigation/stack";
 
 import { palette } from "../constants/colors";
 import { useSession } from "../hooks/useSession";
+import { getSessionKind } from "../store/session";
 import { AUTH_DESTINATIONS } from "./destinations/auth";
 import { createLinking } from "./linking";
 import MenuNavigator from "./MenuNavigator";
@@ -23,11 +24,6 @@ const DOCUMENT_TITLE = {
   formatter: (options) =>
     options?.title ? `${options.title} · Townkeep` : "Townkeep",
 };
-
-function getSessionKind({ token, member }) {
-  if (member) return "member";
-  return token ? "noMembership" : "signedOut";
-}
 
 export default function SessionNavigator() {
   const sessionKind = getSessionKind(useSession());

@@ -7,6 +7,11 @@ import { SESSION_KEY } from "./storageKeys";
 
 const SIGNED_OUT = { token: null, member: null, organization: null };
 
+export function getSessionKind({ token, member }) {
+  if (member) return "member";
+  return token ? "noMembership" : "signedOut";
+}
+
 export function createSessionStore(defaultServerUrl) {
   return createStore(() => ({
     ...SIGNED_OUT,

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { createKeyedLock } from "@townkeep/domain/keyedLock.js";
 import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
 import { MAX_PHOTOS_PER_RECORD } from "@townkeep/domain/limits.js";
 import {
@@ -19,7 +20,6 @@ import {
 } from "../queries/media.js";
 import { deleteRecordId, findRecordId } from "../queries/recordIds.js";
 import { findWorkOrder } from "../queries/workOrders.js";
-import { createKeyedLock } from "../utils/keyedLock.js";
 import { processPhoto } from "../utils/photos.js";
 import { createOnce } from "./shared/createOnce.js";
 

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { createInProcessLock } from "@townkeep/mobile/src/platform/phone/createInProcessLock";
+import { createKeyedLock } from "@townkeep/domain/keyedLock.js";
 import { refreshOfflineData } from "@townkeep/mobile/src/store/backgroundSync";
 import { createRuntime } from "@townkeep/mobile/src/store/createRuntime";
 import { getWorkOrderKey } from "@townkeep/mobile/src/store/offlineQueries";
@@ -67,7 +67,7 @@ export function createTestDevice(server) {
       storage: guardMethods(process, storage.methods),
       photoStore: guardMethods(process, createMemoryPhotoStore(photos)),
       createId: randomUUID,
-      withLock: createInProcessLock(),
+      withLock: createKeyedLock(),
     });
     await device.runtime.session.restore();
   }

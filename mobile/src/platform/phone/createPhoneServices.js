@@ -1,10 +1,10 @@
+import { createKeyedLock } from "@townkeep/domain/keyedLock.js";
 import Constants from "expo-constants";
 import noop from "lodash/noop";
 
 import { onForeground } from "../shared/onForeground";
 import { sharedServices } from "../shared/sharedServices";
 import ConfiguredMapView from "./ConfiguredMapView";
-import { createInProcessLock } from "./createInProcessLock";
 import { documents } from "./documents";
 import PhoneDateTimeInput from "./PhoneDateTimeInput";
 import { photoStore } from "./photoStore";
@@ -14,7 +14,7 @@ export function createPhoneServices() {
     ...sharedServices,
     defaultServerUrl: Constants.expoConfig?.extra?.serverUrl ?? null,
     canChangeServer: true,
-    withLock: createInProcessLock(),
+    withLock: createKeyedLock(),
     // A phone app cannot intercept its own exit, and its store delivers updates.
     appLifecycle: {
       onForeground,

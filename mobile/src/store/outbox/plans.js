@@ -155,9 +155,7 @@ export function planRetry(items, itemId) {
 /** Discards a rejected item. A rejected create was never stored, so its dependents go with it. */
 export function planDiscard(items, itemId) {
   const item = items.find(
-    (candidate) =>
-      candidate.id === itemId &&
-      (needsAttention(candidate) || isPhotoItem(candidate)),
+    (candidate) => candidate.id === itemId && needsAttention(candidate),
   );
   if (!item) return {};
   return {
