@@ -2,9 +2,8 @@
 import sumBy from "lodash/sumBy.js";
 
 import { ApiError } from "./errors.js";
-import { formatDuration } from "./format.js";
-import { calculateLineCents, calculateTaxCents, sumAmounts } from "./money.js";
-import { getDurationMs } from "./timeSpans.js";
+import { calculateLineCents, calculateTaxCents } from "./money.js";
+import { COST_KINDS } from "./orderCost.js";
 
 export const INVOICE_ACTIONS = {
   issue: {
@@ -57,28 +56,12 @@ export function assertInvoiceable({ number, status, invoiceId }) {
   }
 }
 
-// A quantity of 1 keeps the line equal to the recorded cost: hours × rate would round differently.
-function buildTimeLines(label, records, costField) {
-  if (records.length === 0) return [];
-  return [
-    {
-      desc: `${label}, ${formatDuration(sumBy(records, getDurationMs))}`,
-      qty: 1,
-      unitPrice: sumAmounts(records.map((record) => record[costField])),
-    },
-  ];
-}
-
 /** The lines that one order adds to a draft. They add up to its cost total. */
-export function buildOrderLines({ number, title, logEntries, equipmentUses }) {
-  const materialLines = logEntries
-    .flatMap((entry) => entry.materials)
-    .map(({ desc, qty, unitCost }) => ({ desc, qty, unitPrice: unitCost }));
-  return [
-    ...buildTimeLines("Labor", logEntries, "laborCost"),
-    ...buildTimeLines("Equipment", equipmentUses, "cost"),
-    ...materialLines,
-  ].map((line) => ({ ...line, desc: `#${number} ${title}: ${line.desc}` }));
+export function buildOrderLines(workOrder) {
+  const { number, title } = workOrder;
+  return COST_KINDS.flatMap((kind) =>
+    kind.itemize(workOrder[kind.listName], kind),
+  ).map((line) => ({ ...line, desc: `#${number} ${title}: ${line.desc}` }));
 }
 
 export function calculateSubtotalCents(lines) {

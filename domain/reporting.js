@@ -2,16 +2,15 @@
 import moment from "moment-timezone";
 
 import { addDays, DATE_FORMAT } from "./calendar.js";
+import { COST_KINDS } from "./orderCost.js";
 
 const MONTH_KEY_FORMAT = "YYYY-MM";
 
 export const MEASURE_LABELS = { cost: "Cost", hours: "Hours", count: "Count" };
 
-export const COST_PART_LABELS = {
-  laborCost: "Labor",
-  equipmentCost: "Equipment",
-  materialsCost: "Materials",
-};
+export const COST_PART_LABELS = Object.fromEntries(
+  COST_KINDS.map(({ field, label }) => [field, label]),
+);
 
 export const GROUPING_LABELS = {
   category: "Category",

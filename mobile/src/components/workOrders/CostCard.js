@@ -1,23 +1,12 @@
-import { sumAmounts } from "@townkeep/domain/money.js";
+import { calculateOrderCost, COST_KINDS } from "@townkeep/domain/orderCost.js";
 
 import { useFormat } from "../../hooks/useFormat";
 import FigureHero from "../ui/FigureHero";
 
 export default function CostCard({ workOrder }) {
   const { formatMoney } = useFormat();
-  const { logEntries, equipmentUses, costTotal, costExcludesOthersLabor } =
-    workOrder;
-  const parts = [
-    {
-      label: costExcludesOthersLabor ? "Your labor" : "Labor",
-      amounts: logEntries.map((entry) => entry.laborCost ?? 0),
-    },
-    { label: "Equipment", amounts: equipmentUses.map((use) => use.cost) },
-    {
-      label: "Materials",
-      amounts: logEntries.map((entry) => entry.materialsCost),
-    },
-  ];
+  const { costTotal, costExcludesOthersLabor } = workOrder;
+  const cost = calculateOrderCost(workOrder);
 
   return (
     <FigureHero
@@ -27,9 +16,12 @@ export default function CostCard({ workOrder }) {
           : "Total cost"
       }
       value={formatMoney(costTotal)}
-      parts={parts.map(({ label, amounts }) => ({
-        label,
-        value: formatMoney(sumAmounts(amounts)),
+      parts={COST_KINDS.map(({ field, label }) => ({
+        label:
+          costExcludesOthersLabor && field === "laborCost"
+            ? "Your labor"
+            : label,
+        value: formatMoney(cost[field]),
       }))}
     />
   );
