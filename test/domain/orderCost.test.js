@@ -12,7 +12,7 @@ test("an order's cost is the exact sum of each kind", () => {
     equipmentUses: [{ cost: 83.33 }],
   });
 
-  assert.partialDeepStrictEqual(cost, {
+  assert.deepEqual(cost, {
     laborCost: 0.3,
     equipmentCost: 83.33,
     materialsCost: 18.5,
