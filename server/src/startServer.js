@@ -21,7 +21,7 @@ import { startJobs } from "./jobs/startJobs.js";
 function openContext({ settings, log, clock }) {
   const databasePath = path.join(settings.dataDirectory, DATABASE_FILE_NAME);
   const db = openDatabase(databasePath);
-  migrateDatabase(db);
+  migrateDatabase(db, { log });
   const mediaStore = createDiskMediaStore(
     path.join(settings.dataDirectory, PHOTOS_DIRECTORY_NAME),
   );

@@ -23,7 +23,7 @@ function createEmptyDatabase() {
 
 function createFirstVersionDatabase() {
   const db = createEmptyDatabase();
-  db.exec(listMigrations()[0].sql);
+  listMigrations()[0].apply(db);
   db.exec(`INSERT INTO accounts (id, name, email, password_hash, created_at)
            VALUES ('1', 'Ruth', 'ruth@town.example', '', '')`);
   db.pragma("user_version = 1");

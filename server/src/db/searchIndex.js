@@ -5,7 +5,7 @@
  */
 import { normalizeSearchText } from "@townkeep/domain/searchText.js";
 
-import { getStatement } from "./statements.js";
+import { getStatement, selectRows } from "./statements.js";
 
 const SEQ_RANGE_SIZE = 2 ** 32;
 // The prefix lengths of the FTS5 tables count these characters too.
@@ -14,6 +14,7 @@ const NAMESPACE_LENGTH = 4;
 // longest indexed prefix, so that all tags share one entry in each prefix index.
 const TAG_PREFIX = "_filter_tag_";
 const MAX_SORTED_MATCHES = 1000;
+const REBUILD_BATCH_SIZE = 20_000;
 
 function extractWords(text) {
   return (
@@ -59,6 +60,31 @@ export function indexRecord(db, tableName, seq, { texts, tags = [] }) {
   ].map((term) => `${namespace}${term}`);
   const sql = `INSERT OR REPLACE INTO ${tableName}_search (rowid, terms) VALUES (?, ?)`;
   getStatement(db, sql).run(BigInt(seq), terms.join(" "));
+}
+
+/** Empties the table's index, and calls `indexRow` with the `columns` of each row (aliased `r`). */
+export function rebuildSearchIndex(
+  db,
+  { tableName, columns, indexRow },
+  onProgress,
+) {
+  db.exec(
+    `INSERT INTO ${tableName}_search (${tableName}_search) VALUES ('delete-all')`,
+  );
+  const rowCount = db
+    .prepare(`SELECT count(*) FROM ${tableName}`)
+    .pluck()
+    .get();
+  const sql = `SELECT ${columns} FROM ${tableName} r WHERE r.seq > ? ORDER BY r.seq LIMIT ${REBUILD_BATCH_SIZE}`;
+  let lastSeq = 0;
+  let indexedCount = 0;
+  while (indexedCount < rowCount) {
+    const rows = selectRows(db, sql, lastSeq);
+    for (const row of rows) indexRow(row);
+    lastSeq = rows.at(-1).seq;
+    indexedCount += rows.length;
+    onProgress({ indexedCount, rowCount });
+  }
 }
 
 /**

@@ -5,6 +5,7 @@ import {
   allocateSeq,
   buildTextFilter,
   indexRecord,
+  rebuildSearchIndex,
 } from "../db/searchIndex.js";
 import {
   buildBoundsCondition,
@@ -42,6 +43,15 @@ function buildAssetFilter(db, orgId, { q, type, archived, bbox }) {
 
 function indexAsset(db, { seq, name, tag, address }) {
   indexRecord(db, "assets", seq, { texts: [name, tag, address] });
+}
+
+export function rebuildAssetSearch(db, onProgress) {
+  const indexRow = (row) => indexAsset(db, mapAsset(row));
+  rebuildSearchIndex(
+    db,
+    { tableName: "assets", columns: ASSET_COLUMNS, indexRow },
+    onProgress,
+  );
 }
 
 export function findAsset(db, orgId, id) {

@@ -5,6 +5,7 @@ import {
   allocateSeq,
   buildTextFilter,
   indexRecord,
+  rebuildSearchIndex,
 } from "../db/searchIndex.js";
 import {
   buildBoundsCondition,
@@ -54,6 +55,15 @@ function indexIssue(db, issue) {
   indexRecord(db, "issues", issue.seq, {
     texts: SEARCHED_FIELDS.map((fieldName) => issue[fieldName]),
   });
+}
+
+export function rebuildIssueSearch(db, onProgress) {
+  const indexRow = (row) => indexIssue(db, mapIssue(row));
+  rebuildSearchIndex(
+    db,
+    { tableName: "issues", columns: ISSUE_COLUMNS, indexRow },
+    onProgress,
+  );
 }
 
 export function findIssue(db, orgId, id) {

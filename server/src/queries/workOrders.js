@@ -1,5 +1,9 @@
 import { selectPage } from "../db/pagination.js";
-import { allocateSeq, indexRecord } from "../db/searchIndex.js";
+import {
+  allocateSeq,
+  indexRecord,
+  rebuildSearchIndex,
+} from "../db/searchIndex.js";
 import { selectClusters, selectNearby } from "../db/spatial.js";
 import {
   createRowMapper,
@@ -31,6 +35,15 @@ function reindexWorkOrder(db, orgId, id) {
   const workOrder = findWorkOrder(db, orgId, id);
   indexWorkOrder(db, workOrder);
   return workOrder;
+}
+
+export function rebuildWorkOrderSearch(db, onProgress) {
+  const indexRow = (row) => indexWorkOrder(db, mapWorkOrder(row));
+  rebuildSearchIndex(
+    db,
+    { tableName: "work_orders", columns: WORK_ORDER_COLUMNS, indexRow },
+    onProgress,
+  );
 }
 
 export function findWorkOrder(db, orgId, id) {

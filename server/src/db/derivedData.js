@@ -1,0 +1,14 @@
+import { rebuildAssetSearch } from "../queries/assets.js";
+import { rebuildIssueSearch } from "../queries/issues.js";
+import { rebuildWorkOrderSearch } from "../queries/workOrders.js";
+
+/**
+ * Data that application code derives from the records. A migration asks for one with
+ * `SELECT request_rebuild('<name>')`. Each requested builder runs once, in this order, after the
+ * last migration, as `rebuild(db, onProgress)`, and replaces the data of every organization.
+ */
+export const DERIVED_DATA_BUILDERS = {
+  assets_search: rebuildAssetSearch,
+  issues_search: rebuildIssueSearch,
+  work_orders_search: rebuildWorkOrderSearch,
+};
