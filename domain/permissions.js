@@ -26,6 +26,13 @@ export function assertPermission(member, permission) {
   if (!hasPermission(member, permission)) throw new ApiError("forbidden");
 }
 
+/** Whether the role of `current` lacks a permission that the role of `previous` has. */
+export function hasLostPermission(previous, current) {
+  return Object.values(ROLES_BY_PERMISSION).some(
+    (roles) => roles.includes(previous.role) && !roles.includes(current.role),
+  );
+}
+
 export function isOfficeMember(member) {
   return OFFICE_ROLES.includes(member.role);
 }

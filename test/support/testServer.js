@@ -45,6 +45,7 @@ export async function startTestServer({
   return {
     url,
     context,
+    httpServer,
     mail,
     dataDirectory,
     createClient: (token) => createApiClient(url, token),

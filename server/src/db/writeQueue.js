@@ -1,6 +1,17 @@
+import { AsyncLocalStorage, AsyncResource } from "node:async_hooks";
 import { setImmediate } from "node:timers/promises";
 
 import PQueue from "p-queue";
+
+const writeChecks = new AsyncLocalStorage();
+
+/**
+ * Calls `callback`. Every write that is queued from its asynchronous context calls
+ * `assertAuthorized` once it holds the write lock, and fails if that throws.
+ */
+export function runWithWriteCheck(assertAuthorized, callback) {
+  return writeChecks.run(assertAuthorized, callback);
+}
 
 /**
  * Serializes writes asynchronously. better-sqlite3 waits for a lock synchronously, so a write
@@ -8,17 +19,24 @@ import PQueue from "p-queue";
  */
 export function createWriteQueue(db) {
   const queue = new PQueue({ concurrency: 1 });
-  const transaction = db.transaction((operation) => operation());
+  // Unbound, a task would run in the asynchronous context of the task before it.
+  const enqueue = (task) => queue.add(AsyncResource.bind(task));
+
+  function runChecked(operation) {
+    writeChecks.getStore()?.();
+    return operation();
+  }
+  const transaction = db.transaction(runChecked);
 
   return {
     /** Runs the synchronous `operation` in one transaction and resolves after its commit. */
     runTransaction: (operation) =>
-      queue.add(async () => {
+      enqueue(async () => {
         // One write per turn of the event loop, so that reads do not wait for a whole burst of writes.
         await setImmediate();
         return transaction.immediate(operation);
       }),
     /** Holds back every other write until the asynchronous `task` settles. */
-    runExclusive: (task) => queue.add(task),
+    runExclusive: (task) => enqueue(() => runChecked(task)),
   };
 }

@@ -1,3 +1,5 @@
+import { AsyncResource } from "node:async_hooks";
+
 import PQueue from "p-queue";
 
 import { createProgress, readProgress } from "./progress.js";
@@ -33,8 +35,11 @@ export function createImportRunner({ clock, taskRunner, runExclusive }) {
   return {
     /** `input` is `{ actor, file, options }`. A dry run holds back no writes. */
     runImport: (input) =>
-      queue.add(() =>
-        input.options.dryRun ? runTask(input) : runWritingTask(input),
+      queue.add(
+        // Bound, so that the write queue checks this request's session and not the previous one's.
+        AsyncResource.bind(() =>
+          input.options.dryRun ? runTask(input) : runWritingTask(input),
+        ),
       ),
 
     /** Both counts are 0 until the member's import starts to write, and after it ends. */

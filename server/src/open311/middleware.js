@@ -8,6 +8,7 @@ import {
 import { MINUTE_MS } from "@townkeep/domain/timeSpans.js";
 import express from "express";
 
+import { runWithWriteCheck } from "../db/writeQueue.js";
 import { toApiError } from "../middleware/errors.js";
 import { createRateLimit } from "../middleware/rateLimits.js";
 import { parseMultipartBody } from "../middleware/requestBody.js";
@@ -31,17 +32,21 @@ export function collapseSlashes(req, res, next) {
   next();
 }
 
-/** Sets `req.pairing` from the path's `endpointId`. */
+function requireActivePairing(db, endpointId) {
+  const pairing = findPairingByEndpoint(db, endpointId);
+  if (!pairing)
+    throw new ApiError("not_found", { message: "There is no such endpoint." });
+  if (pairing.revokedAt)
+    throw new ApiError("forbidden", { message: "This pairing was revoked." });
+  return pairing;
+}
+
+/** Sets `req.pairing` from the path's `endpointId`. Each write of the request checks it again. */
 export function requirePairing({ db }) {
   return (req, res, next) => {
-    req.pairing = findPairingByEndpoint(db, req.params.endpointId);
-    if (!req.pairing)
-      throw new ApiError("not_found", {
-        message: "There is no such endpoint.",
-      });
-    if (req.pairing.revokedAt)
-      throw new ApiError("forbidden", { message: "This pairing was revoked." });
-    next();
+    const { endpointId } = req.params;
+    req.pairing = requireActivePairing(db, endpointId);
+    runWithWriteCheck(() => requireActivePairing(db, endpointId), next);
   };
 }
 
