@@ -14,8 +14,9 @@ export function useSignOut() {
     const warnings = [
       unsentCount > 0 &&
         `${formatCount(unsentCount, "item has", "items have")} not been sent. Unsent work stays on this device, and is sent when you sign in here again.`,
-      memberState.getValue("timer") && "Your running timer will be discarded.",
-      hasDrafts && "Your unsaved drafts will be discarded.",
+      memberState.getValue("timer") &&
+        "Your timer keeps running until you sign in here again and stop it.",
+      hasDrafts && "Your unsaved drafts stay on this device, for you alone.",
     ].filter(Boolean);
 
     const isConfirmed =

@@ -7,6 +7,8 @@
  * @property {boolean} canChangeServer False in a browser, which uses its own origin.
  * @property {string | null} [unsupportedReason] Shown in place of the app when it cannot run.
  * @property {object} storage AsyncStorage's interface.
+ * @property {object} cacheStorage Room for offline copies of any size: AsyncStorage's `getAllKeys`,
+ *   `getItem`, `multiGet`, `setItem` and `multiRemove`, for keys that are valid file names.
  * @property {() => string} createId A random UUID.
  * @property {(name: string, task: Function) => Promise} withLock Runs tasks of one name serially.
  * @property {object} network `subscribe(serverUrl, onChange)` reports the connectivity hint.
@@ -14,10 +16,12 @@
  *   whose listener receives a function that loads the new release. Each returns a cleanup function.
  * @property {object} location `getPosition()` resolves to `{ lat, lng }`, or null when unavailable.
  * @property {object} photoPicker `takePhoto(limit)`, `choosePhotos(limit)` and `recoverPhotos(limit)`
- *   resolve to temporary URIs of resized JPEGs.
+ *   resolve to `{ uris, unreadableNames, excessNames }`, with the temporary URIs of resized JPEGs.
  * @property {object} photoStore Unsent photos: `save(id, uri)`, `getUri(id)`, `getFilePart(id)`,
  *   `remove(id)` and `listIds()`. The getters resolve to null for a missing photo.
  * @property {(download: object) => Promise<object>} loadImageSource An Image source for `{ uri, headers }`.
+ * @property {(download: object) => Promise<string>} downloadThumbnail A small copy of the image at
+ *   `{ uri, headers }`, as a data URI. Another host's image has no `headers`.
  * @property {object} documents `sharePdf({ html, fileName })`, `shareText({ text, fileName, mimeType })`,
  *   `shareDownload({ uri, headers, fileName, mimeType })`, and `pickFile()`, which resolves to
  *   `{ name, size, filePart }` or null.

@@ -7,12 +7,13 @@ export const REFRESH_INTERVAL_MS = 25_000;
 
 /** Refreshes the profile and everything that must be available offline. Rejects without a connection. */
 export async function refreshOfflineData(runtime) {
-  const { session, offlineCache, memberState, clock } = runtime;
+  const { session, offlineCache, photoCopies, memberState, clock } = runtime;
   await session.refreshProfile();
   const { member } = session.store.getState();
   if (!member) return;
-  await prefetchOfflineQueries(runtime, member).finally(offlineCache.save);
+  await prefetchOfflineQueries(runtime, member).finally(offlineCache.reconcile);
   await memberState.setValue("lastSyncedAt", clock.now());
+  await photoCopies.refresh();
 }
 
 /** Sends and receives now. A failure shows in the sync strip, and the next call tries again. */

@@ -7,6 +7,7 @@ import { createFeedback } from "./feedback";
 import { createMemberState } from "./memberState";
 import { createOfflineCache, createPriorityStorage } from "./offlineCache";
 import { createOutbox } from "./outbox/createOutbox";
+import { createPhotoCopies } from "./photoCopies";
 import { removeUnusedPhotos } from "./removeUnusedPhotos";
 import { createServerClock } from "./serverClock";
 import { createSession, createSessionStore } from "./session";
@@ -63,20 +64,21 @@ export function createRuntime(services) {
     onItemsSent: () => queryClient.invalidateQueries(),
   });
 
+  const photoCopies = createPhotoCopies({ services, api, queryClient });
+
   const memberData = {
     load: (member, serverUrl) =>
       Promise.all([
         offlineCache.load(member.id),
+        photoCopies.setOwner(member.id),
         memberState.load(member.id),
         outbox.setOwner({ ownerId: member.id, serverUrl }),
       ]),
 
-    async clear({ keepDrafts }) {
-      await Promise.all([
-        outbox.setOwner(null),
-        offlineCache.clear(),
-        memberState.unload({ keepStoredValues: keepDrafts }),
-      ]);
+    async clear() {
+      memberState.unload();
+      photoCopies.setOwner(null);
+      await Promise.all([outbox.setOwner(null), offlineCache.clear()]);
       await removeUnusedPhotos(services);
     },
   };
@@ -94,6 +96,7 @@ export function createRuntime(services) {
     clock,
     queryClient,
     offlineCache,
+    photoCopies,
     connectionStore,
     session,
     outbox,

@@ -1,14 +1,10 @@
 import { replaceEqualDeep } from "@tanstack/react-query";
 import { createStore } from "zustand";
 
-import {
-  listKeys,
-  MEMBER_STATE_PREFIX,
-  readEntries,
-  removeKeys,
-} from "./storageKeys";
+import { MEMBER_STATE_PREFIX, readEntries, removeKeys } from "./storageKeys";
+import { decodeMemberValue, encodeMemberValue } from "./storedFormats";
 
-/** Named values that outlive a restart and belong to one member: drafts, the timer, today's crew. */
+/** Named values that outlive a restart and a sign-out, and belong to one member: drafts, the timer, today's crew. */
 export function createMemberState(storage) {
   const store = createStore(() => ({}));
   let keyPrefix = null;
@@ -21,7 +17,10 @@ export function createMemberState(storage) {
     const entries = await readEntries(storage, keyPrefix);
     if (store.getState() !== stateBeforeRead) return;
     const values = Object.fromEntries(
-      entries.map(([key, value]) => [key.slice(prefixLength), value]),
+      entries.map(([key, storedValue]) => {
+        const name = key.slice(prefixLength);
+        return [name, decodeMemberValue(name, storedValue)];
+      }),
     );
     store.setState(replaceEqualDeep(stateBeforeRead, values), true);
   }
@@ -35,12 +34,9 @@ export function createMemberState(storage) {
       return refresh();
     },
 
-    async unload({ keepStoredValues }) {
-      const formerPrefix = keyPrefix;
+    unload() {
       keyPrefix = null;
       store.setState({}, true);
-      if (formerPrefix && !keepStoredValues)
-        await removeKeys(storage, await listKeys(storage, formerPrefix));
     },
 
     getValue: (name) => store.getState()[name] ?? null,
@@ -52,7 +48,7 @@ export function createMemberState(storage) {
       const key = `${keyPrefix}${name}`;
       await (value === null
         ? removeKeys(storage, [key])
-        : storage.setItem(key, JSON.stringify(value)));
+        : storage.setItem(key, JSON.stringify(encodeMemberValue(name, value))));
     },
   };
 }

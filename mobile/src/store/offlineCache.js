@@ -1,97 +1,136 @@
+import { createStore } from "zustand";
+
 import {
   ASSIGNED_ORDERS_KEY,
   getWorkOrderKey,
-  PICK_LIST_KEYS,
+  LIST_QUERY_KEYS,
 } from "./offlineQueries";
-import { CACHE_PREFIX, listKeys, readEntries, removeKeys } from "./storageKeys";
+import {
+  FORMAT_1_CACHE_PREFIX,
+  listKeys,
+  QUERY_COPY_PREFIX,
+  readEntries,
+  removeKeys,
+} from "./storageKeys";
+import { decodeQuery, encodeQuery } from "./storedFormats";
 
-// Browsers hold about 5 million characters and Android 2 MB per value. The rest is for the outbox.
-const MAX_TOTAL_LENGTH = 2_000_000;
-const MAX_VALUE_LENGTH = 600_000;
+/** The name under which a query appears in the cache's `storedNames`. */
+export function getCopyName(queryKey) {
+  return queryKey.join("_");
+}
 
-/** Copies the offline queries between the query cache and storage, most important first. */
-export function createOfflineCache({ storage, queryClient, withLock }) {
-  const storedByKey = new Map();
+/**
+ * Copies the offline queries between the query cache and `cacheStorage`, most important first.
+ * Its `store` holds `storedNames`, and `isFull` when the last save found no room.
+ */
+export function createOfflineCache({
+  storage,
+  cacheStorage,
+  queryClient,
+  withLock,
+}) {
+  const store = createStore(() => ({ storedNames: new Set(), isFull: false }));
+  const storedDataByName = new Map();
   let keyPrefix = null;
 
   // Unobserved queries would otherwise be garbage-collected during a long day without signal.
-  for (const [queryName] of [
-    ASSIGNED_ORDERS_KEY,
-    ...PICK_LIST_KEYS,
-    getWorkOrderKey(),
-  ]) {
+  for (const [queryName] of [...LIST_QUERY_KEYS, getWorkOrderKey()])
     queryClient.setQueryDefaults([queryName], { gcTime: Infinity });
+
+  function publishState(isFull) {
+    store.setState({ storedNames: new Set(storedDataByName.keys()), isFull });
   }
 
-  function listEntriesWithinBudget() {
+  function listQueryKeys() {
     const assignedOrders = queryClient.getQueryData(ASSIGNED_ORDERS_KEY) ?? [];
-    const queryKeys = [
-      ASSIGNED_ORDERS_KEY,
-      ...PICK_LIST_KEYS,
+    return [
+      ...LIST_QUERY_KEYS,
       ...assignedOrders.map(({ id }) => getWorkOrderKey(id)),
     ];
-    const entries = new Map();
-    let totalLength = 0;
-    for (const queryKey of queryKeys) {
-      const data = queryClient.getQueryData(queryKey);
-      if (!data) continue;
-      const key = `${keyPrefix}${queryKey.join(":")}`;
-      const stored = storedByKey.get(key);
-      const entry =
-        stored?.data === data
-          ? stored
-          : { data, json: JSON.stringify({ queryKey, data }) };
-      if (
-        entry.json.length > MAX_VALUE_LENGTH ||
-        totalLength + entry.json.length > MAX_TOTAL_LENGTH
-      )
-        continue;
-      totalLength += entry.json.length;
-      entries.set(key, entry);
-    }
-    return entries;
   }
 
-  async function writeChanges() {
-    if (!keyPrefix) return;
-    const entries = listEntriesWithinBudget();
-    const staleKeys = (await listKeys(storage, CACHE_PREFIX)).filter(
-      (key) => !entries.has(key),
-    );
-    await removeKeys(storage, staleKeys);
-    staleKeys.forEach((key) => storedByKey.delete(key));
-
-    for (const [key, entry] of entries) {
-      if (storedByKey.get(key) === entry) continue;
-      await storage.setItem(key, entry.json);
-      storedByKey.set(key, entry);
+  async function writeChanges(prefix) {
+    for (const queryKey of listQueryKeys()) {
+      const name = getCopyName(queryKey);
+      const data = queryClient.getQueryData(queryKey);
+      if (!data || storedDataByName.get(name) === data) continue;
+      await cacheStorage.setItem(
+        `${prefix}${name}`,
+        JSON.stringify(encodeQuery(queryKey, data)),
+      );
+      storedDataByName.set(name, data);
     }
+  }
+
+  async function reconcileCopies(prefix) {
+    const storedKeys = new Set(await listKeys(cacheStorage, QUERY_COPY_PREFIX));
+    const neededKeys = new Set(
+      listQueryKeys().map((queryKey) => `${prefix}${getCopyName(queryKey)}`),
+    );
+    for (const name of storedDataByName.keys()) {
+      const key = `${prefix}${name}`;
+      if (!storedKeys.has(key) || !neededKeys.has(key))
+        storedDataByName.delete(name);
+    }
+    await removeKeys(
+      cacheStorage,
+      [...storedKeys].filter((key) => !neededKeys.has(key)),
+    );
+    await writeChanges(prefix);
+    await removeKeys(storage, await listKeys(storage, FORMAT_1_CACHE_PREFIX));
+  }
+
+  // What was written before a failure remains usable.
+  function runWrite(write) {
+    return withLock(
+      "offlineCache",
+      async () => keyPrefix && write(keyPrefix),
+    ).then(
+      () => publishState(false),
+      () => publishState(true),
+    );
   }
 
   async function evictAll() {
-    storedByKey.clear();
-    await removeKeys(storage, await listKeys(storage, CACHE_PREFIX));
+    storedDataByName.clear();
+    publishState(false);
+    await removeKeys(storage, await listKeys(storage, FORMAT_1_CACHE_PREFIX));
+    await removeKeys(cacheStorage, await cacheStorage.getAllKeys());
+  }
+
+  function restoreQueries(entries) {
+    return entries
+      .map(([, storedQuery]) => decodeQuery(storedQuery))
+      .filter(Boolean)
+      .map(({ queryKey, data }) => [
+        getCopyName(queryKey),
+        queryClient.setQueryData(queryKey, data, { updatedAt: 1 }),
+      ]);
   }
 
   return {
+    store,
     evictAll,
 
-    /** Resolves to false when storage is full. What was written until then remains usable. */
-    save: () =>
-      withLock("offlineCache", writeChanges).then(
-        () => true,
-        () => false,
-      ),
+    /** Writes the queries that changed. */
+    save: () => runWrite(writeChanges),
+
+    /** Saves, removes the copies that are no longer needed, and rewrites those that were evicted. */
+    reconcile: () => runWrite(reconcileCopies),
 
     async load(memberId) {
-      const prefix = `${CACHE_PREFIX}${memberId}:`;
-      for (const [key, value] of await readEntries(storage, prefix)) {
-        const data = queryClient.setQueryData(value.queryKey, value.data, {
-          updatedAt: 1,
-        });
-        storedByKey.set(key, { data, json: JSON.stringify(value) });
-      }
+      const prefix = `${QUERY_COPY_PREFIX}${memberId}_`;
+      const [format1Entries, entries] = await Promise.all([
+        readEntries(storage, `${FORMAT_1_CACHE_PREFIX}${memberId}:`),
+        readEntries(cacheStorage, prefix),
+      ]);
+      // A null marks a copy as stored, but not yet in cacheStorage.
+      for (const [name] of restoreQueries(format1Entries))
+        storedDataByName.set(name, null);
+      for (const [name, data] of restoreQueries(entries))
+        storedDataByName.set(name, data);
       keyPrefix = prefix;
+      publishState(false);
     },
 
     clear() {

@@ -17,6 +17,8 @@ const SUMMARY_FIELDS = [
   "priority",
   "status",
   "address",
+  "lat",
+  "lng",
   "dueDate",
   "assignees",
   "createdAt",
@@ -52,7 +54,9 @@ export function getAssignedOrdersQuery(api, member) {
       ...unfinished.items.filter(({ id }) => !finishedIds.has(id)),
       ...finished.items,
     ];
-    return workOrders.map((workOrder) => pick(workOrder, SUMMARY_FIELDS));
+    const rows = workOrders.map((workOrder) => pick(workOrder, SUMMARY_FIELDS));
+    if (unfinished.nextCursor) rows.at(-1).endsTruncatedList = true;
+    return rows;
   }
   return { queryKey: ASSIGNED_ORDERS_KEY, queryFn: fetchAssignedOrders };
 }
@@ -85,10 +89,26 @@ const PICK_LIST_FETCHERS = {
     ]),
 };
 
+const FIELD_PICK_LIST_NAMES = ["equipment", "materials"];
+
 const getPickListKey = (name) => ["pickList", name];
 
-export const PICK_LIST_KEYS =
-  Object.keys(PICK_LIST_FETCHERS).map(getPickListKey);
+// The key under which useApiQuery reads it.
+const MAP_SETTINGS_KEY = ["getMapSettings", undefined];
+
+/** What a field worker needs beside the orders' details. */
+export const FIELD_QUERY_KEYS = [
+  ASSIGNED_ORDERS_KEY,
+  MAP_SETTINGS_KEY,
+  ...FIELD_PICK_LIST_NAMES.map(getPickListKey),
+];
+
+/** Every stored query but the orders' details. */
+export const LIST_QUERY_KEYS = [
+  ASSIGNED_ORDERS_KEY,
+  MAP_SETTINGS_KEY,
+  ...Object.keys(PICK_LIST_FETCHERS).map(getPickListKey),
+];
 
 /** `name` is "equipment", "materials" or, for the office, "members". */
 export function getPickListQuery(api, name) {
@@ -98,15 +118,18 @@ export function getPickListQuery(api, name) {
   };
 }
 
-/** Fetches the pick lists, the assigned orders, and the detail of each order that has changed. */
+/** Fetches the pick lists, the map's area, the assigned orders, and the detail of each order that has changed. */
 export async function prefetchOfflineQueries({ api, queryClient }, member) {
-  const pickListNames = [
-    "equipment",
-    "materials",
-    ...(isOfficeMember(member) ? ["members"] : []),
-  ];
+  const pickListNames = isOfficeMember(member)
+    ? Object.keys(PICK_LIST_FETCHERS)
+    : FIELD_PICK_LIST_NAMES;
   const [workOrders] = await Promise.all([
     queryClient.fetchQuery(getAssignedOrdersQuery(api, member)),
+    queryClient.fetchQuery({
+      queryKey: MAP_SETTINGS_KEY,
+      queryFn: () => api.getMapSettings(),
+      staleTime: PICK_LIST_STALE_TIME_MS,
+    }),
     ...pickListNames.map((name) =>
       queryClient.fetchQuery({
         ...getPickListQuery(api, name),

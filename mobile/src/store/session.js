@@ -22,7 +22,7 @@ export function createSessionStore(defaultServerUrl) {
 
 /**
  * The actions on the session `store`. `memberData.load(member, serverUrl)` runs before a member's
- * screens show, and `memberData.clear({ keepDrafts })` after their session ends.
+ * screens show, and `memberData.clear()` after their session ends.
  */
 export function createSession({ store, api, storage, memberData }) {
   async function readStoredSession() {
@@ -57,12 +57,9 @@ export function createSession({ store, api, storage, memberData }) {
     }
   }
 
-  async function endSession({ signOutMessage = null, keepDrafts = false }) {
+  async function endSession({ signOutMessage = null } = {}) {
     store.setState({ ...SIGNED_OUT, signOutMessage });
-    await Promise.all([
-      memberData.clear({ keepDrafts }),
-      writeStoredSession(SIGNED_OUT),
-    ]);
+    await Promise.all([memberData.clear(), writeStoredSession(SIGNED_OUT)]);
   }
 
   return {
@@ -75,7 +72,7 @@ export function createSession({ store, api, storage, memberData }) {
 
     async start(token) {
       const session = { token, ...(await fetchProfile(token)) };
-      if (store.getState().token) await endSession({ keepDrafts: true });
+      if (store.getState().token) await endSession();
       await writeStoredSession(session);
       await activateSession(session);
     },
@@ -97,17 +94,14 @@ export function createSession({ store, api, storage, memberData }) {
     async signOut() {
       // Offline, the token is forgotten here and expires on the server.
       api.signOut().catch(noop);
-      await endSession({});
+      await endSession();
     },
 
     /** Ends the session whose `token` the server refused with `error`. */
     async handleUnauthorized(token, error) {
       const storedSession = await readStoredSession();
       if (token !== store.getState().token) return;
-      await endSession({
-        signOutMessage: error.message,
-        keepDrafts: error.code !== "inactive",
-      });
+      await endSession({ signOutMessage: error.message });
       // Another browser tab has signed in since this one read its token.
       if (storedSession?.token && storedSession.token !== token) {
         await writeStoredSession(storedSession);

@@ -1,10 +1,17 @@
-/** Every key that the app writes to AsyncStorage. Values are JSON. */
+/** Every key that the app writes to AsyncStorage and to the `cacheStorage` service. */
+import attempt from "lodash/attempt";
+import isError from "lodash/isError";
 
 export const SESSION_KEY = "townkeep:session";
 export const CLOCK_OFFSET_KEY = "townkeep:clockOffset";
 export const OUTBOX_PREFIX = "townkeep:outbox:";
-export const CACHE_PREFIX = "townkeep:cache:";
 export const MEMBER_STATE_PREFIX = "townkeep:member:";
+/** Where release 1 kept its offline copies. They are moved to `cacheStorage`. */
+export const FORMAT_1_CACHE_PREFIX = "townkeep:cache:";
+
+// A key in `cacheStorage` is a file name on a phone.
+export const QUERY_COPY_PREFIX = "query_";
+export const PHOTO_COPY_PREFIX = "photo_";
 
 export async function listKeys(storage, prefix) {
   return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
@@ -14,10 +21,11 @@ export async function listKeys(storage, prefix) {
 export async function readEntries(storage, prefix) {
   const keys = await listKeys(storage, prefix);
   const entries = keys.length > 0 ? await storage.multiGet(keys) : [];
-  // Another browser tab can remove a key between the two reads.
+  // Another browser tab can remove a key between the two reads, and a crash can truncate a file.
   return entries
     .filter(([, json]) => json !== null)
-    .map(([key, json]) => [key, JSON.parse(json)]);
+    .map(([key, json]) => [key, attempt(JSON.parse, json)])
+    .filter(([, value]) => !isError(value));
 }
 
 export async function removeKeys(storage, keys) {

@@ -43,13 +43,14 @@ describe("on a shared phone", () => {
     expect(authorIds).toEqual(Array(3).fill(worker.member.id));
   });
 
-  test("signing out clears everything but the outbox", async () => {
+  test("signing out clears everything but the member's own work", async () => {
     const { device } = fixture;
     await device.runtime.session.signOut();
 
-    const otherValues = [...device.storage.values].filter(
-      ([key]) => !/:(outbox:|clockOffset)/.test(key),
-    );
+    const otherValues = [
+      ...device.storage.values,
+      ...device.storage.cacheValues,
+    ].filter(([key]) => !/:(outbox:|member:|clockOffset)/.test(key));
     expect(otherValues.map(([, json]) => JSON.parse(json))).toEqual([
       {
         serverUrl: "https://town.example",
@@ -58,6 +59,43 @@ describe("on a shared phone", () => {
         organization: null,
       },
     ]);
+  });
+
+  test("a colleague sees no draft or timer of another member", async () => {
+    const { device, order, colleague } = fixture;
+    await device.runtime.timer.start(order);
+    await switchMember(colleague);
+
+    expect(Object.keys(device.runtime.memberState.store.getState())).toEqual([
+      "lastSyncedAt",
+    ]);
+  });
+
+  test("a draft and its photo outlast a sign-out", async () => {
+    const { device, worker } = fixture;
+    const photoKeys = [await device.storePhoto()];
+    await device.runtime.memberState.setValue("reportDraft", { photoKeys });
+    await switchMember(worker);
+
+    expect(device.runtime.memberState.getValue("reportDraft")).toEqual({
+      photoKeys,
+    });
+    expect([...device.photos.keys()]).toEqual(photoKeys);
+  });
+
+  test("the timer and drafts outlast a deactivation", async () => {
+    const { device, admin, worker, order, reconnect } = fixture;
+    await device.runtime.timer.start(order);
+    await admin.patch(`/members/${worker.member.id}`, { active: false });
+    await reconnect();
+    await waitUntil(() => !device.getSession().token);
+    await admin.patch(`/members/${worker.member.id}`, { active: true });
+    await device.signIn(worker);
+
+    expect(device.runtime.memberState.store.getState()).toMatchObject({
+      timer: { workOrderId: order.id },
+      reportDraft: { text: "Unsaved" },
+    });
   });
 
   test("items are not sent to another server", async () => {

@@ -47,7 +47,7 @@ describe("photoPicker", () => {
     imagePicker.launchCameraAsync.mockResolvedValue(
       await createPickerResult([image]),
     );
-    const [uri] = await photoPicker.takePhoto(10);
+    const [uri] = (await photoPicker.takePhoto(10)).uris;
     expect(await sharp(readFile(uri)).metadata()).toMatchObject({
       format: "jpeg",
       ...expectedSize,
@@ -59,7 +59,7 @@ describe("photoPicker", () => {
     imagePicker.launchImageLibraryAsync.mockResolvedValue(
       await createPickerResult(),
     );
-    expect(await photoPicker.takePhoto(10)).toHaveLength(1);
+    expect((await photoPicker.takePhoto(10)).uris).toHaveLength(1);
     expect(imagePicker.launchCameraAsync).not.toHaveBeenCalled();
   });
 
@@ -73,13 +73,13 @@ describe("photoPicker", () => {
     imagePicker.launchImageLibraryAsync.mockResolvedValue(
       await createPickerResult(),
     );
-    expect(await photoPicker.takePhoto(10)).toHaveLength(1);
+    expect((await photoPicker.takePhoto(10)).uris).toHaveLength(1);
   });
 
   test.each(["takePhoto", "choosePhotos"])(
     "%s resolves to no photos when it is canceled",
     async (methodName) => {
-      expect(await photoPicker[methodName](10)).toEqual([]);
+      expect((await photoPicker[methodName](10)).uris).toEqual([]);
     },
   );
 
@@ -87,16 +87,21 @@ describe("photoPicker", () => {
     imagePicker.launchImageLibraryAsync.mockResolvedValue(
       await createPickerResult([{}, {}, {}]),
     );
-    expect(await photoPicker.choosePhotos(2)).toHaveLength(2);
+    expect(await photoPicker.choosePhotos(2)).toMatchObject({
+      uris: { length: 2 },
+      excessNames: ["photo 3"],
+    });
   });
 
-  test("rejects a file that is not an image", async () => {
-    const result = await createPickerResult();
-    new File(result.assets[0].uri).write("not an image");
-    imagePicker.launchCameraAsync.mockResolvedValue(result);
-    await expect(photoPicker.takePhoto(10)).rejects.toThrow(
-      "unsupported image format",
-    );
+  test("names a file that is not an image, and keeps the others", async () => {
+    const result = await createPickerResult([{}, {}, {}]);
+    result.assets[1].fileName = "notes.jpg";
+    new File(result.assets[1].uri).write("not an image");
+    imagePicker.launchImageLibraryAsync.mockResolvedValue(result);
+    expect(await photoPicker.choosePhotos(10)).toMatchObject({
+      uris: { length: 2 },
+      unreadableNames: ["notes.jpg"],
+    });
   });
 });
 

@@ -1,24 +1,13 @@
 import sumBy from "lodash/sumBy";
 
-/** AsyncStorage's interface over a Map. Like a browser's, its multiSet is not atomic. */
-export function createMemoryStorage() {
-  const values = new Map();
-  const limits = { maxTotalLength: Infinity, maxValueLength: Infinity };
-  const getTotalLength = () => sumBy([...values.values()], "length");
-
+function createMethods(values, hasRoom) {
   async function setItem(key, value) {
-    const totalLength =
-      getTotalLength() - (values.get(key)?.length ?? 0) + value.length;
-    if (
-      value.length > limits.maxValueLength ||
-      totalLength > limits.maxTotalLength
-    ) {
+    if (!hasRoom(value, values.get(key) ?? ""))
       throw new Error(`Storage quota exceeded by key ${key}`);
-    }
     values.set(key, value);
   }
 
-  const methods = {
+  return {
     setItem,
     getItem: async (key) => values.get(key) ?? null,
     getAllKeys: async () => [...values.keys()],
@@ -28,5 +17,34 @@ export function createMemoryStorage() {
       for (const [key, value] of entries) await setItem(key, value);
     },
   };
-  return { methods, values, limits, getTotalLength };
+}
+
+/**
+ * AsyncStorage (`methods`) and the cacheStorage service (`cacheMethods`) over two Maps that share
+ * `limits.maxTotalLength`, as they share a disk. Like a browser's, multiSet is not atomic.
+ */
+export function createMemoryStorage() {
+  const values = new Map();
+  const cacheValues = new Map();
+  const limits = { maxTotalLength: Infinity, maxValueLength: Infinity };
+  const getTotalLength = () =>
+    sumBy([...values.values(), ...cacheValues.values()], "length");
+
+  function hasRoom(value, formerValue) {
+    const addedLength = value.length - formerValue.length;
+    return getTotalLength() + addedLength <= limits.maxTotalLength;
+  }
+
+  return {
+    methods: createMethods(
+      values,
+      (value, formerValue) =>
+        value.length <= limits.maxValueLength && hasRoom(value, formerValue),
+    ),
+    cacheMethods: createMethods(cacheValues, hasRoom),
+    values,
+    cacheValues,
+    limits,
+    getTotalLength,
+  };
 }

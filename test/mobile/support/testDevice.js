@@ -65,6 +65,7 @@ export function createTestDevice(server) {
       createApi: (options) => guardMethods(process, createApi(options)),
       defaultServerUrl: "https://town.example",
       storage: guardMethods(process, storage.methods),
+      cacheStorage: guardMethods(process, storage.cacheMethods),
       photoStore: guardMethods(process, createMemoryPhotoStore(photos)),
       createId: randomUUID,
       withLock: createKeyedLock(),

@@ -7,11 +7,8 @@ import { palette } from "../../constants/colors";
 import { corners } from "../../constants/corners";
 import { space } from "../../constants/spacing";
 import { useIsWide } from "../../hooks/useIsWide";
-import {
-  useIsOffline,
-  useMemberValue,
-  useSession,
-} from "../../hooks/useSession";
+import { useOfflineReadiness } from "../../hooks/useOfflineReadiness";
+import { useIsOffline, useSession } from "../../hooks/useSession";
 import { useOutboxItems } from "../../hooks/useWorkOrders";
 import NotificationBell from "../layout/NotificationBell";
 import HeroCard from "../ui/HeroCard";
@@ -20,20 +17,29 @@ import Row from "../ui/Row";
 import Typography from "../ui/Typography";
 import Greeting from "./Greeting";
 
+const WARNINGS_BY_READINESS = {
+  storageFull:
+    "This device is full, so some work orders need a signal. Free some space.",
+  tooManyOrders: "Only your 1,000 most urgent work orders work offline.",
+};
+
 function SyncSummary() {
   const isOffline = useIsOffline();
-  const hasSynced = Boolean(useMemberValue("lastSyncedAt"));
+  const readiness = useOfflineReadiness();
+  const isReady = readiness === "ready";
   const unsentCount = useOutboxItems().length;
 
   function getMessage() {
     if (unsentCount > 0)
       return `${formatCount(unsentCount, "item")} saved on this device`;
-    if (hasSynced)
-      return isOffline
-        ? "Working without a signal"
-        : "All work sent. Ready to work offline.";
-    return isOffline
-      ? "Connect once to fetch your work"
+    if (readiness in WARNINGS_BY_READINESS)
+      return WARNINGS_BY_READINESS[readiness];
+    if (isOffline)
+      return readiness === "missingOrders"
+        ? "Connect once to fetch your work"
+        : "Working without a signal";
+    return isReady
+      ? "All work sent. Ready to work offline."
       : "Fetching your work…";
   }
 
@@ -42,7 +48,7 @@ function SyncSummary() {
       <View
         style={[
           styles.dot,
-          (isOffline || !hasSynced || unsentCount > 0) && styles.warningDot,
+          (isOffline || !isReady || unsentCount > 0) && styles.warningDot,
         ]}
       />
       <Typography variant="label" color="onNavy">

@@ -10,7 +10,8 @@ import {
 } from "../../constants/appearance";
 import { useFormat } from "../../hooks/useFormat";
 import { formatPosition } from "../../utils/mapBounds";
-import Photo, { listPhotos } from "../photos/Photo";
+import { listPhotos } from "../../utils/photos";
+import Photo from "../photos/Photo";
 import Card from "../ui/Card";
 import IconCaption from "../ui/IconCaption";
 import IconTile from "../ui/IconTile";

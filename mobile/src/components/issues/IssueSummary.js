@@ -1,7 +1,7 @@
 import { getIssueCategoryLabel } from "@townkeep/domain/issueConversion.js";
 
 import { useOpenRecord } from "../../hooks/useOpenRecord";
-import { listPhotos } from "../photos/Photo";
+import { listPhotos } from "../../utils/photos";
 import PhotoGrid from "../photos/PhotoGrid";
 import Card from "../ui/Card";
 import FactRow from "../ui/FactRow";

@@ -6,18 +6,11 @@ import { usePhotoSource } from "../../hooks/usePhotoSource";
 import { useIsOffline } from "../../hooks/useSession";
 import Icon from "../ui/Icon";
 
-/** A record's uploads and linked photos, in the form that Photo takes. */
-export function listPhotos({ photoKeys = [], photoUrls = [] }) {
-  return [
-    ...photoKeys.map((key) => ({ key })),
-    ...photoUrls.map((url) => ({ url })),
-  ];
-}
-
 /** A square thumbnail of `size`, or the whole picture when `size` is omitted. */
 export default function Photo({ photo, size, label }) {
-  const query = usePhotoSource(photo, size ? "thumb" : undefined);
   const isOffline = useIsOffline();
+  // With no signal, the viewer enlarges the thumbnail, which can have an offline copy.
+  const query = usePhotoSource(photo, size || isOffline ? "thumb" : undefined);
   const [failure, setFailure] = useState(null);
   const source = query.data;
   // A download that failed without a connection is tried again when it returns.

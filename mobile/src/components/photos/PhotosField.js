@@ -1,15 +1,27 @@
-import { useEffect, useEffectEvent } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { MAX_PHOTOS_PER_RECORD } from "@townkeep/domain/limits.js";
 import { useController } from "react-hook-form";
 
 import { useLocalAction } from "../../hooks/useAction";
 import { useServices } from "../../services/RuntimeContext";
+import { listPhotos } from "../../utils/photos";
 import Field from "../form/Field";
+import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Row from "../ui/Row";
 import Stack from "../ui/Stack";
-import { listPhotos } from "./Photo";
 import PhotoGrid from "./PhotoGrid";
+
+function describeSkippedPhotos({ unreadableNames, excessNames }) {
+  return [
+    unreadableNames.length > 0 &&
+      `Could not be read: ${unreadableNames.join(", ")}.`,
+    excessNames.length > 0 &&
+      `Left out, because ${MAX_PHOTOS_PER_RECORD} photos is the limit: ${excessNames.join(", ")}.`,
+  ]
+    .filter(Boolean)
+    .join(" ");
+}
 
 /** Edits the `photoKeys` of a useSchemaForm `form`. A photo is stored durably as soon as it is picked. */
 export default function PhotosField({ form }) {
@@ -18,16 +30,19 @@ export default function PhotosField({ form }) {
     control: form.control,
     name: "photoKeys",
   });
+  const [skippedMessage, setSkippedMessage] = useState("");
   const photoKeys = field.value;
   const freeCount = MAX_PHOTOS_PER_RECORD - photoKeys.length;
 
   async function storePhotos(pickPhotos) {
-    const uris = await pickPhotos(freeCount).catch((cause) => {
-      throw new Error("That photo could not be read. Try another one.", {
-        cause,
-      });
+    const selection = await pickPhotos(freeCount).catch((cause) => {
+      throw new Error(
+        "That could not be opened. Choose only photos, and try again.",
+        { cause },
+      );
     });
-    for (const uri of uris) {
+    setSkippedMessage(describeSkippedPhotos(selection));
+    for (const uri of selection.uris) {
       const key = createId();
       await photoStore.save(key, uri);
       field.onChange([...form.getValues("photoKeys"), key]);
@@ -65,10 +80,6 @@ export default function PhotosField({ form }) {
       error={fieldState.error?.message}
     >
       <Stack gap="sm">
-        <PhotoGrid
-          photos={listPhotos({ photoKeys })}
-          onRemove={removePhoto.run}
-        />
         <Row wrap>
           <Button
             {...buttonProps}
@@ -83,6 +94,13 @@ export default function PhotosField({ form }) {
             onPress={() => addPhotos.run(photoPicker.choosePhotos)}
           />
         </Row>
+        {skippedMessage ? (
+          <Banner tone="amber" message={skippedMessage} />
+        ) : null}
+        <PhotoGrid
+          photos={listPhotos({ photoKeys })}
+          onRemove={removePhoto.run}
+        />
       </Stack>
     </Field>
   );

@@ -6,8 +6,8 @@ import { getDurationMs } from "@townkeep/domain/timeSpans.js";
 
 import { useFormat } from "../../hooks/useFormat";
 import { formatPosition } from "../../utils/mapBounds";
+import { listPhotos } from "../../utils/photos";
 import SyncTag from "../outbox/SyncTag";
-import { listPhotos } from "../photos/Photo";
 import PhotoGrid from "../photos/PhotoGrid";
 import IconButton from "../ui/IconButton";
 import InsetPanel from "../ui/InsetPanel";

@@ -1,7 +1,7 @@
 import { useFormat } from "../../hooks/useFormat";
+import { listPhotos } from "../../utils/photos";
 import { joinFacts } from "../../utils/text";
 import { getIssueText } from "../issues/IssueCard";
-import { listPhotos } from "../photos/Photo";
 import PhotoGrid from "../photos/PhotoGrid";
 import InsetPanel from "../ui/InsetPanel";
 import Panel from "../ui/Panel";

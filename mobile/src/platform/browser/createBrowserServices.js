@@ -1,8 +1,10 @@
+import { createThumbnail } from "../shared/resizeImage";
 import { sharedServices } from "../shared/sharedServices";
 import { appLifecycle } from "./appLifecycle";
 import { fetchBlob, toDataUri } from "./blobs";
 import BrowserDateTimeInput from "./BrowserDateTimeInput";
 import BrowserMapView from "./BrowserMapView";
+import { cacheStorage } from "./cacheStorage";
 import { documents } from "./documents";
 import { photoStore } from "./photoStore";
 
@@ -21,6 +23,12 @@ export function createBrowserServices() {
     loadImageSource: async (download) => ({
       uri: await toDataUri(await fetchBlob(download)),
     }),
+    // The page may load another host's photo only as an image, and read it only if that host allows.
+    downloadThumbnail: async (download) =>
+      download.headers
+        ? toDataUri(await fetchBlob(download))
+        : createThumbnail(download.uri),
+    cacheStorage,
     appLifecycle,
     photoStore,
     documents,

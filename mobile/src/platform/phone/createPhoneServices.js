@@ -4,8 +4,10 @@ import noop from "lodash/noop";
 
 import { onForeground } from "../shared/onForeground";
 import { sharedServices } from "../shared/sharedServices";
+import { cacheStorage } from "./cacheStorage";
 import ConfiguredMapView from "./ConfiguredMapView";
 import { documents } from "./documents";
+import { downloadThumbnail } from "./downloadThumbnail";
 import PhoneDateTimeInput from "./PhoneDateTimeInput";
 import { photoStore } from "./photoStore";
 
@@ -23,6 +25,8 @@ export function createPhoneServices() {
     },
     // The native Image sends the headers itself, but Android's reads them only from an array.
     loadImageSource: async (download) => [download],
+    downloadThumbnail,
+    cacheStorage,
     photoStore,
     documents,
     DateTimeInput: PhoneDateTimeInput,

@@ -1,5 +1,4 @@
 import { MAX_PHOTO_EDGE_PIXELS } from "@townkeep/domain/limits.js";
-import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -7,7 +6,7 @@ import {
   requestCameraPermissionsAsync,
 } from "expo-image-picker";
 
-const JPEG_QUALITY = 0.8;
+import { resizeImage } from "./resizeImage";
 
 // Android's codes for a phone with no camera app, and for a denial of the storage permission that
 // the camera also needs before Android 10.
@@ -16,35 +15,23 @@ const CAMERA_UNAVAILABLE_CODES = [
   "ERR_USER_REJECTED_PERMISSIONS",
 ];
 
-// The picker's own width and height can be zero or ignore EXIF rotation, so the decoded image is measured.
-async function resizePhoto(uri) {
-  const context = ImageManipulator.manipulate(uri);
-  let image = await context.renderAsync();
-  if (Math.max(image.width, image.height) > MAX_PHOTO_EDGE_PIXELS) {
-    context.resize(
-      image.width >= image.height
-        ? { width: MAX_PHOTO_EDGE_PIXELS }
-        : { height: MAX_PHOTO_EDGE_PIXELS },
-    );
-    const fullSizeImage = image;
-    image = await context.renderAsync();
-    fullSizeImage.release();
-  }
-  const result = await image.saveAsync({
-    format: SaveFormat.JPEG,
-    compress: JPEG_QUALITY,
-  });
-  image.release();
-  context.release();
-  return result.uri;
-}
-
 // One at a time, because ten decoded camera images would exhaust a phone's memory.
 async function resizePickedPhotos(result, limit) {
-  const uris = [];
-  for (const asset of (result?.assets ?? []).slice(0, limit))
-    uris.push(await resizePhoto(asset.uri));
-  return uris;
+  const selection = { uris: [], unreadableNames: [], excessNames: [] };
+  for (const [index, asset] of (result?.assets ?? []).entries()) {
+    const name = asset.fileName ?? `photo ${index + 1}`;
+    if (selection.uris.length >= limit) {
+      selection.excessNames.push(name);
+      continue;
+    }
+    try {
+      const { uri } = await resizeImage(asset.uri, MAX_PHOTO_EDGE_PIXELS);
+      selection.uris.push(uri);
+    } catch {
+      selection.unreadableNames.push(name);
+    }
+  }
+  return selection;
 }
 
 async function choosePhotos(limit) {
