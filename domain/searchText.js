@@ -10,3 +10,9 @@ export function containsSearchText(text, searchText) {
     normalizeSearchText(searchText.trim()),
   );
 }
+
+/** The work order number that a search such as "#12" or "12" names, or null. */
+export function parseOrderNumber(searchText) {
+  const match = searchText.match(/^\s*#?\s*(\d{1,10})\s*$/);
+  return match && Number(match[1]);
+}

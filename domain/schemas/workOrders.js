@@ -31,12 +31,12 @@ import {
   longTextSchema,
   timestampSchema,
 } from "./fields.js";
+import { buildOrderFilterSchemas } from "./orderFilters.js";
 import {
   bboxSchema,
   booleanParameterSchema,
   buildListQuerySchema,
   buildMapQuerySchema,
-  createCommaListSchema,
   searchTextSchema,
 } from "./queryParameters.js";
 
@@ -73,19 +73,12 @@ export const createWorkOrderSchema = buildCreateSchema(workOrderFields);
 export const patchWorkOrderSchema = buildPatchSchema(workOrderFields);
 
 const workOrderFilters = {
-  status: allowBlank(createCommaListSchema(statusSchema)),
-  assigneeId: allowBlank(idSchema),
-  assetId: allowBlank(idSchema),
-  category: allowBlank(workOrderFields.category),
+  ...buildOrderFilterSchemas(),
   from: allowBlank(dateSchema),
   to: allowBlank(dateSchema),
   overdue: booleanParameterSchema,
-  unassigned: booleanParameterSchema,
   dueFrom: allowBlank(dateSchema),
   dueTo: allowBlank(dateSchema),
-  undated: booleanParameterSchema,
-  scheduleId: allowBlank(idSchema),
-  uninvoiced: booleanParameterSchema,
   bbox: allowBlank(bboxSchema),
   q: searchTextSchema,
 };

@@ -11,8 +11,9 @@ function isWithinBox({ lat, lng }, bbox) {
 }
 
 // Only for texts in ASCII; accents and other scripts have tests of their own.
-function hasWordPrefixes({ number, title, description, address }, text) {
-  const words = [number, title, description, address]
+function hasWordPrefixes(order, text) {
+  const { number, title, description, address, assetName, assetTag } = order;
+  const words = [number, title, description, address, assetName, assetTag]
     .join(" ")
     .toLowerCase()
     .split(/\W+/);
@@ -48,8 +49,11 @@ export function selectExpectedOrders(orders, { sort, ...filters }, calendar) {
       PREDICATES[name](order, value, calendar),
     ),
   );
-  if (sort !== "priority") return orderBy(matches, "number", "desc");
+  const isOtherNumber = (order) => String(order.number) !== filters.q;
+  if (sort !== "priority")
+    return orderBy(matches, [isOtherNumber, "number"], ["asc", "desc"]);
   return orderBy(matches, [
+    isOtherNumber,
     (order) => !isUnfinished(order),
     (order) => PRIORITY_RANKS[order.priority],
     (order) => order.dueDate ?? "9999-12-31",

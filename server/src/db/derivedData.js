@@ -1,6 +1,6 @@
 import { rebuildAssetSearch } from "../queries/assets.js";
 import { rebuildIssueSearch } from "../queries/issues.js";
-import { rebuildWorkOrderSearch } from "../queries/workOrders.js";
+import { rebuildWorkOrderSearch } from "../queries/workOrderSearch.js";
 
 /**
  * Data that application code derives from the records. A migration asks for one with

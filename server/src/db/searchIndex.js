@@ -29,8 +29,18 @@ function getNamespace(seq) {
     .padStart(NAMESPACE_LENGTH, "0");
 }
 
-function toTagTerm(tag) {
-  return `${TAG_PREFIX}${tag.replaceAll("-", "")}`;
+// The tokenizer ignores case and splits at punctuation, so each such character becomes its code.
+function escapeTag(text) {
+  return text.replace(
+    /[^a-z0-9]/g,
+    (character) => `_${character.charCodeAt(0)}_`,
+  );
+}
+
+function toTagTerms([fieldName, values]) {
+  return values.map(
+    (value) => `${TAG_PREFIX}${escapeTag(`${fieldName}=${value}`)}`,
+  );
 }
 
 export function getSeqRange(db, orgId) {
@@ -51,12 +61,12 @@ export function allocateSeq(db, tableName, orgId) {
   return { seq, ordinal: seq - minSeq + 1 };
 }
 
-/** `tags` are ids and enum values, which let the index intersect filters as well as words. */
+/** `tags` are `[fieldName, values]` pairs, which let the index intersect filters as well as words. */
 export function indexRecord(db, tableName, seq, { texts, tags = [] }) {
   const namespace = getNamespace(seq);
   const terms = [
     ...extractWords(texts.join(" ")),
-    ...tags.filter(Boolean).map(toTagTerm),
+    ...tags.flatMap(toTagTerms),
   ].map((term) => `${namespace}${term}`);
   const sql = `INSERT OR REPLACE INTO ${tableName}_search (rowid, terms) VALUES (?, ?)`;
   getStatement(db, sql).run(BigInt(seq), terms.join(" "));
@@ -89,9 +99,9 @@ export function rebuildSearchIndex(
 
 /**
  * Returns `{ match, minSeq, maxSeq }`. `match` is an FTS5 query for records that have every word of
- * `text` as a prefix and one tag of each group. It is empty when there is nothing to match.
+ * `text` as a prefix and one value of each of `tags`. It is empty when there is nothing to match.
  */
-export function buildMatchParams(db, orgId, text, tagGroups = []) {
+export function buildMatchParams(db, orgId, text, tags = []) {
   const seqRange = getSeqRange(db, orgId);
   const namespace = getNamespace(seqRange.minSeq);
   const quoteTerm = (term) => `"${namespace}${term}"`;
@@ -101,9 +111,9 @@ export function buildMatchParams(db, orgId, text, tagGroups = []) {
   );
   // Text made only of punctuation matches nothing, rather than everything.
   if (text && wordTerms.length === 0) wordTerms.push(quoteTerm(""));
-  const tagTerms = tagGroups
-    .filter(Boolean)
-    .map((tags) => `(${tags.map(toTagTerm).map(quoteTerm).join(" OR ")})`);
+  const tagTerms = tags.map(
+    (tag) => `(${toTagTerms(tag).map(quoteTerm).join(" OR ")})`,
+  );
   return { ...seqRange, match: [...wordTerms, ...tagTerms].join(" AND ") };
 }
 

@@ -3,30 +3,29 @@
  * `columns` maps each heading to a function from `(record, timeZone)` to the cell.
  */
 import {
-  CATEGORY_LABELS,
   INVOICE_STATUS_LABELS,
   ISSUE_STATE_LABELS,
   PRIORITY_LABELS,
-  WORK_ORDER_STATUS_LABELS,
 } from "@townkeep/domain/enums.js";
 import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
+import { listOrderFields } from "@townkeep/domain/orderFields.js";
 import { assetListQuerySchema } from "@townkeep/domain/schemas/assets.js";
 import { equipmentListQuerySchema } from "@townkeep/domain/schemas/equipment.js";
 import { invoiceListQuerySchema } from "@townkeep/domain/schemas/invoices.js";
 import { issueListQuerySchema } from "@townkeep/domain/schemas/issues.js";
 import { memberListQuerySchema } from "@townkeep/domain/schemas/members.js";
 import { workOrderListQuerySchema } from "@townkeep/domain/schemas/workOrders.js";
-import memoize from "lodash/memoize.js";
 import moment from "moment-timezone";
 
 import { getToday } from "../operations/shared/getToday.js";
 import { scopeWorkOrderQuery } from "../operations/workOrderAccess.js";
 import { presentWorkOrders } from "../presenters/workOrders.js";
-import { findAsset, listAssets } from "../queries/assets.js";
+import { listAssets } from "../queries/assets.js";
 import { listEquipment } from "../queries/equipment.js";
 import { listInvoices } from "../queries/invoices.js";
 import { listIssues } from "../queries/issues.js";
 import { listMembers } from "../queries/members.js";
+import { isStoredField } from "../queries/orderFieldSql.js";
 import { listWorkOrders } from "../queries/workOrders.js";
 
 // Spreadsheets recognize this form as a date in every locale, and none accepts a UTC offset.
@@ -64,17 +63,27 @@ function listWorkOrderPage(context, viewer, query) {
     viewer.orgId,
     scopeWorkOrderQuery(context, viewer, query),
   );
-  const getAsset = memoize(
-    (assetId) => assetId && findAsset(db, viewer.orgId, assetId),
-  );
-  return {
-    items: presentWorkOrders(db, viewer, items).map((order) => ({
-      ...order,
-      asset: getAsset(order.assetId),
-    })),
-    nextCursor,
-  };
+  return { items: presentWorkOrders(db, viewer, items), nextCursor };
 }
+
+function formatOrderField(order, { name, kind, labels, nameField }) {
+  if (kind === "choice") return labels[order[name]];
+  if (kind === "flag") return order[name] ? "Yes" : "No";
+  return order[nameField];
+}
+
+function isExportedOrderField({ kind, nameField }, name) {
+  return kind === "record" ? Boolean(nameField) : isStoredField(name);
+}
+
+// The other fields come last, so that a new one moves no column that a spreadsheet refers to.
+const { Status, Category, Asset, ...otherOrderFieldColumns } =
+  Object.fromEntries(
+    listOrderFields(isExportedOrderField).map((field) => [
+      field.label,
+      (order) => formatOrderField(order, field),
+    ]),
+  );
 
 export const EXPORTED_LISTS = {
   assets: {
@@ -113,15 +122,15 @@ export const EXPORTED_LISTS = {
     columns: {
       Number: ({ number }) => number,
       Title: ({ title }) => title,
-      Status: ({ status }) => WORK_ORDER_STATUS_LABELS[status],
+      Status,
       Priority: ({ priority }) => PRIORITY_LABELS[priority],
-      Category: ({ category }) => CATEGORY_LABELS[category],
+      Category,
       Assignees: ({ assignees }) =>
         assignees.map(({ name }) => name).join("; "),
       "Due date": ({ dueDate }) => dueDate,
       Cost: ({ costTotal }) => costTotal,
-      Asset: ({ asset }) => asset?.name,
-      "Asset tag": ({ asset }) => asset?.tag,
+      Asset,
+      "Asset tag": ({ assetTag }) => assetTag,
       Address: ({ address }) => address,
       Latitude: ({ lat }) => lat,
       Longitude: ({ lng }) => lng,
@@ -130,6 +139,7 @@ export const EXPORTED_LISTS = {
       Finished: ({ finishedAt }, timeZone) =>
         formatLocalTime(finishedAt, timeZone),
       Description: ({ description }) => description,
+      ...otherOrderFieldColumns,
     },
   },
   invoices: {

@@ -18,6 +18,7 @@ import {
   insertRow,
   updateRow,
 } from "../db/statements.js";
+import { reindexReferringOrders } from "./workOrderSearch.js";
 
 const ASSET_COLUMNS = `
   seq, id, org_id AS orgId, name, type, tag, lat, lng, address, notes, archived,
@@ -121,4 +122,6 @@ export function insertAsset(db, orgId, asset) {
 export function updateAsset(db, orgId, id, changes) {
   updateRow(db, "assets", { orgId, id }, changes);
   indexAsset(db, findAsset(db, orgId, id));
+  if ("name" in changes || "tag" in changes)
+    reindexReferringOrders(db, orgId, "assetId", id);
 }

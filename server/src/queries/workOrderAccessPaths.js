@@ -7,6 +7,17 @@ import {
   buildMatchSubquery,
   hasFewMatches,
 } from "../db/searchIndex.js";
+import { listFilteredFields } from "./orderFieldSql.js";
+
+// The fields that the secondary indexes can test without reading the rows.
+const COVERED_FIELDS = new Set([
+  "status",
+  "category",
+  "assigneeId",
+  "unassigned",
+  "undated",
+  "uninvoiced",
+]);
 
 const ORDER_COLUMNS = { seqColumn: "r.seq", priorityColumn: "r.priority_key" };
 
@@ -14,6 +25,12 @@ const TABLE_PATH = {
   ...ORDER_COLUMNS,
   from: "work_orders r NOT INDEXED",
   condition: "r.seq BETWEEN @minSeq AND @maxSeq",
+};
+
+const NUMBER_PATH = {
+  ...ORDER_COLUMNS,
+  from: "work_orders r",
+  condition: "r.number = @number",
 };
 
 const SEARCH_PATH = {
@@ -59,10 +76,13 @@ function chooseSecondaryPath(query) {
  * aliased as `r`. The `condition` applies the search text; the caller applies every other filter.
  */
 export function chooseAccessPath(db, query, params) {
+  if (query.number) return NUMBER_PATH;
   const path = chooseSecondaryPath(query);
   if (!path) return params.match ? SEARCH_PATH : TABLE_PATH;
 
-  const needsSearchIndex = query.q || query.assetId || query.scheduleId;
+  const needsSearchIndex =
+    query.q ||
+    listFilteredFields(query).some(({ name }) => !COVERED_FIELDS.has(name));
   if (needsSearchIndex && hasFewMatches(db, "work_orders", params))
     return SEARCH_PATH;
 

@@ -5,35 +5,24 @@ import {
   getNextDayStart,
 } from "@townkeep/domain/calendar.js";
 import { UNFINISHED_STATUSES } from "@townkeep/domain/lifecycle.js";
-import uniq from "lodash/uniq.js";
+import castArray from "lodash/castArray.js";
 
 import { decodeCursor } from "../db/pagination.js";
 import { buildMatchParams } from "../db/searchIndex.js";
 import { buildBoundsCondition } from "../db/spatial.js";
 import { getStatement } from "../db/statements.js";
+import { buildOrderFieldFilter, listFilteredFields } from "./orderFieldSql.js";
 import { findOrganization } from "./organizations.js";
 import { chooseAccessPath } from "./workOrderAccessPaths.js";
 
 // The first character of priority_key for a completed or cancelled order.
 const FINISHED_KEY_PREFIX = "1";
 
-/** The filter values under which the search index lists an order. */
-export function getSearchTags(workOrder) {
-  return [
-    workOrder.status,
-    workOrder.category,
-    workOrder.assetId,
-    workOrder.scheduleId,
-    ...workOrder.assigneeIds,
-    workOrder.assigneeIds.length === 0 && "unassigned",
-    !workOrder.dueDate && "undated",
-    !workOrder.invoiceId && "uninvoiced",
-  ];
-}
-
-// These three filters describe work that still needs attention.
 function impliesUnfinished(query) {
-  return query.overdue || query.unassigned || query.undated;
+  return (
+    query.overdue ||
+    listFilteredFields(query).some((field) => field.impliesUnfinished)
+  );
 }
 
 function describeStatuses(query) {
@@ -45,35 +34,24 @@ function describeStatuses(query) {
   };
 }
 
-function getTagGroups(query) {
-  const singleTags = [
-    query.category,
-    query.assetId,
-    query.scheduleId,
-    query.assigneeId,
-    query.coAssigneeId,
-    query.unassigned && "unassigned",
-    query.undated && "undated",
-    query.uninvoiced && "uninvoiced",
-  ];
-  const statuses =
+function getTags(query) {
+  const status =
     query.status ?? (impliesUnfinished(query) && UNFINISHED_STATUSES);
-  return [statuses, ...uniq(singleTags.filter(Boolean)).map((tag) => [tag])];
+  const filters = { ...query, status };
+  const tags = listFilteredFields(filters).map(({ name }) => [
+    name,
+    castArray(filters[name]),
+  ]);
+  if (query.coAssigneeId) tags.push(["assigneeId", [query.coAssigneeId]]);
+  return tags;
 }
 
 function getConditions(query) {
   return [
     "r.org_id = @orgId",
     query.isUnfinishedOnly && "r.finished_at IS NULL",
-    query.status && "r.status IN (SELECT value FROM json_each(@statusesJson))",
-    query.category && "r.category = @category",
-    query.assetId && "r.asset_id = @assetId",
-    query.scheduleId && "r.schedule_id = @scheduleId",
-    query.assigneeId && "instr(r.assignee_ids_json, @assigneeId)",
     query.coAssigneeId && "instr(r.assignee_ids_json, @coAssigneeId)",
-    query.unassigned && "r.assignee_ids_json = '[]'",
-    query.undated && "r.due_date IS NULL",
-    query.uninvoiced && "r.invoice_id IS NULL",
+    query.excludedNumber && "r.number <> @excludedNumber",
     query.overdue && "r.due_date < @today",
     query.dueFrom && "r.due_date >= @dueFrom",
     query.dueTo && "r.due_date <= @dueTo",
@@ -103,10 +81,9 @@ function getParams(db, orgId, query) {
   const params = {
     ...query,
     ...query.bbox,
-    ...buildMatchParams(db, orgId, query.q, getTagGroups(query)),
+    ...buildMatchParams(db, orgId, query.q, getTags(query)),
     ...getDateParams(db, orgId, query),
     orgId,
-    statusesJson: JSON.stringify(query.status),
   };
   // SQLite seeks to only one upper bound, so this one has to be as tight as the cursor's.
   if (query.cursor && query.sort !== "priority") {
@@ -129,6 +106,7 @@ export function buildWorkOrderFilter(db, orgId, filters) {
   const query = { ...filters, ...describeStatuses(filters) };
   const params = getParams(db, orgId, query);
   const path = chooseAccessPath(db, query, params);
+  const fieldFilter = buildOrderFieldFilter(query);
   const isByPriority = query.sort === "priority";
   return {
     from: path.from,
@@ -136,8 +114,9 @@ export function buildWorkOrderFilter(db, orgId, filters) {
       path.condition,
       ...(path.isInPriorityOrder ? getPriorityBounds(query, path) : []),
       ...getConditions(query),
+      ...fieldFilter.conditions,
     ],
-    params,
+    params: { ...params, ...fieldFilter.params },
     sortKeys: isByPriority
       ? { priorityKey: path.priorityColumn, seq: path.seqColumn }
       : { seq: path.seqColumn },

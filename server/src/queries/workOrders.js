@@ -1,9 +1,6 @@
-import { selectPage } from "../db/pagination.js";
-import {
-  allocateSeq,
-  indexRecord,
-  rebuildSearchIndex,
-} from "../db/searchIndex.js";
+import { listOrderFields } from "@townkeep/domain/orderFields.js";
+
+import { allocateSeq } from "../db/searchIndex.js";
 import { selectClusters, selectNearby } from "../db/spatial.js";
 import {
   createRowMapper,
@@ -12,38 +9,37 @@ import {
   selectRows,
   updateRow,
 } from "../db/statements.js";
-import { buildWorkOrderFilter, getSearchTags } from "./workOrderFilter.js";
+import {
+  buildOrderFieldColumns,
+  isStoredField,
+  RECORD_NAME_COLUMNS,
+} from "./orderFieldSql.js";
+import { buildWorkOrderFilter } from "./workOrderFilter.js";
+import { selectWorkOrderKeys } from "./workOrderKeys.js";
+import { indexWorkOrder } from "./workOrderSearch.js";
+
+const STORED_FIELDS = listOrderFields((field, name) => isStoredField(name));
 
 const WORK_ORDER_COLUMNS = `
-  r.seq, r.id, r.org_id AS orgId, r.number, r.title, r.description, r.category, r.priority, r.status,
-  r.lat, r.lng, r.address, r.asset_id AS assetId, r.assignee_ids_json AS assigneeIds,
-  r.due_date AS dueDate, r.source_issue_id AS sourceIssueId, r.schedule_id AS scheduleId,
+  r.seq, r.id, r.org_id AS orgId, r.number, r.title, r.description, r.priority,
+  r.lat, r.lng, r.address, r.assignee_ids_json AS assigneeIds,
+  r.due_date AS dueDate, r.source_issue_id AS sourceIssueId,
   r.invoice_id AS invoiceId, r.cost_total_cents / 100.0 AS costTotal, r.finished_at AS finishedAt,
-  r.created_by AS createdBy, r.created_at AS createdAt, r.updated_at AS updatedAt`;
+  r.created_by AS createdBy, r.created_at AS createdAt, r.updated_at AS updatedAt,
+  ${buildOrderFieldColumns(STORED_FIELDS)}, ${RECORD_NAME_COLUMNS},
+  (SELECT tag FROM assets WHERE id = r.asset_id) AS assetTag`;
 
-const mapWorkOrder = createRowMapper({ jsonFields: ["assigneeIds"] });
-
-export function indexWorkOrder(db, workOrder) {
-  const { seq, number, title, description, address } = workOrder;
-  indexRecord(db, "work_orders", seq, {
-    texts: [number, title, description, address],
-    tags: getSearchTags(workOrder),
-  });
-}
+const mapWorkOrder = createRowMapper({
+  jsonFields: ["assigneeIds"],
+  booleanFields: STORED_FIELDS.filter(({ kind }) => kind === "flag").map(
+    ({ name }) => name,
+  ),
+});
 
 function reindexWorkOrder(db, orgId, id) {
   const workOrder = findWorkOrder(db, orgId, id);
   indexWorkOrder(db, workOrder);
   return workOrder;
-}
-
-export function rebuildWorkOrderSearch(db, onProgress) {
-  const indexRow = (row) => indexWorkOrder(db, mapWorkOrder(row));
-  rebuildSearchIndex(
-    db,
-    { tableName: "work_orders", columns: WORK_ORDER_COLUMNS, indexRow },
-    onProgress,
-  );
 }
 
 export function findWorkOrder(db, orgId, id) {
@@ -53,18 +49,8 @@ export function findWorkOrder(db, orgId, id) {
 
 /** `query.now` dates the `overdue` filter. */
 export function listWorkOrders(db, orgId, query) {
-  const filter = buildWorkOrderFilter(db, orgId, query);
   // The keys come first, so that a filter that needs sorting sorts index entries, not whole rows.
-  const keyColumns = Object.entries(filter.sortKeys).map(
-    ([field, expression]) => `${expression} AS ${field}`,
-  );
-  const select = `SELECT ${keyColumns.join(", ")} FROM ${filter.from}`;
-  const { items: keys, nextCursor } = selectPage(
-    db,
-    { ...filter, select },
-    query,
-  );
-
+  const { items: keys, nextCursor } = selectWorkOrderKeys(db, orgId, query);
   const sql = `SELECT ${WORK_ORDER_COLUMNS} FROM json_each(?) keys CROSS JOIN work_orders r ON r.seq = keys.value ORDER BY keys.rowid`;
   const rows = selectRows(db, sql, JSON.stringify(keys.map(({ seq }) => seq)));
   return { items: rows.map(mapWorkOrder), nextCursor };

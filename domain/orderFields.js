@@ -1,0 +1,70 @@
+import pickBy from "lodash/pickBy.js";
+
+import { CATEGORY_LABELS, WORK_ORDER_STATUS_LABELS } from "./enums.js";
+
+/**
+ * The fields by which work orders are filtered, under their query parameter. The list, map, search
+ * index, reports and CSV export read this table, and so do the app's filter sheet and chips.
+ *
+ * - `kind` is "choice" (one of `labels`), "record" (the id of a record that the API lists under
+ *   `/<resource>`, from the table of that name) or "flag" (`true` filters, `false` does not).
+ * - `acceptsList`: the filter takes several values, separated by commas.
+ * - `isMultiValued`: an order has a JSON array of values.
+ * - `nameField`: an order answers the record's name under it, which is searched and exported too.
+ * - `impliesUnfinished`: the filter leaves out completed and cancelled orders.
+ * - `grouping` is the `groupBy` of the report by this field. `filtersReports`: reports take the filter.
+ * - `isOfficeOnly` hides the filter's control from field workers, and `isLinkOnly` from everyone.
+ */
+export const ORDER_FIELDS = {
+  status: {
+    kind: "choice",
+    label: "Status",
+    labels: WORK_ORDER_STATUS_LABELS,
+    acceptsList: true,
+    grouping: "status",
+  },
+  category: {
+    kind: "choice",
+    label: "Category",
+    labels: CATEGORY_LABELS,
+    grouping: "category",
+    filtersReports: true,
+  },
+  assigneeId: {
+    kind: "record",
+    label: "Assignee",
+    resource: "members",
+    isMultiValued: true,
+    isOfficeOnly: true,
+  },
+  assetId: {
+    kind: "record",
+    label: "Asset",
+    resource: "assets",
+    nameField: "assetName",
+    grouping: "asset",
+    isOfficeOnly: true,
+  },
+  scheduleId: {
+    kind: "record",
+    label: "Schedule",
+    resource: "schedules",
+    isLinkOnly: true,
+  },
+  unassigned: {
+    kind: "flag",
+    label: "Unassigned",
+    impliesUnfinished: true,
+    isOfficeOnly: true,
+  },
+  undated: { kind: "flag", label: "No due date", impliesUnfinished: true },
+  unpinned: { kind: "flag", label: "No pin", isLinkOnly: true },
+  uninvoiced: { kind: "flag", label: "Not invoiced", isLinkOnly: true },
+};
+
+/** The fields that meet `predicate`, each with its `name`. */
+export function listOrderFields(predicate) {
+  return Object.entries(pickBy(ORDER_FIELDS, predicate)).map(
+    ([name, field]) => ({ name, ...field }),
+  );
+}
