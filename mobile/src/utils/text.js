@@ -19,3 +19,12 @@ export function getWorkOrderName({ number, title }) {
 export function getAssigneeNames({ assignees }) {
   return assignees.map(({ name }) => name).join(", ") || "Unassigned";
 }
+
+/** Where an order is: its asset, with a tag that the name lacks, and its address. May be empty. */
+export function getWorkOrderPlace({ assetName, assetTag, address }) {
+  const needsTag = assetTag && !assetName.includes(assetTag);
+  return joinFacts(
+    needsTag ? `${assetName} (${assetTag})` : assetName,
+    address !== assetName && address,
+  );
+}
