@@ -4,6 +4,7 @@ import { z } from "zod/v3";
 import { MAX_ASSIGNEES, MAX_MATERIALS_PER_ENTRY } from "../limits.js";
 import { canSplitSpan } from "../timeSpans.js";
 import {
+  allowBlank,
   booleanSchema,
   buildCreateSchema,
   buildPatchSchema,
@@ -72,6 +73,16 @@ export const crewLogSchema = buildCreateSchema({
 }).superRefine((log, context) => {
   if (!(log.splitShift && canSplitSpan(log))) validateSpan(log, context);
 });
+
+export const logEntryOverlapQuerySchema = z
+  .object({
+    workOrderId: idSchema,
+    memberId: idSchema,
+    start: timestampSchema,
+    end: timestampSchema,
+    excludeId: allowBlank(idSchema),
+  })
+  .superRefine(validateSpan);
 
 export const materialListQuerySchema = buildListQuerySchema({
   q: searchTextSchema,

@@ -19,6 +19,7 @@ export function createWorkApi(http) {
     createLogEntry: (entry) => http.post("/log-entries", entry),
     patchLogEntry: (id, patch) => http.patch(`/log-entries/${id}`, patch),
     deleteLogEntry: (id, query) => http.delete(`/log-entries/${id}`, query),
+    listLogEntryOverlaps: (query) => http.get("/log-entries/overlaps", query),
     listMaterials: (query) => http.get("/materials", query),
 
     listEquipmentUses: (query) => http.get("/equipment-uses", query),

@@ -42,6 +42,7 @@ export const OMITTED_TABLES = {
     "order_activity",
     "daily_activity",
     "materials",
+    "material_uses",
     "media_links",
   ],
 };

@@ -8,9 +8,9 @@ import {
   deleteEquipmentUseRow,
   findEquipmentUse,
   insertEquipmentUse,
-  listOverlappingSpans,
   updateEquipmentUse,
 } from "../queries/equipmentUses.js";
+import { listOverlappingSpans } from "../queries/overlaps.js";
 import { getRateAt } from "../queries/rateHistory.js";
 import { clampSavedAt } from "../utils/timestamps.js";
 import { createOnce } from "./shared/createOnce.js";
@@ -46,7 +46,10 @@ function findUseWithOverlaps(db, orgId, id) {
   return (
     use && {
       ...use,
-      overlaps: listOverlappingSpans(db, orgId, { ...use, excludeId: id }),
+      overlaps: listOverlappingSpans(db, orgId, recordType, {
+        ...use,
+        excludeId: id,
+      }),
     }
   );
 }

@@ -19,7 +19,10 @@ import {
   insertLogEntry,
   updateLogEntry,
 } from "../queries/logEntries.js";
-import { recordMaterialPrices } from "../queries/materials.js";
+import {
+  addEntryMaterials,
+  removeEntryMaterials,
+} from "../queries/materials.js";
 import { findMember } from "../queries/members.js";
 import { findOrganization } from "../queries/organizations.js";
 import { getRateAt } from "../queries/rateHistory.js";
@@ -110,8 +113,10 @@ function correctLogEntry(context, actor, before, patch) {
   }
   if (changes.photoKeys)
     linkOwnUploads(context, actor, before, changes.photoKeys);
-  if (changes.materials)
-    recordMaterialPrices(db, actor.orgId, changes.materials, before.savedAt);
+  if (changes.materials) {
+    removeEntryMaterials(db, actor.orgId, before.id);
+    addEntryMaterials(db, actor.orgId, after);
+  }
 
   updateLogEntry(db, actor.orgId, before.id, {
     ...changes,
@@ -187,7 +192,7 @@ export function createLogEntry(context, actor, input) {
 
     linkOwnUploads(context, actor, { id, photoKeys: [] }, entry.photoKeys);
     insertLogEntry(db, orgId, { ...entry, ...calculateCosts(entry) });
-    recordMaterialPrices(db, orgId, entry.materials, entry.savedAt);
+    addEntryMaterials(db, orgId, entry);
     refreshCostTotal(context, orgId, entry.workOrderId);
     startIfOpen(context, actor, entry.workOrderId, entry.savedAt);
   }
@@ -229,6 +234,7 @@ export function deleteLogEntry(context, actor, id, deletedAt) {
     findRow: findLogEntry,
     deleteRow: deleteLogEntryRow,
   });
-  if (entry)
-    assertCompletedOrderHasEntry(context, actor.orgId, entry.workOrderId);
+  if (!entry) return;
+  removeEntryMaterials(context.db, actor.orgId, id);
+  assertCompletedOrderHasEntry(context, actor.orgId, entry.workOrderId);
 }

@@ -13,6 +13,7 @@ import {
   listAllLogEntries,
 } from "../queries/logEntries.js";
 import { getMemberNames } from "../queries/members.js";
+import { listOrderOverlaps } from "../queries/overlaps.js";
 import { listAllStatusChanges } from "../queries/statusChanges.js";
 import { presentIssue } from "./issues.js";
 
@@ -69,6 +70,9 @@ export function presentWorkOrderDetail(db, viewer, workOrder) {
     issues: listAllLinkedIssues(db, orgId, id).map((issue) =>
       presentIssue(viewer, issue),
     ),
+    overlaps: isOfficeMember(viewer)
+      ? listOrderOverlaps(db, orgId, id)
+      : undefined,
     audit: isOfficeMember(viewer)
       ? listWorkOrderAuditEntries(db, orgId, id)
       : undefined,

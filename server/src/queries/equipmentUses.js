@@ -1,10 +1,5 @@
-import { MAX_SPAN_HOURS } from "@townkeep/domain/limits.js";
-import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
-
 import { selectPage } from "../db/pagination.js";
 import { getStatement, insertRow, updateRow } from "../db/statements.js";
-
-const MAX_REPORTED_OVERLAPS = 20;
 
 const SELECT_EQUIPMENT_USE = `
   SELECT u.id, u.work_order_id AS workOrderId, w.number AS workOrderNumber, w.title AS workOrderTitle,
@@ -56,23 +51,6 @@ export function listEquipmentUses(
     },
     page,
   );
-}
-
-/** The spans of the item's other uses that overlap the given one. */
-export function listOverlappingSpans(
-  db,
-  orgId,
-  { equipmentId, start, end, excludeId = null },
-) {
-  // No use lasts longer than MAX_SPAN_HOURS, which gives the index scan a lower bound.
-  const earliestStart = addMilliseconds(start, -MAX_SPAN_HOURS * HOUR_MS);
-  return getStatement(
-    db,
-    `SELECT start_at AS start, end_at AS "end" FROM equipment_uses
-     WHERE org_id = @orgId AND equipment_id = @equipmentId AND id IS NOT @excludeId
-       AND start_at > @earliestStart AND start_at < @end AND end_at > @start
-     ORDER BY start_at LIMIT ${MAX_REPORTED_OVERLAPS}`,
-  ).all({ orgId, equipmentId, excludeId, earliestStart, start, end });
 }
 
 /** The item's uses that were logged without a rate and are not invoiced. */

@@ -15,10 +15,8 @@ import {
   patchEquipmentUse,
 } from "../operations/equipmentUses.js";
 import { requireWorkOrder } from "../operations/workOrderAccess.js";
-import {
-  listEquipmentUses,
-  listOverlappingSpans,
-} from "../queries/equipmentUses.js";
+import { listEquipmentUses } from "../queries/equipmentUses.js";
+import { listOverlappingSpans } from "../queries/overlaps.js";
 import { sendCreateResult } from "../utils/responses.js";
 
 export function createEquipmentUsesRouter(context) {
@@ -40,6 +38,7 @@ export function createEquipmentUsesRouter(context) {
       items: listOverlappingSpans(
         db,
         req.member.orgId,
+        "equipmentUse",
         parseInput(overlapQuerySchema, req.query),
       ),
     });

@@ -1,5 +1,8 @@
+import { ApiError } from "@townkeep/domain/errors.js";
+import { canLogTimeFor } from "@townkeep/domain/permissions.js";
 import {
   createLogEntrySchema,
+  logEntryOverlapQuerySchema,
   patchLogEntrySchema,
 } from "@townkeep/domain/schemas/logEntries.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
@@ -15,6 +18,7 @@ import {
 import { requireWorkOrder } from "../operations/workOrderAccess.js";
 import { presentLogEntry } from "../presenters/workOrders.js";
 import { listLogEntries } from "../queries/logEntries.js";
+import { listOverlappingSpans } from "../queries/overlaps.js";
 import { sendCreateResult } from "../utils/responses.js";
 
 export function createLogEntriesRouter(context) {
@@ -28,6 +32,16 @@ export function createLogEntriesRouter(context) {
     res.json({
       items: items.map((entry) => presentLogEntry(req.member, entry)),
       nextCursor,
+    });
+  });
+
+  router.get("/overlaps", (req, res) => {
+    const query = parseInput(logEntryOverlapQuerySchema, req.query);
+    const workOrder = requireWorkOrder(context, req.member, query.workOrderId);
+    if (!canLogTimeFor(req.member, workOrder, query.memberId))
+      throw new ApiError("forbidden");
+    res.json({
+      items: listOverlappingSpans(db, req.member.orgId, "logEntry", query),
     });
   });
 

@@ -116,6 +116,15 @@ export function buildWorkLogRequests(ids) {
     },
 
     "GET /log-entries": { access: "assigned", query: orderQuery },
+    "GET /log-entries/overlaps": {
+      access: "assigned",
+      query: {
+        workOrderId,
+        memberId: ids.workerId,
+        ...buildSpan(),
+        excludeId: "",
+      },
+    },
     "POST /log-entries": {
       access: "assigned",
       body: { ...CREATE_FIELDS, ...entry, savedAt: TIMESTAMP },
