@@ -5,10 +5,20 @@ export function normalizeSearchText(text) {
   return deburr(text.normalize("NFD")).toLowerCase();
 }
 
+// People type names, phone numbers and codes with or without these, and keyboards vary them.
+const SEPARATORS = /[\s'‘’ʼ`´.,()+/‐‑–-]/g;
+
+/** Ignores case and accents, and separators unless `searchText` has nothing else. */
 export function containsSearchText(text, searchText) {
-  return normalizeSearchText(text).includes(
-    normalizeSearchText(searchText.trim()),
+  const compactSearchText = normalizeSearchText(searchText).replace(
+    SEPARATORS,
+    "",
   );
+  return compactSearchText
+    ? normalizeSearchText(text)
+        .replace(SEPARATORS, "")
+        .includes(compactSearchText)
+    : text.includes(searchText.trim());
 }
 
 /** The work order number that a search such as "#12" or "12" names, or null. */

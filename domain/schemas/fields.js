@@ -8,6 +8,7 @@ import { z } from "zod/v3";
 
 import { parseDecimal } from "../decimals.js";
 import { formatNumber } from "../format.js";
+import { hasPosition } from "../geo.js";
 import {
   MAX_ADDRESS_LENGTH,
   MAX_DECIMAL_PLACES,
@@ -162,6 +163,24 @@ export const timestampSchema = z
 export function validateSpan(span, context) {
   const message = getSpanError(span);
   if (message) context.addIssue({ code: "custom", path: ["end"], message });
+}
+
+/** A refinement for records that need a position or an address. */
+export function validateLocation(record, context) {
+  if (hasPosition(record)) return;
+  if (typeof record.lat === "number" || typeof record.lng === "number") {
+    context.addIssue({
+      code: "custom",
+      path: ["lat"],
+      message: "Give both latitude and longitude.",
+    });
+  } else if (!record.address) {
+    context.addIssue({
+      code: "custom",
+      path: ["address"],
+      message: "Enter an address or place a pin.",
+    });
+  }
 }
 
 /** The body of a POST: the record's fields and an optional client-generated id. */

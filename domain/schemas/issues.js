@@ -1,7 +1,6 @@
 import { z } from "zod/v3";
 
 import { ISSUE_STATE_LABELS } from "../enums.js";
-import { hasPosition } from "../geo.js";
 import {
   MAX_BATCH_SIZE,
   MAX_LONG_TEXT_LENGTH,
@@ -21,6 +20,7 @@ import {
   longitudeSchema,
   photoKeysSchema,
   timestampSchema,
+  validateLocation,
 } from "./fields.js";
 import {
   bboxSchema,
@@ -34,23 +34,6 @@ const photoUrlSchema = createTextSchema(2000).regex(
   /^https?:\/\/\S+$/i,
   "A photo link must start with http:// or https://.",
 );
-
-function validateLocation(issue, context) {
-  if (hasPosition(issue)) return;
-  if (typeof issue.lat === "number" || typeof issue.lng === "number") {
-    context.addIssue({
-      code: "custom",
-      path: ["lat"],
-      message: "Give both latitude and longitude.",
-    });
-  } else if (!issue.address) {
-    context.addIssue({
-      code: "custom",
-      path: ["address"],
-      message: "Enter an address or place a pin.",
-    });
-  }
-}
 
 export const issueFields = {
   category: createRequiredTextSchema("Choose a category."),

@@ -30,6 +30,7 @@ import {
   longitudeSchema,
   longTextSchema,
   timestampSchema,
+  validateLocation,
 } from "./fields.js";
 import { buildOrderFilterSchemas } from "./orderFilters.js";
 import {
@@ -53,8 +54,8 @@ export const workOrderFields = {
   description: longTextSchema,
   category: createEnumSchema(CATEGORY_LABELS, "Choose a category."),
   priority: createEnumSchema(PRIORITY_LABELS, "Choose a priority."),
-  lat: latitudeSchema,
-  lng: longitudeSchema,
+  lat: latitudeSchema.nullish(),
+  lng: longitudeSchema.nullish(),
   address: addressSchema,
   assetId: allowBlank(idSchema),
   assigneeIds: createIdSetSchema(MAX_ASSIGNEES, "assignees").default([]),
@@ -70,6 +71,16 @@ export const workOrderFields = {
 
 export const createWorkOrderSchema = buildCreateSchema(workOrderFields);
 
+/** The form's schema while the map works. */
+export const pinnedWorkOrderSchema = buildCreateSchema({
+  ...workOrderFields,
+  lat: latitudeSchema,
+  lng: longitudeSchema,
+});
+
+/** Checked on a new order, and once an edit is merged into a stored one. */
+export const workOrderLocationSchema = z.any().superRefine(validateLocation);
+
 export const patchWorkOrderSchema = buildPatchSchema(workOrderFields);
 
 const workOrderFilters = {
@@ -82,6 +93,8 @@ const workOrderFilters = {
   bbox: allowBlank(bboxSchema),
   q: searchTextSchema,
 };
+
+export const workOrderFilterSchema = z.object(workOrderFilters);
 
 export const workOrderMapQuerySchema = buildMapQuerySchema(workOrderFilters);
 

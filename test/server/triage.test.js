@@ -65,13 +65,22 @@ describe("converting", () => {
     assert.deepEqual([title, priority], ["Patch it", "high"]);
   });
 
-  test("needs a pin for a report that has only an address", async () => {
+  test("makes an order without a pin from a report that has only an address", async () => {
     const issue = await createIssue(supervisor, {
       lat: null,
       lng: null,
       address: "Mill Road",
     });
-    await assert.rejects(decideIssue(issue, "convert"), /Place a pin/);
+    const { lat, address } = await decideIssue(issue, "convert");
+    assert.deepEqual([lat, address], [null, "Mill Road"]);
+  });
+
+  test("takes a pin for a report that has only an address", async () => {
+    const issue = await createIssue(supervisor, {
+      lat: null,
+      lng: null,
+      address: "Mill Road",
+    });
     assert.equal(
       (await decideIssue(issue, "convert", TEST_POSITION)).lat,
       TEST_POSITION.lat,

@@ -79,11 +79,11 @@ describe("creating", () => {
     const { body } = await admin.request("POST", "/work-orders", {
       ...buildInput(),
       title: "ab",
-      lat: undefined,
+      lat: 91,
     });
     assert.deepEqual(body.fields, {
       title: "Use at least 3 characters.",
-      lat: "Place a pin on the map.",
+      lat: "Latitude must be from -90 to 90.",
     });
   });
 

@@ -1,4 +1,7 @@
-import { normalizeSearchText } from "@townkeep/domain/searchText.js";
+import {
+  containsSearchText,
+  normalizeSearchText,
+} from "@townkeep/domain/searchText.js";
 import Database from "better-sqlite3";
 
 const MAX_IDLE_WAL_BYTES = 16 * 1024 * 1024;
@@ -16,6 +19,11 @@ export function openDatabase(filePath, { readonly = false } = {}) {
     "normalize_search_text",
     { deterministic: true },
     normalizeSearchText,
+  );
+  db.function(
+    "contains_search_text",
+    { deterministic: true },
+    (text, searchText) => Number(containsSearchText(text, searchText)),
   );
   return db;
 }

@@ -1,5 +1,11 @@
 /** Parses the cells that hold a position into a point `[x, y]`. */
 import { wktToGeoJSON } from "@terraformer/wkt";
+import {
+  hasFractionMark,
+  MAX_COORDINATES_LENGTH,
+  parseAngle,
+  splitCoordinatePair,
+} from "@townkeep/domain/coordinates.js";
 import flattenDeep from "lodash/flattenDeep.js";
 import identity from "lodash/identity.js";
 import isObject from "lodash/isObject.js";
@@ -12,38 +18,17 @@ const SRID_PREFIX = /^SRID=(\d{4,6});\s*/i;
 const WKT_START =
   /^(SRID=\d+;\s*)?(MULTI)?(POINT|LINESTRING|POLYGON|GEOMETRYCOLLECTION)\s?(Z|M|ZM)?\s*(\(|EMPTY)/i;
 const GEOJSON_START = /^\{\s*"(type|coordinates)"/;
-const MAX_PAIR_LENGTH = 100;
-const PAIR_SEPARATORS = [/\s*;\s*/, /\s*,\s+/, /\s+/, /,/, /(?<=[NS])\s+/];
-// 41.6775° N, or 41°40'39"N.
-const ANGLE =
-  /^(-?[\d.,]+)\s?[°º]?\s?(?:([\d.,]+)\s?['′’]\s?(?:([\d.,]+)\s?(?:["″”]|'')\s?)?)?([NSEW])?$/i;
 const ANGLE_MARK = /[°º]|[NSEW]$/i;
 
 /** Returns NaN when `cell` is not a coordinate. */
 function parseCoordinate(cell, { isGrid, decimalMark }) {
   if (typeof cell === "number") return cell;
-  if (cell.length > MAX_PAIR_LENGTH) return NaN;
+  if (cell.length > MAX_COORDINATES_LENGTH) return NaN;
 
-  const angle = ANGLE_MARK.test(cell) && ANGLE.exec(cell);
-  if (angle) {
-    const [degrees, minutes, seconds] = angle
-      .slice(1, 4)
-      .map((part = "0") => Number(part.replace(",", ".")));
-    if (minutes >= 60 || seconds > 60) return NaN;
-    const sign = /^-|[SW]$/i.test(cell) ? -1 : 1;
-    return sign * (Math.abs(degrees) + minutes / 60 + seconds / 3600);
-  }
+  if (ANGLE_MARK.test(cell)) return parseAngle(cell);
   // Degrees never reach a thousand, so their only separator is a decimal mark.
   const degreeMark = cell.includes(",") ? "," : ".";
   return parseNumberCell(cell, isGrid ? decimalMark : degreeMark).value ?? NaN;
-}
-
-function splitPair(text) {
-  if (text.length > MAX_PAIR_LENGTH) return undefined;
-  const bareText = text.replace(/^[([]\s*|\s*[)\]]$/g, "");
-  return PAIR_SEPARATORS.map((separator) => bareText.split(separator)).find(
-    (parts) => parts.length === 2,
-  );
 }
 
 function isShape(cell) {
@@ -83,7 +68,7 @@ function parseShape(cell, transform) {
 }
 
 function parsePair(cell, format) {
-  const values = splitPair(String(cell))?.map((part) =>
+  const values = splitCoordinatePair(String(cell))?.map((part) =>
     parseCoordinate(part, format),
   );
   if (!values?.every(Number.isFinite))
@@ -105,11 +90,11 @@ function parseAxis(label, cell, format) {
 /** Whether `cell` is a shape, or a pair of numbers that both have decimals. */
 export function isPositionCell(cell) {
   if (isShape(cell)) return true;
-  const parts = splitPair(String(cell));
+  const parts = splitCoordinatePair(String(cell));
   return Boolean(
     parts?.every(
       (part) =>
-        /\d[.,°º]/.test(part) && Number.isFinite(parseCoordinate(part, {})),
+        hasFractionMark(part) && Number.isFinite(parseCoordinate(part, {})),
     ),
   );
 }

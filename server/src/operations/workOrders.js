@@ -1,4 +1,6 @@
 import { createFieldError, requireRecord } from "@townkeep/domain/errors.js";
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import { workOrderLocationSchema } from "@townkeep/domain/schemas/workOrders.js";
 import difference from "lodash/difference.js";
 
 import { findAsset } from "../queries/assets.js";
@@ -38,6 +40,7 @@ export function createWorkOrder(
   const { orgId } = actor;
 
   function create(id) {
+    parseInput(workOrderLocationSchema, input);
     if (input.assetId) requireRecord(findAsset(db, orgId, input.assetId));
     assertAssignable(context, orgId, input.assigneeIds);
     const now = clock.now();
@@ -81,6 +84,8 @@ export function patchWorkOrder(context, actor, id, patch) {
   });
   const { checklist, ...changes } = merged.changes;
 
+  if (["lat", "lng", "address"].some((fieldName) => fieldName in changes))
+    parseInput(workOrderLocationSchema, { ...before, ...changes });
   if (changes.assetId) requireRecord(findAsset(db, orgId, changes.assetId));
   if (changes.assigneeIds) {
     assertAssignable(

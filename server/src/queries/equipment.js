@@ -21,8 +21,7 @@ export function listEquipment(db, orgId, { q, status, ...page }) {
       conditions: [
         "org_id = @orgId",
         status && "status = @status",
-        q &&
-          "instr(normalize_search_text(concat_ws(' ', name, type, identifier)), normalize_search_text(@q))",
+        q && "contains_search_text(concat_ws(' ', name, type, identifier), @q)",
       ],
       params: { orgId, status, q },
       sortKeys: { name: "name", id: "id" },

@@ -58,8 +58,7 @@ export function listMembers(db, orgId, { q, role, active, ...page }) {
         "org_id = @orgId",
         role && "role = @role",
         typeof active === "boolean" && "active = @active",
-        q &&
-          "instr(normalize_search_text(concat_ws(' ', name, email, phone)), normalize_search_text(@q))",
+        q && "contains_search_text(concat_ws(' ', name, email, phone), @q)",
       ],
       params: { orgId, role, active: Number(active), q },
       sortKeys: { name: "name", id: "id" },

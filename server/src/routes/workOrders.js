@@ -3,6 +3,7 @@ import {
   assignWorkOrdersSchema,
   createWorkOrderSchema,
   patchWorkOrderSchema,
+  workOrderFilterSchema,
   workOrderListQuerySchema,
   workOrderMapQuerySchema,
 } from "@townkeep/domain/schemas/workOrders.js";
@@ -24,6 +25,7 @@ import {
 } from "../presenters/workOrders.js";
 import { listWorkOrders } from "../queries/workOrders.js";
 import { LIST_CLUSTERS_TASK } from "../tasks/listClusters.js";
+import { SUMMARIZE_WORK_ORDERS_TASK } from "../tasks/summarizeWorkOrders.js";
 import { sendCreateResult } from "../utils/responses.js";
 
 export function createWorkOrdersRouter(context) {
@@ -39,6 +41,20 @@ export function createWorkOrdersRouter(context) {
     );
     const { items, nextCursor } = listWorkOrders(db, req.member.orgId, query);
     res.json({ items: presentWorkOrders(db, req.member, items), nextCursor });
+  });
+
+  router.get("/summary", requireOffice, async (req, res) => {
+    const query = scopeWorkOrderQuery(
+      context,
+      req.member,
+      parseInput(workOrderFilterSchema, req.query),
+    );
+    res.json(
+      await taskRunner.runTask(SUMMARIZE_WORK_ORDERS_TASK, {
+        orgId: req.member.orgId,
+        query,
+      }),
+    );
   });
 
   router.get("/map", async (req, res) => {

@@ -48,6 +48,7 @@ export function buildWorkOrderRequests(ids) {
     dueTo: "",
     undated: "",
     uninvoiced: "",
+    unpinned: "",
     bbox: "",
     q: "",
   };
@@ -56,6 +57,7 @@ export function buildWorkOrderRequests(ids) {
   return {
     "GET /work-orders": { access: "member", query: listQuery },
     "GET /export/work-orders.csv": { access: "office", query: listQuery },
+    "GET /work-orders/summary": { access: "office", query: filters },
     "GET /work-orders/map": {
       access: "member",
       query: { ...filters, ...MAP_QUERY },

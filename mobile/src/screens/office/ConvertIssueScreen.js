@@ -2,7 +2,7 @@ import { CATEGORY_BY_ASSET_TYPE } from "@townkeep/domain/enums.js";
 import { formatCount } from "@townkeep/domain/format.js";
 import { hasPosition } from "@townkeep/domain/geo.js";
 import { suggestWorkOrderFields } from "@townkeep/domain/issueConversion.js";
-import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
+import { pinnedWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
 
 import FormScreen from "../../components/layout/FormScreen";
 import RecordLoader from "../../components/layout/RecordLoader";
@@ -28,7 +28,7 @@ function ConversionForm({ issue, otherIssueIds, navigation }) {
       : null;
 
   const form = useRecordForm({
-    schema: createWorkOrderSchema,
+    schema: pinnedWorkOrderSchema,
     defaultValues: { ...EMPTY_WORK_ORDER, ...suggestedFields, assetId },
     create: (workOrder) =>
       api.convertIssue(issue.id, { ...workOrder, otherIssueIds }),

@@ -1,5 +1,5 @@
 import { CATEGORY_BY_ASSET_TYPE } from "@townkeep/domain/enums.js";
-import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
+import { pinnedWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
 import pick from "lodash/pick";
 
 import FormScreen from "../../components/layout/FormScreen";
@@ -27,7 +27,7 @@ function WorkOrderForm({ title, workOrder, asset, onSaved }) {
     checklist: workOrder.checklist.map((item) => item.text),
   };
   const form = useRecordForm({
-    schema: createWorkOrderSchema,
+    schema: pinnedWorkOrderSchema,
     record,
     defaultValues: {
       ...EMPTY_WORK_ORDER,
