@@ -43,6 +43,7 @@ async function startApi({ ports, browserUrl }, dataDirectory) {
   const settings = readSettings({
     ...pick(process.env, ["GOOGLE_MAPS_BROWSER_KEY", "GOOGLE_MAPS_MAP_ID"]),
     DATA_DIR: dataDirectory,
+    BACKUP_DIR: path.join(dataDirectory, "backups"),
     PUBLIC_URL: browserUrl,
     SMTP_URL: `smtp://127.0.0.1:${ports.smtp}?ignoreTLS=true`,
     MAIL_FROM: "Townkeep <townkeep@alderfalls.example>",

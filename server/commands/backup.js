@@ -5,6 +5,7 @@ import { parseArgs } from "node:util";
 import { systemClock } from "../src/adapters/systemClock.js";
 import { createBackup } from "../src/backups/createBackup.js";
 import { openExistingDatabase } from "../src/dataDirectory.js";
+import { findDatabaseId } from "../src/queries/databaseIdentity.js";
 import snapshotDatabase from "../src/tasks/snapshotDatabase.js";
 import { OperatorError } from "../src/utils/OperatorError.js";
 import { runCommand } from "./runCommand.js";
@@ -23,6 +24,7 @@ await runCommand(async ({ dataDirectory, backupsDirectory }) => {
     {
       kind: "manual",
       createdAt: systemClock.now(),
+      databaseId: findDatabaseId(db),
       takeSnapshot: (input) => snapshotDatabase(db, input),
     },
   ).finally(() => db.close());

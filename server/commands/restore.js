@@ -26,13 +26,22 @@ await runCommand(async ({ dataDirectory }) => {
     return;
   }
 
-  const { createdAt, replacedDirectory } = await restoreBackup({
-    backupDirectory,
-    dataDirectory,
-    canReplace: options.replace,
-    now: systemClock.now(),
-  });
+  const { createdAt, replacedDirectory, needsConfirmation } =
+    await restoreBackup({
+      backupDirectory,
+      dataDirectory,
+      canReplace: options.replace,
+      now: systemClock.now(),
+    });
   console.log(`Restored the backup of ${createdAt} to ${dataDirectory}`);
   if (replacedDirectory)
     console.log(`The previous data is in ${replacedDirectory}`);
+  console.log(
+    "Everyone must sign in again, and open invites must be sent again.",
+  );
+  console.log(
+    needsConfirmation
+      ? "Not all changes since the backup are known. Administrators get a checklist at their next sign-in, and cannot invoice until they confirm it."
+      : "Deactivations, roles, passwords, revoked keys and the next numbers were carried over.",
+  );
 });

@@ -1,5 +1,5 @@
 /** The layout of DATA_DIR, which a backup shares, and the lock that gives it one owner. */
-import { existsSync, mkdirSync } from "node:fs";
+import { chmodSync, mkdirSync, readdirSync, statSync } from "node:fs";
 import path from "node:path";
 
 import Database from "better-sqlite3";
@@ -11,6 +11,7 @@ export const DATABASE_FILE_NAME = "townkeep.sqlite";
 export const PHOTOS_DIRECTORY_NAME = "photos";
 const LOCK_FILE_NAME = "townkeep.lock";
 const LOCK_TIMEOUT_MS = 2000;
+const PRIVATE_ENTRY_NAME = /^(townkeep\.sqlite|photos$|replaced-)/;
 
 /**
  * Creates and locks `dataDirectory`, and returns the function that unlocks it. The lock is
@@ -34,10 +35,29 @@ export function lockDataDirectory(dataDirectory) {
   }
 }
 
+/**
+ * Removes the group's and other users' permissions from the data. `dataDirectory` itself keeps
+ * its mode, because it may be a mount point or hold other programs' files.
+ */
+export function restrictDataAccess(dataDirectory) {
+  for (const name of readdirSync(dataDirectory)) {
+    if (!PRIVATE_ENTRY_NAME.test(name)) continue;
+    const entryPath = path.join(dataDirectory, name);
+    const { mode, uid } = statSync(entryPath);
+    // Only the owner can change a mode. Windows has no getuid.
+    if (uid === process.getuid?.()) chmodSync(entryPath, mode & 0o700);
+  }
+}
+
+/** An empty file does not count, because SQLite would take it for a new database. */
+export function hasDatabase(dataDirectory) {
+  const databasePath = path.join(dataDirectory, DATABASE_FILE_NAME);
+  return statSync(databasePath, { throwIfNoEntry: false })?.size > 0;
+}
+
 /** Opens the database for a command that may run beside the server. It never creates one. */
 export function openExistingDatabase(dataDirectory) {
-  const databasePath = path.join(dataDirectory, DATABASE_FILE_NAME);
-  if (!existsSync(databasePath))
+  if (!hasDatabase(dataDirectory))
     throw new OperatorError(`DATA_DIR ${dataDirectory} holds no database.`);
-  return openDatabase(databasePath);
+  return openDatabase(path.join(dataDirectory, DATABASE_FILE_NAME));
 }

@@ -6,12 +6,14 @@ import { createDiskMediaStore } from "./adapters/diskMediaStore.js";
 import { createSmtpMailer } from "./adapters/smtpMailer.js";
 import { systemClock } from "./adapters/systemClock.js";
 import { createWorkerTaskRunner } from "./adapters/workerTaskRunner.js";
+import { assertDataPresent } from "./backups/assertDataPresent.js";
 import { createContext } from "./createContext.js";
 import { createServer } from "./createServer.js";
 import {
   DATABASE_FILE_NAME,
   lockDataDirectory,
   PHOTOS_DIRECTORY_NAME,
+  restrictDataAccess,
 } from "./dataDirectory.js";
 import { migrateDatabase } from "./db/migrate.js";
 import { openDatabase } from "./db/openDatabase.js";
@@ -21,6 +23,7 @@ import { startJobs } from "./jobs/startJobs.js";
 function openContext({ settings, log, clock }) {
   const databasePath = path.join(settings.dataDirectory, DATABASE_FILE_NAME);
   const db = openDatabase(databasePath);
+  restrictDataAccess(settings.dataDirectory);
   migrateDatabase(db, { log });
   const mediaStore = createDiskMediaStore(
     path.join(settings.dataDirectory, PHOTOS_DIRECTORY_NAME),
@@ -53,7 +56,8 @@ export async function startServer({
   webApp,
   clock = systemClock,
 }) {
-  // Listening comes first, so that a taken port changes nothing on disk. What follows is
+  await assertDataPresent(settings);
+  // Listening comes next, so that a taken port changes nothing on disk. What follows is
   // synchronous, so no request arrives before its handler.
   const { httpServer, close: closeListener } =
     await startHttpListener(settings);

@@ -19,6 +19,7 @@ import {
   getWorkOrder,
 } from "../support/factories.js";
 import { runServerScript } from "../support/serverProcess.js";
+import { signIn } from "../support/signIn.js";
 import { createTemporaryDirectory } from "../support/temporaryDirectory.js";
 import { startTestServer } from "../support/testServer.js";
 import { waitUntil } from "../support/waitUntil.js";
@@ -74,7 +75,7 @@ test("a backup taken under load restores to the same records and photos", async 
     environment: { DATA_DIR: dataDirectory },
   });
   t.after(restoredServer.stop);
-  const restoredAdmin = restoredServer.createClient(admin.token);
+  const restoredAdmin = await signIn(restoredServer, admin);
   const { logEntries, costTotal } = await getWorkOrder(
     restoredAdmin,
     workOrder,

@@ -5,6 +5,7 @@ import {
   readdirSync,
   statSync,
   truncateSync,
+  writeFileSync,
 } from "node:fs";
 import path from "node:path";
 import { after, test } from "node:test";
@@ -112,6 +113,33 @@ test("retention deletes old and interrupted nightly backups, and nothing else", 
     "2026-01-13T073000.000Z-nightly",
     "unrelated",
   ]);
+});
+
+test("retention never deletes another database's backups", async () => {
+  const { runAt } = createJob();
+  const [foreignBackup] = await runAt("2026-01-09T02:30");
+  writeFileSync(path.join(foreignBackup.directory, "database-id"), "another");
+
+  const backups = await runAt(
+    ...[10, 11, 12, 13].map((day) => `2026-01-${day}T02:30`),
+  );
+
+  assert.equal(backups.length, 4);
+  assert.deepEqual(backups.at(-1), foreignBackup);
+});
+
+test("a backup dated in the future neither stops nor outlives later backups", async () => {
+  const { runAt } = createJob();
+  await runAt("2026-01-17T02:30");
+
+  const backups = await runAt(
+    ...[10, 11, 12].map((day) => `2026-01-${day}T02:30`),
+  );
+
+  assert.deepEqual(
+    backups.map(({ createdAt }) => createdAt),
+    [12, 11, 10].map((day) => `2026-01-${day}T07:30:00.000Z`),
+  );
 });
 
 test("consecutive backups share a photo through a hard link", async () => {

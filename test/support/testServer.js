@@ -24,6 +24,8 @@ export async function startTestServer({
   const settings = {
     ...readSettings({
       DATA_DIR: dataDirectory,
+      BACKUP_DIR: path.join(dataDirectory, "backups"),
+      BACKUP_TIME: "",
       SMTP_URL: mail.url,
       MAIL_FROM: "townkeep@town.example",
       SIGN_UP: "open",

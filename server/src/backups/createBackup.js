@@ -6,7 +6,8 @@ import { listPhotoPaths } from "../adapters/diskMediaStore.js";
 import { DATABASE_FILE_NAME, PHOTOS_DIRECTORY_NAME } from "../dataDirectory.js";
 import { copyFileDurably, flushDirectory, hashFile } from "../utils/files.js";
 import {
-  formatTimeForFileName,
+  DATABASE_ID_FILE_NAME,
+  getBackupDirectory,
   listBackups,
   MANIFEST_FILE_NAME,
 } from "./backupCatalog.js";
@@ -59,17 +60,18 @@ async function backUpPhotos(
  */
 export async function createBackup(
   { dataDirectory, backupsDirectory },
-  { kind, createdAt, takeSnapshot, abortSignal },
+  { kind, createdAt, databaseId, takeSnapshot, abortSignal },
 ) {
   const [previousBackup] = await listBackups(backupsDirectory);
-  const directory = path.join(
-    backupsDirectory,
-    `${formatTimeForFileName(createdAt)}-${kind}`,
-  );
+  const directory = getBackupDirectory(backupsDirectory, { createdAt, kind });
   const stagingDirectory = `${directory}.partial`;
   await mkdir(stagingDirectory, { recursive: true, mode: 0o700 });
 
   try {
+    if (databaseId) {
+      const idPath = path.join(stagingDirectory, DATABASE_ID_FILE_NAME);
+      await writeFile(idPath, databaseId, { flush: true });
+    }
     const databasePath = path.join(stagingDirectory, DATABASE_FILE_NAME);
     const photoKeys = await takeSnapshot({ outputPath: databasePath });
     const { checksums, missingPaths } = await backUpPhotos(photoKeys, {

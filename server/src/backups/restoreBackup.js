@@ -7,9 +7,13 @@ import {
   lockDataDirectory,
   PHOTOS_DIRECTORY_NAME,
 } from "../dataDirectory.js";
+import { migrateDatabase } from "../db/migrate.js";
+import { openDatabase } from "../db/openDatabase.js";
 import { copyFileDurably, flushDirectory } from "../utils/files.js";
 import { OperatorError } from "../utils/OperatorError.js";
+import { applyRestore } from "./applyRestore.js";
 import { formatTimeForFileName } from "./backupCatalog.js";
+import { readReplacedData } from "./readReplacedData.js";
 import { verifyBackup } from "./verifyBackup.js";
 
 // The write-ahead log moves with its database. Beside another database it would corrupt it.
@@ -45,9 +49,20 @@ async function copyFiles(relativePaths, sourceDirectory, outputDirectory) {
   }
 }
 
+function prepareDatabase(stagingDirectory, restore) {
+  const db = openDatabase(path.join(stagingDirectory, DATABASE_FILE_NAME));
+  try {
+    migrateDatabase(db);
+    return applyRestore(db, restore);
+  } finally {
+    db.close();
+  }
+}
+
 /**
  * Verifies a backup and copies it into `dataDirectory`. Existing data is refused unless
- * `canReplace` is set, and is then moved aside. Resolves to `{ createdAt, replacedDirectory }`.
+ * `canReplace` is set, and is then moved aside. Resolves to
+ * `{ createdAt, replacedDirectory, needsConfirmation }`.
  */
 export async function restoreBackup({
   backupDirectory,
@@ -69,12 +84,19 @@ export async function restoreBackup({
       );
     }
     await copyFiles(Object.keys(checksums), backupDirectory, stagingDirectory);
+    const { needsConfirmation } = prepareDatabase(stagingDirectory, {
+      backupAt: createdAt,
+      now,
+      replacedData: readReplacedData(
+        path.join(dataDirectory, DATABASE_FILE_NAME),
+      ),
+    });
     const replacedDirectory = hasData
       ? path.join(dataDirectory, `replaced-${time}`)
       : null;
     if (hasData) await moveDataEntries(dataDirectory, replacedDirectory);
     await moveDataEntries(stagingDirectory, dataDirectory);
-    return { createdAt, replacedDirectory };
+    return { createdAt, replacedDirectory, needsConfirmation };
   } finally {
     await rm(stagingDirectory, { recursive: true, force: true });
     unlockDataDirectory();

@@ -20,12 +20,14 @@ export const EXPORTED_TABLES = [
   "saved_reports",
   "pairings",
   "media",
+  "restores",
   "audit_log",
 ];
 
 export const OMITTED_TABLES = {
   credentials: ["accounts", "sessions", "one_time_codes"],
   deliveryAndSyncState: [
+    "database_identity",
     "mail_queue",
     "outcome_mails",
     "record_ids",

@@ -1,10 +1,17 @@
-import { readdir, rm } from "node:fs/promises";
+import { readdir, rename, rm } from "node:fs/promises";
 import path from "node:path";
 
+import { addMilliseconds } from "@townkeep/domain/timeSpans.js";
+import partition from "lodash/partition.js";
 import moment from "moment-timezone";
 
-import { listBackups } from "../backups/backupCatalog.js";
+import {
+  getBackupDirectory,
+  listBackupsOfDatabase,
+  readDatabaseId,
+} from "../backups/backupCatalog.js";
 import { createBackup } from "../backups/createBackup.js";
+import { findDatabaseId } from "../queries/databaseIdentity.js";
 
 const SNAPSHOT_TASK_URL = new URL(
   "../tasks/snapshotDatabase.js",
@@ -21,40 +28,70 @@ function getLastScheduledTime(now, backupTime) {
     : timeToday;
 }
 
-async function listNightlyBackups({ backupsDirectory }) {
-  const backups = await listBackups(backupsDirectory);
+async function listNightlyBackups({ backupsDirectory }, databaseId) {
+  const backups = await listBackupsOfDatabase(backupsDirectory, databaseId);
   return backups.filter(({ kind }) => kind === "nightly");
 }
 
-async function deleteOldNightlyBackups(settings) {
-  const { backupsDirectory, backupRetentionCount } = settings;
-  const expiredDirectories = (await listNightlyBackups(settings))
-    .slice(backupRetentionCount)
-    .map(({ directory }) => directory);
-  const interruptedDirectories = (await readdir(backupsDirectory))
-    .filter((name) => name.endsWith("Z-nightly.partial"))
-    .map((name) => path.join(backupsDirectory, name));
-  for (const directory of [...expiredDirectories, ...interruptedDirectories])
+/** Renames backups from a clock that was ahead to just before `now`, so that they expire in turn. */
+async function redateFutureBackups({ log, settings }, futureBackups, now) {
+  for (const [index, { directory, kind }] of futureBackups.entries()) {
+    const newDirectory = getBackupDirectory(settings.backupsDirectory, {
+      kind,
+      createdAt: addMilliseconds(now, -1 - index),
+    });
+    await rename(directory, newDirectory);
+    log.warn(
+      { directory, newDirectory },
+      "Renamed a backup that a wrong clock dated in the future",
+    );
+  }
+}
+
+async function deleteOldNightlyBackups(settings, databaseId) {
+  const backups = await listNightlyBackups(settings, databaseId);
+  for (const { directory } of backups.slice(settings.backupRetentionCount))
     await rm(directory, { recursive: true });
+}
+
+async function deleteInterruptedBackups({ backupsDirectory }, databaseId) {
+  for (const name of await readdir(backupsDirectory)) {
+    if (!name.endsWith("Z-nightly.partial")) continue;
+    const directory = path.join(backupsDirectory, name);
+    const ownerId = await readDatabaseId(directory);
+    if (!ownerId || ownerId === databaseId)
+      await rm(directory, { recursive: true });
+  }
 }
 
 /** Backs up unless there is a nightly backup since the last BACKUP_TIME, so a missed night is caught up. */
 export async function runNightlyBackup(context, abortSignal) {
-  const { clock, log, settings, taskRunner } = context;
+  const { db, clock, log, settings, taskRunner } = context;
   if (!settings.backupTime) return;
   const now = clock.now();
   const scheduledTime = getLastScheduledTime(now, settings.backupTime);
-  const [latestBackup] = await listNightlyBackups(settings);
-  if (latestBackup && !scheduledTime.isAfter(latestBackup.createdAt)) return;
+  const databaseId = findDatabaseId(db);
+  const [futureBackups, [latestBackup]] = partition(
+    await listNightlyBackups(settings, databaseId),
+    ({ createdAt }) => createdAt > now,
+  );
+  const isDue =
+    !latestBackup ||
+    scheduledTime.isAfter(latestBackup.createdAt) ||
+    futureBackups.length > 0;
+  if (!isDue) return;
 
   const { directory, missingPaths } = await createBackup(settings, {
     kind: "nightly",
     createdAt: now,
+    databaseId,
     takeSnapshot: (input) => taskRunner.runTask(SNAPSHOT_TASK_URL, input),
     abortSignal,
   });
   log.info({ directory }, "Nightly backup written");
   if (missingPaths.length > 0)
     log.error({ missingPaths }, "Photo files are missing from DATA_DIR");
-  await deleteOldNightlyBackups(settings);
+  await redateFutureBackups(context, futureBackups, now);
+  await deleteOldNightlyBackups(settings, databaseId);
+  await deleteInterruptedBackups(settings, databaseId);
 }

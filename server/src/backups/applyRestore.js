@@ -1,0 +1,73 @@
+/** Makes a restored database safe to serve: no revived access, and no number used twice. */
+import { randomUUID } from "node:crypto";
+
+import { setDatabaseId } from "../queries/databaseIdentity.js";
+import { raiseNextNumbers } from "../queries/nextNumbers.js";
+import { updatePairing } from "../queries/pairings.js";
+import { insertRestore } from "../queries/restores.js";
+import { carryOverMembers } from "./carryOverMembers.js";
+
+// Any of these may have been used or cancelled after the backup.
+const REVOKE_SESSIONS_AND_CODES = `
+  DELETE FROM sessions;
+  DELETE FROM one_time_codes;
+  DELETE FROM mail_queue WHERE code_purpose IS NOT NULL;
+  UPDATE members SET invited_at = NULL, invite_status = NULL WHERE account_id IS NULL;`;
+
+/** False for data such as an earlier rehearsal, whose passwords are older than the backup's. */
+function isAtLeastAsRecent(db, replacedOrganization) {
+  const backupLastSeenAt = db
+    .prepare("SELECT max(last_seen_at) FROM members WHERE org_id = ?")
+    .pluck()
+    .get(replacedOrganization.id);
+  return replacedOrganization.members.some(
+    ({ lastSeenAt }) => !backupLastSeenAt || lastSeenAt >= backupLastSeenAt,
+  );
+}
+
+/** Returns whether `replacedOrganization` accounts for every change since the backup. */
+function carryOverOrganization(context, replacedOrganization) {
+  const { db } = context;
+  const { id: orgId, members, nextNumbers } = replacedOrganization;
+  raiseNextNumbers(db, orgId, nextNumbers);
+  for (const { id, revokedAt } of replacedOrganization.revokedPairings)
+    updatePairing(db, orgId, id, { revokedAt });
+  if (!isAtLeastAsRecent(db, replacedOrganization)) return false;
+
+  carryOverMembers(context, orgId, members);
+  return !replacedOrganization.hasUnconfirmedRestore;
+}
+
+/**
+ * Ends every session in the migrated `db`, carries `replacedData` over (see readReplacedData) and
+ * records the restore. Returns `{ needsConfirmation }`: whether any organization gets a checklist.
+ */
+export function applyRestore(db, { backupAt, now, replacedData }) {
+  const context = { db, clock: { now: () => now } };
+
+  function restoreOrganization(orgId) {
+    const replacedOrganization = replacedData?.organizations.find(
+      ({ id }) => id === orgId,
+    );
+    const isComplete =
+      replacedOrganization &&
+      carryOverOrganization(context, replacedOrganization);
+    insertRestore(db, orgId, {
+      id: randomUUID(),
+      backupAt,
+      restoredAt: now,
+      needsConfirmation: !isComplete,
+    });
+    return isComplete;
+  }
+
+  return db.transaction(() => {
+    db.exec(REVOKE_SESSIONS_AND_CODES);
+    const orgIds = db.prepare("SELECT id FROM organizations").pluck().all();
+    const results = orgIds.map(restoreOrganization);
+    // Only the successor of the replaced database may expire its backups. A rehearsal may not.
+    const inheritedId = results.some(Boolean) && replacedData.databaseId;
+    setDatabaseId(db, inheritedId || randomUUID());
+    return { needsConfirmation: !results.every(Boolean) };
+  })();
+}

@@ -1,0 +1,71 @@
+/** Carries roles, deactivations and passwords from replaced data into a restored database. */
+import pick from "lodash/pick.js";
+
+import { createAccount } from "../operations/accounts.js";
+import { mergePatch } from "../operations/shared/mergePatch.js";
+import {
+  findAccountByEmail,
+  updateAccountPassword,
+} from "../queries/accounts.js";
+import {
+  findMember,
+  hasOtherActiveAdmin,
+  insertMember,
+  updateMember,
+} from "../queries/members.js";
+
+function carryOverMember(context, record, replacedMember) {
+  const { db } = context;
+  const { orgId } = record;
+  const { role, active, passwordHash, lastSeenAt } = replacedMember;
+  const patch = { role, active: Boolean(active) };
+  const { changes } = mergePatch(
+    context,
+    { id: null, orgId },
+    { recordType: "member", record, patch },
+  );
+  // `patch` applies even where the backup holds an edit that is dated later.
+  updateMember(db, orgId, record.id, { ...changes, ...patch, lastSeenAt });
+  if (record.hasLogin && passwordHash) {
+    const { id: accountId } = findAccountByEmail(db, record.email);
+    updateAccountPassword(db, accountId, passwordHash);
+  }
+}
+
+function addAdministrator(context, orgId, administrator) {
+  const { db, clock } = context;
+  const { id, email, passwordHash } = administrator;
+  const accountId =
+    findAccountByEmail(db, email)?.id ?? createAccount(context, administrator);
+  updateAccountPassword(db, accountId, passwordHash);
+  // A successor may have taken over a predecessor's address, such as clerk@.
+  db.prepare(
+    "UPDATE members SET email = NULL, account_id = NULL WHERE account_id = ? OR (org_id = ? AND email = ?)",
+  ).run(accountId, orgId, email);
+  if (!findMember(db, orgId, id)) {
+    insertMember(db, orgId, {
+      ...pick(administrator, ["id", "name", "role", "active", "hourlyRate"]),
+      createdAt: clock.now(),
+      updatedAt: clock.now(),
+    });
+  }
+  updateMember(db, orgId, id, { email, accountId });
+}
+
+/** `replacedMembers` come from readReplacedData. */
+export function carryOverMembers(context, orgId, replacedMembers) {
+  const { db } = context;
+  for (const replacedMember of replacedMembers) {
+    const record = findMember(db, orgId, replacedMember.id);
+    if (record) carryOverMember(context, record, replacedMember);
+  }
+  if (hasOtherActiveAdmin(db, orgId, "")) return;
+
+  // Every administrator in the backup has left since, so only their successors can sign in.
+  const administrators = replacedMembers.filter(
+    ({ role, active, passwordHash }) =>
+      role === "admin" && active && passwordHash,
+  );
+  for (const administrator of administrators)
+    addAdministrator(context, orgId, administrator);
+}
