@@ -70,3 +70,11 @@ export function getEditableMemberFields(actor, target) {
   }
   return actor.id === target.id ? ["name", "phone"] : [];
 }
+
+/** Whoever may deactivate a member may also end their sessions. */
+export function canSignOutMember(actor, target) {
+  return (
+    actor.id === target.id ||
+    getEditableMemberFields(actor, target).includes("active")
+  );
+}

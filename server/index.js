@@ -4,6 +4,7 @@ import once from "lodash/once.js";
 import pino from "pino";
 
 import { runCommand } from "./commands/runCommand.js";
+import { issueSetupLink } from "./src/operations/accounts.js";
 import { createWebAppRouter } from "./src/routes/webApp.js";
 import { startServer } from "./src/startServer.js";
 
@@ -31,6 +32,15 @@ function createLog(level) {
   );
 }
 
+async function printSetupLink(context) {
+  const link = await context.runTransaction(() => issueSetupLink(context));
+  if (!link) return;
+  // A child logger, so that LOG_LEVEL cannot hide the link.
+  context.log
+    .child({}, { level: "info" })
+    .info(`Open ${link} to create the first account. The link works once`);
+}
+
 await runCommand(async (settings) => {
   const log = createLog(settings.logLevel);
   const server = await startServer({
@@ -47,6 +57,7 @@ await runCommand(async (settings) => {
   process.on("SIGTERM", handleSignal);
   process.on("SIGINT", handleSignal);
 
+  await printSetupLink(server.context);
   const { port } = server.httpServer.address();
   log.info(
     { host: settings.host, port },

@@ -8,7 +8,10 @@ import { createContext } from "@townkeep/server/src/createContext.js";
 import { createServer } from "@townkeep/server/src/createServer.js";
 import { migrateDatabase } from "@townkeep/server/src/db/migrate.js";
 import { openDatabase } from "@townkeep/server/src/db/openDatabase.js";
-import { deliverMail } from "@townkeep/server/src/jobs/deliverMail.js";
+import {
+  deliverAccountMail,
+  deliverGeneralMail,
+} from "@townkeep/server/src/jobs/deliverMail.js";
 import { readSettings } from "@townkeep/server/src/settings.js";
 import pino from "pino";
 
@@ -72,7 +75,8 @@ export function createInMemoryServer() {
     },
 
     async readSentMail() {
-      await deliverMail(context);
+      await deliverAccountMail(context);
+      await deliverGeneralMail(context);
       return sentMail;
     },
 

@@ -2,6 +2,7 @@ import { z } from "zod/v3";
 
 import { MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH } from "../limits.js";
 import {
+  allowBlank,
   booleanSchema,
   createRequiredTextSchema,
   emailSchema,
@@ -20,7 +21,9 @@ const newPasswordSchema = z
 
 const codeSchema = createRequiredTextSchema("Enter the code from your e-mail.");
 
+/** `code` is from the link that a new server prints. */
 export const registerSchema = z.object({
+  code: allowBlank(codeSchema),
   name: createRequiredTextSchema("Enter your name."),
   email: emailSchema,
   password: newPasswordSchema,
@@ -43,9 +46,14 @@ export const changePasswordSchema = z.object({
   password: newPasswordSchema,
 });
 
+export const changeEmailSchema = z.object({
+  email: emailSchema,
+  currentPassword: existingPasswordSchema,
+});
+
 export const createInviteSchema = z.object({ memberId: idSchema });
 
-export const previewInviteSchema = z.object({ code: codeSchema });
+export const mailedCodeSchema = z.object({ code: codeSchema });
 
 export const acceptInviteSchema = z.object({
   code: codeSchema,

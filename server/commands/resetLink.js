@@ -14,7 +14,6 @@ import { runCommand } from "./runCommand.js";
 function issueResetLink(context, email) {
   const account = findAccountByEmail(context.db, email);
   if (!account) throw new OperatorError(`No account has the e-mail ${email}.`);
-  // A reset mail that is still being retried would replace this code at its next attempt.
   revokeCode(context, "reset", account.id);
   return issueCode(context, "reset", account.id).link;
 }

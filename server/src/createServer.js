@@ -1,5 +1,6 @@
 import express from "express";
 
+import { removeForwardedPorts } from "./middleware/clientAddress.js";
 import { handleErrors, handleUnknownRoute } from "./middleware/errors.js";
 import { lowerCaseIds } from "./middleware/lowerCaseIds.js";
 import { logRequests } from "./middleware/requestLog.js";
@@ -27,7 +28,7 @@ export function createServer(context, webApp) {
     next();
   }
 
-  app.use(lowerCaseIds);
+  app.use(removeForwardedPorts, lowerCaseIds);
   for (const [path, middleware, router] of createApiRouters(context)) {
     const logging = path === UNLOGGED_PATH ? [] : [logRequests(log, path)];
     app.use(path, setApiHeaders, logging, middleware, router);

@@ -35,7 +35,9 @@ function isSmtpUrl(text) {
 
 // Express reads every string as a list of addresses, so "1" would mean the address 0.0.0.1.
 function parseTrustProxy(text) {
-  return /^(true|false|0|[1-9]\d*)$/.test(text) ? JSON.parse(text) : text;
+  // Express's own `true` believes the first forwarded address, which the client can invent.
+  if (text === "true") return 1;
+  return /^(false|0|[1-9]\d*)$/.test(text) ? JSON.parse(text) : text;
 }
 
 function isValidTrustProxy(value) {
@@ -82,7 +84,7 @@ const environmentSchema = z
         isValidTrustProxy,
         "must be loopback, a number of proxies, or a comma-separated list of addresses and subnets",
       )
-      .default("false"),
+      .default("loopback"),
     LOG_LEVEL: buildEnumSchema(LOG_LEVELS).default("info"),
     BACKUP_DIR: z.string().default("backups"),
     BACKUP_TIME: z

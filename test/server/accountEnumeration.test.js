@@ -9,11 +9,10 @@ import {
 } from "../support/factories.js";
 import { startTestServer } from "../support/testServer.js";
 
-const server = await startTestServer({
-  environment: { SIGN_UP: "invite-only" },
-});
+const server = await startTestServer();
 after(server.stop);
 const admin = await createAdmin(server);
+server.context.settings.signUp = "invite-only";
 const formerWorker = await createStaffClient(server, admin);
 await admin.patch(`/members/${formerWorker.member.id}`, { active: false });
 

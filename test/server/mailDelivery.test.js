@@ -2,6 +2,12 @@ import assert from "node:assert/strict";
 import { after, afterEach, test } from "node:test";
 
 import { DAY_MS, HOUR_MS } from "@townkeep/domain/timeSpans.js";
+import { isUnknownMailbox } from "@townkeep/server/src/mail/deliveryErrors.js";
+import {
+  enqueueMail,
+  MAIL_PRIORITIES,
+} from "@townkeep/server/src/operations/mail.js";
+import { findFailingMail } from "@townkeep/server/src/queries/mailQueue.js";
 
 import {
   createAdmin,
@@ -16,7 +22,12 @@ import { waitUntil } from "../support/waitUntil.js";
 const clock = createTestClock();
 const server = await startTestServer({ clock, environment: { MAIL_FROM: "" } });
 after(server.stop);
-afterEach(() => (server.mail.rejectionCode = null));
+afterEach(() =>
+  Object.assign(server.mail, {
+    rejectionCode: null,
+    rejectionText: "Recipient refused",
+  }),
+);
 const admin = await createAdmin(server);
 
 async function inviteNewMember(inviter) {
@@ -99,6 +110,100 @@ test("mail to an unknown mailbox is not retried", async () => {
 
   await waitForInviteStatus(admin, member, "failed");
   assert.equal(countQueuedMail(member), 0);
+});
+
+test("mail that a relay does not permit waits, with a cause that names no address", async () => {
+  server.mail.rejectionCode = 550;
+  server.mail.rejectionText = "<ana@town.example> relay not permitted";
+
+  const member = await inviteNewMember(admin);
+
+  await waitForInviteStatus(admin, member, "failed");
+  const { count, lastError } = findFailingMail(server.context.db);
+  assert.equal(count, 1);
+  assert.match(lastError, /550 <…> relay not permitted$/);
+});
+
+for (const [response, expected] of [
+  [
+    "550 5.1.1 <a@b.example>: Recipient address rejected: User unknown in relay recipient table",
+    true,
+  ],
+  ["550 5.1.10 RESOLVER.ADR.RecipientNotFound", true],
+  ["550 No such user here <sender@b.example>", true],
+  ["550 Sender verify failed", false],
+  [
+    "550 5.1.0 <a@b.example>: Sender address rejected: User unknown in virtual mailbox table",
+    false,
+  ],
+  ["553 5.1.8 Domain does not exist", false],
+  ["550 5.7.1 <a@b.example>: Recipient address rejected: Access denied", false],
+  ["553 sorry, that domain isn't in my list of allowed rcpthosts", false],
+]) {
+  test(`"${response}" ${expected ? "means" : "does not mean"} an unknown mailbox`, () => {
+    const error = {
+      command: "RCPT TO",
+      responseCode: parseInt(response, 10),
+      response,
+    };
+    assert.equal(isUnknownMailbox(error), expected);
+  });
+}
+
+test("an invite whose acknowledgement was lost still works after it is sent again", async (t) => {
+  const { mailer } = server.context;
+  const { sendMail } = mailer;
+  const mock = t.mock.method(mailer, "sendMail", async (message) => {
+    await sendMail(message);
+    throw new Error("Timeout");
+  });
+  const member = await inviteNewMember(admin);
+  const { code } = await server.mail.takeMail(member.email);
+  await waitForInviteStatus(admin, member, "failed");
+  mock.mock.restore();
+  clock.advance(HOUR_MS);
+  await server.mail.takeMail(member.email);
+
+  await assert.doesNotReject(admin.post("/invites/preview", { code }));
+});
+
+/** Queues outcome mail to `recipient`. The SMTP server acknowledges none until the returned function is called. */
+async function queueStalledMail(recipient, mailCount) {
+  let acknowledgeMail;
+  const acknowledgement = new Promise((resolve) => (acknowledgeMail = resolve));
+  server.mail.beforeAcknowledge = (to) => to === recipient && acknowledgement;
+  const mail = {
+    recipient,
+    subject: "Fixed",
+    body: "Fixed",
+    priority: MAIL_PRIORITIES.resident,
+  };
+  for (let index = 0; index < mailCount; index += 1)
+    enqueueMail(server.context, mail);
+  await server.mail.takeMail(recipient);
+  return acknowledgeMail;
+}
+
+test("a reset does not wait for other mail", async (t) => {
+  t.after(await queueStalledMail(createUniqueEmail(), 2));
+
+  await admin.post("/auth/forgot", { email: admin.email });
+
+  assert.match((await server.mail.takeMail(admin.email)).subject, /^Reset/);
+});
+
+test("an invite goes before earlier mail to residents", async () => {
+  const resident = { email: createUniqueEmail() };
+  const acknowledgeMail = await queueStalledMail(resident.email, 2);
+  const member = await inviteNewMember(admin);
+
+  acknowledgeMail();
+
+  await waitUntil(() => countQueuedMail(resident) === 0);
+  assert.deepEqual(
+    server.mail.messages.slice(-2).map(({ to }) => to),
+    [member.email, resident.email],
+  );
 });
 
 test("mail is dropped after failing for seven days", async () => {

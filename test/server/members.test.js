@@ -80,6 +80,17 @@ describe("invites", () => {
     await assert.rejects(acceptInvite(code), { code: "bad_code" });
   });
 
+  test("an invite whose link has expired reads expired", async () => {
+    const invite = await inviteNewMember();
+    const getInviteStatus = async () =>
+      (await admin.get(getPath(invite))).inviteStatus;
+    await waitUntil(async () => (await getInviteStatus()) === "sent");
+
+    clock.advance(7 * DAY_MS);
+
+    assert.equal(await getInviteStatus(), "expired");
+  });
+
   test("changing the address cancels the invite", async () => {
     const invite = await inviteNewMember();
     await admin.patch(getPath(invite), { email: createUniqueEmail() });

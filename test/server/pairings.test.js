@@ -3,7 +3,10 @@ import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 
 import { createAdmin, createStaffClient } from "../support/factories.js";
-import { createPairedApp } from "../support/open311Client.js";
+import {
+  createOpen311Client,
+  createPairedApp,
+} from "../support/open311Client.js";
 import { startTestServer } from "../support/testServer.js";
 
 const server = await startTestServer();
@@ -59,6 +62,17 @@ test("a replayed create answers with the same endpoint and no key", async () => 
   assert.deepEqual(
     [status, body.endpoint, body.apiKey],
     [200, first.endpoint, undefined],
+  );
+});
+
+test("a replaced key works in place of the old one", async () => {
+  const app = await createPairedApp(admin);
+  const rekeyedApp = createOpen311Client(
+    await admin.post(`/pairings/${app.id}/key`),
+  );
+  assert.deepEqual(
+    [(await app.post()).status, (await rekeyedApp.post()).status],
+    [403, 200],
   );
 });
 

@@ -15,7 +15,7 @@ test("the defaults are a closed server on loopback", () => {
     publicUrl: "http://localhost:4000",
     smtpUrl: undefined,
     signUp: "invite-only",
-    trustProxy: false,
+    trustProxy: "loopback",
   };
   assert.deepEqual(pick(readSettings({}), Object.keys(expected)), expected);
 });
@@ -33,7 +33,7 @@ test("TRUST_PROXY is converted to the type that Express expects", () => {
   const values = ["2", "true", "loopback, 10.0.0.0/8"].map(
     (text) => readSettings({ TRUST_PROXY: text }).trustProxy,
   );
-  assert.deepEqual(values, [2, true, "loopback, 10.0.0.0/8"]);
+  assert.deepEqual(values, [2, 1, "loopback, 10.0.0.0/8"]);
 });
 
 for (const [name, value] of [

@@ -5,10 +5,19 @@ import { SMTPServer } from "smtp-server";
 
 import { waitUntil } from "./waitUntil.js";
 
-/** A real SMTP server on loopback. Set `rejectionCode` to make it refuse recipients with that reply. */
-export async function startMailCatcher() {
+/**
+ * A real SMTP server on loopback; `serverOptions` go to smtp-server. Set `rejectionCode` to make it
+ * refuse recipients with that code and `rejectionText`. It acknowledges a message once
+ * `beforeAcknowledge(recipient)` has settled.
+ */
+export async function startMailCatcher(serverOptions) {
   const messages = [];
-  const catcher = { messages, rejectionCode: null };
+  const catcher = {
+    messages,
+    rejectionCode: null,
+    rejectionText: "Recipient refused",
+    beforeAcknowledge: null,
+  };
 
   const smtpServer = new SMTPServer({
     disabledCommands: ["AUTH", "STARTTLS"],
@@ -18,7 +27,7 @@ export async function startMailCatcher() {
       const responseCode = catcher.rejectionCode;
       callback(
         responseCode
-          ? Object.assign(new Error("Recipient refused"), { responseCode })
+          ? Object.assign(new Error(catcher.rejectionText), { responseCode })
           : undefined,
       );
     },
@@ -34,8 +43,10 @@ export async function startMailCatcher() {
         link: text.match(/http\S+/)?.[0],
         code: text.match(/code=(\w+)/)?.[1],
       });
+      await catcher.beforeAcknowledge?.(recipients.join());
       callback();
     },
+    ...serverOptions,
   });
   // A client that is killed mid-connection raises an error on the server.
   smtpServer.on("error", () => {});

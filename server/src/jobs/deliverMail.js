@@ -4,7 +4,12 @@ import {
   MINUTE_MS,
 } from "@townkeep/domain/timeSpans.js";
 
+import {
+  describeDeliveryError,
+  isUnknownMailbox,
+} from "../mail/deliveryErrors.js";
 import { appendCodeLink } from "../mail/messages.js";
+import { MAIL_PRIORITIES } from "../operations/mail.js";
 import { issueCode } from "../operations/oneTimeCodes.js";
 import {
   deleteQueuedMail,
@@ -16,10 +21,17 @@ import { findInvitedMember, updateMember } from "../queries/members.js";
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;
 const MAX_QUEUE_AGE_MS = 7 * DAY_MS;
-const UNKNOWN_MAILBOX_CODES = [501, 550, 551, 553];
+const ACCOUNT_PRIORITIES = {
+  minPriority: MAIL_PRIORITIES.account,
+  maxPriority: MAIL_PRIORITIES.account,
+};
+const GENERAL_PRIORITIES = {
+  minPriority: MAIL_PRIORITIES.resident,
+  maxPriority: MAIL_PRIORITIES.invite,
+};
 
-function prepareNextMail(context) {
-  const mail = findNextDueMail(context.db, context.clock.now());
+function prepareNextMail(context, priorities) {
+  const mail = findNextDueMail(context.db, context.clock.now(), priorities);
   if (!mail?.codePurpose) return mail;
   return {
     ...mail,
@@ -40,16 +52,6 @@ function recordDelivery({ db }, mail) {
   if (deleteQueuedMail(db, mail.seq)) setInviteStatus(db, mail, "sent");
 }
 
-// A relay also answers RCPT TO with 530 or a 5.7.x status when the login or the sender is not
-// allowed. Those are configuration errors, so that mail waits for their correction.
-function isUnknownMailbox({ command, responseCode, response }) {
-  return (
-    command === "RCPT TO" &&
-    UNKNOWN_MAILBOX_CODES.includes(responseCode) &&
-    !/^\d+[ -]5\.7\./.test(response)
-  );
-}
-
 function recordFailure({ db, clock }, mail, error) {
   const now = clock.now();
   const isExpired = now > addMilliseconds(mail.createdAt, MAX_QUEUE_AGE_MS);
@@ -61,26 +63,41 @@ function recordFailure({ db, clock }, mail, error) {
   const wasQueued =
     isUnknownMailbox(error) || isExpired
       ? deleteQueuedMail(db, mail.seq)
-      : postponeQueuedMail(db, mail.seq, addMilliseconds(now, delayMs));
+      : postponeQueuedMail(db, mail.seq, {
+          nextAttemptAt: addMilliseconds(now, delayMs),
+          lastError: describeDeliveryError(error),
+        });
   if (wasQueued) setInviteStatus(db, mail, "failed");
 }
 
-/** Sends every queued mail that is due, and retries failures with exponential backoff. */
-export async function deliverMail(context, abortSignal) {
+/** Sends every due mail within `priorities`, and retries failures with exponential backoff. */
+async function deliverDueMail(context, priorities, abortSignal) {
   const { db, clock, mailer, log, runTransaction } = context;
-  while (mailer && !abortSignal?.aborted && findNextDueMail(db, clock.now())) {
-    const mail = await runTransaction(() => prepareNextMail(context));
+  while (
+    mailer &&
+    !abortSignal?.aborted &&
+    findNextDueMail(db, clock.now(), priorities)
+  ) {
+    const mail = await runTransaction(() =>
+      prepareNextMail(context, priorities),
+    );
     if (!mail) return;
     try {
-      await mailer.sendMail({
-        to: mail.recipient,
-        subject: mail.subject,
-        text: mail.body,
-      });
+      await mailer.sendMail(
+        {
+          to: mail.recipient,
+          subject: mail.subject,
+          text: mail.body,
+        },
+        abortSignal,
+      );
     } catch (error) {
-      // The error's message can quote the recipient, so only its codes are logged.
       log.warn(
-        { code: error.code, responseCode: error.responseCode },
+        {
+          code: error.code,
+          responseCode: error.responseCode,
+          reason: describeDeliveryError(error),
+        },
         "Mail delivery failed",
       );
       await runTransaction(() => recordFailure(context, mail, error));
@@ -88,4 +105,13 @@ export async function deliverMail(context, abortSignal) {
     }
     await runTransaction(() => recordDelivery(context, mail));
   }
+}
+
+/** A job of its own, so that a password reset never waits for other mail, however slow. */
+export function deliverAccountMail(context, abortSignal) {
+  return deliverDueMail(context, ACCOUNT_PRIORITIES, abortSignal);
+}
+
+export function deliverGeneralMail(context, abortSignal) {
+  return deliverDueMail(context, GENERAL_PRIORITIES, abortSignal);
 }

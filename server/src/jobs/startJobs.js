@@ -3,13 +3,14 @@ import { setTimeout as delay } from "node:timers/promises";
 import { HOUR_MS, MINUTE_MS } from "@townkeep/domain/timeSpans.js";
 import noop from "lodash/noop.js";
 
-import { deliverMail } from "./deliverMail.js";
+import { deliverAccountMail, deliverGeneralMail } from "./deliverMail.js";
 import { runNightlyBackup } from "./runNightlyBackup.js";
 import { runSchedules } from "./runSchedules.js";
 import { sweepExpiredRecords } from "./sweepExpiredRecords.js";
 
 const JOBS = [
-  { run: deliverMail, intervalMs: 250 },
+  { run: deliverAccountMail, intervalMs: 250 },
+  { run: deliverGeneralMail, intervalMs: 250 },
   { run: runSchedules, intervalMs: MINUTE_MS },
   { run: sweepExpiredRecords, intervalMs: HOUR_MS },
   { run: runNightlyBackup, intervalMs: MINUTE_MS, retryDelayMs: HOUR_MS },

@@ -23,6 +23,28 @@ export function composeResetMail(account) {
   };
 }
 
+export function composeEmailConfirmationMail(member) {
+  return {
+    subject: "Confirm your new Townkeep address",
+    body: [
+      `Hello ${member.name},`,
+      "You asked to sign in to Townkeep with this address.\nIf it was not you, ignore this e-mail.",
+      "Open this link within a day to confirm it:",
+    ].join("\n\n"),
+  };
+}
+
+export function composeEmailChangedMail({ member, email }) {
+  return {
+    subject: "Your Townkeep address was changed",
+    body: [
+      `Hello ${member.name},`,
+      `You now sign in to Townkeep with ${email}.`,
+      "If you did not change it, tell your administrator at once.",
+    ].join("\n\n"),
+  };
+}
+
 export function composeUrgentAssignmentMail({ member, workOrder, publicUrl }) {
   return {
     subject: `Urgent: #${workOrder.number} ${workOrder.title}`,

@@ -1,8 +1,16 @@
 import { ApiError } from "@townkeep/domain/errors.js";
 import { registerSchema } from "@townkeep/domain/schemas/accounts.js";
 import { emailSchema } from "@townkeep/domain/schemas/fields.js";
-import { HOUR_MS, MINUTE_MS } from "@townkeep/domain/timeSpans.js";
+import {
+  getDurationMs,
+  HOUR_MS,
+  MINUTE_MS,
+} from "@townkeep/domain/timeSpans.js";
 import { ipKeyGenerator, rateLimit } from "express-rate-limit";
+
+import { findAccountByEmail } from "../queries/accounts.js";
+
+const PASSWORD_WINDOW_MS = 15 * MINUTE_MS;
 
 const getAddressKey = (req) => ipKeyGenerator(req.ip);
 const getEmailKey = (req) => emailSchema.safeParse(req.body?.email).data ?? "";
@@ -19,29 +27,42 @@ export function createRateLimit({ message, ...options }) {
   });
 }
 
-function limitPasswordFailures(limit, keyGenerator) {
+function limitPasswordFailures(limit, options) {
   return createRateLimit({
-    windowMs: 15 * MINUTE_MS,
+    windowMs: PASSWORD_WINDOW_MS,
     limit,
-    keyGenerator,
+    ...options,
     skipSuccessfulRequests: true,
     requestWasSuccessful: (req, res) => !res.locals.isWrongPassword,
     message: `The limit of ${limit} failed attempts in 15 minutes was reached. Try again later.`,
   });
 }
 
-export function limitFailedSignIns() {
+/** A new password restarts its account's count, and exempts it from the address's limit for one window. */
+export function limitFailedSignIns({ db, clock }) {
+  const getPasswordChangedAt = (req) =>
+    findAccountByEmail(db, getEmailKey(req))?.passwordChangedAt ?? "";
+
+  function hasNewPassword(req) {
+    const start = getPasswordChangedAt(req);
+    if (!start) return false;
+    const ageMs = getDurationMs({ start, end: clock.now() });
+    return ageMs >= 0 && ageMs < PASSWORD_WINDOW_MS;
+  }
+
   return [
-    limitPasswordFailures(100, getAddressKey),
-    limitPasswordFailures(
-      10,
-      (req) => `${getAddressKey(req)} ${getEmailKey(req)}`,
-    ),
+    limitPasswordFailures(100, { skip: hasNewPassword }),
+    limitPasswordFailures(10, {
+      keyGenerator: (req) =>
+        `${getAddressKey(req)} ${getEmailKey(req)} ${getPasswordChangedAt(req)}`,
+    }),
   ];
 }
 
 export function limitFailedPasswordChanges() {
-  return limitPasswordFailures(10, (req) => req.session.accountId);
+  return limitPasswordFailures(10, {
+    keyGenerator: (req) => req.session.accountId,
+  });
 }
 
 export function limitSignUps() {
@@ -73,5 +94,16 @@ export function limitInvites() {
     limit: 200,
     keyGenerator: (req) => req.member.orgId,
     message: "The limit of 200 invites an hour was reached. Try again later.",
+  });
+}
+
+export function limitEmailChanges() {
+  return createRateLimit({
+    windowMs: HOUR_MS,
+    limit: 10,
+    keyGenerator: (req) => req.session.accountId,
+    skipFailedRequests: true,
+    message:
+      "The limit of 10 address changes an hour was reached. Try again later.",
   });
 }

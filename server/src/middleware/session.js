@@ -24,6 +24,7 @@ function authenticateToken({ db, clock }, tokenHash) {
 
   const member = findMemberByAccount(db, session.accountId);
   if (member && !member.active) throw new ApiError("inactive");
+  if (session.revoked) throw new ApiError("unauthenticated");
   return { session, member, idleMs };
 }
 

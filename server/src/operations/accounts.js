@@ -15,10 +15,18 @@ import {
   deleteAccountSessions,
   insertSession,
   recordSessionUse,
+  revokeAccountSessions,
 } from "../queries/sessions.js";
 import { generateSecret, hashSecret } from "../utils/secrets.js";
-import { enqueueMail } from "./mail.js";
-import { requireCodeSubjectId, revokeCode } from "./oneTimeCodes.js";
+import { enqueueMail, MAIL_PRIORITIES } from "./mail.js";
+import {
+  getCodeSubjectId,
+  issueCode,
+  requireCodeSubjectId,
+  revokeCode,
+} from "./oneTimeCodes.js";
+
+const SETUP_SUBJECT_ID = "server";
 
 export function isSignUpOpen({ db, settings }) {
   return settings.signUp === "open" || !hasAnyOrganization(db);
@@ -31,6 +39,32 @@ export function assertSignUpOpen(context) {
         "This server is by invite only. Ask your administrator for an invite.",
     });
   }
+}
+
+function isAwaitingFounder({ db, settings }) {
+  return settings.signUp !== "open" && !hasAnyOrganization(db);
+}
+
+/** `isLocal` is the result of isLocalRequest. */
+export function isSetupCodeRequired(context, isLocal) {
+  return !isLocal && isAwaitingFounder(context);
+}
+
+/** Replaces the link that creates the first account. Returns null when none is needed. */
+export function issueSetupLink(context) {
+  if (!isAwaitingFounder(context)) return null;
+  revokeCode(context, "setup", SETUP_SUBJECT_ID);
+  return issueCode(context, "setup", SETUP_SUBJECT_ID).link;
+}
+
+function redeemSetupCode(context, code) {
+  if (!code || !getCodeSubjectId(context, "setup", code)) {
+    throw new ApiError("forbidden", {
+      message:
+        "The first account needs the one-time link that the server printed when it last started. If you have used it, sign in. Otherwise restart the server for a new one.",
+    });
+  }
+  revokeCode(context, "setup", SETUP_SUBJECT_ID);
 }
 
 /** Returns `{ token, member }`; `member` is null for an account with no membership. */
@@ -73,22 +107,36 @@ export function assertEmailHasNoAccount({ db }, email) {
   }
 }
 
-export function registerAccount(context, details) {
+export function registerAccount(context, { code, isLocal, ...details }) {
   assertSignUpOpen(context);
+  if (isAwaitingFounder(context) && (code || !isLocal))
+    redeemSetupCode(context, code);
   assertEmailHasNoAccount(context, details.email);
   return startSession(context, createAccount(context, details));
 }
 
-/** Ends every session but `keptTokenHash`, and cancels any pending reset. */
+/** Ends every session, and cancels an e-mail change that one of them may have started. */
+export function endSessions(context, accountId) {
+  revokeAccountSessions(context.db, accountId);
+  revokeCode(context, "email", accountId);
+}
+
+/** Ends every session but `keptTokenHash`, and cancels any pending reset or e-mail change. */
 export function replacePassword(
   context,
   accountId,
   passwordHash,
   keptTokenHash,
 ) {
-  updateAccountPassword(context.db, accountId, passwordHash);
+  updateAccountPassword(
+    context.db,
+    accountId,
+    passwordHash,
+    context.clock.now(),
+  );
   deleteAccountSessions(context.db, accountId, keptTokenHash);
   revokeCode(context, "reset", accountId);
+  revokeCode(context, "email", accountId);
 }
 
 export function requestPasswordReset(context, email) {
@@ -98,6 +146,7 @@ export function requestPasswordReset(context, email) {
   enqueueMail(context, {
     ...composeResetMail(account),
     recipient: email,
+    priority: MAIL_PRIORITIES.account,
     codePurpose: "reset",
     codeSubjectId: account.id,
   });

@@ -17,7 +17,7 @@ import {
   hasOtherStaffOrWork,
 } from "../queries/organizations.js";
 import { createAccount, replacePassword, startSession } from "./accounts.js";
-import { assertMailAvailable, enqueueMail } from "./mail.js";
+import { assertMailAvailable, enqueueMail, MAIL_PRIORITIES } from "./mail.js";
 import { assertNotLastAdmin } from "./members.js";
 import { requireCodeSubjectId, revokeCode } from "./oneTimeCodes.js";
 import { recordAudit } from "./shared/recordAudit.js";
@@ -82,6 +82,7 @@ export function inviteMember(context, actor, memberId) {
       organization: findOrganization(db, actor.orgId),
     }),
     recipient: member.email,
+    priority: MAIL_PRIORITIES.invite,
     codePurpose: "invite",
     codeSubjectId: memberId,
   });

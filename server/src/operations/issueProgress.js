@@ -11,7 +11,7 @@ import {
   findLatestUpdateStatus,
   insertIssueUpdate,
 } from "../queries/pairedIssues.js";
-import { enqueueMail } from "./mail.js";
+import { enqueueMail, MAIL_PRIORITIES } from "./mail.js";
 
 function appendFeedUpdate({ db, clock }, issue, workOrder) {
   const { orgId, id: issueId, pairingId } = issue;
@@ -48,6 +48,7 @@ function mailOutcome(context, issue, recordId) {
   if (recipient && insertOutcomeMail(db, issue.orgId, { recordId, recipient }))
     enqueueMail(context, {
       recipient,
+      priority: MAIL_PRIORITIES.resident,
       ...composeOutcomeMail({ issue, organization }),
     });
 }

@@ -2,6 +2,9 @@ import { ApiError } from "@townkeep/domain/errors.js";
 
 import { insertQueuedMail } from "../queries/mailQueue.js";
 
+/** Higher goes first. `account` is for a person who is waiting at the screen. The values are stored. */
+export const MAIL_PRIORITIES = { resident: 0, staff: 1, invite: 2, account: 3 };
+
 export function assertMailAvailable({ mailer }) {
   if (!mailer) throw new ApiError("mail_unavailable");
 }
@@ -13,5 +16,10 @@ export function assertMailAvailable({ mailer }) {
 export function enqueueMail({ db, clock, mailer }, mail) {
   if (!mailer) return;
   const now = clock.now();
-  insertQueuedMail(db, { ...mail, nextAttemptAt: now, createdAt: now });
+  insertQueuedMail(db, {
+    priority: MAIL_PRIORITIES.staff,
+    ...mail,
+    nextAttemptAt: now,
+    createdAt: now,
+  });
 }

@@ -5,11 +5,12 @@ import {
 } from "@townkeep/domain/errors.js";
 import {
   assertPermission,
+  canSignOutMember,
   getEditableMemberFields,
 } from "@townkeep/domain/permissions.js";
 import pick from "lodash/pick.js";
 
-import { findAccountByEmail, updateAccountEmail } from "../queries/accounts.js";
+import { findAccountByEmail } from "../queries/accounts.js";
 import {
   findMember,
   findMemberByEmail,
@@ -17,11 +18,12 @@ import {
   insertMember,
   updateMember,
 } from "../queries/members.js";
-import { assertEmailHasNoAccount } from "./accounts.js";
+import { endSessions } from "./accounts.js";
 import { revokeCode } from "./oneTimeCodes.js";
 import { applyMemberRate } from "./rates.js";
 import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
+import { recordAudit } from "./shared/recordAudit.js";
 
 export function assertNotLastAdmin({ db }, member) {
   const isActiveAdmin =
@@ -30,7 +32,7 @@ export function assertNotLastAdmin({ db }, member) {
     throw new ApiError("last_admin");
 }
 
-function assertEmailUnused({ db }, orgId, email) {
+export function assertEmailUnused({ db }, orgId, email) {
   const owner = email && findMemberByEmail(db, orgId, email);
   if (owner)
     throw createFieldError(
@@ -41,13 +43,17 @@ function assertEmailUnused({ db }, orgId, email) {
 }
 
 /** Rejects a change to a field that the role may not set, and drops such fields when unchanged. */
-function restrictToEditableFields(actor, member, { updatedAt, ...values }) {
+function restrictToEditableFields(
+  actor,
+  member,
+  { updatedAt, expected, ...values },
+) {
   const editableFields = getEditableMemberFields(actor, member);
   const isForbidden = (fieldName) =>
     !editableFields.includes(fieldName) &&
     values[fieldName] !== member[fieldName];
   if (Object.keys(values).some(isForbidden)) throw new ApiError("forbidden");
-  return { ...pick(values, editableFields), updatedAt };
+  return { ...pick(values, editableFields), updatedAt, expected };
 }
 
 function cancelInvite(context, member) {
@@ -60,22 +66,31 @@ function cancelInvite(context, member) {
 }
 
 function changeEmail(context, actor, member, email) {
+  if (member.hasLogin) {
+    const message =
+      actor.id === member.id
+        ? "Change the address that you sign in with under Settings."
+        : `${member.name} signs in with this address, so only they can change it, under Settings.`;
+    throw createFieldError("email", message, "forbidden");
+  }
   assertEmailUnused(context, member.orgId, email);
   cancelInvite(context, member);
-  if (!member.hasLogin) return;
+}
 
-  if (actor.id !== member.id) {
-    throw createFieldError(
-      "email",
-      `${member.name} signs in with this address, so nobody else can change it.`,
-      "forbidden",
-    );
-  }
-  if (!email)
-    throw createFieldError("email", "You need an e-mail address to sign in.");
-  assertEmailHasNoAccount(context, email);
-  revokeCode(context, "reset", findAccountByEmail(context.db, member.email).id);
-  updateAccountEmail(context.db, member.email, email);
+function endMemberSessions(context, member) {
+  if (member.hasLogin)
+    endSessions(context, findAccountByEmail(context.db, member.email).id);
+}
+
+export function signOutMember(context, actor, id) {
+  const member = requireRecord(findMember(context.db, actor.orgId, id));
+  if (!canSignOutMember(actor, member)) throw new ApiError("forbidden");
+  endMemberSessions(context, member);
+  recordAudit(context, actor, {
+    recordType: "member",
+    recordId: id,
+    action: "sign_out",
+  });
 }
 
 export function createMember(context, actor, input) {
@@ -116,7 +131,10 @@ export function patchMember(
 
   if ("role" in changes || "active" in changes)
     assertNotLastAdmin(context, record);
-  if (changes.active === false) cancelInvite(context, record);
+  if (changes.active === false) {
+    cancelInvite(context, record);
+    endMemberSessions(context, record);
+  }
   if ("email" in changes) changeEmail(context, actor, record, changes.email);
   applyMemberRate(context, actor, record, {
     hourlyRate: changes.hourlyRate ?? record.hourlyRate,

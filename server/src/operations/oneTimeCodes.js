@@ -1,4 +1,4 @@
-/** Invite and reset codes. The subject of an invite is a member, and of a reset an account. */
+/** Codes in links. The subject of an invite is a member, and of a reset or an e-mail change an account. */
 import { ApiError } from "@townkeep/domain/errors.js";
 import {
   addMilliseconds,
@@ -8,44 +8,53 @@ import {
 
 import { deleteQueuedCodeMail } from "../queries/mailQueue.js";
 import {
-  deleteCode,
+  deleteCodes,
   findCodeSubjectId,
-  replaceCode,
+  insertCode,
 } from "../queries/oneTimeCodes.js";
 import { generateSecret, hashSecret } from "../utils/secrets.js";
 
 const CODE_BYTE_COUNT = 16;
-const LIFETIME_MS_BY_PURPOSE = { invite: 7 * DAY_MS, reset: HOUR_MS };
+const PURPOSES = {
+  invite: { screenPath: "invite", lifetimeMs: 7 * DAY_MS },
+  reset: { screenPath: "reset", lifetimeMs: HOUR_MS },
+  email: { screenPath: "confirm-email", lifetimeMs: DAY_MS },
+  setup: { screenPath: "create-account", lifetimeMs: 7 * DAY_MS },
+};
 
-/** Replaces the subject's previous code and returns `{ code, link }`. */
+/**
+ * Returns `{ code, link }`. The subject's earlier codes stay valid until revokeCode, because a
+ * mail whose delivery seemed to fail may have arrived.
+ */
 export function issueCode({ db, clock, settings }, purpose, subjectId) {
+  const { screenPath, lifetimeMs } = PURPOSES[purpose];
   const code = generateSecret(CODE_BYTE_COUNT);
-  const expiresAt = addMilliseconds(
-    clock.now(),
-    LIFETIME_MS_BY_PURPOSE[purpose],
-  );
-  replaceCode(db, {
+  insertCode(db, {
     purpose,
     subjectId,
     codeHash: hashSecret(code),
-    expiresAt,
+    expiresAt: addMilliseconds(clock.now(), lifetimeMs),
   });
-  return { code, link: `${settings.publicUrl}/app/${purpose}?code=${code}` };
+  return { code, link: `${settings.publicUrl}/app/${screenPath}?code=${code}` };
 }
 
-export function requireCodeSubjectId({ db, clock }, purpose, code) {
-  const subjectId = findCodeSubjectId(
+export function getCodeSubjectId({ db, clock }, purpose, code) {
+  return findCodeSubjectId(
     db,
     purpose,
     hashSecret(code.toLowerCase()),
     clock.now(),
   );
+}
+
+export function requireCodeSubjectId(context, purpose, code) {
+  const subjectId = getCodeSubjectId(context, purpose, code);
   if (!subjectId) throw new ApiError("bad_code");
   return subjectId;
 }
 
-/** Invalidates the subject's code, and any queued mail that would issue another. */
+/** Invalidates the subject's codes, and any queued mail that would issue another. */
 export function revokeCode({ db }, purpose, subjectId) {
-  deleteCode(db, purpose, subjectId);
+  deleteCodes(db, purpose, subjectId);
   deleteQueuedCodeMail(db, purpose, subjectId);
 }

@@ -1,4 +1,4 @@
-import { requireRecord } from "@townkeep/domain/errors.js";
+import { ApiError, requireRecord } from "@townkeep/domain/errors.js";
 
 import {
   findPairing,
@@ -29,6 +29,22 @@ export function createPairing(context, actor, { id, name }) {
     find: (pairingId) => findPairing(db, actor.orgId, pairingId),
   });
   return { record: created ? { ...record, apiKey } : record, created };
+}
+
+/** For a key that never reached the administrator. The previous key stops working. */
+export function replacePairingKey(context, actor, id) {
+  const pairing = requireRecord(findPairing(context.db, actor.orgId, id));
+  if (pairing.revokedAt)
+    throw new ApiError("read_only", { message: "This pairing was revoked." });
+
+  const apiKey = generateSecret();
+  updatePairing(context.db, actor.orgId, id, { keyHash: hashSecret(apiKey) });
+  recordAudit(context, actor, {
+    recordType: "pairing",
+    recordId: id,
+    action: "replace_key",
+  });
+  return { ...pairing, apiKey };
 }
 
 /** The row stays, because the pairing's reports still name it. */

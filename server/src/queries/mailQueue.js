@@ -4,20 +4,34 @@ export function insertQueuedMail(db, mail) {
   insertRow(db, "mail_queue", mail);
 }
 
-export function findNextDueMail(db, now) {
+export function findNextDueMail(
+  db,
+  now,
+  { minPriority = 0, maxPriority = Infinity } = {},
+) {
   return getStatement(
     db,
     `SELECT seq, recipient, subject, body, code_purpose AS codePurpose, code_subject_id AS codeSubjectId,
             attempt_count AS attemptCount, created_at AS createdAt
-     FROM mail_queue WHERE next_attempt_at <= ? ORDER BY next_attempt_at, seq LIMIT 1`,
-  ).get(now);
+     FROM mail_queue WHERE priority BETWEEN ? AND ? AND next_attempt_at <= ?
+     ORDER BY priority DESC, next_attempt_at, seq LIMIT 1`,
+  ).get(minPriority, maxPriority, now);
+}
+
+/** Unscoped: `{ count, since, lastError }` for the mail that awaits a retry, or undefined without any. */
+export function findFailingMail(db) {
+  return getStatement(
+    db,
+    `SELECT count(*) OVER () AS count, min(created_at) OVER () AS since, last_error AS lastError
+     FROM mail_queue WHERE attempt_count > 0 ORDER BY seq DESC LIMIT 1`,
+  ).get();
 }
 
 /** Returns false when the mail was cancelled in the meantime. */
-export function postponeQueuedMail(db, seq, nextAttemptAt) {
+export function postponeQueuedMail(db, seq, { nextAttemptAt, lastError }) {
   const sql =
-    "UPDATE mail_queue SET attempt_count = attempt_count + 1, next_attempt_at = ? WHERE seq = ?";
-  return getStatement(db, sql).run(nextAttemptAt, seq).changes > 0;
+    "UPDATE mail_queue SET attempt_count = attempt_count + 1, next_attempt_at = ?, last_error = ? WHERE seq = ?";
+  return getStatement(db, sql).run(nextAttemptAt, lastError, seq).changes > 0;
 }
 
 /** Returns false when the mail was cancelled in the meantime. */

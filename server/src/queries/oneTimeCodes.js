@@ -1,12 +1,13 @@
-import { getStatement } from "../db/statements.js";
+import { getStatement, insertRow } from "../db/statements.js";
 
-/** Stores a code in place of the subject's previous one. */
-export function replaceCode(db, code) {
-  getStatement(
-    db,
-    `INSERT OR REPLACE INTO one_time_codes (purpose, subject_id, code_hash, expires_at)
-     VALUES (@purpose, @subjectId, @codeHash, @expiresAt)`,
-  ).run(code);
+export function insertCode(db, code) {
+  insertRow(db, "one_time_codes", code);
+}
+
+export function hasUnexpiredCode(db, purpose, subjectId, now) {
+  const sql =
+    "SELECT 1 FROM one_time_codes WHERE purpose = ? AND subject_id = ? AND expires_at > ?";
+  return Boolean(getStatement(db, sql).get(purpose, subjectId, now));
 }
 
 export function findCodeSubjectId(db, purpose, codeHash, now) {
@@ -15,7 +16,7 @@ export function findCodeSubjectId(db, purpose, codeHash, now) {
   return getStatement(db, sql).pluck().get(purpose, codeHash, now);
 }
 
-export function deleteCode(db, purpose, subjectId) {
+export function deleteCodes(db, purpose, subjectId) {
   getStatement(
     db,
     "DELETE FROM one_time_codes WHERE purpose = ? AND subject_id = ?",

@@ -3,7 +3,7 @@ import { getStatement, insertRow } from "../db/statements.js";
 export function findSession(db, tokenHash) {
   return getStatement(
     db,
-    `SELECT token_hash AS tokenHash, account_id AS accountId, last_used_at AS lastUsedAt
+    `SELECT token_hash AS tokenHash, account_id AS accountId, last_used_at AS lastUsedAt, revoked
      FROM sessions WHERE token_hash = ?`,
   ).get(tokenHash);
 }
@@ -32,6 +32,13 @@ export function deleteAccountSessions(db, accountId, keptTokenHash = null) {
     db,
     "DELETE FROM sessions WHERE account_id = ? AND token_hash IS NOT ?",
   ).run(accountId, keptTokenHash);
+}
+
+/** Ends the sessions but keeps their rows, so that each device can be told of a deactivation. */
+export function revokeAccountSessions(db, accountId) {
+  getStatement(db, "UPDATE sessions SET revoked = 1 WHERE account_id = ?").run(
+    accountId,
+  );
 }
 
 export function deleteSessionsUnusedSince(db, timestamp) {

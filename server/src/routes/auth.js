@@ -1,21 +1,25 @@
 import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
 import {
+  changeEmailSchema,
   changePasswordSchema,
   forgotPasswordSchema,
   loginSchema,
+  mailedCodeSchema,
   registerSchema,
   resetPasswordSchema,
 } from "@townkeep/domain/schemas/accounts.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
 
+import { isLocalRequest } from "../middleware/clientAddress.js";
 import {
+  limitEmailChanges,
   limitFailedPasswordChanges,
   limitFailedSignIns,
   limitResetMails,
   limitSignUps,
 } from "../middleware/rateLimits.js";
-import { requireSession } from "../middleware/session.js";
+import { requireMembership, requireSession } from "../middleware/session.js";
 import {
   registerAccount,
   replacePassword,
@@ -23,6 +27,11 @@ import {
   resetPassword,
   signInVerifiedAccount,
 } from "../operations/accounts.js";
+import {
+  confirmEmailChange,
+  requestEmailChange,
+  requireEmailChange,
+} from "../operations/emailChanges.js";
 import { assertMailAvailable } from "../operations/mail.js";
 import { requireCodeSubjectId } from "../operations/oneTimeCodes.js";
 import { findAccount, findAccountByEmail } from "../queries/accounts.js";
@@ -30,27 +39,43 @@ import { deleteSession } from "../queries/sessions.js";
 import { hashPassword, verifyPassword } from "../utils/passwords.js";
 
 export function createAuthRouter(context) {
-  const { db, log, runTransaction } = context;
+  const { db, log, settings, runTransaction } = context;
   const router = Router();
+  const limitPasswordChecks = limitFailedPasswordChanges();
 
   function requireMail(req, res, next) {
     assertMailAvailable(context);
     next();
   }
 
+  async function assertCurrentPassword(req, res, currentPassword) {
+    const account = findAccount(db, req.session.accountId);
+    res.locals.isWrongPassword = !(await verifyPassword(
+      account,
+      currentPassword,
+    ));
+    if (res.locals.isWrongPassword)
+      throw createFieldError(
+        "currentPassword",
+        "That is not your current password.",
+      );
+  }
+
   router.post("/register", limitSignUps(), async (req, res) => {
     const { password, ...details } = parseInput(registerSchema, req.body);
     const passwordHash = await hashPassword(password);
-    res
-      .status(201)
-      .json(
-        await runTransaction(() =>
-          registerAccount(context, { ...details, passwordHash }),
-        ),
-      );
+    res.status(201).json(
+      await runTransaction(() =>
+        registerAccount(context, {
+          ...details,
+          passwordHash,
+          isLocal: isLocalRequest(settings, req),
+        }),
+      ),
+    );
   });
 
-  router.post("/login", limitFailedSignIns(), async (req, res) => {
+  router.post("/login", limitFailedSignIns(context), async (req, res) => {
     const { email, password } = parseInput(loginSchema, req.body);
     const account = findAccountByEmail(db, email);
     res.locals.isWrongPassword = !(await verifyPassword(account, password));
@@ -76,6 +101,15 @@ export function createAuthRouter(context) {
     res.status(202).json({});
   });
 
+  router.post("/reset/preview", (req, res) => {
+    const { code } = parseInput(mailedCodeSchema, req.body);
+    const { email } = findAccount(
+      db,
+      requireCodeSubjectId(context, "reset", code),
+    );
+    res.json({ email });
+  });
+
   router.post("/reset", async (req, res) => {
     const { code, password } = parseInput(resetPasswordSchema, req.body);
     // Checked before hashing too, so that a wrong code costs no Argon2 run.
@@ -88,22 +122,14 @@ export function createAuthRouter(context) {
   router.post(
     "/password",
     requireSession(context),
-    limitFailedPasswordChanges(),
+    limitPasswordChecks,
     async (req, res) => {
       const { currentPassword, password } = parseInput(
         changePasswordSchema,
         req.body,
       );
       const { accountId, tokenHash } = req.session;
-      res.locals.isWrongPassword = !(await verifyPassword(
-        findAccount(db, accountId),
-        currentPassword,
-      ));
-      if (res.locals.isWrongPassword)
-        throw createFieldError(
-          "currentPassword",
-          "That is not your current password.",
-        );
+      await assertCurrentPassword(req, res, currentPassword);
       const passwordHash = await hashPassword(password);
       await runTransaction(() =>
         replacePassword(context, accountId, passwordHash, tokenHash),
@@ -111,6 +137,40 @@ export function createAuthRouter(context) {
       res.status(204).end();
     },
   );
+
+  router.post(
+    "/email",
+    [
+      requireSession(context),
+      requireMembership,
+      requireMail,
+      limitPasswordChecks,
+      limitEmailChanges(),
+    ],
+    async (req, res) => {
+      const { email, currentPassword } = parseInput(
+        changeEmailSchema,
+        req.body,
+      );
+      await assertCurrentPassword(req, res, currentPassword);
+      const { accountId } = req.session;
+      await runTransaction(() =>
+        requestEmailChange(context, req.member, { accountId, email }),
+      );
+      res.status(202).json({});
+    },
+  );
+
+  router.post("/email/preview", (req, res) => {
+    const { code } = parseInput(mailedCodeSchema, req.body);
+    res.json({ email: requireEmailChange(context, code).email });
+  });
+
+  router.post("/email/confirm", async (req, res) => {
+    const { code } = parseInput(mailedCodeSchema, req.body);
+    await runTransaction(() => confirmEmailChange(context, code));
+    res.status(204).end();
+  });
 
   return router;
 }

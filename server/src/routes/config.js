@@ -1,13 +1,22 @@
 import { Router } from "express";
 
-import { isSignUpOpen } from "../operations/accounts.js";
+import { isLocalRequest } from "../middleware/clientAddress.js";
+import { isSetupCodeRequired, isSignUpOpen } from "../operations/accounts.js";
+import { hasAnyOrganization } from "../queries/organizations.js";
 
 /** What the app needs to know about the server before anyone signs in. */
 export function createConfigRouter(context) {
   const router = Router();
 
   router.get("/", (req, res) => {
-    res.json({ signUpOpen: isSignUpOpen(context) });
+    res.json({
+      signUpOpen: isSignUpOpen(context),
+      hasOrganization: hasAnyOrganization(context.db),
+      setupCodeRequired: isSetupCodeRequired(
+        context,
+        isLocalRequest(context.settings, req),
+      ),
+    });
   });
 
   return router;

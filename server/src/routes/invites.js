@@ -1,7 +1,7 @@
 import {
   acceptInviteSchema,
   createInviteSchema,
-  previewInviteSchema,
+  mailedCodeSchema,
 } from "@townkeep/domain/schemas/accounts.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
@@ -36,7 +36,7 @@ export function createInvitesRouter(context) {
 
   router.post("/preview", (req, res) => {
     res.json(
-      previewInvite(context, parseInput(previewInviteSchema, req.body).code),
+      previewInvite(context, parseInput(mailedCodeSchema, req.body).code),
     );
   });
 

@@ -9,7 +9,12 @@ import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
 
 import { requirePermission } from "../middleware/requirePermission.js";
-import { createMember, patchMember } from "../operations/members.js";
+import {
+  createMember,
+  patchMember,
+  signOutMember,
+} from "../operations/members.js";
+import { presentMember } from "../presenters/members.js";
 import { countUnpricedLogEntries } from "../queries/logEntries.js";
 import { findMember, listMembers } from "../queries/members.js";
 import { sendCreateResult } from "../utils/responses.js";
@@ -23,15 +28,12 @@ function requireSelfOrOffice(req, res, next) {
 export function createMembersRouter(context) {
   const { db, runTransaction } = context;
   const router = Router();
+  const presentRecord = (member) => presentMember(context, member);
 
   router.get("/", requirePermission("manageFieldStaff"), (req, res) => {
-    res.json(
-      listMembers(
-        db,
-        req.member.orgId,
-        parseInput(memberListQuerySchema, req.query),
-      ),
-    );
+    const query = parseInput(memberListQuerySchema, req.query);
+    const page = listMembers(db, req.member.orgId, query);
+    res.json({ ...page, items: page.items.map(presentRecord) });
   });
 
   router.get("/:id", requireSelfOrOffice, (req, res) => {
@@ -39,7 +41,7 @@ export function createMembersRouter(context) {
       findMember(db, req.member.orgId, req.params.id),
     );
     res.json({
-      ...member,
+      ...presentRecord(member),
       unpricedWorkCount: countUnpricedLogEntries(db, member.orgId, member.id),
     });
   });
@@ -54,11 +56,17 @@ export function createMembersRouter(context) {
 
   router.patch("/:id", requireSelfOrOffice, async (req, res) => {
     const patch = parseInput(patchMemberSchema, req.body);
-    res.json(
-      await runTransaction(() =>
-        patchMember(context, req.member, req.params.id, patch),
-      ),
+    const member = await runTransaction(() =>
+      patchMember(context, req.member, req.params.id, patch),
     );
+    res.json(presentRecord(member));
+  });
+
+  router.post("/:id/sign-out", requireSelfOrOffice, async (req, res) => {
+    await runTransaction(() =>
+      signOutMember(context, req.member, req.params.id),
+    );
+    res.status(204).end();
   });
 
   return router;

@@ -6,7 +6,11 @@ import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
 
 import { requirePermission } from "../middleware/requirePermission.js";
-import { createPairing, revokePairing } from "../operations/pairings.js";
+import {
+  createPairing,
+  replacePairingKey,
+  revokePairing,
+} from "../operations/pairings.js";
 import { presentPairing } from "../presenters/pairings.js";
 import { listActivePairings } from "../queries/pairings.js";
 import { sendCreateResult } from "../utils/responses.js";
@@ -29,6 +33,13 @@ export function createPairingsRouter(context) {
     const query = parseInput(pairingListQuerySchema, req.query);
     const page = listActivePairings(db, req.member.orgId, query);
     res.json({ ...page, items: page.items.map(presentRecord) });
+  });
+
+  router.post("/:id/key", async (req, res) => {
+    const pairing = await runTransaction(() =>
+      replacePairingKey(context, req.member, req.params.id),
+    );
+    res.json(presentRecord(pairing));
   });
 
   router.delete("/:id", async (req, res) => {

@@ -28,7 +28,7 @@ export function buildAccountRequests(ids, secrets) {
     "GET /config": { access: "public" },
     "POST /auth/register": {
       access: "public",
-      body: { name: "Helen Park", email: CONTACT_EMAIL, password },
+      body: { name: "Helen Park", email: CONTACT_EMAIL, password, code: null },
     },
     "POST /auth/login": {
       access: "public",
@@ -41,6 +41,22 @@ export function buildAccountRequests(ids, secrets) {
     "POST /auth/reset": {
       access: "public",
       body: { code: secrets.resetCode, password },
+    },
+    "POST /auth/reset/preview": {
+      access: "public",
+      body: { code: secrets.resetCode },
+    },
+    "POST /auth/email": {
+      access: "member",
+      body: { email: CONTACT_EMAIL, currentPassword: password },
+    },
+    "POST /auth/email/preview": {
+      access: "public",
+      body: { code: secrets.emailCode },
+    },
+    "POST /auth/email/confirm": {
+      access: "public",
+      body: { code: secrets.emailCode },
     },
     "POST /auth/logout": { access: "session" },
     "POST /auth/password": {
@@ -84,6 +100,10 @@ export function buildAccountRequests(ids, secrets) {
     "GET /members": { access: "office", query: MEMBER_QUERY },
     "GET /export/members.csv": { access: "office", query: MEMBER_QUERY },
     "GET /members/:id": { access: "office", params: { id: ids.inviteeId } },
+    "POST /members/:id/sign-out": {
+      access: "office",
+      params: { id: ids.inviteeId },
+    },
     "POST /members": {
       access: "office",
       body: { ...CREATE_FIELDS, ...MEMBER },

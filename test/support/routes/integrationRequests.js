@@ -60,6 +60,10 @@ export function buildOpen311Requests(ids, { endpointId, apiKey }) {
       access: "admin",
       body: { ...CREATE_FIELDS, name: "Fix It" },
     },
+    "POST /pairings/:id/key": {
+      access: "admin",
+      params: { id: ids.pairingId },
+    },
     "DELETE /pairings/:id": { access: "admin", params: { id: ids.pairingId } },
 
     ...buildFormatRequests("GET", "discovery"),

@@ -8,6 +8,7 @@ import {
   createWorkOrder,
   logWork,
   registerAccount,
+  TEST_PASSWORD,
   TEST_POSITION,
   uploadPhoto,
 } from "../factories.js";
@@ -91,6 +92,11 @@ export async function createTownWithRecords(server) {
   await admin.post("/invites", { memberId: invitee.id });
   const { email: resetEmail } = await registerAccount(server);
   await admin.post("/auth/forgot", { email: resetEmail });
+  const newEmail = createUniqueEmail();
+  await town.colleague.post("/auth/email", {
+    email: newEmail,
+    currentPassword: TEST_PASSWORD,
+  });
 
   return {
     ...town,
@@ -107,6 +113,7 @@ export async function createTownWithRecords(server) {
       adminEmail: admin.email,
       inviteCode: (await server.mail.takeMail(invitee.email)).code,
       resetCode: (await server.mail.takeMail(resetEmail)).code,
+      emailCode: (await server.mail.takeMail(newEmail)).code,
       endpointId: pairedApp.endpoint.split("/").at(-2),
       apiKey: pairedApp.apiKey,
     },

@@ -1,4 +1,4 @@
-import { previewInviteSchema } from "@townkeep/domain/schemas/accounts.js";
+import { mailedCodeSchema } from "@townkeep/domain/schemas/accounts.js";
 
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { parseCodeOrLink } from "../../utils/links";
@@ -8,7 +8,7 @@ import AuthForm from "./AuthForm";
 /** Asks for an invite's code or link, and passes `{ code, server }` to `onEntered`. */
 export default function CodeForm({ onEntered }) {
   const form = useSchemaForm({
-    schema: previewInviteSchema,
+    schema: mailedCodeSchema,
     defaultValues: { code: "" },
     save: ({ code }) => onEntered(parseCodeOrLink(code)),
   });
