@@ -44,16 +44,17 @@ const ERROR_CATALOG = {
 
 /**
  * A failure with a stable `code` and a `message` that is fit to show to a user.
- * `fields` maps input names to their own messages.
+ * `fields` maps input names to their own messages, and `details` holds further response properties.
  */
 export class ApiError extends Error {
-  constructor(code, { message, fields } = {}) {
+  constructor(code, { message, fields, details } = {}) {
     const [status, defaultMessage] = ERROR_CATALOG[code];
     super(message ?? defaultMessage);
     this.name = "ApiError";
     this.status = status;
     this.code = code;
     this.fields = fields;
+    this.details = details;
   }
 }
 

@@ -11,12 +11,14 @@ import { formatNumber } from "../format.js";
 import { hasPosition } from "../geo.js";
 import {
   MAX_ADDRESS_LENGTH,
+  MAX_CHECKLIST_ITEMS,
   MAX_DECIMAL_PLACES,
   MAX_DECIMAL_VALUE,
   MAX_LONG_TEXT_LENGTH,
   MAX_PHOTOS_PER_RECORD,
   MAX_SHORT_TEXT_LENGTH,
 } from "../limits.js";
+import { getIdSetEditNames, ID_SET_FIELD_NAMES } from "../listEdits.js";
 import { getSpanError } from "../timeSpans.js";
 
 const MIN_YEAR = 1900;
@@ -188,7 +190,58 @@ export function buildCreateSchema(fields) {
   return z.object({ id: idSchema.optional(), ...fields });
 }
 
-/** The body of a PATCH: any subset of the fields, and the time of the edit. */
-export function buildPatchSchema(fields) {
-  return z.object({ ...fields, updatedAt: timestampSchema }).partial();
+const checklistEditsSchema = createArraySchema(
+  z.object(
+    {
+      index: createIntegerSchema({ min: 0, max: 10_000 }).optional(),
+      from: allowBlank(createTextSchema()),
+      to: allowBlank(createTextSchema()),
+    },
+    { message: "Send the item's former text, its new text or both." },
+  ),
+  2 * MAX_CHECKLIST_ITEMS,
+  "checklist edits",
+);
+
+function buildListEditFields(fields) {
+  const editFields = {};
+  for (const fieldName of ID_SET_FIELD_NAMES.filter((name) => name in fields)) {
+    const { addName, removeName } = getIdSetEditNames(fieldName);
+    editFields[addName] = fields[fieldName];
+    editFields[removeName] = fields[fieldName];
+  }
+  if (fields.checklist) editFields.checklistEdits = checklistEditsSchema;
+  return editFields;
+}
+
+/**
+ * Values as the client loaded them. Only `fieldNames` are accepted, because a `stale` response
+ * discloses the stored value.
+ */
+export function buildExpectedSchema(fieldNames) {
+  const shape = Object.fromEntries(
+    fieldNames.map((name) => [name, z.unknown()]),
+  );
+  return z
+    .object(shape, { message: "Send the values as they were loaded." })
+    .strict(`Only these can be expected: ${fieldNames.join(", ")}.`);
+}
+
+/**
+ * The body of a PATCH: any subset of the fields, edits of its lists, the time of the edit, and the
+ * `expected` values of those fields or of `readOnlyFieldNames`.
+ */
+export function buildPatchSchema(fields, readOnlyFieldNames = []) {
+  return z
+    .object({
+      ...fields,
+      ...buildListEditFields(fields),
+      updatedAt: timestampSchema,
+      expected: buildExpectedSchema([
+        ...Object.keys(fields),
+        ...readOnlyFieldNames,
+        "updatedAt",
+      ]),
+    })
+    .partial();
 }

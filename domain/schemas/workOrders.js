@@ -18,6 +18,7 @@ import {
   allowBlank,
   booleanSchema,
   buildCreateSchema,
+  buildExpectedSchema,
   buildPatchSchema,
   createArraySchema,
   createEnumSchema,
@@ -61,7 +62,7 @@ export const workOrderFields = {
   assigneeIds: createIdSetSchema(MAX_ASSIGNEES, "assignees").default([]),
   dueDate: allowBlank(dateSchema),
   checklist: createArraySchema(
-    createTextSchema(),
+    allowBlank(createTextSchema()),
     MAX_CHECKLIST_ITEMS,
     "checklist items",
   )
@@ -81,7 +82,10 @@ export const pinnedWorkOrderSchema = buildCreateSchema({
 /** Checked on a new order, and once an edit is merged into a stored one. */
 export const workOrderLocationSchema = z.any().superRefine(validateLocation);
 
-export const patchWorkOrderSchema = buildPatchSchema(workOrderFields);
+export const patchWorkOrderSchema = buildPatchSchema(workOrderFields, [
+  "status",
+  "finishedAt",
+]);
 
 const workOrderFilters = {
   ...buildOrderFilterSchemas(),
@@ -124,6 +128,11 @@ export const assignWorkOrdersSchema = z.object({
     (ids) => ids.length > 0,
     "Choose at least one person.",
   ),
+  expected: z
+    .record(idSchema, buildExpectedSchema(["assigneeIds"]), {
+      message: "Send the loaded values by work order id.",
+    })
+    .optional(),
 });
 
 export const patchChecklistItemSchema = buildPatchSchema({

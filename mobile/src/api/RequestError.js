@@ -2,12 +2,13 @@ const RETRYABLE_CLIENT_STATUSES = [408, 429];
 
 /** A failed API call. `status` is undefined when no response from the server arrived. */
 export class RequestError extends Error {
-  constructor({ status, code, message, fields }) {
+  constructor({ status, code, message, fields, ...details }) {
     super(message);
     this.name = "RequestError";
     this.status = status;
     this.code = code;
     this.fields = fields;
+    this.details = details;
   }
 
   get isNetworkError() {

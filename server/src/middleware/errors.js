@@ -20,11 +20,14 @@ export function handleUnknownRoute() {
 
 export function handleErrors({ log }) {
   return (error, req, res, next) => {
-    const { status, code, message, fields } = toApiError(error, log);
+    const { status, code, message, fields, details } = toApiError(error, log);
     if (res.headersSent) return next(error);
     // The route may have set the headers of a file before it failed.
     res.removeHeader("Content-Disposition");
     res.setHeader("Cache-Control", "no-store");
-    return res.status(status).type("json").json({ code, message, fields });
+    return res
+      .status(status)
+      .type("json")
+      .json({ ...details, code, message, fields });
   };
 }

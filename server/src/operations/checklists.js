@@ -1,7 +1,11 @@
 import { randomUUID } from "node:crypto";
 
 import { requireRecord } from "@townkeep/domain/errors.js";
-import groupBy from "lodash/groupBy.js";
+import {
+  applyChecklistEdits,
+  matchChecklistItems,
+} from "@townkeep/domain/listEdits.js";
+import differenceBy from "lodash/differenceBy.js";
 
 import {
   deleteChecklistItem,
@@ -14,17 +18,20 @@ import { clampSavedAt } from "../utils/timestamps.js";
 import { mergePatch } from "./shared/mergePatch.js";
 import { requireWorkOrder } from "./workOrderAccess.js";
 
-/** Makes the order's checklist equal `texts`. An item whose text remains keeps its id and state. */
-export function replaceChecklist({ db }, orgId, workOrderId, texts) {
-  const unmatchedItems = new Map(
-    Object.entries(
-      groupBy(listAllChecklistItems(db, orgId, workOrderId), "text"),
-    ),
-  );
-  texts.forEach((text, sortIndex) => {
-    const item = unmatchedItems.get(text)?.shift();
-    if (item) {
-      updateChecklistItem(db, orgId, item.id, { sortIndex });
+/**
+ * Makes the order's checklist equal `texts`. An item that remains or is reworded keeps its id and
+ * state. `edits`, if they produced `texts`, say exactly which item is which.
+ */
+export function replaceChecklist({ db }, orgId, workOrderId, texts, edits) {
+  const storedItems = listAllChecklistItems(db, orgId, workOrderId);
+  const items = edits
+    ? applyChecklistEdits(storedItems, edits)
+    : matchChecklistItems(storedItems, texts);
+  for (const { id } of differenceBy(storedItems, items, "id"))
+    deleteChecklistItem(db, orgId, id);
+  items.forEach(({ id, text }, sortIndex) => {
+    if (id) {
+      updateChecklistItem(db, orgId, id, { sortIndex, text });
     } else {
       insertChecklistItem(db, orgId, {
         id: randomUUID(),
@@ -34,8 +41,6 @@ export function replaceChecklist({ db }, orgId, workOrderId, texts) {
       });
     }
   });
-  for (const item of [...unmatchedItems.values()].flat())
-    deleteChecklistItem(db, orgId, item.id);
 }
 
 export function patchChecklistItem(context, actor, id, patch) {

@@ -1,6 +1,9 @@
 import { createFieldError, requireRecord } from "@townkeep/domain/errors.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
-import { workOrderLocationSchema } from "@townkeep/domain/schemas/workOrders.js";
+import {
+  workOrderLocationSchema,
+  patchWorkOrderSchema,
+} from "@townkeep/domain/schemas/workOrders.js";
 import difference from "lodash/difference.js";
 
 import { findAsset } from "../queries/assets.js";
@@ -83,6 +86,11 @@ export function patchWorkOrder(context, actor, id, patch) {
     workOrderId: id,
   });
   const { checklist, ...changes } = merged.changes;
+  // Additions can take a list past its limit.
+  parseInput(patchWorkOrderSchema, {
+    checklist,
+    assigneeIds: changes.assigneeIds,
+  });
 
   if (["lat", "lng", "address"].some((fieldName) => fieldName in changes))
     parseInput(workOrderLocationSchema, { ...before, ...changes });
@@ -100,20 +108,10 @@ export function patchWorkOrder(context, actor, id, patch) {
       recordUnassignment(db, orgId, id, memberId, clock.now());
     }
   }
-  if (checklist) replaceChecklist(context, orgId, id, checklist);
+  if (checklist)
+    replaceChecklist(context, orgId, id, checklist, patch.checklistEdits);
 
   const after = updateWorkOrder(db, orgId, id, changes);
   notifyWorkOrderChange(context, { actorId: actor.id, before, after });
   return { ...after, superseded: merged.superseded };
-}
-
-/** Replaces the assignees of every order, or of none when one is refused. */
-export function assignWorkOrders(
-  context,
-  actor,
-  { workOrderIds, assigneeIds },
-) {
-  return workOrderIds.map((id) =>
-    patchWorkOrder(context, actor, id, { assigneeIds }),
-  );
 }

@@ -14,11 +14,8 @@ import {
   requireWorkOrder,
   scopeWorkOrderQuery,
 } from "../operations/workOrderAccess.js";
-import {
-  assignWorkOrders,
-  createWorkOrder,
-  patchWorkOrder,
-} from "../operations/workOrders.js";
+import { patchWorkOrders } from "../operations/workOrderBatches.js";
+import { createWorkOrder, patchWorkOrder } from "../operations/workOrders.js";
 import {
   presentWorkOrderDetail,
   presentWorkOrders,
@@ -94,10 +91,10 @@ export function createWorkOrdersRouter(context) {
 
   router.post("/assign", requireOffice, async (req, res) => {
     const input = parseInput(assignWorkOrdersSchema, req.body);
-    const workOrders = await runTransaction(() =>
-      assignWorkOrders(context, req.member, input),
+    const { items, skipped } = await runTransaction(() =>
+      patchWorkOrders(context, req.member, input),
     );
-    res.json({ items: presentWorkOrders(db, req.member, workOrders) });
+    res.json({ items: presentWorkOrders(db, req.member, items), skipped });
   });
 
   router.patch("/:id", requireOffice, async (req, res) => {

@@ -6,11 +6,14 @@ import pick from "lodash/pick.js";
 
 import { getFieldTimes, setFieldTimes } from "../../queries/fieldTimes.js";
 import { clampTimestampToNow } from "../../utils/timestamps.js";
+import { assertExpected } from "./assertExpected.js";
 import { recordAudit } from "./recordAudit.js";
+import { resolveListEdits } from "./resolveListEdits.js";
 
 /**
  * Merges `patch` into `record` field by field and audits the difference. Returns `superseded`
  * and the `changes` that the caller must store: empty, or the new values with `updatedAt`.
+ * Throws `stale` if `patch.expected` no longer holds.
  * A caller that then rejects the changes throws, which rolls all of this back.
  */
 export function mergePatch(
@@ -19,7 +22,9 @@ export function mergePatch(
   { recordType, record, patch, workOrderId },
 ) {
   const { db, clock } = context;
-  const { updatedAt, ...values } = patch;
+  const { updatedAt, expected, ...edits } = patch;
+  const { values, lists } = resolveListEdits(record, edits);
+  assertExpected(record, expected, values);
   const editedAt = clampTimestampToNow(updatedAt, clock);
 
   const { accepted, superseded } = mergeFields(
@@ -29,7 +34,8 @@ export function mergePatch(
   );
   setFieldTimes(db, actor.orgId, record.id, Object.keys(accepted), editedAt);
 
-  const after = omitBy(accepted, (value, fieldName) =>
+  // List edits apply to the stored list, so a newer edit never supersedes them.
+  const after = omitBy({ ...accepted, ...lists }, (value, fieldName) =>
     isEqual(value, record[fieldName]),
   );
   if (isEmpty(after)) return { changes: {}, superseded };

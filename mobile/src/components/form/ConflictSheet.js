@@ -1,0 +1,122 @@
+import { useState } from "react";
+import { StyleSheet } from "react-native";
+
+import { palette } from "../../constants/colors";
+import { corners } from "../../constants/corners";
+import { space } from "../../constants/spacing";
+import { useRecordName } from "../../hooks/useFilterNames";
+import { useFormat } from "../../hooks/useFormat";
+import { listConflictChoices } from "../../utils/conflictChoices";
+import { formatFieldValue } from "../../utils/formatFieldValue";
+import Button from "../ui/Button";
+import Icon from "../ui/Icon";
+import Sheet from "../ui/Sheet";
+import Stack from "../ui/Stack";
+import Touchable from "../ui/Touchable";
+import Typography from "../ui/Typography";
+
+/** The API method that reads the record that an id field refers to. */
+const LOOKUP_METHOD_NAMES = { assetId: "getAsset" };
+
+function ConflictOption({ option, isSelected, onSelect }) {
+  const format = useFormat();
+  const entries = Object.entries(option.values);
+  const [firstFieldName, firstValue] = entries[0];
+  const methodName = LOOKUP_METHOD_NAMES[firstFieldName];
+  const recordName = useRecordName(methodName, methodName && firstValue, "…");
+  const namesById = new Map([[firstValue, recordName]]);
+  const text = entries
+    .map(([name, value]) =>
+      formatFieldValue(name, value, { format, namesById }),
+    )
+    .filter(Boolean)
+    .join(", ");
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      onPress={onSelect}
+      style={[styles.option, isSelected && styles.selected]}
+    >
+      <Icon
+        name={isSelected ? "radio-button-on" : "radio-button-off"}
+        size={22}
+        color={isSelected ? "royalNavy" : "textMuted"}
+      />
+      <Stack gap="xs" grow>
+        <Typography variant="strong">{option.label}</Typography>
+        <Typography>{text || "None"}</Typography>
+      </Stack>
+    </Touchable>
+  );
+}
+
+/** Shows both values of each field that someone else changed while the form was open. */
+export default function ConflictSheet({ conflict }) {
+  const choices = listConflictChoices(conflict);
+  const [optionsByLabel, setOptionsByLabel] = useState({});
+  const chosenOptions = Object.values(optionsByLabel);
+
+  function handleSave() {
+    conflict.resolve(
+      Object.assign({}, ...chosenOptions.map((option) => option.values)),
+    );
+  }
+
+  const footer = (
+    <>
+      <Button label="Keep editing" variant="quiet" onPress={conflict.dismiss} />
+      <Button
+        label="Save choice"
+        grow
+        disabled={chosenOptions.length < choices.length}
+        onPress={handleSave}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title="Someone else changed this"
+      icon="git-compare-outline"
+      footer={footer}
+      onClose={conflict.dismiss}
+    >
+      <Typography color="textSecondary">
+        They saved while you were editing. Choose what to keep. Your other
+        changes are saved with it.
+      </Typography>
+      {choices.map(({ label, options }) => (
+        <Stack key={label} gap="sm" role="radiogroup" aria-label={label}>
+          <Typography variant="overline">{label}</Typography>
+          {options.map((option) => (
+            <ConflictOption
+              key={option.label}
+              option={option}
+              isSelected={optionsByLabel[label]?.label === option.label}
+              onSelect={() =>
+                setOptionsByLabel({ ...optionsByLabel, [label]: option })
+              }
+            />
+          ))}
+        </Stack>
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flexDirection: "row",
+    gap: space.md,
+    padding: space.md,
+    borderRadius: corners.control,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.inset,
+  },
+  selected: {
+    borderColor: palette.royalNavy,
+    backgroundColor: palette.brandTint,
+  },
+});

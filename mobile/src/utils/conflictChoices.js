@@ -1,0 +1,46 @@
+import difference from "lodash/difference";
+import groupBy from "lodash/groupBy";
+import pick from "lodash/pick";
+import upperFirst from "lodash/upperFirst";
+
+import { getFieldLabel } from "./fieldLabels";
+
+const LONG_TEXT_FIELD_NAMES = [
+  "description",
+  "note",
+  "notes",
+  "paymentInstructions",
+];
+
+/** The current text, followed by the lines that this user added or changed. */
+function combineTexts(fieldName, { original, current, edited }) {
+  const getLines = (values) => (values[fieldName] ?? "").split("\n");
+  const addedLines = difference(
+    getLines(edited),
+    getLines(original),
+    getLines(current),
+  );
+  return [...getLines(current), ...addedLines].join("\n").trim();
+}
+
+/**
+ * One `{ label, options: [{ label, values }] }` per conflicting field. Fields that share a label,
+ * such as `lat` and `lng`, are chosen together.
+ */
+export function listConflictChoices(conflict) {
+  const { current, edited } = conflict;
+  const fieldNamesByLabel = groupBy(Object.keys(current), getFieldLabel);
+  return Object.entries(fieldNamesByLabel).map(([label, fieldNames]) => {
+    const options = [
+      { label: "Keep theirs", values: pick(current, fieldNames) },
+      { label: "Keep mine", values: pick(edited, fieldNames) },
+    ];
+    const [fieldName] = fieldNames;
+    if (LONG_TEXT_FIELD_NAMES.includes(fieldName)) {
+      const text = combineTexts(fieldName, conflict);
+      if (text !== current[fieldName] && text !== edited[fieldName])
+        options.push({ label: "Keep both", values: { [fieldName]: text } });
+    }
+    return { label: upperFirst(label), options };
+  });
+}

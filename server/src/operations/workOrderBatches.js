@@ -1,0 +1,32 @@
+import { isUnfinished } from "@townkeep/domain/lifecycle.js";
+import isEmpty from "lodash/isEmpty.js";
+
+import { getConflictingValues } from "./shared/assertExpected.js";
+import { requireWorkOrder } from "./workOrderAccess.js";
+import { patchWorkOrder } from "./workOrders.js";
+
+function getSkipReason(workOrder, expected, patch) {
+  if (!isUnfinished(workOrder)) return workOrder.status;
+  const isStale = !isEmpty(getConflictingValues(workOrder, expected, patch));
+  return isStale ? "stale" : null;
+}
+
+/**
+ * Applies `patch` to each order. `expected` maps an order's id to its expected values. Finished
+ * and stale orders are left unchanged and returned in `skipped`; any other refusal fails the batch.
+ */
+export function patchWorkOrders(
+  context,
+  actor,
+  { workOrderIds, expected = {}, ...patch },
+) {
+  const items = [];
+  const skipped = [];
+  for (const id of workOrderIds) {
+    const workOrder = requireWorkOrder(context, actor, id);
+    const reason = getSkipReason(workOrder, expected[id], patch);
+    if (reason) skipped.push({ id, number: workOrder.number, reason });
+    else items.push(patchWorkOrder(context, actor, id, patch));
+  }
+  return { items, skipped };
+}
