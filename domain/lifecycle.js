@@ -1,3 +1,5 @@
+import findLast from "lodash/findLast.js";
+
 import { WORK_ORDER_STATUS_LABELS } from "./enums.js";
 import { ApiError } from "./errors.js";
 import { hasPermission } from "./permissions.js";
@@ -42,6 +44,33 @@ export function getStatusActions(workOrder, member) {
   );
 }
 
+/** The `{ name, label, to }` of the button that makes this change, or undefined if none does. */
+export function findStatusAction({ from, to }) {
+  if (to === "in_progress")
+    return { on_hold: RESUME, completed: REOPEN }[from] ?? START;
+  return [PAUSE, COMPLETE, CANCEL].find((action) => action.to === to);
+}
+
+/** Whether `change` is a Pause, Resume, Reopen or Cancel, which supersede other people's older changes. */
+export function canSupersede(change) {
+  return [PAUSE, RESUME, REOPEN, CANCEL].includes(findStatusAction(change));
+}
+
+/** The one of `workOrder.statusChanges` that supersedes a change made by member `by` at time `at`, if any. */
+export function findSupersedingChange(workOrder, { by, at }) {
+  // A change that had no effect counts only while it confirms the order's status.
+  const isStanding = (change) =>
+    !change.superseded && (!change.unchanged || change.to === workOrder.status);
+  return findLast(
+    workOrder.statusChanges,
+    (change) =>
+      change.by !== by &&
+      change.at > at &&
+      canSupersede(change) &&
+      isStanding(change),
+  );
+}
+
 /**
  * Whether the request succeeds without changing the order. `from` is the status that the user
  * saw, which tells a delayed Start, Pause or Resume from a deliberate Reopen.
@@ -66,10 +95,6 @@ export function assertTransition(workOrder, { to, hasLogEntry }) {
       message: `This work order is ${currentLabel}, so it cannot be marked ${targetLabel}.`,
     });
   }
-  assertNotInvoiced(workOrder);
-  if (to === "completed" && !hasLogEntry) throw new ApiError("needs_log_entry");
-}
-
-export function assertNotInvoiced(workOrder) {
   if (workOrder.invoiceId) throw new ApiError("invoiced");
+  if (to === "completed" && !hasLogEntry) throw new ApiError("needs_log_entry");
 }

@@ -1,6 +1,5 @@
 import { calculateEquipmentCents } from "@townkeep/domain/costing.js";
-import { ApiError, requireRecord } from "@townkeep/domain/errors.js";
-import { assertNotInvoiced } from "@townkeep/domain/lifecycle.js";
+import { requireRecord } from "@townkeep/domain/errors.js";
 import isEmpty from "lodash/isEmpty.js";
 
 import { findEquipment } from "../queries/equipment.js";
@@ -15,30 +14,19 @@ import { getRateAt } from "../queries/rateHistory.js";
 import { clampSavedAt } from "../utils/timestamps.js";
 import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
+import { guardWorkWrite, requireCorrectionAccess } from "./workGuard.js";
 import {
   assertValidSpan,
   deleteWorkRecord,
   finishCorrection,
-  getRecordedAt,
   refreshCostTotal,
-  requireCorrectionAccess,
-  requireOrderAcceptingWork,
 } from "./workRecords.js";
 
 const recordType = "equipmentUse";
 
-/** Checks that the item was in service when `use` was recorded, and returns its rate at `savedAt`. */
-function resolveHourlyRate(db, orgId, use) {
-  const equipment = requireRecord(findEquipment(db, orgId, use.equipmentId));
-  if (
-    equipment.status === "out_of_service" &&
-    getRecordedAt(use) >= equipment.outOfServiceAt
-  ) {
-    throw new ApiError("out_of_service", {
-      message: `${equipment.name} is out of service.`,
-    });
-  }
-  return getRateAt(db, orgId, equipment, use.savedAt);
+/** The rate of the use's item at `savedAt`. */
+function resolveHourlyRate(db, orgId, { equipmentId, savedAt }) {
+  return getRateAt(db, orgId, findEquipment(db, orgId, equipmentId), savedAt);
 }
 
 function findUseWithOverlaps(db, orgId, id) {
@@ -69,13 +57,13 @@ export function createEquipmentUse(context, actor, input) {
       createdAt: now,
       updatedAt: now,
     };
-    requireOrderAcceptingWork(context, actor, use);
+    use.unbilled = guardWorkWrite(context, actor, { after: use }).unbilled;
     use.hourlyRate = resolveHourlyRate(db, orgId, use);
     insertEquipmentUse(db, orgId, {
       ...use,
       costCents: calculateEquipmentCents(use),
     });
-    refreshCostTotal(context, orgId, use.workOrderId);
+    refreshCostTotal(context, actor, use.workOrderId);
   }
 
   return createOnce(context, actor, {
@@ -87,27 +75,26 @@ export function createEquipmentUse(context, actor, input) {
 }
 
 export function patchEquipmentUse(context, actor, id, patch) {
-  const { db, clock } = context;
+  const { db } = context;
   const { orgId } = actor;
   const before = requireRecord(findEquipmentUse(db, orgId, id));
-  const workOrder = requireCorrectionAccess(
-    context,
-    actor,
-    before,
-    clampSavedAt(patch.updatedAt, clock),
-  );
+  const editedAt = patch.updatedAt;
+  requireCorrectionAccess(context, actor, before, editedAt);
   const { changes, superseded } = mergePatch(context, actor, {
     recordType,
     record: before,
     patch,
-    workOrderId: workOrder.id,
+    workOrderId: before.workOrderId,
   });
 
   if (!isEmpty(changes)) {
-    assertNotInvoiced(workOrder);
     const after = { ...before, ...changes };
     assertValidSpan(after);
-    if (changes.workOrderId) requireOrderAcceptingWork(context, actor, after);
+    const { unbilled } = guardWorkWrite(context, actor, {
+      before,
+      after,
+      editedAt,
+    });
     if (changes.equipmentId)
       after.hourlyRate = resolveHourlyRate(db, orgId, after);
     const costCents = calculateEquipmentCents(after);
@@ -115,6 +102,7 @@ export function patchEquipmentUse(context, actor, id, patch) {
       ...changes,
       hourlyRate: after.hourlyRate,
       costCents,
+      unbilled,
     });
     finishCorrection(context, actor, recordType, before, after);
   }

@@ -26,7 +26,7 @@ import {
 } from "../queries/invoices.js";
 import { listAllLogEntries } from "../queries/logEntries.js";
 import { findOrganization } from "../queries/organizations.js";
-import { updateWorkOrders } from "../queries/workOrders.js";
+import { setOrdersInvoice } from "./billing.js";
 import { createOnce } from "./shared/createOnce.js";
 import { getToday } from "./shared/getToday.js";
 import { mergePatch } from "./shared/mergePatch.js";
@@ -64,13 +64,6 @@ function buildDraftLines(db, orgId, workOrders) {
   return lines;
 }
 
-function setOrdersInvoiceId({ db, clock }, orgId, workOrderIds, invoiceId) {
-  updateWorkOrders(db, orgId, workOrderIds, {
-    invoiceId,
-    updatedAt: clock.now(),
-  });
-}
-
 /** Creates a draft, which takes its number and reserves its orders at once. */
 export function createInvoice(context, actor, input) {
   const { db, clock } = context;
@@ -97,7 +90,7 @@ export function createInvoice(context, actor, input) {
       createdAt: now,
       updatedAt: now,
     });
-    setOrdersInvoiceId(context, orgId, input.workOrderIds, id);
+    setOrdersInvoice(context, orgId, input.workOrderIds, id);
   }
 
   return createOnce(context, actor, {
@@ -153,7 +146,7 @@ export function applyInvoiceAction(
     changes.issuer = buildIssuer(findOrganization(db, orgId));
   updateInvoice(db, orgId, id, changes);
   if (status === "void")
-    setOrdersInvoiceId(context, orgId, invoice.workOrderIds, null);
+    setOrdersInvoice(context, orgId, invoice.workOrderIds, null);
   recordAudit(context, actor, {
     recordType,
     recordId: id,

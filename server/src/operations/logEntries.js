@@ -3,7 +3,6 @@ import {
   calculateMaterialsCents,
 } from "@townkeep/domain/costing.js";
 import { ApiError, requireRecord } from "@townkeep/domain/errors.js";
-import { assertNotInvoiced } from "@townkeep/domain/lifecycle.js";
 import { assertWithinAmountLimit } from "@townkeep/domain/money.js";
 import { canLogTimeFor } from "@townkeep/domain/permissions.js";
 import difference from "lodash/difference.js";
@@ -33,19 +32,27 @@ import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
 import { recordAudit } from "./shared/recordAudit.js";
 import { startIfOpen } from "./statusChanges.js";
+import { guardWorkWrite, requireCorrectionAccess } from "./workGuard.js";
+import { requireWorkOrder } from "./workOrderAccess.js";
 import {
   assertValidSpan,
   deleteWorkRecord,
   finishCorrection,
   refreshCostTotal,
-  requireCorrectionAccess,
-  requireOrderAcceptingWork,
 } from "./workRecords.js";
 
 const recordType = "logEntry";
 
 /** Checks that `actor` may log for the entry's member, and returns that member's rate at `savedAt`. */
-function resolveHourlyRate({ db }, actor, workOrder, { memberId, savedAt }) {
+function resolveHourlyRate(context, actor, entry) {
+  const { db, clock } = context;
+  const { workOrderId, memberId, start, savedAt } = entry;
+  const workOrder = requireWorkOrder(
+    context,
+    actor,
+    workOrderId,
+    clampSavedAt(start, clock),
+  );
   const member = requireRecord(findMember(db, actor.orgId, memberId));
   if (!canLogTimeFor(actor, workOrder, memberId)) {
     throw new ApiError("forbidden", {
@@ -58,7 +65,8 @@ function resolveHourlyRate({ db }, actor, workOrder, { memberId, savedAt }) {
 function calculateCosts(entry) {
   const laborCents = calculateLaborCents(entry);
   const materialsCents = calculateMaterialsCents(entry.materials);
-  assertWithinAmountLimit(laborCents + materialsCents);
+  // Labor is left out: it is far below the limit, and including it would reveal a colleague's rate.
+  assertWithinAmountLimit(materialsCents);
   return { laborCents, materialsCents };
 }
 
@@ -87,12 +95,8 @@ function isOnlyAddingPhotos(
 function correctLogEntry(context, actor, before, patch) {
   const { db, clock } = context;
   const { workOrderId } = before;
-  const sourceOrder = requireCorrectionAccess(
-    context,
-    actor,
-    before,
-    clampSavedAt(patch.updatedAt, clock),
-  );
+  const editedAt = patch.updatedAt;
+  requireCorrectionAccess(context, actor, before, editedAt);
   const { changes, superseded } = mergePatch(context, actor, {
     recordType,
     record: before,
@@ -100,15 +104,17 @@ function correctLogEntry(context, actor, before, patch) {
     workOrderId,
   });
   if (isEmpty(changes)) return superseded;
-  if (!isOnlyAddingPhotos(before, changes)) assertNotInvoiced(sourceOrder);
 
   const after = { ...before, ...changes };
   assertValidSpan(after);
-  const targetOrder = changes.workOrderId
-    ? requireOrderAcceptingWork(context, actor, after)
-    : sourceOrder;
+  if (!isOnlyAddingPhotos(before, changes))
+    after.unbilled = guardWorkWrite(context, actor, {
+      before,
+      after,
+      editedAt,
+    }).unbilled;
   if (changes.memberId || changes.workOrderId) {
-    const hourlyRate = resolveHourlyRate(context, actor, targetOrder, after);
+    const hourlyRate = resolveHourlyRate(context, actor, after);
     if (changes.memberId) after.hourlyRate = hourlyRate;
   }
   if (changes.photoKeys)
@@ -121,6 +127,7 @@ function correctLogEntry(context, actor, before, patch) {
   updateLogEntry(db, actor.orgId, before.id, {
     ...changes,
     hourlyRate: after.hourlyRate,
+    unbilled: after.unbilled,
     ...calculateCosts(after),
   });
   finishCorrection(context, actor, recordType, before, after);
@@ -137,14 +144,14 @@ function changePhotos(
   { addPhotoKeys = [], removePhotoKeys = [], updatedAt },
 ) {
   const isRemoving = intersection(entry.photoKeys, removePhotoKeys).length > 0;
-  if (isRemoving || entry.createdBy !== actor.id) {
-    const workOrder = requireCorrectionAccess(
-      context,
-      actor,
-      entry,
-      clampSavedAt(updatedAt, context.clock),
-    );
-    if (isRemoving) assertNotInvoiced(workOrder);
+  if (isRemoving) {
+    guardWorkWrite(context, actor, {
+      before: entry,
+      after: entry,
+      editedAt: updatedAt,
+    });
+  } else if (entry.createdBy !== actor.id) {
+    requireCorrectionAccess(context, actor, entry, updatedAt);
   }
   const photoKeys = union(
     difference(entry.photoKeys, removePhotoKeys),
@@ -183,17 +190,13 @@ export function createLogEntry(context, actor, input) {
       createdAt: now,
       updatedAt: now,
     };
-    entry.hourlyRate = resolveHourlyRate(
-      context,
-      actor,
-      requireOrderAcceptingWork(context, actor, entry),
-      entry,
-    );
+    entry.unbilled = guardWorkWrite(context, actor, { after: entry }).unbilled;
+    entry.hourlyRate = resolveHourlyRate(context, actor, entry);
 
     linkOwnUploads(context, actor, { id, photoKeys: [] }, entry.photoKeys);
     insertLogEntry(db, orgId, { ...entry, ...calculateCosts(entry) });
     addEntryMaterials(db, orgId, entry);
-    refreshCostTotal(context, orgId, entry.workOrderId);
+    refreshCostTotal(context, actor, entry.workOrderId);
     startIfOpen(context, actor, entry.workOrderId, entry.savedAt);
   }
 

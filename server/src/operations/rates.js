@@ -22,16 +22,46 @@ import {
   insertFormerRate,
 } from "../queries/rateHistory.js";
 import { mergePatch } from "./shared/mergePatch.js";
+import { filterRepriceable } from "./workGuard.js";
 import { refreshCostTotal } from "./workRecords.js";
 
-function mergeRate(context, actor, recordType, record, hourlyRate) {
-  const { workOrderId } = record;
-  return mergePatch(context, actor, {
-    recordType,
-    record,
-    workOrderId,
-    patch: { hourlyRate },
-  }).changes;
+const LABOR = {
+  recordType: "logEntry",
+  listUnpriced: listUnpricedLogEntries,
+  updateRecord: updateLogEntry,
+  calculateCost: (entry) => ({ laborCents: calculateLaborCents(entry) }),
+};
+
+const EQUIPMENT = {
+  recordType: "equipmentUse",
+  listUnpriced: listUnpricedEquipmentUses,
+  updateRecord: updateEquipmentUse,
+  calculateCost: (use) => ({ costCents: calculateEquipmentCents(use) }),
+};
+
+/** `ownerId` is the id of the member or equipment item that the rate belongs to. */
+function listRepriceable(context, actor, kind, ownerId) {
+  const records = kind.listUnpriced(context.db, actor.orgId, ownerId);
+  return filterRepriceable(context, actor, records);
+}
+
+function repriceWork(context, actor, kind, ownerId, hourlyRate) {
+  const records = listRepriceable(context, actor, kind, ownerId);
+  for (const record of records) {
+    const { changes } = mergePatch(context, actor, {
+      recordType: kind.recordType,
+      record,
+      workOrderId: record.workOrderId,
+      patch: { hourlyRate },
+    });
+    kind.updateRecord(context.db, actor.orgId, record.id, {
+      ...changes,
+      ...kind.calculateCost({ ...record, hourlyRate }),
+    });
+  }
+  const workOrderIds = new Set(records.map((record) => record.workOrderId));
+  for (const workOrderId of workOrderIds)
+    refreshCostTotal(context, actor, workOrderId);
 }
 
 /** Updates the rate history, and returns whether the record's unpriced work must be priced. */
@@ -50,28 +80,18 @@ function updateRateHistory(
 export function applyMemberRate(context, actor, member, rateChange) {
   if (!updateRateHistory(context, member, rateChange)) return;
   assertPermission(actor, "administerStaff");
-  const { db } = context;
-  const { hourlyRate } = rateChange;
-  for (const entry of listUnpricedLogEntries(db, actor.orgId, member.id)) {
-    const changes = mergeRate(context, actor, "logEntry", entry, hourlyRate);
-    updateLogEntry(db, actor.orgId, entry.id, {
-      ...changes,
-      laborCents: calculateLaborCents({ ...entry, hourlyRate }),
-    });
-    refreshCostTotal(context, actor.orgId, entry.workOrderId);
-  }
+  repriceWork(context, actor, LABOR, member.id, rateChange.hourlyRate);
 }
 
 export function applyEquipmentRate(context, actor, equipment, rateChange) {
   if (!updateRateHistory(context, equipment, rateChange)) return;
-  const { db } = context;
-  const { hourlyRate } = rateChange;
-  for (const use of listUnpricedEquipmentUses(db, actor.orgId, equipment.id)) {
-    const changes = mergeRate(context, actor, "equipmentUse", use, hourlyRate);
-    updateEquipmentUse(db, actor.orgId, use.id, {
-      ...changes,
-      costCents: calculateEquipmentCents({ ...use, hourlyRate }),
-    });
-    refreshCostTotal(context, actor.orgId, use.workOrderId);
-  }
+  repriceWork(context, actor, EQUIPMENT, equipment.id, rateChange.hourlyRate);
+}
+
+export function countRepriceableEntries(context, actor, memberId) {
+  return listRepriceable(context, actor, LABOR, memberId).length;
+}
+
+export function countRepriceableUses(context, actor, equipmentId) {
+  return listRepriceable(context, actor, EQUIPMENT, equipmentId).length;
 }

@@ -2,44 +2,59 @@ import { randomUUID } from "node:crypto";
 
 import {
   assertTransition,
+  canSupersede,
+  findStatusAction,
+  findSupersedingChange,
   isNoOpTransition,
-  isUnfinished,
 } from "@townkeep/domain/lifecycle.js";
 import { assertPermission } from "@townkeep/domain/permissions.js";
 
 import { listAllLinkedIssues } from "../queries/issues.js";
 import { hasLogEntry } from "../queries/logEntries.js";
+import { touchWorkOrder } from "../queries/orderPages.js";
 import {
   findStatusChange,
   insertStatusChange,
+  listStatusChangesAfter,
 } from "../queries/statusChanges.js";
 import { findWorkOrder, updateWorkOrder } from "../queries/workOrders.js";
-import { clampTimestampToNow } from "../utils/timestamps.js";
+import { clampSavedAt, clampTimestampToNow } from "../utils/timestamps.js";
 import { publishIssueProgress } from "./issueProgress.js";
 import { notifyWorkOrderChange } from "./notifications.js";
 import { createOnce } from "./shared/createOnce.js";
 import { requireWorkOrder } from "./workOrderAccess.js";
 
-function applyTransition(context, actor, before, { id, to, at, note = null }) {
+// A cancellation counts from its arrival, because no crew could know of it sooner.
+function getFinishedAt({ to, at }, now) {
+  return { completed: at, cancelled: now }[to] ?? null;
+}
+
+function storeChange({ db, clock }, actor, workOrder, change, outcome) {
+  insertStatusChange(db, actor.orgId, {
+    ...change,
+    workOrderId: workOrder.id,
+    by: actor.id,
+    note: change.note ?? null,
+    outcome,
+  });
+  touchWorkOrder(db, actor.orgId, workOrder.id, clock.now());
+}
+
+function applyTransition(context, actor, before, change) {
   const { db, clock } = context;
   const { orgId } = actor;
-  const now = clock.now();
   const workOrderId = before.id;
 
-  insertStatusChange(db, orgId, {
-    id,
-    workOrderId,
-    from: before.status,
-    to,
-    by: actor.id,
-    at: clampTimestampToNow(at, clock),
-    note,
-  });
-  const finishedAt = isUnfinished({ status: to }) ? null : now;
+  storeChange(
+    context,
+    actor,
+    before,
+    { ...change, from: before.status },
+    "applied",
+  );
   const after = updateWorkOrder(db, orgId, workOrderId, {
-    status: to,
-    finishedAt,
-    updatedAt: now,
+    status: change.to,
+    finishedAt: getFinishedAt(change, clock.now()),
   });
 
   notifyWorkOrderChange(context, { actorId: actor.id, before, after });
@@ -59,20 +74,51 @@ export function startIfOpen(context, actor, workOrderId, at) {
   });
 }
 
-/** A request that changes nothing stores only its id, so that a resend changes nothing either. */
-export function changeStatus(context, actor, { id = randomUUID(), ...input }) {
+/** `change.from` is the status that its author saw. */
+function resolveChange(context, actor, workOrder, change) {
   const { db } = context;
-  const { workOrderId, to } = input;
+  const { orgId } = actor;
+
+  const statusChanges = listStatusChangesAfter(
+    db,
+    orgId,
+    workOrder.id,
+    change.at,
+  );
+  const newerChange = findSupersedingChange(
+    { ...workOrder, statusChanges },
+    { by: actor.id, at: change.at },
+  );
+  if (newerChange && findStatusAction(change)) {
+    storeChange(context, actor, workOrder, change, "superseded");
+  } else if (isNoOpTransition(workOrder, change)) {
+    if (canSupersede(change))
+      storeChange(context, actor, workOrder, change, "redundant");
+  } else {
+    assertTransition(workOrder, {
+      to: change.to,
+      hasLogEntry: hasLogEntry(db, orgId, workOrder.id),
+    });
+    applyTransition(context, actor, workOrder, change);
+  }
+}
+
+/** The id of a request that changes nothing is stored too, so that a resend changes nothing either. */
+export function changeStatus(context, actor, { id = randomUUID(), ...input }) {
+  const { db, clock } = context;
+  const { workOrderId, to, note } = input;
 
   function create() {
-    const workOrder = requireWorkOrder(context, actor, workOrderId);
+    const at = clampTimestampToNow(input.at, clock);
+    const workOrder = requireWorkOrder(
+      context,
+      actor,
+      workOrderId,
+      clampSavedAt(at, clock),
+    );
     if (to === "cancelled") assertPermission(actor, "manageWorkOrders");
-    if (isNoOpTransition(workOrder, input)) return;
-    assertTransition(workOrder, {
-      to,
-      hasLogEntry: hasLogEntry(db, actor.orgId, workOrderId),
-    });
-    applyTransition(context, actor, workOrder, { ...input, id });
+    const from = input.from ?? workOrder.status;
+    resolveChange(context, actor, workOrder, { id, from, to, at, note });
   }
 
   const find = () =>

@@ -5,7 +5,10 @@ import {
   isOfficeMember,
 } from "@townkeep/domain/permissions.js";
 
-import { listMemberIdsUnassignedAfter } from "../queries/unassignments.js";
+import {
+  findUnassignedAt,
+  listMemberIdsUnassignedAfter,
+} from "../queries/unassignments.js";
 import { findWorkOrder } from "../queries/workOrders.js";
 
 /**
@@ -18,8 +21,11 @@ export function requireWorkOrder({ db }, member, id, asOf) {
     workOrder.assigneeIds.push(
       ...listMemberIdsUnassignedAfter(db, member.orgId, id, asOf),
     );
-  if (!canReadWorkOrder(member, workOrder)) throw new ApiError("not_found");
-  return workOrder;
+  if (canReadWorkOrder(member, workOrder)) return workOrder;
+  const message =
+    findUnassignedAt(db, member.orgId, id, member.id) &&
+    "You were taken off this work order.";
+  throw new ApiError("not_found", { message });
 }
 
 /** Limits a list or map query to the orders that `member` may read. */

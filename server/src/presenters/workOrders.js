@@ -8,10 +8,7 @@ import { listWorkOrderAuditEntries } from "../queries/auditLog.js";
 import { listAllChecklistItems } from "../queries/checklistItems.js";
 import { listAllEquipmentUses } from "../queries/equipmentUses.js";
 import { listAllLinkedIssues } from "../queries/issues.js";
-import {
-  getOthersLaborCents,
-  listAllLogEntries,
-} from "../queries/logEntries.js";
+import { listAllLogEntries, sumOthersLabor } from "../queries/logEntries.js";
 import { getMemberNames } from "../queries/members.js";
 import { listOrderOverlaps } from "../queries/overlaps.js";
 import { listAllStatusChanges } from "../queries/statusChanges.js";
@@ -23,6 +20,10 @@ export function presentLogEntry(viewer, entry) {
   return canSeeLaborCost ? entry : omit(entry, ["hourlyRate", "laborCost"]);
 }
 
+function subtractCents(amount, cents) {
+  return toAmount(toCents(amount) - cents);
+}
+
 /** Adds `assignees`, and removes other people's labor from a field worker's totals, in place. */
 export function presentWorkOrders(db, viewer, workOrders) {
   const { orgId } = viewer;
@@ -31,9 +32,9 @@ export function presentWorkOrders(db, viewer, workOrders) {
     orgId,
     workOrders.flatMap((workOrder) => workOrder.assigneeIds),
   );
-  const hiddenCentsByOrder = hasPermission(viewer, "viewAllLaborCosts")
+  const hiddenLaborByOrder = hasPermission(viewer, "viewAllLaborCosts")
     ? new Map()
-    : getOthersLaborCents(
+    : sumOthersLabor(
         db,
         orgId,
         workOrders.map((workOrder) => workOrder.id),
@@ -45,9 +46,14 @@ export function presentWorkOrders(db, viewer, workOrders) {
       id,
       name: names.get(id),
     }));
-    if (hiddenCentsByOrder.has(workOrder.id)) {
-      workOrder.costTotal = toAmount(
-        toCents(workOrder.costTotal) - hiddenCentsByOrder.get(workOrder.id),
+    if (hiddenLaborByOrder.has(workOrder.id)) {
+      const { totalCents, unbilledCents } = hiddenLaborByOrder.get(
+        workOrder.id,
+      );
+      workOrder.costTotal = subtractCents(workOrder.costTotal, totalCents);
+      workOrder.unbilledCost = subtractCents(
+        workOrder.unbilledCost,
+        unbilledCents,
       );
       workOrder.costExcludesOthersLabor = true;
     }

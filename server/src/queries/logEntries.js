@@ -11,16 +11,13 @@ const SELECT_LOG_ENTRY = `
          e.start_at AS start, e.end_at AS "end", e.notes, e.photo_keys_json AS photoKeys, e.lat, e.lng,
          e.hourly_rate AS hourlyRate, e.overtime, e.overtime_multiplier AS overtimeMultiplier,
          e.labor_cents / 100.0 AS laborCost, e.materials_json AS materials,
-         e.materials_cents / 100.0 AS materialsCost, e.saved_at AS savedAt,
+         e.materials_cents / 100.0 AS materialsCost, e.unbilled, e.saved_at AS savedAt,
          e.created_by AS createdBy, e.created_at AS createdAt, e.updated_at AS updatedAt
   FROM log_entries e CROSS JOIN members m ON m.id = e.member_id`;
 
-const UNPRICED_CONDITION = `e.org_id = ? AND e.member_id = ? AND e.hourly_rate = 0
-  AND (SELECT invoice_id FROM work_orders WHERE id = e.work_order_id) IS NULL`;
-
 const mapLogEntry = createRowMapper({
   jsonFields: ["photoKeys", "materials"],
-  booleanFields: ["overtime"],
+  booleanFields: ["overtime", "unbilled"],
 });
 
 function toRow({ start, end, ...fields }) {
@@ -61,33 +58,22 @@ export function hasLogEntry(db, orgId, workOrderId) {
   return Boolean(getStatement(db, sql).get(orgId, workOrderId));
 }
 
-/** The member's entries that were logged without a rate and are not invoiced. */
+/** The member's entries that were logged without a rate. */
 export function listUnpricedLogEntries(db, orgId, memberId) {
-  return getStatement(db, `${SELECT_LOG_ENTRY} WHERE ${UNPRICED_CONDITION}`)
-    .all(orgId, memberId)
-    .map(mapLogEntry);
+  const sql = `${SELECT_LOG_ENTRY} WHERE e.org_id = ? AND e.member_id = ? AND e.hourly_rate = 0`;
+  return getStatement(db, sql).all(orgId, memberId).map(mapLogEntry);
 }
 
-export function countUnpricedLogEntries(db, orgId, memberId) {
-  return getStatement(
-    db,
-    `SELECT count(*) FROM log_entries e WHERE ${UNPRICED_CONDITION}`,
-  )
-    .pluck()
-    .get(orgId, memberId);
-}
-
-/** Maps each order that has labor by anyone but `memberId` to that labor's cost in cents. */
-export function getOthersLaborCents(db, orgId, workOrderIds, memberId) {
+/** Maps each order that has labor by anyone but `memberId` to that labor's `{ totalCents, unbilledCents }`. */
+export function sumOthersLabor(db, orgId, workOrderIds, memberId) {
   const rows = getStatement(
     db,
-    `SELECT e.work_order_id, sum(e.labor_cents)
+    `SELECT e.work_order_id AS workOrderId, sum(e.labor_cents) AS totalCents,
+            sum(e.labor_cents * e.unbilled) AS unbilledCents
      FROM json_each(?) ids CROSS JOIN log_entries e ON e.work_order_id = ids.value
      WHERE e.org_id = ? AND e.member_id <> ? GROUP BY e.work_order_id`,
-  )
-    .raw()
-    .all(JSON.stringify(workOrderIds), orgId, memberId);
-  return new Map(rows);
+  ).all(JSON.stringify(workOrderIds), orgId, memberId);
+  return new Map(rows.map((row) => [row.workOrderId, row]));
 }
 
 export function insertLogEntry(db, orgId, entry) {

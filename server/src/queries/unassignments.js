@@ -17,3 +17,10 @@ export function listMemberIdsUnassignedAfter(
     "SELECT member_id FROM unassignments WHERE org_id = ? AND work_order_id = ? AND unassigned_at > ?";
   return getStatement(db, sql).pluck().all(orgId, workOrderId, timestamp);
 }
+
+/** When the member was last taken off the order, or undefined if they never were. */
+export function findUnassignedAt(db, orgId, workOrderId, memberId) {
+  const sql =
+    "SELECT unassigned_at FROM unassignments WHERE org_id = ? AND work_order_id = ? AND member_id = ?";
+  return getStatement(db, sql).pluck().get(orgId, workOrderId, memberId);
+}

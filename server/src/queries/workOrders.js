@@ -24,7 +24,8 @@ const WORK_ORDER_COLUMNS = `
   r.seq, r.id, r.org_id AS orgId, r.number, r.title, r.description, r.priority,
   r.lat, r.lng, r.address, r.assignee_ids_json AS assigneeIds,
   r.due_date AS dueDate, r.source_issue_id AS sourceIssueId,
-  r.invoice_id AS invoiceId, r.cost_total_cents / 100.0 AS costTotal, r.finished_at AS finishedAt,
+  r.invoice_id AS invoiceId, r.invoiced_at AS invoicedAt, r.finished_at AS finishedAt,
+  r.cost_total_cents / 100.0 AS costTotal, r.unbilled_cents / 100.0 AS unbilledCost,
   r.created_by AS createdBy, r.created_at AS createdAt, r.updated_at AS updatedAt,
   ${buildOrderFieldColumns(STORED_FIELDS)}, ${RECORD_NAME_COLUMNS},
   (SELECT tag FROM assets WHERE id = r.asset_id) AS assetTag`;
@@ -110,9 +111,10 @@ export function recalculateCostTotal(db, orgId, id, now) {
   return getStatement(
     db,
     `UPDATE work_orders
-     SET updated_at = @now, cost_total_cents =
-       (SELECT coalesce(sum(labor_cents + materials_cents), 0) FROM log_entries WHERE work_order_id = @id)
-       + (SELECT coalesce(sum(cost_cents), 0) FROM equipment_uses WHERE work_order_id = @id)
+     SET updated_at = @now, (cost_total_cents, unbilled_cents) = (
+       SELECT coalesce(sum(cents), 0), coalesce(sum(cents * unbilled), 0) FROM (
+         SELECT labor_cents + materials_cents AS cents, unbilled FROM log_entries WHERE work_order_id = @id
+         UNION ALL SELECT cost_cents, unbilled FROM equipment_uses WHERE work_order_id = @id))
      WHERE org_id = @orgId AND id = @id RETURNING cost_total_cents`,
   )
     .pluck()

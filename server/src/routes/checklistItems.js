@@ -3,17 +3,17 @@ import { patchChecklistItemSchema } from "@townkeep/domain/schemas/workOrders.js
 import { Router } from "express";
 
 import { patchChecklistItem } from "../operations/checklists.js";
+import { presentWriteResult } from "../presenters/writeResults.js";
 
 export function createChecklistItemsRouter(context) {
   const router = Router();
 
   router.patch("/:id", async (req, res) => {
     const patch = parseInput(patchChecklistItemSchema, req.body);
-    res.json(
-      await context.runTransaction(() =>
-        patchChecklistItem(context, req.member, req.params.id, patch),
-      ),
+    const record = await context.runTransaction(() =>
+      patchChecklistItem(context, req.member, req.params.id, patch),
     );
+    res.json(presentWriteResult(context.db, req.member, { record, patch }));
   });
 
   return router;

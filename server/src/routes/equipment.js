@@ -9,8 +9,8 @@ import { Router } from "express";
 
 import { requirePermission } from "../middleware/requirePermission.js";
 import { createEquipment, patchEquipment } from "../operations/equipment.js";
+import { countRepriceableUses } from "../operations/rates.js";
 import { findEquipment, listEquipment } from "../queries/equipment.js";
-import { countUnpricedEquipmentUses } from "../queries/equipmentUses.js";
 import { sendCreateResult } from "../utils/responses.js";
 
 export function createEquipmentRouter(context) {
@@ -33,9 +33,9 @@ export function createEquipmentRouter(context) {
     );
     res.json({
       ...equipment,
-      unpricedWorkCount: countUnpricedEquipmentUses(
-        db,
-        equipment.orgId,
+      unpricedWorkCount: countRepriceableUses(
+        context,
+        req.member,
         equipment.id,
       ),
     });

@@ -15,6 +15,7 @@ import {
   patchEquipmentUse,
 } from "../operations/equipmentUses.js";
 import { requireWorkOrder } from "../operations/workOrderAccess.js";
+import { presentWriteResult } from "../presenters/writeResults.js";
 import { listEquipmentUses } from "../queries/equipmentUses.js";
 import { listOverlappingSpans } from "../queries/overlaps.js";
 import { sendCreateResult } from "../utils/responses.js";
@@ -46,21 +47,20 @@ export function createEquipmentUsesRouter(context) {
 
   router.post("/", async (req, res) => {
     const input = parseInput(createEquipmentUseSchema, req.body);
-    sendCreateResult(
-      res,
-      await runTransaction(() =>
-        createEquipmentUse(context, req.member, input),
-      ),
+    const result = await runTransaction(() =>
+      createEquipmentUse(context, req.member, input),
+    );
+    sendCreateResult(res, result, () =>
+      presentWriteResult(db, req.member, result),
     );
   });
 
   router.patch("/:id", async (req, res) => {
     const patch = parseInput(patchEquipmentUseSchema, req.body);
-    res.json(
-      await runTransaction(() =>
-        patchEquipmentUse(context, req.member, req.params.id, patch),
-      ),
+    const record = await runTransaction(() =>
+      patchEquipmentUse(context, req.member, req.params.id, patch),
     );
+    res.json(presentWriteResult(db, req.member, { record, patch }));
   });
 
   router.delete("/:id", async (req, res) => {

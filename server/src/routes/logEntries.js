@@ -17,6 +17,7 @@ import {
 } from "../operations/logEntries.js";
 import { requireWorkOrder } from "../operations/workOrderAccess.js";
 import { presentLogEntry } from "../presenters/workOrders.js";
+import { presentWriteResult } from "../presenters/writeResults.js";
 import { listLogEntries } from "../queries/logEntries.js";
 import { listOverlappingSpans } from "../queries/overlaps.js";
 import { sendCreateResult } from "../utils/responses.js";
@@ -24,6 +25,9 @@ import { sendCreateResult } from "../utils/responses.js";
 export function createLogEntriesRouter(context) {
   const { db, runTransaction } = context;
   const router = Router();
+
+  const presentResult = (viewer, result) =>
+    presentLogEntry(viewer, presentWriteResult(db, viewer, result));
 
   router.get("/", (req, res) => {
     const query = parseInput(workOrderChildListQuerySchema, req.query);
@@ -50,17 +54,15 @@ export function createLogEntriesRouter(context) {
     const result = await runTransaction(() =>
       createLogEntry(context, req.member, input),
     );
-    sendCreateResult(res, result, (entry) =>
-      presentLogEntry(req.member, entry),
-    );
+    sendCreateResult(res, result, () => presentResult(req.member, result));
   });
 
   router.patch("/:id", async (req, res) => {
     const patch = parseInput(patchLogEntrySchema, req.body);
-    const entry = await runTransaction(() =>
+    const record = await runTransaction(() =>
       patchLogEntry(context, req.member, req.params.id, patch),
     );
-    res.json(presentLogEntry(req.member, entry));
+    res.json(presentResult(req.member, { record, patch }));
   });
 
   router.delete("/:id", async (req, res) => {

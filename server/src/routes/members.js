@@ -14,8 +14,8 @@ import {
   patchMember,
   signOutMember,
 } from "../operations/members.js";
+import { countRepriceableEntries } from "../operations/rates.js";
 import { presentMember } from "../presenters/members.js";
-import { countUnpricedLogEntries } from "../queries/logEntries.js";
 import { findMember, listMembers } from "../queries/members.js";
 import { sendCreateResult } from "../utils/responses.js";
 
@@ -42,7 +42,11 @@ export function createMembersRouter(context) {
     );
     res.json({
       ...presentRecord(member),
-      unpricedWorkCount: countUnpricedLogEntries(db, member.orgId, member.id),
+      unpricedWorkCount: countRepriceableEntries(
+        context,
+        req.member,
+        member.id,
+      ),
     });
   });
 

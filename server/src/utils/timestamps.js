@@ -1,6 +1,7 @@
 import { addMilliseconds, DAY_MS } from "@townkeep/domain/timeSpans.js";
+import { LATE_WORK_DAYS } from "@townkeep/domain/workWrites.js";
 
-const MAX_SAVED_AT_AGE_MS = 30 * DAY_MS;
+const MAX_SAVED_AT_AGE_MS = LATE_WORK_DAYS * DAY_MS;
 
 /** Returns the client's UTC `timestamp`, or the current time when it is missing or in the future. */
 export function clampTimestampToNow(timestamp, clock) {
@@ -8,7 +9,7 @@ export function clampTimestampToNow(timestamp, clock) {
   return timestamp && timestamp < now ? timestamp : now;
 }
 
-/** Like clampTimestampToNow, and also no earlier than 30 days ago. */
+/** Like clampTimestampToNow, and also no earlier than LATE_WORK_DAYS ago. */
 export function clampSavedAt(savedAt, clock) {
   const earliest = addMilliseconds(clock.now(), -MAX_SAVED_AT_AGE_MS);
   const timestamp = clampTimestampToNow(savedAt, clock);

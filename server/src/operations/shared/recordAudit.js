@@ -1,13 +1,27 @@
 import { insertAuditEntry } from "../../queries/auditLog.js";
+import {
+  touchOrdersShowing,
+  touchWorkOrder,
+} from "../../queries/orderPages.js";
+
+// An order's page shows nothing of these records but their names.
+const NAME_ONLY_RECORD_TYPES = ["member", "equipment"];
+
+function touchAffectedOrders(db, orgId, entry, now) {
+  const { recordType, recordId, workOrderId, before, after } = entry;
+  for (const id of [workOrderId, before?.workOrderId].filter(Boolean))
+    touchWorkOrder(db, orgId, id, now);
+  if (after?.name || !NAME_ONLY_RECORD_TYPES.includes(recordType))
+    touchOrdersShowing(db, orgId, { recordType, id: recordId }, now);
+}
 
 /**
- * Appends `{ recordType, recordId, action, before, after }` to the audit log.
- * An entry that has a `workOrderId` is shown on that order's detail.
+ * Appends `{ recordType, recordId, action, before, after }` to the audit log, and moves the
+ * `updatedAt` of each order whose page shows the record. An entry that has a `workOrderId` is
+ * listed on that order's detail.
  */
 export function recordAudit({ db, clock }, actor, entry) {
-  insertAuditEntry(db, actor.orgId, {
-    ...entry,
-    actorId: actor.id,
-    at: clock.now(),
-  });
+  const now = clock.now();
+  insertAuditEntry(db, actor.orgId, { ...entry, actorId: actor.id, at: now });
+  touchAffectedOrders(db, actor.orgId, entry, now);
 }

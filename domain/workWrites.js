@@ -1,0 +1,103 @@
+/**
+ * Whether a work record (a log entry or an equipment use) may be written. Work counts by when it
+ * began, because a worker with no signal or a running timer cannot know what the office did since.
+ */
+import { ApiError } from "./errors.js";
+import { canReadWorkOrder, isOfficeMember } from "./permissions.js";
+import { addMilliseconds, DAY_MS } from "./timeSpans.js";
+
+export const LATE_WORK_DAYS = 30;
+
+// A correction of any other field is not checked against the cutoffs again.
+const CUTOFF_FIELD_NAMES = ["workOrderId", "equipmentId", "start", "end"];
+
+/** `record.unbilled` marks work that reached `workOrder` after it was invoiced. */
+export function isBilled(record, workOrder) {
+  return Boolean(workOrder.invoiceId) && !record.unbilled;
+}
+
+/** The events after which no new work may begin. One without a time `at` admits no work. */
+function listCutoffs(member, { workOrder, equipment, unassignedAt }) {
+  return [
+    !canReadWorkOrder(member, workOrder) && {
+      code: "not_found",
+      at: unassignedAt,
+      description: "You were taken off this work order",
+    },
+    workOrder.invoiceId && {
+      code: "invoiced",
+      at: workOrder.invoicedAt,
+      description: "This work order was invoiced",
+    },
+    workOrder.status === "cancelled" && {
+      code: "bad_transition",
+      at: workOrder.finishedAt,
+      description: "This work order was cancelled",
+    },
+    equipment?.status === "out_of_service" && {
+      code: "out_of_service",
+      // An item that was created out of service has never been available.
+      at:
+        equipment.outOfServiceAt === equipment.createdAt
+          ? null
+          : equipment.outOfServiceAt,
+      description: `${equipment.name} went out of service`,
+    },
+  ].filter(Boolean);
+}
+
+function findCutoffRefusal({ member, now, after }) {
+  for (const { code, at, description } of listCutoffs(member, after)) {
+    if (!at || after.record.start >= at) {
+      return new ApiError(code, {
+        message: `${description} before this work began.`,
+      });
+    }
+    const deadline = addMilliseconds(at, LATE_WORK_DAYS * DAY_MS);
+    if (now > deadline && !isOfficeMember(member)) {
+      return new ApiError(code, {
+        message: `${description} more than ${LATE_WORK_DAYS} days ago. Ask the office to log this work.`,
+      });
+    }
+  }
+  return null;
+}
+
+function isLockedByInvoice({ before, isRepricing }) {
+  if (!before || !isBilled(before.record, before.workOrder)) return false;
+  return !(isRepricing && before.workOrder.invoiceStatus === "draft");
+}
+
+function isSubjectToCutoffs({ before, after }) {
+  if (!before || !after) return Boolean(after);
+  return CUTOFF_FIELD_NAMES.some(
+    (fieldName) => before.record[fieldName] !== after.record[fieldName],
+  );
+}
+
+/**
+ * The ApiError that forbids `write`, or null. `write` has:
+ * - `member`, its author, and `now`;
+ * - `before`, absent for a new record: `{ record, workOrder }` as stored;
+ * - `after`, absent for a deletion: `{ record, workOrder }`, with the `equipment` of a use, and
+ *   `unassignedAt` if `member` was taken off that order;
+ * - `isRepricing`, if it only gives a rate to work that has none. That reads the `invoiceStatus`
+ *   of `before.workOrder`.
+ */
+export function findWorkRefusal(write) {
+  if (isLockedByInvoice(write)) {
+    return new ApiError("invoiced", {
+      message: "This work is on an invoice, so it cannot be changed.",
+    });
+  }
+  return isSubjectToCutoffs(write) ? findCutoffRefusal(write) : null;
+}
+
+/** Whether `workOrder` accepts new work that `member` began at `start`. */
+export function acceptsWork(workOrder, { member, start, now }) {
+  return !findWorkRefusal({
+    member,
+    now,
+    after: { record: { start }, workOrder },
+  });
+}

@@ -1,0 +1,22 @@
+import { clearUnbilledFlags } from "../queries/billing.js";
+import { updateWorkOrders } from "../queries/workOrders.js";
+
+/**
+ * Marks all the work that the orders hold now as billed by `invoiceId`, or frees the orders when
+ * `invoiceId` is null.
+ */
+export function setOrdersInvoice(
+  { db, clock },
+  orgId,
+  workOrderIds,
+  invoiceId,
+) {
+  const now = clock.now();
+  clearUnbilledFlags(db, orgId, workOrderIds);
+  updateWorkOrders(db, orgId, workOrderIds, {
+    invoiceId,
+    invoicedAt: invoiceId ? now : null,
+    unbilledCents: 0,
+    updatedAt: now,
+  });
+}

@@ -1,0 +1,78 @@
+/** The one guard on writing work records. It loads what findWorkRefusal decides on. */
+import { ApiError, requireRecord } from "@townkeep/domain/errors.js";
+import {
+  canCorrectWorkRecord,
+  canReadWorkOrder,
+} from "@townkeep/domain/permissions.js";
+import { findWorkRefusal } from "@townkeep/domain/workWrites.js";
+import memoize from "lodash/memoize.js";
+
+import { findOrderBilling } from "../queries/billing.js";
+import { findEquipment } from "../queries/equipment.js";
+import { findUnassignedAt } from "../queries/unassignments.js";
+import { findWorkOrder } from "../queries/workOrders.js";
+import { clampSavedAt } from "../utils/timestamps.js";
+import { requireWorkOrder } from "./workOrderAccess.js";
+
+/** Returns the order of `record` if `actor` could correct the record at `editedAt`. */
+export function requireCorrectionAccess(context, actor, record, editedAt) {
+  const workOrder = requireWorkOrder(
+    context,
+    actor,
+    record.workOrderId,
+    clampSavedAt(editedAt, context.clock),
+  );
+  if (!canCorrectWorkRecord(actor, record)) {
+    throw new ApiError("forbidden", {
+      message: "You can change only your own time and what you entered.",
+    });
+  }
+  return workOrder;
+}
+
+function loadTarget({ db }, actor, record) {
+  const { orgId } = actor;
+  const workOrder = requireRecord(findWorkOrder(db, orgId, record.workOrderId));
+  const unassignedAt = canReadWorkOrder(actor, workOrder)
+    ? undefined
+    : requireRecord(findUnassignedAt(db, orgId, workOrder.id, actor.id));
+  const equipment =
+    record.equipmentId &&
+    requireRecord(findEquipment(db, orgId, record.equipmentId));
+  return { record, workOrder, unassignedAt, equipment };
+}
+
+/**
+ * Throws unless `actor` may turn the stored record `before` into `after`. A new record has no
+ * `before`, and a deletion no `after`. `editedAt` is the client's time of a correction or deletion.
+ * Returns `{ unbilled }`, to be stored with `after`.
+ */
+export function guardWorkWrite(context, actor, { before, after, editedAt }) {
+  const write = {
+    member: actor,
+    now: context.clock.now(),
+    before: before && {
+      record: before,
+      workOrder: requireCorrectionAccess(context, actor, before, editedAt),
+    },
+    after: after && loadTarget(context, actor, after),
+  };
+  const refusal = findWorkRefusal(write);
+  if (refusal) throw refusal;
+  return { unbilled: Boolean(write.after?.workOrder.invoiceId) };
+}
+
+/** Those of `records` to which `actor` may give a rate. */
+export function filterRepriceable({ db }, actor, records) {
+  const findBilling = memoize((workOrderId) =>
+    findOrderBilling(db, actor.orgId, workOrderId),
+  );
+  return records.filter(
+    (record) =>
+      !findWorkRefusal({
+        member: actor,
+        before: { record, workOrder: findBilling(record.workOrderId) },
+        isRepricing: true,
+      }),
+  );
+}

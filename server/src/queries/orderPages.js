@@ -1,0 +1,28 @@
+/** Devices refresh their copy of an order when its `updatedAt` moves, so any change to its page must move it. */
+import { getStatement } from "../db/statements.js";
+
+/** Selects the orders whose page shows the record `@id`, by record type. */
+const ORDER_CONDITIONS = {
+  workOrder: "id = @id",
+  issue: "id = (SELECT work_order_id FROM issues WHERE id = @id)",
+  asset: "asset_id = @id",
+  equipment:
+    "id IN (SELECT work_order_id FROM equipment_uses WHERE equipment_id = @id)",
+  member:
+    "seq IN (SELECT work_order_seq FROM work_order_assignees WHERE member_id = @id)",
+};
+
+/** Does nothing for a `recordType` that no order's page shows. */
+export function touchOrdersShowing(db, orgId, { recordType, id }, now) {
+  const condition = ORDER_CONDITIONS[recordType];
+  if (!condition) return;
+  // The unary plus keeps SQLite off the indexes by organization.
+  getStatement(
+    db,
+    `UPDATE work_orders SET updated_at = @now WHERE +org_id = @orgId AND ${condition}`,
+  ).run({ orgId, id, now });
+}
+
+export function touchWorkOrder(db, orgId, id, now) {
+  touchOrdersShowing(db, orgId, { recordType: "workOrder", id }, now);
+}
