@@ -1,5 +1,9 @@
 export function createRecordsApi(http) {
   return {
+    /** For the `resource` of a field in domain/orderFields.js. */
+    listRecords: ({ resource, ...query }) => http.get(`/${resource}`, query),
+    getRecord: ({ resource, id }) => http.get(`/${resource}/${id}`),
+
     listMembers: (query) => http.get("/members", query),
     getMember: (id) => http.get(`/members/${id}`),
     createMember: (member) => http.post("/members", member),

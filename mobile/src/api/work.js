@@ -7,6 +7,7 @@ export function createWorkApi(http) {
 
     listWorkOrders: (query) => http.get("/work-orders", query),
     listWorkOrderClusters: (query) => http.get("/work-orders/map", query),
+    getWorkOrderSummary: (query) => http.get("/work-orders/summary", query),
     getWorkOrder: (id) => http.get(`/work-orders/${id}`),
     createWorkOrder: (workOrder) => http.post("/work-orders", workOrder),
     patchWorkOrder: (id, patch) => http.patch(`/work-orders/${id}`, patch),

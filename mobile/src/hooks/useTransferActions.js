@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { useNavigation } from "@react-navigation/native";
 
 import { useRuntime } from "../services/RuntimeContext";
@@ -14,29 +15,34 @@ const FILE_STEMS = {
   invoices: "invoices",
 };
 
-/** `{ importAction, exportAction }` for the list of `kind` under `filters`, as header actions. */
+/**
+ * `importAction` and `exportAction` for the list of `kind` under `filters`, as header actions.
+ * `setExportArea(bbox)` limits the export to what a map shows.
+ */
 export function useTransferActions(kind, filters) {
   const { api, services } = useRuntime();
   const navigation = useNavigation();
   const { getToday } = useFormat();
   const isOffice = usePermission("importRecords");
+  const [bbox, setExportArea] = useState(null);
   const exportList = useLocalAction(() =>
     services.documents.shareDownload({
-      ...api.describeListDownload(kind, filters),
+      ...api.describeListDownload(kind, bbox ? { ...filters, bbox } : filters),
       fileName: `${FILE_STEMS[kind]}-${getToday()}.csv`,
       mimeType: "text/csv",
     }),
   );
 
-  if (!isOffice) return {};
+  if (!isOffice) return { setExportArea };
   return {
+    setExportArea,
     importAction: {
       label: "Import",
       icon: "cloud-upload-outline",
       onPress: () => navigation.navigate("Import", { kind }),
     },
     exportAction: {
-      label: "Export CSV",
+      label: bbox ? "Export this area" : "Export CSV",
       icon: "download-outline",
       isBusy: exportList.isRunning,
       onPress: exportList.run,

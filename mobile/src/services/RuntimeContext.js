@@ -27,7 +27,7 @@
  *   `{ name, size, filePart }` or null.
  * @property {(text: string) => Promise} copyText
  * @property {Function} DateTimeInput Props: `mode` ("date" or "time"), `value` (YYYY-MM-DD, HH:mm
- *   or empty), `onChange(value)`, `label`.
+ *   or empty), `onChange(value)`, `label`. A half-typed date is reported as text that is not a date.
  * @property {Function} MapView Props: `bounds` (fitted whenever it changes), `markers`
  *   (`{ key, lat, lng, count, label, onPress }`), `settings` (GET /me/map), `onPress(position)`,
  *   `onViewportChange({ bounds, zoom })`, `onLoad()`, and `onError(reason)`, where the reason

@@ -17,6 +17,8 @@ const SUMMARY_FIELDS = [
   "priority",
   "status",
   "address",
+  "assetName",
+  "assetTag",
   "lat",
   "lng",
   "dueDate",

@@ -34,3 +34,13 @@ export function padBounds(
 export function formatPosition({ lat, lng }) {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
+
+/** The smallest bounds that contain each of `boundsList`. */
+export function mergeBounds(boundsList) {
+  return boundsList.reduce((merged, bounds) => ({
+    west: Math.min(merged.west, bounds.west),
+    south: Math.min(merged.south, bounds.south),
+    east: Math.max(merged.east, bounds.east),
+    north: Math.max(merged.north, bounds.north),
+  }));
+}

@@ -1,18 +1,16 @@
 /** The work order list's filters are its URL parameters, which are also the API's. */
 import { UNFINISHED_STATUSES } from "@townkeep/domain/lifecycle.js";
+import { ORDER_FIELDS } from "@townkeep/domain/orderFields.js";
 
-export const FILTER_NAMES = [
-  "status",
-  "category",
-  "assigneeId",
-  "assetId",
-  "scheduleId",
-  "from",
-  "to",
-  "overdue",
-  "unassigned",
-  "undated",
-];
+/** The order fields, and the filters by date. */
+export const FILTER_FIELDS = {
+  overdue: { kind: "flag", label: "Overdue" },
+  ...ORDER_FIELDS,
+  from: { kind: "date", label: "From" },
+  to: { kind: "date", label: "To" },
+};
+
+export const FILTER_NAMES = Object.keys(FILTER_FIELDS);
 
 /** Navigation merges parameters, so clearing a filter means setting it to undefined. */
 export const NO_FILTERS = Object.fromEntries(
@@ -20,9 +18,9 @@ export const NO_FILTERS = Object.fromEntries(
 );
 
 export const ATTENTION_FILTER_LABELS = {
-  overdue: "Overdue",
-  unassigned: "Unassigned",
-  undated: "No due date",
+  overdue: FILTER_FIELDS.overdue.label,
+  unassigned: FILTER_FIELDS.unassigned.label,
+  undated: FILTER_FIELDS.undated.label,
 };
 
 export const UNFINISHED_FILTER = UNFINISHED_STATUSES.join();

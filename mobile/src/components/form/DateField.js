@@ -1,9 +1,17 @@
+import { useState } from "react";
+import { dateSchema } from "@townkeep/domain/schemas/fields.js";
 import { useController } from "react-hook-form";
 
 import { useServices } from "../../services/RuntimeContext";
 import IconButton from "../ui/IconButton";
 import InputFrame from "../ui/InputFrame";
 import Field from "./Field";
+
+/** Undefined for a valid or empty `value`. */
+export function getDateError(value) {
+  if (!value) return undefined;
+  return dateSchema.safeParse(value).error?.issues[0].message;
+}
 
 /** A labelled date (YYYY-MM-DD) or time (HH:mm) input, outside a form. Empty is "". */
 export function DateTimeControl({
@@ -35,6 +43,27 @@ export function DateTimeControl({
         />
       </InputFrame>
     </Field>
+  );
+}
+
+/** A clearable date that takes effect as it is typed. `onChange` receives only a valid date or "". */
+export function DateFilterControl({ label, value, onChange }) {
+  const [invalidValue, setInvalidValue] = useState(null);
+
+  function handleChange(newValue) {
+    const isInvalid = Boolean(getDateError(newValue));
+    setInvalidValue(isInvalid ? newValue : null);
+    if (!isInvalid) onChange(newValue);
+  }
+
+  return (
+    <DateTimeControl
+      label={label}
+      value={invalidValue ?? value}
+      error={getDateError(invalidValue)}
+      isClearable
+      onChange={handleChange}
+    />
   );
 }
 

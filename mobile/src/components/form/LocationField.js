@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { getBoundsCenter, hasPosition } from "@townkeep/domain/geo.js";
 import { useController } from "react-hook-form";
 
@@ -11,10 +11,20 @@ import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Row from "../ui/Row";
 import Stack from "../ui/Stack";
+import CoordinatesSheet from "./CoordinatesSheet";
 import Field from "./Field";
 
-/** Edits `lat` and `lng` by a pin or the device's location. */
-export default function LocationField({ control, label = "Location" }) {
+const NO_MAP_ERROR = "Enter coordinates, or use your location.";
+
+/**
+ * Edits `lat` and `lng` by a pin, the device's location or typed coordinates. A form that accepts
+ * an address while there is no map passes its `pinRule`, from usePinRule.
+ */
+export default function LocationField({
+  control,
+  label = "Location",
+  pinRule,
+}) {
   const { location } = useServices();
   const latitude = useController({ control, name: "lat" });
   const longitude = useController({ control, name: "lng" });
@@ -23,6 +33,8 @@ export default function LocationField({ control, label = "Location" }) {
 
   const viewportRef = useRef(null);
   const [isMapReady, setIsMapReady] = useState(false);
+  const [isMapUnavailable, setIsMapUnavailable] = useState(false);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [isLocationUnavailable, setIsLocationUnavailable] = useState(false);
   const [focus, setFocus] = useState({ positionKey: null, bounds: undefined });
 
@@ -30,7 +42,13 @@ export default function LocationField({ control, label = "Location" }) {
   if (positionKey && positionKey !== focus.positionKey)
     setFocus({ positionKey, bounds: getStreetBounds(position) });
 
+  const onMapUnavailableChange = pinRule?.onMapUnavailableChange;
+  useEffect(() => {
+    onMapUnavailableChange?.(isMapUnavailable);
+  }, [isMapUnavailable, onMapUnavailableChange]);
+
   function setPosition({ lat, lng }) {
+    setIsLocationUnavailable(false);
     longitude.field.onChange(lng);
     latitude.field.onChange(lat);
   }
@@ -46,6 +64,10 @@ export default function LocationField({ control, label = "Location" }) {
     if (devicePosition) setPosition(devicePosition);
   });
 
+  const error =
+    latitude.fieldState.error?.message ?? longitude.fieldState.error?.message;
+  const isAddressEnough = pinRule && !pinRule.isPinRequired && !positionKey;
+
   return (
     <Field
       label={label}
@@ -53,15 +75,17 @@ export default function LocationField({ control, label = "Location" }) {
         positionKey && `Pin at ${positionKey}`,
         isMapReady &&
           `Tap the map to ${positionKey ? "move it" : "place a pin"}.`,
+        isAddressEnough &&
+          isMapUnavailable &&
+          "The address below is enough. A pin can be added later.",
       )}
       error={
-        latitude.fieldState.error?.message ??
-        longitude.fieldState.error?.message
+        error && !isAddressEnough && (isMapUnavailable ? NO_MAP_ERROR : error)
       }
     >
       <Stack gap="sm">
         <MapPanel
-          height={260}
+          height={isMapUnavailable ? 120 : 260}
           bounds={focus.bounds}
           markers={
             positionKey
@@ -70,6 +94,7 @@ export default function LocationField({ control, label = "Location" }) {
           }
           onPress={handlePin}
           onReadyChange={setIsMapReady}
+          onUnavailableChange={setIsMapUnavailable}
           onViewportChange={(viewport) => {
             viewportRef.current = viewport;
           }}
@@ -83,24 +108,39 @@ export default function LocationField({ control, label = "Location" }) {
             isBusy={locateDevice.isRunning}
             onPress={locateDevice.run}
           />
+          {!isMapUnavailable && (
+            <Button
+              label="Pin map center"
+              icon="pin-outline"
+              variant="outlined"
+              grow
+              disabled={!isMapReady}
+              onPress={() =>
+                handlePin(getBoundsCenter(viewportRef.current.bounds))
+              }
+            />
+          )}
           <Button
-            label="Pin map center"
-            icon="pin-outline"
+            label="Enter coordinates"
+            icon="navigate-outline"
             variant="outlined"
             grow
-            disabled={!isMapReady}
-            onPress={() =>
-              handlePin(getBoundsCenter(viewportRef.current.bounds))
-            }
+            onPress={() => setIsSheetOpen(true)}
           />
         </Row>
         {isLocationUnavailable && (
           <Banner
             tone="amber"
-            message={`Your location is not available. Place the pin by hand${isMapReady ? "" : " once the map is available"}.`}
+            message={`Your location is not available. ${isMapUnavailable ? "Enter coordinates instead" : "Place the pin by hand"}.`}
           />
         )}
       </Stack>
+      {isSheetOpen && (
+        <CoordinatesSheet
+          onApply={setPosition}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Field>
   );
 }

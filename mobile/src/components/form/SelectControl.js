@@ -16,6 +16,7 @@ export default function SelectControl({
   hint,
   error,
   PickerSheet,
+  pickerProps,
   onChange,
 }) {
   const [isOpen, setIsOpen] = useState(false);
@@ -45,6 +46,7 @@ export default function SelectControl({
       </InputFrame>
       {isOpen && (
         <PickerSheet
+          {...pickerProps}
           title={label}
           onSelect={onChange}
           onClose={() => setIsOpen(false)}

@@ -1,9 +1,8 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import { keepPreviousData } from "@tanstack/react-query";
 import { formatCount } from "@townkeep/domain/format.js";
 import { formatBbox, getBoundsDiagonalMeters } from "@townkeep/domain/geo.js";
-import sumBy from "lodash/sumBy";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { space } from "../../constants/spacing";
@@ -15,7 +14,7 @@ import Button from "../ui/Button";
 import QueryStatus from "../ui/QueryStatus";
 import Sheet from "../ui/Sheet";
 import Stack from "../ui/Stack";
-import Typography from "../ui/Typography";
+import MapCounts from "./MapCounts";
 import MapPanel from "./MapPanel";
 
 // Zooming cannot separate pins that are closer than this.
@@ -62,18 +61,31 @@ function ClusterSheet({ cluster, layer, filters, onOpen, onClose }) {
 
 /**
  * A list's records as pins, clustered by the server under the same `filters`.
- * `layer` is `{ clustersMethodName, listMethodName, noun, CardComponent }`.
+ * `layer` is `{ clustersMethodName, listMethodName, noun, CardComponent }`. `onAreaChange` receives
+ * the `bbox` in view, and null when there is no map.
  */
-export default function ClusterMap({ layer, filters, header, onOpen }) {
+export default function ClusterMap({
+  layer,
+  filters,
+  header,
+  onOpen,
+  onAreaChange,
+}) {
   const contentStyle = useContentStyle();
   const insets = useSafeAreaInsets();
   const [viewport, setViewport] = useState(null);
   const [bounds, setBounds] = useState();
   const [listedCluster, setListedCluster] = useState(null);
+  const bbox = viewport && formatBbox(viewport.bounds);
+
+  useEffect(() => {
+    onAreaChange(bbox);
+    return () => onAreaChange(null);
+  }, [bbox, onAreaChange]);
 
   const viewportQuery = viewport && {
     ...filters,
-    bbox: formatBbox(viewport.bounds),
+    bbox,
     zoom: Math.floor(viewport.zoom),
   };
   const query = useApiQuery(layer.clustersMethodName, viewportQuery, {
@@ -126,11 +138,12 @@ export default function ClusterMap({ layer, filters, header, onOpen }) {
         markers={markers}
         onViewportChange={setViewport}
       />
-      <Typography variant="caption" aria-live="polite" style={styles.count}>
-        {query.data
-          ? `${formatCount(sumBy(clusters, "count"), layer.noun)} in view`
-          : " "}
-      </Typography>
+      <MapCounts
+        layer={layer}
+        filters={filters}
+        viewportQuery={query}
+        onShowAll={(allBounds) => setBounds(padBounds(allBounds))}
+      />
       {listedCluster && (
         <ClusterSheet
           cluster={listedCluster}
@@ -147,5 +160,4 @@ export default function ClusterMap({ layer, filters, header, onOpen }) {
 const styles = StyleSheet.create({
   // The map fills the screen, and a very low window scrolls rather than squeezing it.
   content: { flexGrow: 1, minHeight: 460, gap: space.sm },
-  count: { flexShrink: 0 },
 });

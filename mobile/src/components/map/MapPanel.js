@@ -39,6 +39,7 @@ function RetryingMap({
   settings,
   onRetry,
   onReadyChange = noop,
+  onUnavailableChange = noop,
   onViewportChange = noop,
   ...mapProps
 }) {
@@ -80,6 +81,10 @@ function RetryingMap({
     return () => onReadyChange(false);
   }, [status, onReadyChange]);
 
+  useEffect(() => {
+    onUnavailableChange(isUnavailable || status === "notConfigured");
+  }, [isUnavailable, status, onUnavailableChange]);
+
   // A map on a covered screen draws no tiles, which is not a failure.
   useEffect(() => {
     if (status !== "loading" || !isFocused) return undefined;
@@ -104,12 +109,12 @@ function RetryingMap({
       )}
       {isUnavailable && (
         <MapFailure
-          message="The map could not load. Lists still work, and a pin can be placed once it is back."
+          message="The map could not load. Everything else still works."
           onRetry={handleRetry}
         />
       )}
       {status === "notConfigured" && (
-        <MapFailure message="Maps are not set up. Ask whoever runs Townkeep for you. Lists and “Use my location” still work." />
+        <MapFailure message="Maps are not set up. Ask whoever runs Townkeep for you. Everything else still works." />
       )}
     </>
   );

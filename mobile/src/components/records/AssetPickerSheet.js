@@ -1,19 +1,12 @@
-import { useState } from "react";
-
-import { usePagedQuery } from "../../hooks/useApiQuery";
-import OptionSheet from "../ui/OptionSheet";
 import { describeAsset } from "./AssetCard";
+import RecordPickerSheet from "./RecordPickerSheet";
 
-/** An OptionSheet that searches the server, which leaves out archived assets. */
+/** The server leaves out archived assets. */
 export default function AssetPickerSheet(sheetProps) {
-  const [searchText, setSearchText] = useState("");
-  const list = usePagedQuery("listAssets", { q: searchText });
   return (
-    <OptionSheet
+    <RecordPickerSheet
       {...sheetProps}
-      list={list}
-      searchText={searchText}
-      onSearch={setSearchText}
+      resource="assets"
       describeItem={describeAsset}
     />
   );

@@ -1,6 +1,6 @@
 import { CATEGORY_LABELS } from "@townkeep/domain/enums.js";
 
-import { getAssigneeNames } from "../../utils/text";
+import { getAssigneeNames, getWorkOrderPlace } from "../../utils/text";
 import SyncTag from "../outbox/SyncTag";
 import Card from "../ui/Card";
 import IconCaption from "../ui/IconCaption";
@@ -8,15 +8,22 @@ import Row from "../ui/Row";
 import Stack from "../ui/Stack";
 import Tag from "../ui/Tag";
 import Typography from "../ui/Typography";
-import { DueDateLabel, PriorityTag, StatusTag } from "./WorkOrderTags";
+import {
+  DueDateLabel,
+  NoPinTag,
+  PriorityTag,
+  StatusTag,
+} from "./WorkOrderTags";
 
 export default function WorkOrderCard({ item: workOrder, onPress }) {
+  const place = getWorkOrderPlace(workOrder);
   return (
     <Card onPress={onPress}>
       <Row spread wrap>
         <Row gap="xs" wrap>
           <Tag label={`#${workOrder.number}`} />
           <PriorityTag priority={workOrder.priority} />
+          <NoPinTag workOrder={workOrder} />
         </Row>
         <StatusTag status={workOrder.status} />
       </Row>
@@ -24,9 +31,7 @@ export default function WorkOrderCard({ item: workOrder, onPress }) {
         <Typography variant="title" numberOfLines={2}>
           {workOrder.title}
         </Typography>
-        {workOrder.address ? (
-          <IconCaption icon="location-outline" text={workOrder.address} />
-        ) : null}
+        {place ? <IconCaption icon="location-outline" text={place} /> : null}
         <IconCaption icon="people-outline" text={getAssigneeNames(workOrder)} />
       </Stack>
       <Row spread wrap>

@@ -1,25 +1,15 @@
 import { useState } from "react";
-import {
-  CATEGORY_LABELS,
-  WORK_ORDER_STATUS_LABELS,
-} from "@townkeep/domain/enums.js";
-import { formatCalendarDate } from "@townkeep/domain/format.js";
-import { workOrderListQuerySchema } from "@townkeep/domain/schemas/workOrders.js";
+import { WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
 import pick from "lodash/pick";
 
-import { useFilterNames } from "../../hooks/useFilterNames";
 import { useIsWide } from "../../hooks/useIsWide";
 import { toOptions } from "../../utils/text";
-import {
-  ATTENTION_FILTER_LABELS,
-  FILTER_NAMES,
-  UNFINISHED_FILTER,
-} from "../../utils/workOrderFilters";
+import { FILTER_NAMES, UNFINISHED_FILTER } from "../../utils/workOrderFilters";
 import ListToolbar from "../layout/ListToolbar";
 import Button from "../ui/Button";
-import Chip from "../ui/Chip";
 import ChipChoice from "../ui/ChipChoice";
 import ChipRow from "../ui/ChipRow";
+import OrderFilterChip from "./OrderFilterChip";
 import WorkOrderFilterSheet from "./WorkOrderFilterSheet";
 
 const STATUS_OPTIONS = [
@@ -32,33 +22,13 @@ const STATUS_OPTIONS = [
 export default function WorkOrderFilterBar({ params, isOffice, onChange }) {
   const isWide = useIsWide();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { assigneeName, assetName } = useFilterNames(params);
   const hasStatusChip = STATUS_OPTIONS.some(
     ({ value }) => value === params.status,
   );
 
-  const labelByFilter = {
-    ...ATTENTION_FILTER_LABELS,
-    status: params.status
-      ?.split(",")
-      .map((status) => WORK_ORDER_STATUS_LABELS[status])
-      .join(", "),
-    category: CATEGORY_LABELS[params.category],
-    assigneeId: assigneeName,
-    assetId: assetName,
-    scheduleId: "One schedule",
-    from: params.from && `From ${formatCalendarDate(params.from)}`,
-    to: params.to && `To ${formatCalendarDate(params.to)}`,
-  };
   const activeFilters = FILTER_NAMES.filter(
     (name) => params[name] && !(name === "status" && hasStatusChip),
   );
-
-  // A mistyped link can hold a value that the server refuses. Its chip still removes it.
-  function getFilterLabel(name) {
-    const { success } = workOrderListQuerySchema.safeParse(pick(params, name));
-    return success ? labelByFilter[name] : "Unknown filter";
-  }
 
   return (
     <>
@@ -87,13 +57,11 @@ export default function WorkOrderFilterBar({ params, isOffice, onChange }) {
       {activeFilters.length > 0 && (
         <ChipRow scrolls>
           {activeFilters.map((name) => (
-            <Chip
+            <OrderFilterChip
               key={name}
-              label={getFilterLabel(name)}
-              aria-label={`Remove filter: ${getFilterLabel(name)}`}
-              icon="close"
-              isSelected
-              onPress={() => onChange({ [name]: undefined })}
+              name={name}
+              value={params[name]}
+              onRemove={() => onChange({ [name]: undefined })}
             />
           ))}
         </ChipRow>

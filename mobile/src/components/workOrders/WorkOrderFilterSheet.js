@@ -1,35 +1,20 @@
 import { useState } from "react";
-import {
-  CATEGORY_LABELS,
-  WORK_ORDER_STATUS_LABELS,
-} from "@townkeep/domain/enums.js";
-import xor from "lodash/xor";
 
-import { useFilterNames } from "../../hooks/useFilterNames";
-import { toOptions } from "../../utils/text";
-import {
-  ATTENTION_FILTER_LABELS,
-  NO_FILTERS,
-} from "../../utils/workOrderFilters";
-import { DateTimeControl } from "../form/DateField";
+import { FILTER_FIELDS, NO_FILTERS } from "../../utils/workOrderFilters";
+import { DateTimeControl, getDateError } from "../form/DateField";
 import Field from "../form/Field";
 import FieldRow from "../form/FieldRow";
-import SelectControl from "../form/SelectControl";
-import AssetPickerSheet from "../records/AssetPickerSheet";
-import MemberPickerSheet from "../records/MemberPickerSheet";
 import Button from "../ui/Button";
-import Chip from "../ui/Chip";
-import ChipChoice from "../ui/ChipChoice";
 import ChipRow from "../ui/ChipRow";
 import Sheet from "../ui/Sheet";
+import OrderFieldFilter from "./OrderFieldFilter";
 
-const CATEGORY_OPTIONS = [
-  { value: undefined, label: "Any" },
-  ...toOptions(CATEGORY_LABELS),
-];
-
-function AnyMemberPickerSheet(sheetProps) {
-  return <MemberPickerSheet {...sheetProps} isEligible={() => true} />;
+function getRangeErrors({ from, to }) {
+  const errors = { from: getDateError(from), to: getDateError(to) };
+  if (errors.from || errors.to) return errors;
+  return from && to && to < from
+    ? { to: "This is before the first date." }
+    : null;
 }
 
 export default function WorkOrderFilterSheet({
@@ -39,10 +24,7 @@ export default function WorkOrderFilterSheet({
   onClose,
 }) {
   const [draft, setDraft] = useState(filters);
-  const { assigneeName, assetName } = useFilterNames(draft);
-  const statuses = draft.status?.split(",") ?? [];
-  const isRangeReversed =
-    Boolean(draft.from && draft.to) && draft.to < draft.from;
+  const rangeErrors = getRangeErrors(draft);
   const setFilter = (name, value) =>
     setDraft({ ...draft, [name]: value || undefined });
 
@@ -51,13 +33,31 @@ export default function WorkOrderFilterSheet({
     onApply({ ...NO_FILTERS, ...newFilters });
   }
 
+  function renderFilters(kind) {
+    return Object.entries(FILTER_FIELDS)
+      .filter(
+        ([, field]) =>
+          field.kind === kind &&
+          !field.isLinkOnly &&
+          (isOffice || !field.isOfficeOnly),
+      )
+      .map(([name, field]) => (
+        <OrderFieldFilter
+          key={name}
+          field={field}
+          value={draft[name]}
+          onChange={(value) => setFilter(name, value)}
+        />
+      ));
+  }
+
   const footer = (
     <>
       <Button label="Reset" variant="quiet" onPress={() => applyFilters({})} />
       <Button
         label="Apply filters"
         grow
-        disabled={isRangeReversed}
+        disabled={Boolean(rangeErrors)}
         onPress={() => applyFilters(draft)}
       />
     </>
@@ -69,70 +69,24 @@ export default function WorkOrderFilterSheet({
       onClose={onClose}
       footer={footer}
     >
-      <Field label="Status">
-        <ChipRow>
-          {toOptions(WORK_ORDER_STATUS_LABELS).map(({ value, label }) => (
-            <Chip
-              key={value}
-              role="checkbox"
-              label={label}
-              isSelected={statuses.includes(value)}
-              onPress={() => setFilter("status", xor(statuses, [value]).join())}
-            />
-          ))}
-          {toOptions(ATTENTION_FILTER_LABELS)
-            .filter(({ value }) => isOffice || value !== "unassigned")
-            .map(({ value, label }) => (
-              <Chip
-                key={value}
-                role="checkbox"
-                label={label}
-                isSelected={Boolean(draft[value])}
-                onPress={() => setFilter(value, !draft[value] && "true")}
-              />
-            ))}
-        </ChipRow>
+      {renderFilters("choice")}
+      <Field label="Needs attention">
+        <ChipRow>{renderFilters("flag")}</ChipRow>
       </Field>
-      <Field label="Category">
-        <ChipChoice
-          label="Category"
-          options={CATEGORY_OPTIONS}
-          value={draft.category}
-          onChange={(category) => setFilter("category", category)}
-        />
-      </Field>
-      {isOffice && (
-        <FieldRow minWidth={200}>
-          <SelectControl
-            label="Assignee"
-            icon="person-outline"
-            placeholder="Anyone"
-            selectedName={assigneeName}
-            PickerSheet={AnyMemberPickerSheet}
-            onChange={(member) => setFilter("assigneeId", member?.id)}
-          />
-          <SelectControl
-            label="Asset"
-            icon="cube-outline"
-            placeholder="Any asset"
-            selectedName={assetName}
-            PickerSheet={AssetPickerSheet}
-            onChange={(asset) => setFilter("assetId", asset?.id)}
-          />
-        </FieldRow>
-      )}
+      {renderFilters("record")}
       <FieldRow minWidth={200}>
         <DateTimeControl
           label="Created from"
           value={draft.from}
           isClearable
+          error={rangeErrors?.from}
           onChange={(date) => setFilter("from", date)}
         />
         <DateTimeControl
           label="Created to"
           value={draft.to}
           isClearable
-          error={isRangeReversed && "This is before the first date."}
+          error={rangeErrors?.to}
           onChange={(date) => setFilter("to", date)}
         />
       </FieldRow>

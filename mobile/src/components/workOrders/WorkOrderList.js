@@ -1,19 +1,49 @@
+import { StyleSheet, View } from "react-native";
 import { CATEGORY_LABELS } from "@townkeep/domain/enums.js";
 
+import { space } from "../../constants/spacing";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
-import { getAssigneeNames, getWorkOrderName } from "../../utils/text";
+import {
+  getAssigneeNames,
+  getWorkOrderName,
+  getWorkOrderPlace,
+} from "../../utils/text";
 import RecordList from "../layout/RecordList";
 import SyncTag from "../outbox/SyncTag";
+import Typography from "../ui/Typography";
 import WorkOrderCard from "./WorkOrderCard";
-import { DueDateLabel, PriorityTag, StatusTag } from "./WorkOrderTags";
+import {
+  DueDateLabel,
+  NoPinTag,
+  PriorityTag,
+  StatusTag,
+} from "./WorkOrderTags";
+
+function TitleCell({ workOrder }) {
+  const place = getWorkOrderPlace(workOrder);
+  return (
+    <>
+      <View style={styles.title}>
+        <Typography variant="strong" numberOfLines={1}>
+          {workOrder.title}
+        </Typography>
+        {place ? (
+          <Typography variant="caption" numberOfLines={1}>
+            {place}
+          </Typography>
+        ) : null}
+      </View>
+      <NoPinTag workOrder={workOrder} />
+    </>
+  );
+}
 
 const COLUMNS = [
   { title: "No.", width: 60, render: ({ number }) => `#${number}` },
   {
     title: "Work order",
     flex: 2.4,
-    isPrimary: true,
-    render: ({ title }) => title,
+    render: (workOrder) => <TitleCell workOrder={workOrder} />,
   },
   {
     title: "Category",
@@ -56,3 +86,7 @@ export default function WorkOrderList(listProps) {
     />
   );
 }
+
+const styles = StyleSheet.create({
+  title: { flexShrink: 1, paddingVertical: space.xs },
+});

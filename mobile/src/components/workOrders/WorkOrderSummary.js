@@ -6,7 +6,12 @@ import IconCaption from "../ui/IconCaption";
 import Row from "../ui/Row";
 import Tag from "../ui/Tag";
 import Typography from "../ui/Typography";
-import { DueDateLabel, PriorityTag, StatusTag } from "./WorkOrderTags";
+import {
+  DueDateLabel,
+  NoPinTag,
+  PriorityTag,
+  StatusTag,
+} from "./WorkOrderTags";
 
 /** `children` are the status buttons. */
 export default function WorkOrderSummary({ workOrder, children }) {
@@ -16,6 +21,7 @@ export default function WorkOrderSummary({ workOrder, children }) {
       <Row gap="xs" wrap>
         <StatusTag status={workOrder.status} />
         <PriorityTag priority={workOrder.priority} />
+        <NoPinTag workOrder={workOrder} />
         {issues.length > 0 && (
           <Tag label={formatCount(issues.length, "report")} icon="chatbubble" />
         )}

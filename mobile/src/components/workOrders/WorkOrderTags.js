@@ -3,6 +3,7 @@ import {
   WORK_ORDER_STATUS_LABELS,
 } from "@townkeep/domain/enums.js";
 import { formatCalendarDate } from "@townkeep/domain/format.js";
+import { hasPosition } from "@townkeep/domain/geo.js";
 import { isOverdue } from "@townkeep/domain/lifecycle.js";
 
 import {
@@ -29,6 +30,10 @@ export function PriorityTag({ priority }) {
       tone={PRIORITY_APPEARANCE[priority].tone}
     />
   );
+}
+
+export function NoPinTag({ workOrder }) {
+  return hasPosition(workOrder) ? null : <Tag label="No pin" tone="amber" />;
 }
 
 export function DueDateLabel({ workOrder }) {

@@ -58,7 +58,10 @@ export default function AssetsScreen({ navigation, route }) {
   const isWide = useIsWide();
   const list = usePagedQuery("listAssets", filters, { enabled: !isMap });
   const openAsset = useOpenRecord("AssetDetail");
-  const { importAction, exportAction } = useTransferActions("assets", filters);
+  const { importAction, exportAction, setExportArea } = useTransferActions(
+    "assets",
+    filters,
+  );
   const addAction = {
     label: "Add an asset",
     onPress: () => navigation.navigate("NewAsset"),
@@ -119,6 +122,7 @@ export default function AssetsScreen({ navigation, route }) {
           filters={filters}
           header={header}
           onOpen={openAsset}
+          onAreaChange={setExportArea}
         />
       ) : (
         <RecordList

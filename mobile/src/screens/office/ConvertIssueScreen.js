@@ -2,7 +2,10 @@ import { CATEGORY_BY_ASSET_TYPE } from "@townkeep/domain/enums.js";
 import { formatCount } from "@townkeep/domain/format.js";
 import { hasPosition } from "@townkeep/domain/geo.js";
 import { suggestWorkOrderFields } from "@townkeep/domain/issueConversion.js";
-import { pinnedWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
+import {
+  createWorkOrderSchema,
+  pinnedWorkOrderSchema,
+} from "@townkeep/domain/schemas/workOrders.js";
 
 import FormScreen from "../../components/layout/FormScreen";
 import RecordLoader from "../../components/layout/RecordLoader";
@@ -10,6 +13,7 @@ import Banner from "../../components/ui/Banner";
 import WorkOrderFields, {
   EMPTY_WORK_ORDER,
 } from "../../components/workOrders/WorkOrderFields";
+import { usePinRule } from "../../hooks/usePinRule";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import { useOpenNextIssue } from "../../hooks/useTriage";
 import { useRuntime } from "../../services/RuntimeContext";
@@ -27,8 +31,11 @@ function ConversionForm({ issue, otherIssueIds, navigation }) {
       ? nearestAsset.id
       : null;
 
+  const pinRule = usePinRule();
   const form = useRecordForm({
-    schema: pinnedWorkOrderSchema,
+    schema: pinRule.isPinRequired
+      ? pinnedWorkOrderSchema
+      : createWorkOrderSchema,
     defaultValues: { ...EMPTY_WORK_ORDER, ...suggestedFields, assetId },
     create: (workOrder) =>
       api.convertIssue(issue.id, { ...workOrder, otherIssueIds }),
@@ -51,13 +58,17 @@ function ConversionForm({ issue, otherIssueIds, navigation }) {
           message={`${formatCount(otherIssueIds.length, "other report")} will be linked to this work order as well.`}
         />
       )}
-      {!hasPosition(issue) && (
+      {!hasPosition(issue) && pinRule.isPinRequired && (
         <Banner
           tone="amber"
           message="This report has only an address. Place its pin on the map below."
         />
       )}
-      <WorkOrderFields form={form} suggestedAsset={nearestAsset} />
+      <WorkOrderFields
+        form={form}
+        pinRule={pinRule}
+        suggestedAsset={nearestAsset}
+      />
     </FormScreen>
   );
 }

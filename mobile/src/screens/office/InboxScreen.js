@@ -75,7 +75,10 @@ export default function InboxScreen({ navigation, route }) {
   const selection = useSelection(list.items);
   const triage = useTriage(selection.ids, selection.clear);
   const openIssue = useOpenRecord("IssueDetail");
-  const { importAction, exportAction } = useTransferActions("issues", filters);
+  const { importAction, exportAction, setExportArea } = useTransferActions(
+    "issues",
+    filters,
+  );
 
   const canSelect = state === "new" && !isMap;
   const addAction = {
@@ -136,6 +139,7 @@ export default function InboxScreen({ navigation, route }) {
           filters={filters}
           header={header}
           onOpen={openIssue}
+          onAreaChange={setExportArea}
         />
       ) : (
         <RecordList

@@ -1,5 +1,8 @@
 import { CATEGORY_BY_ASSET_TYPE } from "@townkeep/domain/enums.js";
-import { pinnedWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
+import {
+  createWorkOrderSchema,
+  pinnedWorkOrderSchema,
+} from "@townkeep/domain/schemas/workOrders.js";
 import pick from "lodash/pick";
 
 import FormScreen from "../../components/layout/FormScreen";
@@ -7,6 +10,7 @@ import RecordLoader from "../../components/layout/RecordLoader";
 import WorkOrderFields, {
   EMPTY_WORK_ORDER,
 } from "../../components/workOrders/WorkOrderFields";
+import { usePinRule } from "../../hooks/usePinRule";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import { useRuntime } from "../../services/RuntimeContext";
 
@@ -26,8 +30,11 @@ function WorkOrderForm({ title, workOrder, asset, onSaved }) {
     ...workOrder,
     checklist: workOrder.checklist.map((item) => item.text),
   };
+  const pinRule = usePinRule(workOrder);
   const form = useRecordForm({
-    schema: pinnedWorkOrderSchema,
+    schema: pinRule.isPinRequired
+      ? pinnedWorkOrderSchema
+      : createWorkOrderSchema,
     record,
     defaultValues: {
       ...EMPTY_WORK_ORDER,
@@ -40,7 +47,7 @@ function WorkOrderForm({ title, workOrder, asset, onSaved }) {
   });
   return (
     <FormScreen title={title} form={form}>
-      <WorkOrderFields form={form} />
+      <WorkOrderFields form={form} pinRule={pinRule} />
     </FormScreen>
   );
 }

@@ -8,9 +8,11 @@ import SelectionBar from "../../components/layout/SelectionBar";
 import ClusterMap from "../../components/map/ClusterMap";
 import Button from "../../components/ui/Button";
 import AssignSheet from "../../components/workOrders/AssignSheet";
+import UnpinnedOrdersBanner from "../../components/workOrders/UnpinnedOrdersBanner";
 import WorkOrderCard from "../../components/workOrders/WorkOrderCard";
 import WorkOrderFilterBar from "../../components/workOrders/WorkOrderFilterBar";
 import WorkOrderList from "../../components/workOrders/WorkOrderList";
+import WorkOrderTotals from "../../components/workOrders/WorkOrderTotals";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { useSelection } from "../../hooks/useSelection";
@@ -37,7 +39,10 @@ export default function WorkOrdersScreen({ navigation, route }) {
   const isWide = useIsWide();
   const isOffice = usePermission("manageWorkOrders");
   const openWorkOrder = useOpenRecord("WorkOrderDetail");
-  const { exportAction } = useTransferActions("workOrders", filters);
+  const { exportAction, setExportArea } = useTransferActions(
+    "workOrders",
+    filters,
+  );
   const [isAssigning, setIsAssigning] = useState(false);
 
   const serverList = useWorkOrderList(filters, { enabled: !isMap });
@@ -63,11 +68,22 @@ export default function WorkOrdersScreen({ navigation, route }) {
       onPress: selection.begin,
     };
   const header = (
-    <WorkOrderFilterBar
-      params={params}
-      isOffice={isOffice}
-      onChange={navigation.setParams}
-    />
+    <>
+      <WorkOrderFilterBar
+        params={params}
+        isOffice={isOffice}
+        onChange={navigation.setParams}
+      />
+      {isOffice && !isMap && <WorkOrderTotals filters={filters} />}
+      {isOffice && isMap && (
+        <UnpinnedOrdersBanner
+          filters={filters}
+          onShowList={() =>
+            navigation.setParams({ unpinned: "true", view: undefined })
+          }
+        />
+      )}
+    </>
   );
   const footer = selection.isActive && !isMap && (
     <SelectionBar selection={selection}>
@@ -109,6 +125,7 @@ export default function WorkOrdersScreen({ navigation, route }) {
           filters={filters}
           header={header}
           onOpen={openWorkOrder}
+          onAreaChange={setExportArea}
         />
       ) : (
         <WorkOrderList

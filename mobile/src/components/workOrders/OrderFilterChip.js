@@ -1,0 +1,38 @@
+import { formatCalendarDate } from "@townkeep/domain/format.js";
+import { workOrderFilterSchema } from "@townkeep/domain/schemas/workOrders.js";
+
+import { useRecordName } from "../../hooks/useRecordName";
+import { FILTER_FIELDS } from "../../utils/workOrderFilters";
+import Chip from "../ui/Chip";
+
+function describeFilter({ kind, label, labels }, value) {
+  if (kind === "flag") return label;
+  if (kind === "date") return `${label} ${formatCalendarDate(value)}`;
+  return value
+    .split(",")
+    .map((choice) => labels[choice])
+    .join(", ");
+}
+
+/** Names the `value` of the work order filter `name`, and removes it when pressed. */
+export default function OrderFilterChip({ name, value, onRemove }) {
+  const field = FILTER_FIELDS[name];
+  // A mistyped link can hold a value that the server refuses. Its chip still removes it.
+  const isValid = workOrderFilterSchema.shape[name].safeParse(value).success;
+  const recordName = useRecordName(
+    field,
+    isValid && field.kind === "record" && value,
+  );
+  const label = isValid
+    ? (recordName ?? describeFilter(field, value))
+    : "Unknown filter";
+  return (
+    <Chip
+      label={label}
+      aria-label={`Remove filter: ${label}`}
+      icon="close"
+      isSelected
+      onPress={onRemove}
+    />
+  );
+}
