@@ -106,6 +106,7 @@ test("a second stop for three people and a truck takes three taps", async ({
   ];
   await createEquipment(admin);
   await openApp(page, worker, `work-orders/${firstStop.id}/log`);
+  await getButton(page, "Add equipment").click();
   for (const name of ["Tom", "Luis", "Dump truck"])
     await getCheckbox(page, name).click();
   await getButton(page, "Save").click();
@@ -152,6 +153,7 @@ test("a night shift says that it ends the next day, and counts the clock change"
   workOrder,
 }) => {
   await openApp(page, worker, `work-orders/${workOrder.id}/log`);
+  await getText(page, "Exact times").click();
   await fillFields(page, {
     Date: "2026-03-07",
     "Start time": "22:00",

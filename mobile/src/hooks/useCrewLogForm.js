@@ -1,39 +1,32 @@
-import { useState } from "react";
-import { canLogTimeFor } from "@townkeep/domain/permissions.js";
+import { useRef, useState } from "react";
 import { crewLogSchema } from "@townkeep/domain/schemas/logEntries.js";
 import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
 import pick from "lodash/pick";
+import union from "lodash/union";
 
 import { useRuntime } from "../services/RuntimeContext";
-import { getLogDraftName } from "../store/timer";
+import { LOG_DRAFT_DEFAULTS } from "../store/storedFormats";
+import { getFollowingDraft, getLogDraftName } from "../store/timer";
+import { confirmCompletion } from "../utils/confirmCompletion";
+import {
+  getInitialCrew,
+  getTodaysCrew,
+  updateTodaysCrew,
+} from "../utils/crewMemory";
 import { getSpanEndingAt } from "../utils/spanEditing";
-import { buildCrewRecords } from "../utils/workRecords";
+import { buildCrewRecords, buildStatusChange } from "../utils/workRecords";
 import { useDraftWriter, useStoredDraft } from "./useDraft";
 import { useFormat } from "./useFormat";
 import { useLatestPosition } from "./useLatestPosition";
 import { useSchemaForm } from "./useSchemaForm";
 import { useSession } from "./useSession";
 
-function getInitialCrew(
-  rememberedCrew,
-  { today, member, workOrder, equipment },
-) {
-  if (rememberedCrew?.date !== today)
-    return { memberIds: [member.id], equipmentIds: [] };
-  const memberIds = rememberedCrew.memberIds.filter((id) =>
-    canLogTimeFor(member, workOrder, id),
-  );
-  return {
-    memberIds: memberIds.length > 0 ? memberIds : [member.id],
-    equipmentIds: rememberedCrew.equipmentIds.filter(
-      (id) => !equipment.some((item) => item.id === id && item.isUnavailable),
-    ),
-  };
-}
+const TIMER_FIELD_NAMES = ["nextSpans", "spanSource", "start", "end"];
 
 // A draft has no end when it was left with a time half typed.
 function getInitialSpan(draft, now) {
-  if (!draft) return getSpanEndingAt(now, HOUR_MS);
+  if (!draft || draft.spanSource === "default")
+    return getSpanEndingAt(now, HOUR_MS);
   return {
     start: draft.start,
     end: draft.end ?? addMilliseconds(draft.start, HOUR_MS),
@@ -48,13 +41,18 @@ function resolveRecords(ids, records, fallback) {
   );
 }
 
-/** The log entry form: it starts from the draft or today's crew, and saves to the outbox. */
+/**
+ * The log entry form: it starts from the draft or today's crew, and saves to the outbox.
+ * `form.submit({ completesOrder })` can also complete the order, and `onSaved` receives the same.
+ */
 export function useCrewLogForm({ workOrder, members, equipment, onSaved }) {
   const runtime = useRuntime();
   const { services, clock, memberState, outbox, timer } = runtime;
   const { member } = useSession();
   const { getToday } = useFormat();
   const { hasFix, getLatestPosition } = useLatestPosition();
+  const completesOrderRef = useRef(false);
+  const todaysCrew = getTodaysCrew(memberState.getValue("crew"), getToday());
 
   const draftName = getLogDraftName(workOrder.id);
   const draft = useStoredDraft(draftName, ({ id }) =>
@@ -64,74 +62,89 @@ export function useCrewLogForm({ workOrder, members, equipment, onSaved }) {
     id: services.createId(),
     workOrderId: workOrder.id,
     ...pick(workOrder, ["number", "title"]),
-    isTimed: false,
-    ...getInitialCrew(memberState.getValue("crew"), {
-      today: getToday(),
-      member,
-      workOrder,
-      equipment,
-    }),
-    overtime: false,
-    splitShift: false,
-    notes: "",
-    materials: [],
-    photoKeys: [],
+    ...getInitialCrew(todaysCrew, { member, workOrder, members, equipment }),
+    ...LOG_DRAFT_DEFAULTS,
     ...draft,
     ...getInitialSpan(draft, clock.now()),
   }));
 
-  async function queueLog(values) {
-    await outbox.createRecords(
-      buildCrewRecords(runtime, workOrder, {
-        ...values,
-        members: resolveRecords(values.memberIds, members, {
-          name: "Staff member",
-        }),
-        equipment: resolveRecords(values.equipmentIds, equipment, {
-          name: "Equipment",
-          hourlyRate: 0,
-        }),
-        position: getLatestPosition(),
+  /** The `{ members, equipment }` that the form's ids name. */
+  function resolveCharges({ memberIds, equipmentIds }) {
+    return {
+      members: resolveRecords(memberIds, members, { name: "Staff member" }),
+      equipment: resolveRecords(equipmentIds, equipment, {
+        name: "Equipment",
+        hourlyRate: 0,
       }),
-    );
+    };
+  }
+
+  async function queueLog(values) {
+    const completesOrder = completesOrderRef.current;
+    const records = buildCrewRecords(runtime, workOrder, {
+      ...values,
+      ...resolveCharges(values),
+      position: getLatestPosition(),
+    });
+    // The first entry starts an open order.
+    const startedOrder = { ...workOrder, status: "in_progress" };
+    if (completesOrder)
+      records.push(
+        buildStatusChange(runtime, startedOrder, { to: "completed" }),
+      );
+    await outbox.createRecords(records);
+
     // The work is queued, so a failure here must not make the form offer to save it again.
     await Promise.allSettled([
-      memberState.setValue(draftName, null),
-      memberState.setValue("crew", {
-        date: getToday(),
-        ...pick(values, ["memberIds", "equipmentIds"]),
-      }),
+      memberState.setValue(
+        draftName,
+        getFollowingDraft(memberState.getValue(draftName)),
+      ),
+      memberState.setValue(
+        "crew",
+        updateTodaysCrew(todaysCrew, values, { member, workOrder }),
+      ),
     ]);
+    return { completesOrder };
   }
 
   const form = useSchemaForm({
     schema: crewLogSchema,
     defaultValues,
+    confirmSave: () =>
+      !completesOrderRef.current || confirmCompletion(runtime, workOrder),
     save: queueLog,
     onSaved,
   });
   useDraftWriter(draftName, form);
   const [spanVersion, setSpanVersion] = useState(0);
 
-  function setTimedSpan({ start, end }) {
-    form.setValue("isTimed", true);
-    form.setValue("start", start);
-    form.setValue("end", end);
+  function applyStoppedTimer(timedDraft) {
+    const values = { ...timedDraft, ...getInitialSpan(timedDraft) };
+    for (const fieldName of TIMER_FIELD_NAMES)
+      form.setValue(fieldName, values[fieldName]);
     setSpanVersion(spanVersion + 1);
   }
 
-  function submit() {
+  function submit({ completesOrder = false } = {}) {
+    if (form.hasSaved()) return;
+    completesOrderRef.current = completesOrder;
     if (memberState.getValue("timer")?.workOrderId === workOrder.id)
-      form.delaySubmitUntil(timer.stop().then(setTimedSpan));
-    return form.submit();
+      form.delaySubmitUntil(timer.stop().then(applyStoppedTimer));
+    form.submit();
   }
 
   return {
     form: { ...form, submit },
     draft,
-    setTimedSpan,
-    spanVersion,
     draftName,
+    applyStoppedTimer,
+    spanVersion,
+    resolveCharges,
+    usedEquipmentIds: union(
+      defaultValues.equipmentIds,
+      todaysCrew.usedEquipmentIds,
+    ),
     hasFix,
   };
 }

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { useRuntime } from "../services/RuntimeContext";
+import { useLocalAction } from "./useAction";
 
 /**
  * The stored draft named `draftName`, read once. `isAlreadySaved(draft)` detects the draft of an
@@ -32,4 +33,20 @@ export function useDraftWriter(draftName, { subscribe, hasSaved }) {
       }),
     [subscribe],
   );
+}
+
+/** An action whose `run(draftName)` removes that draft after a question, and then calls `onDiscarded`. */
+export function useDiscardDraft(onDiscarded) {
+  const { memberState, feedback } = useRuntime();
+  return useLocalAction(async (draftName) => {
+    const isConfirmed = await feedback.confirm({
+      title: "Discard this draft?",
+      message: "Everything in the form, including its photos, is cleared.",
+      confirmLabel: "Discard",
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await memberState.setValue(draftName, null);
+    onDiscarded?.();
+  });
 }

@@ -1,6 +1,8 @@
 import { useState } from "react";
+import countBy from "lodash/countBy";
 import unionBy from "lodash/unionBy";
 
+import { joinFacts } from "../utils/text";
 import { usePickList } from "./usePickList";
 import { usePermission, useSession } from "./useSession";
 
@@ -31,13 +33,19 @@ export function useCrewChoices(workOrder) {
   };
 }
 
-/** The equipment that can be allocated. */
+/** The equipment that can be allocated. Machines that share a name also show their identifier. */
 export function useEquipmentChoices() {
   const [pickedItems, setPickedItems] = useState([]);
   const { items } = usePickList("equipment");
+  const allItems = unionBy(items, pickedItems, "id");
+  const countsByName = countBy(allItems, ({ name }) => name.toLowerCase());
   return {
-    records: unionBy(items, pickedItems, "id").map((item) => ({
+    records: allItems.map((item) => ({
       ...item,
+      name: joinFacts(
+        item.name,
+        countsByName[item.name.toLowerCase()] > 1 && item.identifier,
+      ),
       isUnavailable: item.status === "out_of_service",
     })),
     maxChips: 6,

@@ -88,7 +88,7 @@ export function createRuntime(services) {
     storage,
     memberData,
   });
-  const timer = createTimer({ memberState, clock });
+  const timer = createTimer({ memberState, clock, confirm: feedback.confirm });
 
   return {
     services,

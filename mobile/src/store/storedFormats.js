@@ -16,8 +16,8 @@ export const WORK_ORDER_DEFAULTS = {
 export const LOG_DRAFT_DEFAULTS = {
   // Where the times came from: "default", "duration", "typed" or "timer".
   spanSource: "default",
-  // A timer's span that waits to become the next draft.
-  nextSpan: null,
+  // Timers' spans that wait to become the following drafts.
+  nextSpans: [],
   overtime: false,
   splitShift: false,
   notes: "",

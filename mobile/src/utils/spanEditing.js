@@ -1,9 +1,19 @@
 /** Converts between a span and the date and times that are typed in the organization's zone. */
 import { addDays, DATE_FORMAT } from "@townkeep/domain/calendar.js";
-import { addMilliseconds, MINUTE_MS } from "@townkeep/domain/timeSpans.js";
+import { parseDecimal } from "@townkeep/domain/decimals.js";
+import {
+  addMilliseconds,
+  HOUR_MS,
+  MINUTE_MS,
+} from "@townkeep/domain/timeSpans.js";
 import moment from "moment-timezone";
 
 export const TIME_FORMAT = "HH:mm";
+
+const MAX_TYPED_HOURS = 1000;
+const HOURS_AND_MINUTES = /^(\d*)[:h]([0-5]\d)(?:m|min)?$/;
+const MINUTES = /^\d+(?:m|mins?)$/;
+const HOURS_SUFFIX = /(?::|h|hrs?|hours?)$/;
 
 export function floorToMinute(timestamp) {
   return new Date(
@@ -34,4 +44,27 @@ export function fromWallTimes({ date, startTime, endTime }, timeZone) {
     start: moment.tz(`${date}T${startTime}`, timeZone).toISOString(),
     end: moment.tz(`${endDate}T${endTime}`, timeZone).toISOString(),
   };
+}
+
+/** For a `date` that nobody typed: a night shift that has not begun yet was last night's. */
+export function inferStartDate(wallTimes, timeZone, now) {
+  const { date, startTime, endTime } = wallTimes;
+  const isFutureNight =
+    endTime < startTime && fromWallTimes(wallTimes, timeZone).start > now;
+  return isFutureNight ? addDays(date, -1) : date;
+}
+
+function parseHours(compactText) {
+  const [, hours, minutes] = compactText.match(HOURS_AND_MINUTES) ?? [];
+  if (minutes) return Number(hours) + Number(minutes) / 60;
+  if (MINUTES.test(compactText)) return parseInt(compactText, 10) / 60;
+  return parseDecimal(compactText.replace(HOURS_SUFFIX, "")).value;
+}
+
+/** Hours as people type them: "1.5", "1,5", "1:30", "1h30", "90 min". Null for anything else. */
+export function parseDurationMs(text) {
+  const hours = parseHours(text.toLowerCase().replace(/\s/g, ""));
+  return hours > 0 && hours <= MAX_TYPED_HOURS
+    ? Math.round(hours * HOUR_MS)
+    : null;
 }

@@ -1,6 +1,8 @@
 import { getDurationMs, HOUR_MS } from "@townkeep/domain/timeSpans.js";
 import {
   fromWallTimes,
+  inferStartDate,
+  parseDurationMs,
   toWallTimes,
 } from "@townkeep/mobile/src/utils/spanEditing";
 
@@ -31,3 +33,38 @@ test("a span is shown in the organization's zone", () => {
     endTime: "06:00",
   });
 });
+
+test.each([
+  ["the next morning", "2026-01-12T12:00:00.000Z", "2026-01-11"],
+  ["at 23:00", "2026-01-13T04:00:00.000Z", "2026-01-12"],
+])(
+  "22:00 to 06:00 typed %s is the night that has begun",
+  (description, now, expectedDate) => {
+    const wallTimes = {
+      date: "2026-01-12",
+      startTime: "22:00",
+      endTime: "06:00",
+    };
+    expect(inferStartDate(wallTimes, TIME_ZONE, now)).toBe(expectedDate);
+  },
+);
+
+test.each([
+  "1.5",
+  "1,5",
+  "1:30",
+  "01:30",
+  "1h30",
+  "1 h 30 min",
+  "90 min",
+  "1.5 Hours",
+])("%s is an hour and a half", (text) => {
+  expect(parseDurationMs(text)).toBe(1.5 * HOUR_MS);
+});
+
+test.each(["", "0", "-1", "1:5", "1:75", "soon"])(
+  "%p is not a duration",
+  (text) => {
+    expect(parseDurationMs(text)).toBeNull();
+  },
+);

@@ -11,6 +11,7 @@ import Field from "./Field";
  * Chooses among `records` (`{ id, name, isUnavailable }`) with one tap each. The value is an array of ids, or
  * one id with `isSingle`. Records past `maxChips` are reached through `PickerSheet`, and
  * `onPick(record)` reports one that was chosen there. `emptyLabel` adds a chip for choosing none.
+ * With `foldedToIds`, only those records are offered until the Add chip is pressed.
  */
 export default function ChipsField({
   control,
@@ -22,15 +23,20 @@ export default function ChipsField({
   PickerSheet,
   onPick,
   emptyLabel,
+  foldedToIds,
   isSingle = false,
 }) {
   const { field, fieldState } = useController({ control, name });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [wasUnfolded, setWasUnfolded] = useState(false);
+  const isFolded = Boolean(foldedToIds) && !wasUnfolded;
   const selectedIds = isSingle ? [field.value] : field.value;
   const selectedRecords = records.filter(({ id }) => selectedIds.includes(id));
-  const offeredRecords = records
-    .filter((record) => !record.isUnavailable)
-    .slice(0, maxChips);
+  const availableRecords = records.filter((record) => !record.isUnavailable);
+  const offeredRecords = [
+    ...availableRecords.filter(({ id }) => foldedToIds?.includes(id)),
+    ...availableRecords.slice(0, isFolded ? 0 : maxChips),
+  ];
   const shownRecords = unionBy(offeredRecords, selectedRecords, "id");
   const hasMore = records.length > shownRecords.length;
 
@@ -68,7 +74,14 @@ export default function ChipsField({
             onPress={() => handleToggle(record)}
           />
         ))}
-        {hasMore && (
+        {hasMore && isFolded && (
+          <Chip
+            label={`Add ${label.toLowerCase()}`}
+            icon="add"
+            onPress={() => setWasUnfolded(true)}
+          />
+        )}
+        {hasMore && !isFolded && (
           <Chip
             label="More…"
             aria-label={`More ${label.toLowerCase()}`}

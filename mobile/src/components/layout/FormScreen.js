@@ -16,11 +16,13 @@ import {
 /**
  * A screen for a `form` from useSchemaForm, with its Save button and errors in the footer. It
  * saves once, so `onSaved` must leave the screen. A form that `keepsDraft` can be left freely.
+ * `summary` stands above the buttons, and says what will be saved.
  */
 export default function FormScreen({
   form,
   submitLabel = "Save",
   secondaryButton,
+  summary,
   keepsDraft = false,
   ...screenProps
 }) {
@@ -37,6 +39,7 @@ export default function FormScreen({
 
   const footer = (
     <Stack gap="sm" style={styles.footer}>
+      {summary}
       <FormError control={form.control} />
       <Row wrap style={styles.buttons}>
         {secondaryButton}
@@ -45,7 +48,7 @@ export default function FormScreen({
           label={submitLabel}
           grow={!isWide}
           onPress={handleSubmit}
-          style={styles.submit}
+          style={isWide && styles.submit}
         />
       </Row>
     </Stack>

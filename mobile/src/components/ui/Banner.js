@@ -15,12 +15,13 @@ const ICON_BY_TONE = {
   green: "checkmark-circle",
 };
 
-/** A tinted message. `action` is `{ label, onPress }`. Red and amber ones are announced at once. */
+/** A tinted message. `action` and `secondaryAction` are `{ label, onPress }`. Red and amber ones are announced at once. */
 export default function Banner({
   message,
   tone = "blue",
   icon = ICON_BY_TONE[tone] ?? "information-circle",
   action,
+  secondaryAction,
 }) {
   const role = ["red", "amber"].includes(tone) ? "alert" : "status";
 
@@ -38,7 +39,14 @@ export default function Banner({
           {message}
         </Typography>
       </Row>
-      {action ? <Button variant="link" {...action} /> : null}
+      {action ? (
+        <Row>
+          {secondaryAction ? (
+            <Button variant="link" {...secondaryAction} />
+          ) : null}
+          <Button variant="link" {...action} />
+        </Row>
+      ) : null}
     </View>
   );
 }

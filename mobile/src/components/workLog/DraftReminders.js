@@ -2,8 +2,9 @@ import { useNavigation } from "@react-navigation/native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
+import { useDiscardDraft } from "../../hooks/useDraft";
 import { useRuntime } from "../../services/RuntimeContext";
-import { LOG_DRAFT_PREFIX } from "../../store/timer";
+import { getLogDraftName, LOG_DRAFT_PREFIX } from "../../store/timer";
 import Banner from "../ui/Banner";
 
 function getOrderNumbersById(memberValues) {
@@ -18,6 +19,7 @@ function getOrderNumbersById(memberValues) {
 /** A banner for each log entry that was begun and not saved, or only for that of `workOrderId`. */
 export default function DraftReminders({ workOrderId }) {
   const navigation = useNavigation();
+  const discardDraft = useDiscardDraft();
   const numbersById = useStore(
     useRuntime().memberState.store,
     useShallow(getOrderNumbersById),
@@ -30,6 +32,10 @@ export default function DraftReminders({ workOrderId }) {
         tone="orange"
         icon="document-text"
         message={`Your log entry for #${number} is not saved yet.`}
+        secondaryAction={{
+          label: "Discard draft",
+          onPress: () => discardDraft.run(getLogDraftName(id)),
+        }}
         action={{
           label: "Finish it",
           onPress: () => navigation.navigate("LogWork", { workOrderId: id }),

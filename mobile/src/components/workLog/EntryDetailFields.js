@@ -3,7 +3,6 @@ import { MAX_LONG_TEXT_LENGTH } from "@townkeep/domain/limits.js";
 
 import CheckboxField from "../form/CheckboxField";
 import TextField from "../form/TextField";
-import PhotosField from "../photos/PhotosField";
 import MaterialsField from "./MaterialsField";
 
 /** The fields that a new log entry and a correction share. */
@@ -25,7 +24,6 @@ export default function EntryDetailFields({ form, overtimeMultiplier }) {
         characterLimit={MAX_LONG_TEXT_LENGTH}
       />
       <MaterialsField form={form} />
-      <PhotosField form={form} />
     </>
   );
 }

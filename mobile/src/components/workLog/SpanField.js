@@ -1,40 +1,27 @@
 import { memo, useState } from "react";
+import { StyleSheet } from "react-native";
 import { addDays } from "@townkeep/domain/calendar.js";
-import { parseDecimal } from "@townkeep/domain/decimals.js";
 import { formatCalendarDate, formatDuration } from "@townkeep/domain/format.js";
-import { dateSchema } from "@townkeep/domain/schemas/fields.js";
-import {
-  addMilliseconds,
-  getDurationMs,
-  HOUR_MS,
-} from "@townkeep/domain/timeSpans.js";
-import round from "lodash/round";
-import { useController } from "react-hook-form";
+import { getDurationMs, HOUR_MS } from "@townkeep/domain/timeSpans.js";
 
-import { useSession } from "../../hooks/useSession";
-import {
-  fromWallTimes,
-  getSpanEndingAt,
-  toWallTimes,
-} from "../../utils/spanEditing";
+import { space } from "../../constants/spacing";
+import { useFormat } from "../../hooks/useFormat";
+import { useSpanInputs } from "../../hooks/useSpanInputs";
+import { joinFacts } from "../../utils/text";
 import { DateTimeControl } from "../form/DateField";
 import Field from "../form/Field";
 import FieldRow from "../form/FieldRow";
 import ChipChoice from "../ui/ChipChoice";
 import Input from "../ui/Input";
+import ListRow from "../ui/ListRow";
+import Row from "../ui/Row";
+import Stack from "../ui/Stack";
+import Typography from "../ui/Typography";
 
 const QUICK_DURATIONS = [0.5, 1, 2, 3, 4, 8].map((hours) => ({
   value: hours * HOUR_MS,
   label: formatDuration(hours * HOUR_MS),
 }));
-const MAX_TYPED_HOURS = 1000;
-
-function toInputs(span, timeZone) {
-  return {
-    ...toWallTimes(span, timeZone),
-    hours: String(round(getDurationMs(span) / HOUR_MS, 2)),
-  };
-}
 
 function describeEndDate({ date, endDate }) {
   if (!endDate || endDate === date) return null;
@@ -43,101 +30,101 @@ function describeEndDate({ date, endDate }) {
     : `Ends ${formatCalendarDate(endDate)}`;
 }
 
+function FoldedTimes({ span, date, onPress }) {
+  const { formatTime, getToday } = useFormat();
+  return (
+    <Stack grow>
+      <ListRow
+        title={`${formatTime(span.start)} – ${span.end ? formatTime(span.end) : "…"}`}
+        subtitle={joinFacts(
+          date === getToday() ? "Today" : formatCalendarDate(date),
+          "Exact times",
+        )}
+        aria-expanded={false}
+        onPress={onPress}
+      />
+    </Stack>
+  );
+}
+
 /**
- * Edits `start` and `end` as a date, two times and hours, in the organization's zone. While an
- * input is incomplete, `end` is null, so that the form cannot save a span other than the one
- * shown. With `keepsEnd`, a duration moves the start until a time is typed. The inputs are read
- * from the form once: remount the field after setting the span from outside.
+ * Edits `start` and `end`: see useSpanInputs. With `isFolded`, the date and times open on a tap. The
+ * inputs are read from the form once: remount the field after setting the span from outside.
  */
-export default memo(function SpanField({ control, keepsEnd = false }) {
-  const { timeZone } = useSession().organization;
-  const start = useController({ control, name: "start" });
-  const end = useController({ control, name: "end" });
-  const span = { start: start.field.value, end: end.field.value };
-  const [inputs, setInputs] = useState(() => toInputs(span, timeZone));
-  const [fixedEnd, setFixedEnd] = useState(keepsEnd ? span.end : null);
-
-  function setSpan(newSpan, typedInputs) {
-    setInputs({ ...toInputs(newSpan, timeZone), ...typedInputs });
-    start.field.onChange(newSpan.start);
-    end.field.onChange(newSpan.end);
-  }
-
-  function setIncomplete(typedInputs) {
-    setInputs({ ...inputs, ...typedInputs, endDate: null });
-    end.field.onChange(null);
-  }
-
-  function getSpanOfDuration(durationMs) {
-    return fixedEnd
-      ? getSpanEndingAt(fixedEnd, durationMs)
-      : { start: span.start, end: addMilliseconds(span.start, durationMs) };
-  }
-
-  function handleWallTimeChange(typedInputs) {
-    const wallTimes = { ...inputs, ...typedInputs };
-    setFixedEnd(null);
-    if (
-      dateSchema.safeParse(wallTimes.date).success &&
-      wallTimes.startTime &&
-      wallTimes.endTime
-    ) {
-      setSpan(fromWallTimes(wallTimes, timeZone), typedInputs);
-    } else {
-      setIncomplete(typedInputs);
-    }
-  }
-
-  function handleHoursChange(hours) {
-    const { value } = parseDecimal(hours);
-    if (value > 0 && value <= MAX_TYPED_HOURS) {
-      setSpan(getSpanOfDuration(Math.round(value * HOUR_MS)), { hours });
-    } else {
-      setIncomplete({ hours });
-    }
-  }
+export default memo(function SpanField({
+  control,
+  initialSource = "typed",
+  onSourceChange,
+  isFolded = false,
+}) {
+  const { span, inputs, errorMessage, setDuration, setHours, setWallTime } =
+    useSpanInputs({ control, initialSource, onSourceChange });
+  const [showsTimes, setShowsTimes] = useState(!isFolded);
+  const hoursProps = {
+    "aria-label": "Hours",
+    inputMode: "decimal",
+    selectTextOnFocus: true,
+    value: inputs.hours,
+    hasError: Boolean(errorMessage),
+    onChangeText: setHours,
+  };
 
   return (
-    <>
+    <Field label="Duration" error={errorMessage}>
       <ChipChoice
         label="Duration"
         scrolls
         options={QUICK_DURATIONS}
         value={getDurationMs(span)}
-        onChange={(durationMs) => setSpan(getSpanOfDuration(durationMs))}
+        onChange={setDuration}
       />
-      <Field error={end.fieldState.error?.message}>
+      {showsTimes ? (
         <FieldRow minWidth={140}>
+          <Field label="Hours">
+            <Input {...hoursProps} />
+          </Field>
           <DateTimeControl
             label="Date"
             value={inputs.date}
-            onChange={(date) => handleWallTimeChange({ date })}
+            onChange={(date) => setWallTime({ date })}
           />
-          <Field label="Hours">
-            <Input
-              aria-label="Hours"
-              inputMode="decimal"
-              selectTextOnFocus
-              value={inputs.hours}
-              hasError={end.fieldState.invalid}
-              onChangeText={handleHoursChange}
-            />
-          </Field>
           <DateTimeControl
             label="Start time"
             mode="time"
             value={inputs.startTime}
-            onChange={(startTime) => handleWallTimeChange({ startTime })}
+            onChange={(startTime) => setWallTime({ startTime })}
           />
           <DateTimeControl
             label="End time"
             mode="time"
             value={inputs.endTime}
             hint={describeEndDate(inputs)}
-            onChange={(endTime) => handleWallTimeChange({ endTime })}
+            onChange={(endTime) => setWallTime({ endTime })}
           />
         </FieldRow>
-      </Field>
-    </>
+      ) : (
+        <Row gap="md">
+          <Input
+            {...hoursProps}
+            frameStyle={styles.hours}
+            trailing={
+              <Typography variant="secondary" style={styles.unit}>
+                hours
+              </Typography>
+            }
+          />
+          <FoldedTimes
+            span={span}
+            date={inputs.date}
+            onPress={() => setShowsTimes(true)}
+          />
+        </Row>
+      )}
+    </Field>
   );
+});
+
+const styles = StyleSheet.create({
+  hours: { width: "38%" },
+  unit: { paddingRight: space.md },
 });

@@ -1,30 +1,56 @@
 import {
   addMilliseconds,
-  doSpansOverlap,
   getSpanError,
   MINUTE_MS,
 } from "@townkeep/domain/timeSpans.js";
+import groupBy from "lodash/groupBy";
 import { useWatch } from "react-hook-form";
 
-import { useEquipmentOverlaps } from "../../hooks/useEquipmentOverlaps";
 import { useFormat } from "../../hooks/useFormat";
+import { useOverlaps } from "../../hooks/useOverlaps";
 import { useRuntime } from "../../services/RuntimeContext";
 import Banner from "../ui/Banner";
 
 const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
+const MAX_NAMED_SPANS = 3;
 
-function EquipmentOverlapWarning({ equipment, span, excludeId }) {
+function OverlapWarning({ members, equipment, ...overlapOptions }) {
   const { formatSpan } = useFormat();
-  const overlaps = useEquipmentOverlaps({
-    equipmentId: equipment.id,
-    ...span,
-    excludeId,
-  });
-  if (overlaps.length === 0) return null;
+  const memberOverlaps = useOverlaps("logEntries", members, overlapOptions);
+  const equipmentOverlaps = useOverlaps(
+    "equipmentUses",
+    equipment,
+    overlapOptions,
+  );
+
+  // A crew usually shares its other hours, and then shares one sentence.
+  function describeOverlaps(overlaps, singularVerb, pluralVerb) {
+    const overlapsByTimes = groupBy(overlaps, ({ spans }) =>
+      spans.slice(0, MAX_NAMED_SPANS).map(formatSpan).join(" and "),
+    );
+    return Object.entries(overlapsByTimes).map(([times, subjects]) => {
+      const names = subjects.map(({ name }) => name).join(", ");
+      return `${names} ${subjects.length === 1 ? singularVerb : pluralVerb} ${times}.`;
+    });
+  }
+
+  const sentences = [
+    ...describeOverlaps(
+      memberOverlaps,
+      "already has time logged",
+      "already have time logged",
+    ),
+    ...describeOverlaps(
+      equipmentOverlaps,
+      "is already allocated",
+      "are already allocated",
+    ),
+  ];
+  if (sentences.length === 0) return null;
   return (
     <Banner
       tone="amber"
-      message={`${equipment.name} is already allocated ${overlaps.map(formatSpan).join(" and ")}. You can still save.`}
+      message={`${sentences.join(" ")} You can still save.`}
     />
   );
 }
@@ -33,22 +59,15 @@ function EquipmentOverlapWarning({ equipment, span, excludeId }) {
 export default function SpanWarnings({
   control,
   workOrder,
-  memberIds = [],
+  members = [],
   equipment = [],
   excludeId,
 }) {
   const { clock } = useRuntime();
-  const { formatSpan } = useFormat();
   const [start, end] = useWatch({ control, name: ["start", "end"] });
   const span = { start, end };
   if (!end || getSpanError(span)) return null;
 
-  const overlappingEntries = workOrder.logEntries.filter(
-    (entry) =>
-      entry.id !== excludeId &&
-      memberIds.includes(entry.memberId) &&
-      doSpansOverlap(entry, span),
-  );
   return (
     <>
       {end > addMilliseconds(clock.now(), FUTURE_TOLERANCE_MS) && (
@@ -57,21 +76,13 @@ export default function SpanWarnings({
           message="This ends in the future. Check the date and times."
         />
       )}
-      {overlappingEntries.map((entry) => (
-        <Banner
-          key={entry.id}
-          tone="amber"
-          message={`${entry.memberName} already has time here: ${formatSpan(entry)}.`}
-        />
-      ))}
-      {equipment.map((item) => (
-        <EquipmentOverlapWarning
-          key={item.id}
-          equipment={item}
-          span={span}
-          excludeId={excludeId}
-        />
-      ))}
+      <OverlapWarning
+        members={members}
+        equipment={equipment}
+        workOrder={workOrder}
+        span={span}
+        excludeId={excludeId}
+      />
     </>
   );
 }

@@ -27,7 +27,7 @@ function ElapsedTime({ startedAt }) {
   );
 }
 
-/** The running `timer`. `onStopped(span)` runs once its time has moved into the order's draft. */
+/** The running `timer`. `onStopped(draft)` runs once its time has moved into the order's draft. */
 export default function TimerCard({
   timer,
   stopLabel = "Stop and log time",

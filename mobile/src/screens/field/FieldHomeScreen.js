@@ -3,6 +3,8 @@ import partition from "lodash/partition";
 
 import FieldHero from "../../components/home/FieldHero";
 import Screen from "../../components/layout/Screen";
+import Banner from "../../components/ui/Banner";
+import ChipChoice from "../../components/ui/ChipChoice";
 import EmptyCard from "../../components/ui/EmptyCard";
 import Row from "../../components/ui/Row";
 import Stack from "../../components/ui/Stack";
@@ -12,12 +14,47 @@ import DraftReminders from "../../components/workLog/DraftReminders";
 import RunningTimer from "../../components/workLog/RunningTimer";
 import WorkOrderList from "../../components/workOrders/WorkOrderList";
 import { useFormat } from "../../hooks/useFormat";
+import { useHomeSort } from "../../hooks/useHomeSort";
 import { useMemberValue } from "../../hooks/useSession";
 import { useAssignedWorkOrders } from "../../hooks/useWorkOrders";
+
+const SORT_OPTIONS = [
+  { value: "priority", label: "Most urgent" },
+  { value: "nearest", label: "Nearest" },
+];
+
+function SortChoice({
+  sortName,
+  selectSort,
+  isLocating,
+  isLocationUnavailable,
+}) {
+  return (
+    <Stack gap="xs">
+      <ChipChoice
+        label="Sort by"
+        options={SORT_OPTIONS}
+        value={sortName}
+        onChange={selectSort}
+      />
+      {isLocating && (
+        <Typography variant="caption">Finding your location…</Typography>
+      )}
+      {isLocationUnavailable && (
+        <Banner
+          tone="amber"
+          message="Your location is not available, so the most urgent come first. Allow location to sort by nearest."
+          action={{ label: "Try again", onPress: () => selectSort("nearest") }}
+        />
+      )}
+    </Stack>
+  );
+}
 
 export default function FieldHomeScreen() {
   const { query, items } = useAssignedWorkOrders();
   const timer = useMemberValue("timer");
+  const homeSort = useHomeSort();
   const today = useFormat().getToday();
   // The server has sorted them; an order completed offline still has to move down.
   const [unfinishedOrders, finishedOrders] = partition(items, isUnfinished);
@@ -43,12 +80,16 @@ export default function FieldHomeScreen() {
           )}
         </Row>
       </Row>
+      {unfinishedOrders.length > 1 && <SortChoice {...homeSort} />}
     </Stack>
   );
   return (
     <Screen hasHeader={false}>
       <WorkOrderList
-        list={{ query, items: [...unfinishedOrders, ...finishedOrders] }}
+        list={{
+          query,
+          items: [...homeSort.sortOrders(unfinishedOrders), ...finishedOrders],
+        }}
         header={header}
         empty={
           <EmptyCard

@@ -5,6 +5,7 @@ import { useWatch } from "react-hook-form";
 
 import ChipsField from "../../components/form/ChipsField";
 import FormScreen from "../../components/layout/FormScreen";
+import PhotosField from "../../components/photos/PhotosField";
 import MemberPickerSheet from "../../components/records/MemberPickerSheet";
 import Banner from "../../components/ui/Banner";
 import EntryDetailFields from "../../components/workLog/EntryDetailFields";
@@ -81,7 +82,7 @@ function CorrectionForm({ workOrder, entry, onSaved }) {
       <SpanWarnings
         control={control}
         workOrder={workOrder}
-        memberIds={[memberId]}
+        members={members.filter(({ id }) => id === memberId)}
         excludeId={entry.id}
       />
       <ChipsField
@@ -93,6 +94,7 @@ function CorrectionForm({ workOrder, entry, onSaved }) {
         records={members}
         PickerSheet={MemberPickerSheet}
       />
+      <PhotosField form={form} />
       <EntryDetailFields
         form={form}
         overtimeMultiplier={entry.overtimeMultiplier}

@@ -32,7 +32,9 @@ function EquipmentUseForm({ title, workOrder, equipmentUse, onSaved }) {
   // The allocated item keeps the rate that it was logged at.
   const allocatedItem = equipmentUse && {
     id: equipmentUse.equipmentId,
-    name: equipmentUse.equipmentName,
+    name:
+      choices.records.find(({ id }) => id === equipmentUse.equipmentId)?.name ??
+      equipmentUse.equipmentName,
     hourlyRate: equipmentUse.hourlyRate,
   };
   const items = unionBy(
@@ -93,7 +95,10 @@ function EquipmentUseForm({ title, workOrder, equipmentUse, onSaved }) {
         records={items}
         PickerSheet={EquipmentPickerSheet}
       />
-      <SpanField control={control} keepsEnd={!equipmentUse} />
+      <SpanField
+        control={control}
+        initialSource={equipmentUse ? "typed" : "default"}
+      />
       <SpanWarnings
         control={control}
         workOrder={workOrder}

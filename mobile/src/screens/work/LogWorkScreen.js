@@ -1,78 +1,65 @@
-import { useState } from "react";
-import { MAX_SPAN_HOURS } from "@townkeep/domain/limits.js";
-import { canSplitSpan, splitSpan } from "@townkeep/domain/timeSpans.js";
-import { useWatch } from "react-hook-form";
+import { useCallback, useState } from "react";
+import { getStatusActions } from "@townkeep/domain/lifecycle.js";
 
-import CheckboxField from "../../components/form/CheckboxField";
 import ChipsField from "../../components/form/ChipsField";
 import DraftBanner from "../../components/form/DraftBanner";
 import FormScreen from "../../components/layout/FormScreen";
+import PhotosField from "../../components/photos/PhotosField";
 import EquipmentPickerSheet from "../../components/records/EquipmentPickerSheet";
 import MemberPickerSheet from "../../components/records/MemberPickerSheet";
-import Banner from "../../components/ui/Banner";
+import Button from "../../components/ui/Button";
 import IconCaption from "../../components/ui/IconCaption";
+import ChargeLine from "../../components/workLog/ChargeLine";
+import CrewLogWarnings from "../../components/workLog/CrewLogWarnings";
 import EntryDetailFields from "../../components/workLog/EntryDetailFields";
 import SpanField from "../../components/workLog/SpanField";
-import SpanWarnings from "../../components/workLog/SpanWarnings";
 import TimerCard from "../../components/workLog/TimerCard";
 import WorkOrderCaption from "../../components/workLog/WorkOrderCaption";
 import WorkOrderLoader from "../../components/workLog/WorkOrderLoader";
 import { useCrewLogForm } from "../../hooks/useCrewLogForm";
+import { useIsWide } from "../../hooks/useIsWide";
 import { useMemberValue, useSession } from "../../hooks/useSession";
 import { useStartTimer } from "../../hooks/useStartTimer";
 import {
   useCrewChoices,
   useEquipmentChoices,
 } from "../../hooks/useWorkChoices";
+import { useRuntime } from "../../services/RuntimeContext";
+import { findNextOrder } from "../../store/findNextOrder";
 
 const TITLE = "Log work";
 
-function CrewLogWarnings({ control, workOrder, equipment }) {
-  const [start, end, memberIds, equipmentIds] = useWatch({
-    control,
-    name: ["start", "end", "memberIds", "equipmentIds"],
-  });
-  if (!canSplitSpan({ start, end })) {
-    return (
-      <SpanWarnings
-        control={control}
-        workOrder={workOrder}
-        memberIds={memberIds}
-        equipment={equipment.filter(({ id }) => equipmentIds.includes(id))}
-      />
-    );
-  }
-  return (
-    <>
-      <Banner
-        tone="amber"
-        message={`That is over ${MAX_SPAN_HOURS} hours. If a timer was left running, correct the end time. If it was one long shift, split it.`}
-      />
-      <CheckboxField
-        control={control}
-        name="splitShift"
-        label={`Split into ${splitSpan({ start, end }).length} entries`}
-      />
-    </>
-  );
-}
-
 function CrewLogForm({ workOrder, onSaved, onDraftDiscarded }) {
-  const { organization } = useSession();
+  const { member, organization } = useSession();
+  const isWide = useIsWide();
   const timer = useMemberValue("timer");
   const startTimer = useStartTimer();
   const crewChoices = useCrewChoices(workOrder);
   const equipmentChoices = useEquipmentChoices();
-  const equipment = equipmentChoices.records;
-  const { form, draft, draftName, setTimedSpan, spanVersion, hasFix } =
-    useCrewLogForm({
-      workOrder,
-      members: crewChoices.records,
-      equipment,
-      onSaved,
-    });
-  const { control } = form;
+  const {
+    form,
+    draft,
+    draftName,
+    applyStoppedTimer,
+    spanVersion,
+    resolveCharges,
+    usedEquipmentIds,
+    hasFix,
+  } = useCrewLogForm({
+    workOrder,
+    members: crewChoices.records,
+    equipment: equipmentChoices.records,
+    onSaved,
+  });
+  const { control, setValue } = form;
+  const handleSourceChange = useCallback(
+    (source) => setValue("spanSource", source),
+    [setValue],
+  );
   const isTiming = timer?.workOrderId === workOrder.id;
+  const canComplete = getStatusActions(workOrder, member).some(
+    ({ to }) => to === "completed",
+  );
 
   return (
     <FormScreen
@@ -86,28 +73,51 @@ function CrewLogForm({ workOrder, onSaved, onDraftDiscarded }) {
           onPress: () => startTimer.run(workOrder),
         },
       ]}
+      summary={
+        <ChargeLine
+          form={form}
+          resolveCharges={resolveCharges}
+          isTiming={isTiming}
+        />
+      }
+      secondaryButton={
+        canComplete && (
+          <Button
+            label="Save and complete"
+            variant="success"
+            grow={!isWide}
+            onPress={() => form.submit({ completesOrder: true })}
+          />
+        )
+      }
     >
       <WorkOrderCaption workOrder={workOrder} />
-      {draft?.id ? (
-        <DraftBanner draftName={draftName} onDiscarded={onDraftDiscarded} />
-      ) : null}
+      {draft && (
+        <DraftBanner
+          draftName={draftName}
+          message={draft.id ? undefined : "The timer's time is filled in."}
+          onDiscarded={onDraftDiscarded}
+        />
+      )}
       {isTiming ? (
         <TimerCard
           timer={timer}
           stopLabel="Stop timer"
-          onStopped={setTimedSpan}
+          onStopped={applyStoppedTimer}
         />
       ) : (
         <>
           <SpanField
             key={spanVersion}
             control={control}
-            keepsEnd={!draft && spanVersion === 0}
+            initialSource={form.getValues("spanSource")}
+            onSourceChange={handleSourceChange}
+            isFolded={!isWide}
           />
           <CrewLogWarnings
             control={control}
             workOrder={workOrder}
-            equipment={equipment}
+            resolveCharges={resolveCharges}
           />
         </>
       )}
@@ -118,12 +128,14 @@ function CrewLogForm({ workOrder, onSaved, onDraftDiscarded }) {
         {...crewChoices}
         PickerSheet={MemberPickerSheet}
       />
-      {equipment.length > 0 && (
+      <PhotosField form={form} />
+      {equipmentChoices.records.length > 0 && (
         <ChipsField
           control={control}
           name="equipmentIds"
           label="Equipment"
           {...equipmentChoices}
+          foldedToIds={isWide ? undefined : usedEquipmentIds}
           PickerSheet={EquipmentPickerSheet}
         />
       )}
@@ -142,17 +154,25 @@ function CrewLogForm({ workOrder, onSaved, onDraftDiscarded }) {
 }
 
 export default function LogWorkScreen({ navigation, route }) {
-  const { workOrderId } = route.params;
+  const runtime = useRuntime();
   const [formVersion, setFormVersion] = useState(0);
+
+  function handleSaved(workOrder, { completesOrder }) {
+    const nextOrder = completesOrder && findNextOrder(runtime, workOrder);
+    navigation.popTo("WorkOrderDetail", { id: (nextOrder || workOrder).id });
+    if (nextOrder)
+      runtime.feedback.showToast(
+        `#${workOrder.number} is completed. Next is #${nextOrder.number}.`,
+      );
+  }
+
   return (
-    <WorkOrderLoader id={workOrderId} title={TITLE}>
+    <WorkOrderLoader id={route.params.workOrderId} title={TITLE}>
       {(workOrder) => (
         <CrewLogForm
           key={formVersion}
           workOrder={workOrder}
-          onSaved={() =>
-            navigation.popTo("WorkOrderDetail", { id: workOrderId })
-          }
+          onSaved={(result) => handleSaved(workOrder, result)}
           onDraftDiscarded={() => setFormVersion(formVersion + 1)}
         />
       )}

@@ -106,6 +106,7 @@ describe("field screens", () => {
     async (openScreen) => {
       const { worker, workOrder } = await createAssignment();
       await openScreen(worker, { workOrderId: workOrder.id });
+      await press(/Exact times/);
       await pickDateTime("Date", "2026-01-12T00:30");
       await pickDateTime("Start time", "2001-01-15T08:00");
       await pickDateTime("End time", "2001-01-15T10:00");

@@ -1,0 +1,69 @@
+/** Today's crew, which one stop hands to the next: `{ date, memberIds, equipmentIds, usedEquipmentIds }`. */
+import { isOfficeMember } from "@townkeep/domain/permissions.js";
+import difference from "lodash/difference";
+import intersection from "lodash/intersection";
+import union from "lodash/union";
+
+const EMPTY_CREW = { memberIds: [], equipmentIds: [], usedEquipmentIds: [] };
+
+export function getTodaysCrew(storedCrew, today) {
+  return {
+    ...EMPTY_CREW,
+    ...(storedCrew?.date === today && storedCrew),
+    date: today,
+  };
+}
+
+function isLoggingForOthers(member, { assigneeIds }) {
+  return (
+    isOfficeMember(member) &&
+    assigneeIds.length > 0 &&
+    !assigneeIds.includes(member.id)
+  );
+}
+
+/** The `{ memberIds, equipmentIds }` that the log form opens with. `members` and `equipment` are its choices. */
+export function getInitialCrew(
+  todaysCrew,
+  { member, workOrder, members, equipment },
+) {
+  if (isLoggingForOthers(member, workOrder)) {
+    const inactiveIds = members
+      .filter(({ active }) => active === false)
+      .map(({ id }) => id);
+    return {
+      memberIds: difference(workOrder.assigneeIds, inactiveIds),
+      equipmentIds: [],
+    };
+  }
+  const memberIds = intersection(todaysCrew.memberIds, [
+    member.id,
+    ...workOrder.assigneeIds,
+  ]);
+  const unavailableIds = equipment
+    .filter((item) => item.isUnavailable)
+    .map(({ id }) => id);
+  return {
+    memberIds: memberIds.length > 0 ? memberIds : [member.id],
+    equipmentIds: difference(todaysCrew.equipmentIds, unavailableIds),
+  };
+}
+
+/** Today's crew after a stop. Whoever was not on that order stays in it, because nobody unticked them. */
+export function updateTodaysCrew(
+  todaysCrew,
+  { memberIds, equipmentIds },
+  { member, workOrder },
+) {
+  if (isLoggingForOthers(member, workOrder)) return todaysCrew;
+  const absentIds = difference(todaysCrew.memberIds, [
+    member.id,
+    ...workOrder.assigneeIds,
+  ]);
+  return {
+    date: todaysCrew.date,
+    memberIds: union(memberIds, absentIds),
+    equipmentIds,
+    usedEquipmentIds: union(todaysCrew.usedEquipmentIds, equipmentIds),
+  };
+}
