@@ -35,6 +35,10 @@ const ERROR_CATALOG = {
   ],
   already_member: [409, "This account already belongs to an organization."],
   currency_locked: [409, "The currency cannot change once costs are recorded."],
+  restore_unconfirmed: [
+    409,
+    "Townkeep was restored from a backup. Open the checklist on Home and confirm the next invoice number first.",
+  ],
   taken: [409, "That is already in use."],
   too_large: [413, "That is too large to send."],
   rate_limited: [429, "Too many attempts. Try again later."],

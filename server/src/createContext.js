@@ -13,5 +13,10 @@ import { createWriteQueue } from "./db/writeQueue.js";
  * @param {object} services.settings
  */
 export function createContext(services) {
-  return { ...services, ...createWriteQueue(services.db) };
+  return {
+    ...services,
+    ...createWriteQueue(services.db),
+    /** Maps each job whose latest run failed to `{ since }`. */
+    jobFailures: new Map(),
+  };
 }

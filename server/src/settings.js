@@ -90,10 +90,11 @@ const environmentSchema = z
     BACKUP_TIME: z
       .string()
       .regex(
-        /^([01]\d|2[0-3]):[0-5]\d$/,
-        "must be a 24-hour time, such as 02:30",
+        /^(([01]\d|2[0-3]):[0-5]\d|off)$/,
+        "must be a 24-hour time, such as 02:30, or off",
       )
-      .optional(),
+      .default("02:30")
+      .transform((text) => (text === "off" ? null : text)),
     BACKUP_RETENTION_COUNT: buildIntegerSchema(1, 3650).default(14),
     GOOGLE_MAPS_BROWSER_KEY: z.string().optional(),
     GOOGLE_MAPS_MAP_ID: z.string().optional(),

@@ -57,10 +57,10 @@ function createJob({ abortSignal } = {}) {
   return { backupsDirectory, logEntries, runAt };
 }
 
-test("a server with BACKUP_TIME and no backup yet writes one at start", async (t) => {
+test("by default, a server with no backup yet writes one at start", async (t) => {
   const backupsDirectory = createTemporaryDirectory();
   const { stop } = await startTestServer({
-    environment: { BACKUP_DIR: backupsDirectory, BACKUP_TIME: "02:30" },
+    environment: { BACKUP_DIR: backupsDirectory, BACKUP_TIME: undefined },
   });
   t.after(stop);
 

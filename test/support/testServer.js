@@ -25,7 +25,7 @@ export async function startTestServer({
     ...readSettings({
       DATA_DIR: dataDirectory,
       BACKUP_DIR: path.join(dataDirectory, "backups"),
-      BACKUP_TIME: "",
+      BACKUP_TIME: "off",
       SMTP_URL: mail.url,
       MAIL_FROM: "townkeep@town.example",
       SIGN_UP: "open",

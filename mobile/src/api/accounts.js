@@ -14,6 +14,9 @@ export function createAccountsApi(http) {
     acceptInvite: (details) => http.post("/invites/accept", details),
     getProfile: (token) =>
       http.get("/me", undefined, { credentials: { token } }),
+    getServerStatus: () => http.get("/server-status"),
+    confirmRestore: (nextNumbers) =>
+      http.post("/server-status/confirm-restore", nextNumbers),
     getMapSettings: () => http.get("/me/map"),
     createOrganization: (organization) =>
       http.post("/organizations", organization),

@@ -12,6 +12,7 @@ const REVOKE_SESSIONS_AND_CODES = `
   DELETE FROM sessions;
   DELETE FROM one_time_codes;
   DELETE FROM mail_queue WHERE code_purpose IS NOT NULL;
+  UPDATE accounts SET pending_email = NULL;
   UPDATE members SET invited_at = NULL, invite_status = NULL WHERE account_id IS NULL;`;
 
 /** False for data such as an earlier rehearsal, whose passwords are older than the backup's. */

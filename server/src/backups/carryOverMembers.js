@@ -1,18 +1,33 @@
-/** Carries roles, deactivations and passwords from replaced data into a restored database. */
+/** Carries roles, deactivations and logins from replaced data into a restored database. */
 import pick from "lodash/pick.js";
 
 import { createAccount } from "../operations/accounts.js";
 import { mergePatch } from "../operations/shared/mergePatch.js";
 import {
+  applyPendingEmail,
   findAccountByEmail,
   updateAccountPassword,
+  updatePendingEmail,
 } from "../queries/accounts.js";
 import {
   findMember,
+  findMemberByEmail,
   hasOtherActiveAdmin,
   insertMember,
   updateMember,
 } from "../queries/members.js";
+
+function carryOverLogin({ db, clock }, record, { email, passwordHash }) {
+  const { orgId } = record;
+  const { id: accountId } = findAccountByEmail(db, record.email);
+  updateAccountPassword(db, accountId, passwordHash, clock.now());
+  // A changed address carries over too, because the former mailbox could reset the password.
+  if (findAccountByEmail(db, email) || findMemberByEmail(db, orgId, email))
+    return;
+  updatePendingEmail(db, accountId, email);
+  applyPendingEmail(db, accountId);
+  updateMember(db, orgId, record.id, { email });
+}
 
 function carryOverMember(context, record, replacedMember) {
   const { db } = context;
@@ -26,10 +41,8 @@ function carryOverMember(context, record, replacedMember) {
   );
   // `patch` applies even where the backup holds an edit that is dated later.
   updateMember(db, orgId, record.id, { ...changes, ...patch, lastSeenAt });
-  if (record.hasLogin && passwordHash) {
-    const { id: accountId } = findAccountByEmail(db, record.email);
-    updateAccountPassword(db, accountId, passwordHash);
-  }
+  if (record.hasLogin && passwordHash)
+    carryOverLogin(context, record, replacedMember);
 }
 
 function addAdministrator(context, orgId, administrator) {
@@ -37,7 +50,7 @@ function addAdministrator(context, orgId, administrator) {
   const { id, email, passwordHash } = administrator;
   const accountId =
     findAccountByEmail(db, email)?.id ?? createAccount(context, administrator);
-  updateAccountPassword(db, accountId, passwordHash);
+  updateAccountPassword(db, accountId, passwordHash, clock.now());
   // A successor may have taken over a predecessor's address, such as clerk@.
   db.prepare(
     "UPDATE members SET email = NULL, account_id = NULL WHERE account_id = ? OR (org_id = ? AND email = ?)",

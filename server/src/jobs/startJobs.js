@@ -18,13 +18,16 @@ const JOBS = [
 
 async function repeatJob(context, job, signal) {
   const { run, intervalMs, retryDelayMs = MINUTE_MS } = job;
+  const { clock, jobFailures, log } = context;
   while (!signal.aborted) {
     let delayMs = intervalMs;
     try {
       await run(context, signal);
+      jobFailures.delete(run);
     } catch (error) {
       if (error === signal.reason) return;
-      context.log.error({ err: error, job: run.name }, "Job failed");
+      log.error({ err: error, job: run.name }, "Job failed");
+      if (!jobFailures.has(run)) jobFailures.set(run, { since: clock.now() });
       delayMs = retryDelayMs;
     }
     // The delay rejects only when the signal aborts, which also ends the loop.

@@ -27,6 +27,7 @@ import {
 import { listAllLogEntries } from "../queries/logEntries.js";
 import { findOrganization } from "../queries/organizations.js";
 import { setOrdersInvoice } from "./billing.js";
+import { assertRestoreConfirmed } from "./restores.js";
 import { createOnce } from "./shared/createOnce.js";
 import { getToday } from "./shared/getToday.js";
 import { mergePatch } from "./shared/mergePatch.js";
@@ -70,6 +71,7 @@ export function createInvoice(context, actor, input) {
   const { orgId } = actor;
 
   function create(id) {
+    assertRestoreConfirmed(context, orgId);
     const workOrders = input.workOrderIds.map((workOrderId) =>
       requireWorkOrder(context, actor, workOrderId),
     );

@@ -9,6 +9,7 @@ import {
   selectRows,
   updateRow,
 } from "../db/statements.js";
+import { getNextNumbers } from "./nextNumbers.js";
 import {
   buildOrderFieldColumns,
   isStoredField,
@@ -90,8 +91,9 @@ export function listNearbyUnfinishedOrders(db, orgId, position, radiusMeters) {
 
 /** Gives the order the organization's next number and returns the stored record. */
 export function insertWorkOrder(db, orgId, workOrder) {
-  const { seq, ordinal } = allocateSeq(db, "work_orders", orgId);
-  insertRow(db, "work_orders", { ...workOrder, orgId, seq, number: ordinal });
+  const { seq } = allocateSeq(db, "work_orders", orgId);
+  const number = getNextNumbers(db, orgId).nextWorkOrderNo;
+  insertRow(db, "work_orders", { ...workOrder, orgId, seq, number });
   return reindexWorkOrder(db, orgId, workOrder.id);
 }
 

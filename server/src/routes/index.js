@@ -30,6 +30,7 @@ import { createPairingsRouter } from "./pairings.js";
 import { createReportCsvRouter, createReportsRouter } from "./reports.js";
 import { createSavedReportsRouter } from "./savedReports.js";
 import { createSchedulesRouter } from "./schedules.js";
+import { createServerStatusRouter } from "./serverStatus.js";
 import { createStatusChangesRouter } from "./statusChanges.js";
 import { createWorkOrdersRouter } from "./workOrders.js";
 
@@ -67,6 +68,7 @@ export function createApiRouters(context) {
     ["/saved-reports", members, createSavedReportsRouter(context)],
     ["/imports", authenticateMember, createImportsRouter(context)],
     ["/export", authenticateMember, createExportsRouter(context)],
+    ["/server-status", members, createServerStatusRouter(context)],
     ["/pairings", members, createPairingsRouter(context)],
     ["/open311", [], createOpen311Router(context)],
     ["/organizations", signedIn, createOrganizationsRouter(context)],

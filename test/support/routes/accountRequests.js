@@ -74,6 +74,11 @@ export function buildAccountRequests(ids, secrets) {
     },
     "GET /me": { access: "member" },
     "GET /me/map": { access: "member" },
+    "GET /server-status": { access: "admin" },
+    "POST /server-status/confirm-restore": {
+      access: "admin",
+      body: { nextInvoiceNo: 30, nextWorkOrderNo: 300 },
+    },
 
     "POST /organizations": {
       access: "nonMember",

@@ -9,6 +9,9 @@ const OrganizationSettingsScreen = lazy(
   () => import("../../screens/admin/OrganizationSettingsScreen"),
 );
 const PairingsScreen = lazy(() => import("../../screens/admin/PairingsScreen"));
+const RestoreChecklistScreen = lazy(
+  () => import("../../screens/admin/RestoreChecklistScreen"),
+);
 
 export const ACCOUNT_DESTINATIONS = [
   {
@@ -56,5 +59,13 @@ export const ACCOUNT_DESTINATIONS = [
     title: "Residents' apps",
     component: PairingsScreen,
     permission: "manageOrganization",
+  },
+  {
+    name: "RestoreChecklist",
+    path: "settings/restore",
+    title: "After the restore",
+    component: RestoreChecklistScreen,
+    permission: "manageOrganization",
+    isForm: true,
   },
 ];

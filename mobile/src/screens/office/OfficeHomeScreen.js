@@ -1,5 +1,6 @@
 import AttentionCard from "../../components/home/AttentionCard";
 import OfficeHero from "../../components/home/OfficeHero";
+import ServerWarnings from "../../components/home/ServerWarnings";
 import SetupPrompts from "../../components/home/SetupPrompts";
 import ShortcutTiles from "../../components/home/ShortcutTiles";
 import Columns from "../../components/layout/Columns";
@@ -10,11 +11,12 @@ import Row from "../../components/ui/Row";
 import DraftReminders from "../../components/workLog/DraftReminders";
 import RunningTimer from "../../components/workLog/RunningTimer";
 import { useApiQuery } from "../../hooks/useApiQuery";
-import { useMemberValue } from "../../hooks/useSession";
+import { useMemberValue, usePermission } from "../../hooks/useSession";
 
 export default function OfficeHomeScreen({ navigation }) {
   const query = useApiQuery("getDashboard");
   const timer = useMemberValue("timer");
+  const isAdministrator = usePermission("manageOrganization");
   const dashboard = query.data;
   const openWorkOrders = (filters) =>
     navigation.navigate("WorkOrders", filters);
@@ -25,6 +27,7 @@ export default function OfficeHomeScreen({ navigation }) {
         countsByStatus={dashboard?.byStatus}
         onOpenStatus={(status) => openWorkOrders({ status })}
       />
+      {isAdministrator && <ServerWarnings />}
       {timer && <RunningTimer timer={timer} />}
       <DraftReminders />
       {dashboard ? (
