@@ -1,12 +1,16 @@
 import { useApiQuery } from "./useApiQuery";
 
-/** The name of the record `id` of an order field, or a stand-in while it loads. Undefined without an id. */
-export function useRecordName({ resource, label }, id) {
+/**
+ * The name of the record `id` that an order `field` refers to, or a generic one while it loads.
+ * Undefined without an id, and for a field of another kind.
+ */
+export function useRecordName(field, id) {
+  const isRecord = field?.kind === "record" && Boolean(id);
   const { data: record } = useApiQuery(
     "getRecord",
-    { resource, id },
-    { enabled: Boolean(id), refetchInterval: false },
+    { resource: field?.resource, id },
+    { enabled: isRecord, refetchInterval: false },
   );
-  if (!id) return undefined;
-  return record?.name ?? record?.title ?? `One ${label.toLowerCase()}`;
+  if (!isRecord) return undefined;
+  return record?.name ?? record?.title ?? `One ${field.label.toLowerCase()}`;
 }

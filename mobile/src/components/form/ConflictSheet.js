@@ -1,11 +1,12 @@
 import { useState } from "react";
+import { ORDER_FIELDS } from "@townkeep/domain/orderFields.js";
 import { StyleSheet } from "react-native";
 
 import { palette } from "../../constants/colors";
 import { corners } from "../../constants/corners";
 import { space } from "../../constants/spacing";
-import { useRecordName } from "../../hooks/useFilterNames";
 import { useFormat } from "../../hooks/useFormat";
+import { useRecordName } from "../../hooks/useRecordName";
 import { listConflictChoices } from "../../utils/conflictChoices";
 import { formatFieldValue } from "../../utils/formatFieldValue";
 import Button from "../ui/Button";
@@ -15,15 +16,11 @@ import Stack from "../ui/Stack";
 import Touchable from "../ui/Touchable";
 import Typography from "../ui/Typography";
 
-/** The API method that reads the record that an id field refers to. */
-const LOOKUP_METHOD_NAMES = { assetId: "getAsset" };
-
 function ConflictOption({ option, isSelected, onSelect }) {
   const format = useFormat();
   const entries = Object.entries(option.values);
   const [firstFieldName, firstValue] = entries[0];
-  const methodName = LOOKUP_METHOD_NAMES[firstFieldName];
-  const recordName = useRecordName(methodName, methodName && firstValue, "…");
+  const recordName = useRecordName(ORDER_FIELDS[firstFieldName], firstValue);
   const namesById = new Map([[firstValue, recordName]]);
   const text = entries
     .map(([name, value]) =>

@@ -19,10 +19,7 @@ export default function OrderFilterChip({ name, value, onRemove }) {
   const field = FILTER_FIELDS[name];
   // A mistyped link can hold a value that the server refuses. Its chip still removes it.
   const isValid = workOrderFilterSchema.shape[name].safeParse(value).success;
-  const recordName = useRecordName(
-    field,
-    isValid && field.kind === "record" && value,
-  );
+  const recordName = useRecordName(field, isValid && value);
   const label = isValid
     ? (recordName ?? describeFilter(field, value))
     : "Unknown filter";
