@@ -2,6 +2,10 @@ import { defineConfig } from "@playwright/test";
 
 import { getChromiumLaunchOptions } from "./test/e2e/support/chromium.js";
 
+const launchOptions = getChromiumLaunchOptions();
+// A test's page is closed before V8's optimizing compilers repay their processor time.
+launchOptions.args.push("--js-flags=--no-turbofan --no-maglev");
+
 export default defineConfig({
   testDir: "test/e2e",
   globalSetup: "./test/e2e/support/buildApp.js",
@@ -20,6 +24,6 @@ export default defineConfig({
     // Precaching the app in every test is slow. Tests that reload offline allow it.
     serviceWorkers: "block",
     screenshot: "only-on-failure",
-    launchOptions: getChromiumLaunchOptions(),
+    launchOptions,
   },
 });

@@ -1,7 +1,5 @@
 import { readFile } from "node:fs/promises";
 
-import { AxeBuilder } from "@axe-core/playwright";
-
 import {
   getButton,
   getField,
@@ -9,6 +7,7 @@ import {
   getText,
   openApp,
 } from "./support/actions.js";
+import { listWcagViolations } from "./support/audit.js";
 import { expect, test } from "./support/fixtures.js";
 
 const GRID_FILE_LINES = [
@@ -67,10 +66,7 @@ test("an administrator imports assets from a Windows file on a map grid, then ex
   });
 
   await test.step("the preview is accessible", async () => {
-    const { violations } = await new AxeBuilder({ page })
-      .withTags(["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"])
-      .analyze();
-    expect(violations).toEqual([]);
+    expect(await listWcagViolations(page)).toEqual([]);
   });
 
   await test.step("import, and download the skipped row", async () => {

@@ -1,4 +1,4 @@
-import { AxeBuilder } from "@axe-core/playwright";
+import axeCore from "axe-core";
 
 const WCAG_AA_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"];
 
@@ -45,14 +45,22 @@ function findLayoutProblems() {
   ];
 }
 
-/** WCAG 2.1 AA violations, small targets, content past the right edge, and raw ids, enums or dates. */
-export async function auditPage(page) {
-  const { violations } = await new AxeBuilder({ page })
-    .setLegacyMode()
-    .withTags(WCAG_AA_TAGS)
-    .analyze();
-  const axeProblems = violations.flatMap(({ id, nodes }) =>
+export async function listWcagViolations(page) {
+  if (!(await page.evaluate(() => "axe" in window)))
+    await page.evaluate(axeCore.source);
+  const violations = await page.evaluate(
+    async (options) => (await window.axe.run(options)).violations,
+    { runOnly: WCAG_AA_TAGS, resultTypes: ["violations"] },
+  );
+  return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),
   );
-  return [...axeProblems, ...(await page.evaluate(findLayoutProblems))];
+}
+
+/** WCAG 2.1 AA violations, small targets, content past the right edge, and raw ids, enums or dates. */
+export async function auditPage(page) {
+  return [
+    ...(await listWcagViolations(page)),
+    ...(await page.evaluate(findLayoutProblems)),
+  ];
 }

@@ -1,11 +1,33 @@
+import { existsSync } from "node:fs";
+import { writeFile } from "node:fs/promises";
 import path from "node:path";
+
+import { hashElement } from "folder-hash";
 
 import { buildWebApp } from "../../../scripts/buildWebApp.js";
 import { REPOSITORY_ROOT } from "../../../scripts/expoCli.js";
 
-/** Builds the dev entry, which is the real app with the drawn map. E2E_SKIP_BUILD reuses the last build. */
+const INPUT_PATHS = ["dev", "domain", "mobile", "scripts", "package-lock.json"];
+
+async function hashBuildInputs() {
+  const results = await Promise.all(
+    INPUT_PATHS.map((inputPath) =>
+      hashElement(path.join(REPOSITORY_ROOT, inputPath), {
+        encoding: "hex",
+        folders: { exclude: [".*", "node_modules", "android", "ios"] },
+      }),
+    ),
+  );
+  return results.map(({ hash }) => hash).join("");
+}
+
+/** Builds the dev entry, which is the real app with the drawn map, unless its inputs are unchanged. */
 export default async function buildApp() {
-  if (!process.env.E2E_SKIP_BUILD)
+  const outputDirectory = path.join(REPOSITORY_ROOT, "dist", "e2e");
+  const markerPath = path.join(outputDirectory, `.${await hashBuildInputs()}`);
+  if (!existsSync(markerPath)) {
     await buildWebApp({ project: "dev", outputName: "e2e" });
-  process.env.E2E_APP_DIRECTORY = path.join(REPOSITORY_ROOT, "dist", "e2e");
+    await writeFile(markerPath, "");
+  }
+  process.env.E2E_APP_DIRECTORY = outputDirectory;
 }

@@ -1,0 +1,3 @@
+import { loadShard } from "./support/shards";
+
+loadShard(2);
