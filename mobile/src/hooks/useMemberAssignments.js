@@ -1,5 +1,4 @@
-import union from "lodash/union";
-import without from "lodash/without";
+import { formatCount } from "@townkeep/domain/format.js";
 
 import { fetchAllPages } from "../api/fetchAllPages";
 import { useRuntime } from "../services/RuntimeContext";
@@ -36,14 +35,28 @@ export function useMemberAssignments(memberId) {
   const { workOrders = [], schedules = [] } = query.data ?? {};
 
   const reassign = useAction(async (successor) => {
-    const buildPatch = ({ assigneeIds }) => ({
-      assigneeIds: union(without(assigneeIds, memberId), [successor.id]),
-    });
-    for (const schedule of schedules)
-      await api.patchSchedule(schedule.id, buildPatch(schedule));
-    for (const workOrder of workOrders)
-      await api.patchWorkOrder(workOrder.id, buildPatch(workOrder));
-    feedback.showToast(`Reassigned to ${successor.name}.`);
+    const patch = {
+      addAssigneeIds: [successor.id],
+      removeAssigneeIds: [memberId],
+    };
+    for (const { id } of schedules) await api.patchSchedule(id, patch);
+    let finishedCount = 0;
+    for (const { id } of workOrders) {
+      try {
+        await api.patchWorkOrder(id, {
+          ...patch,
+          expected: { finishedAt: null },
+        });
+      } catch (error) {
+        if (error.code !== "stale") throw error;
+        finishedCount += 1;
+      }
+    }
+    const exception =
+      finishedCount > 0
+        ? `, except ${formatCount(finishedCount, "work order")} finished meanwhile`
+        : "";
+    feedback.showToast(`Reassigned to ${successor.name}${exception}.`);
   });
 
   return { query, workOrders, schedules, reassign };

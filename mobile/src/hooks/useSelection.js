@@ -1,30 +1,42 @@
 import { useCallback, useMemo, useState } from "react";
-import xor from "lodash/xor";
+import differenceBy from "lodash/differenceBy";
+import keyBy from "lodash/keyBy";
+import unionBy from "lodash/unionBy";
+import xorBy from "lodash/xorBy";
 
 /**
- * The chosen ids among `items`. An id that leaves the list stops counting, so that no action
- * applies to a row out of sight. On a phone the checkboxes show only while `isActive`.
+ * The selected `records` and their `ids`. A record stays selected when a search takes it out of
+ * `items`, and counts in `hiddenCount`. On a phone the checkboxes show only while `isActive`.
  */
 export function useSelection(items) {
-  const [toggledIds, setToggledIds] = useState([]);
+  const [selectedRecords, setSelectedRecords] = useState([]);
   const [hasBegun, setHasBegun] = useState(false);
   const toggle = useCallback(
-    (id) => setToggledIds((ids) => xor(ids, [id])),
+    (record) => setSelectedRecords((records) => xorBy(records, [record], "id")),
     [],
   );
 
   return useMemo(() => {
-    const ids = toggledIds.filter((id) => items.some((item) => item.id === id));
+    const itemsById = keyBy(items, "id");
+    const hiddenRecords = selectedRecords.filter(({ id }) => !itemsById[id]);
+    const remove = (records) =>
+      setSelectedRecords((selected) => differenceBy(selected, records, "id"));
     function clear() {
-      setToggledIds([]);
+      setSelectedRecords([]);
       setHasBegun(false);
     }
     return {
-      ids,
-      isActive: hasBegun || ids.length > 0,
+      ids: selectedRecords.map(({ id }) => id),
+      records: selectedRecords.map((record) => itemsById[record.id] ?? record),
+      hiddenCount: hiddenRecords.length,
+      isActive: hasBegun || selectedRecords.length > 0,
       toggle,
+      add: (records) =>
+        setSelectedRecords((selected) => unionBy(selected, records, "id")),
+      remove,
+      removeHidden: () => remove(hiddenRecords),
       begin: () => setHasBegun(true),
       clear,
     };
-  }, [items, toggledIds, hasBegun, toggle]);
+  }, [items, selectedRecords, hasBegun, toggle]);
 }

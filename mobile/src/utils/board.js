@@ -4,8 +4,6 @@ import union from "lodash/union";
 import without from "lodash/without";
 import moment from "moment";
 
-import { getChangedFields } from "./getChangedFields";
-
 /** The dates from Monday to Sunday of the week that holds `date`. */
 export function getWeekDates(date) {
   const monday = moment.utc(date).startOf("isoWeek").format(DATE_FORMAT);
@@ -16,14 +14,25 @@ export function formatDay(date, pattern = "ddd D") {
   return moment.utc(date).format(pattern);
 }
 
-/** The changes that move `workOrder` out of the row `fromMemberId` into a cell. Co-assignees stay. */
-export function getDropChanges(workOrder, fromMemberId, { memberId, date }) {
-  const { assigneeIds } = workOrder;
-  return getChangedFields(workOrder, {
+function getDropAssigneeIds(assigneeIds, fromMemberId, memberId) {
+  if (!memberId) return [];
+  if (memberId === fromMemberId) return assigneeIds;
+  if (fromMemberId)
+    return union(without(assigneeIds, fromMemberId), [memberId]);
+  return assigneeIds.includes(memberId) ? assigneeIds : [memberId];
+}
+
+/**
+ * The values of `workOrder` after a drop into a cell; the Unassigned row has no `memberId`. Out of
+ * the row `fromMemberId`, co-assignees stay. Out of the tray, the whole order changes hands.
+ */
+export function getDropValues(
+  { assigneeIds },
+  fromMemberId,
+  { memberId, date },
+) {
+  return {
     dueDate: date,
-    assigneeIds:
-      memberId === fromMemberId
-        ? assigneeIds
-        : union(without(assigneeIds, fromMemberId), [memberId]),
-  });
+    assigneeIds: getDropAssigneeIds(assigneeIds, fromMemberId, memberId),
+  };
 }

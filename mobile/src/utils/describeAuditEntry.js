@@ -1,13 +1,11 @@
-import { CATEGORY_LABELS, PRIORITY_LABELS } from "@townkeep/domain/enums.js";
-import { formatCalendarDate, formatNumber } from "@townkeep/domain/format.js";
-import truncate from "lodash/truncate";
-import uniq from "lodash/uniq";
+import uniqBy from "lodash/uniqBy";
 import upperFirst from "lodash/upperFirst";
 
 import { getFieldLabel } from "./fieldLabels";
+import { formatFieldValue } from "./formatFieldValue";
 import { joinFacts } from "./text";
 
-const MAX_VALUE_LENGTH = 160;
+const POSITION_FIELD_NAMES = ["lat", "lng"];
 
 const RECORD_TYPE_LABELS = {
   workOrder: "Work order",
@@ -15,34 +13,17 @@ const RECORD_TYPE_LABELS = {
   equipmentUse: "Equipment use",
 };
 
-function createValueFormatters(format, namesById) {
-  const formatId = (id) => namesById.get(id) ?? "another";
-  return {
-    category: (category) => CATEGORY_LABELS[category],
-    priority: (priority) => PRIORITY_LABELS[priority],
-    dueDate: formatCalendarDate,
-    start: format.formatDateTime,
-    end: format.formatDateTime,
-    hourlyRate: format.formatRate,
-    overtime: (isOvertime) => (isOvertime ? "yes" : "no"),
-    assetId: formatId,
-    memberId: formatId,
-    equipmentId: formatId,
-    workOrderId: formatId,
-    assigneeIds: (ids) => ids.map(formatId).join(", "),
-    checklist: (texts) => texts.join(", "),
-    photoKeys: (keys) => String(keys.length),
-    materials: (materials) =>
-      materials
-        .map(
-          ({ desc, qty, unitCost }) =>
-            `${desc} ${formatNumber(qty)} × ${format.formatUnitPrice(unitCost)}`,
-        )
-        .join(", "),
-  };
+// An entry holds only the coordinates that changed.
+function formatCoordinates(values) {
+  return POSITION_FIELD_NAMES.map((name) => values[name]?.toFixed(5))
+    .filter(Boolean)
+    .join(", ");
 }
 
-/** `{ title, note }` for an audit entry, with names in place of ids. `format` is from useFormat. */
+/**
+ * `{ title, note }` for an audit entry, or for an edit `{ title, changes: [{ label, before, after }] }`,
+ * with names in place of ids. `format` is from useFormat.
+ */
 export function describeAuditEntry(
   { recordType, recordId, action, before, after },
   format,
@@ -64,20 +45,20 @@ export function describeAuditEntry(
     };
   }
 
-  const formatters = createValueFormatters(format, namesById);
   function describeChange(fieldName) {
-    if (["lat", "lng"].includes(fieldName)) return "Pin moved";
-    const formatValue = formatters[fieldName] ?? String;
-    const [beforeText, afterText] = [before[fieldName], after[fieldName]].map(
-      (value) =>
-        (value !== null &&
-          truncate(formatValue(value), { length: MAX_VALUE_LENGTH })) ||
-        "none",
-    );
-    return `${upperFirst(getFieldLabel(fieldName))}: ${beforeText} → ${afterText}`;
+    const isPosition = POSITION_FIELD_NAMES.includes(fieldName);
+    const formatValues = (values) =>
+      isPosition
+        ? formatCoordinates(values)
+        : formatFieldValue(fieldName, values[fieldName], { format, namesById });
+    return {
+      label: isPosition ? "Pin" : upperFirst(getFieldLabel(fieldName)),
+      before: formatValues(before),
+      after: formatValues(after),
+    };
   }
   return {
     title: `${RECORD_TYPE_LABELS[recordType]} edited`,
-    note: uniq(Object.keys(after).map(describeChange)).join("\n"),
+    changes: uniqBy(Object.keys(after).map(describeChange), "label"),
   };
 }

@@ -28,7 +28,7 @@ const RecordListItem = memo(function RecordListItem({
       role="checkbox"
       aria-checked={isSelected}
       aria-label={checkboxLabel}
-      onPress={() => onToggle(item.id)}
+      onPress={() => onToggle(item)}
       style={styles.checkbox}
     >
       <Icon
@@ -54,7 +54,7 @@ const RecordListItem = memo(function RecordListItem({
       <View style={styles.card}>
         <CardComponent
           item={item}
-          onPress={() => (checkbox ? onToggle(item.id) : onOpen(item))}
+          onPress={() => (checkbox ? onToggle(item) : onOpen(item))}
         />
       </View>
     </View>

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 
+import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
 import Row from "../ui/Row";
 import Typography from "../ui/Typography";
@@ -8,7 +9,7 @@ import Typography from "../ui/Typography";
 export default function SelectionBar({ selection, children }) {
   return (
     <Row wrap spread>
-      <Row gap="xs">
+      <Row gap="xs" wrap>
         <IconButton
           icon="close"
           label="Clear selection"
@@ -18,6 +19,13 @@ export default function SelectionBar({ selection, children }) {
         <Typography variant="strong" aria-live="polite">
           {selection.ids.length} selected
         </Typography>
+        {selection.hiddenCount > 0 && (
+          <Button
+            label={`Untick ${selection.hiddenCount} not in this list`}
+            variant="link"
+            onPress={selection.removeHidden}
+          />
+        )}
       </Row>
       <Row wrap style={styles.buttons}>
         {selection.ids.length > 0 && children}

@@ -13,6 +13,7 @@ import { useFormat } from "../../hooks/useFormat";
 import {
   getAssigneeNames,
   getWorkOrderName,
+  getWorkOrderPlace,
   joinFacts,
 } from "../../utils/text";
 import Touchable from "../ui/Touchable";
@@ -25,6 +26,7 @@ export default function BoardCard({
 }) {
   const { getToday } = useFormat();
   const { status, priority } = workOrder;
+  const place = getWorkOrderPlace(workOrder);
   const isLate = isOverdue(workOrder, getToday());
   const tone = isLate ? "red" : STATUS_APPEARANCE[status].tone;
   return (
@@ -41,6 +43,11 @@ export default function BoardCard({
       <Typography variant="tag" numberOfLines={3}>
         {getWorkOrderName(workOrder)}
       </Typography>
+      {place ? (
+        <Typography variant="caption" color="text" numberOfLines={2}>
+          {place}
+        </Typography>
+      ) : null}
       <Typography variant="caption" tone={tone} numberOfLines={2}>
         {joinFacts(
           isLate ? "Overdue" : WORK_ORDER_STATUS_LABELS[status],

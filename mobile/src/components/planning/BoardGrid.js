@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { isUnfinished } from "@townkeep/domain/lifecycle.js";
 import groupBy from "lodash/groupBy";
@@ -6,11 +7,65 @@ import { palette } from "../../constants/colors";
 import { corners } from "../../constants/corners";
 import { space } from "../../constants/spacing";
 import { formatDay } from "../../utils/board";
+import Button from "../ui/Button";
 import Typography from "../ui/Typography";
 import BoardCard from "./BoardCard";
 import { Draggable, DropTarget } from "./DragAndDrop";
 
-/** Staff by day. Must be inside a DragArea. */
+const UNASSIGNED_ROW = { id: null, name: "Unassigned" };
+// Keeps the staff rows within reach of a drag on a day with a whole schedule's orders.
+const COLLAPSED_UNASSIGNED_COUNT = 2;
+
+function BoardCell({ member, date, isToday, workOrders, onSelect }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsible =
+    !member.id && workOrders.length > COLLAPSED_UNASSIGNED_COUNT;
+  const visibleOrders =
+    isCollapsible && !isExpanded
+      ? workOrders.slice(0, COLLAPSED_UNASSIGNED_COUNT)
+      : workOrders;
+  return (
+    <DropTarget
+      targetKey={`${member.id}/${date}`}
+      value={{ memberId: member.id, memberName: member.name, date }}
+      role="group"
+      aria-label={`${member.name}, ${formatDay(date, "dddd")}`}
+      style={[styles.cell, isToday && styles.todayCell]}
+    >
+      {/* The column headings scroll out of sight in a long week. */}
+      {member.id ? (
+        <Typography variant="caption" aria-hidden>
+          {formatDay(date)}
+        </Typography>
+      ) : null}
+      {visibleOrders.map((workOrder) => (
+        <Draggable
+          key={workOrder.id}
+          item={{ workOrder, fromMemberId: member.id }}
+          isEnabled={isUnfinished(workOrder)}
+        >
+          <BoardCard
+            workOrder={workOrder}
+            onPress={() => onSelect(workOrder)}
+          />
+        </Draggable>
+      ))}
+      {isCollapsible && (
+        <Button
+          label={
+            isExpanded
+              ? "Fewer"
+              : `${workOrders.length - visibleOrders.length} more`
+          }
+          variant="link"
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+    </DropTarget>
+  );
+}
+
+/** Staff by day, below a row for the orders that nobody has. Must be inside a DragArea. */
 export default function BoardGrid({
   dates,
   today,
@@ -22,36 +77,17 @@ export default function BoardGrid({
 
   function renderCell(member, date) {
     const cellOrders = (ordersByDate[date] ?? []).filter(({ assigneeIds }) =>
-      assigneeIds.includes(member.id),
+      member.id ? assigneeIds.includes(member.id) : assigneeIds.length === 0,
     );
     return (
-      <DropTarget
+      <BoardCell
         key={date}
-        targetKey={`${member.id}/${date}`}
-        value={{ memberId: member.id, memberName: member.name, date }}
-        role="group"
-        aria-label={`${member.name}, ${formatDay(date, "dddd")}`}
-        style={[styles.cell, date === today && styles.todayCell]}
-      >
-        {/* The column headings scroll out of sight in a long week. */}
-        {member !== members[0] && (
-          <Typography variant="caption" aria-hidden>
-            {formatDay(date)}
-          </Typography>
-        )}
-        {cellOrders.map((workOrder) => (
-          <Draggable
-            key={workOrder.id}
-            item={{ workOrder, fromMemberId: member.id }}
-            isEnabled={isUnfinished(workOrder)}
-          >
-            <BoardCard
-              workOrder={workOrder}
-              onPress={() => onSelect(workOrder)}
-            />
-          </Draggable>
-        ))}
-      </DropTarget>
+        member={member}
+        date={date}
+        isToday={date === today}
+        workOrders={cellOrders}
+        onSelect={onSelect}
+      />
     );
   }
 
@@ -79,8 +115,11 @@ export default function BoardGrid({
           </View>
         ))}
       </View>
-      {members.map((member) => (
-        <View key={member.id} style={[styles.row, styles.memberRow]}>
+      {[UNASSIGNED_ROW, ...members].map((member) => (
+        <View
+          key={member.id ?? "unassigned"}
+          style={[styles.row, styles.memberRow]}
+        >
           <View style={styles.nameCell}>
             <Typography variant="label" numberOfLines={3}>
               {member.name}

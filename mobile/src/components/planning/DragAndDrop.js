@@ -10,7 +10,10 @@ const PREVIEW_WIDTH = 140;
 
 const DragContext = createContext(null);
 
-/** Calls `onDrop(item, target)` with the values of the Draggable and the DropTarget under it. */
+/**
+ * Calls `onDrop(item, target)` with the values of the Draggable and the DropTarget under it. The
+ * area is the responder, because a quick drag's first move event is already outside the Draggable.
+ */
 export function DragArea({ renderPreview, onDrop, style, children }) {
   const areaRef = useRef(null);
   const [targets] = useState(() => new Map());
@@ -18,6 +21,21 @@ export function DragArea({ renderPreview, onDrop, style, children }) {
   const [draggedItem, setDraggedItem] = useState(null);
   const [hoveredKey, setHoveredKey] = useState(null);
   const framesRef = useRef(new Map());
+  const pressRef = useRef(null);
+
+  /** `press` is `{ item, pageX, pageY }` or null. Returns false, to leave the tap to the child. */
+  function recordPress(press) {
+    pressRef.current = press;
+    return false;
+  }
+
+  function exceedsDragThreshold({ nativeEvent: { pageX, pageY } }) {
+    const press = pressRef.current;
+    return (
+      Boolean(press) &&
+      Math.hypot(pageX - press.pageX, pageY - press.pageY) > DRAG_THRESHOLD
+    );
+  }
 
   function findTargetKey(point) {
     const containsPoint = ([, { x, y, width, height }]) =>
@@ -46,8 +64,9 @@ export function DragArea({ renderPreview, onDrop, style, children }) {
     return true;
   }
 
-  function moveDrag(item, pointer) {
-    measureInArea(pointer, (point) => {
+  function moveDrag({ nativeEvent }) {
+    const { item } = pressRef.current;
+    measureInArea(nativeEvent, (point) => {
       previewPosition.setValue({ x: point.x - PREVIEW_WIDTH / 2, y: point.y });
       setDraggedItem(item);
       setHoveredKey(findTargetKey(point));
@@ -59,8 +78,9 @@ export function DragArea({ renderPreview, onDrop, style, children }) {
     setHoveredKey(null);
   }
 
-  function endDrag(item, pointer) {
-    measureInArea(pointer, (point) => {
+  function endDrag({ nativeEvent }) {
+    const { item } = pressRef.current;
+    measureInArea(nativeEvent, (point) => {
       cancelDrag();
       const target = targets.get(findTargetKey(point));
       if (target) onDrop(item, target.value);
@@ -68,10 +88,21 @@ export function DragArea({ renderPreview, onDrop, style, children }) {
   }
 
   return (
-    <DragContext
-      value={{ targets, hoveredKey, startDrag, moveDrag, endDrag, cancelDrag }}
-    >
-      <View ref={areaRef} collapsable={false} style={style}>
+    <DragContext value={{ targets, hoveredKey, recordPress }}>
+      <View
+        ref={areaRef}
+        collapsable={false}
+        style={[styles.area, style]}
+        onStartShouldSetResponderCapture={() =>
+          !draggedItem && recordPress(null)
+        }
+        onMoveShouldSetResponderCapture={exceedsDragThreshold}
+        onResponderGrant={startDrag}
+        onResponderMove={moveDrag}
+        onResponderRelease={endDrag}
+        onResponderTerminate={cancelDrag}
+        onResponderTerminationRequest={() => false}
+      >
         {children}
         {draggedItem && (
           <Animated.View
@@ -90,34 +121,13 @@ export function DragArea({ renderPreview, onDrop, style, children }) {
 }
 
 export function Draggable({ item, isEnabled, style, children }) {
-  const { startDrag, moveDrag, endDrag, cancelDrag } = useContext(DragContext);
-  const pressOriginRef = useRef(null);
-
-  function recordPressOrigin({ nativeEvent }) {
-    pressOriginRef.current = { x: nativeEvent.pageX, y: nativeEvent.pageY };
-    return false;
-  }
-
-  function exceedsDragThreshold({ nativeEvent }) {
-    const origin = pressOriginRef.current;
-    return (
-      isEnabled &&
-      Boolean(origin) &&
-      Math.hypot(nativeEvent.pageX - origin.x, nativeEvent.pageY - origin.y) >
-        DRAG_THRESHOLD
-    );
-  }
-
+  const { recordPress } = useContext(DragContext);
   return (
     <View
       style={style}
-      onStartShouldSetResponderCapture={recordPressOrigin}
-      onMoveShouldSetResponderCapture={exceedsDragThreshold}
-      onResponderGrant={startDrag}
-      onResponderMove={({ nativeEvent }) => moveDrag(item, nativeEvent)}
-      onResponderRelease={({ nativeEvent }) => endDrag(item, nativeEvent)}
-      onResponderTerminate={cancelDrag}
-      onResponderTerminationRequest={() => false}
+      onStartShouldSetResponderCapture={({ nativeEvent: { pageX, pageY } }) =>
+        isEnabled && recordPress({ item, pageX, pageY })
+      }
     >
       {children}
     </View>
@@ -146,6 +156,8 @@ export function DropTarget({ targetKey, value, style, ...viewProps }) {
 }
 
 const styles = StyleSheet.create({
+  // A browser would drag selected text instead of the item.
+  area: { userSelect: "none" },
   preview: {
     position: "absolute",
     top: 0,

@@ -2,9 +2,9 @@ import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
 import pick from "lodash/pick";
 import { useController } from "react-hook-form";
 
+import { usePatchUnfinishedOrder } from "../../hooks/useBoardMoves";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { useRecordForm } from "../../hooks/useRecordForm";
-import { useRuntime } from "../../services/RuntimeContext";
 import { formatDay } from "../../utils/board";
 import AssigneesField from "../form/AssigneesField";
 import DateField from "../form/DateField";
@@ -19,13 +19,13 @@ const planSchema = createWorkOrderSchema.pick({
 
 /** Reschedules and reassigns one order without leaving the board. */
 export default function PlanSheet({ workOrder, dates, onClose }) {
-  const { api } = useRuntime();
+  const patchUnfinishedOrder = usePatchUnfinishedOrder();
   const openWorkOrder = useOpenRecord("WorkOrderDetail");
   const form = useRecordForm({
     schema: planSchema,
     record: workOrder,
     defaultValues: pick(workOrder, ["dueDate", "assigneeIds"]),
-    patch: api.patchWorkOrder,
+    patch: (id, body) => patchUnfinishedOrder(workOrder, body),
     onSaved: onClose,
   });
   const dueDate = useController({

@@ -4,19 +4,27 @@ import { useFormState } from "react-hook-form";
 
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
+import { describeSkippedOrders } from "../../utils/describeSkippedOrders";
 import AssigneesField from "../form/AssigneesField";
 import Field from "../form/Field";
 import FormSheet from "../form/FormSheet";
 
-export default function AssignSheet({ workOrderIds, onAssigned, onClose }) {
+export default function AssignSheet({ workOrders, onAssigned, onClose }) {
   const { api, feedback } = useRuntime();
-  const countText = formatCount(workOrderIds.length, "work order");
+  const countText = formatCount(workOrders.length, "work order");
   const form = useSchemaForm({
     schema: assignWorkOrdersSchema,
-    defaultValues: { workOrderIds, assigneeIds: [] },
+    defaultValues: {
+      workOrderIds: workOrders.map(({ id }) => id),
+      assigneeIds: [],
+      expected: Object.fromEntries(
+        workOrders.map(({ id, assigneeIds }) => [id, { assigneeIds }]),
+      ),
+    },
     save: api.assignWorkOrders,
-    onSaved() {
-      feedback.showToast(`Assignees set on ${countText}.`);
+    onSaved({ items, skipped }) {
+      const message = `Assignees set on ${formatCount(items.length, "work order")}. ${describeSkippedOrders(skipped)}`;
+      feedback.showToast(message.trim(), { isPersistent: skipped.length > 0 });
       onClose();
       onAssigned();
     },
@@ -32,7 +40,7 @@ export default function AssignSheet({ workOrderIds, onAssigned, onClose }) {
     >
       <AssigneesField control={form.control} isRequired />
       <Field
-        hint="This replaces their current assignees."
+        hint="This replaces their current assignees. Completed and cancelled orders are skipped."
         error={errors.workOrderIds?.message}
       />
     </FormSheet>

@@ -1,37 +1,76 @@
+import { Fragment } from "react";
+
 import { useFormat } from "../../hooks/useFormat";
 import { usePickList } from "../../hooks/usePickList";
 import { describeAuditEntry } from "../../utils/describeAuditEntry";
 import { joinFacts } from "../../utils/text";
 import Panel from "../ui/Panel";
 import Timeline from "../ui/Timeline";
+import TextChange from "./TextChange";
 
-/** The order's edits, corrections and deletions, for the office. */
+// Values up to this length are easier to compare whole than word by word.
+const MAX_SHORT_VALUE_LENGTH = 60;
+
+function renderChange({ label, before, after }, index) {
+  const isShort =
+    Math.max(before.length, after.length) <= MAX_SHORT_VALUE_LENGTH;
+  return (
+    <Fragment key={label}>
+      {index > 0 && "\n"}
+      {`${label}: `}
+      {isShort ? (
+        `${before || "none"} → ${after || "none"}`
+      ) : (
+        <TextChange before={before} after={after} />
+      )}
+    </Fragment>
+  );
+}
+
+/** The order's creation, edits, corrections and deletions, for the office. */
 export default function AuditPanel({ workOrder }) {
   const format = useFormat();
   const members = usePickList("members").items;
   const equipment = usePickList("equipment").items;
-  const namedRecords = [
-    ...members,
-    ...equipment,
-    workOrder.asset,
-    { id: workOrder.id, name: `#${workOrder.number}` },
-  ];
   const namesById = new Map([
-    ...namedRecords.filter(Boolean).map(({ id, name }) => [id, name]),
+    ...[...members, ...equipment].map(({ id, name }) => [id, name]),
     ...workOrder.checklist.map(({ id, text }) => [id, text]),
+    ...workOrder.audit.flatMap(({ names = {} }) => Object.entries(names)),
   ]);
 
-  const events = workOrder.audit.map((entry) => ({
-    key: entry.seq,
-    ...(entry.action === "delete"
-      ? { icon: "trash", tone: "red" }
-      : { icon: "pencil", tone: "grey" }),
-    ...describeAuditEntry(entry, format, namesById),
-    subtitle: joinFacts(format.formatDateTime(entry.at), entry.byName),
-  }));
+  const creation = {
+    key: "created",
+    icon: "add",
+    tone: "grey",
+    title: workOrder.scheduleId
+      ? "Created by a schedule"
+      : "Work order created",
+    subtitle: joinFacts(
+      format.formatDateTime(workOrder.createdAt),
+      workOrder.createdByName,
+    ),
+  };
+
+  function toEvent(entry) {
+    const { title, note, changes } = describeAuditEntry(
+      entry,
+      format,
+      namesById,
+    );
+    return {
+      key: entry.seq,
+      ...(entry.action === "delete"
+        ? { icon: "trash", tone: "red" }
+        : { icon: "pencil", tone: "grey" }),
+      title,
+      subtitle: joinFacts(format.formatDateTime(entry.at), entry.byName),
+      note: changes?.map(renderChange) ?? note,
+    };
+  }
+
   return (
     <Panel title="Edit history">
-      <Timeline events={events} />
+      <Timeline events={[creation, ...workOrder.audit.map(toEvent)]} />
     </Panel>
   );
 }

@@ -4,8 +4,6 @@ import { addDays } from "@townkeep/domain/calendar.js";
 import { formatCalendarDate } from "@townkeep/domain/format.js";
 import { isUnfinished } from "@townkeep/domain/lifecycle.js";
 import { dateSchema } from "@townkeep/domain/schemas/fields.js";
-import isEmpty from "lodash/isEmpty";
-import pick from "lodash/pick";
 import unionBy from "lodash/unionBy";
 
 import ScrollScreen from "../../components/layout/ScrollScreen";
@@ -22,12 +20,11 @@ import QueryStatus from "../../components/ui/QueryStatus";
 import Row from "../../components/ui/Row";
 import Typography from "../../components/ui/Typography";
 import { sizes, space } from "../../constants/spacing";
-import { useAction } from "../../hooks/useAction";
 import { useBoard } from "../../hooks/useBoard";
+import { useBoardDrop } from "../../hooks/useBoardMoves";
 import { useFormat } from "../../hooks/useFormat";
 import { usePickList } from "../../hooks/usePickList";
-import { useRuntime } from "../../services/RuntimeContext";
-import { formatDay, getDropChanges, getWeekDates } from "../../utils/board";
+import { formatDay, getWeekDates } from "../../utils/board";
 
 function WeekPicker({ dates, today, onChange }) {
   return (
@@ -59,7 +56,6 @@ function WeekPicker({ dates, today, onChange }) {
 }
 
 export default function BoardScreen({ navigation, route }) {
-  const { api, feedback } = useRuntime();
   const showsGrid = useWindowDimensions().width >= sizes.content;
   const today = useFormat().getToday();
   const dates = getWeekDates(
@@ -70,22 +66,7 @@ export default function BoardScreen({ navigation, route }) {
     ({ active, role }) => active && role === "field",
   );
   const [plannedOrder, setPlannedOrder] = useState(null);
-
-  const undoMove = useAction(api.patchWorkOrder);
-  const move = useAction(async ({ workOrder, fromMemberId }, cell) => {
-    const changes = getDropChanges(workOrder, fromMemberId, cell);
-    if (isEmpty(changes)) return;
-    await api.patchWorkOrder(workOrder.id, changes);
-    const undoAction = {
-      label: "Undo",
-      onPress: () =>
-        undoMove.run(workOrder.id, pick(workOrder, Object.keys(changes))),
-    };
-    feedback.showToast(
-      `#${workOrder.number} moved to ${cell.memberName}, ${formatDay(cell.date, "dddd")}.`,
-      { action: undoAction },
-    );
-  });
+  const handleDrop = useBoardDrop();
 
   function handleSelect(workOrder) {
     if (isUnfinished(workOrder)) {
@@ -109,7 +90,7 @@ export default function BoardScreen({ navigation, route }) {
     );
     return (
       <DragArea
-        onDrop={move.run}
+        onDrop={handleDrop}
         renderPreview={({ workOrder }) => <BoardCard workOrder={workOrder} />}
         style={styles.board}
       >

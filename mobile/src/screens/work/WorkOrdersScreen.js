@@ -137,7 +137,7 @@ export default function WorkOrdersScreen({ navigation, route }) {
       )}
       {isAssigning && (
         <AssignSheet
-          workOrderIds={selection.ids}
+          workOrders={selection.records}
           onAssigned={selection.clear}
           onClose={() => setIsAssigning(false)}
         />
