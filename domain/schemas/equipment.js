@@ -4,10 +4,10 @@ import {
   booleanSchema,
   buildCreateSchema,
   buildPatchSchema,
-  createDecimalSchema,
   createEnumSchema,
   createRequiredTextSchema,
   createTextSchema,
+  hourlyRateSchema,
 } from "./fields.js";
 import { buildListQuerySchema, searchTextSchema } from "./queryParameters.js";
 
@@ -20,7 +20,7 @@ const equipmentFields = {
   name: createRequiredTextSchema("Enter a name."),
   type: createTextSchema().default(""),
   identifier: createTextSchema().default(""),
-  hourlyRate: createDecimalSchema().default(0),
+  hourlyRate: hourlyRateSchema,
   status: equipmentStatusSchema.default("available"),
 };
 

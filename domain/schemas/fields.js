@@ -82,6 +82,19 @@ export function createDecimalSchema({ min = 0, max = MAX_DECIMAL_VALUE } = {}) {
   return z.preprocess(convertTextToNumber, rangeSchema.pipe(precisionSchema));
 }
 
+/** Blank means that there is no rate yet, which is stored as 0. */
+export const hourlyRateSchema = z.preprocess(
+  (value) => convertBlankToNull(value) ?? 0,
+  createDecimalSchema(),
+);
+
+/** From 0 to 100. Text may have a percent sign. */
+export const percentSchema = z.preprocess(
+  (value) =>
+    typeof value === "string" ? value.trim().replace(/%$/, "") : value,
+  createDecimalSchema({ max: 100 }),
+);
+
 export function createIntegerSchema({ min, max }) {
   const message = `Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}.`;
   return z.preprocess(

@@ -4,11 +4,11 @@ import {
   booleanSchema,
   buildCreateSchema,
   buildPatchSchema,
-  createDecimalSchema,
   createEnumSchema,
   createRequiredTextSchema,
   createTextSchema,
   emailSchema,
+  hourlyRateSchema,
 } from "./fields.js";
 import {
   booleanParameterSchema,
@@ -23,7 +23,7 @@ const memberFields = {
   email: allowBlank(emailSchema),
   phone: allowBlank(createTextSchema(50)),
   role: roleSchema.default("field"),
-  hourlyRate: createDecimalSchema().default(0),
+  hourlyRate: hourlyRateSchema,
   active: booleanSchema.default(true),
 };
 

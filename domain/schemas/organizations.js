@@ -12,6 +12,7 @@ import {
   createIntegerSchema,
   createRequiredTextSchema,
   createTextSchema,
+  percentSchema,
 } from "./fields.js";
 
 const organizationFields = {
@@ -22,7 +23,7 @@ const organizationFields = {
       (code) => Boolean(currencyCodes.code(code)),
       "Enter a three-letter currency code, such as USD.",
     ),
-  taxRatePct: createDecimalSchema({ max: 100 }),
+  taxRatePct: percentSchema,
   timeZone: createRequiredTextSchema("Choose a time zone.").refine(
     isTimeZone,
     "Choose a time zone, such as America/New_York.",

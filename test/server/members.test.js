@@ -4,7 +4,9 @@ import { after, describe, test } from "node:test";
 import { DAY_MS } from "@townkeep/domain/timeSpans.js";
 
 import {
+  changeStatus,
   createAdmin,
+  createEquipment,
   createStaffClient,
   createTown,
   createUniqueEmail,
@@ -264,6 +266,53 @@ describe("editing staff", () => {
         password: TEST_PASSWORD,
       }),
       { code: "inactive" },
+    );
+  });
+});
+
+describe("work left with a deactivated member", () => {
+  async function createAbandonedOrder() {
+    const owner = await createAdmin(server);
+    const { id } = await owner.post("/members", { name: "Walter" });
+    const workOrder = await createWorkOrder(owner, { assigneeIds: [id] });
+    await owner.patch(`/members/${id}`, { active: false });
+    const listFlagged = async () =>
+      (await owner.get("/dashboard/deactivated-assignees")).items;
+    return { owner, id, workOrder, listFlagged };
+  }
+
+  test("is counted for Home", async () => {
+    const { id, listFlagged } = await createAbandonedOrder();
+    assert.deepEqual(await listFlagged(), [
+      { id, name: "Walter", workOrderCount: 1, scheduleCount: 0 },
+    ]);
+  });
+
+  test("is not counted once it is finished", async () => {
+    const { owner, workOrder, listFlagged } = await createAbandonedOrder();
+    await changeStatus(owner, workOrder, "cancelled", { note: "Not needed" });
+    assert.deepEqual(await listFlagged(), []);
+  });
+
+  test("is marked on the order", async () => {
+    const { owner, id, workOrder } = await createAbandonedOrder();
+    const { assignees } = await owner.get(`/work-orders/${workOrder.id}`);
+    assert.deepEqual(assignees, [{ id, name: "Walter", deactivated: true }]);
+  });
+});
+
+describe("an hourly rate", () => {
+  test("that is blank means no rate", async () => {
+    assert.equal(
+      (await createEquipment(admin, { hourlyRate: " " })).hourlyRate,
+      0,
+    );
+  });
+
+  test("that a patch omits is kept", async () => {
+    assert.equal(
+      (await admin.patch(getPath(worker), { phone: "555-0101" })).hourlyRate,
+      30,
     );
   });
 });

@@ -5,7 +5,7 @@ import {
 import pick from "lodash/pick.js";
 
 import { findAsset } from "../queries/assets.js";
-import { getMemberNames } from "../queries/members.js";
+import { getAssigneesById } from "../queries/members.js";
 
 export function presentSchedule({ keptDueDates, ...schedule }) {
   const dueDates = listDueDatesAfter(
@@ -19,12 +19,12 @@ export function presentSchedule({ keptDueDates, ...schedule }) {
 
 export function presentScheduleDetail(db, schedule) {
   const { orgId, assetIds, assigneeIds } = schedule;
-  const names = getMemberNames(db, orgId, assigneeIds);
+  const assigneesById = getAssigneesById(db, orgId, assigneeIds);
   return {
     ...presentSchedule(schedule),
     assets: assetIds.map((id) =>
       pick(findAsset(db, orgId, id), ["id", "name", "archived"]),
     ),
-    assignees: assigneeIds.map((id) => ({ id, name: names.get(id) })),
+    assignees: assigneeIds.map((id) => assigneesById.get(id)),
   };
 }

@@ -9,7 +9,7 @@ import { listAllChecklistItems } from "../queries/checklistItems.js";
 import { listAllEquipmentUses } from "../queries/equipmentUses.js";
 import { listAllLinkedIssues } from "../queries/issues.js";
 import { listAllLogEntries, sumOthersLabor } from "../queries/logEntries.js";
-import { getMemberNames } from "../queries/members.js";
+import { getAssigneesById } from "../queries/members.js";
 import { listOrderOverlaps } from "../queries/overlaps.js";
 import { listAllStatusChanges } from "../queries/statusChanges.js";
 import { presentIssue } from "./issues.js";
@@ -27,7 +27,7 @@ function subtractCents(amount, cents) {
 /** Adds `assignees`, and removes other people's labor from a field worker's totals, in place. */
 export function presentWorkOrders(db, viewer, workOrders) {
   const { orgId } = viewer;
-  const names = getMemberNames(
+  const assigneesById = getAssigneesById(
     db,
     orgId,
     workOrders.flatMap((workOrder) => workOrder.assigneeIds),
@@ -42,10 +42,9 @@ export function presentWorkOrders(db, viewer, workOrders) {
       );
 
   for (const workOrder of workOrders) {
-    workOrder.assignees = workOrder.assigneeIds.map((id) => ({
-      id,
-      name: names.get(id),
-    }));
+    workOrder.assignees = workOrder.assigneeIds.map((id) =>
+      assigneesById.get(id),
+    );
     if (hiddenLaborByOrder.has(workOrder.id)) {
       const { totalCents, unbilledCents } = hiddenLaborByOrder.get(
         workOrder.id,

@@ -48,3 +48,20 @@ export function getSetupStatus(db, orgId) {
   ).get({ orgId });
   return mapSetupStatus(row);
 }
+
+/** Deactivated members who are still on schedules or on unfinished orders, whose priority_key starts with 0. */
+export function listDeactivatedAssignees(db, orgId) {
+  return getStatement(
+    db,
+    `WITH schedule_counts AS MATERIALIZED (
+       SELECT a.value AS member_id, count(*) AS schedule_count
+       FROM schedules s, json_each(s.assignee_ids_json) a WHERE s.org_id = @orgId GROUP BY a.value
+     )
+     SELECT m.id, m.name, coalesce(c.schedule_count, 0) AS scheduleCount,
+            (SELECT count(*) FROM work_order_assignees a
+             WHERE a.member_id = m.id AND a.priority_key < '1') AS workOrderCount
+     FROM members m LEFT JOIN schedule_counts c ON c.member_id = m.id
+     WHERE m.org_id = @orgId AND NOT m.active AND workOrderCount + scheduleCount > 0
+     ORDER BY m.name, m.id`,
+  ).all({ orgId });
+}

@@ -68,14 +68,18 @@ export function listMembers(db, orgId, { q, role, active, ...page }) {
   );
 }
 
-/** Maps each of `ids` to that member's name. */
-export function getMemberNames(db, orgId, ids) {
+/** Maps each of `ids` to `{ id, name }`, with `deactivated: true` for a member who is not active. */
+export function getAssigneesById(db, orgId, ids) {
   const sql =
-    "SELECT m.id, m.name FROM json_each(?) ids CROSS JOIN members m ON m.id = ids.value WHERE m.org_id = ?";
+    "SELECT m.id, m.name, m.active FROM json_each(?) ids CROSS JOIN members m ON m.id = ids.value WHERE m.org_id = ?";
+  const rows = getStatement(db, sql)
+    .raw()
+    .all(JSON.stringify([...new Set(ids)]), orgId);
   return new Map(
-    getStatement(db, sql)
-      .raw()
-      .all(JSON.stringify([...new Set(ids)]), orgId),
+    rows.map(([id, name, isActive]) => [
+      id,
+      isActive ? { id, name } : { id, name, deactivated: true },
+    ]),
   );
 }
 

@@ -2,7 +2,11 @@ import { Router } from "express";
 
 import { requirePermission } from "../middleware/requirePermission.js";
 import { getToday } from "../operations/shared/getToday.js";
-import { getDashboardCounts, getSetupStatus } from "../queries/dashboard.js";
+import {
+  getDashboardCounts,
+  getSetupStatus,
+  listDeactivatedAssignees,
+} from "../queries/dashboard.js";
 
 export function createDashboardRouter(context) {
   const { db } = context;
@@ -16,6 +20,10 @@ export function createDashboardRouter(context) {
 
   router.get("/setup", (req, res) => {
     res.json(getSetupStatus(db, req.member.orgId));
+  });
+
+  router.get("/deactivated-assignees", (req, res) => {
+    res.json({ items: listDeactivatedAssignees(db, req.member.orgId) });
   });
 
   return router;

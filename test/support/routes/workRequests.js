@@ -83,6 +83,7 @@ export function buildWorkOrderRequests(ids) {
     },
     "GET /dashboard": { access: "office" },
     "GET /dashboard/setup": { access: "office" },
+    "GET /dashboard/deactivated-assignees": { access: "office" },
   };
 }
 
