@@ -1,10 +1,17 @@
 /** The vocabulary of reports, and their date ranges. A range includes both `from` and `to`. */
+import keyBy from "lodash/keyBy.js";
+import mapValues from "lodash/mapValues.js";
+import pick from "lodash/pick.js";
+import sum from "lodash/sum.js";
 import moment from "moment-timezone";
 
 import { addDays, DATE_FORMAT } from "./calendar.js";
 import { COST_KINDS } from "./orderCost.js";
+import { listOrderFields } from "./orderFields.js";
+import { HOUR_MS } from "./timeSpans.js";
 
 const MONTH_KEY_FORMAT = "YYYY-MM";
+const HOUR_HUNDREDTH_MS = HOUR_MS / 100;
 
 export const MEASURE_LABELS = { cost: "Cost", hours: "Hours", count: "Count" };
 
@@ -12,11 +19,18 @@ export const COST_PART_LABELS = Object.fromEntries(
   COST_KINDS.map(({ field, label }) => [field, label]),
 );
 
+/** The order fields by which a report can be grouped. */
+export const FIELDS_BY_GROUPING = keyBy(
+  listOrderFields((field) => field.grouping),
+  "grouping",
+);
+
+const FIELD_GROUPING_LABELS = mapValues(FIELDS_BY_GROUPING, "label");
+
 export const GROUPING_LABELS = {
-  category: "Category",
-  asset: "Asset",
+  ...pick(FIELD_GROUPING_LABELS, ["category", "asset"]),
   assignee: "Assignee",
-  status: "Status",
+  ...FIELD_GROUPING_LABELS,
   month: "Month",
 };
 
@@ -88,4 +102,23 @@ export function splitIntoMonths({ from, to }) {
 /** Formats a month key such as "2026-01". */
 export function formatMonth(monthKey, pattern = "MMM YYYY") {
   return moment.utc(monthKey, MONTH_KEY_FORMAT).format(pattern);
+}
+
+/**
+ * Rounds `durationsMs` to hundredths of an hour by the largest remainder method, so that they add
+ * up to `totalHundredths` exactly. Of equal remainders, the earlier is rounded up first.
+ */
+export function apportionHundredths(
+  durationsMs,
+  totalHundredths = Math.round(sum(durationsMs) / HOUR_HUNDREDTH_MS),
+) {
+  const hundredths = durationsMs.map((ms) =>
+    Math.floor(ms / HOUR_HUNDREDTH_MS),
+  );
+  const remainders = durationsMs.map((ms) => ms % HOUR_HUNDREDTH_MS);
+  const roundedUpIndexes = [...remainders.keys()]
+    .sort((left, right) => remainders[right] - remainders[left])
+    .slice(0, totalHundredths - sum(hundredths));
+  for (const index of roundedUpIndexes) hundredths[index] += 1;
+  return hundredths;
 }

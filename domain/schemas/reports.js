@@ -14,6 +14,7 @@ import {
   createRequiredTextSchema,
   dateSchema,
 } from "./fields.js";
+import { buildOrderFilterSchemas } from "./orderFilters.js";
 import {
   buildListQuerySchema,
   createCommaListSchema,
@@ -25,7 +26,7 @@ const MEASURE_MESSAGE = "Choose cost, hours or count.";
 const measureSchema = createEnumSchema(MEASURE_LABELS, MEASURE_MESSAGE);
 const groupingSchema = createEnumSchema(
   GROUPING_LABELS,
-  "Group by category, asset, assignee, status or month.",
+  `Group by one of: ${Object.keys(GROUPING_LABELS).join(", ")}.`,
 );
 const rollingRangeSchema = createEnumSchema(
   ROLLING_RANGE_LABELS,
@@ -50,6 +51,7 @@ export const dateRangeSchema = z
 const reportQueryFields = {
   ...dateRangeFields,
   measures: createCommaListSchema(measureSchema).default(MEASURES.join(",")),
+  ...buildOrderFilterSchemas((field) => field.filtersReports),
   groupBy: groupingSchema,
 };
 

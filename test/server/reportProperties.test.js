@@ -5,6 +5,7 @@ import { after, before, test } from "node:test";
 import { addDays, getLocalDate } from "@townkeep/domain/calendar.js";
 import { CATEGORY_LABELS } from "@townkeep/domain/enums.js";
 import { sumAmounts } from "@townkeep/domain/money.js";
+import { calculateOrderCost } from "@townkeep/domain/orderCost.js";
 import { GROUPING_LABELS } from "@townkeep/domain/reporting.js";
 import {
   addMilliseconds,
@@ -12,6 +13,7 @@ import {
   getDurationMs,
   HOUR_MS,
 } from "@townkeep/domain/timeSpans.js";
+import { rebuildCostLedger } from "@townkeep/server/src/queries/costLedger.js";
 import * as fc from "fast-check";
 import groupRecords from "lodash/groupBy.js";
 import mapValues from "lodash/mapValues.js";
@@ -57,6 +59,7 @@ const stepArbitrary = fc.record({
       "correctUse",
     ],
     ...["moveEntry", "moveUse", "deleteEntry", "deleteUse", "invoice", "void"],
+    ...["cancel", "changeTimeZone"],
   ),
   orderIndex: fc.nat(99),
   recordIndex: fc.nat(99),
@@ -91,6 +94,10 @@ const reports = [];
 
 function pickByIndex(values, index) {
   return values[index % values.length];
+}
+
+function setTimeZone(admin, timeZone) {
+  return admin.patch(`/organizations/${admin.organization.id}`, { timeZone });
 }
 
 async function applyStep(
@@ -147,6 +154,9 @@ async function applyStep(
       invoices.push(await createInvoice(admin, billedOrders));
       drafts.push({ subtotal: invoices.at(-1).subtotal, orderCosts });
     },
+    cancel: () => changeStatus(admin, order, "cancelled"),
+    changeTimeZone: () =>
+      setTimeZone(admin, pickByIndex(TIME_ZONES, recordIndex)),
     void: () => admin.post(`/invoices/${invoices.shift()?.id}/void`),
   };
   // A step that breaks a rule, or names a missing record, must leave the totals intact too.
@@ -178,6 +188,7 @@ async function createHistory(timeZone, steps) {
     invoices: [],
   };
   for (const step of steps) await applyStep(town, step);
+  await setTimeZone(admin, timeZone);
   return {
     admin,
     orders: await Promise.all(
@@ -188,6 +199,7 @@ async function createHistory(timeZone, steps) {
 
 /** The order's creation, entries and uses within `range`, each with its key under every grouping. */
 function listExpectedActivity(order, range, timeZone) {
+  if (range.category && range.category !== order.category) return [];
   const activity = [
     { start: order.createdAt },
     ...order.logEntries.map((entry) => ({
@@ -252,6 +264,7 @@ before(async () => {
     const ranges = [
       { from: "2026-01-01", to: "2026-12-31", coversAllWork: true },
       { from: "2026-03-01", to: "2026-03-01" },
+      { from: "2026-02-25", to: "2026-04-01", category: "road" },
       ...sample(rangeArbitrary, 3),
     ];
     for (const { coversAllWork, ...range } of ranges) {
@@ -275,6 +288,41 @@ before(async () => {
   }
 });
 after(() => server.stop());
+
+test("each order's stored totals equal the cost of its records", () => {
+  const orders = uniqBy(
+    reports.flatMap((report) => report.orders),
+    "id",
+  );
+  assert.ok(orders.some(({ unbilledCost }) => unbilledCost > 0));
+  for (const order of orders) {
+    const unbilledRecords = {
+      logEntries: order.logEntries.filter(({ unbilled }) => unbilled),
+      equipmentUses: order.equipmentUses.filter(({ unbilled }) => unbilled),
+    };
+    assert.equal(order.costTotal, calculateOrderCost(order).costTotal);
+    assert.equal(
+      order.unbilledCost,
+      calculateOrderCost(unbilledRecords).costTotal,
+    );
+  }
+});
+
+test("the ledger equals one that is written afresh", () => {
+  const { db } = server.context;
+  const readLedger = () =>
+    ["cost_lines", "cost_subtotals"].map((tableName) =>
+      db.prepare(`SELECT * FROM ${tableName}`).all(),
+    );
+  const storedLedger = readLedger();
+
+  db.exec("BEGIN");
+  rebuildCostLedger(db, () => {});
+  const rebuiltLedger = readLedger();
+  db.exec("ROLLBACK");
+
+  assert.deepEqual(storedLedger, rebuiltLedger);
+});
 
 test("every grouping's total equals the orders' costs", () => {
   for (const { total, orders, description } of reports.filter(

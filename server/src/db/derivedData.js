@@ -1,4 +1,5 @@
 import { rebuildAssetSearch } from "../queries/assets.js";
+import { rebuildCostLedger } from "../queries/costLedger.js";
 import { rebuildIssueSearch } from "../queries/issues.js";
 import { rebuildWorkOrderSearch } from "../queries/workOrderSearch.js";
 
@@ -9,6 +10,7 @@ import { rebuildWorkOrderSearch } from "../queries/workOrderSearch.js";
  */
 export const DERIVED_DATA_BUILDERS = {
   assets_search: rebuildAssetSearch,
+  cost_ledger: rebuildCostLedger,
   issues_search: rebuildIssueSearch,
   work_orders_search: rebuildWorkOrderSearch,
 };

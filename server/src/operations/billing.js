@@ -16,7 +16,6 @@ export function setOrdersInvoice(
   updateWorkOrders(db, orgId, workOrderIds, {
     invoiceId,
     invoicedAt: invoiceId ? now : null,
-    unbilledCents: 0,
     updatedAt: now,
   });
 }

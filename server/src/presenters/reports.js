@@ -1,96 +1,92 @@
 /** Shapes the integer sums of queries/reports.js for the API and for CSV. */
-import {
-  CATEGORY_LABELS,
-  WORK_ORDER_STATUS_LABELS,
-} from "@townkeep/domain/enums.js";
 import { toAmount } from "@townkeep/domain/money.js";
+import { COST_KINDS } from "@townkeep/domain/orderCost.js";
 import {
   COST_PART_LABELS,
+  FIELDS_BY_GROUPING,
   formatMonth,
   GROUPING_LABELS,
   listCostParts,
   MEASURE_LABELS,
-  splitIntoMonths,
 } from "@townkeep/domain/reporting.js";
-import keyBy from "lodash/keyBy.js";
 import mapValues from "lodash/mapValues.js";
-import orderBy from "lodash/orderBy.js";
 import sumBy from "lodash/sumBy.js";
 
+import { getCentsColumn } from "../queries/costLineSql.js";
 import { formatCsv } from "../utils/csv.js";
 
-const LABELS_BY_KEY = {
-  ...CATEGORY_LABELS,
-  ...WORK_ORDER_STATUS_LABELS,
-  none: "No asset",
+const ASSIGNEE_ROW_LABELS = {
   equipment: "Equipment",
   unassigned: "Unassigned",
 };
 
-const ZERO_SUMS = {
-  costCents: 0,
-  laborCents: 0,
-  equipmentCents: 0,
-  materialsCents: 0,
-  hourHundredths: 0,
-};
+const COST_COLUMNS = COST_KINDS.map((kind) => ({
+  field: kind.field,
+  column: getCentsColumn(kind),
+}));
 
-function presentFigures(sums, count) {
-  return {
-    cost: toAmount(sums.costCents),
-    hours: sums.hourHundredths / 100,
-    count,
-    laborCost: toAmount(sums.laborCents),
-    equipmentCost: toAmount(sums.equipmentCents),
-    materialsCost: toAmount(sums.materialsCents),
-  };
+/** Adds the figures of `sums` to `target` in place, because a report can have thousands of rows. */
+function assignFigures(target, sums, count) {
+  target.cost = toAmount(sumBy(COST_COLUMNS, ({ column }) => sums[column]));
+  target.hours = sums.hourHundredths / 100;
+  target.count = count;
+  for (const { field, column } of COST_COLUMNS)
+    target[field] = toAmount(sums[column]);
+  return target;
 }
 
-// Every month of the range has a row, in calendar order.
-function presentMonthRows(rows, range) {
-  const rowsByMonth = keyBy(rows, "key");
-  return splitIntoMonths(range).map(({ month }) => {
-    const row = rowsByMonth[month] ?? { ...ZERO_SUMS, count: 0 };
-    return {
-      key: month,
-      label: formatMonth(month),
-      ...presentFigures(row, row.count),
-    };
-  });
+function getRowLabel({ key, name }, groupBy) {
+  if (name) return name;
+  if (groupBy === "month") return formatMonth(key);
+  if (groupBy === "assignee") return ASSIGNEE_ROW_LABELS[key];
+  const { label, labels } = FIELDS_BY_GROUPING[groupBy];
+  return labels?.[key] ?? `No ${label.toLowerCase()}`;
 }
 
-// Largest first by the first measure.
-function presentRankedRows(rows, { measures }) {
-  const presentedRows = rows.map((row) => ({
-    key: row.key,
-    label: row.name ?? LABELS_BY_KEY[row.key],
-    ...presentFigures(row, row.count),
-  }));
-  return orderBy(presentedRows, measures[0], "desc");
+function compareLabels(left, right) {
+  return Number(left.label > right.label) - Number(left.label < right.label);
 }
 
-export function presentReport(rows, query) {
-  const presentRows =
-    query.groupBy === "month" ? presentMonthRows : presentRankedRows;
-  const totalSums = mapValues(ZERO_SUMS, (zero, field) => sumBy(rows, field));
+// Months stay in calendar order. Other rows are largest first by the first measure.
+function presentRows(rows, { groupBy, measures: [measure] }) {
+  const presentedRows = rows.map((row) =>
+    assignFigures(
+      { key: row.key, label: getRowLabel(row, groupBy) },
+      row,
+      row.count,
+    ),
+  );
+  if (groupBy === "month") return presentedRows;
+  return presentedRows.sort(
+    (left, right) =>
+      right[measure] - left[measure] ||
+      right.cost - left.cost ||
+      right.count - left.count ||
+      compareLabels(left, right),
+  );
+}
+
+function presentTotal(rows, orderCount) {
+  const sums = { hourHundredths: sumBy(rows, "hourHundredths") };
+  for (const { column } of COST_COLUMNS) sums[column] = sumBy(rows, column);
+  return assignFigures({}, sums, orderCount);
+}
+
+export function presentReport({ rows, orderCount }, query) {
   return {
     rows: presentRows(rows, query),
-    total: presentFigures(totalSums, rows[0]?.totalCount ?? 0),
+    total: presentTotal(rows, orderCount),
   };
 }
 
 /** The figures are the order's share of the row; `costTotal` is its lifetime cost. */
 export function presentReportOrder(order) {
   const { id, number, title, category, status, costTotal } = order;
-  return {
-    id,
-    number,
-    title,
-    category,
-    status,
-    costTotal,
-    ...presentFigures(order, 1),
-  };
+  return assignFigures(
+    { id, number, title, category, status, costTotal },
+    order,
+    1,
+  );
 }
 
 export function formatReportCsv(

@@ -1,5 +1,5 @@
 import { getStatement } from "../db/statements.js";
-import { buildPeriod, PERIOD_CONDITION } from "./reportPeriods.js";
+import { buildPeriod, ORG_SEQ } from "./reportPeriods.js";
 
 /**
  * Iterates over the log entries and equipment uses that started in the range, oldest first.
@@ -8,20 +8,20 @@ import { buildPeriod, PERIOD_CONDITION } from "./reportPeriods.js";
 export function iterateWorkRecords(db, { id: orgId, timeZone }, range) {
   return getStatement(
     db,
-    `SELECT a.record_type AS recordType, a.at_ms AS startMs, coalesce(e.end_at, u.end_at) AS "end",
+    `SELECT l.record_type AS recordType, l.at_ms AS startMs, coalesce(e.end_at, u.end_at) AS "end",
             coalesce(e.hourly_rate, u.hourly_rate) AS hourlyRate,
-            (a.labor_cents + a.equipment_cents) / 100.0 AS cost,
+            (l.labor_cents + l.equipment_cents) / 100.0 AS cost,
             m.name AS memberName, e.overtime, e.overtime_multiplier AS overtimeMultiplier, e.notes,
             e.materials_json AS materialsJson, q.name AS equipmentName, q.identifier AS equipmentIdentifier,
             w.number, w.title, w.category, w.address, w.lat, w.lng, s.name AS assetName
-     FROM order_activity a
-     CROSS JOIN work_orders w ON w.seq = a.work_order_seq
+     FROM cost_lines l
+     CROSS JOIN work_orders w ON w.seq = l.work_order_seq
      LEFT JOIN assets s ON s.id = w.asset_id
-     LEFT JOIN log_entries e ON a.record_type = 'entry' AND e.seq = a.record_seq
+     LEFT JOIN log_entries e ON l.record_type = 'entry' AND e.seq = l.record_seq
      LEFT JOIN members m ON m.id = e.member_id
-     LEFT JOIN equipment_uses u ON a.record_type = 'use' AND u.seq = a.record_seq
+     LEFT JOIN equipment_uses u ON l.record_type = 'use' AND u.seq = l.record_seq
      LEFT JOIN equipment q ON q.id = u.equipment_id
-     WHERE ${PERIOD_CONDITION} AND a.record_type <> 'order'
-     ORDER BY a.at_ms, a.record_type, a.record_seq`,
+     WHERE l.org_seq = ${ORG_SEQ} AND l.at_ms >= @startMs AND l.at_ms < @endMs AND l.record_type IN ('entry', 'use')
+     ORDER BY l.at_ms, l.record_type, l.record_seq`,
   ).iterate({ ...buildPeriod(range, timeZone), orgId });
 }

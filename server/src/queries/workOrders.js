@@ -9,6 +9,8 @@ import {
   selectRows,
   updateRow,
 } from "../db/statements.js";
+import { writeCostLedger } from "./costLedger.js";
+import { LEDGER_ORDER_FIELDS } from "./costLineSql.js";
 import { getNextNumbers } from "./nextNumbers.js";
 import {
   buildOrderFieldColumns,
@@ -42,6 +44,11 @@ function reindexWorkOrder(db, orgId, id) {
   const workOrder = findWorkOrder(db, orgId, id);
   indexWorkOrder(db, workOrder);
   return workOrder;
+}
+
+function writeOrderLedger(db, orgId, id) {
+  const sql = "SELECT seq FROM work_orders WHERE org_id = ? AND id = ?";
+  writeCostLedger(db, getStatement(db, sql).pluck().get(orgId, id));
 }
 
 export function findWorkOrder(db, orgId, id) {
@@ -94,6 +101,7 @@ export function insertWorkOrder(db, orgId, workOrder) {
   const { seq } = allocateSeq(db, "work_orders", orgId);
   const number = getNextNumbers(db, orgId).nextWorkOrderNo;
   insertRow(db, "work_orders", { ...workOrder, orgId, seq, number });
+  writeCostLedger(db, seq);
   return reindexWorkOrder(db, orgId, workOrder.id);
 }
 
@@ -105,20 +113,16 @@ export function updateWorkOrder(db, orgId, id, changes) {
 /** Indexes after all the updates, because FTS5 would otherwise write a segment for each order. */
 export function updateWorkOrders(db, orgId, ids, changes) {
   for (const id of ids) updateRow(db, "work_orders", { orgId, id }, changes);
+  if (LEDGER_ORDER_FIELDS.some((fieldName) => fieldName in changes))
+    for (const id of ids) writeOrderLedger(db, orgId, id);
   return ids.map((id) => reindexWorkOrder(db, orgId, id));
 }
 
-/** Sets the order's total to the sum of its entries and uses, and returns it in cents. */
+/** Rewrites the order's ledger after a change to its records, and returns its total in cents. */
 export function recalculateCostTotal(db, orgId, id, now) {
-  return getStatement(
-    db,
-    `UPDATE work_orders
-     SET updated_at = @now, (cost_total_cents, unbilled_cents) = (
-       SELECT coalesce(sum(cents), 0), coalesce(sum(cents * unbilled), 0) FROM (
-         SELECT labor_cents + materials_cents AS cents, unbilled FROM log_entries WHERE work_order_id = @id
-         UNION ALL SELECT cost_cents, unbilled FROM equipment_uses WHERE work_order_id = @id))
-     WHERE org_id = @orgId AND id = @id RETURNING cost_total_cents`,
-  )
-    .pluck()
-    .get({ orgId, id, now });
+  updateRow(db, "work_orders", { orgId, id }, { updatedAt: now });
+  writeOrderLedger(db, orgId, id);
+  const sql =
+    "SELECT cost_total_cents FROM work_orders WHERE org_id = ? AND id = ?";
+  return getStatement(db, sql).pluck().get(orgId, id);
 }

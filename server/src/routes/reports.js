@@ -45,7 +45,8 @@ export function createReportsRouter(context) {
 
   router.get("/", async (req, res) => {
     const query = parseInput(reportQuerySchema, req.query);
-    res.json(await runReport(context, req.member, "report", query));
+    const json = await runReport(context, req.member, "json", query);
+    res.type("json").send(json);
   });
 
   router.get("/orders", async (req, res) => {

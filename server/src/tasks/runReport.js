@@ -4,10 +4,21 @@ import {
   presentReportOrder,
 } from "../presenters/reports.js";
 import { findOrganization } from "../queries/organizations.js";
-import { listReportRowOrders, listReportRows } from "../queries/reports.js";
+import {
+  countReportOrders,
+  listReportRowOrders,
+  listReportRows,
+} from "../queries/reports.js";
 
 function buildReport(db, organization, query) {
-  return presentReport(listReportRows(db, organization, query), query);
+  const rows = listReportRows(db, organization, query);
+  const orderCount = countReportOrders(db, organization, query, rows);
+  return presentReport({ rows, orderCount }, query);
+}
+
+// Text crosses to the request thread much faster than thousands of row objects.
+function buildReportJson(db, organization, query) {
+  return JSON.stringify(buildReport(db, organization, query));
 }
 
 function buildReportCsv(db, organization, query) {
@@ -33,7 +44,7 @@ function buildOrdersPage(db, organization, query) {
 }
 
 const BUILDERS_BY_OUTPUT = {
-  report: buildReport,
+  json: buildReportJson,
   csv: buildReportCsv,
   orders: buildOrdersPage,
 };
