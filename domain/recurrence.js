@@ -2,6 +2,7 @@
  * Due dates of a recurrence `{ firstDueDate, every: { count, unit }, months }`.
  * `months` (1 to 12) limits the dates to those months; empty means all year.
  */
+import minBy from "lodash/minBy.js";
 import moment from "moment";
 
 import { addDays, DATE_FORMAT } from "./calendar.js";
@@ -53,13 +54,47 @@ export function listDueDatesAfter(recurrence, afterDate, count) {
   return dueDates;
 }
 
-/** The due dates later than `afterDate`, up to and including `lastDate`. */
-export function listDueDatesBetween(recurrence, afterDate, lastDate) {
+/** The next due dates without orders. `filledDueDates` are those after `lastDueDate` that have some. */
+export function listUpcomingDueDates(schedule) {
+  const { lastDueDate, filledDueDates } = schedule;
   return listDueDatesAfter(
-    recurrence,
-    afterDate,
-    MAX_SCANNED_OCCURRENCES,
-  ).filter((date) => date <= lastDate);
+    schedule,
+    lastDueDate,
+    UPCOMING_DATE_COUNT + filledDueDates.length,
+  )
+    .filter((date) => !filledDueDates.includes(date))
+    .slice(0, UPCOMING_DATE_COUNT);
+}
+
+/**
+ * The due date that shares a period with `date`, or null. A period is a calendar day, week, month
+ * or year; for a longer interval, the nearest due date less than one interval away is taken.
+ */
+export function findDueDateInSamePeriod(recurrence, date) {
+  const { count, unit } = recurrence.every;
+  const getUnitStart = (day) =>
+    moment.utc(day).startOf(unit === "week" ? "isoWeek" : unit);
+  const getDistance = (occurrence) =>
+    Math.abs(getUnitStart(occurrence).diff(getUnitStart(date), unit));
+
+  const index = findIndexOnOrBefore(recurrence, date);
+  const nearest = minBy(
+    [
+      getOccurrence(recurrence, Math.max(index, 0)),
+      getOccurrence(recurrence, index + 1),
+    ],
+    getDistance,
+  );
+  return getDistance(nearest) < count && isInActiveMonth(recurrence, nearest)
+    ? nearest.format(DATE_FORMAT)
+    : null;
+}
+
+export function subtractPeriods({ every }, date, periodCount) {
+  return moment
+    .utc(date)
+    .subtract(periodCount * every.count, every.unit)
+    .format(DATE_FORMAT);
 }
 
 /**

@@ -180,7 +180,7 @@ test("a schedule that never falls in its months is refused", () =>
     /never falls/,
   ));
 
-test("moving the first due date cancels the untouched order that was made ahead", async () => {
+test("moving the first due date moves the order that was made ahead", async () => {
   const schedule = await createScheduleOn("2027-01-08", {
     firstDueDate: "2027-01-10",
     leadDays: 7,
@@ -193,10 +193,7 @@ test("moving the first due date cancels the untouched order that was made ahead"
       dueDate,
       status,
     ]),
-    [
-      ["2027-01-10", "cancelled"],
-      ["2027-01-12", "open"],
-    ],
+    [["2027-01-12", "open"]],
   );
 });
 

@@ -3,6 +3,8 @@ export function createPlanningApi(http) {
     listSchedules: (query) => http.get("/schedules", query),
     getSchedule: (id) => http.get(`/schedules/${id}`),
     createSchedule: (schedule) => http.post("/schedules", schedule),
+    previewSchedulePatch: (id, patch) =>
+      http.post(`/schedules/${id}/preview`, patch),
     patchSchedule: (id, patch) => http.patch(`/schedules/${id}`, patch),
 
     listNotifications: (query) => http.get("/notifications", query),

@@ -15,6 +15,7 @@ export const EXPORTED_TABLES = [
   "log_entries",
   "equipment_uses",
   "schedules",
+  "schedule_orders",
   "notifications",
   "invoices",
   "saved_reports",

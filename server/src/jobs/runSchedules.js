@@ -1,7 +1,7 @@
 import {
   createDueWorkOrders,
   getPendingDueDates,
-} from "../operations/schedules.js";
+} from "../operations/scheduleRuns.js";
 import { findSchedule, listAllActiveSchedules } from "../queries/schedules.js";
 
 /** Creates the due work orders of every schedule, one transaction per schedule. */

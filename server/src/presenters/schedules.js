@@ -1,20 +1,15 @@
-import {
-  listDueDatesAfter,
-  UPCOMING_DATE_COUNT,
-} from "@townkeep/domain/recurrence.js";
+import { listUpcomingDueDates } from "@townkeep/domain/recurrence.js";
+import omit from "lodash/omit.js";
 import pick from "lodash/pick.js";
 
 import { findAsset } from "../queries/assets.js";
 import { getAssigneesById } from "../queries/members.js";
 
-export function presentSchedule({ keptDueDates, ...schedule }) {
-  const dueDates = listDueDatesAfter(
-    schedule,
-    schedule.lastDueDate,
-    UPCOMING_DATE_COUNT + keptDueDates.length,
-  );
-  const upcoming = dueDates.filter((date) => !keptDueDates.includes(date));
-  return { ...schedule, upcoming: upcoming.slice(0, UPCOMING_DATE_COUNT) };
+export function presentSchedule(schedule) {
+  return {
+    ...omit(schedule, "filledDueDates"),
+    upcoming: listUpcomingDueDates(schedule),
+  };
 }
 
 export function presentScheduleDetail(db, schedule) {

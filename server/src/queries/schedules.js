@@ -10,7 +10,9 @@ const SELECT_SCHEDULE = `
   SELECT id, org_id AS orgId, title, description, category, priority, lat, lng, address,
          asset_ids_json AS assetIds, assignee_ids_json AS assigneeIds, checklist_json AS checklist,
          every_json AS every, months_json AS months, first_due_date AS firstDueDate,
-         lead_days AS leadDays, paused, last_due_date AS lastDueDate, kept_due_dates_json AS keptDueDates,
+         lead_days AS leadDays, paused, last_due_date AS lastDueDate,
+         (SELECT json_group_array(DISTINCT period) FROM schedule_orders
+          WHERE schedule_id = schedules.id AND period > last_due_date) AS filledDueDates,
          created_by AS createdBy, created_at AS createdAt, updated_at AS updatedAt
   FROM schedules`;
 
@@ -21,7 +23,7 @@ const mapSchedule = createRowMapper({
     "checklist",
     "every",
     "months",
-    "keptDueDates",
+    "filledDueDates",
   ],
   booleanFields: ["paused"],
 });
@@ -56,16 +58,6 @@ export function listAllActiveSchedules(db) {
   return getStatement(db, `${SELECT_SCHEDULE} WHERE NOT paused`)
     .all()
     .map(mapSchedule);
-}
-
-/** The schedule's open orders that are due after `date` and that nobody has changed. */
-export function listUntouchedOrdersDueAfter(db, { orgId, id }, date) {
-  return getStatement(
-    db,
-    `SELECT id, due_date AS dueDate FROM work_orders w
-     WHERE org_id = ? AND schedule_id = ? AND due_date > ? AND status = 'open' AND updated_at = created_at
-       AND NOT EXISTS (SELECT 1 FROM audit_log WHERE work_order_id = w.id)`,
-  ).all(orgId, id, date);
 }
 
 export function insertSchedule(db, orgId, schedule) {

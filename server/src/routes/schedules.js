@@ -8,7 +8,11 @@ import {
 import { Router } from "express";
 
 import { requirePermission } from "../middleware/requirePermission.js";
-import { createSchedule, patchSchedule } from "../operations/schedules.js";
+import {
+  createSchedule,
+  patchSchedule,
+  previewSchedulePatch,
+} from "../operations/schedules.js";
 import {
   presentSchedule,
   presentScheduleDetail,
@@ -49,6 +53,11 @@ export function createSchedulesRouter(context) {
     sendCreateResult(res, result, (schedule) =>
       presentScheduleDetail(db, schedule),
     );
+  });
+
+  router.post("/:id/preview", (req, res) => {
+    const patch = parseInput(patchScheduleSchema, req.body);
+    res.json(previewSchedulePatch(context, req.member, req.params.id, patch));
   });
 
   router.patch("/:id", async (req, res) => {

@@ -194,6 +194,7 @@ export function buildPlanningRequests(ids) {
       access: "office",
       body: { ...CREATE_FIELDS, ...schedule },
     },
+    "POST /schedules/:id/preview": { access: "office", params, body: schedule },
     "PATCH /schedules/:id": {
       access: "office",
       params,

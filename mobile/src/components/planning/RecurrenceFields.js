@@ -1,3 +1,4 @@
+import { addDays } from "@townkeep/domain/calendar.js";
 import { RECURRENCE_UNIT_LABELS } from "@townkeep/domain/enums.js";
 import { formatCalendarDate } from "@townkeep/domain/format.js";
 import {
@@ -95,12 +96,12 @@ function DueDatePreview({ control, lastDueDate }) {
   );
 }
 
-/** `lastDueDate` is the latest date that already has work orders, if any. */
+/** `lastDueDate` is the latest date that already has work orders: null without any, and undefined for a new schedule. */
 export default function RecurrenceFields({ control, lastDueDate }) {
   const today = useFormat().getToday();
   const { dirtyFields } = useFormState({ control });
-  const restartsToday =
-    lastDueDate > today &&
+  const hasNewDates =
+    lastDueDate !== undefined &&
     Boolean(
       dirtyFields.every || dirtyFields.months || dirtyFields.firstDueDate,
     );
@@ -137,10 +138,10 @@ export default function RecurrenceFields({ control, lastDueDate }) {
       <MonthsField control={control} />
       <DueDatePreview
         control={control}
-        lastDueDate={restartsToday ? today : lastDueDate}
+        lastDueDate={hasNewDates ? addDays(today, -1) : lastDueDate}
       />
-      {restartsToday && (
-        <Banner message="Work orders made ahead for other dates will be cancelled, unless someone has started or edited them." />
+      {hasNewDates && (
+        <Banner message="Unfinished work orders move to the new dates. Save shows what will happen, and asks first." />
       )}
     </Panel>
   );

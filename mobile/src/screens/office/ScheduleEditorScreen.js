@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { createScheduleSchema } from "@townkeep/domain/schemas/schedules.js";
 import pick from "lodash/pick";
 
@@ -13,6 +14,8 @@ import WorkDescriptionFields, {
 import { useFormat } from "../../hooks/useFormat";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import { useRuntime } from "../../services/RuntimeContext";
+import { buildPatch } from "../../utils/buildPatch";
+import { describeScheduleChange } from "../../utils/describeScheduleChange";
 
 function getEmptySchedule(today) {
   return {
@@ -27,14 +30,34 @@ function getEmptySchedule(today) {
 }
 
 function ScheduleForm({ title, schedule, navigation }) {
-  const { api } = useRuntime();
+  const { api, feedback } = useRuntime();
   const emptySchedule = getEmptySchedule(useFormat().getToday());
+  const [loadedSchedule] = useState(schedule);
+
+  async function confirmEffects(values) {
+    const message = describeScheduleChange(
+      await api.previewSchedulePatch(
+        schedule.id,
+        buildPatch(loadedSchedule, values),
+      ),
+    );
+    return (
+      !message ||
+      feedback.confirm({
+        title: "Save this schedule?",
+        message,
+        confirmLabel: "Save",
+      })
+    );
+  }
+
   const form = useRecordForm({
     schema: createScheduleSchema,
     record: schedule,
     defaultValues: schedule
       ? pick(schedule, Object.keys(emptySchedule))
       : emptySchedule,
+    confirmSave: schedule && confirmEffects,
     create: api.createSchedule,
     patch: api.patchSchedule,
     onSaved: () => navigation.popTo("Schedules"),
@@ -54,7 +77,8 @@ function ScheduleForm({ title, schedule, navigation }) {
     <FormScreen
       title={title}
       subtitle={
-        schedule && "Changes apply to work orders that are not created yet"
+        schedule &&
+        "New dates move its work orders. Other changes apply to later ones"
       }
       form={form}
       actions={[ordersAction]}
