@@ -82,3 +82,14 @@ export function formatSpan({ start, end }, timeZone) {
 export function formatAge(timestamp, now) {
   return moment.min(moment(timestamp), moment(now)).from(now);
 }
+
+/** Where an order is: its asset, with a tag that the name lacks, and its address. May be empty. */
+export function formatOrderLocation({ assetName, assetTag, address }) {
+  const needsTag = assetTag && !assetName.includes(assetTag);
+  return [
+    needsTag ? `${assetName} (${assetTag})` : assetName,
+    address !== assetName && address,
+  ]
+    .filter(Boolean)
+    .join(" · ");
+}

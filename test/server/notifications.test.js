@@ -1,16 +1,23 @@
 import assert from "node:assert/strict";
-import { after, test } from "node:test";
+import { after, describe, test } from "node:test";
 
 import {
   changeStatus,
+  createAsset,
   createStaffClient,
   createTown,
   createWorkOrder,
   logWork,
 } from "../support/factories.js";
+import {
+  createCompletedOrder,
+  createInvoice,
+} from "../support/financeFactories.js";
+import { createTestClock } from "../support/testClock.js";
 import { startTestServer } from "../support/testServer.js";
 
-const server = await startTestServer();
+const clock = createTestClock();
+const server = await startTestServer({ clock });
 after(server.stop);
 const { admin, supervisor, worker, colleague } = await createTown(server);
 
@@ -24,6 +31,10 @@ async function listKinds(client, workOrder) {
     .filter(({ workOrderId }) => workOrderId === workOrder.id)
     .map(({ kind }) => kind)
     .reverse();
+}
+
+async function getLatest(client) {
+  return (await client.get("/notifications")).items[0];
 }
 
 test("reassigning tells the person taken off and the person assigned", async () => {
@@ -101,5 +112,123 @@ test("marking one notification read lowers the unread count by one", async () =>
     (await worker.post("/notifications/read", { ids: [items[0].id] }))
       .unreadCount,
     unreadCount - 1,
+  );
+});
+
+test("an assignee is told of someone else's hold, resume, completion and reopening", async () => {
+  const workOrder = await createAssignedOrder();
+  await logWork(admin, workOrder);
+  for (const status of ["on_hold", "in_progress", "completed", "in_progress"])
+    await changeStatus(admin, workOrder, status);
+  assert.deepEqual(await listKinds(worker, workOrder), [
+    "assigned",
+    "on_hold",
+    "resumed",
+    "completed",
+    "reopened",
+  ]);
+});
+
+for (const notes of [["Gas line"], ["Rain", "Gas line"]]) {
+  test(`the crew is given reason ${notes.length} for a hold`, async () => {
+    const workOrder = await createAssignedOrder();
+    await logWork(worker, workOrder);
+    for (const note of notes)
+      await changeStatus(admin, workOrder, "on_hold", { note });
+    assert.equal((await getLatest(worker)).note, "Gas line");
+  });
+}
+
+test("an assignee is told the new due date", async () => {
+  const { id } = await createAssignedOrder();
+  await admin.patch(`/work-orders/${id}`, { dueDate: "2030-05-01" });
+  const { kind, details } = await getLatest(worker);
+  assert.deepEqual([kind, details], ["due_date", { dueDate: "2030-05-01" }]);
+});
+
+test("the creator is told of a cancellation", async () => {
+  const workOrder = await createAssignedOrder();
+  await changeStatus(admin, workOrder, "cancelled");
+  assert.deepEqual(await listKinds(supervisor, workOrder), ["cancelled"]);
+});
+
+for (const [edit, patch, expectedKinds] of [
+  [
+    "assigned someone",
+    { assigneeIds: [worker.member.id, colleague.member.id] },
+    ["completed"],
+  ],
+  ["only edited the title", { title: "Patch two potholes" }, []],
+]) {
+  test(`an office member who ${edit} gets ${expectedKinds.length} notices of completion`, async () => {
+    const workOrder = await createAssignedOrder();
+    await admin.patch(`/work-orders/${workOrder.id}`, patch);
+    await logWork(worker, workOrder);
+    await changeStatus(worker, workOrder, "completed");
+    assert.deepEqual(await listKinds(admin, workOrder), expectedKinds);
+  });
+}
+
+test("the other supervisors are told when the creator is deactivated", async () => {
+  const creator = await createStaffClient(server, admin, {
+    role: "supervisor",
+  });
+  const workOrder = await createWorkOrder(creator, { assignees: [worker] });
+  await admin.patch(`/members/${creator.member.id}`, { active: false });
+  await logWork(worker, workOrder);
+  await changeStatus(worker, workOrder, "on_hold");
+  assert.deepEqual(await listKinds(supervisor, workOrder), ["on_hold"]);
+});
+
+test("a notification says where", async () => {
+  const { id: assetId } = await createAsset(admin, { name: "Elm Park" });
+  await createWorkOrder(admin, {
+    assignees: [worker],
+    assetId,
+    address: "4 Elm St",
+  });
+  assert.equal((await getLatest(worker)).location, "Elm Park · 4 Elm St");
+});
+
+describe("a superseded status change", () => {
+  async function sendSupersededComplete(laterPatch = {}) {
+    const workOrder = await createAssignedOrder();
+    await logWork(worker, workOrder);
+    const at = clock.now();
+    await admin.patch(`/work-orders/${workOrder.id}`, laterPatch);
+    await changeStatus(admin, workOrder, "on_hold", { note: "No dig permit" });
+    await changeStatus(worker, workOrder, "completed", { at });
+  }
+
+  test("is reported to its author, with the newer change's reason", async () => {
+    await sendSupersededComplete();
+    const { kind, note } = await getLatest(worker);
+    assert.deepEqual([kind, note], ["status_superseded", "No dig permit"]);
+  });
+
+  test("is reported to the newer change's author", async () => {
+    await sendSupersededComplete();
+    const { kind, actorName } = await getLatest(admin);
+    assert.deepEqual([kind, actorName], ["status_retained", "Ana Field"]);
+  });
+
+  test("reveals nothing later to an author who was taken off", async () => {
+    await sendSupersededComplete({ assigneeIds: [], title: "Later title" });
+    const { items } = await worker.get("/notifications", { limit: 2 });
+    assert.equal(items[0].kind, "status_superseded");
+    assert.doesNotMatch(JSON.stringify(items), /Later title|No dig permit/);
+  });
+});
+
+test("a crew's work on an invoiced order makes one notice, for administrators only", async () => {
+  const workOrder = await createCompletedOrder(admin, {
+    orderFields: { assignees: [worker, colleague] },
+  });
+  await createInvoice(admin, [workOrder]);
+  await logWork(worker, workOrder);
+  await logWork(colleague, workOrder);
+  assert.deepEqual(
+    [await listKinds(admin, workOrder), await listKinds(supervisor, workOrder)],
+    [["unbilled_work"], []],
   );
 });

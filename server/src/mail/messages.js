@@ -1,5 +1,8 @@
 /** Plain-text mail, so that users' text cannot become markup. Each returns `{ subject, body }`. */
 import { ROLE_LABELS } from "@townkeep/domain/enums.js";
+import { formatCount, formatNumber } from "@townkeep/domain/format.js";
+
+const MAX_LISTED_ORDERS = 50;
 
 export function composeInviteMail({ member, inviter, organization }) {
   return {
@@ -45,17 +48,30 @@ export function composeEmailChangedMail({ member, email }) {
   };
 }
 
-export function composeUrgentAssignmentMail({ member, workOrder, publicUrl }) {
+/** `subjects` are those of the notices that the mail stands for. */
+export function composeUrgentAssignmentMail({ member, subjects, publicUrl }) {
+  const getName = ({ recordNumber, recordTitle }) =>
+    `#${recordNumber} ${recordTitle}`;
+  const describeOrder = (subject) =>
+    [
+      getName(subject),
+      subject.location,
+      `${publicUrl}/app/work-orders/${subject.recordId}`,
+    ]
+      .filter(Boolean)
+      .join("\n");
+  const otherCount = subjects.length - 1;
+  const suffix = otherCount > 0 ? ` and ${formatNumber(otherCount)} more` : "";
   return {
-    subject: `Urgent: #${workOrder.number} ${workOrder.title}`,
+    subject: `Urgent: ${getName(subjects[0])}${suffix}`,
     body: [
       `Hello ${member.name},`,
-      "You are assigned to an urgent work order.",
-      [`#${workOrder.number} ${workOrder.title}`, workOrder.address]
-        .filter(Boolean)
-        .join("\n"),
-      `${publicUrl}/app/work-orders/${workOrder.id}`,
-    ].join("\n\n"),
+      `You are assigned to ${formatCount(subjects.length, "urgent work order")}.`,
+      ...subjects.slice(0, MAX_LISTED_ORDERS).map(describeOrder),
+      subjects.length > MAX_LISTED_ORDERS && "The rest are in the app.",
+    ]
+      .filter(Boolean)
+      .join("\n\n"),
   };
 }
 

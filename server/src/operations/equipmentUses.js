@@ -16,10 +16,10 @@ import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
 import { guardWorkWrite, requireCorrectionAccess } from "./workGuard.js";
 import {
+  addToOrderCost,
   assertValidSpan,
   deleteWorkRecord,
   finishCorrection,
-  refreshCostTotal,
 } from "./workRecords.js";
 
 const recordType = "equipmentUse";
@@ -63,7 +63,7 @@ export function createEquipmentUse(context, actor, input) {
       ...use,
       costCents: calculateEquipmentCents(use),
     });
-    refreshCostTotal(context, actor, use.workOrderId);
+    addToOrderCost(context, actor, use);
   }
 
   return createOnce(context, actor, {

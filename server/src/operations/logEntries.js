@@ -35,10 +35,10 @@ import { startIfOpen } from "./statusChanges.js";
 import { guardWorkWrite, requireCorrectionAccess } from "./workGuard.js";
 import { requireWorkOrder } from "./workOrderAccess.js";
 import {
+  addToOrderCost,
   assertValidSpan,
   deleteWorkRecord,
   finishCorrection,
-  refreshCostTotal,
 } from "./workRecords.js";
 
 const recordType = "logEntry";
@@ -196,7 +196,7 @@ export function createLogEntry(context, actor, input) {
     linkOwnUploads(context, actor, { id, photoKeys: [] }, entry.photoKeys);
     insertLogEntry(db, orgId, { ...entry, ...calculateCosts(entry) });
     addEntryMaterials(db, orgId, entry);
-    refreshCostTotal(context, actor, entry.workOrderId);
+    addToOrderCost(context, actor, entry);
     startIfOpen(context, actor, entry.workOrderId, entry.savedAt);
   }
 

@@ -20,7 +20,7 @@ import {
 import { findWorkOrder, updateWorkOrder } from "../queries/workOrders.js";
 import { clampSavedAt, clampTimestampToNow } from "../utils/timestamps.js";
 import { publishIssueProgress } from "./issueProgress.js";
-import { notifyWorkOrderChange } from "./notifications.js";
+import { notifyStatusChange, notifySupersededChange } from "./notifications.js";
 import { createOnce } from "./shared/createOnce.js";
 import { requireWorkOrder } from "./workOrderAccess.js";
 
@@ -40,24 +40,19 @@ function storeChange({ db, clock }, actor, workOrder, change, outcome) {
   touchWorkOrder(db, actor.orgId, workOrder.id, clock.now());
 }
 
-function applyTransition(context, actor, before, change) {
+function applyTransition(context, actor, before, request) {
   const { db, clock } = context;
   const { orgId } = actor;
   const workOrderId = before.id;
+  const change = { ...request, from: before.status };
 
-  storeChange(
-    context,
-    actor,
-    before,
-    { ...change, from: before.status },
-    "applied",
-  );
+  storeChange(context, actor, before, change, "applied");
   const after = updateWorkOrder(db, orgId, workOrderId, {
     status: change.to,
     finishedAt: getFinishedAt(change, clock.now()),
   });
 
-  notifyWorkOrderChange(context, { actorId: actor.id, before, after });
+  notifyStatusChange(context, actor, after, change);
   for (const issue of listAllLinkedIssues(db, orgId, workOrderId))
     publishIssueProgress(context, issue, after);
 }
@@ -91,9 +86,12 @@ function resolveChange(context, actor, workOrder, change) {
   );
   if (newerChange && findStatusAction(change)) {
     storeChange(context, actor, workOrder, change, "superseded");
+    notifySupersededChange(context, actor, workOrder, { change, newerChange });
   } else if (isNoOpTransition(workOrder, change)) {
     if (canSupersede(change))
       storeChange(context, actor, workOrder, change, "redundant");
+    const addsHoldReason = workOrder.status === "on_hold" && change.note;
+    if (addsHoldReason) notifyStatusChange(context, actor, workOrder, change);
   } else {
     assertTransition(workOrder, {
       to: change.to,
@@ -110,13 +108,10 @@ export function changeStatus(context, actor, { id = randomUUID(), ...input }) {
 
   function create() {
     const at = clampTimestampToNow(input.at, clock);
-    const workOrder = requireWorkOrder(
-      context,
-      actor,
-      workOrderId,
-      clampSavedAt(at, clock),
-    );
+    requireWorkOrder(context, actor, workOrderId, clampSavedAt(at, clock));
     if (to === "cancelled") assertPermission(actor, "manageWorkOrders");
+    // Read again, because the order above lists former assignees, who must not be notified.
+    const workOrder = findWorkOrder(db, actor.orgId, workOrderId);
     const from = input.from ?? workOrder.status;
     resolveChange(context, actor, workOrder, { id, from, to, at, note });
   }

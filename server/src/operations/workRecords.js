@@ -7,6 +7,7 @@ import { getSpanError } from "@townkeep/domain/timeSpans.js";
 import { sumOthersLabor } from "../queries/logEntries.js";
 import { findRecordId } from "../queries/recordIds.js";
 import { recalculateCostTotal } from "../queries/workOrders.js";
+import { notifyUnbilledWork } from "./notifications.js";
 import { recordAudit } from "./shared/recordAudit.js";
 import { guardWorkWrite } from "./workGuard.js";
 
@@ -32,6 +33,12 @@ export function refreshCostTotal({ db, clock }, actor, workOrderId) {
   const hiddenCents = getHiddenCents(db, actor, workOrderId);
   assertWithinAmountLimit(totalCents - hiddenCents);
   assertWithinAmountLimit(hiddenCents);
+}
+
+/** Runs once `record` is stored on an order that did not have it. */
+export function addToOrderCost(context, actor, record) {
+  refreshCostTotal(context, actor, record.workOrderId);
+  if (record.unbilled) notifyUnbilledWork(context, actor, record.workOrderId);
 }
 
 /** Deletes and audits a work record, and returns it. Repeating a deletion returns undefined. */
@@ -67,7 +74,7 @@ export function deleteWorkRecord(
 export function finishCorrection(context, actor, recordType, before, after) {
   refreshCostTotal(context, actor, before.workOrderId);
   if (after.workOrderId === before.workOrderId) return;
-  refreshCostTotal(context, actor, after.workOrderId);
+  addToOrderCost(context, actor, after);
   recordAudit(context, actor, {
     recordType,
     recordId: before.id,

@@ -3,19 +3,35 @@ import { getStatement, insertRow } from "../db/statements.js";
 
 const MAX_UNREAD_COUNT = 1000;
 
+const SELECT_NOTIFICATION = `
+  SELECT n.seq, n.id, n.kind, n.record_type AS recordType, n.record_id AS recordId,
+         n.record_number AS recordNumber, n.record_title AS recordTitle, n.location,
+         n.record_count AS recordCount, n.note, n.details_json AS details, m.name AS actorName,
+         n.created_at AS createdAt, n.read_at AS readAt
+  FROM notifications n LEFT JOIN members m ON m.id = n.actor_id`;
+
+// Like every record that belongs to an order, a notification about one names it in these fields.
+function mapNotification(row) {
+  row.details = JSON.parse(row.details);
+  if (row.recordType === "workOrder") {
+    row.workOrderId = row.recordId;
+    row.workOrderNumber = row.recordNumber;
+    row.workOrderTitle = row.recordTitle;
+  }
+  return row;
+}
+
 /** Newest first. */
 export function listNotifications(db, orgId, memberId, page) {
   return selectPage(
     db,
     {
-      select: `SELECT n.seq, n.id, n.kind, n.work_order_id AS workOrderId, n.work_order_number AS workOrderNumber,
-                      n.work_order_title AS workOrderTitle, m.name AS actorName,
-                      n.created_at AS createdAt, n.read_at AS readAt
-               FROM notifications n LEFT JOIN members m ON m.id = n.actor_id`,
+      select: SELECT_NOTIFICATION,
       conditions: ["n.org_id = @orgId", "n.member_id = @memberId"],
       params: { orgId, memberId },
       sortKeys: { seq: "n.seq" },
       descending: true,
+      mapRow: mapNotification,
     },
     page,
   );
@@ -25,6 +41,12 @@ export function countUnreadNotifications(db, orgId, memberId) {
   const sql = `SELECT count(*) FROM (
     SELECT 1 FROM notifications WHERE org_id = ? AND member_id = ? AND read_at IS NULL LIMIT ${MAX_UNREAD_COUNT})`;
   return getStatement(db, sql).pluck().get(orgId, memberId);
+}
+
+export function hasUnreadNotification(db, orgId, memberId, { kind, recordId }) {
+  const sql = `SELECT 1 FROM notifications
+               WHERE org_id = ? AND member_id = ? AND read_at IS NULL AND kind = ? AND record_id = ?`;
+  return Boolean(getStatement(db, sql).get(orgId, memberId, kind, recordId));
 }
 
 export function insertNotification(db, orgId, notification) {

@@ -4,8 +4,15 @@ import Row from "../ui/Row";
 import Stack from "../ui/Stack";
 import Typography from "../ui/Typography";
 
-/** The phone list card for staff, equipment, assets and similar records. */
-export default function RecordCard({ leading, title, facts, tags, onPress }) {
+/** The phone list card for staff, equipment, assets and similar records. `children` follow `facts`. */
+export default function RecordCard({
+  leading,
+  title,
+  facts,
+  tags,
+  onPress,
+  children,
+}) {
   return (
     <Card onPress={onPress}>
       <Row gap="md">
@@ -19,6 +26,7 @@ export default function RecordCard({ leading, title, facts, tags, onPress }) {
               {facts}
             </Typography>
           ) : null}
+          {children}
           {tags ? (
             <Row gap="xs" wrap>
               {tags}

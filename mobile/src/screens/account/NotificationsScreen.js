@@ -2,43 +2,32 @@ import RecordList from "../../components/layout/RecordList";
 import Screen from "../../components/layout/Screen";
 import RecordCard from "../../components/records/RecordCard";
 import EmptyCard from "../../components/ui/EmptyCard";
+import IconCaption from "../../components/ui/IconCaption";
 import IconTile from "../../components/ui/IconTile";
 import Tag from "../../components/ui/Tag";
 import Typography from "../../components/ui/Typography";
-import {
-  PRIORITY_APPEARANCE,
-  STATUS_APPEARANCE,
-} from "../../constants/appearance";
 import { useAction } from "../../hooks/useAction";
 import { usePagedQuery } from "../../hooks/useApiQuery";
 import { useUnreadNotificationCount } from "../../hooks/useBadgeCounts";
 import { useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
-import { getWorkOrderName, joinFacts } from "../../utils/text";
-
-const KINDS = {
-  assigned: { title: "Assigned to you", icon: "person-add", tone: "blue" },
-  unassigned: {
-    title: "You were taken off",
-    icon: "person-remove",
-    tone: "grey",
-  },
-  urgent: { title: "Now urgent", ...PRIORITY_APPEARANCE.urgent },
-  cancelled: { title: "Cancelled", ...STATUS_APPEARANCE.cancelled },
-  on_hold: { title: "Put on hold", ...STATUS_APPEARANCE.on_hold },
-  completed: { title: "Completed", ...STATUS_APPEARANCE.completed },
-};
+import {
+  describeNotification,
+  findNotificationRoute,
+} from "../../utils/describeNotification";
+import { joinFacts } from "../../utils/text";
 
 function NoticeCard({ item, onPress }) {
   const { formatAge } = useFormat();
-  const { title, icon, tone } = KINDS[item.kind];
+  const { title, icon, tone, recordName, location } =
+    describeNotification(item);
   const tags = (
     <>
       {!item.readAt && <Tag label="Unread" tone="brand" icon="ellipse" />}
       <Typography variant="caption">
         {joinFacts(
-          item.actorName ?? "From a schedule",
+          item.actorName ?? (item.details.scheduleId && "From a schedule"),
           formatAge(item.createdAt),
         )}
       </Typography>
@@ -48,13 +37,17 @@ function NoticeCard({ item, onPress }) {
     <RecordCard
       leading={<IconTile icon={icon} tone={tone} size={48} />}
       title={title}
-      facts={getWorkOrderName({
-        number: item.workOrderNumber,
-        title: item.workOrderTitle,
-      })}
+      facts={recordName}
       tags={tags}
       onPress={onPress}
-    />
+    >
+      {location ? (
+        <IconCaption icon="location-outline" text={location} />
+      ) : null}
+      {item.note ? (
+        <Typography color="textSecondary">{item.note}</Typography>
+      ) : null}
+    </RecordCard>
   );
 }
 
@@ -69,7 +62,8 @@ export default function NotificationsScreen({ navigation }) {
     if (!notification.readAt) markRead.run([notification.id]);
     // A field worker can no longer read an order that they were taken off.
     if (notification.kind === "unassigned" && !isOffice) return;
-    navigation.navigate("WorkOrderDetail", { id: notification.workOrderId });
+    const route = findNotificationRoute(notification);
+    if (route) navigation.push(route.name, route.params);
   }
 
   return (

@@ -1,0 +1,91 @@
+import { formatCalendarDate, formatNumber } from "@townkeep/domain/format.js";
+import { findStatusAction } from "@townkeep/domain/lifecycle.js";
+
+import {
+  PRIORITY_APPEARANCE,
+  STATUS_APPEARANCE,
+} from "../constants/appearance";
+
+const CONFLICT_APPEARANCE = { icon: "git-compare", tone: "amber" };
+
+/** Each kind has a `title`, or `getTitle(details)`. */
+const KINDS = {
+  assigned: { title: "Assigned to you", icon: "person-add", tone: "blue" },
+  unassigned: {
+    title: "You were taken off",
+    icon: "person-remove",
+    tone: "grey",
+  },
+  urgent: { title: "Now urgent", ...PRIORITY_APPEARANCE.urgent },
+  due_date: {
+    getTitle: ({ dueDate }) =>
+      dueDate ? `Now due ${formatCalendarDate(dueDate)}` : "Due date removed",
+    icon: "calendar",
+    tone: "blue",
+  },
+  on_hold: { title: "Put on hold", ...STATUS_APPEARANCE.on_hold },
+  resumed: { title: "Resumed", ...STATUS_APPEARANCE.in_progress },
+  reopened: { title: "Reopened", ...STATUS_APPEARANCE.in_progress },
+  completed: { title: "Completed", ...STATUS_APPEARANCE.completed },
+  cancelled: { title: "Cancelled", ...STATUS_APPEARANCE.cancelled },
+  status_superseded: {
+    getTitle: (change) =>
+      `Your ${findStatusAction(change).label} was not applied: a newer change stands`,
+    ...CONFLICT_APPEARANCE,
+  },
+  status_retained: {
+    getTitle: (change) =>
+      `An older ${findStatusAction(change).label} arrived late: your change stands`,
+    ...CONFLICT_APPEARANCE,
+  },
+  unbilled_work: {
+    title: "Work arrived after invoicing",
+    icon: "receipt",
+    tone: "amber",
+  },
+};
+
+// A newer server may send a kind, or a type of record, that this version of the app does not know.
+const UNKNOWN_KIND = { title: "Updated", icon: "notifications", tone: "grey" };
+
+const SCREEN_NAMES_BY_RECORD_TYPE = {
+  workOrder: "WorkOrderDetail",
+  issue: "IssueDetail",
+  asset: "AssetDetail",
+  invoice: "InvoiceDetail",
+};
+
+/** `{ title, icon, tone, recordName, location }`. `location` may be empty. */
+export function describeNotification(notification) {
+  const { kind, details, recordNumber, recordTitle, recordCount } =
+    notification;
+  const { title, getTitle, icon, tone } = KINDS[kind] ?? UNKNOWN_KIND;
+  const joinWords = (...words) => words.filter(Boolean).join(" ");
+  return {
+    title: title ?? getTitle(details),
+    icon,
+    tone,
+    recordName: joinWords(recordNumber && `#${recordNumber}`, recordTitle),
+    location: joinWords(
+      notification.location,
+      recordCount > 1 && `and ${formatNumber(recordCount - 1)} more`,
+    ),
+  };
+}
+
+/** The `{ name, params }` of the screen that `notification` opens, or null if it has none. */
+export function findNotificationRoute({
+  recordType,
+  recordId,
+  recordCount,
+  details,
+}) {
+  const { scheduleId } = details;
+  if (recordCount > 1 && scheduleId)
+    return {
+      name: "Tabs",
+      params: { screen: "WorkOrders", params: { scheduleId } },
+    };
+  const name = SCREEN_NAMES_BY_RECORD_TYPE[recordType];
+  return name ? { name, params: { id: recordId } } : null;
+}

@@ -1,0 +1,75 @@
+import { randomUUID } from "node:crypto";
+
+import groupBy from "lodash/groupBy.js";
+import truncate from "lodash/truncate.js";
+
+import { findMember } from "../../queries/members.js";
+import { insertNotification } from "../../queries/notifications.js";
+import { enqueueMail } from "../mail.js";
+
+const MAX_NOTE_LENGTH = 200;
+
+function mailNotices(context, notices) {
+  const [{ orgId, memberId, composeMail }] = notices;
+  const member = findMember(context.db, orgId, memberId);
+  if (!member.email || !member.active) return;
+  const message = composeMail({
+    member,
+    subjects: notices.map((notice) => notice.subject),
+    publicUrl: context.settings.publicUrl,
+  });
+  enqueueMail(context, { ...message, recipient: member.email });
+}
+
+/** `notices` share a recipient and a kind, and become one notification that names the first. */
+function deliverNotices(context, notices) {
+  const [{ orgId, memberId, kind, subject, actorId, note, details }] = notices;
+  insertNotification(context.db, orgId, {
+    ...subject,
+    id: randomUUID(),
+    memberId,
+    kind,
+    recordCount: notices.length,
+    note: note && truncate(note, { length: MAX_NOTE_LENGTH, omission: "…" }),
+    details,
+    actorId,
+    createdAt: context.clock.now(),
+  });
+  const mailedNotices = notices.filter((notice) => notice.composeMail);
+  if (mailedNotices.length > 0) mailNotices(context, mailedNotices);
+}
+
+/**
+ * Notifies each of `recipientIds` but the actor. `notice` has:
+ * - `orgId`, `kind`, and `actorId`, which is null when no member acted;
+ * - `subject`: `{ recordType, recordId, recordTitle }`, with any `recordNumber` and `location`;
+ * - optionally a user's `note`, and `details` that the app needs to word this kind;
+ * - optionally `composeMail({ member, subjects, publicUrl })`, to mail it as well.
+ */
+export function notify(context, recipientIds, notice) {
+  for (const memberId of new Set(recipientIds)) {
+    if (memberId === notice.actorId) continue;
+    if (context.batchedNotices) {
+      context.batchedNotices.push({ ...notice, memberId });
+    } else {
+      deliverNotices(context, [{ ...notice, memberId }]);
+    }
+  }
+}
+
+/**
+ * Returns the result of `runOperation(batchContext)`. What it notifies through `batchContext`
+ * becomes one notification, and at most one mail, for each member and kind. A batch inside
+ * another joins it.
+ */
+export function batchNotifications(context, runOperation) {
+  if (context.batchedNotices) return runOperation(context);
+  const batchedNotices = [];
+  const result = runOperation({ ...context, batchedNotices });
+  const groups = groupBy(
+    batchedNotices,
+    ({ memberId, kind }) => `${memberId} ${kind}`,
+  );
+  for (const notices of Object.values(groups)) deliverNotices(context, notices);
+  return result;
+}
