@@ -19,7 +19,7 @@ async function seedIssue(town, { hasPhoto, ...fields }) {
   const upload =
     hasPhoto &&
     (await uploadPhoto(context, resident, {
-      buffer: await drawSamplePhoto(fields.category, random),
+      source: await drawSamplePhoto(fields.category, random),
     }));
   const input = createIssueSchema.parse({
     ...fields,

@@ -1,5 +1,6 @@
 import { once } from "node:events";
 import http from "node:http";
+import { tmpdir } from "node:os";
 import { duplexPair } from "node:stream";
 import { text } from "node:stream/consumers";
 
@@ -13,6 +14,7 @@ import {
   deliverGeneralMail,
 } from "@townkeep/server/src/jobs/deliverMail.js";
 import { readSettings } from "@townkeep/server/src/settings.js";
+import noop from "lodash/noop.js";
 import pino from "pino";
 
 function createInMemoryContext(sentMail) {
@@ -27,12 +29,17 @@ function createInMemoryContext(sentMail) {
     mailer: { sendMail: async (message) => sentMail.push(message) },
     mediaStore: {
       savePhoto: async (key, buffersBySize) => photos.set(key, buffersBySize),
+      hasPhoto: (key) => photos.has(key),
       readPhoto: async (key, size) => photos.get(key)[size],
     },
+    spoolDirectory: tmpdir(),
     // A worker thread cannot open another thread's in-memory database.
     taskRunner: {
       runTask: async (moduleUrl, input) =>
-        (await import(moduleUrl)).default(db, input),
+        (await import(moduleUrl)).default(db, input, {
+          throwIfCancelled: noop,
+          acquireWriteLock: async () => systemClock.now(),
+        }),
     },
   });
 }

@@ -3,6 +3,7 @@ import express from "express";
 import { removeForwardedPorts } from "./middleware/clientAddress.js";
 import { handleErrors, handleUnknownRoute } from "./middleware/errors.js";
 import { lowerCaseIds } from "./middleware/lowerCaseIds.js";
+import { trackCancellation } from "./middleware/requestCancellation.js";
 import { logRequests } from "./middleware/requestLog.js";
 import { createApiRouters } from "./routes/index.js";
 
@@ -28,7 +29,7 @@ export function createServer(context, webApp) {
     next();
   }
 
-  app.use(removeForwardedPorts, lowerCaseIds);
+  app.use(removeForwardedPorts, lowerCaseIds, trackCancellation);
   for (const [path, middleware, router] of createApiRouters(context)) {
     const logging = path === UNLOGGED_PATH ? [] : [logRequests(log, path)];
     app.use(path, setApiHeaders, logging, middleware, router);

@@ -19,6 +19,7 @@ import { migrateDatabase } from "./db/migrate.js";
 import { openDatabase } from "./db/openDatabase.js";
 import { startHttpListener } from "./httpListener.js";
 import { startJobs } from "./jobs/startJobs.js";
+import { resetSpoolDirectory } from "./utils/spool.js";
 
 function openContext({ settings, log, clock }) {
   const databasePath = path.join(settings.dataDirectory, DATABASE_FILE_NAME);
@@ -37,11 +38,12 @@ function openContext({ settings, log, clock }) {
     settings,
     mailer: settings.smtpUrl ? createSmtpMailer(settings) : null,
     mediaStore,
+    spoolDirectory: resetSpoolDirectory(settings.dataDirectory),
     taskRunner: createWorkerTaskRunner(databasePath),
   });
 }
 
-// Queued behind the pending writes, so that an import whose client has left still finishes.
+// Queued behind the pending writes, so that an import that has begun to write still finishes.
 function closeContext({ db, taskRunner, runExclusive }) {
   return runExclusive(async () => {
     await taskRunner.close();

@@ -1,13 +1,16 @@
 import assert from "node:assert/strict";
-import { rm } from "node:fs/promises";
+import { readFile, rm } from "node:fs/promises";
 import path from "node:path";
 import { buffer } from "node:stream/consumers";
 import { after, before, describe, test } from "node:test";
 
+import { openDatabase } from "@townkeep/server/src/db/openDatabase.js";
 import {
   EXPORTED_TABLES,
   OMITTED_TABLES,
 } from "@townkeep/server/src/exports/tables.js";
+import writeTables from "@townkeep/server/src/exports/writeTables.js";
+import kebabCase from "lodash/kebabCase.js";
 import Papa from "papaparse";
 import pino from "pino";
 import yauzl from "yauzl";
@@ -24,6 +27,7 @@ import {
   uploadPhoto,
 } from "../support/factories.js";
 import { buildCounts, getCounts, importFile } from "../support/imports.js";
+import { createTemporaryDirectory } from "../support/temporaryDirectory.js";
 import { startTestServer } from "../support/testServer.js";
 
 let server;
@@ -168,6 +172,37 @@ describe("the full export", () => {
       [...EXPORTED_TABLES, ...Object.values(OMITTED_TABLES).flat()].sort(),
       tableNames.sort(),
     );
+  });
+
+  test("has a file for each exported table", async () => {
+    const files = await downloadFullExport(town.admin);
+
+    assert.deepEqual(
+      EXPORTED_TABLES.filter((name) => !files[`${kebabCase(name)}.csv`]),
+      [],
+    );
+  });
+
+  test("leaves out a change that is made while it runs", async (t) => {
+    const { member } = await createAdmin(server);
+    const { db } = server.context;
+    const reader = openDatabase(db.name, { readonly: true });
+    t.after(() => reader.close());
+    const directory = createTemporaryDirectory();
+    const renameMember = () =>
+      db
+        .prepare("UPDATE members SET name = 'Renamed' WHERE id = ?")
+        .run(member.id);
+
+    // The task calls throwIfCancelled before each page, and members are not its first table.
+    writeTables(
+      reader,
+      { orgId: member.orgId, directory },
+      { throwIfCancelled: renameMember },
+    );
+
+    const [row] = parseCsv(await readFile(path.join(directory, "members.csv")));
+    assert.equal(row.name, member.name);
   });
 
   test("writes amounts as decimals", async () => {

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, test } from "node:test";
 
+import pino from "pino";
 import sharp from "sharp";
 
 import {
@@ -11,7 +12,7 @@ import {
 } from "../support/factories.js";
 import { startTestServer } from "../support/testServer.js";
 
-const server = await startTestServer();
+const server = await startTestServer({ log: pino({ level: "silent" }) });
 after(server.stop);
 const { worker, colleague } = await createTown(server);
 const jpeg = await createImage().jpeg().toBuffer();
@@ -57,4 +58,33 @@ test("of two members who upload under one id at once, the rejected one replaces 
   assert.deepEqual(uploads.map(({ status }) => status).sort(), [201, 409]);
   const { client, width } = uploads.find(({ status }) => status === 201);
   assert.equal((await getStoredMetadata(client, id)).width, width);
+});
+
+async function uploadAndLosePhoto() {
+  const id = randomUUID();
+  await postPhoto(worker, jpeg, { id });
+  await server.context.mediaStore.deletePhoto(id);
+  return id;
+}
+
+test("a photo whose file is missing answers 404", async () => {
+  const id = await uploadAndLosePhoto();
+
+  await assert.rejects(worker.get(`/media/${id}`), { status: 404 });
+});
+
+test("uploading a missing photo again restores it", async () => {
+  const id = await uploadAndLosePhoto();
+
+  await postPhoto(worker, jpeg, { id });
+
+  assert.equal((await getStoredMetadata(worker, id)).width, 400);
+});
+
+test("another member cannot replace a missing photo", async () => {
+  const id = await uploadAndLosePhoto();
+
+  await postPhoto(colleague, jpeg, { id });
+
+  await assert.rejects(worker.get(`/media/${id}`), { status: 404 });
 });

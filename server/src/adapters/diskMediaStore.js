@@ -1,5 +1,5 @@
 import { randomUUID } from "node:crypto";
-import { rmSync } from "node:fs";
+import { existsSync, rmSync } from "node:fs";
 import { mkdir, readFile, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
@@ -41,6 +41,8 @@ export function createDiskMediaStore(rootDirectory) {
         await writeFileAtomically(getPath(key, size), buffersBySize[size]);
       await flushDirectory(directory);
     },
+
+    hasPhoto: (key) => SIZES.every((size) => existsSync(getPath(key, size))),
 
     readPhoto: (key, size) => readFile(getPath(key, size)),
 

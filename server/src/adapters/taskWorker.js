@@ -1,3 +1,5 @@
+import { once } from "node:events";
+
 import { ApiError } from "@townkeep/domain/errors.js";
 import memoize from "lodash/memoize.js";
 import { workerData } from "piscina";
@@ -13,11 +15,37 @@ const getConnection = memoize((writable) => {
   return db;
 });
 
-export default async function executeTask({ moduleUrl, input, writable }) {
+class CancellationError extends Error {}
+
+function createControls({ cancelFlag, lockPort }) {
+  function throwIfCancelled() {
+    if (Atomics.load(cancelFlag, 0)) throw new CancellationError();
+  }
+
+  /** Resolves to the current time once no other write can run. The lock lasts until the task ends. */
+  async function acquireWriteLock() {
+    throwIfCancelled();
+    lockPort.postMessage("request");
+    const [{ isGranted, now }] = await once(lockPort, "message");
+    if (!isGranted) throw new CancellationError();
+    throwIfCancelled();
+    return now;
+  }
+
+  return { throwIfCancelled, acquireWriteLock };
+}
+
+export default async function executeTask(job) {
+  const { moduleUrl, input, lockPort } = job;
+  const controls = createControls(job);
   const { default: task } = await import(moduleUrl);
   try {
-    return { result: await task(getConnection(writable), input) };
+    controls.throwIfCancelled();
+    const db = getConnection(Boolean(lockPort));
+    return { result: await task(db, input, controls) };
   } catch (error) {
+    // The main thread knows the reason, and throws it.
+    if (error instanceof CancellationError) return {};
     // Structured cloning drops an error's own properties, so they cross threads as plain data.
     if (!(error instanceof ApiError))
       throw new Error(`Task ${moduleUrl} failed: ${error.stack}`);

@@ -1,11 +1,19 @@
+import { AsyncResource } from "node:async_hooks";
+import { once } from "node:events";
+import { MessageChannel } from "node:worker_threads";
+
 import { ApiError } from "@townkeep/domain/errors.js";
+import PQueue from "p-queue";
 import { Piscina } from "piscina";
+
+import { createRequestSignal } from "../middleware/requestCancellation.js";
 
 const IDLE_TIMEOUT_MS = 60_000;
 
 /**
- * Runs long database work in worker threads, so that it never delays other requests.
- * A task is a module whose default export is `(db, input) => result`.
+ * Runs long database work in worker threads, so that it never delays other requests. A task is a
+ * module whose default export is `(db, input, { throwIfCancelled, acquireWriteLock }) => result`.
+ * It is cancelled when the client of the request that started it leaves.
  */
 export function createWorkerTaskRunner(databasePath) {
   const pool = new Piscina({
@@ -20,15 +28,58 @@ export function createWorkerTaskRunner(databasePath) {
       maxOldGenerationSizeMb: 1024,
     },
   });
+  // One bulk task at a time bounds memory, and leaves a worker free for maps and reports.
+  const bulkQueue = new PQueue({ concurrency: 1 });
+
+  async function runWritingTask(job, withWriteLock) {
+    const { port1: port, port2: lockPort } = new MessageChannel();
+    const outcome = pool.run(
+      { ...job, lockPort },
+      { transferList: [lockPort] },
+    );
+    try {
+      const isLockRequested = await Promise.race([
+        once(port, "message").then(() => true),
+        outcome.then(() => false),
+      ]);
+      if (!isLockRequested) return await outcome;
+      return await withWriteLock((now) => {
+        port.postMessage({ isGranted: true, now });
+        return outcome;
+      });
+    } catch (error) {
+      port.postMessage({ isGranted: false });
+      throw error;
+    } finally {
+      port.close();
+    }
+  }
 
   return {
-    /** A `writable` task must be started inside `context.runExclusive`. */
-    async runTask(moduleUrl, input, { writable = false } = {}) {
-      const { result, apiError } = await pool.run({
-        moduleUrl: String(moduleUrl),
-        input,
-        writable,
-      });
+    /**
+     * A task can write only with `withWriteLock(resume)`, which is called when it asks for the lock.
+     * That must call `resume(now)` inside `context.runExclusive`, and return its result.
+     */
+    async runTask(moduleUrl, input, { isBulk = false, withWriteLock } = {}) {
+      const signal = createRequestSignal();
+      // Shared memory, because a busy worker reads no messages.
+      const cancelFlag = new Int32Array(
+        new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT),
+      );
+      signal.addEventListener("abort", () => Atomics.store(cancelFlag, 0, 1));
+      const job = { moduleUrl: String(moduleUrl), input, cancelFlag };
+
+      function runJob() {
+        signal.throwIfAborted();
+        return withWriteLock
+          ? runWritingTask(job, withWriteLock)
+          : pool.run(job);
+      }
+      // Bound, so that the write queue checks this request's session and not the previous one's.
+      const { result, apiError } = await (isBulk
+        ? bulkQueue.add(AsyncResource.bind(runJob))
+        : runJob());
+      signal.throwIfAborted();
       if (apiError) throw new ApiError(apiError.code, apiError);
       return result;
     },

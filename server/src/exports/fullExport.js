@@ -1,15 +1,13 @@
 import { once } from "node:events";
-import { Readable } from "node:stream";
+import { createReadStream } from "node:fs";
+import path from "node:path";
+import { addAbortSignal, Readable } from "node:stream";
 
 import { ZipArchive } from "archiver";
-import kebabCase from "lodash/kebabCase.js";
 
-import { listTableRows } from "../queries/exports.js";
-import { createCsvStream } from "./csvStream.js";
-import { FORMAT_TABLE_PAGE_TASK } from "./formatTablePage.js";
-import { EXPORTED_TABLES } from "./tables.js";
-
-const PHOTO_PAGE_SIZE = 500;
+import { sendDownload } from "../utils/sendDownload.js";
+import { withTemporaryDirectory } from "../utils/spool.js";
+import { WRITE_TABLES_TASK } from "./writeTables.js";
 
 const README_LINES = [
   "Townkeep export",
@@ -21,35 +19,17 @@ const README_LINES = [
   "Each key under photoKeys is the file photos/<key>.jpg.",
 ];
 
-function* listPhotoKeys(db, orgId) {
-  let cursor;
-  do {
-    const page = listTableRows(db, orgId, {
-      tableName: "media",
-      columnNames: ["id"],
-      limit: PHOTO_PAGE_SIZE,
-      cursor,
-    });
-    yield* page.items.flat();
-    cursor = page.nextCursor;
-  } while (cursor);
-}
-
-async function* listEntries({ db, log, mediaStore, taskRunner }, orgId) {
+async function* listEntries(
+  { log, mediaStore },
+  { directory, fileNames, photoKeys },
+) {
   yield { name: "README.txt", content: README_LINES.join("\r\n") };
-  for (const tableName of EXPORTED_TABLES) {
-    yield {
-      name: `${kebabCase(tableName)}.csv`,
-      content: createCsvStream(taskRunner, FORMAT_TABLE_PAGE_TASK, {
-        orgId,
-        tableName,
-      }),
-    };
-  }
+  for (const name of fileNames)
+    yield { name, content: createReadStream(path.join(directory, name)) };
 
   // One lost file must not keep a town from taking out everything else.
   const missingKeys = [];
-  for (const key of listPhotoKeys(db, orgId)) {
+  for (const key of photoKeys) {
     const content = await mediaStore.readPhoto(key, "full").catch((error) => {
       log.error({ err: error, key }, "Reading a photo for export failed");
       missingKeys.push(key);
@@ -67,9 +47,11 @@ async function appendEntries(archive, entries) {
   archive.once("close", () => closeController.abort());
 
   for await (const { content, ...entry } of entries) {
-    // archiver does not forward the errors of a stream that it is given.
-    if (content instanceof Readable)
+    // archiver neither closes a stream that it is given nor forwards its errors.
+    if (content instanceof Readable) {
+      addAbortSignal(closeController.signal, content);
       content.once("error", (error) => archive.destroy(error));
+    }
     await once(archive.append(content, entry), "entry", {
       signal: closeController.signal,
     });
@@ -77,11 +59,19 @@ async function appendEntries(archive, entries) {
   await archive.finalize();
 }
 
-/** A readable ZIP of all the records and photos of an organization. */
-export function createFullExportStream(context, orgId) {
-  const archive = new ZipArchive();
-  appendEntries(archive, listEntries(context, orgId)).catch((error) =>
-    archive.destroy(error),
-  );
-  return archive;
+/** Sends a ZIP of all the records and photos of an organization. */
+export function sendFullExport(context, res, orgId) {
+  return withTemporaryDirectory(context, async (directory) => {
+    const snapshot = await context.taskRunner.runTask(
+      WRITE_TABLES_TASK,
+      { orgId, directory },
+      { isBulk: true },
+    );
+    const archive = new ZipArchive();
+    appendEntries(
+      archive,
+      listEntries(context, { ...snapshot, directory }),
+    ).catch((error) => archive.destroy(error));
+    await sendDownload(res, "townkeep-export.zip", archive);
+  });
 }

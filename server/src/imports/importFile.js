@@ -116,7 +116,11 @@ function applyRows(
   return dryRun ? transaction.deferred() : transaction.immediate();
 }
 
-function importTable(db, input, { table, mapping, warnings }) {
+async function importTable(
+  db,
+  input,
+  { table, mapping, warnings, acquireWriteLock },
+) {
   const { actor, options, now } = input;
   assertRequiredColumns(mapping, options);
 
@@ -136,7 +140,8 @@ function importTable(db, input, { table, mapping, warnings }) {
       `The workbook has ${table.sheetNames.length} sheets. Only ${quoteCell(table.sheetName)} is read.`,
     );
 
-  const result = applyRows({ db, clock: { now: () => now } }, input, {
+  const writtenAt = options.dryRun ? now : await acquireWriteLock();
+  const result = applyRows({ db, clock: { now: () => writtenAt } }, input, {
     rowReader,
     mapping,
     warnings,
@@ -155,7 +160,7 @@ function importTable(db, input, { table, mapping, warnings }) {
  * `input` is `{ actor, file, options, now, progress }`. When the file cannot be read without an
  * answer, the result has `question` and as much of the layout as is known, and nothing is stored.
  */
-export default async function importFile(db, input) {
+export default async function importFile(db, input, { acquireWriteLock }) {
   let layout;
   try {
     const warnings = createWarnings();
@@ -167,7 +172,12 @@ export default async function importFile(db, input) {
     layout = describeLayout(table, mapping);
     return {
       ...layout,
-      ...importTable(db, input, { table, mapping, warnings }),
+      ...(await importTable(db, input, {
+        table,
+        mapping,
+        warnings,
+        acquireWriteLock,
+      })),
     };
   } catch (error) {
     if (!(error instanceof MissingOptionError)) throw error;

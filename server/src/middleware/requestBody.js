@@ -1,6 +1,11 @@
+import { rm } from "node:fs/promises";
+import { finished } from "node:stream";
+
 import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
-import { formatCount } from "@townkeep/domain/format.js";
+import { formatCount, formatNumber } from "@townkeep/domain/format.js";
 import express from "express";
+import attempt from "lodash/attempt.js";
+import noop from "lodash/noop.js";
 import multer from "multer";
 
 // multer's defaults leave all of these unlimited but fieldSize, which allows 1 MB a field.
@@ -12,6 +17,26 @@ const MULTIPART_FIELD_LIMITS = {
   fieldArrayIndexLimit: 1000,
 };
 
+// Parsing takes about 100 bytes for each object or array, which 3 bytes of JSON can describe.
+const MAX_JSON_CONTAINERS = 200_000;
+const CONTAINER_START_BYTES = Buffer.from("{[");
+
+function assertContainerCount(req, res, body) {
+  let count = 0;
+  for (const startByte of CONTAINER_START_BYTES) {
+    let index = body.indexOf(startByte);
+    while (index >= 0 && count <= MAX_JSON_CONTAINERS) {
+      count += 1;
+      index = body.indexOf(startByte, index + 1);
+    }
+  }
+  if (count > MAX_JSON_CONTAINERS) {
+    throw new ApiError("too_large", {
+      message: `A request can hold at most ${formatNumber(MAX_JSON_CONTAINERS)} objects and lists.`,
+    });
+  }
+}
+
 function createTooLargeError(subject, maxBytes) {
   return new ApiError("too_large", {
     message: `${subject} can be at most ${maxBytes / 1024 / 1024} MB.`,
@@ -20,19 +45,37 @@ function createTooLargeError(subject, maxBytes) {
 
 /** Parses a JSON body of at most `maxBytes`. A body that was parsed already is left alone. */
 export function parseJsonBody(maxBytes) {
-  const parse = express.json({ limit: maxBytes });
+  const parse = express.json({ limit: maxBytes, verify: assertContainerCount });
   return (req, res, next) =>
     parse(req, res, (error) => {
-      if (!error) return next();
+      if (!error || error instanceof ApiError) return next(error);
       if (error.type === "entity.too.large")
         return next(createTooLargeError("A request", maxBytes));
       return next(createFieldError("body", "The request is not valid JSON."));
     });
 }
 
-/** Parses a multipart body into `req.body` and `req.files`, an array of in-memory files. */
-export function parseMultipartBody({ maxFileBytes, maxFileCount = 1 }) {
+function deleteSpooledFiles({ files = [] }, log) {
+  for (const { path } of files) {
+    rm(path, { force: true }).catch((error) =>
+      log.error({ err: error }, "Deleting a spooled upload failed"),
+    );
+  }
+}
+
+/**
+ * Parses a multipart body into `req.body` and `req.files`. Each file is spooled to its `path`, and
+ * deleted when the response ends. `assertCanUpload(req)` runs before each file, and sees the
+ * fields that preceded it.
+ */
+export function parseMultipartBody(
+  { log, spoolDirectory },
+  { maxFileBytes, maxFileCount = 1, assertCanUpload = noop },
+) {
   const parse = multer({
+    dest: spoolDirectory,
+    fileFilter: (req, file, callback) =>
+      callback(attempt(assertCanUpload, req), true),
     defParamCharset: "utf8",
     limits: {
       fileSize: maxFileBytes,
@@ -42,7 +85,12 @@ export function parseMultipartBody({ maxFileBytes, maxFileCount = 1 }) {
   }).any();
   return (req, res, next) =>
     parse(req, res, (error) => {
-      if (!error) return next();
+      if (!error) {
+        finished(res, () => deleteSpooledFiles(req, log));
+        return next();
+      }
+      // A failed system call, such as a write to a full disk, is not the client's fault.
+      if (error instanceof ApiError || error.syscall) return next(error);
       if (error.code === "LIMIT_FILE_SIZE")
         return next(createTooLargeError("A file", maxFileBytes));
       if (error.code === "LIMIT_FILE_COUNT") {

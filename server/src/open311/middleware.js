@@ -1,3 +1,5 @@
+import { finished } from "node:stream";
+
 import { ApiError } from "@townkeep/domain/errors.js";
 import { formatNumber } from "@townkeep/domain/format.js";
 import {
@@ -18,6 +20,7 @@ import { collectParameters } from "./parameters.js";
 import { serializeXml } from "./xml.js";
 
 const MAX_POSTS_PER_MINUTE = 3000;
+const MAX_UNVERIFIED_UPLOADS = 16;
 
 /** Sends `body` in the format that the path's extension names. `rootName` is its XML root element. */
 export function sendDocument(res, rootName, body) {
@@ -50,13 +53,36 @@ export function requirePairing({ db }) {
   };
 }
 
-export function requireApiKey(req, res, next) {
-  const apiKey = collectParameters(req).get("api_key");
+const getApiKey = (req) => collectParameters(req).get("api_key");
+
+function assertApiKey(req) {
+  const apiKey = getApiKey(req);
   if (!apiKey || hashSecret(apiKey.trim()) !== req.pairing.keyHash)
     throw new ApiError("forbidden", {
       message: "api_key is missing or wrong.",
     });
+}
+
+export function requireApiKey(req, res, next) {
+  assertApiKey(req);
   next();
+}
+
+/** The key is a form field, which may follow the photos. Few such posts may fill the disk at once. */
+function createFileCheck() {
+  const unverifiedRequests = new Set();
+  return (req) => {
+    if (getApiKey(req)) return assertApiKey(req);
+    if (unverifiedRequests.has(req)) return;
+    if (unverifiedRequests.size >= MAX_UNVERIFIED_UPLOADS) {
+      throw new ApiError("rate_limited", {
+        message:
+          "Too many uploads are in progress. Send api_key before the photos, or try again later.",
+      });
+    }
+    unverifiedRequests.add(req);
+    finished(req.res, () => unverifiedRequests.delete(req));
+  };
 }
 
 function parseUrlEncodedBody() {
@@ -74,12 +100,13 @@ function parseUrlEncodedBody() {
 }
 
 /** Parses a form-encoded or multipart body. */
-export function parseFormBody() {
+export function parseFormBody(context) {
   return [
     parseUrlEncodedBody(),
-    parseMultipartBody({
+    parseMultipartBody(context, {
       maxFileBytes: MAX_PHOTO_BYTES,
       maxFileCount: MAX_PHOTOS_PER_RECORD,
+      assertCanUpload: createFileCheck(),
     }),
   ];
 }

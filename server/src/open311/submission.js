@@ -63,11 +63,11 @@ export function parseSubmission(parameters) {
   };
 }
 
-/** The contents of the photo parts among multer's `files`. An empty part counts as absent. */
-export function getPhotoBuffers(files = []) {
+/** The spooled files of the photo parts among multer's `files`. An empty part counts as absent. */
+export function getPhotoPaths(files = []) {
   return files
     .filter(
       ({ fieldname, size }) => PHOTO_PART_NAME.test(fieldname) && size > 0,
     )
-    .map(({ buffer }) => buffer);
+    .map(({ path }) => path);
 }

@@ -52,14 +52,30 @@ function recordUpload(context, actor, id) {
 /**
  * Stores an upload under `id` and returns the result of createOnce. The files are written
  * before the row, so a row always has its photo. `actor.id` is null for a paired public app.
+ * `source` is a file path or a Buffer. Its uploader can replace a photo whose files were lost.
  */
-export function uploadPhoto(context, actor, { id = randomUUID(), buffer }) {
+export function uploadPhoto(context, actor, { id = randomUUID(), source }) {
   const { db, mediaStore, runTransaction } = context;
   return withPhotoLock(id, async () => {
-    if (!findRecordId(db, id))
-      await mediaStore.savePhoto(id, await processPhoto(buffer));
+    const isLost =
+      findMedia(db, actor.orgId, id)?.uploadedBy === actor.id &&
+      !mediaStore.hasPhoto(id);
+    if (isLost || !findRecordId(db, id))
+      await mediaStore.savePhoto(id, await processPhoto(source));
     return runTransaction(() => recordUpload(context, actor, id));
   });
+}
+
+export async function readPhoto({ log, mediaStore }, key, size) {
+  try {
+    return await mediaStore.readPhoto(key, size);
+  } catch (error) {
+    if (error.code !== "ENOENT") throw error;
+    log.error({ key }, "A photo file is missing from DATA_DIR");
+    throw new ApiError("not_found", {
+      message: "This photo is missing from the server.",
+    });
+  }
 }
 
 /** Also frees `id`, so that an outbox which still holds the photo can upload it again. */

@@ -3,15 +3,10 @@ import { createIssue } from "./issues.js";
 import { uploadPhoto } from "./media.js";
 
 /**
- * Stores a paired app's report with its `photoBuffers`, and returns the issue's id.
+ * Stores a paired app's report with the photos at `photoPaths`, and returns the issue's id.
  * A `report.clientReportId` that the pairing has sent before returns the first report's id.
  */
-export async function receivePairedIssue(
-  context,
-  pairing,
-  report,
-  photoBuffers,
-) {
+export async function receivePairedIssue(context, pairing, report, photoPaths) {
   const { db, runTransaction } = context;
   const resident = { id: null, orgId: pairing.orgId };
   const findExisting = () =>
@@ -21,8 +16,8 @@ export async function receivePairedIssue(
   if (existing) return existing.id;
 
   const photoKeys = [];
-  for (const buffer of photoBuffers) {
-    const { record } = await uploadPhoto(context, resident, { buffer });
+  for (const source of photoPaths) {
+    const { record } = await uploadPhoto(context, resident, { source });
     photoKeys.push(record.key);
   }
 

@@ -7,25 +7,13 @@ export function listColumnNames(db, tableName) {
     .all(tableName);
 }
 
-/**
- * One page of an organization's rows, as arrays of the values of `columnNames`. Walking the table
- * by rowid reads it once in all, where an index on org_id would be sorted again for every page.
- */
-export function listTableRows(
-  db,
-  orgId,
-  { tableName, columnNames, limit, cursor },
-) {
+/** An organization's rows in the table's own order, as arrays of the values of `columnNames`. */
+export function iterateTableRows(db, orgId, { tableName, columnNames }) {
   const orgColumn = tableName === "organizations" ? "id" : "org_id";
-  const rows = getStatement(
+  return getStatement(
     db,
-    `SELECT rowid, ${columnNames.join(", ")} FROM ${tableName} NOT INDEXED
-     WHERE rowid > ? AND ${orgColumn} = ? ORDER BY rowid LIMIT ?`,
+    `SELECT ${columnNames.join(", ")} FROM ${tableName} NOT INDEXED WHERE ${orgColumn} = ?`,
   )
     .raw()
-    .all(cursor ?? 0, orgId, limit);
-  return {
-    items: rows.map((row) => row.slice(1)),
-    nextCursor: rows.length === limit ? rows.at(-1)[0] : null,
-  };
+    .iterate(orgId);
 }

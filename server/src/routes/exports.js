@@ -1,23 +1,18 @@
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
 
-import { createCsvStream } from "../exports/csvStream.js";
-import { FORMAT_LIST_PAGE_TASK } from "../exports/formatListPage.js";
-import { createFullExportStream } from "../exports/fullExport.js";
+import { sendFullExport } from "../exports/fullExport.js";
 import { EXPORTED_LISTS } from "../exports/lists.js";
+import { sendCsvExport } from "../exports/sendCsvExport.js";
+import { WRITE_LIST_TASK } from "../exports/writeList.js";
 import { requirePermission } from "../middleware/requirePermission.js";
-import { sendDownload } from "../utils/sendDownload.js";
 
 export function createExportsRouter(context) {
-  const { clock, taskRunner } = context;
+  const { clock } = context;
   const router = Router();
 
   router.get("/", requirePermission("manageOrganization"), (req, res) =>
-    sendDownload(
-      res,
-      "townkeep-export.zip",
-      createFullExportStream(context, req.member.orgId),
-    ),
+    sendFullExport(context, res, req.member.orgId),
   );
 
   for (const [listName, { permission, querySchema }] of Object.entries(
@@ -33,11 +28,11 @@ export function createExportsRouter(context) {
           query: parseInput(querySchema, req.query),
           now: clock.now(),
         };
-        return sendDownload(
-          res,
-          `${listName}.csv`,
-          createCsvStream(taskRunner, FORMAT_LIST_PAGE_TASK, input),
-        );
+        return sendCsvExport(context, res, {
+          fileName: `${listName}.csv`,
+          task: WRITE_LIST_TASK,
+          input,
+        });
       },
     );
   }

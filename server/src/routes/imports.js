@@ -19,7 +19,7 @@ import { requirePermission } from "../middleware/requirePermission.js";
 import { formatCsv } from "../utils/csv.js";
 
 function parseImportRequest(req, optionOverrides) {
-  const { originalname, buffer } = requireUploadedFile(req);
+  const { originalname, path } = requireUploadedFile(req);
   const options = attempt(JSON.parse, req.body.options ?? "{}");
   if (!isPlainObject(options))
     throw createFieldError(
@@ -28,7 +28,7 @@ function parseImportRequest(req, optionOverrides) {
     );
   return {
     actor: req.member,
-    file: { name: originalname, bytes: buffer },
+    file: { name: originalname, path },
     options: parseInput(importOptionsSchema, {
       ...options,
       ...optionOverrides,
@@ -38,7 +38,9 @@ function parseImportRequest(req, optionOverrides) {
 
 export function createImportsRouter(context) {
   const { runImport, getProgress } = createImportRunner(context);
-  const parseUpload = parseMultipartBody({ maxFileBytes: MAX_IMPORT_BYTES });
+  const parseUpload = parseMultipartBody(context, {
+    maxFileBytes: MAX_IMPORT_BYTES,
+  });
   const router = Router();
   router.use(requirePermission("importRecords"));
 

@@ -4,6 +4,7 @@ import {
 } from "@townkeep/domain/limits.js";
 
 import { parseJsonBody } from "../middleware/requestBody.js";
+import { requirePermission } from "../middleware/requirePermission.js";
 import { requireMembership, requireSession } from "../middleware/session.js";
 import { createAssetsRouter } from "./assets.js";
 import { createAuthRouter } from "./auth.js";
@@ -60,7 +61,11 @@ export function createApiRouters(context) {
     ["/me", members, createMeRouter(context)],
     [
       "/invoices",
-      [...authenticateMember, parseJsonBody(MAX_INVOICE_JSON_BYTES)],
+      [
+        ...authenticateMember,
+        requirePermission("manageInvoices"),
+        parseJsonBody(MAX_INVOICE_JSON_BYTES),
+      ],
       createInvoicesRouter(context),
     ],
     ["/reports", members, createReportsRouter(context)],

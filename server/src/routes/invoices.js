@@ -9,7 +9,6 @@ import {
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
 
-import { requirePermission } from "../middleware/requirePermission.js";
 import {
   applyInvoiceAction,
   createInvoice,
@@ -25,11 +24,11 @@ import {
 } from "../queries/invoices.js";
 import { sendCreateResult } from "../utils/responses.js";
 
+/** routes/index.js requires manageInvoices, before it parses the large body. */
 export function createInvoicesRouter(context) {
   const { db, runTransaction } = context;
   const presentDetail = (invoice) => presentInvoiceDetail(db, invoice);
   const router = Router();
-  router.use(requirePermission("manageInvoices"));
 
   router.get("/", (req, res) => {
     const { orgId } = req.member;

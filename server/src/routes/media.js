@@ -7,7 +7,11 @@ import {
   parseMultipartBody,
   requireUploadedFile,
 } from "../middleware/requestBody.js";
-import { assertCanReadPhoto, uploadPhoto } from "../operations/media.js";
+import {
+  assertCanReadPhoto,
+  readPhoto,
+  uploadPhoto,
+} from "../operations/media.js";
 import { sendCreateResult } from "../utils/responses.js";
 
 const uploadSchema = buildCreateSchema({});
@@ -17,14 +21,14 @@ export function createMediaRouter(context) {
 
   router.post(
     "/",
-    parseMultipartBody({ maxFileBytes: MAX_PHOTO_BYTES }),
+    parseMultipartBody(context, { maxFileBytes: MAX_PHOTO_BYTES }),
     async (req, res) => {
       const { id } = parseInput(uploadSchema, { ...req.body });
       sendCreateResult(
         res,
         await uploadPhoto(context, req.member, {
           id,
-          buffer: requireUploadedFile(req).buffer,
+          source: requireUploadedFile(req).path,
         }),
       );
     },
@@ -32,7 +36,8 @@ export function createMediaRouter(context) {
 
   router.get("/:key", async (req, res) => {
     assertCanReadPhoto(context, req.member, req.params.key);
-    const photo = await context.mediaStore.readPhoto(
+    const photo = await readPhoto(
+      context,
       req.params.key,
       req.query.size === "thumb" ? "thumb" : "full",
     );

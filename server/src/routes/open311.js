@@ -27,7 +27,7 @@ import {
   sendDocument,
 } from "../open311/middleware.js";
 import { collectParameters } from "../open311/parameters.js";
-import { getPhotoBuffers, parseSubmission } from "../open311/submission.js";
+import { getPhotoPaths, parseSubmission } from "../open311/submission.js";
 import { receivePairedIssue } from "../operations/pairedIssues.js";
 import { getEndpointUrl } from "../presenters/pairings.js";
 import { findOrganization } from "../queries/organizations.js";
@@ -64,7 +64,7 @@ function createEndpointRouter(context) {
 
   router.post(
     addFormats("/requests"),
-    parseFormBody(),
+    parseFormBody(context),
     requireApiKey,
     limitPosts(),
     async (req, res) => {
@@ -72,7 +72,7 @@ function createEndpointRouter(context) {
         context,
         req.pairing,
         parseSubmission(collectParameters(req)),
-        getPhotoBuffers(req.files),
+        getPhotoPaths(req.files),
       );
       sendDocument(res, "service_requests", [{ service_request_id: id }]);
     },

@@ -1,3 +1,5 @@
+import { readFile } from "node:fs/promises";
+
 import { isUtf8 } from "node:buffer";
 
 import { createFieldError } from "@townkeep/domain/errors.js";
@@ -55,9 +57,9 @@ function decodeText(buffer, encoding) {
   return text;
 }
 
-/** Reads `file` (`{ name, bytes }`) into Sheets. Its content decides the format. */
-export async function readSheets({ name, bytes }, encoding) {
-  const buffer = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+/** Reads `file` (`{ name, path }`) into Sheets. Its content decides the format. */
+export async function readSheets({ name, path }, encoding) {
+  const buffer = await readFile(path);
   if (buffer.toString("latin1", 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE)
     return readWorkbook(buffer);
   if (BINARY_FILE_NAME.test(name) && !isUtf8(buffer)) throw createFormatError();
