@@ -12,14 +12,16 @@ const WEB_APP_DIRECTORY = fileURLToPath(
   new URL("../dist/web", import.meta.url),
 );
 
-function createLog(level) {
-  // Buffered, so that a request never waits for standard output. pino flushes on exit.
-  const destination = pino.destination({
-    sync: false,
-    minLength: 4096,
-    maxLength: 16 * 1024 * 1024,
-    periodicFlush: 250,
-  });
+// So that a request never waits for standard output. pino flushes on exit.
+const BUFFERED_OUTPUT = {
+  sync: false,
+  minLength: 4096,
+  maxLength: 16 * 1024 * 1024,
+  periodicFlush: 250,
+};
+
+function createLog(level, outputOptions) {
+  const destination = pino.destination(outputOptions);
   // A log file on a full disk must not end the process, which can still serve reads. Nor may
   // it block the exit, where pino would retry its last write forever.
   destination.on(
@@ -42,10 +44,12 @@ async function printSetupLink(context) {
 }
 
 await runCommand(async (settings) => {
-  const log = createLog(settings.logLevel);
+  const log = createLog(settings.logLevel, BUFFERED_OUTPUT);
   const server = await startServer({
     settings,
     log,
+    // An upgrade blocks the event loop, so buffered progress would appear only after it.
+    upgradeLog: createLog(settings.logLevel, { sync: true }),
     webApp: createWebAppRouter(WEB_APP_DIRECTORY),
   });
 

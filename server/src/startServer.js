@@ -21,11 +21,11 @@ import { startHttpListener } from "./httpListener.js";
 import { startJobs } from "./jobs/startJobs.js";
 import { resetSpoolDirectory } from "./utils/spool.js";
 
-function openContext({ settings, log, clock }) {
+function openContext({ settings, log, upgradeLog, clock }) {
   const databasePath = path.join(settings.dataDirectory, DATABASE_FILE_NAME);
   const db = openDatabase(databasePath);
   restrictDataAccess(settings.dataDirectory);
-  migrateDatabase(db, { log });
+  migrateDatabase(db, { log: upgradeLog });
   const mediaStore = createDiskMediaStore(
     path.join(settings.dataDirectory, PHOTOS_DIRECTORY_NAME),
   );
@@ -55,6 +55,7 @@ function closeContext({ db, taskRunner, runExclusive }) {
 export async function startServer({
   settings,
   log,
+  upgradeLog = log,
   webApp,
   clock = systemClock,
 }) {
@@ -66,7 +67,7 @@ export async function startServer({
   let unlockDataDirectory;
   try {
     unlockDataDirectory = lockDataDirectory(settings.dataDirectory);
-    const context = openContext({ settings, log, clock });
+    const context = openContext({ settings, log, upgradeLog, clock });
     httpServer.on("request", createServer(context, webApp));
     const stopJobs = startJobs(context);
 
