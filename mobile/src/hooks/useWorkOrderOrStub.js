@@ -1,18 +1,14 @@
 import { useRuntime } from "../services/RuntimeContext";
 import { overlayWorkOrderDetail } from "../store/outbox/overlay";
+import { WORK_ORDER_DEFAULTS } from "../store/storedFormats";
 import { getLogDraftName } from "../store/timer";
 import { useMemberValue } from "./useSession";
 import { useOutboxItems, useWorkOrder } from "./useWorkOrders";
 
 const STUB_FIELDS = {
+  ...WORK_ORDER_DEFAULTS,
   category: "other",
   status: "in_progress",
-  assignees: [],
-  assigneeIds: [],
-  logEntries: [],
-  equipmentUses: [],
-  statusChanges: [],
-  checklist: [],
 };
 
 /**

@@ -1,3 +1,7 @@
+import { StyleSheet } from "react-native";
+
+import { corners } from "../../constants/corners";
+import { space } from "../../constants/spacing";
 import HeroCard from "./HeroCard";
 import Row from "./Row";
 import Rule from "./Rule";
@@ -5,19 +9,32 @@ import Stack from "./Stack";
 import Typography from "./Typography";
 
 /** A HeroCard with one large `value` above its `parts`, each of which is `{ label, value }`. */
-export default function FigureHero({ caption, label, value, note, parts }) {
+export default function FigureHero({
+  caption,
+  label,
+  value,
+  note,
+  parts,
+  isCompact = false,
+}) {
+  const TotalLayout = isCompact ? Row : Stack;
   return (
-    <HeroCard>
+    <HeroCard style={isCompact && styles.compactCard}>
       {caption ? (
         <Typography variant="label" color="onNavy">
           {caption}
         </Typography>
       ) : null}
-      <Stack gap="xs" role="group" aria-label={label}>
+      <TotalLayout
+        gap="xs"
+        role="group"
+        aria-label={label}
+        style={isCompact && styles.compactTotal}
+      >
         <Typography variant="overline" color="onNavyMuted">
           {label}
         </Typography>
-        <Typography variant="hero" color="onNavy">
+        <Typography variant={isCompact ? "heading" : "hero"} color="onNavy">
           {value}
         </Typography>
         {note ? (
@@ -25,14 +42,17 @@ export default function FigureHero({ caption, label, value, note, parts }) {
             {note}
           </Typography>
         ) : null}
-      </Stack>
+      </TotalLayout>
       {parts.length > 0 && (
         <>
           <Rule color="onNavyRule" />
           <Row spread wrap>
             {parts.map((part) => (
               <Stack key={part.label} gap="none">
-                <Typography variant="title" color="onNavy">
+                <Typography
+                  variant={isCompact ? "label" : "title"}
+                  color="onNavy"
+                >
                   {part.value}
                 </Typography>
                 <Typography variant="caption" color="onNavyMuted">
@@ -46,3 +66,8 @@ export default function FigureHero({ caption, label, value, note, parts }) {
     </HeroCard>
   );
 }
+
+const styles = StyleSheet.create({
+  compactCard: { gap: space.sm, padding: space.lg, borderRadius: corners.card },
+  compactTotal: { flexWrap: "wrap", justifyContent: "space-between" },
+});

@@ -10,6 +10,7 @@ export default function CostCard({ workOrder }) {
 
   return (
     <FigureHero
+      isCompact
       label={
         costExcludesOthersLabor
           ? "Total cost without other people's labor"

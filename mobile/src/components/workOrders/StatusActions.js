@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { formatCount } from "@townkeep/domain/format.js";
+import { useNavigation } from "@react-navigation/native";
 import {
   assertTransition,
   getStatusActions,
@@ -8,6 +8,7 @@ import {
 import { useLocalAction } from "../../hooks/useAction";
 import { useMemberValue, useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
+import { confirmCompletion } from "../../utils/confirmCompletion";
 import { buildStatusChange } from "../../utils/workRecords";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
@@ -28,6 +29,7 @@ const ACTIONS_WITH_NOTE = ["pause", "cancel"];
 /** The buttons that the order's status and the member's role allow. */
 export default function StatusActions({ workOrder }) {
   const runtime = useRuntime();
+  const navigation = useNavigation();
   const { member } = useSession();
   const isTimerRunning = useMemberValue("timer")?.workOrderId === workOrder.id;
   const [transitionError, setTransitionError] = useState(null);
@@ -41,23 +43,11 @@ export default function StatusActions({ workOrder }) {
     ]);
   }
 
-  function confirmCompletion() {
-    const uncheckedCount = workOrder.checklist.filter(
-      (item) => !item.done,
-    ).length;
-    const reminders = [
-      uncheckedCount > 0 &&
-        `${formatCount(uncheckedCount, "checklist item is", "checklist items are")} not ticked.`,
-      isTimerRunning &&
-        "Your timer is still running, and its time is not logged yet.",
-    ].filter(Boolean);
-    if (reminders.length === 0) return true;
-    return runtime.feedback.confirm({
-      title: "Complete this work order?",
-      message: reminders.join(" "),
-      confirmLabel: "Complete anyway",
-      cancelLabel: "Not yet",
-    });
+  async function handleNoteConfirm({ note, stopsTimer }) {
+    if (stopsTimer && isTimerRunning) await runtime.timer.stop();
+    await queueStatusChange(actionAwaitingNote.to, note);
+    if (stopsTimer)
+      navigation.navigate("LogWork", { workOrderId: workOrder.id });
   }
 
   const performAction = useLocalAction(async (action) => {
@@ -69,7 +59,10 @@ export default function StatusActions({ workOrder }) {
     }
     if (ACTIONS_WITH_NOTE.includes(action.name)) {
       setActionAwaitingNote(action);
-    } else if (action.name !== "complete" || (await confirmCompletion())) {
+    } else if (
+      action.name !== "complete" ||
+      (await confirmCompletion(runtime, workOrder))
+    ) {
       runtime.feedback.blockRepeatTap();
       await queueStatusChange(action.to);
     }
@@ -96,9 +89,8 @@ export default function StatusActions({ workOrder }) {
       {actionAwaitingNote && (
         <StatusNoteSheet
           actionName={actionAwaitingNote.name}
-          onConfirm={({ note }) =>
-            queueStatusChange(actionAwaitingNote.to, note)
-          }
+          isTimerRunning={isTimerRunning}
+          onConfirm={handleNoteConfirm}
           onClose={() => setActionAwaitingNote(null)}
         />
       )}

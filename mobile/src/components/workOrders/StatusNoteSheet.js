@@ -1,11 +1,15 @@
+import { booleanSchema } from "@townkeep/domain/schemas/fields.js";
 import { createStatusChangeSchema } from "@townkeep/domain/schemas/workOrders.js";
 
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import CheckboxField from "../form/CheckboxField";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";
 import Typography from "../ui/Typography";
 
-const noteSchema = createStatusChangeSchema.pick({ note: true });
+const noteSchema = createStatusChangeSchema
+  .pick({ note: true })
+  .extend({ stopsTimer: booleanSchema });
 
 const TEXT_BY_ACTION = {
   pause: {
@@ -22,11 +26,16 @@ const TEXT_BY_ACTION = {
   },
 };
 
-export default function StatusNoteSheet({ actionName, onConfirm, onClose }) {
+export default function StatusNoteSheet({
+  actionName,
+  isTimerRunning,
+  onConfirm,
+  onClose,
+}) {
   const { message, ...sheetProps } = TEXT_BY_ACTION[actionName];
   const form = useSchemaForm({
     schema: noteSchema,
-    defaultValues: { note: "" },
+    defaultValues: { note: "", stopsTimer: isTimerRunning },
     save: onConfirm,
     onSaved: onClose,
   });
@@ -44,6 +53,13 @@ export default function StatusNoteSheet({ actionName, onConfirm, onClose }) {
         label="Reason (optional)"
         onSubmitEditing={form.submit}
       />
+      {isTimerRunning && (
+        <CheckboxField
+          control={form.control}
+          name="stopsTimer"
+          label="Stop my timer and log its time"
+        />
+      )}
     </FormSheet>
   );
 }

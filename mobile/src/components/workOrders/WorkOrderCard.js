@@ -1,4 +1,5 @@
 import { CATEGORY_LABELS } from "@townkeep/domain/enums.js";
+import round from "lodash/round";
 
 import { getAssigneeNames, getWorkOrderPlace } from "../../utils/text";
 import SyncTag from "../outbox/SyncTag";
@@ -15,6 +16,13 @@ import {
   StatusTag,
 } from "./WorkOrderTags";
 
+function formatDistance(meters) {
+  const roundedMeters = round(meters, -1);
+  return roundedMeters < 1000
+    ? `${roundedMeters} m`
+    : `${round(meters / 1000, 1)} km`;
+}
+
 export default function WorkOrderCard({ item: workOrder, onPress }) {
   const place = getWorkOrderPlace(workOrder);
   return (
@@ -23,6 +31,13 @@ export default function WorkOrderCard({ item: workOrder, onPress }) {
         <Row gap="xs" wrap>
           <Tag label={`#${workOrder.number}`} />
           <PriorityTag priority={workOrder.priority} />
+          {workOrder.distanceMeters !== undefined && (
+            <Tag
+              label={formatDistance(workOrder.distanceMeters)}
+              icon="navigate"
+              tone="brand"
+            />
+          )}
           <NoPinTag workOrder={workOrder} />
         </Row>
         <StatusTag status={workOrder.status} />

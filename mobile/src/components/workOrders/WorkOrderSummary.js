@@ -1,8 +1,13 @@
 import { formatCount } from "@townkeep/domain/format.js";
+import { hasPosition } from "@townkeep/domain/geo.js";
 
+import { formatPosition } from "../../utils/mapBounds";
+import { listPhotos } from "../../utils/photos";
+import { joinFacts } from "../../utils/text";
 import SyncTag from "../outbox/SyncTag";
+import PhotoGrid from "../photos/PhotoGrid";
 import Card from "../ui/Card";
-import IconCaption from "../ui/IconCaption";
+import Icon from "../ui/Icon";
 import Row from "../ui/Row";
 import Tag from "../ui/Tag";
 import Typography from "../ui/Typography";
@@ -13,9 +18,20 @@ import {
   StatusTag,
 } from "./WorkOrderTags";
 
-/** `children` are the status buttons. */
+// One row on a phone. The reports further down hold the rest.
+const MAX_PHOTOS = 3;
+
+function describePlace(workOrder) {
+  return (
+    joinFacts(workOrder.address, workOrder.asset?.name) ||
+    (hasPosition(workOrder) ? formatPosition(workOrder) : "")
+  );
+}
+
+/** The job: what, where, and what the resident saw. `children` are the status buttons. */
 export default function WorkOrderSummary({ workOrder, children }) {
-  const { title, description, address, issues } = workOrder;
+  const { title, description, issues } = workOrder;
+  const place = describePlace(workOrder);
   return (
     <Card role="region" aria-label="Summary">
       <Row gap="xs" wrap>
@@ -33,12 +49,23 @@ export default function WorkOrderSummary({ workOrder, children }) {
       <Typography variant="figure" level={2} selectable>
         {title}
       </Typography>
+      {place ? (
+        <Row gap="xs">
+          <Icon name="location" size={18} />
+          <Typography variant="strong" selectable>
+            {place}
+          </Typography>
+        </Row>
+      ) : null}
+      <PhotoGrid
+        photos={issues.flatMap(listPhotos).slice(0, MAX_PHOTOS)}
+        size={80}
+      />
       {description ? (
         <Typography color="textSecondary" selectable>
           {description}
         </Typography>
       ) : null}
-      {address ? <IconCaption icon="location-outline" text={address} /> : null}
       <DueDateLabel workOrder={workOrder} />
       {children}
     </Card>

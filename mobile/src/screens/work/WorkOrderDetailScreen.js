@@ -12,7 +12,9 @@ import WorkRecordsPanel from "../../components/workLog/WorkRecordsPanel";
 import AuditPanel from "../../components/workOrders/AuditPanel";
 import ChecklistPanel from "../../components/workOrders/ChecklistPanel";
 import CostCard from "../../components/workOrders/CostCard";
+import HoldReasons from "../../components/workOrders/HoldReasons";
 import LinkedIssuesPanel from "../../components/workOrders/LinkedIssuesPanel";
+import OverlapFlags from "../../components/workOrders/OverlapFlags";
 import StatusActions from "../../components/workOrders/StatusActions";
 import StatusHistoryPanel from "../../components/workOrders/StatusHistoryPanel";
 import WorkOrderFacts from "../../components/workOrders/WorkOrderFacts";
@@ -124,7 +126,9 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
           }}
         />
       ) : null}
+      <HoldReasons workOrder={workOrder} />
       <DraftReminders workOrderId={id} />
+      <OverlapFlags workOrder={workOrder} />
       <Columns main={main} side={side} />
     </ScrollScreen>
   );
@@ -135,5 +139,11 @@ export default function WorkOrderDetailScreen({ navigation, route }) {
   // A rejection means that access was withdrawn, so the stored copy is no longer shown.
   if (!workOrder || query.error?.isRejection)
     return <LoadingScreen title="Work order" query={query} />;
-  return <WorkOrderDetail navigation={navigation} workOrder={workOrder} />;
+  return (
+    <WorkOrderDetail
+      key={workOrder.id}
+      navigation={navigation}
+      workOrder={workOrder}
+    />
+  );
 }

@@ -57,9 +57,13 @@ function createManipulatorContext(uri) {
         width: info.width,
         height: info.height,
         release() {},
-        saveAsync: async ({ format }) => ({
-          uri: writeCacheFile(await sharp(data).toFormat(format).toBuffer()),
-        }),
+        async saveAsync({ format, base64 }) {
+          const content = await sharp(data).toFormat(format).toBuffer();
+          return {
+            uri: writeCacheFile(content),
+            base64: base64 ? content.toString("base64") : undefined,
+          };
+        },
       };
     },
   };
