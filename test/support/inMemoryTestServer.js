@@ -2,8 +2,8 @@ import { createInMemoryServer } from "../../dev/standIns/inMemoryServer.js";
 import { wrapRequest } from "./apiClient.js";
 
 /** The in-memory server with the `createClient` and `mail` that factories.js needs. */
-export function startInMemoryTestServer() {
-  const server = createInMemoryServer();
+export function startInMemoryTestServer(options) {
+  const server = createInMemoryServer(options);
   let lastDelivery = Promise.resolve();
 
   function createClient(token) {

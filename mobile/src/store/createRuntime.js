@@ -1,11 +1,13 @@
 import { QueryClient } from "@tanstack/react-query";
+import { formatCount } from "@townkeep/domain/format.js";
 import { createStore } from "zustand";
 
 import { describeSupersededFields } from "../utils/fieldLabels";
-import { cacheAcceptedItem } from "./cacheAcceptedItem";
+import { cacheAcceptedResults } from "./cacheAcceptedResults";
 import { createFeedback } from "./feedback";
 import { createMemberState } from "./memberState";
 import { createOfflineCache, createPriorityStorage } from "./offlineCache";
+import { createAcceptedItems } from "./outbox/acceptedItems";
 import { createOutbox } from "./outbox/createOutbox";
 import { createPhotoCopies } from "./photoCopies";
 import { removeUnusedPhotos } from "./removeUnusedPhotos";
@@ -30,8 +32,13 @@ const QUERY_DEFAULTS = {
 export function createRuntime(services) {
   const queryClient = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
   const offlineCache = createOfflineCache({ ...services, queryClient });
-  const storage = createPriorityStorage(services.storage, offlineCache);
   const clock = createServerClock(services.storage);
+  const acceptedItems = createAcceptedItems(services, clock);
+  // The cache can be fetched again, so it gives way before the copies of accepted work do.
+  const storage = createPriorityStorage(
+    createPriorityStorage(services.storage, offlineCache),
+    acceptedItems,
+  );
   const feedback = createFeedback();
   const memberState = createMemberState(storage);
   const sessionStore = createSessionStore(services.defaultServerUrl);
@@ -50,29 +57,37 @@ export function createRuntime(services) {
   const outbox = createOutbox({
     services,
     storage,
+    acceptedItems,
     api,
     clock,
-    async onAccepted(item, record) {
-      await cacheAcceptedItem(queryClient, item, record);
-      await offlineCache.save();
-      if (record?.superseded?.length > 0) {
-        feedback.showToast(describeSupersededFields(record.superseded), {
-          isPersistent: true,
-        });
+    async onAccepted(results) {
+      for (const { record } of results) {
+        if (record?.superseded?.length > 0) {
+          feedback.showToast(describeSupersededFields(record.superseded), {
+            isPersistent: true,
+          });
+        }
       }
+      await cacheAcceptedResults(queryClient, results);
+      await offlineCache.save();
     },
+    onItemsRecovered: (itemCount) =>
+      feedback.showToast(
+        `The server was restored from a backup, so this device is sending ${formatCount(itemCount, "item")} of your work again.`,
+        { isPersistent: true },
+      ),
     onItemsSent: () => queryClient.invalidateQueries(),
   });
 
   const photoCopies = createPhotoCopies({ services, api, queryClient });
 
   const memberData = {
-    load: (member, serverUrl) =>
+    load: ({ member, organization, serverUrl }) =>
       Promise.all([
         offlineCache.load(member.id),
         photoCopies.setOwner(member.id),
         memberState.load(member.id),
-        outbox.setOwner({ ownerId: member.id, serverUrl }),
+        outbox.setOwner({ member, organization, serverUrl }),
       ]),
 
     async clear() {
@@ -91,7 +106,7 @@ export function createRuntime(services) {
   const timer = createTimer({ memberState, clock, confirm: feedback.confirm });
 
   return {
-    services,
+    services: { ...services, photoStore: acceptedItems.priorityPhotoStore },
     api,
     clock,
     queryClient,

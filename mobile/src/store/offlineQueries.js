@@ -23,6 +23,9 @@ const SUMMARY_FIELDS = [
   "lng",
   "dueDate",
   "assignees",
+  "finishedAt",
+  "invoiceId",
+  "invoicedAt",
   "createdAt",
   "updatedAt",
 ];

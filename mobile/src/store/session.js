@@ -21,7 +21,7 @@ export function createSessionStore(defaultServerUrl) {
 }
 
 /**
- * The actions on the session `store`. `memberData.load(member, serverUrl)` runs before a member's
+ * The actions on the session `store`. `memberData.load(session)` runs before a member's
  * screens show, and `memberData.clear()` after their session ends.
  */
 export function createSession({ store, api, storage, memberData }) {
@@ -40,10 +40,7 @@ export function createSession({ store, api, storage, memberData }) {
   async function activateSession(session) {
     const current = store.getState();
     if (session.member && session.member.id !== current.member?.id) {
-      await memberData.load(
-        session.member,
-        session.serverUrl ?? current.serverUrl,
-      );
+      await memberData.load({ ...current, ...session });
     }
     store.setState({ ...session, signOutMessage: null });
   }

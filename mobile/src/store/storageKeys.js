@@ -5,6 +5,7 @@ import isError from "lodash/isError";
 export const SESSION_KEY = "townkeep:session";
 export const CLOCK_OFFSET_KEY = "townkeep:clockOffset";
 export const OUTBOX_PREFIX = "townkeep:outbox:";
+export const ACCEPTED_PREFIX = "townkeep:accepted:";
 export const MEMBER_STATE_PREFIX = "townkeep:member:";
 /** Where release 1 kept its offline copies. They are moved to `cacheStorage`. */
 export const FORMAT_1_CACHE_PREFIX = "townkeep:cache:";

@@ -1,51 +1,57 @@
-import { WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
+import { formatCount, formatNumber } from "@townkeep/domain/format.js";
 
-import { joinFacts } from "./text";
+import { getRecordType } from "../store/outbox/recordTypes";
+import { isCreateItem, isPhotoItem } from "../store/outbox/sendOrder";
+import { getWorkOrderName } from "./text";
 
-const WORK_RECORDS = {
-  logEntry: { icon: "time-outline", noun: "Log entry" },
-  equipmentUse: { icon: "bus-outline", noun: "Equipment use" },
-};
+const TITLE_SUFFIXES = { create: "", patch: " corrected", delete: " deleted" };
 
 /** ListRow props for an outbox item. `format` is from useFormat. */
-export function describeOutboxItem(
-  { recordType, action, payload, preview },
-  format,
-) {
-  if (action === "attachPhoto")
-    return { icon: "image-outline", title: "Photo" };
-  if (recordType === "issue")
-    return {
-      icon: "megaphone-outline",
-      title: "Problem report",
-      subtitle: payload.text,
-    };
-  if (recordType === "statusChange") {
-    return {
-      icon: "flag-outline",
-      title: `Status: ${WORK_ORDER_STATUS_LABELS[payload.to]}`,
-      subtitle: payload.note,
-    };
-  }
-  if (recordType === "checklistItem") {
-    return {
-      icon: "checkbox-outline",
-      title: `Checklist item ${payload.done ? "ticked" : "unticked"}`,
-      subtitle: preview.text,
-    };
-  }
-
-  const { icon, noun } = WORK_RECORDS[recordType];
-  const name = preview.memberName ?? preview.equipmentName;
-  if (action === "create")
-    return {
-      icon,
-      title: noun,
-      subtitle: joinFacts(name, format.formatSpan(payload)),
-    };
+export function describeOutboxItem(item, format) {
+  if (isPhotoItem(item)) return { icon: "image-outline", title: "Photo" };
+  const { icon, label, describe } = getRecordType(item);
   return {
     icon,
-    title: `${noun} ${action === "delete" ? "deleted" : "corrected"}`,
-    subtitle: name,
+    title: `${label}${TITLE_SUFFIXES[item.action]}`,
+    ...describe(item, format),
   };
+}
+
+export function getItemOrderName({ preview }) {
+  return getWorkOrderName({
+    number: preview.workOrderNumber,
+    title: preview.workOrderTitle,
+  });
+}
+
+/** A sentence that names what is lost together with a record, or an empty string. */
+export function describeLostContents({ materials = [], photoKeys = [] }) {
+  const contents = [
+    ...materials.map(({ desc, qty }) => `${formatNumber(qty)} × ${desc}`),
+    ...(photoKeys.length > 0 ? [formatCount(photoKeys.length, "photo")] : []),
+  ];
+  return contents.length > 0 ? `This also removes ${contents.join(", ")}.` : "";
+}
+
+/** The question's text for discarding `chosenItems`, which removes all of `removedItems`. */
+export function describeDiscard(chosenItems, removedItems, format) {
+  const otherRecordCount = removedItems.filter(
+    (item) =>
+      isCreateItem(item) && !chosenItems.some(({ id }) => id === item.id),
+  ).length;
+  return [
+    chosenItems.length === 1
+      ? `“${describeOutboxItem(chosenItems[0], format).title}” exists only on this device, and cannot be brought back.`
+      : `These ${chosenItems.length} items exist only on this device, and cannot be brought back.`,
+    otherRecordCount > 0 &&
+      `${formatCount(otherRecordCount, "other unsent record depends", "other unsent records depend")} on this work, and will be discarded too.`,
+    describeLostContents({
+      materials: removedItems.flatMap((item) => item.payload.materials ?? []),
+      photoKeys: removedItems
+        .filter((item) => isPhotoItem(item) && removedItems.length > 1)
+        .map((item) => item.payload.photoKey),
+    }),
+  ]
+    .filter(Boolean)
+    .join(" ");
 }

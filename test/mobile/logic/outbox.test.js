@@ -6,6 +6,8 @@ const { changeStatus, createEquipment } = globalThis.serverSide;
 
 const fixture = setUpCrewFixture();
 
+afterEach(() => jest.restoreAllMocks());
+
 // Orders two events that would otherwise share a millisecond.
 const waitForClockTick = () => new Promise((resolve) => setTimeout(resolve, 5));
 
@@ -183,10 +185,54 @@ describe("sending", () => {
     ]);
   });
 
+  test.each([
+    ["accepted", null],
+    ["rejected", { status: 400, code: "invalid", message: "No." }],
+  ])(
+    "draining reads each %s item a bounded number of times",
+    async (outcome, refusal) => {
+      const { device, order, worker, reconnect } = fixture;
+      const itemCount = 150;
+      const multiGet = jest.spyOn(device.storage.methods, "multiGet");
+      await device.restart();
+      await device.logWork(order, {
+        members: Array(itemCount).fill(worker.member),
+      });
+      await device.flush();
+      multiGet.mockClear();
+      device.switches.refusal = refusal;
+      await reconnect();
+
+      expect(device.getItems().filter(({ lastError }) => !lastError)).toEqual(
+        [],
+      );
+      expect(multiGet.mock.calls.flat(2).length).toBeLessThan(20 * itemCount);
+    },
+  );
+
+  test("an accepted item that cannot be cached is logged, and holds nothing back", async () => {
+    const { device, order, reconnect, fetchOrder } = fixture;
+    await device.logWork(order);
+    await device.changeStatus(order, "completed");
+    const cacheError = new Error("Malformed cached order");
+    jest
+      .spyOn(device.runtime.queryClient, "setQueryData")
+      .mockImplementation(() => {
+        throw cacheError;
+      });
+    const logError = jest.spyOn(console, "error").mockImplementation();
+    await reconnect();
+
+    expect(logError).toHaveBeenCalledWith(expect.any(String), cacheError);
+    expect([(await fetchOrder()).status, device.getItems()]).toEqual([
+      "completed",
+      [],
+    ]);
+  });
+
   test("the retry delay doubles up to two minutes", () => {
     jest.spyOn(Math, "random").mockReturnValue(1);
     const delays = [1, 2, 3, 50].map(getRetryDelayMs);
-    jest.restoreAllMocks();
 
     expect(delays).toEqual([2000, 4000, 8000, 120_000]);
   });
@@ -201,14 +247,14 @@ describe("sending", () => {
     expect((await fetchOrder()).status).toBe("completed");
   });
 
-  test("a local photo is deleted once the server has attached it", async () => {
+  test("a local photo is kept after the server has attached it", async () => {
     const { device, order, reconnect, fetchOrder } = fixture;
     const photoKey = await device.storePhoto();
     await device.logWork(order, { photoKeys: [photoKey] });
     await reconnect();
 
     expect((await fetchOrder()).logEntries[0].photoKeys).toEqual([photoKey]);
-    expect(device.photos.size).toBe(0);
+    expect([...device.photos.keys()]).toEqual([photoKey]);
   });
 
   test("deleting an entry that may have arrived deletes it on the server", async () => {
@@ -269,14 +315,14 @@ describe("a rejected entry", () => {
     });
   });
 
-  test("holds back that order's later status changes, but not its other entries", async () => {
+  test("holds back neither that order's other entries nor its status changes", async () => {
     const { device, order, fetchOrder } = fixture;
     await device.logWork(order, { hours: 1 });
     await device.changeStatus(order, "completed");
     await device.flush();
 
     expect(await fetchOrder()).toMatchObject({
-      status: "in_progress",
+      status: "completed",
       costTotal: 30,
     });
   });
@@ -304,7 +350,7 @@ describe("a rejected entry", () => {
   test("is sent when it is retried", async () => {
     const { device, fetchOrder } = fixture;
     device.switches.override = null;
-    await device.runtime.outbox.retryItem(device.getItems()[0].id);
+    await device.runtime.outbox.retryItems([device.getItems()[0].id]);
     await device.flush();
 
     expect((await fetchOrder()).costTotal).toBe(60);
@@ -312,7 +358,7 @@ describe("a rejected entry", () => {
 
   test("takes its photos with it when it is discarded", async () => {
     const { device } = fixture;
-    await device.runtime.outbox.discardItem(device.getItems()[0].id);
+    await device.runtime.outbox.discardItems([device.getItems()[0].id]);
 
     expect([device.getItems(), device.photos.size]).toEqual([[], 0]);
   });

@@ -14,6 +14,8 @@ module.exports = class ServerSideEnvironment extends TestEnvironment {
       ...require("../../support/factories.js"),
       ...require("../../support/bulkRecords.js"),
       ...require("../../support/waitUntil.js"),
+      ...require("../../support/signIn.js"),
+      ...require("../../../server/src/backups/applyRestore.js"),
     };
   }
 };

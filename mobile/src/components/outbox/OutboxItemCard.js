@@ -1,113 +1,25 @@
-import { useState } from "react";
-import { useNavigation } from "@react-navigation/native";
-
-import { useLocalAction } from "../../hooks/useAction";
 import { useFormat } from "../../hooks/useFormat";
-import { useRuntime } from "../../services/RuntimeContext";
+import { describeRejection } from "../../store/outbox/rejections";
 import { needsAttention } from "../../store/outbox/sendOrder";
-import { describeOutboxItem } from "../../utils/describeOutboxItem";
-import { getWorkOrderName } from "../../utils/text";
-import { moveRecord } from "../../utils/workRecords";
+import {
+  describeOutboxItem,
+  getItemOrderName,
+} from "../../utils/describeOutboxItem";
 import PhotoGrid from "../photos/PhotoGrid";
 import Banner from "../ui/Banner";
-import Button from "../ui/Button";
 import Card from "../ui/Card";
 import IconCaption from "../ui/IconCaption";
 import ListRow from "../ui/ListRow";
 import Row from "../ui/Row";
 import Typography from "../ui/Typography";
-import WorkOrderPickerSheet from "../workOrders/WorkOrderPickerSheet";
+import RejectedItemActions from "./RejectedItemActions";
 import SyncTag from "./SyncTag";
 
-const EDIT_SCREEN_NAMES = {
-  logEntry: "EditLogEntry",
-  equipmentUse: "EditEquipmentUse",
-  issue: "EditProblem",
-};
-
-/** `item`, and the rest of the crew and equipment that were saved and rejected with it. */
-function listRejectedShiftItems(items, item) {
-  if (item.action !== "create") return [item];
-  return items.filter(
-    (other) =>
-      needsAttention(other) &&
-      other.action === "create" &&
-      other.workOrderId === item.workOrderId &&
-      other.payload.start === item.payload.start,
-  );
-}
-
-function RejectedItemActions({ item, title }) {
-  const { outbox, feedback } = useRuntime();
-  const navigation = useNavigation();
-  const [isMoving, setIsMoving] = useState(false);
-  const editScreenName =
-    ["create", "patch"].includes(item.action) &&
-    EDIT_SCREEN_NAMES[item.recordType];
-
-  const retry = useLocalAction(() => outbox.retryItem(item.id));
-  const move = useLocalAction(async (workOrder) => {
-    for (const shiftItem of listRejectedShiftItems(
-      outbox.store.getState().items,
-      item,
-    ))
-      await moveRecord(outbox, shiftItem, workOrder);
-  });
-  const discard = useLocalAction(async () => {
-    const isConfirmed = await feedback.confirm({
-      title: "Discard this unsent work?",
-      message: `“${title}” exists only on this device, and cannot be brought back.`,
-      confirmLabel: "Discard",
-      isDestructive: true,
-    });
-    if (isConfirmed) await outbox.discardItem(item.id);
-  });
-
-  return (
-    <Row wrap>
-      {editScreenName && (
-        <Button
-          label="Edit"
-          variant="tinted"
-          grow
-          onPress={() =>
-            navigation.navigate(editScreenName, {
-              id: item.recordId,
-              workOrderId: item.workOrderId ?? undefined,
-            })
-          }
-        />
-      )}
-      {editScreenName && item.workOrderId ? (
-        <Button
-          label="Move"
-          variant="tinted"
-          grow
-          onPress={() => setIsMoving(true)}
-        />
-      ) : null}
-      <Button label="Retry" variant="tinted" grow onPress={retry.run} />
-      <Button
-        label="Discard"
-        variant="dangerTinted"
-        grow
-        onPress={discard.run}
-      />
-      {isMoving && (
-        <WorkOrderPickerSheet
-          title="Move to"
-          onSelect={move.run}
-          onClose={() => setIsMoving(false)}
-        />
-      )}
-    </Row>
-  );
-}
-
-export default function OutboxItemCard({ item }) {
+/** `hasOrderAccess` is whether the member can still open the item's work order. */
+export default function OutboxItemCard({ item, hasOrderAccess }) {
   const format = useFormat();
-  const description = describeOutboxItem(item, format);
-  const { workOrderNumber, workOrderTitle } = item.preview;
+  const rejection =
+    needsAttention(item) && describeRejection(item, { hasOrderAccess });
   return (
     <Card>
       <Row spread wrap>
@@ -116,23 +28,18 @@ export default function OutboxItemCard({ item }) {
           Saved {format.formatRecentTime(item.savedAt)}
         </Typography>
       </Row>
-      <ListRow {...description} />
+      <ListRow {...describeOutboxItem(item, format)} />
       {item.payload.photoKey ? (
         <PhotoGrid photos={[{ key: item.payload.photoKey }]} size={72} />
       ) : null}
       {item.workOrderId ? (
-        <IconCaption
-          icon="construct-outline"
-          text={getWorkOrderName({
-            number: workOrderNumber,
-            title: workOrderTitle,
-          })}
-        />
+        <IconCaption icon="construct-outline" text={getItemOrderName(item)} />
       ) : null}
-      {needsAttention(item) && (
+      {rejection && (
         <>
-          <Banner tone="red" message={item.lastError} />
-          <RejectedItemActions item={item} title={description.title} />
+          <Banner tone="red" message={rejection.cause} />
+          <Typography variant="secondary">{rejection.nextStep}</Typography>
+          <RejectedItemActions items={[item]} />
         </>
       )}
     </Card>

@@ -4,10 +4,11 @@ import { useFormState } from "react-hook-form";
 
 import { useLocalAction } from "../../hooks/useAction";
 import { useRuntime } from "../../services/RuntimeContext";
+import { describeLostContents } from "../../utils/describeOutboxItem";
 import { moveRecord } from "../../utils/workRecords";
 import Button from "../ui/Button";
 import Row from "../ui/Row";
-import WorkOrderPickerSheet from "../workOrders/WorkOrderPickerSheet";
+import MoveToSheet from "./MoveToSheet";
 
 /** Move and Delete for the record `target` that `form` edits. Both leave the screen. */
 export default function WorkRecordActions({ form, target, record, noun }) {
@@ -36,10 +37,13 @@ export default function WorkRecordActions({ form, target, record, noun }) {
   });
 
   const remove = useLocalAction(async () => {
+    const consequence =
+      record.syncError && !record.createdAt
+        ? "It exists only on this device, and cannot be brought back."
+        : "Its cost is taken off the work order. The office can still see it in the edit history.";
     const isConfirmed = await feedback.confirm({
       title: `Delete this ${noun}?`,
-      message:
-        "Its cost is taken off the work order. The office can still see it in the edit history.",
+      message: `${consequence} ${describeLostContents(record)}`.trim(),
       confirmLabel: "Delete",
       isDestructive: true,
     });
@@ -65,8 +69,8 @@ export default function WorkRecordActions({ form, target, record, noun }) {
         onPress={remove.run}
       />
       {isMoving && (
-        <WorkOrderPickerSheet
-          title="Move to"
+        <MoveToSheet
+          records={[record]}
           onSelect={move.run}
           onClose={() => setIsMoving(false)}
         />

@@ -5,7 +5,10 @@ import LoadingScreen from "../layout/LoadingScreen";
 import ScrollScreen from "../layout/ScrollScreen";
 import EmptyCard from "../ui/EmptyCard";
 
-/** Calls `children(workOrder, record)` with the record of `listName` as it was when first found. */
+/**
+ * Calls `children(workOrder, record)` with the record of `listName` as it was when first found.
+ * A rejected record is given as it was entered, so that the form can correct it.
+ */
 export default function WorkRecordLoader({
   workOrderId,
   id,
@@ -15,9 +18,10 @@ export default function WorkRecordLoader({
 }) {
   const { query, workOrder } = useWorkOrderOrStub(workOrderId);
   const [record, setRecord] = useState(null);
-  const currentRecord = workOrder?.[listName].find(
-    (candidate) => candidate.id === id,
-  );
+  const currentRecord = [
+    ...(workOrder?.rejectedRecords?.[listName] ?? []),
+    ...(workOrder?.[listName] ?? []),
+  ].find((candidate) => candidate.id === id);
   if (currentRecord && !record) setRecord(currentRecord);
 
   if (!workOrder) return <LoadingScreen title={title} query={query} />;

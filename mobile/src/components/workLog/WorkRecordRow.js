@@ -31,7 +31,13 @@ function CostLine({ label, amount }) {
 }
 
 /** A log entry or an equipment use. `cost` is undefined when the member may not see it. */
-export default memo(function WorkRecordRow({ record, name, cost, onEdit }) {
+export default memo(function WorkRecordRow({
+  record,
+  name,
+  cost,
+  isCounted,
+  onEdit,
+}) {
   const { formatSpan, formatRate, formatUnitPrice } = useFormat();
   const {
     hourlyRate,
@@ -71,6 +77,7 @@ export default memo(function WorkRecordRow({ record, name, cost, onEdit }) {
             <Tag label="No rate set" tone="amber" icon="warning" />
           )}
           <SyncTag syncState={syncState} />
+          {!isCounted && <Tag label="Not counted" tone="grey" />}
         </Row>
       ) : null}
       {syncError ? (

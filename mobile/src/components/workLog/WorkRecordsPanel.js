@@ -3,10 +3,14 @@ import { useNavigation } from "@react-navigation/native";
 import { formatDuration } from "@townkeep/domain/format.js";
 import { canCorrectWorkRecord } from "@townkeep/domain/permissions.js";
 import { getDurationMs } from "@townkeep/domain/timeSpans.js";
+import { isBilled } from "@townkeep/domain/workWrites.js";
+import find from "lodash/find";
 import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
+import unionBy from "lodash/unionBy";
 
 import { useSession } from "../../hooks/useSession";
+import { RECORD_TYPES } from "../../store/outbox/recordTypes";
 import Panel from "../ui/Panel";
 import Stack from "../ui/Stack";
 import Tag from "../ui/Tag";
@@ -18,10 +22,17 @@ export default function WorkRecordsPanel({
   title,
   emptyMessage,
   workOrder,
-  records,
   editScreenName,
   children,
 }) {
+  const { orderListName } = find(RECORD_TYPES, { editScreenName });
+  const records = workOrder[orderListName];
+  // A rejected new record is listed so that it can be corrected, but it is in no total.
+  const listedRecords = unionBy(
+    records,
+    workOrder.rejectedRecords?.[orderListName],
+    "id",
+  );
   const navigation = useNavigation();
   const { member } = useSession();
 
@@ -32,7 +43,7 @@ export default function WorkRecordsPanel({
   );
 
   function canEdit(record) {
-    const isLocked = workOrder.invoiceId && !record.syncState;
+    const isLocked = isBilled(record, workOrder) && !record.syncState;
     return !isLocked && canCorrectWorkRecord(member, record);
   }
 
@@ -49,16 +60,17 @@ export default function WorkRecordsPanel({
         )
       }
     >
-      {records.length === 0 ? (
+      {listedRecords.length === 0 ? (
         <Typography variant="secondary">{emptyMessage}</Typography>
       ) : (
         <Stack gap="sm" role="list" aria-label={title}>
-          {sortBy(records, "start").map((record) => (
+          {sortBy(listedRecords, "start").map((record) => (
             <WorkRecordRow
               key={record.id}
               record={record}
               name={record.memberName ?? record.equipmentName}
               cost={record.laborCost ?? record.cost}
+              isCounted={records.includes(record)}
               onEdit={canEdit(record) ? openEditor : undefined}
             />
           ))}

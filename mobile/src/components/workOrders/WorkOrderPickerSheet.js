@@ -20,8 +20,13 @@ function describeWorkOrder(workOrder) {
   };
 }
 
+const isNotCancelled = ({ status }) => status !== "cancelled";
+
 /** The office searches the server; a field worker searches their own orders, also offline. */
-export default function WorkOrderPickerSheet(sheetProps) {
+export default function WorkOrderPickerSheet({
+  isOffered = isNotCancelled,
+  ...sheetProps
+}) {
   const [searchText, setSearchText] = useState("");
   const isOffice = usePermission("manageWorkOrders");
   const serverList = useWorkOrderList({ q: searchText }, { enabled: isOffice });
@@ -37,8 +42,7 @@ export default function WorkOrderPickerSheet(sheetProps) {
   const list = {
     query,
     items: items.filter(
-      (workOrder) =>
-        workOrder.status !== "cancelled" && matchesSearch(workOrder),
+      (workOrder) => isOffered(workOrder) && matchesSearch(workOrder),
     ),
   };
   return (

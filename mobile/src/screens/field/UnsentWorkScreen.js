@@ -1,23 +1,62 @@
-import sortBy from "lodash/sortBy";
+import groupBy from "lodash/groupBy";
+import partition from "lodash/partition";
 
 import RecordList from "../../components/layout/RecordList";
 import Screen from "../../components/layout/Screen";
 import OutboxItemCard from "../../components/outbox/OutboxItemCard";
+import RejectedOrderCard from "../../components/outbox/RejectedOrderCard";
 import Banner from "../../components/ui/Banner";
 import EmptyCard from "../../components/ui/EmptyCard";
 import { useAction } from "../../hooks/useAction";
 import { useFormat } from "../../hooks/useFormat";
-import { useMemberValue } from "../../hooks/useSession";
-import { useOutboxItems } from "../../hooks/useWorkOrders";
+import { useMemberValue, usePermission } from "../../hooks/useSession";
+import {
+  useAssignedWorkOrders,
+  useOutboxItems,
+} from "../../hooks/useWorkOrders";
 import { useRuntime } from "../../services/RuntimeContext";
 import { synchronize } from "../../store/backgroundSync";
 import { needsAttention } from "../../store/outbox/sendOrder";
+
+/** Rejected items come first, by work order. Several of one order are led by a row for them all. */
+function buildRows(items, canOpenOrder) {
+  const [rejectedItems, pendingItems] = partition(items, needsAttention);
+  const rejectedRows = Object.values(
+    groupBy(rejectedItems, (item) => item.workOrderId ?? item.id),
+  ).flatMap((orderItems) => {
+    const [{ workOrderId }] = orderItems;
+    const hasOrderAccess = canOpenOrder(workOrderId);
+    return [
+      ...(orderItems.length > 1 ? [{ id: workOrderId, orderItems }] : []),
+      ...orderItems.map((item) => ({ id: item.id, item, hasOrderAccess })),
+    ];
+  });
+  return [
+    ...rejectedRows,
+    ...pendingItems.map((item) => ({ id: item.id, item })),
+  ];
+}
+
+function UnsentWorkRow({ item: { orderItems, item, hasOrderAccess } }) {
+  return orderItems ? (
+    <RejectedOrderCard items={orderItems} />
+  ) : (
+    <OutboxItemCard item={item} hasOrderAccess={hasOrderAccess} />
+  );
+}
 
 export default function UnsentWorkScreen() {
   const runtime = useRuntime();
   const { formatRecentTime } = useFormat();
   const lastSyncedAt = useMemberValue("lastSyncedAt");
-  const items = sortBy(useOutboxItems(), (item) => !needsAttention(item));
+  const items = useOutboxItems();
+  const isOffice = usePermission("manageWorkOrders");
+  const assignedOrders = useAssignedWorkOrders().items;
+  const rows = buildRows(
+    items,
+    (workOrderId) =>
+      isOffice || assignedOrders.some(({ id }) => id === workOrderId),
+  );
   const sendNow = useAction(() => synchronize(runtime));
   const lastSyncText = lastSyncedAt
     ? ` Last synced ${formatRecentTime(lastSyncedAt)}.`
@@ -26,8 +65,8 @@ export default function UnsentWorkScreen() {
   return (
     <Screen title="Unsent work">
       <RecordList
-        list={{ query: { data: items }, items }}
-        CardComponent={OutboxItemCard}
+        list={{ query: { data: rows }, items: rows }}
+        CardComponent={UnsentWorkRow}
         header={
           items.some((item) => !needsAttention(item)) && (
             <Banner

@@ -6,24 +6,41 @@ import {
   planRetry,
   planUpdate,
 } from "./plans";
+import { recoverItems } from "./restoreRecovery";
 import { createSender } from "./sender";
 import {
-  findNextPhotoItem,
-  findNextRecordItem,
   isPhotoItem,
+  listSendablePhotoItems,
+  listSendableRecordItems,
 } from "./sendOrder";
+
+const logFailure = (taskName) => (error) =>
+  console.error(`${taskName} failed`, error);
+
+function buildOwner({ member, organization, serverUrl }) {
+  return {
+    ownerId: member.id,
+    ownerEmail: member.email,
+    organizationId: organization.id,
+    restoreId: organization.restores?.at(-1)?.id ?? null,
+    serverUrl,
+  };
+}
 
 /**
  * The durable queue for field work. Each action resolves once it is in storage, and never waits
- * for the network. See plans.js for the arguments.
+ * for the network. See plans.js for the arguments. `onAccepted(results)` receives each
+ * `{ item, record }` that the server accepted, before those items leave the store.
  */
 export function createOutbox({
   services,
   storage,
+  acceptedItems,
   api,
   clock,
   onAccepted,
   onItemsSent,
+  onItemsRecovered,
 }) {
   const { photoStore, withLock, createId } = services;
   const itemStore = createItemStore({
@@ -33,18 +50,35 @@ export function createOutbox({
     clock,
     onRemovedByOtherTab: onItemsSent,
   });
+
+  async function reportAccepted(results) {
+    const queuedIds = new Set(
+      itemStore.store.getState().items.map(({ id }) => id),
+    );
+    await onAccepted(results.filter(({ item }) => queuedIds.has(item.id)));
+  }
+
+  // No failure here keeps an item queued: the server has its record, and the next refetch shows it.
+  async function handleAccepted(results, owner) {
+    await acceptedItems
+      .addItems(results.map(({ item }) => item))
+      .catch(logFailure("Keeping copies of accepted items"));
+    if (itemStore.getOwner() === owner)
+      await reportAccepted(results).catch(logFailure("onAccepted"));
+  }
+
   const senderOptions = {
     itemStore,
     api,
     photoStore,
     withLock,
-    onAccepted,
+    onAccepted: handleAccepted,
     onItemsSent,
   };
   const recordSender = createSender({
     ...senderOptions,
     lockName: "outboxRecords",
-    findNextItem: findNextRecordItem,
+    listSendableItems: listSendableRecordItems,
     onItemsSent() {
       onItemsSent();
       photoSender.flush();
@@ -53,12 +87,20 @@ export function createOutbox({
   const photoSender = createSender({
     ...senderOptions,
     lockName: "outboxPhotos",
-    findNextItem: findNextPhotoItem,
+    listSendableItems: listSendablePhotoItems,
   });
 
   async function flush() {
     await recordSender.flush();
     await photoSender.flush();
+    await acceptedItems.prune().catch(logFailure("Pruning accepted items"));
+  }
+
+  async function recoverFromRestores(owner, restores = []) {
+    const lostCount = await withLock("outboxItems", () =>
+      recoverItems(storage, owner, restores),
+    );
+    if (lostCount > 0) onItemsRecovered(lostCount);
   }
 
   async function applyPlan(planChanges) {
@@ -82,14 +124,25 @@ export function createOutbox({
       ),
     deleteRecord: (target) =>
       applyPlan((items) => planDelete(items, target, clock.now())),
-    retryItem: (itemId) => applyPlan((items) => planRetry(items, itemId)),
-    discardItem: (itemId) => applyPlan((items) => planDiscard(items, itemId)),
+    retryItems: (itemIds) => applyPlan((items) => planRetry(items, itemIds)),
+    discardItems: (itemIds) =>
+      applyPlan((items) => planDiscard(items, itemIds)),
     countDeviceItems: async () => (await readAllItems(storage)).length,
 
-    setOwner(owner) {
+    /** Takes `{ member, organization, serverUrl }`, or null after sign-out. */
+    async setOwner(session) {
       recordSender.cancelRetry();
       photoSender.cancelRetry();
-      return itemStore.setOwner(owner);
+      if (!session) return itemStore.setOwner(null);
+
+      const owner = buildOwner(session);
+      // Both take one lock, so the items are loaded after the recovery.
+      await Promise.all([
+        recoverFromRestores(owner, session.organization.restores).catch(
+          logFailure("Recovering items after a restore"),
+        ),
+        itemStore.setOwner(owner),
+      ]);
     },
   };
 }

@@ -7,10 +7,14 @@
  * @property {string} id
  * @property {string} ownerId The member who made it.
  * @property {string} serverUrl
- * @property {number} sequence
+ * @property {string} [ownerEmail] With `organizationId`, identifies the member across a restore.
+ * @property {string} [organizationId]
+ * @property {string | null} [restoreId] The server's latest restore when the owner signed in.
+ * @property {boolean} [predatesRestore] Whether it was saved before that restore.
+ * @property {number} sequence Also orders it among the accepted items.
  * @property {string | null} workOrderId
  * @property {string} [sourceWorkOrderId] The order that a moved record leaves.
- * @property {"logEntry" | "equipmentUse" | "statusChange" | "checklistItem" | "issue"} recordType
+ * @property {string} recordType A key of RECORD_TYPES.
  * @property {string} recordId
  * @property {"create" | "patch" | "delete" | "attachPhoto"} action
  * @property {object} payload The request body.
@@ -18,19 +22,26 @@
  * @property {string} savedAt
  * @property {boolean} wasSent Whether a request was started, so that it may have arrived.
  * @property {"pending" | "needs_attention"} state
- * @property {string | null} lastError
+ * @property {string | null} lastError The message of its rejection.
+ * @property {string | null} [errorCode] The code of its rejection.
  */
 import { replaceEqualDeep } from "@tanstack/react-query";
 import differenceBy from "lodash/differenceBy";
+import keyBy from "lodash/keyBy";
 import sortBy from "lodash/sortBy";
 import { createStore } from "zustand";
 
 import { OUTBOX_PREFIX, readEntries, removeKeys } from "../storageKeys";
+import { getRecordType } from "./recordTypes";
 
 const FORMAT_VERSION = 1;
 
-function getItemKey({ ownerId, id }) {
+export function getItemKey({ ownerId, id }) {
   return `${OUTBOX_PREFIX}${ownerId}:${id}`;
+}
+
+export function toStorageEntry(item) {
+  return [getItemKey(item), JSON.stringify(item)];
 }
 
 /** The items of every member who has used this device. */
@@ -51,9 +62,10 @@ export function createItemStore({
 
   async function readItems({ ownerId, serverUrl }) {
     const entries = await readEntries(storage, `${OUTBOX_PREFIX}${ownerId}:`);
+    // An item of an unknown type is left to the browser tab with the newer release that made it.
     const items = entries
       .map(([, item]) => item)
-      .filter((item) => item.serverUrl === serverUrl);
+      .filter((item) => item.serverUrl === serverUrl && getRecordType(item));
     return sortBy(items, "sequence");
   }
 
@@ -77,10 +89,7 @@ export function createItemStore({
   }
 
   async function writeItems(addedItems, replacedItems) {
-    const entries = [...addedItems, ...replacedItems].map((item) => [
-      getItemKey(item),
-      JSON.stringify(item),
-    ]);
+    const entries = [...addedItems, ...replacedItems].map(toStorageEntry);
     if (entries.length === 0) return;
     try {
       await storage.multiSet(entries);
@@ -100,7 +109,11 @@ export function createItemStore({
       const items = await readItems(owner);
       const plan = planChanges(items);
       const { add = [], replace = [], remove = [] } = plan;
-      const nextSequence = (items.at(-1)?.sequence ?? 0) + 1;
+      // The time in microseconds keeps the sequence rising when the outbox has been empty.
+      const nextSequence = Math.max(
+        (items.at(-1)?.sequence ?? 0) + 1,
+        Date.parse(clock.now()) * 1000,
+      );
       const addedItems = add.map((fields, index) =>
         buildItem(owner, fields, nextSequence + index),
       );
@@ -108,9 +121,10 @@ export function createItemStore({
       await writeItems(addedItems, replace);
       await removeKeys(storage, remove.map(getItemKey));
 
-      const keptItems = items
-        .filter((item) => !remove.includes(item))
-        .map((item) => replace.find(({ id }) => id === item.id) ?? item);
+      const replacementsById = keyBy(replace, "id");
+      const keptItems = differenceBy(items, remove, "id").map(
+        (item) => replacementsById[item.id] ?? item,
+      );
       if (owner === currentOwner) {
         if (differenceBy(store.getState().items, items, "id").length > 0)
           onRemovedByOtherTab();
@@ -125,9 +139,10 @@ export function createItemStore({
   return {
     store,
     updateItems,
+    hasItem: async (item) => (await storage.getItem(getItemKey(item))) !== null,
     getOwner: () => currentOwner,
 
-    /** `owner` is `{ ownerId, serverUrl }`, or null after sign-out. */
+    /** `owner` holds the fields that name an item's owner, and is null after sign-out. */
     async setOwner(owner) {
       currentOwner = owner;
       store.setState({ items: [] });

@@ -1,96 +1,37 @@
-/** Lays outbox items over a work order from the server, with the server's own rules. */
-import {
-  calculateEquipmentCents,
-  calculateLaborCents,
-  calculateMaterialsCents,
-} from "@townkeep/domain/costing.js";
-import { isNoOpTransition } from "@townkeep/domain/lifecycle.js";
-import { sumAmounts, toAmount } from "@townkeep/domain/money.js";
+/** Lays outbox items over the server's records, with the server's own rules. */
+import { calculateOrderCost, COST_KINDS } from "@townkeep/domain/orderCost.js";
 import difference from "lodash/difference";
+import filter from "lodash/filter";
+import groupBy from "lodash/groupBy";
 import sortBy from "lodash/sortBy";
 import union from "lodash/union";
 
 import { getPayloadFields } from "./plans";
+import { getRecordType, RECORD_TYPES } from "./recordTypes";
+import { describeRejection } from "./rejections";
 import { isPhotoItem, needsAttention } from "./sendOrder";
 
-const LIST_NAMES = {
-  logEntry: "logEntries",
-  equipmentUse: "equipmentUses",
-  statusChange: "statusChanges",
-  checklistItem: "checklist",
-};
-
-function calculateCosts(recordType, record) {
-  if (recordType === "equipmentUse")
-    return { cost: toAmount(calculateEquipmentCents(record)) };
-  if (recordType !== "logEntry") return {};
-  return {
-    // A field worker's device does not know a colleague's rate.
-    laborCost:
-      typeof record.hourlyRate === "number"
-        ? toAmount(calculateLaborCents(record))
-        : undefined,
-    materialsCost: toAmount(calculateMaterialsCents(record.materials)),
-  };
+function mapById(records) {
+  return new Map(records.map((record) => [record.id, record]));
 }
 
-function findRecord(workOrder, { recordType, recordId }) {
-  return workOrder[LIST_NAMES[recordType]].find(({ id }) => id === recordId);
-}
-
-/** Replaces or appends the item's record, or removes it when `record` is null. */
-function setRecord(workOrder, item, record) {
-  const listName = LIST_NAMES[item.recordType];
-  const records = findRecord(workOrder, item)
-    ? workOrder[listName]
-    : [...workOrder[listName], { id: item.recordId }];
-  const updatedOrder = {
-    ...workOrder,
-    [listName]: records
-      .map((existing) => (existing.id === item.recordId ? record : existing))
-      .filter(Boolean),
-  };
-
-  const { logEntries, equipmentUses } = updatedOrder;
-  const amounts = [
-    ...logEntries.flatMap((entry) => [
-      entry.laborCost ?? 0,
-      entry.materialsCost,
-    ]),
-    ...equipmentUses.map((use) => use.cost),
-  ];
-  const costExcludesOthersLabor = logEntries.some(
-    (entry) => entry.laborCost === undefined,
-  );
-  return {
-    ...updatedOrder,
-    costTotal: sumAmounts(amounts),
-    costExcludesOthersLabor,
-  };
-}
-
-function getStatusAfter(workOrder, item) {
-  const { status } = workOrder;
-  if (needsAttention(item) || status === "cancelled") return status;
-  if (item.recordType === "statusChange")
-    return isNoOpTransition(workOrder, item.payload) ? status : item.payload.to;
-  const addsLogEntry =
-    item.recordType === "logEntry" && item.payload.workOrderId === workOrder.id;
-  return addsLogEntry && status === "open" ? "in_progress" : status;
+function listRecords(recordsById) {
+  return [...recordsById.values()].filter(Boolean);
 }
 
 function mergeSyncState(record, item) {
-  return record.syncState === "needs_attention"
-    ? record
-    : { ...record, syncState: item.state, syncError: item.lastError };
+  if (!record || record.syncState === "needs_attention") return record;
+  const syncError = needsAttention(item) ? describeRejection(item).cause : null;
+  return { ...record, syncState: item.state, syncError };
 }
 
 /** The record as it will be once the server accepts `item`, or null when there will be none. */
-function predictRecord(existing, item) {
-  const { recordType, recordId, action, payload, preview } = item;
-  if (action === "delete")
-    return existing && needsAttention(item) ? existing : null;
-  // A create whose reply was lost is already in the order, priced by the server.
+function predictRecord(listedRecord, item) {
+  const { recordId, action, payload, preview } = item;
+  const existing =
+    action === "patch" ? (listedRecord ?? preview.movedRecord) : listedRecord;
+  if (action === "delete") return null;
+  // A create whose reply was lost is already in the list, priced by the server.
   if (action === "create" && existing) return existing;
   if (action !== "create" && !existing) return null;
   if (isPhotoItem(item))
@@ -107,62 +48,161 @@ function predictRecord(existing, item) {
   };
   record.photoKeys = difference(existing?.photoKeys, payload.removePhotoKeys);
   record.createdBy ??= item.ownerId;
-  return { ...record, ...calculateCosts(recordType, record) };
+  return { ...record, ...getRecordType(item).deriveFields?.(record) };
 }
 
-function applyPendingItem(workOrder, item) {
-  const existing = findRecord(workOrder, item);
-  if (item.workOrderId !== workOrder.id)
-    return setRecord(workOrder, item, null);
+/**
+ * Lays the items of `recordType` over any list of such records. `isListed(record)` says whether an
+ * unsent record belongs in the list, and one that joins it gains `joiningFields`. Each affected
+ * record gains `syncState` and `syncError`.
+ *
+ * Returns the `records`, to which no rejected change is applied, and the `rejectedRecords`, as
+ * the member entered them.
+ */
+export function overlayRecords(
+  serverRecords,
+  items,
+  { recordType, isListed = () => true, joiningFields },
+) {
+  const recordsById = mapById(serverRecords);
+  const rejectedById = new Map();
 
-  const record = predictRecord(
-    item.action === "patch" ? (existing ?? item.preview.movedRecord) : existing,
-    item,
-  );
-  const status = existing ? workOrder.status : getStatusAfter(workOrder, item);
-  return mergeSyncState(
-    {
-      ...setRecord(workOrder, item, record && mergeSyncState(record, item)),
-      status,
-    },
-    item,
-  );
+  function applyItem(existing, item) {
+    const record = predictRecord(existing, item);
+    if (!record || !isListed(record)) return null;
+    return mergeSyncState({ ...record, ...(!existing && joiningFields) }, item);
+  }
+
+  const typeItems = items.filter((item) => item.recordType === recordType);
+  // Photos go last, because one can be older than the move that brings its record to this list.
+  for (const item of sortBy(typeItems, isPhotoItem)) {
+    const id = item.recordId;
+    const existing = recordsById.get(id);
+    if (needsAttention(item) || rejectedById.has(id)) {
+      rejectedById.set(id, applyItem(rejectedById.get(id) ?? existing, item));
+      recordsById.set(id, mergeSyncState(existing, item));
+    } else {
+      recordsById.set(id, applyItem(existing, item));
+    }
+  }
+  return {
+    records: listRecords(recordsById),
+    rejectedRecords: listRecords(rejectedById),
+  };
 }
 
-/** The order and each affected record gain `syncState` and `syncError`. */
-export function overlayWorkOrderDetail(workOrder, items) {
-  const orderItems = items.filter((item) =>
-    [item.workOrderId, item.sourceWorkOrderId].includes(workOrder.id),
+/** Applies what the records that `items` add do to their order, such as to its status. */
+function applyOrderChanges(workOrder, items) {
+  const knownIds = new Set(
+    Object.values(RECORD_TYPES)
+      .flatMap(({ orderListName }) => workOrder[orderListName] ?? [])
+      .map(({ id }) => id),
   );
-  // Photos go last, because one can be older than the move that brings its entry to this order.
-  return sortBy(orderItems, isPhotoItem).reduce(applyPendingItem, workOrder);
-}
-
-/** For a list row, which has no records: only `status` and `syncState` change. */
-export function overlayWorkOrderSummary(workOrder, items) {
   return items
-    .filter((item) => item.workOrderId === workOrder.id)
+    .filter(
+      (item) =>
+        item.payload.workOrderId === workOrder.id &&
+        !needsAttention(item) &&
+        !knownIds.has(item.recordId),
+    )
     .reduce(
-      (summary, item) =>
-        mergeSyncState(
-          { ...summary, status: getStatusAfter(summary, item) },
-          item,
-        ),
+      (changedOrder, item) => ({
+        ...changedOrder,
+        ...getRecordType(item).changeOrder?.(changedOrder, item),
+      }),
       workOrder,
     );
 }
 
-/** Stores the server's response to `item` in the order's cached detail. */
-export function applyAcceptedItem(workOrder, item, record) {
-  if (record?.unchanged) return workOrder;
-  const isOnThisOrder =
-    record && !record.deleted && record.workOrderId === workOrder.id;
-  const status =
-    isOnThisOrder && !findRecord(workOrder, item)
-      ? getStatusAfter(workOrder, item)
-      : workOrder.status;
+function recalculateCost(workOrder) {
+  const unbilledLists = Object.fromEntries(
+    COST_KINDS.map(({ listName }) => [
+      listName,
+      filter(workOrder[listName], "unbilled"),
+    ]),
+  );
   return {
-    ...setRecord(workOrder, item, isOnThisOrder ? record : null),
-    status,
+    ...workOrder,
+    costTotal: calculateOrderCost(workOrder).costTotal,
+    unbilledCost: calculateOrderCost(unbilledLists).costTotal,
+    costExcludesOthersLabor: workOrder.logEntries.some(
+      (entry) => entry.laborCost === undefined,
+    ),
   };
+}
+
+/** The orders whose detail `item` changes. */
+export function getWorkOrderIds({ workOrderId, sourceWorkOrderId }) {
+  return [workOrderId, sourceWorkOrderId].filter(Boolean);
+}
+
+/** For a list row, which has no records. It gains `syncState` and `syncError`. */
+export function overlayWorkOrderSummary(workOrder, items) {
+  const orderItems = items.filter((item) => item.workOrderId === workOrder.id);
+  return orderItems.reduce(
+    mergeSyncState,
+    applyOrderChanges(workOrder, orderItems),
+  );
+}
+
+/** Also overlays each list of records, and keeps its rejected ones in `rejectedRecords[listName]`. */
+export function overlayWorkOrderDetail(workOrder, items) {
+  const orderItems = items.filter((item) =>
+    getWorkOrderIds(item).includes(workOrder.id),
+  );
+  if (orderItems.length === 0) return workOrder;
+
+  const detail = {
+    ...overlayWorkOrderSummary(workOrder, orderItems),
+    rejectedRecords: {},
+  };
+  const isListed = ({ workOrderId = workOrder.id }) =>
+    workOrderId === workOrder.id;
+  const joiningFields = { unbilled: Boolean(workOrder.invoiceId) };
+  for (const [recordType, { orderListName }] of Object.entries(RECORD_TYPES)) {
+    if (!orderListName) continue;
+    const { records, rejectedRecords } = overlayRecords(
+      workOrder[orderListName] ?? [],
+      orderItems,
+      { recordType, isListed, joiningFields },
+    );
+    detail[orderListName] = records;
+    detail.rejectedRecords[orderListName] = rejectedRecords;
+  }
+  return recalculateCost(detail);
+}
+
+function getAcceptedRecord(existing, { item, record }, workOrderId) {
+  // The response to a photo may be older than what the record sender has stored meanwhile.
+  if (isPhotoItem(item)) return predictRecord(existing, item);
+  return record?.workOrderId === workOrderId && !record.deleted ? record : null;
+}
+
+/** Stores the server's responses, each `{ item, record }`, in the order's cached detail. */
+export function applyAcceptedResults(workOrder, results) {
+  const listedResults = results.filter(
+    ({ item, record }) =>
+      getRecordType(item).orderListName && !record?.unchanged,
+  );
+  const items = listedResults
+    .filter(({ record }) => record?.workOrderId === workOrder.id)
+    .map(({ item }) => item);
+  const detail = { ...applyOrderChanges(workOrder, items) };
+
+  const resultsByListName = groupBy(
+    listedResults,
+    ({ item }) => getRecordType(item).orderListName,
+  );
+  for (const [listName, listResults] of Object.entries(resultsByListName)) {
+    const recordsById = mapById(workOrder[listName] ?? []);
+    for (const result of listResults) {
+      const id = result.item.recordId;
+      recordsById.set(
+        id,
+        getAcceptedRecord(recordsById.get(id), result, workOrder.id),
+      );
+    }
+    detail[listName] = listRecords(recordsById);
+  }
+  return recalculateCost(detail);
 }

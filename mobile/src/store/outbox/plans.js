@@ -2,14 +2,22 @@
  * What each action does to the outbox, as pure functions that return `{ add, replace, remove }`.
  * A `target` is `{ recordType, recordId, workOrderId, preview }`.
  */
+import groupBy from "lodash/groupBy";
 import isEmpty from "lodash/isEmpty";
 import omit from "lodash/omit";
 import partition from "lodash/partition";
 import pick from "lodash/pick";
+import union from "lodash/union";
 
-import { isPhotoItem, needsAttention } from "./sendOrder";
+import { getParentIds, getRecordType } from "./recordTypes";
+import {
+  collectRecordIds,
+  isCreateItem,
+  isPhotoItem,
+  needsAttention,
+} from "./sendOrder";
 
-const RETRY_STATE = { state: "pending", lastError: null };
+const RETRY_STATE = { state: "pending", lastError: null, errorCode: null };
 
 function buildPhotoItems(target, photoKeys) {
   return photoKeys.map((photoKey) => ({
@@ -23,7 +31,7 @@ function listRecordItems(items, recordId) {
   const recordItems = items.filter((item) => item.recordId === recordId);
   return {
     recordItems,
-    createItem: recordItems.find((item) => item.action === "create"),
+    createItem: recordItems.find(isCreateItem),
   };
 }
 
@@ -84,9 +92,10 @@ export function planUpdate(
     removedPhotoKeys.length > 0
       ? { ...changes, removePhotoKeys: removedPhotoKeys }
       : changes;
-  // The server has no way to edit a report, so only its rejected create can be revised.
   const needsPatch =
-    !isEmpty(patch) && !canRewriteCreate && target.recordType !== "issue";
+    !isEmpty(patch) &&
+    !canRewriteCreate &&
+    !getRecordType(target).isFinalOnceAccepted;
   const patchItems = needsPatch
     ? [{ ...target, action: "patch", payload: { ...patch, updatedAt } }]
     : [];
@@ -120,21 +129,23 @@ export function planDelete(items, target, deletedAt) {
 }
 
 /** A rejection needs attention unless the member has since deleted or corrected the record. */
-export function planRejection(items, itemId, message) {
-  const item = items.find(({ id }) => id === itemId);
+function planRejection(recordItems, { item: { id: itemId }, error }) {
+  const item = recordItems.find(({ id }) => id === itemId);
   if (!item) return {};
-  const { recordItems, createItem } = listRecordItems(items, item.recordId);
   if (
     recordItems.some((other) => other !== item && other.action === "delete")
   ) {
-    return { remove: item === createItem ? recordItems : [item] };
+    return { remove: isCreateItem(item) ? recordItems : [item] };
   }
 
   const patchItems = recordItems.filter(({ action }) => action === "patch");
-  if (item !== createItem || patchItems.length === 0) {
-    return {
-      replace: [{ ...item, state: "needs_attention", lastError: message }],
+  if (!isCreateItem(item) || patchItems.length === 0) {
+    const rejectedState = {
+      state: "needs_attention",
+      lastError: error.message,
+      errorCode: error.code,
     };
+    return { replace: [{ ...item, ...rejectedState }] };
   }
   const correctedItem = patchItems.reduce(
     (merged, patch) =>
@@ -144,26 +155,48 @@ export function planRejection(items, itemId, message) {
   return { replace: [correctedItem], remove: patchItems };
 }
 
-export function planRetry(items, itemId) {
+/** Takes the result of sendBatch, in which a record has at most one rejection. */
+export function planBatchResults(items, { accepted, rejected }) {
+  const acceptedIds = new Set(accepted.map(({ item }) => item.id));
+  const [acceptedItems, otherItems] = partition(items, ({ id }) =>
+    acceptedIds.has(id),
+  );
+  const itemsByRecordId = groupBy(otherItems, "recordId");
+  const plans = rejected.map((rejection) =>
+    planRejection(itemsByRecordId[rejection.item.recordId] ?? [], rejection),
+  );
+  return {
+    replace: plans.flatMap(({ replace = [] }) => replace),
+    remove: [...acceptedItems, ...plans.flatMap(({ remove = [] }) => remove)],
+  };
+}
+
+export function planRetry(items, itemIds) {
   return {
     replace: items
-      .filter(({ id }) => id === itemId)
+      .filter(({ id }) => itemIds.includes(id))
       .map((item) => ({ ...item, ...RETRY_STATE })),
   };
 }
 
-/** Discards a rejected item. A rejected create was never stored, so its dependents go with it. */
-export function planDiscard(items, itemId) {
-  const item = items.find(
-    (candidate) => candidate.id === itemId && needsAttention(candidate),
+/** The items of `recordIds`, and of every record that cannot be created without one of them. */
+function listDependentItems(items, recordIds) {
+  const dependentItems = items.filter((item) =>
+    [item.recordId, ...getParentIds(item)].some((id) => recordIds.has(id)),
   );
-  if (!item) return {};
-  return {
-    remove:
-      item.action === "create"
-        ? listRecordItems(items, item.recordId).recordItems
-        : [item],
-  };
+  const createdIds = collectRecordIds(dependentItems.filter(isCreateItem));
+  return createdIds.size > recordIds.size
+    ? listDependentItems(items, createdIds)
+    : dependentItems;
+}
+
+/** Discards rejected items. A rejected create was never stored, so its dependents go with it. */
+export function planDiscard(items, itemIds) {
+  const rejectedItems = items.filter(
+    (item) => itemIds.includes(item.id) && needsAttention(item),
+  );
+  const recordIds = collectRecordIds(rejectedItems.filter(isCreateItem));
+  return { remove: union(rejectedItems, listDependentItems(items, recordIds)) };
 }
 
 /** The record's own fields in a queued request. */

@@ -1,57 +1,69 @@
 /**
- * Which item may be sent next. `failedIds` holds the items that failed temporarily in the
- * current pass. Records and photos are chosen separately, so a slow upload delays no record.
+ * Which items may be sent, and in what order. `failedIds` holds the items that failed temporarily
+ * in the current pass. Records and photos are chosen separately, so a slow upload delays no record.
  */
+import { getParentIds } from "./recordTypes";
 
 export function isPhotoItem(item) {
   return item.action === "attachPhoto";
+}
+
+export function isCreateItem(item) {
+  return item.action === "create";
 }
 
 export function needsAttention(item) {
   return item.state === "needs_attention";
 }
 
+export function collectRecordIds(items) {
+  return new Set(items.map((item) => item.recordId));
+}
+
+/** Items that share one of these ids are sent in sequence. */
+export function getAffectedIds(item) {
+  return [item.recordId, item.sourceWorkOrderId, ...getParentIds(item)].filter(
+    Boolean,
+  );
+}
+
 /**
- * Items go in sequence within a work order. A rejected item blocks only later changes to its
- * own record and that order's later status changes.
+ * A rejected item holds back only later changes to its own record. A record that the server does
+ * not have yet also holds back the records that refer to it.
  */
-export function findNextRecordItem(items, failedIds) {
-  const idsWithRejection = new Set();
+export function listSendableRecordItems(items, failedIds) {
+  const uncreatedIds = collectRecordIds(items.filter(isCreateItem));
+  const heldRecordIds = new Set();
   const idsAwaitingRetry = new Set();
+  const sendableItems = [];
 
   for (const item of items.filter((candidate) => !isPhotoItem(candidate))) {
-    const affectedIds = [
-      item.recordId,
-      item.workOrderId,
-      item.sourceWorkOrderId,
-    ].filter(Boolean);
-    const isBlockedByRejection =
+    const affectedIds = getAffectedIds(item);
+    if (
       needsAttention(item) ||
-      idsWithRejection.has(item.recordId) ||
-      (item.recordType === "statusChange" &&
-        idsWithRejection.has(item.workOrderId));
-
-    if (isBlockedByRejection) {
-      affectedIds.forEach((id) => idsWithRejection.add(id));
+      heldRecordIds.has(item.recordId) ||
+      getParentIds(item).some((id) => uncreatedIds.has(id))
+    ) {
+      heldRecordIds.add(item.recordId);
     } else if (
       failedIds.has(item.id) ||
       affectedIds.some((id) => idsAwaitingRetry.has(id))
     ) {
       affectedIds.forEach((id) => idsAwaitingRetry.add(id));
     } else {
-      return item;
+      uncreatedIds.delete(item.recordId);
+      sendableItems.push(item);
     }
   }
-  return undefined;
+  return sendableItems;
 }
 
 /** A photo waits only for the creation of its own record, and for the removal of its other photos. */
-export function findNextPhotoItem(items, failedIds) {
-  const blockingItems = items.filter(
-    (item) => item.action === "create" || item.payload.removePhotoKeys,
+export function listSendablePhotoItems(items, failedIds) {
+  const blockedRecordIds = collectRecordIds(
+    items.filter((item) => isCreateItem(item) || item.payload.removePhotoKeys),
   );
-  const blockedRecordIds = new Set(blockingItems.map((item) => item.recordId));
-  return items.find(
+  return items.filter(
     (item) =>
       isPhotoItem(item) &&
       !needsAttention(item) &&

@@ -1,8 +1,11 @@
-import { planRejection } from "./plans";
-import { sendItem, uploadPhoto } from "./sendItem";
+import { RequestError } from "../../api/RequestError";
+import { planBatchResults } from "./plans";
+import { sendBatch } from "./sendBatch";
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 120_000;
+// Each batch reads the whole outbox, so only batches that grow with it keep a drain linear.
+const BATCH_FRACTION = 1 / 4;
 
 export function getRetryDelayMs(failureCount) {
   const delayMs = Math.min(
@@ -13,87 +16,66 @@ export function getRetryDelayMs(failureCount) {
 }
 
 /**
- * Sends the items that `findNextItem` chooses, one at a time, and retries with jittered backoff.
- * `onAccepted(item, record)` is awaited before the item is removed.
+ * Sends the items that `listSendableItems` chooses, and retries with jittered backoff.
+ * `onAccepted(results, owner)` is awaited before the accepted items are removed.
  */
 export function createSender({
   lockName,
-  findNextItem,
-  itemStore,
-  api,
-  photoStore,
-  withLock,
+  listSendableItems,
   onAccepted,
   onItemsSent,
+  ...dependencies
 }) {
+  const { itemStore, withLock } = dependencies;
   let failureCount = 0;
   let retryTimeout;
   let queuedPass = null;
 
-  async function claimNextItem(owner, failedIds) {
-    const { item } = await itemStore.updateItems((items) => {
-      const nextItem = findNextItem(items, failedIds);
+  async function claimBatch(owner, { failedIds, hasReachedServer }) {
+    const { batch } = await itemStore.updateItems((items) => {
+      // Items that were never claimed can still be corrected in place, so one item tests the connection.
+      const size = hasReachedServer
+        ? Math.ceil(items.length * BATCH_FRACTION)
+        : 1;
+      const batchItems = listSendableItems(items, failedIds).slice(0, size);
       return {
-        item: nextItem,
-        replace:
-          nextItem && !nextItem.wasSent ? [{ ...nextItem, wasSent: true }] : [],
+        batch: batchItems,
+        replace: batchItems
+          .filter((item) => !item.wasSent)
+          .map((item) => ({ ...item, wasSent: true })),
       };
     }, owner);
-    return item;
+    return batch;
   }
 
-  async function deliverItem(owner, item) {
-    function assertSameOwner() {
-      if (itemStore.getOwner() !== owner)
-        throw new Error(`Outbox owner changed while sending item ${item.id}`);
-    }
-    const { photoKey } = item.payload;
-    if (photoKey)
-      await uploadPhoto({ api, photoStore, assertSameOwner }, photoKey);
-
-    // Both senders share this lock, so that a photo is never attached after its own removal.
-    await withLock("outboxRequests", async () => {
-      const { isQueued } = await itemStore.updateItems(
-        (items) => ({ isQueued: items.some(({ id }) => id === item.id) }),
-        owner,
-      );
-      if (!isQueued) return;
-      assertSameOwner();
-      const record = await sendItem(api, item);
-      assertSameOwner();
-      await onAccepted(item, record);
-    });
+  async function storeResults(owner, results) {
+    if (results.accepted.length > 0) await onAccepted(results.accepted, owner);
     await itemStore.updateItems(
-      (items) => ({ remove: items.filter(({ id }) => id === item.id) }),
+      (items) => planBatchResults(items, results),
       owner,
     );
-    if (photoKey) await photoStore.remove(photoKey);
   }
 
   /** Resolves to whether something must be retried. */
   async function sendAvailableItems(owner) {
     const failedIds = new Set();
-    let attemptCount = 0;
+    let hasReachedServer = false;
     while (itemStore.getOwner() === owner) {
-      const item = await claimNextItem(owner, failedIds);
-      if (!item) break;
-      attemptCount += 1;
-      try {
-        await deliverItem(owner, item);
-      } catch (error) {
-        if (error.isRejection) {
-          await itemStore.updateItems(
-            (items) => planRejection(items, item.id, error.message),
-            owner,
-          );
-          continue;
-        }
+      const batch = await claimBatch(owner, { failedIds, hasReachedServer });
+      if (batch.length === 0) break;
+      const results = await sendBatch(dependencies, owner, batch);
+      for (const { item, error } of results.failed) {
         failedIds.add(item.id);
-        // After a 5xx other orders may still succeed; after these, none can.
-        if (error.isNetworkError || error.status === 401) break;
+        if (!(error instanceof RequestError))
+          console.error(`Sending outbox item ${item.id} failed`, error);
       }
+      if (results.accepted.length + results.rejected.length > 0) {
+        hasReachedServer = true;
+        await storeResults(owner, results);
+      }
+      if (results.isDisconnected) break;
     }
-    if (attemptCount > failedIds.size) onItemsSent();
+    if (hasReachedServer) onItemsSent();
     return failedIds.size > 0;
   }
 
@@ -103,7 +85,10 @@ export function createSender({
     const owner = itemStore.getOwner();
     if (!owner) return;
     // A storage failure leaves the items as they were, so it is retried like a network failure.
-    const mustRetry = await sendAvailableItems(owner).catch(() => true);
+    const mustRetry = await sendAvailableItems(owner).catch((error) => {
+      console.error("Updating the stored outbox failed", error);
+      return true;
+    });
     failureCount = mustRetry ? failureCount + 1 : 0;
     if (mustRetry && itemStore.getOwner() === owner)
       retryTimeout = setTimeout(flush, getRetryDelayMs(failureCount));
