@@ -146,6 +146,19 @@ function seedWorkOrder(town, daysAgo) {
   }
 }
 
+function seedUnpinnedOrder({ context, supervisor }) {
+  createWorkOrder(
+    context,
+    supervisor,
+    createWorkOrderSchema.parse({
+      title: "Clear the blocked culvert",
+      category: "road",
+      priority: "normal",
+      address: "Quarry Avenue, past the last house",
+    }),
+  );
+}
+
 /** A year of work, finished but for the last two weeks. */
 export function seedWorkOrders(town) {
   for (let daysAgo = HISTORY_DAY_COUNT; daysAgo >= 1; daysAgo -= 1) {
@@ -158,4 +171,5 @@ export function seedWorkOrders(town) {
     for (let index = 0; index < orderCount; index += 1)
       seedWorkOrder(town, daysAgo);
   }
+  seedUnpinnedOrder(town);
 }

@@ -16,6 +16,7 @@ import {
   dateSchema,
   latitudeSchema,
   longitudeSchema,
+  validateLocation,
 } from "./fields.js";
 import { workOrderFields } from "./workOrders.js";
 
@@ -66,14 +67,21 @@ function hasAnyDueDate(schedule) {
   );
 }
 
-export const createScheduleSchema = buildCreateSchema(scheduleFields)
-  .refine((schedule) => schedule.assetIds.length > 0 || hasPosition(schedule), {
-    path: ["assetIds"],
-    message: "Choose assets or place a pin.",
-  })
-  .refine(hasAnyDueDate, {
-    path: ["months"],
-    message: "The schedule never falls in those months.",
-  });
+const scheduleSchema = buildCreateSchema(scheduleFields).refine(hasAnyDueDate, {
+  path: ["months"],
+  message: "The schedule never falls in those months.",
+});
+
+export const createScheduleSchema = scheduleSchema.superRefine(
+  (schedule, context) => {
+    if (schedule.assetIds.length === 0) validateLocation(schedule, context);
+  },
+);
+
+/** The form's schema while the map works. */
+export const pinnedScheduleSchema = scheduleSchema.refine(
+  (schedule) => schedule.assetIds.length > 0 || hasPosition(schedule),
+  { path: ["assetIds"], message: "Choose assets or place a pin." },
+);
 
 export const patchScheduleSchema = buildPatchSchema(scheduleFields);

@@ -15,6 +15,7 @@ export default function SelectControl({
   placeholder,
   hint,
   error,
+  style,
   PickerSheet,
   pickerProps,
   onChange,
@@ -28,7 +29,7 @@ export default function SelectControl({
     />
   ) : null;
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={label} hint={hint} error={error} style={style}>
       <InputFrame icon={icon} hasError={Boolean(error)} trailing={clearButton}>
         <Touchable
           aria-label={`${label}: ${selectedName ?? placeholder}`}

@@ -14,7 +14,11 @@ import ChipRow from "../ui/ChipRow";
 import Panel from "../ui/Panel";
 
 /** Edits `assetIds`, or a single pin while no asset is chosen. `savedAssets` supplies their names. */
-export default function ScheduleLocationFields({ control, savedAssets = [] }) {
+export default function ScheduleLocationFields({
+  control,
+  savedAssets = [],
+  pinRule,
+}) {
   const { field, fieldState } = useController({ control, name: "assetIds" });
   const [knownAssets, setKnownAssets] = useState(savedAssets);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -31,7 +35,7 @@ export default function ScheduleLocationFields({ control, savedAssets = [] }) {
         hint={
           assetIds.length > 0
             ? `Each due date creates ${formatCount(assetIds.length, "work order")}. Archived assets are passed over.`
-            : "Choose assets to get a work order for each, or pin one place below."
+            : "Choose assets to get a work order for each, or give one place below."
         }
         error={fieldState.error?.message}
       >
@@ -58,7 +62,7 @@ export default function ScheduleLocationFields({ control, savedAssets = [] }) {
       </Field>
       {assetIds.length === 0 && (
         <>
-          <LocationField control={control} />
+          <LocationField control={control} pinRule={pinRule} />
           <TextField
             control={control}
             name="address"

@@ -69,7 +69,7 @@ export default function AssetField({ form, suggestedAsset }) {
         PickerSheet={AssetPickerSheet}
         onChange={handleChange}
       />
-      {distanceMeters > WARNING_DISTANCE_METERS && (
+      {fieldState.isDirty && distanceMeters > WARNING_DISTANCE_METERS && (
         <Banner
           tone="amber"
           message={`The pin is ${formatNumber(distanceMeters)} m from this asset.`}

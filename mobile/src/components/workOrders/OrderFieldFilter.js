@@ -1,3 +1,4 @@
+import { StyleSheet } from "react-native";
 import xor from "lodash/xor";
 
 import { useApiQuery } from "../../hooks/useApiQuery";
@@ -38,6 +39,7 @@ function RecordFilter({ field, value, onChange }) {
       label={label}
       placeholder={`Any ${label.toLowerCase()}`}
       selectedName={selectedName}
+      style={styles.select}
       PickerSheet={RecordPickerSheet}
       pickerProps={{ resource }}
       {...SELECT_PROPS_BY_RESOURCE[resource]}
@@ -94,8 +96,15 @@ const FILTERS_BY_KIND = {
   flag: FlagFilter,
 };
 
-/** The control for a `field` of domain/orderFields.js. `value` is its query parameter, or undefined. */
+/**
+ * The control for a `field` of domain/orderFields.js. `value` is its query parameter, or undefined.
+ * Put those of records and flags in a wrapping row.
+ */
 export default function OrderFieldFilter({ field, value, onChange }) {
   const Filter = FILTERS_BY_KIND[field.kind];
   return <Filter field={field} value={value} onChange={onChange} />;
 }
+
+const styles = StyleSheet.create({
+  select: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+});

@@ -6,6 +6,7 @@ import Field from "../form/Field";
 import FieldRow from "../form/FieldRow";
 import Button from "../ui/Button";
 import ChipRow from "../ui/ChipRow";
+import Row from "../ui/Row";
 import Sheet from "../ui/Sheet";
 import OrderFieldFilter from "./OrderFieldFilter";
 
@@ -73,7 +74,9 @@ export default function WorkOrderFilterSheet({
       <Field label="Needs attention">
         <ChipRow>{renderFilters("flag")}</ChipRow>
       </Field>
-      {renderFilters("record")}
+      <Row gap="md" wrap>
+        {renderFilters("record")}
+      </Row>
       <FieldRow minWidth={200}>
         <DateTimeControl
           label="Created from"

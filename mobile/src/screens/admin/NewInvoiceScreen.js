@@ -2,7 +2,7 @@ import { useMemo, useState } from "react";
 import { MAX_ORDERS_PER_INVOICE } from "@townkeep/domain/limits.js";
 
 import { fetchAllPages } from "../../api/fetchAllPages";
-import { DateTimeControl } from "../../components/form/DateField";
+import { DateFilterControl } from "../../components/form/DateField";
 import FieldRow from "../../components/form/FieldRow";
 import ConnectionBanner from "../../components/invoices/ConnectionBanner";
 import NewDraftSheet from "../../components/invoices/NewDraftSheet";
@@ -87,10 +87,9 @@ export default function NewInvoiceScreen({ navigation, route }) {
   );
 
   const renderDateFilter = (name, label) => (
-    <DateTimeControl
+    <DateFilterControl
       label={label}
       value={params[name]}
-      isClearable
       onChange={(date) => navigation.setParams({ [name]: date || undefined })}
     />
   );

@@ -1,5 +1,8 @@
 import { useState } from "react";
-import { createScheduleSchema } from "@townkeep/domain/schemas/schedules.js";
+import {
+  createScheduleSchema,
+  pinnedScheduleSchema,
+} from "@townkeep/domain/schemas/schedules.js";
 import pick from "lodash/pick";
 
 import CheckboxField from "../../components/form/CheckboxField";
@@ -12,6 +15,7 @@ import WorkDescriptionFields, {
   EMPTY_WORK_VALUES,
 } from "../../components/workOrders/WorkDescriptionFields";
 import { useFormat } from "../../hooks/useFormat";
+import { usePinRule } from "../../hooks/usePinRule";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import { useRuntime } from "../../services/RuntimeContext";
 import { buildPatch } from "../../utils/buildPatch";
@@ -51,8 +55,9 @@ function ScheduleForm({ title, schedule, navigation }) {
     );
   }
 
+  const pinRule = usePinRule(schedule);
   const form = useRecordForm({
-    schema: createScheduleSchema,
+    schema: pinRule.isPinRequired ? pinnedScheduleSchema : createScheduleSchema,
     record: schedule,
     defaultValues: schedule
       ? pick(schedule, Object.keys(emptySchedule))
@@ -96,6 +101,7 @@ function ScheduleForm({ title, schedule, navigation }) {
       <ScheduleLocationFields
         control={control}
         savedAssets={schedule?.assets}
+        pinRule={pinRule}
       />
       <ChecklistField control={control} />
     </FormScreen>
