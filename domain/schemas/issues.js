@@ -9,7 +9,9 @@ import {
 import {
   addressSchema,
   allowBlank,
+  booleanSchema,
   buildCreateSchema,
+  buildExpectedSchema,
   createArraySchema,
   createEnumSchema,
   createIdSetSchema,
@@ -62,6 +64,7 @@ export const createIssueSchema = buildIssueSchema({});
 
 export const patchIssueSchema = z.object({
   addPhotoKeys: photoKeysSchema.default([]),
+  expected: buildExpectedSchema(["photoKeys", "state", "updatedAt"]).optional(),
 });
 
 /** Further reports that the same decision applies to. A conversion marks them as duplicates. */
@@ -70,6 +73,17 @@ const otherIssueIds = createIdSetSchema(MAX_BATCH_SIZE, "reports").default([]);
 export const convertIssueSchema = buildCreateSchema(workOrderFields)
   .partial()
   .extend({ otherIssueIds });
+
+export const convertEachIssueSchema = z
+  .object(workOrderFields)
+  .partial()
+  .extend({
+    issueIds: createIdSetSchema(MAX_BATCH_SIZE, "reports").refine(
+      (ids) => ids.length > 0,
+      "Choose at least one report.",
+    ),
+    requirePin: booleanSchema.default(false),
+  });
 
 export const duplicateIssueSchema = z.object({
   workOrderId: idSchema,

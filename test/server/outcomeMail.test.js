@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
+import { MINUTE_MS } from "@townkeep/domain/timeSpans.js";
 import { findNextDueMail } from "@townkeep/server/src/queries/mailQueue.js";
 
 import {
@@ -11,21 +12,24 @@ import {
   logWork,
 } from "../support/factories.js";
 import { createPairedApp } from "../support/open311Client.js";
+import { createTestClock } from "../support/testClock.js";
 import { startTestServer } from "../support/testServer.js";
 import { waitUntil } from "../support/waitUntil.js";
 
 const REPORTER_EMAIL = "helen@mail.example";
 
-const server = await startTestServer();
+const clock = createTestClock();
+const server = await startTestServer({ clock });
 after(server.stop);
 const admin = await createAdmin(server);
 await admin.patch(`/organizations/${admin.organization.id}`, {
   notifyReporters: true,
 });
 
-/** Waits until the mail queue is empty, and removes every delivered mail from the catcher. */
-async function takeAllMail() {
-  const { db, clock } = server.context;
+/** Advances the clock, waits until no mail is due, and removes every delivered mail from the catcher. */
+async function takeAllMail(minuteCount = 10) {
+  const { db } = server.context;
+  clock.advance(minuteCount * MINUTE_MS);
   await waitUntil(() => !findNextDueMail(db, clock.now()));
   return server.mail.messages.splice(0);
 }
@@ -113,10 +117,47 @@ test("rejecting again after an undo sends no second mail", async () => {
   assert.deepEqual(await takeRecipients(), [REPORTER_EMAIL]);
 });
 
-test("a duplicate of a completed order is mailed at once", async () => {
+test("a duplicate of a completed order is mailed", async () => {
   const workOrder = await createWorkOrder(admin);
   await completeWorkOrder(workOrder);
   await createAndDecideIssue("duplicate", { workOrderId: workOrder.id });
+  assert.deepEqual(await takeRecipients(), [REPORTER_EMAIL]);
+});
+
+test("outcome mail waits ten minutes", async () => {
+  await createAndDecideIssue("reject", { reason: "Private" });
+  assert.equal((await takeAllMail(9)).length, 0);
+  assert.equal((await takeAllMail(1)).length, 1);
+});
+
+test("undoing a rejection recalls its mail", async () => {
+  const { id } = await createAndDecideIssue("reject", { reason: "Private" });
+  await admin.post(`/issues/${id}/restore`);
+  assert.deepEqual(await takeRecipients(), []);
+});
+
+test("reopening an order recalls its mail", async () => {
+  const workOrder = await createAndDecideIssue("convert");
+  await completeWorkOrder(workOrder);
+  await changeStatus(admin, workOrder, "in_progress");
+  assert.deepEqual(await takeRecipients(), []);
+});
+
+test("an outcome that was delivered is not mailed again", async () => {
+  const { id } = await createAndDecideIssue("reject", { reason: "Private" });
+  await takeAllMail();
+  await admin.post(`/issues/${id}/restore`);
+  await admin.post(`/issues/${id}/reject`, { reason: "Private" });
+  assert.deepEqual(await takeRecipients(), []);
+});
+
+test("unlinking one of a person's two reports still mails them about the other", async () => {
+  const workOrder = await createWorkOrder(admin);
+  await completeWorkOrder(workOrder);
+  const decision = { workOrderId: workOrder.id };
+  const { id } = await createAndDecideIssue("duplicate", decision);
+  await createAndDecideIssue("duplicate", decision);
+  await admin.post(`/issues/${id}/restore`);
   assert.deepEqual(await takeRecipients(), [REPORTER_EMAIL]);
 });
 

@@ -1,16 +1,24 @@
 import { randomUUID } from "node:crypto";
 
+import { OUTCOME_MAIL_DELAY_MINUTES } from "@townkeep/domain/triage.js";
+import { MINUTE_MS } from "@townkeep/domain/timeSpans.js";
 import { emailSchema } from "@townkeep/domain/schemas/fields.js";
 
 import { composeOutcomeMail } from "../mail/outcomeMessage.js";
 import { getIssueProgress } from "../open311/progress.js";
-import { updateIssue } from "../queries/issues.js";
+import { listAllLinkedIssues, updateIssue } from "../queries/issues.js";
+import { deleteQueuedMail } from "../queries/mailQueue.js";
 import { findOrganization } from "../queries/organizations.js";
-import { insertOutcomeMail } from "../queries/outcomeMails.js";
+import {
+  deleteUnsentOutcomeMails,
+  hasOutcomeMail,
+  insertOutcomeMail,
+} from "../queries/outcomeMails.js";
 import {
   findLatestUpdateStatus,
   insertIssueUpdate,
 } from "../queries/pairedIssues.js";
+import { findWorkOrder } from "../queries/workOrders.js";
 import { enqueueMail, MAIL_PRIORITIES } from "./mail.js";
 
 function appendFeedUpdate({ db, clock }, issue, workOrder) {
@@ -45,18 +53,49 @@ function mailOutcome(context, issue, recordId) {
   if (!organization.notifyReporters || !issue.reporterContact) return;
 
   const recipient = findEmailAddress(issue.reporterContact);
-  if (recipient && insertOutcomeMail(db, issue.orgId, { recordId, recipient }))
-    enqueueMail(context, {
-      recipient,
-      priority: MAIL_PRIORITIES.resident,
-      ...composeOutcomeMail({ issue, organization }),
-    });
+  if (!recipient || hasOutcomeMail(db, issue.orgId, { recordId, recipient }))
+    return;
+
+  const mailSeq = enqueueMail(context, {
+    recipient,
+    priority: MAIL_PRIORITIES.resident,
+    delayMs: OUTCOME_MAIL_DELAY_MINUTES * MINUTE_MS,
+    ...composeOutcomeMail({ issue, organization }),
+  });
+  insertOutcomeMail(db, issue.orgId, {
+    recordId,
+    recipient,
+    issueId: issue.id,
+    mailSeq,
+  });
+}
+
+function recallOutdatedMail(context, { orgId, id }, outcomeRecordId) {
+  const { db } = context;
+  for (const { recordId, mailSeq } of deleteUnsentOutcomeMails(
+    db,
+    orgId,
+    id,
+    outcomeRecordId,
+  )) {
+    deleteQueuedMail(db, mailSeq);
+    if (findWorkOrder(db, orgId, recordId)?.status !== "completed") continue;
+    // The recalled mail may also have stood for the same person's other report.
+    for (const other of listAllLinkedIssues(db, orgId, recordId))
+      mailOutcome(context, other, recordId);
+  }
+}
+
+/** The id of the rejected report or completed order that the reporter is to hear about, or null. */
+function getOutcomeRecordId(issue, workOrder) {
+  if (issue.state === "rejected") return issue.id;
+  return workOrder?.status === "completed" ? workOrder.id : null;
 }
 
 /** Runs after a report is triaged or its order changes status. `workOrder` is undefined when it has none. */
 export function publishIssueProgress(context, issue, workOrder) {
   if (issue.pairingId) appendFeedUpdate(context, issue, workOrder);
-  if (issue.state === "rejected") mailOutcome(context, issue, issue.id);
-  if (workOrder?.status === "completed")
-    mailOutcome(context, issue, workOrder.id);
+  const outcomeRecordId = getOutcomeRecordId(issue, workOrder);
+  recallOutdatedMail(context, issue, outcomeRecordId);
+  if (outcomeRecordId) mailOutcome(context, issue, outcomeRecordId);
 }

@@ -17,8 +17,11 @@ export function createIssue(context, actor, input) {
     create(id) {
       linkOwnUploads(context, actor, { id, photoKeys: [] }, input.photoKeys);
       const submittedAt = clampTimestampToNow(input.submittedAt, clock);
+      // Many systems send 0, 0 for an unknown position.
+      const isPositionUnknown = input.lat === 0 && input.lng === 0;
       insertIssue(db, actor.orgId, {
         ...input,
+        ...(isPositionUnknown && { lat: null, lng: null }),
         id,
         submittedAt,
         state: "new",
@@ -30,17 +33,17 @@ export function createIssue(context, actor, input) {
   });
 }
 
-export function addIssuePhotos(context, actor, id, addedKeys) {
+export function addIssuePhotos(context, actor, id, { addPhotoKeys, expected }) {
   const { db } = context;
   const record = requireRecord(findIssue(db, actor.orgId, id));
   if (record.createdBy !== actor.id) assertPermission(actor, "triageIssues");
 
-  const photoKeys = union(record.photoKeys, addedKeys);
+  const photoKeys = union(record.photoKeys, addPhotoKeys);
   linkOwnUploads(context, actor, record, photoKeys);
   const { changes, superseded } = mergePatch(context, actor, {
     recordType: "issue",
     record,
-    patch: { photoKeys },
+    patch: { photoKeys, expected },
   });
   updateIssue(db, actor.orgId, id, changes);
   return { ...findIssue(db, actor.orgId, id), superseded };

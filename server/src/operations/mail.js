@@ -1,4 +1,5 @@
 import { ApiError } from "@townkeep/domain/errors.js";
+import { addMilliseconds } from "@townkeep/domain/timeSpans.js";
 
 import { insertQueuedMail } from "../queries/mailQueue.js";
 
@@ -12,14 +13,15 @@ export function assertMailAvailable({ mailer }) {
 /**
  * Queues `{ recipient, subject, body }` in the current transaction; does nothing without SMTP.
  * With `codePurpose` and `codeSubjectId`, a one-time link is appended when the mail is sent.
+ * Returns its `seq`, by which it can be deleted until `delayMs` has passed.
  */
-export function enqueueMail({ db, clock, mailer }, mail) {
-  if (!mailer) return;
+export function enqueueMail({ db, clock, mailer }, { delayMs = 0, ...mail }) {
+  if (!mailer) return null;
   const now = clock.now();
-  insertQueuedMail(db, {
+  return insertQueuedMail(db, {
     priority: MAIL_PRIORITIES.staff,
     ...mail,
-    nextAttemptAt: now,
+    nextAttemptAt: addMilliseconds(now, delayMs),
     createdAt: now,
   });
 }

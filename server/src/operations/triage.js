@@ -3,8 +3,10 @@ import { ApiError, requireRecord } from "@townkeep/domain/errors.js";
 import { suggestWorkOrderFields } from "@townkeep/domain/issueConversion.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
+import { canLinkIssue } from "@townkeep/domain/triage.js";
 
 import {
+  findConvertedOrderId,
   findIssue,
   findNextNewIssueId,
   updateIssue,
@@ -24,7 +26,14 @@ function setTriageState(
   const { db, clock } = context;
   const { orgId, id } = issue;
   const after = { state, workOrderId, rejectReason };
-  updateIssue(db, orgId, id, { ...after, updatedAt: clock.now() });
+  const now = clock.now();
+  const isDecided = state !== "new";
+  updateIssue(db, orgId, id, {
+    ...after,
+    decidedBy: isDecided ? actor.id : null,
+    decidedAt: isDecided ? now : null,
+    updatedAt: now,
+  });
   recordAudit(context, actor, {
     recordType: "issue",
     recordId: id,
@@ -110,11 +119,17 @@ export function markIssueDuplicate(
   id,
   { workOrderId, otherIssueIds },
 ) {
-  requireWorkOrder(context, actor, workOrderId);
-  decideIssues(context, actor, [id, ...otherIssueIds], {
-    state: "duplicate",
-    workOrderId,
-  });
+  const { status, number } = requireWorkOrder(context, actor, workOrderId);
+  if (status === "cancelled") {
+    throw new ApiError("bad_transition", {
+      message: `Work order #${number} is cancelled, so it takes no reports. Choose another.`,
+    });
+  }
+  for (const issueId of new Set([id, ...otherIssueIds])) {
+    const issue = requireRecord(findIssue(context.db, actor.orgId, issueId));
+    if (!canLinkIssue(issue)) throw new ApiError("already_triaged");
+    setTriageState(context, actor, issue, { state: "duplicate", workOrderId });
+  }
   return findDecidedIssue(context, actor, id);
 }
 
@@ -126,19 +141,25 @@ export function rejectIssue(context, actor, id, { reason, otherIssueIds }) {
   return findDecidedIssue(context, actor, id);
 }
 
-function returnToInbox(context, actor, id) {
+function undoDecision(context, actor, id) {
   const issue = requireRecord(findIssue(context.db, actor.orgId, id));
   if (issue.state === "converted") {
     throw new ApiError("already_triaged", {
       message: "A converted report cannot be returned to the inbox.",
     });
   }
-  if (issue.state !== "new")
-    setTriageState(context, actor, issue, { state: "new" });
+  if (issue.state === "new") return;
+
+  // A report is converted only once, so one that was linked elsewhere returns to its own order.
+  const workOrderId = findConvertedOrderId(context.db, actor.orgId, id);
+  setTriageState(context, actor, issue, {
+    state: workOrderId ? "converted" : "new",
+    workOrderId,
+  });
 }
 
 export function restoreIssue(context, actor, id, { otherIssueIds }) {
   for (const issueId of [id, ...otherIssueIds])
-    returnToInbox(context, actor, issueId);
+    undoDecision(context, actor, issueId);
   return findDecidedIssue(context, actor, id);
 }

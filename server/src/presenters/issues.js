@@ -2,6 +2,7 @@ import { CATEGORY_BY_ASSET_TYPE } from "@townkeep/domain/enums.js";
 import { hasPosition } from "@townkeep/domain/geo.js";
 import { suggestCategory } from "@townkeep/domain/issueConversion.js";
 import { hasPermission } from "@townkeep/domain/permissions.js";
+import { NEARBY_RADIUS_METERS } from "@townkeep/domain/triage.js";
 import omit from "lodash/omit.js";
 import sortBy from "lodash/sortBy.js";
 
@@ -9,7 +10,6 @@ import { listNearbyAssets } from "../queries/assets.js";
 import { findNextNewIssueId, listNearbyNewIssues } from "../queries/issues.js";
 import { listNearbyUnfinishedOrders } from "../queries/workOrders.js";
 
-const NEARBY_RADIUS_METERS = 75;
 const MAX_NEARBY_ORDERS = 10;
 const MAX_NEARBY_ISSUES = 50;
 

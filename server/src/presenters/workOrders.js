@@ -4,14 +4,14 @@ import { hasPermission, isOfficeMember } from "@townkeep/domain/permissions.js";
 import omit from "lodash/omit.js";
 
 import { findAsset } from "../queries/assets.js";
-import { listWorkOrderAuditEntries } from "../queries/auditLog.js";
 import { listAllChecklistItems } from "../queries/checklistItems.js";
 import { listAllEquipmentUses } from "../queries/equipmentUses.js";
 import { listAllLinkedIssues } from "../queries/issues.js";
 import { listAllLogEntries, sumOthersLabor } from "../queries/logEntries.js";
-import { getAssigneesById } from "../queries/members.js";
+import { getAssigneesById, findMember } from "../queries/members.js";
 import { listOrderOverlaps } from "../queries/overlaps.js";
 import { listAllStatusChanges } from "../queries/statusChanges.js";
+import { presentWorkOrderAudit } from "./auditLog.js";
 import { presentIssue } from "./issues.js";
 
 export function presentLogEntry(viewer, entry) {
@@ -61,10 +61,11 @@ export function presentWorkOrders(db, viewer, workOrders) {
 }
 
 export function presentWorkOrderDetail(db, viewer, workOrder) {
-  const { orgId, id, assetId } = workOrder;
+  const { orgId, id, assetId, createdBy } = workOrder;
   const [summary] = presentWorkOrders(db, viewer, [workOrder]);
   return {
     ...summary,
+    createdByName: findMember(db, orgId, createdBy).name,
     asset: assetId ? findAsset(db, orgId, assetId) : null,
     checklist: listAllChecklistItems(db, orgId, id),
     statusChanges: listAllStatusChanges(db, orgId, id),
@@ -79,7 +80,7 @@ export function presentWorkOrderDetail(db, viewer, workOrder) {
       ? listOrderOverlaps(db, orgId, id)
       : undefined,
     audit: isOfficeMember(viewer)
-      ? listWorkOrderAuditEntries(db, orgId, id)
+      ? presentWorkOrderAudit(db, orgId, id)
       : undefined,
   };
 }

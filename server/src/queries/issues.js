@@ -24,6 +24,8 @@ const ISSUE_COLUMNS = `
   photo_keys_json AS photoKeys, lat, lng, address, reporter_contact AS reporterContact,
   external_id AS externalId, submitted_at AS submittedAt, state, work_order_id AS workOrderId,
   (SELECT number FROM work_orders WHERE id = r.work_order_id) AS workOrderNumber,
+  (SELECT status FROM work_orders WHERE id = r.work_order_id) AS workOrderStatus,
+  decided_at AS decidedAt, (SELECT name FROM members WHERE id = r.decided_by) AS decidedByName,
   reject_reason AS rejectReason, created_by AS createdBy,
   (SELECT name FROM members WHERE id = r.created_by) AS createdByName,
   pairing_id AS pairingId, (SELECT name FROM pairings WHERE id = r.pairing_id) AS pairingName,
@@ -73,6 +75,13 @@ export function findIssue(db, orgId, id) {
       id,
     ),
   );
+}
+
+/** The id of the work order that the report was converted to, even if it is now linked to another. */
+export function findConvertedOrderId(db, orgId, issueId) {
+  const sql =
+    "SELECT id FROM work_orders INDEXED BY work_orders_by_source_issue WHERE org_id = ? AND source_issue_id = ?";
+  return getStatement(db, sql).pluck().get(orgId, issueId);
 }
 
 /** Newest first. */

@@ -1,7 +1,7 @@
 import { getStatement, insertRow } from "../db/statements.js";
 
 export function insertQueuedMail(db, mail) {
-  insertRow(db, "mail_queue", mail);
+  return insertRow(db, "mail_queue", mail);
 }
 
 export function findNextDueMail(

@@ -1,5 +1,6 @@
 import { requireRecord } from "@townkeep/domain/errors.js";
 import {
+  convertEachIssueSchema,
   convertIssueSchema,
   createIssueSchema,
   duplicateIssueSchema,
@@ -13,6 +14,7 @@ import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
 
 import { requirePermission } from "../middleware/requirePermission.js";
+import { convertEachIssue } from "../operations/issueBatches.js";
 import { addIssuePhotos, createIssue } from "../operations/issues.js";
 import {
   convertIssue,
@@ -21,7 +23,10 @@ import {
   restoreIssue,
 } from "../operations/triage.js";
 import { presentIssue, presentIssueDetail } from "../presenters/issues.js";
-import { presentWorkOrderDetail } from "../presenters/workOrders.js";
+import {
+  presentWorkOrderDetail,
+  presentWorkOrders,
+} from "../presenters/workOrders.js";
 import { findIssue, listIssues } from "../queries/issues.js";
 import { LIST_CLUSTERS_TASK } from "../tasks/listClusters.js";
 import { sendCreateResult } from "../utils/responses.js";
@@ -40,9 +45,9 @@ export function createIssuesRouter(context) {
   });
 
   router.patch("/:id", async (req, res) => {
-    const { addPhotoKeys } = parseInput(patchIssueSchema, req.body);
+    const patch = parseInput(patchIssueSchema, req.body);
     const issue = await runTransaction(() =>
-      addIssuePhotos(context, req.member, req.params.id, addPhotoKeys),
+      addIssuePhotos(context, req.member, req.params.id, patch),
     );
     res.json(presentIssue(req.member, issue));
   });
@@ -75,6 +80,16 @@ export function createIssuesRouter(context) {
         requireRecord(findIssue(db, req.member.orgId, req.params.id)),
       ),
     );
+  });
+
+  router.post("/convert-each", requireOffice, async (req, res) => {
+    const input = parseInput(convertEachIssueSchema, req.body);
+    const { items, skipped } = await runTransaction(() =>
+      convertEachIssue(context, req.member, input),
+    );
+    res
+      .status(items.length > 0 ? 201 : 200)
+      .json({ items: presentWorkOrders(db, req.member, items), skipped });
   });
 
   router.post("/:id/convert", requireOffice, async (req, res) => {

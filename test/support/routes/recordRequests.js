@@ -98,6 +98,14 @@ export function buildIssueRequests(ids) {
       body: {},
       adminFields: { addPhotoKeys: [ids.adminUploadKey] },
     },
+    "POST /issues/convert-each": {
+      access,
+      body: {
+        ...buildWorkOrderFields(ids),
+        issueIds: otherIssueIds,
+        requirePin: true,
+      },
+    },
     "POST /issues/:id/convert": {
       access,
       params,

@@ -1,4 +1,5 @@
 import { ISSUE_STATE_LABELS } from "@townkeep/domain/enums.js";
+import { hasPosition } from "@townkeep/domain/geo.js";
 import {
   getIssueCategoryLabel,
   suggestCategory,
@@ -26,7 +27,10 @@ export function getIssueText(issue) {
 }
 
 export function getIssueLocation(issue) {
-  return issue.address ?? formatPosition(issue);
+  return (
+    issue.address ??
+    (hasPosition(issue) ? formatPosition(issue) : "No location")
+  );
 }
 
 export function IssueStateTag({ state }) {
