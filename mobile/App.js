@@ -22,6 +22,7 @@ import SessionNavigator from "./src/navigation/SessionNavigator";
 import { RuntimeContext } from "./src/services/RuntimeContext";
 import { startBackgroundSync } from "./src/store/backgroundSync";
 import { createRuntime } from "./src/store/createRuntime";
+import { watchSession } from "./src/store/watchSession";
 
 const FONTS = {
   Inter_500Medium,
@@ -45,6 +46,7 @@ function offerUpdates({ services, feedback }) {
     feedback.showToast("A new version of Townkeep is ready.", {
       action: { label: "Reload", onPress: applyUpdate },
       isPersistent: true,
+      isAppWide: true,
     }),
   );
 }
@@ -72,6 +74,8 @@ export default function App({ services }) {
     () => (sessionKey ? startBackgroundSync(runtime) : undefined),
     [runtime, sessionKey],
   );
+
+  useEffect(() => watchSession(runtime), [runtime]);
 
   useEffect(() => offerUpdates(runtime), [runtime]);
 

@@ -14,7 +14,7 @@ import {
   openApp,
   signIn,
 } from "./support/actions.js";
-import { expect, test } from "./support/fixtures.js";
+import { expect, PHONE_VIEWPORT, test } from "./support/fixtures.js";
 
 test("a fresh account creates an organization, becomes its admin and sees the empty prompts", async ({
   page,
@@ -27,11 +27,8 @@ test("a fresh account creates an organization, becomes its admin and sees the em
     Password: TEST_PASSWORD,
   });
   await getButton(page, "Create account").click();
-  await expect(getTitle(page)).toHaveText(
-    "Ask your administrator for an invite",
-  );
+  await expect(getTitle(page)).toHaveText("Create organization");
 
-  await getButton(page, "Create organization").click();
   await fillFields(page, {
     "Organization name": "Alder Falls",
     Currency: "usd",
@@ -177,6 +174,34 @@ test("the next person to sign in starts on Home", async ({
   await expect(getText(page, "My work orders")).toBeVisible();
 });
 
+test("signing out offline signs out the other tab too", async ({
+  page,
+  context,
+  admin,
+}) => {
+  await openApp(page, admin);
+  const otherTab = await context.newPage();
+  await otherTab.goto("/app/");
+  await expect(getTitle(otherTab)).toHaveText("Home");
+
+  await context.setOffline(true);
+  await getButton(page, "Sign out").click();
+
+  await expect(getTitle(otherTab)).toHaveText("Sign in");
+});
+
+test("a toast does not outlast its user's session", async ({ page, admin }) => {
+  await openApp(page, admin, "settings");
+  await page.getByRole("button", { name: "Organization settings" }).click();
+  await getButton(page, "Save").click();
+  await expect(getText(page, "Settings saved.")).toBeVisible();
+
+  await getButton(page.getByRole("main"), "Sign out").click();
+
+  await expect(getTitle(page)).toHaveText("Sign in");
+  expect(await getText(page, "Settings saved.").count()).toBe(0);
+});
+
 test("organization settings take effect at once", async ({ page, admin }) => {
   await openApp(page, admin, "settings");
   await page.getByRole("button", { name: "Organization settings" }).click();
@@ -185,4 +210,19 @@ test("organization settings take effect at once", async ({ page, admin }) => {
   await expect(page.getByRole("navigation", { name: "Menu" })).toContainText(
     "Renamed Town",
   );
+});
+
+test.describe("in a phone browser", () => {
+  test.use({ viewport: PHONE_VIEWPORT, isMobile: true });
+
+  test("the open drawer does not widen the viewport that dialogs are centred in", async ({
+    page,
+    admin,
+  }) => {
+    await openApp(page, admin);
+    await getButton(page, "Open menu").click();
+    await getButton(page, "Sign out").click({ trial: true });
+
+    expect(await page.evaluate("window.innerWidth")).toBe(PHONE_VIEWPORT.width);
+  });
 });

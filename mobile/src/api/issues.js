@@ -15,6 +15,7 @@ export function createIssuesApi(http) {
 
     listPairings: (query) => http.get("/pairings", query),
     createPairing: (pairing) => http.post("/pairings", pairing),
+    replacePairingKey: (id) => http.post(`/pairings/${id}/key`),
     revokePairing: (id) => http.delete(`/pairings/${id}`),
   };
 }

@@ -8,6 +8,9 @@ export function createRecordsApi(http) {
     getMember: (id) => http.get(`/members/${id}`),
     createMember: (member) => http.post("/members", member),
     patchMember: (id, patch) => http.patch(`/members/${id}`, patch),
+    signOutMember: (id) => http.post(`/members/${id}/sign-out`),
+    listDeactivatedAssignees: () =>
+      http.get("/dashboard/deactivated-assignees"),
     inviteMember: (memberId) => http.post("/invites", { memberId }),
 
     listEquipment: (query) => http.get("/equipment", query),

@@ -13,7 +13,8 @@
  * @property {(name: string, task: Function) => Promise} withLock Runs tasks of one name serially.
  * @property {object} network `subscribe(serverUrl, onChange)` reports the connectivity hint.
  * @property {object} appLifecycle `onForeground(listener)`; `preventExit()`; `onUpdateReady(listener)`,
- *   whose listener receives a function that loads the new release. Each returns a cleanup function.
+ *   whose listener receives a function that loads the new release;
+ *   `onStorageChange(key, listener)`, for writes by another browser tab. Each returns a cleanup function.
  * @property {object} location `getPosition()` resolves to `{ lat, lng }`, or null when unavailable.
  * @property {object} photoPicker `takePhoto(limit)`, `choosePhotos(limit)` and `recoverPhotos(limit)`
  *   resolve to `{ uris, unreadableNames, excessNames }`, with the temporary URIs of resized JPEGs.

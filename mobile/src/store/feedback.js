@@ -22,9 +22,22 @@ export function createFeedback() {
     store,
     blockRepeatTap,
 
-    /** `action` is `{ label, onPress }`. An `isError` toast stays longer, and an `isPersistent` one until it is dismissed. */
-    showToast(message, { action, isError = false, isPersistent = false } = {}) {
-      const toast = { id: uniqueId(), message, action, isError, isPersistent };
+    /**
+     * `action` is `{ label, onPress }`. An `isError` toast stays longer, and an `isPersistent` one
+     * until it is dismissed. Only an `isAppWide` one outlasts a change of user.
+     */
+    showToast(
+      message,
+      { action, isError = false, isPersistent = false, isAppWide = false } = {},
+    ) {
+      const toast = {
+        id: uniqueId(),
+        message,
+        action,
+        isError,
+        isPersistent,
+        isAppWide,
+      };
       store.setState(({ toasts }) => ({
         toasts: [
           ...toasts.filter(
@@ -38,6 +51,13 @@ export function createFeedback() {
     dismissToast(id) {
       store.setState(({ toasts }) => ({
         toasts: toasts.filter((toast) => toast.id !== id),
+      }));
+    },
+
+    clearSessionFeedback() {
+      store.getState().confirmation?.resolveConfirmation(false);
+      store.setState(({ toasts }) => ({
+        toasts: toasts.filter((toast) => toast.isAppWide),
       }));
     },
 

@@ -1,8 +1,10 @@
+import { createKeyedLock } from "@townkeep/domain/keyedLock.js";
 import isEqual from "lodash/isEqual";
 import noop from "lodash/noop";
 import pick from "lodash/pick";
 import { createStore } from "zustand";
 
+import { createPendingSignOuts } from "./pendingSignOuts";
 import { SESSION_KEY } from "./storageKeys";
 
 const SIGNED_OUT = { token: null, member: null, organization: null };
@@ -17,6 +19,7 @@ export function createSessionStore(defaultServerUrl) {
     ...SIGNED_OUT,
     serverUrl: defaultServerUrl,
     signOutMessage: null,
+    isNewAccount: false,
   }));
 }
 
@@ -25,6 +28,10 @@ export function createSessionStore(defaultServerUrl) {
  * screens show, and `memberData.clear()` after their session ends.
  */
 export function createSession({ store, api, storage, memberData }) {
+  const pendingSignOuts = createPendingSignOuts({ api, storage });
+  const sendPendingSignOuts = () => pendingSignOuts.send().catch(noop);
+  const withLock = createKeyedLock();
+
   async function readStoredSession() {
     return JSON.parse(await storage.getItem(SESSION_KEY));
   }
@@ -54,22 +61,52 @@ export function createSession({ store, api, storage, memberData }) {
     }
   }
 
-  async function endSession({ signOutMessage = null } = {}) {
-    store.setState({ ...SIGNED_OUT, signOutMessage });
-    await Promise.all([memberData.clear(), writeStoredSession(SIGNED_OUT)]);
+  function deactivateSession(signOutMessage = null) {
+    store.setState({ ...SIGNED_OUT, signOutMessage, isNewAccount: false });
+    return memberData.clear();
+  }
+
+  function endSession(signOutMessage) {
+    return Promise.all([
+      deactivateSession(signOutMessage),
+      writeStoredSession(SIGNED_OUT),
+    ]);
+  }
+
+  async function signOut() {
+    try {
+      await pendingSignOuts.add(store.getState());
+      sendPendingSignOuts();
+    } finally {
+      await endSession();
+    }
+  }
+
+  /** Follows another browser tab that has signed out, or in as someone else. */
+  function adoptStoredSession() {
+    return withLock(SESSION_KEY, async () => {
+      const storedSession = (await readStoredSession()) ?? SIGNED_OUT;
+      const { token } = store.getState();
+      if (storedSession.token === token) return;
+      if (token) await deactivateSession();
+      if (storedSession.token) await activateSession(storedSession);
+    });
   }
 
   return {
     store,
+    signOut,
+    sendPendingSignOuts,
+    adoptStoredSession,
 
     async restore() {
       const session = await readStoredSession();
       if (session) await activateSession(session);
     },
 
-    async start(token) {
-      const session = { token, ...(await fetchProfile(token)) };
-      if (store.getState().token) await endSession();
+    async start(token, { isNewAccount = false } = {}) {
+      const session = { token, isNewAccount, ...(await fetchProfile(token)) };
+      if (store.getState().token) await signOut();
       await writeStoredSession(session);
       await activateSession(session);
     },
@@ -88,22 +125,12 @@ export function createSession({ store, api, storage, memberData }) {
       await writeStoredSession({});
     },
 
-    async signOut() {
-      // Offline, the token is forgotten here and expires on the server.
-      api.signOut().catch(noop);
-      await endSession();
-    },
-
     /** Ends the session whose `token` the server refused with `error`. */
     async handleUnauthorized(token, error) {
       const storedSession = await readStoredSession();
       if (token !== store.getState().token) return;
-      await endSession({ signOutMessage: error.message });
-      // Another browser tab has signed in since this one read its token.
-      if (storedSession?.token && storedSession.token !== token) {
-        await writeStoredSession(storedSession);
-        await activateSession(storedSession);
-      }
+      const isReplaced = storedSession?.token && storedSession.token !== token;
+      await (isReplaced ? adoptStoredSession() : endSession(error.message));
     },
 
     async changeServer(serverUrl) {

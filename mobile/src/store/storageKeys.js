@@ -3,6 +3,7 @@ import attempt from "lodash/attempt";
 import isError from "lodash/isError";
 
 export const SESSION_KEY = "townkeep:session";
+export const SIGN_OUT_PREFIX = "townkeep:signOut:";
 export const CLOCK_OFFSET_KEY = "townkeep:clockOffset";
 export const OUTBOX_PREFIX = "townkeep:outbox:";
 export const ACCEPTED_PREFIX = "townkeep:accepted:";

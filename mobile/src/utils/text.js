@@ -17,7 +17,13 @@ export function getWorkOrderName({ number, title }) {
 }
 
 export function getAssigneeNames({ assignees }) {
-  return assignees.map(({ name }) => name).join(", ") || "Unassigned";
+  return (
+    assignees
+      .map(({ name, deactivated }) =>
+        deactivated ? `${name} (deactivated)` : name,
+      )
+      .join(", ") || "Unassigned"
+  );
 }
 
 /** Where an order is: its asset, with a tag that the name lacks, and its address. May be empty. */

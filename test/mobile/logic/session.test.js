@@ -50,7 +50,7 @@ describe("on a shared phone", () => {
     const otherValues = [
       ...device.storage.values,
       ...device.storage.cacheValues,
-    ].filter(([key]) => !/:(outbox:|member:|clockOffset)/.test(key));
+    ].filter(([key]) => !/:(outbox:|member:|signOut:|clockOffset)/.test(key));
     expect(otherValues.map(([, json]) => JSON.parse(json))).toEqual([
       {
         serverUrl: "https://town.example",
@@ -106,6 +106,34 @@ describe("on a shared phone", () => {
     await device.signIn(worker);
 
     expect(device.getItems()).toEqual([]);
+  });
+
+  test("a sign-out made offline revokes the token later, also after a restart", async () => {
+    const { device, server } = fixture;
+    const { token } = device.getSession();
+    await device.runtime.session.signOut();
+    await device.restart();
+    device.switches.isOffline = false;
+    await device.runtime.session.sendPendingSignOuts();
+
+    await expect(server.createClient(token).get("/me")).rejects.toMatchObject({
+      status: 401,
+    });
+    expect(JSON.stringify([...device.storage.values])).not.toContain(token);
+  });
+
+  test("starting another member's session revokes the previous one", async () => {
+    const { device, server, colleague } = fixture;
+    const { token } = device.getSession();
+    device.switches.isOffline = false;
+    await device.signIn(colleague);
+    await waitUntil(
+      () => !JSON.stringify([...device.storage.values]).includes(token),
+    );
+
+    await expect(server.createClient(token).get("/me")).rejects.toMatchObject({
+      status: 401,
+    });
   });
 
   test("a network failure signs nobody out", async () => {

@@ -5,8 +5,8 @@ import { parseCodeOrLink } from "../../utils/links";
 import TextField from "../form/TextField";
 import AuthForm from "./AuthForm";
 
-/** Asks for an invite's code or link, and passes `{ code, server }` to `onEntered`. */
-export default function CodeForm({ onEntered }) {
+/** Asks for a mailed code or link, and passes `{ code, server }` to `onEntered`. */
+export default function CodeForm({ label = "Invite code", onEntered }) {
   const form = useSchemaForm({
     schema: mailedCodeSchema,
     defaultValues: { code: "" },
@@ -17,7 +17,7 @@ export default function CodeForm({ onEntered }) {
       <TextField
         control={form.control}
         name="code"
-        label="Invite code"
+        label={label}
         kind="code"
         icon="key-outline"
         hint="Paste the code or the whole link from your e-mail."

@@ -11,12 +11,20 @@ import CopyableValue from "./CopyableValue";
 
 /** Asks for a name, then shows the new pairing's key for the only time. */
 export default function NewPairingSheet({ onClose }) {
-  const { api } = useRuntime();
+  const { api, services } = useRuntime();
   const [pairing, setPairing] = useState(null);
+  const [id] = useState(() => services.createId());
+
+  async function createPairing({ name }) {
+    const createdPairing = await api.createPairing({ id, name });
+    // A repeated create answers without the key, which went out in the reply that was lost.
+    return createdPairing.apiKey ? createdPairing : api.replacePairingKey(id);
+  }
+
   const form = useSchemaForm({
     schema: createPairingSchema,
     defaultValues: { name: "" },
-    save: api.createPairing,
+    save: createPairing,
     onSaved(createdPairing) {
       form.reset();
       setPairing(createdPairing);
@@ -49,6 +57,7 @@ export default function NewPairingSheet({ onClose }) {
       title={pairing.name}
       icon="link"
       onClose={onClose}
+      isDismissible={false}
       footer={<Button label="Done" grow onPress={onClose} />}
     >
       <Banner

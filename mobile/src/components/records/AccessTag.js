@@ -3,6 +3,7 @@ import Tag from "../ui/Tag";
 const TAG_BY_INVITE_STATUS = {
   queued: { label: "Sending invite", tone: "blue", icon: "paper-plane" },
   sent: { label: "Invited", tone: "blue", icon: "mail" },
+  expired: { label: "Invite expired", tone: "amber", icon: "time" },
   failed: { label: "Invite not delivered", tone: "red", icon: "alert-circle" },
 };
 

@@ -12,6 +12,14 @@ export default function InviteStatusBanner({ member }) {
       />
     );
   }
+  if (member.inviteStatus === "expired") {
+    return (
+      <Banner
+        tone="amber"
+        message={`The invite of ${formatDateTime(member.invitedAt)} has expired. An administrator can invite them again.`}
+      />
+    );
+  }
   return (
     <Banner
       icon="mail"

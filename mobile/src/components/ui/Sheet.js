@@ -5,6 +5,7 @@ import {
   StyleSheet,
   View,
 } from "react-native";
+import noop from "lodash/noop";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { palette } from "../../constants/colors";
@@ -22,6 +23,7 @@ import Typography from "./Typography";
  * A bottom sheet on a phone, and a centred dialog on a desktop or with `isDialog`. Render it only
  * while it is open. iOS cannot present a modal while a sibling is open or closing: to follow a
  * sheet with `confirm`, clear `isVisible` and wait for `onDismiss`, as MenuButton does.
+ * Without `isDismissible`, only a button in `footer` closes it.
  */
 export default function Sheet({
   title,
@@ -30,11 +32,13 @@ export default function Sheet({
   footer,
   isDialog = false,
   isVisible = true,
+  isDismissible = true,
   onDismiss,
   children,
 }) {
   const isCentered = useIsWide() || isDialog;
   const insets = useSafeAreaInsets();
+  const handleDismiss = isDismissible ? onClose : noop;
 
   return (
     <Modal
@@ -45,7 +49,7 @@ export default function Sheet({
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={handleDismiss}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -54,7 +58,7 @@ export default function Sheet({
         <View
           style={styles.backdrop}
           onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          onResponderRelease={handleDismiss}
         />
         <SlideUp
           distance={isCentered ? 12 : 160}
@@ -75,12 +79,14 @@ export default function Sheet({
             <Typography variant="heading" level={2} style={styles.title}>
               {title}
             </Typography>
-            <IconButton
-              icon="close"
-              label="Close"
-              variant="quiet"
-              onPress={onClose}
-            />
+            {isDismissible && (
+              <IconButton
+                icon="close"
+                label="Close"
+                variant="quiet"
+                onPress={onClose}
+              />
+            )}
           </Row>
           <Rule />
           <ScrollView

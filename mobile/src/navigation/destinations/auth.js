@@ -1,4 +1,5 @@
 import AcceptInviteScreen from "../../screens/auth/AcceptInviteScreen";
+import ConfirmEmailScreen from "../../screens/auth/ConfirmEmailScreen";
 import CreateAccountScreen from "../../screens/auth/CreateAccountScreen";
 import CreateOrganizationScreen from "../../screens/auth/CreateOrganizationScreen";
 import ForgotPasswordScreen from "../../screens/auth/ForgotPasswordScreen";
@@ -48,6 +49,12 @@ export const AUTH_DESTINATIONS = [
     path: "reset",
     title: "Choose a new password",
     component: ResetPasswordScreen,
+  },
+  {
+    name: "ConfirmEmail",
+    path: "confirm-email",
+    title: "Confirm your e-mail",
+    component: ConfirmEmailScreen,
   },
   {
     name: "AcceptInvite",

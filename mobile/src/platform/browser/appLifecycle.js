@@ -15,6 +15,14 @@ function checkForUpdate() {
 export const appLifecycle = {
   onForeground,
 
+  onStorageChange(key, listener) {
+    // `event.key` is null when the whole storage was cleared.
+    const handleStorage = (event) =>
+      [key, null].includes(event.key) && listener();
+    window.addEventListener("storage", handleStorage);
+    return () => window.removeEventListener("storage", handleStorage);
+  },
+
   preventExit() {
     const handleUnload = (event) => event.preventDefault();
     window.addEventListener("beforeunload", handleUnload);

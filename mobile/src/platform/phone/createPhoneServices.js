@@ -20,6 +20,7 @@ export function createPhoneServices() {
     // A phone app cannot intercept its own exit, and its store delivers updates.
     appLifecycle: {
       onForeground,
+      onStorageChange: () => noop,
       preventExit: () => noop,
       onUpdateReady: () => noop,
     },

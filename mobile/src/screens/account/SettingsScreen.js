@@ -1,10 +1,13 @@
 import { useState } from "react";
 import { ROLE_LABELS } from "@townkeep/domain/enums.js";
 
+import EmailSheet from "../../components/account/EmailSheet";
 import PasswordSheet from "../../components/account/PasswordSheet";
 import ProfileSheet from "../../components/account/ProfileSheet";
+import SignOutEverywhereRow from "../../components/account/SignOutEverywhereRow";
 import ScrollScreen from "../../components/layout/ScrollScreen";
 import FullExportRow from "../../components/transfer/FullExportRow";
+import Banner from "../../components/ui/Banner";
 import Button from "../../components/ui/Button";
 import HeroCard from "../../components/ui/HeroCard";
 import InitialBadge from "../../components/ui/InitialBadge";
@@ -22,7 +25,13 @@ export default function SettingsScreen({ navigation }) {
   const canManageOrganization = usePermission("manageOrganization");
   const signOut = useSignOut();
   const [openSheet, setOpenSheet] = useState(null);
+  const [requestedEmail, setRequestedEmail] = useState(null);
   const handleClose = () => setOpenSheet(null);
+
+  function handleEmailRequested(email) {
+    setRequestedEmail(email);
+    handleClose();
+  }
 
   return (
     <ScrollScreen title="Settings" isTopLevel isNarrow>
@@ -55,11 +64,28 @@ export default function SettingsScreen({ navigation }) {
           onPress={() => setOpenSheet("profile")}
         />
         <ListRow
+          icon="mail-outline"
+          title="Change e-mail"
+          subtitle="The address that you sign in with"
+          onPress={() => setOpenSheet("email")}
+        />
+        {requestedEmail && requestedEmail !== member.email ? (
+          <Banner
+            icon="mail"
+            message={`To finish, open the link that we sent to ${requestedEmail}. It works for a day.`}
+            action={{
+              label: "Enter the code",
+              onPress: () => navigation.navigate("ConfirmEmail"),
+            }}
+          />
+        ) : null}
+        <ListRow
           icon="lock-closed-outline"
           title="Change password"
           subtitle="Signs out your other devices"
           onPress={() => setOpenSheet("password")}
         />
+        <SignOutEverywhereRow member={member} />
       </Panel>
       {canManageOrganization && (
         <Panel title="Organization">
@@ -85,6 +111,9 @@ export default function SettingsScreen({ navigation }) {
         onPress={signOut.run}
       />
       {openSheet === "profile" && <ProfileSheet onClose={handleClose} />}
+      {openSheet === "email" && (
+        <EmailSheet onRequested={handleEmailRequested} onClose={handleClose} />
+      )}
       {openSheet === "password" && <PasswordSheet onClose={handleClose} />}
     </ScrollScreen>
   );

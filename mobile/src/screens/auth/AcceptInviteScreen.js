@@ -4,14 +4,12 @@ import { openURL } from "expo-linking";
 import AuthForm from "../../components/account/AuthForm";
 import AuthLayout from "../../components/account/AuthLayout";
 import CodeForm from "../../components/account/CodeForm";
+import CodeLoader from "../../components/account/CodeLoader";
 import NewPasswordField from "../../components/account/NewPasswordField";
 import ReturnButton from "../../components/account/ReturnButton";
 import ServerForm from "../../components/account/ServerForm";
-import Banner from "../../components/ui/Banner";
 import Button from "../../components/ui/Button";
 import FactRow from "../../components/ui/FactRow";
-import QueryStatus from "../../components/ui/QueryStatus";
-import { useApiQuery } from "../../hooks/useApiQuery";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useReturnToStart } from "../../hooks/useReturnToStart";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
@@ -19,15 +17,10 @@ import { useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
 import { buildPhoneInviteLink } from "../../utils/links";
 
-function PasswordStep({ code, onAccepted }) {
+function PasswordStep({ code, invite, onAccepted }) {
   const { api, session, services, feedback } = useRuntime();
   const { serverUrl } = useSession();
   const isPhoneBrowser = !useIsWide() && !services.canChangeServer;
-  const query = useApiQuery("previewInvite", code, {
-    staleTime: "static",
-    refetchInterval: false,
-  });
-  const invite = query.data;
 
   async function acceptInvite(values) {
     try {
@@ -51,15 +44,6 @@ function PasswordStep({ code, onAccepted }) {
     save: acceptInvite,
   });
 
-  if (query.error?.isRejection) {
-    return (
-      <Banner
-        tone="amber"
-        message="This invite was already used or has expired. If you accepted it, sign in. Otherwise ask your administrator for a new one."
-      />
-    );
-  }
-  if (!invite) return <QueryStatus query={query} />;
   return (
     <>
       <FactRow
@@ -98,7 +82,22 @@ export default function AcceptInviteScreen({ navigation, route }) {
         />
       );
     }
-    return <PasswordStep key={code} code={code} onAccepted={returnToStart} />;
+    return (
+      <CodeLoader
+        key={code}
+        methodName="previewInvite"
+        code={code}
+        expiredMessage="This invite was already used or has expired. If you accepted it, sign in. Otherwise ask your administrator for a new one."
+      >
+        {(invite) => (
+          <PasswordStep
+            code={code}
+            invite={invite}
+            onAccepted={returnToStart}
+          />
+        )}
+      </CodeLoader>
+    );
   }
 
   return (

@@ -6,9 +6,11 @@ import moment from "moment-timezone";
 import AuthForm from "../../components/account/AuthForm";
 import AuthLayout from "../../components/account/AuthLayout";
 import OrganizationFields from "../../components/account/OrganizationFields";
-import ReturnButton from "../../components/account/ReturnButton";
 import TextField from "../../components/form/TextField";
+import Button from "../../components/ui/Button";
+import Row from "../../components/ui/Row";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSignOut } from "../../hooks/useSignOut";
 import { useRuntime } from "../../services/RuntimeContext";
 
 // moment's guess alone turns "UTC" into "Africa/Abidjan".
@@ -17,8 +19,9 @@ function getDeviceTimeZone() {
   return isTimeZone(timeZone) ? timeZone : moment.tz.guess();
 }
 
-export default function CreateOrganizationScreen() {
+export default function CreateOrganizationScreen({ navigation }) {
   const { api, session, services } = useRuntime();
+  const signOut = useSignOut();
   const [id] = useState(() => services.createId());
 
   async function createOrganization(organization) {
@@ -40,7 +43,7 @@ export default function CreateOrganizationScreen() {
   return (
     <AuthLayout
       title="Create organization"
-      message="The currency is fixed once costs are recorded. The rest can change later."
+      message="You become its administrator. The currency is fixed once costs are recorded. The rest can change later."
     >
       <AuthForm form={form} submitLabel="Create organization">
         <OrganizationFields control={form.control} />
@@ -53,7 +56,14 @@ export default function CreateOrganizationScreen() {
           hint="For time that you log yourself. Optional."
         />
       </AuthForm>
-      <ReturnButton />
+      <Row gap="none" spread wrap>
+        <Button
+          label="I have an invite"
+          variant="link"
+          onPress={() => navigation.navigate("AcceptInvite")}
+        />
+        <Button label="Sign out" variant="link" onPress={signOut.run} />
+      </Row>
     </AuthLayout>
   );
 }

@@ -2,14 +2,26 @@ import AuthLayout from "../../components/account/AuthLayout";
 import CodeForm from "../../components/account/CodeForm";
 import Button from "../../components/ui/Button";
 import Rule from "../../components/ui/Rule";
+import Spinner from "../../components/ui/Spinner";
 import Typography from "../../components/ui/Typography";
 import { useApiQuery } from "../../hooks/useApiQuery";
 import { useSession } from "../../hooks/useSession";
 import { useSignOut } from "../../hooks/useSignOut";
+import CreateOrganizationScreen from "./CreateOrganizationScreen";
 
 export default function NoMembershipScreen({ navigation }) {
-  const config = useApiQuery("getConfig", useSession().serverUrl).data;
+  const { serverUrl, isNewAccount } = useSession();
+  const { data: config, isFetched } = useApiQuery("getConfig", serverUrl);
   const signOut = useSignOut();
+
+  if (!isFetched)
+    return (
+      <AuthLayout title="Welcome">
+        <Spinner />
+      </AuthLayout>
+    );
+  if (config?.signUpOpen && (isNewAccount || !config.hasOrganization))
+    return <CreateOrganizationScreen navigation={navigation} />;
   return (
     <AuthLayout
       title="Ask your administrator for an invite"

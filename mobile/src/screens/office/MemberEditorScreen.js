@@ -2,11 +2,15 @@ import { useRef } from "react";
 import { ROLE_LABELS } from "@townkeep/domain/enums.js";
 import { createFieldError } from "@townkeep/domain/errors.js";
 import { formatCount } from "@townkeep/domain/format.js";
-import { getEditableMemberFields } from "@townkeep/domain/permissions.js";
+import {
+  canSignOutMember,
+  getEditableMemberFields,
+} from "@townkeep/domain/permissions.js";
 import { patchMemberSchema } from "@townkeep/domain/schemas/members.js";
 import pick from "lodash/pick";
 import { useWatch } from "react-hook-form";
 
+import SignOutEverywhereRow from "../../components/account/SignOutEverywhereRow";
 import CheckboxField from "../../components/form/CheckboxField";
 import FieldRow from "../../components/form/FieldRow";
 import PickerField from "../../components/form/PickerField";
@@ -36,7 +40,8 @@ const EMPTY_MEMBER = {
 
 const ROLE_HINTS = {
   field: "Sees and logs only the work orders assigned to them.",
-  supervisor: "Runs the inbox, work orders and reports. No rates or invoices.",
+  supervisor:
+    "Runs the inbox, work orders, equipment and reports. Cannot set staff rates or make invoices.",
   admin: "Can do everything, including rates, invites and invoices.",
 };
 
@@ -53,7 +58,8 @@ function MemberForm({ title, member, navigation }) {
   const actor = useSession().member;
   const canInvite = usePermission("administerStaff") && !member?.hasLogin;
   const editableFields = getEditableMemberFields(actor, member ?? EMPTY_MEMBER);
-  const isEmailLocked = Boolean(member?.hasLogin) && member.id !== actor.id;
+  const canSignOut =
+    member?.hasLogin && member.active && canSignOutMember(actor, member);
   const assignments = useMemberAssignments(member?.id);
   const shouldInviteRef = useRef(false);
 
@@ -122,6 +128,9 @@ function MemberForm({ title, member, navigation }) {
   return (
     <FormScreen title={title} form={form} secondaryButton={inviteButton}>
       {member && <InviteStatusBanner member={member} />}
+      {member && !member.active && (
+        <DeactivationNotice member={member} assignments={assignments} />
+      )}
       <TextField
         control={control}
         name="name"
@@ -135,10 +144,10 @@ function MemberForm({ title, member, navigation }) {
           name="email"
           label="E-mail"
           kind="email"
-          readOnly={isEmailLocked || !editableFields.includes("email")}
+          readOnly={member?.hasLogin || !editableFields.includes("email")}
           hint={
             member?.hasLogin
-              ? "Used to sign in, so nobody else can change it."
+              ? "Used to sign in. Its owner can change it under Settings."
               : "Needed only to invite them."
           }
         />
@@ -165,7 +174,8 @@ function MemberForm({ title, member, navigation }) {
         hint="Can be assigned work, and sign in once invited"
         isDisabled={!editableFields.includes("active")}
       />
-      {member && !isActive && (
+      {canSignOut && <SignOutEverywhereRow member={member} />}
+      {member?.active && !isActive && (
         <DeactivationNotice member={member} assignments={assignments} />
       )}
     </FormScreen>

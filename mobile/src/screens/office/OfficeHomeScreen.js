@@ -1,4 +1,5 @@
 import AttentionCard from "../../components/home/AttentionCard";
+import DeactivatedAssigneeBanners from "../../components/home/DeactivatedAssigneeBanners";
 import OfficeHero from "../../components/home/OfficeHero";
 import ServerWarnings from "../../components/home/ServerWarnings";
 import SetupPrompts from "../../components/home/SetupPrompts";
@@ -30,6 +31,7 @@ export default function OfficeHomeScreen({ navigation }) {
       {isAdministrator && <ServerWarnings />}
       {timer && <RunningTimer timer={timer} />}
       <DraftReminders />
+      <DeactivatedAssigneeBanners />
       {dashboard ? (
         <>
           <SetupPrompts

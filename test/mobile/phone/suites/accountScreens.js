@@ -1,5 +1,6 @@
 import {
   fillFields,
+  findLabeled,
   findText,
   pickOption,
   press,
@@ -7,6 +8,7 @@ import {
 } from "../support/actions";
 import {
   admin,
+  api,
   createAssignment,
   createInviteCode,
   server,
@@ -26,7 +28,7 @@ describe("signed-out screens", () => {
 
   testScreen(
     "CreateAccount",
-    "signs the new account in",
+    "leads to Create organization",
     async (openScreen) => {
       await openScreen();
       await fillFields({
@@ -35,7 +37,7 @@ describe("signed-out screens", () => {
         Password: TEST_PASSWORD,
       });
       await press("Create account");
-      await findText("Ask your administrator for an invite");
+      await findLabeled("Organization name");
     },
   );
 
@@ -53,13 +55,39 @@ describe("signed-out screens", () => {
     await server.createClient().post("/auth/forgot", { email: admin.email });
     const { code } = await waitFor(() => server.mail.takeMail(admin.email));
     await openScreen();
-    await fillFields({
-      "Reset code": code,
-      "New password": `new ${TEST_PASSWORD}`,
-    });
+    await fillFields({ "Reset code": code });
+    await press("Continue");
+    await fillFields({ "New password": `new ${TEST_PASSWORD}` });
     await press("Change password");
     await findText("Password changed. Sign in with the new one.");
   });
+
+  testScreen(
+    "ResetPassword",
+    "refuses a dead link before asking for a password",
+    async (openScreen) => {
+      await openScreen(undefined, {}, { code: "expired" });
+      await press("Get a new link");
+      await findText("Forgot password");
+    },
+  );
+
+  testScreen(
+    "ConfirmEmail",
+    "changes the sign-in address",
+    async (openScreen) => {
+      const email = `new-${admin.email}`;
+      await admin.post("/auth/email", {
+        email,
+        currentPassword: TEST_PASSWORD,
+      });
+      const { code } = await server.mail.takeMail(email);
+      await openScreen(undefined, {}, { code });
+      await press("Confirm address");
+      await findText(`You now sign in with ${email}.`);
+      expect((await admin.get("/me")).member.email).toBe(email);
+    },
+  );
 
   testScreen("NoMembership", "takes an invite code", async (openScreen) => {
     const code = await createInviteCode();
@@ -118,13 +146,60 @@ describe("account screens", () => {
 
   testScreen(
     "OrganizationSettings",
-    "saves a tax rate typed with a decimal comma",
+    "saves a tax rate typed with a decimal comma and a percent sign",
     async (openScreen) => {
       await openScreen(admin);
-      await fillFields({ "Tax rate (%)": "6,25" });
+      await fillFields({ "Tax rate (%)": "6,25%" });
       await press("Save");
       await findText("Settings saved.");
       expect((await admin.get("/me")).organization.taxRatePct).toBe(6.25);
+    },
+  );
+
+  testScreen(
+    "Settings",
+    "asks to confirm a new address",
+    async (openScreen) => {
+      await openScreen(admin);
+      await press("Change e-mail");
+      await fillFields({
+        "New e-mail": "ruth@new.example",
+        "Current password": TEST_PASSWORD,
+      });
+      await press("Send link");
+      await findText(/open the link that we sent to ruth@new.example/);
+    },
+  );
+
+  testScreen("Settings", "signs out everywhere", async (openScreen) => {
+    const { token } = await admin.post("/auth/login", {
+      email: admin.email,
+      password: TEST_PASSWORD,
+    });
+    await openScreen(admin);
+    await press("Sign out everywhere");
+    await findText("Sign out everywhere?");
+    await press("Sign out");
+    await findText("Forgot password?");
+    await expect(server.createClient(token).get("/me")).rejects.toMatchObject({
+      status: 401,
+    });
+  });
+
+  testScreen(
+    "Pairings",
+    "makes one pairing, with a key, when Create is retried",
+    async (openScreen) => {
+      await openScreen(admin);
+      await press("Pair an app");
+      await fillFields({ "App name": "Street reports" });
+      api.switches.dropsReplies = true;
+      await press("Create pairing");
+      await findText(/A connection is needed/);
+      api.switches.dropsReplies = false;
+      await press("Create pairing");
+      await findText(/^[0-9a-f]{64}$/);
+      expect((await admin.get("/pairings")).items).toHaveLength(1);
     },
   );
 
