@@ -1,3 +1,7 @@
+import { AsyncResource } from "node:async_hooks";
+
+import { correctFutureTimes } from "./clock/correctFutureTimes.js";
+import { watchClock } from "./clock/watchClock.js";
 import { createWriteQueue } from "./db/writeQueue.js";
 
 /**
@@ -14,10 +18,19 @@ import { createWriteQueue } from "./db/writeQueue.js";
  * @param {object} services.settings
  */
 export function createContext(services) {
-  return {
+  // Bound, so that the correction does not depend on the session of the request that read the clock.
+  const handleClockStepBack = AsyncResource.bind((step) => {
+    services.log.warn(step, "The clock was set back");
+    correctFutureTimes(context);
+  });
+  const context = {
     ...services,
+    clock: watchClock(services.clock, handleClockStepBack),
     ...createWriteQueue(services.db),
     /** Maps each job whose latest run failed to `{ since }`. */
     jobFailures: new Map(),
   };
+  // The clock may have been set back while the server was stopped.
+  correctFutureTimes(context);
+  return context;
 }

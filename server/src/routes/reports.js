@@ -1,8 +1,3 @@
-import { createReadStream } from "node:fs";
-import { mkdtemp, rm } from "node:fs/promises";
-import { tmpdir } from "node:os";
-import path from "node:path";
-
 import {
   getReportFileName,
   getWorkLogFileName,
@@ -15,28 +10,13 @@ import {
 } from "@townkeep/domain/schemas/reports.js";
 import { Router } from "express";
 
+import { sendCsvExport } from "../exports/sendCsvExport.js";
 import { requirePermission } from "../middleware/requirePermission.js";
 import { RUN_REPORT_TASK } from "../tasks/runReport.js";
 import { WRITE_WORK_LOG_TASK } from "../tasks/writeWorkLog.js";
-import { sendDownload } from "../utils/sendDownload.js";
 
 function runReport({ taskRunner }, { orgId }, output, query) {
   return taskRunner.runTask(RUN_REPORT_TASK, { output, orgId, query });
-}
-
-async function sendWorkLog({ taskRunner }, res, orgId, range) {
-  const directory = await mkdtemp(path.join(tmpdir(), "townkeep-work-log-"));
-  const filePath = path.join(directory, "work-log.csv");
-  try {
-    await taskRunner.runTask(WRITE_WORK_LOG_TASK, { orgId, range, filePath });
-    await sendDownload(
-      res,
-      getWorkLogFileName(range),
-      createReadStream(filePath),
-    );
-  } finally {
-    await rm(directory, { recursive: true });
-  }
 }
 
 export function createReportsRouter(context) {
@@ -56,7 +36,11 @@ export function createReportsRouter(context) {
 
   router.get("/work-log.csv", async (req, res) => {
     const range = parseInput(dateRangeSchema, req.query);
-    await sendWorkLog(context, res, req.member.orgId, range);
+    await sendCsvExport(context, res, {
+      fileName: getWorkLogFileName(range),
+      task: WRITE_WORK_LOG_TASK,
+      input: { orgId: req.member.orgId, range },
+    });
   });
 
   return router;
