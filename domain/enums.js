@@ -1,4 +1,11 @@
 /** Every enumeration in the data model, as a map from stored value to display label. */
+import lowerCase from "lodash/lowerCase.js";
+import upperFirst from "lodash/upperFirst.js";
+
+/** The label of `value`. One that only a later server knows is spelled out: "Awaiting parts". */
+export function getLabel(labels, value) {
+  return labels[value] ?? upperFirst(lowerCase(value));
+}
 
 export const ROLE_LABELS = {
   field: "Field worker",

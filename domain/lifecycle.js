@@ -39,7 +39,7 @@ export function isOverdue(workOrder, today) {
 export function getStatusActions(workOrder, member) {
   if (workOrder.invoiceId) return [];
   const canCancel = hasPermission(member, "manageWorkOrders");
-  return ACTIONS_BY_STATUS[workOrder.status].filter(
+  return (ACTIONS_BY_STATUS[workOrder.status] ?? []).filter(
     (action) => action !== CANCEL || canCancel,
   );
 }

@@ -9,6 +9,7 @@ import { Axios } from "axios";
  * - `isOffline` fails every request before it reaches the server.
  * - `refusal`, `{ status, code, message }`, answers every write in place of the server.
  * - `dropsReplies` lets the server handle a request and then loses its answer.
+ * - `reviver`, as JSON.parse takes it, rewrites the values in every answer.
  * - `override(request)` may return different switches for one request.
  */
 export function createInMemoryApi(server) {
@@ -17,6 +18,7 @@ export function createInMemoryApi(server) {
     isOffline: false,
     refusal: null,
     dropsReplies: false,
+    reviver: null,
     override: null,
   };
 
@@ -31,7 +33,7 @@ export function createInMemoryApi(server) {
       headers: config.headers.toJSON(true),
       body: config.data,
     };
-    const { delayMs, isOffline, refusal, dropsReplies } = {
+    const { delayMs, isOffline, refusal, dropsReplies, reviver } = {
       ...switches,
       ...switches.override?.(request),
     };
@@ -51,7 +53,11 @@ export function createInMemoryApi(server) {
     const response = await server.sendRequest(request);
     if (dropsReplies)
       throw new Error(`${request.method} ${path} failed: dropsReplies is set`);
-    return { ...response, headers: { ...response.headers }, config };
+    const data =
+      reviver && response.data
+        ? JSON.parse(response.data, reviver)
+        : response.data;
+    return { ...response, data, headers: { ...response.headers }, config };
   }
 
   return {

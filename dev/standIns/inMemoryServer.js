@@ -2,7 +2,7 @@ import { once } from "node:events";
 import http from "node:http";
 import { tmpdir } from "node:os";
 import { duplexPair } from "node:stream";
-import { text } from "node:stream/consumers";
+import { buffer } from "node:stream/consumers";
 
 import { systemClock } from "@townkeep/server/src/adapters/systemClock.js";
 import { createContext } from "@townkeep/server/src/createContext.js";
@@ -62,7 +62,7 @@ export function createInMemoryServer() {
   return {
     context,
 
-    /** `body` is a string or a FormData. Resolves to `{ status, headers, data }`, with `data` as text. */
+    /** `body` is a string or a FormData. Resolves to `{ status, headers, bytes, data }`, with `data` as text. */
     async sendRequest({ method, path, headers, body }) {
       const encodedBody = new Response(body);
       const bodyBytes = Buffer.from(await encodedBody.arrayBuffer());
@@ -74,10 +74,12 @@ export function createInMemoryServer() {
         );
       request.end(bodyBytes);
       const [response] = await once(request, "response");
+      const bytes = await buffer(response);
       return {
         status: response.statusCode,
         headers: response.headers,
-        data: await text(response),
+        bytes,
+        data: new TextDecoder().decode(bytes),
       };
     },
 

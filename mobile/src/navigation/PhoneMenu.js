@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View } from "react-native";
-import { ROLE_LABELS } from "@townkeep/domain/enums.js";
+import { getLabel, ROLE_LABELS } from "@townkeep/domain/enums.js";
 import { LinearGradient } from "expo-linear-gradient";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -69,7 +69,7 @@ export default function PhoneMenu({ groups, isOpen }) {
             {organization.name}
           </Typography>
           <Typography variant="caption" color="onNavyMuted" numberOfLines={2}>
-            {joinFacts(member.name, ROLE_LABELS[member.role])}
+            {joinFacts(member.name, getLabel(ROLE_LABELS, member.role))}
           </Typography>
         </Stack>
       </LinearGradient>

@@ -1,6 +1,6 @@
 import { Fragment } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
-import { ROLE_LABELS } from "@townkeep/domain/enums.js";
+import { getLabel, ROLE_LABELS } from "@townkeep/domain/enums.js";
 import { LinearGradient } from "expo-linear-gradient";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -91,7 +91,10 @@ export default function Sidebar({ groups }) {
         ))}
       </ScrollView>
       <Row style={styles.footer}>
-        <Caption title={member.name} subtitle={ROLE_LABELS[member.role]} />
+        <Caption
+          title={member.name}
+          subtitle={getLabel(ROLE_LABELS, member.role)}
+        />
         <IconButton
           icon="log-out-outline"
           label="Sign out"

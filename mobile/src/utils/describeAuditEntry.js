@@ -1,3 +1,5 @@
+import { getLabel } from "@townkeep/domain/enums.js";
+import lowerCase from "lodash/lowerCase";
 import uniqBy from "lodash/uniqBy";
 import upperFirst from "lodash/upperFirst";
 
@@ -29,7 +31,8 @@ export function describeAuditEntry(
   format,
   namesById,
 ) {
-  if (recordType === "checklistItem") {
+  const recordLabel = getLabel(RECORD_TYPE_LABELS, recordType);
+  if (recordType === "checklistItem" && after?.done !== undefined) {
     return {
       title: `Checklist item ${after.done ? "ticked" : "unticked"}`,
       note: namesById.get(recordId),
@@ -37,13 +40,15 @@ export function describeAuditEntry(
   }
   if (action === "delete") {
     return {
-      title: `${RECORD_TYPE_LABELS[recordType]} deleted`,
+      title: `${recordLabel} deleted`,
       note: joinFacts(
-        before.memberName ?? before.equipmentName,
-        format.formatSpan(before),
+        before?.memberName ?? before?.equipmentName,
+        before?.start && format.formatSpan(before),
       ),
     };
   }
+  if (action !== "update")
+    return { title: `${recordLabel}: ${lowerCase(action)}` };
 
   function describeChange(fieldName) {
     const isPosition = POSITION_FIELD_NAMES.includes(fieldName);
@@ -58,7 +63,7 @@ export function describeAuditEntry(
     };
   }
   return {
-    title: `${RECORD_TYPE_LABELS[recordType]} edited`,
+    title: `${recordLabel} edited`,
     changes: uniqBy(Object.keys(after).map(describeChange), "label"),
   };
 }

@@ -1,5 +1,5 @@
 /** The printed invoice. Every value that a user typed goes through `escape`. */
-import { INVOICE_STATUS_LABELS } from "@townkeep/domain/enums.js";
+import { getLabel, INVOICE_STATUS_LABELS } from "@townkeep/domain/enums.js";
 import {
   formatMoney,
   formatNumber,
@@ -54,7 +54,7 @@ function renderHeader({ number, status, issuer }) {
   const stamp =
     status === "issued"
       ? ""
-      : `<div class="stamp ${status}">${INVOICE_STATUS_LABELS[status]}</div>`;
+      : `<div class="stamp ${status}">${getLabel(INVOICE_STATUS_LABELS, status)}</div>`;
   return `<header class="columns">
     <div><p class="party">${escape(issuer.name)}</p><p>${escape(issuer.address)}</p></div>
     <div class="number"><h1>Invoice #${number}</h1>${stamp}</div>
@@ -109,7 +109,7 @@ function renderRemark(heading, text) {
 
 function renderWatermark({ status }) {
   return ["draft", "void"].includes(status)
-    ? `<div class="watermark">${INVOICE_STATUS_LABELS[status]}</div>`
+    ? `<div class="watermark">${getLabel(INVOICE_STATUS_LABELS, status)}</div>`
     : "";
 }
 

@@ -38,6 +38,7 @@ function SyncSummary() {
       return readiness === "missingOrders"
         ? "Connect once to fetch your work"
         : "Working without a signal";
+    if (readiness === "missingPhotos") return "Fetching residents' photos…";
     return isReady
       ? "All work sent. Ready to work offline."
       : "Fetching your work…";

@@ -1,4 +1,4 @@
-import { INVOICE_STATUS_LABELS } from "@townkeep/domain/enums.js";
+import { getLabel, INVOICE_STATUS_LABELS } from "@townkeep/domain/enums.js";
 
 import Tag from "../ui/Tag";
 
@@ -13,7 +13,7 @@ export default function InvoiceStatusTag({ invoice: { status, overdue } }) {
   if (overdue) return <Tag label="Overdue" tone="red" icon="alarm" />;
   return (
     <Tag
-      label={INVOICE_STATUS_LABELS[status]}
+      label={getLabel(INVOICE_STATUS_LABELS, status)}
       {...APPEARANCE_BY_STATUS[status]}
     />
   );

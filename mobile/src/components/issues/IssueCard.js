@@ -1,4 +1,4 @@
-import { ISSUE_STATE_LABELS } from "@townkeep/domain/enums.js";
+import { getLabel, ISSUE_STATE_LABELS } from "@townkeep/domain/enums.js";
 import { hasPosition } from "@townkeep/domain/geo.js";
 import {
   getIssueCategoryLabel,
@@ -35,7 +35,10 @@ export function getIssueLocation(issue) {
 
 export function IssueStateTag({ state }) {
   return (
-    <Tag label={ISSUE_STATE_LABELS[state]} {...ISSUE_STATE_APPEARANCE[state]} />
+    <Tag
+      label={getLabel(ISSUE_STATE_LABELS, state)}
+      {...ISSUE_STATE_APPEARANCE[state]}
+    />
   );
 }
 

@@ -1,4 +1,4 @@
-import { WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
+import { getLabel, WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
 import truncate from "lodash/truncate";
 import xor from "lodash/xor";
 
@@ -25,7 +25,7 @@ export function NearbyWorkOrdersPanel({ workOrders, onMarkDuplicate }) {
             title={getWorkOrderName(workOrder)}
             subtitle={joinFacts(
               `${workOrder.distanceMeters} m away`,
-              WORK_ORDER_STATUS_LABELS[workOrder.status],
+              getLabel(WORK_ORDER_STATUS_LABELS, workOrder.status),
             )}
             onPress={() => openWorkOrder(workOrder)}
           />

@@ -1,5 +1,6 @@
 import { StyleSheet } from "react-native";
 import {
+  getLabel,
   PRIORITY_LABELS,
   WORK_ORDER_STATUS_LABELS,
 } from "@townkeep/domain/enums.js";
@@ -28,7 +29,7 @@ export default function BoardCard({
   const { status, priority } = workOrder;
   const place = getWorkOrderPlace(workOrder);
   const isLate = isOverdue(workOrder, getToday());
-  const tone = isLate ? "red" : STATUS_APPEARANCE[status].tone;
+  const tone = isLate ? "red" : (STATUS_APPEARANCE[status]?.tone ?? "grey");
   return (
     <Touchable
       onPress={onPress}
@@ -50,8 +51,9 @@ export default function BoardCard({
       ) : null}
       <Typography variant="caption" tone={tone} numberOfLines={2}>
         {joinFacts(
-          isLate ? "Overdue" : WORK_ORDER_STATUS_LABELS[status],
-          ["urgent", "high"].includes(priority) && PRIORITY_LABELS[priority],
+          isLate ? "Overdue" : getLabel(WORK_ORDER_STATUS_LABELS, status),
+          ["urgent", "high"].includes(priority) &&
+            getLabel(PRIORITY_LABELS, priority),
           showsAssignees && getAssigneeNames(workOrder),
         )}
       </Typography>

@@ -1,6 +1,7 @@
 import {
   ASSET_TYPE_LABELS,
   CATEGORY_BY_ASSET_TYPE,
+  getLabel,
 } from "@townkeep/domain/enums.js";
 
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
@@ -14,7 +15,7 @@ export function describeAsset({ name, type, tag, address }) {
   return {
     ...CATEGORY_APPEARANCE[CATEGORY_BY_ASSET_TYPE[type]],
     title: name,
-    subtitle: joinFacts(tag, ASSET_TYPE_LABELS[type], address),
+    subtitle: joinFacts(tag, getLabel(ASSET_TYPE_LABELS, type), address),
   };
 }
 

@@ -1,4 +1,4 @@
-import { EQUIPMENT_STATUS_LABELS } from "@townkeep/domain/enums.js";
+import { EQUIPMENT_STATUS_LABELS, getLabel } from "@townkeep/domain/enums.js";
 
 import { EQUIPMENT_STATUS_APPEARANCE } from "../../constants/appearance";
 import Tag from "../ui/Tag";
@@ -7,7 +7,7 @@ import RateLabel from "./RateLabel";
 export function EquipmentStatusTag({ status }) {
   return (
     <Tag
-      label={EQUIPMENT_STATUS_LABELS[status]}
+      label={getLabel(EQUIPMENT_STATUS_LABELS, status)}
       {...EQUIPMENT_STATUS_APPEARANCE[status]}
     />
   );

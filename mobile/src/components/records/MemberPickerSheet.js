@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { ROLE_LABELS } from "@townkeep/domain/enums.js";
+import { getLabel, ROLE_LABELS } from "@townkeep/domain/enums.js";
 
 import { usePickList } from "../../hooks/usePickList";
 import { joinFacts } from "../../utils/text";
@@ -10,7 +10,7 @@ function describeMember(member) {
     icon: "person-outline",
     title: member.name,
     subtitle: joinFacts(
-      ROLE_LABELS[member.role],
+      getLabel(ROLE_LABELS, member.role),
       !member.active && "Deactivated",
     ),
   };

@@ -11,31 +11,33 @@ import Typography from "./Typography";
 export default function Timeline({ events }) {
   return (
     <View role="list">
-      {events.map(({ key, icon, tone, title, subtitle, note, tag }, index) => {
-        const isLast = index === events.length - 1;
-        return (
-          <Row key={key} role="listitem" gap="md" align="stretch">
-            <View style={styles.track}>
-              <View
-                style={[styles.disc, { backgroundColor: tones[tone].fill }]}
-              >
-                <Icon name={icon} size={14} tone={tone} />
+      {events.map(
+        ({ key, icon, tone = "grey", title, subtitle, note, tag }, index) => {
+          const isLast = index === events.length - 1;
+          return (
+            <Row key={key} role="listitem" gap="md" align="stretch">
+              <View style={styles.track}>
+                <View
+                  style={[styles.disc, { backgroundColor: tones[tone].fill }]}
+                >
+                  <Icon name={icon} size={14} tone={tone} />
+                </View>
+                {!isLast && <View style={styles.line} />}
               </View>
-              {!isLast && <View style={styles.line} />}
-            </View>
-            <View style={[styles.text, !isLast && styles.spaced]}>
-              <Row wrap>
-                <Typography variant="strong">{title}</Typography>
-                {tag}
-              </Row>
-              <Typography variant="secondary">{subtitle}</Typography>
-              {note ? (
-                <Typography color="textSecondary">{note}</Typography>
-              ) : null}
-            </View>
-          </Row>
-        );
-      })}
+              <View style={[styles.text, !isLast && styles.spaced]}>
+                <Row wrap>
+                  <Typography variant="strong">{title}</Typography>
+                  {tag}
+                </Row>
+                <Typography variant="secondary">{subtitle}</Typography>
+                {note ? (
+                  <Typography color="textSecondary">{note}</Typography>
+                ) : null}
+              </View>
+            </Row>
+          );
+        },
+      )}
     </View>
   );
 }

@@ -1,4 +1,4 @@
-import { CATEGORY_LABELS } from "@townkeep/domain/enums.js";
+import { CATEGORY_LABELS, getLabel } from "@townkeep/domain/enums.js";
 import round from "lodash/round";
 
 import { getAssigneeNames, getWorkOrderPlace } from "../../utils/text";
@@ -53,7 +53,7 @@ export default function WorkOrderCard({ item: workOrder, onPress }) {
         <DueDateLabel workOrder={workOrder} />
         <SyncTag syncState={workOrder.syncState} />
         <Typography variant="tag" color="link">
-          {CATEGORY_LABELS[workOrder.category]}
+          {getLabel(CATEGORY_LABELS, workOrder.category)}
         </Typography>
       </Row>
     </Card>

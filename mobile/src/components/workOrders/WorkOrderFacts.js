@@ -1,5 +1,5 @@
 import { useNavigation } from "@react-navigation/native";
-import { CATEGORY_LABELS } from "@townkeep/domain/enums.js";
+import { CATEGORY_LABELS, getLabel } from "@townkeep/domain/enums.js";
 
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
 import { usePermission } from "../../hooks/useSession";
@@ -19,7 +19,7 @@ export default function WorkOrderFacts({ workOrder }) {
       <FactRow
         {...CATEGORY_APPEARANCE[category]}
         label="Category"
-        value={CATEGORY_LABELS[category]}
+        value={getLabel(CATEGORY_LABELS, category)}
       />
       <FactRow
         icon="people-outline"

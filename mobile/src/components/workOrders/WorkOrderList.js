@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { CATEGORY_LABELS } from "@townkeep/domain/enums.js";
+import { CATEGORY_LABELS, getLabel } from "@townkeep/domain/enums.js";
 
 import { space } from "../../constants/spacing";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
@@ -49,7 +49,7 @@ const COLUMNS = [
     title: "Category",
     width: 100,
     isOptional: true,
-    render: ({ category }) => CATEGORY_LABELS[category],
+    render: ({ category }) => getLabel(CATEGORY_LABELS, category),
   },
   { title: "Assignees", isOptional: true, render: getAssigneeNames },
   {

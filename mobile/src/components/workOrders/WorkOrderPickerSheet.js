@@ -1,5 +1,5 @@
 import { useState } from "react";
-import { WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
+import { getLabel, WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
 import { containsSearchText } from "@townkeep/domain/searchText.js";
 
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
@@ -16,7 +16,7 @@ function describeWorkOrder(workOrder) {
   return {
     ...CATEGORY_APPEARANCE[category],
     title: getWorkOrderName(workOrder),
-    subtitle: joinFacts(WORK_ORDER_STATUS_LABELS[status], address),
+    subtitle: joinFacts(getLabel(WORK_ORDER_STATUS_LABELS, status), address),
   };
 }
 

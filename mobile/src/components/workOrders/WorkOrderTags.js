@@ -1,4 +1,5 @@
 import {
+  getLabel,
   PRIORITY_LABELS,
   WORK_ORDER_STATUS_LABELS,
 } from "@townkeep/domain/enums.js";
@@ -17,7 +18,7 @@ import Typography from "../ui/Typography";
 export function StatusTag({ status }) {
   return (
     <Tag
-      label={WORK_ORDER_STATUS_LABELS[status]}
+      label={getLabel(WORK_ORDER_STATUS_LABELS, status)}
       {...STATUS_APPEARANCE[status]}
     />
   );
@@ -26,8 +27,8 @@ export function StatusTag({ status }) {
 export function PriorityTag({ priority }) {
   return (
     <Tag
-      label={PRIORITY_LABELS[priority]}
-      tone={PRIORITY_APPEARANCE[priority].tone}
+      label={getLabel(PRIORITY_LABELS, priority)}
+      tone={PRIORITY_APPEARANCE[priority]?.tone}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { ASSET_TYPE_LABELS } from "@townkeep/domain/enums.js";
+import { ASSET_TYPE_LABELS, getLabel } from "@townkeep/domain/enums.js";
 import pick from "lodash/pick";
 
 import EmptyList from "../../components/layout/EmptyList";
@@ -47,7 +47,7 @@ const COLUMNS = [
     title: "Type",
     width: 110,
     render: ({ type, archived }) =>
-      archived ? <ArchivedTag /> : ASSET_TYPE_LABELS[type],
+      archived ? <ArchivedTag /> : getLabel(ASSET_TYPE_LABELS, type),
   },
 ];
 

@@ -1,4 +1,5 @@
 import { useCallback, useState } from "react";
+import { getLabel } from "@townkeep/domain/enums.js";
 import { GROUPING_LABELS } from "@townkeep/domain/reporting.js";
 import capitalize from "lodash/capitalize";
 
@@ -32,7 +33,7 @@ function SavedReportCard({ item: report, onPress }) {
     if (isConfirmed) await api.deleteSavedReport(id);
   });
   const summary = capitalize(
-    `${measures.join(", ")} by ${GROUPING_LABELS[groupBy]}`,
+    `${measures.join(", ")} by ${getLabel(GROUPING_LABELS, groupBy)}`,
   );
 
   return (

@@ -1,4 +1,4 @@
-import { ROLE_LABELS } from "@townkeep/domain/enums.js";
+import { getLabel, ROLE_LABELS } from "@townkeep/domain/enums.js";
 import pick from "lodash/pick";
 
 import EmptyList from "../../components/layout/EmptyList";
@@ -31,7 +31,11 @@ const COLUMNS = [
     render: ({ name }) => <InitialBadge name={name} size={30} />,
   },
   { title: "Name", isPrimary: true, render: ({ name }) => name },
-  { title: "Role", width: 96, render: ({ role }) => ROLE_LABELS[role] },
+  {
+    title: "Role",
+    width: 96,
+    render: ({ role }) => getLabel(ROLE_LABELS, role),
+  },
   {
     title: "E-mail",
     flex: 1.3,
@@ -67,7 +71,7 @@ function MemberCard({ item: member, onPress }) {
     <RecordCard
       leading={<InitialBadge name={member.name} />}
       title={member.name}
-      facts={joinFacts(ROLE_LABELS[member.role], member.phone)}
+      facts={joinFacts(getLabel(ROLE_LABELS, member.role), member.phone)}
       tags={tags}
       onPress={onPress}
     />

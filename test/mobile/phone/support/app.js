@@ -42,13 +42,13 @@ async function encodeBody(body) {
 }
 
 async function downloadFile(url, file, { headers }) {
-  const { status, data } = await server.sendRequest({
+  const { status, bytes } = await server.sendRequest({
     method: "GET",
     path: url.slice(SERVER_URL.length),
     headers,
   });
   if (status !== 200) throw new Error(`response has status ${status}`);
-  file.write(data);
+  file.write(bytes);
   return file;
 }
 
