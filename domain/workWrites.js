@@ -8,6 +8,8 @@ import { addMilliseconds, DAY_MS } from "./timeSpans.js";
 
 export const LATE_WORK_DAYS = 30;
 
+const EARLIEST_START = new Date(0).toISOString();
+
 // A correction of any other field is not checked against the cutoffs again.
 const CUTOFF_FIELD_NAMES = ["workOrderId", "equipmentId", "start", "end"];
 
@@ -16,8 +18,9 @@ export function isBilled(record, workOrder) {
   return Boolean(workOrder.invoiceId) && !record.unbilled;
 }
 
-/** The events after which no new work may begin. One without a time `at` admits no work. */
-function listCutoffs(member, { workOrder, equipment, unassignedAt }) {
+// A cutoff is an event after which no new work may begin. One without a time `at` admits no work.
+function listOrderCutoffs(member, { workOrder, unassignedAt }) {
+  if (!workOrder) return [];
   return [
     !canReadWorkOrder(member, workOrder) && {
       code: "not_found",
@@ -34,20 +37,25 @@ function listCutoffs(member, { workOrder, equipment, unassignedAt }) {
       at: workOrder.finishedAt,
       description: "This work order was cancelled",
     },
-    equipment?.status === "out_of_service" && {
-      code: "out_of_service",
-      // An item that was created out of service has never been available.
-      at:
-        equipment.outOfServiceAt === equipment.createdAt
-          ? null
-          : equipment.outOfServiceAt,
-      description: `${equipment.name} went out of service`,
-    },
   ].filter(Boolean);
 }
 
+function listEquipmentCutoffs({ equipment }) {
+  if (equipment?.status !== "out_of_service") return [];
+  const { name, outOfServiceAt, createdAt } = equipment;
+  // An item that was created out of service has never been available.
+  const at = outOfServiceAt === createdAt ? null : outOfServiceAt;
+  return [
+    { code: "out_of_service", at, description: `${name} went out of service` },
+  ];
+}
+
 function findCutoffRefusal({ member, now, after }) {
-  for (const { code, at, description } of listCutoffs(member, after)) {
+  const cutoffs = [
+    ...listOrderCutoffs(member, after),
+    ...listEquipmentCutoffs(after),
+  ];
+  for (const { code, at, description } of cutoffs) {
     if (!at || after.record.start >= at) {
       return new ApiError(code, {
         message: `${description} before this work began.`,
@@ -99,5 +107,14 @@ export function acceptsWork(workOrder, { member, start, now }) {
     member,
     now,
     after: { record: { start }, workOrder },
+  });
+}
+
+/** Whether `target`, a `{ workOrder }` or an `{ equipment }`, accepts work that `member` began early enough. */
+export function acceptsEarlierWork(target, { member, now }) {
+  return !findWorkRefusal({
+    member,
+    now,
+    after: { ...target, record: { start: EARLIEST_START } },
   });
 }

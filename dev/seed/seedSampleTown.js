@@ -9,6 +9,7 @@ import seedrandom from "seedrandom";
 
 import { seedFinance } from "./finance.js";
 import { seedIssues } from "./issues.js";
+import { seedLateWork } from "./lateWork.js";
 import { SAMPLE_PASSWORD } from "./logins.js";
 import { SAMPLE_TIME_ZONE, seedOrganization } from "./organization.js";
 import { seedPairings } from "./pairings.js";
@@ -66,6 +67,7 @@ export async function seedSampleTown(serverContext) {
   ).run(town.admin.orgId, addDays(town.today, -3));
   await seedFinance(town);
   await seedIssues(town);
+  seedLateWork(town);
   seedSchedules(town);
   db.exec("COMMIT");
 }

@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { after, describe, test } from "node:test";
 
+import { addDays } from "@townkeep/domain/calendar.js";
+
 import {
   changeStatus,
   createAsset,
@@ -231,4 +233,40 @@ test("a crew's work on an invoiced order makes one notice, for administrators on
     [await listKinds(admin, workOrder), await listKinds(supervisor, workOrder)],
     [["unbilled_work"], []],
   );
+});
+
+describe("a schedule's run of three urgent orders", () => {
+  async function runSchedule() {
+    const inspector = await createStaffClient(server, admin);
+    const assetIds = [];
+    for (const name of ["Elm Park", "Oak Park", "Ash Park"])
+      assetIds.push((await createAsset(admin, { name })).id);
+    await admin.post("/schedules", {
+      title: "Inspect swings",
+      category: "common_space",
+      priority: "urgent",
+      assetIds,
+      assigneeIds: [inspector.member.id],
+      every: { count: 1, unit: "month" },
+      firstDueDate: addDays(clock.now().slice(0, 10), 1),
+      leadDays: 7,
+    });
+    return inspector;
+  }
+
+  test("makes one notification", async () => {
+    const { items } = await (await runSchedule()).get("/notifications");
+    assert.deepEqual(
+      items.map(({ recordCount }) => recordCount),
+      [3],
+    );
+  });
+
+  test("makes one mail that lists them all", async () => {
+    const { subject, text } = await server.mail.takeMail(
+      (await runSchedule()).email,
+    );
+    assert.match(subject, /Inspect swings and 2 more$/);
+    assert.equal(text.match(/(Elm|Oak|Ash) Park/g).length, 3);
+  });
 });

@@ -176,6 +176,18 @@ for (const fixtureName of readdirSync(FIXTURES_DIRECTORY)) {
       assert.equal(entry.hourlyRate, 28);
     });
 
+    test("accepts late work on an order that was invoiced before", async () => {
+      const admin = getClient("admin");
+      const [invoice] = (await admin.get("/invoices", { status: "issued" }))
+        .items;
+      const entry = await logWork(
+        admin,
+        { id: invoice.workOrderIds[0] },
+        { start: "2020-01-13T13:00:00.000Z" },
+      );
+      assert.equal(entry.unbilled, true);
+    });
+
     test("attaches a photo that was uploaded before", async () => {
       const photoKeys = [town.unattachedPhotoKey];
       const entry = await logWork(getClient("worker"), workOrder, {

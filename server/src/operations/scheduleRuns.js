@@ -13,6 +13,7 @@ import {
 } from "../queries/scheduleOrders.js";
 import { updateSchedule } from "../queries/schedules.js";
 import { getToday } from "./shared/getToday.js";
+import { batchNotifications } from "./shared/notify.js";
 import { createWorkOrder } from "./workOrders.js";
 
 /** The assets that are not archived, or the schedule's own pin, that have no order for `period`. */
@@ -49,15 +50,7 @@ export function getPendingDueDates(context, schedule) {
     : listPendingDueDates(schedule, getToday(context, schedule.orgId));
 }
 
-/**
- * Creates the missing orders of `dueDates`, in ascending order, and advances `lastDueDate`.
- * Without an `actor`, the orders are attributed to the schedule's creator.
- */
-export function createDueWorkOrders(
-  context,
-  schedule,
-  { actor, dueDates = getPendingDueDates(context, schedule) } = {},
-) {
+function createOrdersForDates(context, schedule, { actor, dueDates }) {
   const { db } = context;
   const { id: scheduleId, orgId } = schedule;
   const creator = actor ?? findMember(db, orgId, schedule.createdBy);
@@ -90,4 +83,18 @@ export function createDueWorkOrders(
     }
     updateSchedule(db, orgId, scheduleId, { lastDueDate: dueDate });
   }
+}
+
+/**
+ * Creates the missing orders of `dueDates`, in ascending order, and advances `lastDueDate`.
+ * Without an `actor`, the orders are attributed to the schedule's creator.
+ */
+export function createDueWorkOrders(
+  context,
+  schedule,
+  { actor, dueDates = getPendingDueDates(context, schedule) } = {},
+) {
+  batchNotifications(context, (batchContext) =>
+    createOrdersForDates(batchContext, schedule, { actor, dueDates }),
+  );
 }

@@ -22,6 +22,7 @@ import {
 } from "./scheduleRuns.js";
 import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
+import { batchNotifications } from "./shared/notify.js";
 import { resolveListEdits } from "./shared/resolveListEdits.js";
 import { assertAssignable } from "./workOrders.js";
 
@@ -90,7 +91,9 @@ export function patchSchedule(context, actor, id, patch) {
   const schedule = applyValidChanges(context, record, changes);
   const plan = planScheduleChange(context, record, schedule);
   updateSchedule(db, orgId, id, { ...changes, lastDueDate: plan.lastDueDate });
-  applyScheduleChange(context, actor, plan);
+  batchNotifications(context, (batchContext) =>
+    applyScheduleChange(batchContext, actor, plan),
+  );
   createOrdersWithinLimit(context, actor, schedule, plan.dueDates);
   return { ...findSchedule(db, orgId, id), superseded };
 }

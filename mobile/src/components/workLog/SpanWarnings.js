@@ -10,6 +10,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useOverlaps } from "../../hooks/useOverlaps";
 import { useRuntime } from "../../services/RuntimeContext";
 import Banner from "../ui/Banner";
+import CutoffWarning from "./CutoffWarning";
 
 const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
 const MAX_NAMED_SPANS = 3;
@@ -70,6 +71,12 @@ export default function SpanWarnings({
 
   return (
     <>
+      <CutoffWarning
+        workOrder={workOrder}
+        equipment={equipment}
+        span={span}
+        storedRecordId={excludeId}
+      />
       {end > addMilliseconds(clock.now(), FUTURE_TOLERANCE_MS) && (
         <Banner
           tone="amber"

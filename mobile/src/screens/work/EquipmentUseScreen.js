@@ -32,9 +32,8 @@ function EquipmentUseForm({ title, workOrder, equipmentUse, onSaved }) {
   // The allocated item keeps the rate that it was logged at.
   const allocatedItem = equipmentUse && {
     id: equipmentUse.equipmentId,
-    name:
-      choices.records.find(({ id }) => id === equipmentUse.equipmentId)?.name ??
-      equipmentUse.equipmentName,
+    name: equipmentUse.equipmentName,
+    ...choices.records.find(({ id }) => id === equipmentUse.equipmentId),
     hourlyRate: equipmentUse.hourlyRate,
   };
   const items = unionBy(

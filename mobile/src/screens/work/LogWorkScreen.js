@@ -20,6 +20,7 @@ import { useCrewLogForm } from "../../hooks/useCrewLogForm";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useMemberValue, useSession } from "../../hooks/useSession";
 import { useStartTimer } from "../../hooks/useStartTimer";
+import { useWorkAcceptance } from "../../hooks/useWorkAcceptance";
 import {
   useCrewChoices,
   useEquipmentChoices,
@@ -34,6 +35,7 @@ function CrewLogForm({ workOrder, onSaved, onDraftDiscarded }) {
   const isWide = useIsWide();
   const timer = useMemberValue("timer");
   const startTimer = useStartTimer();
+  const { acceptsNewWork } = useWorkAcceptance(workOrder);
   const crewChoices = useCrewChoices(workOrder);
   const equipmentChoices = useEquipmentChoices();
   const {
@@ -67,11 +69,12 @@ function CrewLogForm({ workOrder, onSaved, onDraftDiscarded }) {
       form={form}
       keepsDraft
       actions={[
-        !timer && {
-          label: "Start timer",
-          icon: "stopwatch-outline",
-          onPress: () => startTimer.run(workOrder),
-        },
+        !timer &&
+          acceptsNewWork && {
+            label: "Start timer",
+            icon: "stopwatch-outline",
+            onPress: () => startTimer.run(workOrder),
+          },
       ]}
       summary={
         <ChargeLine

@@ -17,11 +17,13 @@ import LinkedIssuesPanel from "../../components/workOrders/LinkedIssuesPanel";
 import OverlapFlags from "../../components/workOrders/OverlapFlags";
 import StatusActions from "../../components/workOrders/StatusActions";
 import StatusHistoryPanel from "../../components/workOrders/StatusHistoryPanel";
+import UnbilledBanner from "../../components/workOrders/UnbilledBanner";
 import WorkOrderFacts from "../../components/workOrders/WorkOrderFacts";
 import WorkOrderSummary from "../../components/workOrders/WorkOrderSummary";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useMemberValue, usePermission } from "../../hooks/useSession";
 import { useStartTimer } from "../../hooks/useStartTimer";
+import { useWorkAcceptance } from "../../hooks/useWorkAcceptance";
 import { useWorkOrder } from "../../hooks/useWorkOrders";
 
 const WorkOrderDetail = memo(function WorkOrderDetail({
@@ -33,19 +35,19 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
   const canEdit = usePermission("manageWorkOrders");
   const timer = useMemberValue("timer");
   const startTimer = useStartTimer();
+  const { acceptsAnyWork, acceptsNewWork } = useWorkAcceptance(workOrder);
 
-  const acceptsWork = workOrder.status !== "cancelled" && !workOrder.invoiceId;
   const editAction = canEdit && {
     label: "Edit",
     icon: "pencil",
     onPress: () => navigation.navigate("EditWorkOrder", { id }),
   };
-  const logAction = acceptsWork && {
+  const logAction = acceptsAnyWork && {
     label: "Log work",
     icon: "add",
     onPress: () => navigation.navigate("LogWork", { workOrderId: id }),
   };
-  const timerAction = acceptsWork &&
+  const timerAction = acceptsNewWork &&
     !timer && {
       label: "Start timer",
       icon: "stopwatch-outline",
@@ -86,7 +88,7 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
         records={workOrder.equipmentUses}
         editScreenName="EditEquipmentUse"
       >
-        {acceptsWork && (
+        {acceptsAnyWork && (
           <Button
             label="Allocate equipment"
             icon="bus-outline"
@@ -129,6 +131,7 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
       <HoldReasons workOrder={workOrder} />
       <DraftReminders workOrderId={id} />
       <OverlapFlags workOrder={workOrder} />
+      <UnbilledBanner workOrder={workOrder} />
       <Columns main={main} side={side} />
     </ScrollScreen>
   );
