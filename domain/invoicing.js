@@ -5,6 +5,9 @@ import { ApiError } from "./errors.js";
 import { calculateLineCents, calculateTaxCents } from "./money.js";
 import { COST_KINDS } from "./orderCost.js";
 
+/** An invoice without a chosen due date is due this many days after it is issued. */
+export const PAYMENT_TERM_DAYS = 30;
+
 export const INVOICE_ACTIONS = {
   issue: {
     from: ["draft"],
@@ -43,25 +46,37 @@ export function assertInvoiceEditable(invoice) {
   });
 }
 
-export function assertInvoiceable({ number, status, invoiceId }) {
+/** The ApiError that says why an order cannot be invoiced, or null. */
+export function findInvoicingError({ number, status, invoiceId }) {
   if (invoiceId) {
-    throw new ApiError("invoiced", {
+    return new ApiError("invoiced", {
       message: `Work order #${number} is already on an invoice.`,
     });
   }
   if (status !== "completed") {
-    throw new ApiError("bad_transition", {
+    return new ApiError("bad_transition", {
       message: `Work order #${number} is not completed, so it cannot be invoiced.`,
     });
   }
+  return null;
+}
+
+export function assertInvoiceable(workOrder) {
+  const error = findInvoicingError(workOrder);
+  if (error) throw error;
 }
 
 /** The lines that one order adds to a draft. They add up to its cost total. */
 export function buildOrderLines(workOrder) {
-  const { number, title } = workOrder;
+  const { id, number, title } = workOrder;
   return COST_KINDS.flatMap((kind) =>
-    kind.itemize(workOrder[kind.listName], kind),
-  ).map((line) => ({ ...line, desc: `#${number} ${title}: ${line.desc}` }));
+    kind.itemize(workOrder[kind.listName], kind).map((line) => ({
+      ...line,
+      desc: `#${number} ${title}: ${line.desc}`,
+      workOrderId: id,
+      costKind: kind.field,
+    })),
+  );
 }
 
 export function calculateSubtotalCents(lines) {

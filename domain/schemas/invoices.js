@@ -1,25 +1,29 @@
 import { z } from "zod/v3";
 
 import { INVOICE_STATUS_LABELS } from "../enums.js";
-import { formatNumber } from "../format.js";
-import { calculateSubtotalCents } from "../invoicing.js";
+import { getLinesError, MAX_INVOICE_LINES } from "../invoiceLines.js";
 import {
   MAX_ADDRESS_LENGTH,
   MAX_AMOUNT,
   MAX_ORDERS_PER_INVOICE,
 } from "../limits.js";
+import { COST_PART_LABELS } from "../reporting.js";
 import {
   addressSchema,
   allowBlank,
+  booleanSchema,
   buildCreateSchema,
+  buildExpectedSchema,
   buildPatchSchema,
   createArraySchema,
   createDecimalSchema,
   createEnumSchema,
   createIdSetSchema,
+  createIntegerSchema,
   createRequiredTextSchema,
   createTextSchema,
   dateSchema,
+  idSchema,
   longTextSchema,
   timestampSchema,
 } from "./fields.js";
@@ -30,8 +34,6 @@ import {
   searchTextSchema,
 } from "./queryParameters.js";
 
-// Room for a full entry's materials, labor and equipment on each order of the largest invoice.
-export const MAX_INVOICE_LINES = 60_000;
 const MAX_LINE_DESCRIPTION_LENGTH = 500;
 
 /** A line's `unitPrice` can be a whole order's labor, or negative for a discount. */
@@ -52,29 +54,36 @@ export const invoiceLineFormSchema = z
     unitPrice: kind === "discount" ? -Math.abs(unitPrice) : unitPrice,
   }));
 
+/** `index`, `workOrderId` and `costKind` put a removed line back as it was. */
+export const createInvoiceLineSchema = buildCreateSchema({
+  ...invoiceLineFields,
+  index: createIntegerSchema({ min: 0, max: MAX_INVOICE_LINES }).optional(),
+  workOrderId: allowBlank(idSchema).default(null),
+  costKind: allowBlank(
+    createEnumSchema(COST_PART_LABELS, "Choose a kind of cost."),
+  ).default(null),
+});
+
+export const patchInvoiceLineSchema = buildPatchSchema(invoiceLineFields);
+
 // Piped, so that amounts are calculated only from valid lines.
 const linesSchema = createArraySchema(
-  z.object(invoiceLineFields),
+  buildCreateSchema(invoiceLineFields),
   MAX_INVOICE_LINES,
   "lines",
 ).pipe(
-  z
-    .array(z.unknown())
-    .min(1, "An invoice needs at least one line.")
-    .refine(
-      (lines) =>
-        lines.every(
-          ({ qty, unitPrice }) => Math.abs(qty * unitPrice) <= MAX_AMOUNT,
-        ),
-      `A line can come to at most ${formatNumber(MAX_AMOUNT)}.`,
-    )
-    .refine(
-      (lines) => calculateSubtotalCents(lines) >= 0,
-      "Discounts cannot take the total below zero.",
-    ),
+  z.array(z.unknown()).superRefine((lines, context) => {
+    const message = getLinesError(lines);
+    if (message) context.addIssue({ code: "custom", message });
+  }),
 );
 
 const taxRateSchema = createDecimalSchema({ max: 100 });
+
+const workOrderIdsSchema = createIdSetSchema(
+  MAX_ORDERS_PER_INVOICE,
+  "work orders",
+);
 
 const billingFields = {
   billTo: createRequiredTextSchema("Enter who is billed.", MAX_ADDRESS_LENGTH),
@@ -86,15 +95,20 @@ const billingFields = {
 
 export const createInvoiceSchema = buildCreateSchema({
   ...billingFields,
-  workOrderIds: createIdSetSchema(MAX_ORDERS_PER_INVOICE, "work orders").refine(
+  workOrderIds: workOrderIdsSchema.refine(
     (ids) => ids.length > 0,
     "Choose at least one work order.",
   ),
   taxRatePct: allowBlank(taxRateSchema),
 });
 
+export const invoicePreviewSchema = z.object({
+  workOrderIds: workOrderIdsSchema,
+});
+
 export const patchInvoiceSchema = buildPatchSchema({
   ...billingFields,
+  workOrderIds: workOrderIdsSchema,
   lines: linesSchema,
   taxRatePct: taxRateSchema,
 });
@@ -114,7 +128,12 @@ export const billingPartyListQuerySchema = buildListQuerySchema({
   q: searchTextSchema,
 });
 
-/** The `updatedAt` of the invoice that the user saw, as a precondition of an edit or an action. */
+export const invoiceActionSchema = z.object({
+  expected: buildExpectedSchema(["updatedAt", "total"]).optional(),
+  allowUnpriced: booleanSchema.optional(),
+});
+
+/** On an edit or an action, `expectedUpdatedAt` is short for `expected.updatedAt`. */
 export const invoicePreconditionSchema = z.object({
   expectedUpdatedAt: timestampSchema.optional(),
 });

@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, before, describe, test } from "node:test";
 
+import pick from "lodash/pick.js";
 import range from "lodash/range.js";
 
 import {
@@ -74,7 +75,10 @@ describe("a draft", () => {
     const { lines } = await createInvoice(admin, [workOrder]);
 
     const prefix = `#${workOrder.number} Patch pothole`;
-    assert.deepEqual(lines, [
+    const printedLines = lines.map((line) =>
+      pick(line, ["desc", "qty", "unitPrice"]),
+    );
+    assert.deepEqual(printedLines, [
       { desc: `${prefix}: Labor, 2 h 15 min`, qty: 1, unitPrice: 112.5 },
       { desc: `${prefix}: Equipment, 2 h`, qty: 1, unitPrice: 130 },
       { desc: `${prefix}: Cold patch`, qty: 2.5, unitPrice: 18.999 },
@@ -261,6 +265,30 @@ describe("numbers", () => {
       nextInvoiceNo: 5000,
     });
     assert.equal((await createDraft()).number, 5000);
+  });
+
+  describe("after a mistyped jump from 2 to 9000", () => {
+    let founder;
+    const setNextNumber = (nextInvoiceNo) =>
+      founder.patch(`/organizations/${founder.organization.id}`, {
+        nextInvoiceNo,
+      });
+
+    before(async () => {
+      founder = await createAdmin(server);
+      await applyAction(await createDraft({}, founder), "void", founder);
+      await setNextNumber(9000);
+    });
+
+    test("cannot go back to a used number", () =>
+      assert.rejects(setNextNumber(1), {
+        fields: { nextInvoiceNo: "Number 1 has been used. Enter 2 or more." },
+      }));
+
+    test("can go back to the first unused number", async () => {
+      await setNextNumber(2);
+      assert.equal((await createDraft({}, founder)).number, 2);
+    });
   });
 });
 

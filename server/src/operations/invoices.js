@@ -1,68 +1,59 @@
-import {
-  ApiError,
-  createFieldError,
-  requireRecord,
-} from "@townkeep/domain/errors.js";
+import { randomUUID } from "node:crypto";
+
+import { addDays } from "@townkeep/domain/calendar.js";
+import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
 import { formatNumber } from "@townkeep/domain/format.js";
 import {
-  assertInvoiceable,
+  matchLines,
+  MAX_INVOICE_LINES,
+} from "@townkeep/domain/invoiceLines.js";
+import {
   assertInvoiceAction,
-  assertInvoiceEditable,
   buildIssuer,
-  buildOrderLines,
-  calculateInvoiceTotals,
   INVOICE_ACTIONS,
+  PAYMENT_TERM_DAYS,
 } from "@townkeep/domain/invoicing.js";
-import { assertWithinAmountLimit } from "@townkeep/domain/money.js";
-import { MAX_INVOICE_LINES } from "@townkeep/domain/schemas/invoices.js";
-import sortBy from "lodash/sortBy.js";
+import { MAX_ORDERS_PER_INVOICE } from "@townkeep/domain/limits.js";
+import { describeUnpricedWork } from "@townkeep/domain/unpricedWork.js";
 
-import { listAllEquipmentUses } from "../queries/equipmentUses.js";
 import {
   allocateInvoiceNumber,
-  findInvoice,
   insertInvoice,
+  listInvoiceOrders,
   updateInvoice,
 } from "../queries/invoices.js";
-import { listAllLogEntries } from "../queries/logEntries.js";
 import { findOrganization } from "../queries/organizations.js";
+import { listUnpricedOrderWork } from "../queries/unpricedWork.js";
 import { setOrdersInvoice } from "./billing.js";
+import {
+  calculateTotalsWithinLimit,
+  replaceLines,
+  requireDraft,
+  requireInvoice,
+} from "./invoiceDrafts.js";
+import { changeDraftOrders, createOrderLines } from "./invoiceOrders.js";
 import { assertRestoreConfirmed } from "./restores.js";
+import { assertExpected } from "./shared/assertExpected.js";
 import { createOnce } from "./shared/createOnce.js";
 import { getToday } from "./shared/getToday.js";
 import { mergePatch } from "./shared/mergePatch.js";
 import { recordAudit } from "./shared/recordAudit.js";
-import { requireWorkOrder } from "./workOrderAccess.js";
 
 const recordType = "invoice";
 
-export function requireInvoice(context, { orgId }, id) {
-  return requireRecord(
-    findInvoice(context.db, orgId, id, getToday(context, orgId)),
-  );
-}
-
-function calculateTotalsWithinLimit(invoice) {
-  const totals = calculateInvoiceTotals(invoice);
-  assertWithinAmountLimit(totals.totalCents);
-  return totals;
-}
-
-function buildDraftLines(db, orgId, workOrders) {
-  const lines = sortBy(workOrders, "number").flatMap((workOrder) =>
-    buildOrderLines({
-      ...workOrder,
-      logEntries: listAllLogEntries(db, orgId, workOrder.id),
-      equipmentUses: listAllEquipmentUses(db, orgId, workOrder.id),
-    }),
-  );
-  if (lines.length > MAX_INVOICE_LINES) {
+function assertOrderCount({ length }) {
+  if (length === 0) {
     throw createFieldError(
       "workOrderIds",
-      `An invoice can have at most ${formatNumber(MAX_INVOICE_LINES)} lines. Choose fewer work orders.`,
+      "An invoice needs at least one work order. Void it instead.",
     );
   }
-  return lines;
+  if (length > MAX_ORDERS_PER_INVOICE) {
+    throw createFieldError(
+      "workOrderIds",
+      `An invoice holds at most ${MAX_ORDERS_PER_INVOICE} work orders.`,
+    );
+  }
 }
 
 /** Creates a draft, which takes its number and reserves its orders at once. */
@@ -72,11 +63,13 @@ export function createInvoice(context, actor, input) {
 
   function create(id) {
     assertRestoreConfirmed(context, orgId);
-    const workOrders = input.workOrderIds.map((workOrderId) =>
-      requireWorkOrder(context, actor, workOrderId),
-    );
-    workOrders.forEach(assertInvoiceable);
-    const lines = buildDraftLines(db, orgId, workOrders);
+    const lines = createOrderLines(context, actor, input.workOrderIds);
+    if (lines.length > MAX_INVOICE_LINES) {
+      throw createFieldError(
+        "workOrderIds",
+        `An invoice can have at most ${formatNumber(MAX_INVOICE_LINES)} lines. Choose fewer work orders.`,
+      );
+    }
     const taxRatePct =
       input.taxRatePct ?? findOrganization(db, orgId).taxRatePct;
     const now = clock.now();
@@ -103,27 +96,55 @@ export function createInvoice(context, actor, input) {
   });
 }
 
-function assertNotStale(
-  invoice,
-  { expectedUpdatedAt = invoice.updatedAt } = {},
-) {
-  if (expectedUpdatedAt !== invoice.updatedAt) throw new ApiError("stale");
-}
-
-export function patchInvoice(context, actor, id, patch, precondition) {
-  const record = requireInvoice(context, actor, id);
-  assertInvoiceEditable(record);
-  assertNotStale(record, precondition);
+export function patchInvoice(context, actor, id, patch) {
+  const { db } = context;
+  const record = requireDraft(context, actor, id);
+  const linesPatch = patch.lines && {
+    lines: matchLines({
+      storedLines: record.lines,
+      sentLines: patch.lines,
+      workOrders: listInvoiceOrders(db, actor.orgId, record.workOrderIds),
+      createId: randomUUID,
+    }),
+  };
   const { changes, superseded } = mergePatch(context, actor, {
     recordType,
     record,
-    patch,
+    patch: { ...patch, ...linesPatch },
+    unauditedFields: ["lines"],
   });
-  updateInvoice(context.db, actor.orgId, id, {
-    ...changes,
-    ...calculateTotalsWithinLimit({ ...record, ...changes }),
+  const { lines: editedLines = record.lines, ...fieldChanges } = changes;
+  const draft = { ...record, ...fieldChanges };
+  assertOrderCount(draft.workOrderIds);
+  const lines = changeDraftOrders(
+    context,
+    actor,
+    { ...record, lines: editedLines },
+    draft.workOrderIds,
+  );
+  replaceLines(context, actor, draft, lines);
+  updateInvoice(db, actor.orgId, id, {
+    ...fieldChanges,
+    ...calculateTotalsWithinLimit({ ...draft, lines }),
   });
   return { ...requireInvoice(context, actor, id), superseded };
+}
+
+/** The fields that issuing fixes. */
+function prepareIssue(context, invoice, allowUnpriced) {
+  const { db } = context;
+  const { orgId, workOrderIds, dueDate } = invoice;
+  const unpricedWork = listUnpricedOrderWork(db, orgId, workOrderIds);
+  if (unpricedWork.length > 0 && !allowUnpriced) {
+    throw new ApiError("unpriced", {
+      message: `${describeUnpricedWork(unpricedWork)} Price it, or choose to issue without it.`,
+      details: { unpricedWork },
+    });
+  }
+  return {
+    issuer: buildIssuer(findOrganization(db, orgId)),
+    dueDate: dueDate ?? addDays(getToday(context, orgId), PAYMENT_TERM_DAYS),
+  };
 }
 
 /** `actionName` is a key of INVOICE_ACTIONS. Repeating the latest action changes nothing. */
@@ -132,7 +153,7 @@ export function applyInvoiceAction(
   actor,
   id,
   actionName,
-  precondition,
+  { expected, allowUnpriced } = {},
 ) {
   const { db, clock } = context;
   const { orgId } = actor;
@@ -140,12 +161,12 @@ export function applyInvoiceAction(
   const invoice = requireInvoice(context, actor, id);
   if (invoice.status === status) return invoice;
   assertInvoiceAction(invoice, actionName);
-  assertNotStale(invoice, precondition);
+  assertExpected(invoice, expected);
 
   const now = clock.now();
   const changes = { status, [timestampField]: now, updatedAt: now };
   if (status === "issued")
-    changes.issuer = buildIssuer(findOrganization(db, orgId));
+    Object.assign(changes, prepareIssue(context, invoice, allowUnpriced));
   updateInvoice(db, orgId, id, changes);
   if (status === "void")
     setOrdersInvoice(context, orgId, invoice.workOrderIds, null);

@@ -4,6 +4,7 @@ import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
 
 import { findAccount } from "../queries/accounts.js";
 import { findMemberByAccount, insertMember } from "../queries/members.js";
+import { getMinInvoiceNumber } from "../queries/nextNumbers.js";
 import {
   findOrganization,
   hasRecordedCost,
@@ -63,10 +64,11 @@ export function patchOrganization(context, actor, patch) {
 
   if ("currency" in changes && hasRecordedCost(db, actor.orgId))
     throw createFieldError("currency", undefined, "currency_locked");
-  if (changes.nextInvoiceNo < record.nextInvoiceNo) {
+  const minInvoiceNo = getMinInvoiceNumber(db, actor.orgId);
+  if (changes.nextInvoiceNo < minInvoiceNo) {
     throw createFieldError(
       "nextInvoiceNo",
-      `The next invoice number can only move forward from ${record.nextInvoiceNo}.`,
+      `Number ${minInvoiceNo - 1} has been used. Enter ${minInvoiceNo} or more.`,
     );
   }
   updateOrganization(db, { ...record, ...changes });

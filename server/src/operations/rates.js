@@ -21,12 +21,14 @@ import {
   deleteZeroFormerRates,
   insertFormerRate,
 } from "../queries/rateHistory.js";
+import { repriceDrafts } from "./invoiceOrders.js";
 import { mergePatch } from "./shared/mergePatch.js";
 import { filterRepriceable } from "./workGuard.js";
 import { refreshCostTotal } from "./workRecords.js";
 
 const LABOR = {
   recordType: "logEntry",
+  costKind: "laborCost",
   listUnpriced: listUnpricedLogEntries,
   updateRecord: updateLogEntry,
   calculateCost: (entry) => ({ laborCents: calculateLaborCents(entry) }),
@@ -34,6 +36,7 @@ const LABOR = {
 
 const EQUIPMENT = {
   recordType: "equipmentUse",
+  costKind: "equipmentCost",
   listUnpriced: listUnpricedEquipmentUses,
   updateRecord: updateEquipmentUse,
   calculateCost: (use) => ({ costCents: calculateEquipmentCents(use) }),
@@ -62,6 +65,7 @@ function repriceWork(context, actor, kind, ownerId, hourlyRate) {
   const workOrderIds = new Set(records.map((record) => record.workOrderId));
   for (const workOrderId of workOrderIds)
     refreshCostTotal(context, actor, workOrderId);
+  repriceDrafts(context, actor, kind.costKind, records);
 }
 
 /** Updates the rate history, and returns whether the record's unpriced work must be priced. */

@@ -10,6 +10,7 @@ import {
   MEASURE_LABELS,
 } from "@townkeep/domain/reporting.js";
 import mapValues from "lodash/mapValues.js";
+import sortBy from "lodash/sortBy.js";
 import sumBy from "lodash/sumBy.js";
 
 import { getCentsColumn } from "../queries/costLineSql.js";
@@ -43,27 +44,23 @@ function getRowLabel({ key, name }, groupBy) {
   return labels?.[key] ?? `No ${label.toLowerCase()}`;
 }
 
-function compareLabels(left, right) {
-  return Number(left.label > right.label) - Number(left.label < right.label);
-}
-
-// Months stay in calendar order. Other rows are largest first by the first measure.
+// Months stay in calendar order. Other rows are largest first by the first measure, then by name.
 function presentRows(rows, { groupBy, measures: [measure] }) {
-  const presentedRows = rows.map((row) =>
+  const presentRow = (row) =>
     assignFigures(
       { key: row.key, label: getRowLabel(row, groupBy) },
       row,
       row.count,
-    ),
-  );
-  if (groupBy === "month") return presentedRows;
-  return presentedRows.sort(
-    (left, right) =>
-      right[measure] - left[measure] ||
-      right.cost - left.cost ||
-      right.count - left.count ||
-      compareLabels(left, right),
-  );
+    );
+  if (groupBy === "month") return rows.map(presentRow);
+  return sortBy(rows, (row) => row.name ?? "")
+    .map(presentRow)
+    .sort(
+      (left, right) =>
+        right[measure] - left[measure] ||
+        right.cost - left.cost ||
+        right.count - left.count,
+    );
 }
 
 function presentTotal(rows, orderCount) {

@@ -99,7 +99,9 @@ export function listBillingParties(db, orgId, { q, ...page }) {
 export function listInvoiceOrders(db, orgId, workOrderIds) {
   return getStatement(
     db,
-    `SELECT w.id, w.number, w.title FROM json_each(?) ids CROSS JOIN work_orders w ON w.id = ids.value
+    `SELECT w.id, w.number, w.title, w.status, w.invoice_id AS invoiceId,
+            w.cost_total_cents / 100.0 AS costTotal, w.unbilled_cents / 100.0 AS unbilledCost
+     FROM json_each(?) ids CROSS JOIN work_orders w ON w.id = ids.value
      WHERE w.org_id = ? ORDER BY w.number`,
   ).all(JSON.stringify(workOrderIds), orgId);
 }

@@ -20,7 +20,19 @@ export function raiseNextNumbers(
   getStatement(
     db,
     `UPDATE organizations
-     SET next_invoice_no = max(next_invoice_no, ?), min_work_order_no = max(min_work_order_no, ?)
-     WHERE id = ?`,
-  ).run(nextInvoiceNo, nextWorkOrderNo, orgId);
+     SET next_invoice_no = max(next_invoice_no, @nextInvoiceNo), min_invoice_no = max(min_invoice_no, @nextInvoiceNo),
+         min_work_order_no = max(min_work_order_no, @nextWorkOrderNo)
+     WHERE id = @orgId`,
+  ).run({ nextInvoiceNo, nextWorkOrderNo, orgId });
+}
+
+/** One more than the highest invoice number that was used, also by an invoice that a restore removed. */
+export function getMinInvoiceNumber(db, orgId) {
+  return getStatement(
+    db,
+    `SELECT max(min_invoice_no, coalesce((SELECT max(number) FROM invoices WHERE org_id = o.id), 0) + 1)
+     FROM organizations o WHERE id = ?`,
+  )
+    .pluck()
+    .get(orgId);
 }

@@ -1,22 +1,35 @@
 import { INVOICE_ACTIONS } from "@townkeep/domain/invoicing.js";
 import {
   billingPartyListQuerySchema,
+  createInvoiceLineSchema,
   createInvoiceSchema,
+  invoiceActionSchema,
   invoiceListQuerySchema,
   invoicePreconditionSchema,
+  invoicePreviewSchema,
+  patchInvoiceLineSchema,
   patchInvoiceSchema,
 } from "@townkeep/domain/schemas/invoices.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
 
+import { requireInvoice } from "../operations/invoiceDrafts.js";
+import {
+  createInvoiceLine,
+  deleteInvoiceLine,
+  patchInvoiceLine,
+} from "../operations/invoiceLines.js";
+import { billLateWork } from "../operations/invoiceOrders.js";
 import {
   applyInvoiceAction,
   createInvoice,
   patchInvoice,
-  requireInvoice,
 } from "../operations/invoices.js";
 import { getToday } from "../operations/shared/getToday.js";
-import { presentInvoiceDetail } from "../presenters/invoices.js";
+import {
+  presentInvoiceDetail,
+  presentInvoicePreview,
+} from "../presenters/invoices.js";
 import {
   listBillingParties,
   listInvoices,
@@ -25,6 +38,14 @@ import {
 import { sendCreateResult } from "../utils/responses.js";
 
 /** routes/index.js requires manageInvoices, before it parses the large body. */
+function parseConditionalBody(schema, body) {
+  const input = parseInput(schema, body);
+  const { expectedUpdatedAt } = parseInput(invoicePreconditionSchema, body);
+  if (expectedUpdatedAt)
+    input.expected = { ...input.expected, updatedAt: expectedUpdatedAt };
+  return input;
+}
+
 export function createInvoicesRouter(context) {
   const { db, runTransaction } = context;
   const presentDetail = (invoice) => presentInvoiceDetail(db, invoice);
@@ -60,25 +81,59 @@ export function createInvoicesRouter(context) {
     sendCreateResult(res, result, presentDetail);
   });
 
+  router.post("/preview", (req, res) => {
+    const { workOrderIds } = parseInput(invoicePreviewSchema, req.body);
+    res.json(presentInvoicePreview(db, req.member.orgId, workOrderIds));
+  });
+
   router.patch("/:id", async (req, res) => {
-    const patch = parseInput(patchInvoiceSchema, req.body);
-    const precondition = parseInput(invoicePreconditionSchema, req.body);
+    const patch = parseConditionalBody(patchInvoiceSchema, req.body);
     const invoice = await runTransaction(() =>
-      patchInvoice(context, req.member, req.params.id, patch, precondition),
+      patchInvoice(context, req.member, req.params.id, patch),
+    );
+    res.json(presentDetail(invoice));
+  });
+
+  router.post("/:id/lines", async (req, res) => {
+    const input = parseInput(createInvoiceLineSchema, req.body);
+    const result = await runTransaction(() =>
+      createInvoiceLine(context, req.member, req.params.id, input),
+    );
+    sendCreateResult(res, result, presentDetail);
+  });
+
+  router.patch("/:id/lines/:lineId", async (req, res) => {
+    const patch = parseInput(patchInvoiceLineSchema, req.body);
+    const invoice = await runTransaction(() =>
+      patchInvoiceLine(context, req.member, req.params, patch),
+    );
+    res.json(presentDetail(invoice));
+  });
+
+  router.delete("/:id/lines/:lineId", async (req, res) => {
+    const invoice = await runTransaction(() =>
+      deleteInvoiceLine(context, req.member, req.params),
+    );
+    res.json(presentDetail(invoice));
+  });
+
+  router.post("/:id/bill-late-work", async (req, res) => {
+    const invoice = await runTransaction(() =>
+      billLateWork(context, req.member, req.params.id),
     );
     res.json(presentDetail(invoice));
   });
 
   for (const actionName of Object.keys(INVOICE_ACTIONS)) {
     router.post(`/:id/${actionName}`, async (req, res) => {
-      const precondition = parseInput(invoicePreconditionSchema, req.body);
+      const input = parseConditionalBody(invoiceActionSchema, req.body);
       const invoice = await runTransaction(() =>
         applyInvoiceAction(
           context,
           req.member,
           req.params.id,
           actionName,
-          precondition,
+          input,
         ),
       );
       res.json(presentDetail(invoice));

@@ -5,10 +5,12 @@ import {
 } from "../presenters/reports.js";
 import { findOrganization } from "../queries/organizations.js";
 import {
+  buildReportFilter,
   countReportOrders,
   listReportRowOrders,
   listReportRows,
 } from "../queries/reports.js";
+import { listUnpricedReportWork } from "../queries/unpricedWork.js";
 
 function buildReport(db, organization, query) {
   const rows = listReportRows(db, organization, query);
@@ -18,7 +20,13 @@ function buildReport(db, organization, query) {
 
 // Text crosses to the request thread much faster than thousands of row objects.
 function buildReportJson(db, organization, query) {
-  return JSON.stringify(buildReport(db, organization, query));
+  return JSON.stringify({
+    ...buildReport(db, organization, query),
+    unpricedWork: listUnpricedReportWork(
+      db,
+      buildReportFilter(organization, query),
+    ),
+  });
 }
 
 function buildReportCsv(db, organization, query) {

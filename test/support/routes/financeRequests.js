@@ -9,6 +9,7 @@ import {
 export function buildInvoiceRequests(ids) {
   const access = "admin";
   const params = { id: ids.draftInvoiceId };
+  const lineParams = { ...params, lineId: ids.invoiceLineId };
   const query = { ...SEARCH_QUERY, status: "", overdue: "" };
   const billing = {
     billTo: "Granite Mutual",
@@ -37,9 +38,40 @@ export function buildInvoiceRequests(ids) {
     "PATCH /invoices/:id": {
       access,
       params,
-      body: { ...PATCH_FIELDS, ...billing, lines },
+      body: {
+        ...PATCH_FIELDS,
+        ...billing,
+        lines,
+        workOrderIds: [ids.completedOrderId],
+      },
     },
-    "POST /invoices/:id/issue": { access, params },
+    "POST /invoices/preview": {
+      access,
+      body: { workOrderIds: [ids.completedOrderId] },
+    },
+    "POST /invoices/:id/lines": {
+      access,
+      params,
+      body: {
+        ...CREATE_FIELDS,
+        ...lines[0],
+        index: 0,
+        workOrderId: ids.draftOrderId,
+        costKind: "laborCost",
+      },
+    },
+    "PATCH /invoices/:id/lines/:lineId": {
+      access,
+      params: lineParams,
+      body: { ...PATCH_FIELDS, ...lines[0] },
+    },
+    "DELETE /invoices/:id/lines/:lineId": { access, params: lineParams },
+    "POST /invoices/:id/bill-late-work": { access, params },
+    "POST /invoices/:id/issue": {
+      access,
+      params,
+      body: { allowUnpriced: true },
+    },
     "POST /invoices/:id/pay": { access, params: { id: ids.issuedInvoiceId } },
     "POST /invoices/:id/void": { access, params },
   };

@@ -59,7 +59,10 @@ async function createWorkRecords({ admin, worker }) {
 }
 
 async function createFinanceRecords({ admin }) {
-  const draft = await createInvoice(admin, [await createCompletedOrder(admin)]);
+  const draft = await createInvoice(admin, [
+    await createCompletedOrder(admin),
+    await createCompletedOrder(admin),
+  ]);
   const issued = await createInvoice(admin, [
     await createCompletedOrder(admin),
   ]);
@@ -74,6 +77,8 @@ async function createFinanceRecords({ admin }) {
 
   return {
     draftInvoiceId: draft.id,
+    invoiceLineId: draft.lines[0].id,
+    draftOrderId: draft.workOrderIds[0],
     issuedInvoiceId: issued.id,
     completedOrderId: (await createCompletedOrder(admin)).id,
     savedReportId: savedReport.id,

@@ -1,6 +1,7 @@
 import { mergeFields } from "@townkeep/domain/fieldMerge.js";
 import isEmpty from "lodash/isEmpty.js";
 import isEqual from "lodash/isEqual.js";
+import omit from "lodash/omit.js";
 import omitBy from "lodash/omitBy.js";
 import pick from "lodash/pick.js";
 
@@ -14,12 +15,13 @@ import { resolveListEdits } from "./resolveListEdits.js";
  * Merges `patch` into `record` field by field and audits the difference. Returns `superseded`
  * and the `changes` that the caller must store: empty, or the new values with `updatedAt`.
  * Throws `stale` if `patch.expected` no longer holds.
+ * The caller audits `unauditedFields` itself.
  * A caller that then rejects the changes throws, which rolls all of this back.
  */
 export function mergePatch(
   context,
   actor,
-  { recordType, record, patch, workOrderId },
+  { recordType, record, patch, workOrderId, unauditedFields = [] },
 ) {
   const { db, clock } = context;
   const { updatedAt, expected, ...edits } = patch;
@@ -40,14 +42,16 @@ export function mergePatch(
   );
   if (isEmpty(after)) return { changes: {}, superseded };
 
-  const before = pick(record, Object.keys(after));
-  recordAudit(context, actor, {
-    recordType,
-    recordId: record.id,
-    workOrderId,
-    action: "update",
-    before,
-    after,
-  });
+  const auditedValues = omit(after, unauditedFields);
+  if (!isEmpty(auditedValues)) {
+    recordAudit(context, actor, {
+      recordType,
+      recordId: record.id,
+      workOrderId,
+      action: "update",
+      before: pick(record, Object.keys(auditedValues)),
+      after: auditedValues,
+    });
+  }
   return { changes: { ...after, updatedAt: clock.now() }, superseded };
 }
