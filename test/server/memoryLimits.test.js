@@ -106,7 +106,7 @@ for (const [description, createPhoto, expectedMessage] of [
   [
     "a very wide PNG",
     () => createImage({ width: 20_001, height: 1 }).png(),
-    /20,000 pixels/,
+    /13,333 pixels wide/,
   ],
   [
     "a large progressive JPEG",

@@ -11,7 +11,9 @@ const THUMBNAIL_EDGE_PIXELS = 320;
 
 // The decoder holds a strip of whole rows, so its memory grows with the width.
 const MAX_SOURCE_EDGE_PIXELS = 20_000;
-const MAX_DECODER_BYTES = 150 * 1024 * 1024;
+// A JPEG is reduced while it is decoded, and a PNG is not.
+const MAX_PNG_ROW_BYTES = 40_000;
+const MAX_PROGRESSIVE_BYTES = 100 * 1024 * 1024;
 
 // sharp shares libuv's four threads with file access and password hashing. The app resizes its
 // photos before it sends them, so they never wait behind another program's large ones.
@@ -61,17 +63,27 @@ function estimateProgressiveBytes({
   return width * height * samplesPerPixel * bytesPerSample;
 }
 
+function getMaxWidth({ format, channels, depth }) {
+  if (format !== "png") return MAX_SOURCE_EDGE_PIXELS;
+  const bytesPerPixel = Math.max(channels, 3) * (depth === "uchar" ? 1 : 2);
+  return Math.floor(MAX_PNG_ROW_BYTES / bytesPerPixel);
+}
+
 function assertDecodable(metadata) {
   const { width, height, isProgressive } = metadata;
   if (width * height > MAX_PHOTO_PIXELS)
     rejectLargePhoto(
       `A photo can have at most ${MAX_PHOTO_PIXELS / 1e6} megapixels.`,
     );
-  if (Math.max(width, height) > MAX_SOURCE_EDGE_PIXELS)
+  const maxWidth = getMaxWidth(metadata);
+  if (width > maxWidth || height > MAX_SOURCE_EDGE_PIXELS)
     rejectLargePhoto(
-      `A photo can be at most ${formatNumber(MAX_SOURCE_EDGE_PIXELS)} pixels wide or high.`,
+      `A photo of this kind can be at most ${formatNumber(maxWidth)} pixels wide and ${formatNumber(MAX_SOURCE_EDGE_PIXELS)} pixels high.`,
     );
-  if (isProgressive && estimateProgressiveBytes(metadata) > MAX_DECODER_BYTES)
+  if (
+    isProgressive &&
+    estimateProgressiveBytes(metadata) > MAX_PROGRESSIVE_BYTES
+  )
     rejectLargePhoto(
       "That photo is too large for a progressive JPEG or an interlaced PNG. Make it smaller, or save it without that option.",
     );
