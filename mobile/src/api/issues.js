@@ -7,6 +7,7 @@ export function createIssuesApi(http) {
     patchIssue: (id, patch) => http.patch(`/issues/${id}`, patch),
     convertIssue: (id, workOrder) =>
       http.post(`/issues/${id}/convert`, workOrder),
+    convertEachIssue: (batch) => http.post("/issues/convert-each", batch),
     markIssueDuplicate: (id, decision) =>
       http.post(`/issues/${id}/duplicate`, decision),
     rejectIssue: (id, decision) => http.post(`/issues/${id}/reject`, decision),

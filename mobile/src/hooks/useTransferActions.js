@@ -35,6 +35,7 @@ export function useTransferActions(kind, filters) {
 
   if (!isOffice) return { setExportArea };
   return {
+    exportArea: bbox,
     setExportArea,
     importAction: {
       label: "Import",

@@ -4,24 +4,26 @@ import { formatCount } from "@townkeep/domain/format.js";
 import { useRuntime } from "../services/RuntimeContext";
 import { useAction } from "./useAction";
 
-/** The decisions on the reports `issueIds`. `onDecided(nextIssueId)` follows each one. */
-export function useTriage(issueIds, onDecided) {
+/** The decisions on `issues`. `onDecided(nextIssueId)` follows each one. */
+export function useTriage(issues, onDecided) {
   const { api, feedback } = useRuntime();
-  const [id, ...otherIssueIds] = issueIds;
+  const [id, ...otherIssueIds] = issues.map((issue) => issue.id);
+  const countText = formatCount(issues.length, "report");
   const restore = useAction(async () => {
-    await api.restoreIssue(id, { otherIssueIds });
+    const { state, workOrderNumber } = await api.restoreIssue(id, {
+      otherIssueIds,
+    });
     feedback.showToast(
-      `${formatCount(issueIds.length, "report")} returned to the inbox.`,
+      state === "new"
+        ? `${countText} returned to the inbox.`
+        : `Report returned to its own work order, #${workOrderNumber}.`,
     );
   });
 
   function finishDecision(issue, outcome) {
-    feedback.showToast(
-      `${formatCount(issueIds.length, "report")} ${outcome}.`,
-      {
-        action: { label: "Undo", onPress: restore.run },
-      },
-    );
+    feedback.showToast(`${countText} ${outcome}.`, {
+      action: { label: "Undo", onPress: restore.run },
+    });
     onDecided(issue.nextIssueId);
   }
 
@@ -40,7 +42,7 @@ export function useTriage(issueIds, onDecided) {
     );
   }
 
-  return { issueIds, markDuplicate, rejectIssues, restore };
+  return { issues, markDuplicate, rejectIssues, restore };
 }
 
 /** Returns a function that opens the report `nextIssueId`, or the inbox when none is left. */

@@ -4,6 +4,7 @@ import {
   getIssueCategoryLabel,
   suggestCategory,
 } from "@townkeep/domain/issueConversion.js";
+import truncate from "lodash/truncate";
 
 import {
   CATEGORY_APPEARANCE,
@@ -24,6 +25,10 @@ import Typography from "../ui/Typography";
 /** A paired app may send a report with no description. */
 export function getIssueText(issue) {
   return issue.text || "No description";
+}
+
+export function getIssueExcerpt(issue) {
+  return truncate(getIssueText(issue), { length: 140 });
 }
 
 export function getIssueLocation(issue) {

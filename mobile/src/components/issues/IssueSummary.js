@@ -1,5 +1,7 @@
+import { WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
 import { getIssueCategoryLabel } from "@townkeep/domain/issueConversion.js";
 
+import { useFormat } from "../../hooks/useFormat";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { listPhotos } from "../../utils/photos";
 import PhotoGrid from "../photos/PhotoGrid";
@@ -9,8 +11,15 @@ import Row from "../ui/Row";
 import Typography from "../ui/Typography";
 import { getIssueText, IssueAge, IssueStateTag } from "./IssueCard";
 
+const DECISION_LABELS = {
+  converted: "Converted by",
+  duplicate: "Linked by",
+  rejected: "Rejected by",
+};
+
 export default function IssueSummary({ issue }) {
   const openWorkOrder = useOpenRecord("WorkOrderDetail");
+  const { formatDateTime } = useFormat();
   return (
     <Card role="region" aria-label="Summary">
       <Row spread wrap>
@@ -27,6 +36,7 @@ export default function IssueSummary({ issue }) {
           icon="construct-outline"
           label={issue.state === "converted" ? "Became" : "Same as"}
           value={`Work order #${issue.workOrderNumber}`}
+          subtitle={WORK_ORDER_STATUS_LABELS[issue.workOrderStatus]}
           onPress={() => openWorkOrder({ id: issue.workOrderId })}
         />
       ) : null}
@@ -36,6 +46,15 @@ export default function IssueSummary({ issue }) {
           tone="grey"
           label="Reason"
           value={issue.rejectReason}
+        />
+      ) : null}
+      {issue.decidedByName ? (
+        <FactRow
+          icon="person-outline"
+          tone="grey"
+          label={DECISION_LABELS[issue.state]}
+          value={issue.decidedByName}
+          subtitle={formatDateTime(issue.decidedAt)}
         />
       ) : null}
     </Card>

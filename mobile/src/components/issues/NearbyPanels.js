@@ -1,5 +1,4 @@
 import { getLabel, WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
-import truncate from "lodash/truncate";
 import xor from "lodash/xor";
 
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
@@ -12,7 +11,7 @@ import InsetPanel from "../ui/InsetPanel";
 import ListRow from "../ui/ListRow";
 import Panel from "../ui/Panel";
 import Typography from "../ui/Typography";
-import { getIssueText } from "./IssueCard";
+import { getIssueExcerpt } from "./IssueCard";
 
 export function NearbyWorkOrdersPanel({ workOrders, onMarkDuplicate }) {
   const openWorkOrder = useOpenRecord("WorkOrderDetail");
@@ -60,7 +59,7 @@ export function NearbyIssuesPanel({ issues, selectedIds, onChange }) {
       {issues.map((issue) => (
         <CheckboxRow
           key={issue.id}
-          title={truncate(getIssueText(issue), { length: 140 })}
+          title={getIssueExcerpt(issue)}
           subtitle={joinFacts(
             `${issue.distanceMeters} m away`,
             formatAge(issue.submittedAt),

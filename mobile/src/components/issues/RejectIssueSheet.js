@@ -1,5 +1,6 @@
 import { formatCount } from "@townkeep/domain/format.js";
 import { rejectIssueSchema } from "@townkeep/domain/schemas/issues.js";
+import { OUTCOME_MAIL_DELAY_MINUTES } from "@townkeep/domain/triage.js";
 
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useSession } from "../../hooks/useSession";
@@ -37,7 +38,7 @@ export default function RejectIssueSheet({ issueCount, onReject, onClose }) {
         kind="multiline"
         hint={
           organization.notifyReporters
-            ? "Residents see this reason. Those who left an e-mail address are sent it at once."
+            ? `Residents see this reason. Those who left an e-mail address are sent it after ${OUTCOME_MAIL_DELAY_MINUTES} minutes, unless you undo.`
             : "Residents see this reason."
         }
       />

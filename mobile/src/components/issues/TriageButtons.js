@@ -3,16 +3,36 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useIsWide } from "../../hooks/useIsWide";
 import Button from "../ui/Button";
-import WorkOrderPickerSheet from "../workOrders/WorkOrderPickerSheet";
+import ConvertEachSheet from "./ConvertEachSheet";
+import LinkIssuesButton from "./LinkIssuesButton";
+import MergeIssuesSheet from "./MergeIssuesSheet";
 import RejectIssueSheet from "./RejectIssueSheet";
 
-/** Reject, Duplicate and Convert for a `triage` from useTriage. */
-export default function TriageButtons({ triage }) {
+/**
+ * Reject, Duplicate and Convert for a `triage` from useTriage. Its reports count as one problem,
+ * unless `batch` is given as `{ onConverted, onOpenForm }`: then Convert makes one order each.
+ */
+export default function TriageButtons({ triage, batch }) {
   const navigation = useNavigation();
   const isWide = useIsWide();
   const [openSheet, setOpenSheet] = useState(null);
-  const [id, ...otherIssueIds] = triage.issueIds;
+  const { issues } = triage;
+  const isBatch = Boolean(batch) && issues.length > 1;
   const handleClose = () => setOpenSheet(null);
+
+  function openConversionForm(id, otherIds) {
+    batch?.onOpenForm();
+    navigation.navigate("ConvertIssue", {
+      id,
+      with: otherIds.join() || undefined,
+    });
+  }
+
+  function handleConvert() {
+    const [id, ...otherIds] = issues.map((issue) => issue.id);
+    if (isBatch) setOpenSheet("convert");
+    else openConversionForm(id, otherIds);
+  }
 
   return (
     <>
@@ -22,35 +42,39 @@ export default function TriageButtons({ triage }) {
         grow={!isWide}
         onPress={() => setOpenSheet("reject")}
       />
-      <Button
-        label="Duplicate"
-        variant="tinted"
-        grow={!isWide}
-        isBusy={triage.markDuplicate.isRunning}
-        onPress={() => setOpenSheet("duplicate")}
-      />
+      <LinkIssuesButton triage={triage} label="Duplicate" grow={!isWide} />
+      {isBatch && (
+        <Button
+          label="Merge"
+          variant="tinted"
+          grow={!isWide}
+          onPress={() => setOpenSheet("merge")}
+        />
+      )}
       <Button
         label="Convert"
         icon="construct"
         grow={!isWide}
-        onPress={() =>
-          navigation.navigate("ConvertIssue", {
-            id,
-            with: otherIssueIds.join() || undefined,
-          })
-        }
+        onPress={handleConvert}
       />
       {openSheet === "reject" && (
         <RejectIssueSheet
-          issueCount={triage.issueIds.length}
+          issueCount={issues.length}
           onReject={triage.rejectIssues}
           onClose={handleClose}
         />
       )}
-      {openSheet === "duplicate" && (
-        <WorkOrderPickerSheet
-          title="Duplicate of"
-          onSelect={triage.markDuplicate.run}
+      {openSheet === "merge" && (
+        <MergeIssuesSheet
+          issues={issues}
+          onMerge={openConversionForm}
+          onClose={handleClose}
+        />
+      )}
+      {openSheet === "convert" && (
+        <ConvertEachSheet
+          issues={issues}
+          onConverted={batch.onConverted}
           onClose={handleClose}
         />
       )}

@@ -53,7 +53,7 @@ function Toast({ toast, onDismiss }) {
   );
 }
 
-function ConfirmationDialog({
+export function ConfirmationDialog({
   title,
   message,
   confirmLabel,

@@ -61,7 +61,7 @@ function ConversionForm({ issue, otherIssueIds, navigation }) {
       {!hasPosition(issue) && pinRule.isPinRequired && (
         <Banner
           tone="amber"
-          message="This report has only an address. Place its pin on the map below."
+          message="This report has no pin. Place one on the map below."
         />
       )}
       <WorkOrderFields

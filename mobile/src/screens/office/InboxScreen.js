@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { ISSUE_STATE_LABELS } from "@townkeep/domain/enums.js";
 import { getIssueCategoryLabel } from "@townkeep/domain/issueConversion.js";
 
@@ -8,6 +9,8 @@ import IssueCard, {
   IssueStateTag,
   IssueThumbnail,
 } from "../../components/issues/IssueCard";
+import SelectAllButton from "../../components/issues/SelectAllButton";
+import SkippedIssuesPanel from "../../components/issues/SkippedIssuesPanel";
 import TriageButtons from "../../components/issues/TriageButtons";
 import EmptyList from "../../components/layout/EmptyList";
 import ListToolbar from "../../components/layout/ListToolbar";
@@ -16,6 +19,7 @@ import Screen from "../../components/layout/Screen";
 import SelectionBar from "../../components/layout/SelectionBar";
 import ClusterMap from "../../components/map/ClusterMap";
 import ChipChoice from "../../components/ui/ChipChoice";
+import Row from "../../components/ui/Row";
 import { usePagedQuery } from "../../hooks/useApiQuery";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
@@ -73,14 +77,20 @@ export default function InboxScreen({ navigation, route }) {
   const isWide = useIsWide();
   const list = usePagedQuery("listIssues", filters, { enabled: !isMap });
   const selection = useSelection(list.items);
-  const triage = useTriage(selection.ids, selection.clear);
+  const triage = useTriage(selection.records, selection.clear);
+  const [skippedIssues, setSkippedIssues] = useState([]);
   const openIssue = useOpenRecord("IssueDetail");
-  const { importAction, exportAction, setExportArea } = useTransferActions(
-    "issues",
-    filters,
-  );
+  const { importAction, exportAction, exportArea, setExportArea } =
+    useTransferActions("issues", filters);
 
-  const canSelect = state === "new" && !isMap;
+  function handleConverted(issues) {
+    selection.clear();
+    setSkippedIssues(issues);
+  }
+
+  const canSelect = state === "new";
+  const canSelectAll =
+    canSelect && (isMap ? Boolean(exportArea) : list.items.length > 1);
   const addAction = {
     label: "Take a report",
     onPress: () => navigation.navigate("TakeReport"),
@@ -99,18 +109,35 @@ export default function InboxScreen({ navigation, route }) {
         onChange={navigation.setParams}
         hasMap
       />
-      <ChipChoice
-        label="Status"
-        scrolls
-        options={STATE_OPTIONS}
-        value={state}
-        onChange={(value) => navigation.setParams({ show: value })}
-      />
+      <Row spread wrap>
+        <ChipChoice
+          label="Status"
+          scrolls
+          options={STATE_OPTIONS}
+          value={state}
+          onChange={(value) => navigation.setParams({ show: value })}
+        />
+        {canSelectAll && (
+          <SelectAllButton
+            filters={{ ...filters, bbox: exportArea }}
+            selection={selection}
+          />
+        )}
+      </Row>
+      {skippedIssues.length > 0 && (
+        <SkippedIssuesPanel
+          issues={skippedIssues}
+          onDismiss={() => setSkippedIssues([])}
+        />
+      )}
     </>
   );
   const footer = canSelect && selection.isActive && (
     <SelectionBar selection={selection}>
-      <TriageButtons triage={triage} />
+      <TriageButtons
+        triage={triage}
+        batch={{ onConverted: handleConverted, onOpenForm: selection.clear }}
+      />
     </SelectionBar>
   );
   const empty = (

@@ -1,7 +1,10 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { canLinkIssue } from "@townkeep/domain/triage.js";
+import noop from "lodash/noop";
 
 import IssueSummary from "../../components/issues/IssueSummary";
+import LinkIssuesButton from "../../components/issues/LinkIssuesButton";
 import {
   NearbyIssuesPanel,
   NearbyWorkOrdersPanel,
@@ -31,22 +34,30 @@ function IssueDetail({ issue }) {
   const openNextIssue = useOpenNextIssue();
   const [selectedIds, setSelectedIds] = useState([]);
   const { nearbyIssues, nearbyWorkOrders, nextIssueId, state } = issue;
-  const otherIssueIds = selectedIds.filter((id) =>
-    nearbyIssues.some((other) => other.id === id),
+  const otherIssues = nearbyIssues.filter(({ id }) => selectedIds.includes(id));
+  const triage = useTriage(
+    [issue, ...otherIssues],
+    state === "new" ? openNextIssue : noop,
   );
-  const triage = useTriage([issue.id, ...otherIssueIds], openNextIssue);
 
-  const footer = state !== "converted" && (
+  const canRestore = ["duplicate", "rejected"].includes(state);
+  const footer = (canRestore || canLinkIssue(issue)) && (
     <Row wrap style={styles.buttons}>
-      {state === "new" ? (
-        <TriageButtons triage={triage} />
-      ) : (
+      {state === "new" && <TriageButtons triage={triage} />}
+      {canRestore && (
         <Button
           label="Return to inbox"
           icon="arrow-undo"
           variant="tinted"
           isBusy={triage.restore.isRunning}
           onPress={triage.restore.run}
+        />
+      )}
+      {issue.workOrderStatus === "cancelled" && (
+        <LinkIssuesButton
+          triage={triage}
+          label="Link to another order"
+          variant="primary"
         />
       )}
     </Row>
@@ -63,7 +74,7 @@ function IssueDetail({ issue }) {
       {nearbyIssues.length > 0 && (
         <NearbyIssuesPanel
           issues={nearbyIssues}
-          selectedIds={otherIssueIds}
+          selectedIds={otherIssues.map(({ id }) => id)}
           onChange={setSelectedIds}
         />
       )}

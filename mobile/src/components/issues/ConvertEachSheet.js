@@ -1,0 +1,84 @@
+import { formatCount } from "@townkeep/domain/format.js";
+import { hasPosition } from "@townkeep/domain/geo.js";
+import { convertEachIssueSchema } from "@townkeep/domain/schemas/issues.js";
+import { useFormState } from "react-hook-form";
+
+import { usePinRule } from "../../hooks/usePinRule";
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useRuntime } from "../../services/RuntimeContext";
+import AssigneesField from "../form/AssigneesField";
+import DateField from "../form/DateField";
+import FormSheet from "../form/FormSheet";
+import MapPanel from "../map/MapPanel";
+import Banner from "../ui/Banner";
+import Typography from "../ui/Typography";
+import { getIssueLocation } from "./IssueCard";
+
+function toMarker(issue) {
+  const { id, lat, lng } = issue;
+  return { key: id, lat, lng, count: 1, label: getIssueLocation(issue) };
+}
+
+/** Makes one work order for each of `issues`. `onConverted` receives the rest, each with a `message`. */
+export default function ConvertEachSheet({ issues, onConverted, onClose }) {
+  const { api, feedback } = useRuntime();
+  const pinRule = usePinRule();
+  const form = useSchemaForm({
+    schema: convertEachIssueSchema,
+    defaultValues: {
+      issueIds: issues.map(({ id }) => id),
+      assigneeIds: [],
+      dueDate: "",
+    },
+    save: (values) =>
+      api.convertEachIssue({ ...values, requirePin: pinRule.isPinRequired }),
+    onSaved({ items, skipped }) {
+      const skippedText =
+        skipped.length > 0
+          ? ` ${formatCount(skipped.length, "report")} left out: see the top of the inbox.`
+          : "";
+      feedback.showToast(
+        `${formatCount(items.length, "work order")} created.${skippedText}`,
+        { isError: skipped.length > 0 },
+      );
+      onClose();
+      onConverted(
+        skipped.map(({ id, message }) => ({
+          ...issues.find((issue) => issue.id === id),
+          message,
+        })),
+      );
+    },
+  });
+  const { errors } = useFormState({ control: form.control });
+
+  return (
+    <FormSheet
+      form={form}
+      title={`Convert ${formatCount(issues.length, "report")}`}
+      icon="construct"
+      submitLabel="Create work orders"
+      onClose={onClose}
+    >
+      {errors.issueIds && (
+        <Banner tone="red" message={errors.issueIds.message} />
+      )}
+      <Typography color="textSecondary">
+        Each report becomes its own work order, with its own text, place and
+        category.
+      </Typography>
+      <AssigneesField control={form.control} />
+      <DateField
+        control={form.control}
+        name="dueDate"
+        label="Due date"
+        isClearable
+      />
+      <MapPanel
+        height={160}
+        markers={issues.filter(hasPosition).map(toMarker)}
+        onUnavailableChange={pinRule.onMapUnavailableChange}
+      />
+    </FormSheet>
+  );
+}

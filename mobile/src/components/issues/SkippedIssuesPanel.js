@@ -1,0 +1,29 @@
+import { formatCount } from "@townkeep/domain/format.js";
+
+import { useOpenRecord } from "../../hooks/useOpenRecord";
+import Button from "../ui/Button";
+import ListRow from "../ui/ListRow";
+import Panel from "../ui/Panel";
+import { getIssueExcerpt } from "./IssueCard";
+
+/** The reports that a batch conversion left out, each with the `message` that says why. */
+export default function SkippedIssuesPanel({ issues, onDismiss }) {
+  const openIssue = useOpenRecord("IssueDetail");
+  return (
+    <Panel
+      title={`${formatCount(issues.length, "report")} not converted`}
+      action={<Button label="Hide" variant="link" onPress={onDismiss} />}
+    >
+      {issues.map((issue) => (
+        <ListRow
+          key={issue.id}
+          icon="warning"
+          tone="amber"
+          title={getIssueExcerpt(issue)}
+          subtitle={issue.message}
+          onPress={() => openIssue(issue)}
+        />
+      ))}
+    </Panel>
+  );
+}

@@ -1,0 +1,150 @@
+import { addDays } from "@townkeep/domain/calendar.js";
+
+import {
+  fillFields,
+  findText,
+  pickDateTime,
+  press,
+  waitFor,
+} from "../support/actions";
+import { admin, server } from "../support/app";
+import { testScreen } from "../support/testScreen";
+
+const {
+  changeStatus,
+  createAsset,
+  createWorkOrder,
+  getWorkOrder,
+  TEST_POSITION,
+} = globalThis.serverSide;
+
+const patchOrder = ({ id }, patch) => admin.patch(`/work-orders/${id}`, patch);
+
+function expectStoredOrder(workOrder, expected) {
+  return waitFor(async () =>
+    expect(await getWorkOrder(admin, workOrder)).toMatchObject(expected),
+  );
+}
+
+describe("concurrent edits", () => {
+  const DESCRIPTIONS_BY_CHOICE = {
+    "Keep theirs": "Deep\nGas line",
+    "Keep mine": "Deep\nCall first",
+    "Keep both": "Deep\nGas line\nCall first",
+  };
+  for (const [choice, description] of Object.entries(DESCRIPTIONS_BY_CHOICE)) {
+    testScreen(
+      "EditWorkOrder",
+      `resolves a conflict with "${choice}"`,
+      async (openScreen) => {
+        const workOrder = await createWorkOrder(admin, { description: "Deep" });
+        await openScreen(admin, workOrder);
+        await fillFields({ Title: "Renamed", Description: "Deep\nCall first" });
+        await patchOrder(workOrder, { description: "Deep\nGas line" });
+        await press("Save");
+        await press(choice);
+        await press("Save choice");
+        await expectStoredOrder(workOrder, { title: "Renamed", description });
+      },
+    );
+  }
+
+  testScreen(
+    "EditWorkOrder",
+    "rewords an item and keeps the one a colleague added",
+    async (openScreen) => {
+      const workOrder = await createWorkOrder(admin, {
+        checklist: ["Gate", "Swngs"],
+      });
+      await openScreen(admin, workOrder);
+      await press("Remove item 1");
+      await fillFields({ "Checklist item 2": "Swings" });
+      await patchOrder(workOrder, { checklistEdits: [{ to: "Slide" }] });
+      await press("Save");
+      await expectStoredOrder(workOrder, {
+        checklist: [
+          { id: workOrder.checklist[1].id, text: "Swings" },
+          { text: "Slide" },
+        ],
+      });
+    },
+  );
+
+  testScreen(
+    "Board",
+    "leaves an order that was cancelled meanwhile",
+    async (openScreen) => {
+      const workOrder = await createWorkOrder(admin);
+      await openScreen(admin);
+      await press("#1 Patch pothole");
+      await press(admin.member.name);
+      await changeStatus(admin, workOrder, "cancelled");
+      await press("Save");
+      await findText(/#1 has been completed or cancelled/);
+      await expectStoredOrder(workOrder, { assigneeIds: [] });
+    },
+  );
+
+  testScreen(
+    "WorkOrders",
+    "keeps a tick through a search, and names the skipped order",
+    async (openScreen) => {
+      await changeStatus(admin, await createWorkOrder(admin), "cancelled");
+      await createWorkOrder(admin, { title: "Mend bench" });
+      await openScreen(admin);
+      await press("More actions");
+      await press("Assign several");
+      await press("Select #1 Patch pothole");
+      await fillFields({ "Search work orders": "bench" });
+      await findText("Untick 1 not in this list");
+      await press("Select #2 Mend bench");
+      await press("Assign");
+      await press(admin.member.name);
+      await press("Set assignees");
+      await findText("Assignees set on 1 work order. Skipped #1: cancelled.");
+    },
+  );
+
+  testScreen(
+    "WorkOrderDetail",
+    "shows the end of a long edit and the former asset",
+    async (openScreen) => {
+      const description = "A long description. ".repeat(20).trim();
+      const asset = await createAsset(admin);
+      const workOrder = await createWorkOrder(admin, {
+        description,
+        assetId: asset.id,
+      });
+      await patchOrder(workOrder, {
+        description: `${description} Gas line.`,
+        assetId: null,
+      });
+      await openScreen(admin, workOrder);
+      await findText("+ Gas line.");
+      await findText(/Asset: Main Street light 1 → none/);
+    },
+  );
+
+  testScreen(
+    "EditSchedule",
+    "says which orders a new date moves",
+    async (openScreen) => {
+      const schedule = await admin.post("/schedules", {
+        title: "Mow the green",
+        category: "common_space",
+        priority: "normal",
+        every: { count: 1, unit: "month" },
+        firstDueDate: addDays(server.context.clock.now().slice(0, 10), 2),
+        leadDays: 7,
+        ...TEST_POSITION,
+      });
+      await openScreen(admin, schedule);
+      await pickDateTime("First due date", "2040-05-01T12:00");
+      await press("Save");
+      await findText("Moves 1 work order to May 1, 2040.");
+      await press("Save");
+      const [workOrder] = (await admin.get("/work-orders")).items;
+      await expectStoredOrder(workOrder, { dueDate: "2040-05-01" });
+    },
+  );
+});
