@@ -57,9 +57,8 @@ function findCutoffRefusal({ member, now, after }) {
   ];
   for (const { code, at, description } of cutoffs) {
     if (!at || after.record.start >= at) {
-      return new ApiError(code, {
-        message: `${description} before this work began.`,
-      });
+      const message = `${description} before this work began.`;
+      return Object.assign(new ApiError(code, { message }), { cutoffAt: at });
     }
     const deadline = addMilliseconds(at, LATE_WORK_DAYS * DAY_MS);
     if (now > deadline && !isOfficeMember(member)) {
@@ -84,7 +83,8 @@ function isSubjectToCutoffs({ before, after }) {
 }
 
 /**
- * The ApiError that forbids `write`, or null. `write` has:
+ * The ApiError that forbids `write`, or null. If an earlier start would be accepted, the error has
+ * `cutoffAt`. `write` has:
  * - `member`, its author, and `now`;
  * - `before`, absent for a new record: `{ record, workOrder }` as stored;
  * - `after`, absent for a deletion: `{ record, workOrder }`, with the `equipment` of a use, and

@@ -127,6 +127,17 @@ for (const fixtureName of readdirSync(FIXTURES_DIRECTORY)) {
       });
     }
 
+    test("dates each completed order by its Complete", async () => {
+      const admin = getClient("admin");
+      const { items } = await admin.get("/work-orders", {
+        status: "completed",
+      });
+      for (const { id, finishedAt } of items) {
+        const { statusChanges } = await admin.get(`/work-orders/${id}`);
+        assert.equal(finishedAt, statusChanges.at(-1).at);
+      }
+    });
+
     test("accepts a stored password", async () => {
       const { member } = await server.createClient().post("/auth/login", {
         email: town.adminEmail,

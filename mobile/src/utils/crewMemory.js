@@ -22,10 +22,13 @@ function isLoggingForOthers(member, { assigneeIds }) {
   );
 }
 
-/** The `{ memberIds, equipmentIds }` that the log form opens with. `members` and `equipment` are its choices. */
+/**
+ * The `{ memberIds, equipmentIds }` that the log form opens with. `members` and `equipment` are its
+ * choices. A machine that went out of service after `timerStart` stays in the crew.
+ */
 export function getInitialCrew(
   todaysCrew,
-  { member, workOrder, members, equipment },
+  { member, workOrder, members, equipment, timerStart },
 ) {
   if (isLoggingForOthers(member, workOrder)) {
     const inactiveIds = members
@@ -42,6 +45,7 @@ export function getInitialCrew(
   ]);
   const unavailableIds = equipment
     .filter((item) => item.isUnavailable)
+    .filter((item) => !timerStart || item.outOfServiceAt <= timerStart)
     .map(({ id }) => id);
   return {
     memberIds: memberIds.length > 0 ? memberIds : [member.id],

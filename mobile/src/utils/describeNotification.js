@@ -30,12 +30,12 @@ const KINDS = {
   cancelled: { title: "Cancelled", ...STATUS_APPEARANCE.cancelled },
   status_superseded: {
     getTitle: (change) =>
-      `Your ${findStatusAction(change).label} was not applied: a newer change stands`,
+      `Your ${findStatusAction(change).label} was not applied`,
     ...CONFLICT_APPEARANCE,
   },
   status_retained: {
     getTitle: (change) =>
-      `An older ${findStatusAction(change).label} arrived late: your change stands`,
+      `Your change stands over an older ${findStatusAction(change).label}`,
     ...CONFLICT_APPEARANCE,
   },
   unbilled_work: {
@@ -55,21 +55,22 @@ const SCREEN_NAMES_BY_RECORD_TYPE = {
   invoice: "InvoiceDetail",
 };
 
-/** `{ title, icon, tone, recordName, location }`. `location` may be empty. */
+/** `{ title, icon, tone, recordName }`. */
 export function describeNotification(notification) {
   const { kind, details, recordNumber, recordTitle, recordCount } =
     notification;
   const { title, getTitle, icon, tone } = KINDS[kind] ?? UNKNOWN_KIND;
-  const joinWords = (...words) => words.filter(Boolean).join(" ");
   return {
     title: title ?? getTitle(details),
     icon,
     tone,
-    recordName: joinWords(recordNumber && `#${recordNumber}`, recordTitle),
-    location: joinWords(
-      notification.location,
+    recordName: [
+      recordNumber && `#${recordNumber}`,
+      recordTitle,
       recordCount > 1 && `and ${formatNumber(recordCount - 1)} more`,
-    ),
+    ]
+      .filter(Boolean)
+      .join(" "),
   };
 }
 

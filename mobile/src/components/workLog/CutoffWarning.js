@@ -1,5 +1,6 @@
 import { findWorkRefusal } from "@townkeep/domain/workWrites.js";
 
+import { useFormat } from "../../hooks/useFormat";
 import { useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
 import Banner from "../ui/Banner";
@@ -17,6 +18,7 @@ export default function CutoffWarning({
 }) {
   const { clock } = useRuntime();
   const { member } = useSession();
+  const { formatDateTime } = useFormat();
   const storedRecord = [
     ...workOrder.logEntries,
     ...workOrder.equipmentUses,
@@ -39,10 +41,9 @@ export default function CutoffWarning({
       ? equipment.map(findRefusal).find(Boolean)
       : findRefusal();
   if (!refusal) return null;
-  return (
-    <Banner
-      tone="red"
-      message={`With these times it will be refused. ${refusal.message}`}
-    />
-  );
+  const { message, cutoffAt } = refusal;
+  const advice = cutoffAt
+    ? ` Only work that began before ${formatDateTime(cutoffAt)} is accepted.`
+    : "";
+  return <Banner tone="red" message={`${message}${advice}`} />;
 }

@@ -65,7 +65,7 @@ export default memo(function WorkRecordRow({
           />
         )}
       </Row>
-      {overtime || hourlyRate === 0 || syncState ? (
+      {overtime || hourlyRate === 0 || record.unbilled || syncState ? (
         <Row gap="xs" wrap>
           {overtime && (
             <Tag
@@ -75,6 +75,9 @@ export default memo(function WorkRecordRow({
           )}
           {hourlyRate === 0 && (
             <Tag label="No rate set" tone="amber" icon="warning" />
+          )}
+          {record.unbilled && (
+            <Tag label="Not billed" tone="amber" icon="receipt" />
           )}
           <SyncTag syncState={syncState} />
           {!isCounted && <Tag label="Not counted" tone="grey" />}

@@ -20,8 +20,7 @@ import { joinFacts } from "../../utils/text";
 
 function NoticeCard({ item, onPress }) {
   const { formatAge } = useFormat();
-  const { title, icon, tone, recordName, location } =
-    describeNotification(item);
+  const { title, icon, tone, recordName } = describeNotification(item);
   const tags = (
     <>
       {!item.readAt && <Tag label="Unread" tone="brand" icon="ellipse" />}
@@ -41,8 +40,8 @@ function NoticeCard({ item, onPress }) {
       tags={tags}
       onPress={onPress}
     >
-      {location ? (
-        <IconCaption icon="location-outline" text={location} />
+      {item.location ? (
+        <IconCaption icon="location-outline" text={item.location} />
       ) : null}
       {item.note ? (
         <Typography color="textSecondary">{item.note}</Typography>

@@ -25,6 +25,7 @@ import {
   useCrewChoices,
   useEquipmentChoices,
 } from "../../hooks/useWorkChoices";
+import { useWorkOrder } from "../../hooks/useWorkOrders";
 import { useRuntime } from "../../services/RuntimeContext";
 import { findNextOrder } from "../../store/findNextOrder";
 
@@ -158,9 +159,16 @@ function CrewLogForm({ workOrder, onSaved, onDraftDiscarded }) {
 
 export default function LogWorkScreen({ navigation, route }) {
   const runtime = useRuntime();
+  const { query } = useWorkOrder(route.params.workOrderId);
   const [formVersion, setFormVersion] = useState(0);
 
   function handleSaved(workOrder, { completesOrder }) {
+    // A member who was taken off the order cannot see the saved entry on its page.
+    if (query.error?.isRejection) {
+      navigation.popTo("Tabs");
+      runtime.feedback.showToast(`Your work on #${workOrder.number} is saved.`);
+      return;
+    }
     const nextOrder = completesOrder && findNextOrder(runtime, workOrder);
     navigation.popTo("WorkOrderDetail", { id: (nextOrder || workOrder).id });
     if (nextOrder)

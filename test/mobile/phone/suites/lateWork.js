@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { findText, pickDateTime, press, waitFor } from "../support/actions";
-import { admin, createAssignment, server } from "../support/app";
+import { admin, createAssignment, killApp, server } from "../support/app";
 import { testScreen } from "../support/testScreen";
 
 const {
@@ -22,6 +22,26 @@ const retireEquipment = ({ id }) =>
   admin.patch(`/equipment/${id}`, { status: "out_of_service" });
 
 describe("late work", () => {
+  testScreen(
+    "LogWork",
+    "saves the timer of a worker who was taken off the order",
+    async (openScreen) => {
+      const { worker, workOrder } = await createAssignment();
+      await openScreen(worker, { workOrderId: workOrder.id });
+      await press("Start timer");
+      await findText("Stop timer");
+      killApp();
+      await admin.patch(`/work-orders/${workOrder.id}`, { assigneeIds: [] });
+
+      await openScreen(worker, { workOrderId: workOrder.id });
+      await press("Stop timer");
+      await press("Save");
+
+      await findText("Your work on #1 is saved.");
+      await expectCostTotal(workOrder, 0.5);
+    },
+  );
+
   testScreen(
     "WorkOrderDetail",
     "lets the office log work on a cancelled order",
