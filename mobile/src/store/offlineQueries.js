@@ -78,6 +78,8 @@ const PICK_LIST_FETCHERS = {
       "identifier",
       "hourlyRate",
       "status",
+      "outOfServiceAt",
+      "createdAt",
     ]),
   members: async (api) =>
     pickItemFields(await fetchAllPages(api.listMembers), [

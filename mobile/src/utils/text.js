@@ -25,12 +25,3 @@ export function getAssigneeNames({ assignees }) {
       .join(", ") || "Unassigned"
   );
 }
-
-/** Where an order is: its asset, with a tag that the name lacks, and its address. May be empty. */
-export function getWorkOrderPlace({ assetName, assetTag, address }) {
-  const needsTag = assetTag && !assetName.includes(assetTag);
-  return joinFacts(
-    needsTag ? `${assetName} (${assetTag})` : assetName,
-    address !== assetName && address,
-  );
-}

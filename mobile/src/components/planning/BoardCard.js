@@ -5,6 +5,7 @@ import {
   WORK_ORDER_STATUS_LABELS,
 } from "@townkeep/domain/enums.js";
 import { isOverdue } from "@townkeep/domain/lifecycle.js";
+import { formatOrderLocation } from "@townkeep/domain/format.js";
 
 import { STATUS_APPEARANCE } from "../../constants/appearance";
 import { tones } from "../../constants/colors";
@@ -14,7 +15,6 @@ import { useFormat } from "../../hooks/useFormat";
 import {
   getAssigneeNames,
   getWorkOrderName,
-  getWorkOrderPlace,
   joinFacts,
 } from "../../utils/text";
 import Touchable from "../ui/Touchable";
@@ -27,7 +27,7 @@ export default function BoardCard({
 }) {
   const { getToday } = useFormat();
   const { status, priority } = workOrder;
-  const place = getWorkOrderPlace(workOrder);
+  const place = formatOrderLocation(workOrder);
   const isLate = isOverdue(workOrder, getToday());
   const tone = isLate ? "red" : (STATUS_APPEARANCE[status]?.tone ?? "grey");
   return (

@@ -1,7 +1,8 @@
 import { CATEGORY_LABELS, getLabel } from "@townkeep/domain/enums.js";
 import round from "lodash/round";
+import { formatOrderLocation } from "@townkeep/domain/format.js";
 
-import { getAssigneeNames, getWorkOrderPlace } from "../../utils/text";
+import { getAssigneeNames } from "../../utils/text";
 import SyncTag from "../outbox/SyncTag";
 import Card from "../ui/Card";
 import IconCaption from "../ui/IconCaption";
@@ -24,7 +25,7 @@ function formatDistance(meters) {
 }
 
 export default function WorkOrderCard({ item: workOrder, onPress }) {
-  const place = getWorkOrderPlace(workOrder);
+  const place = formatOrderLocation(workOrder);
   return (
     <Card onPress={onPress}>
       <Row spread wrap>

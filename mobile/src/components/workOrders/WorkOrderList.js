@@ -1,13 +1,10 @@
 import { StyleSheet, View } from "react-native";
 import { CATEGORY_LABELS, getLabel } from "@townkeep/domain/enums.js";
+import { formatOrderLocation } from "@townkeep/domain/format.js";
 
 import { space } from "../../constants/spacing";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
-import {
-  getAssigneeNames,
-  getWorkOrderName,
-  getWorkOrderPlace,
-} from "../../utils/text";
+import { getAssigneeNames, getWorkOrderName } from "../../utils/text";
 import RecordList from "../layout/RecordList";
 import SyncTag from "../outbox/SyncTag";
 import Typography from "../ui/Typography";
@@ -20,7 +17,7 @@ import {
 } from "./WorkOrderTags";
 
 function TitleCell({ workOrder }) {
-  const place = getWorkOrderPlace(workOrder);
+  const place = formatOrderLocation(workOrder);
   return (
     <>
       <View style={styles.title}>
