@@ -16,8 +16,6 @@
       }
       #root {
         display: flex;
-        /* The open drawer pushes the screen aside, which would widen a phone browser's viewport. */
-        overflow: clip;
       }
 
       /* Shown while the script and the fonts load, until the app draws a screen. */

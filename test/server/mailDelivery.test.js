@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 import { after, afterEach, test } from "node:test";
+import { setTimeout as delay } from "node:timers/promises";
 
 import { DAY_MS, HOUR_MS } from "@townkeep/domain/timeSpans.js";
 import { isUnknownMailbox } from "@townkeep/server/src/mail/deliveryErrors.js";
@@ -165,6 +166,18 @@ test("an invite whose acknowledgement was lost still works after it is sent agai
   await server.mail.takeMail(member.email);
 
   await assert.doesNotReject(admin.post("/invites/preview", { code }));
+});
+
+test("a server that acknowledges after 22 seconds gets one invite", async () => {
+  server.mail.beforeAcknowledge = () => delay(22_000);
+
+  const member = await inviteNewMember(admin);
+
+  await waitForInviteStatus(admin, member, "sent");
+  assert.equal(
+    server.mail.messages.filter(({ to }) => to === member.email).length,
+    1,
+  );
 });
 
 /** Queues outcome mail to `recipient`. The SMTP server acknowledges none until the returned function is called. */

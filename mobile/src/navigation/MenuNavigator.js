@@ -1,4 +1,4 @@
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { createDrawerNavigator } from "@react-navigation/drawer";
 
 import { palette } from "../constants/colors";
@@ -32,13 +32,20 @@ export default function MenuNavigator() {
     swipeEdgeWidth: 0,
   };
   return (
-    <Drawer.Navigator drawerContent={renderMenu} screenOptions={screenOptions}>
-      <Drawer.Screen name="Stack" component={StackNavigator} />
-    </Drawer.Navigator>
+    <View style={styles.frame}>
+      <Drawer.Navigator
+        drawerContent={renderMenu}
+        screenOptions={screenOptions}
+      >
+        <Drawer.Screen name="Stack" component={StackNavigator} />
+      </Drawer.Navigator>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // The open drawer pushes the screen aside, which would otherwise widen a phone browser's viewport.
+  frame: { flex: 1, overflow: "hidden" },
   drawer: {
     borderRightWidth: 0,
     borderTopRightRadius: 0,

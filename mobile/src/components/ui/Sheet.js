@@ -130,6 +130,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.handle,
   },
   header: {
+    minHeight: sizes.touchTarget + 2 * space.sm,
     paddingLeft: space.gutter,
     paddingRight: space.md,
     paddingVertical: space.sm,
