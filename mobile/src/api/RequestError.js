@@ -33,3 +33,20 @@ export function createNetworkError() {
       "A connection is needed for this. Check your signal and try again.",
   });
 }
+
+/** The error that `response` (`{ status, data, headers }`, or null) stands for, or null on success. */
+export function toRequestError(response) {
+  if (!response) return createNetworkError();
+  const { status, data, headers } = response;
+  if (headers["x-server-time"])
+    return status < 400 ? null : new RequestError({ ...data, status });
+  // Without that header the response came from a proxy or a Wi-Fi sign-in page. Trusting its
+  // 200 would drop unsent work, and trusting its 401 would sign the member out.
+  if (status === 413)
+    return new RequestError({
+      status,
+      code: "too_large",
+      message: "That is too large to send.",
+    });
+  return createNetworkError();
+}

@@ -1,6 +1,6 @@
 import { create as createAxios } from "axios";
 
-import { createNetworkError, RequestError } from "./RequestError";
+import { toRequestError } from "./RequestError";
 
 const READ_TIMEOUT_MS = 15_000;
 // On the server, a write waits for a running import to finish.
@@ -26,22 +26,6 @@ export function createHttpClient({ getCredentials, onExchange, adapter }) {
     adapter,
     validateStatus: null,
   });
-
-  function toRequestError(response) {
-    if (!response) return createNetworkError();
-    const { status, data, headers } = response;
-    if (headers["x-server-time"])
-      return status < 400 ? null : new RequestError({ ...data, status });
-    // Without that header the response came from a proxy or a Wi-Fi sign-in page. Trusting its
-    // 200 would drop unsent work, and trusting its 401 would sign the member out.
-    if (status === 413)
-      return new RequestError({
-        status,
-        code: "too_large",
-        message: "That is too large to send.",
-      });
-    return createNetworkError();
-  }
 
   async function request({ credentials, headers, ...config }) {
     const { serverUrl, token } = { ...getCredentials(), ...credentials };

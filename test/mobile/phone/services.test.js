@@ -221,25 +221,50 @@ describe("documents", () => {
     expect(getSharedFile().name).toBe("..-Roads 2026-27 -2.csv");
   });
 
+  const { downloadAsync } = native.legacyFileSystem;
+  const SERVER_HEADERS = { "X-Server-Time": "2026-01-05T12:00:00.000Z" };
+
+  function setDownloadResponse(body, response) {
+    downloadAsync.mockImplementation(async (url, fileUri) => {
+      new File(fileUri).write(body);
+      return { status: 200, headers: SERVER_HEADERS, ...response };
+    });
+  }
+
   test("shareDownload fetches with the headers and shares the body", async () => {
+    setDownloadResponse("Road,100");
     await documents.shareDownload(DOWNLOAD);
-    expect(
-      native.fileSystem.downloadFileAsync.mock.lastCall[2].headers,
-    ).toEqual(DOWNLOAD.headers);
-    expect(getSharedFile().text).toBe(`Body of ${DOWNLOAD.uri}`);
+    const [url, , { headers }] = downloadAsync.mock.lastCall;
+    expect([url, headers]).toEqual([DOWNLOAD.uri, DOWNLOAD.headers]);
+    expect(getSharedFile().text).toBe("Road,100");
   });
 
-  test.each([
-    ["The Internet connection appears to be offline.", { code: "network" }],
-    ["Unable to download a file: response has status 403", { status: 403 }],
-    ["Unable to download a file: response has status: 500", { status: 500 }],
-  ])("shareDownload reports %j as %j", async (nativeMessage, expectedError) => {
-    native.fileSystem.downloadFileAsync.mockRejectedValue(
-      new Error(nativeMessage),
+  test("shareDownload reports a lost connection", async () => {
+    downloadAsync.mockRejectedValue(
+      new Error("The Internet connection appears to be offline."),
     );
-    await expect(documents.shareDownload(DOWNLOAD)).rejects.toMatchObject(
-      expectedError,
-    );
+    await expect(documents.shareDownload(DOWNLOAD)).rejects.toMatchObject({
+      code: "network",
+    });
+  });
+
+  test.each([403, 500])(
+    "shareDownload reports the status %i",
+    async (status) => {
+      setDownloadResponse('{"message":"Refused."}', { status });
+      await expect(documents.shareDownload(DOWNLOAD)).rejects.toMatchObject({
+        status,
+        message: "Refused.",
+      });
+    },
+  );
+
+  test("shareDownload does not share a Wi-Fi sign-in page", async () => {
+    setDownloadResponse("<h1>Sign in</h1>", { headers: {} });
+    await expect(documents.shareDownload(DOWNLOAD)).rejects.toMatchObject({
+      code: "network",
+    });
+    expect(native.sharing.shareAsync).not.toHaveBeenCalled();
   });
 
   test("pickFile gives a file of unknown type the content type that Android's upload needs", async () => {

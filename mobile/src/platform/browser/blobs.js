@@ -1,16 +1,24 @@
-import { createNetworkError, RequestError } from "../../api/RequestError";
+import { toRequestError } from "../../api/RequestError";
 
-export async function fetchBlob({ uri, headers }) {
-  try {
-    const response = await fetch(uri, { headers });
-    if (response.ok) return await response.blob();
-    throw new RequestError({
-      ...(await response.json()),
-      status: response.status,
-    });
-  } catch (error) {
-    throw error instanceof RequestError ? error : createNetworkError();
-  }
+export async function fetchLocalBlob(uri) {
+  return (await fetch(uri)).blob();
+}
+
+async function fetchResponse({ uri, headers }) {
+  const response = await fetch(uri, { headers });
+  return {
+    status: response.status,
+    headers: Object.fromEntries(response.headers),
+    data: await (response.ok ? response.blob() : response.json()),
+  };
+}
+
+/** Downloads a file from the server, or rejects with a RequestError. */
+export async function fetchBlob(download) {
+  const response = await fetchResponse(download).catch(() => null);
+  const error = toRequestError(response);
+  if (error) throw error;
+  return response.data;
 }
 
 /** Unlike an object URL, a data URI is freed by garbage collection. */

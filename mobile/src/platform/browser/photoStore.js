@@ -1,12 +1,12 @@
 import { createStore, del, get, keys, set } from "idb-keyval";
 
-import { fetchBlob, toDataUri } from "./blobs";
+import { fetchLocalBlob, toDataUri } from "./blobs";
 
 const store = createStore("townkeep", "unsent-photos");
 
 /** Blobs in IndexedDB, because the picker's `blob:` URIs do not survive a reload. */
 export const photoStore = {
-  save: async (id, uri) => set(id, await fetchBlob({ uri }), store),
+  save: async (id, uri) => set(id, await fetchLocalBlob(uri), store),
 
   async getUri(id) {
     const blob = await get(id, store);

@@ -1,9 +1,11 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
+import { downloadAsync, FileSystemSessionType } from "expo-file-system/legacy";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
+import mapKeys from "lodash/mapKeys";
 
-import { createNetworkError, RequestError } from "../../api/RequestError";
+import { toRequestError } from "../../api/RequestError";
 
 // In points. iOS ignores the HTML's @page margins, and Android ignores this option.
 const PDF_MARGINS = { top: 48, right: 48, bottom: 48, left: 48 };
@@ -18,16 +20,18 @@ function getCacheFile(fileName) {
   );
 }
 
-// expo-file-system discards the response body, and reports the status only in its message.
-function toRequestError(downloadError) {
-  const status = downloadError.message.match(/has status:? (\d{3})/)?.[1];
-  if (!status) return createNetworkError();
-  return new RequestError({
-    status: Number(status),
-    code: "download_failed",
-    message:
-      "The server could not send that file. Try again, or tell your administrator.",
+// Unlike File.downloadFileAsync, downloadAsync reports the status and the headers.
+async function downloadToFile({ uri, headers }, file) {
+  const response = await downloadAsync(uri, file.uri, {
+    headers,
+    // A background session on iOS waits for a connection instead of failing.
+    sessionType: FileSystemSessionType.FOREGROUND,
   });
+  return {
+    status: response.status,
+    headers: mapKeys(response.headers, (value, name) => name.toLowerCase()),
+    data: response.status < 400 ? null : JSON.parse(await file.text()),
+  };
 }
 
 function shareFile(file, mimeType) {
@@ -49,13 +53,11 @@ export const documents = {
     await shareFile(file, mimeType);
   },
 
-  async shareDownload({ uri, headers, fileName, mimeType }) {
-    const file = await File.downloadFileAsync(uri, getCacheFile(fileName), {
-      headers,
-      idempotent: true,
-    }).catch((error) => {
-      throw toRequestError(error);
-    });
+  async shareDownload({ fileName, mimeType, ...download }) {
+    const file = getCacheFile(fileName);
+    const response = await downloadToFile(download, file).catch(() => null);
+    const error = toRequestError(response);
+    if (error) throw error;
     await shareFile(file, mimeType);
   },
 

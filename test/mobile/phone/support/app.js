@@ -41,14 +41,19 @@ async function encodeBody(body) {
   return form;
 }
 
-async function downloadFile(url, file, { headers }) {
-  const { status, bytes } = await server.sendRequest({
+async function downloadResponse(url, fileUri, options) {
+  const { status, headers, bytes } = await server.sendRequest({
     method: "GET",
     path: url.slice(SERVER_URL.length),
-    headers,
+    headers: options.headers,
   });
+  new File(fileUri).write(bytes);
+  return { status, headers };
+}
+
+async function downloadFile(url, file, options) {
+  const { status } = await downloadResponse(url, file.uri, options);
   if (status !== 200) throw new Error(`response has status ${status}`);
-  file.write(bytes);
   return file;
 }
 
@@ -61,6 +66,7 @@ beforeEach(async () => {
       sendRequest({ ...request, body: await encodeBody(request.body) }),
   });
   native.fileSystem.downloadFileAsync.mockImplementation(downloadFile);
+  native.legacyFileSystem.downloadAsync.mockImplementation(downloadResponse);
 });
 
 afterEach(() => {

@@ -89,6 +89,7 @@ export const native = {
   ),
   // The rest of the file system is the in-memory mock that expo-file-system ships.
   fileSystem: { downloadFileAsync: jest.spyOn(File, "downloadFileAsync") },
+  legacyFileSystem: createMocks("downloadAsync"),
   print: createMocks("printToFileAsync"),
   sharing: createMocks("shareAsync"),
   documentPicker: createMocks("getDocumentAsync"),
@@ -107,6 +108,7 @@ export const native = {
 /** By the names that `requireNativeModule` takes. */
 export const EXPO_MODULES = {
   ExponentConstants: { manifest: appConfig, executionEnvironment: "bare" },
+  ExponentFileSystem: native.legacyFileSystem,
   ExponentImagePicker: native.imagePicker,
   ExpoImageManipulator: { manipulate: createManipulatorContext },
   ExpoLocation: native.location,

@@ -14,6 +14,10 @@ import {
   TURBO_MODULES,
 } from "./nativeModules";
 
+// Replaces the preset's mock, so that the module runs against the native fake.
+jest.mock("expo-file-system/legacy", () =>
+  jest.requireActual("expo-file-system/legacy"),
+);
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual(
     "@react-native-async-storage/async-storage/jest/async-storage-mock",
