@@ -9,6 +9,7 @@ import keyBy from "lodash/keyBy.js";
 import { formatNumber } from "./format.js";
 import { calculateSubtotalCents } from "./invoicing.js";
 import { MAX_AMOUNT } from "./limits.js";
+import { toAmount } from "./money.js";
 
 // Room for a full entry's materials, labor and equipment on each order of the largest invoice.
 export const MAX_INVOICE_LINES = 60_000;
@@ -104,4 +105,17 @@ export function applyRepricings(lines, repricings) {
 export function listDifferingLines(lines, otherLines) {
   const otherLinesById = keyBy(otherLines, "id");
   return lines.filter((line) => !isEqual(line, otherLinesById[line.id]));
+}
+
+/** The invoice's `workOrders`, each with its `lineCount` and the `billedAmount` of those lines. */
+export function listBilledOrders({ lines, workOrders }) {
+  const linesByOrder = groupBy(lines, "workOrderId");
+  return workOrders.map((workOrder) => {
+    const orderLines = linesByOrder[workOrder.id] ?? [];
+    return {
+      ...workOrder,
+      lineCount: orderLines.length,
+      billedAmount: toAmount(calculateSubtotalCents(orderLines)),
+    };
+  });
 }

@@ -99,6 +99,14 @@ export function splitIntoMonths({ from, to }) {
   return months;
 }
 
+/** The dates that a report's row `key` covers: its month, or else the report's own. */
+export function getRowRange({ from, to }, key) {
+  const monthRange = splitIntoMonths({ from, to }).find(
+    ({ month }) => month === key,
+  );
+  return pick(monthRange ?? { from, to }, ["from", "to"]);
+}
+
 /** Formats a month key such as "2026-01". */
 export function formatMonth(monthKey, pattern = "MMM YYYY") {
   return moment.utc(monthKey, MONTH_KEY_FORMAT).format(pattern);

@@ -137,3 +137,10 @@ export const invoiceActionSchema = z.object({
 export const invoicePreconditionSchema = z.object({
   expectedUpdatedAt: timestampSchema.optional(),
 });
+
+export const priceWorkFormSchema = z.object({
+  hourlyRate: createDecimalSchema().refine(
+    (rate) => rate > 0,
+    "Enter a rate above 0.",
+  ),
+});

@@ -107,6 +107,7 @@ async function createLongNamedTown(server) {
     "staff/:id": `staff/${worker.member.id}`,
     "schedules/:id": `schedules/${schedule.id}`,
     "invoices/:id": `invoices/${invoice.id}`,
+    "invoices/:id/add": `invoices/${invoice.id}/add`,
     ":kind": "assets",
   };
   const resolvePath = (path) =>

@@ -69,7 +69,13 @@ describe("unpriced work", () => {
     });
     await logWork(admin, workOrder, { memberId: worker.id, start, hours: 8 });
     const unpricedWork = [
-      { recordType: "member", id: worker.id, name: worker.name, hours: 8 },
+      {
+        recordType: "member",
+        id: worker.id,
+        name: worker.name,
+        hourlyRate: 0,
+        hours: 8,
+      },
     ];
     return { workOrder, worker, unpricedWork };
   }

@@ -6,8 +6,16 @@ export function createFinanceApi(http) {
     getInvoice: (id) => http.get(`/invoices/${id}`),
     createInvoice: (invoice) => http.post("/invoices", invoice),
     patchInvoice: (id, patch) => http.patch(`/invoices/${id}`, patch),
-    applyInvoiceAction: (id, actionName, precondition) =>
-      http.post(`/invoices/${id}/${actionName}`, precondition),
+    applyInvoiceAction: (id, actionName, body) =>
+      http.post(`/invoices/${id}/${actionName}`, body),
+    previewInvoice: (workOrderIds) =>
+      http.post("/invoices/preview", { workOrderIds }),
+    billLateWork: (id) => http.post(`/invoices/${id}/bill-late-work`),
+    createInvoiceLine: (id, line) => http.post(`/invoices/${id}/lines`, line),
+    patchInvoiceLine: (id, lineId, patch) =>
+      http.patch(`/invoices/${id}/lines/${lineId}`, patch),
+    deleteInvoiceLine: (id, lineId) =>
+      http.delete(`/invoices/${id}/lines/${lineId}`),
 
     getReport: (query) => http.get("/reports", query),
     listReportOrders: (query) => http.get("/reports/orders", query),

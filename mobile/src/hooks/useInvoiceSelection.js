@@ -1,36 +1,59 @@
-import { useCallback, useMemo, useState } from "react";
+import { useMemo } from "react";
+import { keepPreviousData } from "@tanstack/react-query";
 import { MAX_ORDERS_PER_INVOICE } from "@townkeep/domain/limits.js";
 import { sumAmounts } from "@townkeep/domain/money.js";
-import unionBy from "lodash/unionBy";
-import xorBy from "lodash/xorBy";
+import differenceBy from "lodash/differenceBy";
+import intersectionBy from "lodash/intersectionBy";
+import keyBy from "lodash/keyBy";
+
+import { useApiQuery } from "./useApiQuery";
+import { useSelection } from "./useSelection";
+
+const EMPTY_PREVIEW = {
+  workOrders: [],
+  unavailableOrders: [],
+  unpricedWork: [],
+};
 
 /**
- * The orders chosen for an invoice, in the shape of useSelection. Unlike there, an order stays
- * chosen when a search hides it, because one claim often takes several searches.
+ * useSelection for the orders of an invoice, kept current by the server even while a search hides
+ * them. `ids` leaves out the `unavailableOrders`, which were invoiced or reopened after they were
+ * ticked; `tickedIds` includes them.
  */
 export function useInvoiceSelection(listedOrders) {
-  const [orders, setOrders] = useState([]);
-  const toggleOrder = useCallback(
-    (order) => setOrders((current) => xorBy(current, [order], "id")),
-    [],
-  );
-  const toggle = useCallback(
-    (id) => toggleOrder(listedOrders.find((order) => order.id === id)),
-    [listedOrders, toggleOrder],
+  const selection = useSelection(listedOrders);
+  const isOverLimit = selection.ids.length > MAX_ORDERS_PER_INVOICE;
+  const { data: preview = EMPTY_PREVIEW } = useApiQuery(
+    "previewInvoice",
+    selection.ids,
+    {
+      enabled: selection.ids.length > 0 && !isOverLimit,
+      placeholderData: keepPreviousData,
+      // A cached preview of the same orders could be older than the list.
+      gcTime: 0,
+    },
   );
 
-  return useMemo(
-    () => ({
-      ids: orders.map(({ id }) => id),
-      costTotal: sumAmounts(orders.map(({ costTotal }) => costTotal)),
-      isOverLimit: orders.length > MAX_ORDERS_PER_INVOICE,
+  return useMemo(() => {
+    const { records, ids: tickedIds } = selection;
+    const unavailableOrders = intersectionBy(
+      preview.unavailableOrders,
+      records,
+      "id",
+    );
+    const previewedOrders = keyBy(preview.workOrders, "id");
+    const orders = differenceBy(records, unavailableOrders, "id").map(
+      (order) => previewedOrders[order.id] ?? order,
+    );
+    return {
+      ...selection,
       isActive: true,
-      toggle,
-      toggleOrder,
-      selectOrders: (addedOrders) =>
-        setOrders((current) => unionBy(current, addedOrders, "id")),
-      clear: () => setOrders([]),
-    }),
-    [orders, toggle, toggleOrder],
-  );
+      ids: orders.map(({ id }) => id),
+      tickedIds,
+      costTotal: sumAmounts(orders.map(({ costTotal }) => costTotal)),
+      isOverLimit,
+      unavailableOrders,
+      unpricedWork: preview.unpricedWork,
+    };
+  }, [selection, preview, isOverLimit]);
 }

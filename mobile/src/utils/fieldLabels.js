@@ -4,6 +4,7 @@ import uniq from "lodash/uniq";
 const FIELD_LABELS = {
   assetId: "asset",
   assigneeIds: "assignees",
+  desc: "description",
   done: "checklist item",
   email: "e-mail",
   end: "end time",
@@ -13,6 +14,7 @@ const FIELD_LABELS = {
   memberId: "staff member",
   nextInvoiceNo: "next invoice number",
   photoKeys: "photos",
+  qty: "quantity",
   start: "start time",
   taxRatePct: "tax rate",
   workOrderId: "work order",

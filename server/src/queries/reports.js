@@ -1,6 +1,7 @@
 import {
   apportionHundredths,
   FIELDS_BY_GROUPING,
+  getRowRange,
   splitIntoMonths,
 } from "@townkeep/domain/reporting.js";
 import sumBy from "lodash/sumBy.js";
@@ -109,10 +110,9 @@ export function countReportOrders(db, organization, query, rows) {
 /** `{ sql, params }` for the shares of the row `query.key`, as `seq` and the measures. */
 function buildRowShares(organization, query) {
   const { groupBy, key } = query;
-  const monthRange = splitIntoMonths(query).find(({ month }) => month === key);
   const { conditions, params } = buildReportFilter(organization, {
     ...query,
-    ...monthRange,
+    ...getRowRange(query, key),
   });
   const field = FIELDS_BY_GROUPING[groupBy];
   if (field) conditions.push(`${buildFieldKey(field)} = @key`);

@@ -1,4 +1,7 @@
-/** Work that was logged without a rate, as `{ recordType, id, name, hours }` per member or machine. */
+/**
+ * Work that was logged without a rate, as `{ recordType, id, name, hourlyRate, hours }` per member
+ * or machine. `hourlyRate` is their present rate.
+ */
 import { selectRows } from "../db/statements.js";
 
 const SOURCES = [
@@ -20,7 +23,7 @@ const SOURCES = [
 function selectUnpricedWork(db, buildClauses, params) {
   const statements = SOURCES.map(
     (source) => `
-      SELECT '${source.recordType}' AS recordType, owner.id AS id, owner.name AS name,
+      SELECT '${source.recordType}' AS recordType, owner.id AS id, owner.name AS name, owner.hourly_rate AS hourlyRate,
              round(sum(unixepoch(x.end_at) - unixepoch(x.start_at)) / 3600.0, 2) AS hours
       ${buildClauses(source)}
         AND owner.id = x.${source.ownerColumn} AND owner.org_id = @orgId AND x.hourly_rate = 0

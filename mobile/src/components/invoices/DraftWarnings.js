@@ -1,14 +1,33 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatCount } from "@townkeep/domain/format.js";
 
+import { useAction } from "../../hooks/useAction";
+import { useDraftWrites } from "../../hooks/useDraftWrites";
 import { useFormat } from "../../hooks/useFormat";
+import { listDraftWarnings } from "../../utils/invoiceFacts";
 import Banner from "../ui/Banner";
+import UnpricedWorkBanner from "./UnpricedWorkBanner";
 
 /** What to check on a draft before issuing freezes it. */
-export default function DraftWarnings({ invoice: { issuer, lines, dueDate } }) {
+export default function DraftWarnings({ invoice }) {
   const navigation = useNavigation();
-  const today = useFormat().getToday();
-  const unpricedCount = lines.filter(({ unitPrice }) => unitPrice === 0).length;
+  const writes = useDraftWrites(invoice.id);
+  const warnings = listDraftWarnings(invoice, useFormat());
+  const { issuer, dueDate } = invoice;
+  const remediesByKind = {
+    lateWork: { label: "Add it", apply: writes.billLateWork },
+    noLines: {
+      label: "Take off draft",
+      apply: ({ workOrder }) => writes.removeOrder(workOrder),
+    },
+    pastDue: {
+      label: "Count from issue",
+      apply: () => writes.patchDraft({ dueDate: null, expected: { dueDate } }),
+    },
+  };
+  const applyRemedy = useAction((warning) =>
+    remediesByKind[warning.kind].apply(warning),
+  );
+
   return (
     <>
       {!(issuer.address && issuer.paymentInstructions) && (
@@ -20,15 +39,20 @@ export default function DraftWarnings({ invoice: { issuer, lines, dueDate } }) {
           }}
         />
       )}
-      {unpricedCount > 0 && (
+      <UnpricedWorkBanner unpricedWork={invoice.unpricedWork} />
+      {warnings.map((warning) => (
         <Banner
+          key={warning.kind}
           tone="amber"
-          message={`${formatCount(unpricedCount, "line has", "lines have")} no price. The work may have been logged without a rate.`}
+          message={warning.message}
+          action={
+            remediesByKind[warning.kind] && {
+              label: remediesByKind[warning.kind].label,
+              onPress: () => applyRemedy.run(warning),
+            }
+          }
         />
-      )}
-      {dueDate && dueDate < today ? (
-        <Banner tone="amber" message="The due date has already passed." />
-      ) : null}
+      ))}
     </>
   );
 }

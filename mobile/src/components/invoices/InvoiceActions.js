@@ -1,55 +1,63 @@
 import { canApplyInvoiceAction } from "@townkeep/domain/invoicing.js";
+import { describeUnpricedWork } from "@townkeep/domain/unpricedWork.js";
 
 import { useAction, useLocalAction } from "../../hooks/useAction";
 import { useFormat } from "../../hooks/useFormat";
 import { useRuntime } from "../../services/RuntimeContext";
+import { formatDueDate, listDraftWarnings } from "../../utils/invoiceFacts";
 import { renderInvoiceHtml } from "../../utils/invoiceHtml";
 import Button from "../ui/Button";
 import Row from "../ui/Row";
 
-function describeActions({ number, billTo }, totalText) {
+function describeIssue(invoice, format) {
+  const { number, billTo, total, unpricedWork } = invoice;
+  const hasUnpricedWork = unpricedWork.length > 0;
+  const paragraphs = [
+    hasUnpricedWork && describeUnpricedWork(unpricedWork),
+    ...listDraftWarnings(invoice, format).map(({ message }) => message),
+    `It bills ${billTo} for ${format.formatMoney(total)}, due ${formatDueDate(invoice)}. Once issued, it cannot be edited.`,
+  ];
   return {
-    issue: {
-      button: { label: "Issue" },
-      confirmation: {
-        title: `Issue invoice #${number}?`,
-        message: `It bills ${billTo} for ${totalText}. Once issued, it cannot be edited.`,
-        confirmLabel: "Issue invoice",
-      },
-    },
-    pay: {
-      button: { label: "Mark paid", variant: "success" },
-      confirmation: {
-        title: `Mark invoice #${number} paid?`,
-        message: `This records that ${billTo} has paid ${totalText} in full. It cannot be undone.`,
-        confirmLabel: "Mark paid",
-      },
-    },
-    void: {
-      button: { label: "Void", variant: "dangerTinted" },
-      confirmation: {
-        title: `Void invoice #${number}?`,
-        message:
-          "It keeps its number, and its work orders can be invoiced again. This cannot be undone.",
-        confirmLabel: "Void invoice",
-        isDestructive: true,
-      },
-    },
+    title: `Issue invoice #${number}?`,
+    message: paragraphs.filter(Boolean).join("\n\n"),
+    confirmLabel: hasUnpricedWork ? "Issue without pricing" : "Issue invoice",
   };
 }
 
+const ACTIONS = {
+  issue: { button: { label: "Issue" }, describeConfirmation: describeIssue },
+  pay: {
+    button: { label: "Mark paid", variant: "success" },
+    describeConfirmation: ({ number, billTo, total }, format) => ({
+      title: `Mark invoice #${number} paid?`,
+      message: `This records that ${billTo} has paid ${format.formatMoney(total)} in full. It cannot be undone.`,
+      confirmLabel: "Mark paid",
+    }),
+  },
+  void: {
+    button: { label: "Void", variant: "dangerTinted" },
+    describeConfirmation: ({ number }) => ({
+      title: `Void invoice #${number}?`,
+      message:
+        "It keeps its number, and its work orders can be invoiced again. This cannot be undone.",
+      confirmLabel: "Void invoice",
+      isDestructive: true,
+    }),
+  },
+};
+
 function StatusButton({ invoice, actionName }) {
   const { api, queryClient, feedback } = useRuntime();
-  const totalText = useFormat().formatMoney(invoice.total);
-  const { button, confirmation } = describeActions(invoice, totalText)[
-    actionName
-  ];
+  const format = useFormat();
+  const { button, describeConfirmation } = ACTIONS[actionName];
   const { run, isRunning } = useAction(async () => {
-    if (!(await feedback.confirm(confirmation))) return;
+    if (!(await feedback.confirm(describeConfirmation(invoice, format))))
+      return;
     queryClient.setQueryData(
       ["getInvoice", invoice.id],
       await api.applyInvoiceAction(invoice.id, actionName, {
-        expectedUpdatedAt: invoice.updatedAt,
+        expected: { updatedAt: invoice.updatedAt, total: invoice.total },
+        allowUnpriced: invoice.unpricedWork.length > 0,
       }),
     );
   });

@@ -1,6 +1,7 @@
-import { formatCalendarDate, formatCount } from "@townkeep/domain/format.js";
+import { formatCount } from "@townkeep/domain/format.js";
 
 import { useFormat } from "../../hooks/useFormat";
+import { formatDueDate } from "../../utils/invoiceFacts";
 import { joinFacts } from "../../utils/text";
 import Card from "../ui/Card";
 import IconCaption from "../ui/IconCaption";
@@ -12,7 +13,8 @@ import InvoiceStatusTag from "./InvoiceStatusTag";
 
 export default function InvoiceCard({ item: invoice, onPress }) {
   const { formatMoney } = useFormat();
-  const { number, billTo, reference, workOrderIds, dueDate, total } = invoice;
+  const { number, billTo, reference, workOrderIds, total } = invoice;
+  const dueText = formatDueDate(invoice);
   return (
     <Card onPress={onPress}>
       <Row spread wrap>
@@ -33,7 +35,7 @@ export default function InvoiceCard({ item: invoice, onPress }) {
       </Stack>
       <Row spread wrap>
         <Typography variant="caption">
-          {dueDate ? `Due ${formatCalendarDate(dueDate)}` : "No due date"}
+          {dueText ? `Due ${dueText}` : "No due date"}
         </Typography>
         <Typography variant="panelTitle" color="royalNavy">
           {formatMoney(total)}

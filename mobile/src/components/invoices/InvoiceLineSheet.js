@@ -1,10 +1,13 @@
+import { useState } from "react";
 import { invoiceLineFormSchema } from "@townkeep/domain/schemas/invoices.js";
 
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useRecordForm } from "../../hooks/useRecordForm";
+import { useServices } from "../../services/RuntimeContext";
 import ChoiceField from "../form/ChoiceField";
 import FieldRow from "../form/FieldRow";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";
+import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 
 const KIND_OPTIONS = [
@@ -12,27 +15,47 @@ const KIND_OPTIONS = [
   { value: "discount", label: "Discount", icon: "remove-circle-outline" },
 ];
 
-function toFormValues(line) {
-  if (!line) return { kind: "charge", desc: "", qty: 1, unitPrice: "" };
+function toPriceValues(unitPrice) {
   return {
-    ...line,
-    kind: line.unitPrice < 0 ? "discount" : "charge",
-    unitPrice: Math.abs(line.unitPrice),
+    kind: unitPrice < 0 ? "discount" : "charge",
+    unitPrice: Math.abs(unitPrice),
   };
 }
 
-/** Edits `line`, or adds one when it is undefined. */
-export default function InvoiceLineSheet({ line, onSave, onRemove, onClose }) {
-  const form = useSchemaForm({
+function useLineForm({ line, writes, wasRemoved, onClose }) {
+  const [replacementId] = useState(useServices().createId);
+  const form = useRecordForm({
     schema: invoiceLineFormSchema,
-    defaultValues: toFormValues(line),
-    // The server's field errors name the whole invoice's `lines`, which is no field of this form.
-    save: (values) =>
-      onSave(values).catch((error) => {
-        throw new Error(error.message);
-      }),
+    record: line,
+    defaultValues: line
+      ? { ...line, ...toPriceValues(line.unitPrice) }
+      : { kind: "charge", desc: "", qty: 1, unitPrice: "" },
+    create: writes.createLine,
+    patch: (id, changes) =>
+      wasRemoved
+        ? writes.createLine({ ...line, ...changes, id: replacementId })
+        : writes.patchLine(id, changes),
     onSaved: onClose,
   });
+  // A price that is chosen in a conflict is signed, and the form holds the sign as `kind`.
+  const resolve = (values) =>
+    form.conflict.resolve(
+      "unitPrice" in values
+        ? { ...values, ...toPriceValues(values.unitPrice) }
+        : values,
+    );
+  return { ...form, conflict: form.conflict && { ...form.conflict, resolve } };
+}
+
+/** Edits `line`, or adds one when it is undefined. `writes` is from useDraftWrites. */
+export default function InvoiceLineSheet({
+  line,
+  writes,
+  wasRemoved,
+  onRemove,
+  onClose,
+}) {
+  const form = useLineForm({ line, writes, wasRemoved, onClose });
   const { control } = form;
 
   return (
@@ -43,6 +66,12 @@ export default function InvoiceLineSheet({ line, onSave, onRemove, onClose }) {
       submitLabel="Save line"
       onClose={onClose}
     >
+      {wasRemoved && (
+        <Banner
+          tone="amber"
+          message="Someone else has removed this line. Saving puts it back."
+        />
+      )}
       <ChoiceField
         control={control}
         name="kind"
@@ -70,7 +99,7 @@ export default function InvoiceLineSheet({ line, onSave, onRemove, onClose }) {
           onSubmitEditing={form.submit}
         />
       </FieldRow>
-      {line && (
+      {line && !wasRemoved && (
         <Button
           label="Remove line"
           icon="trash-outline"

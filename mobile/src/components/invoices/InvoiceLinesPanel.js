@@ -3,6 +3,7 @@ import { formatNumber } from "@townkeep/domain/format.js";
 import { calculateLineCents, toAmount } from "@townkeep/domain/money.js";
 
 import { useAction } from "../../hooks/useAction";
+import { useDraftWrites } from "../../hooks/useDraftWrites";
 import { useFormat } from "../../hooks/useFormat";
 import { useVisibleRows } from "../../hooks/useVisibleRows";
 import { useRuntime } from "../../services/RuntimeContext";
@@ -31,70 +32,42 @@ function LineRow({ line: { desc, qty, unitPrice }, onPress }) {
 }
 
 /** An invoice's lines. On a draft, each change to one is saved at once. */
-export default function InvoiceLinesPanel({
-  invoice: { id, lines, status, updatedAt },
-}) {
-  const { api, queryClient, feedback } = useRuntime();
+export default function InvoiceLinesPanel({ invoice: { id, lines, status } }) {
+  const { services, feedback } = useRuntime();
+  const writes = useDraftWrites(id);
   const isEditable = status === "draft";
-  const queryKey = ["getInvoice", id];
   const { visibleRows, showMoreAction } = useVisibleRows(lines);
-  // The lines around the edited one are captured, so that a refetch cannot shift its index.
+  // `{ line }` while the sheet is open, without `line` for a new one.
   const [edit, setEdit] = useState(null);
+  const editedIndex = lines.findIndex((line) => line.id === edit?.line?.id);
 
-  // The next edit must start from the saved lines, even before the refetch arrives.
-  async function saveLines(newLines, expectedUpdatedAt) {
-    queryClient.setQueryData(
-      queryKey,
-      await api.patchInvoice(id, { lines: newLines, expectedUpdatedAt }),
-    );
-  }
-
-  // Other lines may have been edited since the removal, so this reads the latest ones.
-  const restoreLine = useAction((line, index) => {
-    const latest = queryClient.getQueryData(queryKey);
-    const newLines = [...latest.lines];
-    newLines.splice(index, 0, line);
-    return saveLines(newLines, latest.updatedAt);
-  });
-  const removeLine = useAction(
-    async ({ before, line, after, updatedAt: editedVersion }) => {
-      setEdit(null);
-      await saveLines([...before, ...after], editedVersion);
-      feedback.showToast("Line removed.", {
-        action: {
-          label: "Undo",
-          onPress: () => restoreLine.run(line, before.length),
-        },
-      });
-    },
-  );
-
-  function openLine(index) {
-    setEdit({
-      updatedAt,
-      before: lines.slice(0, index),
-      line: lines[index],
-      after: lines.slice(index + 1),
+  const restoreLine = useAction(writes.createLine);
+  const removeLine = useAction(async (index) => {
+    setEdit(null);
+    await writes.deleteLine(lines[index].id);
+    const restoredLine = { ...lines[index], id: services.createId(), index };
+    feedback.showToast("Line removed.", {
+      action: { label: "Undo", onPress: () => restoreLine.run(restoredLine) },
     });
-  }
+  });
 
   const addButton = isEditable && (
     <Button
       label="Add line"
       icon="add"
       variant="tinted"
-      onPress={() => openLine(lines.length)}
+      onPress={() => setEdit({})}
     />
   );
   return (
     <Panel title="Lines" action={addButton}>
       <Stack gap="sm">
         {visibleRows.map((line, index) => (
-          <Fragment key={index}>
+          <Fragment key={line.id}>
             {index > 0 && <Rule />}
             <LineRow
               line={line}
-              onPress={isEditable ? () => openLine(index) : undefined}
+              onPress={isEditable ? () => setEdit({ line }) : undefined}
             />
           </Fragment>
         ))}
@@ -103,10 +76,9 @@ export default function InvoiceLinesPanel({
       {edit && (
         <InvoiceLineSheet
           line={edit.line}
-          onSave={(line) =>
-            saveLines([...edit.before, line, ...edit.after], edit.updatedAt)
-          }
-          onRemove={() => removeLine.run(edit)}
+          writes={writes}
+          wasRemoved={Boolean(edit.line) && editedIndex === -1}
+          onRemove={() => removeLine.run(editedIndex)}
           onClose={() => setEdit(null)}
         />
       )}

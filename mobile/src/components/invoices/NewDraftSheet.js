@@ -1,26 +1,25 @@
-import { addDays } from "@townkeep/domain/calendar.js";
 import { createInvoiceSchema } from "@townkeep/domain/schemas/invoices.js";
 
-import { useFormat } from "../../hooks/useFormat";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import { useRuntime } from "../../services/RuntimeContext";
 import FormSheet from "../form/FormSheet";
 import BillingPartyFields from "./BillingPartyFields";
-
-const DEFAULT_PAYMENT_TERM_DAYS = 30;
+import UnavailableOrdersBanner from "./UnavailableOrdersBanner";
 
 const billingPartySchema = createInvoiceSchema.pick({
   billTo: true,
   billToAddress: true,
 });
 
-export default function NewDraftSheet({ workOrderIds, onCreated, onClose }) {
+export default function NewDraftSheet({ selection, onCreated, onClose }) {
   const { api } = useRuntime();
-  const dueDate = addDays(useFormat().getToday(), DEFAULT_PAYMENT_TERM_DAYS);
+  // After a lost reply, this very draft has made every order unavailable, and the retry must find it.
+  const workOrderIds =
+    selection.ids.length > 0 ? selection.ids : selection.tickedIds;
   const form = useRecordForm({
     schema: billingPartySchema,
     defaultValues: { billTo: "", billToAddress: "" },
-    create: (party) => api.createInvoice({ ...party, workOrderIds, dueDate }),
+    create: (party) => api.createInvoice({ ...party, workOrderIds }),
     patch: api.patchInvoice,
     onSaved(invoice) {
       onClose();
@@ -35,6 +34,7 @@ export default function NewDraftSheet({ workOrderIds, onCreated, onClose }) {
       submitLabel="Create draft"
       onClose={onClose}
     >
+      <UnavailableOrdersBanner workOrders={selection.unavailableOrders} />
       <BillingPartyFields form={form} />
     </FormSheet>
   );

@@ -28,7 +28,7 @@ export default function RateField({ control, record, isReadOnly = false }) {
           control={control}
           name="priceEarlierWork"
           label="Price earlier work at this rate"
-          hint={`${formatCount(record.unpricedWorkCount, "uninvoiced entry was", "uninvoiced entries were")} logged without a rate.`}
+          hint={`${formatCount(record.unpricedWorkCount, "entry was", "entries were")} logged without a rate. Draft invoices follow; issued ones do not change.`}
         />
       )}
     </>

@@ -33,6 +33,13 @@ export const FINANCE_DESTINATIONS = [
     isForm: true,
   },
   {
+    name: "AddInvoiceOrders",
+    path: "invoices/:id/add",
+    title: "Add work orders",
+    component: lazy(() => import("../../screens/admin/NewInvoiceScreen")),
+    permission: "manageInvoices",
+  },
+  {
     name: "Reports",
     path: "reports",
     title: "Reports",

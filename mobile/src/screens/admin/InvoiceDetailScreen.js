@@ -2,6 +2,7 @@ import ConnectionBanner from "../../components/invoices/ConnectionBanner";
 import DraftWarnings from "../../components/invoices/DraftWarnings";
 import InvoiceActions from "../../components/invoices/InvoiceActions";
 import InvoiceLinesPanel from "../../components/invoices/InvoiceLinesPanel";
+import InvoiceOrdersPanel from "../../components/invoices/InvoiceOrdersPanel";
 import InvoiceStatusTag from "../../components/invoices/InvoiceStatusTag";
 import Columns from "../../components/layout/Columns";
 import LoadingScreen from "../../components/layout/LoadingScreen";
@@ -10,17 +11,13 @@ import Button from "../../components/ui/Button";
 import Card from "../../components/ui/Card";
 import FactRow from "../../components/ui/FactRow";
 import FigureHero from "../../components/ui/FigureHero";
-import ListRow from "../../components/ui/ListRow";
 import Panel from "../../components/ui/Panel";
 import Row from "../../components/ui/Row";
 import Typography from "../../components/ui/Typography";
 import { useApiQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
 import { useIsWide } from "../../hooks/useIsWide";
-import { useOpenRecord } from "../../hooks/useOpenRecord";
-import { useVisibleRows } from "../../hooks/useVisibleRows";
 import { getTaxLabel, listInvoiceFacts } from "../../utils/invoiceFacts";
-import { getWorkOrderName } from "../../utils/text";
 
 function TotalsCard({ invoice }) {
   const { formatMoney } = useFormat();
@@ -67,23 +64,6 @@ function DetailsPanel({ invoice, onEdit }) {
   );
 }
 
-function WorkOrdersPanel({ workOrders }) {
-  const openWorkOrder = useOpenRecord("WorkOrderDetail");
-  const { visibleRows, showMoreAction } = useVisibleRows(workOrders);
-  return (
-    <Panel title="Work orders">
-      {visibleRows.map((workOrder) => (
-        <ListRow
-          key={workOrder.id}
-          title={getWorkOrderName(workOrder)}
-          onPress={() => openWorkOrder(workOrder)}
-        />
-      ))}
-      {showMoreAction && <Button variant="quiet" {...showMoreAction} />}
-    </Panel>
-  );
-}
-
 export default function InvoiceDetailScreen({ navigation, route }) {
   const { id } = route.params;
   const isWide = useIsWide();
@@ -123,7 +103,7 @@ export default function InvoiceDetailScreen({ navigation, route }) {
           isDraft ? () => navigation.navigate("EditInvoice", { id }) : undefined
         }
       />
-      <WorkOrdersPanel workOrders={invoice.workOrders} />
+      <InvoiceOrdersPanel invoice={invoice} />
     </>
   );
   return (

@@ -9,6 +9,7 @@ import FormScreen from "../../components/layout/FormScreen";
 import RecordLoader from "../../components/layout/RecordLoader";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import { useRuntime } from "../../services/RuntimeContext";
+import { DEFAULT_DUE_TEXT } from "../../utils/invoiceFacts";
 
 const TITLE = "Edit invoice details";
 const FIELD_NAMES = [
@@ -44,6 +45,7 @@ function InvoiceForm({ invoice, navigation }) {
           control={control}
           name="dueDate"
           label="Due date"
+          hint={`If empty, ${DEFAULT_DUE_TEXT}`}
           isClearable
         />
         <TextField

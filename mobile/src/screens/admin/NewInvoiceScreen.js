@@ -1,17 +1,15 @@
 import { useMemo, useState } from "react";
-import { MAX_ORDERS_PER_INVOICE } from "@townkeep/domain/limits.js";
 
 import { fetchAllPages } from "../../api/fetchAllPages";
 import { DateFilterControl } from "../../components/form/DateField";
 import FieldRow from "../../components/form/FieldRow";
 import ConnectionBanner from "../../components/invoices/ConnectionBanner";
+import InvoiceSelectionBar from "../../components/invoices/InvoiceSelectionBar";
 import NewDraftSheet from "../../components/invoices/NewDraftSheet";
 import EmptyList from "../../components/layout/EmptyList";
 import ListToolbar from "../../components/layout/ListToolbar";
 import RecordList from "../../components/layout/RecordList";
 import Screen from "../../components/layout/Screen";
-import SelectionBar from "../../components/layout/SelectionBar";
-import Banner from "../../components/ui/Banner";
 import Button from "../../components/ui/Button";
 import Card from "../../components/ui/Card";
 import Row from "../../components/ui/Row";
@@ -19,6 +17,7 @@ import Stack from "../../components/ui/Stack";
 import Typography from "../../components/ui/Typography";
 import { useAction } from "../../hooks/useAction";
 import { usePagedQuery } from "../../hooks/useApiQuery";
+import { useDraftWrites } from "../../hooks/useDraftWrites";
 import { useFormat } from "../../hooks/useFormat";
 import { useInvoiceSelection } from "../../hooks/useInvoiceSelection";
 import { useRuntime } from "../../services/RuntimeContext";
@@ -68,9 +67,10 @@ function BillableOrderCard({ item: workOrder, onPress }) {
   );
 }
 
+/** Chooses completed orders for a new draft, or for the draft `route.params.id`. */
 export default function NewInvoiceScreen({ navigation, route }) {
   const params = route.params ?? {};
-  const { q, from, to } = params;
+  const { id: draftId, q, from, to } = params;
   const { api } = useRuntime();
   const format = useFormat();
   const columns = useMemo(() => buildColumns(format), [format]);
@@ -81,10 +81,15 @@ export default function NewInvoiceScreen({ navigation, route }) {
   const selectAll = useAction(
     async () => {
       const { items } = await fetchAllPages(api.listWorkOrders, filters);
-      selection.selectOrders(items);
+      selection.add(items);
     },
     { refreshesQueries: false },
   );
+  const { patchDraft } = useDraftWrites(draftId);
+  const addToDraft = useAction(async () => {
+    await patchDraft({ addWorkOrderIds: selection.ids });
+    navigation.popTo("InvoiceDetail", { id: draftId });
+  });
 
   const renderDateFilter = (name, label) => (
     <DateFilterControl
@@ -120,23 +125,13 @@ export default function NewInvoiceScreen({ navigation, route }) {
       )}
     </>
   );
-  const footer = selection.ids.length > 0 && (
-    <Stack gap="sm">
-      {selection.isOverLimit && (
-        <Banner
-          tone="amber"
-          message={`An invoice holds at most ${MAX_ORDERS_PER_INVOICE} work orders. Choose fewer.`}
-        />
-      )}
-      <SelectionBar selection={selection}>
-        <Button
-          label={`Bill ${format.formatMoney(selection.costTotal)}`}
-          icon="receipt"
-          disabled={selection.isOverLimit}
-          onPress={() => setIsChoosingParty(true)}
-        />
-      </SelectionBar>
-    </Stack>
+  const footer = selection.tickedIds.length > 0 && (
+    <InvoiceSelectionBar
+      selection={selection}
+      verb={draftId ? "Add" : "Bill"}
+      isBusy={addToDraft.isRunning}
+      onSubmit={draftId ? addToDraft.run : () => setIsChoosingParty(true)}
+    />
   );
   const empty = (
     <EmptyList
@@ -151,7 +146,7 @@ export default function NewInvoiceScreen({ navigation, route }) {
   );
 
   return (
-    <Screen title="New invoice" footer={footer}>
+    <Screen title={draftId ? "Add work orders" : "New invoice"} footer={footer}>
       <RecordList
         list={list}
         header={header}
@@ -160,11 +155,11 @@ export default function NewInvoiceScreen({ navigation, route }) {
         CardComponent={BillableOrderCard}
         selection={selection}
         getItemLabel={getWorkOrderName}
-        onOpen={selection.toggleOrder}
+        onOpen={selection.toggle}
       />
       {isChoosingParty && (
         <NewDraftSheet
-          workOrderIds={selection.ids}
+          selection={selection}
           onCreated={({ id }) => navigation.replace("InvoiceDetail", { id })}
           onClose={() => setIsChoosingParty(false)}
         />

@@ -62,7 +62,7 @@ function OrganizationForm({ organization, navigation }) {
           name="nextInvoiceNo"
           label="Next invoice number"
           kind="integer"
-          hint="It can only move forward."
+          hint="Any number above the highest one used."
         />
       </Panel>
     </FormScreen>

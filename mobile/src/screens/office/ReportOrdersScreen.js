@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { MEASURE_LABELS } from "@townkeep/domain/reporting.js";
+import { getRowRange, MEASURE_LABELS } from "@townkeep/domain/reporting.js";
 
 import RecordList from "../../components/layout/RecordList";
 import Screen from "../../components/layout/Screen";
@@ -78,7 +78,7 @@ export default function ReportOrdersScreen({ route }) {
 
   const header = row && (
     <ReportTotalsCard
-      caption={formatDateRange(reportQuery)}
+      caption={formatDateRange(getRowRange(reportQuery, row.key))}
       figures={row}
       measures={Object.keys(MEASURE_LABELS)}
     />

@@ -4,6 +4,7 @@ import {
   getWorkLogFileName,
 } from "@townkeep/domain/reporting.js";
 
+import UnpricedWorkBanner from "../../components/invoices/UnpricedWorkBanner";
 import ScrollScreen from "../../components/layout/ScrollScreen";
 import CsvButton from "../../components/reports/CsvButton";
 import ReportChartPanel from "../../components/reports/ReportChartPanel";
@@ -51,6 +52,7 @@ function ReportResults({ report, definition, name, onOpenRow }) {
   );
   return (
     <>
+      <UnpricedWorkBanner unpricedWork={report.unpricedWork} />
       <ReportTotalsCard
         caption={joinFacts(name, formatDateRange(definition))}
         figures={report.total}

@@ -115,6 +115,24 @@ describe("report screens", () => {
     },
   );
 
+  testScreen(
+    "ReportOrders",
+    "heads a month with its own dates",
+    async (openScreen) => {
+      await openScreen(
+        admin,
+        {},
+        {
+          groupBy: "month",
+          from: "2026-01-01",
+          to: "2026-12-31",
+          rowKey: "2026-01",
+        },
+      );
+      await findText("Jan 1, 2026 – Jan 31, 2026");
+    },
+  );
+
   testScreen("SavedReports", "runs a saved report", async (openScreen) => {
     await admin.post("/saved-reports", {
       ...JANUARY_REPORT,
