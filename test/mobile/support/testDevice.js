@@ -73,12 +73,27 @@ export function createTestDevice(server) {
     await device.runtime.session.restore();
   }
 
-  /** The order as its detail screen would show it. */
+  /** The order as its detail screen would show it, or undefined if the device does not have it. */
   function getWorkOrder({ id }) {
-    return overlayWorkOrderDetail(
-      device.runtime.queryClient.getQueryData(getWorkOrderKey(id)),
-      device.getItems(),
-    );
+    const cached = device.runtime.queryClient.getQueryData(getWorkOrderKey(id));
+    return cached && overlayWorkOrderDetail(cached, device.getItems());
+  }
+
+  /** Saves the log entry form, and returns the records that it queued. */
+  async function saveLog(workOrder, { start, hours, ...fields } = {}) {
+    const records = buildCrewRecords(device.runtime, workOrder, {
+      id: randomUUID(),
+      members: [device.getSession().member],
+      equipment: [],
+      overtime: false,
+      notes: "",
+      materials: [],
+      photoKeys: [],
+      ...buildSpan({ start, hours }),
+      ...fields,
+    });
+    await device.runtime.outbox.createRecords(records);
+    return records;
   }
 
   const getEntryTarget = (workOrder, id) =>
@@ -88,6 +103,7 @@ export function createTestDevice(server) {
     stop,
     restart,
     getWorkOrder,
+    saveLog,
     getItems: () => device.runtime.outbox.store.getState().items,
     getSession: () => device.runtime.session.store.getState(),
     flush: () => device.runtime.outbox.flush(),
@@ -123,31 +139,19 @@ export function createTestDevice(server) {
     },
 
     /** Saves the log entry form, and returns the id of its first entry. */
-    async logWork(workOrder, { start, hours, ...fields } = {}) {
-      const defaults = {
-        members: [device.getSession().member],
-        equipment: [],
-        overtime: false,
-        notes: "",
-        materials: [],
-        photoKeys: [],
-      };
-      const log = {
-        id: randomUUID(),
-        ...defaults,
-        ...buildSpan({ start, hours }),
-        ...fields,
-      };
-      await device.runtime.outbox.createRecords(
-        buildCrewRecords(device.runtime, workOrder, log),
-      );
-      return log.id;
-    },
+    logWork: async (workOrder, fields) =>
+      (await saveLog(workOrder, fields))[0].recordId,
 
-    changeStatus: (workOrder, to) =>
-      device.runtime.outbox.createRecords([
-        buildStatusChange(device.runtime, getWorkOrder(workOrder), { to }),
-      ]),
+    /** Returns the id of the change. */
+    async changeStatus(workOrder, to) {
+      const change = buildStatusChange(
+        device.runtime,
+        getWorkOrder(workOrder),
+        { to },
+      );
+      await device.runtime.outbox.createRecords([change]);
+      return change.recordId;
+    },
     correctEntry: (workOrder, id, changes, photoChanges) =>
       device.runtime.outbox.updateRecord(getEntryTarget(workOrder, id), {
         changes,
