@@ -8,6 +8,7 @@ import { hashPassword } from "@townkeep/server/src/utils/passwords.js";
 import seedrandom from "seedrandom";
 
 import { seedFinance } from "./finance.js";
+import { seedFormerStaff } from "./formerStaff.js";
 import { seedIssues } from "./issues.js";
 import { seedLateWork } from "./lateWork.js";
 import { SAMPLE_PASSWORD } from "./logins.js";
@@ -68,6 +69,7 @@ export async function seedSampleTown(serverContext) {
   await seedFinance(town);
   await seedIssues(town);
   seedLateWork(town);
+  seedFormerStaff(town);
   seedSchedules(town);
   db.exec("COMMIT");
 }
