@@ -6,9 +6,8 @@ import Banner from "../ui/Banner";
 // A Pause of an order that was already on hold changed nothing, but its reason counts too.
 function listStandingPauses(statusChanges) {
   const changes = statusChanges.filter(
-    ({ to, superseded, unchanged, syncState }) =>
-      syncState !== "needs_attention" &&
-      (to === "on_hold" || !(superseded || unchanged)),
+    ({ to, superseded, unchanged }) =>
+      to === "on_hold" || !(superseded || unchanged),
   );
   return takeRightWhile(changes, ({ to }) => to === "on_hold");
 }

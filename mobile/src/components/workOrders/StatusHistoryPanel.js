@@ -1,5 +1,5 @@
 import { memo } from "react";
-import { WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
+import { getLabel, WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
 import { findStatusAction } from "@townkeep/domain/lifecycle.js";
 
 import { STATUS_APPEARANCE } from "../../constants/appearance";
@@ -22,7 +22,7 @@ function describeAppliedChange({ from, to, syncState }) {
     title:
       to === "in_progress"
         ? TITLE_BY_FORMER_STATUS[from]
-        : WORK_ORDER_STATUS_LABELS[to],
+        : getLabel(WORK_ORDER_STATUS_LABELS, to),
     tag: <SyncTag syncState={syncState} />,
   };
 }
