@@ -23,6 +23,7 @@ import {
   createRequiredTextSchema,
   createTextSchema,
   dateSchema,
+  hourlyRateSchema,
   idSchema,
   longTextSchema,
   timestampSchema,
@@ -139,7 +140,7 @@ export const invoicePreconditionSchema = z.object({
 });
 
 export const priceWorkFormSchema = z.object({
-  hourlyRate: createDecimalSchema().refine(
+  hourlyRate: hourlyRateSchema.refine(
     (rate) => rate > 0,
     "Enter a rate above 0.",
   ),

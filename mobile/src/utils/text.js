@@ -16,11 +16,17 @@ export function getWorkOrderName({ number, title }) {
   return `#${number} ${title}`;
 }
 
+/** The server gives a `label` to a record that shares its name with another. */
+export function getDisplayName({ label, name }) {
+  return label ?? name;
+}
+
 export function getAssigneeNames({ assignees }) {
   return (
     assignees
-      .map(({ name, deactivated }) =>
-        deactivated ? `${name} (deactivated)` : name,
+      .map(
+        (assignee) =>
+          `${getDisplayName(assignee)}${assignee.deactivated ? " (deactivated)" : ""}`,
       )
       .join(", ") || "Unassigned"
   );

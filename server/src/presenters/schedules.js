@@ -18,7 +18,15 @@ export function presentScheduleDetail(db, schedule) {
   return {
     ...presentSchedule(schedule),
     assets: assetIds.map((id) =>
-      pick(findAsset(db, orgId, id), ["id", "name", "archived"]),
+      pick(findAsset(db, orgId, id), [
+        "id",
+        "name",
+        "tag",
+        "address",
+        "lat",
+        "lng",
+        "archived",
+      ]),
     ),
     assignees: assigneeIds.map((id) => assigneesById.get(id)),
   };

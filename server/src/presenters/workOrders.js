@@ -9,6 +9,7 @@ import { listAllEquipmentUses } from "../queries/equipmentUses.js";
 import { listAllLinkedIssues } from "../queries/issues.js";
 import { listAllLogEntries, sumOthersLabor } from "../queries/logEntries.js";
 import { getAssigneesById, findMember } from "../queries/members.js";
+import { getMemberLabels } from "../queries/namesakes.js";
 import { listOrderOverlaps } from "../queries/overlaps.js";
 import { listAllStatusChanges } from "../queries/statusChanges.js";
 import { presentWorkOrderAudit } from "./auditLog.js";
@@ -24,6 +25,12 @@ function subtractCents(amount, cents) {
   return toAmount(toCents(amount) - cents);
 }
 
+function getVisibleLabels(db, viewer) {
+  return getMemberLabels(db, viewer.orgId, {
+    showsContacts: isOfficeMember(viewer),
+  });
+}
+
 /** Adds `assignees`, and removes other people's labor from a field worker's totals, in place. */
 export function presentWorkOrders(db, viewer, workOrders) {
   const { orgId } = viewer;
@@ -32,6 +39,9 @@ export function presentWorkOrders(db, viewer, workOrders) {
     orgId,
     workOrders.flatMap((workOrder) => workOrder.assigneeIds),
   );
+  const labels = getVisibleLabels(db, viewer);
+  for (const assignee of assigneesById.values())
+    assignee.label = labels.get(assignee.id);
   const hiddenLaborByOrder = hasPermission(viewer, "viewAllLaborCosts")
     ? new Map()
     : sumOthersLabor(
@@ -63,15 +73,17 @@ export function presentWorkOrders(db, viewer, workOrders) {
 export function presentWorkOrderDetail(db, viewer, workOrder) {
   const { orgId, id, assetId, createdBy } = workOrder;
   const [summary] = presentWorkOrders(db, viewer, [workOrder]);
+  const labels = getVisibleLabels(db, viewer);
   return {
     ...summary,
     createdByName: findMember(db, orgId, createdBy).name,
     asset: assetId ? findAsset(db, orgId, assetId) : null,
     checklist: listAllChecklistItems(db, orgId, id),
     statusChanges: listAllStatusChanges(db, orgId, id),
-    logEntries: listAllLogEntries(db, orgId, id).map((entry) =>
-      presentLogEntry(viewer, entry),
-    ),
+    logEntries: listAllLogEntries(db, orgId, id).map((entry) => ({
+      ...presentLogEntry(viewer, entry),
+      memberLabel: labels.get(entry.memberId),
+    })),
     equipmentUses: listAllEquipmentUses(db, orgId, id),
     issues: listAllLinkedIssues(db, orgId, id).map((issue) =>
       presentIssue(viewer, issue),

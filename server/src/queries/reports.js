@@ -9,6 +9,7 @@ import sumBy from "lodash/sumBy.js";
 import { selectPage } from "../db/pagination.js";
 import { getStatement, selectRows } from "../db/statements.js";
 import { COST_CENTS, MEASURE_SUMS, MEASURES } from "./costLineSql.js";
+import { getAssetLabels, getMemberLabels } from "./namesakes.js";
 import {
   buildOrderFieldFilter,
   getOrderFieldSql,
@@ -79,6 +80,17 @@ function selectMonthRows(db, organization, query) {
 
 const ROW_SELECTORS = { assignee: selectAssigneeRows, month: selectMonthRows };
 
+const LABEL_QUERIES = { assignee: getMemberLabels, asset: getAssetLabels };
+
+/** Renames the rows that would otherwise read the same. */
+function labelNamesakeRows(db, orgId, groupBy, rows) {
+  const getLabels = LABEL_QUERIES[groupBy];
+  const names = rows.map(({ key, name }) => name?.toLowerCase() ?? key);
+  if (!getLabels || new Set(names).size === rows.length) return;
+  const labels = getLabels(db, orgId);
+  for (const row of rows) row.name = labels.get(row.key) ?? row.name;
+}
+
 /** Sets `hourHundredths` on each of `rows`, so that they add up to `totalHundredths`. */
 function assignHours(rows, totalHundredths) {
   const hundredths = apportionHundredths(
@@ -96,7 +108,9 @@ function assignHours(rows, totalHundredths) {
  */
 export function listReportRows(db, organization, query) {
   const selectGroupRows = ROW_SELECTORS[query.groupBy] ?? selectFieldRows;
-  return assignHours(selectGroupRows(db, organization, query));
+  const rows = selectGroupRows(db, organization, query);
+  labelNamesakeRows(db, organization.id, query.groupBy, rows);
+  return assignHours(rows);
 }
 
 /** The number of distinct orders in `rows`, which are from listReportRows. */

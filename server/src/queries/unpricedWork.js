@@ -3,6 +3,7 @@
  * or machine. `hourlyRate` is their present rate.
  */
 import { selectRows } from "../db/statements.js";
+import { getEquipmentLabels, getMemberLabels } from "./namesakes.js";
 
 const SOURCES = [
   {
@@ -30,7 +31,14 @@ function selectUnpricedWork(db, buildClauses, params) {
       GROUP BY owner.name, owner.id`,
   );
   const sql = `${statements.join(" UNION ALL ")} ORDER BY hours DESC, name, id`;
-  return selectRows(db, sql, params);
+  const labels = new Map([
+    ...getMemberLabels(db, params.orgId),
+    ...getEquipmentLabels(db, params.orgId),
+  ]);
+  return selectRows(db, sql, params).map((owner) => ({
+    ...owner,
+    name: labels.get(owner.id) ?? owner.name,
+  }));
 }
 
 /** What an invoice for these orders bills. Work that arrived after invoicing is left out. */

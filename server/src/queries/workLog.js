@@ -13,7 +13,8 @@ export function iterateWorkRecords(db, { id: orgId, timeZone }, range) {
             (l.labor_cents + l.equipment_cents) / 100.0 AS cost,
             m.name AS memberName, e.overtime, e.overtime_multiplier AS overtimeMultiplier, e.notes,
             e.materials_json AS materialsJson, q.name AS equipmentName, q.identifier AS equipmentIdentifier,
-            w.number, w.title, w.category, w.address, w.lat, w.lng, s.name AS assetName
+            w.number, w.title, w.category, w.address, w.lat, w.lng, s.name AS assetName,
+            m.id AS memberId, s.id AS assetId
      FROM cost_lines l
      CROSS JOIN work_orders w ON w.seq = l.work_order_seq
      LEFT JOIN assets s ON s.id = w.asset_id

@@ -17,6 +17,7 @@ import {
 import { countRepriceableEntries } from "../operations/rates.js";
 import { presentMember } from "../presenters/members.js";
 import { findMember, listMembers } from "../queries/members.js";
+import { getMemberLabels } from "../queries/namesakes.js";
 import { sendCreateResult } from "../utils/responses.js";
 
 function requireSelfOrOffice(req, res, next) {
@@ -33,7 +34,12 @@ export function createMembersRouter(context) {
   router.get("/", requirePermission("manageFieldStaff"), (req, res) => {
     const query = parseInput(memberListQuerySchema, req.query);
     const page = listMembers(db, req.member.orgId, query);
-    res.json({ ...page, items: page.items.map(presentRecord) });
+    const labels = getMemberLabels(db, req.member.orgId);
+    const items = page.items.map((member) => ({
+      ...presentRecord(member),
+      label: labels.get(member.id),
+    }));
+    res.json({ ...page, items });
   });
 
   router.get("/:id", requireSelfOrOffice, (req, res) => {

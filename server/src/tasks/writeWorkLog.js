@@ -3,6 +3,7 @@ import {
   getWorkLogHeadings,
   presentWorkLogRows,
 } from "../presenters/workLog.js";
+import { getAssetLabels, getMemberLabels } from "../queries/namesakes.js";
 import { findOrganization } from "../queries/organizations.js";
 import { iterateWorkRecords } from "../queries/workLog.js";
 
@@ -13,9 +14,15 @@ export default function writeWorkLog(db, { orgId, range, filePath }, controls) {
   const organization = findOrganization(db, orgId);
   const headingsByField = getWorkLogHeadings(organization.currency);
   const fields = Object.keys(headingsByField);
+  const labels = new Map([
+    ...getMemberLabels(db, orgId),
+    ...getAssetLabels(db, orgId),
+  ]);
 
   function* iterateRows() {
     for (const record of iterateWorkRecords(db, organization, range)) {
+      record.memberName = labels.get(record.memberId) ?? record.memberName;
+      record.assetName = labels.get(record.assetId) ?? record.assetName;
       for (const row of presentWorkLogRows(record, organization.timeZone))
         yield fields.map((field) => row[field]);
     }

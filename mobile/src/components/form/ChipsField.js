@@ -3,6 +3,7 @@ import unionBy from "lodash/unionBy";
 import xor from "lodash/xor";
 import { useController } from "react-hook-form";
 
+import { getDisplayName } from "../../utils/text";
 import Chip from "../ui/Chip";
 import ChipRow from "../ui/ChipRow";
 import Field from "./Field";
@@ -64,7 +65,7 @@ export default function ChipsField({
           <Chip
             key={record.id}
             role={isSingle ? "radio" : "checkbox"}
-            label={record.name}
+            label={getDisplayName(record)}
             icon={
               selectedIds.includes(record.id)
                 ? "checkmark-circle"

@@ -7,6 +7,7 @@ import { palette } from "../../constants/colors";
 import { corners } from "../../constants/corners";
 import { space } from "../../constants/spacing";
 import { formatDay } from "../../utils/board";
+import { getDisplayName } from "../../utils/text";
 import Button from "../ui/Button";
 import Typography from "../ui/Typography";
 import BoardCard from "./BoardCard";
@@ -27,9 +28,9 @@ function BoardCell({ member, date, isToday, workOrders, onSelect }) {
   return (
     <DropTarget
       targetKey={`${member.id}/${date}`}
-      value={{ memberId: member.id, memberName: member.name, date }}
+      value={{ memberId: member.id, memberName: getDisplayName(member), date }}
       role="group"
-      aria-label={`${member.name}, ${formatDay(date, "dddd")}`}
+      aria-label={`${getDisplayName(member)}, ${formatDay(date, "dddd")}`}
       style={[styles.cell, isToday && styles.todayCell]}
     >
       {/* The column headings scroll out of sight in a long week. */}
@@ -122,7 +123,7 @@ export default function BoardGrid({
         >
           <View style={styles.nameCell}>
             <Typography variant="label" numberOfLines={3}>
-              {member.name}
+              {getDisplayName(member)}
             </Typography>
           </View>
           {dates.map((date) => renderCell(member, date))}

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { formatCount } from "@townkeep/domain/format.js";
+import { labelNamesakeAssets } from "@townkeep/domain/namesakes.js";
 import unionBy from "lodash/unionBy";
 import xor from "lodash/xor";
 import { useController } from "react-hook-form";
@@ -23,6 +24,8 @@ export default function ScheduleLocationFields({
   const [knownAssets, setKnownAssets] = useState(savedAssets);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const assetIds = field.value;
+  const labels = labelNamesakeAssets(knownAssets);
+  const getLabel = ({ id, name }) => labels.get(id) ?? name;
 
   function handleToggle(asset) {
     setKnownAssets(unionBy(knownAssets, [asset], "id"));
@@ -45,8 +48,8 @@ export default function ScheduleLocationFields({
             .map((asset) => (
               <Chip
                 key={asset.id}
-                label={asset.name}
-                aria-label={`Remove ${asset.name}`}
+                label={getLabel(asset)}
+                aria-label={`Remove ${getLabel(asset)}`}
                 icon="close"
                 isSelected
                 onPress={() => handleToggle(asset)}

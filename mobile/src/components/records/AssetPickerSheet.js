@@ -1,3 +1,5 @@
+import { labelNamesakeAssets } from "@townkeep/domain/namesakes.js";
+
 import { describeAsset } from "./AssetCard";
 import RecordPickerSheet from "./RecordPickerSheet";
 
@@ -7,6 +9,7 @@ export default function AssetPickerSheet(sheetProps) {
     <RecordPickerSheet
       {...sheetProps}
       resource="assets"
+      labelNamesakes={labelNamesakeAssets}
       describeItem={describeAsset}
     />
   );

@@ -2,13 +2,13 @@ import { useState } from "react";
 import { getLabel, ROLE_LABELS } from "@townkeep/domain/enums.js";
 
 import { usePickList } from "../../hooks/usePickList";
-import { joinFacts } from "../../utils/text";
+import { getDisplayName, joinFacts } from "../../utils/text";
 import OptionSheet from "../ui/OptionSheet";
 
 function describeMember(member) {
   return {
     icon: "person-outline",
-    title: member.name,
+    title: getDisplayName(member),
     subtitle: joinFacts(
       getLabel(ROLE_LABELS, member.role),
       !member.active && "Deactivated",

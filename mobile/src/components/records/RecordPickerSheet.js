@@ -3,21 +3,25 @@ import { useState } from "react";
 import { usePagedQuery } from "../../hooks/useApiQuery";
 import OptionSheet from "../ui/OptionSheet";
 
-/** An OptionSheet that searches the server's list `resource`. */
+/** An OptionSheet that searches the server's list `resource`. `labelNamesakes(items)` maps ids to labels. */
 export default function RecordPickerSheet({
   resource,
   describeItem = ({ name }) => ({ title: name }),
+  labelNamesakes,
   ...sheetProps
 }) {
   const [searchText, setSearchText] = useState("");
   const list = usePagedQuery("listRecords", { resource, q: searchText });
+  const labels = labelNamesakes?.(list.items);
   return (
     <OptionSheet
       {...sheetProps}
       list={list}
       searchText={searchText}
       onSearch={setSearchText}
-      describeItem={describeItem}
+      describeItem={(item) =>
+        describeItem({ ...item, name: labels?.get(item.id) ?? item.name })
+      }
     />
   );
 }

@@ -6,6 +6,7 @@ import { useWatch } from "react-hook-form";
 
 import { corners } from "../../constants/corners";
 import { sizes, space } from "../../constants/spacing";
+import { getDisplayName } from "../../utils/text";
 import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
 import Typography from "../ui/Typography";
@@ -39,10 +40,10 @@ export default function ChargeLine({ form, resolveCharges, isTiming }) {
     end && !isTiming ? formatDuration(getDurationMs({ start, end })) : "Time";
 
   function renderCharges(fieldName, records) {
-    return records.map(({ id, name }) => (
+    return records.map(({ id, ...record }) => (
       <ChargeButton
         key={id}
-        name={name}
+        name={getDisplayName(record)}
         onPress={() =>
           form.setValue(fieldName, without(form.getValues(fieldName), id), {
             shouldDirty: true,

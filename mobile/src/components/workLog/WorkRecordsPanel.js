@@ -68,7 +68,9 @@ export default function WorkRecordsPanel({
             <WorkRecordRow
               key={record.id}
               record={record}
-              name={record.memberName ?? record.equipmentName}
+              name={
+                record.memberLabel ?? record.memberName ?? record.equipmentName
+              }
               cost={record.laborCost ?? record.cost}
               isCounted={records.includes(record)}
               onEdit={canEdit(record) ? openEditor : undefined}

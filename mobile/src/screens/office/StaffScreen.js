@@ -14,7 +14,7 @@ import { usePagedQuery } from "../../hooks/useApiQuery";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { useTransferActions } from "../../hooks/useTransferActions";
 import { REFRESH_INTERVAL_MS } from "../../store/backgroundSync";
-import { joinFacts } from "../../utils/text";
+import { getDisplayName, joinFacts } from "../../utils/text";
 
 const INVITE_POLL_INTERVAL_MS = 1000;
 
@@ -30,7 +30,7 @@ const COLUMNS = [
     width: 30,
     render: ({ name }) => <InitialBadge name={name} size={30} />,
   },
-  { title: "Name", isPrimary: true, render: ({ name }) => name },
+  { title: "Name", isPrimary: true, render: getDisplayName },
   {
     title: "Role",
     width: 96,
@@ -70,7 +70,7 @@ function MemberCard({ item: member, onPress }) {
   return (
     <RecordCard
       leading={<InitialBadge name={member.name} />}
-      title={member.name}
+      title={getDisplayName(member)}
       facts={joinFacts(getLabel(ROLE_LABELS, member.role), member.phone)}
       tags={tags}
       onPress={onPress}
