@@ -22,7 +22,7 @@ import {
   insertFormerRate,
 } from "../queries/rateHistory.js";
 import { repriceDrafts } from "./invoiceOrders.js";
-import { mergePatch } from "./shared/mergePatch.js";
+import { recordAudit } from "./shared/recordAudit.js";
 import { filterRepriceable } from "./workGuard.js";
 import { refreshCostTotal } from "./workRecords.js";
 
@@ -50,15 +50,19 @@ function listRepriceable(context, actor, kind, ownerId) {
 
 function repriceWork(context, actor, kind, ownerId, hourlyRate) {
   const records = listRepriceable(context, actor, kind, ownerId);
+  const updatedAt = context.clock.now();
   for (const record of records) {
-    const { changes } = mergePatch(context, actor, {
+    recordAudit(context, actor, {
       recordType: kind.recordType,
-      record,
+      recordId: record.id,
       workOrderId: record.workOrderId,
-      patch: { hourlyRate },
+      action: "update",
+      before: { hourlyRate: record.hourlyRate },
+      after: { hourlyRate },
     });
     kind.updateRecord(context.db, actor.orgId, record.id, {
-      ...changes,
+      hourlyRate,
+      updatedAt,
       ...kind.calculateCost({ ...record, hourlyRate }),
     });
   }
