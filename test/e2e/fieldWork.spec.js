@@ -263,7 +263,7 @@ test("a double tap on Complete does not reopen the order", async ({
     .toBe("completed");
 });
 
-test("timed work stays reachable after the worker is taken off the order", async ({
+test("timed work is accepted after the worker is taken off the order", async ({
   page,
   admin,
   worker,
@@ -281,5 +281,8 @@ test("timed work stays reachable after the worker is taken off the order", async
 
   await getButton(page, "Stop and log time").click();
   await getButton(page, "Save").click();
-  await expect(getText(page, "1 item needs attention")).toBeVisible();
+  await expect(getText(page, "Your work on #1 is saved.")).toBeVisible();
+  await expect
+    .poll(async () => (await getWorkOrder(admin, workOrder)).logEntries)
+    .toHaveLength(1);
 });
