@@ -17,8 +17,8 @@ import { readSettings } from "@townkeep/server/src/settings.js";
 import noop from "lodash/noop.js";
 import pino from "pino";
 
-function createInMemoryContext(sentMail) {
-  const db = openDatabase(":memory:");
+function createInMemoryContext(sentMail, snapshot) {
+  const db = openDatabase(snapshot ?? ":memory:");
   migrateDatabase(db);
   const photos = new Map();
   return createContext({
@@ -44,10 +44,13 @@ function createInMemoryContext(sentMail) {
   });
 }
 
-/** The real server on a `:memory:` database, reached through in-process streams in place of a socket. */
-export function createInMemoryServer() {
+/**
+ * The real server on a `:memory:` database, reached through in-process streams in place of a
+ * socket. It starts empty, or from `snapshot`, the result of `db.serialize()`.
+ */
+export function createInMemoryServer({ snapshot } = {}) {
   const sentMail = [];
-  const context = createInMemoryContext(sentMail);
+  const context = createInMemoryContext(sentMail, snapshot);
   const httpServer = http.createServer(createServer(context));
 
   function createConnection() {
