@@ -1,0 +1,21 @@
+import {
+  containsSearchText,
+  parseOrderNumber,
+} from "@townkeep/domain/searchText.js";
+import sortBy from "lodash/sortBy";
+
+import { getWorkOrderName, getWorkOrderPlace, joinFacts } from "./text";
+
+/** Searches orders that are on the device. As on the server, an exact number comes first. */
+export function searchWorkOrders(workOrders, searchText) {
+  const number = parseOrderNumber(searchText);
+  const matches = workOrders.filter((workOrder) =>
+    containsSearchText(
+      joinFacts(getWorkOrderName(workOrder), getWorkOrderPlace(workOrder)),
+      searchText,
+    ),
+  );
+  return number
+    ? sortBy(matches, (workOrder) => workOrder.number !== number)
+    : matches;
+}
