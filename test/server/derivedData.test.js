@@ -177,6 +177,17 @@ for (const seed of SEEDS) {
       );
     });
 
+    test("the stored totals by status equal those of the orders", () => {
+      assert.deepEqual(
+        selectRows(
+          "SELECT org_id, status, order_count, cost_total_cents FROM work_order_counts WHERE order_count OR cost_total_cents ORDER BY 1, 2",
+        ),
+        selectRows(
+          "SELECT org_id, status, count(*), sum(cost_total_cents) FROM work_orders GROUP BY 1, 2 ORDER BY 1, 2",
+        ),
+      );
+    });
+
     test("the search index equals one that is built afresh", () => {
       const { db } = server.context;
       const seqs = orders.map(({ seq }) => seq);

@@ -5,6 +5,7 @@ import path from "node:path";
 import { after, before, describe, test } from "node:test";
 import { gunzipSync } from "node:zlib";
 
+import { sumAmounts } from "@townkeep/domain/money.js";
 import { HOUR_MS } from "@townkeep/domain/timeSpans.js";
 import { DATABASE_FILE_NAME } from "@townkeep/server/src/dataDirectory.js";
 import { DERIVED_DATA_BUILDERS } from "@townkeep/server/src/db/derivedData.js";
@@ -136,6 +137,18 @@ for (const fixtureName of readdirSync(FIXTURES_DIRECTORY)) {
         const { statusChanges } = await admin.get(`/work-orders/${id}`);
         assert.equal(finishedAt, statusChanges.at(-1).at);
       }
+    });
+
+    test("sums the stored orders as its list does", async () => {
+      const query = { status: "completed,in_progress" };
+      const { items } = await getClient("admin").get("/work-orders", query);
+      assert.deepEqual(
+        await getClient("admin").get("/work-orders/summary", query),
+        {
+          count: items.length,
+          costTotal: sumAmounts(items.map(({ costTotal }) => costTotal)),
+        },
+      );
     });
 
     test("accepts a stored password", async () => {

@@ -65,16 +65,6 @@ export function listWorkOrders(db, orgId, query) {
   return { items: rows.map(mapWorkOrder), nextCursor };
 }
 
-/** `{ count, costTotal }` of every order that the list has for `query`. */
-export function getWorkOrderTotals(db, orgId, query) {
-  const { from, conditions, params } = buildWorkOrderFilter(db, orgId, query);
-  return getStatement(
-    db,
-    `SELECT count(*) AS count, total(r.cost_total_cents) / 100 AS costTotal
-     FROM ${from} WHERE ${conditions.filter(Boolean).join(" AND ")}`,
-  ).get(params);
-}
-
 export function listWorkOrderClusters(db, orgId, query) {
   const filter = buildWorkOrderFilter(db, orgId, query);
   return selectClusters(

@@ -68,6 +68,15 @@ export default function LocationField({
     latitude.fieldState.error?.message ?? longitude.fieldState.error?.message;
   const isAddressEnough = pinRule && !pinRule.isPinRequired && !positionKey;
 
+  // A save that was refused while the map was loading has left its error. A change validates again.
+  const { onChange: setLatitude } = latitude.field;
+  const { onChange: setLongitude } = longitude.field;
+  useEffect(() => {
+    if (!error || !isAddressEnough) return;
+    setLongitude(null);
+    setLatitude(null);
+  }, [error, isAddressEnough, setLatitude, setLongitude]);
+
   return (
     <Field
       label={label}
@@ -79,9 +88,7 @@ export default function LocationField({
           isMapUnavailable &&
           "The address below is enough. A pin can be added later.",
       )}
-      error={
-        error && !isAddressEnough && (isMapUnavailable ? NO_MAP_ERROR : error)
-      }
+      error={error && (isMapUnavailable ? NO_MAP_ERROR : error)}
     >
       <Stack gap="sm">
         <MapPanel

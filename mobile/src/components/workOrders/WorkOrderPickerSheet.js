@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { getLabel, WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
-import { containsSearchText } from "@townkeep/domain/searchText.js";
+import { formatOrderLocation } from "@townkeep/domain/format.js";
 
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
 import { usePermission } from "../../hooks/useSession";
@@ -8,15 +8,19 @@ import {
   useAssignedWorkOrders,
   useWorkOrderList,
 } from "../../hooks/useWorkOrders";
+import { searchWorkOrders } from "../../utils/searchWorkOrders";
 import { getWorkOrderName, joinFacts } from "../../utils/text";
 import OptionSheet from "../ui/OptionSheet";
 
 function describeWorkOrder(workOrder) {
-  const { category, status, address } = workOrder;
+  const { category, status } = workOrder;
   return {
     ...CATEGORY_APPEARANCE[category],
     title: getWorkOrderName(workOrder),
-    subtitle: joinFacts(getLabel(WORK_ORDER_STATUS_LABELS, status), address),
+    subtitle: joinFacts(
+      getLabel(WORK_ORDER_STATUS_LABELS, status),
+      formatOrderLocation(workOrder),
+    ),
   };
 }
 
@@ -32,19 +36,9 @@ export default function WorkOrderPickerSheet({
   const serverList = useWorkOrderList({ q: searchText }, { enabled: isOffice });
   const assignedList = useAssignedWorkOrders();
 
-  const matchesSearch = (workOrder) =>
-    isOffice ||
-    containsSearchText(
-      joinFacts(getWorkOrderName(workOrder), workOrder.address),
-      searchText,
-    );
   const { query, items } = isOffice ? serverList : assignedList;
-  const list = {
-    query,
-    items: items.filter(
-      (workOrder) => isOffered(workOrder) && matchesSearch(workOrder),
-    ),
-  };
+  const matches = isOffice ? items : searchWorkOrders(items, searchText);
+  const list = { query, items: matches.filter(isOffered) };
   return (
     <OptionSheet
       {...sheetProps}

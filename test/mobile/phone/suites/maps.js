@@ -1,6 +1,7 @@
 import { act, fireEvent, screen } from "@testing-library/react-native";
 
 import {
+  fillFields,
   findLabeled,
   findText,
   listNativeViews,
@@ -116,6 +117,20 @@ describe("the phone's map", () => {
     await timeOutMap();
     await loadMap();
     await waitForRecovery();
+  });
+
+  test("stops requiring an order's pin when its tiles never load", async () => {
+    await launchApp({ client: admin, path: "work-orders/new" });
+    await fillFields({ Title: "Clear the culvert", Address: "Mill Road" });
+    await press("Road");
+    await press("Save");
+    await findText("Place a pin on the map.");
+    await timeOutMap();
+    await waitFor(() =>
+      expect(screen.queryAllByText(/^Not saved yet/).length).toBe(0),
+    );
+    await press("Save");
+    await findText("Work order #1");
   });
 
   test("takes a pin once the connection returns", async () => {
