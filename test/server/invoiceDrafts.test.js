@@ -173,6 +173,14 @@ describe("unpriced work", () => {
     assert.deepEqual(listPrices(await admin.get(getPath(draft))), [380]);
   });
 
+  test("that arrived late is named too", async () => {
+    const draft = await createDraft();
+    const worker = await createWorker();
+    await logWork(admin, draft.workOrders[0], { memberId: worker.id });
+    const { unpricedWork } = await admin.get(getPath(draft));
+    assert.deepEqual(pickColumns(unpricedWork, "id"), [[worker.id]]);
+  });
+
   test("that arrived late stays unbilled when it is priced", async () => {
     const { draft, workOrder, worker } = await createHalfPricedDraft();
     await logWork(admin, workOrder, {

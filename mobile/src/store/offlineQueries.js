@@ -85,6 +85,7 @@ const PICK_LIST_FETCHERS = {
     pickItemFields(await fetchAllPages(api.listMembers), [
       "id",
       "name",
+      "label",
       "role",
       "hourlyRate",
       "active",

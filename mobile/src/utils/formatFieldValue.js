@@ -22,6 +22,7 @@ const FORMATTERS = {
   start: (start, format) => format.formatDateTime(start),
   end: (end, format) => format.formatDateTime(end),
   hourlyRate: (rate, format) => format.formatRate(rate),
+  unitPrice: (price, format) => format.formatUnitPrice(price),
   photoKeys: (keys) => String(keys.length),
   materials: (materials, format) =>
     materials

@@ -41,13 +41,12 @@ function selectUnpricedWork(db, buildClauses, params) {
   }));
 }
 
-/** What an invoice for these orders bills. Work that arrived after invoicing is left out. */
 export function listUnpricedOrderWork(db, orgId, workOrderIds) {
   return selectUnpricedWork(
     db,
     ({ owners, records }) => `
       FROM json_each(@idsJson) ids CROSS JOIN ${records} x CROSS JOIN ${owners} owner
-      WHERE x.work_order_id = ids.value AND NOT x.unbilled`,
+      WHERE x.work_order_id = ids.value`,
     { orgId, idsJson: JSON.stringify(workOrderIds) },
   );
 }

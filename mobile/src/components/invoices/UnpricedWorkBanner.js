@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { describeUnpricedWork } from "@townkeep/domain/unpricedWork.js";
+import sortBy from "lodash/sortBy";
 
 import { usePermission } from "../../hooks/useSession";
 import Banner from "../ui/Banner";
@@ -11,7 +12,8 @@ export default function UnpricedWorkBanner({ unpricedWork }) {
   const canPriceLabor = usePermission("administerStaff");
   if (unpricedWork.length === 0) return null;
 
-  const owner = unpricedWork.find(
+  // Work on an issued invoice stays unpriced, so those who have a rate by now come last.
+  const owner = sortBy(unpricedWork, ({ hourlyRate }) => hourlyRate > 0).find(
     ({ recordType }) => canPriceLabor || recordType === "equipment",
   );
   const message = describeUnpricedWork(unpricedWork);
