@@ -23,9 +23,10 @@
  * @property {(download: object) => Promise<object>} loadImageSource An Image source for `{ uri, headers }`.
  * @property {(download: object) => Promise<string>} downloadThumbnail A small copy of the image at
  *   `{ uri, headers }`, as a data URI. Another host's image has no `headers`.
- * @property {object} documents `sharePdf({ html, fileName })`, `shareText({ text, fileName, mimeType })`,
- *   `shareDownload({ uri, headers, fileName, mimeType })`, and `pickFile()`, which resolves to
- *   `{ name, size, filePart }` or null.
+ * @property {object} documents `sharePdf({ html, fileName, isLandscape })`,
+ *   `shareText({ text, fileName, mimeType })`, `shareDownload({ uri, headers, fileName, mimeType })`,
+ *   and `pickFile()`, which resolves to `{ name, size, filePart }` or null.
+ *   `addPrintHandler({ isActive, print })` takes over Ctrl-P, and returns a cleanup function.
  * @property {(text: string) => Promise} copyText
  * @property {Function} DateTimeInput Props: `mode` ("date" or "time"), `value` (YYYY-MM-DD, HH:mm
  *   or empty), `onChange(value)`, `label`. A half-typed date is reported as text that is not a date.

@@ -1,11 +1,12 @@
 import { canApplyInvoiceAction } from "@townkeep/domain/invoicing.js";
 import { describeUnpricedWork } from "@townkeep/domain/unpricedWork.js";
 
-import { useAction, useLocalAction } from "../../hooks/useAction";
+import { createInvoiceDocument } from "../../documents/invoice";
+import { useAction } from "../../hooks/useAction";
 import { useFormat } from "../../hooks/useFormat";
+import { usePrintAction } from "../../hooks/usePrintAction";
 import { useRuntime } from "../../services/RuntimeContext";
 import { formatDueDate, listDraftWarnings } from "../../utils/invoiceFacts";
-import { renderInvoiceHtml } from "../../utils/invoiceHtml";
 import Button from "../ui/Button";
 import Row from "../ui/Row";
 
@@ -67,26 +68,15 @@ function StatusButton({ invoice, actionName }) {
 
 /** Share, and the changes of status that `invoice` allows. */
 export default function InvoiceActions({ invoice }) {
-  const { services } = useRuntime();
-  const sharePdf = useLocalAction(() =>
-    services.documents.sharePdf({
-      html: renderInvoiceHtml(invoice),
-      fileName: `invoice-${invoice.number}.pdf`,
-    }),
-  );
+  const printAction = usePrintAction(() => createInvoiceDocument(invoice), {
+    label: "Share PDF",
+  });
 
   return (
     <Row wrap>
       <StatusButton invoice={invoice} actionName="issue" />
       <StatusButton invoice={invoice} actionName="pay" />
-      <Button
-        label="Share PDF"
-
-        variant="tinted"
-        grow
-        isBusy={sharePdf.isRunning}
-        onPress={sharePdf.run}
-      />
+      <Button {...printAction} icon="share-outline" variant="tinted" grow />
       <StatusButton invoice={invoice} actionName="void" />
     </Row>
   );

@@ -13,6 +13,18 @@ function saveBlob(blob, fileName) {
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
 }
 
+const printHandlers = new Set();
+
+function handlePrintShortcut(event) {
+  const { ctrlKey, metaKey, altKey, shiftKey, key } = event;
+  const hasOnlyCommandKey = (ctrlKey || metaKey) && !altKey && !shiftKey;
+  if (!hasOnlyCommandKey || key.toLowerCase() !== "p") return;
+  const handler = [...printHandlers].findLast(({ isActive }) => isActive());
+  if (!handler) return;
+  event.preventDefault();
+  handler.print();
+}
+
 export const documents = {
   /** expo-print would print the app's own page, so the HTML is printed from a frame. */
   async sharePdf({ html }) {
@@ -28,6 +40,13 @@ export const documents = {
       document.body.append(frame);
     });
     frame.contentWindow.print();
+  },
+
+  addPrintHandler(handler) {
+    printHandlers.add(handler);
+    // react-native-web's TextInput stops key events from bubbling.
+    window.addEventListener("keydown", handlePrintShortcut, { capture: true });
+    return () => printHandlers.delete(handler);
   },
 
   async shareText({ text, fileName, mimeType }) {

@@ -4,11 +4,13 @@ import { downloadAsync, FileSystemSessionType } from "expo-file-system/legacy";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import mapKeys from "lodash/mapKeys";
+import noop from "lodash/noop";
 
 import { toRequestError } from "../../api/RequestError";
 
 // In points. iOS ignores the HTML's @page margins, and Android ignores this option.
 const PDF_MARGINS = { top: 48, right: 48, bottom: 48, left: 48 };
+const LANDSCAPE_PAGE_SIZE = { width: 792, height: 612 };
 
 const RESERVED_FILE_NAME_CHARACTERS = /[\\/:*?"<>|#%[\]{}^`]/g;
 
@@ -39,12 +41,18 @@ function shareFile(file, mimeType) {
 }
 
 export const documents = {
-  async sharePdf({ html, fileName }) {
-    const { uri } = await printToFileAsync({ html, margins: PDF_MARGINS });
+  async sharePdf({ html, fileName, isLandscape }) {
+    const { uri } = await printToFileAsync({
+      html,
+      margins: PDF_MARGINS,
+      ...(isLandscape && LANDSCAPE_PAGE_SIZE),
+    });
     const file = getCacheFile(fileName);
     await new File(uri).move(file, { overwrite: true });
     await shareFile(file, "application/pdf");
   },
+
+  addPrintHandler: () => noop,
 
   async shareText({ text, fileName, mimeType }) {
     const file = getCacheFile(fileName);
