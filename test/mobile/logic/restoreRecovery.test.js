@@ -179,6 +179,7 @@ describe("a worker hired after the backup", () => {
     await device.flush();
     device.switches.isOffline = true;
     await device.logWork(order, { hours: 1 });
+    await device.runtime.timer.start(order);
     admin = await restoreBackup(backup);
   });
 
@@ -190,6 +191,14 @@ describe("a worker hired after the backup", () => {
       costTotal: 90,
       logEntries: Array(2).fill({ memberId: worker.member.id }),
     });
+  });
+
+  test("gets back their running timer when they are invited again", async () => {
+    await signInAndSend(await hireWorker(admin, { email }));
+    const { memberState } = fixture.device.runtime;
+    await memberState.refresh();
+
+    expect(memberState.getValue("timer").workOrderId).toBe(fixture.order.id);
   });
 
   test("does not have their work sent by another new worker", async () => {

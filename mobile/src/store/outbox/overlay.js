@@ -9,7 +9,7 @@ import union from "lodash/union";
 import { getPayloadFields } from "./plans";
 import { getRecordType, RECORD_TYPES } from "./recordTypes";
 import { describeRejection } from "./rejections";
-import { isPhotoItem, needsAttention } from "./sendOrder";
+import { collectRecordIds, isPhotoItem, needsAttention } from "./sendOrder";
 
 function mapById(records) {
   return new Map(records.map((record) => [record.id, record]));
@@ -98,11 +98,12 @@ function applyOrderChanges(workOrder, items) {
       .flatMap(({ orderListName }) => workOrder[orderListName] ?? [])
       .map(({ id }) => id),
   );
+  const rejectedIds = collectRecordIds(items.filter(needsAttention));
   return items
     .filter(
       (item) =>
         item.payload.workOrderId === workOrder.id &&
-        !needsAttention(item) &&
+        !rejectedIds.has(item.recordId) &&
         !knownIds.has(item.recordId),
     )
     .reduce(

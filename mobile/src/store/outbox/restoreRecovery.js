@@ -8,7 +8,7 @@ import chunk from "lodash/chunk";
 import differenceBy from "lodash/differenceBy";
 import isMatch from "lodash/isMatch";
 
-import { removeKeys } from "../storageKeys";
+import { MEMBER_STATE_PREFIX, readEntries, removeKeys } from "../storageKeys";
 import { readAcceptedItems, removeAcceptedItems } from "./acceptedItems";
 import { getItemKey, readAllItems, toStorageEntry } from "./itemStore";
 import { collectRecordIds, isPhotoItem } from "./sendOrder";
@@ -78,6 +78,22 @@ async function moveToOutbox(storage, owner, items, removeOriginals) {
   }
 }
 
+/** Gives `ownerId` the drafts and timer of the former member ids in `items`. */
+async function moveMemberState(storage, ownerId, items) {
+  const formerIds = new Set(items.map((item) => item.ownerId));
+  formerIds.delete(ownerId);
+  for (const formerId of formerIds) {
+    const prefix = `${MEMBER_STATE_PREFIX}${formerId}:`;
+    for (const [key, value] of await readEntries(storage, prefix)) {
+      await storage.setItem(
+        key.replace(formerId, ownerId),
+        JSON.stringify(value).replaceAll(formerId, ownerId),
+      );
+      await removeKeys(storage, [key]);
+    }
+  }
+}
+
 /**
  * Queues what the server accepted from `owner` and then lost, and updates the owner's fields in
  * their unsent items. Resolves to the number of lost items.
@@ -85,6 +101,20 @@ async function moveToOutbox(storage, owner, items, removeOriginals) {
 export async function recoverItems(storage, owner, restores) {
   const isOwn = (item) => belongsToOwner(item, owner);
   const unsentItems = (await readAllItems(storage)).filter(isOwn);
+  const acceptedItems =
+    restores.length > 0 ? (await readAcceptedItems(storage)).filter(isOwn) : [];
+  const allItems = [...acceptedItems, ...unsentItems];
+  const lostItems = excludeRemovedPhotos(
+    differenceBy(acceptedItems, unsentItems, "id").filter((item) =>
+      wasLostInRestore(item, restores),
+    ),
+    allItems,
+  );
+
+  await moveMemberState(storage, owner.ownerId, allItems);
+  await moveToOutbox(storage, owner, lostItems, (items) =>
+    removeAcceptedItems(storage, items),
+  );
   await moveToOutbox(
     storage,
     owner,
@@ -94,18 +124,6 @@ export async function recoverItems(storage, owner, restores) {
         storage,
         items.filter((item) => item.ownerId !== owner.ownerId).map(getItemKey),
       ),
-  );
-  if (restores.length === 0) return 0;
-
-  const acceptedItems = (await readAcceptedItems(storage)).filter(isOwn);
-  const lostItems = excludeRemovedPhotos(
-    differenceBy(acceptedItems, unsentItems, "id").filter((item) =>
-      wasLostInRestore(item, restores),
-    ),
-    [...acceptedItems, ...unsentItems],
-  );
-  await moveToOutbox(storage, owner, lostItems, (items) =>
-    removeAcceptedItems(storage, items),
   );
   return lostItems.length;
 }
