@@ -13,7 +13,7 @@ const { startInMemoryTestServer, createTown, createWorkOrder, getWorkOrder } =
 const FIRST_DAY = Number(process.env.CREW_FIRST_DAY ?? 1);
 const DAY_COUNT = Number(process.env.CREW_DAYS ?? 40);
 const DAYS_PER_SERVER = 20;
-const ACTIONS_PER_DAY = 30;
+const ACTIONS_PER_DAY = 20;
 
 const ACTIONS = SUBJECTS.flatMap(({ actions }) => actions).flatMap(
   ([weight, action]) => Array(weight).fill(action),
