@@ -4,7 +4,6 @@ import { formatDuration } from "@townkeep/domain/format.js";
 import { canCorrectWorkRecord } from "@townkeep/domain/permissions.js";
 import { getDurationMs } from "@townkeep/domain/timeSpans.js";
 import { isBilled } from "@townkeep/domain/workWrites.js";
-import find from "lodash/find";
 import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
 import unionBy from "lodash/unionBy";
@@ -22,10 +21,10 @@ export default function WorkRecordsPanel({
   title,
   emptyMessage,
   workOrder,
-  editScreenName,
+  recordType,
   children,
 }) {
-  const { orderListName } = find(RECORD_TYPES, { editScreenName });
+  const { orderListName, editScreenName } = RECORD_TYPES[recordType];
   const records = workOrder[orderListName];
   // A rejected new record is listed so that it can be corrected, but it is in no total.
   const listedRecords = unionBy(

@@ -78,15 +78,13 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
         title="Work log"
         emptyMessage="No time is logged yet."
         workOrder={workOrder}
-        records={workOrder.logEntries}
-        editScreenName="EditLogEntry"
+        recordType="logEntry"
       />
       <WorkRecordsPanel
         title="Equipment use"
         emptyMessage="No equipment is allocated."
         workOrder={workOrder}
-        records={workOrder.equipmentUses}
-        editScreenName="EditEquipmentUse"
+        recordType="equipmentUse"
       >
         {acceptsAnyWork && (
           <Button
