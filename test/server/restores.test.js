@@ -205,6 +205,16 @@ describe("a restore into an empty directory", () => {
     assert.equal((await createWorkOrder(admin)).number, 700);
     assert.equal((await invoiceNewOrder(admin)).number, 40);
   });
+
+  test("keeps the next invoice number above those that the restore removed", async () => {
+    await confirm({ nextInvoiceNo: 60, nextWorkOrderNo: 700 });
+    const { organization } = await admin.get("/me");
+
+    await assert.rejects(
+      admin.patch(`/organizations/${organization.id}`, { nextInvoiceNo: 59 }),
+      { status: 400 },
+    );
+  });
 });
 
 test("a restore over a damaged database gives administrators a checklist", async (t) => {

@@ -91,6 +91,16 @@ for (const fixtureName of readdirSync(FIXTURES_DIRECTORY)) {
       });
     }
 
+    test("links a stored draft's lines to their orders", async () => {
+      const { items } = await getClient("admin").get("/invoices", {
+        status: "draft",
+      });
+      const [{ lines, workOrderIds }] = items;
+      const laborLine = lines.find(({ desc }) => desc.includes(": Labor, "));
+      assert.equal(laborLine.costKind, "laborCost");
+      assert.ok(workOrderIds.includes(laborLine.workOrderId));
+    });
+
     test("has the schema of a new database", () => {
       const listSchema = (db) =>
         db
