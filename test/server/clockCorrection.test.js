@@ -5,8 +5,11 @@ import { DAY_MS } from "@townkeep/domain/timeSpans.js";
 import { runSchedules } from "@townkeep/server/src/jobs/runSchedules.js";
 
 import {
+  changeStatus,
   createAdmin,
+  createStaffClient,
   createWorkOrder,
+  getWorkOrder,
   logWork,
   TEST_POSITION,
 } from "../support/factories.js";
@@ -58,6 +61,21 @@ test("new work takes a rate that was set in the future", async () => {
   const entry = await logWork(admin, workOrder, { savedAt: clock.now() });
 
   assert.equal(entry.laborCost, 120);
+});
+
+test("a status change outranks one from the future", async () => {
+  const supervisor = await createStaffClient(server, admin, {
+    role: "supervisor",
+  });
+  const workOrder = await createWorkOrder(admin);
+  await logWork(admin, workOrder);
+  await runWithClockAhead(() =>
+    changeStatus(supervisor, workOrder, "on_hold", { note: "Rain" }),
+  );
+
+  await changeStatus(admin, workOrder, "in_progress");
+
+  assert.equal((await getWorkOrder(admin, workOrder)).status, "in_progress");
 });
 
 test("a schedule resumes, and repeats no order from the future", async () => {
