@@ -98,7 +98,7 @@ export const percentSchema = z.preprocess(
 export function createIntegerSchema({ min, max }) {
   const message = `Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}.`;
   return z.preprocess(
-    convertTextToNumber,
+    (value, context) => convertTextToNumber(convertBlankToNull(value), context),
     z.number({ message }).int(message).min(min, message).max(max, message),
   );
 }
