@@ -1,5 +1,5 @@
 /** What every edit of a draft shares: reading it, and storing its lines with their totals. */
-import { createFieldError, requireRecord } from "@townkeep/domain/errors.js";
+import { ApiError, requireRecord } from "@townkeep/domain/errors.js";
 import {
   getLinesError,
   listDifferingLines,
@@ -35,7 +35,7 @@ export function calculateTotalsWithinLimit(invoice) {
 
 export function storeLines({ db, clock }, draft, lines) {
   const message = getLinesError(lines);
-  if (message) throw createFieldError("lines", message);
+  if (message) throw new ApiError("invalid", { message });
   updateInvoice(db, draft.orgId, draft.id, {
     ...calculateTotalsWithinLimit({ ...draft, lines }),
     lines,

@@ -140,6 +140,17 @@ describe("Save line", () => {
 
   testScreen(
     "InvoiceDetail",
+    "says why a discount is refused",
+    async (openScreen) => {
+      await editFirstLine(openScreen);
+      await press("Discount");
+      await press("Save line");
+      await findText("Discounts cannot take the total below zero.");
+    },
+  );
+
+  testScreen(
+    "InvoiceDetail",
     "adds one line after a lost reply",
     async (openScreen) => {
       await openScreen(admin, await createTwoOrderDraft());
