@@ -45,3 +45,7 @@ export function getBoundsDiagonalMeters({ west, south, east, north }) {
 export function formatBbox({ west, south, east, north }) {
   return [west, south, east, north].join(",");
 }
+
+export function formatPosition({ lat, lng }) {
+  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+}

@@ -2,6 +2,8 @@
 import countBy from "lodash/countBy.js";
 import groupBy from "lodash/groupBy.js";
 
+import { formatPosition } from "./geo.js";
+
 /**
  * Maps the id of each record that shares its name to a label. `listDetails(record)` returns texts,
  * best first, and the first that no namesake has is used. Failing that, the label has the record's
@@ -25,9 +27,9 @@ export function labelNamesakes(records, listDetails) {
 }
 
 export function labelNamesakeAssets(assets) {
-  return labelNamesakes(assets, ({ tag, address, lat, lng }) => [
-    tag,
-    address,
-    `${lat.toFixed(5)}, ${lng.toFixed(5)}`,
+  return labelNamesakes(assets, (asset) => [
+    asset.tag,
+    asset.address,
+    formatPosition(asset),
   ]);
 }

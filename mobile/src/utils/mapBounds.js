@@ -31,10 +31,6 @@ export function padBounds(
   };
 }
 
-export function formatPosition({ lat, lng }) {
-  return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
-}
-
 /** The smallest bounds that contain each of `boundsList`. */
 export function mergeBounds(boundsList) {
   return boundsList.reduce((merged, bounds) => ({

@@ -1,10 +1,14 @@
 import { useEffect, useRef, useState } from "react";
-import { getBoundsCenter, hasPosition } from "@townkeep/domain/geo.js";
+import {
+  formatPosition,
+  getBoundsCenter,
+  hasPosition,
+} from "@townkeep/domain/geo.js";
 import { useController } from "react-hook-form";
 
 import { useLocalAction } from "../../hooks/useAction";
 import { useServices } from "../../services/RuntimeContext";
-import { formatPosition, getStreetBounds } from "../../utils/mapBounds";
+import { getStreetBounds } from "../../utils/mapBounds";
 import { joinFacts } from "../../utils/text";
 import MapPanel from "../map/MapPanel";
 import Banner from "../ui/Banner";

@@ -1,5 +1,5 @@
 import { getLabel, ISSUE_STATE_LABELS } from "@townkeep/domain/enums.js";
-import { hasPosition } from "@townkeep/domain/geo.js";
+import { formatPosition, hasPosition } from "@townkeep/domain/geo.js";
 import {
   getIssueCategoryLabel,
   suggestCategory,
@@ -11,7 +11,6 @@ import {
   ISSUE_STATE_APPEARANCE,
 } from "../../constants/appearance";
 import { useFormat } from "../../hooks/useFormat";
-import { formatPosition } from "../../utils/mapBounds";
 import { listPhotos } from "../../utils/photos";
 import Photo from "../photos/Photo";
 import Card from "../ui/Card";

@@ -1,7 +1,7 @@
 import { useMemo } from "react";
-import { hasPosition } from "@townkeep/domain/geo.js";
+import { formatPosition, hasPosition } from "@townkeep/domain/geo.js";
 
-import { formatPosition, getStreetBounds } from "../../utils/mapBounds";
+import { getStreetBounds } from "../../utils/mapBounds";
 import FactRow from "../ui/FactRow";
 import MapPanel from "./MapPanel";
 

@@ -3,10 +3,8 @@ import {
   EQUIPMENT_STATUS_LABELS,
   ROLE_LABELS,
 } from "@townkeep/domain/enums.js";
-import { hasPosition } from "@townkeep/domain/geo.js";
+import { formatPosition, hasPosition } from "@townkeep/domain/geo.js";
 import { getIssueCategoryLabel } from "@townkeep/domain/issueConversion.js";
-
-import { formatPosition } from "../../utils/mapBounds";
 
 const POSITION_TIP =
   "Latitude and longitude in one or two columns, map grid coordinates, or shapes from a GIS.";

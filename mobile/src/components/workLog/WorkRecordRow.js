@@ -1,11 +1,10 @@
 import { memo } from "react";
 import { formatDuration, formatNumber } from "@townkeep/domain/format.js";
-import { hasPosition } from "@townkeep/domain/geo.js";
+import { formatPosition, hasPosition } from "@townkeep/domain/geo.js";
 import { calculateLineCents, toAmount } from "@townkeep/domain/money.js";
 import { getDurationMs } from "@townkeep/domain/timeSpans.js";
 
 import { useFormat } from "../../hooks/useFormat";
-import { formatPosition } from "../../utils/mapBounds";
 import { listPhotos } from "../../utils/photos";
 import SyncTag from "../outbox/SyncTag";
 import PhotoGrid from "../photos/PhotoGrid";

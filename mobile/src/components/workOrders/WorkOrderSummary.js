@@ -1,7 +1,6 @@
 import { formatCount } from "@townkeep/domain/format.js";
-import { hasPosition } from "@townkeep/domain/geo.js";
+import { formatPosition, hasPosition } from "@townkeep/domain/geo.js";
 
-import { formatPosition } from "../../utils/mapBounds";
 import { listPhotos } from "../../utils/photos";
 import { joinFacts } from "../../utils/text";
 import SyncTag from "../outbox/SyncTag";
