@@ -40,6 +40,10 @@ const ERROR_CATALOG = {
     409,
     "Townkeep was restored from a backup. Open the checklist on Home and confirm the next invoice number first.",
   ],
+  in_use: [
+    409,
+    "Work orders or schedules use this, so it can only be archived.",
+  ],
   taken: [409, "That is already in use."],
   too_large: [413, "That is too large to send."],
   rate_limited: [429, "Too many attempts. Try again later."],

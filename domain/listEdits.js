@@ -5,7 +5,13 @@ import upperFirst from "lodash/upperFirst.js";
 import zip from "lodash/zip.js";
 
 /** A PATCH of a record with one of these fields also takes `add<Field>` and `remove<Field>`. */
-export const ID_SET_FIELD_NAMES = ["assigneeIds", "assetIds", "workOrderIds"];
+export const ID_SET_FIELD_NAMES = [
+  "assigneeIds",
+  "assetIds",
+  "workOrderIds",
+  "memberIds",
+  "equipmentIds",
+];
 
 export function getIdSetEditNames(fieldName) {
   const suffix = upperFirst(fieldName);

@@ -30,6 +30,13 @@ export const ORDER_FIELDS = {
     grouping: "category",
     filtersReports: true,
   },
+  workTypeId: {
+    kind: "record",
+    label: "Work type",
+    resource: "work-types",
+    nameField: "workTypeName",
+    filtersReports: true,
+  },
   assigneeId: {
     kind: "record",
     label: "Assignee",

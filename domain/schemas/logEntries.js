@@ -34,6 +34,7 @@ const logEntryFields = {
   start: timestampSchema,
   end: timestampSchema,
   notes: longTextSchema,
+  quantity: allowBlank(createDecimalSchema()),
   materials: createArraySchema(
     materialSchema,
     MAX_MATERIALS_PER_ENTRY,

@@ -25,6 +25,7 @@ export const TEMPLATE_FIELD_NAMES = [
   "title",
   "description",
   "category",
+  "workTypeId",
   "priority",
   "address",
   "assigneeIds",

@@ -54,6 +54,7 @@ export const workOrderFields = {
   ),
   description: longTextSchema,
   category: createEnumSchema(CATEGORY_LABELS, "Choose a category."),
+  workTypeId: allowBlank(idSchema),
   priority: createEnumSchema(PRIORITY_LABELS, "Choose a priority."),
   lat: latitudeSchema.nullish(),
   lng: longitudeSchema.nullish(),
@@ -105,7 +106,9 @@ export const workOrderMapQuerySchema = buildMapQuerySchema(workOrderFilters);
 export const workOrderListQuerySchema = buildListQuerySchema({
   ...workOrderFilters,
   sort: allowBlank(
-    z.enum(["newest", "priority"], { message: "Sort by newest or priority." }),
+    z.enum(["newest", "priority", "dueDate"], {
+      message: "Sort by newest, priority or dueDate.",
+    }),
   ),
 });
 
@@ -122,18 +125,36 @@ export const workOrderChildListQuerySchema = buildListQuerySchema({
   workOrderId: idSchema,
 });
 
-export const assignWorkOrdersSchema = z.object({
-  workOrderIds: createIdSetSchema(MAX_BATCH_SIZE, "work orders"),
+/** A change of `fields` on several orders. `expected` has their loaded values by order id. */
+function buildBatchSchema(fields) {
+  return z.object({
+    workOrderIds: createIdSetSchema(MAX_BATCH_SIZE, "work orders"),
+    ...fields,
+    expected: z
+      .record(idSchema, buildExpectedSchema(Object.keys(fields)), {
+        message: "Send the loaded values by work order id.",
+      })
+      .optional(),
+  });
+}
+
+export const assignWorkOrdersSchema = buildBatchSchema({
   assigneeIds: createIdSetSchema(MAX_ASSIGNEES, "assignees").refine(
     (ids) => ids.length > 0,
     "Choose at least one person.",
   ),
-  expected: z
-    .record(idSchema, buildExpectedSchema(["assigneeIds"]), {
-      message: "Send the loaded values by work order id.",
-    })
-    .optional(),
 });
+
+const bulkEditFields = {
+  dueDate: workOrderFields.dueDate,
+  priority: workOrderFields.priority.optional(),
+  workTypeId: workOrderFields.workTypeId,
+};
+
+export const bulkEditWorkOrdersSchema = buildBatchSchema(bulkEditFields).refine(
+  (input) => Object.keys(bulkEditFields).some((name) => name in input),
+  "Choose something to change.",
+);
 
 export const patchChecklistItemSchema = buildPatchSchema({
   done: booleanSchema,

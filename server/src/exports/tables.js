@@ -9,6 +9,8 @@ export const EXPORTED_TABLES = [
   "equipment",
   "issues",
   "issue_updates",
+  "work_types",
+  "crews",
   "work_orders",
   "status_changes",
   "checklist_items",

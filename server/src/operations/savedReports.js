@@ -1,8 +1,7 @@
-import { ApiError, requireRecord } from "@townkeep/domain/errors.js";
+import { requireRecord } from "@townkeep/domain/errors.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { dateRangeSchema } from "@townkeep/domain/schemas/reports.js";
 
-import { findRecordId } from "../queries/recordIds.js";
 import {
   deleteSavedReportRow,
   findSavedReport,
@@ -10,8 +9,8 @@ import {
   updateSavedReport,
 } from "../queries/savedReports.js";
 import { createOnce } from "./shared/createOnce.js";
+import { deleteOnce } from "./shared/deleteOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
-import { recordAudit } from "./shared/recordAudit.js";
 
 const recordType = "savedReport";
 
@@ -56,20 +55,12 @@ export function patchSavedReport(context, actor, id, patch) {
   return { ...findSavedReport(db, actor.orgId, id), superseded };
 }
 
-/** Repeating a deletion changes nothing. */
 export function deleteSavedReport(context, actor, id) {
   const { db } = context;
-  const knownId = findRecordId(db, id);
-  if (knownId?.orgId !== actor.orgId || knownId.recordType !== recordType)
-    throw new ApiError("not_found");
-
-  const before = findSavedReport(db, actor.orgId, id);
-  if (!before) return;
-  deleteSavedReportRow(db, actor.orgId, id);
-  recordAudit(context, actor, {
+  deleteOnce(context, actor, {
     recordType,
-    recordId: id,
-    action: "delete",
-    before,
+    id,
+    find: () => findSavedReport(db, actor.orgId, id),
+    remove: () => deleteSavedReportRow(db, actor.orgId, id),
   });
 }

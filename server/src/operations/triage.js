@@ -4,6 +4,8 @@ import { suggestWorkOrderFields } from "@townkeep/domain/issueConversion.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
 import { canLinkIssue } from "@townkeep/domain/triage.js";
+import { suggestWorkType } from "@townkeep/domain/workTypes.js";
+import min from "lodash/min.js";
 
 import {
   findConvertedOrderId,
@@ -12,7 +14,9 @@ import {
   updateIssue,
 } from "../queries/issues.js";
 import { findWorkOrder } from "../queries/workOrders.js";
+import { listAllWorkTypes } from "../queries/workTypes.js";
 import { publishIssueProgress } from "./issueProgress.js";
+import { applyWorkTypeDefaults, refreshReportedAt } from "./orderTypes.js";
 import { recordAudit } from "./shared/recordAudit.js";
 import { requireWorkOrder } from "./workOrderAccess.js";
 import { createWorkOrder } from "./workOrders.js";
@@ -45,6 +49,8 @@ function setTriageState(
     },
     after,
   });
+  for (const orderId of [issue.workOrderId, workOrderId].filter(Boolean))
+    refreshReportedAt(context, orgId, orderId);
   publishIssueProgress(
     context,
     findIssue(db, orgId, id),
@@ -73,19 +79,37 @@ function findDecidedIssue({ db }, actor, id) {
   return { ...issue, nextIssueId: findNextNewIssueId(db, actor.orgId, issue) };
 }
 
+/** `fields`, with what they omit taken from the report and its chosen or suggested type. */
+function buildConversionInput(context, issue, fields) {
+  const workTypes = listAllWorkTypes(context.db, issue.orgId).filter(
+    ({ category }) => !fields.category || category === fields.category,
+  );
+  return parseInput(
+    createWorkOrderSchema,
+    applyWorkTypeDefaults(context, issue.orgId, {
+      ...suggestWorkOrderFields(issue),
+      workTypeId: suggestWorkType(issue, workTypes)?.id,
+      ...fields,
+    }),
+  );
+}
+
 export function convertIssue(context, actor, id, { otherIssueIds, ...fields }) {
   const issue = requireRecord(findIssue(context.db, actor.orgId, id));
   const isReplay =
     issue.state === "converted" && issue.workOrderId === fields.id;
   if (!isReplay) requireNewIssue(context, actor, id);
 
-  const input = parseInput(createWorkOrderSchema, {
-    ...suggestWorkOrderFields(issue),
-    ...fields,
-  });
+  // A colleague may have decided on some of them while the form was being filled in.
+  const duplicates = otherIssueIds
+    .map((otherId) =>
+      requireRecord(findIssue(context.db, actor.orgId, otherId)),
+    )
+    .filter((other) => other.state === "new" && other.id !== id);
   const { record, created } = createWorkOrder(context, actor, {
-    ...input,
+    ...buildConversionInput(context, issue, fields),
     sourceIssueId: id,
+    reportedAt: min([issue, ...duplicates].map((report) => report.submittedAt)),
   });
   if (!isReplay) {
     if (!created) throw new ApiError("taken");
@@ -93,12 +117,7 @@ export function convertIssue(context, actor, id, { otherIssueIds, ...fields }) {
       state: "converted",
       workOrderId: record.id,
     });
-    // A colleague may have decided on some of them while the form was being filled in.
-    const duplicateIds = otherIssueIds.filter(
-      (otherId) =>
-        requireRecord(findIssue(context.db, actor.orgId, otherId)).state ===
-        "new",
-    );
+    const duplicateIds = duplicates.map((duplicate) => duplicate.id);
     decideIssues(context, actor, duplicateIds, {
       state: "duplicate",
       workOrderId: record.id,

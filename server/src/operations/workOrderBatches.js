@@ -1,19 +1,25 @@
 import { isUnfinished } from "@townkeep/domain/lifecycle.js";
 import isEmpty from "lodash/isEmpty.js";
+import omit from "lodash/omit.js";
 
 import { getConflictingValues } from "./shared/assertExpected.js";
 import { requireWorkOrder } from "./workOrderAccess.js";
 import { patchWorkOrder } from "./workOrders.js";
 
+// These classify an order for reports, so they also apply once it is finished.
+const CLASSIFYING_FIELD_NAMES = ["workTypeId"];
+
 function getSkipReason(workOrder, expected, patch) {
-  if (!isUnfinished(workOrder)) return workOrder.status;
+  const isPlanningEdit = !isEmpty(omit(patch, CLASSIFYING_FIELD_NAMES));
+  if (isPlanningEdit && !isUnfinished(workOrder)) return workOrder.status;
   const isStale = !isEmpty(getConflictingValues(workOrder, expected, patch));
   return isStale ? "stale" : null;
 }
 
 /**
- * Applies `patch` to each order. `expected` maps an order's id to its expected values. Finished
- * and stale orders are left unchanged and returned in `skipped`; any other refusal fails the batch.
+ * Applies `patch` to each order. `expected` maps an order's id to its expected values. Stale
+ * orders, and finished ones that `patch` would plan, are left unchanged and returned in `skipped`.
+ * Any other refusal fails the batch.
  */
 export function patchWorkOrders(
   context,

@@ -15,18 +15,25 @@ import {
   insertWorkOrder,
   updateWorkOrder,
 } from "../queries/workOrders.js";
+import { findWorkType } from "../queries/workTypes.js";
 import { replaceChecklist } from "./checklists.js";
 import { notifyWorkOrderChange } from "./notifications.js";
+import { buildTarget } from "./orderTypes.js";
 import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
 import { requireWorkOrder } from "./workOrderAccess.js";
 
-export function assertAssignable({ db }, orgId, memberIds) {
+export function assertAssignable(
+  { db },
+  orgId,
+  memberIds,
+  fieldName = "assigneeIds",
+) {
   for (const memberId of memberIds) {
     const member = requireRecord(findMember(db, orgId, memberId));
     if (!member.active)
       throw createFieldError(
-        "assigneeIds",
+        fieldName,
         `${member.name} is deactivated and cannot be assigned.`,
       );
   }
@@ -47,8 +54,13 @@ export function createWorkOrder(
     if (input.assetId) requireRecord(findAsset(db, orgId, input.assetId));
     assertAssignable(context, orgId, input.assigneeIds);
     const now = clock.now();
+    const reportedAt = input.reportedAt ?? now;
+    const target = buildTarget(context, orgId, { ...input, reportedAt });
     const after = insertWorkOrder(db, orgId, {
+      dueDate: target.targetDate,
       ...input,
+      ...target,
+      reportedAt,
       id,
       status: "open",
       createdBy: actor.id,
@@ -71,6 +83,15 @@ export function createWorkOrder(
   });
 }
 
+function applyWorkTypeCategory({ db }, workOrder, patch) {
+  const { workTypeId } = patch;
+  if (!workTypeId || workTypeId === workOrder.workTypeId) return patch;
+  const { category } = requireRecord(
+    findWorkType(db, workOrder.orgId, workTypeId),
+  );
+  return { ...patch, category };
+}
+
 export function patchWorkOrder(context, actor, id, patch) {
   const { db, clock } = context;
   const { orgId } = actor;
@@ -82,7 +103,7 @@ export function patchWorkOrder(context, actor, id, patch) {
   const merged = mergePatch(context, actor, {
     recordType: "workOrder",
     record,
-    patch,
+    patch: applyWorkTypeCategory(context, before, patch),
     workOrderId: id,
   });
   const { checklist, ...changes } = merged.changes;
@@ -95,6 +116,11 @@ export function patchWorkOrder(context, actor, id, patch) {
   if (["lat", "lng", "address"].some((fieldName) => fieldName in changes))
     parseInput(workOrderLocationSchema, { ...before, ...changes });
   if (changes.assetId) requireRecord(findAsset(db, orgId, changes.assetId));
+  if ("workTypeId" in changes)
+    Object.assign(
+      changes,
+      buildTarget(context, orgId, { ...before, ...changes }),
+    );
   if (changes.assigneeIds) {
     assertAssignable(
       context,

@@ -120,6 +120,13 @@ export function listAllLinkedIssues(db, orgId, workOrderId) {
   return getStatement(db, sql).all(orgId, workOrderId).map(mapIssue);
 }
 
+/** Null when no report is linked to the order. */
+export function findEarliestReportTime(db, orgId, workOrderId) {
+  const sql =
+    "SELECT min(submitted_at) FROM issues INDEXED BY issues_by_work_order WHERE org_id = ? AND work_order_id = ?";
+  return getStatement(db, sql).pluck().get(orgId, workOrderId);
+}
+
 export function listNearbyNewIssues(db, orgId, position, radiusMeters) {
   const bounds = getBoundsAround(position, radiusMeters);
   const candidates = `

@@ -8,7 +8,7 @@ import {
 
 const SELECT_LOG_ENTRY = `
   SELECT e.id, e.work_order_id AS workOrderId, e.member_id AS memberId, m.name AS memberName,
-         e.start_at AS start, e.end_at AS "end", e.notes, e.photo_keys_json AS photoKeys, e.lat, e.lng,
+         e.start_at AS start, e.end_at AS "end", e.notes, e.quantity, e.photo_keys_json AS photoKeys, e.lat, e.lng,
          e.hourly_rate AS hourlyRate, e.overtime, e.overtime_multiplier AS overtimeMultiplier,
          e.labor_cents / 100.0 AS laborCost, e.materials_json AS materials,
          e.materials_cents / 100.0 AS materialsCost, e.unbilled, e.saved_at AS savedAt,

@@ -7,7 +7,7 @@ import {
 } from "../db/statements.js";
 
 const SELECT_SCHEDULE = `
-  SELECT id, org_id AS orgId, title, description, category, priority, lat, lng, address,
+  SELECT id, org_id AS orgId, title, description, category, work_type_id AS workTypeId, priority, lat, lng, address,
          asset_ids_json AS assetIds, assignee_ids_json AS assigneeIds, checklist_json AS checklist,
          every_json AS every, months_json AS months, first_due_date AS firstDueDate,
          lead_days AS leadDays, paused, last_due_date AS lastDueDate,

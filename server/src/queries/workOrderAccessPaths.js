@@ -44,21 +44,25 @@ const ASSIGNEE_PATH = {
   from: "work_order_assignees a CROSS JOIN work_orders r ON a.member_id = @assigneeId AND r.seq = a.work_order_seq",
   seqColumn: "a.work_order_seq",
   priorityColumn: "a.priority_key",
-  isInPriorityOrder: true,
+  statusKeyColumn: "a.priority_key",
 };
 
-function createIndexPath(indexName, { isInPriorityOrder = false } = {}) {
+function createIndexPath(indexName, statusKeyColumn) {
   return {
     ...ORDER_COLUMNS,
     from: `work_orders r INDEXED BY ${indexName}`,
-    isInPriorityOrder,
+    statusKeyColumn,
   };
+}
+
+export function isNewestFirst({ sort }) {
+  return !sort || sort === "newest";
 }
 
 /** Null when the table or the search index already has the rows in the order that is asked for. */
 function chooseSecondaryPath(query) {
   const hasDueRange = query.dueFrom || query.dueTo;
-  if (query.sort !== "priority" && !hasDueRange && !query.bbox) return null;
+  if (isNewestFirst(query) && !hasDueRange && !query.bbox) return null;
 
   if (query.assigneeId) return ASSIGNEE_PATH;
   if (query.unassigned) return createIndexPath("unassigned_orders");
@@ -66,14 +70,15 @@ function chooseSecondaryPath(query) {
     return createIndexPath("unfinished_orders_by_position");
   if (query.bbox) return createIndexPath("work_orders_by_position");
   if (hasDueRange) return createIndexPath("work_orders_by_due_date");
-  return createIndexPath("work_orders_by_priority", {
-    isInPriorityOrder: true,
-  });
+  if (query.sort === "dueDate")
+    return createIndexPath("work_orders_by_due_date_key", "r.due_date_key");
+  return createIndexPath("work_orders_by_priority", "r.priority_key");
 }
 
 /**
- * Returns `{ from, condition, seqColumn, priorityColumn, isInPriorityOrder }`, with work_orders
+ * Returns `{ from, condition, seqColumn, priorityColumn, statusKeyColumn }`, with work_orders
  * aliased as `r`. The `condition` applies the search text; the caller applies every other filter.
+ * An index with a `statusKeyColumn` has the unfinished orders first, in the order of that column.
  */
 export function chooseAccessPath(db, query, params) {
   if (query.number) return NUMBER_PATH;

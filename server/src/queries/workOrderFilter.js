@@ -13,7 +13,7 @@ import { buildBoundsCondition } from "../db/spatial.js";
 import { getStatement } from "../db/statements.js";
 import { buildOrderFieldFilter, listFilteredFields } from "./orderFieldSql.js";
 import { findOrganization } from "./organizations.js";
-import { chooseAccessPath } from "./workOrderAccessPaths.js";
+import { chooseAccessPath, isNewestFirst } from "./workOrderAccessPaths.js";
 
 // The first character of priority_key for a completed or cancelled order.
 const FINISHED_KEY_PREFIX = "1";
@@ -86,7 +86,7 @@ function getParams(db, orgId, query) {
     orgId,
   };
   // SQLite seeks to only one upper bound, so this one has to be as tight as the cursor's.
-  if (query.cursor && query.sort !== "priority") {
+  if (query.cursor && isNewestFirst(query)) {
     const [cursorSeq] = decodeCursor(query.cursor, 1);
     params.maxSeq = Math.min(params.maxSeq, Number(cursorSeq));
   }
@@ -94,11 +94,17 @@ function getParams(db, orgId, query) {
 }
 
 // A finished order's key starts with 1, so these bounds skip one part of the index.
-function getPriorityBounds(query, { priorityColumn }) {
+function getStatusBounds(query, { statusKeyColumn }) {
   return [
-    query.isUnfinishedOnly && `${priorityColumn} < '${FINISHED_KEY_PREFIX}'`,
-    query.isFinishedOnly && `${priorityColumn} > '${FINISHED_KEY_PREFIX}'`,
+    query.isUnfinishedOnly && `${statusKeyColumn} < '${FINISHED_KEY_PREFIX}'`,
+    query.isFinishedOnly && `${statusKeyColumn} > '${FINISHED_KEY_PREFIX}'`,
   ];
+}
+
+function getSortKeys({ sort }, { priorityColumn, seqColumn: seq }) {
+  if (sort === "priority") return { priorityKey: priorityColumn, seq };
+  if (sort === "dueDate") return { dueDateKey: "r.due_date_key", seq };
+  return { seq };
 }
 
 /** Returns `{ from, conditions, params, sortKeys, descending }`, with work_orders aliased as `r`. */
@@ -107,19 +113,16 @@ export function buildWorkOrderFilter(db, orgId, filters) {
   const params = getParams(db, orgId, query);
   const path = chooseAccessPath(db, query, params);
   const fieldFilter = buildOrderFieldFilter(query);
-  const isByPriority = query.sort === "priority";
   return {
     from: path.from,
     conditions: [
       path.condition,
-      ...(path.isInPriorityOrder ? getPriorityBounds(query, path) : []),
+      ...(path.statusKeyColumn ? getStatusBounds(query, path) : []),
       ...getConditions(query),
       ...fieldFilter.conditions,
     ],
     params: { ...params, ...fieldFilter.params },
-    sortKeys: isByPriority
-      ? { priorityKey: path.priorityColumn, seq: path.seqColumn }
-      : { seq: path.seqColumn },
-    descending: !isByPriority,
+    sortKeys: getSortKeys(query, path),
+    descending: isNewestFirst(query),
   };
 }

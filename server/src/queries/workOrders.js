@@ -29,6 +29,8 @@ const WORK_ORDER_COLUMNS = `
   r.due_date AS dueDate, r.source_issue_id AS sourceIssueId,
   r.invoice_id AS invoiceId, r.invoiced_at AS invoicedAt, r.finished_at AS finishedAt,
   r.cost_total_cents / 100.0 AS costTotal, r.unbilled_cents / 100.0 AS unbilledCost,
+  r.quantity, r.reported_at AS reportedAt, r.target_days AS targetDays, r.target_date AS targetDate,
+  (SELECT unit FROM work_types WHERE id = r.work_type_id) AS unit,
   r.created_by AS createdBy, r.created_at AS createdAt, r.updated_at AS updatedAt,
   ${buildOrderFieldColumns(STORED_FIELDS)}, ${RECORD_NAME_COLUMNS},
   (SELECT tag FROM assets WHERE id = r.asset_id) AS assetTag`;
@@ -90,7 +92,13 @@ export function listNearbyUnfinishedOrders(db, orgId, position, radiusMeters) {
 export function insertWorkOrder(db, orgId, workOrder) {
   const { seq } = allocateSeq(db, "work_orders", orgId);
   const number = getNextNumbers(db, orgId).nextWorkOrderNo;
-  insertRow(db, "work_orders", { ...workOrder, orgId, seq, number });
+  insertRow(db, "work_orders", {
+    reportedAt: workOrder.createdAt,
+    ...workOrder,
+    orgId,
+    seq,
+    number,
+  });
   writeCostLedger(db, seq);
   return reindexWorkOrder(db, orgId, workOrder.id);
 }

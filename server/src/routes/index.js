@@ -10,6 +10,7 @@ import { createAssetsRouter } from "./assets.js";
 import { createAuthRouter } from "./auth.js";
 import { createChecklistItemsRouter } from "./checklistItems.js";
 import { createConfigRouter } from "./config.js";
+import { createCrewsRouter } from "./crews.js";
 import { createDashboardRouter } from "./dashboard.js";
 import { createEquipmentRouter } from "./equipment.js";
 import { createEquipmentUsesRouter } from "./equipmentUses.js";
@@ -34,6 +35,7 @@ import { createSchedulesRouter } from "./schedules.js";
 import { createServerStatusRouter } from "./serverStatus.js";
 import { createStatusChangesRouter } from "./statusChanges.js";
 import { createWorkOrdersRouter } from "./workOrders.js";
+import { createWorkTypesRouter } from "./workTypes.js";
 
 /** Every API router as `[path, middleware, router]`. A body is parsed only after authentication. */
 export function createApiRouters(context) {
@@ -55,6 +57,8 @@ export function createApiRouters(context) {
     ["/notifications", members, createNotificationsRouter(context)],
     ["/issues", members, createIssuesRouter(context)],
     ["/schedules", members, createSchedulesRouter(context)],
+    ["/work-types", members, createWorkTypesRouter(context)],
+    ["/crews", members, createCrewsRouter(context)],
     ["/assets", members, createAssetsRouter(context)],
     ["/equipment", members, createEquipmentRouter(context)],
     ["/members", members, createMembersRouter(context)],

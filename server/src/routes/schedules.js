@@ -8,6 +8,7 @@ import {
 import { Router } from "express";
 
 import { requirePermission } from "../middleware/requirePermission.js";
+import { applyWorkTypeDefaults } from "../operations/orderTypes.js";
 import {
   createSchedule,
   patchSchedule,
@@ -46,7 +47,10 @@ export function createSchedulesRouter(context) {
   });
 
   router.post("/", async (req, res) => {
-    const input = parseInput(createScheduleSchema, req.body);
+    const input = parseInput(
+      createScheduleSchema,
+      applyWorkTypeDefaults(context, req.member.orgId, req.body),
+    );
     const result = await runTransaction(() =>
       createSchedule(context, req.member, input),
     );

@@ -1,6 +1,7 @@
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import {
   assignWorkOrdersSchema,
+  bulkEditWorkOrdersSchema,
   createWorkOrderSchema,
   patchWorkOrderSchema,
   workOrderFilterSchema,
@@ -10,6 +11,7 @@ import {
 import { Router } from "express";
 
 import { requirePermission } from "../middleware/requirePermission.js";
+import { applyWorkTypeDefaults } from "../operations/orderTypes.js";
 import {
   requireWorkOrder,
   scopeWorkOrderQuery,
@@ -80,7 +82,10 @@ export function createWorkOrdersRouter(context) {
   });
 
   router.post("/", requireOffice, async (req, res) => {
-    const input = parseInput(createWorkOrderSchema, req.body);
+    const input = parseInput(
+      createWorkOrderSchema,
+      applyWorkTypeDefaults(context, req.member.orgId, req.body),
+    );
     const result = await runTransaction(() =>
       createWorkOrder(context, req.member, input),
     );
@@ -89,13 +94,23 @@ export function createWorkOrdersRouter(context) {
     );
   });
 
-  router.post("/assign", requireOffice, async (req, res) => {
-    const input = parseInput(assignWorkOrdersSchema, req.body);
+  const createBatchHandler = (schema) => async (req, res) => {
+    const input = parseInput(schema, req.body);
     const { items, skipped } = await runTransaction(() =>
       patchWorkOrders(context, req.member, input),
     );
     res.json({ items: presentWorkOrders(db, req.member, items), skipped });
-  });
+  };
+  router.post(
+    "/assign",
+    requireOffice,
+    createBatchHandler(assignWorkOrdersSchema),
+  );
+  router.post(
+    "/bulk-edit",
+    requireOffice,
+    createBatchHandler(bulkEditWorkOrdersSchema),
+  );
 
   router.patch("/:id", requireOffice, async (req, res) => {
     const patch = parseInput(patchWorkOrderSchema, req.body);

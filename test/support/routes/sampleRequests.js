@@ -5,6 +5,10 @@ import mapValues from "lodash/mapValues.js";
 import { buildUploadForm } from "../factories.js";
 import { buildAccountRequests } from "./accountRequests.js";
 import {
+  buildCrewRequests,
+  buildWorkTypeRequests,
+} from "./dispatchRequests.js";
+import {
   buildInvoiceRequests,
   buildReportRequests,
 } from "./financeRequests.js";
@@ -29,6 +33,8 @@ const REQUEST_BUILDERS = [
   buildWorkLogRequests,
   buildPlanningRequests,
   buildAssetRequests,
+  buildWorkTypeRequests,
+  buildCrewRequests,
   buildEquipmentRequests,
   buildIssueRequests,
   buildInvoiceRequests,

@@ -1,3 +1,4 @@
+import { createCrew, createWorkType } from "../dispatchFactories.js";
 import {
   allocateEquipment,
   createAsset,
@@ -52,6 +53,8 @@ async function createWorkRecords({ admin, worker }) {
     logEntryId: logEntry.id,
     equipmentUseId: (await allocateEquipment(worker, workOrder, equipment)).id,
     scheduleId: schedule.id,
+    workTypeId: (await createWorkType(admin)).id,
+    crewId: (await createCrew(admin, [worker])).id,
     issueId: (await createIssue(worker)).id,
     otherIssueId: (await createIssue(admin)).id,
     rejectedIssueId: rejectedIssue.id,

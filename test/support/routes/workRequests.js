@@ -15,6 +15,7 @@ function buildTemplateFields(ids) {
     title: "Patch pothole",
     description: "By the bakery",
     category: "road",
+    workTypeId: ids.workTypeId,
     priority: "high",
     ...TEST_POSITION,
     address: "4 Main Street",
@@ -38,6 +39,7 @@ export function buildWorkOrderRequests(ids) {
     assigneeId: ids.workerId,
     assetId: ids.assetId,
     scheduleId: ids.scheduleId,
+    workTypeId: ids.workTypeId,
     status: "",
     category: "",
     from: "",
@@ -99,6 +101,7 @@ export function buildWorkLogRequests(ids) {
     ...buildSpan({ hours: 3 }),
     ...TEST_POSITION,
     notes: "Filled and rolled",
+    quantity: 3,
     materials: [{ desc: "Gravel", qty: 1.5, unitCost: 20 }],
     overtime: true,
   };

@@ -1,17 +1,24 @@
+import has from "lodash/has.js";
+
 import { insertAuditEntry } from "../../queries/auditLog.js";
 import {
   touchOrdersShowing,
   touchWorkOrder,
 } from "../../queries/orderPages.js";
 
-// An order's page shows nothing of these records but their names.
-const NAME_ONLY_RECORD_TYPES = ["member", "equipment"];
+// An order's page shows only these fields of these records.
+const SHOWN_FIELD_NAMES = {
+  member: ["name"],
+  equipment: ["name"],
+  workType: ["name", "unit"],
+};
 
 function touchAffectedOrders(db, orgId, entry, now) {
   const { recordType, recordId, workOrderId, before, after } = entry;
   for (const id of [workOrderId, before?.workOrderId].filter(Boolean))
     touchWorkOrder(db, orgId, id, now);
-  if (after?.name || !NAME_ONLY_RECORD_TYPES.includes(recordType))
+  const shownFieldNames = SHOWN_FIELD_NAMES[recordType];
+  if (!shownFieldNames || shownFieldNames.some((name) => has(after, name)))
     touchOrdersShowing(db, orgId, { recordType, id: recordId }, now);
 }
 

@@ -1,0 +1,45 @@
+/** What a work type gives to an order: its defaults, its category and its target date. */
+import { requireRecord } from "@townkeep/domain/errors.js";
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import { workTypeChoiceSchema } from "@townkeep/domain/schemas/workTypes.js";
+import { getTargetDate } from "@townkeep/domain/workTypes.js";
+
+import { findEarliestReportTime } from "../queries/issues.js";
+import { findOrganization } from "../queries/organizations.js";
+import { findWorkOrder, updateWorkOrder } from "../queries/workOrders.js";
+import { findWorkType } from "../queries/workTypes.js";
+
+/** Gives the unparsed `body` of a new order or schedule its type's category, and any omitted title or checklist. */
+export function applyWorkTypeDefaults({ db }, orgId, body) {
+  const { workTypeId } = parseInput(workTypeChoiceSchema, body);
+  if (!workTypeId) return body;
+  const { name, category, checklist } = requireRecord(
+    findWorkType(db, orgId, workTypeId),
+  );
+  return { title: name, checklist, ...body, category };
+}
+
+/** The `targetDays` and `targetDate` of an order that is given the type `workTypeId`, or none. */
+export function buildTarget({ db }, orgId, { workTypeId, reportedAt }) {
+  if (!workTypeId) return { targetDays: null, targetDate: null };
+  const { targetDays } = requireRecord(findWorkType(db, orgId, workTypeId));
+  const { timeZone } = findOrganization(db, orgId);
+  return {
+    targetDays,
+    targetDate: getTargetDate({ reportedAt, targetDays }, timeZone),
+  };
+}
+
+/** Call after a report joins or leaves the order, or a linked report's `submittedAt` changes. */
+export function refreshReportedAt({ db, clock }, orgId, workOrderId) {
+  const workOrder = findWorkOrder(db, orgId, workOrderId);
+  const reportedAt =
+    findEarliestReportTime(db, orgId, workOrderId) ?? workOrder.createdAt;
+  if (reportedAt === workOrder.reportedAt) return;
+  const { timeZone } = findOrganization(db, orgId);
+  updateWorkOrder(db, orgId, workOrderId, {
+    reportedAt,
+    targetDate: getTargetDate({ ...workOrder, reportedAt }, timeZone),
+    updatedAt: clock.now(),
+  });
+}
