@@ -1,3 +1,4 @@
+import { matchesAddress } from "@townkeep/domain/addresses.js";
 import {
   containsSearchText,
   normalizeSearchText,
@@ -24,6 +25,11 @@ export function openDatabase(filePath, { readonly = false } = {}) {
     "contains_search_text",
     { deterministic: true },
     (text, searchText) => Number(containsSearchText(text, searchText)),
+  );
+  db.function(
+    "matches_address",
+    { deterministic: true },
+    (address, searchText) => Number(matchesAddress(address, searchText)),
   );
   return db;
 }

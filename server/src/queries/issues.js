@@ -1,5 +1,6 @@
 import { getBoundsAround } from "@townkeep/domain/geo.js";
 
+import { buildAddressTag } from "../db/addressIndex.js";
 import { selectPage } from "../db/pagination.js";
 import {
   allocateSeq,
@@ -56,6 +57,7 @@ function buildIssueFilter(db, orgId, { state, q, bbox }) {
 function indexIssue(db, issue) {
   indexRecord(db, "issues", issue.seq, {
     texts: SEARCHED_FIELDS.map((fieldName) => issue[fieldName]),
+    tags: [buildAddressTag(issue.address)],
   });
 }
 

@@ -1,6 +1,7 @@
 /** What the search index holds of a work order: its words, and a tag for each value of each field. */
 import { listOrderFields } from "@townkeep/domain/orderFields.js";
 
+import { buildAddressTag } from "../db/addressIndex.js";
 import {
   buildMatchParams,
   buildMatchSubquery,
@@ -17,7 +18,7 @@ const FIELDS = listOrderFields();
 const NAME_FIELDS = FIELDS.flatMap(({ nameField }) => nameField ?? []);
 
 const INDEXED_COLUMNS = `
-  r.seq, ${buildOrderFieldColumns(FIELDS)}, ${RECORD_NAME_COLUMNS},
+  r.seq, r.address, ${buildOrderFieldColumns(FIELDS)}, ${RECORD_NAME_COLUMNS},
   concat_ws(' ', r.number, r.title, r.description, r.address, (SELECT tag FROM assets WHERE id = r.asset_id)) AS text`;
 
 function listFieldValues(row, { name, kind, isMultiValued }) {
@@ -29,7 +30,10 @@ function listFieldValues(row, { name, kind, isMultiValued }) {
 function indexRow(db, row) {
   indexRecord(db, "work_orders", row.seq, {
     texts: [row.text, ...NAME_FIELDS.map((nameField) => row[nameField])],
-    tags: FIELDS.map((field) => [field.name, listFieldValues(row, field)]),
+    tags: [
+      ...FIELDS.map((field) => [field.name, listFieldValues(row, field)]),
+      buildAddressTag(row.address),
+    ],
   });
 }
 
