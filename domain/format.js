@@ -93,3 +93,10 @@ export function formatOrderLocation({ assetName, assetTag, address }) {
     .filter(Boolean)
     .join(" · ");
 }
+
+export function formatFileSize(byteCount) {
+  const kilobytes = Math.ceil(byteCount / 1024);
+  return kilobytes < 1024
+    ? `${formatNumber(kilobytes)} KB`
+    : `${formatNumber(Number((kilobytes / 1024).toFixed(1)))} MB`;
+}

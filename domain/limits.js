@@ -13,10 +13,12 @@ export const MAX_TITLE_LENGTH = 120;
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 200;
 
+export const MAX_UPLOAD_BYTES = 25 * MEGABYTE;
 export const MAX_PHOTO_BYTES = 10 * MEGABYTE;
 export const MAX_PHOTO_PIXELS = 50_000_000;
 export const MAX_PHOTO_EDGE_PIXELS = 1600;
 export const MAX_PHOTOS_PER_RECORD = 10;
+export const MAX_PDFS_PER_RECORD = 10;
 
 export const MAX_ASSIGNEES = 100;
 export const MAX_CHECKLIST_ITEMS = 100;

@@ -1,7 +1,8 @@
 import { once } from "node:events";
+import { readFile } from "node:fs/promises";
 import http from "node:http";
 import { tmpdir } from "node:os";
-import { duplexPair } from "node:stream";
+import { duplexPair, Readable } from "node:stream";
 import { buffer } from "node:stream/consumers";
 
 import { systemClock } from "@townkeep/server/src/adapters/systemClock.js";
@@ -21,6 +22,7 @@ function createInMemoryContext(sentMail, snapshot) {
   const db = openDatabase(snapshot ?? ":memory:");
   migrateDatabase(db);
   const photos = new Map();
+  const pdfs = new Map();
   return createContext({
     db,
     clock: systemClock,
@@ -31,6 +33,10 @@ function createInMemoryContext(sentMail, snapshot) {
       savePhoto: async (key, buffersBySize) => photos.set(key, buffersBySize),
       hasPhoto: (key) => photos.has(key),
       readPhoto: async (key, size) => photos.get(key)[size],
+      savePdf: async (key, sourcePath) =>
+        pdfs.set(key, await readFile(sourcePath)),
+      hasPdf: (key) => pdfs.has(key),
+      openPdf: async (key) => Readable.from([pdfs.get(key)]),
     },
     spoolDirectory: tmpdir(),
     // A worker thread cannot open another thread's in-memory database.

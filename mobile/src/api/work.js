@@ -1,6 +1,14 @@
 import { UPLOAD_OPTIONS } from "./httpClient";
 
 export function createWorkApi(http) {
+  /** `fields.file` is a Blob in a browser and `{ uri, name, type }` on a phone. */
+  function uploadMedia(fields) {
+    const body = new FormData();
+    for (const [name, value] of Object.entries(fields))
+      body.append(name, value);
+    return http.post("/media", body, UPLOAD_OPTIONS);
+  }
+
   return {
     getDashboard: () => http.get("/dashboard"),
     getSetupStatus: () => http.get("/dashboard/setup"),
@@ -32,13 +40,11 @@ export function createWorkApi(http) {
     deleteEquipmentUse: (id, query) =>
       http.delete(`/equipment-uses/${id}`, query),
 
-    /** `filePart` is a Blob in a browser and `{ uri, name, type }` on a phone. */
-    uploadPhoto(id, filePart) {
-      const body = new FormData();
-      body.append("id", id);
-      body.append("file", filePart);
-      return http.post("/media", body, UPLOAD_OPTIONS);
-    },
+    uploadPhoto: (id, filePart) => uploadMedia({ id, file: filePart }),
+    // React Native percent-encodes a part's own file name, so `fileName` is sent as a field.
+    uploadPdf: (id, filePart, fileName) =>
+      uploadMedia({ id, fileName, file: filePart }),
+    describePdfDownload: (key) => http.describeDownload(`/media/${key}`),
     describePhotoDownload: (key, size) =>
       http.describeDownload(`/media/${key}`, { size }),
   };

@@ -18,14 +18,14 @@
  * @property {object} location `getPosition()` resolves to `{ lat, lng }`, or null when unavailable.
  * @property {object} photoPicker `takePhoto(limit)`, `choosePhotos(limit)` and `recoverPhotos(limit)`
  *   resolve to `{ uris, unreadableNames, excessNames }`, with the temporary URIs of resized JPEGs.
- * @property {object} photoStore Unsent photos: `save(id, uri)`, `getUri(id)`, `getFilePart(id)`,
+ * @property {object} photoStore Unsent photos and PDFs: `save(id, uri)`, `getUri(id)`, `getFilePart(id)`,
  *   `remove(id)` and `listIds()`. The getters resolve to null for a missing photo.
  * @property {(download: object) => Promise<object>} loadImageSource An Image source for `{ uri, headers }`.
  * @property {(download: object) => Promise<string>} downloadThumbnail A small copy of the image at
  *   `{ uri, headers }`, as a data URI. Another host's image has no `headers`.
  * @property {object} documents `sharePdf({ html, fileName, isLandscape })`,
  *   `shareText({ text, fileName, mimeType })`, `shareDownload({ uri, headers, fileName, mimeType })`,
- *   and `pickFile()`, which resolves to `{ name, size, filePart }` or null.
+ *   and `pickFile(mimeType)`, which resolves to `{ uri, name, size, filePart }` or null.
  *   `addPrintHandler({ isActive, print })` takes over Ctrl-P, and returns a cleanup function.
  * @property {(text: string) => Promise} copyText
  * @property {Function} DateTimeInput Props: `mode` ("date" or "time"), `value` (YYYY-MM-DD, HH:mm

@@ -2,7 +2,7 @@ import { existsSync } from "node:fs";
 import { link, mkdir, rename, rm, writeFile } from "node:fs/promises";
 import path from "node:path";
 
-import { listPhotoPaths } from "../adapters/diskMediaStore.js";
+import { listMediaPaths } from "../adapters/diskMediaStore.js";
 import { DATABASE_FILE_NAME, PHOTOS_DIRECTORY_NAME } from "../dataDirectory.js";
 import { copyFileDurably, flushDirectory, hashFile } from "../utils/files.js";
 import {
@@ -28,15 +28,15 @@ async function backUpPhotoFile({ sourcePath, previousPath, outputPath }) {
   return checksum;
 }
 
-async function backUpPhotos(
-  photoKeys,
+async function backUpUploads(
+  uploads,
   { dataDirectory, previousDirectory, outputDirectory, abortSignal },
 ) {
   const checksums = {};
   const missingPaths = [];
-  for (const photoPath of photoKeys.flatMap(listPhotoPaths)) {
+  for (const mediaPath of uploads.flatMap(listMediaPaths)) {
     abortSignal?.throwIfAborted();
-    const relativePath = `${PHOTOS_DIRECTORY_NAME}/${photoPath}`;
+    const relativePath = `${PHOTOS_DIRECTORY_NAME}/${mediaPath}`;
     const sourcePath = path.join(dataDirectory, relativePath);
     // One lost photo must not prevent every later backup of everything else.
     if (!existsSync(sourcePath)) {
@@ -73,8 +73,8 @@ export async function createBackup(
       await writeFile(idPath, databaseId, { flush: true });
     }
     const databasePath = path.join(stagingDirectory, DATABASE_FILE_NAME);
-    const photoKeys = await takeSnapshot({ outputPath: databasePath });
-    const { checksums, missingPaths } = await backUpPhotos(photoKeys, {
+    const uploads = await takeSnapshot({ outputPath: databasePath });
+    const { checksums, missingPaths } = await backUpUploads(uploads, {
       dataDirectory,
       previousDirectory: previousBackup?.directory,
       outputDirectory: stagingDirectory,

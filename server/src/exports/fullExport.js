@@ -17,11 +17,21 @@ const README_LINES = [
   "A cell with several values, such as an invoice's lines or an entry's materials, holds JSON.",
   "Text that starts with =, +, - or @ has an apostrophe before it, so that no spreadsheet runs it.",
   "Each key under photoKeys is the file photos/<key>.jpg.",
+  "Each key under mediaKeys is such a photo, or the file files/<key>.pdf, whose name is in media.csv.",
 ];
+
+async function readUploadEntry(mediaStore, { key, isPdf }) {
+  return isPdf
+    ? { name: `files/${key}.pdf`, content: await mediaStore.openPdf(key) }
+    : {
+        name: `photos/${key}.jpg`,
+        content: await mediaStore.readPhoto(key, "full"),
+      };
+}
 
 async function* listEntries(
   { log, mediaStore },
-  { directory, fileNames, photoKeys },
+  { directory, fileNames, uploads },
 ) {
   yield { name: "README.txt", content: README_LINES.join("\r\n") };
   for (const name of fileNames)
@@ -29,13 +39,14 @@ async function* listEntries(
 
   // One lost file must not keep a town from taking out everything else.
   const missingKeys = [];
-  for (const key of photoKeys) {
-    const content = await mediaStore.readPhoto(key, "full").catch((error) => {
-      log.error({ err: error, key }, "Reading a photo for export failed");
+  for (const upload of uploads) {
+    const { key } = upload;
+    const entry = await readUploadEntry(mediaStore, upload).catch((error) => {
+      log.error({ err: error, key }, "Reading an upload for export failed");
       missingKeys.push(key);
     });
-    // JPEG data does not compress any further.
-    if (content) yield { name: `photos/${key}.jpg`, content, store: true };
+    // JPEG and PDF data do not compress any further.
+    if (entry) yield { ...entry, store: true };
   }
   if (missingKeys.length > 0)
     yield { name: "missing-photos.txt", content: missingKeys.join("\r\n") };
@@ -59,7 +70,7 @@ async function appendEntries(archive, entries) {
   await archive.finalize();
 }
 
-/** Sends a ZIP of all the records and photos of an organization. */
+/** Sends a ZIP of all the records, photos and PDFs of an organization. */
 export function sendFullExport(context, res, orgId) {
   return withTemporaryDirectory(context, async (directory) => {
     const snapshot = await context.taskRunner.runTask(

@@ -41,7 +41,7 @@ function* iterateRows(db, orgId, table) {
   }
 }
 
-/** Writes each table to `directory` from one snapshot, and returns `{ fileNames, photoKeys }`. */
+/** Writes each table to `directory` from one snapshot, and returns `{ fileNames, uploads }`. */
 export default function writeTables(db, { orgId, directory }, controls) {
   function writeTable(tableName) {
     const fileName = `${kebabCase(tableName)}.csv`;
@@ -61,11 +61,12 @@ export default function writeTables(db, { orgId, directory }, controls) {
 
   return db.transaction(() => ({
     fileNames: EXPORTED_TABLES.map(writeTable),
-    photoKeys: [
-      ...iterateTableRows(db, orgId, {
+    uploads: Array.from(
+      iterateTableRows(db, orgId, {
         tableName: "media",
-        columnNames: ["id"],
+        columnNames: ["id", "file_name"],
       }),
-    ].flat(),
+      ([key, fileName]) => ({ key, isPdf: Boolean(fileName) }),
+    ),
   }))();
 }

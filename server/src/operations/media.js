@@ -2,11 +2,12 @@ import { randomUUID } from "node:crypto";
 
 import { createKeyedLock } from "@townkeep/domain/keyedLock.js";
 import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
-import { MAX_PHOTOS_PER_RECORD } from "@townkeep/domain/limits.js";
+import { formatFileSize } from "@townkeep/domain/format.js";
 import {
-  canReadWorkOrder,
-  isOfficeMember,
-} from "@townkeep/domain/permissions.js";
+  MAX_PDFS_PER_RECORD,
+  MAX_PHOTO_BYTES,
+  MAX_PHOTOS_PER_RECORD,
+} from "@townkeep/domain/limits.js";
 import { addMilliseconds, DAY_MS } from "@townkeep/domain/timeSpans.js";
 import difference from "lodash/difference.js";
 
@@ -15,20 +16,18 @@ import {
   findMedia,
   insertMedia,
   insertMediaLink,
-  listMediaWorkOrderIds,
   postponeMediaExpiry,
 } from "../queries/media.js";
 import { deleteRecordId, findRecordId } from "../queries/recordIds.js";
-import { findWorkOrder } from "../queries/workOrders.js";
 import { processPhoto } from "../utils/photos.js";
 import { createOnce } from "./shared/createOnce.js";
 
 const UNATTACHED_UPLOAD_LIFETIME_MS = 90 * DAY_MS;
 
-// A photo's files and row change in separate steps, which an upload and the sweep must not interleave.
-const withPhotoLock = createKeyedLock();
+// The files and the row change in separate steps, which an upload and the sweep must not interleave.
+const withMediaLock = createKeyedLock();
 
-function recordUpload(context, actor, id) {
+function recordUpload(context, actor, { id, ...pdfFields }) {
   const { db, clock } = context;
   const createdAt = clock.now();
   const expiresAt = addMilliseconds(createdAt, UNATTACHED_UPLOAD_LIFETIME_MS);
@@ -37,6 +36,7 @@ function recordUpload(context, actor, id) {
     id,
     create: () =>
       insertMedia(db, actor.orgId, {
+        ...pdfFields,
         id,
         uploadedBy: actor.id,
         createdAt,
@@ -50,69 +50,131 @@ function recordUpload(context, actor, id) {
 }
 
 /**
- * Stores an upload under `id` and returns the result of createOnce. The files are written
- * before the row, so a row always has its photo. `actor.id` is null for a paired public app.
- * `source` is a file path or a Buffer. Its uploader can replace a photo whose files were lost.
+ * Returns the result of createOnce. `saveFiles` runs before the row is written, so a row always
+ * has its files. The uploader can replace files that were lost.
  */
-export function uploadPhoto(context, actor, { id = randomUUID(), source }) {
-  const { db, mediaStore, runTransaction } = context;
-  return withPhotoLock(id, async () => {
+function storeUpload(context, actor, media, { hasFiles, saveFiles }) {
+  const { db, runTransaction } = context;
+  return withMediaLock(media.id, async () => {
+    const stored = findMedia(db, actor.orgId, media.id);
     const isLost =
-      findMedia(db, actor.orgId, id)?.uploadedBy === actor.id &&
-      !mediaStore.hasPhoto(id);
-    if (isLost || !findRecordId(db, id))
-      await mediaStore.savePhoto(id, await processPhoto(source));
-    return runTransaction(() => recordUpload(context, actor, id));
+      stored?.uploadedBy === actor.id &&
+      stored.fileName === media.fileName &&
+      !hasFiles();
+    if (isLost || !findRecordId(db, media.id)) await saveFiles();
+    return runTransaction(() => recordUpload(context, actor, media));
   });
 }
 
-export async function readPhoto({ log, mediaStore }, key, size) {
-  try {
-    return await mediaStore.readPhoto(key, size);
-  } catch (error) {
-    if (error.code !== "ENOENT") throw error;
-    log.error({ key }, "A photo file is missing from DATA_DIR");
-    throw new ApiError("not_found", {
-      message: "This photo is missing from the server.",
+/** `source` is a Buffer, or a file path with its `byteCount`. `actor.id` is null for a paired public app. */
+export async function uploadPhoto(
+  context,
+  actor,
+  { id = randomUUID(), source, byteCount },
+) {
+  const { mediaStore } = context;
+  if (byteCount > MAX_PHOTO_BYTES) {
+    throw new ApiError("too_large", {
+      message: `A photo can be at most ${formatFileSize(MAX_PHOTO_BYTES)}.`,
     });
   }
+  const media = { id, fileName: null };
+  return storeUpload(context, actor, media, {
+    hasFiles: () => mediaStore.hasPhoto(id),
+    saveFiles: async () => mediaStore.savePhoto(id, await processPhoto(source)),
+  });
 }
 
-/** Also frees `id`, so that an outbox which still holds the photo can upload it again. */
+/** Stores the file at the path `source` unchanged. */
+export function uploadPdf(
+  context,
+  actor,
+  { id = randomUUID(), source, fileName, byteCount },
+) {
+  const { mediaStore } = context;
+  const media = { id, fileName: fileName || "document.pdf", byteCount };
+  return storeUpload(context, actor, media, {
+    hasFiles: () => mediaStore.hasPdf(id),
+    saveFiles: () => mediaStore.savePdf(id, source),
+  });
+}
+
+function rethrowReadError({ log }, error, { key, noun }) {
+  if (error.code !== "ENOENT") throw error;
+  log.error({ key }, `A ${noun} file is missing from DATA_DIR`);
+  throw new ApiError("not_found", {
+    message: `This ${noun} is missing from the server.`,
+  });
+}
+
+export function readPhoto(context, key, size) {
+  return context.mediaStore
+    .readPhoto(key, size)
+    .catch((error) => rethrowReadError(context, error, { key, noun: "photo" }));
+}
+
+/** Resolves to a stream of the PDF's bytes. */
+export function openPdf(context, key) {
+  return context.mediaStore
+    .openPdf(key)
+    .catch((error) => rethrowReadError(context, error, { key, noun: "PDF" }));
+}
+
+/** Also frees `id`, so that an outbox which still holds the file can upload it again. */
 export function deleteExpiredUpload(context, id) {
   const { db, clock, mediaStore, runTransaction } = context;
-  return withPhotoLock(id, async () => {
+  return withMediaLock(id, async () => {
     const wasDeleted = await runTransaction(() => {
       if (!deleteMediaIfExpired(db, id, clock.now())) return false;
       deleteRecordId(db, id);
       return true;
     });
-    if (wasDeleted) await mediaStore.deletePhoto(id);
+    if (!wasDeleted) return;
+    await mediaStore.deletePhoto(id);
+    await mediaStore.deletePdf(id);
   });
 }
 
-/** Links the `photoKeys` that `record` does not have yet. Each must be an upload by `actor`. */
-export function linkOwnUploads({ db }, actor, record, photoKeys) {
+function linkUploads({ db }, actor, recordId, keys) {
+  for (const key of keys) {
+    if (findMedia(db, actor.orgId, key)?.uploadedBy !== actor.id)
+      throw new ApiError("not_found");
+    insertMediaLink(db, key, recordId);
+  }
+}
+
+function countPdfs({ db }, orgId, keys) {
+  return keys.filter((key) => findMedia(db, orgId, key)?.fileName).length;
+}
+
+/** Links the `photoKeys` that `record` does not have yet. Each must be a photo uploaded by `actor`. */
+export function linkOwnUploads(context, actor, record, photoKeys) {
   if (photoKeys.length > MAX_PHOTOS_PER_RECORD) {
     throw createFieldError(
       "photoKeys",
       `Use at most ${MAX_PHOTOS_PER_RECORD} photos.`,
     );
   }
-  for (const key of difference(photoKeys, record.photoKeys)) {
-    if (findMedia(db, actor.orgId, key)?.uploadedBy !== actor.id)
-      throw new ApiError("not_found");
-    insertMediaLink(db, key, record.id);
-  }
+  const addedKeys = difference(photoKeys, record.photoKeys);
+  linkUploads(context, actor, record.id, addedKeys);
+  if (countPdfs(context, actor.orgId, addedKeys) > 0)
+    throw createFieldError("photoKeys", "Attach a PDF to a comment instead.");
 }
 
-/** A photo is for its uploader and for those who may read a record that shows it. */
-export function assertCanReadPhoto({ db }, member, key) {
-  if (findMedia(db, member.orgId, key)?.uploadedBy === member.id) return;
-  const canReadRecord = (workOrderId) =>
-    isOfficeMember(member) ||
-    (workOrderId &&
-      canReadWorkOrder(member, findWorkOrder(db, member.orgId, workOrderId)));
-  if (!listMediaWorkOrderIds(db, member.orgId, key).some(canReadRecord))
-    throw new ApiError("not_found");
+/** linkOwnUploads for a `record` whose `mediaKeys` hold both photos and PDFs. */
+export function linkOwnMedia(context, actor, record, mediaKeys) {
+  linkUploads(
+    context,
+    actor,
+    record.id,
+    difference(mediaKeys, record.mediaKeys),
+  );
+  const pdfCount = countPdfs(context, actor.orgId, mediaKeys);
+  const photoCount = mediaKeys.length - pdfCount;
+  if (pdfCount > MAX_PDFS_PER_RECORD || photoCount > MAX_PHOTOS_PER_RECORD) {
+    throw createFieldError(
+      "mediaKeys",
+      `Use at most ${MAX_PHOTOS_PER_RECORD} photos and ${MAX_PDFS_PER_RECORD} PDFs.`,
+    );
+  }
 }

@@ -3,7 +3,8 @@ import { getStatement, insertRow } from "../db/statements.js";
 export function findMedia(db, orgId, id) {
   return getStatement(
     db,
-    "SELECT id, uploaded_by AS uploadedBy FROM media WHERE org_id = ? AND id = ?",
+    `SELECT id, uploaded_by AS uploadedBy, file_name AS fileName, byte_count AS byteCount
+     FROM media WHERE org_id = ? AND id = ?`,
   ).get(orgId, id);
 }
 
@@ -26,24 +27,23 @@ export function insertMediaLink(db, mediaId, recordId) {
   ).run(mediaId, recordId);
 }
 
-/** The work order id of each record that shows the photo; null for an issue that has no order. */
-export function listMediaWorkOrderIds(db, orgId, mediaId) {
-  return getStatement(
-    db,
-    `SELECT e.work_order_id FROM media_links l CROSS JOIN log_entries e ON e.id = l.record_id
-     WHERE l.media_id = @mediaId AND e.org_id = @orgId AND instr(e.photo_keys_json, @mediaId)
-     UNION
-     SELECT i.work_order_id FROM media_links l CROSS JOIN issues i ON i.id = l.record_id
-     WHERE l.media_id = @mediaId AND i.org_id = @orgId`,
-  )
-    .pluck()
-    .all({ orgId, mediaId });
+/** The records that the upload is or was attached to. */
+export function listLinkedRecordIds(db, mediaId) {
+  const sql = "SELECT record_id FROM media_links WHERE media_id = ?";
+  return getStatement(db, sql).pluck().all(mediaId);
 }
 
 // The queries below serve the sweep and backups, which span every organization.
 
-export function listAllMediaIds(db) {
-  return getStatement(db, "SELECT id FROM media").pluck().all();
+/** Selects `*`, because the backup command also reads a database that is not migrated yet. */
+export function listAllMedia(db) {
+  return Array.from(
+    getStatement(db, "SELECT * FROM media").iterate(),
+    (row) => ({
+      id: row.id,
+      fileName: row.file_name,
+    }),
+  );
 }
 
 export function listExpiredMediaIds(db, now) {

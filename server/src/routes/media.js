@@ -1,5 +1,5 @@
-import { MAX_PHOTO_BYTES } from "@townkeep/domain/limits.js";
-import { buildCreateSchema } from "@townkeep/domain/schemas/fields.js";
+import { MAX_UPLOAD_BYTES } from "@townkeep/domain/limits.js";
+import { uploadSchema } from "@townkeep/domain/schemas/media.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
 
@@ -8,39 +8,50 @@ import {
   requireUploadedFile,
 } from "../middleware/requestBody.js";
 import {
-  assertCanReadPhoto,
+  openPdf,
   readPhoto,
+  uploadPdf,
   uploadPhoto,
 } from "../operations/media.js";
+import { requireReadableMedia } from "../operations/mediaAccess.js";
+import { isPdfFile } from "../utils/isPdfFile.js";
 import { sendCreateResult } from "../utils/responses.js";
-
-const uploadSchema = buildCreateSchema({});
+import { sendDownload } from "../utils/sendDownload.js";
 
 export function createMediaRouter(context) {
   const router = Router();
 
   router.post(
     "/",
-    parseMultipartBody(context, { maxFileBytes: MAX_PHOTO_BYTES }),
+    parseMultipartBody(context, { maxFileBytes: MAX_UPLOAD_BYTES }),
     async (req, res) => {
-      const { id } = parseInput(uploadSchema, { ...req.body });
+      const { path, size, originalname } = requireUploadedFile(req);
+      const input = parseInput(uploadSchema, {
+        id: req.body.id,
+        fileName: req.body.fileName ?? originalname,
+      });
+      const upload = (await isPdfFile(path)) ? uploadPdf : uploadPhoto;
       sendCreateResult(
         res,
-        await uploadPhoto(context, req.member, {
-          id,
-          source: requireUploadedFile(req).path,
+        await upload(context, req.member, {
+          ...input,
+          source: path,
+          byteCount: size,
         }),
       );
     },
   );
 
   router.get("/:key", async (req, res) => {
-    assertCanReadPhoto(context, req.member, req.params.key);
-    const photo = await readPhoto(
-      context,
-      req.params.key,
-      req.query.size === "thumb" ? "thumb" : "full",
-    );
+    const { key } = req.params;
+    const { fileName } = requireReadableMedia(context, req.member, key);
+    if (fileName) {
+      const stream = await openPdf(context, key);
+      await sendDownload(res, fileName, stream, "application/pdf");
+      return;
+    }
+    const size = req.query.size === "thumb" ? "thumb" : "full";
+    const photo = await readPhoto(context, key, size);
     res.type("image/jpeg").send(photo);
   });
 

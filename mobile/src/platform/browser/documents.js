@@ -57,10 +57,13 @@ export const documents = {
     saveBlob(await fetchBlob({ uri, headers }), fileName);
   },
 
-  async pickFile() {
-    const { canceled, assets } = await getDocumentAsync({ base64: false });
+  async pickFile(type = "*/*") {
+    const { canceled, assets } = await getDocumentAsync({
+      type,
+      base64: false,
+    });
     if (canceled) return null;
-    const { name, size, file } = assets[0];
-    return { name, size, filePart: file };
+    const { uri, name, size, file } = assets[0];
+    return { uri, name, size, filePart: file };
   },
 };

@@ -69,11 +69,12 @@ export const documents = {
     await shareFile(file, mimeType);
   },
 
-  async pickFile() {
-    const { canceled, assets } = await getDocumentAsync();
+  async pickFile(type = "*/*") {
+    const { canceled, assets } = await getDocumentAsync({ type });
     if (canceled) return null;
     const { uri, name, size, mimeType } = assets[0];
     return {
+      uri,
       name,
       size,
       filePart: { uri, name, type: mimeType ?? "application/octet-stream" },

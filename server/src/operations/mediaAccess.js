@@ -1,0 +1,42 @@
+/** Who may download an upload: those who may read a record that holds it. */
+import { ApiError, requireRecord } from "@townkeep/domain/errors.js";
+import {
+  canReadWorkOrder,
+  isOfficeMember,
+} from "@townkeep/domain/permissions.js";
+
+import { findIssue } from "../queries/issues.js";
+import { findLogEntry } from "../queries/logEntries.js";
+import { findMedia, listLinkedRecordIds } from "../queries/media.js";
+import { findWorkOrder } from "../queries/workOrders.js";
+
+function canReadOrderRecord(db, member, { workOrderId }) {
+  return workOrderId
+    ? canReadWorkOrder(member, findWorkOrder(db, member.orgId, workOrderId))
+    : isOfficeMember(member);
+}
+
+/** Each type of record that holds uploads, with the field that lists their keys. */
+const MEDIA_OWNERS = [
+  { find: findLogEntry, fieldName: "photoKeys", canRead: canReadOrderRecord },
+  { find: findIssue, fieldName: "photoKeys", canRead: canReadOrderRecord },
+];
+
+function canReadThroughRecord(db, member, key, recordId) {
+  return MEDIA_OWNERS.some(({ find, fieldName, canRead }) => {
+    const record = find(db, member.orgId, recordId);
+    return record?.[fieldName].includes(key) && canRead(db, member, record);
+  });
+}
+
+/** Returns the upload `key`. Its uploader may always read a photo, and a PDF until it is attached. */
+export function requireReadableMedia({ db }, member, key) {
+  const media = requireRecord(findMedia(db, member.orgId, key));
+  const recordIds = listLinkedRecordIds(db, key);
+  const isAttachedPdf = media.fileName && recordIds.length > 0;
+  const canRead =
+    (media.uploadedBy === member.id && !isAttachedPdf) ||
+    recordIds.some((id) => canReadThroughRecord(db, member, key, id));
+  if (!canRead) throw new ApiError("not_found");
+  return media;
+}
