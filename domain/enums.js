@@ -55,6 +55,16 @@ export const ISSUE_STATE_LABELS = {
   rejected: "Rejected",
 };
 
+export const ISSUE_CHANNEL_LABELS = {
+  phone: "Phone",
+  email: "E-mail",
+  letter: "Letter",
+  in_person: "In person",
+  crew: "Crew",
+  app: "Residents' app",
+  import: "Import",
+};
+
 export const INVOICE_STATUS_LABELS = {
   draft: "Draft",
   issued: "Issued",

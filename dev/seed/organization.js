@@ -76,6 +76,9 @@ export function seedOrganization(context, passwordHash) {
   const admin = findMemberByAccount(context.db, accountId);
   patchOrganization(context, admin, {
     address: "14 Depot Road\nAlder Falls, MA 01399",
+    onCallEmail: "oncall@example.com",
+    fieldCanCreateOrders: true,
+    fieldCanUseAssets: true,
     paymentInstructions:
       "Pay by check to Town of Alder Falls within 30 days. Quote the invoice number.",
     nextInvoiceNo: 1041,

@@ -1,6 +1,6 @@
 import { z } from "zod/v3";
 
-import { ISSUE_STATE_LABELS } from "../enums.js";
+import { ISSUE_CHANNEL_LABELS, ISSUE_STATE_LABELS } from "../enums.js";
 import {
   MAX_BATCH_SIZE,
   MAX_LONG_TEXT_LENGTH,
@@ -51,6 +51,12 @@ export const issueFields = {
   ).default([]),
   photoKeys: photoKeysSchema.default([]),
   submittedAt: allowBlank(timestampSchema),
+  channel: createEnumSchema(
+    ISSUE_CHANNEL_LABELS,
+    "Choose how it was received.",
+  ).optional(),
+  urgent: booleanSchema.default(false),
+  assetId: allowBlank(idSchema),
 };
 
 /** `overrides` adapts the fields to a source other than the app's own forms. */

@@ -12,6 +12,7 @@ import {
   createIntegerSchema,
   createRequiredTextSchema,
   createTextSchema,
+  emailSchema,
   percentSchema,
 } from "./fields.js";
 
@@ -43,4 +44,8 @@ export const patchOrganizationSchema = buildPatchSchema({
   address: addressSchema,
   paymentInstructions: allowBlank(createTextSchema(2000)),
   notifyReporters: booleanSchema,
+  onCallEmail: allowBlank(emailSchema),
+  mailEveryReport: booleanSchema,
+  fieldCanCreateOrders: booleanSchema,
+  fieldCanUseAssets: booleanSchema,
 });

@@ -11,4 +11,5 @@ const nextNumberSchema = createIntegerSchema({
 export const confirmRestoreSchema = z.object({
   nextInvoiceNo: nextNumberSchema,
   nextWorkOrderNo: nextNumberSchema,
+  nextIssueNo: nextNumberSchema.default(1),
 });

@@ -164,6 +164,7 @@ const issues = {
     return parseInput(importedIssueSchema, {
       category: "other",
       text: values.category,
+      channel: "import",
       ...values,
     });
   },

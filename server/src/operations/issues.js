@@ -1,12 +1,21 @@
 import { requireRecord } from "@townkeep/domain/errors.js";
-import { assertPermission } from "@townkeep/domain/permissions.js";
+import {
+  assertPermission,
+  isOfficeMember,
+} from "@townkeep/domain/permissions.js";
 import union from "lodash/union.js";
 
+import { findAsset } from "../queries/assets.js";
 import { findIssue, insertIssue, updateIssue } from "../queries/issues.js";
 import { clampTimestampToNow } from "../utils/timestamps.js";
 import { linkOwnUploads } from "./media.js";
 import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
+
+function getDefaultChannel(actor) {
+  if (!actor.id) return "app";
+  return isOfficeMember(actor) ? "phone" : "crew";
+}
 
 /** `actor.id` is null for a paired public app. */
 export function createIssue(context, actor, input) {
@@ -15,6 +24,8 @@ export function createIssue(context, actor, input) {
     recordType: "issue",
     id: input.id,
     create(id) {
+      if (input.assetId)
+        requireRecord(findAsset(db, actor.orgId, input.assetId));
       linkOwnUploads(context, actor, { id, photoKeys: [] }, input.photoKeys);
       const submittedAt = clampTimestampToNow(input.submittedAt, clock);
       // Many systems send 0, 0 for an unknown position.
@@ -24,6 +35,7 @@ export function createIssue(context, actor, input) {
         ...(isPositionUnknown && { lat: null, lng: null }),
         id,
         submittedAt,
+        channel: input.channel ?? getDefaultChannel(actor),
         state: "new",
         createdBy: actor.id,
         updatedAt: clock.now(),

@@ -19,9 +19,12 @@ import {
   insertRow,
   updateRow,
 } from "../db/statements.js";
+import { getNextNumbers } from "./nextNumbers.js";
 
 const ISSUE_COLUMNS = `
-  seq, id, org_id AS orgId, category, text, photo_urls_json AS photoUrls,
+  seq, id, org_id AS orgId, number, channel, urgent, inbox_rank AS inboxRank,
+  asset_id AS assetId, (SELECT name FROM assets WHERE id = r.asset_id) AS assetName,
+  category, text, photo_urls_json AS photoUrls,
   photo_keys_json AS photoKeys, lat, lng, address, reporter_contact AS reporterContact,
   external_id AS externalId, submitted_at AS submittedAt, state, work_order_id AS workOrderId,
   (SELECT number FROM work_orders WHERE id = r.work_order_id) AS workOrderNumber,
@@ -38,7 +41,10 @@ const MAX_NEARBY_CANDIDATES = 500;
 
 const SEARCHED_FIELDS = ["category", "text", "address", "externalId"];
 
-const mapIssue = createRowMapper({ jsonFields: ["photoUrls", "photoKeys"] });
+const mapIssue = createRowMapper({
+  jsonFields: ["photoUrls", "photoKeys"],
+  booleanFields: ["urgent"],
+});
 
 function buildIssueFilter(db, orgId, { state, q, bbox }) {
   const { from, condition, params } = buildTextFilter(db, "issues", orgId, q);
@@ -86,11 +92,15 @@ export function findConvertedOrderId(db, orgId, issueId) {
   return getStatement(db, sql).pluck().get(orgId, issueId);
 }
 
-/** Newest first. */
+/** Urgent new reports first, and otherwise newest first. */
 export function listIssues(db, orgId, query) {
   const filter = buildIssueFilter(db, orgId, query);
   const select = `SELECT ${ISSUE_COLUMNS} FROM ${filter.from}`;
-  const sortKeys = { submittedAt: "submitted_at", seq: "seq" };
+  const sortKeys = {
+    inboxRank: "inbox_rank",
+    submittedAt: "submitted_at",
+    seq: "seq",
+  };
   return selectPage(
     db,
     {
@@ -142,25 +152,33 @@ export function listNearbyNewIssues(db, orgId, position, radiusMeters) {
   return selectNearby(db, query, position, radiusMeters).map(mapIssue);
 }
 
-/** The new report that follows `issue` in the inbox, wrapping around to the newest. */
-export function findNextNewIssueId(db, orgId, { submittedAt, seq }) {
+/** The new report that follows `issue` in the inbox, wrapping around to the first. */
+export function findNextNewIssueId(db, orgId, { urgent, submittedAt, seq }) {
   const findNewestId = (condition) =>
     getStatement(
       db,
       `SELECT id FROM issues WHERE org_id = @orgId AND state = 'new' AND ${condition}
-       ORDER BY submitted_at DESC, seq DESC LIMIT 1`,
+       ORDER BY inbox_rank DESC, submitted_at DESC, seq DESC LIMIT 1`,
     )
       .pluck()
-      .get({ orgId, submittedAt, seq });
+      .get({ orgId, inboxRank: Number(urgent), submittedAt, seq });
   return (
-    findNewestId("(submitted_at, seq) < (@submittedAt, @seq)") ??
+    findNewestId(
+      "(inbox_rank, submitted_at, seq) < (@inboxRank, @submittedAt, @seq)",
+    ) ??
     findNewestId("seq <> @seq") ??
     null
   );
 }
 
+/** Gives the report the organization's next number. */
 export function insertIssue(db, orgId, issue) {
-  const row = { ...issue, orgId, seq: allocateSeq(db, "issues", orgId).seq };
+  const row = {
+    ...issue,
+    orgId,
+    seq: allocateSeq(db, "issues", orgId).seq,
+    number: getNextNumbers(db, orgId).nextIssueNo,
+  };
   insertRow(db, "issues", row);
   indexIssue(db, row);
 }

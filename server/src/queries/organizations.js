@@ -1,6 +1,13 @@
 import { createRowMapper, getStatement, insertRow } from "../db/statements.js";
 
-const mapOrganization = createRowMapper({ booleanFields: ["notifyReporters"] });
+const mapOrganization = createRowMapper({
+  booleanFields: [
+    "notifyReporters",
+    "mailEveryReport",
+    "fieldCanCreateOrders",
+    "fieldCanUseAssets",
+  ],
+});
 
 export function findOrganization(db, orgId) {
   const row = getStatement(
@@ -8,6 +15,8 @@ export function findOrganization(db, orgId) {
     `SELECT id, name, currency, tax_rate_pct AS taxRatePct, time_zone AS timeZone,
             overtime_multiplier AS overtimeMultiplier, next_invoice_no AS nextInvoiceNo, address,
             payment_instructions AS paymentInstructions, notify_reporters AS notifyReporters,
+            on_call_email AS onCallEmail, mail_every_report AS mailEveryReport,
+            field_can_create_orders AS fieldCanCreateOrders, field_can_use_assets AS fieldCanUseAssets,
             created_at AS createdAt, updated_at AS updatedAt
      FROM organizations WHERE id = ?`,
   ).get(orgId);
@@ -29,11 +38,16 @@ export function updateOrganization(db, organization) {
      SET name = @name, currency = @currency, tax_rate_pct = @taxRatePct, time_zone = @timeZone,
          overtime_multiplier = @overtimeMultiplier, next_invoice_no = @nextInvoiceNo, address = @address,
          payment_instructions = @paymentInstructions, notify_reporters = @notifyReporters,
+         on_call_email = @onCallEmail, mail_every_report = @mailEveryReport,
+         field_can_create_orders = @fieldCanCreateOrders, field_can_use_assets = @fieldCanUseAssets,
          updated_at = @updatedAt
      WHERE id = @id`,
   ).run({
     ...organization,
     notifyReporters: Number(organization.notifyReporters),
+    mailEveryReport: Number(organization.mailEveryReport),
+    fieldCanCreateOrders: Number(organization.fieldCanCreateOrders),
+    fieldCanUseAssets: Number(organization.fieldCanUseAssets),
   });
 }
 

@@ -77,7 +77,7 @@ export function buildAccountRequests(ids, secrets) {
     "GET /server-status": { access: "admin" },
     "POST /server-status/confirm-restore": {
       access: "admin",
-      body: { nextInvoiceNo: 30, nextWorkOrderNo: 300 },
+      body: { nextInvoiceNo: 30, nextWorkOrderNo: 300, nextIssueNo: 90 },
     },
 
     "POST /organizations": {
@@ -99,6 +99,10 @@ export function buildAccountRequests(ids, secrets) {
         address: "1 Town Square",
         paymentInstructions: "By check",
         notifyReporters: true,
+        onCallEmail: "oncall@town.example",
+        mailEveryReport: false,
+        fieldCanCreateOrders: false,
+        fieldCanUseAssets: false,
       },
     },
 

@@ -38,12 +38,39 @@ function OrganizationForm({ organization, navigation }) {
         kind="decimal"
         hint="1.5 is time and a half. Entries already logged keep theirs."
       />
-      <CheckboxField
-        control={control}
-        name="notifyReporters"
-        label="E-mail residents the outcome"
-        hint="A reporter who left an e-mail address is told once, when the work is completed or the report is rejected."
-      />
+      <Panel title="Residents' reports">
+        <CheckboxField
+          control={control}
+          name="notifyReporters"
+          label="E-mail residents the outcome"
+          hint="A reporter who left an e-mail address is told once, when the work is completed or the report is rejected."
+        />
+        <TextField
+          control={control}
+          name="onCallEmail"
+          label="On-call e-mail"
+          kind="email"
+          hint="Urgent reports are mailed here at once, day and night."
+        />
+        <CheckboxField
+          control={control}
+          name="mailEveryReport"
+          label="Mail every new report there"
+        />
+      </Panel>
+      <Panel title="In the field">
+        <CheckboxField
+          control={control}
+          name="fieldCanCreateOrders"
+          label="Crews can start their own jobs"
+          hint="For work that cannot wait for an order. The office reviews each one."
+        />
+        <CheckboxField
+          control={control}
+          name="fieldCanUseAssets"
+          label="Crews can look up assets"
+        />
+      </Panel>
       <Panel title="On invoices">
         <TextField
           control={control}

@@ -54,6 +54,7 @@ function ChecklistForm({ restore, navigation }) {
     defaultValues: {
       nextInvoiceNo: "",
       nextWorkOrderNo: restore.nextWorkOrderNo,
+      nextIssueNo: restore.nextIssueNo,
     },
     save: api.confirmRestore,
     onSaved({ nextInvoiceNo }) {
@@ -91,6 +92,13 @@ function ChecklistForm({ restore, navigation }) {
           label="Next work order number"
           kind="integer"
           hint="Raise it if work orders were created after the backup."
+        />
+        <TextField
+          control={form.control}
+          name="nextIssueNo"
+          label="Next report number"
+          kind="integer"
+          hint="Raise it if callers were given numbers after the backup."
         />
       </Panel>
     </FormScreen>
