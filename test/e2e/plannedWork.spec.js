@@ -51,6 +51,7 @@ test("a scheduled inspection is moved on the board, then ticked offline and comp
   await getMenuItem(page, "Week board").click();
   const sundayCell = page.getByRole("group", { name: "Ana Field, Sunday" });
   await page
+    .getByRole("region", { name: "To plan" })
     .getByRole("button", { name: "#2 Playground" })
     .dragTo(sundayCell, { steps: 40 });
   await expect(sundayCell).toContainText("#2 Playground inspection");
@@ -92,7 +93,10 @@ test("the board reassigns by keyboard alone", async ({
   const dueDate = getLocalDate(server.clock.now(), admin.organization.timeZone);
   const workOrder = await createWorkOrder(admin, { dueDate });
   await openApp(page, admin, "board");
-  await page.getByRole("button", { name: "#1 Patch pothole" }).press("Enter");
+  await page
+    .getByRole("group", { name: "Unassigned" })
+    .getByRole("button", { name: "#1 Patch pothole" })
+    .press("Enter");
   await getCheckbox(page, worker.member.name).press("Space");
   await getButton(page, "Save").press("Enter");
 

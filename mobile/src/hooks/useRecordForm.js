@@ -5,17 +5,14 @@ import { useRuntime } from "../services/RuntimeContext";
 import { buildPatch } from "../utils/buildPatch";
 import { describeSupersededFields } from "../utils/fieldLabels";
 import { getChangedFields } from "../utils/getChangedFields";
-import { useSchemaForm } from "./useSchemaForm";
+import { useConflictForm } from "./useConflictForm";
 
 /**
  * A form that calls `create(values)`, or `patch(id, changes)` with only the fields that differ
- * from `record` as it was when the form opened. If someone else has changed one of those since,
- * `form.conflict` is set, and its SubmitButton asks which value to keep.
+ * from `record` as it was when the form opened. useConflictForm handles a conflict.
  */
 export function useRecordForm({ record, create, patch, ...formOptions }) {
   const { services, clock, feedback } = useRuntime();
-  const originalRecordRef = useRef(record);
-  const [conflict, setConflict] = useState(null);
   const [id] = useState(() => record?.id ?? services.createId());
   const attemptedValuesRef = useRef([]);
 
@@ -48,45 +45,19 @@ export function useRecordForm({ record, create, patch, ...formOptions }) {
       : { ...createdRecord, ...(await saveChanges(laterEdits)) };
   }
 
-  async function updateRecord(values) {
-    const original = originalRecordRef.current;
+  function updateRecord(values, original) {
     // Parsing drops the empty slots that tell a removed checklist item from a reworded one.
-    const edited = values.checklist
+    const editedValues = values.checklist
       ? { ...values, checklist: form.getValues("checklist") }
       : values;
-    try {
-      return await saveChanges(buildPatch(original, edited));
-    } catch (error) {
-      const current = error.details?.current;
-      if (!current) throw error;
-      setConflict({ original, current, edited });
-      throw new Error(
-        "Not saved yet. Someone else changed this while you were editing.",
-        { cause: error },
-      );
-    }
+    return saveChanges(buildPatch(original, editedValues));
   }
 
-  const form = useSchemaForm({
+  const form = useConflictForm({
     ...formOptions,
-    save: (values) =>
-      originalRecordRef.current ? updateRecord(values) : createRecord(values),
+    record,
+    save: (values, original) =>
+      original ? updateRecord(values, original) : createRecord(values),
   });
-
-  function resolveConflict(chosenValues) {
-    originalRecordRef.current = { ...conflict.original, ...conflict.current };
-    for (const [fieldName, value] of Object.entries(chosenValues))
-      form.setValue(fieldName, value, { shouldDirty: true });
-    setConflict(null);
-    return form.submit();
-  }
-
-  return {
-    ...form,
-    conflict: conflict && {
-      ...conflict,
-      resolve: resolveConflict,
-      dismiss: () => setConflict(null),
-    },
-  };
+  return form;
 }

@@ -6,9 +6,10 @@ import xorBy from "lodash/xorBy";
 
 /**
  * The selected `records` and their `ids`. A record stays selected when a search takes it out of
- * `items`, and counts in `hiddenCount`. On a phone the checkboxes show only while `isActive`.
+ * `items`, and counts in `hiddenCount` unless `items` `isPartial`.
+ * On a phone the checkboxes show only while `isActive`.
  */
-export function useSelection(items) {
+export function useSelection(items, { isPartial = false } = {}) {
   const [selectedRecords, setSelectedRecords] = useState([]);
   const [hasBegun, setHasBegun] = useState(false);
   const toggle = useCallback(
@@ -18,7 +19,9 @@ export function useSelection(items) {
 
   return useMemo(() => {
     const itemsById = keyBy(items, "id");
-    const hiddenRecords = selectedRecords.filter(({ id }) => !itemsById[id]);
+    const hiddenRecords = isPartial
+      ? []
+      : selectedRecords.filter(({ id }) => !itemsById[id]);
     const remove = (records) =>
       setSelectedRecords((selected) => differenceBy(selected, records, "id"));
     function clear() {
@@ -38,5 +41,5 @@ export function useSelection(items) {
       begin: () => setHasBegun(true),
       clear,
     };
-  }, [items, selectedRecords, hasBegun, toggle]);
+  }, [items, isPartial, selectedRecords, hasBegun, toggle]);
 }

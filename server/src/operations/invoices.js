@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { assertExpected } from "@townkeep/domain/expectedValues.js";
 import { addDays } from "@townkeep/domain/calendar.js";
 import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
 import { formatNumber } from "@townkeep/domain/format.js";
@@ -33,7 +34,6 @@ import {
 } from "./invoiceDrafts.js";
 import { changeDraftOrders, createOrderLines } from "./invoiceOrders.js";
 import { assertRestoreConfirmed } from "./restores.js";
-import { assertExpected } from "./shared/assertExpected.js";
 import { createOnce } from "./shared/createOnce.js";
 import { getToday } from "./shared/getToday.js";
 import { mergePatch } from "./shared/mergePatch.js";

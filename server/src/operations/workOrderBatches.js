@@ -1,8 +1,8 @@
+import { getConflictingValues } from "@townkeep/domain/expectedValues.js";
 import { isUnfinished } from "@townkeep/domain/lifecycle.js";
 import isEmpty from "lodash/isEmpty.js";
 import omit from "lodash/omit.js";
 
-import { getConflictingValues } from "./shared/assertExpected.js";
 import { requireWorkOrder } from "./workOrderAccess.js";
 import { patchWorkOrder } from "./workOrders.js";
 

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { formatCount, formatNumber } from "@townkeep/domain/format.js";
 import { getDistanceMeters, hasPosition } from "@townkeep/domain/geo.js";
 import { NEARBY_RADIUS_METERS } from "@townkeep/domain/triage.js";
-import minBy from "lodash/minBy";
+import sortBy from "lodash/sortBy";
 
 import { joinFacts } from "../../utils/text";
 import Banner from "../ui/Banner";
@@ -23,9 +23,8 @@ function findDistanceMeters(first, second) {
 
 /** Shows how far apart `issues` are, then calls `onMerge(mainId, otherIds)`. */
 export default function MergeIssuesSheet({ issues, onMerge, onClose }) {
-  const [mainIssue, setMainIssue] = useState(() =>
-    minBy(issues, "submittedAt"),
-  );
+  const sortedIssues = sortBy(issues, "submittedAt");
+  const [mainIssue, setMainIssue] = useState(sortedIssues[0]);
   const otherIssues = issues.filter(({ id }) => id !== mainIssue.id);
   const distantCount = otherIssues.filter(
     (issue) => findDistanceMeters(mainIssue, issue) > NEARBY_RADIUS_METERS,
@@ -96,7 +95,7 @@ export default function MergeIssuesSheet({ issues, onMerge, onClose }) {
         role="radiogroup"
         aria-label="Report that becomes the work order"
       >
-        {issues.map(renderIssue)}
+        {sortedIssues.map(renderIssue)}
       </Stack>
     </Sheet>
   );

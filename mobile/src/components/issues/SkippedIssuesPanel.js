@@ -7,12 +7,20 @@ import Panel from "../ui/Panel";
 import { getIssueExcerpt } from "./IssueCard";
 
 /** The reports that a batch conversion left out, each with the `message` that says why. */
-export default function SkippedIssuesPanel({ issues, onDismiss }) {
+export default function SkippedIssuesPanel({ issues, onChange }) {
   const openIssue = useOpenRecord("IssueDetail");
+
+  function handleOpen(issue) {
+    onChange(issues.filter(({ id }) => id !== issue.id));
+    openIssue(issue);
+  }
+
   return (
     <Panel
       title={`${formatCount(issues.length, "report")} not converted`}
-      action={<Button label="Hide" variant="link" onPress={onDismiss} />}
+      action={
+        <Button label="Hide" variant="link" onPress={() => onChange([])} />
+      }
     >
       {issues.map((issue) => (
         <ListRow
@@ -21,7 +29,7 @@ export default function SkippedIssuesPanel({ issues, onDismiss }) {
           tone="amber"
           title={getIssueExcerpt(issue)}
           subtitle={issue.message}
-          onPress={() => openIssue(issue)}
+          onPress={() => handleOpen(issue)}
         />
       ))}
     </Panel>

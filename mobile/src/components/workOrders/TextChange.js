@@ -25,8 +25,7 @@ export default function TextChange({ before, after }) {
   return parts.map(({ value, added, removed }, index) =>
     added || removed ? (
       <Text key={index} style={added ? styles.added : styles.removed}>
-        {added ? "+" : "−"}
-        {value}
+        {value.replace(/^\s*/, added ? "$&+" : "$&−")}
       </Text>
     ) : (
       shortenContext(value, index === 0, index === parts.length - 1)

@@ -76,7 +76,9 @@ export default function InboxScreen({ navigation, route }) {
   const isMap = params.view === "map";
   const isWide = useIsWide();
   const list = usePagedQuery("listIssues", filters, { enabled: !isMap });
-  const selection = useSelection(list.items);
+  const selection = useSelection(list.items, {
+    isPartial: isMap || list.query.hasNextPage,
+  });
   const triage = useTriage(selection.records, selection.clear);
   const [skippedIssues, setSkippedIssues] = useState([]);
   const openIssue = useOpenRecord("IssueDetail");
@@ -127,7 +129,7 @@ export default function InboxScreen({ navigation, route }) {
       {skippedIssues.length > 0 && (
         <SkippedIssuesPanel
           issues={skippedIssues}
-          onDismiss={() => setSkippedIssues([])}
+          onChange={setSkippedIssues}
         />
       )}
     </>

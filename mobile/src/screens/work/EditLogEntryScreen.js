@@ -14,7 +14,8 @@ import SpanWarnings from "../../components/workLog/SpanWarnings";
 import WorkOrderCaption from "../../components/workLog/WorkOrderCaption";
 import WorkRecordActions from "../../components/workLog/WorkRecordActions";
 import WorkRecordLoader from "../../components/workLog/WorkRecordLoader";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useAssertUnchanged } from "../../hooks/useAssertUnchanged";
+import { useConflictForm } from "../../hooks/useConflictForm";
 import { useCrewChoices } from "../../hooks/useWorkChoices";
 import { useRuntime } from "../../services/RuntimeContext";
 import {
@@ -37,6 +38,7 @@ const FIELD_NAMES = [
 
 function CorrectionForm({ workOrder, entry, onSaved }) {
   const { outbox } = useRuntime();
+  const assertUnchanged = useAssertUnchanged("logEntries");
   const crewChoices = useCrewChoices(workOrder);
   const members = unionBy(
     crewChoices.records,
@@ -49,8 +51,9 @@ function CorrectionForm({ workOrder, entry, onSaved }) {
   const isLastEntry =
     workOrder.status === "completed" && workOrder.logEntries.length === 1;
 
-  function queueCorrection(values) {
-    const update = getRecordUpdate(entry, values);
+  async function queueCorrection(values, original) {
+    const update = getRecordUpdate(original, values);
+    await assertUnchanged(original, update.changes);
     const newMember = members.find(({ id }) => id === update.changes.memberId);
     return outbox.updateRecord(
       newMember
@@ -65,7 +68,8 @@ function CorrectionForm({ workOrder, entry, onSaved }) {
     );
   }
 
-  const form = useSchemaForm({
+  const form = useConflictForm({
+    record: entry,
     schema: createLogEntrySchema,
     defaultValues: pick(entry, FIELD_NAMES),
     save: queueCorrection,

@@ -14,7 +14,8 @@ import WorkOrderCaption from "../../components/workLog/WorkOrderCaption";
 import WorkOrderLoader from "../../components/workLog/WorkOrderLoader";
 import WorkRecordActions from "../../components/workLog/WorkRecordActions";
 import WorkRecordLoader from "../../components/workLog/WorkRecordLoader";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useAssertUnchanged } from "../../hooks/useAssertUnchanged";
+import { useConflictForm } from "../../hooks/useConflictForm";
 import { useEquipmentChoices } from "../../hooks/useWorkChoices";
 import { useRuntime } from "../../services/RuntimeContext";
 import { getSpanEndingAt } from "../../utils/spanEditing";
@@ -28,6 +29,7 @@ import {
 function EquipmentUseForm({ title, workOrder, equipmentUse, onSaved }) {
   const runtime = useRuntime();
   const { outbox, clock } = runtime;
+  const assertUnchanged = useAssertUnchanged("equipmentUses");
   const choices = useEquipmentChoices();
   // The allocated item keeps the rate that it was logged at.
   const allocatedItem = equipmentUse && {
@@ -49,19 +51,20 @@ function EquipmentUseForm({ title, workOrder, equipmentUse, onSaved }) {
       getEquipmentPreview(item),
     );
 
-  function queueUse(values) {
+  async function queueUse(values, original) {
     const item = items.find(({ id }) => id === values.equipmentId);
-    if (equipmentUse)
-      return outbox.updateRecord(
-        getTarget(item),
-        getRecordUpdate(equipmentUse, values),
-      );
+    if (original) {
+      const update = getRecordUpdate(original, values);
+      await assertUnchanged(original, update.changes);
+      return outbox.updateRecord(getTarget(item), update);
+    }
     return outbox.createRecords([
       buildEquipmentUse(runtime, workOrder, item, values),
     ]);
   }
 
-  const form = useSchemaForm({
+  const form = useConflictForm({
+    record: equipmentUse,
     schema: createEquipmentUseSchema,
     defaultValues: {
       workOrderId: workOrder.id,

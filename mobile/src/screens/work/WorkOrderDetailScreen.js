@@ -110,7 +110,7 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
         createdAt={workOrder.createdAt}
         statusChanges={workOrder.statusChanges}
       />
-      {workOrder.audit?.length > 0 && <AuditPanel workOrder={workOrder} />}
+      {workOrder.audit && <AuditPanel workOrder={workOrder} />}
     </>
   );
 

@@ -1,3 +1,4 @@
+import { assertExpected } from "@townkeep/domain/expectedValues.js";
 import { mergeFields } from "@townkeep/domain/fieldMerge.js";
 import isEmpty from "lodash/isEmpty.js";
 import isEqual from "lodash/isEqual.js";
@@ -7,7 +8,6 @@ import pick from "lodash/pick.js";
 
 import { getFieldTimes, setFieldTimes } from "../../queries/fieldTimes.js";
 import { clampTimestampToNow } from "../../utils/timestamps.js";
-import { assertExpected } from "./assertExpected.js";
 import { recordAudit } from "./recordAudit.js";
 import { resolveListEdits } from "./resolveListEdits.js";
 

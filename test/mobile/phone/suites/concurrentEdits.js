@@ -15,6 +15,7 @@ const {
   createAsset,
   createWorkOrder,
   getWorkOrder,
+  logWork,
   TEST_POSITION,
 } = globalThis.serverSide;
 
@@ -71,6 +72,24 @@ describe("concurrent edits", () => {
   );
 
   testScreen(
+    "EditLogEntry",
+    "asks the office about notes that a colleague has changed",
+    async (openScreen) => {
+      const workOrder = await createWorkOrder(admin);
+      const entry = await logWork(admin, workOrder, { notes: "Patched" });
+      await openScreen(admin, entry);
+      await fillFields({ Notes: "Patched\nSwept" });
+      await admin.patch(`/log-entries/${entry.id}`, { notes: "Patched twice" });
+      await press("Save");
+      await press("Keep both");
+      await press("Save choice");
+      await expectStoredOrder(workOrder, {
+        logEntries: [{ notes: "Patched twice\nSwept" }],
+      });
+    },
+  );
+
+  testScreen(
     "Board",
     "leaves an order that was cancelled meanwhile",
     async (openScreen) => {
@@ -120,7 +139,7 @@ describe("concurrent edits", () => {
         assetId: null,
       });
       await openScreen(admin, workOrder);
-      await findText("+ Gas line.");
+      await findText("+Gas line.");
       await findText(/Asset: Main Street light 1 → none/);
     },
   );

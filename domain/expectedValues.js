@@ -1,7 +1,8 @@
-import { ApiError } from "@townkeep/domain/errors.js";
 import isEmpty from "lodash/isEmpty.js";
 import isEqual from "lodash/isEqual.js";
 import mapValues from "lodash/mapValues.js";
+
+import { ApiError } from "./errors.js";
 
 // Blank text equals null, and the order of a list of ids has no meaning.
 function normalizeValue(fieldName, value) {

@@ -1,0 +1,47 @@
+import { useRef, useState } from "react";
+
+import { useSchemaForm } from "./useSchemaForm";
+
+/**
+ * useSchemaForm whose `save(values, original)` also receives `record` as it was when the form
+ * opened. If the save fails as `stale`, `form.conflict` is set, and its SubmitButton asks which
+ * values to keep.
+ */
+export function useConflictForm({ record, save, ...formOptions }) {
+  const originalRecordRef = useRef(record);
+  const [conflict, setConflict] = useState(null);
+
+  async function saveValues(values) {
+    const original = originalRecordRef.current;
+    try {
+      return await save(values, original);
+    } catch (error) {
+      const current = error.details?.current;
+      if (!current) throw error;
+      setConflict({ original, current, edited: values });
+      throw new Error(
+        "Not saved yet. Someone else changed this while you were editing.",
+        { cause: error },
+      );
+    }
+  }
+
+  const form = useSchemaForm({ ...formOptions, save: saveValues });
+
+  function resolveConflict(chosenValues) {
+    originalRecordRef.current = { ...conflict.original, ...conflict.current };
+    for (const [fieldName, value] of Object.entries(chosenValues))
+      form.setValue(fieldName, value, { shouldDirty: true });
+    setConflict(null);
+    return form.submit();
+  }
+
+  return {
+    ...form,
+    conflict: conflict && {
+      ...conflict,
+      resolve: resolveConflict,
+      dismiss: () => setConflict(null),
+    },
+  };
+}
