@@ -8,6 +8,10 @@ import { DAY_MS } from "@townkeep/domain/timeSpans.js";
 import { buildAssigneeShares, MEASURE_SUMS, MEASURES } from "./costLineSql.js";
 import { ORG_SEQ } from "./reportPeriods.js";
 
+// Numbers are bound as floating point, and SQLite compares integers with an index faster.
+const START = "CAST(@startMs AS INTEGER)";
+const END = "CAST(@endMs AS INTEGER)";
+
 const ORDER_SCOPE = "s.scope = 'order' AND s.assignee_key = ''";
 const MONTH_SCOPE = "s.scope = 'month' AND s.assignee_key = ''";
 
@@ -25,15 +29,15 @@ function buildInsideSubtotals(scopeCondition) {
   return `
     SELECT assignee_key, work_order_seq, ${MEASURES} FROM cost_subtotals s
     WHERE s.org_seq = ${ORG_SEQ} AND ${scopeCondition}
-      AND s.last_ms >= @startMs AND s.last_ms < @endMs AND s.first_ms >= @startMs`;
+      AND s.last_ms >= ${START} AND s.last_ms < ${END} AND s.first_ms >= ${START}`;
 }
 
 function buildBoundaryLines(scopeCondition) {
   return `
     SELECT l.* FROM cost_subtotals s CROSS JOIN cost_lines l USING (work_order_seq)
     WHERE s.org_seq = ${ORG_SEQ} AND ${scopeCondition}
-      AND s.last_ms >= @startMs AND s.first_ms < @endMs AND (s.first_ms < @startMs OR s.last_ms >= @endMs)
-      AND l.at_ms BETWEEN max(s.first_ms, @startMs) AND min(s.last_ms, @endMs - 1)`;
+      AND s.last_ms >= ${START} AND s.first_ms < ${END} AND (s.first_ms < ${START} OR s.last_ms >= ${END})
+      AND l.at_ms BETWEEN max(s.first_ms, ${START}) AND min(s.last_ms, ${END} - 1)`;
 }
 
 function buildShares(insideSubtotals, boundaryLines) {
@@ -51,7 +55,7 @@ export const ORDER_SHARES = buildShares(
 /** Faster for a period of one month. An order has a row for each UTC month that the period touches. */
 export const MONTH_SHARES = buildShares(
   buildInsideSubtotals(MONTH_SCOPE),
-  buildBoundaryLines(`${MONTH_SCOPE} AND s.last_ms < @endMs + ${31 * DAY_MS}`),
+  buildBoundaryLines(`${MONTH_SCOPE} AND s.last_ms < ${END} + ${31 * DAY_MS}`),
 );
 
 /**
