@@ -180,6 +180,16 @@ export function validateSpan(span, context) {
   if (message) context.addIssue({ code: "custom", path: ["end"], message });
 }
 
+/** A refinement for the dates `from` and `to`, either of which may be absent. */
+export function validateDateOrder({ from, to }, context) {
+  if (!from || !to || from <= to) return;
+  context.addIssue({
+    code: "custom",
+    path: ["to"],
+    message: "The last day cannot be before the first.",
+  });
+}
+
 /** A refinement for records that need a position or an address. */
 export function validateLocation(record, context) {
   if (hasPosition(record)) return;

@@ -13,6 +13,7 @@ import {
   createEnumSchema,
   createRequiredTextSchema,
   dateSchema,
+  validateDateOrder,
 } from "./fields.js";
 import { buildOrderFilterSchemas } from "./orderFilters.js";
 import {
@@ -32,15 +33,6 @@ const rollingRangeSchema = createEnumSchema(
   ROLLING_RANGE_LABELS,
   "Choose a date range.",
 );
-
-function validateDateOrder({ from, to }, context) {
-  if (from <= to) return;
-  context.addIssue({
-    code: "custom",
-    path: ["to"],
-    message: "The last day cannot be before the first.",
-  });
-}
 
 const dateRangeFields = { from: dateSchema, to: dateSchema };
 

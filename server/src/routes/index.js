@@ -12,6 +12,7 @@ import { createChecklistItemsRouter } from "./checklistItems.js";
 import { createConfigRouter } from "./config.js";
 import { createCrewsRouter } from "./crews.js";
 import { createDashboardRouter } from "./dashboard.js";
+import { createDaySheetsRouter } from "./daySheets.js";
 import { createEquipmentRouter } from "./equipment.js";
 import { createEquipmentUsesRouter } from "./equipmentUses.js";
 import { createExportsRouter } from "./exports.js";
@@ -29,6 +30,7 @@ import { createNotificationsRouter } from "./notifications.js";
 import { createOpen311Router } from "./open311.js";
 import { createOrganizationsRouter } from "./organizations.js";
 import { createPairingsRouter } from "./pairings.js";
+import { createPlaceHistoryRouter } from "./placeHistory.js";
 import { createReportCsvRouter, createReportsRouter } from "./reports.js";
 import { createSavedReportsRouter } from "./savedReports.js";
 import { createSchedulesRouter } from "./schedules.js";
@@ -74,6 +76,8 @@ export function createApiRouters(context) {
     ],
     ["/reports", members, createReportsRouter(context)],
     ["/reports.csv", members, createReportCsvRouter(context)],
+    ["/day-sheet", members, createDaySheetsRouter(context)],
+    ["/place-history", members, createPlaceHistoryRouter(context)],
     ["/saved-reports", members, createSavedReportsRouter(context)],
     ["/imports", authenticateMember, createImportsRouter(context)],
     ["/export", authenticateMember, createExportsRouter(context)],

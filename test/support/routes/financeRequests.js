@@ -1,3 +1,4 @@
+import { TEST_POSITION } from "../factories.js";
 import {
   CREATE_FIELDS,
   DATE_RANGE,
@@ -101,6 +102,19 @@ export function buildReportRequests(ids) {
       query: { ...query, ...PAGE_QUERY, key: ids.assetId },
     },
     "GET /reports/work-log.csv": { access, query: DATE_RANGE },
+    "GET /day-sheet": {
+      access,
+      query: { memberIds: ids.workerId, dueFrom: "", dueTo: "" },
+    },
+    "GET /place-history": {
+      access,
+      query: {
+        ...DATE_RANGE,
+        ...TEST_POSITION,
+        radius: 50,
+        address: "14 Elm St",
+      },
+    },
     "GET /saved-reports": { access, query: PAGE_QUERY },
     "GET /saved-reports/:id": { access, params },
     "POST /saved-reports": {

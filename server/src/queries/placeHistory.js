@@ -1,0 +1,89 @@
+/** The reports and work orders at a place: within its circle, at its address, or linked to those. */
+import { getDayStart, getNextDayStart } from "@townkeep/domain/calendar.js";
+import { ISSUE_STATE_LABELS } from "@townkeep/domain/enums.js";
+import { getBoundsAround, hasPosition } from "@townkeep/domain/geo.js";
+
+import { buildAddressFilter } from "../db/addressIndex.js";
+import { getStatement } from "../db/statements.js";
+import { findOrganization } from "./organizations.js";
+
+// The circle is the ellipse that fits the bounds of getBoundsAround.
+const IN_CIRCLE = `org_id = @orgId AND lat BETWEEN @south AND @north
+  AND pow((lat - @lat) / (@north - @lat), 2) + pow((lng - @lng) / (@east - @lng), 2) <= 1`;
+
+const ISSUE_STATES = Object.keys(ISSUE_STATE_LABELS).map(
+  (state) => `'${state}'`,
+);
+
+const CIRCLE_QUERIES = {
+  // The index starts with the state, so each is listed.
+  issues: `SELECT seq FROM issues INDEXED BY issues_by_position WHERE state IN (${ISSUE_STATES}) AND ${IN_CIRCLE}`,
+  work_orders: `SELECT seq FROM work_orders INDEXED BY work_orders_by_position WHERE ${IN_CIRCLE}`,
+};
+
+const buildPeriodCondition = (column) =>
+  `${column} >= @periodStart AND ${column} < @periodEnd`;
+
+function buildPlaceSubquery(db, tableName, orgId, search) {
+  const filter = buildAddressFilter(db, tableName, orgId, search.address);
+  const queries = [
+    `SELECT seq FROM ${filter.from} WHERE ${filter.condition}`,
+    hasPosition(search) && CIRCLE_QUERIES[tableName],
+  ];
+  return {
+    sql: queries.filter(Boolean).join(" UNION ALL "),
+    params: filter.params,
+  };
+}
+
+function getSearchParams(db, orgId, search) {
+  const { timeZone } = findOrganization(db, orgId);
+  const { lat, lng, radius, from, to } = search;
+  return {
+    orgId,
+    ...(hasPosition(search) && {
+      lat,
+      lng,
+      ...getBoundsAround(search, radius),
+    }),
+    periodStart: from ? getDayStart(from, timeZone) : "0000",
+    periodEnd: to ? getNextDayStart(to, timeZone) : "9999",
+  };
+}
+
+/**
+ * `{ issueIds, workOrderIds }`, each oldest first and at most `limit` long. A report must have been
+ * received within the dates. An order must have been created, worked on or changed in status.
+ */
+export function listPlaceRecordIds(db, orgId, search, limit) {
+  const issues = buildPlaceSubquery(db, "issues", orgId, search);
+  const orders = buildPlaceSubquery(db, "work_orders", orgId, search);
+  const params = {
+    ...issues.params,
+    ...getSearchParams(db, orgId, search),
+    limit,
+  };
+  const selectIds = (sql) => getStatement(db, sql).pluck().all(params);
+
+  return {
+    issueIds: selectIds(`
+      SELECT id FROM issues NOT INDEXED
+      WHERE seq IN (
+        ${issues.sql} UNION ALL
+        SELECT i.seq FROM work_orders w CROSS JOIN issues i ON i.work_order_id = w.id WHERE w.seq IN (${orders.sql})
+      ) AND ${buildPeriodCondition("submitted_at")}
+      ORDER BY submitted_at, seq LIMIT @limit`),
+    workOrderIds: selectIds(`
+      SELECT id FROM work_orders o NOT INDEXED
+      WHERE seq IN (
+        ${orders.sql} UNION ALL
+        SELECT w.seq FROM issues i CROSS JOIN work_orders w ON w.id = i.work_order_id WHERE i.seq IN (${issues.sql})
+      ) AND (
+        ${buildPeriodCondition("created_at")} OR ${buildPeriodCondition("finished_at")}
+        OR EXISTS (SELECT 1 FROM status_changes WHERE work_order_id = o.id AND ${buildPeriodCondition("changed_at")})
+        OR EXISTS (SELECT 1 FROM log_entries WHERE work_order_id = o.id AND end_at > @periodStart AND start_at < @periodEnd)
+        OR EXISTS (SELECT 1 FROM checklist_items WHERE work_order_id = o.id AND ${buildPeriodCondition("done_at")})
+      )
+      ORDER BY created_at, seq LIMIT @limit`),
+  };
+}
