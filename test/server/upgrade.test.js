@@ -161,6 +161,17 @@ for (const fixtureName of readdirSync(FIXTURES_DIRECTORY)) {
       );
     });
 
+    test("knows the period of each order that a schedule has made", () => {
+      const periods = server.context.db
+        .prepare(
+          `SELECT s.period FROM work_orders w LEFT JOIN schedule_orders s ON s.work_order_id = w.id
+           WHERE w.schedule_id IS NOT NULL AND w.status <> 'cancelled'`,
+        )
+        .pluck()
+        .all();
+      assert.ok(periods.length > 0 && periods.every(Boolean));
+    });
+
     test("accepts a stored password", async () => {
       const { member } = await server.createClient().post("/auth/login", {
         email: town.adminEmail,
