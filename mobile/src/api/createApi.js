@@ -1,5 +1,6 @@
 import { createAccountsApi } from "./accounts";
 import { createDataTransferApi } from "./dataTransfer";
+import { createDispatchApi } from "./dispatch";
 import { createFinanceApi } from "./finance";
 import { createHttpClient } from "./httpClient";
 import { createIssuesApi } from "./issues";
@@ -16,6 +17,7 @@ export function createApi(options) {
     ...createWorkApi(http),
     ...createIssuesApi(http),
     ...createPlanningApi(http),
+    ...createDispatchApi(http),
     ...createFinanceApi(http),
     ...createDataTransferApi(http),
   };

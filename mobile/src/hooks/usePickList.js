@@ -10,6 +10,8 @@ const SEARCHES = {
     getText: (item) => `${item.name} ${item.identifier}`,
   },
   members: { methodName: "listMembers", getText: (member) => member.name },
+  workTypes: { methodName: "listWorkTypes", getText: ({ name }) => name },
+  crews: { methodName: "listCrews", getText: ({ name }) => name },
   materials: {
     methodName: "listMaterials",
     getText: (material) => material.desc,
@@ -17,7 +19,7 @@ const SEARCHES = {
 };
 
 /**
- * The stored list `name` ("equipment", "members" or "materials") as `{ query, items }`, filtered
+ * The stored list `name` (a key of SEARCHES) as `{ query, items }`, filtered
  * by `searchText`. The server is searched only when the list is too long to store whole.
  */
 export function usePickList(name, { searchText = "", enabled = true } = {}) {

@@ -14,6 +14,7 @@ const SUMMARY_FIELDS = [
   "number",
   "title",
   "category",
+  "workTypeName",
   "priority",
   "status",
   "address",
@@ -90,6 +91,23 @@ const PICK_LIST_FETCHERS = {
       "hourlyRate",
       "active",
     ]),
+  workTypes: async (api) =>
+    pickItemFields(await fetchAllPages(api.listWorkTypes), [
+      "id",
+      "name",
+      "category",
+      "unit",
+      "targetDays",
+      "checklist",
+      "archived",
+    ]),
+  crews: async (api) =>
+    pickItemFields(await fetchAllPages(api.listCrews), [
+      "id",
+      "name",
+      "activeMemberIds",
+      "equipmentIds",
+    ]),
   materials: async (api) =>
     pickItemFields(await api.listMaterials({ limit: MAX_PAGE_SIZE }), [
       "desc",
@@ -97,7 +115,7 @@ const PICK_LIST_FETCHERS = {
     ]),
 };
 
-const FIELD_PICK_LIST_NAMES = ["equipment", "materials"];
+const FIELD_PICK_LIST_NAMES = ["equipment", "materials", "workTypes", "crews"];
 
 const getPickListKey = (name) => ["pickList", name];
 
@@ -118,7 +136,7 @@ export const LIST_QUERY_KEYS = [
   ...Object.keys(PICK_LIST_FETCHERS).map(getPickListKey),
 ];
 
-/** `name` is "equipment", "materials" or, for the office, "members". */
+/** `name` is a key of PICK_LIST_FETCHERS. "members" is for the office only. */
 export function getPickListQuery(api, name) {
   return {
     queryKey: getPickListKey(name),

@@ -12,9 +12,11 @@ const FIELD_LABELS = {
   externalId: "outside reference",
   fieldCanCreateOrders: "switch for crews' own jobs",
   fieldCanUseAssets: "switch for assets in the field",
+  equipmentIds: "machines",
   lat: "location",
   lng: "location",
   memberId: "staff member",
+  memberIds: "members",
   nextInvoiceNo: "next invoice number",
   onCallEmail: "on-call e-mail",
   photoKeys: "photos",
@@ -23,6 +25,7 @@ const FIELD_LABELS = {
   submittedAt: "time received",
   taxRatePct: "tax rate",
   workOrderId: "work order",
+  workTypeId: "work type",
 };
 
 export function getFieldLabel(fieldName) {

@@ -19,6 +19,16 @@ export function applyWorkTypeDefaults({ db }, orgId, body) {
   return { title: name, checklist, ...body, category };
 }
 
+/** Adds the category of the type that `patch` gives to `record`, an order or a schedule. */
+export function applyWorkTypeCategory({ db }, record, patch) {
+  const { workTypeId } = patch;
+  if (!workTypeId || workTypeId === record.workTypeId) return patch;
+  const { category } = requireRecord(
+    findWorkType(db, record.orgId, workTypeId),
+  );
+  return { ...patch, category };
+}
+
 /** The `targetDays` and `targetDate` of an order that is given the type `workTypeId`, or none. */
 export function buildTarget({ db }, orgId, { workTypeId, reportedAt }) {
   if (!workTypeId) return { targetDays: null, targetDate: null };

@@ -9,6 +9,7 @@ import {
   insertSchedule,
   updateSchedule,
 } from "../queries/schedules.js";
+import { applyWorkTypeCategory } from "./orderTypes.js";
 import {
   applyScheduleChange,
   planScheduleChange,
@@ -85,7 +86,7 @@ export function patchSchedule(context, actor, id, patch) {
   const { changes, superseded } = mergePatch(context, actor, {
     recordType: "schedule",
     record,
-    patch,
+    patch: applyWorkTypeCategory(context, record, patch),
   });
 
   const schedule = applyValidChanges(context, record, changes);
@@ -101,7 +102,10 @@ export function patchSchedule(context, actor, id, patch) {
 /** What `patch` would do to the schedule's work orders. Writes nothing. */
 export function previewSchedulePatch(context, actor, id, patch) {
   const record = requireRecord(findSchedule(context.db, actor.orgId, id));
-  const { values, lists } = resolveListEdits(record, patch);
+  const { values, lists } = resolveListEdits(
+    record,
+    applyWorkTypeCategory(context, record, patch),
+  );
   const schedule = applyValidChanges(context, record, { ...values, ...lists });
   return summarizeScheduleChange(context, record, schedule);
 }

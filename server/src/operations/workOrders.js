@@ -15,10 +15,9 @@ import {
   insertWorkOrder,
   updateWorkOrder,
 } from "../queries/workOrders.js";
-import { findWorkType } from "../queries/workTypes.js";
 import { replaceChecklist } from "./checklists.js";
 import { notifyWorkOrderChange } from "./notifications.js";
-import { buildTarget } from "./orderTypes.js";
+import { applyWorkTypeCategory, buildTarget } from "./orderTypes.js";
 import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
 import { requireWorkOrder } from "./workOrderAccess.js";
@@ -81,15 +80,6 @@ export function createWorkOrder(
     create,
     find: (id) => findWorkOrder(db, orgId, id),
   });
-}
-
-function applyWorkTypeCategory({ db }, workOrder, patch) {
-  const { workTypeId } = patch;
-  if (!workTypeId || workTypeId === workOrder.workTypeId) return patch;
-  const { category } = requireRecord(
-    findWorkType(db, workOrder.orgId, workTypeId),
-  );
-  return { ...patch, category };
 }
 
 export function patchWorkOrder(context, actor, id, patch) {

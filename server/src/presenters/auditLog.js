@@ -1,10 +1,12 @@
 import { findAsset } from "../queries/assets.js";
 import { listWorkOrderAuditEntries } from "../queries/auditLog.js";
 import { findWorkOrder } from "../queries/workOrders.js";
+import { findWorkType } from "../queries/workTypes.js";
 
 /** By id field: the name of a record that the app has no stored list of. */
 const NAME_LOOKUPS = {
   assetId: (db, orgId, id) => findAsset(db, orgId, id)?.name,
+  workTypeId: (db, orgId, id) => findWorkType(db, orgId, id)?.name,
   workOrderId: (db, orgId, id) => `#${findWorkOrder(db, orgId, id).number}`,
 };
 

@@ -8,6 +8,7 @@ import {
 
 const SELECT_SCHEDULE = `
   SELECT id, org_id AS orgId, title, description, category, work_type_id AS workTypeId, priority, lat, lng, address,
+         (SELECT name FROM work_types WHERE id = work_type_id) AS workTypeName,
          asset_ids_json AS assetIds, assignee_ids_json AS assigneeIds, checklist_json AS checklist,
          every_json AS every, months_json AS months, first_due_date AS firstDueDate,
          lead_days AS leadDays, paused, last_due_date AS lastDueDate,

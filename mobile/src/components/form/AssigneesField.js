@@ -1,24 +1,28 @@
-import sortBy from "lodash/sortBy";
-import { useWatch } from "react-hook-form";
+import { useController } from "react-hook-form";
 
-import { usePickList } from "../../hooks/usePickList";
-import MemberPickerSheet from "../records/MemberPickerSheet";
-import ChipsField from "./ChipsField";
+import { useCrews } from "../../hooks/useCrews";
+import CrewChip from "../crews/CrewChip";
+import MembersField from "./MembersField";
 
-/** Edits `assigneeIds`. A deactivated member shows only while still assigned. */
+/** Edits `assigneeIds`. A crew's chip replaces them with its active members. */
 export default function AssigneesField({ control, isRequired = false }) {
-  const assigneeIds = useWatch({ control, name: "assigneeIds" });
-  const members = usePickList("members").items.filter(
-    (member) => member.active || assigneeIds.includes(member.id),
-  );
+  const { field } = useController({ control, name: "assigneeIds" });
+  const crewChips = useCrews().map(({ id, name, activeMemberIds }) => (
+    <CrewChip
+      key={id}
+      name={name}
+      recordIds={activeMemberIds}
+      selectedIds={field.value}
+      onPress={() => field.onChange(activeMemberIds)}
+    />
+  ));
   return (
-    <ChipsField
+    <MembersField
       control={control}
       name="assigneeIds"
       label="Assignees"
       emptyLabel={isRequired ? undefined : "Assign later"}
-      records={sortBy(members, (member) => member.role !== "field")}
-      PickerSheet={MemberPickerSheet}
+      leadingChips={crewChips}
     />
   );
 }

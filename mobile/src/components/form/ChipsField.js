@@ -13,6 +13,7 @@ import Field from "./Field";
  * one id with `isSingle`. Records past `maxChips` are reached through `PickerSheet`, and
  * `onPick(record)` reports one that was chosen there. `emptyLabel` adds a chip for choosing none.
  * With `foldedToIds`, only those records are offered until the Add chip is pressed.
+ * `leadingChips` stand before the records' own.
  */
 export default function ChipsField({
   control,
@@ -25,6 +26,7 @@ export default function ChipsField({
   onPick,
   emptyLabel,
   foldedToIds,
+  leadingChips,
   isSingle = false,
 }) {
   const { field, fieldState } = useController({ control, name });
@@ -61,6 +63,7 @@ export default function ChipsField({
             onPress={() => field.onChange([])}
           />
         ) : null}
+        {leadingChips}
         {shownRecords.map((record) => (
           <Chip
             key={record.id}

@@ -12,6 +12,7 @@ import { toOptions } from "../../utils/text";
 import AssigneesField from "../form/AssigneesField";
 import ChoiceField from "../form/ChoiceField";
 import TextField from "../form/TextField";
+import WorkTypeField from "../workTypes/WorkTypeField";
 
 export const CATEGORY_OPTIONS = toOptions(CATEGORY_LABELS, CATEGORY_APPEARANCE);
 const PRIORITY_OPTIONS = toOptions(PRIORITY_LABELS, PRIORITY_APPEARANCE);
@@ -20,6 +21,7 @@ export const EMPTY_WORK_VALUES = {
   title: "",
   description: "",
   category: null,
+  workTypeId: null,
   priority: "normal",
   assigneeIds: [],
   lat: null,
@@ -28,10 +30,12 @@ export const EMPTY_WORK_VALUES = {
   checklist: [],
 };
 
-/** The fields that a work order and a schedule share. */
-export default function WorkDescriptionFields({ control }) {
+/** The fields that a work order and a schedule share. `workTypeProps` are WorkTypeField's. */
+export default function WorkDescriptionFields({ form, workTypeProps }) {
+  const { control } = form;
   return (
     <>
+      <WorkTypeField form={form} {...workTypeProps} />
       <TextField
         control={control}
         name="title"

@@ -14,11 +14,16 @@ export const EMPTY_WORK_ORDER = {
   dueDate: "",
 };
 
-export default function WorkOrderFields({ form, pinRule, suggestedAsset }) {
+export default function WorkOrderFields({
+  form,
+  pinRule,
+  suggestedAsset,
+  workTypeProps,
+}) {
   const { control } = form;
   return (
     <>
-      <WorkDescriptionFields control={control} />
+      <WorkDescriptionFields form={form} workTypeProps={workTypeProps} />
       <FieldRow>
         <DateField
           control={control}

@@ -23,6 +23,7 @@ import { joinFacts } from "../../utils/text";
 export default function SettingsScreen({ navigation }) {
   const { member } = useSession();
   const canManageOrganization = usePermission("manageOrganization");
+  const canDispatch = usePermission("manageWorkOrders");
   const signOut = useSignOut();
   const [openSheet, setOpenSheet] = useState(null);
   const [requestedEmail, setRequestedEmail] = useState(null);
@@ -87,6 +88,22 @@ export default function SettingsScreen({ navigation }) {
         />
         <SignOutEverywhereRow member={member} />
       </Panel>
+      {canDispatch && (
+        <Panel title="Work">
+          <ListRow
+            icon="pricetags-outline"
+            title="Work types"
+            subtitle="Your kinds of work, with units and targets"
+            onPress={() => navigation.navigate("WorkTypes")}
+          />
+          <ListRow
+            icon="people-outline"
+            title="Crews"
+            subtitle="People and machines that go out together"
+            onPress={() => navigation.navigate("Crews")}
+          />
+        </Panel>
+      )}
       {canManageOrganization && (
         <Panel title="Organization">
           <ListRow

@@ -96,7 +96,7 @@ function ScheduleForm({ title, schedule, navigation }) {
           hint="No work orders are created. Dates that pass meanwhile are skipped."
         />
       )}
-      <WorkDescriptionFields control={control} />
+      <WorkDescriptionFields form={form} />
       <RecurrenceFields control={control} lastDueDate={schedule?.lastDueDate} />
       <ScheduleLocationFields
         control={control}

@@ -1,4 +1,5 @@
 import { CATEGORY_BY_ASSET_TYPE } from "@townkeep/domain/enums.js";
+import { formatQuantity } from "@townkeep/domain/quantities.js";
 import {
   createWorkOrderSchema,
   pinnedWorkOrderSchema,
@@ -47,7 +48,16 @@ function WorkOrderForm({ title, workOrder, asset, onSaved }) {
   });
   return (
     <FormScreen title={title} form={form}>
-      <WorkOrderFields form={form} pinRule={pinRule} />
+      <WorkOrderFields
+        workTypeProps={{
+          reportedAt: workOrder?.reportedAt,
+          hint:
+            workOrder?.quantity > 0 &&
+            `${formatQuantity(workOrder)} is logged. Another type keeps the number, in its own unit.`,
+        }}
+        form={form}
+        pinRule={pinRule}
+      />
     </FormScreen>
   );
 }

@@ -1,0 +1,85 @@
+import { PRIORITY_LABELS } from "@townkeep/domain/enums.js";
+import { formatCount } from "@townkeep/domain/format.js";
+import { bulkEditWorkOrdersSchema } from "@townkeep/domain/schemas/workOrders.js";
+import pick from "lodash/pick";
+import pickBy from "lodash/pickBy";
+import { useController, useFormState } from "react-hook-form";
+
+import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useRuntime } from "../../services/RuntimeContext";
+import { describeSkippedOrders } from "../../utils/describeSkippedOrders";
+import { toOptions } from "../../utils/text";
+import DueDateField from "../form/DueDateField";
+import Field from "../form/Field";
+import FormSheet from "../form/FormSheet";
+import ChipChoice from "../ui/ChipChoice";
+import WorkTypeSelect from "../workTypes/WorkTypeSelect";
+
+const PRIORITY_OPTIONS = [
+  { value: undefined, label: "Keep" },
+  ...toOptions(PRIORITY_LABELS),
+];
+
+/** Sets the fields that are filled in on every one of `workOrders`. */
+export default function BulkEditSheet({ workOrders, onEdited, onClose }) {
+  const { api, feedback } = useRuntime();
+
+  function saveChanges({ workOrderIds, ...values }) {
+    const changes = pickBy(values);
+    const expected = Object.fromEntries(
+      workOrders.map((workOrder) => [
+        workOrder.id,
+        pick(workOrder, Object.keys(changes)),
+      ]),
+    );
+    return api.bulkEditWorkOrders({ workOrderIds, ...changes, expected });
+  }
+
+  const form = useSchemaForm({
+    schema: bulkEditWorkOrdersSchema,
+    defaultValues: {
+      workOrderIds: workOrders.map(({ id }) => id),
+      dueDate: "",
+      workTypeId: null,
+    },
+    save: saveChanges,
+    onSaved({ items, skipped }) {
+      const message = `${formatCount(items.length, "work order")} changed. ${describeSkippedOrders(skipped)}`;
+      feedback.showToast(message.trim(), { isPersistent: skipped.length > 0 });
+      onClose();
+      onEdited();
+    },
+  });
+  const { control } = form;
+  const priority = useController({ control, name: "priority" }).field;
+  const { errors } = useFormState({ control });
+
+  return (
+    <FormSheet
+      form={form}
+      title={`Edit ${formatCount(workOrders.length, "work order")}`}
+      icon="pencil"
+      submitLabel="Apply to all"
+      onClose={onClose}
+    >
+      <DueDateField control={control} />
+      <Field label="Priority">
+        <ChipChoice
+          label="Priority"
+          options={PRIORITY_OPTIONS}
+          value={priority.value}
+          onChange={priority.onChange}
+        />
+      </Field>
+      <WorkTypeSelect
+        control={control}
+        placeholder="Keep"
+        hint="A type also sets the category and the target date."
+      />
+      <Field
+        hint="What you leave empty stays as it is. A new date or priority skips completed and cancelled orders."
+        error={errors.workOrderIds?.message}
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,61 @@
+import { lazy } from "react";
+
+const CrewEditorScreen = lazy(
+  () => import("../../screens/office/CrewEditorScreen"),
+);
+const CrewsScreen = lazy(() => import("../../screens/office/CrewsScreen"));
+const WorkTypeEditorScreen = lazy(
+  () => import("../../screens/office/WorkTypeEditorScreen"),
+);
+const WorkTypesScreen = lazy(
+  () => import("../../screens/office/WorkTypesScreen"),
+);
+
+export const DISPATCH_DESTINATIONS = [
+  {
+    name: "WorkTypes",
+    path: "work-types",
+    title: "Work types",
+    component: WorkTypesScreen,
+    permission: "manageWorkOrders",
+  },
+  {
+    name: "NewWorkType",
+    path: "work-types/new",
+    title: "Add work type",
+    component: WorkTypeEditorScreen,
+    permission: "manageWorkOrders",
+    isForm: true,
+  },
+  {
+    name: "EditWorkType",
+    path: "work-types/:id",
+    title: "Edit work type",
+    component: WorkTypeEditorScreen,
+    permission: "manageWorkOrders",
+    isForm: true,
+  },
+  {
+    name: "Crews",
+    path: "crews",
+    title: "Crews",
+    component: CrewsScreen,
+    permission: "manageWorkOrders",
+  },
+  {
+    name: "NewCrew",
+    path: "crews/new",
+    title: "Add crew",
+    component: CrewEditorScreen,
+    permission: "manageWorkOrders",
+    isForm: true,
+  },
+  {
+    name: "EditCrew",
+    path: "crews/:id",
+    title: "Edit crew",
+    component: CrewEditorScreen,
+    permission: "manageWorkOrders",
+    isForm: true,
+  },
+];
