@@ -9,6 +9,7 @@ export const ID_SET_FIELD_NAMES = [
   "assigneeIds",
   "assetIds",
   "workOrderIds",
+  "mediaKeys",
   "memberIds",
   "equipmentIds",
 ];

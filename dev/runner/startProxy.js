@@ -1,6 +1,7 @@
 import { once } from "node:events";
 import http from "node:http";
 
+import { MAX_HEADER_BYTES } from "@townkeep/server/src/httpListener.js";
 import { createProxyMiddleware } from "http-proxy-middleware";
 
 // The bundler serves its files under /assets too, but always with this parameter.
@@ -15,15 +16,19 @@ export async function startProxy({ port, host, apiUrl, bundlerUrl }) {
   const proxy = createProxyMiddleware({
     router: (req) => (BUNDLER_URL_PATTERN.test(req.url) ? bundlerUrl : apiUrl),
   });
-  const server = http.createServer((req, res) => {
-    if (req.url === "/") return res.writeHead(302, { location: "/app/" }).end();
-    if (req.url === "/app/service-worker.js") {
-      return res
-        .writeHead(200, { "content-type": "text/javascript" })
-        .end(EMPTY_SERVICE_WORKER);
-    }
-    return proxy(req, res);
-  });
+  const server = http.createServer(
+    { maxHeaderSize: MAX_HEADER_BYTES },
+    (req, res) => {
+      if (req.url === "/")
+        return res.writeHead(302, { location: "/app/" }).end();
+      if (req.url === "/app/service-worker.js") {
+        return res
+          .writeHead(200, { "content-type": "text/javascript" })
+          .end(EMPTY_SERVICE_WORKER);
+      }
+      return proxy(req, res);
+    },
+  );
   server.on("upgrade", proxy.upgrade);
   await once(server.listen(port, host), "listening");
 }

@@ -26,6 +26,7 @@ import {
 } from "./fields.js";
 import {
   bboxSchema,
+  booleanParameterSchema,
   buildListQuerySchema,
   buildMapQuerySchema,
   searchTextSchema,
@@ -103,8 +104,13 @@ export const rejectIssueSchema = z.object({
 
 export const restoreIssueSchema = z.object({ otherIssueIds });
 
+export const clearNotFixedQuerySchema = z.object({
+  notFixedAt: allowBlank(timestampSchema),
+});
+
 const issueFilters = {
   state: allowBlank(createEnumSchema(ISSUE_STATE_LABELS, "Choose a state.")),
+  notFixed: booleanParameterSchema,
   q: searchTextSchema,
   bbox: allowBlank(bboxSchema),
 };

@@ -3,6 +3,9 @@ import http from "node:http";
 
 import { OperatorError } from "./utils/OperatorError.js";
 
+// FixMyStreet asks for 500 reports in one URL of 20 KB, and Node's default allows 16 KB.
+export const MAX_HEADER_BYTES = 32 * 1024;
+
 const SHUTDOWN_TIMEOUT_MS = 30_000;
 const IDLE_POLL_INTERVAL_MS = 50;
 
@@ -11,7 +14,7 @@ const IDLE_POLL_INTERVAL_MS = 50;
  * `close` refuses new connections and gives open requests SHUTDOWN_TIMEOUT_MS to finish.
  */
 export async function startHttpListener({ host, port }) {
-  const httpServer = http.createServer();
+  const httpServer = http.createServer({ maxHeaderSize: MAX_HEADER_BYTES });
   const sockets = new Set();
   httpServer.on("connection", (socket) => {
     sockets.add(socket);

@@ -53,6 +53,11 @@ const REFUSALS_BY_ACCESS = {
   member: MEMBER_REFUSALS,
   assigned: { ...MEMBER_REFUSALS, otherWorker: "404 not_found" },
   author: { ...MEMBER_REFUSALS, otherWorker: "403 forbidden" },
+  adminAsAuthor: {
+    ...OFFICE_REFUSALS,
+    supervisor: "403 forbidden",
+    otherWorker: "404 not_found",
+  },
   office: OFFICE_REFUSALS,
   admin: { ...OFFICE_REFUSALS, supervisor: "403 forbidden" },
 };

@@ -10,6 +10,7 @@ export const WORK_ORDER_DEFAULTS = {
   statusChanges: [],
   checklist: [],
   issues: [],
+  comments: [],
 };
 
 /** The empty log form. A stored draft that lacks one of these fields gains it. */

@@ -14,6 +14,7 @@ export const EXPORTED_TABLES = [
   "work_orders",
   "status_changes",
   "checklist_items",
+  "comments",
   "log_entries",
   "equipment_uses",
   "schedules",

@@ -1,12 +1,13 @@
-/** Translates a posted service request into an issue. */
-import { MAX_LONG_TEXT_LENGTH } from "@townkeep/domain/limits.js";
+/** Translates a posted service request into an issue, and a posted update into a comment. */
 import {
   createTextSchema,
   latitudeSchema,
   longitudeSchema,
+  timestampSchema,
 } from "@townkeep/domain/schemas/fields.js";
 import { issueFields } from "@townkeep/domain/schemas/issues.js";
 import compact from "lodash/compact.js";
+import without from "lodash/without.js";
 import { z } from "zod/v3";
 
 import { assertServiceExists, CLIENT_ID_ATTRIBUTE } from "./documents.js";
@@ -14,9 +15,32 @@ import { parseParameters } from "./parameters.js";
 
 const CLIENT_ID_PARAMETER = `attribute[${CLIENT_ID_ATTRIBUTE}]`;
 const PHOTO_PART_NAME = /^(media|photo)\d*(\[\d*\])?$/;
+const OPEN_STATUSES = ["OPEN", "REOPEN"];
+// FixMyStreet sends this as the last name of someone who gave only one name.
+const MISSING_NAME = "-";
 
 const optionalTextSchema = createTextSchema().optional();
 const degreesSchema = z.coerce.number({ message: "Send decimal degrees." });
+
+const contentFields = {
+  description: z.string().trim().default(""),
+  first_name: optionalTextSchema,
+  last_name: optionalTextSchema,
+  email: createTextSchema(254).optional(),
+  phone: optionalTextSchema,
+  media_url: issueFields.photoUrls,
+};
+
+const updateSchema = z.object({
+  ...contentFields,
+  service_request_id: z
+    .string({ message: "Name a request." })
+    .trim()
+    .toLowerCase(),
+  update_id: optionalTextSchema,
+  updated_datetime: timestampSchema.optional(),
+  status: createTextSchema().toUpperCase().optional(),
+});
 
 const submissionSchema = z
   .object({
@@ -24,12 +48,7 @@ const submissionSchema = z
     lat: degreesSchema.pipe(latitudeSchema).optional(),
     long: degreesSchema.pipe(longitudeSchema).optional(),
     address_string: issueFields.address,
-    description: createTextSchema(MAX_LONG_TEXT_LENGTH).default(""),
-    first_name: optionalTextSchema,
-    last_name: optionalTextSchema,
-    email: createTextSchema(254).optional(),
-    phone: optionalTextSchema,
-    media_url: issueFields.photoUrls,
+    ...contentFields,
     [CLIENT_ID_PARAMETER]: optionalTextSchema,
   })
   .refine(({ lat, long }) => (lat === undefined) === (long === undefined), {
@@ -42,14 +61,25 @@ const submissionSchema = z
   });
 
 /** `parameters` is the result of collectParameters. */
-export function parseSubmission(parameters) {
-  const values = parseParameters(submissionSchema, {
+function parseForm(schema, parameters) {
+  return parseParameters(schema, {
     ...Object.fromEntries(parameters),
     media_url: [...new Set(parameters.getAll("media_url"))],
   });
+}
+
+function getFullName(values) {
+  return without(
+    compact([values.first_name, values.last_name]),
+    MISSING_NAME,
+  ).join(" ");
+}
+
+export function parseSubmission(parameters) {
+  const values = parseForm(submissionSchema, parameters);
   assertServiceExists(values.service_code);
 
-  const name = compact([values.first_name, values.last_name]).join(" ");
+  const name = getFullName(values);
   const contact = compact([name, values.email, values.phone]).join(", ");
   return {
     category: values.service_code,
@@ -63,11 +93,25 @@ export function parseSubmission(parameters) {
   };
 }
 
+export function parseUpdate(parameters) {
+  const values = parseForm(updateSchema, parameters);
+  return {
+    issueId: values.service_request_id,
+    clientUpdateId: values.update_id,
+    savedAt: values.updated_datetime,
+    claimsOpen: OPEN_STATUSES.includes(values.status),
+    text: values.description,
+    residentName: getFullName(values) || null,
+    residentContact: compact([values.email, values.phone]).join(", ") || null,
+    photoUrls: values.media_url,
+  };
+}
+
 /** The spooled files of the photo parts among multer's `files`. An empty part counts as absent. */
-export function getPhotoPaths(files = []) {
+export function listPhotoParts(files = []) {
   return files
     .filter(
       ({ fieldname, size }) => PHOTO_PART_NAME.test(fieldname) && size > 0,
     )
-    .map(({ path }) => path);
+    .map(({ path, size }) => ({ source: path, byteCount: size }));
 }

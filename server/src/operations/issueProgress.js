@@ -36,7 +36,8 @@ function appendFeedUpdate({ db, clock }, issue, workOrder) {
     issueId,
     createdAt: now,
   });
-  updateIssue(db, orgId, issueId, { updatedAt: now });
+  // Reopening the work or deciding again answers a resident who said that it is not fixed.
+  updateIssue(db, orgId, issueId, { updatedAt: now, notFixedAt: null });
 }
 
 /** The first e-mail address in free text such as "Helen Park <helen@mail.example>". */

@@ -5,10 +5,12 @@ import {
   isOfficeMember,
 } from "@townkeep/domain/permissions.js";
 
+import { findComment } from "../queries/comments.js";
 import { findIssue } from "../queries/issues.js";
 import { findLogEntry } from "../queries/logEntries.js";
 import { findMedia, listLinkedRecordIds } from "../queries/media.js";
 import { findWorkOrder } from "../queries/workOrders.js";
+import { canReadThread } from "./comments/threads.js";
 
 function canReadOrderRecord(db, member, { workOrderId }) {
   return workOrderId
@@ -18,6 +20,7 @@ function canReadOrderRecord(db, member, { workOrderId }) {
 
 /** Each type of record that holds uploads, with the field that lists their keys. */
 const MEDIA_OWNERS = [
+  { find: findComment, fieldName: "mediaKeys", canRead: canReadThread },
   { find: findLogEntry, fieldName: "photoKeys", canRead: canReadOrderRecord },
   { find: findIssue, fieldName: "photoKeys", canRead: canReadOrderRecord },
 ];

@@ -5,6 +5,7 @@ import omit from "lodash/omit.js";
 
 import { findAsset } from "../queries/assets.js";
 import { listAllChecklistItems } from "../queries/checklistItems.js";
+import { listAllComments } from "../queries/comments.js";
 import { listAllEquipmentUses } from "../queries/equipmentUses.js";
 import { listAllLinkedIssues } from "../queries/issues.js";
 import { listAllLogEntries, sumOthersLabor } from "../queries/logEntries.js";
@@ -13,6 +14,7 @@ import { getMemberLabels } from "../queries/namesakes.js";
 import { listOrderOverlaps } from "../queries/overlaps.js";
 import { listAllStatusChanges } from "../queries/statusChanges.js";
 import { presentWorkOrderAudit } from "./auditLog.js";
+import { presentComment } from "./comments.js";
 import { presentIssue } from "./issues.js";
 
 export function presentLogEntry(viewer, entry) {
@@ -85,6 +87,9 @@ export function presentWorkOrderDetail(db, viewer, workOrder) {
       memberLabel: labels.get(entry.memberId),
     })),
     equipmentUses: listAllEquipmentUses(db, orgId, id),
+    comments: listAllComments(db, orgId, { workOrderId: id }).map((comment) =>
+      presentComment(db, orgId, comment),
+    ),
     issues: listAllLinkedIssues(db, orgId, id).map((issue) =>
       presentIssue(viewer, issue),
     ),

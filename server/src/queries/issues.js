@@ -30,7 +30,7 @@ const ISSUE_COLUMNS = `
   (SELECT number FROM work_orders WHERE id = r.work_order_id) AS workOrderNumber,
   (SELECT status FROM work_orders WHERE id = r.work_order_id) AS workOrderStatus,
   decided_at AS decidedAt, (SELECT name FROM members WHERE id = r.decided_by) AS decidedByName,
-  reject_reason AS rejectReason, created_by AS createdBy,
+  reject_reason AS rejectReason, not_fixed_at AS notFixedAt, created_by AS createdBy,
   (SELECT name FROM members WHERE id = r.created_by) AS createdByName,
   pairing_id AS pairingId, (SELECT name FROM pairings WHERE id = r.pairing_id) AS pairingName,
   updated_at AS updatedAt`;
@@ -46,13 +46,15 @@ const mapIssue = createRowMapper({
   booleanFields: ["urgent"],
 });
 
-function buildIssueFilter(db, orgId, { state, q, bbox }) {
+function buildIssueFilter(db, orgId, { state, notFixed, q, bbox }) {
   const { from, condition, params } = buildTextFilter(db, "issues", orgId, q);
   return {
     from,
     conditions: [
       "org_id = @orgId",
       state && "state = @state",
+      notFixed && "not_fixed_at IS NOT NULL",
+      notFixed === false && "not_fixed_at IS NULL",
       bbox && buildBoundsCondition(bbox),
       condition,
     ],

@@ -5,6 +5,7 @@ import {
   insertRow,
   updateRow,
 } from "../db/statements.js";
+import { reindexOrderById } from "./workOrderSearch.js";
 
 const SELECT_LOG_ENTRY = `
   SELECT e.id, e.work_order_id AS workOrderId, e.member_id AS memberId, m.name AS memberName,
@@ -78,15 +79,21 @@ export function sumOthersLabor(db, orgId, workOrderIds, memberId) {
 
 export function insertLogEntry(db, orgId, entry) {
   insertRow(db, "log_entries", toRow({ ...entry, orgId }));
+  if (entry.notes) reindexOrderById(db, entry.workOrderId);
 }
 
 export function updateLogEntry(db, orgId, id, changes) {
+  const affectsSearch = "notes" in changes || "workOrderId" in changes;
+  const before = affectsSearch && findLogEntry(db, orgId, id);
   updateRow(db, "log_entries", { orgId, id }, toRow(changes));
+  if (before) reindexOrderById(db, before.workOrderId);
+  if (changes.workOrderId) reindexOrderById(db, changes.workOrderId);
 }
 
 export function deleteLogEntryRow(db, orgId, id) {
-  getStatement(db, "DELETE FROM log_entries WHERE org_id = ? AND id = ?").run(
-    orgId,
-    id,
-  );
+  const { workOrderId, notes } = getStatement(
+    db,
+    "DELETE FROM log_entries WHERE org_id = ? AND id = ? RETURNING work_order_id AS workOrderId, notes",
+  ).get(orgId, id);
+  if (notes) reindexOrderById(db, workOrderId);
 }

@@ -19,7 +19,9 @@ const NAME_FIELDS = FIELDS.flatMap(({ nameField }) => nameField ?? []);
 
 const INDEXED_COLUMNS = `
   r.seq, r.address, ${buildOrderFieldColumns(FIELDS)}, ${RECORD_NAME_COLUMNS},
-  concat_ws(' ', r.number, r.title, r.description, r.address, (SELECT tag FROM assets WHERE id = r.asset_id)) AS text`;
+  concat_ws(' ', r.number, r.title, r.description, r.address, (SELECT tag FROM assets WHERE id = r.asset_id),
+            (SELECT group_concat(notes, ' ') FROM log_entries WHERE work_order_id = r.id),
+            (SELECT group_concat(text, ' ') FROM comments WHERE work_order_id = r.id)) AS text`;
 
 function listFieldValues(row, { name, kind, isMultiValued }) {
   if (isMultiValued) return JSON.parse(row[name]);
@@ -44,6 +46,11 @@ function indexMatchingOrders(db, condition, params) {
 
 export function indexWorkOrder(db, { seq }) {
   indexMatchingOrders(db, "r.seq = @seq", { seq });
+}
+
+/** Call after changing the order's comments or log notes. */
+export function reindexOrderById(db, id) {
+  indexMatchingOrders(db, "r.id = @id", { id });
 }
 
 /** Call after renaming the record `id`, to which orders refer by their field `fieldName`. */

@@ -9,6 +9,7 @@ import { requireMembership, requireSession } from "../middleware/session.js";
 import { createAssetsRouter } from "./assets.js";
 import { createAuthRouter } from "./auth.js";
 import { createChecklistItemsRouter } from "./checklistItems.js";
+import { createCommentsRouter } from "./comments.js";
 import { createConfigRouter } from "./config.js";
 import { createCrewsRouter } from "./crews.js";
 import { createDashboardRouter } from "./dashboard.js";
@@ -53,6 +54,7 @@ export function createApiRouters(context) {
     ["/log-entries", members, createLogEntriesRouter(context)],
     ["/equipment-uses", members, createEquipmentUsesRouter(context)],
     ["/checklist-items", members, createChecklistItemsRouter(context)],
+    ["/comments", members, createCommentsRouter(context)],
     ["/materials", members, createMaterialsRouter(context)],
     ["/media", authenticateMember, createMediaRouter(context)],
     ["/dashboard", members, createDashboardRouter(context)],

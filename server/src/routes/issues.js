@@ -1,5 +1,6 @@
 import { requireRecord } from "@townkeep/domain/errors.js";
 import {
+  clearNotFixedQuerySchema,
   convertEachIssueSchema,
   convertIssueSchema,
   createIssueSchema,
@@ -14,6 +15,7 @@ import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
 
 import { requirePermission } from "../middleware/requirePermission.js";
+import { clearNotFixedFlag } from "../operations/comments/notFixedFlag.js";
 import { convertEachIssue } from "../operations/issueBatches.js";
 import { addIssuePhotos, createIssue } from "../operations/issues.js";
 import {
@@ -127,6 +129,14 @@ export function createIssuesRouter(context) {
         restoreIssue(context, req.member, req.params.id, input),
       ),
     );
+  });
+
+  router.delete("/:id/not-fixed", requireOffice, async (req, res) => {
+    const { notFixedAt } = parseInput(clearNotFixedQuerySchema, req.query);
+    await runTransaction(() =>
+      clearNotFixedFlag(context, req.member, req.params.id, notFixedAt),
+    );
+    res.status(204).end();
   });
 
   return router;

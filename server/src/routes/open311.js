@@ -1,5 +1,4 @@
 /** Open311 GeoReport v2, under one endpoint per pairing. */
-import { ApiError } from "@townkeep/domain/errors.js";
 import { Router } from "express";
 import compact from "lodash/compact.js";
 
@@ -27,8 +26,16 @@ import {
   sendDocument,
 } from "../open311/middleware.js";
 import { collectParameters } from "../open311/parameters.js";
-import { getPhotoPaths, parseSubmission } from "../open311/submission.js";
-import { receivePairedIssue } from "../operations/pairedIssues.js";
+import {
+  listPhotoParts,
+  parseSubmission,
+  parseUpdate,
+} from "../open311/submission.js";
+import {
+  receivePairedComment,
+  receivePairedIssue,
+  requirePairedIssue,
+} from "../operations/pairedIssues.js";
 import { getEndpointUrl } from "../presenters/pairings.js";
 import { findOrganization } from "../queries/organizations.js";
 import {
@@ -42,6 +49,7 @@ const addFormats = (path) => [`${path}.json`, `${path}.xml`];
 function createEndpointRouter(context) {
   const { db, clock, settings } = context;
   const router = Router();
+  const acceptPost = [parseFormBody(context), requireApiKey, limitPosts()];
 
   router.get(addFormats("/discovery"), ({ pairing }, res) => {
     const discovery = buildDiscovery({
@@ -62,19 +70,31 @@ function createEndpointRouter(context) {
     sendDocument(res, "service_definition", buildServiceDefinition(code));
   });
 
+  router.post(addFormats("/requests"), acceptPost, async (req, res) => {
+    const { id, notice } = await receivePairedIssue(
+      context,
+      req.pairing,
+      parseSubmission(collectParameters(req)),
+      listPhotoParts(req.files),
+    );
+    sendDocument(res, "service_requests", [
+      { service_request_id: id, ...(notice && { service_notice: notice }) },
+    ]);
+  });
+
   router.post(
-    addFormats("/requests"),
-    parseFormBody(context),
-    requireApiKey,
-    limitPosts(),
+    addFormats("/servicerequestupdates"),
+    acceptPost,
     async (req, res) => {
-      const id = await receivePairedIssue(
+      const { id, notice } = await receivePairedComment(
         context,
         req.pairing,
-        parseSubmission(collectParameters(req)),
-        getPhotoPaths(req.files),
+        parseUpdate(collectParameters(req)),
+        listPhotoParts(req.files),
       );
-      sendDocument(res, "service_requests", [{ service_request_id: id }]);
+      sendDocument(res, "service_request_updates", [
+        { update_id: id, ...(notice && { service_notice: notice }) },
+      ]);
     },
   );
 
@@ -93,9 +113,7 @@ function createEndpointRouter(context) {
   });
 
   router.get(addFormats("/requests/:id"), (req, res) => {
-    const issue = findPairedIssue(db, req.pairing, req.params.id);
-    if (!issue)
-      throw new ApiError("not_found", { message: "There is no such request." });
+    const issue = requirePairedIssue(db, req.pairing, req.params.id);
     sendDocument(res, "service_requests", [buildServiceRequest(issue)]);
   });
 

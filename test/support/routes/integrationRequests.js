@@ -4,6 +4,7 @@ import {
   CONTACT_PHONE,
   CREATE_FIELDS,
   PAGE_QUERY,
+  TIMESTAMP,
 } from "./sampleValues.js";
 
 export function buildTransferRequests() {
@@ -41,6 +42,15 @@ export function buildTransferRequests() {
 
 export function buildOpen311Requests(ids, { endpointId, apiKey }) {
   const rangeQuery = { start_date: "", end_date: "", page: 1, page_size: 10 };
+  const postFields = {
+    api_key: apiKey,
+    description: "Deep pothole",
+    first_name: "Helen",
+    last_name: "Park",
+    email: CONTACT_EMAIL,
+    phone: CONTACT_PHONE,
+    media_url: "https://photos.example/1.jpg",
+  };
 
   function buildFormatRequests(method, path, { params, ...request } = {}) {
     const sample = {
@@ -86,19 +96,22 @@ export function buildOpen311Requests(ids, { endpointId, apiKey }) {
     ...buildFormatRequests("GET", "servicerequestupdates", {
       query: { ...rangeQuery, api_key: apiKey },
     }),
+    ...buildFormatRequests("POST", "servicerequestupdates", {
+      form: {
+        ...postFields,
+        service_request_id: ids.pairedIssueId,
+        update_id: "12",
+        updated_datetime: TIMESTAMP,
+        status: "OPEN",
+      },
+    }),
     ...buildFormatRequests("POST", "requests", {
       form: {
-        api_key: apiKey,
+        ...postFields,
         service_code: "road",
         lat: TEST_POSITION.lat,
         long: TEST_POSITION.lng,
         address_string: "4 Main Street",
-        description: "Deep pothole",
-        first_name: "Helen",
-        last_name: "Park",
-        email: CONTACT_EMAIL,
-        phone: CONTACT_PHONE,
-        media_url: "https://photos.example/1.jpg",
         "attribute[fixmystreet_id]": "77",
       },
     }),

@@ -4,6 +4,7 @@ import mapValues from "lodash/mapValues.js";
 
 import { buildUploadForm } from "../factories.js";
 import { buildAccountRequests } from "./accountRequests.js";
+import { buildCommentRequests } from "./commentRequests.js";
 import {
   buildCrewRequests,
   buildWorkTypeRequests,
@@ -29,6 +30,7 @@ import {
 
 const REQUEST_BUILDERS = [
   buildAccountRequests,
+  buildCommentRequests,
   buildWorkOrderRequests,
   buildWorkLogRequests,
   buildPlanningRequests,

@@ -38,6 +38,10 @@ async function createWorkRecords({ admin, worker }) {
     firstDueDate: new Date().toISOString().slice(0, 10),
     leadDays: 7,
   });
+  const adminComment = await admin.post("/comments", {
+    workOrderId: workOrder.id,
+    text: "Use the north gate",
+  });
   const rejectedIssue = await createIssue(admin);
   await admin.post(`/issues/${rejectedIssue.id}/reject`, {
     reason: "Private road",
@@ -50,6 +54,7 @@ async function createWorkRecords({ admin, worker }) {
     checklistItemId: workOrder.checklist[0].id,
     photoKey,
     adminUploadKey: await uploadPhoto(admin),
+    adminCommentId: adminComment.id,
     logEntryId: logEntry.id,
     equipmentUseId: (await allocateEquipment(worker, workOrder, equipment)).id,
     scheduleId: schedule.id,

@@ -15,6 +15,7 @@ export function deleteOnce(context, actor, { recordType, id, find, remove }) {
   recordAudit(context, actor, {
     recordType,
     recordId: id,
+    workOrderId: before.workOrderId,
     action: "delete",
     before,
   });
