@@ -66,7 +66,7 @@ export function suggestWorkOrderFields(issue) {
     title: suggestTitle(issue),
     description: issue.text,
     category: suggestCategory(issue),
-    priority: "normal",
+    priority: issue.urgent ? "urgent" : "normal",
     lat: issue.lat,
     lng: issue.lng,
     address: issue.address,

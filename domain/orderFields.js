@@ -66,6 +66,7 @@ export const ORDER_FIELDS = {
   },
   undated: { kind: "flag", label: "No due date", impliesUnfinished: true },
   unpinned: { kind: "flag", label: "No pin", isLinkOnly: true },
+  needsReview: { kind: "flag", label: "Needs review", isLinkOnly: true },
   uninvoiced: { kind: "flag", label: "Not invoiced", isLinkOnly: true },
 };
 

@@ -10,6 +10,11 @@ export function canLinkIssue(issue) {
   return issue.state === "new" || issue.workOrderStatus === "cancelled";
 }
 
+/** A report from a paired app is in the resident's own words. */
+export function canCorrectIssue(issue) {
+  return !issue.pairingId;
+}
+
 /** If so, the problem may have come back, or the work missed it. */
 export function wasReportedAfterFinish(issue, workOrder) {
   return (

@@ -1,3 +1,4 @@
+import pick from "lodash/pick.js";
 import { z } from "zod/v3";
 
 import { ISSUE_CHANNEL_LABELS, ISSUE_STATE_LABELS } from "../enums.js";
@@ -11,7 +12,7 @@ import {
   allowBlank,
   booleanSchema,
   buildCreateSchema,
-  buildExpectedSchema,
+  buildPatchSchema,
   createArraySchema,
   createEnumSchema,
   createIdSetSchema,
@@ -69,9 +70,34 @@ export function buildIssueSchema(overrides) {
 
 export const createIssueSchema = buildIssueSchema({});
 
-export const patchIssueSchema = z.object({
-  addPhotoKeys: photoKeysSchema.default([]),
-  expected: buildExpectedSchema(["photoKeys", "state", "updatedAt"]).optional(),
+const correctableFields = {
+  ...pick(issueFields, [
+    "category",
+    "text",
+    "lat",
+    "lng",
+    "address",
+    "reporterContact",
+  ]),
+  channel: issueFields.channel.nullable(),
+  submittedAt: timestampSchema,
+};
+
+/** What a report says of the problem, its reporter and its arrival. */
+export const CORRECTABLE_FIELD_NAMES = Object.keys(correctableFields);
+
+export const patchIssueSchema = buildPatchSchema(
+  { ...correctableFields, urgent: booleanSchema, assetId: issueFields.assetId },
+  ["photoKeys", "state"],
+).extend({ addPhotoKeys: photoKeysSchema.default([]) });
+
+export const issueCorrectionFormSchema = z
+  .object({ ...correctableFields, urgent: booleanSchema })
+  .superRefine(validateLocation);
+
+export const addressSuggestionQuerySchema = z.object({
+  address: addressSchema,
+  category: allowBlank(createTextSchema()),
 });
 
 /** Further reports that the same decision applies to. A conversion marks them as duplicates. */

@@ -83,10 +83,10 @@ export const pinnedWorkOrderSchema = buildCreateSchema({
 /** Checked on a new order, and once an edit is merged into a stored one. */
 export const workOrderLocationSchema = z.any().superRefine(validateLocation);
 
-export const patchWorkOrderSchema = buildPatchSchema(workOrderFields, [
-  "status",
-  "finishedAt",
-]);
+export const patchWorkOrderSchema = buildPatchSchema(
+  { ...workOrderFields, needsReview: booleanSchema },
+  ["status", "finishedAt"],
+);
 
 const workOrderFilters = {
   ...buildOrderFilterSchemas(),

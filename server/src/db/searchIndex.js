@@ -134,11 +134,20 @@ export function hasFewMatches(db, tableName, params) {
   return !getStatement(db, sql).get(params);
 }
 
-/** `{ from, condition, params }` for the rows of the table (aliased `r`) that match `text`, if any. */
-export function buildTextFilter(db, tableName, orgId, text) {
+/**
+ * `{ from, condition, params }` for the rows of the table (aliased `r`) that match `text`, if any,
+ * or one of `alternatives`, each with the `text` and `tags` of buildMatchParams.
+ */
+export function buildTextFilter(db, tableName, orgId, text, alternatives = []) {
   const from = `${tableName} r`;
   if (!text) return { from };
-  const params = buildMatchParams(db, orgId, text);
+  const match = [{ text }, ...alternatives]
+    .map(
+      (search) =>
+        `(${buildMatchParams(db, orgId, search.text, search.tags).match})`,
+    )
+    .join(" OR ");
+  const params = { ...getSeqRange(db, orgId), match };
   const condition = `r.seq IN (${buildMatchSubquery(tableName)})`;
   // NOT INDEXED leaves only the lookup by seq, and the unary plus rules that lookup out.
   return hasFewMatches(db, tableName, params)

@@ -4,6 +4,7 @@
  */
 import {
   INVOICE_STATUS_LABELS,
+  ISSUE_CHANNEL_LABELS,
   ISSUE_STATE_LABELS,
   PRIORITY_LABELS,
 } from "@townkeep/domain/enums.js";
@@ -113,6 +114,10 @@ export const EXPORTED_LISTS = {
       Status: ({ state }) => ISSUE_STATE_LABELS[state],
       "Work order": ({ workOrderNumber }) => workOrderNumber,
       "Reason for rejection": ({ rejectReason }) => rejectReason,
+      "Townkeep number": ({ number }) => number,
+      Channel: ({ channel }) => ISSUE_CHANNEL_LABELS[channel],
+      Urgent: ({ urgent }) => (urgent ? "Yes" : "No"),
+      "Decided by": ({ decidedByName }) => decidedByName,
     },
   },
   "work-orders": {

@@ -1,14 +1,20 @@
-import { requireRecord } from "@townkeep/domain/errors.js";
+import { ApiError, requireRecord } from "@townkeep/domain/errors.js";
 import {
   assertPermission,
   isOfficeMember,
 } from "@townkeep/domain/permissions.js";
+import { CORRECTABLE_FIELD_NAMES } from "@townkeep/domain/schemas/issues.js";
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import { workOrderLocationSchema } from "@townkeep/domain/schemas/workOrders.js";
+import { canCorrectIssue } from "@townkeep/domain/triage.js";
 import union from "lodash/union.js";
 
 import { findAsset } from "../queries/assets.js";
 import { findIssue, insertIssue, updateIssue } from "../queries/issues.js";
 import { clampTimestampToNow } from "../utils/timestamps.js";
+import { sendIssueAlerts } from "./issueAlerts.js";
 import { linkOwnUploads } from "./media.js";
+import { refreshReportedAt } from "./orderTypes.js";
 import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
 
@@ -40,23 +46,67 @@ export function createIssue(context, actor, input) {
         createdBy: actor.id,
         updatedAt: clock.now(),
       });
+      if (input.channel !== "import")
+        sendIssueAlerts(context, actor, findIssue(db, actor.orgId, id));
     },
     find: (id) => findIssue(db, actor.orgId, id),
   });
 }
 
-export function addIssuePhotos(context, actor, id, { addPhotoKeys, expected }) {
-  const { db } = context;
-  const record = requireRecord(findIssue(db, actor.orgId, id));
-  if (record.createdBy !== actor.id) assertPermission(actor, "triageIssues");
+// A crew may add to its own report, and reads none of the office's corrections through `expected`.
+function assertCanPatchIssue(actor, issue, patch) {
+  const isCrewEdit = [
+    ...Object.keys(patch),
+    ...Object.keys(patch.expected ?? {}),
+  ].every(
+    (fieldName) =>
+      !CORRECTABLE_FIELD_NAMES.includes(fieldName) && fieldName !== "assetId",
+  );
+  if (issue.createdBy !== actor.id || !isCrewEdit)
+    assertPermission(actor, "triageIssues");
+}
+
+function assertValidChanges({ db }, issue, changes) {
+  if (
+    !canCorrectIssue(issue) &&
+    CORRECTABLE_FIELD_NAMES.some((fieldName) => fieldName in changes)
+  ) {
+    throw new ApiError("forbidden", {
+      message:
+        "A report from a residents' app keeps the resident's own words. Add a comment instead.",
+    });
+  }
+  if (["lat", "lng", "address"].some((fieldName) => fieldName in changes))
+    parseInput(workOrderLocationSchema, { ...issue, ...changes });
+  if (changes.assetId)
+    requireRecord(findAsset(db, issue.orgId, changes.assetId));
+}
+
+export function patchIssue(context, actor, id, { addPhotoKeys, ...patch }) {
+  const { db, clock } = context;
+  const { orgId } = actor;
+  const record = requireRecord(findIssue(db, orgId, id));
+  assertCanPatchIssue(actor, record, patch);
 
   const photoKeys = union(record.photoKeys, addPhotoKeys);
   linkOwnUploads(context, actor, record, photoKeys);
   const { changes, superseded } = mergePatch(context, actor, {
     recordType: "issue",
     record,
-    patch: { photoKeys, expected },
+    patch: {
+      ...patch,
+      ...(addPhotoKeys.length > 0 && { photoKeys }),
+      ...(patch.submittedAt && {
+        submittedAt: clampTimestampToNow(patch.submittedAt, clock),
+      }),
+    },
   });
-  updateIssue(db, actor.orgId, id, changes);
-  return { ...findIssue(db, actor.orgId, id), superseded };
+  assertValidChanges(context, record, changes);
+  updateIssue(db, orgId, id, changes);
+
+  const issue = findIssue(db, orgId, id);
+  if (changes.submittedAt && issue.workOrderId)
+    refreshReportedAt(context, orgId, issue.workOrderId);
+  if (changes.urgent) sendIssueAlerts(context, actor, issue);
+  return { ...issue, superseded };
 }

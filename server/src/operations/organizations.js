@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
 
 import { findAccount } from "../queries/accounts.js";
+import { setFieldOrdersDisabledAt } from "../queries/fieldJobs.js";
 import { findMemberByAccount, insertMember } from "../queries/members.js";
 import { getMinInvoiceNumber } from "../queries/nextNumbers.js";
 import {
@@ -72,5 +73,7 @@ export function patchOrganization(context, actor, patch) {
     );
   }
   updateOrganization(db, { ...record, ...changes });
+  if (changes.fieldCanCreateOrders === false)
+    setFieldOrdersDisabledAt(db, actor.orgId, context.clock.now());
   return { ...findOrganization(db, actor.orgId), superseded };
 }

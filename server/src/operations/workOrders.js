@@ -63,7 +63,7 @@ export function createWorkOrder(
       id,
       status: "open",
       createdBy: actor.id,
-      createdAt: now,
+      createdAt: input.createdAt ?? now,
       updatedAt: now,
     });
     if (checklist.length > 0) replaceChecklist(context, orgId, id, checklist);

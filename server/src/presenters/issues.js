@@ -1,17 +1,17 @@
+import { getLocalDate } from "@townkeep/domain/calendar.js";
+import { composeCallerMessage } from "@townkeep/domain/callerMessage.js";
 import { CATEGORY_BY_ASSET_TYPE } from "@townkeep/domain/enums.js";
 import { hasPosition } from "@townkeep/domain/geo.js";
 import { suggestCategory } from "@townkeep/domain/issueConversion.js";
 import { hasPermission } from "@townkeep/domain/permissions.js";
 import { NEARBY_RADIUS_METERS } from "@townkeep/domain/triage.js";
 import omit from "lodash/omit.js";
-import sortBy from "lodash/sortBy.js";
 
 import { listNearbyAssets } from "../queries/assets.js";
-import { findNextNewIssueId, listNearbyNewIssues } from "../queries/issues.js";
-import { listNearbyUnfinishedOrders } from "../queries/workOrders.js";
-
-const MAX_NEARBY_ORDERS = 10;
-const MAX_NEARBY_ISSUES = 50;
+import { findNextNewIssueId } from "../queries/issues.js";
+import { findOrganization } from "../queries/organizations.js";
+import { findWorkOrder } from "../queries/workOrders.js";
+import { listRelatedIssues, listRelatedOrders } from "./relatedWork.js";
 
 export function presentIssue(viewer, issue) {
   return hasPermission(viewer, "triageIssues")
@@ -19,41 +19,47 @@ export function presentIssue(viewer, issue) {
     : omit(issue, "reporterContact");
 }
 
+function findNearestAsset(db, issue, category) {
+  if (!hasPosition(issue)) return null;
+  const assets = listNearbyAssets(db, issue.orgId, issue, NEARBY_RADIUS_METERS);
+  return (
+    assets.find((asset) => CATEGORY_BY_ASSET_TYPE[asset.type] === category) ??
+    assets[0] ??
+    null
+  );
+}
+
 function findSuggestions(db, issue) {
-  if (!hasPosition(issue) || issue.state !== "new")
+  if (issue.state !== "new")
     return { nearbyWorkOrders: [], nearbyIssues: [], nearestAsset: null };
 
   const { orgId } = issue;
   const category = suggestCategory(issue);
-  const workOrders = listNearbyUnfinishedOrders(
-    db,
-    orgId,
-    issue,
-    NEARBY_RADIUS_METERS,
-  );
-  const assets = listNearbyAssets(db, orgId, issue, NEARBY_RADIUS_METERS);
   return {
-    nearbyWorkOrders: sortBy(
-      workOrders,
-      (workOrder) => workOrder.category !== category,
-    ).slice(0, MAX_NEARBY_ORDERS),
-    nearbyIssues: listNearbyNewIssues(db, orgId, issue, NEARBY_RADIUS_METERS)
-      .filter(
-        (other) => other.id !== issue.id && suggestCategory(other) === category,
-      )
-      .slice(0, MAX_NEARBY_ISSUES),
-    nearestAsset:
-      assets.find((asset) => CATEGORY_BY_ASSET_TYPE[asset.type] === category) ??
-      assets[0] ??
-      null,
+    nearbyWorkOrders: listRelatedOrders(db, orgId, issue, category),
+    nearbyIssues: listRelatedIssues(db, orgId, issue, category).filter(
+      (other) => suggestCategory(other) === category,
+    ),
+    nearestAsset: findNearestAsset(db, issue, category),
   };
 }
 
+function getCallerMessage({ db, clock }, issue) {
+  const { orgId, workOrderId } = issue;
+  const { timeZone } = findOrganization(db, orgId);
+  return composeCallerMessage(issue, findWorkOrder(db, orgId, workOrderId), {
+    timeZone,
+    today: getLocalDate(clock.now(), timeZone),
+  });
+}
+
 /** The report with what the office needs to decide on it. */
-export function presentIssueDetail(db, issue) {
+export function presentIssueDetail(context, issue) {
+  const { db } = context;
   return {
     ...issue,
     ...findSuggestions(db, issue),
+    callerMessage: getCallerMessage(context, issue),
     nextIssueId: findNextNewIssueId(db, issue.orgId, issue),
   };
 }

@@ -16,6 +16,7 @@ import { listAllStatusChanges } from "../queries/statusChanges.js";
 import { presentWorkOrderAudit } from "./auditLog.js";
 import { presentComment } from "./comments.js";
 import { presentIssue } from "./issues.js";
+import { listRelatedIssues } from "./relatedWork.js";
 
 export function presentLogEntry(viewer, entry) {
   const canSeeLaborCost =
@@ -93,6 +94,10 @@ export function presentWorkOrderDetail(db, viewer, workOrder) {
     issues: listAllLinkedIssues(db, orgId, id).map((issue) =>
       presentIssue(viewer, issue),
     ),
+    nearbyIssues:
+      workOrder.needsReview && isOfficeMember(viewer)
+        ? listRelatedIssues(db, orgId, workOrder, workOrder.category)
+        : undefined,
     overlaps: isOfficeMember(viewer)
       ? listOrderOverlaps(db, orgId, id)
       : undefined,

@@ -20,6 +20,8 @@ export function getDashboardCounts(db, orgId, today) {
     db,
     `SELECT
        (SELECT count(*) FROM issues WHERE org_id = @orgId AND state = 'new') AS newIssues,
+       (SELECT count(*) FROM work_orders INDEXED BY orders_needing_review
+        WHERE org_id = @orgId AND needs_review) AS needsReview,
        (SELECT count(*) FROM work_orders INDEXED BY unfinished_orders_by_due_date
         WHERE org_id = @orgId AND finished_at IS NULL AND due_date < @today) AS overdue,
        (SELECT count(*) FROM work_orders INDEXED BY unassigned_orders

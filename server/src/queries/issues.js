@@ -1,13 +1,8 @@
 import { getBoundsAround } from "@townkeep/domain/geo.js";
 
-import { buildAddressTag } from "../db/addressIndex.js";
+import { selectNumberFirstPage } from "../db/numberFirstPage.js";
 import { selectPage } from "../db/pagination.js";
-import {
-  allocateSeq,
-  buildTextFilter,
-  indexRecord,
-  rebuildSearchIndex,
-} from "../db/searchIndex.js";
+import { allocateSeq, rebuildSearchIndex } from "../db/searchIndex.js";
 import {
   buildBoundsCondition,
   selectClusters,
@@ -19,14 +14,20 @@ import {
   insertRow,
   updateRow,
 } from "../db/statements.js";
+import {
+  buildIssueTextFilter,
+  indexIssue,
+  SEARCHED_FIELDS,
+} from "./issueSearch.js";
 import { getNextNumbers } from "./nextNumbers.js";
 
-const ISSUE_COLUMNS = `
+export const ISSUE_COLUMNS = `
   seq, id, org_id AS orgId, number, channel, urgent, inbox_rank AS inboxRank,
   asset_id AS assetId, (SELECT name FROM assets WHERE id = r.asset_id) AS assetName,
   category, text, photo_urls_json AS photoUrls,
   photo_keys_json AS photoKeys, lat, lng, address, reporter_contact AS reporterContact,
-  external_id AS externalId, submitted_at AS submittedAt, state, work_order_id AS workOrderId,
+  external_id AS externalId, client_report_id AS clientReportId,
+  submitted_at AS submittedAt, state, work_order_id AS workOrderId,
   (SELECT number FROM work_orders WHERE id = r.work_order_id) AS workOrderNumber,
   (SELECT status FROM work_orders WHERE id = r.work_order_id) AS workOrderStatus,
   decided_at AS decidedAt, (SELECT name FROM members WHERE id = r.decided_by) AS decidedByName,
@@ -39,34 +40,30 @@ const SELECT_ISSUE = `SELECT ${ISSUE_COLUMNS} FROM issues r`;
 // Some systems put every report that they cannot locate on one point, so thousands can be "nearby".
 const MAX_NEARBY_CANDIDATES = 500;
 
-const SEARCHED_FIELDS = ["category", "text", "address", "externalId"];
-
-const mapIssue = createRowMapper({
+export const mapIssue = createRowMapper({
   jsonFields: ["photoUrls", "photoKeys"],
   booleanFields: ["urgent"],
 });
 
-function buildIssueFilter(db, orgId, { state, notFixed, q, bbox }) {
-  const { from, condition, params } = buildTextFilter(db, "issues", orgId, q);
+function buildIssueFilter(db, orgId, query) {
+  const { state, q, bbox, number, excludedNumber } = query;
+  const { from, condition, params } = buildIssueTextFilter(
+    db,
+    orgId,
+    number ? null : q,
+  );
   return {
     from,
     conditions: [
       "org_id = @orgId",
       state && "state = @state",
-      notFixed && "not_fixed_at IS NOT NULL",
-      notFixed === false && "not_fixed_at IS NULL",
+      number && "number = @number",
+      excludedNumber && "number <> @excludedNumber",
       bbox && buildBoundsCondition(bbox),
       condition,
     ],
-    params: { orgId, state, ...params, ...bbox },
+    params: { orgId, state, number, excludedNumber, ...params, ...bbox },
   };
-}
-
-function indexIssue(db, issue) {
-  indexRecord(db, "issues", issue.seq, {
-    texts: SEARCHED_FIELDS.map((fieldName) => issue[fieldName]),
-    tags: [buildAddressTag(issue.address)],
-  });
 }
 
 export function rebuildIssueSearch(db, onProgress) {
@@ -94,8 +91,7 @@ export function findConvertedOrderId(db, orgId, issueId) {
   return getStatement(db, sql).pluck().get(orgId, issueId);
 }
 
-/** Urgent new reports first, and otherwise newest first. */
-export function listIssues(db, orgId, query) {
+function selectIssuePage(db, orgId, query) {
   const filter = buildIssueFilter(db, orgId, query);
   const select = `SELECT ${ISSUE_COLUMNS} FROM ${filter.from}`;
   const sortKeys = {
@@ -113,6 +109,13 @@ export function listIssues(db, orgId, query) {
       mapRow: mapIssue,
     },
     query,
+  );
+}
+
+/** The report whose number is `query.q` first, then urgent new reports, then the newest. */
+export function listIssues(db, orgId, query) {
+  return selectNumberFirstPage(query, (pageQuery) =>
+    selectIssuePage(db, orgId, pageQuery),
   );
 }
 

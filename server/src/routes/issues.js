@@ -1,6 +1,7 @@
 import { requireRecord } from "@townkeep/domain/errors.js";
 import {
   clearNotFixedQuerySchema,
+  addressSuggestionQuerySchema,
   convertEachIssueSchema,
   convertIssueSchema,
   createIssueSchema,
@@ -17,7 +18,7 @@ import { Router } from "express";
 import { requirePermission } from "../middleware/requirePermission.js";
 import { clearNotFixedFlag } from "../operations/comments/notFixedFlag.js";
 import { convertEachIssue } from "../operations/issueBatches.js";
-import { addIssuePhotos, createIssue } from "../operations/issues.js";
+import { createIssue, patchIssue } from "../operations/issues.js";
 import {
   convertIssue,
   markIssueDuplicate,
@@ -25,6 +26,10 @@ import {
   restoreIssue,
 } from "../operations/triage.js";
 import { presentIssue, presentIssueDetail } from "../presenters/issues.js";
+import {
+  listRelatedIssues,
+  listRelatedOrders,
+} from "../presenters/relatedWork.js";
 import {
   presentWorkOrderDetail,
   presentWorkOrders,
@@ -49,7 +54,7 @@ export function createIssuesRouter(context) {
   router.patch("/:id", async (req, res) => {
     const patch = parseInput(patchIssueSchema, req.body);
     const issue = await runTransaction(() =>
-      addIssuePhotos(context, req.member, req.params.id, patch),
+      patchIssue(context, req.member, req.params.id, patch),
     );
     res.json(presentIssue(req.member, issue));
   });
@@ -75,10 +80,22 @@ export function createIssuesRouter(context) {
     );
   });
 
+  router.get("/at-address", requireOffice, (req, res) => {
+    const { orgId } = req.member;
+    const { address, category } = parseInput(
+      addressSuggestionQuerySchema,
+      req.query,
+    );
+    res.json({
+      workOrders: listRelatedOrders(db, orgId, { address }, category),
+      issues: listRelatedIssues(db, orgId, { address }, category),
+    });
+  });
+
   router.get("/:id", requireOffice, (req, res) => {
     res.json(
       presentIssueDetail(
-        db,
+        context,
         requireRecord(findIssue(db, req.member.orgId, req.params.id)),
       ),
     );

@@ -1,3 +1,7 @@
+import {
+  canReadWorkOrder,
+  hasPermission,
+} from "@townkeep/domain/permissions.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import {
   assignWorkOrdersSchema,
@@ -11,6 +15,7 @@ import {
 import { Router } from "express";
 
 import { requirePermission } from "../middleware/requirePermission.js";
+import { createFieldJob } from "../operations/fieldJobs.js";
 import { applyWorkTypeDefaults } from "../operations/orderTypes.js";
 import {
   requireWorkOrder,
@@ -81,16 +86,25 @@ export function createWorkOrdersRouter(context) {
     );
   });
 
-  router.post("/", requireOffice, async (req, res) => {
+  function createOrderAs(member, body) {
+    if (!hasPermission(member, "manageWorkOrders"))
+      return createFieldJob(context, member, body);
     const input = parseInput(
       createWorkOrderSchema,
-      applyWorkTypeDefaults(context, req.member.orgId, req.body),
+      applyWorkTypeDefaults(context, member.orgId, body),
     );
+    return createWorkOrder(context, member, input);
+  }
+
+  router.post("/", async (req, res) => {
     const result = await runTransaction(() =>
-      createWorkOrder(context, req.member, input),
+      createOrderAs(req.member, req.body),
     );
+    // A worker may resend a job that they have since been taken off.
     sendCreateResult(res, result, (workOrder) =>
-      presentWorkOrderDetail(db, req.member, workOrder),
+      canReadWorkOrder(req.member, workOrder)
+        ? presentWorkOrderDetail(db, req.member, workOrder)
+        : { id: workOrder.id },
     );
   });
 

@@ -74,6 +74,7 @@ export function buildAccountRequests(ids, secrets) {
     },
     "GET /me": { access: "member" },
     "GET /me/map": { access: "member" },
+    "GET /me/coworkers": { access: "member", query: SEARCH_QUERY },
     "GET /server-status": { access: "admin" },
     "POST /server-status/confirm-restore": {
       access: "admin",

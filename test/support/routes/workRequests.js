@@ -51,6 +51,7 @@ export function buildWorkOrderRequests(ids) {
     undated: "",
     uninvoiced: "",
     unpinned: "",
+    needsReview: "",
     bbox: "",
     q: "",
   };
@@ -72,7 +73,7 @@ export function buildWorkOrderRequests(ids) {
     "PATCH /work-orders/:id": {
       access: "office",
       params,
-      body: { ...PATCH_FIELDS, ...fields },
+      body: { ...PATCH_FIELDS, ...fields, needsReview: false },
     },
     "POST /work-orders/assign": {
       access: "office",
