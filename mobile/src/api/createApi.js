@@ -1,6 +1,7 @@
 import { createAccountsApi } from "./accounts";
 import { createDataTransferApi } from "./dataTransfer";
 import { createDispatchApi } from "./dispatch";
+import { createDocumentsApi } from "./documents";
 import { createFinanceApi } from "./finance";
 import { createHttpClient } from "./httpClient";
 import { createIssuesApi } from "./issues";
@@ -18,6 +19,7 @@ export function createApi(options) {
     ...createIssuesApi(http),
     ...createPlanningApi(http),
     ...createDispatchApi(http),
+    ...createDocumentsApi(http),
     ...createFinanceApi(http),
     ...createDataTransferApi(http),
   };

@@ -22,6 +22,15 @@ function formatCoordinates(values) {
     .join(", ");
 }
 
+/** The `namesById` for an order's audit entries. `records` are the staff and the equipment. */
+export function getAuditNames({ checklist, audit = [] }, records) {
+  return new Map([
+    ...records.map(({ id, name }) => [id, name]),
+    ...checklist.map(({ id, text }) => [id, text]),
+    ...audit.flatMap(({ names = {} }) => Object.entries(names)),
+  ]);
+}
+
 /**
  * `{ title, note }` for an audit entry, or for an edit `{ title, changes: [{ label, before, after }] }`,
  * with names in place of ids. `format` is from useFormat.

@@ -1,4 +1,5 @@
 /** The work order list's filters are its URL parameters, which are also the API's. */
+import { formatCalendarDate } from "@townkeep/domain/format.js";
 import { UNFINISHED_STATUSES } from "@townkeep/domain/lifecycle.js";
 import { ORDER_FIELDS } from "@townkeep/domain/orderFields.js";
 
@@ -24,3 +25,13 @@ export const ATTENTION_FILTER_LABELS = {
 };
 
 export const UNFINISHED_FILTER = UNFINISHED_STATUSES.join();
+
+/** Names the `value` of one of FILTER_FIELDS that does not refer to a record. */
+export function describeFilter({ kind, label, labels }, value) {
+  if (kind === "flag") return label;
+  if (kind === "date") return `${label} ${formatCalendarDate(value)}`;
+  return value
+    .split(",")
+    .map((choice) => labels[choice])
+    .join(", ");
+}

@@ -2,7 +2,10 @@ import { Fragment } from "react";
 
 import { useFormat } from "../../hooks/useFormat";
 import { usePickList } from "../../hooks/usePickList";
-import { describeAuditEntry } from "../../utils/describeAuditEntry";
+import {
+  describeAuditEntry,
+  getAuditNames,
+} from "../../utils/describeAuditEntry";
 import { joinFacts } from "../../utils/text";
 import Panel from "../ui/Panel";
 import Timeline from "../ui/Timeline";
@@ -32,11 +35,7 @@ export default function AuditPanel({ workOrder }) {
   const format = useFormat();
   const members = usePickList("members").items;
   const equipment = usePickList("equipment").items;
-  const namesById = new Map([
-    ...[...members, ...equipment].map(({ id, name }) => [id, name]),
-    ...workOrder.checklist.map(({ id, text }) => [id, text]),
-    ...workOrder.audit.flatMap(({ names = {} }) => Object.entries(names)),
-  ]);
+  const namesById = getAuditNames(workOrder, [...members, ...equipment]);
 
   const creation = {
     key: "created",

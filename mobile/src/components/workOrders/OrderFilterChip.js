@@ -1,18 +1,8 @@
-import { formatCalendarDate } from "@townkeep/domain/format.js";
 import { workOrderFilterSchema } from "@townkeep/domain/schemas/workOrders.js";
 
 import { useRecordName } from "../../hooks/useRecordName";
-import { FILTER_FIELDS } from "../../utils/workOrderFilters";
+import { describeFilter, FILTER_FIELDS } from "../../utils/workOrderFilters";
 import Chip from "../ui/Chip";
-
-function describeFilter({ kind, label, labels }, value) {
-  if (kind === "flag") return label;
-  if (kind === "date") return `${label} ${formatCalendarDate(value)}`;
-  return value
-    .split(",")
-    .map((choice) => labels[choice])
-    .join(", ");
-}
 
 /** Names the `value` of the work order filter `name`, and removes it when pressed. */
 export default function OrderFilterChip({ name, value, onRemove }) {

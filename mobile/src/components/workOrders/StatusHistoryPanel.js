@@ -1,40 +1,25 @@
 import { memo } from "react";
-import { getLabel, WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
-import { findStatusAction } from "@townkeep/domain/lifecycle.js";
 
 import { STATUS_APPEARANCE } from "../../constants/appearance";
 import { useFormat } from "../../hooks/useFormat";
+import { getStatusChangeTitle } from "../../utils/statusHistory";
 import { joinFacts } from "../../utils/text";
 import SyncTag from "../outbox/SyncTag";
 import Panel from "../ui/Panel";
 import Tag from "../ui/Tag";
 import Timeline from "../ui/Timeline";
 
-const TITLE_BY_FORMER_STATUS = {
-  open: "Started",
-  on_hold: "Resumed",
-  completed: "Reopened",
-};
-
-function describeAppliedChange({ from, to, syncState }) {
+function describeAppliedChange({ to, syncState }) {
   return {
     ...STATUS_APPEARANCE[to],
-    title:
-      to === "in_progress"
-        ? TITLE_BY_FORMER_STATUS[from]
-        : getLabel(WORK_ORDER_STATUS_LABELS, to),
     tag: <SyncTag syncState={syncState} />,
   };
 }
 
 function describeIneffectiveChange(change) {
-  const { label } = findStatusAction(change);
   return {
     icon: STATUS_APPEARANCE[change.to].icon,
     tone: "grey",
-    title: change.superseded
-      ? `${label} not applied`
-      : `${label} changed nothing`,
     tag: change.superseded && (
       <Tag label="A newer change stands" tone="amber" />
     ),
@@ -52,6 +37,7 @@ export default memo(function StatusHistoryPanel({ createdAt, statusChanges }) {
   };
   const changes = statusChanges.map((change) => ({
     key: change.id,
+    title: getStatusChangeTitle(change),
     ...(change.unchanged
       ? describeIneffectiveChange(change)
       : describeAppliedChange(change)),

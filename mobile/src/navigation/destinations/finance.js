@@ -57,6 +57,13 @@ export const FINANCE_DESTINATIONS = [
     permission: "runReports",
   },
   {
+    name: "PlaceHistory",
+    path: "place-history",
+    title: "History of a place",
+    component: lazy(() => import("../../screens/office/PlaceHistoryScreen")),
+    permission: "runReports",
+  },
+  {
     name: "SavedReports",
     path: "reports/saved",
     title: "Saved reports",

@@ -134,6 +134,13 @@ export const WORK_DESTINATIONS = [
     tabLabel: "Board",
   },
   {
+    name: "DaySheets",
+    path: "day-sheets",
+    title: "Day sheets",
+    component: lazy(() => import("../../screens/office/DaySheetsScreen")),
+    permission: "manageWorkOrders",
+  },
+  {
     name: "Schedules",
     path: "schedules",
     title: "Schedules",

@@ -4,6 +4,7 @@ import { fetchBlob } from "./blobs";
 
 const PRINT_FRAME_ID = "print-frame";
 const OBJECT_URL_LIFETIME_MS = 60_000;
+const IMAGE_TIMEOUT_MS = 8000;
 
 function saveBlob(blob, fileName) {
   const link = document.createElement("a");
@@ -37,8 +38,12 @@ export const documents = {
     });
     await new Promise((resolve) => {
       frame.onload = resolve;
+      setTimeout(resolve, IMAGE_TIMEOUT_MS);
       document.body.append(frame);
     });
+    // print() waits for every image, and the host of a resident's photo may never answer.
+    if (frame.contentDocument.readyState === "interactive")
+      frame.contentWindow.stop();
     frame.contentWindow.print();
   },
 

@@ -132,6 +132,13 @@ export default function BoardScreen({ navigation, route }) {
         "Drag a work order to a person and a day, or select it to change both"
       }
       isTopLevel
+      actions={[
+        {
+          label: "Day sheets",
+          icon: "print-outline",
+          onPress: () => navigation.navigate("DaySheets"),
+        },
+      ]}
     >
       <WeekPicker
         dates={dates}

@@ -100,6 +100,11 @@ export default function ReportsScreen({ navigation, route }) {
 
   const actions = [
     {
+      label: "History of a place",
+      icon: "time-outline",
+      onPress: () => navigation.navigate("PlaceHistory"),
+    },
+    {
       label: "Saved reports",
       icon: "bookmarks-outline",
       onPress: () => navigation.navigate("SavedReports"),

@@ -21,6 +21,7 @@ import UnbilledBanner from "../../components/workOrders/UnbilledBanner";
 import WorkOrderFacts from "../../components/workOrders/WorkOrderFacts";
 import WorkOrderSummary from "../../components/workOrders/WorkOrderSummary";
 import { useIsWide } from "../../hooks/useIsWide";
+import { usePrintWorkOrder } from "../../hooks/useOrderPrinting";
 import { useMemberValue, usePermission } from "../../hooks/useSession";
 import { useStartTimer } from "../../hooks/useStartTimer";
 import { useWorkAcceptance } from "../../hooks/useWorkAcceptance";
@@ -36,6 +37,7 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
   const timer = useMemberValue("timer");
   const startTimer = useStartTimer();
   const { acceptsAnyWork, acceptsNewWork } = useWorkAcceptance(workOrder);
+  const printAction = usePrintWorkOrder(workOrder);
 
   const editAction = canEdit && {
     label: "Edit",
@@ -60,7 +62,10 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
     </Row>
   );
   const actionProps = isWide
-    ? { actions: [editAction, timerAction], primaryAction: logAction }
+    ? {
+        actions: [printAction, editAction, timerAction],
+        primaryAction: logAction,
+      }
     : { actions: [editAction], footer: phoneFooter };
   const costCard = <CostCard workOrder={workOrder} />;
 
@@ -111,6 +116,7 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
         statusChanges={workOrder.statusChanges}
       />
       {workOrder.audit && <AuditPanel workOrder={workOrder} />}
+      {!isWide && <Button {...printAction} variant="outlined" />}
     </>
   );
 

@@ -15,6 +15,7 @@ import WorkOrderList from "../../components/workOrders/WorkOrderList";
 import WorkOrderTotals from "../../components/workOrders/WorkOrderTotals";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
+import { usePrintWorkOrderList } from "../../hooks/useOrderPrinting";
 import { useSelection } from "../../hooks/useSelection";
 import { usePermission } from "../../hooks/useSession";
 import { useTransferActions } from "../../hooks/useTransferActions";
@@ -39,10 +40,11 @@ export default function WorkOrdersScreen({ navigation, route }) {
   const isWide = useIsWide();
   const isOffice = usePermission("manageWorkOrders");
   const openWorkOrder = useOpenRecord("WorkOrderDetail");
-  const { exportAction, setExportArea } = useTransferActions(
+  const { exportAction, exportArea, setExportArea } = useTransferActions(
     "workOrders",
     filters,
   );
+  const printAction = usePrintWorkOrderList({ ...filters, bbox: exportArea });
   const [isAssigning, setIsAssigning] = useState(false);
 
   const serverList = useWorkOrderList(filters, { enabled: !isMap });
@@ -115,7 +117,7 @@ export default function WorkOrdersScreen({ navigation, route }) {
     <Screen
       title="Work orders"
       isTopLevel
-      actions={isOffice ? [selectAction, exportAction] : []}
+      actions={[isOffice && selectAction, printAction, exportAction]}
       primaryAction={isWide || !isMap ? addAction : undefined}
       footer={footer}
     >

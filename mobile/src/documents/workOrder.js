@@ -1,0 +1,121 @@
+import {
+  CATEGORY_LABELS,
+  getLabel,
+  PRIORITY_LABELS,
+  WORK_ORDER_STATUS_LABELS,
+} from "@townkeep/domain/enums.js";
+import {
+  formatCalendarDate,
+  formatOrderLocation,
+} from "@townkeep/domain/format.js";
+import { formatPosition, hasPosition } from "@townkeep/domain/geo.js";
+import { formatQuantity } from "@townkeep/domain/quantities.js";
+
+import { getAssigneeNames } from "../utils/text";
+import { createDocument, renderHeader } from "./frame";
+import { markup } from "./markup";
+import { renderHoldReasons } from "./orderParts";
+import {
+  renderFacts,
+  renderParagraph,
+  renderSection,
+  renderSignatureLines,
+  renderTable,
+} from "./parts";
+import { loadPhotoUris } from "./photos";
+import {
+  renderComments,
+  renderCosts,
+  renderHistory,
+  renderReports,
+  renderWorkNotes,
+} from "./workOrderRecords";
+
+const STYLESHEET = `
+  .summary > div { flex: 2; }
+  .summary > div + div { flex: 1; }
+  .note { margin: 2pt 0 8pt; }
+  .note > :first-child { break-after: avoid; }`;
+
+function renderSummary(workOrder) {
+  const { status, priority, category, dueDate, targetDate, quantity } =
+    workOrder;
+  const jobFacts = renderFacts([
+    { label: "Place", value: formatOrderLocation(workOrder) },
+    {
+      label: "Pin",
+      value: hasPosition(workOrder) && formatPosition(workOrder),
+    },
+    { label: "Category", value: getLabel(CATEGORY_LABELS, category) },
+    { label: "Work type", value: workOrder.workTypeName },
+    { label: "Assignees", value: getAssigneeNames(workOrder) },
+  ]);
+  const progressFacts = renderFacts([
+    { label: "Status", value: getLabel(WORK_ORDER_STATUS_LABELS, status) },
+    { label: "Priority", value: getLabel(PRIORITY_LABELS, priority) },
+    { label: "Due date", value: dueDate && formatCalendarDate(dueDate) },
+    {
+      label: "Target date",
+      value: targetDate && formatCalendarDate(targetDate),
+    },
+    { label: "Quantity", value: quantity > 0 && formatQuantity(workOrder) },
+  ]);
+  return markup`<div class="summary columns"><div>${jobFacts}</div><div>${progressFacts}</div></div>`;
+}
+
+function renderChecklist({ checklist }, { format }) {
+  const columns = [
+    { heading: "Checklist", getValue: ({ text }) => text },
+    {
+      heading: "Answer",
+      isUnwrapped: true,
+      getValue: ({ done }) => done && "Done",
+    },
+    {
+      heading: "When",
+      isUnwrapped: true,
+      width: 24,
+      getValue: ({ doneAt }) => doneAt && format.formatDateTime(doneAt),
+    },
+    { heading: "By", width: 22, getValue: ({ doneByName }) => doneByName },
+  ];
+  return (
+    checklist.length > 0 &&
+    markup`<section>${renderTable(columns, checklist)}</section>`
+  );
+}
+
+/**
+ * `workOrder` is the detail that the member sees, from which the server has removed what their role
+ * may not. `printContext` also has the `namesById` of describeAuditEntry.
+ */
+export async function loadWorkOrderDocument(runtime, workOrder, printContext) {
+  const { number, issues, logEntries, comments = [] } = workOrder;
+  const photoUris = await loadPhotoUris(runtime, [
+    ...issues,
+    ...logEntries,
+    ...comments,
+  ]);
+  const context = { ...printContext, photoUris };
+  // A job that was started offline has no number until it is sent.
+  const title = number ? `Work order #${number}` : "Work order";
+
+  return createDocument({
+    title,
+    fileName: `work-order-${number ?? "unsent"}.pdf`,
+    stylesheet: STYLESHEET,
+    body: [
+      renderHeader({ title, subtitle: workOrder.title }, context),
+      renderSummary(workOrder),
+      renderHoldReasons(workOrder),
+      renderSection("Description", renderParagraph(workOrder.description)),
+      renderReports(workOrder, context),
+      renderChecklist(workOrder, context),
+      renderCosts(workOrder, context),
+      renderWorkNotes(workOrder, context),
+      renderComments(workOrder, context),
+      renderHistory(workOrder, context),
+      renderSignatureLines(["Done by", "Checked by"]),
+    ],
+  });
+}
