@@ -16,11 +16,20 @@ import Stack from "../ui/Stack";
 import Touchable from "../ui/Touchable";
 import Typography from "../ui/Typography";
 
+const REFERENCE_FIELDS = {
+  ...ORDER_FIELDS,
+  equipmentId: { kind: "record", resource: "equipment", label: "Machine" },
+  memberId: { kind: "record", resource: "members", label: "Staff member" },
+};
+
 function ConflictOption({ option, isSelected, onSelect }) {
   const format = useFormat();
   const entries = Object.entries(option.values);
   const [firstFieldName, firstValue] = entries[0];
-  const recordName = useRecordName(ORDER_FIELDS[firstFieldName], firstValue);
+  const recordName = useRecordName(
+    REFERENCE_FIELDS[firstFieldName],
+    firstValue,
+  );
   const namesById = new Map([[firstValue, recordName]]);
   const text = entries
     .map(([name, value]) =>
