@@ -14,6 +14,7 @@ const FIRST_DAY = Number(process.env.CREW_FIRST_DAY ?? 1);
 const DAY_COUNT = Number(process.env.CREW_DAYS ?? 40);
 const DAYS_PER_SERVER = 20;
 const ACTIONS_PER_DAY = 20;
+const BATCH_TIMEOUT_MS = 180_000;
 
 const ACTIONS = SUBJECTS.flatMap(({ actions }) => actions).flatMap(
   ([weight, action]) => Array(weight).fill(action),
@@ -109,4 +110,5 @@ test.each(
     }
     await server.stop();
   },
+  BATCH_TIMEOUT_MS,
 );

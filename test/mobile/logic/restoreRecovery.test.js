@@ -68,7 +68,9 @@ test("the member is told that their work is sent again", async () => {
   await device.logWork(order);
   await reconnect();
   await restoreBackup(backup);
-  await signInAndSend();
+  await device.signIn(fixture.worker);
+  device.runtime.feedback.clearSessionFeedback();
+  await device.flush();
 
   expect(device.runtime.feedback.store.getState().toasts).toMatchObject([
     { message: expect.stringContaining("restored from a backup") },

@@ -90,17 +90,21 @@ export function createOutbox({
     listSendableItems: listSendablePhotoItems,
   });
 
+  let recoveredCount = 0;
+
   async function flush() {
+    // Not reported by setOwner, which runs before the session starts and clears its messages.
+    if (recoveredCount > 0) onItemsRecovered(recoveredCount);
+    recoveredCount = 0;
     await recordSender.flush();
     await photoSender.flush();
     await acceptedItems.prune().catch(logFailure("Pruning accepted items"));
   }
 
   async function recoverFromRestores(owner, restores = []) {
-    const lostCount = await withLock("outboxItems", () =>
+    recoveredCount = await withLock("outboxItems", () =>
       recoverItems(storage, owner, restores),
     );
-    if (lostCount > 0) onItemsRecovered(lostCount);
   }
 
   async function applyPlan(planChanges) {
@@ -133,6 +137,7 @@ export function createOutbox({
     async setOwner(session) {
       recordSender.cancelRetry();
       photoSender.cancelRetry();
+      recoveredCount = 0;
       if (!session) return itemStore.setOwner(null);
 
       const owner = buildOwner(session);
