@@ -70,5 +70,6 @@ export function suggestWorkOrderFields(issue) {
     lat: issue.lat,
     lng: issue.lng,
     address: issue.address,
+    assetId: issue.assetId,
   };
 }

@@ -65,6 +65,7 @@ export const ORDER_FIELDS = {
     isOfficeOnly: true,
   },
   undated: { kind: "flag", label: "No due date", impliesUnfinished: true },
+  failed: { kind: "flag", label: "Failed inspection", isLinkOnly: true },
   unpinned: { kind: "flag", label: "No pin", isLinkOnly: true },
   needsReview: { kind: "flag", label: "Needs review", isLinkOnly: true },
   uninvoiced: { kind: "flag", label: "Not invoiced", isLinkOnly: true },

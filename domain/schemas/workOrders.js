@@ -155,7 +155,3 @@ export const bulkEditWorkOrdersSchema = buildBatchSchema(bulkEditFields).refine(
   (input) => Object.keys(bulkEditFields).some((name) => name in input),
   "Choose something to change.",
 );
-
-export const patchChecklistItemSchema = buildPatchSchema({
-  done: booleanSchema,
-});

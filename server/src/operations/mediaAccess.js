@@ -5,6 +5,7 @@ import {
   isOfficeMember,
 } from "@townkeep/domain/permissions.js";
 
+import { findChecklistItem } from "../queries/checklistItems.js";
 import { findComment } from "../queries/comments.js";
 import { findIssue } from "../queries/issues.js";
 import { findLogEntry } from "../queries/logEntries.js";
@@ -22,6 +23,11 @@ function canReadOrderRecord(db, member, { workOrderId }) {
 const MEDIA_OWNERS = [
   { find: findComment, fieldName: "mediaKeys", canRead: canReadThread },
   { find: findLogEntry, fieldName: "photoKeys", canRead: canReadOrderRecord },
+  {
+    find: findChecklistItem,
+    fieldName: "photoKeys",
+    canRead: canReadOrderRecord,
+  },
   { find: findIssue, fieldName: "photoKeys", canRead: canReadOrderRecord },
 ];
 

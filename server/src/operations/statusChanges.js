@@ -19,6 +19,7 @@ import {
 } from "../queries/statusChanges.js";
 import { findWorkOrder, updateWorkOrder } from "../queries/workOrders.js";
 import { clampSavedAt, clampTimestampToNow } from "../utils/timestamps.js";
+import { syncFailureReport } from "./failureReports.js";
 import { publishIssueProgress } from "./issueProgress.js";
 import { notifyStatusChange, notifySupersededChange } from "./notifications.js";
 import { createOnce } from "./shared/createOnce.js";
@@ -53,6 +54,7 @@ function applyTransition(context, actor, before, request) {
   });
 
   notifyStatusChange(context, actor, after, change);
+  if (change.to === "completed") syncFailureReport(context, actor, after);
   for (const issue of listAllLinkedIssues(db, orgId, workOrderId))
     publishIssueProgress(context, issue, after);
 }

@@ -21,7 +21,7 @@ import { recordAudit } from "./shared/recordAudit.js";
 import { requireWorkOrder } from "./workOrderAccess.js";
 import { createWorkOrder } from "./workOrders.js";
 
-function setTriageState(
+export function setTriageState(
   context,
   actor,
   issue,

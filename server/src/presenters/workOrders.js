@@ -4,7 +4,10 @@ import { hasPermission, isOfficeMember } from "@townkeep/domain/permissions.js";
 import omit from "lodash/omit.js";
 
 import { findAsset } from "../queries/assets.js";
-import { listAllChecklistItems } from "../queries/checklistItems.js";
+import {
+  findFailureReportId,
+  listAllChecklistItems,
+} from "../queries/checklistItems.js";
 import { listAllComments } from "../queries/comments.js";
 import { listAllEquipmentUses } from "../queries/equipmentUses.js";
 import { listAllLinkedIssues } from "../queries/issues.js";
@@ -82,6 +85,9 @@ export function presentWorkOrderDetail(db, viewer, workOrder) {
     createdByName: findMember(db, orgId, createdBy).name,
     asset: assetId ? findAsset(db, orgId, assetId) : null,
     checklist: listAllChecklistItems(db, orgId, id),
+    failureReportId: isOfficeMember(viewer)
+      ? findFailureReportId(db, orgId, id)
+      : undefined,
     statusChanges: listAllStatusChanges(db, orgId, id),
     logEntries: listAllLogEntries(db, orgId, id).map((entry) => ({
       ...presentLogEntry(viewer, entry),

@@ -7,6 +7,7 @@ const COMPUTED_FIELDS = {
   assigneeId: "r.assignee_ids_json",
   unassigned: "r.assignee_ids_json = '[]'",
   undated: "r.due_date IS NULL",
+  failed: "r.failed_count > 0",
   unpinned: "r.lat IS NULL",
   uninvoiced: "r.invoice_id IS NULL",
 };

@@ -158,7 +158,7 @@ export function listReportRowOrders(db, organization, query, row) {
     db,
     {
       select: `
-        SELECT s.*, ${COST_CENTS} AS costCents, w.id, w.number, w.title, w.category, w.status,
+        SELECT s.*, ${COST_CENTS} AS costCents, w.id, w.number, w.title, w.category, w.status, w.failed_count AS failedCount,
                w.cost_total_cents / 100.0 AS costTotal
         FROM (${sql}) s CROSS JOIN work_orders w ON w.seq = s.seq`,
       conditions: ["w.org_id = @orgId"],

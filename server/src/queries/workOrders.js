@@ -26,7 +26,7 @@ const STORED_FIELDS = listOrderFields((field, name) => isStoredField(name));
 const WORK_ORDER_COLUMNS = `
   r.seq, r.id, r.org_id AS orgId, r.number, r.title, r.description, r.priority,
   r.lat, r.lng, r.address, r.assignee_ids_json AS assigneeIds,
-  r.due_date AS dueDate, r.source_issue_id AS sourceIssueId,
+  r.due_date AS dueDate, r.source_issue_id AS sourceIssueId, r.failed_count AS failedCount,
   r.invoice_id AS invoiceId, r.invoiced_at AS invoicedAt, r.finished_at AS finishedAt,
   r.cost_total_cents / 100.0 AS costTotal, r.unbilled_cents / 100.0 AS unbilledCost,
   r.quantity, r.reported_at AS reportedAt, r.target_days AS targetDays, r.target_date AS targetDate,
@@ -77,7 +77,7 @@ export function listWorkOrderClusters(db, orgId, query) {
 }
 
 export function listNearbyUnfinishedOrders(db, orgId, position, radiusMeters) {
-  const select = `SELECT id, number, title, category, status, lat, lng
+  const select = `SELECT id, number, title, category, status, failed_count AS failedCount, lat, lng
                   FROM work_orders INDEXED BY unfinished_orders_by_position`;
   const conditions = ["org_id = @orgId", "finished_at IS NULL"];
   return selectNearby(

@@ -1,8 +1,8 @@
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
-import { patchChecklistItemSchema } from "@townkeep/domain/schemas/workOrders.js";
+import { patchChecklistItemSchema } from "@townkeep/domain/schemas/checklistItems.js";
 import { Router } from "express";
 
-import { patchChecklistItem } from "../operations/checklists.js";
+import { patchChecklistItem } from "../operations/checklistResults.js";
 import { presentWriteResult } from "../presenters/writeResults.js";
 
 export function createChecklistItemsRouter(context) {

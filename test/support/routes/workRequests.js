@@ -51,6 +51,7 @@ export function buildWorkOrderRequests(ids) {
     undated: "",
     uninvoiced: "",
     unpinned: "",
+    failed: "",
     needsReview: "",
     bbox: "",
     q: "",
@@ -82,7 +83,14 @@ export function buildWorkOrderRequests(ids) {
     "PATCH /checklist-items/:id": {
       access: "assigned",
       params: { id: ids.checklistItemId },
-      body: { ...PATCH_FIELDS, done: true },
+      body: {
+        ...PATCH_FIELDS,
+        done: true,
+        result: "fail",
+        note: "Worn",
+        addPhotoKeys: [],
+        removePhotoKeys: [],
+      },
     },
     "GET /dashboard": { access: "office" },
     "GET /dashboard/setup": { access: "office" },
