@@ -52,6 +52,14 @@ export const ORDER_FIELDS = {
     grouping: "asset",
     isOfficeOnly: true,
   },
+  assetClassId: {
+    kind: "record",
+    label: "Asset class",
+    resource: "asset-classes",
+    grouping: "assetClass",
+    filtersReports: true,
+    isOfficeOnly: true,
+  },
   scheduleId: {
     kind: "record",
     label: "Schedule",

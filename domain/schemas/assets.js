@@ -1,30 +1,42 @@
-import { ASSET_TYPE_LABELS } from "../enums.js";
-import { MAX_LONG_TEXT_LENGTH } from "../limits.js";
+import { z } from "zod/v3";
+
+import { MAX_BATCH_SIZE, MAX_LONG_TEXT_LENGTH } from "../limits.js";
+import { attributesSchema } from "./assetAttributes.js";
+import { assetTypeSchema } from "./assetClasses.js";
+import { conditionSchema } from "./conditionRatings.js";
 import {
   addressSchema,
   allowBlank,
   booleanSchema,
   buildCreateSchema,
   buildPatchSchema,
-  createEnumSchema,
+  createIdSetSchema,
+  createIntegerSchema,
   createRequiredTextSchema,
   createTextSchema,
+  idSchema,
   latitudeSchema,
   longitudeSchema,
+  timestampSchema,
 } from "./fields.js";
 import {
   bboxSchema,
   booleanParameterSchema,
   buildListQuerySchema,
   buildMapQuerySchema,
+  createCommaListSchema,
   searchTextSchema,
 } from "./queryParameters.js";
 
-const assetTypeSchema = createEnumSchema(ASSET_TYPE_LABELS, "Choose a type.");
+const ATTRIBUTE_FILTER_MESSAGE = "Give the field and its value as key:value.";
+const MAX_ATTRIBUTE_FILTER_LENGTH = 600;
 
 const assetFields = {
   name: createRequiredTextSchema("Enter a name."),
   type: assetTypeSchema,
+  classId: allowBlank(idSchema),
+  attributes: attributesSchema.optional(),
+  installYear: allowBlank(createIntegerSchema({ min: 1600, max: 2200 })),
   tag: allowBlank(createTextSchema()),
   lat: latitudeSchema,
   lng: longitudeSchema,
@@ -33,13 +45,52 @@ const assetFields = {
   archived: booleanSchema.default(false),
 };
 
-export const createAssetSchema = buildCreateSchema(assetFields);
+export const createAssetSchema = buildCreateSchema({
+  ...assetFields,
+  type: allowBlank(assetTypeSchema),
+  savedAt: allowBlank(timestampSchema),
+}).refine(({ type, classId }) => type || classId, {
+  path: ["type"],
+  message: "Choose a type.",
+});
 
 export const patchAssetSchema = buildPatchSchema(assetFields);
+
+export const bulkEditAssetsSchema = z
+  .object({
+    assetIds: createIdSetSchema(MAX_BATCH_SIZE, "assets").refine(
+      (ids) => ids.length > 0,
+      "Choose at least one asset.",
+    ),
+    classId: assetFields.classId,
+    archived: booleanSchema.optional(),
+  })
+  .refine(
+    ({ classId, archived }) => classId !== undefined || archived !== undefined,
+    "Choose what to change.",
+  );
+
+/** "key:value" as `{ key, value }`. The value may hold colons. */
+export const attributeFilterSchema = createTextSchema(
+  MAX_ATTRIBUTE_FILTER_LENGTH,
+  ATTRIBUTE_FILTER_MESSAGE,
+)
+  .regex(/^[^:]+:./s, ATTRIBUTE_FILTER_MESSAGE)
+  .transform((text) => {
+    const [key, ...valueParts] = text.split(":");
+    return { key: key.trim(), value: valueParts.join(":").trim() };
+  });
+
+export const replaceBySchema = createIntegerSchema({ min: 1600, max: 2700 });
 
 const assetFilters = {
   q: searchTextSchema,
   type: allowBlank(assetTypeSchema),
+  classId: allowBlank(idSchema),
+  condition: allowBlank(createCommaListSchema(conditionSchema)),
+  attribute: allowBlank(attributeFilterSchema),
+  replaceBy: allowBlank(replaceBySchema),
+  orPoor: booleanParameterSchema,
   archived: booleanParameterSchema,
   bbox: allowBlank(bboxSchema),
 };

@@ -1,6 +1,7 @@
 /**
  * The lists that export as CSV. `listPage(context, viewer, query)` reads a page as its screen does, and
- * `columns` maps each heading to a function from `(record, timeZone)` to the cell.
+ * `columns` maps each heading to a function from `(record, timeZone)` to the cell. A list whose
+ * columns depend on stored data has `extendColumns(columns, db, { viewer, query })`.
  */
 import {
   INVOICE_STATUS_LABELS,
@@ -20,6 +21,7 @@ import moment from "moment-timezone";
 
 import { getToday } from "../operations/shared/getToday.js";
 import { scopeWorkOrderQuery } from "../operations/workOrderAccess.js";
+import { presentAssets } from "../presenters/assets.js";
 import { presentWorkOrders } from "../presenters/workOrders.js";
 import { listAssets } from "../queries/assets.js";
 import { listEquipment } from "../queries/equipment.js";
@@ -28,6 +30,7 @@ import { listIssues } from "../queries/issues.js";
 import { listMembers } from "../queries/members.js";
 import { isStoredField } from "../queries/orderFieldSql.js";
 import { listWorkOrders } from "../queries/workOrders.js";
+import { extendAssetColumns } from "./assetColumns.js";
 
 // Spreadsheets recognize this form as a date in every locale, and none accepts a UTC offset.
 function formatLocalTime(timestamp, timeZone) {
@@ -55,6 +58,11 @@ function buildImportableColumns(kind) {
         (record, timeZone) => formatField(record[fieldName], field, timeZone),
       ]),
   );
+}
+
+function listAssetPage({ db }, viewer, query) {
+  const { items, nextCursor } = listAssets(db, viewer.orgId, query);
+  return { items: presentAssets(db, viewer, items), nextCursor };
 }
 
 function listWorkOrderPage(context, viewer, query) {
@@ -90,8 +98,9 @@ export const EXPORTED_LISTS = {
   assets: {
     permission: "manageAssets",
     querySchema: assetListQuerySchema,
-    listPage: ({ db }, { orgId }, query) => listAssets(db, orgId, query),
+    listPage: listAssetPage,
     columns: buildImportableColumns("assets"),
+    extendColumns: extendAssetColumns,
   },
   equipment: {
     permission: "manageEquipment",

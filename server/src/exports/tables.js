@@ -5,7 +5,9 @@ export const EXPORTED_TABLES = [
   "organizations",
   "members",
   "rate_history",
+  "asset_classes",
   "assets",
+  "condition_ratings",
   "equipment",
   "issues",
   "issue_updates",
@@ -40,6 +42,7 @@ export const OMITTED_TABLES = {
   ],
   derivedFromExportedTables: [
     "assets_search",
+    "asset_values",
     "issues_search",
     "work_orders_search",
     "work_order_assignees",

@@ -6,8 +6,8 @@ const RECORDS_PER_QUERY = 500;
 
 export const WRITE_LIST_TASK = import.meta.url;
 
-function* iterateRows(db, { listName, viewer, query, now }) {
-  const { listPage, columns } = EXPORTED_LISTS[listName];
+function* iterateRows(db, { listName, viewer, query, now }, columns) {
+  const { listPage } = EXPORTED_LISTS[listName];
   const { timeZone } = findOrganization(db, viewer.orgId);
   const context = { db, clock: { now: () => now } };
   const cellGetters = Object.values(columns);
@@ -26,12 +26,14 @@ function* iterateRows(db, { listName, viewer, query, now }) {
 
 /** Writes a list to `input.filePath`, from one snapshot. */
 export default function writeList(db, input, controls) {
-  const headings = Object.keys(EXPORTED_LISTS[input.listName].columns);
-  db.transaction(() =>
+  const list = EXPORTED_LISTS[input.listName];
+  db.transaction(() => {
+    const columns =
+      list.extendColumns?.(list.columns, db, input) ?? list.columns;
     writeCsvFile(
       input.filePath,
-      { headings, rows: iterateRows(db, input) },
+      { headings: Object.keys(columns), rows: iterateRows(db, input, columns) },
       controls,
-    ),
-  )();
+    );
+  })();
 }

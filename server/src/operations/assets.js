@@ -1,5 +1,12 @@
 import { createFieldError, requireRecord } from "@townkeep/domain/errors.js";
+import { MAX_SHORT_TEXT_LENGTH } from "@townkeep/domain/limits.js";
+import { parseAttributes } from "@townkeep/domain/schemas/assetAttributes.js";
+import isNil from "lodash/isNil.js";
+import mapKeys from "lodash/mapKeys.js";
+import mapValues from "lodash/mapValues.js";
+import omitBy from "lodash/omitBy.js";
 
+import { findAssetClass } from "../queries/assetClasses.js";
 import {
   findAsset,
   findAssetByTag,
@@ -8,6 +15,9 @@ import {
 } from "../queries/assets.js";
 import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
+
+const ATTRIBUTE_PREFIX = "attributes.";
+const TAG_SUFFIX_LENGTH = 8;
 
 function assertTagUnused(db, orgId, { id, tag }) {
   const owner = tag && findAssetByTag(db, orgId, tag);
@@ -19,34 +29,115 @@ function assertTagUnused(db, orgId, { id, tag }) {
     );
 }
 
-export function createAsset(context, actor, input) {
+/** `tag`, or else the first of "tag (2)", "tag (3)" and so on that no asset has. */
+function findUnusedTag(db, orgId, tag) {
+  const baseTag = tag.slice(0, MAX_SHORT_TEXT_LENGTH - TAG_SUFFIX_LENGTH);
+  let unusedTag = tag;
+  for (let suffix = 2; findAssetByTag(db, orgId, unusedTag); suffix += 1)
+    unusedTag = `${baseTag} (${suffix})`;
+  return unusedTag;
+}
+
+function findChosenClass(db, orgId, classId) {
+  return classId ? requireRecord(findAssetClass(db, orgId, classId)) : null;
+}
+
+/**
+ * An asset with `savedAt` comes from a device's outbox, and ratings, reports and jobs may wait for
+ * it. The device checked it against its own copy of the class and of the tags, so it is not refused
+ * for what has changed since: its attributes stay as they are, and a taken tag gets a suffix.
+ */
+export function createAsset(context, actor, { savedAt, ...input }) {
   const { db, clock } = context;
+  const { orgId } = actor;
   return createOnce(context, actor, {
     recordType: "asset",
     id: input.id,
     create(id) {
-      assertTagUnused(db, actor.orgId, { id, tag: input.tag });
+      const assetClass = findChosenClass(db, orgId, input.classId);
+      let { tag, attributes } = input;
+      if (savedAt) {
+        tag &&= findUnusedTag(db, orgId, tag);
+      } else {
+        assertTagUnused(db, orgId, { id, tag });
+        attributes &&= parseAttributes(assetClass, attributes);
+      }
       const now = clock.now();
-      insertAsset(db, actor.orgId, {
+      insertAsset(db, orgId, {
         ...input,
         id,
+        tag,
+        type: assetClass?.type ?? input.type,
+        attributes: omitBy(attributes, isNil),
         createdAt: now,
         updatedAt: now,
       });
     },
-    find: (id) => findAsset(db, actor.orgId, id),
+    find: (id) => findAsset(db, orgId, id),
   });
+}
+
+/** Makes each attribute a field named `attributes.<key>`, so that it merges by itself. */
+function flattenAttributes({ attributes, ...fields }) {
+  return {
+    ...fields,
+    ...mapKeys(attributes, (value, key) => `${ATTRIBUTE_PREFIX}${key}`),
+  };
+}
+
+/** The inverse of flattenAttributes, for `flatChanges` to `record`. */
+function nestAttributes(record, flatChanges) {
+  const changes = {};
+  for (const [name, value] of Object.entries(flatChanges)) {
+    if (name.startsWith(ATTRIBUTE_PREFIX)) {
+      changes.attributes ??= { ...record.attributes };
+      changes.attributes[name.slice(ATTRIBUTE_PREFIX.length)] = value;
+    } else {
+      changes[name] = value;
+    }
+  }
+  changes.attributes &&= omitBy(changes.attributes, isNil);
+  return changes;
+}
+
+/** Checks `patch` against the class that the asset will have, which supplies its type. */
+function buildFlatPatch(db, record, { expected, ...patch }) {
+  const classId = patch.classId === undefined ? record.classId : patch.classId;
+  const assetClass = findChosenClass(db, record.orgId, classId);
+  if (assetClass) delete patch.type;
+  patch.attributes &&= parseAttributes(
+    assetClass,
+    patch.attributes,
+    record.attributes,
+  );
+  return {
+    ...flattenAttributes(patch),
+    expected: expected && flattenAttributes(expected),
+  };
 }
 
 export function patchAsset(context, actor, id, patch) {
   const { db } = context;
-  const record = requireRecord(findAsset(db, actor.orgId, id));
-  const { changes, superseded } = mergePatch(context, actor, {
+  const { orgId } = actor;
+  const record = requireRecord(findAsset(db, orgId, id));
+  const blankAttributes = mapValues(patch.attributes, () => null);
+  const { changes: flatChanges, superseded } = mergePatch(context, actor, {
     recordType: "asset",
-    record,
-    patch,
+    record: flattenAttributes({
+      ...record,
+      attributes: { ...blankAttributes, ...record.attributes },
+    }),
+    patch: buildFlatPatch(db, record, patch),
   });
-  assertTagUnused(db, actor.orgId, { id, tag: changes.tag });
-  updateAsset(db, actor.orgId, id, changes);
-  return { ...findAsset(db, actor.orgId, id), superseded };
+
+  const changes = nestAttributes(record, flatChanges);
+  if (changes.classId)
+    changes.type = findAssetClass(db, orgId, changes.classId).type;
+  assertTagUnused(db, orgId, { id, tag: changes.tag });
+  updateAsset(db, orgId, id, changes);
+  return { ...findAsset(db, orgId, id), superseded };
+}
+
+export function bulkEditAssets(context, actor, { assetIds, ...patch }) {
+  return assetIds.map((id) => patchAsset(context, actor, id, patch));
 }

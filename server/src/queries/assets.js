@@ -1,49 +1,37 @@
-import { toAmount } from "@townkeep/domain/money.js";
+import { toAmount, toCents } from "@townkeep/domain/money.js";
+import sumBy from "lodash/sumBy.js";
 
 import { selectPage } from "../db/pagination.js";
 import {
   allocateSeq,
-  buildTextFilter,
   indexRecord,
   rebuildSearchIndex,
 } from "../db/searchIndex.js";
-import {
-  buildBoundsCondition,
-  selectClusters,
-  selectNearby,
-} from "../db/spatial.js";
+import { selectClusters, selectNearby } from "../db/spatial.js";
 import {
   createRowMapper,
   getStatement,
   insertRow,
   updateRow,
 } from "../db/statements.js";
+import { buildAssetFilter } from "./assetFilter.js";
 import { reindexReferringOrders } from "./workOrderSearch.js";
 
 const ASSET_COLUMNS = `
   seq, id, org_id AS orgId, name, type, tag, lat, lng, address, notes, archived,
+  class_id AS classId, attributes_json AS attributes, install_year AS installYear, condition,
   created_at AS createdAt, updated_at AS updatedAt`;
 const SELECT_ASSET = `SELECT ${ASSET_COLUMNS} FROM assets`;
 
-const mapAsset = createRowMapper({ booleanFields: ["archived"] });
+const mapAsset = createRowMapper({
+  jsonFields: ["attributes"],
+  booleanFields: ["archived"],
+});
 
-function buildAssetFilter(db, orgId, { q, type, archived, bbox }) {
-  const { from, condition, params } = buildTextFilter(db, "assets", orgId, q);
-  return {
-    from,
-    conditions: [
-      "org_id = @orgId",
-      !archived && "NOT archived",
-      type && "type = @type",
-      bbox && buildBoundsCondition(bbox),
-      condition,
-    ],
-    params: { orgId, type, ...params, ...bbox },
-  };
-}
-
-function indexAsset(db, { seq, name, tag, address }) {
-  indexRecord(db, "assets", seq, { texts: [name, tag, address] });
+function indexAsset(db, { seq, name, tag, address, attributes = {} }) {
+  indexRecord(db, "assets", seq, {
+    texts: [name, tag, address, ...Object.values(attributes)],
+  });
 }
 
 export function rebuildAssetSearch(db, onProgress) {
@@ -76,12 +64,26 @@ export function findAssetByTag(db, orgId, tag) {
 export function listAssets(db, orgId, query) {
   const filter = buildAssetFilter(db, orgId, query);
   const select = `SELECT ${ASSET_COLUMNS} FROM ${filter.from}`;
-  const sortKeys = { name: "name", seq: "seq" };
-  return selectPage(
+  return selectPage(db, { select, ...filter, mapRow: mapAsset }, query);
+}
+
+/** `unpricedCount` assets have no class, or one without a replacement cost. */
+export function summarizeAssets(db, orgId, query) {
+  const { from, conditions, params } = buildAssetFilter(db, orgId, query);
+  const groups = getStatement(
     db,
-    { select, ...filter, sortKeys, mapRow: mapAsset },
-    query,
-  );
+    `SELECT count(*) AS count, (SELECT replacement_cost FROM asset_classes WHERE id = r.class_id) AS unitCost
+     FROM ${from} WHERE ${conditions.join(" AND ")} GROUP BY class_id`,
+  ).all(params);
+  return {
+    count: sumBy(groups, "count"),
+    replacementCost: toAmount(
+      sumBy(groups, ({ count, unitCost }) => count * toCents(unitCost ?? 0)),
+    ),
+    unpricedCount: sumBy(groups, ({ count, unitCost }) =>
+      unitCost === null ? count : 0,
+    ),
+  };
 }
 
 export function listAssetClusters(db, orgId, query) {
@@ -122,6 +124,6 @@ export function insertAsset(db, orgId, asset) {
 export function updateAsset(db, orgId, id, changes) {
   updateRow(db, "assets", { orgId, id }, changes);
   indexAsset(db, findAsset(db, orgId, id));
-  if ("name" in changes || "tag" in changes)
+  if (["name", "tag", "classId"].some((fieldName) => fieldName in changes))
     reindexReferringOrders(db, orgId, "assetId", id);
 }

@@ -6,6 +6,7 @@ import { getStatement } from "../db/statements.js";
 const RANKING_COLUMNS = [
   ["rate_history", "replaced_at"],
   ["status_changes", "changed_at"],
+  ["condition_ratings", "at"],
   ["unassignments", "unassigned_at"],
   ["sessions", "last_used_at"],
   ["members", "last_seen_at"],

@@ -2,30 +2,47 @@ import { requireRecord } from "@townkeep/domain/errors.js";
 import {
   assetListQuerySchema,
   assetMapQuerySchema,
+  bulkEditAssetsSchema,
   createAssetSchema,
   patchAssetSchema,
 } from "@townkeep/domain/schemas/assets.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
 
+import { requireAssetAccess } from "../middleware/requireAssetAccess.js";
 import { requirePermission } from "../middleware/requirePermission.js";
-import { createAsset, patchAsset } from "../operations/assets.js";
-import { findAsset, getAssetTotals, listAssets } from "../queries/assets.js";
+import {
+  bulkEditAssets,
+  createAsset,
+  patchAsset,
+} from "../operations/assets.js";
+import { presentAssetDetails, presentAssets } from "../presenters/assets.js";
+import { findAsset, listAssets } from "../queries/assets.js";
 import { LIST_CLUSTERS_TASK } from "../tasks/listClusters.js";
+import { SUMMARIZE_ASSETS_TASK } from "../tasks/summarizeAssets.js";
 import { sendCreateResult } from "../utils/responses.js";
 
 export function createAssetsRouter(context) {
   const { db, runTransaction, taskRunner } = context;
   const router = Router();
-  router.use(requirePermission("manageAssets"));
+  const requireOffice = requirePermission("manageAssets");
+  const presentDetail = (viewer, asset) =>
+    presentAssetDetails(db, viewer, [asset])[0];
+  router.use(requireAssetAccess(context));
 
   router.get("/", (req, res) => {
+    const query = parseInput(assetListQuerySchema, req.query);
+    const { items, nextCursor } = listAssets(db, req.member.orgId, query);
+    res.json({ items: presentAssets(db, req.member, items), nextCursor });
+  });
+
+  router.get("/summary", requireOffice, async (req, res) => {
+    const query = parseInput(assetListQuerySchema, req.query);
     res.json(
-      listAssets(
-        db,
-        req.member.orgId,
-        parseInput(assetListQuerySchema, req.query),
-      ),
+      await taskRunner.runTask(SUMMARIZE_ASSETS_TASK, {
+        orgId: req.member.orgId,
+        query,
+      }),
     );
   });
 
@@ -42,24 +59,34 @@ export function createAssetsRouter(context) {
 
   router.get("/:id", (req, res) => {
     const asset = requireRecord(findAsset(db, req.member.orgId, req.params.id));
-    res.json({ ...asset, ...getAssetTotals(db, asset.orgId, asset.id) });
+    res.json(presentDetail(req.member, asset));
   });
 
   router.post("/", async (req, res) => {
     const input = parseInput(createAssetSchema, req.body);
-    sendCreateResult(
-      res,
-      await runTransaction(() => createAsset(context, req.member, input)),
+    const { record, created } = await runTransaction(() =>
+      createAsset(context, req.member, input),
     );
+    sendCreateResult(res, {
+      record: presentDetail(req.member, record),
+      created,
+    });
   });
 
-  router.patch("/:id", async (req, res) => {
-    const patch = parseInput(patchAssetSchema, req.body);
-    res.json(
-      await runTransaction(() =>
-        patchAsset(context, req.member, req.params.id, patch),
-      ),
+  router.post("/bulk-edit", requireOffice, async (req, res) => {
+    const input = parseInput(bulkEditAssetsSchema, req.body);
+    const assets = await runTransaction(() =>
+      bulkEditAssets(context, req.member, input),
     );
+    res.json({ items: presentAssets(db, req.member, assets) });
+  });
+
+  router.patch("/:id", requireOffice, async (req, res) => {
+    const patch = parseInput(patchAssetSchema, req.body);
+    const asset = await runTransaction(() =>
+      patchAsset(context, req.member, req.params.id, patch),
+    );
+    res.json(presentDetail(req.member, asset));
   });
 
   return router;

@@ -6,10 +6,12 @@ import {
 import { parseJsonBody } from "../middleware/requestBody.js";
 import { requirePermission } from "../middleware/requirePermission.js";
 import { requireMembership, requireSession } from "../middleware/session.js";
+import { createAssetClassesRouter } from "./assetClasses.js";
 import { createAssetsRouter } from "./assets.js";
 import { createAuthRouter } from "./auth.js";
 import { createChecklistItemsRouter } from "./checklistItems.js";
 import { createCommentsRouter } from "./comments.js";
+import { createConditionRatingsRouter } from "./conditionRatings.js";
 import { createConfigRouter } from "./config.js";
 import { createCrewsRouter } from "./crews.js";
 import { createDashboardRouter } from "./dashboard.js";
@@ -64,6 +66,8 @@ export function createApiRouters(context) {
     ["/work-types", members, createWorkTypesRouter(context)],
     ["/crews", members, createCrewsRouter(context)],
     ["/assets", members, createAssetsRouter(context)],
+    ["/asset-classes", members, createAssetClassesRouter(context)],
+    ["/condition-ratings", members, createConditionRatingsRouter(context)],
     ["/equipment", members, createEquipmentRouter(context)],
     ["/members", members, createMembersRouter(context)],
     ["/me", members, createMeRouter(context)],

@@ -15,12 +15,25 @@ const LOCATION = { ...TEST_POSITION, address: "4 Main Street" };
 export function buildAssetRequests(ids) {
   const access = "office";
   const params = { id: ids.assetId };
-  const filters = { q: "", type: "", archived: "", bbox: "" };
+  const filters = {
+    q: "",
+    type: "",
+    classId: ids.assetClassId,
+    condition: "",
+    attribute: "",
+    replaceBy: "",
+    orPoor: "",
+    archived: "",
+    bbox: "",
+  };
   const query = { ...filters, ...PAGE_QUERY };
   const asset = {
     name: "Bandstand",
     type: "common_space",
     tag: "P-7",
+    classId: ids.assetClassId,
+    attributes: { make: "Clow", flow: 950 },
+    installYear: 1998,
     ...LOCATION,
     notes: "Painted",
     archived: false,
@@ -29,6 +42,7 @@ export function buildAssetRequests(ids) {
   return {
     "GET /assets": { access, query },
     "GET /export/assets.csv": { access, query },
+    "GET /assets/summary": { access, query: filters },
     "GET /assets/map": { access, query: { ...filters, ...MAP_QUERY } },
     "GET /assets/:id": { access, params },
     "POST /assets": { access, body: { ...CREATE_FIELDS, ...asset } },

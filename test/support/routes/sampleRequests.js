@@ -4,6 +4,7 @@ import mapValues from "lodash/mapValues.js";
 
 import { buildUploadForm } from "../factories.js";
 import { buildAccountRequests } from "./accountRequests.js";
+import { buildAssetRegisterRequests } from "./assetRequests.js";
 import { buildCommentRequests } from "./commentRequests.js";
 import {
   buildCrewRequests,
@@ -35,6 +36,7 @@ const REQUEST_BUILDERS = [
   buildWorkLogRequests,
   buildPlanningRequests,
   buildAssetRequests,
+  buildAssetRegisterRequests,
   buildWorkTypeRequests,
   buildCrewRequests,
   buildEquipmentRequests,

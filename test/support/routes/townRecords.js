@@ -1,3 +1,4 @@
+import { createAssetClass } from "../assetFactories.js";
 import { createCrew, createWorkType } from "../dispatchFactories.js";
 import {
   allocateEquipment,
@@ -49,6 +50,7 @@ async function createWorkRecords({ admin, worker }) {
 
   return {
     assetId: asset.id,
+    assetClassId: (await createAssetClass(admin)).id,
     equipmentId: equipment.id,
     workOrderId: workOrder.id,
     checklistItemId: workOrder.checklist[0].id,

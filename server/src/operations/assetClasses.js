@@ -1,0 +1,98 @@
+import {
+  applyFieldEdits,
+  listRetiredFields,
+} from "@townkeep/domain/assetClasses.js";
+import {
+  ApiError,
+  createFieldError,
+  requireRecord,
+} from "@townkeep/domain/errors.js";
+import { patchAssetClassSchema } from "@townkeep/domain/schemas/assetClasses.js";
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+
+import {
+  countClassAssets,
+  deleteAssetClassRow,
+  findAssetClass,
+  findAssetClassByName,
+  insertAssetClass,
+  updateAssetClass,
+} from "../queries/assetClasses.js";
+import { createOnce } from "./shared/createOnce.js";
+import { deleteOnce } from "./shared/deleteOnce.js";
+import { mergePatch } from "./shared/mergePatch.js";
+
+const recordType = "assetClass";
+
+function assertNameAvailable(db, orgId, { id, name }) {
+  const existing = name && findAssetClassByName(db, orgId, name);
+  if (!existing || existing.id === id) return;
+  const message = existing.archived
+    ? "An archived class has this name. Restore or rename that one."
+    : "Another class has this name.";
+  throw createFieldError("name", message, "taken");
+}
+
+export function createAssetClass(context, actor, input) {
+  const { db, clock } = context;
+  const { orgId } = actor;
+  return createOnce(context, actor, {
+    recordType,
+    id: input.id,
+    create(id) {
+      assertNameAvailable(db, orgId, input);
+      const now = clock.now();
+      insertAssetClass(db, orgId, {
+        ...input,
+        id,
+        createdAt: now,
+        updatedAt: now,
+      });
+    },
+    find: (id) => findAssetClass(db, orgId, id),
+  });
+}
+
+/** Replaces the `fieldEdits` of a patch with the `fields` that they result in. */
+function resolveFieldEdits(record, { fieldEdits, ...patch }) {
+  if (!fieldEdits) return patch;
+  const { fields } = parseInput(patchAssetClassSchema, {
+    fields: applyFieldEdits({ ...record, ...patch }, fieldEdits),
+  });
+  // The edits apply to the stored fields, so the time of another edit must not supersede them.
+  return { ...patch, fields, updatedAt: undefined };
+}
+
+export function patchAssetClass(context, actor, id, patch) {
+  const { db } = context;
+  const { orgId } = actor;
+  const record = requireRecord(findAssetClass(db, orgId, id));
+  const { changes, superseded } = mergePatch(context, actor, {
+    recordType,
+    record,
+    patch: resolveFieldEdits(record, patch),
+  });
+
+  assertNameAvailable(db, orgId, { id, name: changes.name });
+  if (changes.fields)
+    changes.retiredFields = listRetiredFields(record, changes.fields);
+  updateAssetClass(db, orgId, id, changes);
+  return { ...findAssetClass(db, orgId, id), superseded };
+}
+
+export function deleteAssetClass(context, actor, id) {
+  const { db } = context;
+  const { orgId } = actor;
+  deleteOnce(context, actor, {
+    recordType,
+    id,
+    find: () => findAssetClass(db, orgId, id),
+    remove() {
+      if (countClassAssets(db, orgId, id) > 0)
+        throw new ApiError("in_use", {
+          message: "Assets have this class, so it can only be archived.",
+        });
+      deleteAssetClassRow(db, orgId, id);
+    },
+  });
+}
