@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from "node:fs";
 
 import { getLocalDate } from "@townkeep/domain/calendar.js";
 
+import { postComment, uploadPdf } from "../support/commentFactories.js";
 import {
   allocateEquipment,
   changeStatus,
@@ -71,6 +72,11 @@ async function createLongNamedTown(server) {
     photoKeys: [await uploadPhoto(worker)],
   };
   const entry = await logWork(worker, workOrder, entryFields);
+  const comment = await postComment(admin, {
+    ...texts,
+    workOrderId: workOrder.id,
+    mediaKeys: [await uploadPdf(admin, `${LONG_NAME}.pdf`)],
+  });
   const use = await allocateEquipment(worker, workOrder, equipment);
   await logWork(worker, billedOrder, entryFields);
   await changeStatus(worker, billedOrder, "completed");
@@ -100,6 +106,8 @@ async function createLongNamedTown(server) {
     ":workOrderId/equipment/:id": `:id/equipment/${use.id}`,
     ":workOrderId": ":id",
     "work-orders/:id": `work-orders/${workOrder.id}`,
+    "comments/new": `comments/new?workOrderId=${workOrder.id}`,
+    "comments/:id/edit": `comments/${comment.id}/edit?workOrderId=${workOrder.id}`,
     "inbox/:id": `inbox/${issue.id}`,
     "unsent/:id": `unsent/${issue.id}`,
     "assets/:id": `assets/${asset.id}`,

@@ -1,4 +1,5 @@
 import { createAccountsApi } from "./accounts";
+import { createCommentsApi } from "./comments";
 import { createDataTransferApi } from "./dataTransfer";
 import { createDispatchApi } from "./dispatch";
 import { createDocumentsApi } from "./documents";
@@ -17,6 +18,7 @@ export function createApi(options) {
     ...createRecordsApi(http),
     ...createWorkApi(http),
     ...createIssuesApi(http),
+    ...createCommentsApi(http),
     ...createPlanningApi(http),
     ...createDispatchApi(http),
     ...createDocumentsApi(http),

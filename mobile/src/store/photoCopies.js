@@ -7,7 +7,7 @@ import { ASSIGNED_ORDERS_KEY, getWorkOrderKey } from "./offlineQueries";
 import { listKeys, PHOTO_COPY_PREFIX, removeKeys } from "./storageKeys";
 
 /**
- * Small copies of the report photos of the member's unfinished orders, as data URIs in
+ * Small copies of the report and comment photos of the member's unfinished orders, as data URIs in
  * `cacheStorage`. Its `store` holds `isComplete`, which is true once every upload has one.
  */
 export function createPhotoCopies({ services, api, queryClient }) {
@@ -22,9 +22,8 @@ export function createPhotoCopies({ services, api, queryClient }) {
   function listNeededPhotos() {
     return (queryClient.getQueryData(ASSIGNED_ORDERS_KEY) ?? [])
       .filter(isUnfinished)
-      .flatMap(
-        ({ id }) => queryClient.getQueryData(getWorkOrderKey(id))?.issues ?? [],
-      )
+      .flatMap(({ id }) => queryClient.getQueryData(getWorkOrderKey(id)) ?? [])
+      .flatMap(({ issues, comments }) => [...issues, ...comments])
       .flatMap(listPhotos);
   }
 

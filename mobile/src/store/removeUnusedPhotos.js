@@ -1,14 +1,15 @@
 import difference from "lodash/difference";
 
+import { listMediaKeys } from "../utils/photos";
 import { readAcceptedItems } from "./outbox/acceptedItems";
 import { readAllItems } from "./outbox/itemStore";
 import { MEMBER_STATE_PREFIX, readEntries } from "./storageKeys";
 
-/** Deletes the local photos that no member's outbox item, accepted item or draft refers to. */
+/** Deletes the local photos and PDFs that no member's outbox item, accepted item or draft refers to. */
 export async function removeUnusedPhotos({ storage, photoStore }) {
   const storedKeys = await photoStore.listIds();
   const draftKeys = (await readEntries(storage, MEMBER_STATE_PREFIX)).flatMap(
-    ([, value]) => value.photoKeys ?? [],
+    ([, value]) => listMediaKeys(value),
   );
   const itemKeys = [
     ...(await readAllItems(storage)),

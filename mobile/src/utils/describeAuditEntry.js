@@ -11,6 +11,7 @@ const POSITION_FIELD_NAMES = ["lat", "lng"];
 
 const RECORD_TYPE_LABELS = {
   workOrder: "Work order",
+  comment: "Comment",
   logEntry: "Log entry",
   equipmentUse: "Equipment use",
 };
@@ -52,6 +53,7 @@ export function describeAuditEntry(
       title: `${recordLabel} deleted`,
       note: joinFacts(
         before?.memberName ?? before?.equipmentName,
+        before?.text,
         before?.start && format.formatSpan(before),
       ),
     };

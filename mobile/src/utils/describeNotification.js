@@ -38,6 +38,17 @@ const KINDS = {
       `Your change stands over an older ${findStatusAction(change).label}`,
     ...CONFLICT_APPEARANCE,
   },
+  comment: { title: "New comment", icon: "chatbubble", tone: "blue" },
+  resident_comment: {
+    title: "A resident commented",
+    icon: "chatbubble",
+    tone: "violet",
+  },
+  not_fixed: {
+    title: "Resident says it is not fixed",
+    icon: "flag",
+    tone: "red",
+  },
   unbilled_work: {
     title: "Work arrived after invoicing",
     icon: "receipt",

@@ -15,6 +15,7 @@ const FIELD_LABELS = {
   equipmentIds: "machines",
   lat: "location",
   lng: "location",
+  mediaKeys: "photos and PDFs",
   memberId: "staff member",
   memberIds: "members",
   nextInvoiceNo: "next invoice number",

@@ -23,6 +23,7 @@ const FORMATTERS = {
   end: (end, format) => format.formatDateTime(end),
   hourlyRate: (rate, format) => format.formatRate(rate),
   unitPrice: (price, format) => format.formatUnitPrice(price),
+  mediaKeys: (keys) => String(keys.length),
   photoKeys: (keys) => String(keys.length),
   materials: (materials, format) =>
     materials

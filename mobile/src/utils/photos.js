@@ -5,3 +5,8 @@ export function listPhotos({ id, photoKeys = [], photoUrls = [] }) {
     ...photoUrls.map((url, index) => ({ url, copyId: `${id}-${index}` })),
   ];
 }
+
+/** The keys of a record's or a form's photos and PDFs. */
+export function listMediaKeys({ photoKeys = [], files = [] }) {
+  return [...photoKeys, ...files.map(({ key }) => key)];
+}

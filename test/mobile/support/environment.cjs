@@ -12,6 +12,7 @@ module.exports = class ServerSideEnvironment extends TestEnvironment {
       ...require("../../support/testServer.js"),
       ...require("../../support/inMemoryTestServer.js"),
       ...require("../../support/factories.js"),
+      ...require("../../support/commentFactories.js"),
       ...require("../../support/bulkRecords.js"),
       ...require("../../support/waitUntil.js"),
       ...require("../../support/signIn.js"),

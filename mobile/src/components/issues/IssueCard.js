@@ -12,6 +12,7 @@ import {
 } from "../../constants/appearance";
 import { useFormat } from "../../hooks/useFormat";
 import { listPhotos } from "../../utils/photos";
+import NotFixedTag from "../comments/NotFixedTag";
 import Photo from "../photos/Photo";
 import Card from "../ui/Card";
 import IconCaption from "../ui/IconCaption";
@@ -79,6 +80,11 @@ export default function IssueCard({ item: issue, onPress }) {
           <IconCaption icon="location-outline" text={getIssueLocation(issue)} />
         </Stack>
       </Row>
+      {issue.notFixedAt ? (
+        <Row>
+          <NotFixedTag />
+        </Row>
+      ) : null}
       <Row spread wrap>
         <IssueAge issue={issue} />
         <IssueStateTag state={issue.state} />

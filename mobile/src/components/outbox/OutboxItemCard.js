@@ -29,7 +29,7 @@ export default function OutboxItemCard({ item, hasOrderAccess }) {
         </Typography>
       </Row>
       <ListRow {...describeOutboxItem(item, format)} />
-      {item.payload.photoKey ? (
+      {item.payload.photoKey && !item.payload.pdf ? (
         <PhotoGrid photos={[{ key: item.payload.photoKey }]} size={72} />
       ) : null}
       {item.workOrderId ? (

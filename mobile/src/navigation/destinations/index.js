@@ -15,6 +15,7 @@
 import { hasPermission } from "@townkeep/domain/permissions.js";
 
 import { ACCOUNT_DESTINATIONS } from "./account";
+import { COMMENT_DESTINATIONS } from "./comments";
 import { DISPATCH_DESTINATIONS } from "./dispatch";
 import { FINANCE_DESTINATIONS } from "./finance";
 import { RECORD_DESTINATIONS } from "./records";
@@ -25,6 +26,7 @@ export const MENU_GROUPS = ["Work", "Records", "Finance", "Account"];
 
 export const DESTINATIONS = [
   ...WORK_DESTINATIONS,
+  ...COMMENT_DESTINATIONS,
   ...RECORD_DESTINATIONS,
   ...DISPATCH_DESTINATIONS,
   ...FINANCE_DESTINATIONS,

@@ -1,3 +1,4 @@
+import RecordComments from "../../components/comments/RecordComments";
 import ConnectionBanner from "../../components/invoices/ConnectionBanner";
 import DraftWarnings from "../../components/invoices/DraftWarnings";
 import InvoiceActions from "../../components/invoices/InvoiceActions";
@@ -92,6 +93,7 @@ export default function InvoiceDetailScreen({ navigation, route }) {
       </Card>
       {!isWide && <TotalsCard invoice={invoice} />}
       <InvoiceLinesPanel invoice={invoice} />
+      <RecordComments filter={{ invoiceId: id }} />
     </>
   );
   const side = (

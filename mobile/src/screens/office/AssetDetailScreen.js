@@ -1,5 +1,6 @@
 import { formatNumber } from "@townkeep/domain/format.js";
 
+import RecordComments from "../../components/comments/RecordComments";
 import Columns from "../../components/layout/Columns";
 import LoadingScreen from "../../components/layout/LoadingScreen";
 import Screen from "../../components/layout/Screen";
@@ -44,6 +45,7 @@ function AssetOverview({ asset }) {
           tone="blue"
         />
       </Row>
+      <RecordComments filter={{ assetId: asset.id }} />
     </>
   );
   const side = (

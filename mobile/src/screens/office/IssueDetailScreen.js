@@ -3,6 +3,8 @@ import { StyleSheet } from "react-native";
 import { canLinkIssue } from "@townkeep/domain/triage.js";
 import noop from "lodash/noop";
 
+import NotFixedBanner from "../../components/comments/NotFixedBanner";
+import RecordComments from "../../components/comments/RecordComments";
 import IssueSummary from "../../components/issues/IssueSummary";
 import LinkIssuesButton from "../../components/issues/LinkIssuesButton";
 import {
@@ -78,6 +80,7 @@ function IssueDetail({ issue }) {
           onChange={setSelectedIds}
         />
       )}
+      <RecordComments filter={{ issueId: issue.id }} />
     </>
   );
   const side = (
@@ -109,6 +112,7 @@ function IssueDetail({ issue }) {
       ]}
       footer={footer}
     >
+      <NotFixedBanner issue={issue} isOnIssuePage />
       <Columns main={main} side={side} />
     </ScrollScreen>
   );

@@ -1,5 +1,6 @@
 import AttentionCard from "../../components/home/AttentionCard";
 import DeactivatedAssigneeBanners from "../../components/home/DeactivatedAssigneeBanners";
+import NotFixedBanners from "../../components/home/NotFixedBanners";
 import OfficeHero from "../../components/home/OfficeHero";
 import ServerWarnings from "../../components/home/ServerWarnings";
 import SetupPrompts from "../../components/home/SetupPrompts";
@@ -32,6 +33,7 @@ export default function OfficeHomeScreen({ navigation }) {
       {timer && <RunningTimer timer={timer} />}
       <DraftReminders />
       <DeactivatedAssigneeBanners />
+      <NotFixedBanners />
       {dashboard ? (
         <>
           <SetupPrompts

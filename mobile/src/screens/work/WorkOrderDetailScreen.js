@@ -1,5 +1,7 @@
 import { memo } from "react";
 
+import NotFixedBanner from "../../components/comments/NotFixedBanner";
+import OrderComments from "../../components/comments/OrderComments";
 import Columns from "../../components/layout/Columns";
 import LoadingScreen from "../../components/layout/LoadingScreen";
 import ScrollScreen from "../../components/layout/ScrollScreen";
@@ -78,6 +80,7 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
       {workOrder.checklist.length > 0 && (
         <ChecklistPanel workOrder={workOrder} />
       )}
+      <OrderComments workOrder={workOrder} />
       {!isWide && costCard}
       <WorkRecordsPanel
         title="Work log"
@@ -135,6 +138,9 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
       <HoldReasons workOrder={workOrder} />
       <DraftReminders workOrderId={id} />
       <OverlapFlags workOrder={workOrder} />
+      {workOrder.issues.map((issue) => (
+        <NotFixedBanner key={issue.id} issue={issue} />
+      ))}
       <UnbilledBanner workOrder={workOrder} />
       <Columns main={main} side={side} />
     </ScrollScreen>

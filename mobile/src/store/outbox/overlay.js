@@ -5,6 +5,7 @@ import filter from "lodash/filter";
 import groupBy from "lodash/groupBy";
 import sortBy from "lodash/sortBy";
 import union from "lodash/union";
+import unionBy from "lodash/unionBy";
 
 import { getPayloadFields } from "./plans";
 import { getRecordType, RECORD_TYPES } from "./recordTypes";
@@ -25,6 +26,12 @@ function mergeSyncState(record, item) {
   return { ...record, syncState: item.state, syncError };
 }
 
+function attachUpload(record, { photoKey: key, pdf }) {
+  return pdf
+    ? { ...record, files: unionBy(record.files, [{ key, ...pdf }], "key") }
+    : { ...record, photoKeys: union(record.photoKeys, [key]) };
+}
+
 /** The record as it will be once the server accepts `item`, or null when there will be none. */
 function predictRecord(listedRecord, item) {
   const { recordId, action, payload, preview } = item;
@@ -34,11 +41,7 @@ function predictRecord(listedRecord, item) {
   // A create whose reply was lost is already in the list, priced by the server.
   if (action === "create" && existing) return existing;
   if (action !== "create" && !existing) return null;
-  if (isPhotoItem(item))
-    return {
-      ...existing,
-      photoKeys: union(existing.photoKeys, [payload.photoKey]),
-    };
+  if (isPhotoItem(item)) return attachUpload(existing, payload);
 
   const record = {
     ...existing,
@@ -47,6 +50,9 @@ function predictRecord(listedRecord, item) {
     id: recordId,
   };
   record.photoKeys = difference(existing?.photoKeys, payload.removePhotoKeys);
+  record.files &&= record.files.filter(
+    ({ key }) => !payload.removePhotoKeys?.includes(key),
+  );
   record.createdBy ??= item.ownerId;
   return { ...record, ...getRecordType(item).deriveFields?.(record) };
 }

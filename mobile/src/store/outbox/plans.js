@@ -19,12 +19,15 @@ import {
 
 const RETRY_STATE = { state: "pending", lastError: null, errorCode: null };
 
-function buildPhotoItems(target, photoKeys) {
-  return photoKeys.map((photoKey) => ({
-    ...target,
-    action: "attachPhoto",
-    payload: { photoKey },
-  }));
+/** A PDF travels as a photo does, with its `pdf: { name, size }` in the payload. */
+function buildPhotoItems(target, photoKeys, files = []) {
+  return [
+    ...photoKeys.map((photoKey) => ({ photoKey })),
+    ...files.map(({ key, name, size }) => ({
+      photoKey: key,
+      pdf: { name, size },
+    })),
+  ].map((payload) => ({ ...target, action: "attachPhoto", payload }));
 }
 
 function listRecordItems(items, recordId) {
@@ -45,12 +48,12 @@ function reviseItem(item, changes, preview) {
   };
 }
 
-/** Each record is `{ ...target, payload, photoKeys }`. */
+/** Each record is `{ ...target, payload, photoKeys, files }`. */
 export function planCreate(records) {
   return {
-    add: records.flatMap(({ payload, photoKeys = [], ...target }) => [
+    add: records.flatMap(({ payload, photoKeys = [], files, ...target }) => [
       { ...target, action: "create", payload },
-      ...buildPhotoItems(target, photoKeys),
+      ...buildPhotoItems(target, photoKeys, files),
     ]),
   };
 }
@@ -62,7 +65,13 @@ export function planCreate(records) {
 export function planUpdate(
   items,
   target,
-  { changes, updatedAt, addedPhotoKeys = [], removedPhotoKeys = [] },
+  {
+    changes,
+    updatedAt,
+    addedPhotoKeys = [],
+    addedFiles,
+    removedPhotoKeys = [],
+  },
 ) {
   const { recordItems, createItem } = listRecordItems(items, target.recordId);
   // A move is never merged, because later items may rely on the record having been on its first order.
@@ -101,7 +110,10 @@ export function planUpdate(
     : [];
 
   return {
-    add: [...patchItems, ...buildPhotoItems(target, addedPhotoKeys)],
+    add: [
+      ...patchItems,
+      ...buildPhotoItems(target, addedPhotoKeys, addedFiles),
+    ],
     replace: [...revisedItems, ...movedPhotoItems],
     remove: removedPhotoItems,
   };

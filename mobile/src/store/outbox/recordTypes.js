@@ -9,6 +9,7 @@
  * @property {(item, format) => object} describe The `title` and `subtitle` of an item's card.
  * @property {string[]} [parentFields] Payload fields, besides the item's `workOrderId`, that may
  *   name an unsent record. The item waits for that record's creation and is discarded with it.
+ * @property {string} [mediaFieldName] The API's list of its uploads, if that is not "photoKeys".
  * @property {string} [orderListName] The list in a work order's detail that holds these records.
  * @property {(record) => object} [deriveFields] What the server would calculate for the record.
  * @property {(workOrder, item) => object} [changeOrder] The fields of its order that a new record changes.
@@ -31,6 +32,7 @@ import {
 import { toAmount } from "@townkeep/domain/money.js";
 
 import { joinFacts } from "../../utils/text";
+import { cacheComment } from "../threadQueries";
 
 function describeWork({ action, payload, preview }, format) {
   return {
@@ -116,6 +118,22 @@ export const RECORD_TYPES = {
       subtitle: preview.text,
     }),
     orderListName: "checklist",
+  },
+
+  comment: {
+    label: "Comment",
+    icon: "chatbubble-outline",
+    requests: {
+      create: "createComment",
+      patch: "patchComment",
+      delete: "deleteComment",
+    },
+    describe: ({ payload }) => ({ subtitle: payload.text }),
+    parentFields: ["issueId", "assetId"],
+    mediaFieldName: "mediaKeys",
+    orderListName: "comments",
+    cacheRecord: cacheComment,
+    editScreenName: "EditComment",
   },
 
   issue: {

@@ -57,6 +57,8 @@ function describeMissingRecord(item) {
 }
 
 function getNextStep(item) {
+  if (item.payload.pdf)
+    return "Discard it, then check the file and attach it to the comment again.";
   if (item.errorCode === "photo_missing")
     return "Discard it, and add the photo again if you still have it.";
   if (item.errorCode === "needs_log_entry")

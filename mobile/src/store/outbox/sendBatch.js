@@ -1,3 +1,5 @@
+import { getIdSetEditNames } from "@townkeep/domain/listEdits.js";
+
 import { RequestError } from "../../api/RequestError";
 import { getRecordType } from "./recordTypes";
 import { getAffectedIds, isPhotoItem } from "./sendOrder";
@@ -8,22 +10,26 @@ const MAX_BATCH_DURATION_MS = 10_000;
 /** Resolves to the server's record. Every request is safe to repeat. */
 function sendRequest(api, item) {
   const { recordId, action, payload } = item;
-  const { requests } = getRecordType(item);
+  const { requests, mediaFieldName = "photoKeys" } = getRecordType(item);
+  const { addName, removeName } = getIdSetEditNames(mediaFieldName);
   if (action === "create")
     return api[requests.create]({ ...payload, id: recordId });
   if (action === "attachPhoto")
-    return api[requests.patch](recordId, { addPhotoKeys: [payload.photoKey] });
-  return api[requests[action]](recordId, payload);
+    return api[requests.patch](recordId, { [addName]: [payload.photoKey] });
+  const { removePhotoKeys, ...fields } = payload;
+  return api[requests[action]](recordId, {
+    ...fields,
+    [removeName]: removePhotoKeys,
+  });
 }
 
-async function readPhoto(photoStore, photoKey) {
+async function readUpload(photoStore, { photoKey, pdf }) {
   const filePart = await photoStore.getFilePart(photoKey);
   if (filePart) return filePart;
   throw new RequestError({
     status: 410,
     code: "photo_missing",
-    message:
-      "This photo is no longer on the device, so it cannot be sent. The rest of the work was sent.",
+    message: `This ${pdf ? "PDF" : "photo"} is no longer on the device, so it cannot be sent. The rest of the work was sent.`,
   });
 }
 
@@ -33,10 +39,11 @@ async function sendItem(dependencies, owner, item) {
   const isSignedIn = () => itemStore.getOwner() === owner;
 
   if (isPhotoItem(item)) {
-    const { photoKey } = item.payload;
-    const filePart = await readPhoto(photoStore, photoKey);
+    const { photoKey, pdf } = item.payload;
+    const filePart = await readUpload(photoStore, item.payload);
     if (!isSignedIn()) return null;
-    await api.uploadPhoto(photoKey, filePart);
+    if (pdf) await api.uploadPdf(photoKey, filePart, pdf.name);
+    else await api.uploadPhoto(photoKey, filePart);
   }
   // Both senders share this lock, so that a photo is never attached after its own removal.
   return withLock("outboxRequests", async () =>

@@ -10,6 +10,7 @@
  * Whatever is left in the outbox must belong to a record in `day.expected.refusableIds`.
  */
 import { checklists } from "./checklists";
+import { comments } from "./comments";
 import { deviceFaults } from "./deviceFaults";
 import { officeActs } from "./officeActs";
 import { problemReports } from "./problemReports";
@@ -20,6 +21,7 @@ export const SUBJECTS = [
   workRecords,
   statuses,
   checklists,
+  comments,
   problemReports,
   officeActs,
   deviceFaults,

@@ -1,0 +1,33 @@
+import { getThreadFieldName } from "@townkeep/domain/comments.js";
+
+import FilesField from "../files/FilesField";
+import TextField from "../form/TextField";
+import PhotosField from "../photos/PhotosField";
+import Card from "../ui/Card";
+import Stack from "../ui/Stack";
+
+const AUDIENCE_HINTS = {
+  workOrderId: "The office and everyone assigned can read this.",
+  issueId: "Only the office can read this. It is not sent to the resident.",
+  assetId: "Only the office can read this.",
+  invoiceId: "Only administrators can read this. It is not on the invoice.",
+};
+
+/** The fields of commentFormSchema. */
+export default function CommentFields({ form, thread }) {
+  return (
+    <Card>
+      <Stack gap="lg">
+        <TextField
+          control={form.control}
+          name="text"
+          label="Comment"
+          kind="multiline"
+          hint={AUDIENCE_HINTS[getThreadFieldName(thread.filter)]}
+        />
+        <PhotosField form={form} />
+        <FilesField form={form} />
+      </Stack>
+    </Card>
+  );
+}
