@@ -61,8 +61,8 @@ export function useBoardDrop() {
     }
   }
 
-  return async ({ workOrder, fromMemberId }, cell) => {
-    const values = getDropValues(workOrder, fromMemberId, cell);
+  return async ({ workOrder, fromMemberIds }, cell) => {
+    const values = getDropValues(workOrder, fromMemberIds, cell);
     if (Object.keys(getChangedFields(workOrder, values)).length === 0) return;
     if (!(await saveMove(workOrder, values))) return;
 
@@ -70,7 +70,7 @@ export function useBoardDrop() {
     const undoMove = () =>
       saveMove({ ...workOrder, ...values }, { dueDate, assigneeIds });
     feedback.showToast(
-      `#${number} moved to ${cell.memberName}, ${formatDay(cell.date, "dddd")}.`,
+      `#${number} moved to ${cell.rowName}, ${formatDay(cell.date, "dddd")}.`,
       { action: { label: "Undo", onPress: undoMove } },
     );
   };

@@ -12,7 +12,11 @@ export function searchWorkOrders(workOrders, searchText) {
   const number = parseOrderNumber(searchText);
   const matches = workOrders.filter((workOrder) =>
     containsSearchText(
-      joinFacts(getWorkOrderName(workOrder), formatOrderLocation(workOrder)),
+      joinFacts(
+        getWorkOrderName(workOrder),
+        formatOrderLocation(workOrder),
+        workOrder.workTypeName,
+      ),
       searchText,
     ),
   );

@@ -1,3 +1,5 @@
+import { CATEGORY_LABELS, getLabel } from "@townkeep/domain/enums.js";
+
 /** Joins the parts that are present with a middle dot. */
 export function joinFacts(...parts) {
   return parts.filter(Boolean).join(" · ");
@@ -14,6 +16,11 @@ export function toOptions(labels, appearance = {}) {
 
 export function getWorkOrderName({ number, title }) {
   return `#${number} ${title}`;
+}
+
+/** The type of an order, or else its category. */
+export function getWorkKindLabel({ workTypeName, category }) {
+  return workTypeName ?? getLabel(CATEGORY_LABELS, category);
 }
 
 /** The server gives a `label` to a record that shares its name with another. */

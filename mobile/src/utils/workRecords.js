@@ -73,8 +73,8 @@ export function buildEquipmentUse(
 
 /**
  * One log entry per person and one use per equipment item, for each part of the shift. Notes,
- * materials and photos go on the first entry only, so that they are counted once. That entry
- * takes the id `log.id`, and is the author's own when they are in the crew.
+ * materials, the quantity and photos go on the first entry only, so that they are counted once.
+ * That entry takes the id `log.id`, and is the author's own when they are in the crew.
  */
 export function buildCrewRecords(runtime, workOrder, log) {
   const { member: author, organization } = runtime.session.store.getState();
@@ -85,6 +85,7 @@ export function buildCrewRecords(runtime, workOrder, log) {
     overtime,
     notes,
     materials,
+    quantity,
     photoKeys,
     position,
   } = log;
@@ -118,7 +119,7 @@ export function buildCrewRecords(runtime, workOrder, log) {
     {
       ...firstEntry,
       recordId: id,
-      payload: { ...firstEntry.payload, notes, materials },
+      payload: { ...firstEntry.payload, notes, materials, quantity },
       photoKeys,
     },
     ...otherEntries,

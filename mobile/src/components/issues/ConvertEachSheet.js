@@ -1,17 +1,22 @@
 import { formatCount } from "@townkeep/domain/format.js";
 import { hasPosition } from "@townkeep/domain/geo.js";
 import { convertEachIssueSchema } from "@townkeep/domain/schemas/issues.js";
+import pick from "lodash/pick";
+import pickBy from "lodash/pickBy";
 import { useFormState } from "react-hook-form";
 
+import { useLastDispatch } from "../../hooks/useLastDispatch";
+import { usePickList } from "../../hooks/usePickList";
 import { usePinRule } from "../../hooks/usePinRule";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
 import AssigneesField from "../form/AssigneesField";
-import DateField from "../form/DateField";
+import DueDateField from "../form/DueDateField";
 import FormSheet from "../form/FormSheet";
 import MapPanel from "../map/MapPanel";
 import Banner from "../ui/Banner";
 import Typography from "../ui/Typography";
+import WorkTypeSelect from "../workTypes/WorkTypeSelect";
 import { getIssueLocation } from "./IssueCard";
 
 function toMarker(issue) {
@@ -23,16 +28,27 @@ function toMarker(issue) {
 export default function ConvertEachSheet({ issues, onConverted, onClose }) {
   const { api, feedback } = useRuntime();
   const pinRule = usePinRule();
+  const lastDispatch = useLastDispatch();
+  const hasTargets = usePickList("workTypes").items.some(
+    ({ archived, targetDays }) => !archived && targetDays !== null,
+  );
   const form = useSchemaForm({
     schema: convertEachIssueSchema,
     defaultValues: {
       issueIds: issues.map(({ id }) => id),
       assigneeIds: [],
-      dueDate: "",
+      dueDate: lastDispatch.dueDate,
+      workTypeId: null,
     },
-    save: (values) =>
-      api.convertEachIssue({ ...values, requirePin: pinRule.isPinRequired }),
+    // An omitted date or type is suggested for each report.
+    save: ({ dueDate, workTypeId, ...values }) =>
+      api.convertEachIssue({
+        ...values,
+        ...pickBy({ dueDate, workTypeId }),
+        requirePin: pinRule.isPinRequired,
+      }),
     onSaved({ items, skipped }) {
+      lastDispatch.remember(pick(form.getValues(), ["assigneeIds", "dueDate"]));
       const skippedText =
         skipped.length > 0
           ? ` ${formatCount(skipped.length, "report")} left out: see the top of the inbox.`
@@ -68,11 +84,15 @@ export default function ConvertEachSheet({ issues, onConverted, onClose }) {
         category.
       </Typography>
       <AssigneesField control={form.control} />
-      <DateField
+      <DueDateField
         control={form.control}
-        name="dueDate"
-        label="Due date"
-        isClearable
+        hint={
+          hasTargets && "Without a date, each order is due on its target date."
+        }
+      />
+      <WorkTypeSelect
+        control={form.control}
+        placeholder="Suggested by each report"
       />
       <MapPanel
         height={160}

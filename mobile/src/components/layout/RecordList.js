@@ -69,6 +69,7 @@ const RecordListItem = memo(function RecordListItem({
  * @param {Function} props.CardComponent Takes `item` and `onPress`.
  * @param {object[]} [props.columns] See TableRow. An `isOptional` column needs a full-width window.
  * @param {object} [props.selection] From useSelection; needs `getItemLabel(item)`.
+ * @param {{ name, select }} [props.sort] Lets the heading of a column with a `sortName` select it.
  */
 export default function RecordList({
   list,
@@ -79,6 +80,7 @@ export default function RecordList({
   onOpen,
   selection,
   getItemLabel,
+  sort,
 }) {
   const { query, items } = list;
   const isWide = useIsWide();
@@ -153,7 +155,11 @@ export default function RecordList({
             )}
           </Stack>
           {tableColumns && items.length > 0 && (
-            <TableHeading columns={tableColumns} hasCheckbox={hasCheckboxes} />
+            <TableHeading
+              columns={tableColumns}
+              hasCheckbox={hasCheckboxes}
+              sort={sort}
+            />
           )}
         </>
       }

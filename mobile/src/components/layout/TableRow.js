@@ -3,8 +3,11 @@ import { StyleSheet, View } from "react-native";
 import { palette } from "../../constants/colors";
 import { corners } from "../../constants/corners";
 import { sizes, space } from "../../constants/spacing";
+import Icon from "../ui/Icon";
 import Touchable from "../ui/Touchable";
 import Typography from "../ui/Typography";
+
+const HEADING_PADDING = 10;
 
 function getCellStyle({ width, flex = 1, isNumeric }) {
   return [
@@ -27,14 +30,41 @@ function renderCellContent(column, item) {
   );
 }
 
-export function TableHeading({ columns, hasCheckbox }) {
+function SortButton({ column, sort }) {
+  const isSelected = sort.name === column.sortName;
+  return (
+    <Touchable
+      aria-label={`${isSelected ? "Sorted" : "Sort"} by ${column.title}`}
+      onPress={() => sort.select(column.sortName)}
+      style={styles.sortButton}
+    >
+      <Typography
+        variant="overline"
+        color={isSelected ? "royalNavy" : undefined}
+      >
+        {column.title}
+      </Typography>
+      <Icon
+        name={isSelected ? "arrow-down" : "swap-vertical"}
+        size={12}
+        color={isSelected ? "royalNavy" : "textMuted"}
+      />
+    </Touchable>
+  );
+}
+
+export function TableHeading({ columns, hasCheckbox, sort }) {
   return (
     <View style={[styles.heading, hasCheckbox && styles.indentedHeading]}>
       {columns.map((column) => (
         <View key={column.title} style={getCellStyle(column)}>
-          <Typography variant="overline" numberOfLines={1}>
-            {column.title}
-          </Typography>
+          {sort && column.sortName ? (
+            <SortButton column={column} sort={sort} />
+          ) : (
+            <Typography variant="overline" numberOfLines={1}>
+              {column.title}
+            </Typography>
+          )}
         </View>
       ))}
     </View>
@@ -66,12 +96,20 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     gap: space.md,
     paddingHorizontal: space.lg,
-    paddingVertical: 10,
+    paddingVertical: HEADING_PADDING,
     borderWidth: 1,
     borderColor: palette.hairline,
     borderTopLeftRadius: corners.control,
     borderTopRightRadius: corners.control,
     backgroundColor: palette.brandTint,
+  },
+  sortButton: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    marginVertical: -HEADING_PADDING,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 2,
   },
   indentedHeading: { paddingLeft: sizes.touchTarget },
   row: {

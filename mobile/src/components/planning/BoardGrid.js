@@ -1,40 +1,37 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { isUnfinished } from "@townkeep/domain/lifecycle.js";
-import groupBy from "lodash/groupBy";
 
 import { palette } from "../../constants/colors";
 import { corners } from "../../constants/corners";
 import { space } from "../../constants/spacing";
 import { formatDay } from "../../utils/board";
-import { getDisplayName } from "../../utils/text";
 import Button from "../ui/Button";
 import Typography from "../ui/Typography";
 import BoardCard from "./BoardCard";
 import { Draggable, DropTarget } from "./DragAndDrop";
 
-const UNASSIGNED_ROW = { id: null, name: "Unassigned" };
 // Keeps the staff rows within reach of a drag on a day with a whole schedule's orders.
 const COLLAPSED_UNASSIGNED_COUNT = 2;
 
-function BoardCell({ member, date, isToday, workOrders, onSelect }) {
+function BoardCell({ row, date, isToday, workOrders, onSelect }) {
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsible =
-    !member.id && workOrders.length > COLLAPSED_UNASSIGNED_COUNT;
+    !row.id && workOrders.length > COLLAPSED_UNASSIGNED_COUNT;
   const visibleOrders =
     isCollapsible && !isExpanded
       ? workOrders.slice(0, COLLAPSED_UNASSIGNED_COUNT)
       : workOrders;
   return (
     <DropTarget
-      targetKey={`${member.id}/${date}`}
-      value={{ memberId: member.id, memberName: getDisplayName(member), date }}
+      targetKey={`${row.id}/${date}`}
+      value={{ memberIds: row.memberIds, rowName: row.name, date }}
       role="group"
-      aria-label={`${getDisplayName(member)}, ${formatDay(date, "dddd")}`}
+      aria-label={`${row.name}, ${formatDay(date, "dddd")}`}
       style={[styles.cell, isToday && styles.todayCell]}
     >
       {/* The column headings scroll out of sight in a long week. */}
-      {member.id ? (
+      {row.id ? (
         <Typography variant="caption" aria-hidden>
           {formatDay(date)}
         </Typography>
@@ -42,7 +39,7 @@ function BoardCell({ member, date, isToday, workOrders, onSelect }) {
       {visibleOrders.map((workOrder) => (
         <Draggable
           key={workOrder.id}
-          item={{ workOrder, fromMemberId: member.id }}
+          item={{ workOrder, fromMemberIds: row.memberIds }}
           isEnabled={isUnfinished(workOrder)}
         >
           <BoardCard
@@ -66,27 +63,16 @@ function BoardCell({ member, date, isToday, workOrders, onSelect }) {
   );
 }
 
-/** Staff by day, below a row for the orders that nobody has. Must be inside a DragArea. */
-export default function BoardGrid({
-  dates,
-  today,
-  members,
-  workOrders,
-  onSelect,
-}) {
-  const ordersByDate = groupBy(workOrders, "dueDate");
-
-  function renderCell(member, date) {
-    const cellOrders = (ordersByDate[date] ?? []).filter(({ assigneeIds }) =>
-      member.id ? assigneeIds.includes(member.id) : assigneeIds.length === 0,
-    );
+/** The `rows` of buildBoardRows by day. Must be inside a DragArea. */
+export default function BoardGrid({ dates, today, rows, onSelect }) {
+  function renderCell(row, date) {
     return (
       <BoardCell
         key={date}
-        member={member}
+        row={row}
         date={date}
         isToday={date === today}
-        workOrders={cellOrders}
+        workOrders={row.workOrders.filter(({ dueDate }) => dueDate === date)}
         onSelect={onSelect}
       />
     );
@@ -116,17 +102,17 @@ export default function BoardGrid({
           </View>
         ))}
       </View>
-      {[UNASSIGNED_ROW, ...members].map((member) => (
+      {rows.map((row) => (
         <View
-          key={member.id ?? "unassigned"}
+          key={row.id ?? "unassigned"}
           style={[styles.row, styles.memberRow]}
         >
           <View style={styles.nameCell}>
             <Typography variant="label" numberOfLines={3}>
-              {getDisplayName(member)}
+              {row.name}
             </Typography>
           </View>
-          {dates.map((date) => renderCell(member, date))}
+          {dates.map((date) => renderCell(row, date))}
         </View>
       ))}
     </View>

@@ -100,6 +100,9 @@ export default memo(function WorkRecordRow({
           amount={toAmount(calculateLineCents(qty, unitCost))}
         />
       ))}
+      {typeof record.quantity === "number" && (
+        <CostLine label={`Quantity: ${formatNumber(record.quantity)}`} />
+      )}
       {notes ? <Typography selectable>{notes}</Typography> : null}
       <PhotoGrid photos={listPhotos(record)} size={72} />
       {hasPosition(record) && (

@@ -1,8 +1,7 @@
-import { CATEGORY_LABELS, getLabel } from "@townkeep/domain/enums.js";
 import round from "lodash/round";
 import { formatOrderLocation } from "@townkeep/domain/format.js";
 
-import { getAssigneeNames } from "../../utils/text";
+import { getAssigneeNames, getWorkKindLabel } from "../../utils/text";
 import SyncTag from "../outbox/SyncTag";
 import Card from "../ui/Card";
 import IconCaption from "../ui/IconCaption";
@@ -54,7 +53,7 @@ export default function WorkOrderCard({ item: workOrder, onPress }) {
         <DueDateLabel workOrder={workOrder} />
         <SyncTag syncState={workOrder.syncState} />
         <Typography variant="tag" color="link">
-          {getLabel(CATEGORY_LABELS, workOrder.category)}
+          {getWorkKindLabel(workOrder)}
         </Typography>
       </Row>
     </Card>

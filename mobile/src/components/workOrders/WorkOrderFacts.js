@@ -1,15 +1,20 @@
 import { useNavigation } from "@react-navigation/native";
 import { CATEGORY_LABELS, getLabel } from "@townkeep/domain/enums.js";
+import { formatCalendarDate } from "@townkeep/domain/format.js";
+import { formatQuantity } from "@townkeep/domain/quantities.js";
 
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
+import { useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/useSession";
 import { getAssigneeNames, joinFacts } from "../../utils/text";
 import LocationFacts from "../map/LocationFacts";
 import FactRow from "../ui/FactRow";
 import Panel from "../ui/Panel";
+import { describeTarget } from "../workTypes/WorkTypePickerSheet";
 
 export default function WorkOrderFacts({ workOrder }) {
   const navigation = useNavigation();
+  const { formatDate } = useFormat();
   const isOffice = usePermission("manageWorkOrders");
   const canOpenInvoice = usePermission("manageInvoices");
   const { category, asset, invoiceId, scheduleId } = workOrder;
@@ -21,6 +26,28 @@ export default function WorkOrderFacts({ workOrder }) {
         label="Category"
         value={getLabel(CATEGORY_LABELS, category)}
       />
+      {workOrder.workTypeName ? (
+        <FactRow
+          icon="pricetag-outline"
+          label="Work type"
+          value={workOrder.workTypeName}
+        />
+      ) : null}
+      {workOrder.targetDate ? (
+        <FactRow
+          icon="flag-outline"
+          label="Target date"
+          value={formatCalendarDate(workOrder.targetDate)}
+          subtitle={`${describeTarget(workOrder)}, from ${formatDate(workOrder.reportedAt)}`}
+        />
+      ) : null}
+      {typeof workOrder.quantity === "number" && (
+        <FactRow
+          icon="calculator-outline"
+          label="Quantity"
+          value={formatQuantity(workOrder)}
+        />
+      )}
       <FactRow
         icon="people-outline"
         label="Assignees"

@@ -1,10 +1,14 @@
 import { StyleSheet, View } from "react-native";
-import { CATEGORY_LABELS, getLabel } from "@townkeep/domain/enums.js";
 import { formatOrderLocation } from "@townkeep/domain/format.js";
 
 import { space } from "../../constants/spacing";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
-import { getAssigneeNames, getWorkOrderName } from "../../utils/text";
+import { usePickList } from "../../hooks/usePickList";
+import {
+  getAssigneeNames,
+  getWorkKindLabel,
+  getWorkOrderName,
+} from "../../utils/text";
 import RecordList from "../layout/RecordList";
 import SyncTag from "../outbox/SyncTag";
 import Typography from "../ui/Typography";
@@ -36,7 +40,12 @@ function TitleCell({ workOrder }) {
 }
 
 const COLUMNS = [
-  { title: "No.", width: 60, render: ({ number }) => `#${number}` },
+  {
+    title: "No.",
+    sortName: "newest",
+    width: 60,
+    render: ({ number }) => `#${number}`,
+  },
   {
     title: "Work order",
     flex: 2.4,
@@ -46,17 +55,19 @@ const COLUMNS = [
     title: "Category",
     width: 100,
     isOptional: true,
-    render: ({ category }) => getLabel(CATEGORY_LABELS, category),
+    render: getWorkKindLabel,
   },
   { title: "Assignees", isOptional: true, render: getAssigneeNames },
   {
     title: "Due",
+    sortName: "dueDate",
     width: 142,
     render: (workOrder) => <DueDateLabel workOrder={workOrder} />,
   },
   {
     title: "Priority",
-    width: 64,
+    sortName: "priority",
+    width: 76,
     render: ({ priority }) => <PriorityTag priority={priority} />,
   },
   {
@@ -71,12 +82,19 @@ const COLUMNS = [
   },
 ];
 
+const COLUMNS_WITH_TYPES = COLUMNS.map((column) =>
+  column.title === "Category"
+    ? { ...column, title: "Type", width: 136 }
+    : column,
+);
+
 /** A RecordList of work orders. */
 export default function WorkOrderList(listProps) {
+  const hasTypes = usePickList("workTypes").items.length > 0;
   return (
     <RecordList
       {...listProps}
-      columns={COLUMNS}
+      columns={hasTypes ? COLUMNS_WITH_TYPES : COLUMNS}
       CardComponent={WorkOrderCard}
       getItemLabel={getWorkOrderName}
       onOpen={useOpenRecord("WorkOrderDetail")}

@@ -15,16 +15,26 @@ import { DragArea } from "../../components/planning/DragAndDrop";
 import PlanSheet from "../../components/planning/PlanSheet";
 import Banner from "../../components/ui/Banner";
 import Button from "../../components/ui/Button";
+import ChipChoice from "../../components/ui/ChipChoice";
 import IconButton from "../../components/ui/IconButton";
 import QueryStatus from "../../components/ui/QueryStatus";
 import Row from "../../components/ui/Row";
 import Typography from "../../components/ui/Typography";
 import { sizes, space } from "../../constants/spacing";
+import { useLocalAction } from "../../hooks/useAction";
 import { useBoard } from "../../hooks/useBoard";
 import { useBoardDrop } from "../../hooks/useBoardMoves";
+import { useCrews } from "../../hooks/useCrews";
 import { useFormat } from "../../hooks/useFormat";
 import { usePickList } from "../../hooks/usePickList";
-import { formatDay, getWeekDates } from "../../utils/board";
+import { useMemberValue } from "../../hooks/useSession";
+import { useRuntime } from "../../services/RuntimeContext";
+import { buildBoardRows, formatDay, getWeekDates } from "../../utils/board";
+
+const ROW_OPTIONS = [
+  { value: "people", label: "By person" },
+  { value: "crews", label: "By crew" },
+];
 
 function WeekPicker({ dates, today, onChange }) {
   return (
@@ -66,6 +76,12 @@ export default function BoardScreen({ navigation, route }) {
     ({ active, role }) => active && role === "field",
   );
   const [plannedOrder, setPlannedOrder] = useState(null);
+  const { memberState } = useRuntime();
+  const crews = useCrews();
+  const rowKind = useMemberValue("boardRows") ?? "people";
+  const selectRowKind = useLocalAction((kind) =>
+    memberState.setValue("boardRows", kind),
+  );
   const handleDrop = useBoardDrop();
 
   function handleSelect(workOrder) {
@@ -80,7 +96,6 @@ export default function BoardScreen({ navigation, route }) {
     const weekProps = {
       dates,
       today,
-      workOrders: week.items,
       onSelect: handleSelect,
     };
     const members = unionBy(
@@ -107,9 +122,16 @@ export default function BoardScreen({ navigation, route }) {
           />
         ) : null}
         {showsGrid ? (
-          <BoardGrid {...weekProps} members={members} />
+          <BoardGrid
+            {...weekProps}
+            rows={buildBoardRows(
+              week.items,
+              members,
+              rowKind === "crews" ? crews : [],
+            )}
+          />
         ) : (
-          <BoardAgenda {...weekProps} />
+          <BoardAgenda {...weekProps} workOrders={week.items} />
         )}
         {members.length === 0 && (
           <Banner
@@ -140,11 +162,21 @@ export default function BoardScreen({ navigation, route }) {
         },
       ]}
     >
-      <WeekPicker
-        dates={dates}
-        today={today}
-        onChange={(week) => navigation.setParams({ week })}
-      />
+      <Row spread wrap>
+        <WeekPicker
+          dates={dates}
+          today={today}
+          onChange={(week) => navigation.setParams({ week })}
+        />
+        {showsGrid && crews.length > 0 && (
+          <ChipChoice
+            label="Rows"
+            options={ROW_OPTIONS}
+            value={rowKind}
+            onChange={selectRowKind.run}
+          />
+        )}
+      </Row>
       {query.data ? renderBoard(query.data) : <QueryStatus query={query} />}
       {plannedOrder && (
         <PlanSheet

@@ -6,24 +6,45 @@ import {
   createWorkOrderSchema,
   pinnedWorkOrderSchema,
 } from "@townkeep/domain/schemas/workOrders.js";
+import { suggestWorkType } from "@townkeep/domain/workTypes.js";
+import omit from "lodash/omit";
 
 import FormScreen from "../../components/layout/FormScreen";
+import LoadingScreen from "../../components/layout/LoadingScreen";
 import RecordLoader from "../../components/layout/RecordLoader";
 import Banner from "../../components/ui/Banner";
 import WorkOrderFields, {
   EMPTY_WORK_ORDER,
 } from "../../components/workOrders/WorkOrderFields";
+import { useLastDispatch } from "../../hooks/useLastDispatch";
+import { usePickList } from "../../hooks/usePickList";
 import { usePinRule } from "../../hooks/usePinRule";
 import { useRecordForm } from "../../hooks/useRecordForm";
+import { useSession } from "../../hooks/useSession";
 import { useOpenNextIssue } from "../../hooks/useTriage";
 import { useRuntime } from "../../services/RuntimeContext";
+import { getWorkTypeValues } from "../../utils/workTypeValues";
 
 const TITLE = "Convert to work order";
 
-function ConversionForm({ issue, otherIssueIds, navigation }) {
+function ConversionForm({ issue, otherIssueIds, workTypes, navigation }) {
   const { api, feedback } = useRuntime();
   const openNextIssue = useOpenNextIssue();
-  const suggestedFields = suggestWorkOrderFields(issue);
+  const { timeZone } = useSession().organization;
+  const lastDispatch = useLastDispatch();
+  const reportedAt = issue.submittedAt;
+  const workType = suggestWorkType(issue, workTypes);
+  const filledValues = omit(
+    getWorkTypeValues(workType, { reportedAt, timeZone }),
+    "title",
+  );
+  const suggestedFields = {
+    ...suggestWorkOrderFields(issue),
+    ...(workType && { workTypeId: workType.id, category: workType.category }),
+    checklist: filledValues.checklist,
+    assigneeIds: lastDispatch.assigneeIds,
+    dueDate: lastDispatch.dueDate || filledValues.dueDate,
+  };
   const { nearestAsset } = issue;
   // A lamp beside a pothole is offered, but not chosen in advance.
   const assetId =
@@ -40,7 +61,14 @@ function ConversionForm({ issue, otherIssueIds, navigation }) {
     create: (workOrder) =>
       api.convertIssue(issue.id, { ...workOrder, otherIssueIds }),
     patch: api.patchWorkOrder,
-    onSaved({ id, number, nextIssueId }) {
+    onSaved({ id, number, assigneeIds, dueDate, targetDate, nextIssueId }) {
+      // A date that came from this report's type says nothing about the next report.
+      const isFromType =
+        dueDate === targetDate && dueDate !== lastDispatch.dueDate;
+      lastDispatch.remember({
+        assigneeIds,
+        dueDate: isFromType ? null : dueDate,
+      });
       feedback.showToast(`Work order #${number} created.`, {
         action: {
           label: "Open",
@@ -67,6 +95,7 @@ function ConversionForm({ issue, otherIssueIds, navigation }) {
       <WorkOrderFields
         form={form}
         pinRule={pinRule}
+        workTypeProps={{ reportedAt, filledValues }}
         suggestedAsset={nearestAsset}
       />
     </FormScreen>
@@ -74,12 +103,22 @@ function ConversionForm({ issue, otherIssueIds, navigation }) {
 }
 
 export default function ConvertIssueScreen({ navigation, route }) {
+  const workTypes = usePickList("workTypes");
+  // The form's first values come from these lists.
+  const loadingList = [
+    workTypes,
+    usePickList("crews"),
+    usePickList("members"),
+  ].find(({ query }) => !query.data);
+  if (loadingList)
+    return <LoadingScreen title={TITLE} query={loadingList.query} />;
   return (
     <RecordLoader methodName="getIssue" id={route.params.id} title={TITLE}>
       {(issue) => (
         <ConversionForm
           issue={issue}
           otherIssueIds={route.params.with?.split(",") ?? []}
+          workTypes={workTypes.items}
           navigation={navigation}
         />
       )}

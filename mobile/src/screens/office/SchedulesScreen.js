@@ -22,6 +22,10 @@ function describeRecurrence({ every, months }) {
     : `${interval} in ${months.map((month) => moment.monthsShort(month - 1)).join(", ")}`;
 }
 
+function describeWork({ title, workTypeName }) {
+  return joinFacts(title, workTypeName !== title && workTypeName);
+}
+
 function describeLocation({ assetIds, address }) {
   return assetIds.length > 0
     ? formatCount(assetIds.length, "asset")
@@ -50,7 +54,7 @@ const COLUMNS = [
       <IconTile {...CATEGORY_APPEARANCE[category]} size={30} />
     ),
   },
-  { title: "Schedule", flex: 2, isPrimary: true, render: ({ title }) => title },
+  { title: "Schedule", flex: 2, isPrimary: true, render: describeWork },
   { title: "Repeats", flex: 2.5, render: describeRecurrence },
   { title: "Where", isOptional: true, render: describeLocation },
   {
@@ -66,7 +70,7 @@ function ScheduleCard({ item: schedule, onPress }) {
       leading={
         <IconTile {...CATEGORY_APPEARANCE[schedule.category]} size={48} />
       }
-      title={schedule.title}
+      title={describeWork(schedule)}
       facts={joinFacts(
         describeLocation(schedule),
         describeRecurrence(schedule),

@@ -9,6 +9,7 @@ import PhotosField from "../../components/photos/PhotosField";
 import MemberPickerSheet from "../../components/records/MemberPickerSheet";
 import Banner from "../../components/ui/Banner";
 import EntryDetailFields from "../../components/workLog/EntryDetailFields";
+import QuantityField from "../../components/workLog/QuantityField";
 import SpanField from "../../components/workLog/SpanField";
 import SpanWarnings from "../../components/workLog/SpanWarnings";
 import WorkOrderCaption from "../../components/workLog/WorkOrderCaption";
@@ -32,6 +33,7 @@ const FIELD_NAMES = [
   "end",
   "overtime",
   "notes",
+  "quantity",
   "materials",
   "photoKeys",
 ];
@@ -98,6 +100,13 @@ function CorrectionForm({ workOrder, entry, onSaved }) {
         records={members}
         PickerSheet={MemberPickerSheet}
       />
+      {workOrder.unit || entry.quantity ? (
+        <QuantityField
+          control={control}
+          unit={workOrder.unit}
+          loggedQuantity={workOrder.quantity}
+        />
+      ) : null}
       <PhotosField form={form} />
       <EntryDetailFields
         form={form}

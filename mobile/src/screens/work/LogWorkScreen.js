@@ -1,6 +1,7 @@
 import { useCallback, useState } from "react";
 import { getStatusActions } from "@townkeep/domain/lifecycle.js";
 
+import LogCrewChips from "../../components/crews/LogCrewChips";
 import ChipsField from "../../components/form/ChipsField";
 import DraftBanner from "../../components/form/DraftBanner";
 import FormScreen from "../../components/layout/FormScreen";
@@ -12,6 +13,7 @@ import IconCaption from "../../components/ui/IconCaption";
 import ChargeLine from "../../components/workLog/ChargeLine";
 import CrewLogWarnings from "../../components/workLog/CrewLogWarnings";
 import EntryDetailFields from "../../components/workLog/EntryDetailFields";
+import QuantityField from "../../components/workLog/QuantityField";
 import SpanField from "../../components/workLog/SpanField";
 import TimerCard from "../../components/workLog/TimerCard";
 import WorkOrderCaption from "../../components/workLog/WorkOrderCaption";
@@ -130,8 +132,23 @@ function CrewLogForm({ workOrder, onSaved, onDraftDiscarded }) {
         name="memberIds"
         label="Who worked"
         {...crewChoices}
+        leadingChips={
+          <LogCrewChips
+            form={form}
+            workOrder={workOrder}
+            members={crewChoices.records}
+            equipment={equipmentChoices.records}
+          />
+        }
         PickerSheet={MemberPickerSheet}
       />
+      {workOrder.unit || draft?.quantity ? (
+        <QuantityField
+          control={control}
+          unit={workOrder.unit}
+          loggedQuantity={workOrder.quantity}
+        />
+      ) : null}
       <PhotosField form={form} />
       {equipmentChoices.records.length > 0 && (
         <ChipsField

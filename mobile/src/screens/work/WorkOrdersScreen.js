@@ -8,6 +8,7 @@ import SelectionBar from "../../components/layout/SelectionBar";
 import ClusterMap from "../../components/map/ClusterMap";
 import Button from "../../components/ui/Button";
 import AssignSheet from "../../components/workOrders/AssignSheet";
+import BulkEditSheet from "../../components/workOrders/BulkEditSheet";
 import UnpinnedOrdersBanner from "../../components/workOrders/UnpinnedOrdersBanner";
 import WorkOrderCard from "../../components/workOrders/WorkOrderCard";
 import WorkOrderFilterBar from "../../components/workOrders/WorkOrderFilterBar";
@@ -15,6 +16,7 @@ import WorkOrderList from "../../components/workOrders/WorkOrderList";
 import WorkOrderTotals from "../../components/workOrders/WorkOrderTotals";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
+import { useOrderSort } from "../../hooks/useOrderSort";
 import { usePrintWorkOrderList } from "../../hooks/useOrderPrinting";
 import { useSelection } from "../../hooks/useSelection";
 import { usePermission } from "../../hooks/useSession";
@@ -40,14 +42,17 @@ export default function WorkOrdersScreen({ navigation, route }) {
   const isWide = useIsWide();
   const isOffice = usePermission("manageWorkOrders");
   const openWorkOrder = useOpenRecord("WorkOrderDetail");
+  const sort = useOrderSort();
+  const listQuery = { ...filters, sort: sort.name };
   const { exportAction, exportArea, setExportArea } = useTransferActions(
     "workOrders",
-    filters,
+    listQuery,
   );
-  const printAction = usePrintWorkOrderList({ ...filters, bbox: exportArea });
-  const [isAssigning, setIsAssigning] = useState(false);
+  const printAction = usePrintWorkOrderList({ ...listQuery, bbox: exportArea });
+  const [openSheet, setOpenSheet] = useState(null);
+  const closeSheet = () => setOpenSheet(null);
 
-  const serverList = useWorkOrderList(filters, { enabled: !isMap });
+  const serverList = useWorkOrderList(listQuery, { enabled: !isMap });
   const storedList = useAssignedWorkOrders();
   const usesStoredList =
     !isOffice &&
@@ -65,7 +70,7 @@ export default function WorkOrdersScreen({ navigation, route }) {
     : undefined;
   const selectAction = !isWide &&
     !isMap && {
-      label: "Assign several",
+      label: "Select several",
       icon: "checkbox-outline",
       onPress: selection.begin,
     };
@@ -90,9 +95,15 @@ export default function WorkOrdersScreen({ navigation, route }) {
   const footer = selection.isActive && !isMap && (
     <SelectionBar selection={selection}>
       <Button
+        label="Edit"
+        icon="pencil"
+        variant="tinted"
+        onPress={() => setOpenSheet("edit")}
+      />
+      <Button
         label="Assign"
         icon="people"
-        onPress={() => setIsAssigning(true)}
+        onPress={() => setOpenSheet("assign")}
       />
     </SelectionBar>
   );
@@ -132,16 +143,24 @@ export default function WorkOrdersScreen({ navigation, route }) {
       ) : (
         <WorkOrderList
           list={list}
+          sort={usesStoredList ? undefined : sort}
           header={header}
           empty={empty}
           selection={isOffice ? selection : undefined}
         />
       )}
-      {isAssigning && (
+      {openSheet === "edit" && (
+        <BulkEditSheet
+          workOrders={selection.records}
+          onEdited={selection.clear}
+          onClose={closeSheet}
+        />
+      )}
+      {openSheet === "assign" && (
         <AssignSheet
           workOrders={selection.records}
           onAssigned={selection.clear}
-          onClose={() => setIsAssigning(false)}
+          onClose={closeSheet}
         />
       )}
     </Screen>

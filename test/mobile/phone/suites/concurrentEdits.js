@@ -112,7 +112,7 @@ describe("concurrent edits", () => {
       await createWorkOrder(admin, { title: "Mend bench" });
       await openScreen(admin);
       await press("More actions");
-      await press("Assign several");
+      await press("Select several");
       await press("Select #1 Patch pothole");
       await fillFields({ "Search work orders": "bench" });
       await findText("Untick 1 not in this list");
