@@ -37,27 +37,6 @@
       #root:has([role]) + #splash {
         display: none;
       }
-
-      /* A screen without a document of its own prints whole, without the menu or the screens below it. */
-      @media print {
-        html,
-        :has([role="main"]),
-        [role="main"],
-        [role="main"] > div,
-        [role="main"] > div > div:only-child {
-          display: block !important;
-          position: static !important;
-          height: auto !important;
-          overflow: visible !important;
-          transform: none !important;
-          background: none !important;
-          print-color-adjust: exact;
-        }
-        #root [aria-hidden="true"]:has([role="main"]),
-        #root :has([role="main"]) > :not([role="main"], :has([role="main"])) {
-          display: none !important;
-        }
-      }
     </style>
   </head>
   <body>

@@ -7,11 +7,13 @@ import { insertManyWorkOrders } from "../support/bulkRecords.js";
 import {
   changeStatus,
   createAdmin,
+  createAsset,
   createIssue,
   createWorkOrder,
   logWork,
   TEST_POSITION,
 } from "../support/factories.js";
+import { createPairedApp } from "../support/open311Client.js";
 import { startTestServer } from "../support/testServer.js";
 
 const CIRCLE = { ...TEST_POSITION, radius: 100 };
@@ -152,6 +154,46 @@ test("hasEarlierRecords reports a record that the first date excludes", async ()
   await createIssue(admin, { submittedAt: "2025-12-01T12:00:00Z" });
 
   assert.equal((await getHistory(query)).hasEarlierRecords, true);
+});
+
+test("the condition ratings of assets at the place are listed", async () => {
+  for (const [condition, location] of [
+    ["good", {}],
+    ["poor", { ...DISTANT_POSITION, ...ADDRESS }],
+    ["critical", DISTANT_POSITION],
+  ]) {
+    const { id } = await createAsset(admin, location);
+    await admin.post("/condition-ratings", { assetId: id, condition });
+  }
+
+  const { conditionRatings } = await getHistory({ ...CIRCLE, ...ADDRESS });
+
+  assert.deepEqual(
+    conditionRatings.map(({ condition }) => condition),
+    ["good", "poor"],
+  );
+});
+
+test("a resident's comment on a report is listed, and the office's is not", async () => {
+  const app = await createPairedApp(admin);
+  const issueId = await app.submitReport({ address_string: ADDRESS.address });
+  await admin.post("/comments", { issueId, text: "Ask the county" });
+  await app.request(
+    "servicerequestupdates.xml",
+    app.buildForm({
+      service_request_id: issueId,
+      update_id: "1",
+      status: "OPEN",
+      description: "Still there",
+    }),
+  );
+
+  const { residentComments } = await getHistory(ADDRESS);
+
+  assert.deepEqual(
+    residentComments.map(({ text }) => text),
+    ["Still there"],
+  );
 });
 
 test("another organization's records at the same place are not listed", async () => {

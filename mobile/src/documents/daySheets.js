@@ -1,16 +1,16 @@
 import { getLabel, PRIORITY_LABELS } from "@townkeep/domain/enums.js";
 import { formatCalendarDate, formatCount } from "@townkeep/domain/format.js";
+import truncate from "lodash/truncate";
 
 import { palette } from "../constants/colors";
 import { formatDay } from "../utils/board";
 import { getAssigneeNames, getWorkOrderName, joinFacts } from "../utils/text";
 import { createDocument, renderHeader } from "./frame";
-import { markup } from "./markup";
+import { markup, quoteCssString } from "./markup";
 import { getOrderLocation, renderHoldReasons } from "./orderParts";
 import { renderBlanks, renderParagraph, renderSignatureLines } from "./parts";
 
 const STYLESHEET = `
-  article + article { break-before: page; }
   .job { margin-top: 10pt; padding: 8pt 10pt 6pt; border: 0.75pt solid ${palette.textSecondary}; border-radius: 4pt; }
   .job .blanks div { margin-top: 22pt; }
   .description { margin-top: 4pt; }
@@ -52,10 +52,19 @@ function renderJob(workOrder, date) {
   </div>`;
 }
 
+// The pages are handed out separately, so each names its owner.
+function renderOwnerPageRule({ name }, index) {
+  const content = quoteCssString(truncate(name, { length: 50 }));
+  return `@page sheet${index} { @bottom-left { content: ${content}; font: bold 8pt Helvetica, Arial, sans-serif; } }`;
+}
+
 /** `sheets` are `{ name, items, omittedCount }`. Each starts a new page. */
 export function createDaySheetsDocument({ date, sheets }, context) {
   const title = `Day sheet for ${formatDay(date, "dddd")}, ${formatCalendarDate(date)}`;
-  const renderSheet = ({ name, items, omittedCount }) => markup`<article>
+  const renderSheet = (
+    { name, items, omittedCount },
+    index,
+  ) => markup`<article class="${index > 0 && "new-page"}" style="page: sheet${index}">
     ${renderHeader({ title: name, subtitle: title }, context)}
     ${omittedCount > 0 && renderParagraph(`This sheet leaves out ${formatCount(omittedCount, "less pressing work order")}.`, "alert")}
     ${items.length === 0 && renderParagraph("No work orders for this day.")}
@@ -66,7 +75,7 @@ export function createDaySheetsDocument({ date, sheets }, context) {
   return createDocument({
     title,
     fileName: `day-sheets-${date}.pdf`,
-    stylesheet: STYLESHEET,
+    stylesheet: STYLESHEET + sheets.map(renderOwnerPageRule).join(""),
     body: sheets.map(renderSheet),
   });
 }

@@ -32,6 +32,7 @@ const STYLESHEET = `
   .totals { min-width: 42%; margin: 8pt 0 0 auto; break-before: avoid; }
   .totals th, .totals td { padding: 3pt 0; font-weight: inherit; }
   .totals tr:last-child { border-top: 1.5pt solid ${palette.deepNavy}; font-size: 13pt; font-weight: 700; }
+  .signatures { break-before: avoid; }
   .blanks { display: flex; gap: 14pt; }
   .blanks div { flex-basis: 0; margin-top: 30pt; border-top: 0.5pt solid ${palette.text}; font-size: 8pt; color: ${palette.textSecondary}; }
   .photos { margin-top: 4pt; }

@@ -79,5 +79,5 @@ export function renderSignatureLines(signerLabels) {
     { label, weight: 3 },
     { label: "Date" },
   ]);
-  return markup`<section>${renderBlanks(blanks)}</section>`;
+  return markup`<section class="signatures">${renderBlanks(blanks)}</section>`;
 }

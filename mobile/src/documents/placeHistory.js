@@ -1,16 +1,15 @@
-import { getLabel, WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
 import { getIssueCategoryLabel } from "@townkeep/domain/issueConversion.js";
 
+import { describeLocation } from "../utils/placeHistory/describeLocation";
+import { listPlaceEvents, listPlaceIssues } from "../utils/placeHistory/events";
+import { describeDecision } from "../utils/placeHistory/issueEvents";
 import {
-  describeDecision,
-  describeLocation,
-  listPlaceEvents,
-  listPlaceIssues,
-} from "../utils/placeEvents";
-import { listSearchFacts, listSearchLimits } from "../utils/placeSearch";
+  listSearchFacts,
+  listSearchLimits,
+} from "../utils/placeHistory/search";
 import { createDocument, renderHeader } from "./frame";
 import { markup } from "./markup";
-import { renderTitledText } from "./orderParts";
+import { describeOrderStatus, renderTitledText } from "./orderParts";
 import {
   renderFacts,
   renderParagraph,
@@ -21,7 +20,7 @@ import {
 
 const TITLE = "History of a place";
 const METHOD =
-  "This lists every report received, rejected ones included, and every work order or inspection created, worked on or changed in status, at this place within these dates. A report and the work order that it led to are listed together. Each record is shown whole, even where it runs past the dates.";
+  "This lists every report received, rejected ones included, every work order or inspection created, worked on or changed in status, and every condition rating made, at this place within these dates. A report and the work order that it led to are listed together. A record's events are listed even where they fall outside the dates. Staff comments are not listed.";
 
 function renderSearch({ search, history }, { organization }) {
   const facts = [
@@ -55,7 +54,7 @@ function renderEvents({ search, history }, { format }) {
   ];
   return renderSection(
     "In time order",
-    renderTable(columns, listPlaceEvents(history, search)),
+    renderTable(columns, listPlaceEvents(history, search, format)),
   );
 }
 
@@ -71,7 +70,7 @@ function renderOutcomes({ search, history }) {
       record: workOrder,
       label: `Work order #${workOrder.number}`,
       subject: workOrder.title,
-      outcome: getLabel(WORK_ORDER_STATUS_LABELS, workOrder.status),
+      outcome: describeOrderStatus(workOrder),
     })),
   ];
   const columns = [

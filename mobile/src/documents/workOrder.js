@@ -1,8 +1,11 @@
 import {
+  CHECKLIST_RESULT_LABELS,
+  resolveResult,
+} from "@townkeep/domain/checklists.js";
+import {
   CATEGORY_LABELS,
   getLabel,
   PRIORITY_LABELS,
-  WORK_ORDER_STATUS_LABELS,
 } from "@townkeep/domain/enums.js";
 import {
   formatCalendarDate,
@@ -14,15 +17,14 @@ import { formatQuantity } from "@townkeep/domain/quantities.js";
 import { getAssigneeNames } from "../utils/text";
 import { createDocument, renderHeader } from "./frame";
 import { markup } from "./markup";
-import { renderHoldReasons } from "./orderParts";
+import { describeOrderStatus, renderHoldReasons } from "./orderParts";
 import {
   renderFacts,
   renderParagraph,
   renderSection,
-  renderSignatureLines,
   renderTable,
 } from "./parts";
-import { loadPhotoUris } from "./photos";
+import { loadPhotoUris, renderPhotos } from "./photos";
 import {
   renderComments,
   renderCosts,
@@ -38,8 +40,7 @@ const STYLESHEET = `
   .note > :first-child { break-after: avoid; }`;
 
 function renderSummary(workOrder) {
-  const { status, priority, category, dueDate, targetDate, quantity } =
-    workOrder;
+  const { priority, category, dueDate, targetDate, quantity } = workOrder;
   const jobFacts = renderFacts([
     { label: "Place", value: formatOrderLocation(workOrder) },
     {
@@ -51,7 +52,7 @@ function renderSummary(workOrder) {
     { label: "Assignees", value: getAssigneeNames(workOrder) },
   ]);
   const progressFacts = renderFacts([
-    { label: "Status", value: getLabel(WORK_ORDER_STATUS_LABELS, status) },
+    { label: "Status", value: describeOrderStatus(workOrder) },
     { label: "Priority", value: getLabel(PRIORITY_LABELS, priority) },
     { label: "Due date", value: dueDate && formatCalendarDate(dueDate) },
     {
@@ -63,13 +64,31 @@ function renderSummary(workOrder) {
   return markup`<div class="summary columns"><div>${jobFacts}</div><div>${progressFacts}</div></div>`;
 }
 
-function renderChecklist({ checklist }, { format }) {
+function renderAnswer(item) {
+  const result = resolveResult(item);
+  return (
+    result &&
+    renderParagraph(
+      getLabel(CHECKLIST_RESULT_LABELS, result),
+      result === "fail" && "alert",
+    )
+  );
+}
+
+function renderChecklist({ checklist }, { format, photoUris }) {
   const columns = [
-    { heading: "Checklist", getValue: ({ text }) => text },
+    {
+      heading: "Checklist",
+      getValue: (item) => [
+        item.text,
+        renderParagraph(item.note, "muted"),
+        renderPhotos(item, photoUris),
+      ],
+    },
     {
       heading: "Answer",
       isUnwrapped: true,
-      getValue: ({ done }) => done && "Done",
+      getValue: renderAnswer,
     },
     {
       heading: "When",
@@ -90,9 +109,10 @@ function renderChecklist({ checklist }, { format }) {
  * may not. `printContext` also has the `namesById` of describeAuditEntry.
  */
 export async function loadWorkOrderDocument(runtime, workOrder, printContext) {
-  const { number, issues, logEntries, comments = [] } = workOrder;
+  const { number, issues, checklist, logEntries, comments = [] } = workOrder;
   const photoUris = await loadPhotoUris(runtime, [
     ...issues,
+    ...checklist,
     ...logEntries,
     ...comments,
   ]);
@@ -115,7 +135,6 @@ export async function loadWorkOrderDocument(runtime, workOrder, printContext) {
       renderWorkNotes(workOrder, context),
       renderComments(workOrder, context),
       renderHistory(workOrder, context),
-      renderSignatureLines(["Done by", "Checked by"]),
     ],
   });
 }

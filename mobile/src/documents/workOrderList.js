@@ -2,7 +2,6 @@ import {
   CATEGORY_LABELS,
   getLabel,
   PRIORITY_LABELS,
-  WORK_ORDER_STATUS_LABELS,
 } from "@townkeep/domain/enums.js";
 import { formatCalendarDate, formatCount } from "@townkeep/domain/format.js";
 import { sumAmounts } from "@townkeep/domain/money.js";
@@ -16,7 +15,11 @@ import {
   FILTER_NAMES,
 } from "../utils/workOrderFilters";
 import { createDocument, renderHeader } from "./frame";
-import { getOrderLocation, renderTitledText } from "./orderParts";
+import {
+  describeOrderStatus,
+  getOrderLocation,
+  renderTitledText,
+} from "./orderParts";
 import { renderParagraph, renderTable } from "./parts";
 
 const COLUMNS = [
@@ -37,7 +40,7 @@ const COLUMNS = [
   {
     heading: "Status",
     isUnwrapped: true,
-    getValue: ({ status }) => getLabel(WORK_ORDER_STATUS_LABELS, status),
+    getValue: describeOrderStatus,
   },
   {
     heading: "Priority",
@@ -52,13 +55,12 @@ const COLUMNS = [
 ];
 
 function createCostColumn(workOrders, { formatMoney }) {
+  const total = sumAmounts(workOrders.map(({ costTotal }) => costTotal));
   return {
     heading: "Cost",
     isNumeric: true,
     getValue: ({ costTotal }) => formatMoney(costTotal),
-    total: formatMoney(
-      sumAmounts(workOrders.map(({ costTotal }) => costTotal)),
-    ),
+    total: `Total ${formatMoney(total)}`,
   };
 }
 

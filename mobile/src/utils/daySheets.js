@@ -1,5 +1,6 @@
 /** A day sheet's owner is a crew or a person, as `{ id, name, activeMemberIds, isCrew }`. */
 import chunk from "lodash/chunk";
+import sortBy from "lodash/sortBy";
 
 import { listOrderCrews } from "./crews";
 import { getDisplayName } from "./text";
@@ -26,7 +27,7 @@ export function listSheetOwners(crews, members) {
   const crewMemberIds = new Set(
     crewOwners.flatMap((crew) => crew.activeMemberIds),
   );
-  const memberOwners = members
+  const memberOwners = sortBy(members, ({ role }) => role !== "field")
     .filter(({ active }) => active)
     .map((member) => ({
       id: member.id,

@@ -1,6 +1,7 @@
 import { toAmount, toCents } from "@townkeep/domain/money.js";
 import sumBy from "lodash/sumBy.js";
 
+import { buildAddressTag } from "../db/addressIndex.js";
 import { selectPage } from "../db/pagination.js";
 import {
   allocateSeq,
@@ -31,6 +32,7 @@ const mapAsset = createRowMapper({
 function indexAsset(db, { seq, name, tag, address, attributes = {} }) {
   indexRecord(db, "assets", seq, {
     texts: [name, tag, address, ...Object.values(attributes)],
+    tags: [buildAddressTag(address)],
   });
 }
 

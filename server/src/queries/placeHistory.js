@@ -1,4 +1,4 @@
-/** The reports and work orders at a place: within its circle, at its address, or linked to those. */
+/** The records at a place: within its circle, at its address, or linked to those. */
 import { getDayStart, getNextDayStart } from "@townkeep/domain/calendar.js";
 import { ISSUE_STATE_LABELS } from "@townkeep/domain/enums.js";
 import { getBoundsAround, hasPosition } from "@townkeep/domain/geo.js";
@@ -16,6 +16,7 @@ const ISSUE_STATES = Object.keys(ISSUE_STATE_LABELS).map(
 );
 
 const CIRCLE_QUERIES = {
+  assets: `SELECT seq FROM assets INDEXED BY assets_by_position WHERE ${IN_CIRCLE}`,
   // The index starts with the state, so each is listed.
   issues: `SELECT seq FROM issues INDEXED BY issues_by_position WHERE state IN (${ISSUE_STATES}) AND ${IN_CIRCLE}`,
   work_orders: `SELECT seq FROM work_orders INDEXED BY work_orders_by_position WHERE ${IN_CIRCLE}`,
@@ -52,12 +53,13 @@ function getSearchParams(db, orgId, search) {
 }
 
 /**
- * `{ issueIds, workOrderIds }`, each oldest first and at most `limit` long. A report must have been
- * received within the dates. An order must have been created, worked on or changed in status.
+ * `{ issueIds, workOrderIds, ratingIds }`, each oldest first and at most `limit` long. Within the
+ * dates, a report was received, a rating made, and an order created, worked on or changed in status.
  */
 export function listPlaceRecordIds(db, orgId, search, limit) {
   const issues = buildPlaceSubquery(db, "issues", orgId, search);
   const orders = buildPlaceSubquery(db, "work_orders", orgId, search);
+  const assets = buildPlaceSubquery(db, "assets", orgId, search);
   const params = {
     ...issues.params,
     ...getSearchParams(db, orgId, search),
@@ -85,5 +87,9 @@ export function listPlaceRecordIds(db, orgId, search, limit) {
         OR EXISTS (SELECT 1 FROM checklist_items WHERE work_order_id = o.id AND ${buildPeriodCondition("done_at")})
       )
       ORDER BY created_at, seq LIMIT @limit`),
+    ratingIds: selectIds(`
+      SELECT c.id FROM assets a NOT INDEXED CROSS JOIN condition_ratings c ON c.asset_id = a.id
+      WHERE a.seq IN (${assets.sql}) AND ${buildPeriodCondition("c.at")}
+      ORDER BY c.at, c.seq LIMIT @limit`),
   };
 }

@@ -1,5 +1,6 @@
 import { createThumbnail } from "../shared/resizeImage";
 import { sharedServices } from "../shared/sharedServices";
+import { addPrintStylesheet } from "./addPrintStylesheet";
 import { appLifecycle } from "./appLifecycle";
 import { fetchBlob, toDataUri } from "./blobs";
 import BrowserDateTimeInput from "./BrowserDateTimeInput";
@@ -9,6 +10,7 @@ import { documents } from "./documents";
 import { photoStore } from "./photoStore";
 
 export function createBrowserServices() {
+  addPrintStylesheet();
   return {
     ...sharedServices,
     defaultServerUrl: window.location.origin,

@@ -57,7 +57,11 @@ function DaySheetsForm({ owners }) {
   );
 
   return (
-    <ScrollScreen title={TITLE} isNarrow>
+    <ScrollScreen
+      title={TITLE}
+      isNarrow
+      footer={<Button {...printAction} isTall />}
+    >
       <Panel title="Paper for the truck" icon="print-outline">
         <Typography variant="secondary">
           Each crew or person gets their own pages, with blanks for hours,
@@ -84,7 +88,6 @@ function DaySheetsForm({ owners }) {
           }
           PickerSheet={MemberPickerSheet}
         />
-        <Button {...printAction} isTall />
       </Panel>
     </ScrollScreen>
   );

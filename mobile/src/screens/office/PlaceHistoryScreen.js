@@ -5,7 +5,7 @@ import mapValues from "lodash/mapValues";
 import Columns from "../../components/layout/Columns";
 import ScrollScreen from "../../components/layout/ScrollScreen";
 import PlaceEventsPanel from "../../components/placeHistory/PlaceEventsPanel";
-import PlaceSearchPanel from "../../components/placeHistory/PlaceSearchPanel";
+import PlaceSearchForm from "../../components/placeHistory/PlaceSearchForm";
 import Banner from "../../components/ui/Banner";
 import Button from "../../components/ui/Button";
 import EmptyCard from "../../components/ui/EmptyCard";
@@ -14,10 +14,14 @@ import Panel from "../../components/ui/Panel";
 import QueryStatus from "../../components/ui/QueryStatus";
 import { createPlaceHistoryDocument } from "../../documents/placeHistory";
 import { useApiQuery } from "../../hooks/useApiQuery";
+import { useFormat } from "../../hooks/useFormat";
 import { useIsWide } from "../../hooks/useIsWide";
 import { usePrintAction } from "../../hooks/usePrintAction";
-import { listPlaceEvents } from "../../utils/placeEvents";
-import { listSearchFacts, listSearchLimits } from "../../utils/placeSearch";
+import { listPlaceEvents } from "../../utils/placeHistory/events";
+import {
+  listSearchFacts,
+  listSearchLimits,
+} from "../../utils/placeHistory/search";
 
 const HEADER_PROPS = {
   title: "History of a place",
@@ -26,7 +30,7 @@ const HEADER_PROPS = {
 
 function HistoryPanels({ search, history, changeButton }) {
   const isWide = useIsWide();
-  const events = listPlaceEvents(history, search);
+  const events = listPlaceEvents(history, search, useFormat());
   const summary = (
     <Panel title="The search" action={changeButton}>
       {listSearchFacts(search, history).map((fact) => (
@@ -107,8 +111,10 @@ export default function PlaceHistoryScreen({ navigation, route }) {
       />
     );
   return (
-    <ScrollScreen {...HEADER_PROPS} isNarrow canRefresh={false}>
-      <PlaceSearchPanel search={search} onSearch={handleSearch} />
-    </ScrollScreen>
+    <PlaceSearchForm
+      {...HEADER_PROPS}
+      search={search}
+      onSearch={handleSearch}
+    />
   );
 }

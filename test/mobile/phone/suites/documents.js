@@ -7,6 +7,7 @@ import { testScreen } from "../support/testScreen";
 
 const {
   changeStatus,
+  createAsset,
   createIssue,
   createStaffClient,
   createWorkOrder,
@@ -195,6 +196,33 @@ describe("the history of a place", () => {
       ]);
       for (const text of [REPORTER_CONTACT, "$"])
         expect(html).not.toContain(text);
+    },
+  );
+
+  testScreen(
+    "PlaceHistory",
+    "prints a failed inspection, its rating and its report",
+    async (openScreen) => {
+      const { id: assetId, lat, lng } = await createAsset(admin);
+      const inspection = await createWorkOrder(admin, {
+        assetId,
+        checklist: ["Cap turns"],
+      });
+      await admin.patch(`/checklist-items/${inspection.checklist[0].id}`, {
+        result: "fail",
+        note: "Seized",
+      });
+      await admin.post("/condition-ratings", { assetId, condition: "poor" });
+      await logWork(admin, inspection);
+      await changeStatus(admin, inspection, "completed");
+      await openScreen(admin, {}, { lat, lng, radius: 10 });
+      await findText("Checked 1 of 1 · 1 failed");
+      expectInOrder(await printDocument(), [
+        "Fail: Cap turns · Seized",
+        "Condition rated: Poor",
+        "Found on work order #1",
+        "Completed · 1 failed",
+      ]);
     },
   );
 });

@@ -6,7 +6,7 @@ import {
 } from "@townkeep/domain/format.js";
 import { formatPosition, hasPosition } from "@townkeep/domain/geo.js";
 
-import { listPlaceIssues } from "./placeEvents";
+import { listPlaceIssues } from "./events";
 
 function describeDates({ from, to }) {
   if (from && to)
@@ -19,6 +19,7 @@ function describeDates({ from, to }) {
 export function listSearchFacts(search, history) {
   const issueCount = formatCount(listPlaceIssues(history).length, "report");
   const orderCount = formatCount(history.workOrders.length, "work order");
+  const ratingCount = history.conditionRatings.length;
   return [
     { label: "At the address", icon: "home-outline", value: search.address },
     {
@@ -32,7 +33,10 @@ export function listSearchFacts(search, history) {
     {
       label: "Found",
       icon: "search-outline",
-      value: `${issueCount} and ${orderCount}`,
+      value:
+        ratingCount > 0
+          ? `${issueCount}, ${orderCount} and ${formatCount(ratingCount, "condition rating")}`
+          : `${issueCount} and ${orderCount}`,
     },
   ].filter(({ value }) => value);
 }
