@@ -13,6 +13,11 @@ const MAX_YEAR = 9999;
 
 export const UPCOMING_DATE_COUNT = 6;
 
+/** An ended schedule, or one that runs only on demand, has no due dates of its own. */
+export function isRecurring({ onDemand, endedAt }) {
+  return !onDemand && !endedAt;
+}
+
 // Counting from the first date, not the previous one, lets the 31st return after a short month.
 function getOccurrence({ firstDueDate, every }, index) {
   return moment.utc(firstDueDate).add(index * every.count, every.unit);

@@ -1,10 +1,42 @@
 import { addDays } from "@townkeep/domain/calendar.js";
+import { createAssetSchema } from "@townkeep/domain/schemas/assets.js";
 import { createScheduleSchema } from "@townkeep/domain/schemas/schedules.js";
+import { createAsset } from "@townkeep/server/src/operations/assets.js";
 import { createSchedule } from "@townkeep/server/src/operations/schedules.js";
+import { performScheduleTasks } from "@townkeep/server/src/operations/scheduleTasks.js";
+import times from "lodash/times.js";
 
 import { getStreetLocation, STREETS } from "./geography.js";
 
-export function seedSchedules({ context, supervisor, crew, assets, today }) {
+const PLOW_ROUTE_COUNT = 12;
+
+/** Creates a schedule with all of its due orders, and returns it. */
+export function seedSchedule({ context, supervisor }, fields) {
+  const { record } = createSchedule(
+    context,
+    supervisor,
+    createScheduleSchema.parse({ priority: "normal", leadDays: 5, ...fields }),
+  );
+  let hasMore = true;
+  while (hasMore) hasMore = performScheduleTasks(context, record);
+  return record;
+}
+
+function seedPlowRoute({ context, supervisor }, index) {
+  const route = createAssetSchema.parse({
+    name: `Plow route ${index + 1}`,
+    type: "road_segment",
+    tag: `PLOW-${index + 1}`,
+    ...getStreetLocation(
+      STREETS[index % STREETS.length],
+      (index + 1) / (PLOW_ROUTE_COUNT + 1),
+    ),
+  });
+  return createAsset(context, supervisor, route).record.id;
+}
+
+export function seedSchedules(town) {
+  const { crew, assets, today } = town;
   const parkIds = assets
     .filter(({ type }) => type === "common_space")
     .map(({ id }) => id);
@@ -49,16 +81,15 @@ export function seedSchedules({ context, supervisor, crew, assets, today }) {
       ...getStreetLocation(STREETS[1], 0.4),
       paused: true,
     },
+    {
+      title: "Plow and salt",
+      category: "road",
+      priority: "high",
+      onDemand: true,
+      every: { count: 1, unit: "year" },
+      firstDueDate: today,
+      assetIds: times(PLOW_ROUTE_COUNT, (index) => seedPlowRoute(town, index)),
+    },
   ];
-  for (const schedule of schedules) {
-    createSchedule(
-      context,
-      supervisor,
-      createScheduleSchema.parse({
-        priority: "normal",
-        leadDays: 5,
-        ...schedule,
-      }),
-    );
-  }
+  for (const schedule of schedules) seedSchedule(town, schedule);
 }

@@ -6,6 +6,7 @@ import { hasPosition } from "../geo.js";
 import { MAX_ASSETS_PER_SCHEDULE } from "../limits.js";
 import { listDueDatesAfter } from "../recurrence.js";
 import {
+  allowBlank,
   booleanSchema,
   buildCreateSchema,
   buildPatchSchema,
@@ -14,6 +15,7 @@ import {
   createIdSetSchema,
   createIntegerSchema,
   dateSchema,
+  idSchema,
   latitudeSchema,
   longitudeSchema,
   validateLocation,
@@ -56,10 +58,16 @@ const scheduleFields = {
   ...recurrenceSchema.shape,
   leadDays: createIntegerSchema({ min: 0, max: 365 }).default(0),
   assetIds: createIdSetSchema(MAX_ASSETS_PER_SCHEDULE, "assets").default([]),
+  assetClassId: allowBlank(idSchema),
   lat: latitudeSchema.nullish(),
   lng: longitudeSchema.nullish(),
   paused: booleanSchema.default(false),
+  onDemand: booleanSchema.default(false),
 };
+
+function coversAssets({ assetIds, assetClassId }) {
+  return assetIds.length > 0 || Boolean(assetClassId);
+}
 
 function hasAnyDueDate(schedule) {
   return (
@@ -68,21 +76,37 @@ function hasAnyDueDate(schedule) {
   );
 }
 
-const scheduleSchema = buildCreateSchema(scheduleFields).refine(hasAnyDueDate, {
-  path: ["months"],
-  message: "The schedule never falls in those months.",
-});
+const scheduleSchema = buildCreateSchema(scheduleFields)
+  .refine(hasAnyDueDate, {
+    path: ["months"],
+    message: "The schedule never falls in those months.",
+  })
+  .refine(
+    ({ assetIds, assetClassId }) => !assetClassId || assetIds.length === 0,
+    {
+      path: ["assetClassId"],
+      message: "Choose a class or single assets, not both.",
+    },
+  );
 
 export const createScheduleSchema = scheduleSchema.superRefine(
   (schedule, context) => {
-    if (schedule.assetIds.length === 0) validateLocation(schedule, context);
+    if (!coversAssets(schedule)) validateLocation(schedule, context);
   },
 );
 
 /** The form's schema while the map works. */
 export const pinnedScheduleSchema = scheduleSchema.refine(
-  (schedule) => schedule.assetIds.length > 0 || hasPosition(schedule),
+  (schedule) => coversAssets(schedule) || hasPosition(schedule),
   { path: ["assetIds"], message: "Choose assets or place a pin." },
 );
 
 export const patchScheduleSchema = buildPatchSchema(scheduleFields);
+
+export const runScheduleSchema = buildCreateSchema({
+  dueDate: allowBlank(dateSchema),
+});
+
+export const endScheduleSchema = z.object({
+  cancelUnstartedOrders: booleanSchema.default(false),
+});

@@ -38,6 +38,7 @@ export const OMITTED_TABLES = {
     "outcome_mails",
     "record_ids",
     "field_times",
+    "schedule_tasks",
     "unassignments",
   ],
   derivedFromExportedTables: [

@@ -1,23 +1,22 @@
 import {
-  createDueWorkOrders,
   getPendingDueDates,
+  queuePendingOrders,
 } from "../operations/scheduleRuns.js";
-import { findSchedule, listAllActiveSchedules } from "../queries/schedules.js";
+import { startScheduleTasks } from "../operations/scheduleTasks.js";
+import { listAllActiveSchedules } from "../queries/schedules.js";
 
-/** Creates the due work orders of every schedule, one transaction per schedule. */
+/** Queues the due work orders of every schedule, and starts on them. */
 export async function runSchedules(context) {
   const { db, log, runTransaction } = context;
   const dueSchedules = listAllActiveSchedules(db).filter(
     (schedule) => getPendingDueDates(context, schedule).length > 0,
   );
-  for (const { orgId, id } of dueSchedules) {
+  for (const schedule of dueSchedules) {
     try {
-      // Read again inside the transaction, because an edit may have been queued before it.
-      await runTransaction(() =>
-        createDueWorkOrders(context, findSchedule(db, orgId, id)),
-      );
+      await runTransaction(() => queuePendingOrders(context, schedule));
+      await startScheduleTasks(context, schedule);
     } catch (error) {
-      log.error({ err: error, scheduleId: id }, "Schedule run failed");
+      log.error({ err: error, scheduleId: schedule.id }, "Schedule run failed");
     }
   }
 }

@@ -3,6 +3,7 @@ import { setTimeout as delay } from "node:timers/promises";
 import { HOUR_MS, MINUTE_MS } from "@townkeep/domain/timeSpans.js";
 import noop from "lodash/noop.js";
 
+import { continueScheduleTasks } from "./continueScheduleTasks.js";
 import { deliverAccountMail, deliverGeneralMail } from "./deliverMail.js";
 import { runNightlyBackup } from "./runNightlyBackup.js";
 import { runSchedules } from "./runSchedules.js";
@@ -12,6 +13,7 @@ const JOBS = [
   { run: deliverAccountMail, intervalMs: 250 },
   { run: deliverGeneralMail, intervalMs: 250 },
   { run: runSchedules, intervalMs: MINUTE_MS },
+  { run: continueScheduleTasks, intervalMs: 250 },
   { run: sweepExpiredRecords, intervalMs: HOUR_MS },
   { run: runNightlyBackup, intervalMs: MINUTE_MS, retryDelayMs: HOUR_MS },
 ];

@@ -18,6 +18,7 @@ import {
   insertAssetClass,
   updateAssetClass,
 } from "../queries/assetClasses.js";
+import { hasClassSchedule } from "../queries/schedules.js";
 import { createOnce } from "./shared/createOnce.js";
 import { deleteOnce } from "./shared/deleteOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
@@ -88,9 +89,13 @@ export function deleteAssetClass(context, actor, id) {
     id,
     find: () => findAssetClass(db, orgId, id),
     remove() {
-      if (countClassAssets(db, orgId, id) > 0)
+      if (
+        countClassAssets(db, orgId, id) > 0 ||
+        hasClassSchedule(db, orgId, id)
+      )
         throw new ApiError("in_use", {
-          message: "Assets have this class, so it can only be archived.",
+          message:
+            "Assets or schedules have this class, so it can only be archived.",
         });
       deleteAssetClassRow(db, orgId, id);
     },

@@ -1,4 +1,6 @@
 /** Keeps a schedule at one order per asset and period when it is edited. */
+import { randomUUID } from "node:crypto";
+
 import { addDays } from "@townkeep/domain/calendar.js";
 import { isUnfinished } from "@townkeep/domain/lifecycle.js";
 import { subtractPeriods } from "@townkeep/domain/recurrence.js";
@@ -11,19 +13,15 @@ import partition from "lodash/partition.js";
 import sumBy from "lodash/sumBy.js";
 import union from "lodash/union.js";
 
-import {
-  deleteScheduleOrder,
-  listScheduleOrdersFrom,
-  setScheduleOrderPeriod,
-} from "../queries/scheduleOrders.js";
+import { listScheduleOrdersFrom } from "../queries/scheduleOrders.js";
+import { insertScheduleTasks } from "../queries/scheduleTasks.js";
 import {
   assertOrderCountWithinLimit,
   getPendingDueDates,
-  listLocationsWithoutOrder,
+  listAssetIdsWithoutOrder,
+  queueDueOrders,
 } from "./scheduleRuns.js";
 import { getToday } from "./shared/getToday.js";
-import { changeStatus } from "./statusChanges.js";
-import { patchWorkOrder } from "./workOrders.js";
 
 const DATE_FIELD_NAMES = ["every", "months", "firstDueDate"];
 // An older order cannot share a period with a date that is still due.
@@ -47,7 +45,7 @@ export function planScheduleChange(context, before, after) {
 
   let plan = NO_DATE_CHANGE;
   let { lastDueDate } = before;
-  if (DATE_FIELD_NAMES.some(hasChanged)) {
+  if (!after.onDemand && DATE_FIELD_NAMES.some(hasChanged)) {
     const firstPeriod = subtractPeriods(after, today, LOOKBACK_PERIOD_COUNT);
     const orders = listScheduleOrdersFrom(context.db, before, firstPeriod);
     plan = planDateChange({ before, after, orders, today });
@@ -57,7 +55,7 @@ export function planScheduleChange(context, before, after) {
   if (hasChanged("assetIds") && lastDueDate)
     lastDueDate = min([lastDueDate, yesterday]);
   // Dates that passed during a pause were skipped on purpose, unlike those missed in downtime.
-  if (before.paused && !after.paused)
+  if ((before.paused && !after.paused) || (before.onDemand && !after.onDemand))
     lastDueDate = max([lastDueDate, yesterday]);
 
   const dueDates = union(
@@ -67,23 +65,34 @@ export function planScheduleChange(context, before, after) {
   return { ...plan, lastDueDate, dueDates };
 }
 
-/** Moves and cancels the existing orders as `plan` says. */
-export function applyScheduleChange(context, actor, plan) {
-  const { db } = context;
-  for (const { id } of plan.surplusOrders.filter(
-    (order) => order.isUntouched,
-  )) {
-    deleteScheduleOrder(db, actor.orgId, id);
-    changeStatus(context, actor, {
+function createFilledCheck({ carriedOrders }) {
+  const slots = new Set(
+    carriedOrders.map(({ assetId, newPeriod }) => `${assetId}/${newPeriod}`),
+  );
+  return (assetId, dueDate) => slots.has(`${assetId}/${dueDate}`);
+}
+
+/** Queues the cancellations, moves and new orders of `plan` for the edited `schedule`. */
+export function queueScheduleChange(context, actor, schedule, plan) {
+  const cancellations = plan.surplusOrders
+    .filter((order) => order.isUntouched)
+    .map(({ id }) => ({ action: "cancel", workOrderId: id }));
+  const moves = plan.carriedOrders
+    .filter(({ period, newPeriod }) => period !== newPeriod)
+    .map(({ id, newPeriod, isMoved }) => ({
+      action: isMoved ? "move" : "carry",
       workOrderId: id,
-      to: "cancelled",
-      note: "Its schedule's dates were changed.",
-    });
-  }
-  for (const { id, newPeriod, isMoved } of plan.carriedOrders) {
-    setScheduleOrderPeriod(db, actor.orgId, id, newPeriod);
-    if (isMoved) patchWorkOrder(context, actor, id, { dueDate: newPeriod });
-  }
+      dueDate: newPeriod,
+    }));
+  insertScheduleTasks(context.db, schedule, [...cancellations, ...moves], {
+    batchId: randomUUID(),
+    actorId: actor.id,
+  });
+  queueDueOrders(context, schedule, {
+    actor,
+    dueDates: plan.dueDates,
+    isFilled: createFilledCheck(plan),
+  });
 }
 
 /** How many orders the edit from `before` to `after` would move, create, cancel and leave as they are. */
@@ -101,22 +110,17 @@ export function summarizeScheduleChange(context, before, after) {
     (order) => isUnfinished(order) && order.dueDate !== order.newPeriod,
   );
 
-  function countNewOrders(dueDate) {
-    const carriedAssetIds = new Set(
-      plan.carriedOrders
-        .filter(({ newPeriod }) => newPeriod === dueDate)
-        .map(({ assetId }) => assetId),
-    );
-    return listLocationsWithoutOrder(context, after, dueDate).filter(
-      ({ assetId }) => !carriedAssetIds.has(assetId),
+  const isFilled = createFilledCheck(plan);
+  const countNewOrders = (dueDate) =>
+    listAssetIdsWithoutOrder(context, after, dueDate).filter(
+      (assetId) => !isFilled(assetId, dueDate),
     ).length;
-  }
 
   const created = [];
   for (const dueDate of plan.dueDates) {
     const count = countNewOrders(dueDate);
     if (count > 0) created.push({ dueDate, count });
-    assertOrderCountWithinLimit(sumBy(created, "count"));
+    assertOrderCountWithinLimit(after, sumBy(created, "count"));
   }
 
   return {

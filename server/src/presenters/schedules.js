@@ -1,22 +1,42 @@
-import { listUpcomingDueDates } from "@townkeep/domain/recurrence.js";
+import { MAX_ASSETS_PER_SCHEDULE } from "@townkeep/domain/limits.js";
+import {
+  isRecurring,
+  listUpcomingDueDates,
+} from "@townkeep/domain/recurrence.js";
+import { chooseCurrentRound } from "@townkeep/domain/scheduleRounds.js";
 import omit from "lodash/omit.js";
 import pick from "lodash/pick.js";
 
 import { findAsset } from "../queries/assets.js";
 import { getAssigneesById } from "../queries/members.js";
+import {
+  findAdjacentPeriods,
+  listCoveredAssetIds,
+  listRunOrderIds,
+  summarizeRound,
+} from "../queries/scheduleOrders.js";
+import { countScheduleTasks } from "../queries/scheduleTasks.js";
+import { findWorkOrder } from "../queries/workOrders.js";
+import { presentWorkOrders } from "./workOrders.js";
 
-export function presentSchedule(schedule) {
+export function presentSchedule(db, schedule, today) {
+  const rounds = findAdjacentPeriods(db, schedule, today).map(
+    (period) => period && summarizeRound(db, schedule, period),
+  );
   return {
     ...omit(schedule, "filledDueDates"),
-    upcoming: listUpcomingDueDates(schedule),
+    upcoming: isRecurring(schedule) ? listUpcomingDueDates(schedule) : [],
+    round: chooseCurrentRound(...rounds),
+    pendingOrderCount: countScheduleTasks(db, schedule),
   };
 }
 
-export function presentScheduleDetail(db, schedule) {
+export function presentScheduleDetail(db, schedule, today) {
   const { orgId, assetIds, assigneeIds } = schedule;
   const assigneesById = getAssigneesById(db, orgId, assigneeIds);
   return {
-    ...presentSchedule(schedule),
+    ...presentSchedule(db, schedule, today),
+    ordersPerRound: listCoveredAssetIds(db, schedule).length,
     assets: assetIds.map((id) =>
       pick(findAsset(db, orgId, id), [
         "id",
@@ -29,5 +49,20 @@ export function presentScheduleDetail(db, schedule) {
       ]),
     ),
     assignees: assigneeIds.map((id) => assigneesById.get(id)),
+  };
+}
+
+/** The orders that the run `runId` has made so far. A class can have more than are listed. */
+export function presentScheduleRun(db, viewer, schedule, runId) {
+  const { orgId } = viewer;
+  const workOrders = listRunOrderIds(
+    db,
+    orgId,
+    runId,
+    MAX_ASSETS_PER_SCHEDULE,
+  ).map((id) => findWorkOrder(db, orgId, id));
+  return {
+    items: presentWorkOrders(db, viewer, workOrders),
+    pendingOrderCount: countScheduleTasks(db, schedule),
   };
 }

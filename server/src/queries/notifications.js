@@ -53,6 +53,18 @@ export function insertNotification(db, orgId, notification) {
   insertRow(db, "notifications", { ...notification, orgId });
 }
 
+/** Counts more records on the member's notification of this batch. Returns false when there is none. */
+export function extendBatchNotification(
+  db,
+  { batchId, memberId, kind, recordCount },
+) {
+  const sql = `UPDATE notifications INDEXED BY notifications_by_batch SET record_count = record_count + ?
+               WHERE batch_id = ? AND member_id = ? AND kind = ?`;
+  return (
+    getStatement(db, sql).run(recordCount, batchId, memberId, kind).changes > 0
+  );
+}
+
 /** Without `ids`, marks all of the member's notifications. */
 export function markNotificationsRead(db, orgId, memberId, { ids, now }) {
   getStatement(

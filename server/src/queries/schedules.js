@@ -11,9 +11,11 @@ const SELECT_SCHEDULE = `
          (SELECT name FROM work_types WHERE id = work_type_id) AS workTypeName,
          asset_ids_json AS assetIds, assignee_ids_json AS assigneeIds, checklist_json AS checklist,
          every_json AS every, months_json AS months, first_due_date AS firstDueDate,
+         asset_class_id AS assetClassId, (SELECT name FROM asset_classes WHERE id = asset_class_id) AS assetClassName,
+         on_demand AS onDemand, ended_at AS endedAt,
          lead_days AS leadDays, paused, last_due_date AS lastDueDate,
          (SELECT json_group_array(DISTINCT period) FROM schedule_orders
-          WHERE schedule_id = schedules.id AND period > last_due_date) AS filledDueDates,
+          WHERE schedule_id = schedules.id AND period > last_due_date AND run_id IS NULL) AS filledDueDates,
          created_by AS createdBy, created_at AS createdAt, updated_at AS updatedAt
   FROM schedules`;
 
@@ -26,7 +28,7 @@ const mapSchedule = createRowMapper({
     "months",
     "filledDueDates",
   ],
-  booleanFields: ["paused"],
+  booleanFields: ["paused", "onDemand"],
 });
 
 export function findSchedule(db, orgId, id) {
@@ -56,9 +58,17 @@ export function listSchedules(db, orgId, page) {
 
 /** Unscoped: the scheduler serves every organization. */
 export function listAllActiveSchedules(db) {
-  return getStatement(db, `${SELECT_SCHEDULE} WHERE NOT paused`)
+  return getStatement(
+    db,
+    `${SELECT_SCHEDULE} WHERE NOT paused AND NOT on_demand AND ended_at IS NULL`,
+  )
     .all()
     .map(mapSchedule);
+}
+
+export function hasClassSchedule(db, orgId, assetClassId) {
+  const sql = "SELECT 1 FROM schedules WHERE org_id = ? AND asset_class_id = ?";
+  return Boolean(getStatement(db, sql).get(orgId, assetClassId));
 }
 
 export function insertSchedule(db, orgId, schedule) {

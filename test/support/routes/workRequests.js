@@ -197,6 +197,8 @@ export function buildPlanningRequests(ids) {
     firstDueDate: "2026-04-01",
     leadDays: 7,
     paused: false,
+    onDemand: false,
+    assetClassId: null,
   };
 
   return {
@@ -207,6 +209,16 @@ export function buildPlanningRequests(ids) {
       body: { ...CREATE_FIELDS, ...schedule },
     },
     "POST /schedules/:id/preview": { access: "office", params, body: schedule },
+    "POST /schedules/:id/run": {
+      access: "office",
+      params,
+      body: { ...CREATE_FIELDS, dueDate: "2026-04-01" },
+    },
+    "POST /schedules/:id/end": {
+      access: "office",
+      params,
+      body: { cancelUnstartedOrders: false },
+    },
     "PATCH /schedules/:id": {
       access: "office",
       params,

@@ -4,7 +4,10 @@ import groupBy from "lodash/groupBy.js";
 import truncate from "lodash/truncate.js";
 
 import { findMember } from "../../queries/members.js";
-import { insertNotification } from "../../queries/notifications.js";
+import {
+  extendBatchNotification,
+  insertNotification,
+} from "../../queries/notifications.js";
 import { enqueueMail } from "../mail.js";
 
 const MAX_NOTE_LENGTH = 200;
@@ -22,14 +25,14 @@ function mailNotices(context, notices) {
 }
 
 /** `notices` share a recipient and a kind, and become one notification that names the first. */
-function deliverNotices(context, notices) {
+function deliverNotices(context, notices, batchId) {
   const [{ orgId, memberId, kind, subject, actorId, note, details }] = notices;
+  const batchFields = { batchId, memberId, kind, recordCount: notices.length };
+  if (batchId && extendBatchNotification(context.db, batchFields)) return;
   insertNotification(context.db, orgId, {
     ...subject,
     id: randomUUID(),
-    memberId,
-    kind,
-    recordCount: notices.length,
+    ...batchFields,
     note: note && truncate(note, { length: MAX_NOTE_LENGTH, omission: "…" }),
     details,
     actorId,
@@ -60,9 +63,9 @@ export function notify(context, recipientIds, notice) {
 /**
  * Returns the result of `runOperation(batchContext)`. What it notifies through `batchContext`
  * becomes one notification, and at most one mail, for each member and kind. A batch inside
- * another joins it.
+ * another joins it, and so does a later transaction's with the same `batchId`.
  */
-export function batchNotifications(context, runOperation) {
+export function batchNotifications(context, runOperation, { batchId } = {}) {
   if (context.batchedNotices) return runOperation(context);
   const batchedNotices = [];
   const result = runOperation({ ...context, batchedNotices });
@@ -70,6 +73,7 @@ export function batchNotifications(context, runOperation) {
     batchedNotices,
     ({ memberId, kind }) => `${memberId} ${kind}`,
   );
-  for (const notices of Object.values(groups)) deliverNotices(context, notices);
+  for (const notices of Object.values(groups))
+    deliverNotices(context, notices, batchId);
   return result;
 }

@@ -1,0 +1,61 @@
+/** The queue of what schedules still have to do to work orders, oldest first. */
+import { getStatement } from "../db/statements.js";
+
+/** Each of `tasks` is `{ action, assetId, workOrderId, dueDate }`, and all share the other fields. */
+export function insertScheduleTasks(db, schedule, tasks, sharedFields) {
+  const {
+    batchId,
+    actorId = null,
+    runId = null,
+    projectId = null,
+  } = sharedFields;
+  const statement = getStatement(
+    db,
+    `INSERT INTO schedule_tasks
+       (org_id, schedule_id, batch_id, actor_id, run_id, project_id, action, asset_id, work_order_id, due_date)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+  );
+  const sharedValues = [
+    schedule.orgId,
+    schedule.id,
+    batchId,
+    actorId,
+    runId,
+    projectId,
+  ];
+  for (const { action, assetId, workOrderId, dueDate } of tasks)
+    statement.run(sharedValues, action, assetId, workOrderId, dueDate);
+}
+
+/** Removes and returns the schedule's oldest tasks. */
+export function takeScheduleTasks(db, { orgId, id }, limit) {
+  const tasks = getStatement(
+    db,
+    `SELECT seq, action, batch_id AS batchId, actor_id AS actorId, run_id AS runId, project_id AS projectId,
+            asset_id AS assetId, work_order_id AS workOrderId, due_date AS dueDate
+     FROM schedule_tasks WHERE org_id = ? AND schedule_id = ? ORDER BY seq LIMIT ?`,
+  ).all(orgId, id, limit);
+  getStatement(
+    db,
+    "DELETE FROM schedule_tasks WHERE schedule_id = ? AND seq <= ?",
+  ).run(id, tasks.at(-1)?.seq ?? 0);
+  return tasks;
+}
+
+export function countScheduleTasks(db, { id }) {
+  const sql = "SELECT count(*) FROM schedule_tasks WHERE schedule_id = ?";
+  return getStatement(db, sql).pluck().get(id);
+}
+
+export function deleteCreationTasks(db, { orgId, id }) {
+  const sql =
+    "DELETE FROM schedule_tasks WHERE org_id = ? AND schedule_id = ? AND action = 'create'";
+  getStatement(db, sql).run(orgId, id);
+}
+
+/** Unscoped: the job serves every organization. Returns `{ orgId, id }`. */
+export function listSchedulesWithTasks(db) {
+  const sql = `SELECT org_id AS orgId, id FROM schedules
+               WHERE EXISTS (SELECT 1 FROM schedule_tasks WHERE schedule_id = schedules.id)`;
+  return getStatement(db, sql).all();
+}
