@@ -7,6 +7,7 @@ import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
 import { hashPassword } from "@townkeep/server/src/utils/passwords.js";
 import seedrandom from "seedrandom";
 
+import { seedComments } from "./comments.js";
 import { seedFinance } from "./finance.js";
 import { seedFormerStaff } from "./formerStaff.js";
 import { seedIssues } from "./issues.js";
@@ -69,6 +70,7 @@ export async function seedSampleTown(serverContext) {
   await seedFinance(town);
   await seedIssues(town);
   seedLateWork(town);
+  await seedComments(town);
   seedFormerStaff(town);
   seedSchedules(town);
   db.exec("COMMIT");
