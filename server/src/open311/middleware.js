@@ -117,7 +117,7 @@ export function limitPosts() {
     windowMs: MINUTE_MS,
     limit: MAX_POSTS_PER_MINUTE,
     keyGenerator: (req) => req.pairing.id,
-    message: `The limit of ${formatNumber(MAX_POSTS_PER_MINUTE)} reports a minute was reached. Try again later.`,
+    message: `The limit of ${formatNumber(MAX_POSTS_PER_MINUTE)} posts a minute was reached. Try again later.`,
   });
 }
 

@@ -48,7 +48,7 @@ export const mapIssue = createRowMapper({
 });
 
 function buildIssueFilter(db, orgId, query) {
-  const { state, q, bbox, number, excludedNumber } = query;
+  const { state, notFixed, q, bbox, number, excludedNumber } = query;
   const { from, condition, params } = buildIssueTextFilter(
     db,
     orgId,
@@ -59,6 +59,8 @@ function buildIssueFilter(db, orgId, query) {
     conditions: [
       "org_id = @orgId",
       state && "state = @state",
+      notFixed && "not_fixed_at IS NOT NULL",
+      notFixed === false && "not_fixed_at IS NULL",
       number && "number = @number",
       excludedNumber && "number <> @excludedNumber",
       bbox && buildBoundsCondition(bbox),
