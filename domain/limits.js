@@ -10,6 +10,7 @@ export const MAX_ADDRESS_LENGTH = 500;
 export const MAX_LONG_TEXT_LENGTH = 10_000;
 export const MIN_TITLE_LENGTH = 3;
 export const MAX_TITLE_LENGTH = 120;
+export const MAX_UNIT_LENGTH = 30;
 export const MIN_PASSWORD_LENGTH = 10;
 export const MAX_PASSWORD_LENGTH = 200;
 

@@ -12,6 +12,7 @@ import {
   createDecimalSchema,
   createIdSetSchema,
   createRequiredTextSchema,
+  createTextSchema,
   idSchema,
   latitudeSchema,
   longitudeSchema,
@@ -22,11 +23,25 @@ import {
 } from "./fields.js";
 import { buildListQuerySchema, searchTextSchema } from "./queryParameters.js";
 
-const materialSchema = z.object({
+const freeTextMaterialSchema = z.object({
   desc: createRequiredTextSchema("Describe the material."),
   qty: createDecimalSchema(),
   unitCost: createDecimalSchema(),
 });
+
+/** With a `stockItemId`, only `qty` is needed. The rest is the device's copy, which the server replaces. */
+const materialSchema = freeTextMaterialSchema
+  .partial({ desc: true, unitCost: true })
+  .extend({
+    stockItemId: allowBlank(idSchema),
+    unit: allowBlank(createTextSchema()),
+  })
+  .superRefine((material, context) => {
+    if (material.stockItemId) return;
+    freeTextMaterialSchema
+      .safeParse(material)
+      .error?.issues.forEach(context.addIssue);
+  });
 
 const logEntryFields = {
   workOrderId: idSchema,

@@ -2,7 +2,7 @@ import sortBy from "lodash/sortBy.js";
 import uniqBy from "lodash/uniqBy.js";
 import { z } from "zod/v3";
 
-import { MAX_AMOUNT, MAX_TITLE_LENGTH } from "../limits.js";
+import { MAX_AMOUNT, MAX_TITLE_LENGTH, MAX_UNIT_LENGTH } from "../limits.js";
 import { toAmount, toCents } from "../money.js";
 import {
   allowBlank,
@@ -22,7 +22,6 @@ import {
 } from "./queryParameters.js";
 import { workOrderFields } from "./workOrders.js";
 
-const MAX_UNIT_LENGTH = 30;
 const MAX_TARGET_DAYS = 3650;
 const MAX_BUDGET_COUNT = 100;
 

@@ -32,6 +32,7 @@ import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
 import { recordAudit } from "./shared/recordAudit.js";
 import { startIfOpen } from "./statusChanges.js";
+import { priceMaterials } from "./stock/priceMaterials.js";
 import { guardWorkWrite, requireCorrectionAccess } from "./workGuard.js";
 import { requireWorkOrder } from "./workOrderAccess.js";
 import {
@@ -97,10 +98,13 @@ function correctLogEntry(context, actor, before, patch) {
   const { workOrderId } = before;
   const editedAt = patch.updatedAt;
   requireCorrectionAccess(context, actor, before, editedAt);
+  const materialsPatch = patch.materials && {
+    materials: priceMaterials(db, actor.orgId, patch.materials, before),
+  };
   const { changes, superseded } = mergePatch(context, actor, {
     recordType,
     record: before,
-    patch,
+    patch: { ...patch, ...materialsPatch },
     workOrderId,
   });
   if (isEmpty(changes)) return superseded;
@@ -119,7 +123,7 @@ function correctLogEntry(context, actor, before, patch) {
   }
   if (changes.photoKeys)
     linkOwnUploads(context, actor, before, changes.photoKeys);
-  if (changes.materials) {
+  if (changes.materials || changes.start) {
     removeEntryMaterials(db, actor.orgId, before.id);
     addEntryMaterials(db, actor.orgId, after);
   }
@@ -192,6 +196,9 @@ export function createLogEntry(context, actor, input) {
     };
     entry.unbilled = guardWorkWrite(context, actor, { after: entry }).unbilled;
     entry.hourlyRate = resolveHourlyRate(context, actor, entry);
+    entry.materials = priceMaterials(db, orgId, input.materials, {
+      savedAt: entry.savedAt,
+    });
 
     linkOwnUploads(context, actor, { id, photoKeys: [] }, entry.photoKeys);
     insertLogEntry(db, orgId, { ...entry, ...calculateCosts(entry) });

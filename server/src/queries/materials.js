@@ -1,7 +1,10 @@
-import { selectPage } from "../db/pagination.js";
-import { getStatement } from "../db/statements.js";
+import { normalizeSearchText } from "@townkeep/domain/searchText.js";
 
-/** Most recently used first, each with its last price. */
+import { selectPage } from "../db/pagination.js";
+import { getStatement, insertRow } from "../db/statements.js";
+import { findMaterialMatchByText } from "./materialMatches.js";
+
+/** Free text that is matched to no stock item: most recently used first, each with its last price. */
 export function listMaterials(db, orgId, { q, ...page }) {
   return selectPage(
     db,
@@ -10,6 +13,7 @@ export function listMaterials(db, orgId, { q, ...page }) {
                FROM materials`,
       conditions: [
         "org_id = @orgId",
+        "search_text NOT IN (SELECT search_text FROM material_matches WHERE org_id = @orgId)",
         q && "instr(search_text, normalize_search_text(@q))",
       ],
       params: { orgId, q },
@@ -32,7 +36,7 @@ export function recordMaterialPrices(db, orgId, materials, usedAt) {
     statement.run({ orgId, desc, unitCost, usedAt });
 }
 
-/** Drops the entry's materials from the suggestions. Each falls back to its latest remaining price. */
+/** Drops the entry's materials from stock use and the suggestions. Each falls back to its latest remaining price. */
 export function removeEntryMaterials(db, orgId, logEntryId) {
   const searchTexts = getStatement(
     db,
@@ -40,7 +44,7 @@ export function removeEntryMaterials(db, orgId, logEntryId) {
   )
     .pluck()
     .all(logEntryId, orgId);
-  for (const searchText of searchTexts) {
+  for (const searchText of searchTexts.filter(Boolean)) {
     getStatement(
       db,
       "DELETE FROM materials WHERE org_id = ? AND search_text = ?",
@@ -54,13 +58,25 @@ export function removeEntryMaterials(db, orgId, logEntryId) {
   }
 }
 
-export function addEntryMaterials(db, orgId, { id, materials, savedAt }) {
-  const statement = getStatement(
-    db,
-    `INSERT INTO material_uses (org_id, log_entry_id, search_text, description, unit_cost, used_at)
-     VALUES (@orgId, @id, normalize_search_text(@desc), @desc, @unitCost, @savedAt)`,
-  );
-  for (const { desc, unitCost } of materials)
-    statement.run({ orgId, id, desc, unitCost, savedAt });
-  recordMaterialPrices(db, orgId, materials, savedAt);
+export function addEntryMaterials(
+  db,
+  orgId,
+  { id, materials, savedAt, start },
+) {
+  for (const { stockItemId, desc, qty, unitCost } of materials) {
+    insertRow(db, "material_uses", {
+      orgId,
+      logEntryId: id,
+      searchText: stockItemId ? null : normalizeSearchText(desc),
+      stockItemId:
+        stockItemId ?? findMaterialMatchByText(db, orgId, desc)?.stockItemId,
+      description: desc,
+      quantity: qty,
+      unitCost,
+      usedAt: savedAt,
+      startAt: start,
+    });
+  }
+  const freeTextMaterials = materials.filter(({ stockItemId }) => !stockItemId);
+  recordMaterialPrices(db, orgId, freeTextMaterials, savedAt);
 }

@@ -1,17 +1,29 @@
-/** Former hourly rates. `record` is a member or an equipment item. */
+/** Former rates. `record` is a member, an equipment item or a stock item, and `rateField` names its rate. */
 import { getStatement, insertRow } from "../db/statements.js";
 
 /** Call with the record as it was before the rate change. */
-export function insertFormerRate(db, orgId, record, replacedAt) {
+export function insertFormerRate(
+  db,
+  orgId,
+  record,
+  replacedAt,
+  rateField = "hourlyRate",
+) {
   insertRow(db, "rate_history", {
     orgId,
     recordId: record.id,
-    hourlyRate: record.hourlyRate,
+    hourlyRate: record[rateField],
     replacedAt,
   });
 }
 
-export function getRateAt(db, orgId, record, timestamp) {
+export function getRateAt(
+  db,
+  orgId,
+  record,
+  timestamp,
+  rateField = "hourlyRate",
+) {
   const formerRate = getStatement(
     db,
     `SELECT hourly_rate FROM rate_history
@@ -19,7 +31,7 @@ export function getRateAt(db, orgId, record, timestamp) {
   )
     .pluck()
     .get(orgId, record.id, timestamp);
-  return formerRate ?? record.hourlyRate;
+  return formerRate ?? record[rateField];
 }
 
 export function deleteZeroFormerRates(db, orgId, recordId) {

@@ -39,6 +39,7 @@ import { createSavedReportsRouter } from "./savedReports.js";
 import { createSchedulesRouter } from "./schedules.js";
 import { createServerStatusRouter } from "./serverStatus.js";
 import { createStatusChangesRouter } from "./statusChanges.js";
+import { createStockItemsRouter, createStockMovementsRouter } from "./stock.js";
 import { createWorkOrdersRouter } from "./workOrders.js";
 import { createWorkTypesRouter } from "./workTypes.js";
 
@@ -58,6 +59,8 @@ export function createApiRouters(context) {
     ["/checklist-items", members, createChecklistItemsRouter(context)],
     ["/comments", members, createCommentsRouter(context)],
     ["/materials", members, createMaterialsRouter(context)],
+    ["/stock-items", members, createStockItemsRouter(context)],
+    ["/stock-movements", members, createStockMovementsRouter(context)],
     ["/media", authenticateMember, createMediaRouter(context)],
     ["/dashboard", members, createDashboardRouter(context)],
     ["/notifications", members, createNotificationsRouter(context)],

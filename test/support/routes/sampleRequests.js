@@ -23,6 +23,7 @@ import {
   buildEquipmentRequests,
   buildIssueRequests,
 } from "./recordRequests.js";
+import { buildStockRequests } from "./stockRequests.js";
 import {
   buildPlanningRequests,
   buildWorkLogRequests,
@@ -43,6 +44,7 @@ const REQUEST_BUILDERS = [
   buildIssueRequests,
   buildInvoiceRequests,
   buildReportRequests,
+  buildStockRequests,
   buildTransferRequests,
   buildOpen311Requests,
 ];

@@ -16,6 +16,7 @@ import {
 } from "../factories.js";
 import { createCompletedOrder, createInvoice } from "../financeFactories.js";
 import { createPairedApp } from "../open311Client.js";
+import { createStockRecords } from "./stockRequests.js";
 
 async function createWorkRecords({ admin, worker }) {
   const asset = await createAsset(admin);
@@ -118,6 +119,7 @@ export async function createTownWithRecords(server) {
     ids: {
       ...(await createWorkRecords(town)),
       ...(await createFinanceRecords(town)),
+      ...(await createStockRecords(town)),
       organizationId: organization.id,
       workerId: worker.member.id,
       inviteeId: invitee.id,

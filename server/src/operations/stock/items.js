@@ -1,0 +1,65 @@
+import { createFieldError, requireRecord } from "@townkeep/domain/errors.js";
+
+import { insertFormerRate } from "../../queries/rateHistory.js";
+import {
+  findStockItem,
+  findStockItemByName,
+  insertStockItem,
+  updateStockItem,
+} from "../../queries/stockItems.js";
+import { createOnce } from "../shared/createOnce.js";
+import { mergePatch } from "../shared/mergePatch.js";
+
+const recordType = "stockItem";
+
+export function requireStockItem({ db }, { orgId }, id) {
+  return requireRecord(findStockItem(db, orgId, id));
+}
+
+function assertNameAvailable(db, orgId, id, name) {
+  const existing = findStockItemByName(db, orgId, name);
+  if (!existing || existing.id === id) return;
+  const message = existing.archived
+    ? "An archived material has this name. Restore or rename that one."
+    : "Another material has this name.";
+  throw createFieldError("name", message, "taken");
+}
+
+export function createStockItem(context, actor, input) {
+  const { db, clock } = context;
+
+  function create(id) {
+    assertNameAvailable(db, actor.orgId, id, input.name);
+    const createdAt = clock.now();
+    insertStockItem(db, actor.orgId, {
+      ...input,
+      id,
+      createdAt,
+      updatedAt: createdAt,
+    });
+  }
+
+  return createOnce(context, actor, {
+    recordType,
+    id: input.id,
+    create,
+    find: (id) => requireStockItem(context, actor, id),
+  });
+}
+
+export function patchStockItem(context, actor, id, patch) {
+  const { db, clock } = context;
+  const { orgId } = actor;
+  const record = requireStockItem(context, actor, id);
+  const { changes, superseded } = mergePatch(context, actor, {
+    recordType,
+    record,
+    patch,
+  });
+
+  if (changes.name) assertNameAvailable(db, orgId, id, changes.name);
+  if ("unitCost" in changes)
+    insertFormerRate(db, orgId, record, clock.now(), "unitCost");
+  updateStockItem(db, orgId, id, changes);
+  return { ...record, ...changes, superseded };
+}

@@ -1,0 +1,51 @@
+import { createFieldError } from "@townkeep/domain/errors.js";
+import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
+
+import {
+  deleteStockMovementRow,
+  findStockMovement,
+  insertStockMovement,
+} from "../../queries/stockMovements.js";
+import { createOnce } from "../shared/createOnce.js";
+import { deleteOnce } from "../shared/deleteOnce.js";
+import { requireStockItem } from "./items.js";
+
+const recordType = "stockMovement";
+const MAX_CLOCK_SKEW_MS = HOUR_MS;
+
+export function createStockMovement(context, actor, input) {
+  const { db, clock } = context;
+
+  function create(id) {
+    requireStockItem(context, actor, input.stockItemId);
+    const now = clock.now();
+    const at = input.at ?? now;
+    // A count dated ahead would hide every use until then.
+    if (at > addMilliseconds(now, MAX_CLOCK_SKEW_MS))
+      throw createFieldError("at", "Choose a time that has already passed.");
+    insertStockMovement(db, actor.orgId, {
+      ...input,
+      id,
+      at,
+      createdBy: actor.id,
+      createdAt: now,
+    });
+  }
+
+  return createOnce(context, actor, {
+    recordType,
+    id: input.id,
+    create,
+    find: (id) => findStockMovement(db, actor.orgId, id),
+  });
+}
+
+export function deleteStockMovement(context, actor, id) {
+  const { db } = context;
+  deleteOnce(context, actor, {
+    recordType,
+    id,
+    find: () => findStockMovement(db, actor.orgId, id),
+    remove: () => deleteStockMovementRow(db, actor.orgId, id),
+  });
+}
