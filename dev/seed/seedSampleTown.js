@@ -8,6 +8,7 @@ import { hashPassword } from "@townkeep/server/src/utils/passwords.js";
 import seedrandom from "seedrandom";
 
 import { seedComments } from "./comments.js";
+import { seedFieldJob } from "./fieldJobs.js";
 import { seedFinance } from "./finance.js";
 import { seedFormerStaff } from "./formerStaff.js";
 import { seedIssues } from "./issues.js";
@@ -70,6 +71,7 @@ export async function seedSampleTown(serverContext) {
   await seedFinance(town);
   await seedIssues(town);
   seedLateWork(town);
+  seedFieldJob(town);
   await seedComments(town);
   seedFormerStaff(town);
   seedSchedules(town);

@@ -46,7 +46,7 @@ export const fieldJobFormSchema = z
     title: allowBlank(workOrderFields.title),
     usesPosition: booleanSchema,
     address: workOrderFields.address,
-    assigneeIds: workOrderFields.assigneeIds,
+    coworkerIds: workOrderFields.assigneeIds,
   })
   .refine(
     ({ workTypeId, category }) => workTypeId !== NO_WORK_TYPE || category,

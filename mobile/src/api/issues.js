@@ -2,6 +2,7 @@ export function createIssuesApi(http) {
   return {
     listIssues: (query) => http.get("/issues", query),
     listIssueClusters: (query) => http.get("/issues/map", query),
+    listWorkAtAddress: (query) => http.get("/issues/at-address", query),
     getIssue: (id) => http.get(`/issues/${id}`),
     createIssue: (issue) => http.post("/issues", issue),
     patchIssue: (id, patch) => http.patch(`/issues/${id}`, patch),

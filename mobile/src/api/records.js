@@ -5,6 +5,7 @@ export function createRecordsApi(http) {
     getRecord: ({ resource, id }) => http.get(`/${resource}/${id}`),
 
     listMembers: (query) => http.get("/members", query),
+    listCoworkers: (query) => http.get("/me/coworkers", query),
     getMember: (id) => http.get(`/members/${id}`),
     createMember: (member) => http.post("/members", member),
     patchMember: (id, patch) => http.patch(`/members/${id}`, patch),

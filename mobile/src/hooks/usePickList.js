@@ -10,6 +10,7 @@ const SEARCHES = {
     getText: (item) => `${item.name} ${item.identifier}`,
   },
   members: { methodName: "listMembers", getText: (member) => member.name },
+  coworkers: { methodName: "listCoworkers", getText: ({ name }) => name },
   workTypes: { methodName: "listWorkTypes", getText: ({ name }) => name },
   crews: { methodName: "listCrews", getText: ({ name }) => name },
   materials: {

@@ -9,6 +9,8 @@ import { createMemberState } from "./memberState";
 import { createOfflineCache, createPriorityStorage } from "./offlineCache";
 import { createAcceptedItems } from "./outbox/acceptedItems";
 import { createOutbox } from "./outbox/createOutbox";
+import { getRecordType } from "./outbox/recordTypes";
+import { isCreateItem } from "./outbox/sendOrder";
 import { createPhotoCopies } from "./photoCopies";
 import { removeUnusedPhotos } from "./removeUnusedPhotos";
 import { createServerClock } from "./serverClock";
@@ -61,7 +63,9 @@ export function createRuntime(services) {
     api,
     clock,
     async onAccepted(results) {
-      for (const { record } of results) {
+      for (const { item, record } of results) {
+        if (isCreateItem(item))
+          getRecordType(item).announceCreation?.(feedback, record);
         if (record?.superseded?.length > 0) {
           feedback.showToast(describeSupersededFields(record.superseded), {
             isPersistent: true,

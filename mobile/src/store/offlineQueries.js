@@ -33,6 +33,11 @@ const SUMMARY_FIELDS = [
 
 export const ASSIGNED_ORDERS_KEY = ["assignedWorkOrders"];
 
+/** A row of the assigned orders. */
+export function toOrderSummary(workOrder) {
+  return pick(workOrder, SUMMARY_FIELDS);
+}
+
 export function getWorkOrderKey(id) {
   return ["getWorkOrder", id];
 }
@@ -60,7 +65,7 @@ export function getAssignedOrdersQuery(api, member) {
       ...unfinished.items.filter(({ id }) => !finishedIds.has(id)),
       ...finished.items,
     ];
-    const rows = workOrders.map((workOrder) => pick(workOrder, SUMMARY_FIELDS));
+    const rows = workOrders.map(toOrderSummary);
     if (unfinished.nextCursor) rows.at(-1).endsTruncatedList = true;
     return rows;
   }
@@ -91,6 +96,7 @@ const PICK_LIST_FETCHERS = {
       "hourlyRate",
       "active",
     ]),
+  coworkers: (api) => fetchAllPages(api.listCoworkers),
   workTypes: async (api) =>
     pickItemFields(await fetchAllPages(api.listWorkTypes), [
       "id",
@@ -115,7 +121,13 @@ const PICK_LIST_FETCHERS = {
     ]),
 };
 
-const FIELD_PICK_LIST_NAMES = ["equipment", "materials", "workTypes", "crews"];
+const FIELD_PICK_LIST_NAMES = [
+  "coworkers",
+  "equipment",
+  "materials",
+  "workTypes",
+  "crews",
+];
 
 const getPickListKey = (name) => ["pickList", name];
 

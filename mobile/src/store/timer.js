@@ -7,6 +7,7 @@ import {
 import pick from "lodash/pick";
 
 import { floorToMinute } from "../utils/spanEditing";
+import { getShortOrderName } from "../utils/text";
 import { LOG_DRAFT_DEFAULTS } from "./storedFormats";
 
 export const LOG_DRAFT_PREFIX = "logDraft:";
@@ -46,7 +47,7 @@ export function createTimer({ memberState, clock, confirm }) {
     const draftDuration = formatDuration(getDurationMs(draft));
     return confirm({
       title: `Replace the unsaved ${draftDuration}?`,
-      message: `Your entry for #${draft.number} already holds ${draftDuration}, and this timer ran ${formatDuration(getDurationMs(span))}. If you keep both, the timer's time becomes your next entry.`,
+      message: `Your entry for ${getShortOrderName(draft)} already holds ${draftDuration}, and this timer ran ${formatDuration(getDurationMs(span))}. If you keep both, the timer's time becomes your next entry.`,
       confirmLabel: "Replace",
       cancelLabel: "Keep both",
       isDestructive: true,

@@ -17,6 +17,7 @@ const KINDS = {
     tone: "grey",
   },
   urgent: { title: "Now urgent", ...PRIORITY_APPEARANCE.urgent },
+  urgent_report: { title: "Urgent report", ...PRIORITY_APPEARANCE.urgent },
   due_date: {
     getTitle: ({ dueDate }) =>
       dueDate ? `Now due ${formatCalendarDate(dueDate)}` : "Due date removed",

@@ -2,6 +2,7 @@ import {
   ASSET_TYPE_LABELS,
   CATEGORY_LABELS,
   EQUIPMENT_STATUS_LABELS,
+  ISSUE_CHANNEL_LABELS,
   PRIORITY_LABELS,
   RECURRENCE_UNIT_LABELS,
   ROLE_LABELS,
@@ -11,6 +12,7 @@ import isPlainObject from "lodash/isPlainObject";
 
 const ENUM_LABELS = {
   category: CATEGORY_LABELS,
+  channel: ISSUE_CHANNEL_LABELS,
   priority: PRIORITY_LABELS,
   role: ROLE_LABELS,
   status: EQUIPMENT_STATUS_LABELS,
@@ -21,6 +23,7 @@ const ENUM_LABELS = {
 const FORMATTERS = {
   start: (start, format) => format.formatDateTime(start),
   end: (end, format) => format.formatDateTime(end),
+  submittedAt: (time, format) => format.formatDateTime(time),
   hourlyRate: (rate, format) => format.formatRate(rate),
   unitPrice: (price, format) => format.formatUnitPrice(price),
   mediaKeys: (keys) => String(keys.length),

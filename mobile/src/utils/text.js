@@ -14,8 +14,23 @@ export function toOptions(labels, appearance = {}) {
   }));
 }
 
+/** A job that was started on this device has no number until it is sent. */
+export function getOrderNumberLabel({ number }) {
+  return number ? `#${number}` : "New";
+}
+
 export function getWorkOrderName({ number, title }) {
-  return `#${number} ${title}`;
+  return number ? `#${number} ${title}` : title;
+}
+
+/** How a sentence refers to an order. */
+export function getShortOrderName({ number, title }) {
+  return number ? `#${number}` : `“${title}”`;
+}
+
+/** Undefined for a record that was found by its address. */
+export function describeDistance({ distanceMeters }) {
+  return distanceMeters === undefined ? undefined : `${distanceMeters} m away`;
 }
 
 /** The type of an order, or else its category. */

@@ -9,6 +9,7 @@ import truncate from "lodash/truncate";
 import {
   CATEGORY_APPEARANCE,
   ISSUE_STATE_APPEARANCE,
+  PRIORITY_APPEARANCE,
 } from "../../constants/appearance";
 import { useFormat } from "../../hooks/useFormat";
 import { listPhotos } from "../../utils/photos";
@@ -45,6 +46,12 @@ export function IssueStateTag({ state }) {
       {...ISSUE_STATE_APPEARANCE[state]}
     />
   );
+}
+
+export function UrgentTag({ issue }) {
+  return issue.urgent ? (
+    <Tag label="Urgent" {...PRIORITY_APPEARANCE.urgent} />
+  ) : null;
 }
 
 /** The report's first photo, or its category's icon. */
@@ -86,7 +93,11 @@ export default function IssueCard({ item: issue, onPress }) {
         </Row>
       ) : null}
       <Row spread wrap>
-        <IssueAge issue={issue} />
+        <Row gap="xs" wrap>
+          <Tag label={`#${issue.number}`} />
+          <UrgentTag issue={issue} />
+          <IssueAge issue={issue} />
+        </Row>
         <IssueStateTag state={issue.state} />
       </Row>
     </Card>

@@ -1,10 +1,13 @@
 import { MAX_LONG_TEXT_LENGTH } from "@townkeep/domain/limits.js";
 
+import CheckboxField from "../form/CheckboxField";
 import ChoiceField from "../form/ChoiceField";
 import LocationField from "../form/LocationField";
 import TextField from "../form/TextField";
 import PhotosField from "../photos/PhotosField";
 import { CATEGORY_OPTIONS } from "../workOrders/WorkDescriptionFields";
+import AddressSuggestions from "./AddressSuggestions";
+import ReceiptFields from "./ReceiptFields";
 
 export const EMPTY_ISSUE = {
   category: null,
@@ -13,10 +16,13 @@ export const EMPTY_ISSUE = {
   lat: null,
   lng: null,
   reporterContact: "",
+  urgent: false,
+  submittedAt: null,
   photoKeys: [],
 };
 
-export default function IssueFields({ form, asksForContact = false }) {
+/** A report that is not `isNew` takes further photos in its comments. */
+export default function IssueFields({ form, isOffice = false, isNew = true }) {
   const { control } = form;
   return (
     <>
@@ -33,7 +39,13 @@ export default function IssueFields({ form, asksForContact = false }) {
         kind="multiline"
         characterLimit={MAX_LONG_TEXT_LENGTH}
       />
-      {asksForContact && (
+      <CheckboxField
+        control={control}
+        name="urgent"
+        label="Urgent"
+        hint="It cannot wait. The office is alerted at once."
+      />
+      {isOffice && (
         <TextField
           control={control}
           name="reporterContact"
@@ -50,8 +62,10 @@ export default function IssueFields({ form, asksForContact = false }) {
         icon="location-outline"
         hint="Give an address, a pin, or both."
       />
+      {isOffice && <AddressSuggestions control={control} />}
       <LocationField control={control} />
-      <PhotosField form={form} />
+      {isOffice && <ReceiptFields control={control} isNew={isNew} />}
+      {isNew && <PhotosField form={form} />}
     </>
   );
 }

@@ -9,7 +9,8 @@ import Card from "../ui/Card";
 import FactRow from "../ui/FactRow";
 import Row from "../ui/Row";
 import Typography from "../ui/Typography";
-import { getIssueText, IssueAge, IssueStateTag } from "./IssueCard";
+import { getIssueText, IssueAge, IssueStateTag, UrgentTag } from "./IssueCard";
+import IssueEditButtons from "./IssueEditButtons";
 
 const DECISION_LABELS = {
   converted: "Converted by",
@@ -23,7 +24,10 @@ export default function IssueSummary({ issue }) {
   return (
     <Card role="region" aria-label="Summary">
       <Row spread wrap>
-        <IssueStateTag state={issue.state} />
+        <Row gap="xs" wrap>
+          <IssueStateTag state={issue.state} />
+          <UrgentTag issue={issue} />
+        </Row>
         <IssueAge issue={issue} />
       </Row>
       <Typography variant="heading" level={2}>
@@ -57,6 +61,7 @@ export default function IssueSummary({ issue }) {
           subtitle={formatDateTime(issue.decidedAt)}
         />
       ) : null}
+      <IssueEditButtons issue={issue} />
     </Card>
   );
 }

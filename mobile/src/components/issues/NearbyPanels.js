@@ -4,7 +4,11 @@ import xor from "lodash/xor";
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
-import { getWorkOrderName, joinFacts } from "../../utils/text";
+import {
+  describeDistance,
+  getWorkOrderName,
+  joinFacts,
+} from "../../utils/text";
 import Button from "../ui/Button";
 import CheckboxRow from "../ui/CheckboxRow";
 import InsetPanel from "../ui/InsetPanel";
@@ -23,7 +27,7 @@ export function NearbyWorkOrdersPanel({ workOrders, onMarkDuplicate }) {
             {...CATEGORY_APPEARANCE[workOrder.category]}
             title={getWorkOrderName(workOrder)}
             subtitle={joinFacts(
-              `${workOrder.distanceMeters} m away`,
+              describeDistance(workOrder) ?? workOrder.address,
               getLabel(WORK_ORDER_STATUS_LABELS, workOrder.status),
             )}
             onPress={() => openWorkOrder(workOrder)}
@@ -61,7 +65,7 @@ export function NearbyIssuesPanel({ issues, selectedIds, onChange }) {
           key={issue.id}
           title={getIssueExcerpt(issue)}
           subtitle={joinFacts(
-            `${issue.distanceMeters} m away`,
+            describeDistance(issue),
             formatAge(issue.submittedAt),
             issue.address,
           )}

@@ -5,14 +5,15 @@ import { useShallow } from "zustand/react/shallow";
 import { useDiscardDraft } from "../../hooks/useDraft";
 import { useRuntime } from "../../services/RuntimeContext";
 import { getLogDraftName, LOG_DRAFT_PREFIX } from "../../store/timer";
+import { getShortOrderName } from "../../utils/text";
 import Banner from "../ui/Banner";
 
-function getOrderNumbersById(memberValues) {
+function getOrderNamesById(memberValues) {
   const drafts = Object.entries(memberValues).filter(
     ([name, draft]) => name.startsWith(LOG_DRAFT_PREFIX) && draft,
   );
   return Object.fromEntries(
-    drafts.map(([, { workOrderId, number }]) => [workOrderId, number]),
+    drafts.map(([, draft]) => [draft.workOrderId, getShortOrderName(draft)]),
   );
 }
 
@@ -20,18 +21,18 @@ function getOrderNumbersById(memberValues) {
 export default function DraftReminders({ workOrderId }) {
   const navigation = useNavigation();
   const discardDraft = useDiscardDraft();
-  const numbersById = useStore(
+  const namesById = useStore(
     useRuntime().memberState.store,
-    useShallow(getOrderNumbersById),
+    useShallow(getOrderNamesById),
   );
-  return Object.entries(numbersById)
+  return Object.entries(namesById)
     .filter(([id]) => !workOrderId || id === workOrderId)
-    .map(([id, number]) => (
+    .map(([id, orderName]) => (
       <Banner
         key={id}
         tone="orange"
         icon="document-text"
-        message={`Your log entry for #${number} is not saved yet.`}
+        message={`Your log entry for ${orderName} is not saved yet.`}
         secondaryAction={{
           label: "Discard draft",
           onPress: () => discardDraft.run(getLogDraftName(id)),

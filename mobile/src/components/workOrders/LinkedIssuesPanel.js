@@ -22,6 +22,7 @@ export default function LinkedIssuesPanel({ issues }) {
           <PhotoGrid photos={listPhotos(issue)} size={80} />
           <Typography variant="caption" selectable>
             {joinFacts(
+              issue.number && `Report #${issue.number}`,
               formatDateTime(issue.submittedAt),
               issue.reporterContact,
             )}

@@ -1,7 +1,11 @@
 import round from "lodash/round";
 import { formatOrderLocation } from "@townkeep/domain/format.js";
 
-import { getAssigneeNames, getWorkKindLabel } from "../../utils/text";
+import {
+  getAssigneeNames,
+  getWorkKindLabel,
+  getOrderNumberLabel,
+} from "../../utils/text";
 import SyncTag from "../outbox/SyncTag";
 import Card from "../ui/Card";
 import IconCaption from "../ui/IconCaption";
@@ -29,7 +33,7 @@ export default function WorkOrderCard({ item: workOrder, onPress }) {
     <Card onPress={onPress}>
       <Row spread wrap>
         <Row gap="xs" wrap>
-          <Tag label={`#${workOrder.number}`} />
+          <Tag label={getOrderNumberLabel(workOrder)} />
           <PriorityTag priority={workOrder.priority} />
           {workOrder.distanceMeters !== undefined && (
             <Tag

@@ -3,6 +3,7 @@ import DateField from "../form/DateField";
 import FieldRow from "../form/FieldRow";
 import LocationField from "../form/LocationField";
 import TextField from "../form/TextField";
+import AddressSuggestions from "../issues/AddressSuggestions";
 import AssetField from "./AssetField";
 import WorkDescriptionFields, {
   EMPTY_WORK_VALUES,
@@ -41,6 +42,7 @@ export default function WorkOrderFields({
         icon="location-outline"
         placeholder="Street and number, or a landmark"
       />
+      <AddressSuggestions control={control} />
       <ChecklistField control={control} />
     </>
   );

@@ -8,6 +8,7 @@ import {
   getAssigneeNames,
   getWorkKindLabel,
   getWorkOrderName,
+  getOrderNumberLabel,
 } from "../../utils/text";
 import RecordList from "../layout/RecordList";
 import SyncTag from "../outbox/SyncTag";
@@ -44,7 +45,7 @@ const COLUMNS = [
     title: "No.",
     sortName: "newest",
     width: 60,
-    render: ({ number }) => `#${number}`,
+    render: getOrderNumberLabel,
   },
   {
     title: "Work order",

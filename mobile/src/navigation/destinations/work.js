@@ -1,6 +1,7 @@
 import { lazy } from "react";
 
 import ReportProblemScreen from "../../screens/field/ReportProblemScreen";
+import StartJobScreen from "../../screens/field/StartJobScreen";
 import ConvertIssueScreen from "../../screens/office/ConvertIssueScreen";
 import InboxScreen from "../../screens/office/InboxScreen";
 import IssueDetailScreen from "../../screens/office/IssueDetailScreen";
@@ -13,6 +14,9 @@ import WorkOrderEditorScreen from "../../screens/work/WorkOrderEditorScreen";
 import WorkOrdersScreen from "../../screens/work/WorkOrdersScreen";
 
 const BoardScreen = lazy(() => import("../../screens/office/BoardScreen"));
+const CorrectIssueScreen = lazy(
+  () => import("../../screens/office/CorrectIssueScreen"),
+);
 const ScheduleEditorScreen = lazy(
   () => import("../../screens/office/ScheduleEditorScreen"),
 );
@@ -61,6 +65,14 @@ export const WORK_DESTINATIONS = [
     path: "inbox/:id/convert",
     title: "Convert to work order",
     component: ConvertIssueScreen,
+    permission: "triageIssues",
+    isForm: true,
+  },
+  {
+    name: "CorrectIssue",
+    path: "inbox/:id/correct",
+    title: "Correct report",
+    component: CorrectIssueScreen,
     permission: "triageIssues",
     isForm: true,
   },
@@ -163,6 +175,14 @@ export const WORK_DESTINATIONS = [
     title: "Edit schedule",
     component: ScheduleEditorScreen,
     permission: "manageWorkOrders",
+    isForm: true,
+  },
+  {
+    name: "StartJob",
+    path: "start-a-job",
+    title: "Start a job",
+    component: StartJobScreen,
+    permission: "reportFromField",
     isForm: true,
   },
   {

@@ -1,9 +1,11 @@
+import { useNavigation } from "@react-navigation/native";
 import { isOverdue, isUnfinished } from "@townkeep/domain/lifecycle.js";
 import partition from "lodash/partition";
 
 import FieldHero from "../../components/home/FieldHero";
 import Screen from "../../components/layout/Screen";
 import Banner from "../../components/ui/Banner";
+import Button from "../../components/ui/Button";
 import ChipChoice from "../../components/ui/ChipChoice";
 import EmptyCard from "../../components/ui/EmptyCard";
 import Row from "../../components/ui/Row";
@@ -15,7 +17,7 @@ import RunningTimer from "../../components/workLog/RunningTimer";
 import WorkOrderList from "../../components/workOrders/WorkOrderList";
 import { useFormat } from "../../hooks/useFormat";
 import { useHomeSort } from "../../hooks/useHomeSort";
-import { useMemberValue } from "../../hooks/useSession";
+import { useMemberValue, useSession } from "../../hooks/useSession";
 import { useAssignedWorkOrders } from "../../hooks/useWorkOrders";
 
 const SORT_OPTIONS = [
@@ -52,6 +54,8 @@ function SortChoice({
 }
 
 export default function FieldHomeScreen() {
+  const navigation = useNavigation();
+  const { organization } = useSession();
   const { query, items } = useAssignedWorkOrders();
   const timer = useMemberValue("timer");
   const homeSort = useHomeSort();
@@ -67,6 +71,15 @@ export default function FieldHomeScreen() {
       <FieldHero />
       {timer && <RunningTimer timer={timer} />}
       <DraftReminders />
+      {organization.fieldCanCreateOrders && (
+        <Button
+          label="Start a job"
+          icon="flash"
+          variant="tinted"
+          isTall
+          onPress={() => navigation.navigate("StartJob")}
+        />
+      )}
       <Row spread wrap>
         <Typography variant="heading" level={2}>
           My work orders

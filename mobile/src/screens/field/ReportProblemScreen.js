@@ -13,15 +13,19 @@ import { useRuntime } from "../../services/RuntimeContext";
 const DRAFT_NAME = "reportDraft";
 
 function ReportForm({ navigation, onDraftDiscarded }) {
-  const { services, outbox, clock, memberState, feedback } = useRuntime();
+  const { services, outbox, clock, memberState, feedback, connectionStore } =
+    useRuntime();
   const isOffice = usePermission("triageIssues");
   const outboxItems = useOutboxItems();
   const draft = useStoredDraft(DRAFT_NAME, ({ id }) =>
     outboxItems.some((item) => item.recordId === id),
   );
-  const [defaultValues] = useState(
-    () => draft ?? { ...EMPTY_ISSUE, id: services.createId() },
-  );
+  const [defaultValues] = useState(() => ({
+    ...EMPTY_ISSUE,
+    id: services.createId(),
+    channel: isOffice ? "phone" : "crew",
+    ...draft,
+  }));
 
   const form = useSchemaForm({
     schema: createIssueSchema,
@@ -31,12 +35,22 @@ function ReportForm({ navigation, onDraftDiscarded }) {
         {
           recordType: "issue",
           recordId: id,
-          payload: { ...fields, submittedAt: clock.now() },
+          payload: {
+            ...fields,
+            submittedAt: fields.submittedAt ?? clock.now(),
+          },
           photoKeys,
         },
       ]),
     async onSaved() {
-      feedback.showToast("Report saved for the inbox.");
+      if (form.getValues("urgent") && connectionStore.getState().isOffline) {
+        feedback.showToast(
+          "Report saved, but nobody is alerted until you have a signal. Call the office if you can.",
+          { isPersistent: true },
+        );
+      } else {
+        feedback.showToast("Report saved for the inbox.");
+      }
       navigation.goBack();
       await memberState.setValue(DRAFT_NAME, null);
     },
@@ -54,7 +68,7 @@ function ReportForm({ navigation, onDraftDiscarded }) {
       {draft && (
         <DraftBanner draftName={DRAFT_NAME} onDiscarded={onDraftDiscarded} />
       )}
-      <IssueFields form={form} asksForContact={isOffice} />
+      <IssueFields form={form} isOffice={isOffice} />
     </FormScreen>
   );
 }

@@ -8,7 +8,9 @@ import IssueCard, {
   IssueAge,
   IssueStateTag,
   IssueThumbnail,
+  UrgentTag,
 } from "../../components/issues/IssueCard";
+import OtherMatchesPanel from "../../components/issues/OtherMatchesPanel";
 import SelectAllButton from "../../components/issues/SelectAllButton";
 import SkippedIssuesPanel from "../../components/issues/SkippedIssuesPanel";
 import TriageButtons from "../../components/issues/TriageButtons";
@@ -46,6 +48,7 @@ const COLUMNS = [
     width: 34,
     render: (issue) => <IssueThumbnail issue={issue} size={34} />,
   },
+  { title: "No.", width: 60, render: ({ number }) => `#${number}` },
   { title: "Report", flex: 3, isPrimary: true, render: getIssueText },
   {
     title: "Category",
@@ -58,7 +61,12 @@ const COLUMNS = [
   {
     title: "Status",
     width: 96,
-    render: ({ state }) => <IssueStateTag state={state} />,
+    render: (issue) =>
+      issue.urgent && issue.state === "new" ? (
+        <UrgentTag issue={issue} />
+      ) : (
+        <IssueStateTag state={issue.state} />
+      ),
   },
 ];
 
@@ -126,6 +134,13 @@ export default function InboxScreen({ navigation, route }) {
           />
         )}
       </Row>
+      {Boolean(q) && state !== "all" && !isMap && (
+        <OtherMatchesPanel
+          q={q}
+          state={state}
+          onShowAll={() => navigation.setParams({ show: "all" })}
+        />
+      )}
       {skippedIssues.length > 0 && (
         <SkippedIssuesPanel
           issues={skippedIssues}

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
+import { getLabel, ISSUE_CHANNEL_LABELS } from "@townkeep/domain/enums.js";
 import { canLinkIssue } from "@townkeep/domain/triage.js";
 import noop from "lodash/noop";
 
@@ -20,19 +21,26 @@ import Button from "../../components/ui/Button";
 import FactRow from "../../components/ui/FactRow";
 import Panel from "../../components/ui/Panel";
 import Row from "../../components/ui/Row";
+import Typography from "../../components/ui/Typography";
 import { useApiQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
+import { useIsWide } from "../../hooks/useIsWide";
 import { useOpenNextIssue, useTriage } from "../../hooks/useTriage";
+import { joinFacts } from "../../utils/text";
 
 const TITLE = "Resident report";
 
-function describeSource({ pairingName, createdByName }) {
+function describeSource({ channel, pairingName, createdByName }) {
   if (pairingName) return `Sent from ${pairingName}`;
-  return createdByName && `Entered by ${createdByName}`;
+  return joinFacts(
+    channel && getLabel(ISSUE_CHANNEL_LABELS, channel),
+    createdByName && `Entered by ${createdByName}`,
+  );
 }
 
 function IssueDetail({ issue }) {
   const { formatDateTime } = useFormat();
+  const isWide = useIsWide();
   const openNextIssue = useOpenNextIssue();
   const [selectedIds, setSelectedIds] = useState([]);
   const { nearbyIssues, nearbyWorkOrders, nextIssueId, state } = issue;
@@ -64,9 +72,15 @@ function IssueDetail({ issue }) {
       )}
     </Row>
   );
+  const callerPanel = (
+    <Panel title="Tell the caller" icon="call-outline">
+      <Typography selectable>{issue.callerMessage}</Typography>
+    </Panel>
+  );
   const main = (
     <>
       <IssueSummary issue={issue} />
+      {!isWide && callerPanel}
       {nearbyWorkOrders.length > 0 && (
         <NearbyWorkOrdersPanel
           workOrders={nearbyWorkOrders}
@@ -83,26 +97,37 @@ function IssueDetail({ issue }) {
       <RecordComments filter={{ issueId: issue.id }} />
     </>
   );
+  const outsideReference = issue.externalId ?? issue.clientReportId;
   const side = (
-    <Panel title="Details">
-      <FactRow
-        icon="time-outline"
-        label="Received"
-        value={formatDateTime(issue.submittedAt)}
-        subtitle={describeSource(issue)}
-      />
-      <FactRow
-        icon="person-outline"
-        label="Reporter"
-        value={issue.reporterContact ?? "No contact details"}
-      />
-      <LocationFacts record={issue} />
-    </Panel>
+    <>
+      {isWide && callerPanel}
+      <Panel title="Details">
+        <FactRow
+          icon="time-outline"
+          label="Received"
+          value={formatDateTime(issue.submittedAt)}
+          subtitle={describeSource(issue)}
+        />
+        <FactRow
+          icon="person-outline"
+          label="Reporter"
+          value={issue.reporterContact ?? "No contact details"}
+        />
+        {outsideReference ? (
+          <FactRow
+            icon="link-outline"
+            label="Outside reference"
+            value={outsideReference}
+          />
+        ) : null}
+        <LocationFacts record={issue} />
+      </Panel>
+    </>
   );
 
   return (
     <ScrollScreen
-      title={TITLE}
+      title={`Report #${issue.number}`}
       actions={[
         nextIssueId && {
           label: "Next report",

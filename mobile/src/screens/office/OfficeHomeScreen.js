@@ -66,6 +66,16 @@ export default function OfficeHomeScreen({ navigation }) {
               count={dashboard.unassigned}
               onPress={() => openWorkOrders({ unassigned: "true" })}
             />
+            {dashboard.needsReview > 0 && (
+              <AttentionCard
+                icon="flash-outline"
+                tone="brand"
+                title="Jobs to review"
+                subtitle="Started by crews in the field"
+                count={dashboard.needsReview}
+                onPress={() => openWorkOrders({ needsReview: "true" })}
+              />
+            )}
           </Row>
           <Columns main={<CostTrendPanel />} side={<ShortcutTiles />} />
         </>

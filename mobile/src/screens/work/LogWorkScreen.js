@@ -30,6 +30,7 @@ import {
 import { useWorkOrder } from "../../hooks/useWorkOrders";
 import { useRuntime } from "../../services/RuntimeContext";
 import { findNextOrder } from "../../store/findNextOrder";
+import { getShortOrderName } from "../../utils/text";
 
 const TITLE = "Log work";
 
@@ -183,14 +184,16 @@ export default function LogWorkScreen({ navigation, route }) {
     // A member who was taken off the order cannot see the saved entry on its page.
     if (query.error?.isRejection) {
       navigation.popTo("Tabs");
-      runtime.feedback.showToast(`Your work on #${workOrder.number} is saved.`);
+      runtime.feedback.showToast(
+        `Your work on ${getShortOrderName(workOrder)} is saved.`,
+      );
       return;
     }
     const nextOrder = completesOrder && findNextOrder(runtime, workOrder);
     navigation.popTo("WorkOrderDetail", { id: (nextOrder || workOrder).id });
     if (nextOrder)
       runtime.feedback.showToast(
-        `#${workOrder.number} is completed. Next is #${nextOrder.number}.`,
+        `${getShortOrderName(workOrder)} is completed. Next is #${nextOrder.number}.`,
       );
   }
 

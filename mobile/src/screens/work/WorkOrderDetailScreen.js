@@ -2,6 +2,7 @@ import { memo } from "react";
 
 import NotFixedBanner from "../../components/comments/NotFixedBanner";
 import OrderComments from "../../components/comments/OrderComments";
+import JobReviewPanel from "../../components/fieldJobs/JobReviewPanel";
 import Columns from "../../components/layout/Columns";
 import LoadingScreen from "../../components/layout/LoadingScreen";
 import ScrollScreen from "../../components/layout/ScrollScreen";
@@ -76,6 +77,7 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
       <WorkOrderSummary workOrder={workOrder}>
         <StatusActions workOrder={workOrder} />
       </WorkOrderSummary>
+      <JobReviewPanel workOrder={workOrder} />
       {timer?.workOrderId === id && <RunningTimer timer={timer} />}
       {workOrder.checklist.length > 0 && (
         <ChecklistPanel workOrder={workOrder} />
@@ -124,7 +126,10 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
   );
 
   return (
-    <ScrollScreen title={`Work order #${workOrder.number}`} {...actionProps}>
+    <ScrollScreen
+      title={workOrder.number ? `Work order #${workOrder.number}` : "New job"}
+      {...actionProps}
+    >
       {workOrder.syncError ? (
         <Banner
           tone="red"

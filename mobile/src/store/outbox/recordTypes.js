@@ -15,6 +15,7 @@
  * @property {(workOrder, item) => object} [changeOrder] The fields of its order that a new record changes.
  * @property {(queryClient, record, item) => void} [cacheRecord] Stores an accepted record in the cached
  *   queries other than its order's detail.
+ * @property {(feedback, record) => void} [announceCreation] Tells the member of an accepted new record.
  * @property {string} [editScreenName] Takes the route parameters `id` and `workOrderId`.
  * @property {boolean} [isMovable] Whether it can be moved to another work order.
  * @property {boolean} [isFinalOnceAccepted] Whether the server refuses edits to its fields.
@@ -32,6 +33,7 @@ import {
 import { toAmount } from "@townkeep/domain/money.js";
 
 import { joinFacts } from "../../utils/text";
+import { cacheAcceptedOrder } from "./unsentOrders";
 import { cacheComment } from "../threadQueries";
 
 function describeWork({ action, payload, preview }, format) {
@@ -58,6 +60,14 @@ function predictStatus(workOrder, { ownerId, payload }) {
 
 /** @type {Object<string, RecordType>} */
 export const RECORD_TYPES = {
+  workOrder: {
+    label: "New job",
+    icon: "construct-outline",
+    requests: { create: "createWorkOrder" },
+    describe: ({ payload }) => ({ subtitle: payload.address }),
+    cacheRecord: cacheAcceptedOrder,
+  },
+
   logEntry: {
     label: "Log entry",
     icon: "time-outline",
@@ -141,6 +151,11 @@ export const RECORD_TYPES = {
     icon: "megaphone-outline",
     requests: { create: "createIssue", patch: "patchIssue" },
     describe: ({ payload }) => ({ subtitle: payload.text }),
+    // A clerk must have time to read the number to the caller.
+    announceCreation: (feedback, { number, address, channel }) =>
+      feedback.showToast(joinFacts(`Saved as report #${number}`, address), {
+        isPersistent: channel !== "crew",
+      }),
     editScreenName: "EditProblem",
     isFinalOnceAccepted: true,
   },

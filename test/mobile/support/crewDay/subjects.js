@@ -12,6 +12,7 @@
 import { checklists } from "./checklists";
 import { comments } from "./comments";
 import { deviceFaults } from "./deviceFaults";
+import { fieldJobs } from "./fieldJobs";
 import { officeActs } from "./officeActs";
 import { problemReports } from "./problemReports";
 import { statuses } from "./statuses";
@@ -23,6 +24,7 @@ export const SUBJECTS = [
   checklists,
   comments,
   problemReports,
+  fieldJobs,
   officeActs,
   deviceFaults,
 ];

@@ -1,0 +1,88 @@
+import { useState } from "react";
+import { createFieldError } from "@townkeep/domain/errors.js";
+import {
+  fieldJobFormSchema,
+  NO_WORK_TYPE,
+} from "@townkeep/domain/schemas/fieldJobs.js";
+import noop from "lodash/noop";
+
+import { useRuntime } from "../services/RuntimeContext";
+import { buildFieldJob } from "../utils/buildFieldJob";
+import { getTodaysCrew } from "../utils/crewMemory";
+import { useFormat } from "./useFormat";
+import { useLatestPosition } from "./useLatestPosition";
+import { usePickList } from "./usePickList";
+import { useSchemaForm } from "./useSchemaForm";
+import { useSession } from "./useSession";
+
+/**
+ * The form that starts a job. It opens with today's crew, saves to the outbox, and passes the
+ * order's id to `onSaved`. `workTypes` includes the archived ones. Returns `{ form, hasFix }`.
+ */
+export function useFieldJobForm({ workTypes, onSaved }) {
+  const runtime = useRuntime();
+  const { memberState, outbox } = runtime;
+  const { member } = useSession();
+  const { getToday } = useFormat();
+  const { hasFix, getLatestPosition } = useLatestPosition();
+  const coworkers = usePickList("coworkers").items;
+  const todaysCrew = getTodaysCrew(memberState.getValue("crew"), getToday());
+
+  const [defaultValues] = useState(() => ({
+    workTypeId: workTypes.every(({ archived }) => archived)
+      ? NO_WORK_TYPE
+      : null,
+    category: null,
+    title: "",
+    usesPosition: true,
+    address: "",
+    coworkerIds: todaysCrew.memberIds.filter((id) => id !== member.id),
+  }));
+
+  async function queueJob({
+    workTypeId,
+    usesPosition,
+    coworkerIds,
+    ...values
+  }) {
+    const position = usesPosition ? getLatestPosition() : null;
+    if (!position && !values.address)
+      throw createFieldError(
+        "address",
+        "Enter an address, or use your position.",
+      );
+
+    const workType = workTypes.find(({ id }) => id === workTypeId);
+    if (!workType && workTypeId !== NO_WORK_TYPE)
+      throw createFieldError(
+        "workTypeId",
+        "The office has removed that type. Choose another.",
+      );
+
+    const record = buildFieldJob(runtime, {
+      ...(workType ? { workType, address: values.address } : values),
+      position,
+      assignees: [
+        member,
+        ...coworkers.filter(({ id }) => coworkerIds.includes(id)),
+      ],
+    });
+    await outbox.createRecords([record]);
+    // The job is queued, so a failure here must not make the form offer to save it again.
+    await memberState
+      .setValue("crew", {
+        ...todaysCrew,
+        memberIds: record.payload.assigneeIds,
+      })
+      .catch(noop);
+    return record.recordId;
+  }
+
+  const form = useSchemaForm({
+    schema: fieldJobFormSchema,
+    defaultValues,
+    save: queueJob,
+    onSaved,
+  });
+  return { form, hasFix };
+}

@@ -1,0 +1,71 @@
+import CoworkersField from "../../components/fieldJobs/CoworkersField";
+import JobKindFields from "../../components/fieldJobs/JobKindFields";
+import CheckboxField from "../../components/form/CheckboxField";
+import TextField from "../../components/form/TextField";
+import FormScreen from "../../components/layout/FormScreen";
+import LoadingScreen from "../../components/layout/LoadingScreen";
+import ScrollScreen from "../../components/layout/ScrollScreen";
+import EmptyCard from "../../components/ui/EmptyCard";
+import { useFieldJobForm } from "../../hooks/useFieldJobForm";
+import { usePickList } from "../../hooks/usePickList";
+import { useSession } from "../../hooks/useSession";
+
+const TITLE = "Start a job";
+
+function StartJobForm({ workTypes, onSaved }) {
+  const { form, hasFix } = useFieldJobForm({ workTypes, onSaved });
+  const { control } = form;
+  return (
+    <FormScreen
+      title={TITLE}
+      subtitle="The office reviews it later"
+      form={form}
+      submitLabel="Start job"
+    >
+      <JobKindFields control={control} workTypes={workTypes} />
+      <CoworkersField control={control} />
+      <CheckboxField
+        control={control}
+        name="usesPosition"
+        label="The job is where I am"
+        hint={
+          hasFix
+            ? "Your position is saved with the job."
+            : "Your position is not known yet. Allow location, or enter an address."
+        }
+      />
+      <TextField
+        control={control}
+        name="address"
+        label="Address"
+        icon="location-outline"
+        placeholder="Street and number, or a landmark"
+      />
+    </FormScreen>
+  );
+}
+
+export default function StartJobScreen({ navigation }) {
+  const { organization } = useSession();
+  const { query, items: workTypes } = usePickList("workTypes");
+  if (!organization.fieldCanCreateOrders) {
+    return (
+      <ScrollScreen title={TITLE}>
+        <EmptyCard
+          icon="lock-closed-outline"
+          title="Jobs come from the office"
+          message="Report the problem instead, or ask an administrator to let crews start their own jobs."
+        />
+      </ScrollScreen>
+    );
+  }
+  // A job can be started without the list, once a request for it has failed.
+  if (!query.data && query.errorUpdateCount === 0)
+    return <LoadingScreen title={TITLE} query={query} />;
+  return (
+    <StartJobForm
+      workTypes={workTypes}
+      onSaved={(workOrderId) => navigation.replace("LogWork", { workOrderId })}
+    />
+  );
+}
