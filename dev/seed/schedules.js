@@ -36,7 +36,7 @@ function seedPlowRoute({ context, supervisor }, index) {
 }
 
 export function seedSchedules(town) {
-  const { crew, assets, today } = town;
+  const { crew, assets, today, workTypesByName } = town;
   const parkIds = assets
     .filter(({ type }) => type === "common_space")
     .map(({ id }) => id);
@@ -57,6 +57,7 @@ export function seedSchedules(town) {
     },
     {
       title: "Mow the parks",
+      workTypeId: workTypesByName.Mowing.id,
       category: "common_space",
       every: { count: 2, unit: "week" },
       months: [4, 5, 6, 7, 8, 9, 10],
@@ -75,6 +76,7 @@ export function seedSchedules(town) {
     },
     {
       title: "Sweep Mill Road",
+      workTypeId: workTypesByName["Street sweeping"].id,
       category: "road",
       every: { count: 2, unit: "week" },
       firstDueDate: today,

@@ -18,6 +18,7 @@ import { SAMPLE_TIME_ZONE, seedOrganization } from "./organization.js";
 import { seedPairings } from "./pairings.js";
 import { seedSchedules } from "./schedules.js";
 import { seedWorkOrders } from "./workOrders.js";
+import { seedWorkTypesAndCrews } from "./workTypes.js";
 
 function createSeedTools(serverContext) {
   const now = serverContext.clock.now();
@@ -63,6 +64,7 @@ export async function seedSampleTown(serverContext) {
   db.exec("BEGIN IMMEDIATE");
   tools.setDaysAgo(370);
   const town = { ...tools, ...seedOrganization(tools.context, passwordHash) };
+  Object.assign(town, seedWorkTypesAndCrews(town));
   await seedPairings(town);
   seedWorkOrders(town);
   db.prepare(

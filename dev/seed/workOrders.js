@@ -13,6 +13,11 @@ import { getStreetLocation, STREETS } from "./geography.js";
 
 const HISTORY_DAY_COUNT = 365;
 const RECENT_DAY_COUNT = 12;
+const WEIGHTED_JOB_KINDS = JOB_KINDS.flatMap((job) =>
+  Array(job.weight ?? 1).fill(job),
+);
+// Some of these exceed a type's target days.
+const RESPONSE_DAY_COUNTS = [1, 1, 1, 1, 1, 1, 2, 2, 3, 4, 8];
 const PRIORITIES = [
   "low",
   "normal",
@@ -57,6 +62,13 @@ function chooseFinalStatus({ random, choose }, daysAgo) {
       ]);
 }
 
+function chooseWorkDate({ choose }, createdDate, daysAgo) {
+  const dayCount = daysAgo > RECENT_DAY_COUNT ? choose(RESPONSE_DAY_COUNTS) : 1;
+  const date = addDays(createdDate, dayCount);
+  const isWeekend = [0, 6].includes(new Date(date).getUTCDay());
+  return isWeekend ? addDays(createdDate, 1) : date;
+}
+
 function logShift(town, workOrder, job, workers, date) {
   const { context, choose, equipment } = town;
   const start = addMilliseconds(
@@ -88,6 +100,8 @@ function logShift(town, workOrder, job, workers, date) {
       overtime,
       materials,
       notes: job.note,
+      quantity:
+        job.quantities && town.random() < 0.95 ? choose(job.quantities) : null,
     }),
   );
   for (const { id } of helpers)
@@ -106,13 +120,15 @@ function logShift(town, workOrder, job, workers, date) {
 
 function seedWorkOrder(town, daysAgo) {
   const { context, supervisor, crew, random, choose } = town;
-  const job = choose(JOB_KINDS);
+  const job = choose(WEIGHTED_JOB_KINDS);
   const { suffix, ...location } = chooseLocation(town, job);
   const status = chooseFinalStatus(town, daysAgo);
   const isUnassigned = status === "open" && random() < 0.3;
   const workers = isUnassigned
     ? []
-    : [...new Set([random() < 0.3 ? crew[0] : choose(crew), choose(crew)])];
+    : crew.filter(({ id }) =>
+        town.crewsByName[job.crewName].memberIds.includes(id),
+      );
   const createdDate = town.setDaysAgo(daysAgo);
 
   const { record: workOrder } = createWorkOrder(
@@ -123,6 +139,7 @@ function seedWorkOrder(town, daysAgo) {
       ...location,
       title: `${job.title} ${suffix}`,
       priority: choose(PRIORITIES),
+      workTypeId: town.workTypesByName[job.workTypeName].id,
       assigneeIds: workers.map(({ id }) => id),
       dueDate:
         random() < 0.1 ? null : addDays(createdDate, choose([3, 5, 7, 10])),
@@ -137,7 +154,13 @@ function seedWorkOrder(town, daysAgo) {
       note: "The utility company has already repaired it.",
     });
   } else if (status !== "open") {
-    logShift(town, workOrder, job, workers, addDays(createdDate, 1));
+    logShift(
+      town,
+      workOrder,
+      job,
+      workers,
+      chooseWorkDate(town, createdDate, daysAgo),
+    );
     changeStatus(context, workers[0], {
       workOrderId,
       to: status,

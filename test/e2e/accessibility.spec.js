@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import { getLocalDate } from "@townkeep/domain/calendar.js";
 
 import { postComment, uploadPdf } from "../support/commentFactories.js";
+import { createCrew, createWorkType } from "../support/dispatchFactories.js";
 import {
   allocateEquipment,
   changeStatus,
@@ -53,8 +54,19 @@ async function createLongNamedTown(server) {
   };
   const asset = await createAsset(admin, texts);
   const equipment = await createEquipment(admin, texts);
+  const workType = await createWorkType(admin, {
+    ...texts,
+    unit: LONG_NAME.slice(0, 30),
+    targetDays: 3,
+    accountCode: LONG_NAME,
+  });
+  const crew = await createCrew(admin, [worker], {
+    ...texts,
+    equipmentIds: [equipment.id],
+  });
   const orderFields = {
     ...texts,
+    workTypeId: workType.id,
     assignees: [worker],
     assetId: asset.id,
     dueDate: today,
@@ -113,6 +125,8 @@ async function createLongNamedTown(server) {
     "assets/:id": `assets/${asset.id}`,
     "equipment/:id": `equipment/${equipment.id}`,
     "staff/:id": `staff/${worker.member.id}`,
+    "work-types/:id": `work-types/${workType.id}`,
+    "crews/:id": `crews/${crew.id}`,
     "schedules/:id": `schedules/${schedule.id}`,
     "invoices/:id": `invoices/${invoice.id}`,
     "invoices/:id/add": `invoices/${invoice.id}/add`,

@@ -1,3 +1,4 @@
+import { createWorkType } from "../support/dispatchFactories.js";
 import {
   createEquipment,
   createIssue,
@@ -16,7 +17,7 @@ import { expect, PHONE_VIEWPORT, test } from "./support/fixtures.js";
 
 test.use({ viewport: PHONE_VIEWPORT });
 
-test("the duration, a crew of three and the camera fit the log form's first screen", async ({
+test("the duration, a crew of three, the quantity and the camera fit the log form's first screen", async ({
   page,
   admin,
   worker,
@@ -24,13 +25,16 @@ test("the duration, a crew of three and the camera fit the log form's first scre
   const assigneeIds = [worker.member.id];
   for (const name of ["Grace Lindqvist", "Marcus Bell"])
     assigneeIds.push((await admin.post("/members", { name })).id);
-  const workOrder = await createWorkOrder(admin, { assigneeIds });
+  await admin.post("/crews", { name: "Road crew", memberIds: assigneeIds });
+  const { id: workTypeId } = await createWorkType(admin, { unit: "each" });
+  const workOrder = await createWorkOrder(admin, { assigneeIds, workTypeId });
   await createEquipment(admin);
   await openApp(page, worker, `work-orders/${workOrder.id}/log`);
 
   for (const control of [
     getRadio(page, "2 h"),
     getCheckbox(page, "Marcus Bell"),
+    getButton(page, "One more"),
     getButton(page, "Take photo"),
     getButton(page, "Save and complete"),
   ])

@@ -153,6 +153,10 @@ export const EXPORTED_LISTS = {
       Finished: ({ finishedAt }, timeZone) =>
         formatLocalTime(finishedAt, timeZone),
       Description: ({ description }) => description,
+      "Account code": ({ accountCode }) => accountCode,
+      "Target date": ({ targetDate }) => targetDate,
+      Quantity: ({ quantity }) => quantity,
+      Unit: ({ unit }) => unit,
       ...otherOrderFieldColumns,
     },
   },

@@ -31,6 +31,7 @@ const WORK_ORDER_COLUMNS = `
   r.cost_total_cents / 100.0 AS costTotal, r.unbilled_cents / 100.0 AS unbilledCost,
   r.quantity, r.reported_at AS reportedAt, r.target_days AS targetDays, r.target_date AS targetDate,
   (SELECT unit FROM work_types WHERE id = r.work_type_id) AS unit,
+  (SELECT account_code FROM work_types WHERE id = r.work_type_id) AS accountCode,
   r.created_by AS createdBy, r.created_at AS createdAt, r.updated_at AS updatedAt,
   ${buildOrderFieldColumns(STORED_FIELDS)}, ${RECORD_NAME_COLUMNS},
   (SELECT tag FROM assets WHERE id = r.asset_id) AS assetTag`;

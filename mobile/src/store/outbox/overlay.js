@@ -1,5 +1,6 @@
 /** Lays outbox items over the server's records, with the server's own rules. */
 import { calculateOrderCost, COST_KINDS } from "@townkeep/domain/orderCost.js";
+import { sumQuantities } from "@townkeep/domain/quantities.js";
 import difference from "lodash/difference";
 import filter from "lodash/filter";
 import groupBy from "lodash/groupBy";
@@ -121,7 +122,7 @@ function applyOrderChanges(workOrder, items) {
     );
 }
 
-function recalculateCost(workOrder) {
+function recalculateTotals(workOrder) {
   const unbilledLists = Object.fromEntries(
     COST_KINDS.map(({ listName }) => [
       listName,
@@ -131,6 +132,7 @@ function recalculateCost(workOrder) {
   return {
     ...workOrder,
     costTotal: calculateOrderCost(workOrder).costTotal,
+    quantity: sumQuantities(workOrder.logEntries),
     unbilledCost: calculateOrderCost(unbilledLists).costTotal,
     costExcludesOthersLabor: workOrder.logEntries.some(
       (entry) => entry.laborCost === undefined,
@@ -176,7 +178,7 @@ export function overlayWorkOrderDetail(workOrder, items) {
     detail[orderListName] = records;
     detail.rejectedRecords[orderListName] = rejectedRecords;
   }
-  return recalculateCost(detail);
+  return recalculateTotals(detail);
 }
 
 function getAcceptedRecord(existing, { item, record }, workOrderId) {
@@ -211,5 +213,5 @@ export function applyAcceptedResults(workOrder, results) {
     }
     detail[listName] = listRecords(recordsById);
   }
-  return recalculateCost(detail);
+  return recalculateTotals(detail);
 }
