@@ -5,23 +5,17 @@ import { calculateLineCents, toCents } from "./money.js";
 import { getDurationMs, HOUR_MS } from "./timeSpans.js";
 
 // Dividing last keeps 50 minutes at 100 equal to 83.33, not 0.83 × 100.
-function calculateTimeCents(span, hourlyRate) {
+export function calculateTimeCents(span, hourlyRate) {
   return toCents(new Big(hourlyRate).times(getDurationMs(span)).div(HOUR_MS));
 }
 
-/** `overtimeMultiplier` applies only when `overtime` is true. */
-export function calculateLaborCents({
-  start,
-  end,
-  hourlyRate,
-  overtime,
-  overtimeMultiplier,
-}) {
-  const multiplier = overtime ? overtimeMultiplier : 1;
-  return calculateTimeCents(
-    { start, end },
-    new Big(hourlyRate).times(multiplier),
-  );
+/** What an entry pays an hour, as a Big. `overtimeMultiplier` applies only when `overtime` is true. */
+export function getPayRate({ hourlyRate, overtime, overtimeMultiplier }) {
+  return new Big(hourlyRate).times(overtime ? overtimeMultiplier : 1);
+}
+
+export function calculateLaborCents(entry) {
+  return calculateTimeCents(entry, getPayRate(entry));
 }
 
 export function calculateEquipmentCents({ start, end, hourlyRate }) {

@@ -70,7 +70,7 @@ export function assertInvoiceable(workOrder) {
 export function buildOrderLines(workOrder) {
   const { id, number, title } = workOrder;
   return COST_KINDS.flatMap((kind) =>
-    kind.itemize(workOrder[kind.listName], kind).map((line) => ({
+    kind.itemize(workOrder[kind.listName] ?? [], kind).map((line) => ({
       ...line,
       desc: `#${number} ${title}: ${line.desc}`,
       workOrderId: id,

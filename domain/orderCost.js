@@ -3,6 +3,7 @@ import sumBy from "lodash/sumBy.js";
 
 import { formatDuration } from "./format.js";
 import { sumAmounts } from "./money.js";
+import { formatBillName } from "./outsideCosts.js";
 import { getDurationMs } from "./timeSpans.js";
 
 // A quantity of 1 keeps the line equal to the recorded cost: hours × rate would round differently.
@@ -23,10 +24,19 @@ function itemizeMaterials(logEntries) {
     .map(({ desc, qty, unitCost }) => ({ desc, qty, unitPrice: unitCost }));
 }
 
+function itemizeBills(outsideCosts) {
+  return outsideCosts.map((cost) => ({
+    desc: formatBillName(cost),
+    qty: 1,
+    unitPrice: cost.amount,
+  }));
+}
+
 /**
  * - `field` names the kind's sum in an order's cost and in a report's rows.
  * - `listName` names the order's list of records, each of which costs its `amountField`.
  * - `itemize(records, kind)` returns the invoice lines, which add up to the kind's sum.
+ * - `isOptional`: the kind is shown only where it has a cost.
  */
 export const COST_KINDS = [
   {
@@ -50,7 +60,22 @@ export const COST_KINDS = [
     amountField: "materialsCost",
     itemize: itemizeMaterials,
   },
+  {
+    field: "outsideCost",
+    label: "Outside costs",
+    listName: "outsideCosts",
+    amountField: "amount",
+    itemize: itemizeBills,
+    isOptional: true,
+  },
 ];
+
+/** The kinds to show for `rows`, each of which has the kinds' sums under their `field`. */
+export function listShownCostKinds(rows) {
+  return COST_KINDS.filter(
+    ({ field, isOptional }) => !isOptional || rows.some((row) => row[field]),
+  );
+}
 
 // An amount that the viewer may not see is absent from the record.
 function sumRecordAmounts(records, { amountField }) {

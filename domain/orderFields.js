@@ -60,6 +60,15 @@ export const ORDER_FIELDS = {
     filtersReports: true,
     isOfficeOnly: true,
   },
+  projectId: {
+    kind: "record",
+    label: "Project",
+    resource: "projects",
+    nameField: "projectName",
+    grouping: "project",
+    filtersReports: true,
+    isOfficeOnly: true,
+  },
   scheduleId: {
     kind: "record",
     label: "Schedule",

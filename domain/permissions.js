@@ -7,6 +7,7 @@ const ROLES_BY_PERMISSION = {
   reportFromField: ["field"],
   manageWorkOrders: OFFICE_ROLES,
   viewAllLaborCosts: OFFICE_ROLES,
+  manageOutsideCosts: OFFICE_ROLES,
   triageIssues: OFFICE_ROLES,
   manageAssets: OFFICE_ROLES,
   manageEquipment: OFFICE_ROLES,
@@ -58,15 +59,23 @@ export function canCorrectWorkRecord(member, record) {
   );
 }
 
+const STAFF_FIELD_NAMES = [
+  "name",
+  "phone",
+  "email",
+  "active",
+  "employeeId",
+  "jobTitle",
+];
+export const BENEFIT_FIELD_NAMES = ["fringePct", "overtimeFringePct"];
+
 /** The fields of the staff record `target` that the role of `actor` may set. */
 export function getEditableMemberFields(actor, target) {
   if (hasPermission(actor, "administerStaff")) {
-    return ["name", "phone", "email", "active", "role", "hourlyRate"];
+    return [...STAFF_FIELD_NAMES, "role", "hourlyRate", ...BENEFIT_FIELD_NAMES];
   }
   if (hasPermission(actor, "manageFieldStaff")) {
-    return target.role === "field"
-      ? ["name", "phone", "email", "active"]
-      : ["name", "phone"];
+    return target.role === "field" ? STAFF_FIELD_NAMES : ["name", "phone"];
   }
   return actor.id === target.id ? ["name", "phone"] : [];
 }

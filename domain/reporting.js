@@ -6,7 +6,7 @@ import sum from "lodash/sum.js";
 import moment from "moment-timezone";
 
 import { addDays, DATE_FORMAT } from "./calendar.js";
-import { COST_KINDS } from "./orderCost.js";
+import { COST_KINDS, listShownCostKinds } from "./orderCost.js";
 import { listOrderFields } from "./orderFields.js";
 import { HOUR_MS } from "./timeSpans.js";
 
@@ -42,9 +42,11 @@ export const ROLLING_RANGE_LABELS = {
   last_12_months: "Last 12 months",
 };
 
-/** The fields into which a report with these `measures` splits its cost. */
-export function listCostParts(measures) {
-  return measures.includes("cost") ? Object.keys(COST_PART_LABELS) : [];
+/** The fields into which a report with these `measures` splits the cost of its `rows`. */
+export function listCostParts(measures, rows) {
+  return measures.includes("cost")
+    ? listShownCostKinds(rows).map(({ field }) => field)
+    : [];
 }
 
 export function getReportFileName({ groupBy, from, to }) {

@@ -1,6 +1,7 @@
 /**
- * Whether a work record (a log entry or an equipment use) may be written. Work counts by when it
- * began, because a worker with no signal or a running timer cannot know what the office did since.
+ * Whether a work record (a log entry, an equipment use or an outside cost) may be written. Work counts
+ * by when it began, because a worker with no signal or a running timer cannot know what the office
+ * did since.
  */
 import { ApiError } from "./errors.js";
 import { canReadWorkOrder, isOfficeMember } from "./permissions.js";
@@ -76,6 +77,8 @@ function isLockedByInvoice({ before, isRepricing }) {
 }
 
 function isSubjectToCutoffs({ before, after }) {
+  // An outside cost has no start: its bill is dated after the work, however long after.
+  if (after && "vendor" in after.record) return false;
   if (!before || !after) return Boolean(after);
   return CUTOFF_FIELD_NAMES.some(
     (fieldName) => before.record[fieldName] !== after.record[fieldName],

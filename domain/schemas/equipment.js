@@ -4,6 +4,7 @@ import {
   booleanSchema,
   buildCreateSchema,
   buildPatchSchema,
+  createDecimalSchema,
   createEnumSchema,
   createRequiredTextSchema,
   createTextSchema,
@@ -21,6 +22,8 @@ const equipmentFields = {
   type: createTextSchema().default(""),
   identifier: createTextSchema().default(""),
   hourlyRate: hourlyRateSchema,
+  costCode: allowBlank(createTextSchema(50)),
+  claimRate: allowBlank(createDecimalSchema()),
   status: equipmentStatusSchema.default("available"),
 };
 

@@ -13,6 +13,7 @@ import { buildListQuerySchema } from "./queryParameters.js";
 const equipmentUseFields = {
   workOrderId: idSchema,
   equipmentId: idSchema,
+  operatorId: allowBlank(idSchema),
   start: timestampSchema,
   end: timestampSchema,
 };

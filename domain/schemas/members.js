@@ -9,6 +9,7 @@ import {
   createTextSchema,
   emailSchema,
   hourlyRateSchema,
+  percentSchema,
 } from "./fields.js";
 import {
   booleanParameterSchema,
@@ -24,6 +25,10 @@ const memberFields = {
   phone: allowBlank(createTextSchema(50)),
   role: roleSchema.default("field"),
   hourlyRate: hourlyRateSchema,
+  employeeId: allowBlank(createTextSchema(50)),
+  jobTitle: allowBlank(createTextSchema()),
+  fringePct: allowBlank(percentSchema),
+  overtimeFringePct: allowBlank(percentSchema),
   active: booleanSchema.default(true),
 };
 

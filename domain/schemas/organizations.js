@@ -40,6 +40,8 @@ export const createOrganizationSchema = buildCreateSchema({
 export const patchOrganizationSchema = buildPatchSchema({
   ...organizationFields,
   overtimeMultiplier: createDecimalSchema({ min: 1, max: 10 }),
+  fringePct: allowBlank(percentSchema),
+  overtimeFringePct: allowBlank(percentSchema),
   nextInvoiceNo: createIntegerSchema({ min: 1, max: MAX_INVOICE_NUMBER }),
   address: addressSchema,
   paymentInstructions: allowBlank(createTextSchema(2000)),

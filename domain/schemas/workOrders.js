@@ -60,6 +60,7 @@ export const workOrderFields = {
   lng: longitudeSchema.nullish(),
   address: addressSchema,
   assetId: allowBlank(idSchema),
+  projectId: allowBlank(idSchema),
   assigneeIds: createIdSetSchema(MAX_ASSIGNEES, "assignees").default([]),
   dueDate: allowBlank(dateSchema),
   checklist: createArraySchema(
@@ -149,6 +150,7 @@ const bulkEditFields = {
   dueDate: workOrderFields.dueDate,
   priority: workOrderFields.priority.optional(),
   workTypeId: workOrderFields.workTypeId,
+  projectId: workOrderFields.projectId,
 };
 
 export const bulkEditWorkOrdersSchema = buildBatchSchema(bulkEditFields).refine(

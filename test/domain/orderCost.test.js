@@ -16,6 +16,7 @@ test("an order's cost is the exact sum of each kind", () => {
     laborCost: 0.3,
     equipmentCost: 83.33,
     materialsCost: 18.5,
+    outsideCost: 0,
     costTotal: 102.13,
   });
 });

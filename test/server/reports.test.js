@@ -76,6 +76,7 @@ describe("cost", () => {
           laborCost: 168,
           equipmentCost: 130,
           materialsCost: 0,
+          outsideCost: 0,
         },
         groupBy,
       );

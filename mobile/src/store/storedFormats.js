@@ -7,6 +7,7 @@ export const WORK_ORDER_DEFAULTS = {
   assigneeIds: [],
   logEntries: [],
   equipmentUses: [],
+  outsideCosts: [],
   statusChanges: [],
   checklist: [],
   issues: [],

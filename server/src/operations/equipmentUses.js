@@ -1,6 +1,7 @@
 import { calculateEquipmentCents } from "@townkeep/domain/costing.js";
 import { requireRecord } from "@townkeep/domain/errors.js";
 import isEmpty from "lodash/isEmpty.js";
+import omit from "lodash/omit.js";
 
 import { findEquipment } from "../queries/equipment.js";
 import {
@@ -9,6 +10,7 @@ import {
   insertEquipmentUse,
   updateEquipmentUse,
 } from "../queries/equipmentUses.js";
+import { findMember } from "../queries/members.js";
 import { listOverlappingSpans } from "../queries/overlaps.js";
 import { getRateAt } from "../queries/rateHistory.js";
 import { clampSavedAt } from "../utils/timestamps.js";
@@ -27,6 +29,10 @@ const recordType = "equipmentUse";
 /** The rate of the use's item at `savedAt`. */
 function resolveHourlyRate(db, orgId, { equipmentId, savedAt }) {
   return getRateAt(db, orgId, findEquipment(db, orgId, equipmentId), savedAt);
+}
+
+function assertOperatorExists(db, orgId, { operatorId }) {
+  if (operatorId) requireRecord(findMember(db, orgId, operatorId));
 }
 
 function findUseWithOverlaps(db, orgId, id) {
@@ -58,6 +64,7 @@ export function createEquipmentUse(context, actor, input) {
       updatedAt: now,
     };
     use.unbilled = guardWorkWrite(context, actor, { after: use }).unbilled;
+    assertOperatorExists(db, orgId, use);
     use.hourlyRate = resolveHourlyRate(db, orgId, use);
     insertEquipmentUse(db, orgId, {
       ...use,
@@ -87,7 +94,11 @@ export function patchEquipmentUse(context, actor, id, patch) {
     workOrderId: before.workOrderId,
   });
 
-  if (!isEmpty(changes)) {
+  assertOperatorExists(db, orgId, changes);
+  // The operator is no part of the cost, so it can still be named once the use is invoiced.
+  if (isEmpty(omit(changes, ["operatorId", "updatedAt"]))) {
+    updateEquipmentUse(db, orgId, id, changes);
+  } else {
     const after = { ...before, ...changes };
     assertValidSpan(after);
     const { unbilled } = guardWorkWrite(context, actor, {

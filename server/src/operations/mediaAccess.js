@@ -2,6 +2,7 @@
 import { ApiError, requireRecord } from "@townkeep/domain/errors.js";
 import {
   canReadWorkOrder,
+  hasPermission,
   isOfficeMember,
 } from "@townkeep/domain/permissions.js";
 
@@ -10,6 +11,7 @@ import { findComment } from "../queries/comments.js";
 import { findIssue } from "../queries/issues.js";
 import { findLogEntry } from "../queries/logEntries.js";
 import { findMedia, listLinkedRecordIds } from "../queries/media.js";
+import { findOutsideCost } from "../queries/outsideCosts.js";
 import { findWorkOrder } from "../queries/workOrders.js";
 import { canReadThread } from "./comments/threads.js";
 
@@ -21,6 +23,11 @@ function canReadOrderRecord(db, member, { workOrderId }) {
 
 /** Each type of record that holds uploads, with the field that lists their keys. */
 const MEDIA_OWNERS = [
+  {
+    find: findOutsideCost,
+    fieldName: "mediaKeys",
+    canRead: (db, member) => hasPermission(member, "manageOutsideCosts"),
+  },
   { find: findComment, fieldName: "mediaKeys", canRead: canReadThread },
   { find: findLogEntry, fieldName: "photoKeys", canRead: canReadOrderRecord },
   {

@@ -5,6 +5,7 @@ import {
 } from "@townkeep/domain/errors.js";
 import {
   assertPermission,
+  BENEFIT_FIELD_NAMES,
   canSignOutMember,
   getEditableMemberFields,
 } from "@townkeep/domain/permissions.js";
@@ -95,7 +96,10 @@ export function signOutMember(context, actor, id) {
 
 export function createMember(context, actor, input) {
   const { db, clock } = context;
-  if (input.role !== "field" || input.hourlyRate !== 0)
+  const setsBenefits = BENEFIT_FIELD_NAMES.some(
+    (name) => typeof input[name] === "number",
+  );
+  if (input.role !== "field" || input.hourlyRate !== 0 || setsBenefits)
     assertPermission(actor, "administerStaff");
   return createOnce(context, actor, {
     recordType: "member",

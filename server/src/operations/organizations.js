@@ -13,6 +13,7 @@ import {
   updateOrganization,
 } from "../queries/organizations.js";
 import { assertSignUpOpen } from "./accounts.js";
+import { realignOutsideCosts } from "./outsideCosts.js";
 import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
 
@@ -73,6 +74,8 @@ export function patchOrganization(context, actor, patch) {
     );
   }
   updateOrganization(db, { ...record, ...changes });
+  if (changes.timeZone)
+    realignOutsideCosts(context, actor.orgId, changes.timeZone);
   if (changes.fieldCanCreateOrders === false)
     setFieldOrdersDisabledAt(db, actor.orgId, context.clock.now());
   return { ...findOrganization(db, actor.orgId), superseded };

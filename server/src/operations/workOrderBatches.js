@@ -7,7 +7,7 @@ import { requireWorkOrder } from "./workOrderAccess.js";
 import { patchWorkOrder } from "./workOrders.js";
 
 // These classify an order for reports, so they also apply once it is finished.
-const CLASSIFYING_FIELD_NAMES = ["workTypeId"];
+const CLASSIFYING_FIELD_NAMES = ["workTypeId", "projectId"];
 
 function getSkipReason(workOrder, expected, patch) {
   const isPlanningEdit = !isEmpty(omit(patch, CLASSIFYING_FIELD_NAMES));

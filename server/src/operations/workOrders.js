@@ -18,6 +18,7 @@ import {
 import { replaceChecklist } from "./checklists.js";
 import { notifyWorkOrderChange } from "./notifications.js";
 import { applyWorkTypeCategory, buildTarget } from "./orderTypes.js";
+import { assertProjectExists } from "./projects.js";
 import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
 import { requireWorkOrder } from "./workOrderAccess.js";
@@ -51,6 +52,7 @@ export function createWorkOrder(
   function create(id) {
     parseInput(workOrderLocationSchema, input);
     if (input.assetId) requireRecord(findAsset(db, orgId, input.assetId));
+    assertProjectExists(context, orgId, input.projectId);
     assertAssignable(context, orgId, input.assigneeIds);
     const now = clock.now();
     const reportedAt = input.reportedAt ?? now;
@@ -106,6 +108,7 @@ export function patchWorkOrder(context, actor, id, patch) {
   if (["lat", "lng", "address"].some((fieldName) => fieldName in changes))
     parseInput(workOrderLocationSchema, { ...before, ...changes });
   if (changes.assetId) requireRecord(findAsset(db, orgId, changes.assetId));
+  assertProjectExists(context, orgId, changes.projectId);
   if ("workTypeId" in changes)
     Object.assign(
       changes,

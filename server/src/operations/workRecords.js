@@ -1,10 +1,9 @@
-/** Rules shared by the two kinds of work record: log entries and equipment uses. */
+/** Rules shared by the work records: log entries, equipment uses and outside costs. */
 import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
 import { assertWithinAmountLimit } from "@townkeep/domain/money.js";
-import { hasPermission } from "@townkeep/domain/permissions.js";
 import { getSpanError } from "@townkeep/domain/timeSpans.js";
 
-import { sumOthersLabor } from "../queries/logEntries.js";
+import { sumHiddenCosts } from "../queries/hiddenCosts.js";
 import { findRecordId } from "../queries/recordIds.js";
 import { recalculateCostTotal } from "../queries/workOrders.js";
 import { notifyUnbilledWork } from "./notifications.js";
@@ -16,12 +15,6 @@ export function assertValidSpan(span) {
   if (message) throw createFieldError("end", message);
 }
 
-function getHiddenCents(db, viewer, workOrderId) {
-  if (hasPermission(viewer, "viewAllLaborCosts")) return 0;
-  const labor = sumOthersLabor(db, viewer.orgId, [workOrderId], viewer.id);
-  return labor.get(workOrderId)?.totalCents ?? 0;
-}
-
 export function refreshCostTotal({ db, clock }, actor, workOrderId) {
   const totalCents = recalculateCostTotal(
     db,
@@ -30,7 +23,8 @@ export function refreshCostTotal({ db, clock }, actor, workOrderId) {
     clock.now(),
   );
   // A limit on the sum would reveal the hidden part, by the amount at which it starts to refuse.
-  const hiddenCents = getHiddenCents(db, actor, workOrderId);
+  const hiddenCents =
+    sumHiddenCosts(db, actor, [workOrderId]).get(workOrderId)?.totalCents ?? 0;
   assertWithinAmountLimit(totalCents - hiddenCents);
   assertWithinAmountLimit(hiddenCents);
 }

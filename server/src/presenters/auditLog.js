@@ -1,11 +1,13 @@
 import { findAsset } from "../queries/assets.js";
 import { listWorkOrderAuditEntries } from "../queries/auditLog.js";
+import { findProjectName } from "../queries/projects.js";
 import { findWorkOrder } from "../queries/workOrders.js";
 import { findWorkType } from "../queries/workTypes.js";
 
 /** By id field: the name of a record that the app has no stored list of. */
 const NAME_LOOKUPS = {
   assetId: (db, orgId, id) => findAsset(db, orgId, id)?.name,
+  projectId: findProjectName,
   workTypeId: (db, orgId, id) => findWorkType(db, orgId, id)?.name,
   workOrderId: (db, orgId, id) => `#${findWorkOrder(db, orgId, id).number}`,
 };

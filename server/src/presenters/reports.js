@@ -18,6 +18,7 @@ import { formatCsv } from "../utils/csv.js";
 
 const ASSIGNEE_ROW_LABELS = {
   equipment: "Equipment",
+  outside: "Outside costs",
   unassigned: "Unassigned",
 };
 
@@ -99,7 +100,7 @@ export function formatReportCsv(
     ),
     label: GROUPING_LABELS[groupBy],
   };
-  const fields = ["label", ...measures, ...listCostParts(measures)];
+  const fields = ["label", ...measures, ...listCostParts(measures, rows)];
   return formatCsv(
     [headings, ...rows, { ...total, label: "Total" }].map((row) =>
       fields.map((field) => row[field]),

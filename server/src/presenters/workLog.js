@@ -1,8 +1,9 @@
-/** The cells of the work log export: a row per labor entry, equipment use and material. */
+/** The cells of the work log export: a row per labor entry, equipment use, material and outside cost. */
 import { DATE_FORMAT } from "@townkeep/domain/calendar.js";
 import { CATEGORY_LABELS } from "@townkeep/domain/enums.js";
 import { MAX_DECIMAL_PLACES } from "@townkeep/domain/limits.js";
 import { calculateLineCents, toAmount } from "@townkeep/domain/money.js";
+import { formatBillName } from "@townkeep/domain/outsideCosts.js";
 import round from "lodash/round.js";
 import moment from "moment-timezone";
 
@@ -62,12 +63,19 @@ function buildMaterialCells({ desc, qty, unitCost }) {
   };
 }
 
+function buildOutsideCells({ vendor, reference, description, cost }) {
+  return {
+    type: "Outside cost",
+    item: formatBillName({ vendor, reference, amount: cost }),
+    notes: description,
+    cost,
+  };
+}
+
 /** The rows of one record from iterateWorkRecords, keyed like getWorkLogHeadings. */
 export function presentWorkLogRows(record, timeZone) {
   const { number, title, memberName, assetName, address, lat, lng } = record;
   const start = moment.tz(record.startMs, timeZone);
-  const end = moment.tz(Date.parse(record.end), timeZone);
-  const hours = round(end.diff(start, "hours", true), MAX_DECIMAL_PLACES);
   const sharedCells = {
     date: start.format(DATE_FORMAT),
     category: CATEGORY_LABELS[record.category],
@@ -79,6 +87,11 @@ export function presentWorkLogRows(record, timeZone) {
     lat,
     lng,
   };
+  if (record.recordType === "outside")
+    return [{ ...sharedCells, ...buildOutsideCells(record) }];
+
+  const end = moment.tz(Date.parse(record.end), timeZone);
+  const hours = round(end.diff(start, "hours", true), MAX_DECIMAL_PLACES);
   const timeCells = {
     ...sharedCells,
     start: start.format(DATE_TIME_FORMAT),

@@ -10,15 +10,18 @@ import {
 } from "../queries/checklistItems.js";
 import { listAllComments } from "../queries/comments.js";
 import { listAllEquipmentUses } from "../queries/equipmentUses.js";
+import { sumHiddenCosts } from "../queries/hiddenCosts.js";
 import { listAllLinkedIssues } from "../queries/issues.js";
-import { listAllLogEntries, sumOthersLabor } from "../queries/logEntries.js";
+import { listAllLogEntries } from "../queries/logEntries.js";
 import { getAssigneesById, findMember } from "../queries/members.js";
 import { getMemberLabels } from "../queries/namesakes.js";
+import { listAllOutsideCosts } from "../queries/outsideCosts.js";
 import { listOrderOverlaps } from "../queries/overlaps.js";
 import { listAllStatusChanges } from "../queries/statusChanges.js";
 import { presentWorkOrderAudit } from "./auditLog.js";
 import { presentComment } from "./comments.js";
 import { presentIssue } from "./issues.js";
+import { presentOutsideCost } from "./outsideCosts.js";
 import { listRelatedIssues } from "./relatedWork.js";
 
 export function presentLogEntry(viewer, entry) {
@@ -37,7 +40,7 @@ function getVisibleLabels(db, viewer) {
   });
 }
 
-/** Adds `assignees`, and removes other people's labor from a field worker's totals, in place. */
+/** Adds `assignees`, and removes what a field worker may not see from the totals, in place. */
 export function presentWorkOrders(db, viewer, workOrders) {
   const { orgId } = viewer;
   const assigneesById = getAssigneesById(
@@ -48,29 +51,26 @@ export function presentWorkOrders(db, viewer, workOrders) {
   const labels = getVisibleLabels(db, viewer);
   for (const assignee of assigneesById.values())
     assignee.label = labels.get(assignee.id);
-  const hiddenLaborByOrder = hasPermission(viewer, "viewAllLaborCosts")
-    ? new Map()
-    : sumOthersLabor(
-        db,
-        orgId,
-        workOrders.map((workOrder) => workOrder.id),
-        viewer.id,
-      );
+  const hiddenCostsByOrder = sumHiddenCosts(
+    db,
+    viewer,
+    workOrders.map((workOrder) => workOrder.id),
+  );
 
   for (const workOrder of workOrders) {
     workOrder.assignees = workOrder.assigneeIds.map((id) =>
       assigneesById.get(id),
     );
-    if (hiddenLaborByOrder.has(workOrder.id)) {
-      const { totalCents, unbilledCents } = hiddenLaborByOrder.get(
-        workOrder.id,
-      );
+    if (hiddenCostsByOrder.has(workOrder.id)) {
+      const { totalCents, unbilledCents, hasLabor, hasOutsideCosts } =
+        hiddenCostsByOrder.get(workOrder.id);
       workOrder.costTotal = subtractCents(workOrder.costTotal, totalCents);
       workOrder.unbilledCost = subtractCents(
         workOrder.unbilledCost,
         unbilledCents,
       );
-      workOrder.costExcludesOthersLabor = true;
+      if (hasLabor) workOrder.costExcludesOthersLabor = true;
+      if (hasOutsideCosts) workOrder.costExcludesOutsideCosts = true;
     }
   }
   return workOrders;
@@ -94,6 +94,11 @@ export function presentWorkOrderDetail(db, viewer, workOrder) {
       memberLabel: labels.get(entry.memberId),
     })),
     equipmentUses: listAllEquipmentUses(db, orgId, id),
+    outsideCosts: hasPermission(viewer, "manageOutsideCosts")
+      ? listAllOutsideCosts(db, orgId, id).map((cost) =>
+          presentOutsideCost(db, orgId, cost),
+        )
+      : [],
     comments: listAllComments(db, orgId, { workOrderId: id }).map((comment) =>
       presentComment(db, orgId, comment),
     ),

@@ -1,6 +1,6 @@
 import { getStatement } from "../db/statements.js";
 
-const WORK_TABLE_NAMES = ["log_entries", "equipment_uses"];
+const WORK_TABLE_NAMES = ["log_entries", "equipment_uses", "outside_costs"];
 
 /** `{ invoiceId, invoiceStatus }`, both null for an order that is on no invoice. */
 export function findOrderBilling(db, orgId, workOrderId) {

@@ -51,6 +51,14 @@ const LINE_SOURCES = [
     unbilled: "x.unbilled",
     equipment_cents: "x.cost_cents",
   },
+  {
+    join: "outside_costs x ON x.work_order_id = w.id",
+    record_type: "'outside'",
+    at_ms: buildEpochMs("x.day_start_at"),
+    assignee_key: "'outside'",
+    unbilled: "x.unbilled",
+    outside_cents: "x.amount_cents",
+  },
 ];
 
 /** A change to one of these fields of an order changes its lines or their subtotals. */

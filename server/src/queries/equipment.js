@@ -3,6 +3,7 @@ import { getStatement, insertRow, updateRow } from "../db/statements.js";
 
 const SELECT_EQUIPMENT = `
   SELECT id, org_id AS orgId, name, type, identifier, hourly_rate AS hourlyRate, status,
+         cost_code AS costCode, claim_rate AS claimRate,
          out_of_service_at AS outOfServiceAt, created_at AS createdAt, updated_at AS updatedAt
   FROM equipment`;
 

@@ -9,6 +9,7 @@ import {
 const SELECT_EQUIPMENT_USE = `
   SELECT u.id, u.work_order_id AS workOrderId, w.number AS workOrderNumber, w.title AS workOrderTitle,
          u.equipment_id AS equipmentId, q.name AS equipmentName, u.start_at AS start, u.end_at AS "end",
+         u.operator_id AS operatorId, (SELECT name FROM members WHERE id = u.operator_id) AS operatorName,
          u.hourly_rate AS hourlyRate, u.cost_cents / 100.0 AS cost, u.unbilled, u.saved_at AS savedAt,
          u.created_by AS createdBy, u.created_at AS createdAt, u.updated_at AS updatedAt
   FROM equipment_uses u

@@ -65,18 +65,6 @@ export function listUnpricedLogEntries(db, orgId, memberId) {
   return getStatement(db, sql).all(orgId, memberId).map(mapLogEntry);
 }
 
-/** Maps each order that has labor by anyone but `memberId` to that labor's `{ totalCents, unbilledCents }`. */
-export function sumOthersLabor(db, orgId, workOrderIds, memberId) {
-  const rows = getStatement(
-    db,
-    `SELECT e.work_order_id AS workOrderId, sum(e.labor_cents) AS totalCents,
-            sum(e.labor_cents * e.unbilled) AS unbilledCents
-     FROM json_each(?) ids CROSS JOIN log_entries e ON e.work_order_id = ids.value
-     WHERE e.org_id = ? AND e.member_id <> ? GROUP BY e.work_order_id`,
-  ).all(JSON.stringify(workOrderIds), orgId, memberId);
-  return new Map(rows.map((row) => [row.workOrderId, row]));
-}
-
 export function insertLogEntry(db, orgId, entry) {
   insertRow(db, "log_entries", toRow({ ...entry, orgId }));
   if (entry.notes) reindexOrderById(db, entry.workOrderId);

@@ -8,6 +8,8 @@ import {
 
 const SELECT_MEMBER = `
   SELECT id, org_id AS orgId, name, email, phone, role, hourly_rate AS hourlyRate, active,
+         employee_id AS employeeId, job_title AS jobTitle, fringe_pct AS fringePct,
+         overtime_fringe_pct AS overtimeFringePct,
          account_id IS NOT NULL AS hasLogin, invited_at AS invitedAt, invite_status AS inviteStatus,
          last_seen_at AS lastSeenAt, created_at AS createdAt, updated_at AS updatedAt
   FROM members`;

@@ -7,6 +7,7 @@ const ORDER_CONDITIONS = {
   issue: "id = (SELECT work_order_id FROM issues WHERE id = @id)",
   asset: "asset_id = @id",
   workType: "work_type_id = @id",
+  project: "project_id = @id",
   equipment:
     "id IN (SELECT work_order_id FROM equipment_uses WHERE equipment_id = @id)",
   member:

@@ -17,6 +17,7 @@ export function findOrganization(db, orgId) {
             payment_instructions AS paymentInstructions, notify_reporters AS notifyReporters,
             on_call_email AS onCallEmail, mail_every_report AS mailEveryReport,
             field_can_create_orders AS fieldCanCreateOrders, field_can_use_assets AS fieldCanUseAssets,
+            fringe_pct AS fringePct, overtime_fringe_pct AS overtimeFringePct,
             created_at AS createdAt, updated_at AS updatedAt
      FROM organizations WHERE id = ?`,
   ).get(orgId);
@@ -40,6 +41,7 @@ export function updateOrganization(db, organization) {
          payment_instructions = @paymentInstructions, notify_reporters = @notifyReporters,
          on_call_email = @onCallEmail, mail_every_report = @mailEveryReport,
          field_can_create_orders = @fieldCanCreateOrders, field_can_use_assets = @fieldCanUseAssets,
+         fringe_pct = @fringePct, overtime_fringe_pct = @overtimeFringePct,
          updated_at = @updatedAt
      WHERE id = @id`,
   ).run({
@@ -53,6 +55,7 @@ export function updateOrganization(db, organization) {
 
 export function hasRecordedCost(db, orgId) {
   const sql = `SELECT EXISTS (SELECT 1 FROM work_orders WHERE org_id = @orgId AND cost_total_cents > 0)
+                   OR EXISTS (SELECT 1 FROM outside_costs WHERE org_id = @orgId)
                    OR EXISTS (SELECT 1 FROM invoices WHERE org_id = @orgId)`;
   return Boolean(getStatement(db, sql).pluck().get({ orgId }));
 }

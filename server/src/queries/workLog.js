@@ -2,17 +2,18 @@ import { getStatement } from "../db/statements.js";
 import { buildPeriod, ORG_SEQ } from "./reportPeriods.js";
 
 /**
- * Iterates over the log entries and equipment uses that started in the range, oldest first.
- * `recordType` is "entry" or "use", and the other type's fields are null.
+ * Iterates over the log entries, equipment uses and outside costs of the range, oldest first.
+ * `recordType` is "entry", "use" or "outside", and the other types' fields are null.
  */
 export function iterateWorkRecords(db, { id: orgId, timeZone }, range) {
   return getStatement(
     db,
     `SELECT l.record_type AS recordType, l.at_ms AS startMs, coalesce(e.end_at, u.end_at) AS "end",
             coalesce(e.hourly_rate, u.hourly_rate) AS hourlyRate,
-            (l.labor_cents + l.equipment_cents) / 100.0 AS cost,
+            (l.labor_cents + l.equipment_cents + l.outside_cents) / 100.0 AS cost,
             m.name AS memberName, e.overtime, e.overtime_multiplier AS overtimeMultiplier, e.notes,
             e.materials_json AS materialsJson, q.name AS equipmentName, q.identifier AS equipmentIdentifier,
+            c.vendor, c.reference, c.description,
             w.number, w.title, w.category, w.address, w.lat, w.lng, s.name AS assetName,
             m.id AS memberId, s.id AS assetId
      FROM cost_lines l
@@ -22,7 +23,9 @@ export function iterateWorkRecords(db, { id: orgId, timeZone }, range) {
      LEFT JOIN members m ON m.id = e.member_id
      LEFT JOIN equipment_uses u ON l.record_type = 'use' AND u.seq = l.record_seq
      LEFT JOIN equipment q ON q.id = u.equipment_id
-     WHERE l.org_seq = ${ORG_SEQ} AND l.at_ms >= @startMs AND l.at_ms < @endMs AND l.record_type IN ('entry', 'use')
+     LEFT JOIN outside_costs c ON l.record_type = 'outside' AND c.seq = l.record_seq
+     WHERE l.org_seq = ${ORG_SEQ} AND l.at_ms >= @startMs AND l.at_ms < @endMs
+       AND l.record_type IN ('entry', 'use', 'outside')
      ORDER BY l.at_ms, l.record_type, l.record_seq`,
   ).iterate({ ...buildPeriod(range, timeZone), orgId });
 }

@@ -32,8 +32,10 @@ import { createMembersRouter } from "./members.js";
 import { createNotificationsRouter } from "./notifications.js";
 import { createOpen311Router } from "./open311.js";
 import { createOrganizationsRouter } from "./organizations.js";
+import { createOutsideCostsRouter } from "./outsideCosts.js";
 import { createPairingsRouter } from "./pairings.js";
 import { createPlaceHistoryRouter } from "./placeHistory.js";
+import { createProjectsRouter } from "./projects.js";
 import { createReportCsvRouter, createReportsRouter } from "./reports.js";
 import { createSavedReportsRouter } from "./savedReports.js";
 import { createSchedulesRouter } from "./schedules.js";
@@ -56,6 +58,8 @@ export function createApiRouters(context) {
     ["/status-changes", members, createStatusChangesRouter(context)],
     ["/log-entries", members, createLogEntriesRouter(context)],
     ["/equipment-uses", members, createEquipmentUsesRouter(context)],
+    ["/outside-costs", members, createOutsideCostsRouter(context)],
+    ["/projects", members, createProjectsRouter(context)],
     ["/checklist-items", members, createChecklistItemsRouter(context)],
     ["/comments", members, createCommentsRouter(context)],
     ["/materials", members, createMaterialsRouter(context)],

@@ -35,6 +35,7 @@ export function buildWorkTypeRequests(ids) {
         dueDate: "2026-02-02",
         priority: "low",
         workTypeId: ids.workTypeId,
+        projectId: ids.projectId,
       },
     },
   };

@@ -19,6 +19,10 @@ import {
   buildTransferRequests,
 } from "./integrationRequests.js";
 import {
+  buildOutsideCostRequests,
+  buildProjectRequests,
+} from "./projectRequests.js";
+import {
   buildAssetRequests,
   buildEquipmentRequests,
   buildIssueRequests,
@@ -42,6 +46,8 @@ const REQUEST_BUILDERS = [
   buildCrewRequests,
   buildEquipmentRequests,
   buildIssueRequests,
+  buildProjectRequests,
+  buildOutsideCostRequests,
   buildInvoiceRequests,
   buildReportRequests,
   buildStockRequests,

@@ -16,6 +16,7 @@ import {
 } from "../factories.js";
 import { createCompletedOrder, createInvoice } from "../financeFactories.js";
 import { createPairedApp } from "../open311Client.js";
+import { createOutsideCost, createProject } from "../projectFactories.js";
 import { createStockRecords } from "./stockRequests.js";
 
 async function createWorkRecords({ admin, worker }) {
@@ -61,6 +62,8 @@ async function createWorkRecords({ admin, worker }) {
     logEntryId: logEntry.id,
     equipmentUseId: (await allocateEquipment(worker, workOrder, equipment)).id,
     scheduleId: schedule.id,
+    projectId: (await createProject(admin)).id,
+    outsideCostId: (await createOutsideCost(admin, workOrder)).id,
     workTypeId: (await createWorkType(admin)).id,
     crewId: (await createCrew(admin, [worker])).id,
     issueId: (await createIssue(worker)).id,

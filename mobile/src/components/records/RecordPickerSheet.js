@@ -6,12 +6,17 @@ import OptionSheet from "../ui/OptionSheet";
 /** An OptionSheet that searches the server's list `resource`. `labelNamesakes(items)` maps ids to labels. */
 export default function RecordPickerSheet({
   resource,
+  filters,
   describeItem = ({ name }) => ({ title: name }),
   labelNamesakes,
   ...sheetProps
 }) {
   const [searchText, setSearchText] = useState("");
-  const list = usePagedQuery("listRecords", { resource, q: searchText });
+  const list = usePagedQuery("listRecords", {
+    ...filters,
+    resource,
+    q: searchText,
+  });
   const labels = labelNamesakes?.(list.items);
   return (
     <OptionSheet

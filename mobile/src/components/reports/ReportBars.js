@@ -1,6 +1,6 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { COST_PART_LABELS } from "@townkeep/domain/reporting.js";
+import { listShownCostKinds } from "@townkeep/domain/orderCost.js";
 import { BarChart } from "react-native-chart-kit/v2";
 
 import { palette, tones } from "../../constants/colors";
@@ -28,13 +28,16 @@ const COST_PART_COLORS = {
   laborCost: palette.royalNavy,
   equipmentCost: palette.sidebarMark,
   materialsCost: tones.orange.accent,
+  outsideCost: tones.violet.accent,
 };
 
-const COST_SERIES = Object.entries(COST_PART_LABELS).map(([yKey, label]) => ({
-  yKey,
-  label,
-  color: COST_PART_COLORS[yKey],
-}));
+function buildCostSeries(bars) {
+  return listShownCostKinds(bars).map(({ field, label }) => ({
+    yKey: field,
+    label,
+    color: COST_PART_COLORS[field],
+  }));
+}
 
 const THEME = {
   background: palette.card,
@@ -65,6 +68,7 @@ export default function ReportBars({
   const { bars, note } = isByMonth
     ? buildTimeBars(rows)
     : buildRankedBars(rows, measure);
+  const costSeries = buildCostSeries(bars);
   const height = isByMonth
     ? columnChartHeight
     : bars.length * RANKED_ROW_HEIGHT + AXIS_HEIGHT;
@@ -92,7 +96,7 @@ export default function ReportBars({
             accessibilityLabel={label}
             data={bars}
             xKey="key"
-            series={isCost ? COST_SERIES : [{ yKey: measure }]}
+            series={isCost ? costSeries : [{ yKey: measure }]}
             mode="stacked"
             orientation={isByMonth ? "vertical" : "horizontal"}
             width={width}
@@ -119,7 +123,7 @@ export default function ReportBars({
       <Row spread wrap>
         <Row gap="md" wrap>
           {isCost &&
-            COST_SERIES.map((series) => (
+            costSeries.map((series) => (
               <Row key={series.yKey} gap="xs">
                 <View
                   style={[styles.swatch, { backgroundColor: series.color }]}

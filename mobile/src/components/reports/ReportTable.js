@@ -30,13 +30,16 @@ export default function ReportTable({ report, groupBy, measures, onOpenRow }) {
   const isWide = useIsWide();
   const { fontScale } = useWindowDimensions();
   const { visibleRows, showMoreAction } = useVisibleRows(report.rows);
-  const fields = isWide ? [...listCostParts(measures), ...measures] : measures;
+  const fields = isWide
+    ? [...listCostParts(measures, report.rows), ...measures]
+    : measures;
 
-  // No figure is negative, so a column's total is its longest value.
   const columns = fields.map((field) => {
     const characterCount = Math.max(
       FIELD_LABELS[field].length,
-      formatFigure(report.total, field, format).length,
+      ...[report.total, ...visibleRows].map(
+        (row) => formatFigure(row, field, format).length,
+      ),
     );
     const gap = isWide ? space.xl : space.sm;
     return {

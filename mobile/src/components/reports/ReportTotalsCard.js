@@ -29,7 +29,7 @@ export default function ReportTotalsCard({ caption, figures, measures }) {
       note={joinFacts(
         ...otherMeasures.map((measure) => notesByMeasure[measure]),
       )}
-      parts={listCostParts(measures).map((field) => ({
+      parts={listCostParts(measures, [figures]).map((field) => ({
         label: COST_PART_LABELS[field],
         value: format.formatMoney(figures[field]),
       }))}

@@ -12,6 +12,7 @@ import { toOptions } from "../../utils/text";
 import DueDateField from "../form/DueDateField";
 import Field from "../form/Field";
 import FormSheet from "../form/FormSheet";
+import ProjectField from "../projects/ProjectField";
 import ChipChoice from "../ui/ChipChoice";
 import WorkTypeSelect from "../workTypes/WorkTypeSelect";
 
@@ -41,6 +42,7 @@ export default function BulkEditSheet({ workOrders, onEdited, onClose }) {
       workOrderIds: workOrders.map(({ id }) => id),
       dueDate: "",
       workTypeId: null,
+      projectId: null,
     },
     save: saveChanges,
     onSaved({ items, skipped }) {
@@ -76,6 +78,7 @@ export default function BulkEditSheet({ workOrders, onEdited, onClose }) {
         placeholder="Keep"
         hint="A type also sets the category and the target date."
       />
+      <ProjectField control={control} placeholder="Keep" />
       <Field
         hint="What you leave empty stays as it is. A new date or priority skips completed and cancelled orders."
         error={errors.workOrderIds?.message}

@@ -10,6 +10,7 @@ import {
 const SHOWN_FIELD_NAMES = {
   member: ["name"],
   equipment: ["name"],
+  project: ["name"],
   workType: ["name", "unit"],
 };
 
