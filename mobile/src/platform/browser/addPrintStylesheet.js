@@ -1,6 +1,8 @@
 // The navigators confine a screen to the window's height, beside the menu and over earlier screens.
+// Charts and maps keep their width in pixels, so the zoom fits the widest screen onto A4.
 const STYLESHEET = `
   @page { margin: 24pt; }
+  body { zoom: 0.62; }
   :has([role="main"]), [role="main"], [role="main"] > div, [role="main"] > div > div:only-child {
     position: static !important;
     flex: none !important;

@@ -33,12 +33,13 @@ export function listPlaceIssues({ issues, workOrders }) {
 
 /** Oldest first. `format` is from useFormat. */
 export function listPlaceEvents(history, search, format) {
+  // A failure and its report have the same time, and the sort is stable.
   const events = [
-    ...listPlaceIssues(history).flatMap((issue) =>
-      listIssueEvents(issue, history.residentComments, search),
-    ),
     ...history.workOrders.flatMap((workOrder) =>
       listOrderEvents(workOrder, search, format),
+    ),
+    ...listPlaceIssues(history).flatMap((issue) =>
+      listIssueEvents(issue, history.residentComments, search),
     ),
     ...history.conditionRatings.map((rating) => toRatingEvent(rating, search)),
   ];

@@ -219,8 +219,8 @@ describe("the history of a place", () => {
       await findText("Checked 1 of 1 · 1 failed");
       expectInOrder(await printDocument(), [
         "Fail: Cap turns · Seized",
-        "Condition rated: Poor",
         "Found on work order #1",
+        "Condition rated: Poor",
         "Completed · 1 failed",
       ]);
     },
