@@ -67,7 +67,10 @@ function listStems(text) {
  */
 export function suggestWorkType(issue, workTypes) {
   const category = suggestCategory(issue);
-  const categoryStems = listStems(issue.category);
+  // A failed inspection needs a repair, not another inspection.
+  const categoryStems = issue.inspectionOrderId
+    ? []
+    : listStems(issue.category);
   const textStems = listStems(issue.text);
 
   function calculateScore(workType) {

@@ -105,6 +105,7 @@ export const patchScheduleSchema = buildPatchSchema(scheduleFields);
 
 export const runScheduleSchema = buildCreateSchema({
   dueDate: allowBlank(dateSchema),
+  projectId: allowBlank(idSchema),
 });
 
 export const endScheduleSchema = z.object({

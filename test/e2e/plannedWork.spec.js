@@ -33,6 +33,8 @@ async function scheduleInspection(page, admin) {
     await getField(page, `Checklist item ${index + 1}`).fill(text);
   }
   await getButton(page, "Save").click();
+  await expect(getTitle(page)).toHaveText("Schedule");
+  await getMenuItem(page, "Schedules").click();
   await expect(
     page.getByRole("button", { name: "Playground inspection" }),
   ).toContainText(/Every month.*3 assets/);

@@ -250,6 +250,21 @@ describe("Run now", () => {
     assert.equal((await listOrders(schedule)).length, 12);
   });
 
+  test("puts its orders in the project", async () => {
+    const { id } = await scheduleRoutes();
+    const { id: projectId } = await admin.post("/projects", { name: "Storm" });
+    const { items } = await admin.post(`/schedules/${id}/run`, { projectId });
+    assert.deepEqual(uniq(map(items, "projectId")), [projectId]);
+  });
+
+  test("queues nothing for an unknown project", async () => {
+    const schedule = await scheduleRoutes();
+    await assert.rejects(
+      admin.post(`/schedules/${schedule.id}/run`, { projectId: randomUUID() }),
+    );
+    assert.deepEqual(await listOrders(schedule), []);
+  });
+
   test("makes a second set on the same day under a new id", async () => {
     const schedule = await scheduleRoutes();
     await admin.post(`/schedules/${schedule.id}/run`);

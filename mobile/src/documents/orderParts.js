@@ -1,10 +1,8 @@
 /** The parts that the documents about work orders share. */
-import { getLabel, WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
 import { formatOrderLocation } from "@townkeep/domain/format.js";
 import { formatPosition, hasPosition } from "@townkeep/domain/geo.js";
 
 import { listHoldReasons } from "../utils/statusHistory";
-import { joinFacts } from "../utils/text";
 import { markup } from "./markup";
 import { renderParagraph } from "./parts";
 
@@ -12,13 +10,6 @@ export function getOrderLocation(workOrder) {
   return (
     formatOrderLocation(workOrder) ||
     (hasPosition(workOrder) && formatPosition(workOrder))
-  );
-}
-
-export function describeOrderStatus({ status, failedCount }) {
-  return joinFacts(
-    getLabel(WORK_ORDER_STATUS_LABELS, status),
-    failedCount > 0 && `${failedCount} failed`,
   );
 }
 

@@ -1,5 +1,6 @@
 import { getIssueCategoryLabel } from "@townkeep/domain/issueConversion.js";
 
+import { describeOrderStatus } from "../utils/orderStatus";
 import { describeLocation } from "../utils/placeHistory/describeLocation";
 import { listPlaceEvents, listPlaceIssues } from "../utils/placeHistory/events";
 import { describeDecision } from "../utils/placeHistory/issueEvents";
@@ -9,7 +10,7 @@ import {
 } from "../utils/placeHistory/search";
 import { createDocument, renderHeader } from "./frame";
 import { markup } from "./markup";
-import { describeOrderStatus, renderTitledText } from "./orderParts";
+import { renderTitledText } from "./orderParts";
 import {
   renderFacts,
   renderParagraph,

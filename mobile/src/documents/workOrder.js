@@ -14,10 +14,11 @@ import {
 import { formatPosition, hasPosition } from "@townkeep/domain/geo.js";
 import { formatQuantity } from "@townkeep/domain/quantities.js";
 
+import { describeOrderStatus } from "../utils/orderStatus";
 import { getAssigneeNames } from "../utils/text";
 import { createDocument, renderHeader } from "./frame";
 import { markup } from "./markup";
-import { describeOrderStatus, renderHoldReasons } from "./orderParts";
+import { renderHoldReasons } from "./orderParts";
 import {
   renderFacts,
   renderParagraph,

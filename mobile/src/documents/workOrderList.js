@@ -7,6 +7,7 @@ import { formatCalendarDate, formatCount } from "@townkeep/domain/format.js";
 import { sumAmounts } from "@townkeep/domain/money.js";
 import { hasPermission } from "@townkeep/domain/permissions.js";
 
+import { describeOrderStatus } from "../utils/orderStatus";
 import { fetchAllPages } from "../api/fetchAllPages";
 import { getAssigneeNames, joinFacts } from "../utils/text";
 import {
@@ -15,11 +16,7 @@ import {
   FILTER_NAMES,
 } from "../utils/workOrderFilters";
 import { createDocument, renderHeader } from "./frame";
-import {
-  describeOrderStatus,
-  getOrderLocation,
-  renderTitledText,
-} from "./orderParts";
+import { getOrderLocation, renderTitledText } from "./orderParts";
 import { renderParagraph, renderTable } from "./parts";
 
 const COLUMNS = [

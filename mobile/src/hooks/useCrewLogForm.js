@@ -1,6 +1,11 @@
 import { useRef, useState } from "react";
 import { crewLogSchema } from "@townkeep/domain/schemas/logEntries.js";
-import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
+import {
+  addMilliseconds,
+  HOUR_MS,
+  MINUTE_MS,
+} from "@townkeep/domain/timeSpans.js";
+import clamp from "lodash/clamp";
 import pick from "lodash/pick";
 import union from "lodash/union";
 
@@ -23,10 +28,19 @@ import { useSession } from "./useSession";
 
 const TIMER_FIELD_NAMES = ["nextSpans", "spanSource", "start", "end"];
 
+/** An hour, but the stops of a schedule's round are short, so one runs from the end of the last. */
+function getDefaultDurationMs({ scheduleId }, { lastStopEnd }, now) {
+  if (!scheduleId || !lastStopEnd) return HOUR_MS;
+  const elapsedMinutes = Math.floor(
+    (Date.parse(now) - Date.parse(lastStopEnd)) / MINUTE_MS,
+  );
+  return clamp(elapsedMinutes * MINUTE_MS, MINUTE_MS, HOUR_MS);
+}
+
 // A draft has no end when it was left with a time half typed.
-function getInitialSpan(draft, now) {
+function getInitialSpan(draft, now, defaultDurationMs) {
   if (!draft || draft.spanSource === "default")
-    return getSpanEndingAt(now, HOUR_MS);
+    return getSpanEndingAt(now, defaultDurationMs);
   return {
     start: draft.start,
     end: draft.end ?? addMilliseconds(draft.start, HOUR_MS),
@@ -71,7 +85,11 @@ export function useCrewLogForm({ workOrder, members, equipment, onSaved }) {
     }),
     ...LOG_DRAFT_DEFAULTS,
     ...draft,
-    ...getInitialSpan(draft, clock.now()),
+    ...getInitialSpan(
+      draft,
+      clock.now(),
+      getDefaultDurationMs(workOrder, todaysCrew, clock.now()),
+    ),
   }));
 
   /** The `{ members, equipment }` that the form's ids name. */

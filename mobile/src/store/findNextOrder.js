@@ -1,4 +1,6 @@
 import { hasPosition } from "@townkeep/domain/geo.js";
+import filter from "lodash/filter";
+import pick from "lodash/pick";
 
 import { sortByDistance } from "../utils/sortByDistance";
 import { ASSIGNED_ORDERS_KEY } from "./offlineQueries";
@@ -6,7 +8,10 @@ import { overlayWorkOrderSummary } from "./outbox/overlay";
 
 const WORKABLE_STATUSES = ["open", "in_progress"];
 
-/** The member's next stop after `finishedOrder`, in Home's order. Undefined when there is none. */
+/**
+ * The member's next stop after `finishedOrder`: the nearest of the same round of its schedule, or
+ * else the first in Home's order. Undefined when there is none.
+ */
 export function findNextOrder(
   { queryClient, outbox, memberState },
   finishedOrder,
@@ -22,10 +27,13 @@ export function findNextOrder(
       ({ id, status }) =>
         id !== finishedOrder.id && WORKABLE_STATUSES.includes(status),
     );
+  const roundOrders = finishedOrder.scheduleId
+    ? filter(candidates, pick(finishedOrder, ["scheduleId", "dueDate"]))
+    : [];
+  const continuesRound = roundOrders.length > 0;
+  const stops = continuesRound ? roundOrders : candidates;
   const isNearest =
-    memberState.getValue("homeSort") === "nearest" &&
+    (continuesRound || memberState.getValue("homeSort") === "nearest") &&
     hasPosition(finishedOrder);
-  return (
-    isNearest ? sortByDistance(candidates, finishedOrder) : candidates
-  )[0];
+  return (isNearest ? sortByDistance(stops, finishedOrder) : stops)[0];
 }

@@ -17,6 +17,8 @@ const SUMMARY_FIELDS = [
   "workTypeName",
   "priority",
   "status",
+  "failedCount",
+  "scheduleId",
   "address",
   "assetName",
   "assetTag",

@@ -56,7 +56,7 @@ export function getInitialCrew(
 /** Today's crew after a stop. Whoever was not on that order stays in it, because nobody unticked them. */
 export function updateTodaysCrew(
   todaysCrew,
-  { memberIds, equipmentIds },
+  { memberIds, equipmentIds, end },
   { member, workOrder },
 ) {
   if (isLoggingForOthers(member, workOrder)) return todaysCrew;
@@ -69,5 +69,6 @@ export function updateTodaysCrew(
     memberIds: union(memberIds, absentIds),
     equipmentIds,
     usedEquipmentIds: union(todaysCrew.usedEquipmentIds, equipmentIds),
+    lastStopEnd: end,
   };
 }

@@ -3,6 +3,7 @@ import lowerCase from "lodash/lowerCase";
 import uniqBy from "lodash/uniqBy";
 import upperFirst from "lodash/upperFirst";
 
+import { describeChecklistChange } from "./describeChecklistChange";
 import { getFieldLabel } from "./fieldLabels";
 import { formatFieldValue } from "./formatFieldValue";
 import { joinFacts } from "./text";
@@ -42,10 +43,10 @@ export function describeAuditEntry(
   namesById,
 ) {
   const recordLabel = getLabel(RECORD_TYPE_LABELS, recordType);
-  if (recordType === "checklistItem" && after?.done !== undefined) {
+  if (recordType === "checklistItem") {
     return {
-      title: `Checklist item ${after.done ? "ticked" : "unticked"}`,
-      note: namesById.get(recordId),
+      title: describeChecklistChange(after),
+      note: joinFacts(namesById.get(recordId), after.note),
     };
   }
   if (action === "delete") {

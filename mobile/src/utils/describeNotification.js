@@ -50,6 +50,11 @@ const KINDS = {
     icon: "flag",
     tone: "red",
   },
+  failure_added: {
+    title: "Its inspection has a new failure",
+    icon: "alert-circle",
+    tone: "red",
+  },
   unbilled_work: {
     title: "Work arrived after invoicing",
     icon: "receipt",

@@ -28,6 +28,7 @@ import {
   countScheduleTasks,
   insertScheduleTasks,
 } from "../queries/scheduleTasks.js";
+import { assertProjectExists } from "./projects.js";
 import { createOnce } from "./shared/createOnce.js";
 import { getToday } from "./shared/getToday.js";
 import { recordAudit } from "./shared/recordAudit.js";
@@ -114,6 +115,7 @@ export function runScheduleNow(context, actor, scheduleId, input) {
 
   function create(runId) {
     const schedule = requireUnendedSchedule(context, orgId, scheduleId);
+    assertProjectExists(context, orgId, projectId);
     const dueDate = input.dueDate ?? getToday(context, orgId);
     const assetIds = listCoveredAssetIds(db, schedule);
     if (assetIds.length === 0) {

@@ -12,6 +12,7 @@ import { tones } from "../../constants/colors";
 import { corners } from "../../constants/corners";
 import { sizes, space } from "../../constants/spacing";
 import { useFormat } from "../../hooks/useFormat";
+import { describeFailedCount } from "../../utils/orderStatus";
 import {
   getAssigneeNames,
   getWorkOrderName,
@@ -29,7 +30,9 @@ export default function BoardCard({
   const { status, priority } = workOrder;
   const place = formatOrderLocation(workOrder);
   const isLate = isOverdue(workOrder, getToday());
-  const tone = isLate ? "red" : (STATUS_APPEARANCE[status]?.tone ?? "grey");
+  const failures = describeFailedCount(workOrder);
+  const tone =
+    isLate || failures ? "red" : (STATUS_APPEARANCE[status]?.tone ?? "grey");
   return (
     <Touchable
       onPress={onPress}
@@ -52,6 +55,7 @@ export default function BoardCard({
       <Typography variant="caption" tone={tone} numberOfLines={2}>
         {joinFacts(
           isLate ? "Overdue" : getLabel(WORK_ORDER_STATUS_LABELS, status),
+          failures,
           ["urgent", "high"].includes(priority) &&
             getLabel(PRIORITY_LABELS, priority),
           showsAssignees && getAssigneeNames(workOrder),

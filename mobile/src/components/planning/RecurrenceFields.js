@@ -14,6 +14,7 @@ import { useController, useFormState, useWatch } from "react-hook-form";
 
 import { useFormat } from "../../hooks/useFormat";
 import { toOptions } from "../../utils/text";
+import CheckboxField from "../form/CheckboxField";
 import DateField from "../form/DateField";
 import Field from "../form/Field";
 import FieldRow from "../form/FieldRow";
@@ -96,8 +97,7 @@ function DueDatePreview({ control, lastDueDate }) {
   );
 }
 
-/** `lastDueDate` is the latest date that already has work orders: null without any, and undefined for a new schedule. */
-export default function RecurrenceFields({ control, lastDueDate }) {
+function DueDateFields({ control, lastDueDate }) {
   const today = useFormat().getToday();
   const { dirtyFields } = useFormState({ control });
   const hasNewDates =
@@ -106,7 +106,7 @@ export default function RecurrenceFields({ control, lastDueDate }) {
       dirtyFields.every || dirtyFields.months || dirtyFields.firstDueDate,
     );
   return (
-    <Panel title="When">
+    <>
       <FieldRow minWidth={140}>
         <TextField
           control={control}
@@ -142,6 +142,24 @@ export default function RecurrenceFields({ control, lastDueDate }) {
       />
       {hasNewDates && (
         <Banner message="Unfinished work orders move to the new dates. Save shows what will happen, and asks first." />
+      )}
+    </>
+  );
+}
+
+/** `lastDueDate` is the latest date that already has work orders: null without any, and undefined for a new schedule. */
+export default function RecurrenceFields({ control, lastDueDate }) {
+  const onDemand = useWatch({ control, name: "onDemand" });
+  return (
+    <Panel title="When">
+      <CheckboxField
+        control={control}
+        name="onDemand"
+        label="Only when needed"
+        hint="For work such as plowing. Run now creates its work orders."
+      />
+      {!onDemand && (
+        <DueDateFields control={control} lastDueDate={lastDueDate} />
       )}
     </Panel>
   );

@@ -3,7 +3,7 @@ import { formatCount } from "@townkeep/domain/format.js";
 import { labelNamesakeAssets } from "@townkeep/domain/namesakes.js";
 import unionBy from "lodash/unionBy";
 import xor from "lodash/xor";
-import { useController } from "react-hook-form";
+import { useController, useWatch } from "react-hook-form";
 
 import Field from "../form/Field";
 import LocationField from "../form/LocationField";
@@ -15,11 +15,7 @@ import ChipRow from "../ui/ChipRow";
 import Panel from "../ui/Panel";
 
 /** Edits `assetIds`, or a single pin while no asset is chosen. `savedAssets` supplies their names. */
-export default function ScheduleLocationFields({
-  control,
-  savedAssets = [],
-  pinRule,
-}) {
+function AssetsOrPinFields({ control, savedAssets = [], pinRule }) {
   const { field, fieldState } = useController({ control, name: "assetIds" });
   const [knownAssets, setKnownAssets] = useState(savedAssets);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -33,7 +29,7 @@ export default function ScheduleLocationFields({
   }
 
   return (
-    <Panel title="Where">
+    <>
       <Field
         hint={
           assetIds.length > 0
@@ -82,6 +78,17 @@ export default function ScheduleLocationFields({
           onClose={() => setIsPickerOpen(false)}
         />
       )}
+    </>
+  );
+}
+
+/** A schedule covers a class, single assets or one place. Choosing one hides the others. */
+export default function ScheduleLocationFields({ form, ...fieldProps }) {
+  const { control } = form;
+  const assetClassId = useWatch({ control, name: "assetClassId" });
+  return (
+    <Panel title="Where">
+      {!assetClassId && <AssetsOrPinFields control={control} {...fieldProps} />}
     </Panel>
   );
 }

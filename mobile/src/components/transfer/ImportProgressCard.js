@@ -1,10 +1,8 @@
-import { StyleSheet, View } from "react-native";
 import { formatNumber } from "@townkeep/domain/format.js";
 
-import { palette } from "../../constants/colors";
-import { corners } from "../../constants/corners";
 import { useApiQuery } from "../../hooks/useApiQuery";
 import EmptyCard from "../ui/EmptyCard";
+import ProgressBar from "../ui/ProgressBar";
 
 const POLL_INTERVAL_MS = 500;
 
@@ -15,9 +13,6 @@ export default function ImportProgressCard({ fileName }) {
     gcTime: 0,
   });
   const hasStarted = data?.totalCount > 0;
-  const percent = hasStarted
-    ? Math.floor((100 * data.processedCount) / data.totalCount)
-    : 0;
 
   return (
     <EmptyCard
@@ -29,33 +24,12 @@ export default function ImportProgressCard({ fileName }) {
           : "Sending and reading the file…"
       }
     >
-      <View
-        accessible
-        role="progressbar"
-        aria-label="Import progress"
-        aria-valuemin={0}
-        aria-valuemax={100}
-        aria-valuenow={percent}
-        style={styles.track}
-      >
-        <View style={[styles.fill, { width: `${percent}%` }]} />
-      </View>
+      <ProgressBar
+        label="Import progress"
+        count={data?.processedCount}
+        totalCount={data?.totalCount}
+        width={240}
+      />
     </EmptyCard>
   );
 }
-
-const styles = StyleSheet.create({
-  track: {
-    width: 240,
-    height: 10,
-    overflow: "hidden",
-    borderRadius: corners.round,
-    backgroundColor: palette.hairline,
-  },
-  fill: {
-    height: "100%",
-    minWidth: 10,
-    borderRadius: corners.round,
-    backgroundColor: palette.chartHighlight,
-  },
-});

@@ -15,6 +15,7 @@ import Tag from "../ui/Tag";
 import Typography from "../ui/Typography";
 import {
   DueDateLabel,
+  FailedTag,
   NoPinTag,
   PriorityTag,
   StatusTag,
@@ -43,6 +44,7 @@ export default function WorkOrderCard({ item: workOrder, onPress }) {
             />
           )}
           <NoPinTag workOrder={workOrder} />
+          <FailedTag workOrder={workOrder} />
         </Row>
         <StatusTag status={workOrder.status} />
       </Row>

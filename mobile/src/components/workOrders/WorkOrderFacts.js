@@ -75,7 +75,7 @@ export default function WorkOrderFacts({ workOrder }) {
           label="Schedule"
           value="Recurring work"
           onPress={() =>
-            navigation.navigate("EditSchedule", { id: scheduleId })
+            navigation.navigate("ScheduleDetail", { id: scheduleId })
           }
         />
       ) : null}

@@ -17,8 +17,8 @@ import WorkOrderCard from "./WorkOrderCard";
 import {
   DueDateLabel,
   NoPinTag,
+  OutcomeTag,
   PriorityTag,
-  StatusTag,
 } from "./WorkOrderTags";
 
 function TitleCell({ workOrder }) {
@@ -74,11 +74,11 @@ const COLUMNS = [
   {
     title: "Status",
     width: 112,
-    render: ({ status, syncState }) =>
-      syncState ? (
-        <SyncTag syncState={syncState} />
+    render: (workOrder) =>
+      workOrder.syncState ? (
+        <SyncTag syncState={workOrder.syncState} />
       ) : (
-        <StatusTag status={status} />
+        <OutcomeTag workOrder={workOrder} />
       ),
   },
 ];

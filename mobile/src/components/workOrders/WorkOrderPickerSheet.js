@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { getLabel, WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
 import { formatOrderLocation } from "@townkeep/domain/format.js";
 
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
@@ -8,17 +7,17 @@ import {
   useAssignedWorkOrders,
   useWorkOrderList,
 } from "../../hooks/useWorkOrders";
+import { describeOrderStatus } from "../../utils/orderStatus";
 import { searchWorkOrders } from "../../utils/searchWorkOrders";
 import { getWorkOrderName, joinFacts } from "../../utils/text";
 import OptionSheet from "../ui/OptionSheet";
 
 function describeWorkOrder(workOrder) {
-  const { category, status } = workOrder;
   return {
-    ...CATEGORY_APPEARANCE[category],
+    ...CATEGORY_APPEARANCE[workOrder.category],
     title: getWorkOrderName(workOrder),
     subtitle: joinFacts(
-      getLabel(WORK_ORDER_STATUS_LABELS, status),
+      describeOrderStatus(workOrder),
       formatOrderLocation(workOrder),
     ),
   };

@@ -12,6 +12,7 @@ import Tag from "../ui/Tag";
 import Typography from "../ui/Typography";
 import {
   DueDateLabel,
+  FailedTag,
   NoPinTag,
   PriorityTag,
   StatusTag,
@@ -35,6 +36,7 @@ export default function WorkOrderSummary({ workOrder, children }) {
     <Card role="region" aria-label="Summary">
       <Row gap="xs" wrap>
         <StatusTag status={workOrder.status} />
+        <FailedTag workOrder={workOrder} />
         <PriorityTag priority={workOrder.priority} />
         <NoPinTag workOrder={workOrder} />
         {issues.length > 0 && (

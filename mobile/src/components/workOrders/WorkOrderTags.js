@@ -12,6 +12,7 @@ import {
   STATUS_APPEARANCE,
 } from "../../constants/appearance";
 import { useFormat } from "../../hooks/useFormat";
+import { describeFailedCount } from "../../utils/orderStatus";
 import Tag from "../ui/Tag";
 import Typography from "../ui/Typography";
 
@@ -21,6 +22,20 @@ export function StatusTag({ status }) {
       label={getLabel(WORK_ORDER_STATUS_LABELS, status)}
       {...STATUS_APPEARANCE[status]}
     />
+  );
+}
+
+export function FailedTag({ workOrder }) {
+  const label = describeFailedCount(workOrder);
+  return label ? <Tag label={label} tone="red" icon="alert-circle" /> : null;
+}
+
+/** For a table cell, which has room for one tag. Failures take the place of the status. */
+export function OutcomeTag({ workOrder }) {
+  return workOrder.failedCount > 0 ? (
+    <FailedTag workOrder={workOrder} />
+  ) : (
+    <StatusTag status={workOrder.status} />
   );
 }
 

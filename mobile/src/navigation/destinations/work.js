@@ -17,6 +17,9 @@ const BoardScreen = lazy(() => import("../../screens/office/BoardScreen"));
 const CorrectIssueScreen = lazy(
   () => import("../../screens/office/CorrectIssueScreen"),
 );
+const ScheduleDetailScreen = lazy(
+  () => import("../../screens/office/ScheduleDetailScreen"),
+);
 const ScheduleEditorScreen = lazy(
   () => import("../../screens/office/ScheduleEditorScreen"),
 );
@@ -170,8 +173,15 @@ export const WORK_DESTINATIONS = [
     isForm: true,
   },
   {
-    name: "EditSchedule",
+    name: "ScheduleDetail",
     path: "schedules/:id",
+    title: "Schedule",
+    component: ScheduleDetailScreen,
+    permission: "manageWorkOrders",
+  },
+  {
+    name: "EditSchedule",
+    path: "schedules/:id/edit",
     title: "Edit schedule",
     component: ScheduleEditorScreen,
     permission: "manageWorkOrders",

@@ -47,7 +47,7 @@ function ConversionForm({ issue, otherIssueIds, workTypes, navigation }) {
   };
   const { nearestAsset } = issue;
   // A lamp beside a pothole is offered, but not chosen in advance.
-  const assetId =
+  const nearestAssetId =
     CATEGORY_BY_ASSET_TYPE[nearestAsset?.type] === suggestedFields.category
       ? nearestAsset.id
       : null;
@@ -57,7 +57,11 @@ function ConversionForm({ issue, otherIssueIds, workTypes, navigation }) {
     schema: pinRule.isPinRequired
       ? pinnedWorkOrderSchema
       : createWorkOrderSchema,
-    defaultValues: { ...EMPTY_WORK_ORDER, ...suggestedFields, assetId },
+    defaultValues: {
+      ...EMPTY_WORK_ORDER,
+      ...suggestedFields,
+      assetId: issue.assetId ?? nearestAssetId,
+    },
     create: (workOrder) =>
       api.convertIssue(issue.id, { ...workOrder, otherIssueIds }),
     patch: api.patchWorkOrder,

@@ -6,6 +6,7 @@ import noop from "lodash/noop";
 
 import NotFixedBanner from "../../components/comments/NotFixedBanner";
 import RecordComments from "../../components/comments/RecordComments";
+import IssueOriginFacts from "../../components/issues/IssueOriginFacts";
 import IssueSummary from "../../components/issues/IssueSummary";
 import LinkIssuesButton from "../../components/issues/LinkIssuesButton";
 import {
@@ -120,6 +121,7 @@ function IssueDetail({ issue }) {
             value={outsideReference}
           />
         ) : null}
+        <IssueOriginFacts issue={issue} />
         <LocationFacts record={issue} />
       </Panel>
     </>

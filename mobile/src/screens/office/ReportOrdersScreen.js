@@ -7,7 +7,7 @@ import RecordCard from "../../components/records/RecordCard";
 import ReportTotalsCard from "../../components/reports/ReportTotalsCard";
 import EmptyCard from "../../components/ui/EmptyCard";
 import Tag from "../../components/ui/Tag";
-import { StatusTag } from "../../components/workOrders/WorkOrderTags";
+import { OutcomeTag } from "../../components/workOrders/WorkOrderTags";
 import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
@@ -29,7 +29,7 @@ function buildColumns(format) {
       title: "Status",
       width: 112,
       isOptional: true,
-      render: ({ status }) => <StatusTag status={status} />,
+      render: (order) => <OutcomeTag workOrder={order} />,
     },
     buildFigureColumn("Hours", "hours", 64),
     buildFigureColumn("In this report", "cost", 116),
@@ -53,7 +53,7 @@ function ReportOrderCard({ item: order, onPress }) {
       tags={
         <>
           <Tag label={share} tone="brand" />
-          <StatusTag status={order.status} />
+          <OutcomeTag workOrder={order} />
         </>
       }
       onPress={onPress}

@@ -29,11 +29,13 @@ function getEmptySchedule(today) {
     firstDueDate: today,
     leadDays: 7,
     assetIds: [],
+    assetClassId: null,
     paused: false,
+    onDemand: false,
   };
 }
 
-function ScheduleForm({ title, schedule, navigation }) {
+function ScheduleForm({ title, schedule, assetClassId, navigation }) {
   const { api, feedback } = useRuntime();
   const emptySchedule = getEmptySchedule(useFormat().getToday());
   const [loadedSchedule] = useState(schedule);
@@ -61,22 +63,13 @@ function ScheduleForm({ title, schedule, navigation }) {
     record: schedule,
     defaultValues: schedule
       ? pick(schedule, Object.keys(emptySchedule))
-      : emptySchedule,
+      : { ...emptySchedule, assetClassId },
     confirmSave: schedule && confirmEffects,
     create: api.createSchedule,
     patch: api.patchSchedule,
-    onSaved: () => navigation.popTo("Schedules"),
+    onSaved: ({ id }) => navigation.popTo("ScheduleDetail", { id }),
   });
   const { control } = form;
-  const ordersAction = schedule && {
-    label: "Its work orders",
-    icon: "construct-outline",
-    onPress: () =>
-      navigation.push("Tabs", {
-        screen: "WorkOrders",
-        params: { scheduleId: schedule.id },
-      }),
-  };
 
   return (
     <FormScreen
@@ -86,7 +79,6 @@ function ScheduleForm({ title, schedule, navigation }) {
         "New dates move its work orders. Other changes apply to later ones"
       }
       form={form}
-      actions={[ordersAction]}
     >
       {schedule && (
         <CheckboxField
@@ -99,7 +91,7 @@ function ScheduleForm({ title, schedule, navigation }) {
       <WorkDescriptionFields form={form} />
       <RecurrenceFields control={control} lastDueDate={schedule?.lastDueDate} />
       <ScheduleLocationFields
-        control={control}
+        form={form}
         savedAssets={schedule?.assets}
         pinRule={pinRule}
       />
@@ -117,6 +109,7 @@ export default function ScheduleEditorScreen({ navigation, route }) {
         <ScheduleForm
           title={title}
           schedule={schedule}
+          assetClassId={route.params?.assetClassId ?? null}
           navigation={navigation}
         />
       )}

@@ -1,48 +1,32 @@
-import { formatCalendarDate, formatCount } from "@townkeep/domain/format.js";
-import moment from "moment";
+import { describeRound } from "@townkeep/domain/scheduleRounds.js";
 
 import EmptyList from "../../components/layout/EmptyList";
 import RecordList from "../../components/layout/RecordList";
 import Screen from "../../components/layout/Screen";
+import ScheduleStatusTag from "../../components/planning/ScheduleStatusTag";
 import RecordCard from "../../components/records/RecordCard";
 import IconTile from "../../components/ui/IconTile";
 import Tag from "../../components/ui/Tag";
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
 import { usePagedQuery } from "../../hooks/useApiQuery";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
+import {
+  describeCoverage,
+  describeRecurrence,
+} from "../../utils/describeSchedule";
 import { joinFacts } from "../../utils/text";
-
-function describeRecurrence({ every, months }) {
-  const interval =
-    every.count === 1
-      ? `Every ${every.unit}`
-      : `Every ${formatCount(every.count, every.unit)}`;
-  return months.length === 0
-    ? interval
-    : `${interval} in ${months.map((month) => moment.monthsShort(month - 1)).join(", ")}`;
-}
 
 function describeWork({ title, workTypeName }) {
   return joinFacts(title, workTypeName !== title && workTypeName);
 }
 
-function describeLocation({ assetIds, address }) {
-  return assetIds.length > 0
-    ? formatCount(assetIds.length, "asset")
-    : (address ?? "One place");
-}
-
-function NextDueTag({ schedule }) {
-  const [nextDueDate] = schedule.upcoming;
-  if (schedule.paused) return <Tag label="Paused" tone="violet" icon="pause" />;
-  return nextDueDate ? (
+function RoundTag({ round }) {
+  if (!round?.orderCount) return null;
+  return (
     <Tag
-      label={`Next ${formatCalendarDate(nextDueDate)}`}
-      tone="blue"
-      icon="calendar"
+      label={describeRound(round)}
+      tone={round.failedCount > 0 ? "red" : "grey"}
     />
-  ) : (
-    <Tag label="No further dates" />
   );
 }
 
@@ -55,12 +39,17 @@ const COLUMNS = [
     ),
   },
   { title: "Schedule", flex: 2, isPrimary: true, render: describeWork },
-  { title: "Repeats", flex: 2.5, render: describeRecurrence },
-  { title: "Where", isOptional: true, render: describeLocation },
+  { title: "Repeats", flex: 1.5, render: describeRecurrence },
+  { title: "Where", isOptional: true, render: describeCoverage },
+  {
+    title: "This round",
+    width: 190,
+    render: ({ round }) => <RoundTag round={round} />,
+  },
   {
     title: "Status",
     width: 150,
-    render: (schedule) => <NextDueTag schedule={schedule} />,
+    render: (schedule) => <ScheduleStatusTag schedule={schedule} />,
   },
 ];
 
@@ -72,10 +61,15 @@ function ScheduleCard({ item: schedule, onPress }) {
       }
       title={describeWork(schedule)}
       facts={joinFacts(
-        describeLocation(schedule),
+        describeCoverage(schedule),
         describeRecurrence(schedule),
       )}
-      tags={<NextDueTag schedule={schedule} />}
+      tags={
+        <>
+          <ScheduleStatusTag schedule={schedule} />
+          <RoundTag round={schedule.round} />
+        </>
+      }
       onPress={onPress}
     />
   );
@@ -97,7 +91,7 @@ export default function SchedulesScreen({ navigation }) {
         list={usePagedQuery("listSchedules")}
         columns={COLUMNS}
         CardComponent={ScheduleCard}
-        onOpen={useOpenRecord("EditSchedule")}
+        onOpen={useOpenRecord("ScheduleDetail")}
         empty={
           <EmptyList
             icon="repeat"

@@ -1,5 +1,6 @@
 import { memo } from "react";
 
+import ChecklistPanel from "../../components/checklists/ChecklistPanel";
 import NotFixedBanner from "../../components/comments/NotFixedBanner";
 import OrderComments from "../../components/comments/OrderComments";
 import JobReviewPanel from "../../components/fieldJobs/JobReviewPanel";
@@ -13,7 +14,6 @@ import DraftReminders from "../../components/workLog/DraftReminders";
 import RunningTimer from "../../components/workLog/RunningTimer";
 import WorkRecordsPanel from "../../components/workLog/WorkRecordsPanel";
 import AuditPanel from "../../components/workOrders/AuditPanel";
-import ChecklistPanel from "../../components/workOrders/ChecklistPanel";
 import CostCard from "../../components/workOrders/CostCard";
 import HoldReasons from "../../components/workOrders/HoldReasons";
 import LinkedIssuesPanel from "../../components/workOrders/LinkedIssuesPanel";

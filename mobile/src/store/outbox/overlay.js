@@ -1,8 +1,10 @@
 /** Lays outbox items over the server's records, with the server's own rules. */
+import { listFailedItems } from "@townkeep/domain/checklists.js";
 import { calculateOrderCost, COST_KINDS } from "@townkeep/domain/orderCost.js";
 import { sumQuantities } from "@townkeep/domain/quantities.js";
 import difference from "lodash/difference";
 import filter from "lodash/filter";
+import findLast from "lodash/findLast";
 import groupBy from "lodash/groupBy";
 import sortBy from "lodash/sortBy";
 import union from "lodash/union";
@@ -131,6 +133,7 @@ function recalculateTotals(workOrder) {
   );
   return {
     ...workOrder,
+    failedCount: listFailedItems(workOrder.checklist).length,
     costTotal: calculateOrderCost(workOrder).costTotal,
     quantity: sumQuantities(workOrder.logEntries),
     unbilledCost: calculateOrderCost(unbilledLists).costTotal,
@@ -148,10 +151,14 @@ export function getWorkOrderIds({ workOrderId, sourceWorkOrderId }) {
 /** For a list row, which has no records. It gains `syncState` and `syncError`. */
 export function overlayWorkOrderSummary(workOrder, items) {
   const orderItems = items.filter((item) => item.workOrderId === workOrder.id);
-  return orderItems.reduce(
-    mergeSyncState,
-    applyOrderChanges(workOrder, orderItems),
-  );
+  if (orderItems.length === 0) return workOrder;
+  const { failedCount } =
+    findLast(orderItems, ({ preview }) => "failedCount" in preview)?.preview ??
+    workOrder;
+  return orderItems.reduce(mergeSyncState, {
+    ...applyOrderChanges(workOrder, orderItems),
+    failedCount,
+  });
 }
 
 /** Also overlays each list of records, and keeps its rejected ones in `rejectedRecords[listName]`. */

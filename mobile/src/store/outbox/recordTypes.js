@@ -20,6 +20,7 @@
  * @property {boolean} [isMovable] Whether it can be moved to another work order.
  * @property {boolean} [isFinalOnceAccepted] Whether the server refuses edits to its fields.
  */
+import { resolveResult } from "@townkeep/domain/checklists.js";
 import {
   calculateEquipmentCents,
   calculateLaborCents,
@@ -32,6 +33,7 @@ import {
 } from "@townkeep/domain/lifecycle.js";
 import { toAmount } from "@townkeep/domain/money.js";
 
+import { describeChecklistChange } from "../../utils/describeChecklistChange";
 import { joinFacts } from "../../utils/text";
 import { cacheAcceptedOrder } from "./unsentOrders";
 import { cacheComment } from "../threadQueries";
@@ -124,10 +126,11 @@ export const RECORD_TYPES = {
     icon: "checkbox-outline",
     requests: { patch: "patchChecklistItem" },
     describe: ({ payload, preview }) => ({
-      title: `Checklist item ${payload.done ? "ticked" : "unticked"}`,
-      subtitle: preview.text,
+      title: describeChecklistChange(payload),
+      subtitle: joinFacts(preview.text, payload.note),
     }),
     orderListName: "checklist",
+    deriveFields: (item) => ({ result: resolveResult(item) }),
   },
 
   comment: {
