@@ -150,6 +150,7 @@ for (const seed of SEEDS) {
           countOrders({ status }),
         ),
         newIssues: 0,
+        needsReview: 0,
         overdue: countOrders({ overdue: true }),
         unassigned: countOrders({ unassigned: true }),
       });

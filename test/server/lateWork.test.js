@@ -53,14 +53,21 @@ const CUTOFFS = [
   },
 ];
 
+/** Uses both sessions halfway, because a session ends after 30 idle days. */
+async function advanceDays(dayCount) {
+  for (let step = 0; step < 2; step += 1) {
+    clock.advance((dayCount * DAY_MS) / 2);
+    await Promise.all([admin.get("/me"), worker.get("/me")]);
+  }
+}
+
 /** Returns a function that books the truck on the order, after an event `ageInDays` ago. */
 async function prepareBooking(applyEvent, ageInDays = 0) {
-  clock.advance(-ageInDays * DAY_MS);
   const workOrder = await createWorkOrder(admin, { assignees: [worker] });
   const truck = await createEquipment(admin);
   const startBeforeEvent = clock.now();
   await applyEvent(workOrder, truck);
-  clock.advance(ageInDays * DAY_MS);
+  await advanceDays(ageInDays);
   return (client, start = startBeforeEvent) =>
     allocateEquipment(client, workOrder, truck, { start });
 }
