@@ -1,4 +1,5 @@
 /** An asset's `attributes`: its values for the fields of its class, by key. */
+import isNil from "lodash/isNil.js";
 import mapValues from "lodash/mapValues.js";
 import { z } from "zod/v3";
 
@@ -56,14 +57,18 @@ export const attributesSchema = createKeyedSchema(
 );
 
 /**
- * Parses `attributes` by the fields of `assetClass`, or throws `invalid` with errors under
- * `attributes.<key>`. Null and a value equal to the one in `storedAttributes` always pass, so an
- * asset that holds a removed choice, or a value from its former class, can still be saved.
+ * The schema of `{ attributes }`, by the fields of `assetClass`. Null and a value equal to the one
+ * in `storedAttributes` always pass, so an asset that holds a removed choice, or a value from its
+ * former class, can still be saved.
  */
-export function parseAttributes(assetClass, attributes, storedAttributes = {}) {
+export function buildAttributesSchema(
+  assetClass,
+  attributes,
+  storedAttributes = {},
+) {
   const fields = listAllFields(assetClass);
   const shape = mapValues(attributes, (value, key) => {
-    if (value === null || value === storedAttributes[key]) return z.unknown();
+    if (isNil(value) || value === storedAttributes[key]) return z.unknown();
     const field = fields.find((candidate) => candidate.key === key);
     if (field) return getAttributeSchema(field);
     return z.never({
@@ -72,6 +77,15 @@ export function parseAttributes(assetClass, attributes, storedAttributes = {}) {
         : "Choose a class before filling in its fields.",
     });
   });
-  return parseInput(z.object({ attributes: z.object(shape) }), { attributes })
-    .attributes;
+  return z.object({ attributes: z.object(shape) });
+}
+
+/** Returns the parsed `attributes`, or throws `invalid` with errors under `attributes.<key>`. */
+export function parseAttributes(assetClass, attributes, storedAttributes) {
+  const schema = buildAttributesSchema(
+    assetClass,
+    attributes,
+    storedAttributes,
+  );
+  return parseInput(schema, { attributes }).attributes;
 }

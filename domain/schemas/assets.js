@@ -1,7 +1,9 @@
+import pick from "lodash/pick.js";
 import { z } from "zod/v3";
 
+import { listAllFields } from "../assetClasses.js";
 import { MAX_BATCH_SIZE, MAX_LONG_TEXT_LENGTH } from "../limits.js";
-import { attributesSchema } from "./assetAttributes.js";
+import { attributesSchema, buildAttributesSchema } from "./assetAttributes.js";
 import { assetTypeSchema } from "./assetClasses.js";
 import { conditionSchema } from "./conditionRatings.js";
 import {
@@ -54,6 +56,25 @@ export const createAssetSchema = buildCreateSchema({
   message: "Choose a type.",
 });
 
+/**
+ * For a form, which knows the `assetClasses`. It drops what was typed for another class than the
+ * chosen one, and checks the other values as the server will.
+ */
+export function buildAssetFormSchema(assetClasses, storedAttributes) {
+  return createAssetSchema.transform((asset, context) => {
+    const assetClass = assetClasses.find(({ id }) => id === asset.classId);
+    const keys = listAllFields(assetClass).map(({ key }) => key);
+    const attributes = pick(asset.attributes, keys);
+    const { data, error } = buildAttributesSchema(
+      assetClass,
+      attributes,
+      storedAttributes,
+    ).safeParse({ attributes });
+    for (const issue of error?.issues ?? []) context.addIssue(issue);
+    return { ...asset, ...data, type: assetClass?.type ?? asset.type };
+  });
+}
+
 export const patchAssetSchema = buildPatchSchema(assetFields);
 
 export const bulkEditAssetsSchema = z
@@ -96,5 +117,16 @@ const assetFilters = {
 };
 
 export const assetListQuerySchema = buildListQuerySchema(assetFilters);
+
+function createCoordinateParameterSchema(coordinateSchema) {
+  return createRequiredTextSchema("Give lat and lng.")
+    .transform(Number)
+    .pipe(coordinateSchema);
+}
+
+export const nearbyAssetsQuerySchema = z.object({
+  lat: createCoordinateParameterSchema(latitudeSchema),
+  lng: createCoordinateParameterSchema(longitudeSchema),
+});
 
 export const assetMapQuerySchema = buildMapQuerySchema(assetFilters);

@@ -24,5 +24,20 @@ export function createRecordsApi(http) {
     getAsset: (id) => http.get(`/assets/${id}`),
     createAsset: (asset) => http.post("/assets", asset),
     patchAsset: (id, patch) => http.patch(`/assets/${id}`, patch),
+    bulkEditAssets: (edit) => http.post("/assets/bulk-edit", edit),
+    getAssetSummary: (query) => http.get("/assets/summary", query),
+    getAssetHistory: (id) => http.get(`/assets/${id}/history`),
+    listNearbyAssets: ({ lat, lng }) =>
+      http.get("/assets/nearby", { lat, lng }),
+    listAssetsAroundMyOrders: () => http.get("/assets/around-my-orders"),
+
+    listAssetClasses: (query) => http.get("/asset-classes", query),
+    getAssetClass: (id) => http.get(`/asset-classes/${id}`),
+    createAssetClass: (assetClass) => http.post("/asset-classes", assetClass),
+    patchAssetClass: (id, patch) => http.patch(`/asset-classes/${id}`, patch),
+    deleteAssetClass: (id) => http.delete(`/asset-classes/${id}`),
+
+    listConditionRatings: (query) => http.get("/condition-ratings", query),
+    createConditionRating: (rating) => http.post("/condition-ratings", rating),
   };
 }

@@ -13,6 +13,7 @@ const SEARCHES = {
   coworkers: { methodName: "listCoworkers", getText: ({ name }) => name },
   workTypes: { methodName: "listWorkTypes", getText: ({ name }) => name },
   crews: { methodName: "listCrews", getText: ({ name }) => name },
+  assetClasses: { methodName: "listAssetClasses", getText: ({ name }) => name },
   materials: {
     methodName: "listMaterials",
     getText: (material) => material.desc,

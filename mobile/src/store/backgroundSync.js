@@ -1,6 +1,10 @@
 import noop from "lodash/noop";
 
-import { prefetchOfflineQueries } from "./offlineQueries";
+import {
+  ASSIGNED_ORDERS_KEY,
+  prefetchFieldAssets,
+  prefetchOfflineQueries,
+} from "./offlineQueries";
 
 /** Short enough that open screens show other people's changes within half a minute. */
 export const REFRESH_INTERVAL_MS = 25_000;
@@ -11,7 +15,10 @@ export async function refreshOfflineData(runtime) {
   await session.refreshProfile();
   const { member } = session.store.getState();
   if (!member) return;
-  await prefetchOfflineQueries(runtime, member).finally(offlineCache.reconcile);
+  const previousOrders = runtime.queryClient.getQueryData(ASSIGNED_ORDERS_KEY);
+  await prefetchOfflineQueries(runtime, member)
+    .then(() => prefetchFieldAssets(runtime, previousOrders))
+    .finally(offlineCache.reconcile);
   await memberState.setValue("lastSyncedAt", clock.now());
   await photoCopies.refresh();
 }

@@ -2,10 +2,16 @@
 import { MAX_PAGE_SIZE } from "@townkeep/domain/limits.js";
 import { isOfficeMember } from "@townkeep/domain/permissions.js";
 import chunk from "lodash/chunk";
+import differenceBy from "lodash/differenceBy";
 import pick from "lodash/pick";
 
 import { fetchAllPages } from "../api/fetchAllPages";
 import { UNFINISHED_FILTER } from "../utils/workOrderFilters";
+import {
+  clearKeptAssets,
+  KEPT_ASSETS_KEY,
+  prefetchKeptAssets,
+} from "./assetQueries";
 
 const PICK_LIST_STALE_TIME_MS = 5 * 60_000;
 const DETAIL_FETCH_CONCURRENCY = 4;
@@ -116,6 +122,16 @@ const PICK_LIST_FETCHERS = {
       "activeMemberIds",
       "equipmentIds",
     ]),
+  assetClasses: async (api) =>
+    pickItemFields(await fetchAllPages(api.listAssetClasses), [
+      "id",
+      "name",
+      "type",
+      "fields",
+      "retiredFields",
+      "lifeYears",
+      "archived",
+    ]),
   materials: async (api) =>
     pickItemFields(await api.listMaterials({ limit: MAX_PAGE_SIZE }), [
       "desc",
@@ -148,6 +164,7 @@ export const LIST_QUERY_KEYS = [
   ASSIGNED_ORDERS_KEY,
   MAP_SETTINGS_KEY,
   ...Object.keys(PICK_LIST_FETCHERS).map(getPickListKey),
+  KEPT_ASSETS_KEY,
 ];
 
 /** `name` is a key of PICK_LIST_FETCHERS. "members" is for the office only. */
@@ -189,4 +206,29 @@ export async function prefetchOfflineQueries({ api, queryClient }, member) {
       ),
     );
   }
+}
+
+/**
+ * Fetches the classes and the assets around the assigned orders, for a field worker who may use
+ * them. `previousOrders` are the assigned orders as they were before this sync.
+ */
+export async function prefetchFieldAssets(runtime, previousOrders) {
+  const { api, queryClient, session } = runtime;
+  const { member, organization } = session.store.getState();
+  if (!member || isOfficeMember(member) || !organization.fieldCanUseAssets) {
+    clearKeptAssets(queryClient);
+    return;
+  }
+  const newPlaces = differenceBy(
+    queryClient.getQueryData(ASSIGNED_ORDERS_KEY),
+    previousOrders,
+    ({ lat, lng }) => `${lat},${lng}`,
+  );
+  await Promise.all([
+    prefetchKeptAssets(runtime, newPlaces.length > 0),
+    queryClient.fetchQuery({
+      ...getPickListQuery(api, "assetClasses"),
+      staleTime: PICK_LIST_STALE_TIME_MS,
+    }),
+  ]);
 }

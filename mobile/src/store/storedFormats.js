@@ -10,6 +10,7 @@ export const WORK_ORDER_DEFAULTS = {
   outsideCosts: [],
   statusChanges: [],
   checklist: [],
+  conditionRatings: [],
   issues: [],
   comments: [],
 };

@@ -9,6 +9,7 @@ import {
   listAllChecklistItems,
 } from "../queries/checklistItems.js";
 import { listAllComments } from "../queries/comments.js";
+import { listOrderConditionRatings } from "../queries/conditionRatings.js";
 import { listAllEquipmentUses } from "../queries/equipmentUses.js";
 import { sumHiddenCosts } from "../queries/hiddenCosts.js";
 import { listAllLinkedIssues } from "../queries/issues.js";
@@ -88,6 +89,7 @@ export function presentWorkOrderDetail(db, viewer, workOrder) {
     failureReportId: isOfficeMember(viewer)
       ? findFailureReportId(db, orgId, id)
       : undefined,
+    conditionRatings: listOrderConditionRatings(db, orgId, id),
     statusChanges: listAllStatusChanges(db, orgId, id),
     logEntries: listAllLogEntries(db, orgId, id).map((entry) => ({
       ...presentLogEntry(viewer, entry),

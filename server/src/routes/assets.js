@@ -4,6 +4,7 @@ import {
   assetMapQuerySchema,
   bulkEditAssetsSchema,
   createAssetSchema,
+  nearbyAssetsQuerySchema,
   patchAssetSchema,
 } from "@townkeep/domain/schemas/assets.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
@@ -17,8 +18,14 @@ import {
   patchAsset,
 } from "../operations/assets.js";
 import { presentAssetDetails, presentAssets } from "../presenters/assets.js";
+import {
+  listAssetInspections,
+  listAssetReports,
+} from "../queries/assetHistory.js";
 import { findAsset, listAssets } from "../queries/assets.js";
+import { listNearestAssets } from "../queries/nearestAssets.js";
 import { LIST_CLUSTERS_TASK } from "../tasks/listClusters.js";
+import { LIST_KEPT_ASSETS_TASK } from "../tasks/listKeptAssets.js";
 import { SUMMARIZE_ASSETS_TASK } from "../tasks/summarizeAssets.js";
 import { sendCreateResult } from "../utils/responses.js";
 
@@ -55,6 +62,27 @@ export function createAssetsRouter(context) {
         query,
       }),
     );
+  });
+
+  router.get("/nearby", (req, res) => {
+    const position = parseInput(nearbyAssetsQuerySchema, req.query);
+    const assets = listNearestAssets(db, req.member.orgId, position);
+    res.json({ items: presentAssets(db, req.member, assets) });
+  });
+
+  router.get("/around-my-orders", async (req, res) => {
+    res.json(
+      await taskRunner.runTask(LIST_KEPT_ASSETS_TASK, { viewer: req.member }),
+    );
+  });
+
+  router.get("/:id/history", requireOffice, (req, res) => {
+    const { orgId } = req.member;
+    const { id } = requireRecord(findAsset(db, orgId, req.params.id));
+    res.json({
+      inspections: listAssetInspections(db, orgId, id),
+      reports: listAssetReports(db, orgId, id),
+    });
   });
 
   router.get("/:id", (req, res) => {

@@ -37,6 +37,9 @@ export function buildAssetRegisterRequests(ids) {
       },
     },
     "DELETE /asset-classes/:id": { access, params },
+    "GET /assets/nearby": { access, query: { lat: "42.6", lng: "-72.9" } },
+    "GET /assets/around-my-orders": { access },
+    "GET /assets/:id/history": { access, params: { id: ids.assetId } },
     "POST /assets/bulk-edit": {
       access,
       body: {

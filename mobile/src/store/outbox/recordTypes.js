@@ -21,6 +21,7 @@
  * @property {boolean} [isFinalOnceAccepted] Whether the server refuses edits to its fields.
  */
 import { resolveResult } from "@townkeep/domain/checklists.js";
+import { CONDITION_LABELS } from "@townkeep/domain/assetClasses.js";
 import {
   calculateEquipmentCents,
   calculateLaborCents,
@@ -35,6 +36,7 @@ import { toAmount } from "@townkeep/domain/money.js";
 
 import { describeChecklistChange } from "../../utils/describeChecklistChange";
 import { joinFacts } from "../../utils/text";
+import { cacheAcceptedAsset, cacheAcceptedRating } from "../assetQueries";
 import { cacheAcceptedOrder } from "./unsentOrders";
 import { cacheComment } from "../threadQueries";
 
@@ -149,6 +151,30 @@ export const RECORD_TYPES = {
     editScreenName: "EditComment",
   },
 
+  asset: {
+    label: "New asset",
+    icon: "cube-outline",
+    requests: { create: "createAsset" },
+    describe: ({ payload }) => ({
+      subtitle: joinFacts(payload.name, payload.tag),
+    }),
+    deriveFields: () => ({ conditionRatings: [], pastWork: [] }),
+    cacheRecord: cacheAcceptedAsset,
+  },
+
+  conditionRating: {
+    label: "Condition rating",
+    icon: "speedometer-outline",
+    requests: { create: "createConditionRating" },
+    describe: ({ payload, preview }) => ({
+      title: `Condition: ${CONDITION_LABELS[payload.condition]}`,
+      subtitle: preview.assetName,
+    }),
+    parentFields: ["assetId"],
+    orderListName: "conditionRatings",
+    cacheRecord: cacheAcceptedRating,
+  },
+
   issue: {
     label: "Problem report",
     icon: "megaphone-outline",
@@ -159,6 +185,7 @@ export const RECORD_TYPES = {
       feedback.showToast(joinFacts(`Saved as report #${number}`, address), {
         isPersistent: channel !== "crew",
       }),
+    parentFields: ["assetId"],
     editScreenName: "EditProblem",
     isFinalOnceAccepted: true,
   },

@@ -1,0 +1,9 @@
+import { presentAssetDetails } from "../presenters/assets.js";
+import { listAssetsAroundOrders } from "../queries/nearestAssets.js";
+
+export const LIST_KEPT_ASSETS_TASK = import.meta.url;
+
+export default function listKeptAssets(db, { viewer }) {
+  const assets = listAssetsAroundOrders(db, viewer);
+  return { items: presentAssetDetails(db, viewer, assets) };
+}
