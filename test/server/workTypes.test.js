@@ -276,6 +276,20 @@ describe("an order's quantity", () => {
     assert.equal(await getField(order, "quantity"), null);
   });
 
+  test("is exported with its type and account code", async () => {
+    const order = await createTypedOrder();
+    await logWork(admin, order, { quantity: 41 });
+    const range = { from: "2026-01-12", to: "2026-01-12" };
+    assert.match(
+      String(await admin.get("/reports/work-log.csv", range)),
+      /Pothole patching,01-422,41,each/,
+    );
+    assert.match(
+      String(await admin.get("/export/work-orders.csv")),
+      new RegExp(`01-422,${order.targetDate},41,each,.*Pothole patching`),
+    );
+  });
+
   test("cannot be negative", async () => {
     await assert.rejects(
       logWork(admin, await createTypedOrder(), { quantity: -1 }),

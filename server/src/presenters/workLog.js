@@ -4,6 +4,7 @@ import { CATEGORY_LABELS } from "@townkeep/domain/enums.js";
 import { MAX_DECIMAL_PLACES } from "@townkeep/domain/limits.js";
 import { calculateLineCents, toAmount } from "@townkeep/domain/money.js";
 import { formatBillName } from "@townkeep/domain/outsideCosts.js";
+import pick from "lodash/pick.js";
 import round from "lodash/round.js";
 import moment from "moment-timezone";
 
@@ -34,6 +35,10 @@ export function getWorkLogHeadings(currency) {
     lat: "Latitude",
     lng: "Longitude",
     notes: "Notes",
+    workTypeName: "Work type",
+    accountCode: "Account code",
+    workQuantity: "Work done",
+    workUnit: "Work unit",
   };
 }
 
@@ -79,6 +84,8 @@ export function presentWorkLogRows(record, timeZone) {
   const sharedCells = {
     date: start.format(DATE_FORMAT),
     category: CATEGORY_LABELS[record.category],
+    workTypeName: record.workTypeName,
+    accountCode: record.accountCode,
     number,
     title,
     memberName,
@@ -98,6 +105,8 @@ export function presentWorkLogRows(record, timeZone) {
     end: end.format(DATE_TIME_FORMAT),
     rate: record.hourlyRate,
     cost: record.cost,
+    ...(record.workQuantity !== null &&
+      pick(record, ["workQuantity", "workUnit"])),
   };
 
   if (record.recordType === "use")

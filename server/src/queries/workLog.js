@@ -15,9 +15,11 @@ export function iterateWorkRecords(db, { id: orgId, timeZone }, range) {
             e.materials_json AS materialsJson, q.name AS equipmentName, q.identifier AS equipmentIdentifier,
             c.vendor, c.reference, c.description,
             w.number, w.title, w.category, w.address, w.lat, w.lng, s.name AS assetName,
+            t.name AS workTypeName, t.account_code AS accountCode, t.unit AS workUnit, e.quantity AS workQuantity,
             m.id AS memberId, s.id AS assetId
      FROM cost_lines l
      CROSS JOIN work_orders w ON w.seq = l.work_order_seq
+     LEFT JOIN work_types t ON t.id = w.work_type_id
      LEFT JOIN assets s ON s.id = w.asset_id
      LEFT JOIN log_entries e ON l.record_type = 'entry' AND e.seq = l.record_seq
      LEFT JOIN members m ON m.id = e.member_id

@@ -1,6 +1,7 @@
 import { PRIORITY_LABELS } from "@townkeep/domain/enums.js";
 import { formatCount } from "@townkeep/domain/format.js";
 import { bulkEditWorkOrdersSchema } from "@townkeep/domain/schemas/workOrders.js";
+import isEmpty from "lodash/isEmpty";
 import pick from "lodash/pick";
 import pickBy from "lodash/pickBy";
 import { useController, useFormState } from "react-hook-form";
@@ -27,6 +28,7 @@ export default function BulkEditSheet({ workOrders, onEdited, onClose }) {
 
   function saveChanges({ workOrderIds, ...values }) {
     const changes = pickBy(values);
+    if (isEmpty(changes)) throw new Error("Choose something to change.");
     const expected = Object.fromEntries(
       workOrders.map((workOrder) => [
         workOrder.id,

@@ -85,6 +85,12 @@ function ConversionForm({ issue, otherIssueIds, workTypes, navigation }) {
 
   return (
     <FormScreen title={TITLE} form={form} submitLabel="Create work order">
+      {lastDispatch.assigneeIds.length > 0 && (
+        <Banner
+          icon="people"
+          message="The assignees below start as in your last conversion."
+        />
+      )}
       {otherIssueIds.length > 0 && (
         <Banner
           message={`${formatCount(otherIssueIds.length, "other report")} will be linked to this work order as well.`}

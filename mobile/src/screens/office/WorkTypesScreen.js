@@ -35,12 +35,7 @@ function WorkTypeCard({ item, onPress }) {
     <RecordCard
       leading={<IconTile {...CATEGORY_APPEARANCE[item.category]} size={48} />}
       title={item.name}
-      facts={joinFacts(
-        getCategoryLabel(item),
-        item.unit,
-        describeTarget(item),
-        item.accountCode,
-      )}
+      facts={joinFacts(getCategoryLabel(item), item.unit, describeTarget(item))}
       onPress={onPress}
     />
   );
