@@ -6,6 +6,7 @@ import { DAY_MS, HOUR_MS } from "@townkeep/domain/timeSpans.js";
 
 import { createWorkType } from "../support/dispatchFactories.js";
 import {
+  changeStatus,
   createAdmin,
   createAsset,
   createIssue,
@@ -214,6 +215,29 @@ describe("the office's review", () => {
     );
     assert.equal(job.nearbyIssues, undefined);
   });
+});
+
+test("a report's page offers a completed job at its place until that is reviewed", async () => {
+  const place = { lat: 41, lng: -71, address: "5 Ash Road" };
+  const job = await createWorkOrder(worker, place);
+  await logWork(worker, job);
+  await changeStatus(worker, job, "completed");
+  const issues = [
+    await createIssue(admin, { ...place, address: null }),
+    await createIssue(admin, { ...place, lat: null, lng: null }),
+  ];
+  async function listOfferedIds({ id }) {
+    const { nearbyWorkOrders } = await admin.get(`/issues/${id}`);
+    return nearbyWorkOrders.map((workOrder) => workOrder.id);
+  }
+  assert.deepEqual(await Promise.all(issues.map(listOfferedIds)), [
+    [job.id],
+    [job.id],
+  ]);
+
+  await admin.patch(`/work-orders/${job.id}`, { needsReview: false });
+
+  assert.deepEqual(await Promise.all(issues.map(listOfferedIds)), [[], []]);
 });
 
 describe("access with the switch on", () => {

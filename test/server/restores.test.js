@@ -7,6 +7,7 @@ import { restoreBackup } from "@townkeep/server/src/backups/restoreBackup.js";
 import { findDatabaseId } from "@townkeep/server/src/queries/databaseIdentity.js";
 
 import {
+  createIssue,
   createStaffClient,
   createTown,
   createUniqueEmail,
@@ -85,6 +86,7 @@ before(async () => {
   backupDirectory = await backUp();
 
   await invoiceNewOrder(admin);
+  await createIssue(admin);
   await admin.delete(`/pairings/${pairedApp.id}`);
   await admin.patch(`/members/${worker.member.id}`, { active: false });
   await admin.patch(`/members/${supervisor.member.id}`, { role: "field" });
@@ -116,6 +118,10 @@ describe("a restore over the current data", () => {
       server.createClient().post("/invites/preview", { code: inviteCode }),
       { code: "bad_code" },
     ));
+
+  test("does not reuse a report number", async () => {
+    assert.equal((await createIssue(admin)).number, 2);
+  });
 
   test("keeps a deactivation", () =>
     assert.rejects(signIn(server, town.worker), { code: "inactive" }));
@@ -200,8 +206,9 @@ describe("a restore into an empty directory", () => {
       code: "restore_unconfirmed",
     });
 
-    await confirm({ nextInvoiceNo: 40, nextWorkOrderNo: 700 });
+    await confirm({ nextInvoiceNo: 40, nextWorkOrderNo: 700, nextIssueNo: 90 });
 
+    assert.equal((await createIssue(admin)).number, 90);
     assert.equal((await createWorkOrder(admin)).number, 700);
     assert.equal((await invoiceNewOrder(admin)).number, 40);
   });

@@ -6,12 +6,17 @@ import { suggestCategory } from "@townkeep/domain/issueConversion.js";
 import { hasPermission } from "@townkeep/domain/permissions.js";
 import { NEARBY_RADIUS_METERS } from "@townkeep/domain/triage.js";
 import omit from "lodash/omit.js";
+import sortBy from "lodash/sortBy.js";
 
 import { listNearbyAssets } from "../queries/assets.js";
 import { findNextNewIssueId } from "../queries/issues.js";
 import { findOrganization } from "../queries/organizations.js";
 import { findWorkOrder } from "../queries/workOrders.js";
-import { listRelatedIssues, listRelatedOrders } from "./relatedWork.js";
+import {
+  listRelatedIssues,
+  listRelatedJobs,
+  listRelatedOrders,
+} from "./relatedWork.js";
 
 export function presentIssue(viewer, issue) {
   return hasPermission(viewer, "triageIssues")
@@ -36,7 +41,13 @@ function findSuggestions(db, issue) {
   const { orgId } = issue;
   const category = suggestCategory(issue);
   return {
-    nearbyWorkOrders: listRelatedOrders(db, orgId, issue, category),
+    nearbyWorkOrders: sortBy(
+      [
+        ...listRelatedOrders(db, orgId, issue, category),
+        ...listRelatedJobs(db, orgId, issue),
+      ],
+      (workOrder) => workOrder.category !== category,
+    ),
     nearbyIssues: listRelatedIssues(db, orgId, issue, category).filter(
       (other) => suggestCategory(other) === category,
     ),

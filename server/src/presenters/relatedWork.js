@@ -6,6 +6,10 @@ import { NEARBY_RADIUS_METERS } from "@townkeep/domain/triage.js";
 import sortBy from "lodash/sortBy.js";
 import unionBy from "lodash/unionBy.js";
 
+import {
+  listCompletedJobsAtAddress,
+  listNearbyCompletedJobs,
+} from "../queries/fieldJobs.js";
 import { listNearbyNewIssues } from "../queries/issues.js";
 import {
   listNewIssuesAtAddress,
@@ -39,6 +43,14 @@ export function listRelatedOrders(db, orgId, place, category) {
     0,
     MAX_RELATED_ORDERS,
   );
+}
+
+/** What crews have fixed there unasked, which the office has yet to review and so may not know of. */
+export function listRelatedJobs(db, orgId, place) {
+  return listRecordsAt(db, orgId, place, {
+    listNearby: listNearbyCompletedJobs,
+    listAtAddress: listCompletedJobsAtAddress,
+  }).slice(0, MAX_RELATED_ORDERS);
 }
 
 /** Like listRelatedOrders, for new reports other than `place` itself. */

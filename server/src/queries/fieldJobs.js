@@ -1,5 +1,27 @@
 import { selectPage } from "../db/pagination.js";
-import { getStatement } from "../db/statements.js";
+import { selectNearby } from "../db/spatial.js";
+import { getStatement, selectRows } from "../db/statements.js";
+
+const SELECT_JOB = `SELECT id, number, title, category, status, lat, lng, address
+                    FROM work_orders INDEXED BY orders_needing_review`;
+const COMPLETED_JOB_CONDITION =
+  "org_id = @orgId AND needs_review AND status = 'completed'";
+
+/** Those that still await review. */
+export function listNearbyCompletedJobs(db, orgId, position, radiusMeters) {
+  const query = {
+    select: SELECT_JOB,
+    conditions: [COMPLETED_JOB_CONDITION],
+    params: { orgId },
+  };
+  return selectNearby(db, query, position, radiusMeters);
+}
+
+/** Those that still await review. */
+export function listCompletedJobsAtAddress(db, orgId, address) {
+  const sql = `${SELECT_JOB} WHERE ${COMPLETED_JOB_CONDITION} AND matches_address(address, @address)`;
+  return selectRows(db, sql, { orgId, address });
+}
 
 /** Whether the organization lets field workers start jobs now, or last did after `savedAt`. */
 export function allowsFieldJobAt(db, orgId, savedAt) {

@@ -1,4 +1,5 @@
 import { getLabel, WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
+import { isUnfinished } from "@townkeep/domain/lifecycle.js";
 import xor from "lodash/xor";
 
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
@@ -20,7 +21,13 @@ import { getIssueExcerpt } from "./IssueCard";
 export function NearbyWorkOrdersPanel({ workOrders, onMarkDuplicate }) {
   const openWorkOrder = useOpenRecord("WorkOrderDetail");
   return (
-    <Panel title="Unfinished work nearby">
+    <Panel
+      title={
+        workOrders.every(isUnfinished)
+          ? "Unfinished work nearby"
+          : "Work nearby"
+      }
+    >
       {workOrders.map((workOrder) => (
         <InsetPanel key={workOrder.id}>
           <ListRow

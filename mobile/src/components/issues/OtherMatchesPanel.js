@@ -15,10 +15,8 @@ export default function OtherMatchesPanel({ q, state, onShowAll }) {
   if (issues.length === 0) return null;
   return (
     <Panel
-      title="Found under another status"
-      action={
-        <Button label="Show all matches" variant="link" onPress={onShowAll} />
-      }
+      title="Under another status"
+      action={<Button label="Show all" variant="link" onPress={onShowAll} />}
     >
       {issues.slice(0, MAX_ROWS).map((issue) => (
         <IssueRow

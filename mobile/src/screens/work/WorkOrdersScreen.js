@@ -55,10 +55,7 @@ export default function WorkOrdersScreen({ navigation, route }) {
   const serverList = useWorkOrderList(listQuery, { enabled: !isMap });
   const storedList = useAssignedWorkOrders();
   const usesStoredList =
-    !isOffice &&
-    !isFiltered &&
-    !serverList.query.data &&
-    serverList.query.error?.isNetworkError;
+    !isOffice && !isFiltered && serverList.query.error?.isNetworkError;
   const list = usesStoredList ? storedList : serverList;
   const selection = useSelection(list.items);
 
