@@ -13,6 +13,7 @@ import Button from "../ui/Button";
 import Chip from "../ui/Chip";
 import ChipRow from "../ui/ChipRow";
 import Panel from "../ui/Panel";
+import ScheduleClassField from "./ScheduleClassField";
 
 /** Edits `assetIds`, or a single pin while no asset is chosen. `savedAssets` supplies their names. */
 function AssetsOrPinFields({ control, savedAssets = [], pinRule }) {
@@ -85,9 +86,13 @@ function AssetsOrPinFields({ control, savedAssets = [], pinRule }) {
 /** A schedule covers a class, single assets or one place. Choosing one hides the others. */
 export default function ScheduleLocationFields({ form, ...fieldProps }) {
   const { control } = form;
-  const assetClassId = useWatch({ control, name: "assetClassId" });
+  const [assetClassId, assetIds] = useWatch({
+    control,
+    name: ["assetClassId", "assetIds"],
+  });
   return (
     <Panel title="Where">
+      {assetIds.length === 0 && <ScheduleClassField form={form} />}
       {!assetClassId && <AssetsOrPinFields control={control} {...fieldProps} />}
     </Panel>
   );
