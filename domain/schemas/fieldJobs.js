@@ -1,3 +1,4 @@
+import omit from "lodash/omit.js";
 import { z } from "zod/v3";
 
 import { MAX_CHECKLIST_ITEMS } from "../limits.js";
@@ -27,7 +28,7 @@ export const fieldJobOriginSchema = buildCreateSchema({
 
 /** `checklistItems` replace `checklist`, so that a device can tick them before the order is sent. */
 export const createFieldJobSchema = buildCreateSchema({
-  ...workOrderFields,
+  ...omit(workOrderFields, "projectId"),
   priority: workOrderFields.priority.default("normal"),
   checklistItems: createArraySchema(
     checklistItemSchema,

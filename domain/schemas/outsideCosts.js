@@ -47,3 +47,12 @@ const outsideCostFields = {
 export const createOutsideCostSchema = buildCreateSchema(outsideCostFields);
 
 export const patchOutsideCostSchema = buildPatchSchema(outsideCostFields);
+
+/** The form holds `photoKeys` and `files` apart. */
+export const outsideCostFormSchema = z.preprocess(
+  ({ photoKeys, files, ...values }) => ({
+    ...values,
+    mediaKeys: [...photoKeys, ...files.map(({ key }) => key)],
+  }),
+  createOutsideCostSchema,
+);

@@ -9,6 +9,7 @@ import {
   buildPatchSchema,
   createRequiredTextSchema,
   createTextSchema,
+  dateSchema,
   longTextSchema,
   timestampSchema,
 } from "./fields.js";
@@ -17,6 +18,8 @@ import {
   buildListQuerySchema,
   searchTextSchema,
 } from "./queryParameters.js";
+
+const WINDOW_ORDER_MESSAGE = "The end must be after the start.";
 
 const projectFields = {
   name: createRequiredTextSchema("Enter a name.", MAX_TITLE_LENGTH),
@@ -43,5 +46,21 @@ export const claimWindowSchema = z
   })
   .refine(({ from, to }) => !from || !to || from < to, {
     path: ["to"],
-    message: "The end must be after the start.",
+    message: WINDOW_ORDER_MESSAGE,
   });
+
+const wallTimeSchema = z.string().regex(/^\d\d:\d\d$/, "Enter a time.");
+
+/** The window as it is typed, in the organization's time zone. */
+export const claimWindowFormSchema = z
+  .object({
+    date: dateSchema,
+    startTime: wallTimeSchema,
+    endDate: dateSchema,
+    endTime: wallTimeSchema,
+  })
+  .refine(
+    ({ date, startTime, endDate, endTime }) =>
+      date + startTime < endDate + endTime,
+    { path: ["endDate"], message: WINDOW_ORDER_MESSAGE },
+  );

@@ -7,6 +7,7 @@ import { createFinanceApi } from "./finance";
 import { createHttpClient } from "./httpClient";
 import { createIssuesApi } from "./issues";
 import { createPlanningApi } from "./planning";
+import { createProjectsApi } from "./projects";
 import { createRecordsApi } from "./records";
 import { createWorkApi } from "./work";
 
@@ -23,6 +24,7 @@ export function createApi(options) {
     ...createDispatchApi(http),
     ...createDocumentsApi(http),
     ...createFinanceApi(http),
+    ...createProjectsApi(http),
     ...createDataTransferApi(http),
   };
 }

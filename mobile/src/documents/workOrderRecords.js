@@ -1,6 +1,11 @@
 /** The sections of a printed work order that list its records. */
-import { formatDuration, formatNumber } from "@townkeep/domain/format.js";
+import {
+  formatCalendarDate,
+  formatDuration,
+  formatNumber,
+} from "@townkeep/domain/format.js";
 import { calculateLineCents, toAmount } from "@townkeep/domain/money.js";
+import { formatBillName } from "@townkeep/domain/outsideCosts.js";
 import { getDurationMs } from "@townkeep/domain/timeSpans.js";
 import sortBy from "lodash/sortBy";
 
@@ -91,12 +96,35 @@ function renderMaterialsTable(logEntries, format) {
   );
 }
 
+function renderOutsideCostsTable(outsideCosts, format) {
+  const columns = [
+    {
+      heading: "Outside cost",
+      getValue: (cost) => joinFacts(formatBillName(cost), cost.description),
+    },
+    {
+      heading: "Date",
+      isUnwrapped: true,
+      width: 24,
+      getValue: ({ date }) => formatCalendarDate(date),
+    },
+    {
+      heading: "Cost",
+      isNumeric: true,
+      width: 12,
+      getValue: ({ amount }) => format.formatMoney(amount),
+    },
+  ];
+  return renderTable(columns, outsideCosts);
+}
+
 export function renderCosts(workOrder, { format }) {
-  const { logEntries, equipmentUses } = workOrder;
+  const { logEntries, equipmentUses, outsideCosts = [] } = workOrder;
   const tables = [
     renderTimeTable("Labor", logEntries, format),
     renderTimeTable("Equipment", equipmentUses, format),
     renderMaterialsTable(logEntries, format),
+    renderOutsideCostsTable(outsideCosts, format),
   ].map((table) => table && markup`<section>${table}</section>`);
   const { parts, ...total } = describeOrderCost(workOrder, format);
   return [tables, renderTotals([...parts, total])];

@@ -24,6 +24,7 @@ const FORMATTERS = {
   start: (start, format) => format.formatDateTime(start),
   end: (end, format) => format.formatDateTime(end),
   submittedAt: (time, format) => format.formatDateTime(time),
+  amount: (amount, format) => format.formatMoney(amount),
   hourlyRate: (rate, format) => format.formatRate(rate),
   unitPrice: (price, format) => format.formatUnitPrice(price),
   mediaKeys: (keys) => String(keys.length),

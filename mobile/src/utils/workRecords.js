@@ -52,7 +52,7 @@ export function buildEquipmentUse(
   { services, clock },
   workOrder,
   equipment,
-  { start, end },
+  { operatorId, start, end },
 ) {
   return {
     ...buildTarget(
@@ -64,6 +64,7 @@ export function buildEquipmentUse(
     payload: {
       workOrderId: workOrder.id,
       equipmentId: equipment.id,
+      operatorId,
       start,
       end,
       savedAt: clock.now(),
@@ -111,8 +112,14 @@ export function buildCrewRecords(runtime, workOrder, log) {
       },
     })),
   );
+  // The crew take the machines in turn.
   const equipmentUses = spans.flatMap((span) =>
-    equipment.map((item) => buildEquipmentUse(runtime, workOrder, item, span)),
+    equipment.map((item, index) =>
+      buildEquipmentUse(runtime, workOrder, item, {
+        ...span,
+        operatorId: crew[index % crew.length].id,
+      }),
+    ),
   );
 
   return [

@@ -4,6 +4,7 @@ import FieldRow from "../form/FieldRow";
 import LocationField from "../form/LocationField";
 import TextField from "../form/TextField";
 import AddressSuggestions from "../issues/AddressSuggestions";
+import ProjectField from "../projects/ProjectField";
 import AssetField from "./AssetField";
 import WorkDescriptionFields, {
   EMPTY_WORK_VALUES,
@@ -12,6 +13,7 @@ import WorkDescriptionFields, {
 export const EMPTY_WORK_ORDER = {
   ...EMPTY_WORK_VALUES,
   assetId: null,
+  projectId: null,
   dueDate: "",
 };
 
@@ -34,6 +36,7 @@ export default function WorkOrderFields({
         />
         <AssetField form={form} suggestedAsset={suggestedAsset} />
       </FieldRow>
+      <ProjectField control={control} />
       <LocationField control={control} pinRule={pinRule} />
       <TextField
         control={control}

@@ -18,6 +18,7 @@ import { ACCOUNT_DESTINATIONS } from "./account";
 import { COMMENT_DESTINATIONS } from "./comments";
 import { DISPATCH_DESTINATIONS } from "./dispatch";
 import { FINANCE_DESTINATIONS } from "./finance";
+import { PROJECT_DESTINATIONS } from "./projects";
 import { RECORD_DESTINATIONS } from "./records";
 import { TRANSFER_DESTINATIONS } from "./transfer";
 import { WORK_DESTINATIONS } from "./work";
@@ -29,6 +30,7 @@ export const DESTINATIONS = [
   ...COMMENT_DESTINATIONS,
   ...RECORD_DESTINATIONS,
   ...DISPATCH_DESTINATIONS,
+  ...PROJECT_DESTINATIONS,
   ...FINANCE_DESTINATIONS,
   ...TRANSFER_DESTINATIONS,
   ...ACCOUNT_DESTINATIONS,

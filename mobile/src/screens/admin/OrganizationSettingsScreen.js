@@ -5,6 +5,7 @@ import CheckboxField from "../../components/form/CheckboxField";
 import TextField from "../../components/form/TextField";
 import FormScreen from "../../components/layout/FormScreen";
 import RecordLoader from "../../components/layout/RecordLoader";
+import { DefaultBenefitFields } from "../../components/projects/ClaimDetailFields";
 import Panel from "../../components/ui/Panel";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import { useSession } from "../../hooks/useSession";
@@ -92,6 +93,7 @@ function OrganizationForm({ organization, navigation }) {
           hint="Any number above the highest one used."
         />
       </Panel>
+      <DefaultBenefitFields control={control} organization={organization} />
     </FormScreen>
   );
 }

@@ -7,6 +7,10 @@ import PickerField from "../../components/form/PickerField";
 import TextField from "../../components/form/TextField";
 import FormScreen from "../../components/layout/FormScreen";
 import RecordLoader from "../../components/layout/RecordLoader";
+import {
+  EMPTY_EQUIPMENT_DETAILS,
+  EquipmentDetailFields,
+} from "../../components/projects/ClaimDetailFields";
 import RateField from "../../components/records/RateField";
 import { useRecordForm } from "../../hooks/useRecordForm";
 import { useRuntime } from "../../services/RuntimeContext";
@@ -19,9 +23,10 @@ const EMPTY_EQUIPMENT = {
   identifier: "",
   hourlyRate: 0,
   status: "available",
+  ...EMPTY_EQUIPMENT_DETAILS,
 };
 
-function EquipmentForm({ title, equipment, navigation }) {
+function EquipmentForm({ title, equipment, onSaved }) {
   const { api } = useRuntime();
   const form = useRecordForm({
     schema: patchEquipmentSchema,
@@ -33,10 +38,7 @@ function EquipmentForm({ title, equipment, navigation }) {
     },
     create: api.createEquipment,
     patch: api.patchEquipment,
-    onSaved: ({ id }) =>
-      equipment
-        ? navigation.popTo("EquipmentDetail", { id })
-        : navigation.popTo("Equipment"),
+    onSaved,
   });
   const { control } = form;
   return (
@@ -70,6 +72,7 @@ function EquipmentForm({ title, equipment, navigation }) {
         options={STATUS_OPTIONS}
         hint="Equipment that is out of service cannot be allocated."
       />
+      <EquipmentDetailFields control={control} equipment={equipment} />
     </FormScreen>
   );
 }
@@ -77,13 +80,20 @@ function EquipmentForm({ title, equipment, navigation }) {
 export default function EquipmentEditorScreen({ navigation, route }) {
   const id = route.params?.id;
   const title = id ? "Edit equipment" : "Add equipment";
+
+  function handleSaved() {
+    if (route.params?.origin === "claim") navigation.goBack();
+    else if (id) navigation.popTo("EquipmentDetail", { id });
+    else navigation.popTo("Equipment");
+  }
+
   return (
     <RecordLoader methodName="getEquipment" id={id} title={title}>
       {(equipment) => (
         <EquipmentForm
           title={title}
           equipment={equipment}
-          navigation={navigation}
+          onSaved={handleSaved}
         />
       )}
     </RecordLoader>

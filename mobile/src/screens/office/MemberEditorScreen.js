@@ -17,6 +17,10 @@ import PickerField from "../../components/form/PickerField";
 import TextField from "../../components/form/TextField";
 import FormScreen from "../../components/layout/FormScreen";
 import RecordLoader from "../../components/layout/RecordLoader";
+import {
+  EMPTY_MEMBER_DETAILS,
+  MemberDetailFields,
+} from "../../components/projects/ClaimDetailFields";
 import DeactivationNotice from "../../components/records/DeactivationNotice";
 import InviteStatusBanner from "../../components/records/InviteStatusBanner";
 import RateField from "../../components/records/RateField";
@@ -36,6 +40,7 @@ const EMPTY_MEMBER = {
   role: "field",
   hourlyRate: 0,
   active: true,
+  ...EMPTY_MEMBER_DETAILS,
 };
 
 const ROLE_HINTS = {
@@ -52,7 +57,7 @@ function describeDeactivation({ workOrders, schedules }) {
   return `${effect} They are still on ${formatCount(workOrders.length, "unfinished work order")} and ${formatCount(schedules.length, "schedule")}, which you can reassign at the foot of this form.`;
 }
 
-function MemberForm({ title, member, navigation }) {
+function MemberForm({ title, member, onDone }) {
   const runtime = useRuntime();
   const { api, feedback } = runtime;
   const actor = useSession().member;
@@ -104,7 +109,7 @@ function MemberForm({ title, member, navigation }) {
     async onSaved(savedMember) {
       if (shouldInviteRef.current) await sendInvite(savedMember);
       if (savedMember.id === actor.id) synchronize(runtime);
-      navigation.popTo("Staff", undefined, { merge: true });
+      onDone();
     },
   });
   const { control } = form;
@@ -174,6 +179,11 @@ function MemberForm({ title, member, navigation }) {
         hint="Can be assigned work, and sign in once invited"
         isDisabled={!editableFields.includes("active")}
       />
+      <MemberDetailFields
+        control={control}
+        member={member}
+        editableFields={editableFields}
+      />
       {canSignOut && <SignOutEverywhereRow member={member} />}
       {member?.active && !isActive && (
         <DeactivationNotice member={member} assignments={assignments} />
@@ -185,10 +195,16 @@ function MemberForm({ title, member, navigation }) {
 export default function MemberEditorScreen({ navigation, route }) {
   const id = route.params?.id;
   const title = id ? "Edit staff member" : "Add staff member";
+
+  function handleDone() {
+    if (route.params?.origin === "claim") navigation.goBack();
+    else navigation.popTo("Staff", undefined, { merge: true });
+  }
+
   return (
     <RecordLoader methodName="getMember" id={id} title={title}>
       {(member) => (
-        <MemberForm title={title} member={member} navigation={navigation} />
+        <MemberForm title={title} member={member} onDone={handleDone} />
       )}
     </RecordLoader>
   );

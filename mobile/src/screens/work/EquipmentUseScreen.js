@@ -7,6 +7,7 @@ import { useWatch } from "react-hook-form";
 import ChipsField from "../../components/form/ChipsField";
 import FormScreen from "../../components/layout/FormScreen";
 import EquipmentPickerSheet from "../../components/records/EquipmentPickerSheet";
+import MemberPickerSheet from "../../components/records/MemberPickerSheet";
 import Banner from "../../components/ui/Banner";
 import SpanField from "../../components/workLog/SpanField";
 import SpanWarnings from "../../components/workLog/SpanWarnings";
@@ -16,7 +17,11 @@ import WorkRecordActions from "../../components/workLog/WorkRecordActions";
 import WorkRecordLoader from "../../components/workLog/WorkRecordLoader";
 import { useAssertUnchanged } from "../../hooks/useAssertUnchanged";
 import { useConflictForm } from "../../hooks/useConflictForm";
-import { useEquipmentChoices } from "../../hooks/useWorkChoices";
+import { useSession } from "../../hooks/useSession";
+import {
+  useCrewChoices,
+  useEquipmentChoices,
+} from "../../hooks/useWorkChoices";
 import { useRuntime } from "../../services/RuntimeContext";
 import { getSpanEndingAt } from "../../utils/spanEditing";
 import {
@@ -26,11 +31,17 @@ import {
   getRecordUpdate,
 } from "../../utils/workRecords";
 
+function getDefaultOperatorId({ assigneeIds }, member) {
+  return assigneeIds.includes(member.id) ? member.id : (assigneeIds[0] ?? null);
+}
+
 function EquipmentUseForm({ title, workOrder, equipmentUse, onSaved }) {
   const runtime = useRuntime();
   const { outbox, clock } = runtime;
   const assertUnchanged = useAssertUnchanged("equipmentUses");
   const choices = useEquipmentChoices();
+  const crewChoices = useCrewChoices(workOrder);
+  const { member } = useSession();
   // The allocated item keeps the rate that it was logged at.
   const allocatedItem = equipmentUse && {
     id: equipmentUse.equipmentId,
@@ -69,6 +80,9 @@ function EquipmentUseForm({ title, workOrder, equipmentUse, onSaved }) {
     defaultValues: {
       workOrderId: workOrder.id,
       equipmentId: null,
+      operatorId: equipmentUse
+        ? equipmentUse.operatorId
+        : getDefaultOperatorId(workOrder, member),
       ...getSpanEndingAt(clock.now(), HOUR_MS),
       ...pick(equipmentUse, ["equipmentId", "start", "end"]),
     },
@@ -97,6 +111,16 @@ function EquipmentUseForm({ title, workOrder, equipmentUse, onSaved }) {
         records={items}
         PickerSheet={EquipmentPickerSheet}
       />
+      {workOrder.projectId ? (
+        <ChipsField
+          control={control}
+          name="operatorId"
+          label="Operator"
+          isSingle
+          {...crewChoices}
+          PickerSheet={MemberPickerSheet}
+        />
+      ) : null}
       <SpanField
         control={control}
         initialSource={equipmentUse ? "typed" : "default"}

@@ -25,7 +25,7 @@ function getAssetValues(asset) {
   );
 }
 
-function WorkOrderForm({ title, workOrder, asset, onSaved }) {
+function WorkOrderForm({ title, workOrder, asset, projectId = null, onSaved }) {
   const { api } = useRuntime();
   const record = workOrder && {
     ...workOrder,
@@ -40,6 +40,7 @@ function WorkOrderForm({ title, workOrder, asset, onSaved }) {
     defaultValues: {
       ...EMPTY_WORK_ORDER,
       ...getAssetValues(asset),
+      projectId,
       ...pick(record, Object.keys(EMPTY_WORK_ORDER)),
     },
     create: api.createWorkOrder,
@@ -63,7 +64,7 @@ function WorkOrderForm({ title, workOrder, asset, onSaved }) {
 }
 
 export default function WorkOrderEditorScreen({ navigation, route }) {
-  const { id, assetId } = route.params ?? {};
+  const { id, assetId, projectId } = route.params ?? {};
   const title = id ? "Edit work order" : "New work order";
   if (id) {
     return (
@@ -84,6 +85,7 @@ export default function WorkOrderEditorScreen({ navigation, route }) {
         <WorkOrderForm
           title={title}
           asset={asset}
+          projectId={projectId}
           onSaved={(workOrder) =>
             navigation.replace("WorkOrderDetail", { id: workOrder.id })
           }
