@@ -17,6 +17,7 @@ import { SAMPLE_PASSWORD } from "./logins.js";
 import { SAMPLE_TIME_ZONE, seedOrganization } from "./organization.js";
 import { seedPairings } from "./pairings.js";
 import { seedSchedules } from "./schedules.js";
+import { seedStorm } from "./storm.js";
 import { seedWorkOrders } from "./workOrders.js";
 import { seedWorkTypesAndCrews } from "./workTypes.js";
 
@@ -67,6 +68,7 @@ export async function seedSampleTown(serverContext) {
   Object.assign(town, seedWorkTypesAndCrews(town));
   await seedPairings(town);
   seedWorkOrders(town);
+  seedStorm(town);
   db.prepare(
     "UPDATE notifications SET read_at = created_at WHERE org_id = ? AND created_at < ?",
   ).run(town.admin.orgId, addDays(town.today, -3));

@@ -2,9 +2,11 @@
  * The layout of a claim, which the screen, the workbook and the printout share. A sheet is
  * `{ name, columns, rows, totals }`. A column is `{ heading, type, getValue(row) }`, and has a `date`
  * if it holds one day's hours. Its `type` is "text", "date", "number", "hours", "rate" or "money".
+ * One that `isUnwrapped` is printed on a single line.
  */
 import kebabCase from "lodash/kebabCase.js";
 import property from "lodash/property.js";
+import truncate from "lodash/truncate.js";
 import uniq from "lodash/uniq.js";
 import moment from "moment-timezone";
 
@@ -12,6 +14,8 @@ import { formatCalendarDate, formatDateTime } from "../format.js";
 import { sumAmounts } from "../money.js";
 import { OUTSIDE_COST_KIND_LABELS } from "../outsideCosts.js";
 import { CLAIM_PART_LABELS } from "./buildClaim.js";
+
+const MAX_FILE_NAME_LENGTH = 50;
 
 export const CLAIM_SIGNATURE_LABELS = ["Signature", "Title", "Date"];
 
@@ -23,7 +27,10 @@ function defineColumn(heading, type, fieldNameOrGetter) {
   return { heading, type, getValue };
 }
 
-const DATE_COLUMN = defineColumn("Date", "date", "date");
+const DATE_COLUMN = {
+  ...defineColumn("Date", "date", "date"),
+  isUnwrapped: true,
+};
 const COST_COLUMN = defineColumn("Cost", "money", "cost");
 const ORDER_COLUMN = defineColumn(
   "Work order",
@@ -71,9 +78,12 @@ function buildLaborSheet({ labor: rows }) {
     name: "Labor",
     columns: [
       defineColumn("Name", "text", "name"),
-      defineColumn("Time", "text", (row) =>
-        row.overtime ? "Overtime" : "Regular",
-      ),
+      {
+        ...defineColumn("Time", "text", (row) =>
+          row.overtime ? "Overtime" : "Regular",
+        ),
+        isUnwrapped: true,
+      },
       defineColumn("Job title", "text", "jobTitle"),
       defineColumn("Employee ID", "text", "employeeId"),
       ...buildHourColumns(rows),
@@ -187,5 +197,6 @@ export function listClaimFacts(claim) {
 }
 
 export function getClaimFileName(project, extension) {
-  return `${kebabCase(`claim ${project.name}`)}.${extension}`;
+  const name = truncate(project.name, { length: MAX_FILE_NAME_LENGTH });
+  return `${kebabCase(`claim ${name}`)}.${extension}`;
 }

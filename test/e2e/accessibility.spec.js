@@ -17,6 +17,10 @@ import {
   registerAccount,
   uploadPhoto,
 } from "../support/factories.js";
+import {
+  createOutsideCost,
+  createProject,
+} from "../support/projectFactories.js";
 import { getButton, getTitle, openApp } from "./support/actions.js";
 import { auditPage } from "./support/audit.js";
 import { test as baseTest, expect } from "./support/fixtures.js";
@@ -64,7 +68,12 @@ async function createLongNamedTown(server) {
     ...texts,
     equipmentIds: [equipment.id],
   });
+  const project = await createProject(admin, {
+    ...texts,
+    reference: LONG_NAME,
+  });
   const orderFields = {
+    projectId: project.id,
     ...texts,
     workTypeId: workType.id,
     assignees: [worker],
@@ -90,6 +99,10 @@ async function createLongNamedTown(server) {
     mediaKeys: [await uploadPdf(admin, `${LONG_NAME}.pdf`)],
   });
   const use = await allocateEquipment(worker, workOrder, equipment);
+  const outsideCost = await createOutsideCost(admin, workOrder, {
+    ...texts,
+    vendor: LONG_NAME,
+  });
   await logWork(worker, billedOrder, entryFields);
   await changeStatus(worker, billedOrder, "completed");
   const invoice = await admin.post("/invoices", {
@@ -116,6 +129,7 @@ async function createLongNamedTown(server) {
   const replacements = {
     ":workOrderId/log/:id": `:id/log/${entry.id}`,
     ":workOrderId/equipment/:id": `:id/equipment/${use.id}`,
+    ":workOrderId/outside-costs/:id": `:id/outside-costs/${outsideCost.id}`,
     ":workOrderId": ":id",
     "work-orders/:id": `work-orders/${workOrder.id}`,
     "comments/new": `comments/new?workOrderId=${workOrder.id}`,
@@ -126,6 +140,7 @@ async function createLongNamedTown(server) {
     "equipment/:id": `equipment/${equipment.id}`,
     "staff/:id": `staff/${worker.member.id}`,
     "work-types/:id": `work-types/${workType.id}`,
+    "projects/:id": `projects/${project.id}`,
     "crews/:id": `crews/${crew.id}`,
     "schedules/:id": `schedules/${schedule.id}`,
     "invoices/:id": `invoices/${invoice.id}`,

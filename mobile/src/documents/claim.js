@@ -19,6 +19,7 @@ import {
 } from "./parts";
 
 const MAX_INLINE_DAY_COUNT = 5;
+const NUMERIC_COLUMN_PERCENT = 6;
 const DAYS_PER_TABLE = 12;
 const IDENTIFYING_COLUMN_COUNT = 2;
 
@@ -34,7 +35,8 @@ function renderClaimTable(columns, rows, format) {
     columns.map((column) => ({
       heading: column.heading,
       isNumeric: isNumericColumn(column),
-      isUnwrapped: column.type === "date",
+      isUnwrapped: column.isUnwrapped,
+      width: isNumericColumn(column) && NUMERIC_COLUMN_PERCENT,
       getValue: (row) => formatClaimCell(column, row, format),
     })),
     rows,

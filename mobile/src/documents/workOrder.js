@@ -50,6 +50,7 @@ function renderSummary(workOrder) {
     },
     { label: "Category", value: getLabel(CATEGORY_LABELS, category) },
     { label: "Work type", value: workOrder.workTypeName },
+    { label: "Project", value: workOrder.projectName },
     { label: "Assignees", value: getAssigneeNames(workOrder) },
   ]);
   const progressFacts = renderFacts([

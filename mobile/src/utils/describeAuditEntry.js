@@ -1,4 +1,5 @@
 import { getLabel } from "@townkeep/domain/enums.js";
+import { formatBillName } from "@townkeep/domain/outsideCosts.js";
 import lowerCase from "lodash/lowerCase";
 import uniqBy from "lodash/uniqBy";
 import upperFirst from "lodash/upperFirst";
@@ -15,6 +16,7 @@ const RECORD_TYPE_LABELS = {
   comment: "Comment",
   logEntry: "Log entry",
   equipmentUse: "Equipment use",
+  outsideCost: "Outside cost",
 };
 
 // An entry holds only the coordinates that changed.
@@ -47,6 +49,13 @@ export function describeAuditEntry(
     return {
       title: describeChecklistChange(after),
       note: joinFacts(namesById.get(recordId), after.note),
+    };
+  }
+  if (recordType === "outsideCost" && action !== "update") {
+    const cost = after ?? before;
+    return {
+      title: `${recordLabel} ${after ? "added" : "deleted"}`,
+      note: joinFacts(formatBillName(cost), format.formatMoney(cost.amount)),
     };
   }
   if (action === "delete") {

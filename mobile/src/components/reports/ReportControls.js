@@ -1,8 +1,10 @@
 import { useState } from "react";
 import { GROUPING_LABELS, MEASURE_LABELS } from "@townkeep/domain/reporting.js";
 import intersection from "lodash/intersection";
+import omit from "lodash/omit";
 import xor from "lodash/xor";
 
+import { useHasProjects } from "../../hooks/useHasProjects";
 import { useIsWide } from "../../hooks/useIsWide";
 import { getRangeLabel } from "../../utils/reportFigures";
 import { toOptions } from "../../utils/text";
@@ -15,13 +17,12 @@ import SegmentTabs from "../ui/SegmentTabs";
 import Sheet from "../ui/Sheet";
 import DateRangeSheet from "./DateRangeSheet";
 
-const GROUPING_OPTIONS = toOptions(GROUPING_LABELS);
-
 // Five segments do not fit across a phone, so there the choice opens in a sheet.
 function GroupingControl({ value, onChange }) {
   const isWide = useIsWide();
   const [isOpen, setIsOpen] = useState(false);
-  const choiceProps = { label: "Group by", options: GROUPING_OPTIONS, value };
+  const labels = omit(GROUPING_LABELS, useHasProjects() ? [] : ["project"]);
+  const choiceProps = { label: "Group by", options: toOptions(labels), value };
   if (isWide) return <SegmentTabs {...choiceProps} onChange={onChange} />;
 
   function handleChange(groupBy) {

@@ -69,6 +69,18 @@ export default function WorkOrderFacts({ workOrder }) {
           }
         />
       )}
+      {workOrder.projectId ? (
+        <FactRow
+          icon="folder-outline"
+          label="Project"
+          value={workOrder.projectName}
+          onPress={
+            isOffice &&
+            (() =>
+              navigation.navigate("ProjectDetail", { id: workOrder.projectId }))
+          }
+        />
+      ) : null}
       {scheduleId && isOffice ? (
         <FactRow
           icon="repeat"

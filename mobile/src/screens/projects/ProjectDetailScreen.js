@@ -35,7 +35,7 @@ function ProjectOverview({ project, onOpenClaim }) {
       ) : null}
       <Stack gap="xs">
         <Typography variant="label">{progress.label}</Typography>
-        <ProgressBar label="Progress" percent={progress.percent} />
+        <ProgressBar {...progress} label="Progress" />
       </Stack>
     </RecordHeading>
   );

@@ -7,6 +7,8 @@ import JobReviewPanel from "../../components/fieldJobs/JobReviewPanel";
 import Columns from "../../components/layout/Columns";
 import LoadingScreen from "../../components/layout/LoadingScreen";
 import ScrollScreen from "../../components/layout/ScrollScreen";
+import CheckingTimeBanner from "../../components/outsideCosts/CheckingTimeBanner";
+import OutsideCostsPanel from "../../components/outsideCosts/OutsideCostsPanel";
 import Banner from "../../components/ui/Banner";
 import Button from "../../components/ui/Button";
 import Row from "../../components/ui/Row";
@@ -75,6 +77,7 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
   const main = (
     <>
       <WorkOrderSummary workOrder={workOrder}>
+        <CheckingTimeBanner workOrder={workOrder} />
         <StatusActions workOrder={workOrder} />
       </WorkOrderSummary>
       <JobReviewPanel workOrder={workOrder} />
@@ -107,6 +110,7 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
           />
         )}
       </WorkRecordsPanel>
+      <OutsideCostsPanel workOrder={workOrder} />
       {workOrder.issues.length > 0 && (
         <LinkedIssuesPanel issues={workOrder.issues} />
       )}
