@@ -1,5 +1,6 @@
 import { memo } from "react";
 
+import ConditionControl from "../../components/assets/ConditionControl";
 import ChecklistPanel from "../../components/checklists/ChecklistPanel";
 import NotFixedBanner from "../../components/comments/NotFixedBanner";
 import OrderComments from "../../components/comments/OrderComments";
@@ -11,6 +12,7 @@ import CheckingTimeBanner from "../../components/outsideCosts/CheckingTimeBanner
 import OutsideCostsPanel from "../../components/outsideCosts/OutsideCostsPanel";
 import Banner from "../../components/ui/Banner";
 import Button from "../../components/ui/Button";
+import Card from "../../components/ui/Card";
 import Row from "../../components/ui/Row";
 import DraftReminders from "../../components/workLog/DraftReminders";
 import RunningTimer from "../../components/workLog/RunningTimer";
@@ -84,6 +86,15 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
       {timer?.workOrderId === id && <RunningTimer timer={timer} />}
       {workOrder.checklist.length > 0 && (
         <ChecklistPanel workOrder={workOrder} />
+      )}
+      {workOrder.asset && workOrder.status !== "cancelled" && (
+        <Card>
+          <ConditionControl
+            asset={workOrder.asset}
+            workOrder={workOrder}
+            label="Condition of the asset"
+          />
+        </Card>
       )}
       <OrderComments workOrder={workOrder} />
       {!isWide && costCard}
