@@ -1,3 +1,4 @@
+import { CONDITION_LABELS } from "@townkeep/domain/assetClasses.js";
 import {
   CHECKLIST_RESULT_LABELS,
   resolveResult,
@@ -53,8 +54,13 @@ function renderSummary(workOrder) {
     { label: "Project", value: workOrder.projectName },
     { label: "Assignees", value: getAssigneeNames(workOrder) },
   ]);
+  const rating = workOrder.conditionRatings?.at(-1);
   const progressFacts = renderFacts([
     { label: "Status", value: describeOrderStatus(workOrder) },
+    {
+      label: "Condition",
+      value: rating && getLabel(CONDITION_LABELS, rating.condition),
+    },
     { label: "Priority", value: getLabel(PRIORITY_LABELS, priority) },
     { label: "Due date", value: dueDate && formatCalendarDate(dueDate) },
     {
