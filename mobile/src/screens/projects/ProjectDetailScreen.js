@@ -14,6 +14,7 @@ import Typography from "../../components/ui/Typography";
 import WorkOrderList from "../../components/workOrders/WorkOrderList";
 import { useApiQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
+import { useOrderSort } from "../../hooks/useOrderSort";
 import { useWorkOrderList } from "../../hooks/useWorkOrders";
 import { getProjectProgress } from "../../utils/projectProgress";
 import { joinFacts } from "../../utils/text";
@@ -71,7 +72,8 @@ function ProjectOverview({ project, onOpenClaim }) {
 export default function ProjectDetailScreen({ navigation, route }) {
   const { id } = route.params;
   const query = useApiQuery("getProject", id);
-  const list = useWorkOrderList({ projectId: id });
+  const sort = useOrderSort();
+  const list = useWorkOrderList({ projectId: id, sort: sort.name });
   const project = query.data;
   if (!project) return <LoadingScreen title="Project" query={query} />;
 
@@ -95,6 +97,7 @@ export default function ProjectDetailScreen({ navigation, route }) {
     <Screen title="Project" actions={[editAction]} primaryAction={addAction}>
       <WorkOrderList
         list={list}
+        sort={sort}
         header={
           <ProjectOverview
             project={project}
