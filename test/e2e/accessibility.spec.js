@@ -125,6 +125,10 @@ async function createLongNamedTown(server) {
     ...recurrence,
   });
   await admin.post("/pairings", texts);
+  await admin.patch(`/organizations/${admin.organization.id}`, {
+    fieldCanCreateOrders: true,
+  });
+  await admin.patch(`/work-orders/${workOrder.id}`, { needsReview: true });
 
   const replacements = {
     ":workOrderId/log/:id": `:id/log/${entry.id}`,

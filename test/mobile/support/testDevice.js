@@ -46,7 +46,9 @@ export function createTestDevice(server) {
     }
     return mapValues(methods, (method) => async (...args) => {
       const pendingForever = checkAlive();
-      return pendingForever ?? method(...args).finally(checkAlive);
+      return (
+        pendingForever ?? Promise.resolve(method(...args)).finally(checkAlive)
+      );
     });
   }
 
