@@ -1,6 +1,7 @@
 /**
  * How a draft's lines follow its orders. A line is `{ id, desc, qty, unitPrice, workOrderId, costKind }`.
  * `costKind` is the `field` of one of COST_KINDS. Both it and `workOrderId` are null on a typed line.
+ * percentageLines.js describes the further fields of a line that is a percentage.
  */
 import groupBy from "lodash/groupBy.js";
 import isEqual from "lodash/isEqual.js";
@@ -10,6 +11,7 @@ import { formatNumber } from "./format.js";
 import { calculateSubtotalCents } from "./invoicing.js";
 import { MAX_AMOUNT } from "./limits.js";
 import { toAmount } from "./money.js";
+import { mergeLineEdits } from "./percentageLines.js";
 
 // Room for a full entry's materials, labor and equipment on each order of the largest invoice.
 export const MAX_INVOICE_LINES = 60_000;
@@ -63,7 +65,12 @@ export function matchLines({ storedLines, sentLines, workOrders, createId }) {
       workOrderId: ordersByNumber[getOrderNumber(line)]?.id ?? null,
       costKind: null,
     };
-    return { ...line, id, workOrderId, costKind };
+    return {
+      ...mergeLineEdits(matches.get(line) ?? {}, line),
+      id,
+      workOrderId,
+      costKind,
+    };
   });
 }
 

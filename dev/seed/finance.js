@@ -7,6 +7,9 @@ import {
 import { createSavedReport } from "@townkeep/server/src/operations/savedReports.js";
 import { listWorkOrders } from "@townkeep/server/src/queries/workOrders.js";
 
+import { seedDamageBill } from "./damageBill.js";
+import { seedStock } from "./stock.js";
+
 const PAYMENT_TERM_DAYS = 30;
 const DAYS_BETWEEN_ACTIONS = 16;
 
@@ -42,8 +45,14 @@ const INVOICES = [
   { ...SCHOOL_DISTRICT, daysAgo: 123, actionNames: ["issue", "pay"] },
   { ...INSURER, daysAgo: 52, reference: "Claim GR-50276", actionNames: ["issue"] },
   { ...UTILITY, daysAgo: 18, reference: "PO 8240", orderCount: 20, actionNames: ["issue"] },
-  { ...INSURER, daysAgo: 2, reference: "Claim GR-51930", actionNames: [] },
 ];
+
+const DRAFT = {
+  ...INSURER,
+  daysAgo: 2,
+  reference: "Claim GR-51930",
+  actionNames: [],
+};
 
 // prettier-ignore
 const SAVED_REPORTS = [
@@ -78,9 +87,12 @@ function seedInvoice(town, { daysAgo, q, orderCount, actionNames, ...fields }) {
   }
 }
 
-/** Invoices in every status, one of them overdue, and the office's saved reports. */
-export function seedFinance(town) {
+/** Invoices in every status, one of them overdue, the materials list and the office's saved reports. */
+export async function seedFinance(town) {
   for (const invoice of INVOICES) seedInvoice(town, invoice);
+  seedStock(town);
+  await seedDamageBill(town, INSURER);
+  seedInvoice(town, DRAFT);
   for (const report of SAVED_REPORTS)
     createSavedReport(town.context, town.supervisor, report);
 }

@@ -1,5 +1,7 @@
+import isNil from "lodash/isNil.js";
 import { z } from "zod/v3";
 
+import { MAX_BACKING_PHOTOS } from "../backingSheet.js";
 import { INVOICE_STATUS_LABELS } from "../enums.js";
 import { getLinesError, MAX_INVOICE_LINES } from "../invoiceLines.js";
 import {
@@ -7,6 +9,7 @@ import {
   MAX_AMOUNT,
   MAX_ORDERS_PER_INVOICE,
 } from "../limits.js";
+import { PERCENT_BASE_LABELS } from "../percentageLines.js";
 import { COST_PART_LABELS } from "../reporting.js";
 import {
   addressSchema,
@@ -26,6 +29,7 @@ import {
   hourlyRateSchema,
   idSchema,
   longTextSchema,
+  percentSchema,
   timestampSchema,
 } from "./fields.js";
 import {
@@ -47,6 +51,31 @@ const invoiceLineFields = {
   unitPrice: createDecimalSchema({ min: -MAX_AMOUNT, max: MAX_AMOUNT }),
 };
 
+const percentBaseSchema = createEnumSchema(
+  PERCENT_BASE_LABELS,
+  "Choose subtotal or labor.",
+);
+
+const storedLineFields = {
+  ...invoiceLineFields,
+  percent: percentSchema.nullish(),
+  percentOf: percentBaseSchema.optional(),
+};
+
+/** A line with a `percent` needs no `qty` or `unitPrice`, because both are calculated. */
+function buildNewLineSchema(otherFields) {
+  return z.preprocess(
+    (line) => (isNil(line?.percent) ? line : { qty: 1, unitPrice: 0, ...line }),
+    buildCreateSchema({ ...storedLineFields, ...otherFields }),
+  );
+}
+
+export const percentageLineFormSchema = z.object({
+  desc: invoiceLineFields.desc,
+  percent: percentSchema,
+  percentOf: percentBaseSchema,
+});
+
 /** A phone's decimal keypad has no minus key, so the form asks for the sign as `kind`. */
 export const invoiceLineFormSchema = z
   .object({ ...invoiceLineFields, kind: z.enum(["charge", "discount"]) })
@@ -56,8 +85,7 @@ export const invoiceLineFormSchema = z
   }));
 
 /** `index`, `workOrderId` and `costKind` put a removed line back as it was. */
-export const createInvoiceLineSchema = buildCreateSchema({
-  ...invoiceLineFields,
+export const createInvoiceLineSchema = buildNewLineSchema({
   index: createIntegerSchema({ min: 0, max: MAX_INVOICE_LINES }).optional(),
   workOrderId: allowBlank(idSchema).default(null),
   costKind: allowBlank(
@@ -65,11 +93,11 @@ export const createInvoiceLineSchema = buildCreateSchema({
   ).default(null),
 });
 
-export const patchInvoiceLineSchema = buildPatchSchema(invoiceLineFields);
+export const patchInvoiceLineSchema = buildPatchSchema(storedLineFields);
 
 // Piped, so that amounts are calculated only from valid lines.
 const linesSchema = createArraySchema(
-  buildCreateSchema(invoiceLineFields),
+  buildNewLineSchema(),
   MAX_INVOICE_LINES,
   "lines",
 ).pipe(
@@ -112,6 +140,8 @@ export const patchInvoiceSchema = buildPatchSchema({
   workOrderIds: workOrderIdsSchema,
   lines: linesSchema,
   taxRatePct: taxRateSchema,
+  hasBackingSheet: booleanSchema,
+  backingPhotoKeys: createIdSetSchema(MAX_BACKING_PHOTOS, "photos"),
 });
 
 export const invoiceListQuerySchema = buildListQuerySchema({

@@ -24,6 +24,7 @@ import {
   createCompletedOrder,
   createInvoice,
 } from "../support/financeFactories.js";
+import { createStockItem } from "../support/stockFactories.js";
 import { createTemporaryDirectory } from "../support/temporaryDirectory.js";
 import { createTestClock } from "../support/testClock.js";
 import { startTestServer } from "../support/testServer.js";
@@ -245,6 +246,31 @@ for (const fixtureName of readdirSync(FIXTURES_DIRECTORY)) {
       const admin = getClient("admin");
       const { items } = await admin.get("/work-orders");
       assert.equal((await createWorkOrder(admin)).number, items[0].number + 1);
+    });
+
+    test("has one payment on a paid invoice, which can be removed", async () => {
+      const admin = getClient("admin");
+      const [{ id, total, balance, payments }] = (
+        await admin.get("/invoices", { status: "paid" })
+      ).items;
+      assert.deepEqual(
+        [balance, payments.map(({ amount }) => amount)],
+        [0, [total]],
+      );
+
+      const reopened = await admin.delete(
+        `/invoices/${id}/payments/${payments[0].id}`,
+      );
+      assert.deepEqual([reopened.status, reopened.balance], ["issued", total]);
+    });
+
+    test("counts a material that was logged before, once it is matched", async () => {
+      const admin = getClient("admin");
+      const [{ desc }] = (await admin.get("/materials")).items;
+      const { id } = await createStockItem(admin);
+      await admin.post(`/stock-items/${id}/matches`, { desc });
+
+      assert.ok((await admin.get(`/stock-items/${id}`)).onHand < 0);
     });
 
     test("continues the invoice numbers", async () => {

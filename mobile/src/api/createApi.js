@@ -9,6 +9,7 @@ import { createIssuesApi } from "./issues";
 import { createPlanningApi } from "./planning";
 import { createProjectsApi } from "./projects";
 import { createRecordsApi } from "./records";
+import { createStockApi } from "./stock";
 import { createWorkApi } from "./work";
 
 /** The API interface: one named function per call. `options` are those of createHttpClient. */
@@ -24,6 +25,7 @@ export function createApi(options) {
     ...createDispatchApi(http),
     ...createDocumentsApi(http),
     ...createFinanceApi(http),
+    ...createStockApi(http),
     ...createProjectsApi(http),
     ...createDataTransferApi(http),
   };

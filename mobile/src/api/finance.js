@@ -16,6 +16,12 @@ export function createFinanceApi(http) {
       http.patch(`/invoices/${id}/lines/${lineId}`, patch),
     deleteInvoiceLine: (id, lineId) =>
       http.delete(`/invoices/${id}/lines/${lineId}`),
+    createPayment: (id, payment) =>
+      http.post(`/invoices/${id}/payments`, payment),
+    deletePayment: (id, paymentId) =>
+      http.delete(`/invoices/${id}/payments/${paymentId}`),
+    getBackingSheet: (id) => http.get(`/invoices/${id}/backing-sheet`),
+    listInvoicePhotos: (id) => http.get(`/invoices/${id}/photos`),
 
     getReport: (query) => http.get("/reports", query),
     listReportOrders: (query) => http.get("/reports/orders", query),

@@ -1,13 +1,17 @@
 import { getLabel, INVOICE_STATUS_LABELS } from "@townkeep/domain/enums.js";
 import {
+  formatCalendarDate,
   formatMoney,
   formatNumber,
   formatUnitPrice,
 } from "@townkeep/domain/format.js";
 import { calculateLineCents, toAmount } from "@townkeep/domain/money.js";
+import { isPercentageLine } from "@townkeep/domain/percentageLines.js";
 
 import { tones } from "../constants/colors";
 import { getTaxLabel, listInvoiceFacts } from "../utils/invoiceFacts";
+import { joinFacts } from "../utils/text";
+import { renderBackingSheet } from "./backingSheet";
 import { createDocument } from "./frame";
 import { markup } from "./markup";
 import {
@@ -17,11 +21,13 @@ import {
   renderTable,
   renderTotals,
 } from "./parts";
+import { loadPhotoUris } from "./photos";
 
 const STYLESHEET = `
   .stamp { display: inline-block; margin-top: 6pt; padding: 1pt 8pt; border: 1.5pt solid; border-radius: 4pt; font-weight: 700; letter-spacing: 0.1em; text-transform: uppercase; color: ${tones.red.ink}; }
   .stamp.paid { color: ${tones.green.ink}; }
   .watermark { position: fixed; top: 38%; width: 100%; text-align: center; font-size: 100pt; font-weight: 700; text-transform: uppercase; transform: rotate(-24deg); color: ${tones.red.ink}; opacity: 0.08; }
+  .totals td { padding-left: 18pt; }
   .billing .facts { flex: none; max-width: 45%; }
   .billing .facts td { text-align: right; font-weight: 700; }`;
 
@@ -49,12 +55,18 @@ function renderLines({ lines, issuer: { currency } }) {
     {
       heading: "Quantity",
       isNumeric: true,
-      getValue: ({ qty }) => formatNumber(qty),
+      getValue: (line) =>
+        isPercentageLine(line)
+          ? `${formatNumber(line.percent)}%`
+          : formatNumber(line.qty),
     },
     {
       heading: "Unit price",
       isNumeric: true,
-      getValue: ({ unitPrice }) => formatUnitPrice(unitPrice, currency),
+      getValue: (line) =>
+        isPercentageLine(line)
+          ? `of ${formatMoney(line.baseAmount, currency)}`
+          : formatUnitPrice(line.unitPrice, currency),
     },
     {
       heading: "Amount",
@@ -66,12 +78,24 @@ function renderLines({ lines, issuer: { currency } }) {
   return renderTable(columns, lines);
 }
 
+function listPaymentTotals({ status, payments, balance }) {
+  const paymentTotals = payments.map(({ date, reference, amount }) => [
+    joinFacts(`Paid ${formatCalendarDate(date)}`, reference),
+    -amount,
+  ]);
+  const hasBalance = ["issued", "paid"].includes(status);
+  return hasBalance
+    ? [...paymentTotals, ["Still owed", balance]]
+    : paymentTotals;
+}
+
 function renderInvoiceTotals(invoice) {
   const { currency } = invoice.issuer;
   const totals = [
     ["Subtotal", invoice.subtotal],
     [getTaxLabel(invoice), invoice.tax],
     [`Total (${currency})`, invoice.total],
+    ...listPaymentTotals(invoice),
   ].map(([label, amount]) => ({ label, value: formatMoney(amount, currency) }));
   return renderTotals(totals);
 }
@@ -87,8 +111,8 @@ function renderWatermark({ status }) {
   );
 }
 
-/** `invoice` is from GET /invoices/:id. */
-export function createInvoiceDocument(invoice) {
+/** `invoice` is from GET /invoices/:id. `backing`, if any, is what renderBackingSheet takes. */
+function createInvoiceDocument(invoice, backing) {
   const { number, status, note, issuer } = invoice;
   return createDocument({
     title: `Invoice #${number}`,
@@ -103,6 +127,14 @@ export function createInvoiceDocument(invoice) {
       renderRemark("Note", note),
       status !== "void" &&
         renderRemark("How to pay", issuer.paymentInstructions),
+      backing && renderBackingSheet(invoice, backing),
     ],
   });
+}
+
+export async function loadInvoiceDocument(runtime, invoice) {
+  if (!invoice.hasBackingSheet) return createInvoiceDocument(invoice);
+  const sheet = await runtime.api.getBackingSheet(invoice.id);
+  const photoUris = await loadPhotoUris(runtime, sheet.workOrders);
+  return createInvoiceDocument(invoice, { sheet, photoUris });
 }

@@ -14,6 +14,7 @@ const SEARCHES = {
   workTypes: { methodName: "listWorkTypes", getText: ({ name }) => name },
   crews: { methodName: "listCrews", getText: ({ name }) => name },
   assetClasses: { methodName: "listAssetClasses", getText: ({ name }) => name },
+  stockItems: { methodName: "listStockItems", getText: ({ name }) => name },
   materials: {
     methodName: "listMaterials",
     getText: (material) => material.desc,

@@ -132,6 +132,14 @@ const PICK_LIST_FETCHERS = {
       "lifeYears",
       "archived",
     ]),
+  stockItems: async (api) =>
+    pickItemFields(await fetchAllPages(api.listStockItems), [
+      "id",
+      "name",
+      "unit",
+      "unitCost",
+      "archived",
+    ]),
   materials: async (api) =>
     pickItemFields(await api.listMaterials({ limit: MAX_PAGE_SIZE }), [
       "desc",
@@ -143,6 +151,7 @@ const FIELD_PICK_LIST_NAMES = [
   "coworkers",
   "equipment",
   "materials",
+  "stockItems",
   "workTypes",
   "crews",
 ];

@@ -1,5 +1,6 @@
 import {
   formatCalendarDate,
+  formatCount,
   formatDate,
   formatNumber,
 } from "@townkeep/domain/format.js";
@@ -52,6 +53,24 @@ export function getTaxLabel({ taxRatePct }) {
   return `Tax (${formatNumber(taxRatePct)}%)`;
 }
 
+/** Empty unless the invoice is overdue. */
+export function formatLateness({ daysOverdue }) {
+  return daysOverdue > 0 ? `${formatCount(daysOverdue, "day")} late` : "";
+}
+
+export function describePayment({ amount, date, reference }, format) {
+  const description = `${format.formatMoney(amount)} paid on ${formatCalendarDate(date)}`;
+  return reference ? `${description} (${reference})` : description;
+}
+
+export function describePayments({ payments }, format) {
+  if (payments.length === 0) return "no payments";
+  const descriptions = payments.map((payment) =>
+    describePayment(payment, format),
+  );
+  return `${formatCount(payments.length, "payment")}: ${descriptions.join("; ")}`;
+}
+
 export function formatOrderNumbers(workOrders) {
   const numbers = workOrders
     .slice(0, MAX_NAMED_ORDERS)
@@ -72,7 +91,9 @@ export function listDraftWarnings(draft, format) {
     listBilledOrders(draft),
     "lineCount",
   );
-  const lateOrders = draft.workOrders.filter((order) => order.unbilledCost > 0);
+  const lateOrders = draft.workOrders.filter(
+    (order) => order.unbilledCost !== 0,
+  );
   const reducedOrders = ordersWithLines.filter(
     (order) => getShortfall(order) > 0,
   );

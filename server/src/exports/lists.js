@@ -182,6 +182,8 @@ export const EXPORTED_LISTS = {
       "Due date": ({ dueDate }) => dueDate,
       Paid: ({ paidAt }, timeZone) => formatLocalTime(paidAt, timeZone),
       Note: ({ note }) => note,
+      Balance: ({ balance }) => balance,
+      "Days late": ({ daysOverdue }) => daysOverdue,
     },
   },
 };

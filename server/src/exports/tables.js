@@ -28,6 +28,7 @@ export const EXPORTED_TABLES = [
   "schedule_orders",
   "notifications",
   "invoices",
+  "invoice_payments",
   "saved_reports",
   "pairings",
   "media",

@@ -1,5 +1,8 @@
 import { clearUnbilledFlags } from "../queries/billing.js";
-import { updateWorkOrders } from "../queries/workOrders.js";
+import {
+  recalculateCostTotal,
+  updateWorkOrders,
+} from "../queries/workOrders.js";
 
 /**
  * Marks all the work that the orders hold now as billed by `invoiceId`, or frees the orders when
@@ -12,7 +15,8 @@ export function setOrdersInvoice(
   invoiceId,
 ) {
   const now = clock.now();
-  clearUnbilledFlags(db, orgId, workOrderIds);
+  for (const id of clearUnbilledFlags(db, orgId, workOrderIds))
+    recalculateCostTotal(db, orgId, id, now);
   updateWorkOrders(db, orgId, workOrderIds, {
     invoiceId,
     invoicedAt: invoiceId ? now : null,

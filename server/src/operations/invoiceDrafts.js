@@ -9,6 +9,7 @@ import {
   calculateInvoiceTotals,
 } from "@townkeep/domain/invoicing.js";
 import { assertWithinAmountLimit } from "@townkeep/domain/money.js";
+import { applyPercentages } from "@townkeep/domain/percentageLines.js";
 import isEqual from "lodash/isEqual.js";
 
 import { findInvoice, updateInvoice } from "../queries/invoices.js";
@@ -33,7 +34,9 @@ export function calculateTotalsWithinLimit(invoice) {
   return totals;
 }
 
-export function storeLines({ db, clock }, draft, lines) {
+/** Returns the stored lines, whose percentages follow `editedLines`. */
+export function storeLines({ db, clock }, draft, editedLines) {
+  const lines = applyPercentages(editedLines);
   const message = getLinesError(lines);
   if (message) throw new ApiError("invalid", { message });
   updateInvoice(db, draft.orgId, draft.id, {
@@ -41,12 +44,13 @@ export function storeLines({ db, clock }, draft, lines) {
     lines,
     updatedAt: clock.now(),
   });
+  return lines;
 }
 
-/** Stores `lines`, and audits only those that were added, changed or removed. */
-export function replaceLines(context, actor, draft, lines) {
-  if (isEqual(lines, draft.lines)) return;
-  storeLines(context, draft, lines);
+/** Like storeLines, and audits only the lines that were added, changed or removed. */
+export function replaceLines(context, actor, draft, editedLines) {
+  if (isEqual(editedLines, draft.lines)) return draft.lines;
+  const lines = storeLines(context, draft, editedLines);
   recordAudit(context, actor, {
     recordType: "invoice",
     recordId: draft.id,
@@ -54,4 +58,5 @@ export function replaceLines(context, actor, draft, lines) {
     before: { lines: listDifferingLines(draft.lines, lines) },
     after: { lines: listDifferingLines(lines, draft.lines) },
   });
+  return lines;
 }

@@ -1,5 +1,6 @@
 /** Edits of one line of a draft. Each is safe to repeat, and leaves the other lines alone. */
 import { ApiError } from "@townkeep/domain/errors.js";
+import { mergeLineEdits } from "@townkeep/domain/percentageLines.js";
 
 import {
   replaceLines,
@@ -64,7 +65,7 @@ export function patchInvoiceLine(context, actor, { id, lineId }, patch) {
     storeLines(
       context,
       draft,
-      draft.lines.with(index, { ...record, ...values }),
+      draft.lines.with(index, mergeLineEdits(record, values)),
     );
   return { ...requireInvoice(context, actor, id), superseded };
 }

@@ -27,6 +27,14 @@ function filterRecords(recordLists, predicate) {
   return mapValues(recordLists, (records) => records.filter(predicate));
 }
 
+/** The order's records without those that arrived after it was invoiced. */
+export function listBilledRecords(db, orgId, workOrderId) {
+  return filterRecords(
+    listCostRecords(db, orgId, workOrderId),
+    (record) => !record.unbilled,
+  );
+}
+
 function createLines(workOrder, recordLists) {
   return buildOrderLines({ ...workOrder, ...recordLists }).map((line) => ({
     id: randomUUID(),
@@ -98,10 +106,7 @@ export function repriceDrafts(context, actor, costKind, records) {
   const repricedIds = new Set(billedRecords.map((record) => record.id));
 
   function buildRepricing(workOrder) {
-    const billed = filterRecords(
-      listCostRecords(db, actor.orgId, workOrder.id),
-      (record) => !record.unbilled,
-    );
+    const billed = listBilledRecords(db, actor.orgId, workOrder.id);
     const pricedBefore = filterRecords(
       billed,
       (record) => !repricedIds.has(record.id),

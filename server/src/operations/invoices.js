@@ -25,6 +25,7 @@ import {
 } from "../queries/invoices.js";
 import { findOrganization } from "../queries/organizations.js";
 import { listUnpricedOrderWork } from "../queries/unpricedWork.js";
+import { buildBackingSheet, linkBackingPhotos } from "./backingSheets.js";
 import { setOrdersInvoice } from "./billing.js";
 import {
   calculateTotalsWithinLimit,
@@ -33,6 +34,7 @@ import {
   requireInvoice,
 } from "./invoiceDrafts.js";
 import { changeDraftOrders, createOrderLines } from "./invoiceOrders.js";
+import { createPayment } from "./payments.js";
 import { assertRestoreConfirmed } from "./restores.js";
 import { createOnce } from "./shared/createOnce.js";
 import { getToday } from "./shared/getToday.js";
@@ -116,16 +118,17 @@ export function patchInvoice(context, actor, id, patch) {
   const { lines: editedLines = record.lines, ...fieldChanges } = changes;
   const draft = { ...record, ...fieldChanges };
   assertOrderCount(draft.workOrderIds);
-  const lines = changeDraftOrders(
+  const orderLines = changeDraftOrders(
     context,
     actor,
     { ...record, lines: editedLines },
     draft.workOrderIds,
   );
-  replaceLines(context, actor, draft, lines);
+  const lines = replaceLines(context, actor, draft, orderLines);
   updateInvoice(db, actor.orgId, id, {
     ...fieldChanges,
     ...calculateTotalsWithinLimit({ ...draft, lines }),
+    backingPhotoKeys: linkBackingPhotos(context, draft),
   });
   return { ...requireInvoice(context, actor, id), superseded };
 }
@@ -144,6 +147,10 @@ function prepareIssue(context, invoice, allowUnpriced) {
   return {
     issuer: buildIssuer(findOrganization(db, orgId)),
     dueDate: dueDate ?? addDays(getToday(context, orgId), PAYMENT_TERM_DAYS),
+    backingPhotoKeys: linkBackingPhotos(context, invoice),
+    backingSheet: invoice.hasBackingSheet
+      ? buildBackingSheet(context, invoice)
+      : undefined,
   };
 }
 
@@ -162,6 +169,9 @@ export function applyInvoiceAction(
   if (invoice.status === status) return invoice;
   assertInvoiceAction(invoice, actionName);
   assertExpected(invoice, expected);
+  if (status === "paid" && invoice.balance > 0)
+    return createPayment(context, actor, id, { amount: invoice.balance })
+      .record;
 
   const now = clock.now();
   const changes = { status, [timestampField]: now, updatedAt: now };
@@ -175,7 +185,10 @@ export function applyInvoiceAction(
     recordId: id,
     action: "update",
     before: { status: invoice.status },
-    after: { status },
+    after: {
+      status,
+      ...(invoice.payments.length > 0 && { payments: invoice.payments }),
+    },
   });
   return requireInvoice(context, actor, id);
 }

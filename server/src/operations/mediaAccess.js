@@ -8,6 +8,7 @@ import {
 
 import { findChecklistItem } from "../queries/checklistItems.js";
 import { findComment } from "../queries/comments.js";
+import { findInvoice } from "../queries/invoices.js";
 import { findIssue } from "../queries/issues.js";
 import { findLogEntry } from "../queries/logEntries.js";
 import { findMedia, listLinkedRecordIds } from "../queries/media.js";
@@ -36,6 +37,11 @@ const MEDIA_OWNERS = [
     canRead: canReadOrderRecord,
   },
   { find: findIssue, fieldName: "photoKeys", canRead: canReadOrderRecord },
+  {
+    find: findInvoice,
+    fieldName: "backingPhotoKeys",
+    canRead: (db, member) => hasPermission(member, "manageInvoices"),
+  },
 ];
 
 function canReadThroughRecord(db, member, key, recordId) {

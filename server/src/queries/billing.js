@@ -11,14 +11,18 @@ export function findOrderBilling(db, orgId, workOrderId) {
   ).get(orgId, workOrderId);
 }
 
-/** Ends the distinction between the orders' billed and unbilled records. */
+/** Ends the distinction between the orders' billed and unbilled records. Returns the ids of the orders that changed. */
 export function clearUnbilledFlags(db, orgId, workOrderIds) {
-  for (const tableName of WORK_TABLE_NAMES) {
+  const changedOrderIds = WORK_TABLE_NAMES.flatMap((tableName) =>
     // The unary plus keeps SQLite on the index by work order.
     getStatement(
       db,
       `UPDATE ${tableName} SET unbilled = 0
-       WHERE +org_id = ? AND work_order_id IN (SELECT value FROM json_each(?)) AND unbilled`,
-    ).run(orgId, JSON.stringify(workOrderIds));
-  }
+       WHERE +org_id = ? AND work_order_id IN (SELECT value FROM json_each(?)) AND unbilled
+       RETURNING work_order_id`,
+    )
+      .pluck()
+      .all(orgId, JSON.stringify(workOrderIds)),
+  );
+  return new Set(changedOrderIds);
 }

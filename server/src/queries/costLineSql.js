@@ -62,7 +62,7 @@ const LINE_SOURCES = [
 ];
 
 /** A change to one of these fields of an order changes its lines or their subtotals. */
-export const LEDGER_ORDER_FIELDS = ["createdAt", "assigneeIds", "invoiceId"];
+export const LEDGER_ORDER_FIELDS = ["createdAt", "assigneeIds"];
 
 const SOURCE_COLUMNS = [
   "record_type",

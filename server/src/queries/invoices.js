@@ -1,3 +1,5 @@
+import { toAmount } from "@townkeep/domain/money.js";
+
 import { selectPage } from "../db/pagination.js";
 import {
   createRowMapper,
@@ -8,21 +10,46 @@ import {
 
 const OVERDUE_CONDITION = "(status = 'issued' AND due_date < @today) IS TRUE";
 
+const BALANCE_CENTS = `iif(status = 'void', 0, total_cents - (
+  SELECT coalesce(sum(amount_cents), 0) FROM invoice_payments WHERE invoice_id = invoices.id))`;
+
+const PAYMENTS_JSON = `(
+  SELECT json_group_array(
+    json_object('id', p.id, 'date', p.date, 'amountCents', p.amount_cents, 'reference', p.reference,
+                'createdBy', p.created_by, 'createdAt', p.created_at)
+    ORDER BY p.date, p.seq)
+  FROM invoice_payments p WHERE p.invoice_id = invoices.id)`;
+
 const INVOICE_COLUMNS = `
   id, org_id AS orgId, number, status, bill_to AS billTo, bill_to_address AS billToAddress, reference,
   due_date AS dueDate, ${OVERDUE_CONDITION} AS overdue, note, tax_rate_pct AS taxRatePct,
   subtotal_cents / 100.0 AS subtotal, tax_cents / 100.0 AS tax, total_cents / 100.0 AS total,
+  ${BALANCE_CENTS} / 100.0 AS balance,
+  iif(${OVERDUE_CONDITION}, julianday(@today) - julianday(due_date), 0) AS daysOverdue,
   issued_at AS issuedAt, paid_at AS paidAt, voided_at AS voidedAt, work_order_ids_json AS workOrderIds,
   created_by AS createdBy, created_at AS createdAt, updated_at AS updatedAt`;
 
-const DETAIL_COLUMNS = `${INVOICE_COLUMNS}, issuer_json AS issuer, lines_json AS lines`;
+const DETAIL_COLUMNS = `${INVOICE_COLUMNS}, issuer_json AS issuer, lines_json AS lines,
+  ${PAYMENTS_JSON} AS payments, has_backing_sheet AS hasBackingSheet, backing_photo_keys_json AS backingPhotoKeys`;
 
 const mapListItem = createRowMapper({
   jsonFields: ["workOrderIds"],
   booleanFields: ["overdue"],
 });
-const mapDetailFields = createRowMapper({ jsonFields: ["issuer", "lines"] });
-const mapDetail = (row) => mapDetailFields(mapListItem(row));
+const mapDetailFields = createRowMapper({
+  jsonFields: ["issuer", "lines", "payments", "backingPhotoKeys"],
+  booleanFields: ["hasBackingSheet"],
+});
+
+function mapDetail(row) {
+  if (!row) return row;
+  const invoice = mapDetailFields(mapListItem(row));
+  const payments = invoice.payments.map(({ amountCents, ...payment }) => ({
+    ...payment,
+    amount: toAmount(amountCents),
+  }));
+  return { ...invoice, payments };
+}
 
 function buildSearchCondition(textExpression) {
   return `instr(normalize_search_text(${textExpression}), normalize_search_text(@q))`;
@@ -62,12 +89,12 @@ export function listInvoices(
   );
 }
 
-/** `{ count, total }` of the draft, the outstanding and the overdue invoices. */
+/** `{ count, total }` of the draft, the outstanding and the overdue invoices. `total` sums their balances. */
 export function summarizeInvoices(db, orgId, today) {
   const sumInvoices = (condition) =>
     getStatement(
       db,
-      `SELECT count(*) AS count, coalesce(sum(total_cents), 0) / 100.0 AS total
+      `SELECT count(*) AS count, coalesce(sum(${BALANCE_CENTS}), 0) / 100.0 AS total
        FROM invoices WHERE org_id = @orgId AND ${condition}`,
     ).get({ orgId, today });
   return {

@@ -1,4 +1,5 @@
 import { listOrderFields } from "@townkeep/domain/orderFields.js";
+import sortBy from "lodash/sortBy.js";
 
 import { allocateSeq } from "../db/searchIndex.js";
 import { selectClusters, selectNearby } from "../db/spatial.js";
@@ -109,12 +110,15 @@ export function updateWorkOrder(db, orgId, id, changes) {
   return updateWorkOrders(db, orgId, [id], changes)[0];
 }
 
-/** Indexes after all the updates, because FTS5 would otherwise write a segment for each order. */
+/** Indexes after all the updates and by ascending rowid, because FTS5 would otherwise write a segment for each order. */
 export function updateWorkOrders(db, orgId, ids, changes) {
   for (const id of ids) updateRow(db, "work_orders", { orgId, id }, changes);
   if (LEDGER_ORDER_FIELDS.some((fieldName) => fieldName in changes))
     for (const id of ids) writeOrderLedger(db, orgId, id);
-  return ids.map((id) => reindexWorkOrder(db, orgId, id));
+  const workOrders = ids.map((id) => findWorkOrder(db, orgId, id));
+  for (const workOrder of sortBy(workOrders, "seq"))
+    indexWorkOrder(db, workOrder);
+  return workOrders;
 }
 
 /** Rewrites the order's ledger after a change to its records, and returns its total in cents. */

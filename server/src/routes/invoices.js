@@ -11,8 +11,10 @@ import {
   patchInvoiceSchema,
 } from "@townkeep/domain/schemas/invoices.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import { createPaymentSchema } from "@townkeep/domain/schemas/payments.js";
 import { Router } from "express";
 
+import { requireBackingSheet } from "../operations/backingSheets.js";
 import { requireInvoice } from "../operations/invoiceDrafts.js";
 import {
   createInvoiceLine,
@@ -25,11 +27,13 @@ import {
   createInvoice,
   patchInvoice,
 } from "../operations/invoices.js";
+import { createPayment, deletePayment } from "../operations/payments.js";
 import { getToday } from "../operations/shared/getToday.js";
 import {
   presentInvoiceDetail,
   presentInvoicePreview,
 } from "../presenters/invoices.js";
+import { listOrderPhotos } from "../queries/backingSheets.js";
 import {
   listBillingParties,
   listInvoices,
@@ -122,6 +126,35 @@ export function createInvoicesRouter(context) {
       billLateWork(context, req.member, req.params.id),
     );
     res.json(presentDetail(invoice));
+  });
+
+  router.post("/:id/payments", async (req, res) => {
+    const input = parseInput(createPaymentSchema, req.body);
+    const result = await runTransaction(() =>
+      createPayment(context, req.member, req.params.id, input),
+    );
+    sendCreateResult(res, result, presentDetail);
+  });
+
+  router.delete("/:id/payments/:paymentId", async (req, res) => {
+    const invoice = await runTransaction(() =>
+      deletePayment(context, req.member, req.params),
+    );
+    res.json(presentDetail(invoice));
+  });
+
+  router.get("/:id/backing-sheet", (req, res) => {
+    const invoice = requireInvoice(context, req.member, req.params.id);
+    res.json(requireBackingSheet(context, invoice));
+  });
+
+  router.get("/:id/photos", (req, res) => {
+    const { orgId, workOrderIds } = requireInvoice(
+      context,
+      req.member,
+      req.params.id,
+    );
+    res.json({ items: listOrderPhotos(db, orgId, workOrderIds) });
   });
 
   for (const actionName of Object.keys(INVOICE_ACTIONS)) {

@@ -43,6 +43,8 @@ export function buildInvoiceRequests(ids) {
         ...PATCH_FIELDS,
         ...billing,
         lines,
+        hasBackingSheet: true,
+        backingPhotoKeys: [],
         workOrderIds: [ids.completedOrderId],
       },
     },
@@ -74,6 +76,22 @@ export function buildInvoiceRequests(ids) {
       body: { allowUnpriced: true },
     },
     "POST /invoices/:id/pay": { access, params: { id: ids.issuedInvoiceId } },
+    "POST /invoices/:id/payments": {
+      access,
+      params: { id: ids.issuedInvoiceId },
+      body: {
+        ...CREATE_FIELDS,
+        amount: 40,
+        date: "2026-02-02",
+        reference: "Check 881",
+      },
+    },
+    "DELETE /invoices/:id/payments/:paymentId": {
+      access,
+      params: { id: ids.issuedInvoiceId, paymentId: ids.paymentId },
+    },
+    "GET /invoices/:id/backing-sheet": { access, params },
+    "GET /invoices/:id/photos": { access, params },
     "POST /invoices/:id/void": { access, params },
   };
 }

@@ -81,6 +81,10 @@ async function createFinanceRecords({ admin }) {
     await createCompletedOrder(admin),
   ]);
   await admin.post(`/invoices/${issued.id}/issue`);
+  const { payments } = await admin.post(`/invoices/${issued.id}/payments`, {
+    amount: 10,
+  });
+  await admin.patch(`/invoices/${draft.id}`, { hasBackingSheet: true });
   const savedReport = await admin.post("/saved-reports", {
     name: "January",
     measures: ["cost"],
@@ -94,6 +98,7 @@ async function createFinanceRecords({ admin }) {
     invoiceLineId: draft.lines[0].id,
     draftOrderId: draft.workOrderIds[0],
     issuedInvoiceId: issued.id,
+    paymentId: payments[0].id,
     completedOrderId: (await createCompletedOrder(admin)).id,
     savedReportId: savedReport.id,
   };

@@ -1,12 +1,16 @@
 import { canApplyInvoiceAction } from "@townkeep/domain/invoicing.js";
 import { describeUnpricedWork } from "@townkeep/domain/unpricedWork.js";
 
-import { createInvoiceDocument } from "../../documents/invoice";
+import { loadInvoiceDocument } from "../../documents/invoice";
 import { useAction } from "../../hooks/useAction";
 import { useFormat } from "../../hooks/useFormat";
 import { usePrintAction } from "../../hooks/usePrintAction";
 import { useRuntime } from "../../services/RuntimeContext";
-import { formatDueDate, listDraftWarnings } from "../../utils/invoiceFacts";
+import {
+  describePayments,
+  formatDueDate,
+  listDraftWarnings,
+} from "../../utils/invoiceFacts";
 import Button from "../ui/Button";
 import Row from "../ui/Row";
 
@@ -25,25 +29,33 @@ function describeIssue(invoice, format) {
   };
 }
 
+function describeVoid(invoice, format) {
+  const paragraphs = [
+    invoice.payments.length > 0 &&
+      `It has ${describePayments(invoice, format)}. Refund that money, or record it on the new invoice.`,
+    "It keeps its number, and its work orders can be invoiced again. This cannot be undone.",
+  ];
+  return {
+    title: `Void invoice #${invoice.number}?`,
+    message: paragraphs.filter(Boolean).join("\n\n"),
+    confirmLabel: "Void invoice",
+    isDestructive: true,
+  };
+}
+
 const ACTIONS = {
   issue: { button: { label: "Issue" }, describeConfirmation: describeIssue },
   pay: {
     button: { label: "Mark paid", variant: "success" },
-    describeConfirmation: ({ number, billTo, total }, format) => ({
+    describeConfirmation: ({ number, billTo, balance }, format) => ({
       title: `Mark invoice #${number} paid?`,
-      message: `This records that ${billTo} has paid ${format.formatMoney(total)} in full. It cannot be undone.`,
+      message: `This records that ${billTo} paid the balance of ${format.formatMoney(balance)} today.`,
       confirmLabel: "Mark paid",
     }),
   },
   void: {
     button: { label: "Void", variant: "dangerTinted" },
-    describeConfirmation: ({ number }) => ({
-      title: `Void invoice #${number}?`,
-      message:
-        "It keeps its number, and its work orders can be invoiced again. This cannot be undone.",
-      confirmLabel: "Void invoice",
-      isDestructive: true,
-    }),
+    describeConfirmation: describeVoid,
   },
 };
 
@@ -68,9 +80,13 @@ function StatusButton({ invoice, actionName }) {
 
 /** Share, and the changes of status that `invoice` allows. */
 export default function InvoiceActions({ invoice }) {
-  const printAction = usePrintAction(() => createInvoiceDocument(invoice), {
-    label: "Share PDF",
-  });
+  const runtime = useRuntime();
+  const printAction = usePrintAction(
+    () => loadInvoiceDocument(runtime, invoice),
+    {
+      label: "Share PDF",
+    },
+  );
 
   return (
     <Row wrap>

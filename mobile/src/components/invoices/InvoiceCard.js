@@ -1,7 +1,7 @@
 import { formatCount } from "@townkeep/domain/format.js";
 
 import { useFormat } from "../../hooks/useFormat";
-import { formatDueDate } from "../../utils/invoiceFacts";
+import { formatDueDate, formatLateness } from "../../utils/invoiceFacts";
 import { joinFacts } from "../../utils/text";
 import Card from "../ui/Card";
 import IconCaption from "../ui/IconCaption";
@@ -13,7 +13,8 @@ import InvoiceStatusTag from "./InvoiceStatusTag";
 
 export default function InvoiceCard({ item: invoice, onPress }) {
   const { formatMoney } = useFormat();
-  const { number, billTo, reference, workOrderIds, total } = invoice;
+  const { number, billTo, reference, workOrderIds, status, total, balance } =
+    invoice;
   const dueText = formatDueDate(invoice);
   return (
     <Card onPress={onPress}>
@@ -35,12 +36,21 @@ export default function InvoiceCard({ item: invoice, onPress }) {
       </Stack>
       <Row spread wrap>
         <Typography variant="caption">
-          {dueText ? `Due ${dueText}` : "No due date"}
+          {joinFacts(
+            dueText ? `Due ${dueText}` : "No due date",
+            formatLateness(invoice),
+          )}
         </Typography>
         <Typography variant="panelTitle" color="royalNavy">
           {formatMoney(total)}
         </Typography>
       </Row>
+      {status === "issued" && balance < total && (
+        <Row spread wrap>
+          <Typography variant="caption">Still owed</Typography>
+          <Typography variant="strong">{formatMoney(balance)}</Typography>
+        </Row>
+      )}
     </Card>
   );
 }

@@ -1,14 +1,10 @@
-import { useState } from "react";
 import { invoiceLineFormSchema } from "@townkeep/domain/schemas/invoices.js";
 
-import { useRecordForm } from "../../hooks/useRecordForm";
-import { useServices } from "../../services/RuntimeContext";
+import { useInvoiceLineForm } from "../../hooks/useInvoiceLineForm";
 import ChoiceField from "../form/ChoiceField";
 import FieldRow from "../form/FieldRow";
-import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";
-import Banner from "../ui/Banner";
-import Button from "../ui/Button";
+import LineSheetFrame from "./LineSheetFrame";
 
 const KIND_OPTIONS = [
   { value: "charge", label: "Charge", icon: "add-circle-outline" },
@@ -22,20 +18,13 @@ function toPriceValues(unitPrice) {
   };
 }
 
-function useLineForm({ line, writes, wasRemoved, onClose }) {
-  const [replacementId] = useState(useServices().createId);
-  const form = useRecordForm({
+function usePricedLineForm(sheetProps) {
+  const { line } = sheetProps;
+  const form = useInvoiceLineForm(sheetProps, {
     schema: invoiceLineFormSchema,
-    record: line,
     defaultValues: line
       ? { ...line, ...toPriceValues(line.unitPrice) }
       : { kind: "charge", desc: "", qty: 1, unitPrice: "" },
-    create: writes.createLine,
-    patch: (id, changes) =>
-      wasRemoved
-        ? writes.createLine({ ...line, ...changes, id: replacementId })
-        : writes.patchLine(id, changes),
-    onSaved: onClose,
   });
   // A price that is chosen in a conflict is signed, and the form holds the sign as `kind`.
   const resolve = (values) =>
@@ -48,30 +37,16 @@ function useLineForm({ line, writes, wasRemoved, onClose }) {
 }
 
 /** Edits `line`, or adds one when it is undefined. `writes` is from useDraftWrites. */
-export default function InvoiceLineSheet({
-  line,
-  writes,
-  wasRemoved,
-  onRemove,
-  onClose,
-}) {
-  const form = useLineForm({ line, writes, wasRemoved, onClose });
+export default function InvoiceLineSheet({ writes, ...frameProps }) {
+  const form = usePricedLineForm({ writes, ...frameProps });
   const { control } = form;
 
   return (
-    <FormSheet
-      title={line ? "Edit line" : "Add a line"}
-      icon="list"
+    <LineSheetFrame
+      {...frameProps}
+      title={frameProps.line ? "Edit line" : "Add a line"}
       form={form}
-      submitLabel="Save line"
-      onClose={onClose}
     >
-      {wasRemoved && (
-        <Banner
-          tone="amber"
-          message="Someone else has removed this line. Saving puts it back."
-        />
-      )}
       <ChoiceField
         control={control}
         name="kind"
@@ -99,14 +74,6 @@ export default function InvoiceLineSheet({
           onSubmitEditing={form.submit}
         />
       </FieldRow>
-      {line && !wasRemoved && (
-        <Button
-          label="Remove line"
-          icon="trash-outline"
-          variant="dangerTinted"
-          onPress={onRemove}
-        />
-      )}
-    </FormSheet>
+    </LineSheetFrame>
   );
 }

@@ -1,6 +1,7 @@
 import { Fragment, useState } from "react";
 import { formatNumber } from "@townkeep/domain/format.js";
 import { calculateLineCents, toAmount } from "@townkeep/domain/money.js";
+import { isPercentageLine } from "@townkeep/domain/percentageLines.js";
 
 import { useAction } from "../../hooks/useAction";
 import { useDraftWrites } from "../../hooks/useDraftWrites";
@@ -14,13 +15,19 @@ import Rule from "../ui/Rule";
 import Stack from "../ui/Stack";
 import Typography from "../ui/Typography";
 import InvoiceLineSheet from "./InvoiceLineSheet";
+import PercentageLineSheet from "./PercentageLineSheet";
 
-function LineRow({ line: { desc, qty, unitPrice }, onPress }) {
+function LineRow({ line, onPress }) {
+  const { desc, qty, unitPrice, percent, baseAmount } = line;
   const { formatMoney, formatUnitPrice } = useFormat();
   return (
     <ListRow
       title={desc}
-      subtitle={`${formatNumber(qty)} × ${formatUnitPrice(unitPrice)}`}
+      subtitle={
+        isPercentageLine(line)
+          ? `${formatNumber(percent)}% of ${formatMoney(baseAmount)}`
+          : `${formatNumber(qty)} × ${formatUnitPrice(unitPrice)}`
+      }
       trailing={
         <Typography variant="strong">
           {formatMoney(toAmount(calculateLineCents(qty, unitPrice)))}
@@ -37,9 +44,10 @@ export default function InvoiceLinesPanel({ invoice: { id, lines, status } }) {
   const writes = useDraftWrites(id);
   const isEditable = status === "draft";
   const { visibleRows, showMoreAction } = useVisibleRows(lines);
-  // `{ line }` while the sheet is open, without `line` for a new one.
+  // `{ line, isPercentage }` while the sheet is open, without `line` for a new one.
   const [edit, setEdit] = useState(null);
   const editedIndex = lines.findIndex((line) => line.id === edit?.line?.id);
+  const LineSheet = edit?.isPercentage ? PercentageLineSheet : InvoiceLineSheet;
 
   const restoreLine = useAction(writes.createLine);
   const removeLine = useAction(async (index) => {
@@ -67,14 +75,27 @@ export default function InvoiceLinesPanel({ invoice: { id, lines, status } }) {
             {index > 0 && <Rule />}
             <LineRow
               line={line}
-              onPress={isEditable ? () => setEdit({ line }) : undefined}
+              onPress={
+                isEditable
+                  ? () =>
+                      setEdit({ line, isPercentage: isPercentageLine(line) })
+                  : undefined
+              }
             />
           </Fragment>
         ))}
       </Stack>
       {showMoreAction && <Button variant="quiet" {...showMoreAction} />}
+      {isEditable && (
+        <Button
+          label="Add a percentage"
+          icon="add"
+          variant="quiet"
+          onPress={() => setEdit({ isPercentage: true })}
+        />
+      )}
       {edit && (
-        <InvoiceLineSheet
+        <LineSheet
           line={edit.line}
           writes={writes}
           wasRemoved={Boolean(edit.line) && editedIndex === -1}

@@ -20,6 +20,7 @@ import { DISPATCH_DESTINATIONS } from "./dispatch";
 import { FINANCE_DESTINATIONS } from "./finance";
 import { PROJECT_DESTINATIONS } from "./projects";
 import { RECORD_DESTINATIONS } from "./records";
+import { STOCK_DESTINATIONS } from "./stock";
 import { TRANSFER_DESTINATIONS } from "./transfer";
 import { WORK_DESTINATIONS } from "./work";
 
@@ -31,6 +32,7 @@ export const DESTINATIONS = [
   ...RECORD_DESTINATIONS,
   ...DISPATCH_DESTINATIONS,
   ...PROJECT_DESTINATIONS,
+  ...STOCK_DESTINATIONS,
   ...FINANCE_DESTINATIONS,
   ...TRANSFER_DESTINATIONS,
   ...ACCOUNT_DESTINATIONS,

@@ -14,6 +14,18 @@ function saveBlob(blob, fileName) {
   setTimeout(() => URL.revokeObjectURL(link.href), OBJECT_URL_LIFETIME_MS);
 }
 
+/** Browsers name a saved PDF after a title: some the frame's, and some the top page's. */
+function printFrame({ contentWindow, contentDocument }, fileName) {
+  const pageTitle = document.title;
+  const baseName = fileName.replace(/\.pdf$/, "");
+  document.title = baseName;
+  contentDocument.title = baseName;
+  contentWindow.addEventListener("afterprint", () => {
+    document.title = pageTitle;
+  });
+  contentWindow.print();
+}
+
 const printHandlers = new Set();
 
 function handlePrintShortcut(event) {
@@ -28,7 +40,7 @@ function handlePrintShortcut(event) {
 
 export const documents = {
   /** expo-print would print the app's own page, so the HTML is printed from a frame. */
-  async sharePdf({ html }) {
+  async sharePdf({ html, fileName }) {
     document.getElementById(PRINT_FRAME_ID)?.remove();
     const frame = Object.assign(document.createElement("iframe"), {
       id: PRINT_FRAME_ID,
@@ -44,7 +56,7 @@ export const documents = {
     // print() waits for every image, and the host of a resident's photo may never answer.
     if (frame.contentDocument.readyState === "interactive")
       frame.contentWindow.stop();
-    frame.contentWindow.print();
+    printFrame(frame, fileName);
   },
 
   addPrintHandler(handler) {

@@ -1,10 +1,12 @@
 import RecordComments from "../../components/comments/RecordComments";
+import BackingSheetPanel from "../../components/invoices/BackingSheetPanel";
 import ConnectionBanner from "../../components/invoices/ConnectionBanner";
 import DraftWarnings from "../../components/invoices/DraftWarnings";
 import InvoiceActions from "../../components/invoices/InvoiceActions";
 import InvoiceLinesPanel from "../../components/invoices/InvoiceLinesPanel";
 import InvoiceOrdersPanel from "../../components/invoices/InvoiceOrdersPanel";
 import InvoiceStatusTag from "../../components/invoices/InvoiceStatusTag";
+import PaymentsPanel from "../../components/invoices/PaymentsPanel";
 import Columns from "../../components/layout/Columns";
 import LoadingScreen from "../../components/layout/LoadingScreen";
 import ScrollScreen from "../../components/layout/ScrollScreen";
@@ -18,7 +20,12 @@ import Typography from "../../components/ui/Typography";
 import { useApiQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
 import { useIsWide } from "../../hooks/useIsWide";
-import { getTaxLabel, listInvoiceFacts } from "../../utils/invoiceFacts";
+import {
+  formatLateness,
+  getTaxLabel,
+  listInvoiceFacts,
+} from "../../utils/invoiceFacts";
+import { joinFacts } from "../../utils/text";
 
 function TotalsCard({ invoice }) {
   const { formatMoney } = useFormat();
@@ -26,6 +33,13 @@ function TotalsCard({ invoice }) {
     <FigureHero
       label="Invoice total"
       value={formatMoney(invoice.total)}
+      note={
+        invoice.status === "issued" &&
+        joinFacts(
+          `${formatMoney(invoice.balance)} still owed`,
+          formatLateness(invoice),
+        )
+      }
       parts={[
         { label: "Subtotal", value: formatMoney(invoice.subtotal) },
         { label: getTaxLabel(invoice), value: formatMoney(invoice.tax) },
@@ -92,7 +106,9 @@ export default function InvoiceDetailScreen({ navigation, route }) {
         <InvoiceActions invoice={invoice} />
       </Card>
       {!isWide && <TotalsCard invoice={invoice} />}
+      <PaymentsPanel invoice={invoice} />
       <InvoiceLinesPanel invoice={invoice} />
+      <BackingSheetPanel invoice={invoice} />
       <RecordComments filter={{ invoiceId: id }} />
     </>
   );

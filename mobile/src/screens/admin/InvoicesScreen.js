@@ -16,6 +16,7 @@ import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { useTransferActions } from "../../hooks/useTransferActions";
+import { formatLateness } from "../../utils/invoiceFacts";
 import { toOptions } from "../../utils/text";
 
 const STATUS_OPTIONS = [
@@ -45,6 +46,7 @@ function buildColumns({ formatMoney }) {
     },
     {
       title: "Due",
+      isOptional: true,
       width: 100,
       render: ({ dueDate }) => dueDate && formatCalendarDate(dueDate),
     },
@@ -53,12 +55,20 @@ function buildColumns({ formatMoney }) {
       width: 90,
       render: (invoice) => <InvoiceStatusTag invoice={invoice} />,
     },
+    { title: "Late", width: 100, render: formatLateness },
     {
       title: "Total",
-      width: 120,
+      width: 104,
+      isNumeric: true,
+      render: ({ total }) => formatMoney(total),
+    },
+    {
+      title: "Balance",
+      width: 104,
       isNumeric: true,
       isPrimary: true,
-      render: ({ total }) => formatMoney(total),
+      render: ({ status, balance }) =>
+        status === "issued" ? formatMoney(balance) : null,
     },
   ];
 }

@@ -8,6 +8,7 @@ import ShortcutTiles from "../../components/home/ShortcutTiles";
 import Columns from "../../components/layout/Columns";
 import ScrollScreen from "../../components/layout/ScrollScreen";
 import CostTrendPanel from "../../components/reports/CostTrendPanel";
+import LowStockCard from "../../components/stock/LowStockCard";
 import QueryStatus from "../../components/ui/QueryStatus";
 import Row from "../../components/ui/Row";
 import DraftReminders from "../../components/workLog/DraftReminders";
@@ -76,6 +77,7 @@ export default function OfficeHomeScreen({ navigation }) {
                 onPress={() => openWorkOrders({ needsReview: "true" })}
               />
             )}
+            <LowStockCard />
           </Row>
           <Columns main={<CostTrendPanel />} side={<ShortcutTiles />} />
         </>

@@ -9,6 +9,7 @@ module.exports = class PhoneEnvironment extends ServerSideEnvironment {
     Object.assign(
       this.global.serverSide,
       require("../../../support/financeFactories.js"),
+      require("../../../support/stockFactories.js"),
       { sharp, NodeFormData: FormData },
     );
   }
