@@ -2,7 +2,7 @@ import { createRequire } from "node:module";
 
 import proj4 from "proj4";
 
-import { MissingOptionError } from "./errors.js";
+import { MissingOptionError } from "../errors.js";
 
 const require = createRequire(import.meta.url);
 

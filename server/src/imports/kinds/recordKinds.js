@@ -38,24 +38,24 @@ import {
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import compact from "lodash/compact.js";
 
-import { createAsset, patchAsset } from "../operations/assets.js";
-import { createEquipment, patchEquipment } from "../operations/equipment.js";
-import { createIssue } from "../operations/issues.js";
+import { createAsset, patchAsset } from "../../operations/assets.js";
+import { createEquipment, patchEquipment } from "../../operations/equipment.js";
+import { createIssue } from "../../operations/issues.js";
 import {
   assertNotLastAdmin,
   createMember,
   patchMember,
-} from "../operations/members.js";
-import { mergePatch } from "../operations/shared/mergePatch.js";
-import { findAssetByTag, listAssets } from "../queries/assets.js";
-import { findEquipment, listEquipment } from "../queries/equipment.js";
+} from "../../operations/members.js";
+import { mergePatch } from "../../operations/shared/mergePatch.js";
+import { findAssetByTag, listAssets } from "../../queries/assets.js";
+import { findEquipment, listEquipment } from "../../queries/equipment.js";
 import {
   listEquipmentIdsByIdentifier,
   listIssueIdsByExternalId,
-} from "../queries/imports.js";
-import { findIssue, listIssues, updateIssue } from "../queries/issues.js";
-import { findMemberByEmail, listMembers } from "../queries/members.js";
-import { createRowError } from "./errors.js";
+} from "../../queries/imports.js";
+import { findIssue, listIssues, updateIssue } from "../../queries/issues.js";
+import { findMemberByEmail, listMembers } from "../../queries/members.js";
+import { createRowError } from "../errors.js";
 
 const externalId = createTextSchema().optional();
 const importedIssueSchema = buildIssueSchema({ externalId });

@@ -10,15 +10,15 @@ import pick from "lodash/pick.js";
 import pickBy from "lodash/pickBy.js";
 
 import { cleanCell, isNullWord, unescapeText } from "./cells.js";
-import { createRowError, describeRowError } from "./errors.js";
+import { createRowError, describeRowError } from "../errors.js";
 import {
   createCellParsers,
   isClosed,
   listNumberWarnings,
   parseCells,
 } from "./fieldParsers.js";
-import { createPositionReader } from "./positions.js";
-import { RECORD_KINDS } from "./recordKinds.js";
+import { createPositionReader } from "../positions/positions.js";
+import { RECORD_KINDS } from "../kinds/recordKinds.js";
 
 const TEXT_TYPES = [undefined, "identifier"];
 const SURVEYED_FIELD_NAMES = [

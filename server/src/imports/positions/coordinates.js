@@ -10,8 +10,8 @@ import flattenDeep from "lodash/flattenDeep.js";
 import identity from "lodash/identity.js";
 import isObject from "lodash/isObject.js";
 
-import { parseNumberCell } from "./cells.js";
-import { createRowError, quoteCell } from "./errors.js";
+import { parseNumberCell } from "../values/cells.js";
+import { createRowError, quoteCell } from "../errors.js";
 import { findPointOnShape } from "./pointOnShape.js";
 
 const SRID_PREFIX = /^SRID=(\d{4,6});\s*/i;

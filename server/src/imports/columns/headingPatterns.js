@@ -7,7 +7,7 @@ import {
   IMPORT_KEY_FIELDS,
 } from "@townkeep/domain/importFields.js";
 
-import { toSlug } from "./cells.js";
+import { toSlug } from "../values/cells.js";
 
 const MAX_HEADING_LENGTH = 100;
 

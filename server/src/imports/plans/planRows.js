@@ -9,10 +9,10 @@ import isEmpty from "lodash/isEmpty.js";
 import pickBy from "lodash/pickBy.js";
 import toLower from "lodash/toLower.js";
 
-import { listKeylessNames } from "../queries/imports.js";
-import { cleanCell } from "./cells.js";
-import { createRowError, describeRowError, quoteCell } from "./errors.js";
-import { RECORD_KINDS } from "./recordKinds.js";
+import { listKeylessNames } from "../../queries/imports.js";
+import { cleanCell } from "../values/cells.js";
+import { createRowError, describeRowError, quoteCell } from "../errors.js";
+import { RECORD_KINDS } from "../kinds/recordKinds.js";
 
 const FIRST_RATE_WARNING =
   "this sets a first rate. Any earlier work stays unpriced until you price it in the record's editor.";

@@ -7,10 +7,10 @@ import round from "lodash/round.js";
 import sortBy from "lodash/sortBy.js";
 import unzip from "lodash/unzip.js";
 
-import { toSlug } from "./cells.js";
+import { toSlug } from "../values/cells.js";
 import { findSrid, parseFirstVertex, parsePoint } from "./coordinates.js";
 import { loadCoordinateSystem } from "./coordinateSystems.js";
-import { createRowError, MissingOptionError, quoteCell } from "./errors.js";
+import { createRowError, MissingOptionError, quoteCell } from "../errors.js";
 
 const WGS84_EPSG = 4326;
 const WGS84 = {

@@ -5,9 +5,9 @@ import maxBy from "lodash/maxBy.js";
 import orderBy from "lodash/orderBy.js";
 import sortBy from "lodash/sortBy.js";
 
-import { cleanCell, parseNumberCell } from "./cells.js";
-import { createRowLimitError, quoteCell } from "./errors.js";
-import { assertColumnCount, MAX_COLUMN_COUNT } from "./formats/sheet.js";
+import { cleanCell, parseNumberCell } from "../values/cells.js";
+import { createRowLimitError, quoteCell } from "../errors.js";
+import { assertColumnCount, MAX_COLUMN_COUNT } from "../formats/sheet.js";
 import { countKnownHeadings } from "./headingPatterns.js";
 
 const HEADING_SEARCH_ROW_COUNT = 50;

@@ -8,9 +8,9 @@ import isObject from "lodash/isObject.js";
 import mapValues from "lodash/mapValues.js";
 import sortBy from "lodash/sortBy.js";
 
-import { findBooleanValue, findEnumValue, toSlug } from "./cells.js";
-import { isPositionCell } from "./coordinates.js";
-import { quoteCell } from "./errors.js";
+import { findBooleanValue, findEnumValue, toSlug } from "../values/cells.js";
+import { isPositionCell } from "../positions/coordinates.js";
+import { quoteCell } from "../errors.js";
 import {
   AXIS_PATTERNS,
   HEADING_PATTERNS,

@@ -1,6 +1,6 @@
 import isObject from "lodash/isObject.js";
 
-import { formatCsv } from "../utils/csv.js";
+import { formatCsv } from "../../utils/csv.js";
 
 const NEGATIVE_NUMBER = /^-(0|[1-9]\d{0,8})(\.\d+)?$/;
 

@@ -13,7 +13,7 @@ import {
   parseNumberCell,
   toSlug,
 } from "./cells.js";
-import { createRowError, quoteCell } from "./errors.js";
+import { createRowError, quoteCell } from "../errors.js";
 import { createTimestampParser } from "./timestamps.js";
 
 // Excel shows a long number as 1.01004E+11, and saves it to CSV that way.

@@ -4,7 +4,7 @@ import { DAY_MS } from "@townkeep/domain/timeSpans.js";
 import memoize from "lodash/memoize.js";
 import moment from "moment-timezone";
 
-import { MissingOptionError, quoteCell } from "./errors.js";
+import { MissingOptionError, quoteCell } from "../errors.js";
 
 const MAX_TIMESTAMP_LENGTH = 60;
 const MONTH_COUNT = 12;
