@@ -10,7 +10,8 @@ import { CATEGORY_LABELS, WORK_ORDER_STATUS_LABELS } from "./enums.js";
  *   `/<resource>`, from the table of that name) or "flag" (`true` filters, `false` does not).
  * - `acceptsList`: the filter takes several values, separated by commas.
  * - `isMultiValued`: an order has a JSON array of values.
- * - `nameField`: an order answers the record's name under it, which is searched and exported too.
+ * - `nameField`: an order answers the record's name under it, which is exported too, and searched
+ *   unless `isNameUnsearched`.
  * - `impliesUnfinished`: the filter leaves out completed and cancelled orders.
  * - `grouping` is the `groupBy` of the report by this field. `filtersReports`: reports take the filter.
  * - `isOfficeOnly` hides the filter's control from field workers, and `isLinkOnly` from everyone.
@@ -35,6 +36,7 @@ export const ORDER_FIELDS = {
     label: "Work type",
     resource: "work-types",
     nameField: "workTypeName",
+    grouping: "workType",
     filtersReports: true,
   },
   assigneeId: {
@@ -66,6 +68,17 @@ export const ORDER_FIELDS = {
     resource: "projects",
     nameField: "projectName",
     grouping: "project",
+    filtersReports: true,
+    isOfficeOnly: true,
+  },
+  districtId: {
+    kind: "record",
+    label: "District",
+    resource: "districts",
+    nameField: "districtName",
+    // A search for "2 Main St" must not find every order on Main St in Ward 2.
+    isNameUnsearched: true,
+    grouping: "district",
     filtersReports: true,
     isOfficeOnly: true,
   },

@@ -14,6 +14,7 @@ export const EXPORTED_TABLES = [
   "work_types",
   "crews",
   "projects",
+  "districts",
   "work_orders",
   "status_changes",
   "checklist_items",

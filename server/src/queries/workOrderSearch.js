@@ -15,7 +15,9 @@ import {
 } from "./orderFieldSql.js";
 
 const FIELDS = listOrderFields();
-const NAME_FIELDS = FIELDS.flatMap(({ nameField }) => nameField ?? []);
+const NAME_FIELDS = FIELDS.filter(
+  (field) => field.nameField && !field.isNameUnsearched,
+).map((field) => field.nameField);
 
 const INDEXED_COLUMNS = `
   r.seq, r.address, ${buildOrderFieldColumns(FIELDS)}, ${RECORD_NAME_COLUMNS},

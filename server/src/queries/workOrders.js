@@ -12,7 +12,9 @@ import {
 } from "../db/statements.js";
 import { writeCostLedger } from "./costLedger.js";
 import { LEDGER_ORDER_FIELDS } from "./costLineSql.js";
+import { findDistrictIdAt } from "./districts.js";
 import { getNextNumbers } from "./nextNumbers.js";
+import { assignOrderDistrict } from "./orderDistricts.js";
 import {
   buildOrderFieldColumns,
   isStoredField,
@@ -97,6 +99,7 @@ export function insertWorkOrder(db, orgId, workOrder) {
   insertRow(db, "work_orders", {
     reportedAt: workOrder.createdAt,
     ...workOrder,
+    districtId: findDistrictIdAt(db, orgId, workOrder),
     orgId,
     seq,
     number,
@@ -113,6 +116,8 @@ export function updateWorkOrder(db, orgId, id, changes) {
 /** Indexes after all the updates and by ascending rowid, because FTS5 would otherwise write a segment for each order. */
 export function updateWorkOrders(db, orgId, ids, changes) {
   for (const id of ids) updateRow(db, "work_orders", { orgId, id }, changes);
+  if ("lat" in changes || "lng" in changes)
+    for (const id of ids) assignOrderDistrict(db, orgId, id);
   if (LEDGER_ORDER_FIELDS.some((fieldName) => fieldName in changes))
     for (const id of ids) writeOrderLedger(db, orgId, id);
   const workOrders = ids.map((id) => findWorkOrder(db, orgId, id));

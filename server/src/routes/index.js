@@ -16,6 +16,7 @@ import { createConfigRouter } from "./config.js";
 import { createCrewsRouter } from "./crews.js";
 import { createDashboardRouter } from "./dashboard.js";
 import { createDaySheetsRouter } from "./daySheets.js";
+import { createDistrictsRouter } from "./districts.js";
 import { createEquipmentRouter } from "./equipment.js";
 import { createEquipmentUsesRouter } from "./equipmentUses.js";
 import { createExportsRouter } from "./exports.js";
@@ -71,6 +72,7 @@ export function createApiRouters(context) {
     ["/issues", members, createIssuesRouter(context)],
     ["/schedules", members, createSchedulesRouter(context)],
     ["/work-types", members, createWorkTypesRouter(context)],
+    ["/districts", members, createDistrictsRouter(context)],
     ["/crews", members, createCrewsRouter(context)],
     ["/assets", members, createAssetsRouter(context)],
     ["/asset-classes", members, createAssetClassesRouter(context)],

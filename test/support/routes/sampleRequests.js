@@ -10,6 +10,7 @@ import {
   buildCrewRequests,
   buildWorkTypeRequests,
 } from "./dispatchRequests.js";
+import { buildDistrictRequests } from "./districtRequests.js";
 import {
   buildInvoiceRequests,
   buildReportRequests,
@@ -44,6 +45,7 @@ const REQUEST_BUILDERS = [
   buildAssetRegisterRequests,
   buildWorkTypeRequests,
   buildCrewRequests,
+  buildDistrictRequests,
   buildEquipmentRequests,
   buildIssueRequests,
   buildProjectRequests,

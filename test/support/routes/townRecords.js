@@ -1,5 +1,6 @@
 import { createAssetClass } from "../assetFactories.js";
 import { createCrew, createWorkType } from "../dispatchFactories.js";
+import { createWards } from "../districtFactories.js";
 import {
   allocateEquipment,
   createAsset,
@@ -129,6 +130,7 @@ export async function createTownWithRecords(server) {
       ...(await createFinanceRecords(town)),
       ...(await createStockRecords(town)),
       organizationId: organization.id,
+      districtId: (await createWards(server.context, admin))[0].id,
       workerId: worker.member.id,
       inviteeId: invitee.id,
       pairingId: pairedApp.id,

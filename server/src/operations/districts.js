@@ -1,0 +1,68 @@
+import { randomUUID } from "node:crypto";
+
+import groupBy from "lodash/groupBy.js";
+import map from "lodash/map.js";
+
+import {
+  deleteOtherDistricts,
+  listAllDistricts,
+  saveDistrict,
+} from "../queries/districts.js";
+import { reassignOrderDistricts } from "../queries/orderDistricts.js";
+import { recordAudit } from "./shared/recordAudit.js";
+
+// Sorts "Ward 2" before "Ward 10".
+const nameCollator = new Intl.Collator("en", { numeric: true });
+
+function getNameKey({ name }) {
+  return name.toLowerCase();
+}
+
+function listPolygons({ geometry: { type, coordinates } }) {
+  return type === "Polygon" ? [coordinates] : coordinates;
+}
+
+function mergeAreasByName(areas) {
+  return Object.values(groupBy(areas, getNameKey))
+    .map((parts) => ({
+      name: parts[0].name,
+      boundary: {
+        type: "MultiPolygon",
+        coordinates: parts.flatMap(listPolygons),
+      },
+    }))
+    .sort((left, right) => nameCollator.compare(left.name, right.name));
+}
+
+/**
+ * Replaces all of the organization's districts, and reassigns its orders. Each of `areas` has a
+ * `name` and a `geometry`: a GeoJSON Polygon or MultiPolygon in WGS 84. Areas of one name become one
+ * district, and a name that the organization already has keeps its id.
+ */
+export function replaceDistricts(context, actor, areas) {
+  const { db, clock } = context;
+  const { orgId } = actor;
+  const now = clock.now();
+  const formerDistricts = listAllDistricts(db, orgId);
+  const idsByName = new Map(
+    formerDistricts.map((district) => [getNameKey(district), district.id]),
+  );
+  const districts = mergeAreasByName(areas).map((district, sortIndex) => ({
+    ...district,
+    id: idsByName.get(getNameKey(district)) ?? randomUUID(),
+    sortIndex,
+    now,
+  }));
+
+  deleteOtherDistricts(db, orgId, map(districts, "id"));
+  for (const district of districts) saveDistrict(db, orgId, district);
+  const reassignedCount = reassignOrderDistricts(db, orgId, now);
+  recordAudit(context, actor, {
+    recordType: "organization",
+    recordId: orgId,
+    action: "update",
+    before: { districts: map(formerDistricts, "name") },
+    after: { districts: map(districts, "name") },
+  });
+  return { items: listAllDistricts(db, orgId), reassignedCount };
+}
