@@ -1,5 +1,8 @@
 /** The fields of an asset class, and what follows from a class for its assets. */
 import differenceBy from "lodash/differenceBy.js";
+import isEmpty from "lodash/isEmpty.js";
+import isEqual from "lodash/isEqual.js";
+import omitBy from "lodash/omitBy.js";
 import snakeCase from "lodash/snakeCase.js";
 
 import { formatCalendarDate } from "./format.js";
@@ -83,6 +86,21 @@ export function applyFieldEdits(assetClass, fieldEdits) {
     else fieldsByKey.delete(key);
   }
   return [...fieldsByKey.values()];
+}
+
+/** The `fieldEdits` that turn `originalFields` into `fields`. */
+export function getFieldEdits(originalFields, fields) {
+  const fieldEdits = {};
+  for (const { key } of differenceBy(originalFields, fields, "key"))
+    fieldEdits[key] = null;
+  for (const { key, ...properties } of fields) {
+    const original = originalFields.find((field) => field.key === key);
+    const edit = omitBy(properties, (value, name) =>
+      isEqual(value, original?.[name]),
+    );
+    if (!isEmpty(edit)) fieldEdits[key] = edit;
+  }
+  return fieldEdits;
 }
 
 /** A value from before its field changed kind is shown as it was stored. */

@@ -7,6 +7,7 @@ import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
 import { hashPassword } from "@townkeep/server/src/utils/passwords.js";
 import seedrandom from "seedrandom";
 
+import { seedAssetRegister } from "./assetRegister.js";
 import { seedComments } from "./comments.js";
 import { seedFieldJob } from "./fieldJobs.js";
 import { seedFinance } from "./finance.js";
@@ -66,6 +67,7 @@ export async function seedSampleTown(serverContext) {
   tools.setDaysAgo(370);
   const town = { ...tools, ...seedOrganization(tools.context, passwordHash) };
   Object.assign(town, seedWorkTypesAndCrews(town));
+  town.assetClasses = seedAssetRegister(town);
   await seedPairings(town);
   seedWorkOrders(town);
   seedStorm(town);

@@ -81,6 +81,15 @@ const fieldSchema = fieldPropertiesSchema
     kind === "choice" ? { key, label, kind, choices } : { key, label, kind },
   );
 
+/** A field as its form holds it, with one choice on each line. */
+export const classFieldFormSchema = z.preprocess(
+  (field) => ({
+    ...field,
+    choices: field.choices.split("\n").filter((line) => line.trim()),
+  }),
+  fieldSchema,
+);
+
 function validateUniqueFields(fields, context) {
   for (const property of ["key", "label"]) {
     const values = fields.map((field) => field[property]?.toLowerCase());

@@ -47,10 +47,15 @@ const assetFields = {
   archived: booleanSchema.default(false),
 };
 
+/** `savedAt` marks an asset from a device's outbox, and dates the permission to add it. */
+export const assetOriginSchema = z.object({
+  savedAt: allowBlank(timestampSchema),
+});
+
 export const createAssetSchema = buildCreateSchema({
   ...assetFields,
   type: allowBlank(assetTypeSchema),
-  savedAt: allowBlank(timestampSchema),
+  ...assetOriginSchema.shape,
 }).refine(({ type, classId }) => type || classId, {
   path: ["type"],
   message: "Choose a type.",

@@ -2,6 +2,7 @@ import { readdirSync, readFileSync } from "node:fs";
 
 import { getLocalDate } from "@townkeep/domain/calendar.js";
 
+import { createAssetClass } from "../support/assetFactories.js";
 import { postComment, uploadPdf } from "../support/commentFactories.js";
 import { createCrew, createWorkType } from "../support/dispatchFactories.js";
 import {
@@ -56,7 +57,17 @@ async function createLongNamedTown(server) {
     notes: LONG_NAME,
     text: LONG_NAME,
   };
-  const asset = await createAsset(admin, texts);
+  const assetClass = await createAssetClass(admin, {
+    name: LONG_NAME,
+    fields: [
+      { key: "make", label: LONG_NAME, kind: "choice", choices: [LONG_NAME] },
+    ],
+  });
+  const asset = await createAsset(admin, {
+    ...texts,
+    classId: assetClass.id,
+    attributes: { make: LONG_NAME },
+  });
   const equipment = await createEquipment(admin, texts);
   const workType = await createWorkType(admin, {
     ...texts,
@@ -141,6 +152,7 @@ async function createLongNamedTown(server) {
     "inbox/:id": `inbox/${issue.id}`,
     "unsent/:id": `unsent/${issue.id}`,
     "assets/:id": `assets/${asset.id}`,
+    "asset-classes/:id": `asset-classes/${assetClass.id}`,
     "equipment/:id": `equipment/${equipment.id}`,
     "staff/:id": `staff/${worker.member.id}`,
     "work-types/:id": `work-types/${workType.id}`,

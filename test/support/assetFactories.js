@@ -30,3 +30,9 @@ export function rateAsset(client, asset, condition, fields) {
     ...fields,
   });
 }
+
+export function setFieldAssetAccess(admin, fieldCanUseAssets) {
+  return admin.patch(`/organizations/${admin.organization.id}`, {
+    fieldCanUseAssets,
+  });
+}

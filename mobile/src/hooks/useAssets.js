@@ -12,6 +12,7 @@ import { addRatings, getKeptAssetsQuery } from "../store/assetQueries";
 import { overlayRecords } from "../store/outbox/overlay";
 import { sortByDistance } from "../utils/sortByDistance";
 import { useApiQuery } from "./useApiQuery";
+import { useDebouncedValue } from "./useDebouncedValue";
 import { usePickList } from "./usePickList";
 import { useSession } from "./useSession";
 import { useOutboxItems } from "./useWorkOrders";
@@ -104,4 +105,13 @@ export function useFoundAssets({ searchText = "", position }) {
     ).slice(0, MAX_FOUND_ASSETS);
   }, [query.data, keptAssets, outboxItems, searchText, position]);
   return { query, items };
+}
+
+/** The asset that already has `tag`, as far as this device can tell. */
+export function useAssetWithTag(tag) {
+  const trimmedTag = tag.trim().toLowerCase();
+  const { items } = useFoundAssets({
+    searchText: useDebouncedValue(trimmedTag),
+  });
+  return items.find((asset) => asset.tag?.toLowerCase() === trimmedTag);
 }

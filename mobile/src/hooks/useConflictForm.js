@@ -1,4 +1,6 @@
 import { useRef, useState } from "react";
+import cloneDeep from "lodash/cloneDeep";
+import set from "lodash/set";
 
 import { useSchemaForm } from "./useSchemaForm";
 
@@ -29,7 +31,9 @@ export function useConflictForm({ record, save, ...formOptions }) {
   const form = useSchemaForm({ ...formOptions, save: saveValues });
 
   function resolveConflict(chosenValues) {
-    originalRecordRef.current = { ...conflict.original, ...conflict.current };
+    originalRecordRef.current = cloneDeep(conflict.original);
+    for (const [fieldPath, value] of Object.entries(conflict.current))
+      set(originalRecordRef.current, fieldPath, value);
     for (const [fieldName, value] of Object.entries(chosenValues))
       form.setValue(fieldName, value, { shouldDirty: true });
     setConflict(null);

@@ -1,10 +1,12 @@
 import { useState } from "react";
+import { CATEGORY_BY_ASSET_TYPE } from "@townkeep/domain/enums.js";
 import { createFieldError } from "@townkeep/domain/errors.js";
 import {
   fieldJobFormSchema,
   NO_WORK_TYPE,
 } from "@townkeep/domain/schemas/fieldJobs.js";
 import noop from "lodash/noop";
+import pick from "lodash/pick";
 
 import { useRuntime } from "../services/RuntimeContext";
 import { buildFieldJob } from "../utils/buildFieldJob";
@@ -17,9 +19,10 @@ import { useSession } from "./useSession";
 
 /**
  * The form that starts a job. It opens with today's crew, saves to the outbox, and passes the
- * order's id to `onSaved`. `workTypes` includes the archived ones. Returns `{ form, hasFix }`.
+ * order's id to `onSaved`. `workTypes` includes the archived ones. A job on an `asset` takes its
+ * position. Returns `{ form, hasFix }`.
  */
-export function useFieldJobForm({ workTypes, onSaved }) {
+export function useFieldJobForm({ workTypes, asset, onSaved }) {
   const runtime = useRuntime();
   const { memberState, outbox } = runtime;
   const { member } = useSession();
@@ -32,10 +35,10 @@ export function useFieldJobForm({ workTypes, onSaved }) {
     workTypeId: workTypes.every(({ archived }) => archived)
       ? NO_WORK_TYPE
       : null,
-    category: null,
+    category: CATEGORY_BY_ASSET_TYPE[asset?.type] ?? null,
     title: "",
     usesPosition: true,
-    address: "",
+    address: asset?.address ?? "",
     coworkerIds: todaysCrew.memberIds.filter((id) => id !== member.id),
   }));
 
@@ -45,7 +48,8 @@ export function useFieldJobForm({ workTypes, onSaved }) {
     coworkerIds,
     ...values
   }) {
-    const position = usesPosition ? getLatestPosition() : null;
+    const devicePosition = usesPosition ? getLatestPosition() : null;
+    const position = asset ? pick(asset, ["lat", "lng"]) : devicePosition;
     if (!position && !values.address)
       throw createFieldError(
         "address",
@@ -62,6 +66,7 @@ export function useFieldJobForm({ workTypes, onSaved }) {
     const record = buildFieldJob(runtime, {
       ...(workType ? { workType, address: values.address } : values),
       position,
+      asset,
       assignees: [
         member,
         ...coworkers.filter(({ id }) => coworkerIds.includes(id)),

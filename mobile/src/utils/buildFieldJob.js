@@ -12,10 +12,10 @@ function getDefaultTitle(workType, category) {
 
 /**
  * The outbox record of a job started in the field. `job` has `assignees`, a `workType` or a
- * `category` with an optional `title`, and a `position`, an `address` or both.
+ * `category` with an optional `title`, and a `position`, an `address` or both. It may have an `asset`.
  */
 export function buildFieldJob({ services, clock, session }, job) {
-  const { workType, assignees, position, address } = job;
+  const { workType, assignees, position, address, asset } = job;
   const { member, organization } = session.store.getState();
   const id = services.createId();
   const category = workType?.category ?? job.category;
@@ -29,6 +29,9 @@ export function buildFieldJob({ services, clock, session }, job) {
           pick(assignee, ["id", "name", "label"]),
         ),
         createdByName: member.name,
+        asset: asset && pick(asset, ["id", "name", "type", "tag", "condition"]),
+        assetName: asset?.name,
+        assetTag: asset?.tag,
         workTypeName: workType?.name,
         unit: workType?.unit,
         dueDate: getTargetDate(
@@ -42,6 +45,7 @@ export function buildFieldJob({ services, clock, session }, job) {
       category,
       priority: "normal",
       workTypeId: workType?.id,
+      assetId: asset?.id,
       ...position,
       address,
       assigneeIds: assignees.map((assignee) => assignee.id),

@@ -3,6 +3,7 @@ import {
   getIdSetEdits,
   ID_SET_FIELD_NAMES,
 } from "@townkeep/domain/listEdits.js";
+import mapValues from "lodash/mapValues";
 
 import { getChangedFields } from "./getChangedFields";
 
@@ -18,6 +19,12 @@ export function buildPatch(record, values) {
       Object.assign(patch, getIdSetEdits(fieldName, record[fieldName], value));
     } else if (fieldName === "checklist") {
       patch.checklistEdits = getChecklistEdits(record.checklist, value);
+    } else if (fieldName === "attributes") {
+      patch.attributes = getChangedFields(record.attributes, value);
+      patch.expected.attributes = mapValues(
+        patch.attributes,
+        (newValue, key) => record.attributes[key] ?? null,
+      );
     } else {
       patch[fieldName] = value;
       if (fieldName in record) patch.expected[fieldName] = record[fieldName];

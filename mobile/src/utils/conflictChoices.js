@@ -1,5 +1,7 @@
 import difference from "lodash/difference";
+import get from "lodash/get";
 import groupBy from "lodash/groupBy";
+import mapValues from "lodash/mapValues";
 import pick from "lodash/pick";
 import upperFirst from "lodash/upperFirst";
 
@@ -31,9 +33,12 @@ export function listConflictChoices(conflict) {
   const { current, edited } = conflict;
   const fieldNamesByLabel = groupBy(Object.keys(current), getFieldLabel);
   return Object.entries(fieldNamesByLabel).map(([label, fieldNames]) => {
+    const theirValues = pick(current, fieldNames);
+    // A name may be a path, such as "attributes.make".
+    const myValues = mapValues(theirValues, (value, path) => get(edited, path));
     const options = [
-      { label: "Keep theirs", values: pick(current, fieldNames) },
-      { label: "Keep mine", values: pick(edited, fieldNames) },
+      { label: "Keep theirs", values: theirValues },
+      { label: "Keep mine", values: myValues },
     ];
     const [fieldName] = fieldNames;
     if (LONG_TEXT_FIELD_NAMES.includes(fieldName)) {

@@ -4,6 +4,7 @@ import uniq from "lodash/uniq";
 const FIELD_LABELS = {
   assetId: "asset",
   assigneeIds: "assignees",
+  classId: "class",
   desc: "description",
   done: "checklist item",
   email: "e-mail",
@@ -35,7 +36,7 @@ const FIELD_LABELS = {
 };
 
 export function getFieldLabel(fieldName) {
-  return FIELD_LABELS[fieldName] ?? lowerCase(fieldName);
+  return FIELD_LABELS[fieldName] ?? lowerCase(fieldName.split(".").at(-1));
 }
 
 export function describeSupersededFields(fieldNames) {

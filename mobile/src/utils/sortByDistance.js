@@ -1,4 +1,5 @@
 import { getDistanceMeters, hasPosition } from "@townkeep/domain/geo.js";
+import round from "lodash/round";
 import sortBy from "lodash/sortBy";
 
 /** `records` with their `distanceMeters` from `position`, nearest first. Those with no pin go last. */
@@ -11,4 +12,11 @@ export function sortByDistance(records, position) {
     ),
     "distanceMeters",
   );
+}
+
+export function formatDistance(meters) {
+  const roundedMeters = round(meters, -1);
+  return roundedMeters < 1000
+    ? `${roundedMeters} m`
+    : `${round(meters / 1000, 1)} km`;
 }

@@ -15,7 +15,7 @@ import { requireWorkOrder } from "./workOrderAccess.js";
 
 // Whoever works on an order may rate its asset, whatever `fieldCanUseAssets` says.
 function assertCanRate(context, actor, { assetId, workOrderId, savedAt }) {
-  if (!workOrderId) assertCanUseAssets(context, actor);
+  if (!workOrderId) assertCanUseAssets(context, actor, savedAt);
   requireRecord(findAsset(context.db, actor.orgId, assetId));
   if (!workOrderId) return;
   const asOf = clampSavedAt(savedAt, context.clock);

@@ -24,10 +24,23 @@ import { findRecordId } from "../queries/recordIds.js";
 import { recordUnassignment } from "../queries/unassignments.js";
 import { findWorkType } from "../queries/workTypes.js";
 import { clampSavedAt } from "../utils/timestamps.js";
+import { hasAssetAccess } from "./assetAccess.js";
 import { applyWorkTypeDefaults } from "./orderTypes.js";
 import { createWorkOrder } from "./workOrders.js";
 
-function assertFieldJobAllowed({ db }, actor, id, startedAt) {
+function assertFieldJobAllowed(
+  context,
+  actor,
+  { id, assetId, savedAt },
+  startedAt,
+) {
+  const { db } = context;
+  if (
+    assetId &&
+    findAsset(db, actor.orgId, assetId) &&
+    hasAssetAccess(context, actor, savedAt)
+  )
+    return;
   const isReplay = id && findRecordId(db, id)?.createdBy === actor.id;
   if (isReplay || allowsFieldJobAt(db, actor.orgId, startedAt)) return;
   throw new ApiError("forbidden", {
@@ -60,7 +73,7 @@ export function createFieldJob(context, actor, body) {
   const origin = parseInput(fieldJobOriginSchema, body);
   const wasQueued = Boolean(origin.savedAt);
   const startedAt = clampSavedAt(origin.savedAt, clock);
-  assertFieldJobAllowed(context, actor, origin.id, startedAt);
+  assertFieldJobAllowed(context, actor, origin, startedAt);
 
   const { checklistItems, ...input } = parseInput(
     createFieldJobSchema,

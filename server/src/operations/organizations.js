@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
 
 import { findAccount } from "../queries/accounts.js";
+import { setFieldAssetsDisabledAt } from "../queries/fieldAssets.js";
 import { setFieldOrdersDisabledAt } from "../queries/fieldJobs.js";
 import { findMemberByAccount, insertMember } from "../queries/members.js";
 import { getMinInvoiceNumber } from "../queries/nextNumbers.js";
@@ -76,6 +77,8 @@ export function patchOrganization(context, actor, patch) {
   updateOrganization(db, { ...record, ...changes });
   if (changes.timeZone)
     realignOutsideCosts(context, actor.orgId, changes.timeZone);
+  if (changes.fieldCanUseAssets === false)
+    setFieldAssetsDisabledAt(db, actor.orgId, context.clock.now());
   if (changes.fieldCanCreateOrders === false)
     setFieldOrdersDisabledAt(db, actor.orgId, context.clock.now());
   return { ...findOrganization(db, actor.orgId), superseded };

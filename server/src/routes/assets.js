@@ -2,6 +2,7 @@ import { requireRecord } from "@townkeep/domain/errors.js";
 import {
   assetListQuerySchema,
   assetMapQuerySchema,
+  assetOriginSchema,
   bulkEditAssetsSchema,
   createAssetSchema,
   nearbyAssetsQuerySchema,
@@ -12,6 +13,7 @@ import { Router } from "express";
 
 import { requireAssetAccess } from "../middleware/requireAssetAccess.js";
 import { requirePermission } from "../middleware/requirePermission.js";
+import { assertCanUseAssets } from "../operations/assetAccess.js";
 import {
   bulkEditAssets,
   createAsset,
@@ -35,6 +37,22 @@ export function createAssetsRouter(context) {
   const requireOffice = requirePermission("manageAssets");
   const presentDetail = (viewer, asset) =>
     presentAssetDetails(db, viewer, [asset])[0];
+
+  router.post("/", async (req, res) => {
+    const { savedAt } = parseInput(assetOriginSchema, req.body);
+    assertCanUseAssets(context, req.member, savedAt);
+    const input = parseInput(createAssetSchema, req.body);
+    const { record, created } = await runTransaction(() =>
+      createAsset(context, req.member, input),
+    );
+    const wasTagTaken =
+      Boolean(savedAt && input.tag) && input.tag !== record.tag;
+    sendCreateResult(res, {
+      record: { ...presentDetail(req.member, record), wasTagTaken },
+      created,
+    });
+  });
+
   router.use(requireAssetAccess(context));
 
   router.get("/", (req, res) => {
@@ -88,17 +106,6 @@ export function createAssetsRouter(context) {
   router.get("/:id", (req, res) => {
     const asset = requireRecord(findAsset(db, req.member.orgId, req.params.id));
     res.json(presentDetail(req.member, asset));
-  });
-
-  router.post("/", async (req, res) => {
-    const input = parseInput(createAssetSchema, req.body);
-    const { record, created } = await runTransaction(() =>
-      createAsset(context, req.member, input),
-    );
-    sendCreateResult(res, {
-      record: presentDetail(req.member, record),
-      created,
-    });
   });
 
   router.post("/bulk-edit", requireOffice, async (req, res) => {

@@ -18,6 +18,7 @@ import Typography from "../ui/Typography";
 
 const REFERENCE_FIELDS = {
   ...ORDER_FIELDS,
+  classId: ORDER_FIELDS.assetClassId,
   equipmentId: { kind: "record", resource: "equipment", label: "Machine" },
   memberId: { kind: "record", resource: "members", label: "Staff member" },
 };

@@ -5,22 +5,46 @@ import {
 } from "@townkeep/domain/enums.js";
 
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
+import { formatDistance } from "../../utils/sortByDistance";
 import { joinFacts } from "../../utils/text";
+import ConditionTag from "../assets/ConditionTag";
+import SyncTag from "../outbox/SyncTag";
 import IconTile from "../ui/IconTile";
 import Tag from "../ui/Tag";
 import RecordCard from "./RecordCard";
 
 /** ListRow props for an asset. */
-export function describeAsset({ name, type, tag, address }) {
+export function describeAsset({ name, type, className, tag, address }) {
   return {
     ...CATEGORY_APPEARANCE[CATEGORY_BY_ASSET_TYPE[type]],
     title: name,
-    subtitle: joinFacts(tag, getLabel(ASSET_TYPE_LABELS, type), address),
+    subtitle: joinFacts(
+      tag,
+      className ?? getLabel(ASSET_TYPE_LABELS, type),
+      address,
+    ),
   };
 }
 
 export function ArchivedTag() {
   return <Tag label="Archived" icon="archive" />;
+}
+
+export function AssetTags({ asset }) {
+  return (
+    <>
+      {asset.distanceMeters >= 0 && (
+        <Tag
+          label={formatDistance(asset.distanceMeters)}
+          tone="blue"
+          icon="navigate"
+        />
+      )}
+      <ConditionTag condition={asset.condition} />
+      {asset.archived && <ArchivedTag />}
+      <SyncTag syncState={asset.syncState} />
+    </>
+  );
 }
 
 export default function AssetCard({ item: asset, onPress }) {
@@ -30,7 +54,7 @@ export default function AssetCard({ item: asset, onPress }) {
       leading={<IconTile icon={icon} tone={tone} size={48} />}
       title={title}
       facts={subtitle}
-      tags={asset.archived && <ArchivedTag />}
+      tags={<AssetTags asset={asset} />}
       onPress={onPress}
     />
   );

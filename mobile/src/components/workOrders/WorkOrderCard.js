@@ -1,6 +1,6 @@
-import round from "lodash/round";
 import { formatOrderLocation } from "@townkeep/domain/format.js";
 
+import { formatDistance } from "../../utils/sortByDistance";
 import {
   getAssigneeNames,
   getWorkKindLabel,
@@ -20,13 +20,6 @@ import {
   PriorityTag,
   StatusTag,
 } from "./WorkOrderTags";
-
-function formatDistance(meters) {
-  const roundedMeters = round(meters, -1);
-  return roundedMeters < 1000
-    ? `${roundedMeters} m`
-    : `${round(meters / 1000, 1)} km`;
-}
 
 export default function WorkOrderCard({ item: workOrder, onPress }) {
   const place = formatOrderLocation(workOrder);

@@ -1,5 +1,7 @@
 import { lazy } from "react";
 
+import { ASSET_REGISTER_DESTINATIONS } from "./assetRegister";
+
 const AssetDetailScreen = lazy(
   () => import("../../screens/office/AssetDetailScreen"),
 );
@@ -54,6 +56,7 @@ export const RECORD_DESTINATIONS = [
     permission: "manageAssets",
     isForm: true,
   },
+  ...ASSET_REGISTER_DESTINATIONS,
   {
     name: "Equipment",
     path: "equipment",

@@ -102,6 +102,12 @@ export default function SettingsScreen({ navigation }) {
             subtitle="People and machines that go out together"
             onPress={() => navigation.navigate("Crews")}
           />
+          <ListRow
+            icon="shapes-outline"
+            title="Asset classes"
+            subtitle="Your kinds of asset, with their fields and life"
+            onPress={() => navigation.navigate("AssetClasses")}
+          />
         </Panel>
       )}
       {canManageOrganization && (

@@ -71,14 +71,30 @@ export default function FieldHomeScreen() {
       <FieldHero />
       {timer && <RunningTimer timer={timer} />}
       <DraftReminders />
-      {organization.fieldCanCreateOrders && (
-        <Button
-          label="Start a job"
-          icon="flash"
-          variant="tinted"
-          isTall
-          onPress={() => navigation.navigate("StartJob")}
-        />
+      {(organization.fieldCanCreateOrders ||
+        organization.fieldCanUseAssets) && (
+        <Row wrap>
+          {organization.fieldCanCreateOrders && (
+            <Button
+              label="Start a job"
+              icon="flash"
+              variant="tinted"
+              isTall
+              grow
+              onPress={() => navigation.navigate("StartJob")}
+            />
+          )}
+          {organization.fieldCanUseAssets && (
+            <Button
+              label="Find an asset"
+              icon="cube-outline"
+              variant="tinted"
+              isTall
+              grow
+              onPress={() => navigation.navigate("FindAssets")}
+            />
+          )}
+        </Row>
       )}
       <Row spread wrap>
         <Typography variant="heading" level={2}>

@@ -1,9 +1,13 @@
 import { useState } from "react";
+import { CATEGORY_BY_ASSET_TYPE } from "@townkeep/domain/enums.js";
 import { createIssueSchema } from "@townkeep/domain/schemas/issues.js";
 
+import AssetCaption from "../../components/assets/AssetCaption";
 import DraftBanner from "../../components/form/DraftBanner";
 import IssueFields, { EMPTY_ISSUE } from "../../components/issues/IssueFields";
 import FormScreen from "../../components/layout/FormScreen";
+import LoadingScreen from "../../components/layout/LoadingScreen";
+import { useAsset } from "../../hooks/useAssets";
 import { useDraftWriter, useStoredDraft } from "../../hooks/useDraft";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { usePermission } from "../../hooks/useSession";
@@ -12,18 +16,30 @@ import { useRuntime } from "../../services/RuntimeContext";
 
 const DRAFT_NAME = "reportDraft";
 
-function ReportForm({ navigation, onDraftDiscarded }) {
+function getAssetValues({ id, type, lat, lng, address }) {
+  return {
+    assetId: id,
+    category: CATEGORY_BY_ASSET_TYPE[type],
+    lat,
+    lng,
+    address: address ?? "",
+  };
+}
+
+function ReportForm({ navigation, asset, onDraftDiscarded }) {
+  const draftName = asset ? `${DRAFT_NAME}:${asset.id}` : DRAFT_NAME;
   const { services, outbox, clock, memberState, feedback, connectionStore } =
     useRuntime();
   const isOffice = usePermission("triageIssues");
   const outboxItems = useOutboxItems();
-  const draft = useStoredDraft(DRAFT_NAME, ({ id }) =>
+  const draft = useStoredDraft(draftName, ({ id }) =>
     outboxItems.some((item) => item.recordId === id),
   );
   const [defaultValues] = useState(() => ({
     ...EMPTY_ISSUE,
     id: services.createId(),
     channel: isOffice ? "phone" : "crew",
+    ...(asset && getAssetValues(asset)),
     ...draft,
   }));
 
@@ -52,10 +68,10 @@ function ReportForm({ navigation, onDraftDiscarded }) {
         feedback.showToast("Report saved for the inbox.");
       }
       navigation.goBack();
-      await memberState.setValue(DRAFT_NAME, null);
+      await memberState.setValue(draftName, null);
     },
   });
-  useDraftWriter(DRAFT_NAME, form);
+  useDraftWriter(draftName, form);
 
   return (
     <FormScreen
@@ -66,20 +82,26 @@ function ReportForm({ navigation, onDraftDiscarded }) {
       keepsDraft
     >
       {draft && (
-        <DraftBanner draftName={DRAFT_NAME} onDiscarded={onDraftDiscarded} />
+        <DraftBanner draftName={draftName} onDiscarded={onDraftDiscarded} />
       )}
+      {asset && <AssetCaption asset={asset} />}
       <IssueFields form={form} isOffice={isOffice} />
     </FormScreen>
   );
 }
 
 /** The field's "Report a problem" and the office's "Take a report". Both go through the outbox. */
-export default function ReportProblemScreen({ navigation }) {
+export default function ReportProblemScreen({ navigation, route }) {
   const [formVersion, setFormVersion] = useState(0);
+  const assetId = route.params?.assetId;
+  const { query, asset } = useAsset(assetId);
+  if (assetId && !asset)
+    return <LoadingScreen title="Report a problem" query={query} />;
   return (
     <ReportForm
       key={formVersion}
       navigation={navigation}
+      asset={asset}
       onDraftDiscarded={() => setFormVersion(formVersion + 1)}
     />
   );

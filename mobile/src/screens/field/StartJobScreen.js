@@ -1,3 +1,4 @@
+import AssetCaption from "../../components/assets/AssetCaption";
 import CoworkersField from "../../components/fieldJobs/CoworkersField";
 import JobKindFields from "../../components/fieldJobs/JobKindFields";
 import CheckboxField from "../../components/form/CheckboxField";
@@ -6,14 +7,15 @@ import FormScreen from "../../components/layout/FormScreen";
 import LoadingScreen from "../../components/layout/LoadingScreen";
 import ScrollScreen from "../../components/layout/ScrollScreen";
 import EmptyCard from "../../components/ui/EmptyCard";
+import { useAsset } from "../../hooks/useAssets";
 import { useFieldJobForm } from "../../hooks/useFieldJobForm";
 import { usePickList } from "../../hooks/usePickList";
 import { useSession } from "../../hooks/useSession";
 
 const TITLE = "Start a job";
 
-function StartJobForm({ workTypes, onSaved }) {
-  const { form, hasFix } = useFieldJobForm({ workTypes, onSaved });
+function StartJobForm({ workTypes, asset, onSaved }) {
+  const { form, hasFix } = useFieldJobForm({ workTypes, asset, onSaved });
   const { control } = form;
   return (
     <FormScreen
@@ -22,18 +24,21 @@ function StartJobForm({ workTypes, onSaved }) {
       form={form}
       submitLabel="Start job"
     >
+      {asset && <AssetCaption asset={asset} />}
       <JobKindFields control={control} workTypes={workTypes} />
       <CoworkersField control={control} />
-      <CheckboxField
-        control={control}
-        name="usesPosition"
-        label="The job is where I am"
-        hint={
-          hasFix
-            ? "Your position is saved with the job."
-            : "Your position is not known yet. Allow location, or enter an address."
-        }
-      />
+      {!asset && (
+        <CheckboxField
+          control={control}
+          name="usesPosition"
+          label="The job is where I am"
+          hint={
+            hasFix
+              ? "Your position is saved with the job."
+              : "Your position is not known yet. Allow location, or enter an address."
+          }
+        />
+      )}
       <TextField
         control={control}
         name="address"
@@ -45,10 +50,16 @@ function StartJobForm({ workTypes, onSaved }) {
   );
 }
 
-export default function StartJobScreen({ navigation }) {
+export default function StartJobScreen({ navigation, route }) {
+  const assetId = route.params?.assetId;
+  const { query: assetQuery, asset } = useAsset(assetId);
   const { organization } = useSession();
   const { query, items: workTypes } = usePickList("workTypes");
-  if (!organization.fieldCanCreateOrders) {
+  if (
+    !(assetId
+      ? organization.fieldCanUseAssets
+      : organization.fieldCanCreateOrders)
+  ) {
     return (
       <ScrollScreen title={TITLE}>
         <EmptyCard
@@ -59,12 +70,15 @@ export default function StartJobScreen({ navigation }) {
       </ScrollScreen>
     );
   }
+  if (assetId && !asset)
+    return <LoadingScreen title={TITLE} query={assetQuery} />;
   // A job can be started without the list, once a request for it has failed.
   if (!query.data && query.errorUpdateCount === 0)
     return <LoadingScreen title={TITLE} query={query} />;
   return (
     <StartJobForm
       workTypes={workTypes}
+      asset={asset}
       onSaved={(workOrderId) => navigation.replace("LogWork", { workOrderId })}
     />
   );

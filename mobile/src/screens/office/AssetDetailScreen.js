@@ -1,12 +1,14 @@
 import { formatNumber } from "@townkeep/domain/format.js";
 
+import AssetFactsPanel from "../../components/assets/AssetFactsPanel";
+import AssetHeading from "../../components/assets/AssetHeading";
+import AssetHistoryPanels from "../../components/assets/AssetHistoryPanels";
+import ConditionPanel from "../../components/assets/ConditionPanel";
 import RecordComments from "../../components/comments/RecordComments";
 import Columns from "../../components/layout/Columns";
 import LoadingScreen from "../../components/layout/LoadingScreen";
 import Screen from "../../components/layout/Screen";
 import LocationFacts from "../../components/map/LocationFacts";
-import { ArchivedTag, describeAsset } from "../../components/records/AssetCard";
-import RecordHeading from "../../components/records/RecordHeading";
 import Card from "../../components/ui/Card";
 import EmptyCard from "../../components/ui/EmptyCard";
 import Row from "../../components/ui/Row";
@@ -15,8 +17,9 @@ import StatTile from "../../components/ui/StatTile";
 import Typography from "../../components/ui/Typography";
 import WorkOrderList from "../../components/workOrders/WorkOrderList";
 import { useAction } from "../../hooks/useAction";
-import { useApiQuery } from "../../hooks/useApiQuery";
+import { useAsset } from "../../hooks/useAssets";
 import { useFormat } from "../../hooks/useFormat";
+import { useOrderSort } from "../../hooks/useOrderSort";
 import { useWorkOrderList } from "../../hooks/useWorkOrders";
 import { useRuntime } from "../../services/RuntimeContext";
 
@@ -24,16 +27,7 @@ function AssetOverview({ asset }) {
   const { formatMoney } = useFormat();
   const main = (
     <>
-      <RecordHeading
-        {...describeAsset(asset)}
-        tags={asset.archived && <ArchivedTag />}
-      >
-        {asset.notes ? (
-          <Typography color="textSecondary" selectable>
-            {asset.notes}
-          </Typography>
-        ) : null}
-      </RecordHeading>
+      <AssetHeading asset={asset} />
       <Row gap="md" wrap>
         <StatTile
           value={formatMoney(asset.lifetimeCost)}
@@ -45,13 +39,18 @@ function AssetOverview({ asset }) {
           tone="blue"
         />
       </Row>
+      <AssetFactsPanel asset={asset} />
+      <AssetHistoryPanels assetId={asset.id} />
       <RecordComments filter={{ assetId: asset.id }} />
     </>
   );
   const side = (
-    <Card>
-      <LocationFacts record={asset} />
-    </Card>
+    <>
+      <ConditionPanel asset={asset} />
+      <Card>
+        <LocationFacts record={asset} />
+      </Card>
+    </>
   );
   return (
     <Stack gap="lg">
@@ -66,9 +65,9 @@ function AssetOverview({ asset }) {
 export default function AssetDetailScreen({ navigation, route }) {
   const { id } = route.params;
   const { api, feedback } = useRuntime();
-  const query = useApiQuery("getAsset", id);
-  const list = useWorkOrderList({ assetId: id });
-  const asset = query.data;
+  const { query, asset } = useAsset(id);
+  const sort = useOrderSort();
+  const list = useWorkOrderList({ assetId: id, sort: sort.name });
 
   const toggleArchived = useAction(async () => {
     const isConfirmed =
@@ -103,6 +102,7 @@ export default function AssetDetailScreen({ navigation, route }) {
     <Screen title="Asset" actions={actions} primaryAction={addAction}>
       <WorkOrderList
         list={list}
+        sort={sort}
         header={<AssetOverview asset={asset} />}
         empty={
           <EmptyCard

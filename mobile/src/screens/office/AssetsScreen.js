@@ -1,8 +1,12 @@
 import { ASSET_TYPE_LABELS, getLabel } from "@townkeep/domain/enums.js";
+import compact from "lodash/compact";
 import pick from "lodash/pick";
 
+import AssetFilterBar from "../../components/assets/AssetFilterBar";
+import AssetSelectionBar from "../../components/assets/AssetSelectionBar";
+import AssetTotals from "../../components/assets/AssetTotals";
+import ConditionTag from "../../components/assets/ConditionTag";
 import EmptyList from "../../components/layout/EmptyList";
-import ListToolbar from "../../components/layout/ListToolbar";
 import RecordList from "../../components/layout/RecordList";
 import Screen from "../../components/layout/Screen";
 import ClusterMap from "../../components/map/ClusterMap";
@@ -10,20 +14,16 @@ import AssetCard, {
   ArchivedTag,
   describeAsset,
 } from "../../components/records/AssetCard";
-import Chip from "../../components/ui/Chip";
-import ChipChoice from "../../components/ui/ChipChoice";
-import ChipRow from "../../components/ui/ChipRow";
 import IconTile from "../../components/ui/IconTile";
 import { usePagedQuery } from "../../hooks/useApiQuery";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
+import { usePickList } from "../../hooks/usePickList";
+import { useSelection } from "../../hooks/useSelection";
 import { useTransferActions } from "../../hooks/useTransferActions";
-import { toOptions } from "../../utils/text";
+import { NO_ASSET_FILTERS } from "../../utils/assetFilters";
 
-const TYPE_OPTIONS = [
-  { value: undefined, label: "All" },
-  ...toOptions(ASSET_TYPE_LABELS),
-];
+const FILTER_NAMES = Object.keys(NO_ASSET_FILTERS);
 
 const MAP_LAYER = {
   clustersMethodName: "listAssetClusters",
@@ -45,18 +45,42 @@ const COLUMNS = [
   { title: "Address", flex: 2, render: ({ address }) => address },
   {
     title: "Type",
-    width: 110,
-    render: ({ type, archived }) =>
-      archived ? <ArchivedTag /> : getLabel(ASSET_TYPE_LABELS, type),
+    render: ({ type, className, archived }) =>
+      archived ? (
+        <ArchivedTag />
+      ) : (
+        (className ?? getLabel(ASSET_TYPE_LABELS, type))
+      ),
+  },
+  {
+    title: "Condition",
+    width: 100,
+    render: ({ condition }) => <ConditionTag condition={condition} />,
+  },
+];
+
+const COLUMNS_WITH_CLASSES = [
+  ...COLUMNS.map((column) =>
+    column.title === "Type" ? { ...column, title: "Class" } : column,
+  ),
+  {
+    title: "Replace",
+    width: 70,
+    render: ({ replacementYear }) => replacementYear?.toString(),
   },
 ];
 
 export default function AssetsScreen({ navigation, route }) {
   const params = route.params ?? {};
-  const filters = pick(params, ["q", "type", "archived"]);
+  const filters = pick(params, [...FILTER_NAMES, "archived"]);
   const isMap = params.view === "map";
   const isWide = useIsWide();
   const list = usePagedQuery("listAssets", filters, { enabled: !isMap });
+  const selection = useSelection(list.items, {
+    isPartial: list.query.hasNextPage,
+  });
+  const assetClasses = usePickList("assetClasses").items;
+  const hasClasses = assetClasses.length > 0;
   const openAsset = useOpenRecord("AssetDetail");
   const { importAction, exportAction, setExportArea } = useTransferActions(
     "assets",
@@ -67,41 +91,34 @@ export default function AssetsScreen({ navigation, route }) {
     onPress: () => navigation.navigate("NewAsset"),
   };
 
+  const selectAction = !isWide &&
+    !isMap && {
+      label: "Select",
+      icon: "checkbox-outline",
+      onPress: selection.begin,
+    };
+
   const header = (
     <>
-      <ListToolbar
-        searchLabel="Search assets"
+      <AssetFilterBar
         params={params}
+        assetClasses={assetClasses}
         onChange={navigation.setParams}
-        hasMap
       />
-      <ChipRow scrolls>
-        <ChipChoice
-          label="Type"
-          options={TYPE_OPTIONS}
-          value={params.type}
-          onChange={(type) => navigation.setParams({ type })}
-        />
-        <Chip
-          role="checkbox"
-          label="Include archived"
-          icon="archive-outline"
-          isSelected={Boolean(params.archived)}
-          onPress={() =>
-            navigation.setParams({
-              archived: params.archived ? undefined : "true",
-            })
-          }
-        />
-      </ChipRow>
+      {!isMap && list.items.length > 0 && <AssetTotals filters={filters} />}
     </>
+  );
+  const footer = selection.isActive && !isMap && (
+    <AssetSelectionBar
+      selection={selection}
+      filters={filters}
+      hasClasses={hasClasses}
+    />
   );
   const empty = (
     <EmptyList
-      isFiltered={Boolean(params.q || params.type)}
-      onClearFilters={() =>
-        navigation.setParams({ q: undefined, type: undefined })
-      }
+      isFiltered={FILTER_NAMES.some((name) => params[name])}
+      onClearFilters={() => navigation.setParams(NO_ASSET_FILTERS)}
       icon="cube-outline"
       title="No assets yet"
       message="Assets are the roads, lights and parks that you look after. Work orders link to them."
@@ -113,7 +130,8 @@ export default function AssetsScreen({ navigation, route }) {
     <Screen
       title="Assets"
       isTopLevel
-      actions={[importAction, exportAction]}
+      actions={compact([selectAction, importAction, exportAction])}
+      footer={footer}
       primaryAction={isWide || !isMap ? addAction : undefined}
     >
       {isMap ? (
@@ -129,7 +147,9 @@ export default function AssetsScreen({ navigation, route }) {
           list={list}
           header={header}
           empty={empty}
-          columns={COLUMNS}
+          columns={hasClasses ? COLUMNS_WITH_CLASSES : COLUMNS}
+          selection={selection}
+          getItemLabel={({ name }) => name}
           CardComponent={AssetCard}
           onOpen={openAsset}
         />

@@ -20,8 +20,8 @@
  * @property {boolean} [isMovable] Whether it can be moved to another work order.
  * @property {boolean} [isFinalOnceAccepted] Whether the server refuses edits to its fields.
  */
-import { resolveResult } from "@townkeep/domain/checklists.js";
 import { CONDITION_LABELS } from "@townkeep/domain/assetClasses.js";
+import { resolveResult } from "@townkeep/domain/checklists.js";
 import {
   calculateEquipmentCents,
   calculateLaborCents,
@@ -69,6 +69,7 @@ export const RECORD_TYPES = {
     icon: "construct-outline",
     requests: { create: "createWorkOrder" },
     describe: ({ payload }) => ({ subtitle: payload.address }),
+    parentFields: ["assetId"],
     cacheRecord: cacheAcceptedOrder,
   },
 
@@ -160,6 +161,13 @@ export const RECORD_TYPES = {
     }),
     deriveFields: () => ({ conditionRatings: [], pastWork: [] }),
     cacheRecord: cacheAcceptedAsset,
+    announceCreation(feedback, { name, tag, wasTagTaken }) {
+      if (wasTagTaken)
+        feedback.showToast(
+          `Another asset has that tag, so ${name} was saved as “${tag}”. Tell the office if they are the same.`,
+          { isPersistent: true },
+        );
+    },
   },
 
   conditionRating: {

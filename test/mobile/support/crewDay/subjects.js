@@ -9,6 +9,7 @@
  *
  * Whatever is left in the outbox must belong to a record in `day.expected.refusableIds`.
  */
+import { assets } from "./assets";
 import { checklists } from "./checklists";
 import { comments } from "./comments";
 import { deviceFaults } from "./deviceFaults";
@@ -24,6 +25,7 @@ export const SUBJECTS = [
   checklists,
   comments,
   problemReports,
+  assets,
   fieldJobs,
   officeActs,
   deviceFaults,

@@ -1,0 +1,57 @@
+import { lazy } from "react";
+
+import AddFieldAssetScreen from "../../screens/field/AddFieldAssetScreen";
+import FieldAssetScreen from "../../screens/field/FieldAssetScreen";
+import FindAssetsScreen from "../../screens/field/FindAssetsScreen";
+
+const AssetClassEditorScreen = lazy(
+  () => import("../../screens/office/AssetClassEditorScreen"),
+);
+const AssetClassesScreen = lazy(
+  () => import("../../screens/office/AssetClassesScreen"),
+);
+
+export const ASSET_REGISTER_DESTINATIONS = [
+  {
+    name: "AssetClasses",
+    path: "asset-classes",
+    title: "Asset classes",
+    component: AssetClassesScreen,
+    permission: "manageAssets",
+  },
+  {
+    name: "NewAssetClass",
+    path: "asset-classes/new",
+    title: "Add asset class",
+    component: AssetClassEditorScreen,
+    permission: "manageAssets",
+    isForm: true,
+  },
+  {
+    name: "EditAssetClass",
+    path: "asset-classes/:id",
+    title: "Edit asset class",
+    component: AssetClassEditorScreen,
+    permission: "manageAssets",
+    isForm: true,
+  },
+  {
+    name: "FindAssets",
+    path: "field-assets",
+    title: "Find an asset",
+    component: FindAssetsScreen,
+  },
+  {
+    name: "AddFieldAsset",
+    path: "field-assets/new",
+    title: "Add a missing asset",
+    component: AddFieldAssetScreen,
+    isForm: true,
+  },
+  {
+    name: "FieldAsset",
+    path: "field-assets/:id",
+    title: "Asset",
+    component: FieldAssetScreen,
+  },
+];
