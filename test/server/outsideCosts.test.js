@@ -135,6 +135,16 @@ describe("on an invoice, an outside cost", () => {
     await assert.rejects(admin.delete(path), { code: "invoiced" });
   });
 
+  test("cannot take the total below zero", async () => {
+    const workOrder = await createCompletedOrder(admin);
+    await createOutsideCost(admin, workOrder, { amount: -100.01 });
+
+    await assert.rejects(createInvoice(admin, [workOrder]), {
+      status: 400,
+      message: /nothing to bill/,
+    });
+  });
+
   test("that arrives later is unbilled", async () => {
     const { workOrder } = await createInvoicedBill();
     await createOutsideCost(admin, workOrder, {

@@ -74,10 +74,17 @@ export function createInvoice(context, actor, input) {
     }
     const taxRatePct =
       input.taxRatePct ?? findOrganization(db, orgId).taxRatePct;
+    const totals = calculateTotalsWithinLimit({ lines, taxRatePct });
+    if (totals.subtotalCents < 0) {
+      throw createFieldError(
+        "workOrderIds",
+        "The credits on these work orders are more than their costs, so there is nothing to bill.",
+      );
+    }
     const now = clock.now();
     insertInvoice(db, orgId, {
       ...input,
-      ...calculateTotalsWithinLimit({ lines, taxRatePct }),
+      ...totals,
       id,
       number: allocateInvoiceNumber(db, orgId),
       status: "draft",

@@ -1,11 +1,10 @@
 import { CATEGORY_LABELS, getLabel } from "@townkeep/domain/enums.js";
 
+import ArchivableListToolbar from "../../components/layout/ArchivableListToolbar";
 import EmptyList from "../../components/layout/EmptyList";
-import ListToolbar from "../../components/layout/ListToolbar";
 import RecordList from "../../components/layout/RecordList";
 import Screen from "../../components/layout/Screen";
 import RecordCard from "../../components/records/RecordCard";
-import ChipChoice from "../../components/ui/ChipChoice";
 import IconTile from "../../components/ui/IconTile";
 import { describeTarget } from "../../components/workTypes/WorkTypePickerSheet";
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
@@ -14,11 +13,6 @@ import { usePagedQuery } from "../../hooks/useApiQuery";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { useRuntime } from "../../services/RuntimeContext";
 import { joinFacts } from "../../utils/text";
-
-const SHOW_OPTIONS = [
-  { value: undefined, label: "Current" },
-  { value: "true", label: "Archived" },
-];
 
 const getCategoryLabel = ({ category }) => getLabel(CATEGORY_LABELS, category);
 
@@ -56,19 +50,11 @@ export default function WorkTypesScreen({ navigation, route }) {
   };
 
   const header = (
-    <>
-      <ListToolbar
-        searchLabel="Search work types"
-        params={params}
-        onChange={navigation.setParams}
-      />
-      <ChipChoice
-        label="Show"
-        options={SHOW_OPTIONS}
-        value={archived}
-        onChange={(value) => navigation.setParams({ archived: value })}
-      />
-    </>
+    <ArchivableListToolbar
+      searchLabel="Search work types"
+      params={params}
+      onChange={navigation.setParams}
+    />
   );
   const empty = (
     <EmptyList

@@ -1,9 +1,8 @@
+import ArchivableListToolbar from "../../components/layout/ArchivableListToolbar";
 import EmptyList from "../../components/layout/EmptyList";
-import ListToolbar from "../../components/layout/ListToolbar";
 import RecordList from "../../components/layout/RecordList";
 import Screen from "../../components/layout/Screen";
 import RecordCard from "../../components/records/RecordCard";
-import ChipChoice from "../../components/ui/ChipChoice";
 import IconTile from "../../components/ui/IconTile";
 import Typography from "../../components/ui/Typography";
 import { usePagedQuery } from "../../hooks/useApiQuery";
@@ -11,11 +10,6 @@ import { useFormat } from "../../hooks/useFormat";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { getProjectProgress } from "../../utils/projectProgress";
 import { joinFacts } from "../../utils/text";
-
-const SHOW_OPTIONS = [
-  { value: undefined, label: "Current" },
-  { value: "true", label: "Archived" },
-];
 
 function ProjectCost({ project }) {
   const { formatMoney } = useFormat();
@@ -66,19 +60,11 @@ export default function ProjectsScreen({ navigation, route }) {
   };
 
   const header = (
-    <>
-      <ListToolbar
-        searchLabel="Search projects"
-        params={params}
-        onChange={navigation.setParams}
-      />
-      <ChipChoice
-        label="Show"
-        options={SHOW_OPTIONS}
-        value={archived}
-        onChange={(value) => navigation.setParams({ archived: value })}
-      />
-    </>
+    <ArchivableListToolbar
+      searchLabel="Search projects"
+      params={params}
+      onChange={navigation.setParams}
+    />
   );
   const empty = (
     <EmptyList
