@@ -18,6 +18,7 @@ import {
   registerAccount,
   uploadPhoto,
 } from "../support/factories.js";
+import { createStockItem, recordMovement } from "../support/stockFactories.js";
 import {
   createOutsideCost,
   createProject,
@@ -69,6 +70,12 @@ async function createLongNamedTown(server) {
     attributes: { make: LONG_NAME },
   });
   const equipment = await createEquipment(admin, texts);
+  const stockItem = await createStockItem(admin, {
+    name: LONG_NAME,
+    unit: LONG_NAME.slice(0, 30),
+    reorderLevel: 50,
+  });
+  await recordMovement(admin, stockItem, "count", 40);
   const workType = await createWorkType(admin, {
     ...texts,
     unit: LONG_NAME.slice(0, 30),
@@ -120,6 +127,7 @@ async function createLongNamedTown(server) {
     workOrderIds: [billedOrder.id],
     billTo: LONG_NAME,
   });
+  await admin.patch(`/invoices/${invoice.id}`, { hasBackingSheet: true });
   const [issue] = await Promise.all([
     createIssue(admin, texts),
     createIssue(admin, texts),
@@ -159,6 +167,7 @@ async function createLongNamedTown(server) {
     "projects/:id": `projects/${project.id}`,
     "crews/:id": `crews/${crew.id}`,
     "schedules/:id": `schedules/${schedule.id}`,
+    "materials/:id": `materials/${stockItem.id}`,
     "invoices/:id": `invoices/${invoice.id}`,
     "invoices/:id/add": `invoices/${invoice.id}/add`,
     ":kind": "assets",

@@ -28,6 +28,7 @@ const FORMATTERS = {
   hourlyRate: (rate, format) => format.formatRate(rate),
   unitPrice: (price, format) => format.formatUnitPrice(price),
   mediaKeys: (keys) => String(keys.length),
+  backingPhotoKeys: (keys) => String(keys.length),
   photoKeys: (keys) => String(keys.length),
   materials: (materials, format) =>
     materials

@@ -66,7 +66,7 @@ export function buildInvoiceRequests(ids) {
     "PATCH /invoices/:id/lines/:lineId": {
       access,
       params: lineParams,
-      body: { ...PATCH_FIELDS, ...lines[0] },
+      body: { ...PATCH_FIELDS, ...lines[0], percent: 10, percentOf: "labor" },
     },
     "DELETE /invoices/:id/lines/:lineId": { access, params: lineParams },
     "POST /invoices/:id/bill-late-work": { access, params },

@@ -49,21 +49,23 @@ export default function StockSummary({ item }) {
     </RecordHeading>
   );
   const figures = (
+    <FigureHero
+      label="On hand"
+      value={formatOnHand(item)}
+      note={item.onHand < 0 && "Below zero. Record a count to correct it."}
+      parts={[
+        {
+          label: "Last counted",
+          value: item.countedAt ? format.formatDate(item.countedAt) : "Never",
+        },
+        { label: "Reorder level", value: formatReorderLevel(item) ?? "None" },
+      ]}
+    />
+  );
+  return (
     <>
-      <FigureHero
-        label="On hand"
-        value={formatOnHand(item)}
-        note={item.onHand < 0 && "Below zero. Record a count to correct it."}
-        parts={[
-          {
-            label: "Last counted",
-            value: item.countedAt ? format.formatDate(item.countedAt) : "Never",
-          },
-          { label: "Reorder level", value: formatReorderLevel(item) ?? "None" },
-        ]}
-      />
+      <Columns main={heading} side={figures} />
       <MatchesPanel item={item} />
     </>
   );
-  return <Columns main={heading} side={figures} />;
 }

@@ -103,6 +103,12 @@ export default function SettingsScreen({ navigation }) {
             onPress={() => navigation.navigate("Crews")}
           />
           <ListRow
+            icon="cube-outline"
+            title="Materials"
+            subtitle="Prices, and what is in the yard"
+            onPress={() => navigation.navigate("StockItems")}
+          />
+          <ListRow
             icon="shapes-outline"
             title="Asset classes"
             subtitle="Your kinds of asset, with their fields and life"

@@ -46,16 +46,16 @@ function buildColumns({ formatMoney }) {
     },
     {
       title: "Due",
-      isOptional: true,
       width: 100,
-      render: ({ dueDate }) => dueDate && formatCalendarDate(dueDate),
+      render: (invoice) =>
+        formatLateness(invoice) ||
+        (invoice.dueDate && formatCalendarDate(invoice.dueDate)),
     },
     {
       title: "Status",
       width: 90,
       render: (invoice) => <InvoiceStatusTag invoice={invoice} />,
     },
-    { title: "Late", width: 100, render: formatLateness },
     {
       title: "Total",
       width: 104,
