@@ -2,10 +2,12 @@
 import keyBy from "lodash/keyBy.js";
 import mapValues from "lodash/mapValues.js";
 import pick from "lodash/pick.js";
+import round from "lodash/round.js";
 import sum from "lodash/sum.js";
 import moment from "moment-timezone";
 
 import { addDays, DATE_FORMAT } from "./calendar.js";
+import { getFiscalYear, getFiscalYearRange } from "./fiscalYears.js";
 import { COST_KINDS, listShownCostKinds } from "./orderCost.js";
 import { listOrderFields } from "./orderFields.js";
 import { HOUR_MS } from "./timeSpans.js";
@@ -13,11 +15,50 @@ import { HOUR_MS } from "./timeSpans.js";
 const MONTH_KEY_FORMAT = "YYYY-MM";
 const HOUR_HUNDREDTH_MS = HOUR_MS / 100;
 
-export const MEASURE_LABELS = { cost: "Cost", hours: "Hours", count: "Count" };
+export const MEASURE_LABELS = {
+  cost: "Cost",
+  hours: "Hours",
+  count: "Count",
+  quantity: "Quantity",
+  response: "Response",
+};
+
+export const DEFAULT_MEASURES = ["cost", "hours", "count"];
 
 export const COST_PART_LABELS = Object.fromEntries(
   COST_KINDS.map(({ field, label }) => [field, label]),
 );
+
+/** The figures of a report's rows. Those with a `measure` are its columns. */
+export const REPORT_FIGURES = {
+  cost: { label: "Cost", kind: "money", measure: "cost" },
+  budget: {
+    label: "Budget",
+    kind: "money",
+    measure: "cost",
+    needsBudget: true,
+  },
+  budgetUsedPct: {
+    label: "Budget used",
+    kind: "percent",
+    measure: "cost",
+    needsBudget: true,
+  },
+  hours: { label: "Hours", kind: "hours", measure: "hours" },
+  count: { label: "Count", kind: "count", measure: "count" },
+  quantity: { label: "Quantity", kind: "quantity", measure: "quantity" },
+  unitCost: { label: "Unit cost", kind: "money", measure: "quantity" },
+  onTimePct: { label: "On time", kind: "percent", measure: "response" },
+  medianDays: { label: "Median days", kind: "days", measure: "response" },
+  unit: { label: "Unit", kind: "text" },
+  withoutQuantityCount: { label: "Orders without a quantity", kind: "count" },
+  ...mapValues(COST_PART_LABELS, (label) => ({ label, kind: "money" })),
+};
+
+export const REPORT_FILTER_FIELDS = listOrderFields(
+  (field) => field.filtersReports,
+);
+export const REPORT_FILTER_NAMES = REPORT_FILTER_FIELDS.map(({ name }) => name);
 
 /** The order fields by which a report can be grouped. */
 export const FIELDS_BY_GROUPING = keyBy(
@@ -40,7 +81,20 @@ export const ROLLING_RANGE_LABELS = {
   last_month: "Last month",
   this_year: "This year",
   last_12_months: "Last 12 months",
+  this_fiscal_year: "This fiscal year",
+  last_fiscal_year: "Last fiscal year",
 };
+
+/** The fields of REPORT_FIGURES that a report with these `measures` and this `total` shows. */
+export function listReportFigures(measures, total) {
+  const hasBudget = Number.isFinite(total.budget);
+  return measures.flatMap((measure) =>
+    Object.entries(REPORT_FIGURES)
+      .filter(([, figure]) => figure.measure === measure)
+      .filter(([, figure]) => hasBudget || !figure.needsBudget)
+      .map(([field]) => field),
+  );
+}
 
 /** The fields into which a report with these `measures` splits the cost of its `rows`. */
 export function listCostParts(measures, rows) {
@@ -75,13 +129,31 @@ const ROLLING_RANGE_BUILDERS = {
   this_year: (today) => buildCalendarRange("year", moment.utc(today)),
   last_12_months: (today) =>
     buildCalendarRange("month", subtractMonths(today, 11), moment.utc(today)),
+  this_fiscal_year: (today, startMonth) =>
+    getFiscalYearRange(getFiscalYear(today, startMonth), startMonth),
+  last_fiscal_year: (today, startMonth) =>
+    getFiscalYearRange(getFiscalYear(today, startMonth) - 1, startMonth),
 };
 
 /** `{ from, to }` as of the date `today`. A `rollingRange` takes precedence over fixed dates. */
-export function resolveDateRange({ rollingRange, from, to }, today) {
+export function resolveDateRange(
+  { rollingRange, from, to },
+  today,
+  fiscalYearStartMonth = 1,
+) {
   return rollingRange
-    ? ROLLING_RANGE_BUILDERS[rollingRange](today)
+    ? ROLLING_RANGE_BUILDERS[rollingRange](today, fiscalYearStartMonth)
     : { from, to };
+}
+
+/** The same dates a year earlier. A range that ends with its month does so in both years. */
+export function getPreviousYearRange({ from, to }) {
+  const endsWithMonth = addDays(to, 1).endsWith("-01");
+  const lastDay = subtractMonths(to, 12);
+  return {
+    from: subtractMonths(from, 12).format(DATE_FORMAT),
+    to: (endsWithMonth ? lastDay.endOf("month") : lastDay).format(DATE_FORMAT),
+  };
 }
 
 /** `{ month, from, to }` for each calendar month of the range, clipped to the range. */
@@ -112,6 +184,19 @@ export function getRowRange({ from, to }, key) {
 /** Formats a month key such as "2026-01". */
 export function formatMonth(monthKey, pattern = "MMM YYYY") {
   return moment.utc(monthKey, MONTH_KEY_FORMAT).format(pattern);
+}
+
+/** To two decimals. Null when `whole` is 0. */
+export function calculatePercent(part, whole) {
+  return whole === 0 ? null : round((100 * part) / whole, 2);
+}
+
+/** Null when `values` is empty. */
+export function calculateMedian(values) {
+  if (values.length === 0) return null;
+  const sorted = new Float64Array(values).sort();
+  const middle = (sorted.length - 1) / 2;
+  return (sorted[Math.floor(middle)] + sorted[Math.ceil(middle)]) / 2;
 }
 
 /**

@@ -42,6 +42,7 @@ export const patchOrganizationSchema = buildPatchSchema({
   overtimeMultiplier: createDecimalSchema({ min: 1, max: 10 }),
   fringePct: allowBlank(percentSchema),
   overtimeFringePct: allowBlank(percentSchema),
+  fiscalYearStartMonth: createIntegerSchema({ min: 1, max: 12 }),
   nextInvoiceNo: createIntegerSchema({ min: 1, max: MAX_INVOICE_NUMBER }),
   address: addressSchema,
   paymentInstructions: allowBlank(createTextSchema(2000)),

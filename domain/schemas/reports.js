@@ -1,12 +1,15 @@
+import mapValues from "lodash/mapValues.js";
 import { z } from "zod/v3";
 
 import {
+  DEFAULT_MEASURES,
   GROUPING_LABELS,
   MEASURE_LABELS,
   ROLLING_RANGE_LABELS,
 } from "../reporting.js";
 import {
   allowBlank,
+  booleanSchema,
   buildCreateSchema,
   buildPatchSchema,
   createArraySchema,
@@ -17,12 +20,13 @@ import {
 } from "./fields.js";
 import { buildOrderFilterSchemas } from "./orderFilters.js";
 import {
+  booleanParameterSchema,
   buildListQuerySchema,
   createCommaListSchema,
 } from "./queryParameters.js";
 
 const MEASURES = Object.keys(MEASURE_LABELS);
-const MEASURE_MESSAGE = "Choose cost, hours or count.";
+const MEASURE_MESSAGE = "Choose cost, hours, count, quantity or response.";
 
 const measureSchema = createEnumSchema(MEASURE_LABELS, MEASURE_MESSAGE);
 const groupingSchema = createEnumSchema(
@@ -40,10 +44,15 @@ export const dateRangeSchema = z
   .object(dateRangeFields)
   .superRefine(validateDateOrder);
 
+const filterFields = buildOrderFilterSchemas((field) => field.filtersReports);
+
 const reportQueryFields = {
   ...dateRangeFields,
-  measures: createCommaListSchema(measureSchema).default(MEASURES.join(",")),
-  ...buildOrderFilterSchemas((field) => field.filtersReports),
+  measures: createCommaListSchema(measureSchema).default(
+    DEFAULT_MEASURES.join(","),
+  ),
+  ...filterFields,
+  compare: booleanParameterSchema,
   groupBy: groupingSchema,
 };
 
@@ -58,9 +67,11 @@ export const reportOrdersQuerySchema = buildListQuerySchema({
 
 /** The params of the app's Reports screen, in which anything invalid takes its default. */
 export const reportLinkSchema = z.object({
-  measures: reportQueryFields.measures.catch(MEASURES),
+  measures: reportQueryFields.measures.catch(DEFAULT_MEASURES),
   groupBy: groupingSchema.catch("category"),
   rollingRange: rollingRangeSchema.optional().catch(undefined),
+  compare: booleanParameterSchema.catch(false).transform(Boolean),
+  ...mapValues(filterFields, (schema) => schema.catch(undefined)),
 });
 
 // The dates are checked against each other once an edit is merged into the stored report.
@@ -73,6 +84,8 @@ const savedReportFields = {
   rollingRange: allowBlank(rollingRangeSchema),
   from: allowBlank(dateSchema),
   to: allowBlank(dateSchema),
+  ...filterFields,
+  compare: booleanSchema.default(false),
 };
 
 export const createSavedReportSchema = buildCreateSchema(savedReportFields);

@@ -1,6 +1,9 @@
 import assert from "node:assert/strict";
 import { after, before, beforeEach, test } from "node:test";
 
+import { continueDistrictAssignments } from "@townkeep/server/src/jobs/continueDistrictAssignments.js";
+import { reassignOrderDistricts } from "@townkeep/server/src/queries/orderDistricts.js";
+
 import {
   buildArea,
   createWards,
@@ -90,6 +93,20 @@ test("areas of one name form one district, and numbers sort by value", async () 
     ["Ward 9", 0],
     ["Ward 10", 2],
   ]);
+});
+
+test("the job reassigns the orders that one batch left", async () => {
+  const { db, clock } = server.context;
+  const orgId = admin.organization.id;
+  const [ward] = await createWards(server.context, admin);
+  const olderOrder = await createWorkOrder(admin);
+  await createWorkOrder(admin);
+  db.prepare("DELETE FROM districts WHERE id = ?").run(ward.id);
+  reassignOrderDistricts(db, orgId, { limit: 1, now: clock.now() });
+
+  await continueDistrictAssignments(server.context);
+
+  assert.equal((await getWorkOrder(admin, olderOrder)).districtId, null);
 });
 
 test("a search does not match a district's name", async () => {

@@ -6,7 +6,10 @@ import { addDays, getLocalDate } from "@townkeep/domain/calendar.js";
 import { CATEGORY_LABELS } from "@townkeep/domain/enums.js";
 import { sumAmounts } from "@townkeep/domain/money.js";
 import { calculateOrderCost } from "@townkeep/domain/orderCost.js";
-import { GROUPING_LABELS } from "@townkeep/domain/reporting.js";
+import {
+  GROUPING_LABELS,
+  REPORT_FILTER_NAMES,
+} from "@townkeep/domain/reporting.js";
 import {
   addMilliseconds,
   DAY_MS,
@@ -20,6 +23,13 @@ import mapValues from "lodash/mapValues.js";
 import sumBy from "lodash/sumBy.js";
 import uniqBy from "lodash/uniqBy.js";
 
+import { createAssetClass } from "../support/assetFactories.js";
+import { createWorkType } from "../support/dispatchFactories.js";
+import {
+  buildArea,
+  EAST_POSITION,
+  setDistricts,
+} from "../support/districtFactories.js";
 import {
   allocateEquipment,
   buildSpan,
@@ -30,8 +40,13 @@ import {
   createWorkOrder,
   getWorkOrder,
   logWork,
+  TEST_POSITION,
 } from "../support/factories.js";
-import { createInvoice } from "../support/financeFactories.js";
+import {
+  createCompletedOrder,
+  createInvoice,
+} from "../support/financeFactories.js";
+import { createProject } from "../support/projectFactories.js";
 import { createTestClock } from "../support/testClock.js";
 import { startTestServer } from "../support/testServer.js";
 
@@ -46,6 +61,8 @@ const TIME_ZONES = [
   "Pacific/Kiritimati",
 ];
 
+const POSITIONS = [TEST_POSITION, EAST_POSITION, { lat: 1, lng: 1 }];
+
 const stepArbitrary = fc.record({
   action: fc.constantFrom(
     ...[
@@ -59,7 +76,7 @@ const stepArbitrary = fc.record({
       "correctUse",
     ],
     ...["moveEntry", "moveUse", "deleteEntry", "deleteUse", "invoice", "void"],
-    ...["cancel", "changeTimeZone"],
+    ...["cancel", "changeTimeZone", "reclassifyAsset", "redistrict", "movePin"],
   ),
   orderIndex: fc.nat(99),
   recordIndex: fc.nat(99),
@@ -70,6 +87,7 @@ const stepArbitrary = fc.record({
     .map((hours) => addMilliseconds(WINDOW_START, hours * HOUR_MS)),
   hours: fc.integer({ min: 1, max: 57_600 }).map((seconds) => seconds / 3600),
   overtime: fc.boolean(),
+  quantity: fc.option(fc.integer({ min: 1, max: 40 }), { freq: 2 }),
   materials: fc.array(
     fc.record({
       desc: fc.constant("Gravel"),
@@ -120,6 +138,8 @@ async function applyStep(
   const memberId = pickByIndex(memberIds, orderIndex + recordIndex);
   const orderFields = {
     category,
+    workTypeId: pickByIndex(town.workTypeIds, orderIndex + recordIndex),
+    projectId: pickByIndex(town.projectIds, orderIndex),
     assetId: pickByIndex(assetIds, recordIndex),
     assigneeIds: memberIds.slice(0, orderIndex % 3),
   };
@@ -154,6 +174,23 @@ async function applyStep(
       invoices.push(await createInvoice(admin, billedOrders));
       drafts.push({ subtotal: invoices.at(-1).subtotal, orderCosts });
     },
+    reclassifyAsset: () =>
+      admin.patch(`/assets/${assetIds.at(-1)}`, {
+        classId: pickByIndex(town.classIds, recordIndex),
+      }),
+    redistrict: () =>
+      setDistricts(server.context, admin, [
+        buildArea("North", pickByIndex(POSITIONS, recordIndex)),
+        buildArea(
+          `Ward ${orderIndex}`,
+          pickByIndex(POSITIONS, recordIndex + 1),
+        ),
+      ]),
+    movePin: () =>
+      admin.patch(
+        `/work-orders/${order.id}`,
+        pickByIndex(POSITIONS, recordIndex),
+      ),
     cancel: () => changeStatus(admin, order, "cancelled"),
     changeTimeZone: () =>
       setTimeZone(admin, pickByIndex(TIME_ZONES, recordIndex)),
@@ -163,6 +200,13 @@ async function applyStep(
   await actions[action]().catch((error) => {
     if (![404, 409].includes(error.status)) throw error;
   });
+}
+
+async function createOrderWithUnbilledWork(admin) {
+  const order = await createCompletedOrder(admin, { start: WINDOW_START });
+  await createInvoice(admin, [order]);
+  await logWork(admin, order, { start: addMilliseconds(WINDOW_START, DAY_MS) });
+  return order;
 }
 
 async function createHistory(timeZone, steps) {
@@ -181,6 +225,13 @@ async function createHistory(timeZone, steps) {
       (await createAsset(admin)).id,
       (await createAsset(admin)).id,
     ],
+    workTypeIds: [
+      (await createWorkType(admin, { unit: "each" })).id,
+      (await createWorkType(admin, { unit: "each", category: "lighting" })).id,
+      null,
+    ],
+    projectIds: [null, (await createProject(admin)).id],
+    classIds: [null, (await createAssetClass(admin)).id],
     equipment: await createEquipment(admin, { hourlyRate: 64.995 }),
     orders: [await createWorkOrder(admin)],
     entries: [],
@@ -188,6 +239,7 @@ async function createHistory(timeZone, steps) {
     invoices: [],
   };
   for (const step of steps) await applyStep(town, step);
+  town.orders.push(await createOrderWithUnbilledWork(admin));
   await setTimeZone(admin, timeZone);
   return {
     admin,
@@ -199,7 +251,12 @@ async function createHistory(timeZone, steps) {
 
 /** The order's creation, entries and uses within `range`, each with its key under every grouping. */
 function listExpectedActivity(order, range, timeZone) {
-  if (range.category && range.category !== order.category) return [];
+  if (
+    REPORT_FILTER_NAMES.some(
+      (name) => range[name] && range[name] !== order[name],
+    )
+  )
+    return [];
   const activity = [
     { start: order.createdAt },
     ...order.logEntries.map((entry) => ({
@@ -207,6 +264,7 @@ function listExpectedActivity(order, range, timeZone) {
       assignee: entry.memberId,
       cost: sumAmounts([entry.laborCost, entry.materialsCost]),
       laborMs: getDurationMs(entry),
+      quantity: entry.quantity,
     })),
     ...order.equipmentUses.map(({ start, cost }) => ({
       start,
@@ -237,6 +295,11 @@ function listExpectedActivity(order, range, timeZone) {
     category: order.category,
     status: order.status,
     asset: order.assetId ?? "none",
+    workType: order.workTypeId ?? "none",
+    project: order.projectId ?? "none",
+    district: order.districtId ?? "none",
+    assetClass: order.assetClassId ?? "none",
+    unit: order.unit,
     month: record.date.slice(0, 7),
   }));
 }
@@ -261,10 +324,17 @@ before(async () => {
       timeZone,
       sample(stepArbitrary, 140),
     );
+    const filterName = REPORT_FILTER_NAMES[index + 1];
     const ranges = [
       { from: "2026-01-01", to: "2026-12-31", coversAllWork: true },
       { from: "2026-03-01", to: "2026-03-01" },
       { from: "2026-02-25", to: "2026-04-01", category: "road" },
+      {
+        from: "2026-03-05",
+        to: "2026-03-31",
+        [filterName]:
+          orders.findLast((order) => order[filterName])?.[filterName] ?? "",
+      },
       ...sample(rangeArbitrary, 3),
     ];
     for (const { coversAllWork, ...range } of ranges) {
@@ -272,7 +342,7 @@ before(async () => {
         listExpectedActivity(order, range, timeZone),
       );
       for (const groupBy of Object.keys(GROUPING_LABELS)) {
-        const query = { ...range, groupBy };
+        const query = { ...range, groupBy, measures: "cost,quantity" };
         const description = JSON.stringify({ timeZone, ...query });
         reports.push({
           ...(await admin.get("/reports", query)),
@@ -357,6 +427,29 @@ test("every total equals the plain sum of the records in its range", () => {
       { ...summarizeActivity(activity), hours: expectedHours },
       description,
     );
+  }
+});
+
+test("a quantity is the plain sum of its entries, if they have one unit", () => {
+  function sumQuantities(activity) {
+    const entries = activity.filter(({ quantity }) => quantity);
+    return uniqBy(entries, "unit").length === 1
+      ? sumBy(entries, "quantity")
+      : null;
+  }
+
+  assert.ok(reports.some(({ total }) => total.quantity > 0));
+  for (const { rows, total, activity, query, description } of reports) {
+    assert.equal(total.quantity, sumQuantities(activity), description);
+    for (const { key, quantity } of rows) {
+      assert.equal(
+        quantity,
+        sumQuantities(
+          activity.filter((record) => record[query.groupBy] === key),
+        ),
+        `${key} of ${description}`,
+      );
+    }
   }
 });
 

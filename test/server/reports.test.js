@@ -77,6 +77,11 @@ describe("cost", () => {
           equipmentCost: 130,
           materialsCost: 0,
           outsideCost: 0,
+          quantity: null,
+          unitCost: null,
+          onTimePct: null,
+          medianDays: null,
+          budget: null,
         },
         groupBy,
       );

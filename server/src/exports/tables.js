@@ -58,6 +58,7 @@ export const OMITTED_TABLES = {
     "work_order_days",
     "cost_lines",
     "cost_subtotals",
+    "order_profiles",
     "materials",
     "material_uses",
     "media_links",

@@ -3,6 +3,7 @@ import { setTimeout as delay } from "node:timers/promises";
 import { HOUR_MS, MINUTE_MS } from "@townkeep/domain/timeSpans.js";
 import noop from "lodash/noop.js";
 
+import { continueDistrictAssignments } from "./continueDistrictAssignments.js";
 import { continueScheduleTasks } from "./continueScheduleTasks.js";
 import { deliverAccountMail, deliverGeneralMail } from "./deliverMail.js";
 import { runNightlyBackup } from "./runNightlyBackup.js";
@@ -14,6 +15,7 @@ const JOBS = [
   { run: deliverGeneralMail, intervalMs: 250 },
   { run: runSchedules, intervalMs: MINUTE_MS },
   { run: continueScheduleTasks, intervalMs: 250 },
+  { run: continueDistrictAssignments, intervalMs: 1000 },
   { run: sweepExpiredRecords, intervalMs: HOUR_MS },
   { run: runNightlyBackup, intervalMs: MINUTE_MS, retryDelayMs: HOUR_MS },
 ];

@@ -11,6 +11,9 @@ import {
 import { reassignOrderDistricts } from "../queries/orderDistricts.js";
 import { recordAudit } from "./shared/recordAudit.js";
 
+// Older orders follow in jobs/continueDistrictAssignments.js, so that no save waits long.
+const MAX_IMMEDIATE_ORDERS = 10_000;
+
 // Sorts "Ward 2" before "Ward 10".
 const nameCollator = new Intl.Collator("en", { numeric: true });
 
@@ -56,7 +59,7 @@ export function replaceDistricts(context, actor, areas) {
 
   deleteOtherDistricts(db, orgId, map(districts, "id"));
   for (const district of districts) saveDistrict(db, orgId, district);
-  const reassignedCount = reassignOrderDistricts(db, orgId, now);
+  reassignOrderDistricts(db, orgId, { limit: MAX_IMMEDIATE_ORDERS, now });
   recordAudit(context, actor, {
     recordType: "organization",
     recordId: orgId,
@@ -64,5 +67,5 @@ export function replaceDistricts(context, actor, areas) {
     before: { districts: map(formerDistricts, "name") },
     after: { districts: map(districts, "name") },
   });
-  return { items: listAllDistricts(db, orgId), reassignedCount };
+  return { items: listAllDistricts(db, orgId) };
 }

@@ -1,10 +1,12 @@
 import { requireRecord } from "@townkeep/domain/errors.js";
+import { listOrderFields } from "@townkeep/domain/orderFields.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { dateRangeSchema } from "@townkeep/domain/schemas/reports.js";
 
 import {
   deleteSavedReportRow,
   findSavedReport,
+  hasFilterRecord,
   insertSavedReport,
   updateSavedReport,
 } from "../queries/savedReports.js";
@@ -18,11 +20,20 @@ function assertValidRange(savedReport) {
   if (!savedReport.rollingRange) parseInput(dateRangeSchema, savedReport);
 }
 
+function assertFilterRecordsExist(db, orgId, filters) {
+  const fields = listOrderFields(
+    ({ kind }, name) => kind === "record" && filters[name],
+  );
+  for (const field of fields)
+    requireRecord(hasFilterRecord(db, orgId, field, filters[field.name]));
+}
+
 export function createSavedReport(context, actor, input) {
   const { db, clock } = context;
 
   function create(id) {
     assertValidRange(input);
+    assertFilterRecordsExist(db, actor.orgId, input);
     const now = clock.now();
     insertSavedReport(db, actor.orgId, {
       ...input,
@@ -51,7 +62,8 @@ export function patchSavedReport(context, actor, id, patch) {
     patch: patch.from || patch.to ? { rollingRange: null, ...patch } : patch,
   });
   assertValidRange({ ...record, ...changes });
-  updateSavedReport(db, actor.orgId, id, changes);
+  assertFilterRecordsExist(db, actor.orgId, changes);
+  updateSavedReport(db, { ...record, ...changes });
   return { ...findSavedReport(db, actor.orgId, id), superseded };
 }
 

@@ -1,16 +1,17 @@
 /** Shapes the integer sums of queries/reports.js for the API and for CSV. */
-import { toAmount } from "@townkeep/domain/money.js";
+import { sumAmounts, toAmount } from "@townkeep/domain/money.js";
 import { COST_KINDS } from "@townkeep/domain/orderCost.js";
 import {
-  COST_PART_LABELS,
+  calculatePercent,
   FIELDS_BY_GROUPING,
   formatMonth,
   GROUPING_LABELS,
   listCostParts,
-  MEASURE_LABELS,
+  listReportFigures,
+  REPORT_FIGURES,
 } from "@townkeep/domain/reporting.js";
-import mapValues from "lodash/mapValues.js";
-import sortBy from "lodash/sortBy.js";
+import keyBy from "lodash/keyBy.js";
+import omit from "lodash/omit.js";
 import sumBy from "lodash/sumBy.js";
 
 import { getCentsColumn } from "../queries/costLineSql.js";
@@ -37,6 +38,30 @@ function assignFigures(target, sums, count) {
   return target;
 }
 
+/** The total has no `key` or `label`. A figure stays null where it has no meaning. */
+function createRow(key, label) {
+  return {
+    key,
+    label,
+    quantity: null,
+    unitCost: null,
+    onTimePct: null,
+    medianDays: null,
+    budget: null,
+  };
+}
+
+/** Adds `figures` to `row` in place, with those that follow from both. */
+function assignExtraFigures(row, figures) {
+  if (!figures) return;
+  const { withQuantityCount, ...shownFigures } = figures;
+  Object.assign(row, shownFigures);
+  if (withQuantityCount)
+    row.withoutQuantityCount = row.count - withQuantityCount;
+  if ("budget" in figures)
+    row.budgetUsedPct = calculatePercent(row.cost, row.budget);
+}
+
 function getRowLabel({ key, name }, groupBy) {
   if (name) return name;
   if (groupBy === "month") return formatMonth(key);
@@ -46,34 +71,64 @@ function getRowLabel({ key, name }, groupBy) {
 }
 
 // Months stay in calendar order. Other rows are largest first by the first measure, then by name.
-function presentRows(rows, { groupBy, measures: [measure] }) {
-  const presentRow = (row) =>
-    assignFigures(
-      { key: row.key, label: getRowLabel(row, groupBy) },
-      row,
-      row.count,
-    );
-  if (groupBy === "month") return rows.map(presentRow);
-  return sortBy(rows, (row) => row.name ?? "")
-    .map(presentRow)
-    .sort(
+function presentRows(rows, figureSets, { groupBy, measures: [measure] }) {
+  const entries = rows.map((sums) => {
+    const row = createRow(sums.key, getRowLabel(sums, groupBy));
+    assignFigures(row, sums, sums.count);
+    for (const { byKey } of figureSets) assignExtraFigures(row, byKey[row.key]);
+    return { row, size: row[measure] ?? 0, name: sums.name ?? "" };
+  });
+  if (groupBy !== "month") {
+    entries.sort(
       (left, right) =>
-        right[measure] - left[measure] ||
-        right.cost - left.cost ||
-        right.count - left.count,
+        right.size - left.size ||
+        right.row.cost - left.row.cost ||
+        right.row.count - left.row.count ||
+        Number(left.name > right.name) - Number(left.name < right.name),
     );
+  }
+  return entries.map(({ row }) => row);
 }
 
-function presentTotal(rows, orderCount) {
+function sumRows(rows, orderCount) {
   const sums = { hourHundredths: sumBy(rows, "hourHundredths") };
   for (const { column } of COST_COLUMNS) sums[column] = sumBy(rows, column);
-  return assignFigures({}, sums, orderCount);
+  return assignFigures(createRow(), sums, orderCount);
 }
 
-export function presentReport({ rows, orderCount }, query) {
+/** Each of `figureSets` is `{ total, byKey }`, with further figures for the total and the rows. */
+export function presentReport({ rows: sums, orderCount, figureSets }, query) {
+  const rows = presentRows(sums, figureSets, query);
+  const total = sumRows(sums, orderCount);
+  for (const figureSet of figureSets)
+    assignExtraFigures(total, figureSet.total);
+
+  // The cost of a type without a budget uses up no other type's.
+  const budgetedRows = rows.filter(({ budget }) => budget !== null);
+  if (budgetedRows.length > 0) {
+    total.budgetUsedPct = calculatePercent(
+      sumAmounts(budgetedRows.map(({ cost }) => cost)),
+      total.budget,
+    );
+  }
+  return { rows, total };
+}
+
+/** Gives each row and the total of `current` the figures of the year before, as `previous`. */
+export function presentComparison(current, previous, { groupBy }) {
+  const previousRowsByKey = keyBy(previous.rows, "key");
+  const emptyFigures = sumRows([], 0);
+  const findPreviousRow = ({ key }, index) =>
+    groupBy === "month" ? previous.rows[index] : previousRowsByKey[key];
   return {
-    rows: presentRows(rows, query),
-    total: presentTotal(rows, orderCount),
+    rows: current.rows.map((row, index) => ({
+      ...row,
+      previous: omit(findPreviousRow(row, index) ?? emptyFigures, [
+        "key",
+        "label",
+      ]),
+    })),
+    total: { ...current.total, previous: previous.total },
   };
 }
 
@@ -87,23 +142,37 @@ export function presentReportOrder(order) {
   );
 }
 
-export function formatReportCsv(
-  { rows, total },
-  { measures, groupBy },
-  currency,
-) {
-  const headings = {
-    ...MEASURE_LABELS,
-    ...mapValues(
-      { cost: MEASURE_LABELS.cost, ...COST_PART_LABELS },
-      (label) => `${label} (${currency})`,
-    ),
-    label: GROUPING_LABELS[groupBy],
-  };
-  const fields = ["label", ...measures, ...listCostParts(measures, rows)];
-  return formatCsv(
-    [headings, ...rows, { ...total, label: "Total" }].map((row) =>
-      fields.map((field) => row[field]),
-    ),
-  );
+function listCsvFields(report, measures) {
+  const fields = listReportFigures(measures, report.total);
+  return [
+    ...fields,
+    ...listCostParts(measures, report.rows),
+    ...(measures.includes("quantity") ? ["unit", "withoutQuantityCount"] : []),
+  ];
+}
+
+export function formatReportCsv(report, { measures, groupBy }, currency) {
+  const { rows, total } = report;
+  const fields = listCsvFields(report, measures);
+  const previousFields = total.previous
+    ? listReportFigures(measures, total.previous)
+    : [];
+  function getHeading(field) {
+    const { label, kind } = REPORT_FIGURES[field];
+    const unit = { money: currency, percent: "%" }[kind];
+    return unit ? `${label} (${unit})` : label;
+  }
+
+  return formatCsv([
+    [
+      GROUPING_LABELS[groupBy],
+      ...fields.map(getHeading),
+      ...previousFields.map((field) => `Year before: ${getHeading(field)}`),
+    ],
+    ...[...rows, { ...total, label: "Total" }].map((row) => [
+      row.label,
+      ...fields.map((field) => row[field]),
+      ...previousFields.map((field) => row.previous[field]),
+    ]),
+  ]);
 }

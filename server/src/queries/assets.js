@@ -16,6 +16,7 @@ import {
   updateRow,
 } from "../db/statements.js";
 import { buildAssetFilter } from "./assetFilter.js";
+import { refreshLedgerProfiles } from "./costLedger.js";
 import { reindexReferringOrders } from "./workOrderSearch.js";
 
 const ASSET_COLUMNS = `
@@ -125,6 +126,8 @@ export function insertAsset(db, orgId, asset) {
 
 export function updateAsset(db, orgId, id, changes) {
   updateRow(db, "assets", { orgId, id }, changes);
+  if ("classId" in changes)
+    refreshLedgerProfiles(db, "r.asset_id = @id", { id });
   indexAsset(db, findAsset(db, orgId, id));
   if (["name", "tag", "classId"].some((fieldName) => fieldName in changes))
     reindexReferringOrders(db, orgId, "assetId", id);

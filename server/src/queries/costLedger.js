@@ -6,28 +6,34 @@ import {
   buildAssigneeShares,
   COST_CENTS,
   INSERT_LINES,
-  MEASURE_SUMS,
-  MEASURES,
+  LINE_VALUE_SUMS,
+  LINE_VALUES,
 } from "./costLineSql.js";
+import {
+  ASSET_SEQ,
+  buildInsertProfiles,
+  PROFILE_SEQ,
+} from "./orderProfiles.js";
 
 const REBUILD_BATCH_SIZE = 10_000;
 
 const IN_SEQ_RANGE = "work_order_seq BETWEEN @firstSeq AND @lastSeq";
-const INSERT_SUBTOTALS = `
-  INSERT INTO cost_subtotals (org_seq, scope, assignee_key, work_order_seq, first_ms, last_ms, ${MEASURES})`;
+const SUBTOTAL_COLUMNS = `org_seq, assignee_key, work_order_seq, first_ms, last_ms, profile_seq, asset_seq, ${LINE_VALUES}`;
+const INSERT_SUBTOTALS = `INSERT INTO cost_subtotals (scope, ${SUBTOTAL_COLUMNS})`;
 
 function buildInsertSubtotals(scope, groupBy) {
   return `${INSERT_SUBTOTALS}
-    SELECT org_seq, '${scope}', '', work_order_seq, min(at_ms), max(at_ms), ${MEASURE_SUMS}
+    SELECT '${scope}', org_seq, '', work_order_seq, min(at_ms), max(at_ms),
+           (SELECT ${PROFILE_SEQ} FROM work_orders r WHERE r.seq = work_order_seq),
+           (SELECT ${ASSET_SEQ} FROM work_orders r WHERE r.seq = work_order_seq),
+           ${LINE_VALUE_SUMS}
     FROM cost_lines WHERE ${IN_SEQ_RANGE} GROUP BY ${groupBy}`;
 }
 
 // Who an order counts for depends on all of its lines, so these rows span the whole order.
 const INSERT_ASSIGNEE_SUBTOTALS = `${INSERT_SUBTOTALS}
-  SELECT org_seq, 'assignee', assignee_key, work_order_seq, first_ms, last_ms, ${MEASURES}
-  FROM (${buildAssigneeShares(`SELECT * FROM cost_lines WHERE ${IN_SEQ_RANGE}`)})
-  CROSS JOIN (SELECT org_seq, work_order_seq, first_ms, last_ms FROM cost_subtotals WHERE scope = 'order')
-  USING (work_order_seq)`;
+  SELECT 'assignee', ${SUBTOTAL_COLUMNS}
+  FROM (${buildAssigneeShares(`SELECT * FROM cost_lines WHERE ${IN_SEQ_RANGE}`)})`;
 
 const UPDATE_ORDER_TOTALS = `
   UPDATE work_orders SET cost_total_cents = totals.cost_cents, unbilled_cents = totals.unbilled_cents
@@ -42,6 +48,7 @@ const WRITE_STATEMENTS = [
   `DELETE FROM cost_lines WHERE ${IN_SEQ_RANGE}`,
   `DELETE FROM cost_subtotals WHERE ${IN_SEQ_RANGE}`,
   INSERT_LINES,
+  buildInsertProfiles("r.seq BETWEEN @firstSeq AND @lastSeq"),
   buildInsertSubtotals("order", "work_order_seq"),
   buildInsertSubtotals(
     "month",
@@ -55,6 +62,16 @@ const WRITE_STATEMENTS = [
 export function writeCostLedger(db, firstSeq, lastSeq = firstSeq) {
   for (const sql of WRITE_STATEMENTS)
     getStatement(db, sql).run({ firstSeq, lastSeq });
+}
+
+/** Call after changing one of REPORTED_FIELD_NAMES on the orders `r` that meet `condition`. */
+export function refreshLedgerProfiles(db, condition, params) {
+  getStatement(db, buildInsertProfiles(condition)).run(params);
+  getStatement(
+    db,
+    `UPDATE cost_subtotals SET profile_seq = ${PROFILE_SEQ}, asset_seq = ${ASSET_SEQ}
+     FROM work_orders r WHERE r.seq = work_order_seq AND ${condition}`,
+  ).run(params);
 }
 
 export function rebuildCostLedger(db, onProgress) {

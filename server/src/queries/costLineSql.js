@@ -13,13 +13,17 @@ export function buildEpochMs(timestampSql) {
 }
 
 const CENTS_COLUMNS = COST_KINDS.map(getCentsColumn);
-const MEASURE_COLUMNS = [...CENTS_COLUMNS, "labor_ms"];
+export const MEASURE_COLUMNS = [...CENTS_COLUMNS, "labor_ms"];
 
 export const COST_CENTS = CENTS_COLUMNS.join(" + ");
 export const MEASURES = MEASURE_COLUMNS.join(", ");
 export const MEASURE_SUMS = MEASURE_COLUMNS.map(
   (column) => `coalesce(sum(${column}), 0) AS ${column}`,
 ).join(", ");
+
+/** The measures and `quantity`, which stays null where none was recorded. */
+export const LINE_VALUES = `${MEASURES}, quantity`;
+export const LINE_VALUE_SUMS = `${MEASURE_SUMS}, sum(quantity) AS quantity`;
 
 /**
  * Each source makes one line from each record `x` of the order `w`. `assignee_key` is the line's row
@@ -41,6 +45,7 @@ const LINE_SOURCES = [
     unbilled: "x.unbilled",
     labor_cents: "x.labor_cents",
     materials_cents: "x.materials_cents",
+    quantity: "x.quantity",
     labor_ms: `${buildEpochMs("x.end_at")} - ${buildEpochMs("x.start_at")}`,
   },
   {
@@ -74,10 +79,10 @@ const SOURCE_COLUMNS = [
 
 /** Inserts the lines of the orders from `@firstSeq` to `@lastSeq`. */
 export const INSERT_LINES = `
-  INSERT INTO cost_lines (org_seq, work_order_seq, record_seq, ${SOURCE_COLUMNS.join(", ")})
+  INSERT INTO cost_lines (org_seq, work_order_seq, record_seq, quantity, ${SOURCE_COLUMNS.join(", ")})
   ${LINE_SOURCES.map(
     (source) => `
-      SELECT o.seq, w.seq, x.seq, ${SOURCE_COLUMNS.map((column) => source[column] ?? 0).join(", ")}
+      SELECT o.seq, w.seq, x.seq, ${source.quantity ?? "NULL"}, ${SOURCE_COLUMNS.map((column) => source[column] ?? 0).join(", ")}
       FROM work_orders w CROSS JOIN organizations o ON o.id = w.org_id CROSS JOIN ${source.join}
       WHERE w.seq BETWEEN @firstSeq AND @lastSeq`,
   ).join(" UNION ALL ")}`;
@@ -85,17 +90,22 @@ export const INSERT_LINES = `
 /**
  * Sums the lines of `linesSql` by `assignee_key` and `work_order_seq`. An order also has a row for
  * each of its assignees, or under "unassigned" when it has neither an assignee nor a log entry.
+ * Each row has the other columns of its order's subtotal.
  */
 export function buildAssigneeShares(linesSql) {
   return `
     WITH lines AS MATERIALIZED (${linesSql}),
-    orders AS (SELECT work_order_seq, max(record_type = 'entry') AS has_entry FROM lines GROUP BY work_order_seq)
-    SELECT assignee_key, work_order_seq, ${MEASURE_SUMS} FROM (
-      SELECT assignee_key, work_order_seq, ${MEASURES} FROM lines WHERE assignee_key IS NOT NULL
-      UNION ALL
-      SELECT coalesce(assignee.value, 'unassigned'), w.seq, ${MEASURE_COLUMNS.map(() => 0).join(", ")}
-      FROM orders CROSS JOIN work_orders w ON w.seq = work_order_seq
-      LEFT JOIN json_each(w.assignee_ids_json) assignee
-      WHERE assignee.value IS NOT NULL OR NOT has_entry
-    ) GROUP BY assignee_key, work_order_seq`;
+    orders AS (SELECT work_order_seq, max(record_type = 'entry') AS has_entry FROM lines GROUP BY work_order_seq),
+    shares AS (
+      SELECT assignee_key, work_order_seq, ${LINE_VALUE_SUMS} FROM (
+        SELECT assignee_key, work_order_seq, ${LINE_VALUES} FROM lines WHERE assignee_key IS NOT NULL
+        UNION ALL
+        SELECT coalesce(assignee.value, 'unassigned'), w.seq, ${MEASURE_COLUMNS.map(() => 0).join(", ")}, NULL
+        FROM orders CROSS JOIN work_orders w ON w.seq = work_order_seq
+        LEFT JOIN json_each(w.assignee_ids_json) assignee
+        WHERE assignee.value IS NOT NULL OR NOT has_entry
+      ) GROUP BY assignee_key, work_order_seq
+    )
+    SELECT shares.*, o.org_seq, o.first_ms, o.last_ms, o.profile_seq, o.asset_seq
+    FROM shares CROSS JOIN cost_subtotals o ON o.work_order_seq = shares.work_order_seq AND o.scope = 'order'`;
 }

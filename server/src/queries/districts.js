@@ -55,16 +55,20 @@ export function listDistricts(db, orgId, { q, ...page }) {
   );
 }
 
-/** The number of orders in each district, and in none. */
+/** The number of orders in each district and in all. They are provisional while `reassigning`. */
 export function countOrdersByDistrict(db, orgId) {
   const items = getStatement(
     db,
     `SELECT id, name, (SELECT count(*) FROM work_orders WHERE district_id = d.id) AS orderCount
      FROM districts d WHERE org_id = ? ORDER BY sort_index`,
   ).all(orgId);
-  const sql =
-    "SELECT total(order_count) FROM work_order_counts WHERE org_id = ?";
-  return { items, orderCount: getStatement(db, sql).pluck().get(orgId) };
+  const { orderCount, backlogSeq } = getStatement(
+    db,
+    `SELECT (SELECT total(order_count) FROM work_order_counts WHERE org_id = o.id) AS orderCount,
+            district_backlog_seq AS backlogSeq
+     FROM organizations o WHERE id = ?`,
+  ).get(orgId);
+  return { items, orderCount, reassigning: backlogSeq !== null };
 }
 
 /** Inserts the district, or replaces the one with its `id`. `boundary` is a GeoJSON MultiPolygon. */

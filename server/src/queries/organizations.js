@@ -18,6 +18,7 @@ export function findOrganization(db, orgId) {
             on_call_email AS onCallEmail, mail_every_report AS mailEveryReport,
             field_can_create_orders AS fieldCanCreateOrders, field_can_use_assets AS fieldCanUseAssets,
             fringe_pct AS fringePct, overtime_fringe_pct AS overtimeFringePct,
+            fiscal_year_start_month AS fiscalYearStartMonth,
             created_at AS createdAt, updated_at AS updatedAt
      FROM organizations WHERE id = ?`,
   ).get(orgId);
@@ -42,6 +43,7 @@ export function updateOrganization(db, organization) {
          on_call_email = @onCallEmail, mail_every_report = @mailEveryReport,
          field_can_create_orders = @fieldCanCreateOrders, field_can_use_assets = @fieldCanUseAssets,
          fringe_pct = @fringePct, overtime_fringe_pct = @overtimeFringePct,
+         fiscal_year_start_month = @fiscalYearStartMonth,
          updated_at = @updatedAt
      WHERE id = @id`,
   ).run({

@@ -1,16 +1,25 @@
 /**
- * The SQL of a period's "shares": what each order contributes, as `work_order_seq` and the measures.
- * A subtotal that lies inside the period is read as it is. One that crosses a boundary of the
- * period is replaced by its lines. Every statement takes `orgId`, `startMs` and `endMs`.
+ * The SQL of a period's "shares": what each order contributes, as SHARE_COLUMNS. A subtotal that
+ * lies inside the period is read as it is. One that crosses a boundary of the period is replaced by
+ * its lines. `conditions` are those of buildReportFilter, and every statement takes its `params`.
  */
 import { DAY_MS } from "@townkeep/domain/timeSpans.js";
 
-import { buildAssigneeShares, MEASURE_SUMS, MEASURES } from "./costLineSql.js";
+import {
+  buildAssigneeShares,
+  LINE_VALUE_SUMS,
+  LINE_VALUES,
+} from "./costLineSql.js";
 import { ORG_SEQ } from "./reportPeriods.js";
 
 // Numbers are bound as floating point, and SQLite compares integers with an index faster.
-const START = "CAST(@startMs AS INTEGER)";
-const END = "CAST(@endMs AS INTEGER)";
+const BOUND_PERIOD = {
+  start: "CAST(@startMs AS INTEGER)",
+  end: "CAST(@endMs AS INTEGER)",
+};
+
+const ORDER_COLUMNS = "work_order_seq, profile_seq, asset_seq";
+const SHARE_COLUMNS = `${ORDER_COLUMNS}, ${LINE_VALUES}`;
 
 const ORDER_SCOPE = "s.scope = 'order' AND s.assignee_key = ''";
 const MONTH_SCOPE = "s.scope = 'month' AND s.assignee_key = ''";
@@ -25,57 +34,66 @@ const ASSIGNEE_SCOPE = `s.scope = 'assignee' AND s.assignee_key IN (
     FROM keys WHERE key IS NOT NULL
   ) SELECT key FROM keys)`;
 
-function buildInsideSubtotals(scopeCondition) {
-  return `
-    SELECT assignee_key, work_order_seq, ${MEASURES} FROM cost_subtotals s
-    WHERE s.org_seq = ${ORG_SEQ} AND ${scopeCondition}
-      AND s.last_ms >= ${START} AND s.last_ms < ${END} AND s.first_ms >= ${START}`;
+function buildSubtotalCondition(scope, conditions) {
+  const scopeCondition = `s.org_seq = ${ORG_SEQ} AND ${scope}`;
+  if (conditions.length === 0) return scopeCondition;
+  return `${scopeCondition} AND s.profile_seq IN (
+    SELECT r.seq FROM order_profiles r WHERE r.org_id = @orgId AND ${conditions.join(" AND ")})`;
 }
 
-function buildBoundaryLines(scopeCondition) {
-  return `
-    SELECT l.* FROM cost_subtotals s CROSS JOIN cost_lines l USING (work_order_seq)
-    WHERE s.org_seq = ${ORG_SEQ} AND ${scopeCondition}
-      AND s.last_ms >= ${START} AND s.first_ms < ${END} AND (s.first_ms < ${START} OR s.last_ms >= ${END})
-      AND l.at_ms BETWEEN max(s.first_ms, ${START}) AND min(s.last_ms, ${END} - 1)`;
+function buildInsideSubtotals(condition, { start, end } = BOUND_PERIOD) {
+  return `FROM cost_subtotals s
+    WHERE s.last_ms >= ${start} AND s.last_ms < ${end} AND s.first_ms >= ${start} AND ${condition}`;
 }
 
-function buildShares(insideSubtotals, boundaryLines) {
-  return `${insideSubtotals}
-    UNION ALL
-    SELECT '', work_order_seq, ${MEASURE_SUMS} FROM (${boundaryLines}) GROUP BY work_order_seq`;
+function buildBoundaryLines(condition, { start, end } = BOUND_PERIOD) {
+  return `FROM (
+    SELECT l.*, s.profile_seq, s.asset_seq FROM cost_subtotals s CROSS JOIN cost_lines l USING (work_order_seq)
+    WHERE s.last_ms >= ${start} AND (s.first_ms < ${start} OR s.last_ms >= ${end}) AND s.first_ms < ${end}
+      AND ${condition}
+      AND l.at_ms BETWEEN max(s.first_ms, ${start}) AND min(s.last_ms, ${end} - 1))`;
 }
 
 /** One row per order. */
-export const ORDER_SHARES = buildShares(
-  buildInsideSubtotals(ORDER_SCOPE),
-  buildBoundaryLines(ORDER_SCOPE),
-);
+export function buildOrderShares(conditions) {
+  const condition = buildSubtotalCondition(ORDER_SCOPE, conditions);
+  return `SELECT ${SHARE_COLUMNS} ${buildInsideSubtotals(condition)}
+    UNION ALL
+    SELECT * FROM (
+      SELECT ${ORDER_COLUMNS}, ${LINE_VALUE_SUMS} ${buildBoundaryLines(condition)} GROUP BY work_order_seq
+    )`;
+}
 
-/** Faster for a period of one month. An order has a row for each UTC month that the period touches. */
-export const MONTH_SHARES = buildShares(
-  buildInsideSubtotals(MONTH_SCOPE),
-  buildBoundaryLines(`${MONTH_SCOPE} AND s.last_ms < ${END} + ${31 * DAY_MS}`),
-);
+/** The number of rows of buildOrderShares, in one scan. */
+export function buildOrderCount(conditions) {
+  const { start, end } = BOUND_PERIOD;
+  return `SELECT count(*) FROM cost_subtotals s
+    WHERE s.last_ms >= ${start} AND s.first_ms < ${end} AND ${buildSubtotalCondition(ORDER_SCOPE, conditions)}
+      AND (s.last_ms < ${end} OR EXISTS (
+        SELECT 1 FROM cost_lines l
+        WHERE l.work_order_seq = s.work_order_seq AND l.at_ms >= ${start} AND l.at_ms < ${end}))`;
+}
+
+/** Faster for one month, but an order can have several rows. `period` has the SQL of `start` and `end`. */
+export function buildMonthShares(conditions, period = BOUND_PERIOD) {
+  const condition = buildSubtotalCondition(MONTH_SCOPE, conditions);
+  return `SELECT ${SHARE_COLUMNS} ${buildInsideSubtotals(condition, period)}
+    UNION ALL
+    SELECT ${SHARE_COLUMNS}
+    ${buildBoundaryLines(`s.last_ms < ${period.end} + ${31 * DAY_MS} AND ${condition}`, period)}`;
+}
 
 /**
  * One row per `assignee_key` and order, in two statements. The first is in the order of its keys,
  * so that grouping it by itself needs no sort.
  */
-export const ASSIGNEE_SHARE_PARTS = [
-  buildInsideSubtotals(ASSIGNEE_SCOPE),
-  `SELECT * FROM (${buildAssigneeShares(buildBoundaryLines(ORDER_SCOPE))})`,
-];
-
-/** FROM and WHERE clauses for `sharesSql` with each order as `r`, narrowed by `conditions`. */
-export function joinOrders(sharesSql, conditions) {
-  return `FROM (${sharesSql}) CROSS JOIN work_orders r INDEXED BY work_orders_for_reports
-    WHERE ${["r.seq = work_order_seq", ...conditions].join(" AND ")}`;
-}
-
-/** Like joinOrders, for a statement that reads the orders only to filter them. */
-export function filterShares(sharesSql, conditions) {
-  return conditions.length > 0
-    ? joinOrders(sharesSql, conditions)
-    : `FROM (${sharesSql})`;
+export function buildAssigneeShareParts(conditions) {
+  const columns = `assignee_key, ${SHARE_COLUMNS}`;
+  const boundaryLines = buildBoundaryLines(
+    buildSubtotalCondition(ORDER_SCOPE, conditions),
+  );
+  return [
+    `SELECT ${columns} ${buildInsideSubtotals(buildSubtotalCondition(ASSIGNEE_SCOPE, conditions))}`,
+    `SELECT ${columns} FROM (${buildAssigneeShares(`SELECT * ${boundaryLines}`)})`,
+  ];
 }

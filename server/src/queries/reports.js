@@ -4,81 +4,103 @@ import {
   getRowRange,
   splitIntoMonths,
 } from "@townkeep/domain/reporting.js";
+import difference from "lodash/difference.js";
+import map from "lodash/map.js";
 import sumBy from "lodash/sumBy.js";
 
 import { selectPage } from "../db/pagination.js";
 import { getStatement, selectRows } from "../db/statements.js";
-import { COST_CENTS, MEASURE_SUMS, MEASURES } from "./costLineSql.js";
-import { getAssetLabels, getMemberLabels } from "./namesakes.js";
 import {
-  buildOrderFieldFilter,
-  getOrderFieldSql,
-  getRecordNameSql,
-} from "./orderFieldSql.js";
+  COST_CENTS,
+  MEASURE_COLUMNS,
+  MEASURE_SUMS,
+  MEASURES,
+} from "./costLineSql.js";
+import { getAssetLabels, getMemberLabels } from "./namesakes.js";
+import { getRecordNameSql } from "./orderFieldSql.js";
+import { buildReportFilter, describeGrouping } from "./reportGroups.js";
 import { buildPeriod } from "./reportPeriods.js";
 import {
-  ASSIGNEE_SHARE_PARTS,
-  filterShares,
-  joinOrders,
-  MONTH_SHARES,
-  ORDER_SHARES,
+  buildAssigneeShareParts,
+  buildMonthShares,
+  buildOrderCount,
+  buildOrderShares,
 } from "./reportSql.js";
 
-function buildFieldKey(field) {
-  return `coalesce(${getOrderFieldSql(field.name)}, 'none')`;
+const ASSET_NAME =
+  "iif(instr(name, tag) = 0, name || ' (' || tag || ')', name)";
+
+function buildRowName(groupBy) {
+  if (groupBy === "asset")
+    return `(SELECT ${ASSET_NAME} FROM assets WHERE id = key)`;
+  const resource =
+    groupBy === "assignee" ? "members" : FIELDS_BY_GROUPING[groupBy]?.resource;
+  return resource ? getRecordNameSql({ resource }, "key") : "NULL";
 }
 
-function buildRowName(field) {
-  if (field.resource === "assets")
-    return "(SELECT iif(instr(name, tag) = 0, name || ' (' || tag || ')', name) FROM assets WHERE id = key)";
-  return field.resource ? getRecordNameSql(field, "key") : "NULL";
+function buildGroupSums(shares, groupColumn) {
+  return `SELECT ${groupColumn}, count(*) AS count, ${MEASURE_SUMS} FROM (${shares}) GROUP BY ${groupColumn}`;
 }
 
-/** `{ conditions, params }` for the dates and the order filters of `query`. */
-export function buildReportFilter({ id: orgId, timeZone }, query) {
-  const { conditions, params } = buildOrderFieldFilter(query);
-  return {
-    conditions,
-    params: { ...params, ...buildPeriod(query, timeZone), orgId },
-  };
-}
-
-function selectFieldRows(db, organization, query) {
-  const field = FIELDS_BY_GROUPING[query.groupBy];
+function selectKeyedRows(db, organization, query) {
+  const { groupBy } = query;
   const { conditions, params } = buildReportFilter(organization, query);
+  const { shares, groupColumn, key } = describeGrouping(groupBy, conditions);
+  const shareParts =
+    groupBy === "assignee" ? buildAssigneeShareParts(conditions) : [shares];
+  const sums = shareParts.map((part) => buildGroupSums(part, groupColumn));
   const sql = `
-    SELECT *, ${buildRowName(field)} AS name FROM (
-      SELECT ${buildFieldKey(field)} AS key, count(*) AS count, ${MEASURE_SUMS}
-      ${joinOrders(ORDER_SHARES, conditions)} GROUP BY key
-    ) ORDER BY key`;
+    SELECT *, ${buildRowName(groupBy)} AS name FROM (
+      SELECT ${key} AS key, sum(count) AS count, ${MEASURE_SUMS} FROM (${sums.join(" UNION ALL ")}) GROUP BY key
+    )`;
   return selectRows(db, sql, params);
 }
 
-function selectAssigneeRows(db, organization, query) {
+// There can be thousands of rows, so the assets are read once, in the order of their table.
+function selectAssetRows(db, organization, query) {
   const { conditions, params } = buildReportFilter(organization, query);
-  const parts = ASSIGNEE_SHARE_PARTS.map(
-    (shares) => `SELECT assignee_key AS key, count(*) AS count, ${MEASURE_SUMS}
-                 ${filterShares(shares, conditions)} GROUP BY key`,
+  const sql = `
+    SELECT coalesce(id, 'none') AS key, ${ASSET_NAME} AS name, count, ${MEASURES}
+    FROM (${buildGroupSums(buildOrderShares(conditions), "asset_seq")}) LEFT JOIN assets ON seq = asset_seq`;
+  return selectRows(db, sql, params);
+}
+
+// One statement evaluates the filters once, and a subquery per month needs no sort.
+function selectMonthRows(db, organization, query) {
+  const { conditions, params } = buildReportFilter(organization, query);
+  const months = splitIntoMonths(query).map(({ month, ...range }) => ({
+    month,
+    ...buildPeriod(range, organization.timeZone),
+  }));
+  const shares = buildMonthShares(conditions, {
+    start: "m.start_ms",
+    end: "m.end_ms",
+  });
+  const sums = MEASURE_COLUMNS.map(
+    (column) => `'${column}', coalesce(sum(${column}), 0)`,
   );
   const sql = `
-    SELECT key, ${buildRowName({ resource: "members" })} AS name, sum(count) AS count, ${MEASURE_SUMS}
-    FROM (${parts.join(" UNION ALL ")}) GROUP BY key ORDER BY key`;
-  return selectRows(db, sql, params);
+    WITH months AS MATERIALIZED (
+      SELECT value ->> 'month' AS key, value ->> 'startMs' AS start_ms, value ->> 'endMs' AS end_ms
+      FROM json_each(@monthsJson)
+    )
+    SELECT (SELECT json_object('key', m.key, 'count', count(DISTINCT work_order_seq), ${sums.join(", ")})
+            FROM (${shares}))
+    FROM months m`;
+  return getStatement(db, sql)
+    .pluck()
+    .all({ ...params, monthsJson: JSON.stringify(months) })
+    .map((rowJson) => JSON.parse(rowJson));
 }
 
-function selectMonthRows(db, organization, query) {
-  return splitIntoMonths(query).flatMap(({ month, ...range }) => {
-    const { conditions, params } = buildReportFilter(organization, {
-      ...query,
-      ...range,
-    });
-    const sql = `SELECT @month AS key, count(DISTINCT work_order_seq) AS count, ${MEASURE_SUMS}
-                 ${filterShares(MONTH_SHARES, conditions)}`;
-    return selectRows(db, sql, { ...params, month });
-  });
+function selectEmptyRows(db, groupBy, keys) {
+  const zeros = ["count", ...MEASURE_COLUMNS].map((column) => `0 AS ${column}`);
+  const sql = `SELECT key, ${buildRowName(groupBy)} AS name, ${zeros.join(", ")}
+               FROM (SELECT DISTINCT value AS key FROM json_each(?))`;
+  return selectRows(db, sql, JSON.stringify(keys));
 }
 
-const ROW_SELECTORS = { assignee: selectAssigneeRows, month: selectMonthRows };
+const ROW_SELECTORS = { asset: selectAssetRows, month: selectMonthRows };
 
 const LABEL_QUERIES = { assignee: getMemberLabels, asset: getAssetLabels };
 
@@ -104,11 +126,14 @@ function assignHours(rows, totalHundredths) {
 
 /**
  * The rows in the order of their `key`, with `name`, `count`, `hourHundredths` and the ledger's
- * measures. Every month has a row; any other row counts at least one order.
+ * measures. Every month and each of `requiredKeys` has a row; any other counts at least one order.
  */
-export function listReportRows(db, organization, query) {
-  const selectGroupRows = ROW_SELECTORS[query.groupBy] ?? selectFieldRows;
+export function listReportRows(db, organization, query, requiredKeys = []) {
+  const selectGroupRows = ROW_SELECTORS[query.groupBy] ?? selectKeyedRows;
   const rows = selectGroupRows(db, organization, query);
+  const missingKeys = difference(requiredKeys, map(rows, "key"));
+  rows.push(...selectEmptyRows(db, query.groupBy, missingKeys));
+  rows.sort((left, right) => (left.key < right.key ? -1 : 1));
   labelNamesakeRows(db, organization.id, query.groupBy, rows);
   return assignHours(rows);
 }
@@ -117,8 +142,7 @@ export function listReportRows(db, organization, query) {
 export function countReportOrders(db, organization, query, rows) {
   if (query.groupBy in FIELDS_BY_GROUPING) return sumBy(rows, "count");
   const { conditions, params } = buildReportFilter(organization, query);
-  const sql = `SELECT count(*) ${filterShares(ORDER_SHARES, conditions)}`;
-  return getStatement(db, sql).pluck().get(params);
+  return getStatement(db, buildOrderCount(conditions)).pluck().get(params);
 }
 
 /** `{ sql, params }` for the shares of the row `query.key`, as `seq` and the measures. */
@@ -128,14 +152,12 @@ function buildRowShares(organization, query) {
     ...query,
     ...getRowRange(query, key),
   });
-  const field = FIELDS_BY_GROUPING[groupBy];
-  if (field) conditions.push(`${buildFieldKey(field)} = @key`);
-  const shares =
-    groupBy === "assignee"
-      ? `SELECT * FROM (${ASSIGNEE_SHARE_PARTS.join(" UNION ALL ")}) WHERE assignee_key = @key`
-      : ORDER_SHARES;
+  const grouping =
+    groupBy === "month"
+      ? { shares: buildOrderShares(conditions), key: "@key" }
+      : describeGrouping(groupBy, conditions);
   return {
-    sql: `SELECT work_order_seq AS seq, ${MEASURES} ${filterShares(shares, conditions)}`,
+    sql: `SELECT work_order_seq AS seq, ${MEASURES} FROM (${grouping.shares}) WHERE ${grouping.key} = @key`,
     params: { ...params, key },
   };
 }

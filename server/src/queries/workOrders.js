@@ -10,7 +10,7 @@ import {
   selectRows,
   updateRow,
 } from "../db/statements.js";
-import { writeCostLedger } from "./costLedger.js";
+import { refreshLedgerProfiles, writeCostLedger } from "./costLedger.js";
 import { LEDGER_ORDER_FIELDS } from "./costLineSql.js";
 import { findDistrictIdAt } from "./districts.js";
 import { getNextNumbers } from "./nextNumbers.js";
@@ -20,6 +20,7 @@ import {
   isStoredField,
   RECORD_NAME_COLUMNS,
 } from "./orderFieldSql.js";
+import { REPORTED_FIELD_NAMES } from "./orderProfiles.js";
 import { buildWorkOrderFilter } from "./workOrderFilter.js";
 import { selectWorkOrderKeys } from "./workOrderKeys.js";
 import { indexWorkOrder } from "./workOrderSearch.js";
@@ -116,10 +117,13 @@ export function updateWorkOrder(db, orgId, id, changes) {
 /** Indexes after all the updates and by ascending rowid, because FTS5 would otherwise write a segment for each order. */
 export function updateWorkOrders(db, orgId, ids, changes) {
   for (const id of ids) updateRow(db, "work_orders", { orgId, id }, changes);
-  if ("lat" in changes || "lng" in changes)
-    for (const id of ids) assignOrderDistrict(db, orgId, id);
-  if (LEDGER_ORDER_FIELDS.some((fieldName) => fieldName in changes))
+  const changesAny = (fieldNames) => fieldNames.some((name) => name in changes);
+  const isMoved = changesAny(["lat", "lng"]);
+  if (isMoved) for (const id of ids) assignOrderDistrict(db, orgId, id);
+  if (changesAny(LEDGER_ORDER_FIELDS))
     for (const id of ids) writeOrderLedger(db, orgId, id);
+  else if (isMoved || changesAny(REPORTED_FIELD_NAMES))
+    for (const id of ids) refreshLedgerProfiles(db, "r.id = @id", { id });
   const workOrders = ids.map((id) => findWorkOrder(db, orgId, id));
   for (const workOrder of sortBy(workOrders, "seq"))
     indexWorkOrder(db, workOrder);

@@ -12,11 +12,16 @@ import { Router } from "express";
 
 import { sendCsvExport } from "../exports/sendCsvExport.js";
 import { requirePermission } from "../middleware/requirePermission.js";
+import { getToday } from "../operations/shared/getToday.js";
 import { RUN_REPORT_TASK } from "../tasks/runReport.js";
 import { WRITE_WORK_LOG_TASK } from "../tasks/writeWorkLog.js";
 
-function runReport({ taskRunner }, { orgId }, output, query) {
-  return taskRunner.runTask(RUN_REPORT_TASK, { output, orgId, query });
+function runReport(context, { orgId }, output, query) {
+  return context.taskRunner.runTask(RUN_REPORT_TASK, {
+    output,
+    orgId,
+    query: { ...query, today: getToday(context, orgId) },
+  });
 }
 
 export function createReportsRouter(context) {

@@ -15,6 +15,7 @@ import {
   patchSavedReport,
 } from "../operations/savedReports.js";
 import { getToday } from "../operations/shared/getToday.js";
+import { findOrganization } from "../queries/organizations.js";
 import { findSavedReport, listSavedReports } from "../queries/savedReports.js";
 import { sendCreateResult } from "../utils/responses.js";
 
@@ -29,7 +30,11 @@ export function createSavedReportsRouter(context) {
   function presentSavedReport(savedReport) {
     if (!savedReport.rollingRange) return savedReport;
     const today = getToday(context, savedReport.orgId);
-    return { ...savedReport, ...resolveDateRange(savedReport, today) };
+    const { fiscalYearStartMonth } = findOrganization(db, savedReport.orgId);
+    return {
+      ...savedReport,
+      ...resolveDateRange(savedReport, today, fiscalYearStartMonth),
+    };
   }
 
   router.get("/", (req, res) => {

@@ -1,21 +1,54 @@
+import { getPreviousYearRange } from "@townkeep/domain/reporting.js";
+import map from "lodash/map.js";
+
 import {
   formatReportCsv,
+  presentComparison,
   presentReport,
   presentReportOrder,
 } from "../presenters/reports.js";
 import { findOrganization } from "../queries/organizations.js";
+import { getReportBudgets } from "../queries/reportBudgets.js";
+import { buildReportFilter } from "../queries/reportGroups.js";
+import { getReportQuantities } from "../queries/reportQuantities.js";
+import { getReportResponse } from "../queries/reportResponse.js";
 import {
-  buildReportFilter,
   countReportOrders,
   listReportRowOrders,
   listReportRows,
 } from "../queries/reports.js";
 import { listUnpricedReportWork } from "../queries/unpricedWork.js";
 
-function buildReport(db, organization, query) {
-  const rows = listReportRows(db, organization, query);
+// Unlike cost, hours and count, these are computed only when they are asked for.
+const QUERIES_BY_MEASURE = {
+  quantity: getReportQuantities,
+  response: getReportResponse,
+};
+
+function buildPeriodReport(db, organization, query, requiredKeys = []) {
+  const figureSets = [
+    getReportBudgets,
+    ...query.measures.flatMap((measure) => QUERIES_BY_MEASURE[measure] ?? []),
+  ].map((getFigures) => getFigures(db, organization, query));
+  const rows = listReportRows(db, organization, query, [
+    ...requiredKeys,
+    ...figureSets.flatMap(({ byKey }) => Object.keys(byKey)),
+  ]);
   const orderCount = countReportOrders(db, organization, query, rows);
-  return presentReport({ rows, orderCount }, query);
+  return presentReport({ rows, orderCount, figureSets }, query);
+}
+
+function buildReport(db, organization, query) {
+  if (!query.compare) return buildPeriodReport(db, organization, query);
+  const previous = buildPeriodReport(db, organization, {
+    ...query,
+    ...getPreviousYearRange(query),
+  });
+  // A row that only the year before has must be listed, or that year's rows would not add up.
+  const requiredKeys =
+    query.groupBy === "month" ? [] : map(previous.rows, "key");
+  const current = buildPeriodReport(db, organization, query, requiredKeys);
+  return presentComparison(current, previous, query);
 }
 
 // Text crosses to the request thread much faster than thousands of row objects.
