@@ -61,8 +61,12 @@ export function buildAssetFilter(db, orgId, query) {
   if (!attribute) return filter;
 
   return {
-    from: `asset_values v CROSS JOIN ${filter.from}`,
-    conditions: [HAS_VALUE, ...filter.conditions],
+    from: `asset_values v ${classId ? "INDEXED BY asset_values_by_class" : ""} CROSS JOIN ${filter.from}`,
+    conditions: compact([
+      HAS_VALUE,
+      classId && "v.asset_class_id = @classId",
+      ...filter.conditions,
+    ]),
     params: {
       ...filter.params,
       fieldKey: attribute.key,

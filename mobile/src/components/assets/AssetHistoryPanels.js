@@ -52,7 +52,7 @@ function ReportRows({ report }) {
       <ListRow
         icon="megaphone-outline"
         tone="violet"
-        title={`Report ${report.number}`}
+        title={`Report #${report.number}`}
         subtitle={joinFacts(
           getLabel(ISSUE_STATE_LABELS, report.state),
           formatDate(report.submittedAt),

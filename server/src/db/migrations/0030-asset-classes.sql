@@ -34,18 +34,22 @@ CREATE TABLE asset_values (
   value TEXT NOT NULL COLLATE NOCASE,
   asset_name TEXT NOT NULL COLLATE NOCASE,
   asset_seq INTEGER NOT NULL,
+  asset_class_id TEXT,
   PRIMARY KEY (org_seq, field_key, value, asset_name, asset_seq)
 ) STRICT, WITHOUT ROWID;
+
+-- Classes may share a key and its values, as signs and poles share a material.
+CREATE INDEX asset_values_by_class ON asset_values (org_seq, field_key, value, asset_class_id, asset_name, asset_seq);
 
 CREATE TRIGGER assets_after_attributes_insert AFTER INSERT ON assets
 WHEN new.attributes_json <> '{}'
 BEGIN
   INSERT INTO asset_values
-  SELECT (SELECT seq FROM organizations WHERE id = new.org_id), key, CAST(value AS TEXT), new.name, new.seq
+  SELECT (SELECT seq FROM organizations WHERE id = new.org_id), key, CAST(value AS TEXT), new.name, new.seq, new.class_id
   FROM json_each(new.attributes_json);
 END;
 
-CREATE TRIGGER assets_after_attributes_update AFTER UPDATE OF name, attributes_json ON assets
+CREATE TRIGGER assets_after_attributes_update AFTER UPDATE OF name, class_id, attributes_json ON assets
 BEGIN
   DELETE FROM asset_values
   WHERE (org_seq, field_key, value, asset_name, asset_seq) IN (
@@ -53,7 +57,7 @@ BEGIN
     FROM organizations o, json_each(old.attributes_json) j WHERE o.id = old.org_id
   );
   INSERT INTO asset_values
-  SELECT (SELECT seq FROM organizations WHERE id = new.org_id), key, CAST(value AS TEXT), new.name, new.seq
+  SELECT (SELECT seq FROM organizations WHERE id = new.org_id), key, CAST(value AS TEXT), new.name, new.seq, new.class_id
   FROM json_each(new.attributes_json);
 END;
 
