@@ -16,6 +16,7 @@ import noop from "lodash/noop.js";
 
 import { SAMPLE_PASSWORD } from "../../dev/seed/logins.js";
 import {
+  createIssue,
   createWorkOrder,
   logWork,
   TEST_PASSWORD,
@@ -271,6 +272,16 @@ for (const fixtureName of readdirSync(FIXTURES_DIRECTORY)) {
       await admin.post(`/stock-items/${id}/matches`, { desc });
 
       assert.ok((await admin.get(`/stock-items/${id}`)).onHand < 0);
+    });
+
+    test("numbers the stored reports by age, and continues from them", async () => {
+      const admin = getClient("admin");
+      await createIssue(admin);
+      const { items } = await admin.get("/issues");
+      assert.deepEqual(
+        items.map(({ number }) => number),
+        items.map((issue, index) => items.length - index),
+      );
     });
 
     test("continues the invoice numbers", async () => {

@@ -42,14 +42,23 @@ export function useFieldJobForm({ workTypes, asset, onSaved }) {
     coworkerIds: todaysCrew.memberIds.filter((id) => id !== member.id),
   }));
 
+  function findPosition(usesPosition, address) {
+    if (asset) return pick(asset, ["lat", "lng"]);
+    if (!usesPosition) return null;
+    // A first fix is slow without a signal, so it is awaited only when there is no address.
+    return (
+      getLatestPosition() ??
+      (address ? null : runtime.services.location.getPosition())
+    );
+  }
+
   async function queueJob({
     workTypeId,
     usesPosition,
     coworkerIds,
     ...values
   }) {
-    const devicePosition = usesPosition ? getLatestPosition() : null;
-    const position = asset ? pick(asset, ["lat", "lng"]) : devicePosition;
+    const position = await findPosition(usesPosition, values.address);
     if (!position && !values.address)
       throw createFieldError(
         "address",

@@ -149,6 +149,26 @@ describe("jobs started in the field", () => {
     await findText("Leave them at the yard.");
   });
 
+  testScreen(
+    "StartJob",
+    "waits for a first position fix",
+    async (openScreen) => {
+      let resolveFix;
+      native.location.getCurrentPositionAsync.mockReturnValue(
+        new Promise((resolve) => {
+          resolveFix = resolve;
+        }),
+      );
+      await openScreen(await createPermittedWorker());
+      await press("Lighting");
+      await press("Start job");
+
+      resolveFix({ coords: { latitude: 41, longitude: -71 } });
+
+      await expectOnlyOrder({ lat: 41, lng: -71 });
+    },
+  );
+
   test("a job whose reply was lost is listed once", async () => {
     await createTreeWork();
     await launchApp({ client: await createPermittedWorker() });
