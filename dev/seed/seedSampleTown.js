@@ -12,6 +12,7 @@ import { seedComments } from "./comments.js";
 import { seedFieldJob } from "./fieldJobs.js";
 import { seedFinance } from "./finance.js";
 import { seedFormerStaff } from "./formerStaff.js";
+import { seedInspections } from "./inspections.js";
 import { seedIssues } from "./issues.js";
 import { seedLateWork } from "./lateWork.js";
 import { SAMPLE_PASSWORD } from "./logins.js";
@@ -81,5 +82,6 @@ export async function seedSampleTown(serverContext) {
   await seedComments(town);
   seedFormerStaff(town);
   seedSchedules(town);
+  seedInspections(town);
   db.exec("COMMIT");
 }

@@ -203,6 +203,27 @@ describe("the report of failures", () => {
     assert.equal((await getOnlyReport(order)).state, "new");
   });
 
+  test("keeps the office's wording when a photo arrives", async () => {
+    const { order, chains, report } = await completeWithFailure();
+    await admin.patch(`/issues/${report.id}`, { text: "Left chain is worn" });
+    await patchItem(chains, { addPhotoKeys: [await uploadPhoto(worker)] });
+    assert.equal((await getOnlyReport(order)).text, "Left chain is worn");
+  });
+
+  test("is offered as a duplicate only of work on its own asset", async () => {
+    const { asset, report } = await completeWithFailure();
+    const repair = await createWorkOrder(admin, { assetId: asset.id });
+    await createWorkOrder(admin);
+    await completeWithFailure();
+    const { nearbyWorkOrders, nearbyIssues } = await admin.get(
+      `/issues/${report.id}`,
+    );
+    assert.deepEqual(
+      [nearbyWorkOrders.map(({ id }) => id), nearbyIssues],
+      [[repair.id], []],
+    );
+  });
+
   test("converts to a repair on the same asset", async () => {
     const { asset, report } = await completeWithFailure();
     assert.equal((await convertReport(report)).assetId, asset.id);

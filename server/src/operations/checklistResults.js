@@ -69,6 +69,7 @@ function storeChanges(context, actor, record, changes, editedAt) {
     });
     syncFailureReport(context, actor, workOrder, {
       hasNewFailure: changes.result === "fail",
+      hasNewText: "result" in changes || "note" in changes,
     });
   }
   recordAudit(context, actor, {

@@ -40,13 +40,13 @@ function createReport(context, actor, workOrder, failedItems) {
   }).record;
 }
 
-/** Photos that were added to the report itself stay on it. */
-function updateContents(context, actor, report, failedItems) {
+/** The report keeps its own photos, and the office's wording unless `hasNewText`. */
+function updateContents(context, actor, report, { failedItems, hasNewText }) {
   const { db, clock } = context;
   const { orgId, id, inspectionOrderId } = report;
   const before = pick(report, ["text", "photoKeys"]);
   const after = {
-    text: describeFailures(failedItems),
+    text: hasNewText ? describeFailures(failedItems) : report.text,
     photoKeys: union(
       failedItems.flatMap(({ photoKeys }) => photoKeys),
       difference(
@@ -99,7 +99,7 @@ export function syncFailureReport(
   context,
   actor,
   workOrder,
-  { hasNewFailure = false } = {},
+  { hasNewFailure = false, hasNewText = false } = {},
 ) {
   const { db } = context;
   const { orgId, id, status, failedCount } = workOrder;
@@ -112,7 +112,7 @@ export function syncFailureReport(
     ? findIssue(db, orgId, reportId)
     : createReport(context, actor, workOrder, failedItems);
   if (failedCount > 0) {
-    updateContents(context, actor, report, failedItems);
+    updateContents(context, actor, report, { failedItems, hasNewText });
     if (hasNewFailure && report.state !== "new")
       announceNewFailure(context, actor, report, failedItems);
   } else if (report.state === "new") {

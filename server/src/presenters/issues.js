@@ -3,6 +3,8 @@ import { composeCallerMessage } from "@townkeep/domain/callerMessage.js";
 import { CATEGORY_BY_ASSET_TYPE } from "@townkeep/domain/enums.js";
 import { hasPosition } from "@townkeep/domain/geo.js";
 import { suggestCategory } from "@townkeep/domain/issueConversion.js";
+import { UNFINISHED_STATUSES } from "@townkeep/domain/lifecycle.js";
+import { DEFAULT_PAGE_SIZE } from "@townkeep/domain/limits.js";
 import { hasPermission } from "@townkeep/domain/permissions.js";
 import { NEARBY_RADIUS_METERS } from "@townkeep/domain/triage.js";
 import omit from "lodash/omit.js";
@@ -10,8 +12,8 @@ import sortBy from "lodash/sortBy.js";
 
 import { listNearbyAssets } from "../queries/assets.js";
 import { findNextNewIssueId } from "../queries/issues.js";
+import { listWorkOrders, findWorkOrder } from "../queries/workOrders.js";
 import { findOrganization } from "../queries/organizations.js";
-import { findWorkOrder } from "../queries/workOrders.js";
 import {
   listRelatedIssues,
   listRelatedJobs,
@@ -38,7 +40,23 @@ function findSuggestions(db, issue) {
   if (issue.state !== "new")
     return { nearbyWorkOrders: [], nearbyIssues: [], nearestAsset: null };
 
-  const { orgId } = issue;
+  const { orgId, assetId, inspectionOrderId } = issue;
+  // The round's other inspections and failures are nearby too, but concern other assets.
+  if (inspectionOrderId && assetId) {
+    const { items } = listWorkOrders(db, orgId, {
+      assetId,
+      status: UNFINISHED_STATUSES,
+      limit: DEFAULT_PAGE_SIZE,
+    });
+    return {
+      nearbyWorkOrders: items.filter(
+        ({ id, scheduleId }) => !scheduleId && id !== inspectionOrderId,
+      ),
+      nearbyIssues: [],
+      nearestAsset: null,
+    };
+  }
+
   const category = suggestCategory(issue);
   return {
     nearbyWorkOrders: sortBy(

@@ -1,5 +1,10 @@
 /** Which work order a schedule made for each asset and period. `assetId` is null for its own pin. */
-import { createRowMapper, getStatement, insertRow } from "../db/statements.js";
+import {
+  createRowMapper,
+  getStatement,
+  insertRow,
+  selectRows,
+} from "../db/statements.js";
 
 const mapScheduleOrder = createRowMapper({ booleanFields: ["isUntouched"] });
 
@@ -31,7 +36,7 @@ export function listAssetIdsWithOrder(db, { orgId, id }, period) {
 
 /** An order `isUntouched` when nobody but its schedule has changed it. */
 export function listScheduleOrdersFrom(db, { orgId, id }, firstPeriod) {
-  return getStatement(
+  return selectRows(
     db,
     `SELECT w.id, s.asset_id AS assetId, s.period, w.due_date AS dueDate, w.status,
             w.status = 'open' AND w.due_date IS s.period
@@ -40,9 +45,10 @@ export function listScheduleOrdersFrom(db, { orgId, id }, firstPeriod) {
                               AND json_remove(after_json, '$.dueDate') <> '{}') AS isUntouched
      FROM ${ORDERS}
      WHERE s.org_id = ? AND s.schedule_id = ? AND s.period >= ? AND s.run_id IS NULL`,
-  )
-    .all(orgId, id, firstPeriod)
-    .map(mapScheduleOrder);
+    orgId,
+    id,
+    firstPeriod,
+  ).map(mapScheduleOrder);
 }
 
 export function hasScheduleOrder(db, { scheduleId, period, assetId, runId }) {

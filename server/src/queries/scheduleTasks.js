@@ -9,22 +9,26 @@ export function insertScheduleTasks(db, schedule, tasks, sharedFields) {
     runId = null,
     projectId = null,
   } = sharedFields;
-  const statement = getStatement(
+  const rows = tasks.map(({ action, assetId, workOrderId, dueDate }) => [
+    action,
+    assetId,
+    workOrderId,
+    dueDate,
+  ]);
+  getStatement(
     db,
     `INSERT INTO schedule_tasks
        (org_id, schedule_id, batch_id, actor_id, run_id, project_id, action, asset_id, work_order_id, due_date)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-  );
-  const sharedValues = [
+     SELECT ?, ?, ?, ?, ?, ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3 FROM json_each(?)`,
+  ).run(
     schedule.orgId,
     schedule.id,
     batchId,
     actorId,
     runId,
     projectId,
-  ];
-  for (const { action, assetId, workOrderId, dueDate } of tasks)
-    statement.run(sharedValues, action, assetId, workOrderId, dueDate);
+    JSON.stringify(rows),
+  );
 }
 
 /** Removes and returns the schedule's oldest tasks. */
