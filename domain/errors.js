@@ -22,6 +22,7 @@ const ERROR_CATALOG = {
     409,
     "This work order is on an invoice, so it cannot be reopened and its cost cannot change.",
   ],
+  period_locked: [409, "These hours have been approved for payroll."],
   unpriced: [409, "Some of this work was logged without a rate."],
   read_only: [409, "This record can no longer be edited."],
   stale: [

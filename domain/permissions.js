@@ -12,10 +12,12 @@ const ROLES_BY_PERMISSION = {
   manageAssets: OFFICE_ROLES,
   manageEquipment: OFFICE_ROLES,
   manageFieldStaff: OFFICE_ROLES,
+  manageTimesheets: OFFICE_ROLES,
   runReports: OFFICE_ROLES,
   importRecords: OFFICE_ROLES,
   administerStaff: ADMIN_ROLES,
   manageInvoices: ADMIN_ROLES,
+  withdrawApprovals: ADMIN_ROLES,
   manageOrganization: ADMIN_ROLES,
 };
 

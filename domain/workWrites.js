@@ -1,10 +1,11 @@
 /**
- * Whether a work record (a log entry, an equipment use or an outside cost) may be written. Work counts
- * by when it began, because a worker with no signal or a running timer cannot know what the office
- * did since.
+ * Whether a work record (a log entry, an equipment use, an outside cost or other hours) may be
+ * written. Work counts by when it began, because a worker with no signal or a running timer cannot
+ * know what the office did since.
  */
 import { ApiError } from "./errors.js";
 import { canReadWorkOrder, isOfficeMember } from "./permissions.js";
+import { formatPeriod } from "./timesheets/payPeriods.js";
 import { addMilliseconds, DAY_MS } from "./timeSpans.js";
 
 export const LATE_WORK_DAYS = 30;
@@ -72,8 +73,22 @@ function findCutoffRefusal({ member, now, after }) {
 }
 
 function isLockedByInvoice({ before, isRepricing }) {
-  if (!before || !isBilled(before.record, before.workOrder)) return false;
+  if (!before?.workOrder || !isBilled(before.record, before.workOrder))
+    return false;
   return !(isRepricing && before.workOrder.invoiceStatus === "draft");
+}
+
+// New hours are never locked, nor are late ones that no approval has included yet.
+function findLockingApproval({ member, before, after, editedAt }) {
+  if (!before || isOfficeMember(member)) return null;
+  const precedesEdit = (timestamp) =>
+    Boolean(timestamp) && timestamp <= editedAt;
+  if (precedesEdit(before.hoursApprovedAt)) return before.approval;
+  const isEnteringPeriod =
+    after?.approval && after.approval.id !== before.approval?.id;
+  return isEnteringPeriod && precedesEdit(after.approval.approvedAt)
+    ? after.approval
+    : null;
 }
 
 function isSubjectToCutoffs({ before, after }) {
@@ -92,6 +107,8 @@ function isSubjectToCutoffs({ before, after }) {
  * - `before`, absent for a new record: `{ record, workOrder }` as stored;
  * - `after`, absent for a deletion: `{ record, workOrder }`, with the `equipment` of a use, and
  *   `unassignedAt` if `member` was taken off that order;
+ * - in both, for a person's hours: the `approval` of their pay period, and `hoursApprovedAt`, when
+ *   an approval first included the record. These are compared with `editedAt`, the time of the edit;
  * - `isRepricing`, if it only gives a rate to work that has none. That reads the `invoiceStatus`
  *   of `before.workOrder`.
  */
@@ -99,6 +116,12 @@ export function findWorkRefusal(write) {
   if (isLockedByInvoice(write)) {
     return new ApiError("invoiced", {
       message: "This work is on an invoice, so it cannot be changed.",
+    });
+  }
+  const approval = findLockingApproval(write);
+  if (approval) {
+    return new ApiError("period_locked", {
+      message: `The office has approved ${formatPeriod(approval)} for payroll, so only they can change its hours.`,
     });
   }
   return isSubjectToCutoffs(write) ? findCutoffRefusal(write) : null;

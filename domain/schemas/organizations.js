@@ -15,6 +15,7 @@ import {
   emailSchema,
   percentSchema,
 } from "./fields.js";
+import { payPeriodFields } from "./timesheets.js";
 
 const organizationFields = {
   name: createRequiredTextSchema("Enter the organization's name."),
@@ -39,6 +40,7 @@ export const createOrganizationSchema = buildCreateSchema({
 
 export const patchOrganizationSchema = buildPatchSchema({
   ...organizationFields,
+  ...payPeriodFields,
   overtimeMultiplier: createDecimalSchema({ min: 1, max: 10 }),
   fringePct: allowBlank(percentSchema),
   overtimeFringePct: allowBlank(percentSchema),

@@ -22,6 +22,9 @@ export const EXPORTED_TABLES = [
   "log_entries",
   "equipment_uses",
   "outside_costs",
+  "other_hours",
+  "timesheet_approvals",
+  "timesheet_lines",
   "stock_items",
   "stock_movements",
   "material_matches",
@@ -62,5 +65,6 @@ export const OMITTED_TABLES = {
     "materials",
     "material_uses",
     "media_links",
+    "timesheet_changes",
   ],
 };

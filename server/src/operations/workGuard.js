@@ -9,19 +9,22 @@ import memoize from "lodash/memoize.js";
 
 import { findOrderBilling } from "../queries/billing.js";
 import { findEquipment } from "../queries/equipment.js";
+import { findPeriodLock } from "../queries/timesheets/periodLocks.js";
 import { findUnassignedAt } from "../queries/unassignments.js";
 import { findWorkOrder } from "../queries/workOrders.js";
 import { clampSavedAt } from "../utils/timestamps.js";
 import { requireWorkOrder } from "./workOrderAccess.js";
 
-/** Returns the order of `record` if `actor` could correct the record at `editedAt`. */
+/** Returns the order of `record`, which other hours lack, if `actor` could correct the record at `editedAt`. */
 export function requireCorrectionAccess(context, actor, record, editedAt) {
-  const workOrder = requireWorkOrder(
-    context,
-    actor,
-    record.workOrderId,
-    clampSavedAt(editedAt, context.clock),
-  );
+  const workOrder =
+    record.workOrderId &&
+    requireWorkOrder(
+      context,
+      actor,
+      record.workOrderId,
+      clampSavedAt(editedAt, context.clock),
+    );
   if (!canCorrectWorkRecord(actor, record)) {
     throw new ApiError("forbidden", {
       message: "You can change only your own time and what you entered.",
@@ -31,6 +34,7 @@ export function requireCorrectionAccess(context, actor, record, editedAt) {
 }
 
 function loadTarget({ db }, actor, record) {
+  if (!record.workOrderId) return { record };
   const { orgId } = actor;
   const workOrder = requireRecord(findWorkOrder(db, orgId, record.workOrderId));
   const unassignedAt = canReadWorkOrder(actor, workOrder)
@@ -48,18 +52,24 @@ function loadTarget({ db }, actor, record) {
  * Returns `{ unbilled }`, to be stored with `after`.
  */
 export function guardWorkWrite(context, actor, { before, after, editedAt }) {
+  const findLock = (record) => findPeriodLock(context.db, actor.orgId, record);
   const write = {
     member: actor,
     now: context.clock.now(),
+    editedAt: clampSavedAt(editedAt, context.clock),
     before: before && {
       record: before,
       workOrder: requireCorrectionAccess(context, actor, before, editedAt),
+      ...findLock(before),
     },
-    after: after && loadTarget(context, actor, after),
+    after: after && {
+      ...loadTarget(context, actor, after),
+      ...(before && findLock(after)),
+    },
   };
   const refusal = findWorkRefusal(write);
   if (refusal) throw refusal;
-  return { unbilled: Boolean(write.after?.workOrder.invoiceId) };
+  return { unbilled: Boolean(write.after?.workOrder?.invoiceId) };
 }
 
 /** Those of `records` to which `actor` may give a rate. */

@@ -7,6 +7,7 @@ const RANKING_COLUMNS = [
   ["rate_history", "replaced_at"],
   ["status_changes", "changed_at"],
   ["condition_ratings", "at"],
+  ["timesheet_approvals", "approved_at"],
   ["unassignments", "unassigned_at"],
   ["sessions", "last_used_at"],
   ["members", "last_seen_at"],

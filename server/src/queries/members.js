@@ -51,6 +51,11 @@ export function findInvitedMember(db, id) {
   );
 }
 
+export function listAllMembers(db, orgId) {
+  const sql = `${SELECT_MEMBER} WHERE org_id = ? ORDER BY name, id`;
+  return getStatement(db, sql).all(orgId).map(mapMember);
+}
+
 export function listMembers(db, orgId, { q, role, active, ...page }) {
   return selectPage(
     db,

@@ -19,6 +19,7 @@ export function findOrganization(db, orgId) {
             field_can_create_orders AS fieldCanCreateOrders, field_can_use_assets AS fieldCanUseAssets,
             fringe_pct AS fringePct, overtime_fringe_pct AS overtimeFringePct,
             fiscal_year_start_month AS fiscalYearStartMonth,
+            pay_period AS payPeriod, pay_period_start AS payPeriodStart,
             created_at AS createdAt, updated_at AS updatedAt
      FROM organizations WHERE id = ?`,
   ).get(orgId);
@@ -44,6 +45,7 @@ export function updateOrganization(db, organization) {
          field_can_create_orders = @fieldCanCreateOrders, field_can_use_assets = @fieldCanUseAssets,
          fringe_pct = @fringePct, overtime_fringe_pct = @overtimeFringePct,
          fiscal_year_start_month = @fiscalYearStartMonth,
+         pay_period = @payPeriod, pay_period_start = @payPeriodStart,
          updated_at = @updatedAt
      WHERE id = @id`,
   ).run({

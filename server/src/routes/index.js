@@ -33,6 +33,7 @@ import { createMembersRouter } from "./members.js";
 import { createNotificationsRouter } from "./notifications.js";
 import { createOpen311Router } from "./open311.js";
 import { createOrganizationsRouter } from "./organizations.js";
+import { createOtherHoursRouter } from "./otherHours.js";
 import { createOutsideCostsRouter } from "./outsideCosts.js";
 import { createPairingsRouter } from "./pairings.js";
 import { createPlaceHistoryRouter } from "./placeHistory.js";
@@ -43,6 +44,11 @@ import { createSchedulesRouter } from "./schedules.js";
 import { createServerStatusRouter } from "./serverStatus.js";
 import { createStatusChangesRouter } from "./statusChanges.js";
 import { createStockItemsRouter, createStockMovementsRouter } from "./stock.js";
+import {
+  createTimesheetApprovalsRouter,
+  createTimesheetCsvRouter,
+  createTimesheetsRouter,
+} from "./timesheets.js";
 import { createWorkOrdersRouter } from "./workOrders.js";
 import { createWorkTypesRouter } from "./workTypes.js";
 
@@ -91,6 +97,10 @@ export function createApiRouters(context) {
     ],
     ["/reports", members, createReportsRouter(context)],
     ["/reports.csv", members, createReportCsvRouter(context)],
+    ["/other-hours", members, createOtherHoursRouter(context)],
+    ["/timesheets", members, createTimesheetsRouter(context)],
+    ["/timesheets.csv", members, createTimesheetCsvRouter(context)],
+    ["/timesheet-approvals", members, createTimesheetApprovalsRouter(context)],
     ["/day-sheet", members, createDaySheetsRouter(context)],
     ["/place-history", members, createPlaceHistoryRouter(context)],
     ["/saved-reports", members, createSavedReportsRouter(context)],

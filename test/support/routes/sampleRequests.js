@@ -29,6 +29,7 @@ import {
   buildIssueRequests,
 } from "./recordRequests.js";
 import { buildStockRequests } from "./stockRequests.js";
+import { buildTimesheetRequests } from "./timesheetRequests.js";
 import {
   buildPlanningRequests,
   buildWorkLogRequests,
@@ -53,6 +54,7 @@ const REQUEST_BUILDERS = [
   buildInvoiceRequests,
   buildReportRequests,
   buildStockRequests,
+  buildTimesheetRequests,
   buildTransferRequests,
   buildOpen311Requests,
 ];

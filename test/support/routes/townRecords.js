@@ -19,6 +19,7 @@ import { createCompletedOrder, createInvoice } from "../financeFactories.js";
 import { createPairedApp } from "../open311Client.js";
 import { createOutsideCost, createProject } from "../projectFactories.js";
 import { createStockRecords } from "./stockRequests.js";
+import { createTimesheetRecords } from "./timesheetRequests.js";
 
 async function createWorkRecords({ admin, worker }) {
   const asset = await createAsset(admin);
@@ -129,6 +130,7 @@ export async function createTownWithRecords(server) {
       ...(await createWorkRecords(town)),
       ...(await createFinanceRecords(town)),
       ...(await createStockRecords(town)),
+      ...(await createTimesheetRecords(town)),
       organizationId: organization.id,
       districtId: (await createWards(server.context, admin))[0].id,
       workerId: worker.member.id,
