@@ -13,6 +13,8 @@ export function createDispatchApi(http) {
     patchCrew: (id, patch) => http.patch(`/crews/${id}`, patch),
     deleteCrew: (id) => http.delete(`/crews/${id}`),
 
+    getDistrictSummary: () => http.get("/districts/summary"),
+
     bulkEditWorkOrders: (edit) => http.post("/work-orders/bulk-edit", edit),
   };
 }

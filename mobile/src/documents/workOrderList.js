@@ -67,7 +67,7 @@ async function loadFilterLabel(api, field, value) {
   return `${field.label}: ${record.name ?? record.title}`;
 }
 
-async function loadFilterSummary(api, query) {
+export async function loadFilterSummary(api, query) {
   const labels = await Promise.all(
     FILTER_NAMES.filter((name) => query[name]).map((name) =>
       loadFilterLabel(api, FILTER_FIELDS[name], query[name]),

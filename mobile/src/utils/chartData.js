@@ -1,14 +1,17 @@
 /** Reduces a report's rows to what a chart can show legibly. The table always has every row. */
 import { formatNumber } from "@townkeep/domain/format.js";
+import { listShownCostKinds } from "@townkeep/domain/orderCost.js";
 import {
-  COST_PART_LABELS,
   formatMonth,
-  MEASURE_LABELS,
+  GROUPING_LABELS,
+  listReportFigures,
+  REPORT_FIGURES,
 } from "@townkeep/domain/reporting.js";
-import groupBy from "lodash/groupBy";
-import mapValues from "lodash/mapValues";
+import groupRecords from "lodash/groupBy";
 import orderBy from "lodash/orderBy";
 import sumBy from "lodash/sumBy";
+
+import { palette, tones } from "../constants/colors";
 
 const MAX_RANKED_BARS = 10;
 const MAX_MONTH_BARS = 36;
@@ -20,38 +23,111 @@ const MAGNITUDES = [
   { size: 1e3, suffix: "k" },
 ];
 
-function sumByYear(monthRows) {
-  const rowsByYear = groupBy(monthRows, ({ key }) => formatMonth(key, "YYYY"));
+// These cannot be added up over months.
+const RATIO_FIELDS = ["unitCost", "onTimePct", "medianDays"];
+
+const COST_PART_COLORS = {
+  laborCost: palette.royalNavy,
+  equipmentCost: palette.sidebarMark,
+  materialsCost: tones.orange.accent,
+  outsideCost: tones.violet.accent,
+};
+
+function sumByYear(monthRows, fields) {
+  const rowsByYear = groupRecords(monthRows, ({ key }) =>
+    formatMonth(key, "YYYY"),
+  );
   return Object.entries(rowsByYear).map(([year, rows]) => ({
-    ...mapValues({ ...MEASURE_LABELS, ...COST_PART_LABELS }, (label, field) =>
-      sumBy(rows, field),
-    ),
+    ...Object.fromEntries(fields.map((field) => [field, sumBy(rows, field)])),
     key: year,
     label: year,
   }));
 }
 
 /** `{ bars, note }` for rows by month. Month names stand alone while none repeats. */
-export function buildTimeBars(rows) {
-  if (rows.length > MAX_MONTH_BARS)
+function buildTimeBars(rows, field, series) {
+  if (rows.length <= MONTHS_PER_YEAR) {
     return {
-      bars: sumByYear(rows),
-      note: "Each column adds up a year's months.",
+      bars: rows.map((row) => ({ ...row, label: formatMonth(row.key, "MMM") })),
     };
-  if (rows.length > MONTHS_PER_YEAR) return { bars: rows };
+  }
+  if (rows.length <= MAX_MONTH_BARS) return { bars: rows };
+  if (RATIO_FIELDS.includes(field)) {
+    return {
+      bars: rows.slice(-MAX_MONTH_BARS),
+      note: `The last ${MAX_MONTH_BARS} months.`,
+    };
+  }
   return {
-    bars: rows.map((row) => ({ ...row, label: formatMonth(row.key, "MMM") })),
+    bars: sumByYear(rows, [field, ...series.map(({ yKey }) => yKey)]),
+    note: "Each bar adds up a year's months.",
   };
 }
 
-/** `{ bars, note }` for the rows that are largest by `measure`. */
-export function buildRankedBars(rows, measure) {
-  const bars = orderBy(rows, measure, "desc").slice(0, MAX_RANKED_BARS);
-  if (bars.length === rows.length) return { bars };
+/** `{ bars, note }` for the rows that are largest by `field`. */
+function buildRankedBars(rows, field) {
+  const measuredRows = rows.filter((row) => row[field] !== null);
+  const bars = orderBy(measuredRows, field, "desc").slice(0, MAX_RANKED_BARS);
+  if (bars.length === measuredRows.length) return { bars };
   return {
     bars,
-    note: `The ${bars.length} largest of ${formatNumber(rows.length)}.`,
+    note: `The ${bars.length} largest of ${formatNumber(measuredRows.length)}.`,
   };
+}
+
+// A figure stands beside the year before, or else beside its budget. Cost alone is stacked by its parts.
+function describeSeries(rows, field) {
+  const { label } = REPORT_FIGURES[field];
+  const compareWith = (yKey, otherLabel) => ({
+    isStacked: false,
+    series: [
+      { yKey: field, label, color: palette.royalNavy },
+      { yKey, label: otherLabel, color: palette.sidebarMark },
+    ],
+  });
+  if (rows.some(({ previous }) => previous))
+    return compareWith("previousValue", "Year before");
+  if (field !== "cost") {
+    const series = [{ yKey: field, label, color: palette.chartHighlight }];
+    return { isStacked: true, series };
+  }
+  if (rows.some(({ budget }) => budget)) return compareWith("budget", "Budget");
+  return {
+    isStacked: true,
+    series: listShownCostKinds(rows).map((kind) => ({
+      yKey: kind.field,
+      label: kind.label,
+      color: COST_PART_COLORS[kind.field],
+    })),
+  };
+}
+
+/** `{ bars, series, isStacked, note }`. Each of `series` is `{ yKey, label, color }`. */
+export function buildChart(reportRows, groupBy, field) {
+  const rows = reportRows.map((row) => ({
+    ...row,
+    previousValue: row.previous?.[field],
+  }));
+  const { series, isStacked } = describeSeries(rows, field);
+  const { bars, note } =
+    groupBy === "month"
+      ? buildTimeBars(rows, field, series)
+      : buildRankedBars(rows, field);
+  return { bars, series, isStacked, note };
+}
+
+/** The `fields` that a report can chart, the `field` that it does, and the chart's `title`. */
+export function describeChart({ total }, { measures, groupBy }, selectedField) {
+  // Quantities of different units cannot share an axis.
+  const chartedMeasures = measures.filter(
+    (measure) => measure !== "quantity" || total.quantity !== null,
+  );
+  const fields = listReportFigures(chartedMeasures, { budget: null });
+  const field = fields.includes(selectedField)
+    ? selectedField
+    : (fields[0] ?? "count");
+  const title = `${REPORT_FIGURES[field].label} by ${GROUPING_LABELS[groupBy].toLowerCase()}`;
+  return { fields, field, title };
 }
 
 /** Cuts out the middle, because names such as "Main Street light 12" differ at their end. */

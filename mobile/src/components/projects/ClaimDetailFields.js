@@ -2,7 +2,7 @@
 import { useState } from "react";
 import { BENEFIT_FIELD_NAMES } from "@townkeep/domain/permissions.js";
 
-import { useHasProjects } from "../../hooks/useHasProjects";
+import { useHasRecords } from "../../hooks/useHasRecords";
 import { useSession } from "../../hooks/useSession";
 import FieldRow from "../form/FieldRow";
 import TextField from "../form/TextField";
@@ -24,7 +24,7 @@ const BENEFIT_LABELS = {
 };
 
 function useShowsDetails(record, fieldNames) {
-  return useHasProjects() || fieldNames.some((name) => record?.[name]);
+  return useHasRecords("projects") || fieldNames.some((name) => record?.[name]);
 }
 
 function BenefitFields({ control, getHint, readOnly }) {

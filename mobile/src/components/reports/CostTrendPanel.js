@@ -46,7 +46,7 @@ export default function CostTrendPanel() {
           <ReportChart
             rows={rows}
             groupBy={groupBy}
-            measure="cost"
+            field="cost"
             label="Chart of cost over the last 12 months"
             emptyMessage="The trend appears here once work is logged."
             columnChartHeight={160}

@@ -1,15 +1,13 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { listShownCostKinds } from "@townkeep/domain/orderCost.js";
 import { BarChart } from "react-native-chart-kit/v2";
 
-import { palette, tones } from "../../constants/colors";
+import { palette } from "../../constants/colors";
 import { corners } from "../../constants/corners";
 import { fontFamilies, textStyles } from "../../constants/typography";
 import { useSession } from "../../hooks/useSession";
 import {
-  buildRankedBars,
-  buildTimeBars,
+  buildChart,
   formatAxisValue,
   shortenLabel,
 } from "../../utils/chartData";
@@ -24,20 +22,13 @@ const BAR_WIDTH_RATIO = 0.66;
 const LABEL_WIDTH_RATIO = 0.36;
 const LABEL_CHARACTER_WIDTH = 7;
 
-const COST_PART_COLORS = {
-  laborCost: palette.royalNavy,
-  equipmentCost: palette.sidebarMark,
-  materialsCost: tones.orange.accent,
-  outsideCost: tones.violet.accent,
+const AXIS_UNITS = {
+  hours: "labor hours",
+  count: "work orders",
+  quantity: "units of work",
+  onTimePct: "percent",
+  medianDays: "days",
 };
-
-function buildCostSeries(bars) {
-  return listShownCostKinds(bars).map(({ field, label }) => ({
-    yKey: field,
-    label,
-    color: COST_PART_COLORS[field],
-  }));
-}
 
 const THEME = {
   background: palette.card,
@@ -53,34 +44,28 @@ const THEME = {
   },
 };
 
-/** Columns for months and horizontal bars for other groupings. Cost is stacked by its parts. */
+/** Columns for months and horizontal bars for other groupings. */
 export default function ReportBars({
   rows,
   groupBy,
-  measure,
+  field,
   label,
   columnChartHeight = 260,
 }) {
   const { currency } = useSession().organization;
   const [width, setWidth] = useState(0);
   const isByMonth = groupBy === "month";
-  const isCost = measure === "cost";
-  const { bars, note } = isByMonth
-    ? buildTimeBars(rows)
-    : buildRankedBars(rows, measure);
-  const costSeries = buildCostSeries(bars);
+  const { bars, series, isStacked, note } = buildChart(rows, groupBy, field);
   const height = isByMonth
     ? columnChartHeight
     : bars.length * RANKED_ROW_HEIGHT + AXIS_HEIGHT;
   const maxLabelLength = Math.floor(
     (width * LABEL_WIDTH_RATIO) / LABEL_CHARACTER_WIDTH,
   );
-  const unit = { cost: currency, hours: "labor hours", count: "work orders" }[
-    measure
-  ];
+  const unit = AXIS_UNITS[field] ?? currency;
 
   function formatTick(value) {
-    return measure === "count" && !Number.isInteger(value)
+    return field === "count" && !Number.isInteger(value)
       ? ""
       : formatAxisValue(value);
   }
@@ -96,8 +81,8 @@ export default function ReportBars({
             accessibilityLabel={label}
             data={bars}
             xKey="key"
-            series={isCost ? costSeries : [{ yKey: measure }]}
-            mode="stacked"
+            series={series}
+            mode={isStacked ? "stacked" : "grouped"}
             orientation={isByMonth ? "vertical" : "horizontal"}
             width={width}
             height={height}
@@ -122,13 +107,11 @@ export default function ReportBars({
       </View>
       <Row spread wrap>
         <Row gap="md" wrap>
-          {isCost &&
-            costSeries.map((series) => (
-              <Row key={series.yKey} gap="xs">
-                <View
-                  style={[styles.swatch, { backgroundColor: series.color }]}
-                />
-                <Typography variant="caption">{series.label}</Typography>
+          {series.length > 1 &&
+            series.map(({ yKey, color, label: seriesLabel }) => (
+              <Row key={yKey} gap="xs">
+                <View style={[styles.swatch, { backgroundColor: color }]} />
+                <Typography variant="caption">{seriesLabel}</Typography>
               </Row>
             ))}
         </Row>

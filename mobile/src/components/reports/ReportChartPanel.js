@@ -1,36 +1,41 @@
-import { useState } from "react";
-import { GROUPING_LABELS, MEASURE_LABELS } from "@townkeep/domain/reporting.js";
-import pick from "lodash/pick";
+import { REPORT_FIGURES } from "@townkeep/domain/reporting.js";
 
-import { toOptions } from "../../utils/text";
+import { describeChart } from "../../utils/chartData";
 import Panel from "../ui/Panel";
 import SegmentTabs from "../ui/SegmentTabs";
 import ReportChart from "./ReportChart";
 
-/** Charts one of the report's `measures` at a time. */
-export default function ReportChartPanel({ rows, groupBy, measures }) {
-  const [selectedMeasure, setSelectedMeasure] = useState();
-  const measure = measures.includes(selectedMeasure)
-    ? selectedMeasure
-    : measures[0];
-  const title = `${MEASURE_LABELS[measure]} by ${GROUPING_LABELS[groupBy].toLowerCase()}`;
-
-  const measureTabs = measures.length > 1 && (
+/** Charts one of the report's figures at a time. */
+export default function ReportChartPanel({
+  report,
+  definition,
+  selectedField,
+  onSelectField,
+}) {
+  const { fields, field, title } = describeChart(
+    report,
+    definition,
+    selectedField,
+  );
+  const fieldTabs = fields.length > 1 && (
     <SegmentTabs
       label="Charted measure"
-      options={toOptions(pick(MEASURE_LABELS, measures))}
-      value={measure}
-      onChange={setSelectedMeasure}
+      options={fields.map((value) => ({
+        value,
+        label: REPORT_FIGURES[value].label,
+      }))}
+      value={field}
+      onChange={onSelectField}
     />
   );
   return (
-    <Panel title={title} action={measureTabs}>
+    <Panel title={title} action={fieldTabs}>
       <ReportChart
-        rows={rows}
-        groupBy={groupBy}
-        measure={measure}
+        rows={report.rows}
+        groupBy={definition.groupBy}
+        field={field}
         label={`Chart of ${title.toLowerCase()}`}
-        emptyMessage={`No ${measure} recorded in these dates.`}
+        emptyMessage="There is nothing to chart for these dates."
       />
     </Panel>
   );

@@ -1,12 +1,13 @@
 import { useState } from "react";
 import { GROUPING_LABELS, MEASURE_LABELS } from "@townkeep/domain/reporting.js";
 import intersection from "lodash/intersection";
-import omit from "lodash/omit";
+import pickBy from "lodash/pickBy";
 import xor from "lodash/xor";
 
-import { useHasProjects } from "../../hooks/useHasProjects";
+import { useHasRecords } from "../../hooks/useHasRecords";
 import { useIsWide } from "../../hooks/useIsWide";
 import { getRangeLabel } from "../../utils/reportFigures";
+import { getReportFilters } from "../../utils/reportParams";
 import { toOptions } from "../../utils/text";
 import Button from "../ui/Button";
 import Chip from "../ui/Chip";
@@ -15,14 +16,44 @@ import ChipRow from "../ui/ChipRow";
 import Row from "../ui/Row";
 import SegmentTabs from "../ui/SegmentTabs";
 import Sheet from "../ui/Sheet";
+import Stack from "../ui/Stack";
+import OrderFilterChip from "../workOrders/OrderFilterChip";
 import DateRangeSheet from "./DateRangeSheet";
+import ReportFilterSheet from "./ReportFilterSheet";
 
-// Five segments do not fit across a phone, so there the choice opens in a sheet.
+/** The options of `labels`, without those for records that the organization does not have. */
+function useOfferedOptions(labels, selectedValues) {
+  const hasWorkTypes = useHasRecords("work-types");
+  const isOfferedByValue = {
+    quantity: hasWorkTypes,
+    workType: hasWorkTypes,
+    assetClass: useHasRecords("asset-classes"),
+    project: useHasRecords("projects"),
+    district: useHasRecords("districts"),
+  };
+  const isOffered = (label, value) =>
+    isOfferedByValue[value] !== false || selectedValues.includes(value);
+  return toOptions(pickBy(labels, isOffered));
+}
+
+function CheckChip({ label, isSelected, onPress }) {
+  return (
+    <Chip
+      role="checkbox"
+      label={label}
+      icon={isSelected ? "checkbox" : "square-outline"}
+      isSelected={isSelected}
+      onPress={onPress}
+    />
+  );
+}
+
+// The segments do not fit across a phone, so there the choice opens in a sheet.
 function GroupingControl({ value, onChange }) {
   const isWide = useIsWide();
   const [isOpen, setIsOpen] = useState(false);
-  const labels = omit(GROUPING_LABELS, useHasProjects() ? [] : ["project"]);
-  const choiceProps = { label: "Group by", options: toOptions(labels), value };
+  const options = useOfferedOptions(GROUPING_LABELS, [value]);
+  const choiceProps = { label: "Group by", options, value };
   if (isWide) return <SegmentTabs {...choiceProps} onChange={onChange} />;
 
   function handleChange(groupBy) {
@@ -52,7 +83,10 @@ function GroupingControl({ value, onChange }) {
 export default function ReportControls({ definition, onChange }) {
   const { measures } = definition;
   const isWide = useIsWide();
-  const [isChoosingDates, setIsChoosingDates] = useState(false);
+  const [openSheet, setOpenSheet] = useState(null);
+  const measureOptions = useOfferedOptions(MEASURE_LABELS, measures);
+  const filters = getReportFilters(definition);
+  const handleClose = () => setOpenSheet(null);
   const rangeLabel = getRangeLabel(definition);
 
   // The measures keep their standard order, and the last one cannot be turned off.
@@ -65,38 +99,67 @@ export default function ReportControls({ definition, onChange }) {
   }
 
   return (
-    <Row gap={isWide ? "lg" : "sm"} wrap>
-      <Button
-        label={rangeLabel}
-        aria-label={`Dates: ${rangeLabel}`}
-        icon="calendar-outline"
-        variant="outlined"
-        grow={!isWide}
-        onPress={() => setIsChoosingDates(true)}
-      />
-      <GroupingControl
-        value={definition.groupBy}
-        onChange={(groupBy) => onChange({ groupBy })}
-      />
+    <Stack gap="sm">
+      <Row gap="sm" wrap>
+        <Button
+          label={rangeLabel}
+          aria-label={`Dates: ${rangeLabel}`}
+          icon="calendar-outline"
+          variant="outlined"
+          grow={!isWide}
+          onPress={() => setOpenSheet("dates")}
+        />
+        <GroupingControl
+          value={definition.groupBy}
+          onChange={(groupBy) => onChange({ groupBy })}
+        />
+      </Row>
       <ChipRow role="group" aria-label="Measures">
-        {toOptions(MEASURE_LABELS).map(({ value, label }) => (
-          <Chip
+        {measureOptions.map(({ value, label }) => (
+          <CheckChip
             key={value}
-            role="checkbox"
             label={label}
-            icon={measures.includes(value) ? "checkbox" : "square-outline"}
             isSelected={measures.includes(value)}
             onPress={() => toggleMeasure(value)}
           />
         ))}
+        <CheckChip
+          label="Year before"
+          isSelected={definition.compare}
+          onPress={() =>
+            onChange({ compare: definition.compare ? undefined : "true" })
+          }
+        />
       </ChipRow>
-      {isChoosingDates && (
+      <ChipRow>
+        <Chip
+          label="Filter"
+          icon="funnel-outline"
+          onPress={() => setOpenSheet("filters")}
+        />
+        {Object.entries(filters).map(([name, value]) => (
+          <OrderFilterChip
+            key={name}
+            name={name}
+            value={value}
+            onRemove={() => onChange({ [name]: undefined })}
+          />
+        ))}
+      </ChipRow>
+      {openSheet === "dates" && (
         <DateRangeSheet
           range={definition}
           onApply={onChange}
-          onClose={() => setIsChoosingDates(false)}
+          onClose={handleClose}
         />
       )}
-    </Row>
+      {openSheet === "filters" && (
+        <ReportFilterSheet
+          filters={filters}
+          onChange={onChange}
+          onClose={handleClose}
+        />
+      )}
+    </Stack>
   );
 }

@@ -1,28 +1,87 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
-import {
-  COST_PART_LABELS,
-  GROUPING_LABELS,
-  listCostParts,
-  MEASURE_LABELS,
-} from "@townkeep/domain/reporting.js";
+import { GROUPING_LABELS, REPORT_FIGURES } from "@townkeep/domain/reporting.js";
 
 import { palette } from "../../constants/colors";
 import { sizes, space } from "../../constants/spacing";
 import { useFormat } from "../../hooks/useFormat";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useVisibleRows } from "../../hooks/useVisibleRows";
-import { formatFigure } from "../../utils/reportFigures";
+import {
+  formatFigure,
+  listCellNotes,
+  listTableFields,
+} from "../../utils/reportFigures";
 import Button from "../ui/Button";
 import Touchable from "../ui/Touchable";
 import Typography from "../ui/Typography";
 
-const FIELD_LABELS = { ...MEASURE_LABELS, ...COST_PART_LABELS };
-const HEADING_PROPS = {
-  role: "columnheader",
-  variant: "tag",
-  color: "textSecondary",
-};
+const HEADING_PROPS = { variant: "tag", color: "textSecondary" };
 const CHARACTER_WIDTH = 8.5;
+const NOTE_CHARACTER_WIDTH = 7;
+// With more figures than this, they wrap below the row's name, each under its own label.
+const MAX_COLUMN_COUNTS = { wide: 7, narrow: 3 };
+const LABELLED_CELL_WIDTH = 104;
+
+function getColumnWidth(rows, field, format) {
+  const widths = rows.flatMap((row) => [
+    formatFigure(row, field, format).length * CHARACTER_WIDTH,
+    ...listCellNotes(row, field, format).map(
+      (note) => note.length * NOTE_CHARACTER_WIDTH,
+    ),
+  ]);
+  return Math.max(
+    REPORT_FIGURES[field].label.length * CHARACTER_WIDTH,
+    ...widths,
+  );
+}
+
+function FigureCells({ figures, columns, isLabelled, variant }) {
+  const format = useFormat();
+  const textStyle = !isLabelled && styles.figure;
+  return (
+    <View style={[styles.cells, isLabelled && styles.labelledCells]}>
+      {columns.map(({ field, style }) => (
+        <View key={field} role="cell" style={[styles.cell, style]}>
+          {isLabelled && (
+            <Typography {...HEADING_PROPS}>
+              {REPORT_FIGURES[field].label}
+            </Typography>
+          )}
+          <Typography variant={variant} style={textStyle}>
+            {formatFigure(figures, field, format)}
+          </Typography>
+          {listCellNotes(figures, field, format).map((note) => (
+            <Typography key={note} variant="caption" style={textStyle}>
+              {note}
+            </Typography>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function HeadingRow({ groupBy, columns }) {
+  return (
+    <View role="row" style={styles.row}>
+      <Typography role="columnheader" {...HEADING_PROPS} style={styles.name}>
+        {GROUPING_LABELS[groupBy]}
+      </Typography>
+      <View style={styles.cells}>
+        {columns.map(({ field, style }) => (
+          <Typography
+            key={field}
+            role="columnheader"
+            {...HEADING_PROPS}
+            style={[styles.cell, styles.figure, style]}
+          >
+            {REPORT_FIGURES[field].label}
+          </Typography>
+        ))}
+      </View>
+    </View>
+  );
+}
 
 /** Every row and the total. A row's name calls `onOpenRow(row)`. */
 export default function ReportTable({ report, groupBy, measures, onOpenRow }) {
@@ -30,50 +89,25 @@ export default function ReportTable({ report, groupBy, measures, onOpenRow }) {
   const isWide = useIsWide();
   const { fontScale } = useWindowDimensions();
   const { visibleRows, showMoreAction } = useVisibleRows(report.rows);
-  const fields = isWide
-    ? [...listCostParts(measures, report.rows), ...measures]
-    : measures;
+  const maxColumnCount = MAX_COLUMN_COUNTS[isWide ? "wide" : "narrow"];
+  const fields = listTableFields(report, measures, maxColumnCount);
+  const isLabelled = fields.length > maxColumnCount;
 
-  const columns = fields.map((field) => {
-    const characterCount = Math.max(
-      FIELD_LABELS[field].length,
-      ...[report.total, ...visibleRows].map(
-        (row) => formatFigure(row, field, format).length,
-      ),
-    );
-    const gap = isWide ? space.xl : space.sm;
-    return {
-      field,
-      width: characterCount * CHARACTER_WIDTH * fontScale + gap,
-    };
-  });
+  function getCellStyle(field) {
+    if (isLabelled) return { minWidth: LABELLED_CELL_WIDTH * fontScale };
+    const width = getColumnWidth([report.total, ...visibleRows], field, format);
+    return { width: width * fontScale + (isWide ? space.xl : space.sm) };
+  }
 
-  const renderCells = (getText, textProps) => (
-    <View style={styles.cells}>
-      {columns.map(({ field, width }) => (
-        <Typography
-          key={field}
-          role="cell"
-          {...textProps}
-          style={[styles.figure, { width }]}
-        >
-          {getText(field)}
-        </Typography>
-      ))}
-    </View>
-  );
-  const renderFigures = (figures, variant) =>
-    renderCells((field) => formatFigure(figures, field, format), { variant });
-
+  const columns = fields.map((field) => ({
+    field,
+    style: getCellStyle(field),
+  }));
+  const cellProps = { columns, isLabelled };
   return (
     <>
       <View role="table" aria-label="Report">
-        <View role="row" style={styles.row}>
-          <Typography {...HEADING_PROPS} style={styles.name}>
-            {GROUPING_LABELS[groupBy]}
-          </Typography>
-          {renderCells((field) => FIELD_LABELS[field], HEADING_PROPS)}
-        </View>
+        {!isLabelled && <HeadingRow groupBy={groupBy} columns={columns} />}
         {visibleRows.map((row) => (
           <View key={row.key} role="row" style={styles.row}>
             <View role="rowheader" style={styles.name}>
@@ -83,14 +117,14 @@ export default function ReportTable({ report, groupBy, measures, onOpenRow }) {
                 </Typography>
               </Touchable>
             </View>
-            {renderFigures(row, "secondary")}
+            <FigureCells {...cellProps} figures={row} variant="secondary" />
           </View>
         ))}
         <View role="row" style={[styles.row, styles.totalRow]}>
           <Typography role="rowheader" variant="strong" style={styles.name}>
             Total
           </Typography>
-          {renderFigures(report.total, "label")}
+          <FigureCells {...cellProps} figures={report.total} variant="label" />
         </View>
       </View>
       {showMoreAction && <Button variant="quiet" {...showMoreAction} />}
@@ -120,15 +154,17 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     justifyContent: "flex-end",
   },
+  labelledCells: {
+    width: "100%",
+    justifyContent: "flex-start",
+    columnGap: space.xs,
+  },
+  cell: { paddingVertical: space.sm },
   name: { flexGrow: 1, flexBasis: 72 },
   link: {
     minHeight: sizes.touchTarget,
     justifyContent: "center",
     paddingVertical: space.xs,
   },
-  figure: {
-    paddingVertical: space.sm,
-    textAlign: "right",
-    fontVariant: ["tabular-nums"],
-  },
+  figure: { textAlign: "right", fontVariant: ["tabular-nums"] },
 });

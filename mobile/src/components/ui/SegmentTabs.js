@@ -46,6 +46,7 @@ export default function SegmentTabs({
 
 const styles = StyleSheet.create({
   container: {
+    maxWidth: "100%",
     flexDirection: "row",
     flexWrap: "wrap",
     padding: 2,

@@ -69,6 +69,13 @@ export default function WorkOrderFacts({ workOrder }) {
           }
         />
       )}
+      {workOrder.districtName ? (
+        <FactRow
+          icon="map-outline"
+          label="District"
+          value={workOrder.districtName}
+        />
+      ) : null}
       {workOrder.projectId ? (
         <FactRow
           icon="folder-outline"

@@ -36,6 +36,13 @@ export const DISPATCH_DESTINATIONS = [
     isForm: true,
   },
   {
+    name: "Districts",
+    path: "districts",
+    title: "Districts",
+    component: lazy(() => import("../../screens/office/DistrictsScreen")),
+    permission: "manageWorkOrders",
+  },
+  {
     name: "Crews",
     path: "crews",
     title: "Crews",

@@ -103,6 +103,12 @@ export default function SettingsScreen({ navigation }) {
             onPress={() => navigation.navigate("Crews")}
           />
           <ListRow
+            icon="map-outline"
+            title="Districts"
+            subtitle="Ward boundaries, for reports"
+            onPress={() => navigation.navigate("Districts")}
+          />
+          <ListRow
             icon="cube-outline"
             title="Materials"
             subtitle="Prices, and what is in the yard"

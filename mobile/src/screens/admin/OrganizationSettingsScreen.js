@@ -1,7 +1,9 @@
 import { patchOrganizationSchema } from "@townkeep/domain/schemas/organizations.js";
+import moment from "moment-timezone";
 
 import OrganizationFields from "../../components/account/OrganizationFields";
 import CheckboxField from "../../components/form/CheckboxField";
+import PickerField from "../../components/form/PickerField";
 import TextField from "../../components/form/TextField";
 import FormScreen from "../../components/layout/FormScreen";
 import RecordLoader from "../../components/layout/RecordLoader";
@@ -13,13 +15,19 @@ import { useRuntime } from "../../services/RuntimeContext";
 import { synchronize } from "../../store/backgroundSync";
 
 const TITLE = "Organization settings";
+const MONTH_OPTIONS = moment
+  .months()
+  .map((label, index) => ({ value: String(index + 1), label }));
 
 function OrganizationForm({ organization, navigation }) {
   const runtime = useRuntime();
   const form = useRecordForm({
     schema: patchOrganizationSchema,
     record: organization,
-    defaultValues: organization,
+    defaultValues: {
+      ...organization,
+      fiscalYearStartMonth: String(organization.fiscalYearStartMonth),
+    },
     patch: runtime.api.patchOrganization,
     onSaved() {
       synchronize(runtime);
@@ -32,6 +40,13 @@ function OrganizationForm({ organization, navigation }) {
   return (
     <FormScreen title={TITLE} form={form}>
       <OrganizationFields control={control} />
+      <PickerField
+        control={control}
+        name="fiscalYearStartMonth"
+        label="Fiscal year starts in"
+        options={MONTH_OPTIONS}
+        hint="A fiscal year is named for the calendar year in which it ends."
+      />
       <TextField
         control={control}
         name="overtimeMultiplier"

@@ -8,6 +8,7 @@ import ShortcutTiles from "../../components/home/ShortcutTiles";
 import Columns from "../../components/layout/Columns";
 import ScrollScreen from "../../components/layout/ScrollScreen";
 import CostTrendPanel from "../../components/reports/CostTrendPanel";
+import FiscalYearPanel from "../../components/reports/FiscalYearPanel";
 import LowStockCard from "../../components/stock/LowStockCard";
 import QueryStatus from "../../components/ui/QueryStatus";
 import Row from "../../components/ui/Row";
@@ -79,7 +80,15 @@ export default function OfficeHomeScreen({ navigation }) {
             )}
             <LowStockCard />
           </Row>
-          <Columns main={<CostTrendPanel />} side={<ShortcutTiles />} />
+          <Columns
+            main={
+              <>
+                <FiscalYearPanel />
+                <CostTrendPanel />
+              </>
+            }
+            side={<ShortcutTiles />}
+          />
         </>
       ) : (
         <QueryStatus query={query} />

@@ -1,5 +1,5 @@
 import { useMemo } from "react";
-import { getRowRange, MEASURE_LABELS } from "@townkeep/domain/reporting.js";
+import { DEFAULT_MEASURES, getRowRange } from "@townkeep/domain/reporting.js";
 
 import RecordList from "../../components/layout/RecordList";
 import Screen from "../../components/layout/Screen";
@@ -11,8 +11,9 @@ import { OutcomeTag } from "../../components/workOrders/WorkOrderTags";
 import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
+import { useReportDefinition } from "../../hooks/useReportDefinition";
 import { formatDateRange, formatFigure } from "../../utils/reportFigures";
-import { parseReportParams, toReportQuery } from "../../utils/reportParams";
+import { toReportQuery } from "../../utils/reportParams";
 import { getWorkOrderName, joinFacts } from "../../utils/text";
 
 function buildColumns(format) {
@@ -66,9 +67,7 @@ export default function ReportOrdersScreen({ route }) {
   const params = route.params ?? {};
   const format = useFormat();
   const columns = useMemo(() => buildColumns(format), [format]);
-  const reportQuery = toReportQuery(
-    parseReportParams(params, format.getToday()),
-  );
+  const reportQuery = toReportQuery(useReportDefinition(params));
   const report = useApiQuery("getReport", reportQuery).data;
   const list = usePagedQuery("listReportOrders", {
     ...reportQuery,
@@ -80,7 +79,7 @@ export default function ReportOrdersScreen({ route }) {
     <ReportTotalsCard
       caption={formatDateRange(getRowRange(reportQuery, row.key))}
       figures={row}
-      measures={Object.keys(MEASURE_LABELS)}
+      measures={DEFAULT_MEASURES}
     />
   );
   return (

@@ -7,6 +7,7 @@ import {
 import UnpricedWorkBanner from "../../components/invoices/UnpricedWorkBanner";
 import ScrollScreen from "../../components/layout/ScrollScreen";
 import CsvButton from "../../components/reports/CsvButton";
+import KeyFigures from "../../components/reports/KeyFigures";
 import ReportChartPanel from "../../components/reports/ReportChartPanel";
 import ReportControls from "../../components/reports/ReportControls";
 import ReportTable from "../../components/reports/ReportTable";
@@ -16,22 +17,42 @@ import EmptyCard from "../../components/ui/EmptyCard";
 import Panel from "../../components/ui/Panel";
 import QueryStatus from "../../components/ui/QueryStatus";
 import Typography from "../../components/ui/Typography";
+import { loadReportDocument } from "../../documents/report";
 import { useApiQuery } from "../../hooks/useApiQuery";
-import { useFormat } from "../../hooks/useFormat";
+import { usePrintAction } from "../../hooks/usePrintAction";
+import { useRememberedParams } from "../../hooks/useRememberedParams";
+import { useReportDefinition } from "../../hooks/useReportDefinition";
 import { useRuntime } from "../../services/RuntimeContext";
-import { formatDateRange } from "../../utils/reportFigures";
-import { parseReportParams, toReportQuery } from "../../utils/reportParams";
+import { formatDateRange, listReportNotes } from "../../utils/reportFigures";
+import { getReportFilters, toReportQuery } from "../../utils/reportParams";
 import { joinFacts } from "../../utils/text";
 
-function ReportResults({ report, definition, name, onOpenRow }) {
+function hasFigures({ count, dueCount, medianDays, budget, previous }) {
+  return (
+    count > 0 ||
+    dueCount > 0 ||
+    [medianDays, budget].some(Number.isFinite) ||
+    previous?.count > 0
+  );
+}
+
+function ReportResults({
+  report,
+  definition,
+  name,
+  chartField,
+  onSelectChart,
+  onOpenRow,
+}) {
   const { api } = useRuntime();
   const { measures, groupBy, from, to } = definition;
-  if (report.total.count === 0) {
+  const isFiltered = Object.keys(getReportFilters(definition)).length > 0;
+  if (!hasFigures(report.total)) {
     return (
       <EmptyCard
         icon="bar-chart-outline"
         title="No work in these dates"
-        message={`Nothing was created or logged in ${formatDateRange(definition)}. Try a longer range.`}
+        message={`Nothing was created or logged in ${formatDateRange(definition)}. Try a longer range${isFiltered ? ", or fewer filters" : ""}.`}
       />
     );
   }
@@ -58,10 +79,12 @@ function ReportResults({ report, definition, name, onOpenRow }) {
         figures={report.total}
         measures={measures}
       />
+      <KeyFigures figures={report.total} />
       <ReportChartPanel
-        rows={report.rows}
-        groupBy={groupBy}
-        measures={measures}
+        report={report}
+        definition={definition}
+        selectedField={chartField}
+        onSelectField={onSelectChart}
       />
       <Panel title="Figures" action={reportButton}>
         <ReportTable
@@ -71,14 +94,14 @@ function ReportResults({ report, definition, name, onOpenRow }) {
           onOpenRow={onOpenRow}
         />
         <Typography variant="caption">
-          Cost and hours fall on the day the work started. Count is the orders
-          created or worked on in these dates; the total counts each once.
+          {listReportNotes(report, definition).join(" ")}
         </Typography>
       </Panel>
       <Panel title="Work log" action={workLogButton}>
         <Typography variant="secondary">
           Every labor entry, equipment use and material in these dates, with
           regular and overtime hours apart. For payroll and claims.
+          {isFiltered && " The filters do not apply to it."}
         </Typography>
       </Panel>
     </>
@@ -86,16 +109,25 @@ function ReportResults({ report, definition, name, onOpenRow }) {
 }
 
 export default function ReportsScreen({ navigation, route }) {
-  const params = route.params ?? {};
-  const { feedback } = useRuntime();
-  const definition = parseReportParams(params, useFormat().getToday());
+  const params = useRememberedParams("reportParams", route.params);
+  const runtime = useRuntime();
+  const definition = useReportDefinition(params);
   const reportQuery = toReportQuery(definition);
   const query = useApiQuery("getReport", reportQuery);
   const [isSaving, setIsSaving] = useState(false);
+  const printAction = usePrintAction((context) =>
+    loadReportDocument(
+      runtime,
+      { definition, name: params.name, chartField: params.chart },
+      context,
+    ),
+  );
+  const changeParams = (changes) =>
+    navigation.setParams({ ...params, ...changes });
 
   function handleSaved({ name }) {
-    navigation.setParams({ name });
-    feedback.showToast(`Saved as “${name}”.`);
+    changeParams({ name });
+    runtime.feedback.showToast(`Saved as “${name}”.`);
   }
 
   const actions = [
@@ -114,20 +146,21 @@ export default function ReportsScreen({ navigation, route }) {
       icon: "bookmark-outline",
       onPress: () => setIsSaving(true),
     },
+    printAction,
   ];
   return (
     <ScrollScreen title="Reports" isTopLevel actions={actions}>
       <ReportControls
         definition={definition}
-        onChange={(changes) =>
-          navigation.setParams({ ...changes, name: undefined })
-        }
+        onChange={(changes) => changeParams({ ...changes, name: undefined })}
       />
       {query.data ? (
         <ReportResults
           report={query.data}
           definition={definition}
           name={params.name}
+          chartField={params.chart}
+          onSelectChart={(chart) => changeParams({ chart })}
           onOpenRow={({ key }) =>
             navigation.navigate("ReportOrders", { ...reportQuery, rowKey: key })
           }

@@ -1,7 +1,5 @@
 import { useCallback, useState } from "react";
-import { getLabel } from "@townkeep/domain/enums.js";
-import { GROUPING_LABELS } from "@townkeep/domain/reporting.js";
-import capitalize from "lodash/capitalize";
+import { formatCount } from "@townkeep/domain/format.js";
 
 import RecordList from "../../components/layout/RecordList";
 import Screen from "../../components/layout/Screen";
@@ -15,12 +13,12 @@ import Stack from "../../components/ui/Stack";
 import { useAction } from "../../hooks/useAction";
 import { usePagedQuery } from "../../hooks/useApiQuery";
 import { useRuntime } from "../../services/RuntimeContext";
-import { getRangeLabel } from "../../utils/reportFigures";
-import { toReportQuery } from "../../utils/reportParams";
+import { describeReport, getRangeLabel } from "../../utils/reportFigures";
+import { getReportFilters, toReportQuery } from "../../utils/reportParams";
 import { joinFacts } from "../../utils/text";
 
 function SavedReportCard({ item: report, onPress }) {
-  const { id, name, measures, groupBy } = report;
+  const { id, name } = report;
   const { api, feedback } = useRuntime();
   const [isRenaming, setIsRenaming] = useState(false);
   const deleteReport = useAction(async () => {
@@ -32,8 +30,12 @@ function SavedReportCard({ item: report, onPress }) {
     });
     if (isConfirmed) await api.deleteSavedReport(id);
   });
-  const summary = capitalize(
-    `${measures.join(", ")} by ${getLabel(GROUPING_LABELS, groupBy)}`,
+  const filterCount = Object.keys(getReportFilters(report)).length;
+  const summary = joinFacts(
+    describeReport(report),
+    getRangeLabel(report),
+    filterCount > 0 && formatCount(filterCount, "filter"),
+    report.compare && "With the year before",
   );
 
   return (
@@ -42,7 +44,7 @@ function SavedReportCard({ item: report, onPress }) {
         <Stack grow>
           <ListRow
             title={name}
-            subtitle={joinFacts(summary, getRangeLabel(report))}
+            subtitle={summary}
             role="button"
             onPress={onPress}
           />

@@ -9,6 +9,7 @@ import TextField from "../../components/form/TextField";
 import FormScreen from "../../components/layout/FormScreen";
 import RecordLoader from "../../components/layout/RecordLoader";
 import DeleteRecordButton from "../../components/records/DeleteRecordButton";
+import BudgetsField from "../../components/reports/BudgetsField";
 import Banner from "../../components/ui/Banner";
 import { CATEGORY_OPTIONS } from "../../components/workOrders/WorkDescriptionFields";
 import { useRecordForm } from "../../hooks/useRecordForm";
@@ -21,6 +22,7 @@ const EMPTY_WORK_TYPE = {
   targetDays: "",
   accountCode: "",
   checklist: [],
+  budgets: [],
   archived: false,
 };
 
@@ -81,6 +83,7 @@ function WorkTypeForm({ title, workType, onDone }) {
         hint="Shown in exports, for your accounting system."
       />
       <ChecklistField control={control} />
+      <BudgetsField control={control} />
       {workType && (
         <CheckboxField
           control={control}
