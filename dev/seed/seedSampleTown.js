@@ -9,6 +9,7 @@ import seedrandom from "seedrandom";
 
 import { seedAssetRegister } from "./assetRegister.js";
 import { seedComments } from "./comments.js";
+import { seedCouncilReports } from "./council.js";
 import { seedFieldJob } from "./fieldJobs.js";
 import { seedFinance } from "./finance.js";
 import { seedFormerStaff } from "./formerStaff.js";
@@ -83,5 +84,6 @@ export async function seedSampleTown(serverContext) {
   seedFormerStaff(town);
   seedSchedules(town);
   seedInspections(town);
+  seedCouncilReports(town);
   db.exec("COMMIT");
 }

@@ -3,7 +3,7 @@ import { FIELDS_BY_GROUPING } from "@townkeep/domain/reporting.js";
 
 import { buildOrderFieldFilter, getOrderFieldSql } from "./orderFieldSql.js";
 import { buildPeriod } from "./reportPeriods.js";
-import { buildAssigneeShareParts, buildOrderShares } from "./reportSql.js";
+import { buildAssigneeShareParts, buildOrderShareParts } from "./reportSql.js";
 
 /** `{ conditions, params }` for the dates and the order filters of `query`. */
 export function buildReportFilter({ id: orgId, timeZone }, query) {
@@ -20,27 +20,27 @@ export function buildFieldKey(groupBy) {
 }
 
 /**
- * For any grouping but month, the SQL of its `shares` and of a share's `key`. The key is a function
+ * For any grouping but month, the SQL of its `shareParts` and of a share's `key`. The key is a function
  * of `groupColumn`, by which shares are grouped faster.
  */
 export function describeGrouping(groupBy, conditions) {
   if (groupBy === "assignee") {
     return {
-      shares: buildAssigneeShareParts(conditions).join(" UNION ALL "),
+      shareParts: buildAssigneeShareParts(conditions),
       groupColumn: "assignee_key",
       key: "assignee_key",
     };
   }
-  const shares = buildOrderShares(conditions);
+  const shareParts = buildOrderShareParts(conditions);
   if (groupBy === "asset") {
     return {
-      shares,
+      shareParts,
       groupColumn: "asset_seq",
       key: "coalesce((SELECT id FROM assets WHERE seq = asset_seq), 'none')",
     };
   }
   return {
-    shares,
+    shareParts,
     groupColumn: "profile_seq",
     key: `(SELECT ${buildFieldKey(groupBy)} FROM order_profiles r WHERE r.seq = profile_seq)`,
   };

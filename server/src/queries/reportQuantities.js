@@ -10,23 +10,31 @@ import mapValues from "lodash/mapValues.js";
 import pick from "lodash/pick.js";
 import round from "lodash/round.js";
 import sumBy from "lodash/sumBy.js";
+import uniq from "lodash/uniq.js";
 import uniqBy from "lodash/uniqBy.js";
 
 import { selectRows } from "../db/statements.js";
 import { COST_CENTS, LINE_VALUE_SUMS } from "./costLineSql.js";
 import { buildReportFilter, describeGrouping } from "./reportGroups.js";
-import { buildMonthShares, buildOrderShares } from "./reportSql.js";
+import { buildMonthShares, buildOrderShareParts } from "./reportSql.js";
 
 const MIN_ROUNDED_UNIT_CENTS = 10;
 
 /** One row per key and unit. */
-function selectUnitSums(db, { shares, groupColumn = "NULL", key }, params) {
+function selectUnitSums(
+  db,
+  { shareParts, groupColumn = "profile_seq", key },
+  params,
+) {
+  const groupColumns = uniq(["profile_seq", groupColumn]).join(", ");
+  const sums = shareParts.map(
+    (part) => `
+      SELECT ${groupColumns}, sum(quantity) AS quantity, sum(${COST_CENTS}) AS cents, count(*) AS count
+      FROM (${part}) WHERE quantity IS NOT NULL GROUP BY ${groupColumns}`,
+  );
   const sql = `
     SELECT ${key} AS key, t.unit, sum(quantity) AS quantity, sum(cents) AS cents, sum(count) AS count
-    FROM (
-      SELECT profile_seq, ${groupColumn}, sum(quantity) AS quantity, sum(${COST_CENTS}) AS cents, count(*) AS count
-      FROM (${shares}) WHERE quantity IS NOT NULL GROUP BY 1, 2
-    )
+    FROM (${sums.join(" UNION ALL ")})
     CROSS JOIN order_profiles p ON p.seq = profile_seq LEFT JOIN work_types t ON t.id = p.work_type_id
     GROUP BY key, t.unit`;
   return selectRows(db, sql, params);
@@ -39,7 +47,11 @@ function selectMonthSums(db, organization, query) {
       ...range,
     });
     const shares = `SELECT profile_seq, ${LINE_VALUE_SUMS} FROM (${buildMonthShares(conditions)}) GROUP BY work_order_seq`;
-    return selectUnitSums(db, { shares, key: "@month" }, { ...params, month });
+    return selectUnitSums(
+      db,
+      { shareParts: [shares], key: "@month" },
+      { ...params, month },
+    );
   });
 }
 
@@ -83,7 +95,7 @@ export function getReportQuantities(db, organization, query) {
       ? rowSums
       : selectUnitSums(
           db,
-          { shares: buildOrderShares(conditions), key: "NULL" },
+          { shareParts: buildOrderShareParts(conditions), key: "NULL" },
           params,
         );
   return {

@@ -54,14 +54,17 @@ function buildBoundaryLines(condition, { start, end } = BOUND_PERIOD) {
       AND l.at_ms BETWEEN max(s.first_ms, ${start}) AND min(s.last_ms, ${end} - 1))`;
 }
 
-/** One row per order. */
-export function buildOrderShares(conditions) {
+/** One row per order, in two statements, which are grouped faster apart than together. */
+export function buildOrderShareParts(conditions) {
   const condition = buildSubtotalCondition(ORDER_SCOPE, conditions);
-  return `SELECT ${SHARE_COLUMNS} ${buildInsideSubtotals(condition)}
-    UNION ALL
-    SELECT * FROM (
-      SELECT ${ORDER_COLUMNS}, ${LINE_VALUE_SUMS} ${buildBoundaryLines(condition)} GROUP BY work_order_seq
-    )`;
+  return [
+    `SELECT ${SHARE_COLUMNS} ${buildInsideSubtotals(condition)}`,
+    `SELECT * FROM (SELECT ${ORDER_COLUMNS}, ${LINE_VALUE_SUMS} ${buildBoundaryLines(condition)} GROUP BY work_order_seq)`,
+  ];
+}
+
+export function buildOrderShares(conditions) {
+  return buildOrderShareParts(conditions).join(" UNION ALL ");
 }
 
 /** The number of rows of buildOrderShares, in one scan. */

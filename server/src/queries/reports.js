@@ -21,7 +21,6 @@ import { getRecordNameSql } from "./orderFieldSql.js";
 import { buildReportFilter, describeGrouping } from "./reportGroups.js";
 import { buildPeriod } from "./reportPeriods.js";
 import {
-  buildAssigneeShareParts,
   buildMonthShares,
   buildOrderCount,
   buildOrderShares,
@@ -45,9 +44,10 @@ function buildGroupSums(shares, groupColumn) {
 function selectKeyedRows(db, organization, query) {
   const { groupBy } = query;
   const { conditions, params } = buildReportFilter(organization, query);
-  const { shares, groupColumn, key } = describeGrouping(groupBy, conditions);
-  const shareParts =
-    groupBy === "assignee" ? buildAssigneeShareParts(conditions) : [shares];
+  const { shareParts, groupColumn, key } = describeGrouping(
+    groupBy,
+    conditions,
+  );
   const sums = shareParts.map((part) => buildGroupSums(part, groupColumn));
   const sql = `
     SELECT *, ${buildRowName(groupBy)} AS name FROM (
@@ -154,10 +154,10 @@ function buildRowShares(organization, query) {
   });
   const grouping =
     groupBy === "month"
-      ? { shares: buildOrderShares(conditions), key: "@key" }
+      ? { shareParts: [buildOrderShares(conditions)], key: "@key" }
       : describeGrouping(groupBy, conditions);
   return {
-    sql: `SELECT work_order_seq AS seq, ${MEASURES} FROM (${grouping.shares}) WHERE ${grouping.key} = @key`,
+    sql: `SELECT work_order_seq AS seq, ${MEASURES} FROM (${grouping.shareParts.join(" UNION ALL ")}) WHERE ${grouping.key} = @key`,
     params: { ...params, key },
   };
 }

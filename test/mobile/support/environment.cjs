@@ -13,6 +13,7 @@ module.exports = class ServerSideEnvironment extends TestEnvironment {
       ...require("../../support/inMemoryTestServer.js"),
       ...require("../../support/factories.js"),
       ...require("../../support/commentFactories.js"),
+      ...require("../../support/districtFactories.js"),
       ...require("../../support/projectFactories.js"),
       ...require("../../support/bulkRecords.js"),
       ...require("../../support/waitUntil.js"),
