@@ -25,8 +25,8 @@ const MAX_PORTRAIT_COLUMN_COUNT = 7;
 // Bars are borders, because browsers leave backgrounds off paper.
 const STYLESHEET = `
   h1 { font-size: 18pt; }
-  .headlines { display: flex; flex-wrap: wrap; gap: 10pt 16pt; }
-  .headlines div { flex: 1 1 80pt; }
+  .headlines { display: flex; flex-wrap: wrap; gap: 10pt; }
+  .headlines div { flex: 1 1 66pt; }
   .headlines strong { display: block; font-size: 15pt; white-space: nowrap; color: ${palette.deepNavy}; }
   .chart { width: 100%; margin: 6pt 0; }
   .chart td { padding: 2.5pt 0; vertical-align: middle; white-space: normal; }

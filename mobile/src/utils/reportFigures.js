@@ -42,9 +42,11 @@ export function formatFigure(figures, field, format) {
   }
 }
 
-/** The figure of the year before, or "" in a report without the comparison. */
+/** The figure of the year before, or "" without one. */
 function formatPreviousFigure({ previous }, field, format) {
-  return previous ? `was ${formatFigure(previous, field, format)}` : "";
+  return Number.isFinite(previous?.[field])
+    ? `was ${formatFigure(previous, field, format)}`
+    : "";
 }
 
 /** The small print below a figure in a table. */
@@ -60,7 +62,9 @@ export function listCellNotes(figures, field, format) {
 
 /** A table's figures, led by the parts of the cost if `maxColumnCount` leaves room for them. */
 export function listTableFields({ rows, total }, measures, maxColumnCount) {
-  const fields = listReportFigures(measures, total);
+  // A budget that only the total has is a key figure, not a column.
+  const budgetedRow = rows.find(({ budget }) => budget !== null);
+  const fields = listReportFigures(measures, { budget: budgetedRow?.budget });
   const fieldsWithParts = [...listCostParts(measures, rows), ...fields];
   const showsParts =
     !total.previous && fieldsWithParts.length <= maxColumnCount;

@@ -1,9 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
-import { useApiQuery } from "../../hooks/useApiQuery";
+import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
 import { useHasRecords } from "../../hooks/useHasRecords";
-import { usePickList } from "../../hooks/usePickList";
 import { useReportDefinition } from "../../hooks/useReportDefinition";
 import { formatFigure, listKeyFigures } from "../../utils/reportFigures";
 import { toReportQuery } from "../../utils/reportParams";
@@ -25,8 +24,8 @@ const YEAR_REPORT = {
 const HEADLINE_FIELDS = ["onTimePct", "budgetUsedPct"];
 const MAX_LISTED_TYPES = 4;
 
-function hasTargetOrBudget({ archived, targetDays, budgets }) {
-  return !archived && (targetDays !== null || budgets?.length > 0);
+function hasTargetOrBudget({ targetDays, budgets }) {
+  return targetDays !== null || budgets.length > 0;
 }
 
 function WorkTypeRow({ row, onPress }) {
@@ -91,7 +90,9 @@ function YearFigures({ report, onOpenType }) {
 /** How the year is going. Hidden until a work type has a target or a budget. */
 export default function FiscalYearPanel() {
   const navigation = useNavigation();
-  const isShown = usePickList("workTypes").items.some(hasTargetOrBudget);
+  const isShown = usePagedQuery("listWorkTypes", {
+    archived: false,
+  }).items.some(hasTargetOrBudget);
   const typeGrouping = useHasRecords("districts") ? "district" : "month";
   const query = useApiQuery(
     "getReport",

@@ -123,6 +123,8 @@ export default function ReportControls({ definition, onChange }) {
             onPress={() => toggleMeasure(value)}
           />
         ))}
+      </ChipRow>
+      <ChipRow>
         <CheckChip
           label="Year before"
           isSelected={definition.compare}
@@ -130,8 +132,6 @@ export default function ReportControls({ definition, onChange }) {
             onChange({ compare: definition.compare ? undefined : "true" })
           }
         />
-      </ChipRow>
-      <ChipRow>
         <Chip
           label="Filter"
           icon="funnel-outline"

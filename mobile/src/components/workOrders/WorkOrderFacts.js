@@ -4,6 +4,7 @@ import { formatCalendarDate } from "@townkeep/domain/format.js";
 import { formatQuantity } from "@townkeep/domain/quantities.js";
 
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
+import { useCanUseAssets } from "../../hooks/useAssets";
 import { useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/useSession";
 import { getAssigneeNames, joinFacts } from "../../utils/text";
@@ -16,6 +17,7 @@ export default function WorkOrderFacts({ workOrder }) {
   const navigation = useNavigation();
   const { formatDate } = useFormat();
   const isOffice = usePermission("manageWorkOrders");
+  const canOpenAsset = useCanUseAssets();
   const canOpenInvoice = usePermission("manageInvoices");
   const { category, asset, invoiceId, scheduleId } = workOrder;
 
@@ -64,8 +66,11 @@ export default function WorkOrderFacts({ workOrder }) {
             asset.notes,
           )}
           onPress={
-            isOffice &&
-            (() => navigation.navigate("AssetDetail", { id: asset.id }))
+            canOpenAsset &&
+            (() =>
+              navigation.navigate(isOffice ? "AssetDetail" : "FieldAsset", {
+                id: asset.id,
+              }))
           }
         />
       )}

@@ -85,6 +85,7 @@ function OrganizationForm({ organization, navigation }) {
           control={control}
           name="fieldCanUseAssets"
           label="Crews can look up assets"
+          hint="They can also rate one, report a problem or start a job on it, and add a missing one. They see no costs."
         />
       </Panel>
       <Panel title="On invoices">
