@@ -155,6 +155,18 @@ describe("map grids", () => {
       { lat: 46.951083, lng: 7.438632 },
     ],
     [
+      "a point on Israel's rotated datum",
+      2039,
+      "193346.1,585940.5",
+      { lat: 31.365, lng: 34.93 },
+    ],
+    [
+      "a point on Kuwait's rotated datum",
+      31901,
+      "497062.6,3243624.8",
+      { lat: 29.31, lng: 47.97 },
+    ],
+    [
       "a point in US survey feet",
       2263,
       "984250,1",
@@ -187,6 +199,13 @@ describe("map grids", () => {
     await assert.rejects(
       importFile(admin, "assets", BRITISH_GRID_FILE, { epsg: 25830 }),
       /outside the area of ETRS89/,
+    );
+  });
+
+  test("rejects a rotated datum that proj4's table lacks", async () => {
+    await assert.rejects(
+      importFile(admin, "assets", "Name,X,Y\nA,499490,2626550", { epsg: 9358 }),
+      /cannot be converted accurately/,
     );
   });
 

@@ -5,7 +5,7 @@ import sumBy from "lodash/sumBy.js";
 import { formatCsv } from "../utils/csv.js";
 
 // By size and not by rows, because one cell can hold an invoice's lines.
-const MAX_PAGE_CHARACTERS = 64 * 1024;
+export const MAX_PAGE_CHARACTERS = 64 * 1024;
 const CELL_OVERHEAD_CHARACTERS = 8;
 
 const estimateCellLength = (cell) =>

@@ -6,11 +6,9 @@ const RECORDS_PER_QUERY = 500;
 
 export const WRITE_LIST_TASK = import.meta.url;
 
-function* iterateRows(db, { listName, viewer, query, now }, columns) {
+export function* iterateRecords(db, { listName, viewer, query, now }) {
   const { listPage } = EXPORTED_LISTS[listName];
-  const { timeZone } = findOrganization(db, viewer.orgId);
   const context = { db, clock: { now: () => now } };
-  const cellGetters = Object.values(columns);
   let cursor;
   do {
     const page = listPage(context, viewer, {
@@ -18,10 +16,16 @@ function* iterateRows(db, { listName, viewer, query, now }, columns) {
       limit: RECORDS_PER_QUERY,
       cursor,
     });
-    for (const record of page.items)
-      yield cellGetters.map((getCell) => getCell(record, timeZone));
+    yield* page.items;
     cursor = page.nextCursor;
   } while (cursor);
+}
+
+function* iterateRows(db, input, columns) {
+  const { timeZone } = findOrganization(db, input.viewer.orgId);
+  const cellGetters = Object.values(columns);
+  for (const record of iterateRecords(db, input))
+    yield cellGetters.map((getCell) => getCell(record, timeZone));
 }
 
 /** Writes a list to `input.filePath`, from one snapshot. */

@@ -10,8 +10,10 @@ import { findAssetClass } from "../queries/assetClasses.js";
 import {
   findAsset,
   findAssetByTag,
+  findAssetShape,
   insertAsset,
   updateAsset,
+  updateAssetShape,
 } from "../queries/assets.js";
 import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
@@ -125,12 +127,15 @@ export function patchAsset(context, actor, id, patch) {
     recordType: "asset",
     record: flattenAttributes({
       ...record,
+      shape: findAssetShape(db, orgId, id),
       attributes: { ...blankAttributes, ...record.attributes },
     }),
     patch: buildFlatPatch(db, record, patch),
+    unauditedFields: ["shape"],
   });
 
-  const changes = nestAttributes(record, flatChanges);
+  const { shape, ...changes } = nestAttributes(record, flatChanges);
+  if (shape !== undefined) updateAssetShape(db, orgId, id, shape);
   if (changes.classId)
     changes.type = findAssetClass(db, orgId, changes.classId).type;
   assertTagUnused(db, orgId, { id, tag: changes.tag });

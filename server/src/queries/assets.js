@@ -64,6 +64,24 @@ export function findAssetByTag(db, orgId, tag) {
   );
 }
 
+/** The asset's GeoJSON geometry, or null. It is no part of the asset's JSON, which phones store. */
+export function findAssetShape(db, orgId, id) {
+  const row = getStatement(
+    db,
+    "SELECT shape_json AS shape FROM assets WHERE org_id = ? AND id = ?",
+  ).get(orgId, id);
+  return JSON.parse(row?.shape ?? null);
+}
+
+export function updateAssetShape(db, orgId, id, shape) {
+  updateRow(
+    db,
+    "assets",
+    { orgId, id },
+    { shapeJson: shape && JSON.stringify(shape) },
+  );
+}
+
 export function listAssets(db, orgId, query) {
   const filter = buildAssetFilter(db, orgId, query);
   const select = `SELECT ${ASSET_COLUMNS} FROM ${filter.from}`;
@@ -120,7 +138,7 @@ export function getAssetTotals(db, orgId, id) {
 
 export function insertAsset(db, orgId, asset) {
   const row = { ...asset, orgId, seq: allocateSeq(db, "assets", orgId).seq };
-  insertRow(db, "assets", row);
+  insertRow(db, "assets", { ...row, shape: row.shape ?? undefined });
   indexAsset(db, row);
 }
 

@@ -3,7 +3,8 @@ import { Router } from "express";
 
 import { sendFullExport } from "../exports/fullExport.js";
 import { EXPORTED_LISTS } from "../exports/lists.js";
-import { sendCsvExport } from "../exports/sendCsvExport.js";
+import { sendFileExport } from "../exports/sendFileExport.js";
+import { WRITE_ASSET_LAYER_TASK } from "../exports/writeAssetLayer.js";
 import { WRITE_LIST_TASK } from "../exports/writeList.js";
 import { requirePermission } from "../middleware/requirePermission.js";
 
@@ -15,27 +16,23 @@ export function createExportsRouter(context) {
     sendFullExport(context, res, req.member.orgId),
   );
 
-  for (const [listName, { permission, querySchema }] of Object.entries(
-    EXPORTED_LISTS,
-  )) {
-    router.get(
-      `/${listName}.csv`,
-      requirePermission(permission),
-      (req, res) => {
-        const input = {
-          listName,
-          viewer: req.member,
-          query: parseInput(querySchema, req.query),
-          now: clock.now(),
-        };
-        return sendCsvExport(context, res, {
-          fileName: `${listName}.csv`,
-          task: WRITE_LIST_TASK,
-          input,
-        });
-      },
-    );
+  function addListRoute(listName, extension, task) {
+    const { permission, querySchema } = EXPORTED_LISTS[listName];
+    const fileName = `${listName}.${extension}`;
+    router.get(`/${fileName}`, requirePermission(permission), (req, res) => {
+      const input = {
+        listName,
+        viewer: req.member,
+        query: parseInput(querySchema, req.query),
+        now: clock.now(),
+      };
+      return sendFileExport(context, res, { fileName, task, input });
+    });
   }
+
+  for (const listName of Object.keys(EXPORTED_LISTS))
+    addListRoute(listName, "csv", WRITE_LIST_TASK);
+  addListRoute("assets", "geojson", WRITE_ASSET_LAYER_TASK);
 
   return router;
 }

@@ -10,7 +10,7 @@ import {
 } from "@townkeep/domain/schemas/reports.js";
 import { Router } from "express";
 
-import { sendCsvExport } from "../exports/sendCsvExport.js";
+import { sendFileExport } from "../exports/sendFileExport.js";
 import { requirePermission } from "../middleware/requirePermission.js";
 import { getToday } from "../operations/shared/getToday.js";
 import { RUN_REPORT_TASK } from "../tasks/runReport.js";
@@ -41,7 +41,7 @@ export function createReportsRouter(context) {
 
   router.get("/work-log.csv", async (req, res) => {
     const range = parseInput(dateRangeSchema, req.query);
-    await sendCsvExport(context, res, {
+    await sendFileExport(context, res, {
       fileName: getWorkLogFileName(range),
       task: WRITE_WORK_LOG_TASK,
       input: { orgId: req.member.orgId, range },

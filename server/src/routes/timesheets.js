@@ -12,7 +12,7 @@ import {
 } from "@townkeep/domain/timesheets/payPeriods.js";
 import { Router } from "express";
 
-import { sendCsvExport } from "../exports/sendCsvExport.js";
+import { sendFileExport } from "../exports/sendFileExport.js";
 import { requirePermission } from "../middleware/requirePermission.js";
 import { getToday } from "../operations/shared/getToday.js";
 import {
@@ -91,7 +91,7 @@ export function createTimesheetCsvRouter(context) {
 
   router.get("/", requirePermission("manageTimesheets"), (req, res) => {
     const filters = parseTimesheetQuery(req);
-    return sendCsvExport(context, res, {
+    return sendFileExport(context, res, {
       fileName: getTimesheetFileName(filters, "csv"),
       task: WRITE_TIMESHEET_TASK,
       input: buildTaskInput(context, req, filters),

@@ -42,6 +42,7 @@ export function buildAssetRequests(ids) {
   return {
     "GET /assets": { access, query },
     "GET /export/assets.csv": { access, query },
+    "GET /export/assets.geojson": { access, query },
     "GET /assets/summary": { access, query: filters },
     "GET /assets/map": { access, query: { ...filters, ...MAP_QUERY } },
     "GET /assets/:id": { access, params },

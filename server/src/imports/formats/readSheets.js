@@ -1,71 +1,73 @@
+import { isUtf8 } from "node:buffer";
 import { readFile } from "node:fs/promises";
 
-import { isUtf8 } from "node:buffer";
+import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
 
-import { createFieldError } from "@townkeep/domain/errors.js";
-import iconv from "iconv-lite";
-
-import { MissingOptionError, quoteCell } from "../errors.js";
+import { MissingOptionError } from "../errors.js";
 import { readDelimitedText } from "./delimitedText.js";
+import { decodeText } from "./encodings.js";
 import { readGeoJson } from "./geoJson.js";
+import { KML_EXTENSION, readKml, readKmz } from "./kml.js";
+import { readShapefiles, SHAPEFILE_EXTENSION } from "./shapefile.js";
 import { readWorkbook } from "./workbook.js";
+import { listZipEntries } from "./zipArchive.js";
 
 const ZIP_SIGNATURE = "PK\x03\x04";
-// UTF-16 that was decoded one byte at a time has a NUL beside every letter.
-const WIDE_CHARACTERS = /\w\0\w\0/;
-const BINARY_FILE_NAME =
-  /\.(xls[xbm]?|pdf|doc|shp|dbf|gpkg|mdb|accdb|gz|jpe?g|png)$/i;
-
-const ENCODING_CHOICES = [
-  ["Excel on Windows", "windows-1252"],
-  ["Excel “Unicode Text”", "utf-16"],
-  ["Excel on an older Mac", "macintosh"],
-  ["Windows, Central European", "windows-1250"],
-  ["Windows, Cyrillic", "windows-1251"],
-].map(([label, encoding]) => ({ label, options: { encoding } }));
-
-function createEncodingError(reason) {
-  return new MissingOptionError(
-    "encoding",
-    `${reason} How was it saved?`,
-    ENCODING_CHOICES,
-  );
-}
+const BINARY_FILE_NAME = /\.(xls[xbm]?|pdf|doc|gpkg|mdb|accdb|gz|jpe?g|png)$/i;
+const SHAPEFILE_PART_NAME = /\.(shp|shx|dbf|prj|cpg)$/i;
+// macOS zips each file's metadata under the file's own name, after "._".
+const METADATA_ENTRY_NAME = /(^|\/)\._/;
+const KML_START = /^\s*(<[?!][^]{0,2000})?<kml\b/;
 
 function createFormatError() {
   return createFieldError(
     "file",
-    "This kind of file cannot be imported. Save it as CSV, TSV, XLSX (without a password) or GeoJSON.",
+    "This kind of file cannot be imported. Save it as CSV, TSV, XLSX (without a password), GeoJSON, KML or a zipped shapefile.",
   );
 }
 
-function decodeText(buffer, encoding) {
-  if (!encoding && !isUtf8(buffer))
-    throw createEncodingError(
-      "This file is not saved as UTF-8, so its accents and symbols could be read in several ways.",
+/** Runs `read`, and reports a library's failure as damage to the file. */
+async function reportDamage(formatName, read) {
+  try {
+    return await read();
+  } catch (error) {
+    if (error instanceof ApiError || error instanceof MissingOptionError)
+      throw error;
+    throw createFieldError(
+      "file",
+      `This ${formatName} is damaged or incomplete. Export it again.`,
     );
-  if (encoding && !iconv.encodingExists(encoding))
-    throw createEncodingError(
-      `This file cannot be read as ${quoteCell(encoding)}, which is not a known encoding.`,
-    );
+  }
+}
 
-  const text = iconv.decode(buffer, encoding ?? "utf-8");
-  if (WIDE_CHARACTERS.test(text))
-    throw createEncodingError(
-      `This file is not readable text as ${encoding ?? "UTF-8"}.`,
-    );
-  return text;
+async function readArchive(buffer, encoding) {
+  const entries = (
+    await reportDamage("file", () => listZipEntries(buffer))
+  ).filter(({ name }) => !METADATA_ENTRY_NAME.test(name));
+  const hasEntry = (pattern) => entries.some(({ name }) => pattern.test(name));
+  if (hasEntry(SHAPEFILE_EXTENSION))
+    return reportDamage("shapefile", () => readShapefiles(entries, encoding));
+  if (hasEntry(KML_EXTENSION))
+    return reportDamage("KMZ file", () => readKmz(entries, encoding));
+  return readWorkbook(buffer);
 }
 
 /** Reads `file` (`{ name, path }`) into Sheets. Its content decides the format. */
 export async function readSheets({ name, path }, encoding) {
   const buffer = await readFile(path);
   if (buffer.toString("latin1", 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE)
-    return readWorkbook(buffer);
+    return readArchive(buffer, encoding);
+  if (SHAPEFILE_PART_NAME.test(name))
+    throw createFieldError(
+      "file",
+      "This is one part of a shapefile, and cannot be imported alone. Zip the .shp file together with its .dbf and .prj files.",
+    );
   if (BINARY_FILE_NAME.test(name) && !isUtf8(buffer)) throw createFormatError();
 
   const text = decodeText(buffer, encoding);
-  if (/^\s*(<[?!]|<html|<kml|%PDF)/i.test(text)) throw createFormatError();
+  if (KML_START.test(text))
+    return reportDamage("KML file", () => readKml(text));
+  if (/^\s*(<[?!]|<html|%PDF)/i.test(text)) throw createFormatError();
   return /^\s*(\[\s*)?\{\s*["}]/.test(text)
     ? readGeoJson(text)
     : readDelimitedText(text);

@@ -4,15 +4,18 @@
  * @typedef {object} Sheet
  * @property {Array[]} leadingRows The first rows, empty ones included, from which columns are guessed.
  * @property {(visit: (cells: Array, rowNumber: number) => void) => void} forEachRow
- * @property {string} [name] The name of a workbook's sheet.
+ * @property {string} [name] The name of a workbook's sheet, or of a layer in an archive.
  * @property {string[]} [headings] Set when the format has no heading row.
- * @property {number} [epsg] The coordinate system that the file declares.
+ * @property {number | string} [epsg] The coordinate system that the file declares: an EPSG code, or WKT.
  */
 
 import { ApiError } from "@townkeep/domain/errors.js";
 import { formatNumber } from "@townkeep/domain/format.js";
 
 export const MAX_COLUMN_COUNT = 1000;
+
+// For the formats whose readers hold every cell of every sheet in memory.
+export const MAX_CELL_COUNT = 10_000_000;
 
 export const LEADING_ROW_COUNT = 1000;
 

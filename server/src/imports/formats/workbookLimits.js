@@ -1,22 +1,10 @@
 /** The workbook reader holds every sheet in memory as a full grid, so sizes are checked first. */
-import { ApiError } from "@townkeep/domain/errors.js";
-import { MAX_IMPORT_BYTES } from "@townkeep/domain/limits.js";
-import yauzl from "yauzl";
+import { MAX_CELL_COUNT, MAX_ROW_NUMBER } from "./sheet.js";
+import { createUnpackedSizeError, listZipEntries } from "./zipArchive.js";
 
-import { MAX_ROW_NUMBER } from "./sheet.js";
-
-const MAX_UNPACKED_BYTES = 4 * MAX_IMPORT_BYTES;
-const MAX_ENTRY_COUNT = 2000;
-const MAX_GRID_CELLS = 10_000_000;
 const CHUNK_OVERLAP_LENGTH = 200;
 const ROW_OR_CELL_TAG =
   /<(?:\w+:)?(?:row|c)\s[^<>]{0,80}?\br=["']([A-Z]*)(\d+)["'][^<>]{0,200}>/g;
-
-function createUnpackedSizeError() {
-  return new ApiError("too_large", {
-    message: `A workbook can unpack to at most ${MAX_UNPACKED_BYTES / 1024 / 1024} MB. Remove the sheets, rows and columns that you do not need, or save it as CSV.`,
-  });
-}
 
 /** "A" is 1 and "AA" is 27. */
 function toColumnNumber(letters) {
@@ -43,17 +31,11 @@ async function measureGrid(xmlStream) {
   return rowCount * columnCount;
 }
 
-/** Streams every part once. yauzl rejects a part that is larger than its declared size. */
+/** Streams every part once. */
 export async function assertWorkbookWithinLimits(buffer) {
-  const zipFile = await yauzl.fromBufferPromise(buffer);
-  if (zipFile.entryCount > MAX_ENTRY_COUNT) throw createUnpackedSizeError();
-
-  let byteCount = 0;
   let cellCount = 0;
-  for await (const entry of zipFile.eachEntry()) {
-    byteCount += entry.uncompressedSize;
-    if (byteCount > MAX_UNPACKED_BYTES) throw createUnpackedSizeError();
-    cellCount += await measureGrid(await zipFile.openReadStreamPromise(entry));
-    if (cellCount > MAX_GRID_CELLS) throw createUnpackedSizeError();
+  for (const entry of await listZipEntries(buffer)) {
+    cellCount += await measureGrid(await entry.openStream());
+    if (cellCount > MAX_CELL_COUNT) throw createUnpackedSizeError();
   }
 }

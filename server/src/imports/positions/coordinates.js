@@ -1,4 +1,4 @@
-/** Parses the cells that hold a position into a point `[x, y]`. */
+/** Parses the cells that hold a position into a point `[x, y]` and a shape. */
 import { wktToGeoJSON } from "@terraformer/wkt";
 import {
   hasFractionMark,
@@ -13,6 +13,7 @@ import isObject from "lodash/isObject.js";
 import { parseNumberCell } from "../values/cells.js";
 import { createRowError, quoteCell } from "../errors.js";
 import { findPointOnShape } from "./pointOnShape.js";
+import { listMembers, normalizeShape } from "./shapes.js";
 
 const SRID_PREFIX = /^SRID=(\d{4,6});\s*/i;
 const WKT_START =
@@ -42,26 +43,20 @@ function toGeometry(cell) {
     : wktToGeoJSON(cell.replace(SRID_PREFIX, "").toUpperCase());
 }
 
-/** Applies `transform` to each vertex. A collection is represented by its first geometry. */
-function transformGeometry({ type, coordinates, geometries }, transform) {
-  if (type === "GeometryCollection")
-    return transformGeometry(geometries[0], transform);
-
-  function convertCoordinates(values) {
-    if (Array.isArray(values[0])) return values.map(convertCoordinates);
-    const point = [values[0], values[1]].map((value) =>
-      parseCoordinate(value, {}),
-    );
-    if (!point.every(Number.isFinite))
+function parseGeometry(cell, transform) {
+  return normalizeShape(toGeometry(cell), ([x, y]) => {
+    const point = [parseCoordinate(x, {}), parseCoordinate(y, {})];
+    if (isObject(x) || !point.every(Number.isFinite))
       throw new TypeError("coordinates must be finite numbers");
     return transform(point);
-  }
-  return { type, coordinates: convertCoordinates(coordinates) };
+  });
 }
 
 function parseShape(cell, transform) {
   try {
-    return findPointOnShape(transformGeometry(toGeometry(cell), transform));
+    const shape = parseGeometry(cell, transform);
+    const [point] = listMembers(shape).map(findPointOnShape);
+    return { point, shape: shape.type === "Point" ? null : shape };
   } catch {
     throw createRowError("The shape is empty, damaged or off the map.");
   }
@@ -106,24 +101,27 @@ export function findSrid(cell) {
 }
 
 /**
- * The point of a row's `lat`, `lng` and `position` cells, or undefined when all are empty.
+ * `{ point, shape }` for a row's `lat`, `lng` and `position` cells, with neither when all are empty.
+ * `shape` is a GeoJSON geometry, null if that is a single point, and undefined for plain coordinates.
  * `format` is `{ isGrid, decimalMark, isLongitudeFirst }`, and `transform` converts a vertex to degrees.
  */
-export function parsePoint({ lat, lng, position }, format, transform) {
+export function parsePosition({ lat, lng, position }, format, transform) {
   if (lat !== undefined || lng !== undefined) {
     const y = parseAxis("Latitude", lat, format);
-    return transform([parseAxis("Longitude", lng, format), y]);
+    return { point: transform([parseAxis("Longitude", lng, format), y]) };
   }
-  if (position === undefined) return undefined;
+  if (position === undefined) return {};
   return isShape(position)
     ? parseShape(position, transform)
-    : transform(parsePair(position, format));
+    : { point: transform(parsePair(position, format)) };
 }
 
-/** Like parsePoint, in the file's own coordinates. A shape is represented by its first vertex. */
+/** A row's point in the file's own coordinates. A shape is represented by its first vertex. */
 export function parseFirstVertex(cells, format) {
-  if (!isShape(cells.position)) return parsePoint(cells, format, identity);
-  return flattenDeep(
-    transformGeometry(toGeometry(cells.position), identity).coordinates,
-  ).slice(0, 2);
+  if (!isShape(cells.position))
+    return parsePosition(cells, format, identity).point;
+  const [{ coordinates }] = listMembers(
+    parseGeometry(cells.position, identity),
+  );
+  return flattenDeep(coordinates).slice(0, 2);
 }

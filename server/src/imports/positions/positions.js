@@ -3,12 +3,11 @@ import { inferDecimalMark } from "@townkeep/domain/decimals.js";
 import { getDistanceMeters, hasPosition } from "@townkeep/domain/geo.js";
 import attempt from "lodash/attempt.js";
 import isString from "lodash/isString.js";
-import round from "lodash/round.js";
 import sortBy from "lodash/sortBy.js";
 import unzip from "lodash/unzip.js";
 
 import { toSlug } from "../values/cells.js";
-import { findSrid, parseFirstVertex, parsePoint } from "./coordinates.js";
+import { findSrid, parseFirstVertex, parsePosition } from "./coordinates.js";
 import { loadCoordinateSystem } from "./coordinateSystems.js";
 import { createRowError, MissingOptionError, quoteCell } from "../errors.js";
 
@@ -19,8 +18,6 @@ const WGS84 = {
   covers: () => true,
 };
 
-// About a centimeter.
-const CONVERTED_DECIMAL_PLACES = 7;
 const MIN_INHABITED_LATITUDE = -56;
 const MAX_INHABITED_LATITUDE = 72;
 const NEARBY_METERS = 100_000;
@@ -112,7 +109,7 @@ function createSwapError({ lat, lng, position }) {
 }
 
 /**
- * The reader's `readPosition(cells)` returns `{ lat, lng }`, or
+ * The reader's `readPosition(cells)` returns `{ lat, lng }` with the `shape` of parsePosition, or
  * undefined for a row without a position. `rows` are the cells of some rows, by field.
  */
 export function createPositionReader(
@@ -165,17 +162,14 @@ export function createPositionReader(
         `The position is in EPSG ${srid}, unlike the first row's. Import it in a file of its own.`,
       );
 
-    const point = parsePoint(cells, format, transform);
+    const { point, shape } = parsePosition(cells, format, transform);
     if (!point || isOrigin(point)) return undefined;
-    if (system === WGS84) return { lat: point[1], lng: point[0] };
     if (!system.covers(point))
       throw createRowError(
         `The position is outside the area of ${system.name}.`,
       );
-    return {
-      lat: round(point[1], CONVERTED_DECIMAL_PLACES),
-      lng: round(point[0], CONVERTED_DECIMAL_PLACES),
-    };
+    const [lng, lat] = point;
+    return shape === undefined ? { lat, lng } : { lat, lng, shape };
   }
 
   const fileCenter = findMedianPosition(points.map(system.toDegrees));

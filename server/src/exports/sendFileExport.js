@@ -8,9 +8,9 @@ import { withTemporaryDirectory } from "../utils/spool.js";
  * Runs `task`, which writes `input.filePath`, and sends that file. Going through a file gives the
  * export one snapshot and constant memory, and frees the worker before a slow client has read it.
  */
-export function sendCsvExport(context, res, { fileName, task, input }) {
+export function sendFileExport(context, res, { fileName, task, input }) {
   return withTemporaryDirectory(context, async (directory) => {
-    const filePath = path.join(directory, "export.csv");
+    const filePath = path.join(directory, "export");
     await context.taskRunner.runTask(
       task,
       { ...input, filePath },

@@ -1,0 +1,39 @@
+/** Workbooks, shapefiles and KMZ files are ZIP archives, and unpack within the same limits. */
+import { buffer as readStream } from "node:stream/consumers";
+
+import { ApiError } from "@townkeep/domain/errors.js";
+import { MAX_IMPORT_BYTES } from "@townkeep/domain/limits.js";
+import yauzl from "yauzl";
+
+const MAX_UNPACKED_BYTES = 4 * MAX_IMPORT_BYTES;
+const MAX_ENTRY_COUNT = 2000;
+
+export function createUnpackedSizeError() {
+  return new ApiError("too_large", {
+    message: `A workbook or ZIP file can unpack to at most ${MAX_UNPACKED_BYTES / 1024 / 1024} MB. Remove the sheets, layers, rows and columns that you do not need, or save it as CSV.`,
+  });
+}
+
+/**
+ * Each entry as `{ name, byteCount, openStream(), readBuffer() }`. Nothing is unpacked yet, and
+ * yauzl rejects an entry that turns out larger than its declared size.
+ */
+export async function listZipEntries(buffer) {
+  const zipFile = await yauzl.fromBufferPromise(buffer);
+  if (zipFile.entryCount > MAX_ENTRY_COUNT) throw createUnpackedSizeError();
+
+  const entries = [];
+  let totalByteCount = 0;
+  for await (const entry of zipFile.eachEntry()) {
+    totalByteCount += entry.uncompressedSize;
+    if (totalByteCount > MAX_UNPACKED_BYTES) throw createUnpackedSizeError();
+    const openStream = () => zipFile.openReadStreamPromise(entry);
+    entries.push({
+      name: entry.fileName,
+      byteCount: entry.uncompressedSize,
+      openStream,
+      readBuffer: async () => readStream(await openStream()),
+    });
+  }
+  return entries;
+}
