@@ -85,12 +85,16 @@ function sumRecordAmounts(records, { amountField }) {
 /**
  * The sum of each kind under its `field`, and their `costTotal`. `recordLists` is an order's
  * detail, or any object with its lists of records. A list that is absent costs nothing.
+ * The totals in a detail's `importedWork` are added.
  */
 export function calculateOrderCost(recordLists) {
   const sums = Object.fromEntries(
     COST_KINDS.map((kind) => [
       kind.field,
-      sumRecordAmounts(recordLists[kind.listName] ?? [], kind),
+      sumAmounts([
+        sumRecordAmounts(recordLists[kind.listName] ?? [], kind),
+        recordLists.importedWork?.[kind.field] ?? 0,
+      ]),
     ]),
   );
   return { ...sums, costTotal: sumAmounts(Object.values(sums)) };

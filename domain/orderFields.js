@@ -98,6 +98,7 @@ export const ORDER_FIELDS = {
   failed: { kind: "flag", label: "Failed inspection", isLinkOnly: true },
   unpinned: { kind: "flag", label: "No pin", isLinkOnly: true },
   needsReview: { kind: "flag", label: "Needs review", isLinkOnly: true },
+  imported: { kind: "flag", label: "Imported", isLinkOnly: true },
   uninvoiced: { kind: "flag", label: "Not invoiced", isLinkOnly: true },
 };
 

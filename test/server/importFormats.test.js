@@ -201,12 +201,12 @@ describe("columns", () => {
   test("warns about a column whose heading fits but whose values do not", async () => {
     const { warnings } = await importFile(
       admin,
-      "members",
-      "Name,Role\nAna,Gardener",
+      "issues",
+      "Description,Address,Photo\nHole,Elm St,Yes",
       { dryRun: true },
     );
 
-    assert.match(warnings[0], /“Role” is left out/);
+    assert.match(warnings[0], /“Photo” is left out/);
   });
 
   test("joins first and last names", async () => {
@@ -229,7 +229,14 @@ describe("columns", () => {
     });
   });
 
-  for (const kind of ["assets", "equipment", "members", "issues"]) {
+  for (const kind of [
+    "assets",
+    "equipment",
+    "members",
+    "issues",
+    "workOrders",
+    "stockItems",
+  ]) {
     test(`recognizes every heading of the ${kind} template`, async () => {
       const { columns, fileColumns } = await importFile(
         admin,

@@ -18,6 +18,9 @@ export function createDataTransferApi(http) {
       http.post("/imports/preview", buildImportForm(request), IMPORT_OPTIONS),
     importFile: (request) =>
       http.post("/imports", buildImportForm(request), IMPORT_OPTIONS),
+    listLatestImports: () => http.get("/imports/latest"),
+    undoImport: (id) =>
+      http.post(`/imports/${id}/undo`, {}, { timeout: IMPORT_OPTIONS.timeout }),
     getImportProgress: () => http.get("/imports/progress"),
     describeTemplateDownload: (kind) =>
       http.describeDownload(`/imports/templates/${kind}.csv`),

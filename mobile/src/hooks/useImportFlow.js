@@ -1,14 +1,23 @@
 import { useState } from "react";
 import { useMutation } from "@tanstack/react-query";
+import { mergeImportOptions } from "@townkeep/domain/imports.js";
 import { MAX_IMPORT_BYTES } from "@townkeep/domain/limits.js";
-import omit from "lodash/omit";
 
 import { useRuntime } from "../services/RuntimeContext";
 import { useLocalAction } from "./useAction";
 
+// Choosing a key's column on screen does not vouch for its matches, so the server is told to ask.
+function buildRequest(kind, file, edits) {
+  const options = mergeImportOptions(
+    { kind, keyMatches: "ask" },
+    ...edits.map((edit) => edit.options),
+  );
+  return { file, edits, options };
+}
+
 /**
  * The state of one import of `kind`. Every change to the file or its options asks the server for a
- * new `preview`. `answers` maps the option of each answered question to the choice that was made.
+ * new `preview`. `edits` lists those changes; an answer also has its `question` and a `label`.
  */
 export function useImportFlow(kind) {
   const { api, queryClient, services } = useRuntime();
@@ -36,6 +45,10 @@ export function useImportFlow(kind) {
     });
   }
 
+  function setEdits(edits) {
+    requestPreview(buildRequest(kind, request.file, edits));
+  }
+
   function buildRequestWithSkippedRows() {
     return {
       ...request,
@@ -51,7 +64,7 @@ export function useImportFlow(kind) {
         `A file can be at most ${MAX_IMPORT_BYTES / 1024 / 1024} MB. Split it into several files.`,
       );
     setPreview(null);
-    requestPreview({ file, options: { kind }, answers: {} });
+    requestPreview(buildRequest(kind, file, []));
   });
 
   const downloadSkippedRows = useLocalAction(async () => {
@@ -79,38 +92,17 @@ export function useImportFlow(kind) {
     retryPreview: () => requestPreview(request),
     startImport: () => importMutation.mutate(buildRequestWithSkippedRows()),
 
-    changeOptions: (changes) =>
-      requestPreview({
-        ...request,
-        options: { ...request.options, ...changes },
-      }),
-
+    changeOptions: (options) => setEdits([...request.edits, { options }]),
     changeSheet: (sheet) =>
-      requestPreview({
-        ...request,
-        options: { kind, sheet, defaults: request.options.defaults },
-        answers: {},
-      }),
+      setEdits([{ options: { sheet, defaults: request.options.defaults } }]),
+    answerQuestion: (choice) =>
+      setEdits([...request.edits, { ...choice, question: preview.question }]),
+    clearAnswer: (answer) =>
+      setEdits(request.edits.filter((edit) => edit !== answer)),
 
-    answerQuestion: (option, choice) =>
-      requestPreview({
-        ...request,
-        options: {
-          ...request.options,
-          ...choice.options,
-          columns: { ...request.options.columns, ...choice.options.columns },
-        },
-        answers: { ...request.answers, [option]: choice },
-      }),
-
-    clearAnswer: (option) =>
-      requestPreview({
-        ...request,
-        options: omit(
-          request.options,
-          Object.keys(request.answers[option].options),
-        ),
-        answers: omit(request.answers, option),
-      }),
+    reset() {
+      importMutation.reset();
+      setRequest(null);
+    },
   };
 }

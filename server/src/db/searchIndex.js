@@ -16,6 +16,8 @@ const TAG_PREFIX = "_filter_tag_";
 const MAX_SORTED_MATCHES = 1000;
 const REBUILD_BATCH_SIZE = 20_000;
 
+const deferredEntriesByConnection = new WeakMap();
+
 function extractWords(text) {
   return (
     normalizeSearchText(text).match(/[\p{Letter}\p{Number}\p{Mark}]+/gu) ?? []
@@ -61,6 +63,15 @@ export function allocateSeq(db, tableName, orgId) {
   return { seq, ordinal: seq - minSeq + 1 };
 }
 
+function writeEntries(db, entries) {
+  for (const { tableName, seq, text } of entries.sort(
+    (first, second) => first.seq - second.seq,
+  )) {
+    const sql = `INSERT OR REPLACE INTO ${tableName}_search (rowid, terms) VALUES (?, ?)`;
+    getStatement(db, sql).run(BigInt(seq), text);
+  }
+}
+
 /** `tags` are `[fieldName, values]` pairs, which let the index intersect filters as well as words. */
 export function indexRecord(db, tableName, seq, { texts, tags = [] }) {
   const namespace = getNamespace(seq);
@@ -68,8 +79,34 @@ export function indexRecord(db, tableName, seq, { texts, tags = [] }) {
     ...extractWords(texts.join(" ")),
     ...tags.flatMap(toTagTerms),
   ].map((term) => `${namespace}${term}`);
-  const sql = `INSERT OR REPLACE INTO ${tableName}_search (rowid, terms) VALUES (?, ?)`;
-  getStatement(db, sql).run(BigInt(seq), terms.join(" "));
+  const entry = { tableName, seq, text: terms.join(" ") };
+  const deferredEntries = deferredEntriesByConnection.get(db);
+  if (!deferredEntries) writeEntries(db, [entry]);
+  else if (deferredEntries.push(entry) >= REBUILD_BATCH_SIZE)
+    writeEntries(db, deferredEntries.splice(0));
+}
+
+/**
+ * Runs `write`, which cannot yet find what it writes, and indexes its records in batches. FTS5 writes a segment
+ * whenever another table is written or a rowid descends, which would otherwise be for each record.
+ */
+export function deferIndexing(db, write) {
+  const entries = [];
+  deferredEntriesByConnection.set(db, entries);
+  try {
+    write();
+    writeEntries(db, entries);
+  } finally {
+    deferredEntriesByConnection.delete(db);
+  }
+}
+
+export function removeFromIndex(db, tableName, seqs) {
+  const statement = getStatement(
+    db,
+    `DELETE FROM ${tableName}_search WHERE rowid = ?`,
+  );
+  for (const seq of seqs) statement.run(BigInt(seq));
 }
 
 /** Empties the table's index, and calls `indexRow` with the `columns` of each row (aliased `r`). */

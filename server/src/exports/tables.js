@@ -36,6 +36,7 @@ export const EXPORTED_TABLES = [
   "saved_reports",
   "pairings",
   "media",
+  "imports",
   "restores",
   "audit_log",
 ];
@@ -48,6 +49,7 @@ export const OMITTED_TABLES = {
     "outcome_mails",
     "record_ids",
     "field_times",
+    "import_journals",
     "schedule_tasks",
     "unassignments",
   ],

@@ -7,19 +7,24 @@ const MAX_QUOTED_LENGTH = 60;
 
 /**
  * Stops an import that needs a value for `option`. Each of `choices` is `{ label, options }`,
- * where `options` are the import options that give that answer.
+ * where `options` are the import options that give that answer. `details` join the question.
  */
 export class MissingOptionError extends Error {
-  constructor(option, message, choices = []) {
+  constructor(option, message, choices = [], details = {}) {
     super(message);
     this.name = "MissingOptionError";
-    this.question = { option, message, choices };
+    this.question = { option, message, choices, ...details };
   }
 }
 
 /** An error that skips one row. `message` is the reason that the user reads. */
 export function createRowError(message) {
   return new ApiError("invalid", { message });
+}
+
+/** A row error for a new record that lacks `fieldName`. If every row has it, the import asks for the column. */
+export function createMissingFieldError(fieldName, message) {
+  return Object.assign(createRowError(message), { missingField: fieldName });
 }
 
 export function createRowLimitError() {

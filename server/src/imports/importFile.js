@@ -1,32 +1,54 @@
 /** The worker task behind POST /imports: file → table → column mapping → values → plans → writes. */
+import { randomUUID } from "node:crypto";
+
+import { createFieldError } from "@townkeep/domain/errors.js";
 import { getBoundsCenter } from "@townkeep/domain/geo.js";
-import { IMPORT_KEY_FIELDS } from "@townkeep/domain/importFields.js";
+import {
+  IMPORT_FIELDS,
+  KINDS_THAT_KEEP_COLUMNS,
+} from "@townkeep/domain/importFields.js";
+import difference from "lodash/difference.js";
 import isObject from "lodash/isObject.js";
 import mapValues from "lodash/mapValues.js";
 import truncate from "lodash/truncate.js";
 
+import { recordAudit } from "../operations/shared/recordAudit.js";
+import { insertImport, replaceImportJournal } from "../queries/imports.js";
 import { findMapArea } from "../queries/mapArea.js";
-import { optimizeSearchIndex } from "../queries/imports.js";
 import { findOrganization } from "../queries/organizations.js";
-import { MissingOptionError, quoteCell } from "./errors.js";
-import { readSheets } from "./formats/readSheets.js";
-import { isSpecificKeyHeading } from "./columns/headingPatterns.js";
+import { runBulkTransaction } from "./bulkTransaction.js";
+import {
+  assertColumnsSettled,
+  assertSomeRowUsable,
+} from "./columns/columnQuestions.js";
+import { listMappedColumns } from "./columns/joinedColumns.js";
+import { findKeptColumns } from "./columns/keptColumns.js";
 import { mapColumns } from "./columns/mapColumns.js";
-import { createRowPlanner } from "./plans/planRows.js";
-import { writeProgress } from "./progress.js";
-import { createRowReader } from "./values/rowReader.js";
+import { MissingOptionError, quoteCell } from "./errors.js";
 import { RECORD_KINDS } from "./kinds/recordKinds.js";
+import { planRows } from "./plans/planRows.js";
 import { formatSkippedRows } from "./plans/skippedRows.js";
-import { createSummary } from "./plans/summary.js";
-import { findTable } from "./columns/table.js";
+import { summarizePlans } from "./plans/summary.js";
+import { writePlans } from "./plans/writePlans.js";
+import {
+  getHeadingsHash,
+  pickAnswers,
+  readTableWithAnswers,
+} from "./rememberedAnswers.js";
+import { readRows } from "./values/rowReader.js";
 import { createWarnings } from "./warnings.js";
 
-const MIN_WRITES_TO_OPTIMIZE = 1000;
 const MAX_EXAMPLE_LENGTH = 60;
+
+function listHeadings(columns) {
+  return columns.map(({ heading }) => heading);
+}
 
 function describeLayout(table, mapping) {
   return {
-    columns: mapValues(mapping, (column) => column?.heading ?? null),
+    columns: mapValues(mapping, (column) =>
+      column?.parts ? listHeadings(column.parts) : (column?.heading ?? null),
+    ),
     fileColumns: table.columns.map(({ heading, samples: [sample = ""] }) => ({
       heading,
       example: isObject(sample)
@@ -41,114 +63,134 @@ function describeLayout(table, mapping) {
   };
 }
 
-function assertRequiredColumns(mapping, { kind, defaults }) {
-  const hasSource = (fieldName) =>
-    Boolean(mapping[fieldName]) || fieldName in defaults;
-  if (hasSource("lat") !== hasSource("lng"))
-    throw new MissingOptionError(
-      "columns",
-      `Which column holds the ${hasSource("lat") ? "longitude" : "latitude"}?`,
-    );
-  const missing = RECORD_KINDS[kind].requiredColumns.find(
-    ({ fieldNames }) => !fieldNames.some(hasSource),
-  );
-  if (missing) throw new MissingOptionError("columns", missing.message);
-}
-
-/** Files and GIS layers each count from 1, so a guessed generic key can match unrelated records. */
-function assertKeyIsUnambiguous(mapping, { kind, columns }) {
-  const keyField = IMPORT_KEY_FIELDS[kind];
-  const { heading } = mapping[keyField];
-  if (columns[keyField] || isSpecificKeyHeading(kind, heading)) return;
-  throw new MissingOptionError(
-    "columns",
-    `The values under ${quoteCell(heading)} match records that you already have, but with other names or positions. Are these rows different things?`,
-    [
-      { label: "Add them as new", options: { columns: { [keyField]: null } } },
-      {
-        label: "Update my records",
-        options: { columns: { [keyField]: heading } },
-      },
-    ],
-  );
-}
-
-/** Plans every row in one transaction and, unless it is a dry run, writes it. */
-function applyRows(
-  context,
-  { actor, options, progress },
-  { rowReader, mapping, warnings },
-) {
-  const { kind, dryRun } = options;
-  const { createRecord, patchRecord, searchTableName } = RECORD_KINDS[kind];
-
-  const transaction = context.db.transaction(() => {
-    const planRow = createRowPlanner(context, actor, { kind, rowReader });
-    const summary = createSummary(options, warnings);
-    let processedCount = 0;
-    rowReader.forEachRow((row) => {
-      const plan = planRow(row);
-      summary.addRow(row, plan);
-      if (dryRun) return;
-      // A plan has passed every check, so an error here is unexpected and rolls everything back.
-      if (plan.outcome === "created") createRecord(context, actor, plan.input);
-      if (plan.outcome === "updated")
-        patchRecord(context, actor, plan.stored.id, plan.changes);
-      processedCount += 1;
-      writeProgress(progress, {
-        processedCount,
-        totalCount: rowReader.rowCount,
-      });
-    });
-
-    if (summary.areMostMatchesUnrelated())
-      assertKeyIsUnambiguous(mapping, options);
-
-    const result = summary.buildResult();
-    if (
-      !dryRun &&
-      searchTableName &&
-      result.created + result.updated >= MIN_WRITES_TO_OPTIMIZE
-    )
-      optimizeSearchIndex(context.db, searchTableName);
-    return result;
-  });
-  return dryRun ? transaction.deferred() : transaction.immediate();
-}
-
-async function importTable(
+/** Reads every row, which needs no write lock. Returns the result of readRows and the `unusedColumns`. */
+function readTable(
   db,
-  input,
-  { table, mapping, warnings, acquireWriteLock },
+  { actor, now },
+  { table, options, mapping, rivals, warnings },
 ) {
-  const { actor, options, now } = input;
-  assertRequiredColumns(mapping, options);
+  const { kind, keepColumns } = options;
+  if (keepColumns?.length > 0 && !KINDS_THAT_KEEP_COLUMNS.includes(kind))
+    throw createFieldError(
+      "keepColumns",
+      "Only assets and work orders can keep other columns.",
+    );
+
+  const unmappedColumns = difference(table.columns, listMappedColumns(mapping));
+  assertColumnsSettled(
+    { mapping, rivals, unusedColumns: unmappedColumns },
+    options,
+  );
+  const { storedNames = {}, classFields } =
+    RECORD_KINDS[kind].loadReferences?.(db, actor.orgId, {
+      mapping,
+      options,
+    }) ?? {};
+  const keptColumns = findKeptColumns({
+    columns: table.columns,
+    unmappedColumns,
+    keepColumns,
+    classFields,
+  });
+  const keptHeadings = listHeadings(Object.values(keptColumns));
 
   const area = findMapArea(db, actor.orgId);
-  const rowReader = createRowReader(table, {
+  const { timeZone } = findOrganization(db, actor.orgId);
+  const content = readRows(table, {
     mapping,
+    keptColumns,
+    storedNames,
     options,
     now,
     warnings,
-    timeZone: findOrganization(db, actor.orgId).timeZone,
+    timeZone,
     townCenter: area && getBoundsCenter(area),
   });
-  if (rowReader.rowCount === 0)
+  if (content.rows.length === 0)
     warnings.add("The file has no rows below its headings.");
   if (table.sheetNames.length > 1 && !options.sheet)
     warnings.add(
       `The workbook has ${table.sheetNames.length} sheets. Only ${quoteCell(table.sheetName)} is read.`,
     );
+  return {
+    ...content,
+    timeZone,
+    fields: { ...IMPORT_FIELDS[kind], ...content.keptFields },
+    unusedColumns: unmappedColumns.filter(
+      ({ heading }) => !keptHeadings.includes(heading),
+    ),
+  };
+}
 
-  const writtenAt = options.dryRun ? now : await acquireWriteLock();
-  const result = applyRows({ db, clock: { now: () => writtenAt } }, input, {
-    rowReader,
-    mapping,
-    warnings,
+/** Stores `plans` and the import's own record. Returns its id if there is something to undo. */
+function storeImport(
+  context,
+  { actor, file, progress },
+  plans,
+  { table, options, keptFields, summary },
+) {
+  const { db, clock } = context;
+  const { kind } = options;
+  const journal = writePlans(context, actor, plans, {
+    kind,
+    keptFields,
+    progress,
   });
+  const id = randomUUID();
+  const facts = {
+    kind,
+    fileName: file.name,
+    createdCount: summary.created,
+    updatedCount: summary.updated,
+  };
+  insertImport(db, actor.orgId, {
+    ...facts,
+    id,
+    headingsHash: getHeadingsHash(table),
+    answers: pickAnswers(options),
+    createdBy: actor.id,
+    createdAt: clock.now(),
+  });
+  if (summary.created + summary.updated === 0) return null;
+
+  recordAudit(context, actor, {
+    recordType: "import",
+    recordId: id,
+    action: "create",
+    after: facts,
+  });
+  replaceImportJournal(db, actor.orgId, { kind, importId: id, journal });
+  return id;
+}
+
+async function importTable(db, input, layout, acquireWriteLock) {
+  const { table, options, warnings } = layout;
+  const { rows, ...content } = readTable(db, input, layout);
+  const settings = { ...layout, ...content };
+
+  const now = options.dryRun ? input.now : await acquireWriteLock();
+  const context = { db, clock: { now: () => now } };
+  function applyRows() {
+    const plans = planRows(context, input.actor, rows, settings);
+    assertSomeRowUsable(plans, content.unusedColumns, options);
+    const summary = summarizePlans(plans, settings);
+    const importId = options.dryRun
+      ? null
+      : storeImport(context, input, plans, { ...settings, summary });
+    return { ...summary, importId };
+  }
+  const result = options.dryRun
+    ? db.transaction(applyRows).deferred()
+    : runBulkTransaction(db, applyRows);
+
   return {
     ...result,
-    coordinateSystem: rowReader.systemName ?? null,
+    unusedColumns: listHeadings(content.unusedColumns),
+    keptColumns: Object.values(content.keptFields).map(
+      ({ heading, type, isNew }) => ({ heading, kind: type, isNew }),
+    ),
+    values: content.valueLists,
+    coordinateSystem: content.systemName ?? null,
     warnings: warnings.listMessages(),
     skippedRowsCsv: options.includeSkippedRows
       ? formatSkippedRows(table, result.problems)
@@ -161,26 +203,28 @@ async function importTable(
  * answer, the result has `question` and as much of the layout as is known, and nothing is stored.
  */
 export default async function importFile(db, input, { acquireWriteLock }) {
-  let layout;
+  let description;
   try {
     const warnings = createWarnings();
-    const table = findTable(
-      await readSheets(input.file, input.options.encoding),
+    const { table, options, rememberedAnswers } = await readTableWithAnswers(
+      db,
+      input.actor.orgId,
+      input.file,
       input.options,
     );
-    const mapping = mapColumns(table.columns, input.options, warnings);
-    layout = describeLayout(table, mapping);
+    const { mapping, rivals } = mapColumns(table.columns, options, warnings);
+    description = { ...describeLayout(table, mapping), rememberedAnswers };
     return {
-      ...layout,
-      ...(await importTable(db, input, {
-        table,
-        mapping,
-        warnings,
+      ...description,
+      ...(await importTable(
+        db,
+        input,
+        { table, options, mapping, rivals, warnings },
         acquireWriteLock,
-      })),
+      )),
     };
   } catch (error) {
     if (!(error instanceof MissingOptionError)) throw error;
-    return { ...layout, question: error.question };
+    return { ...description, question: error.question };
   }
 }

@@ -2,6 +2,7 @@ import { createProgress, readProgress } from "./progress.js";
 
 // By URL, so that the main thread never loads the parsers.
 const IMPORT_FILE_TASK = new URL("./importFile.js", import.meta.url).href;
+const UNDO_IMPORT_TASK = new URL("./undoImport.js", import.meta.url).href;
 
 export function createImportRunner({ clock, taskRunner, runExclusive }) {
   const progressByMemberId = new Map();
@@ -26,6 +27,13 @@ export function createImportRunner({ clock, taskRunner, runExclusive }) {
         },
       );
     },
+
+    /** `input` is `{ actor, importId }`. */
+    undoImport: (input) =>
+      taskRunner.runTask(UNDO_IMPORT_TASK, input, {
+        isBulk: true,
+        withWriteLock: (resume) => runExclusive(() => resume(clock.now())),
+      }),
 
     /** Both counts are 0 until the member's import starts to write, and after it ends. */
     getProgress: (memberId) =>

@@ -19,6 +19,7 @@ import { formatCsv } from "../utils/csv.js";
 
 const ASSIGNEE_ROW_LABELS = {
   equipment: "Equipment",
+  imported: "Imported work",
   outside: "Outside costs",
   unassigned: "Unassigned",
 };

@@ -21,6 +21,7 @@ import { listOrderOverlaps } from "../queries/overlaps.js";
 import { listAllStatusChanges } from "../queries/statusChanges.js";
 import { presentWorkOrderAudit } from "./auditLog.js";
 import { presentComment } from "./comments.js";
+import { presentImportedWork } from "./importedWork.js";
 import { presentIssue } from "./issues.js";
 import { presentOutsideCost } from "./outsideCosts.js";
 import { listRelatedIssues } from "./relatedWork.js";
@@ -101,6 +102,9 @@ export function presentWorkOrderDetail(db, viewer, workOrder) {
           presentOutsideCost(db, orgId, cost),
         )
       : [],
+    importedWork: workOrder.imported
+      ? presentImportedWork(db, viewer, id)
+      : undefined,
     comments: listAllComments(db, orgId, { workOrderId: id }).map((comment) =>
       presentComment(db, orgId, comment),
     ),

@@ -64,10 +64,25 @@ const LINE_SOURCES = [
     unbilled: "x.unbilled",
     outside_cents: "x.amount_cents",
   },
+  {
+    // Imported totals belong to no worker, bill or stock item, so only the ledger has them.
+    join: "work_orders x ON x.seq = w.seq AND x.imported",
+    record_type: "'imported'",
+    at_ms: buildEpochMs("x.imported_row_json ->> 'costedAt'"),
+    assignee_key: "'imported'",
+    quantity: "x.imported_row_json ->> 'quantity'",
+    labor_ms: "x.imported_row_json ->> 'laborMs'",
+    ...Object.fromEntries(
+      COST_KINDS.map((kind) => [
+        getCentsColumn(kind),
+        `x.imported_row_json ->> '$.cents.${kind.field}'`,
+      ]),
+    ),
+  },
 ];
 
 /** A change to one of these fields of an order changes its lines or their subtotals. */
-export const LEDGER_ORDER_FIELDS = ["createdAt", "assigneeIds"];
+export const LEDGER_ORDER_FIELDS = ["createdAt", "assigneeIds", "importedRow"];
 
 const SOURCE_COLUMNS = [
   "record_type",

@@ -20,6 +20,11 @@ export function sumHiddenCosts(db, viewer, workOrderIds) {
        SELECT c.work_order_id, c.amount_cents, c.unbilled, 0
        FROM json_each(@ids) ids CROSS JOIN outside_costs c ON c.work_order_id = ids.value
        WHERE c.org_id = @orgId
+       UNION ALL
+       SELECT w.id, cents.value, 0, cents.key = 'laborCost'
+       FROM json_each(@ids) ids CROSS JOIN work_orders w ON w.id = ids.value
+       CROSS JOIN json_each(w.imported_row_json, '$.cents') cents
+       WHERE w.org_id = @orgId AND cents.key IN ('laborCost', 'outsideCost') AND cents.value <> 0
      ) GROUP BY work_order_id`,
   ).all({
     ids: JSON.stringify(workOrderIds),

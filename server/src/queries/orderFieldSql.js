@@ -9,7 +9,9 @@ const COMPUTED_FIELDS = {
   undated: "r.due_date IS NULL",
   failed: "r.failed_count > 0",
   unpinned: "r.lat IS NULL",
-  uninvoiced: "r.invoice_id IS NULL",
+  // Imported costs are never billed, so an imported order counts only once work is logged on it.
+  uninvoiced:
+    "(r.invoice_id IS NULL AND (NOT r.imported OR EXISTS (SELECT 1 FROM log_entries WHERE work_order_id = r.id)))",
 };
 
 export function isStoredField(name) {

@@ -22,6 +22,7 @@ const NAME_FIELDS = FIELDS.filter(
 const INDEXED_COLUMNS = `
   r.seq, r.address, ${buildOrderFieldColumns(FIELDS)}, ${RECORD_NAME_COLUMNS},
   concat_ws(' ', r.number, r.title, r.description, r.address, (SELECT tag FROM assets WHERE id = r.asset_id),
+            r.external_id, r.imported_row_json ->> '$.values.assignees', r.imported_row_json ->> '$.values.assetTag',
             (SELECT group_concat(notes, ' ') FROM log_entries WHERE work_order_id = r.id),
             (SELECT group_concat(text, ' ') FROM comments WHERE work_order_id = r.id)) AS text`;
 
@@ -48,6 +49,13 @@ function indexMatchingOrders(db, condition, params) {
 
 export function indexWorkOrder(db, { seq }) {
   indexMatchingOrders(db, "r.seq = @seq", { seq });
+}
+
+export function indexOrderRange(db, firstSeq, lastSeq) {
+  indexMatchingOrders(db, "r.seq BETWEEN @firstSeq AND @lastSeq", {
+    firstSeq,
+    lastSeq,
+  });
 }
 
 /** Call after changing the order's comments or log notes. */

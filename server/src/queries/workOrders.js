@@ -23,8 +23,9 @@ import {
 import { REPORTED_FIELD_NAMES } from "./orderProfiles.js";
 import { buildWorkOrderFilter } from "./workOrderFilter.js";
 import { selectWorkOrderKeys } from "./workOrderKeys.js";
-import { indexWorkOrder } from "./workOrderSearch.js";
+import { indexOrderRange, indexWorkOrder } from "./workOrderSearch.js";
 
+const INSERT_BATCH_SIZE = 5000;
 const STORED_FIELDS = listOrderFields((field, name) => isStoredField(name));
 
 const WORK_ORDER_COLUMNS = `
@@ -33,7 +34,8 @@ const WORK_ORDER_COLUMNS = `
   r.due_date AS dueDate, r.source_issue_id AS sourceIssueId, r.failed_count AS failedCount,
   r.invoice_id AS invoiceId, r.invoiced_at AS invoicedAt, r.finished_at AS finishedAt,
   r.cost_total_cents / 100.0 AS costTotal, r.unbilled_cents / 100.0 AS unbilledCost,
-  r.quantity, r.reported_at AS reportedAt, r.target_days AS targetDays, r.target_date AS targetDate,
+  r.external_id AS externalId, coalesce(r.reported_at, r.created_at) AS reportedAt,
+  r.quantity, r.target_days AS targetDays, r.target_date AS targetDate,
   (SELECT unit FROM work_types WHERE id = r.work_type_id) AS unit,
   (SELECT account_code FROM work_types WHERE id = r.work_type_id) AS accountCode,
   r.created_by AS createdBy, r.created_at AS createdAt, r.updated_at AS updatedAt,
@@ -46,12 +48,6 @@ const mapWorkOrder = createRowMapper({
     ({ name }) => name,
   ),
 });
-
-function reindexWorkOrder(db, orgId, id) {
-  const workOrder = findWorkOrder(db, orgId, id);
-  indexWorkOrder(db, workOrder);
-  return workOrder;
-}
 
 function writeOrderLedger(db, orgId, id) {
   const sql = "SELECT seq FROM work_orders WHERE org_id = ? AND id = ?";
@@ -93,20 +89,34 @@ export function listNearbyUnfinishedOrders(db, orgId, position, radiusMeters) {
   );
 }
 
-/** Gives the order the organization's next number and returns the stored record. */
+/** Gives each order of the iterable `workOrders` the organization's next number. */
+export function insertWorkOrders(db, orgId, workOrders) {
+  const { seq: firstSeq } = allocateSeq(db, "work_orders", orgId);
+  const firstNumber = getNextNumbers(db, orgId).nextWorkOrderNo;
+  let count = 0;
+  for (const workOrder of workOrders) {
+    insertRow(db, "work_orders", {
+      reportedAt: workOrder.createdAt,
+      ...workOrder,
+      districtId: findDistrictIdAt(db, orgId, workOrder),
+      orgId,
+      seq: firstSeq + count,
+      number: firstNumber + count,
+    });
+    count += 1;
+  }
+  const lastSeq = firstSeq + count - 1;
+  for (let seq = firstSeq; seq <= lastSeq; seq += INSERT_BATCH_SIZE) {
+    const batchLastSeq = Math.min(seq + INSERT_BATCH_SIZE - 1, lastSeq);
+    writeCostLedger(db, seq, batchLastSeq);
+    indexOrderRange(db, seq, batchLastSeq);
+  }
+}
+
+/** Returns the stored record. */
 export function insertWorkOrder(db, orgId, workOrder) {
-  const { seq } = allocateSeq(db, "work_orders", orgId);
-  const number = getNextNumbers(db, orgId).nextWorkOrderNo;
-  insertRow(db, "work_orders", {
-    reportedAt: workOrder.createdAt,
-    ...workOrder,
-    districtId: findDistrictIdAt(db, orgId, workOrder),
-    orgId,
-    seq,
-    number,
-  });
-  writeCostLedger(db, seq);
-  return reindexWorkOrder(db, orgId, workOrder.id);
+  insertWorkOrders(db, orgId, [workOrder]);
+  return findWorkOrder(db, orgId, workOrder.id);
 }
 
 /** Returns the stored record. */

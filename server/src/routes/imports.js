@@ -16,6 +16,7 @@ import {
   requireUploadedFile,
 } from "../middleware/requestBody.js";
 import { requirePermission } from "../middleware/requirePermission.js";
+import { listUndoableImports } from "../queries/imports.js";
 import { formatCsv } from "../utils/csv.js";
 
 function parseImportRequest(req, optionOverrides) {
@@ -37,7 +38,7 @@ function parseImportRequest(req, optionOverrides) {
 }
 
 export function createImportsRouter(context) {
-  const { runImport, getProgress } = createImportRunner(context);
+  const { runImport, undoImport, getProgress } = createImportRunner(context);
   const parseUpload = parseMultipartBody(context, {
     maxFileBytes: MAX_IMPORT_BYTES,
   });
@@ -54,6 +55,14 @@ export function createImportsRouter(context) {
   // A dry run that returns its question as data, together with the columns found so far.
   router.post("/preview", parseUpload, async (req, res) => {
     res.json(await runImport(parseImportRequest(req, { dryRun: true })));
+  });
+
+  router.get("/latest", (req, res) => {
+    res.json({ items: listUndoableImports(context.db, req.member.orgId) });
+  });
+
+  router.post("/:id/undo", async (req, res) => {
+    res.json(await undoImport({ actor: req.member, importId: req.params.id }));
   });
 
   router.get("/progress", (req, res) => {

@@ -7,7 +7,7 @@ import {
   TIMESTAMP,
 } from "./sampleValues.js";
 
-export function buildTransferRequests() {
+export function buildTransferRequests(ids) {
   const importRequest = {
     access: "office",
     file: "Name,Latitude,Longitude\nPole 1,42.61,-72.93",
@@ -18,6 +18,12 @@ export function buildTransferRequests() {
         dryRun: true,
         columns: { name: "Name" },
         defaults: { type: "lighting" },
+        values: { type: { Lamp: "lighting" } },
+        keepColumns: [],
+        fieldKinds: {},
+        keyMatches: "ask",
+        likelyMatches: "add",
+        forgetAnswers: false,
         sheet: null,
         encoding: null,
         epsg: null,
@@ -31,6 +37,11 @@ export function buildTransferRequests() {
   return {
     "POST /imports": importRequest,
     "POST /imports/preview": importRequest,
+    "GET /imports/latest": { access: "office" },
+    "POST /imports/:id/undo": {
+      access: "office",
+      params: { id: ids.importId },
+    },
     "GET /imports/progress": { access: "office" },
     "GET /imports/templates/:kind.csv": {
       access: "office",

@@ -15,6 +15,7 @@ import {
   TEST_POSITION,
   uploadPhoto,
 } from "../factories.js";
+import { importFile } from "../imports.js";
 import { createCompletedOrder, createInvoice } from "../financeFactories.js";
 import { createPairedApp } from "../open311Client.js";
 import { createOutsideCost, createProject } from "../projectFactories.js";
@@ -106,6 +107,13 @@ async function createFinanceRecords({ admin }) {
   };
 }
 
+/** Undone already, because a test cannot roll back what a worker's connection writes. */
+async function createUndoneImport({ supervisor }) {
+  const { importId } = await importFile(supervisor, "equipment", "Name\nRake");
+  await supervisor.post(`/imports/${importId}/undo`);
+  return importId;
+}
+
 /** A town with one record of every kind. Resolves to its clients, `ids` and `secrets`. */
 export async function createTownWithRecords(server) {
   const town = await createTown(server);
@@ -132,6 +140,7 @@ export async function createTownWithRecords(server) {
       ...(await createStockRecords(town)),
       ...(await createTimesheetRecords(town)),
       organizationId: organization.id,
+      importId: await createUndoneImport(town),
       districtId: (await createWards(server.context, admin))[0].id,
       workerId: worker.member.id,
       inviteeId: invitee.id,

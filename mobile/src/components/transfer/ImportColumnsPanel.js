@@ -1,21 +1,16 @@
 import { StyleSheet, View } from "react-native";
-import { ASSET_TYPE_LABELS } from "@townkeep/domain/enums.js";
-import {
-  IMPORT_FIELDS,
-  IMPORT_KEY_FIELDS,
-} from "@townkeep/domain/importFields.js";
+import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
+import castArray from "lodash/castArray";
 import omit from "lodash/omit";
 import pick from "lodash/pick";
+import pickBy from "lodash/pickBy";
 
 import { useIsWide } from "../../hooks/useIsWide";
-import { toOptions } from "../../utils/text";
-import Field from "../form/Field";
 import SelectControl from "../form/SelectControl";
-import ChipChoice from "../ui/ChipChoice";
 import Panel from "../ui/Panel";
 import Row from "../ui/Row";
 import Typography from "../ui/Typography";
-import ColumnPickerSheet, { FileColumnsContext } from "./ColumnPickerSheet";
+import ColumnPickerSheet from "./ColumnPickerSheet";
 
 const POSITION_FIELD_NAMES = ["lat", "lng", "position"];
 
@@ -29,34 +24,34 @@ const REPLACED_COLUMNS = {
   lastName: { name: null },
 };
 
+function describeFirstValue(headings, fileColumns) {
+  if (headings.length === 0) return undefined;
+  if (headings.length > 1) return `${headings.length} columns, joined`;
+  const { example } =
+    fileColumns.find(({ heading }) => heading === headings[0]) ?? {};
+  return example ? `First value: ${example}` : "This column is empty.";
+}
+
 /** Which column fills each field. `onChange` receives the import options to change. */
 export default function ImportColumnsPanel({ options, preview, onChange }) {
   const isWide = useIsWide();
   const fields = IMPORT_FIELDS[options.kind];
   const headingsByField = { ...preview.columns, ...options.columns };
 
-  function handleColumnChange(fieldName, column) {
-    const keyField = IMPORT_KEY_FIELDS[options.kind];
-    const sharesKeyColumn = column?.heading === preview.columns[keyField];
+  function handleColumnChange(fieldName, selection) {
+    const isPositionChange = POSITION_FIELD_NAMES.includes(fieldName);
     const columns = {
-      // Naming the other guesses fixes them. The server checks positions and keys only while they are guessed.
-      ...omit(
-        preview.columns,
-        POSITION_FIELD_NAMES,
-        sharesKeyColumn ? [] : keyField,
-      ),
-      ...options.columns,
-      ...(POSITION_FIELD_NAMES.includes(fieldName) && headingsByField),
-      ...(column && pick(REPLACED_COLUMNS[fieldName], Object.keys(fields))),
-      [fieldName]: column?.heading ?? null,
+      // Naming the other guesses fixes them. The server checks positions only while they are guessed.
+      ...pickBy(omit(headingsByField, POSITION_FIELD_NAMES)),
+      ...(isPositionChange && pick(headingsByField, POSITION_FIELD_NAMES)),
+      ...(selection && pick(REPLACED_COLUMNS[fieldName], Object.keys(fields))),
+      [fieldName]: selection,
     };
     onChange({ columns });
   }
 
-  function renderField([fieldName, { label }]) {
-    const column = preview.fileColumns.find(
-      ({ heading }) => heading === headingsByField[fieldName],
-    );
+  function renderField([fieldName, { label, type }]) {
+    const headings = castArray(headingsByField[fieldName] ?? []);
     return (
       <View
         key={fieldName}
@@ -65,16 +60,16 @@ export default function ImportColumnsPanel({ options, preview, onChange }) {
         <SelectControl
           label={label}
           icon="chevron-expand-outline"
-          selectedName={column?.heading}
+          selectedName={headings.join(" + ") || undefined}
           placeholder="No column"
-          hint={
-            column &&
-            (column.example
-              ? `First value: ${column.example}`
-              : "This column is empty.")
-          }
+          hint={describeFirstValue(headings, preview.fileColumns)}
           PickerSheet={ColumnPickerSheet}
-          onChange={(selected) => handleColumnChange(fieldName, selected)}
+          pickerProps={{
+            fileColumns: preview.fileColumns,
+            headings,
+            canJoin: type !== "position",
+          }}
+          onChange={(selection) => handleColumnChange(fieldName, selection)}
         />
       </View>
     );
@@ -83,23 +78,12 @@ export default function ImportColumnsPanel({ options, preview, onChange }) {
   return (
     <Panel title="Columns" icon="grid-outline">
       <Typography variant="secondary">
-        These were matched by their headings. Change any that is wrong.
+        These were matched by their headings and values. Change any that is
+        wrong.
       </Typography>
-      <FileColumnsContext value={preview.fileColumns}>
-        <Row wrap spread gap="md" align="flex-start">
-          {Object.entries(fields).map(renderField)}
-        </Row>
-      </FileColumnsContext>
-      {options.kind === "assets" && (
-        <Field label="Type for rows without one">
-          <ChipChoice
-            label="Type for rows without one"
-            options={toOptions(ASSET_TYPE_LABELS)}
-            value={options.defaults?.type ?? "other"}
-            onChange={(type) => onChange({ defaults: { type } })}
-          />
-        </Field>
-      )}
+      <Row wrap spread gap="md" align="flex-start">
+        {Object.entries(fields).map(renderField)}
+      </Row>
     </Panel>
   );
 }

@@ -1,4 +1,5 @@
 import { formatCount } from "@townkeep/domain/format.js";
+import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
 
 import { joinFacts } from "../../utils/text";
 import Field from "../form/Field";
@@ -12,11 +13,24 @@ const ANSWER_APPEARANCE = {
   encoding: { icon: "language-outline", overline: "Saved by" },
   epsg: { icon: "globe-outline", overline: "Map grid" },
   dateOrder: { icon: "calendar-outline", overline: "Dates" },
-  columns: {
-    icon: "grid-outline",
-    overline: "Columns",
-  },
+  columns: { icon: "grid-outline", overline: "Columns" },
+  defaults: { icon: "grid-outline", overline: "Columns" },
+  values: { icon: "swap-horizontal-outline" },
+  likelyMatches: { icon: "git-compare-outline", overline: "Likely matches" },
 };
+
+function getAnswerAppearance(kind, { option, fieldName }) {
+  const { icon, overline } = ANSWER_APPEARANCE[option] ?? {};
+  return { icon, overline: IMPORT_FIELDS[kind][fieldName]?.label ?? overline };
+}
+
+function isSameQuestion(first, second) {
+  return (
+    first.option === second?.option &&
+    (["encoding", "epsg"].includes(first.option) ||
+      first.message === second.message)
+  );
+}
 
 function describeFile({ preview, isPreviewing, hasOutcome }) {
   if (isPreviewing) return "Checking the file…";
@@ -30,9 +44,15 @@ function describeFile({ preview, isPreviewing, hasOutcome }) {
 
 /** The chosen file of `flow` (from useImportFlow), its sheet, and the answers given about it. */
 export default function ImportFileCard({ flow }) {
-  const { file, options, answers, preview } = flow;
-  const settledOptions = Object.keys(answers).filter(
-    (option) => option !== preview?.question?.option,
+  const { file, options, edits, preview } = flow;
+  // A question that was asked again shows only its last answer.
+  const answers = edits.filter(
+    (edit, index) =>
+      edit.question &&
+      !isSameQuestion(edit.question, preview?.question) &&
+      !edits
+        .slice(index + 1)
+        .some(({ question }) => isSameQuestion(edit.question, question)),
   );
 
   return (
@@ -51,17 +71,32 @@ export default function ImportFileCard({ flow }) {
             />
           }
         />
-        {settledOptions.map((option) => (
+        {preview?.rememberedAnswers && (
           <ListRow
-            key={option}
-            {...ANSWER_APPEARANCE[option]}
-            title={answers[option].label}
+            icon="bookmark-outline"
+            overline="Same headings as before"
+            title="Your earlier answers apply"
+            trailing={
+              <Button
+                label="Forget"
+                aria-label="Forget the earlier answers"
+                variant="link"
+                onPress={() => flow.changeOptions({ forgetAnswers: true })}
+              />
+            }
+          />
+        )}
+        {answers.map((answer) => (
+          <ListRow
+            key={edits.indexOf(answer)}
+            {...getAnswerAppearance(options.kind, answer.question)}
+            title={answer.label}
             trailing={
               <Button
                 label="Change"
-                aria-label={`Change answer: ${answers[option].label}`}
+                aria-label={`Change answer: ${answer.label}`}
                 variant="link"
-                onPress={() => flow.clearAnswer(option)}
+                onPress={() => flow.clearAnswer(answer)}
               />
             }
           />

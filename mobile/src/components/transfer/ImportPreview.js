@@ -1,41 +1,93 @@
+import { formatCount } from "@townkeep/domain/format.js";
+import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
+
+import { useFormat } from "../../hooks/useFormat";
 import Columns from "../layout/Columns";
 import Banner from "../ui/Banner";
+import Panel from "../ui/Panel";
 import Spinner from "../ui/Spinner";
+import AssetDefaultsFields from "./AssetDefaultsFields";
 import FirstRowsPanel from "./FirstRowsPanel";
 import ImportColumnsPanel from "./ImportColumnsPanel";
 import ImportFileCard from "./ImportFileCard";
 import ImportMapPanel from "./ImportMapPanel";
 import { OutcomeTiles } from "./ImportOutcomes";
 import ImportQuestionPanel from "./ImportQuestionPanel";
+import ImportValuesPanel from "./ImportValuesPanel";
+import OtherColumnsPanel from "./OtherColumnsPanel";
 import PreviewErrorBanner from "./PreviewErrorBanner";
 import SkippedRowsPanel from "./SkippedRowsPanel";
+import UpdateList from "./UpdateList";
 
 function PreviewOutcome({ flow, columnsPanel }) {
-  const { preview, options } = flow;
+  const { formatMoney } = useFormat();
+  const { preview, options, changeOptions } = flow;
+  const { kind } = options;
+  const { totals } = preview;
   return (
     <>
       <OutcomeTiles counts={preview} />
+      {totals && (
+        <Banner
+          message={`These orders come to ${formatMoney(totals.totalCost)} and ${formatCount(totals.laborHours, "labor hour")}. Compare that with your old system.`}
+        />
+      )}
       {preview.warnings.map((message) => (
         <Banner key={message} tone="amber" message={message} />
       ))}
       <Columns
         main={
           <>
-            {columnsPanel}
+            {preview.updated > 0 && (
+              <Panel title="What changes" icon="git-compare-outline">
+                <UpdateList
+                  kind={kind}
+                  updates={preview.updates}
+                  totalCount={preview.updated}
+                />
+              </Panel>
+            )}
             {preview.skipped > 0 && (
               <SkippedRowsPanel
                 problems={preview.problems}
                 download={flow.downloadSkippedRows}
               />
             )}
+            {kind === "assets" && (
+              <Panel title="What they are" icon="albums-outline">
+                <AssetDefaultsFields
+                  defaults={options.defaults}
+                  onChange={changeOptions}
+                />
+              </Panel>
+            )}
+            {columnsPanel}
+            <OtherColumnsPanel
+              kind={kind}
+              preview={preview}
+              onChange={changeOptions}
+            />
           </>
         }
         side={
           <>
             {preview.map && <ImportMapPanel map={preview.map} />}
             {preview.firstRows.length > 0 && (
-              <FirstRowsPanel kind={options.kind} rows={preview.firstRows} />
+              <FirstRowsPanel kind={kind} rows={preview.firstRows} />
             )}
+            {Object.entries(preview.values).map(([fieldName, entries]) => (
+              <ImportValuesPanel
+                key={fieldName}
+                fieldName={fieldName}
+                field={IMPORT_FIELDS[kind][fieldName]}
+                entries={entries}
+                onChange={(value, result) =>
+                  changeOptions({
+                    values: { [fieldName]: { [value]: result } },
+                  })
+                }
+              />
+            ))}
           </>
         }
       />
@@ -46,7 +98,6 @@ function PreviewOutcome({ flow, columnsPanel }) {
 /** What importing the file of `flow` (from useImportFlow) would do, or what must be settled first. */
 export default function ImportPreview({ flow }) {
   const { options, preview, isPreviewing, hasOutcome } = flow;
-  const question = preview?.question;
   const columnsPanel = preview?.columns && (
     <ImportColumnsPanel
       options={options}
@@ -60,12 +111,7 @@ export default function ImportPreview({ flow }) {
       <ImportFileCard flow={flow} />
       {flow.previewError && !hasOutcome && <PreviewErrorBanner flow={flow} />}
       {isPreviewing && !preview && <Spinner />}
-      {question && (
-        <ImportQuestionPanel
-          question={question}
-          onAnswer={(choice) => flow.answerQuestion(question.option, choice)}
-        />
-      )}
+      {preview?.question && <ImportQuestionPanel flow={flow} />}
       {hasOutcome ? (
         <PreviewOutcome flow={flow} columnsPanel={columnsPanel} />
       ) : (

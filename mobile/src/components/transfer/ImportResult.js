@@ -5,6 +5,7 @@ import EmptyCard from "../ui/EmptyCard";
 import Stack from "../ui/Stack";
 import { IMPORT_KINDS } from "./importKinds";
 import { OutcomeTiles } from "./ImportOutcomes";
+import LatestImportCard from "./LatestImportCard";
 import SkippedRowsPanel from "./SkippedRowsPanel";
 
 /** What the finished import of `flow` (from useImportFlow) did. */
@@ -30,6 +31,11 @@ export default function ImportResult({ flow, onOpenList }) {
         </EmptyCard>
       </Stack>
       <OutcomeTiles counts={result} />
+      <LatestImportCard
+        kind={options.kind}
+        importId={result.importId}
+        onUndone={flow.reset}
+      />
       {result.skipped > 0 && (
         <SkippedRowsPanel
           problems={result.problems}

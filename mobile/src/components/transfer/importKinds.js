@@ -1,7 +1,9 @@
+import { CONDITION_LABELS } from "@townkeep/domain/assetClasses.js";
 import {
   ASSET_TYPE_LABELS,
   EQUIPMENT_STATUS_LABELS,
   ROLE_LABELS,
+  WORK_ORDER_STATUS_LABELS,
 } from "@townkeep/domain/enums.js";
 import { formatPosition, hasPosition } from "@townkeep/domain/geo.js";
 import { getIssueCategoryLabel } from "@townkeep/domain/issueConversion.js";
@@ -12,6 +14,7 @@ const POSITION_TIP =
 /**
  * The wording of each kind of import. `listRoute` holds the navigation arguments of its list, and
  * `listFacts(record, format)` returns the values to show under a previewed record's title.
+ * A kind that can keep other columns says where in `keptPlace`.
  */
 export const IMPORT_KINDS = {
   assets: {
@@ -19,11 +22,13 @@ export const IMPORT_KINDS = {
     nouns: ["asset", "assets"],
     listLabel: "View assets",
     listRoute: ["Assets"],
+    keptPlace: "as fields of the class",
     tips: [
       {
         icon: "text-outline",
         title: "A name or a tag for each asset",
-        subtitle: "Type, address and notes are optional.",
+        subtitle:
+          "Class, condition and install year are optional. Other columns can become fields of the class.",
       },
       { icon: "location-outline", title: "A position", subtitle: POSITION_TIP },
       {
@@ -36,7 +41,9 @@ export const IMPORT_KINDS = {
     getTitle: ({ name }) => name,
     listFacts: (asset) => [
       asset.tag && `Tag ${asset.tag}`,
-      ASSET_TYPE_LABELS[asset.type],
+      asset.class ?? ASSET_TYPE_LABELS[asset.type],
+      CONDITION_LABELS[asset.condition],
+      asset.installYear && `Installed ${asset.installYear}`,
       formatPosition(asset),
       asset.address,
       asset.archived && "Archived",
@@ -52,7 +59,7 @@ export const IMPORT_KINDS = {
       {
         icon: "text-outline",
         title: "A name or an identifier for each item",
-        subtitle: "Type, hourly rate and status are optional.",
+        subtitle: "Type, hourly rate, cost code and status are optional.",
       },
       {
         icon: "sync-outline",
@@ -79,13 +86,13 @@ export const IMPORT_KINDS = {
         icon: "text-outline",
         title: "A name for each person",
         subtitle:
-          "E-mail and phone are optional. Administrators can also import roles and hourly rates.",
+          "Phone and job title are optional. Administrators can also import roles and hourly rates.",
       },
       {
         icon: "sync-outline",
-        title: "E-mail addresses, to update people later",
+        title: "Employee IDs or e-mail, to update people later",
         subtitle:
-          "A row updates the person who has its address. Importing sends no invites.",
+          "A row updates the person who has its ID or address. Importing sends no invites.",
       },
     ],
     getTitle: ({ name }) => name,
@@ -93,6 +100,8 @@ export const IMPORT_KINDS = {
       ROLE_LABELS[member.role],
       member.hourlyRate ? formatRate(member.hourlyRate) : "No rate set",
       !member.active && "Deactivated",
+      member.employeeId && `ID ${member.employeeId}`,
+      member.jobTitle,
       member.email,
       member.phone,
     ],
@@ -106,7 +115,7 @@ export const IMPORT_KINDS = {
       {
         icon: "text-outline",
         title: "A description or a category for each report",
-        subtitle: "Reports that have a closing date are left out.",
+        subtitle: "Closed reports are left out.",
       },
       {
         icon: "location-outline",
@@ -127,6 +136,70 @@ export const IMPORT_KINDS = {
       hasPosition(issue) && formatPosition(issue),
       issue.address,
       issue.text,
+    ],
+  },
+  workOrders: {
+    title: "Import work orders",
+    nouns: ["work order", "work orders"],
+    listLabel: "View work orders",
+    listRoute: ["Tabs", { screen: "WorkOrders" }],
+    keptPlace: "in the description",
+    tips: [
+      {
+        icon: "text-outline",
+        title: "One row for each job, open or past",
+        subtitle:
+          "A title, work type, description or old number is enough. Nobody is notified.",
+      },
+      {
+        icon: "cash-outline",
+        title: "Dates, hours and cost totals",
+        subtitle:
+          "They count in reports and in assets' lifetime cost, but not in timesheets, stock, claims or invoices.",
+      },
+      {
+        icon: "cube-outline",
+        title: "Asset tags and names",
+        subtitle:
+          "Import your assets and staff first, so that the orders link to them.",
+      },
+    ],
+    getTitle: ({ title }) => title,
+    listFacts: (order, { formatDate, formatMoney }) => [
+      order.externalId,
+      WORK_ORDER_STATUS_LABELS[order.status],
+      order.createdAt && `Created ${formatDate(order.createdAt)}`,
+      order.finishedAt && `Finished ${formatDate(order.finishedAt)}`,
+      order.totalCost && formatMoney(order.totalCost),
+      order.address,
+      order.assignees,
+      order.description,
+    ],
+  },
+  stockItems: {
+    title: "Import materials",
+    nouns: ["material", "materials"],
+    listLabel: "View materials",
+    listRoute: ["StockItems"],
+    tips: [
+      {
+        icon: "text-outline",
+        title: "A name and a unit cost for each material",
+        subtitle:
+          "Unit and reorder level are optional. Count what is on hand afterwards.",
+      },
+      {
+        icon: "sync-outline",
+        title: "The same names, to update prices later",
+        subtitle:
+          "A row updates the material that has its name. Earlier work keeps its price.",
+      },
+    ],
+    getTitle: ({ name }) => name,
+    listFacts: (item, { formatUnitPrice }) => [
+      `${formatUnitPrice(item.unitCost)} / ${item.unit}`,
+      item.reorderLevel && `Reorder at ${item.reorderLevel}`,
+      item.archived && "Archived",
     ],
   },
 };

@@ -30,6 +30,11 @@ function renderChange({ label, before, after }, index) {
   );
 }
 
+function describeOrigin({ imported, scheduleId }) {
+  if (imported) return "Created in another system";
+  return scheduleId ? "Created by a schedule" : "Work order created";
+}
+
 /** The order's creation, edits, corrections and deletions, for the office. */
 export default function AuditPanel({ workOrder }) {
   const format = useFormat();
@@ -41,12 +46,10 @@ export default function AuditPanel({ workOrder }) {
     key: "created",
     icon: "add",
     tone: "grey",
-    title: workOrder.scheduleId
-      ? "Created by a schedule"
-      : "Work order created",
+    title: describeOrigin(workOrder),
     subtitle: joinFacts(
       format.formatDateTime(workOrder.createdAt),
-      workOrder.createdByName,
+      !workOrder.imported && workOrder.createdByName,
     ),
   };
 

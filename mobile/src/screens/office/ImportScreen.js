@@ -5,6 +5,7 @@ import ImportPreview from "../../components/transfer/ImportPreview";
 import ImportProgressCard from "../../components/transfer/ImportProgressCard";
 import ImportResult from "../../components/transfer/ImportResult";
 import ImportStart from "../../components/transfer/ImportStart";
+import LatestImportCard from "../../components/transfer/LatestImportCard";
 import EmptyCard from "../../components/ui/EmptyCard";
 import { useImportFlow } from "../../hooks/useImportFlow";
 
@@ -17,6 +18,7 @@ function ImportSteps({ kind, navigation }) {
     return (
       <ScrollScreen {...screenProps}>
         <ImportStart kind={kind} onPickFile={flow.pickFile.run} />
+        <LatestImportCard kind={kind} />
       </ScrollScreen>
     );
   }
@@ -56,7 +58,7 @@ export default function ImportScreen({ navigation, route }) {
       <EmptyCard
         icon="help-circle-outline"
         title="Choose what to import"
-        message="Open Assets, Equipment, Staff or the Inbox, and choose Import there."
+        message="Open a list, such as Assets or Work orders, and choose Import there."
       />
     </ScrollScreen>
   );

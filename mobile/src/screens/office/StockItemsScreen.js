@@ -12,6 +12,7 @@ import IconTile from "../../components/ui/IconTile";
 import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
+import { useTransferActions } from "../../hooks/useTransferActions";
 import {
   formatItemPrice,
   formatOnHand,
@@ -72,6 +73,7 @@ export default function StockItemsScreen({ navigation, route }) {
   const hasTypedMaterials =
     useApiQuery("listMaterials", { limit: 1 }).data?.items.length > 0;
   const openTypedMaterials = () => navigation.navigate("TypedMaterials");
+  const { importAction } = useTransferActions("stockItems");
   const addAction = {
     label: "Add material",
     onPress: () => navigation.navigate("NewStockItem"),
@@ -118,7 +120,11 @@ export default function StockItemsScreen({ navigation, route }) {
     />
   );
   return (
-    <Screen title="Materials" primaryAction={addAction}>
+    <Screen
+      title="Materials"
+      actions={[importAction]}
+      primaryAction={addAction}
+    >
       <RecordList
         list={list}
         header={header}

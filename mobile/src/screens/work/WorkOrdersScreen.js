@@ -44,10 +44,8 @@ export default function WorkOrdersScreen({ navigation, route }) {
   const openWorkOrder = useOpenRecord("WorkOrderDetail");
   const sort = useOrderSort();
   const listQuery = { ...filters, sort: sort.name };
-  const { exportAction, exportArea, setExportArea } = useTransferActions(
-    "workOrders",
-    listQuery,
-  );
+  const { importAction, exportAction, exportArea, setExportArea } =
+    useTransferActions("workOrders", listQuery);
   const printAction = usePrintWorkOrderList({ ...listQuery, bbox: exportArea });
   const [openSheet, setOpenSheet] = useState(null);
   const closeSheet = () => setOpenSheet(null);
@@ -118,6 +116,7 @@ export default function WorkOrdersScreen({ navigation, route }) {
           : "Work that the office assigns to you appears here."
       }
       addAction={addAction}
+      importAction={importAction}
     />
   );
 
@@ -125,7 +124,12 @@ export default function WorkOrdersScreen({ navigation, route }) {
     <Screen
       title="Work orders"
       isTopLevel
-      actions={[isOffice && selectAction, printAction, exportAction]}
+      actions={[
+        isOffice && selectAction,
+        printAction,
+        importAction,
+        exportAction,
+      ]}
       primaryAction={isWide || !isMap ? addAction : undefined}
       footer={footer}
     >

@@ -125,6 +125,9 @@ function applyOrderChanges(workOrder, items) {
 }
 
 function recalculateTotals(workOrder) {
+  const laborRecords = workOrder.logEntries.concat(
+    workOrder.importedWork ?? [],
+  );
   const unbilledLists = Object.fromEntries(
     COST_KINDS.map(({ listName }) => [
       listName,
@@ -135,9 +138,9 @@ function recalculateTotals(workOrder) {
     ...workOrder,
     failedCount: listFailedItems(workOrder.checklist).length,
     costTotal: calculateOrderCost(workOrder).costTotal,
-    quantity: sumQuantities(workOrder.logEntries),
+    quantity: sumQuantities(laborRecords),
     unbilledCost: calculateOrderCost(unbilledLists).costTotal,
-    costExcludesOthersLabor: workOrder.logEntries.some(
+    costExcludesOthersLabor: laborRecords.some(
       (entry) => entry.laborCost === undefined,
     ),
   };

@@ -4,201 +4,213 @@ import {
   IMPORT_FIELDS,
   IMPORT_KEY_FIELDS,
 } from "@townkeep/domain/importFields.js";
-import isObject from "lodash/isObject.js";
+import castArray from "lodash/castArray.js";
+import difference from "lodash/difference.js";
+import isEqual from "lodash/isEqual.js";
 import mapValues from "lodash/mapValues.js";
-import sortBy from "lodash/sortBy.js";
+import uniqWith from "lodash/uniqWith.js";
 
-import { findBooleanValue, findEnumValue, toSlug } from "../values/cells.js";
-import { isPositionCell } from "../positions/coordinates.js";
 import { quoteCell } from "../errors.js";
+import { RECORD_KINDS } from "../kinds/recordKinds.js";
+import { toSlug } from "../values/cells.js";
 import {
-  AXIS_PATTERNS,
-  HEADING_PATTERNS,
-  toHeadingSlug,
-} from "./headingPatterns.js";
+  hasDistinctValues,
+  hasGeometry,
+  isCompatibleColumn,
+  isEvidentColumn,
+  isPlausibleColumn,
+  listCodePairs,
+} from "./columnValues.js";
+import { findNamedColumn, toHeadingSlug } from "./headings.js";
+import {
+  findAddressParts,
+  findTimeColumn,
+  joinColumns,
+  listMappedColumns,
+} from "./joinedColumns.js";
+import { guessPositionColumns } from "./positionColumns.js";
 
-const MIN_DISTINCT_KEY_FRACTION = 0.9;
-const CURRENCY_CODE = new RegExp(
-  `\\b(${Intl.supportedValuesOf("currency").join("|")})\\b`,
-  "i",
-);
-const HOURLY_UNIT = /^(in)?((per)?(hour|hourly|hr|h))?$/;
-const POSITION_FIELD_NAMES = ["lat", "lng", "position"];
-
-function matchesHalfOfSamples({ samples }, predicate) {
-  return (
-    samples.length > 0 && samples.filter(predicate).length >= samples.length / 2
+function resolveNamedColumns(columns, headings, fieldName, field) {
+  const parts = castArray(headings).map((heading) =>
+    findNamedColumn(columns, heading, "columns"),
   );
-}
-
-function hasGeometry({ samples }) {
-  return samples.some(isObject);
-}
-
-function hasDistinctValues({ samples }) {
-  return (
-    samples.length > 0 &&
-    new Set(samples).size >=
-      Math.floor(samples.length * MIN_DISTINCT_KEY_FRACTION)
-  );
-}
-
-/** "Rate ($/h)" is hourly. "Rate (per day)", or any other remark in brackets, may not be. */
-function hasHourlyUnit({ heading }) {
-  const [, ...remarks] = heading.split(/[([]/);
-  return HOURLY_UNIT.test(toSlug(remarks.join("").replace(CURRENCY_CODE, "")));
-}
-
-/** Whether `column` could hold values of `field`. */
-function isCompatibleColumn(column, { type, label, labels }) {
-  if (type === "rate") return hasHourlyUnit(column);
-  if (column.samples.length === 0) return true;
-  if (type === "enum")
-    return matchesHalfOfSamples(column, (cell) => findEnumValue(cell, labels));
-  if (type === "boolean")
-    return matchesHalfOfSamples(
-      column,
-      (cell) => findBooleanValue(cell, label) !== undefined,
-    );
-  if (type === "urls")
-    return matchesHalfOfSamples(column, (cell) => /^[a-z]{2,}:/i.test(cell));
-  return true;
-}
-
-function findNamedColumn(columns, heading, fieldName) {
-  const column =
-    columns.find((candidate) => candidate.heading === heading.trim()) ??
-    columns.find((candidate) => toSlug(candidate.heading) === toSlug(heading));
-  if (!column)
+  const shapeColumn = parts.find(hasGeometry);
+  if (shapeColumn && fieldName !== "position")
     throw createFieldError(
       "columns",
-      `The file has no column named ${quoteCell(heading)}.`,
+      `${quoteCell(shapeColumn.heading)} holds shapes, so it can only be the position.`,
     );
-  if (hasGeometry(column) && fieldName !== "position")
-    throw createFieldError(
-      "columns",
-      `${quoteCell(heading)} holds shapes, so it can only be the position.`,
+  if (parts.length > 1 && field.type === "position")
+    throw createFieldError("columns", `${field.label} takes one column.`);
+  return joinColumns(parts, field);
+}
+
+/** Returns `matches(column, pattern, field)`. A column that spells out codes stands in for their column. */
+function createHeadingMatcher(columns) {
+  const codePairs = listCodePairs(columns);
+  const codeColumns = new Set(codePairs.map(({ code }) => code));
+  const stems = new Map(codePairs.map(({ text, stem }) => [text, stem]));
+  const slugs = new Map(
+    columns.map((column) => [column, toHeadingSlug(column.heading)]),
+  );
+  return (column, pattern, { type }) => {
+    if (type === "identifier") return pattern.test(slugs.get(column));
+    return (
+      !codeColumns.has(column) &&
+      [slugs.get(column), stems.get(column) ?? ""].some((slug) =>
+        pattern.test(slug),
+      )
     );
-  return column;
+  };
 }
 
-/** The columns whose headings match, in the order of `patterns`, with empty columns last. */
-function listMatchingColumns(columns, patterns = []) {
-  const matches = patterns.flatMap((pattern) =>
-    columns.filter(({ heading }) => pattern.test(toHeadingSlug(heading))),
+/** Of columns that fit a field equally by their headings, those between which only the user can choose. */
+function narrowCandidates(candidates, field, isKey) {
+  const labelled = candidates.filter(
+    ({ heading }) => toHeadingSlug(heading) === toSlug(field.label),
   );
-  return sortBy(matches, ({ samples }) => samples.length === 0);
-}
-
-/** Prefers a feature's geometry, then latitude and longitude, then one combined column, then X and Y. */
-function guessPositionColumns(columns, patterns, named) {
-  if (named.position) return {};
-  const findAxis = (fieldName, axisPatterns) =>
-    fieldName in named
-      ? named[fieldName]
-      : listMatchingColumns(columns, axisPatterns)[0];
-  const findPair = (getPatterns) => ({
-    lat: findAxis("lat", getPatterns("lat")),
-    lng: findAxis("lng", getPatterns("lng")),
-  });
-  const degreePair = findPair((axis) => [
-    ...patterns[axis].exact,
-    ...patterns[axis].loose,
-  ]);
-  const axisPair = findPair((axis) => [AXIS_PATTERNS[axis]]);
-
-  const canCombine = !named.lat && !named.lng && !("position" in named);
-  const combinedColumns = canCombine
-    ? [...listMatchingColumns(columns, patterns.position.exact), ...columns]
-    : [];
-  const candidates = [
-    { position: combinedColumns.find(hasGeometry) },
-    degreePair,
-    {
-      position: combinedColumns.find((column) =>
-        matchesHalfOfSamples(column, isPositionCell),
-      ),
-    },
-    axisPair,
-    {
-      position: listMatchingColumns(
-        combinedColumns,
-        patterns.position.exact,
-      )[0],
-    },
-  ].filter((candidate) => Object.values(candidate).every(Boolean));
-
-  const hasValues = (candidate) =>
-    Object.values(candidate).some(({ samples }) => samples.length > 0);
-  return candidates.find(hasValues) ?? candidates[0] ?? {};
-}
-
-/** Moves a guessed Name column that holds only half of each name. */
-function resolveNameColumns(mapping, named) {
-  if ("name" in named || !mapping.name) return;
-  const holdsFullNames = matchesHalfOfSamples(mapping.name, (cell) =>
-    String(cell).includes(" "),
+  if (labelled.length === 1) return labelled;
+  // An export leads with its own key.
+  if (isKey && candidates[0]?.index === 0) return [candidates[0]];
+  return uniqWith(candidates, (first, second) =>
+    isEqual(first.samples, second.samples),
   );
-  if (holdsFullNames) return;
-  // Beside "First name" alone, "Name" is the surname; beside "Surname" alone, the given name.
-  if (mapping.firstName && !("lastName" in mapping))
-    Object.assign(mapping, { lastName: mapping.name, name: null });
-  else if (mapping.lastName && !("firstName" in mapping))
-    Object.assign(mapping, { firstName: mapping.name, name: null });
 }
 
-/** Maps every field of `options.kind` to one of `columns`, or to null. */
+/**
+ * Returns `mapping`, from every field of `options.kind` to a column or null, and `rivals`, from each
+ * field that is left open because several columns fit it to those columns.
+ */
 export function mapColumns(columns, options, warnings) {
   const fields = IMPORT_FIELDS[options.kind];
-  const patterns = HEADING_PATTERNS[options.kind];
-  const named = mapValues(options.columns, (heading, fieldName) =>
-    heading ? findNamedColumn(columns, heading, fieldName) : null,
+  const { headingPatterns, refineMapping } = RECORD_KINDS[options.kind];
+  const matchesHeading = createHeadingMatcher(columns);
+  const named = mapValues(options.columns, (headings, fieldName) =>
+    headings
+      ? resolveNamedColumns(columns, headings, fieldName, fields[fieldName])
+      : null,
   );
   const mapping = { ...named };
+  const rivals = {};
+  const isKey = (fieldName) =>
+    fields[fieldName].type === "identifier" &&
+    IMPORT_KEY_FIELDS[options.kind].includes(fieldName);
   const listUnusedColumns = () =>
-    columns.filter((column) => !Object.values(mapping).includes(column));
-  const listUnmappedFieldNames = () =>
-    Object.keys(patterns).filter(
-      (name) => !(name in mapping) && !POSITION_FIELD_NAMES.includes(name),
+    difference(columns, listMappedColumns(mapping), ...Object.values(rivals));
+  const listOpenFieldNames = () =>
+    Object.keys(headingPatterns).filter(
+      (name) =>
+        !(name in mapping) &&
+        !(name in rivals) &&
+        fields[name].type !== "position",
     );
 
-  function guessColumns(precision, isAcceptable) {
-    for (const fieldName of listUnmappedFieldNames()) {
-      const column = listMatchingColumns(
-        listUnusedColumns(),
-        patterns[fieldName][precision],
-      ).find(
-        (candidate) =>
-          isCompatibleColumn(candidate, fields[fieldName]) &&
-          isAcceptable(candidate, fieldName),
+  function assignColumn(fieldName, candidates) {
+    const remaining = narrowCandidates(
+      candidates,
+      fields[fieldName],
+      isKey(fieldName),
+    );
+    if (remaining.length === 1) mapping[fieldName] = remaining[0];
+    if (remaining.length > 1) rivals[fieldName] = remaining;
+  }
+
+  function guessByHeading(precision, isAcceptable) {
+    for (const fieldName of listOpenFieldNames()) {
+      const field = fields[fieldName];
+      const groups = (headingPatterns[fieldName][precision] ?? []).map(
+        (pattern) =>
+          listUnusedColumns().filter(
+            (column) =>
+              matchesHeading(column, pattern, field) &&
+              isCompatibleColumn(column, field) &&
+              isAcceptable(column, fieldName),
+          ),
       );
-      if (column) mapping[fieldName] = column;
+      const filledGroups = groups.map((group) =>
+        group.filter(({ samples }) => samples.length > 0),
+      );
+      assignColumn(
+        fieldName,
+        [...filledGroups, ...groups].find((group) => group.length > 0) ?? [],
+      );
     }
   }
 
-  guessColumns("exact", () => true);
+  function guessByValues() {
+    for (const fieldName of listOpenFieldNames()) {
+      const pattern = headingPatterns[fieldName].byValues;
+      if (!pattern) continue;
+      const field = fields[fieldName];
+      assignColumn(
+        fieldName,
+        listUnusedColumns().filter(
+          (column) =>
+            matchesHeading(column, pattern, field) &&
+            isEvidentColumn(column, field),
+        ),
+      );
+    }
+  }
+
+  function joinTimeColumns() {
+    for (const [fieldName, column] of Object.entries(mapping)) {
+      if (
+        !column ||
+        fields[fieldName].type !== "timestamp" ||
+        Array.isArray(options.columns[fieldName])
+      )
+        continue;
+      const timeColumn = findTimeColumn(column, listUnusedColumns());
+      if (timeColumn)
+        mapping[fieldName] = joinColumns(
+          [column, timeColumn],
+          fields[fieldName],
+        );
+    }
+  }
+
+  function warnOfMisfits() {
+    for (const fieldName of listOpenFieldNames()) {
+      const field = fields[fieldName];
+      const column = listUnusedColumns().find((candidate) =>
+        headingPatterns[fieldName].exact.some((pattern) =>
+          matchesHeading(candidate, pattern, field),
+        ),
+      );
+      if (column)
+        warnings.add(
+          `The column ${quoteCell(column.heading)} is left out, because it does not seem to fit ${field.label}.`,
+        );
+    }
+  }
+
+  const addressParts =
+    fields.address && !("address" in named)
+      ? findAddressParts(listUnusedColumns())
+      : [];
+  if (addressParts.length > 0)
+    mapping.address = joinColumns(addressParts, fields.address);
+  guessByHeading("exact", () => true);
   if (fields.position)
     Object.assign(
       mapping,
-      guessPositionColumns(listUnusedColumns(), patterns, named),
+      guessPositionColumns(listUnusedColumns(), headingPatterns, named),
     );
-  guessColumns("loose", (column, fieldName) =>
-    fieldName === IMPORT_KEY_FIELDS[options.kind]
+  guessByHeading("loose", (column, fieldName) =>
+    isKey(fieldName)
       ? hasDistinctValues(column)
-      : column.samples.length > 0 &&
-        !matchesHalfOfSamples(column, isPositionCell),
+      : isPlausibleColumn(column, fields[fieldName]),
   );
-  resolveNameColumns(mapping, named);
-
-  for (const fieldName of listUnmappedFieldNames()) {
-    const [column] = listMatchingColumns(
-      listUnusedColumns(),
-      patterns[fieldName].exact,
-    );
-    if (column)
-      warnings.add(
-        `The column ${quoteCell(column.heading)} is left out, because it does not seem to fit ${fields[fieldName].label}.`,
-      );
-  }
-  return mapValues(fields, (field, fieldName) => mapping[fieldName] ?? null);
+  guessByValues();
+  joinTimeColumns();
+  refineMapping?.(mapping, options);
+  warnOfMisfits();
+  return {
+    mapping: mapValues(
+      fields,
+      (field, fieldName) => mapping[fieldName] ?? null,
+    ),
+    rivals,
+  };
 }

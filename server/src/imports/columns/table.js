@@ -5,23 +5,14 @@ import maxBy from "lodash/maxBy.js";
 import orderBy from "lodash/orderBy.js";
 import sortBy from "lodash/sortBy.js";
 
-import { cleanCell, parseNumberCell } from "../values/cells.js";
+import { cleanCell } from "../values/cells.js";
 import { createRowLimitError, quoteCell } from "../errors.js";
 import { assertColumnCount, MAX_COLUMN_COUNT } from "../formats/sheet.js";
-import { countKnownHeadings } from "./headingPatterns.js";
+import { RECORD_KINDS } from "../kinds/recordKinds.js";
+import { countKnownHeadings } from "./headings.js";
+import { createLayoutCheck, isFilled, isNumeric } from "./layoutRows.js";
 
 const HEADING_SEARCH_ROW_COUNT = 50;
-const FOOTNOTE =
-  /^(# |[-=_*`.]{3}|(source|notes?|total):|(exported|generated|printed|last updated)\b|page \d|\(?\d+ (rows|records))/i;
-const TOTAL_LABEL = /^(grand |sub)?totals?:?$/i;
-
-function isFilled(cell) {
-  return cleanCell(cell) !== undefined;
-}
-
-function isNumeric(cell) {
-  return !parseNumberCell(String(cell), ".").error;
-}
 
 /** Returns `{ rowNumber, cells, width, knownCount }`, or undefined for an empty sheet. */
 function findHeadingRow(sheet, kind) {
@@ -36,7 +27,10 @@ function findHeadingRow(sheet, kind) {
       return {
         ...row,
         width: values.length,
-        knownCount: countKnownHeadings(kind, values),
+        knownCount: countKnownHeadings(
+          RECORD_KINDS[kind].headingPatterns,
+          values,
+        ),
         hasNumber: values.some(isNumeric),
       };
     });
@@ -92,28 +86,9 @@ function toUniqueHeadings(cells) {
   return [...headings];
 }
 
-/** The reason that a row below the headings is not a record, or undefined. */
-function findLayoutProblem(cells, headingCells) {
-  if (cells.slice(headingCells.length).some(isFilled))
-    return "This row has more cells than there are headings. A value that contains the separator needs quotation marks.";
-  if (headingCells.every((heading, index) => heading === cells[index]))
-    return "This row repeats the headings.";
-
-  const firstCell = cleanCell(cells.find(isFilled));
-  if (typeof firstCell !== "string") return undefined;
-  if (
-    TOTAL_LABEL.test(firstCell) &&
-    cells.filter(isFilled).slice(1).every(isNumeric)
-  )
-    return "This row is a total, not a record.";
-  if (FOOTNOTE.test(firstCell) && cells.filter(isFilled).length === 1)
-    return "This row is a note, not a record.";
-  return undefined;
-}
-
 /**
  * Returns the table that suits `options.kind` best. Each of its `columns` is
- * `{ index, heading, samples }`, where `samples` are the first cleaned values.
+ * `{ index, heading, samples, getCell(cells) }`, where `samples` are the first cleaned values.
  */
 export function findTable(sheets, options) {
   const { sheet, headingRow } = chooseSheet(sheets, options);
@@ -129,11 +104,12 @@ export function findTable(sheets, options) {
     columns: toUniqueHeadings(headingRow.cells).map((heading, index) => ({
       index,
       heading,
+      getCell: (cells) => cells[index],
       samples: sampleRows
         .map((cells) => cleanCell(cells[index]))
         .filter((cell) => cell !== undefined),
     })),
-    findLayoutProblem: (cells) => findLayoutProblem(cells, headingRow.cells),
+    findLayoutProblem: createLayoutCheck(headingRow.cells, sampleRows),
 
     /** Visits each row below the headings that is not empty. */
     forEachRow(visit) {

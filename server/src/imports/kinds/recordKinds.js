@@ -1,190 +1,47 @@
 /**
- * Connects each kind of import to the schemas, queries and operations that its forms use.
+ * Connects each kind of import to the schemas, queries and operations of its records. A "stored"
+ * record has `id` and its values under the names of the kind's fields.
  *
  * @typedef {object} RecordKind
- * @property {object} valuesSchema Validates any subset of the fields.
+ * @property {string} tableName Where its records are stored. Undo clears derived data in queries/importedRecords.js.
+ * @property {object} headingPatterns By field: `exact` and `loose` patterns, and `byValues`, which
+ *   matches the headings under which the values alone may identify the column.
  * @property {{ fieldNames: string[], message: string }[]} requiredColumns One field of each group must be mapped.
- * @property {Function} buildInput Completes and validates the values of a new record.
- * @property {Function} listByKey The stored records that have a key.
- * @property {Function} listPage A page of all stored records.
- * @property {Function} [assertAllowed] Throws what the write would throw, without writing.
- * @property {Function} createRecord
- * @property {Function} patchRecord
- * @property {string} [searchTableName]
+ * @property {object} valuesSchema Validates any subset of the fields.
+ * @property {string} nameField
+ * @property {string} [dateField] Set for events, which unlike things are told apart by their date.
+ * @property {boolean} [isKeyDated] A key with another `dateField` day is another record.
+ * @property {boolean} [allowsIdenticalRows]
+ * @property {boolean} [hasShape] Keeps the `shape` that a position has.
+ * @property {Function} [refineMapping] `(mapping, options)` corrects guessed columns in place.
+ * @property {Function} [loadReferences] `(db, orgId, { mapping, options })` → `{ storedNames, classFields }`.
+ * @property {Function} [createCellRefiner] `(options)` → a function that corrects a row's cells in place.
+ * @property {Function} [refineValues] `(values)` → a row's values, before they are validated.
+ * @property {Function} [fitValues] `(values, base, warn)` → the values that apply over a stored record or the defaults.
+ * @property {Function} buildInput `(values)` → all values of a new record.
+ * @property {Function} listByKey `(db, orgId, key, keyField)` → stored records.
+ * @property {Function} listPage `(db, orgId, page)` → a page of all stored records.
+ * @property {Function} [createPlanCheck] `(context, actor)` → `check(plan, warn)`, which throws what the write would throw.
+ * @property {Function} [sumValues] `(records)` → the result's `totals`.
+ * @property {Function} [createReferences] `(context, actor, plans, keptFields)` creates what the records refer to.
+ *   Every write gives any record besides the kind's own to `context.noteCreated(tableName, id)`.
+ * @property {Function} createRecords `(context, actor, inputs)`, where `inputs` is an iterable and each has its `id`.
+ * @property {Function} patchRecord `(context, actor, id, changes)`
+ * @property {Function} [getFormerValues] `(stored, changes)` → the changes that undo `changes`.
  */
-import { hasPosition } from "@townkeep/domain/geo.js";
-import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
-import { getEditableMemberFields } from "@townkeep/domain/permissions.js";
-import {
-  createAssetSchema,
-  patchAssetSchema,
-} from "@townkeep/domain/schemas/assets.js";
-import {
-  createEquipmentSchema,
-  patchEquipmentSchema,
-} from "@townkeep/domain/schemas/equipment.js";
-import {
-  buildPatchSchema,
-  createTextSchema,
-} from "@townkeep/domain/schemas/fields.js";
-import {
-  buildIssueSchema,
-  issueFields,
-} from "@townkeep/domain/schemas/issues.js";
-import {
-  createMemberSchema,
-  patchMemberSchema,
-} from "@townkeep/domain/schemas/members.js";
-import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
-import compact from "lodash/compact.js";
-
-import { createAsset, patchAsset } from "../../operations/assets.js";
-import { createEquipment, patchEquipment } from "../../operations/equipment.js";
-import { createIssue } from "../../operations/issues.js";
-import {
-  assertNotLastAdmin,
-  createMember,
-  patchMember,
-} from "../../operations/members.js";
-import { mergePatch } from "../../operations/shared/mergePatch.js";
-import { findAssetByTag, listAssets } from "../../queries/assets.js";
-import { findEquipment, listEquipment } from "../../queries/equipment.js";
-import {
-  listEquipmentIdsByIdentifier,
-  listIssueIdsByExternalId,
-} from "../../queries/imports.js";
-import { findIssue, listIssues, updateIssue } from "../../queries/issues.js";
-import { findMemberByEmail, listMembers } from "../../queries/members.js";
-import { createRowError } from "../errors.js";
-
-const externalId = createTextSchema().optional();
-const importedIssueSchema = buildIssueSchema({ externalId });
-const MEMBER_DEFAULTS = createMemberSchema.omit({ name: true }).parse({});
-
-const assets = {
-  valuesSchema: patchAssetSchema,
-  requiredColumns: [
-    {
-      fieldNames: ["name", "tag", "address"],
-      message: "Which column holds each asset's name or tag?",
-    },
-    {
-      fieldNames: ["lat", "position", "tag"],
-      message: "Which columns hold each asset's position?",
-    },
-  ],
-  buildInput(values) {
-    if (!hasPosition(values))
-      throw createRowError(
-        "A new asset needs a position, and this row has none.",
-      );
-    return parseInput(createAssetSchema, {
-      name: values.tag ?? values.address,
-      type: "other",
-      ...values,
-    });
-  },
-  listByKey: (db, orgId, tag) => compact([findAssetByTag(db, orgId, tag)]),
-  listPage: (db, orgId, page) =>
-    listAssets(db, orgId, { ...page, archived: true }),
-  createRecord: createAsset,
-  patchRecord: patchAsset,
-  searchTableName: "assets",
-};
-
-const equipment = {
-  valuesSchema: patchEquipmentSchema,
-  requiredColumns: [
-    {
-      fieldNames: ["name", "identifier"],
-      message: "Which column holds each item's name or identifier?",
-    },
-  ],
-  buildInput: (values) =>
-    parseInput(createEquipmentSchema, { name: values.identifier, ...values }),
-  listByKey: (db, orgId, identifier) =>
-    listEquipmentIdsByIdentifier(db, orgId, identifier).map((id) =>
-      findEquipment(db, orgId, id),
-    ),
-  listPage: listEquipment,
-  createRecord: createEquipment,
-  patchRecord: patchEquipment,
-};
-
-const members = {
-  valuesSchema: patchMemberSchema,
-  requiredColumns: [
-    {
-      fieldNames: ["name", "firstName", "lastName", "email"],
-      message: "Which column holds each person's name or e-mail?",
-    },
-  ],
-  buildInput: (values) =>
-    parseInput(createMemberSchema, { name: values.email, ...values }),
-  listByKey: (db, orgId, email) =>
-    compact([findMemberByEmail(db, orgId, email)]),
-  listPage: listMembers,
-  assertAllowed(context, actor, values, member = MEMBER_DEFAULTS) {
-    const changedFields = Object.keys(values).filter(
-      (fieldName) => values[fieldName] !== member[fieldName],
-    );
-    const editableFields = getEditableMemberFields(actor, member);
-    const forbiddenField = changedFields.find(
-      (fieldName) => !editableFields.includes(fieldName),
-    );
-    if (forbiddenField) {
-      throw createRowError(
-        `${IMPORT_FIELDS.members[forbiddenField].label} can only be set by an administrator. Leave that column out to import the rest.`,
-      );
-    }
-    if (changedFields.includes("role") || changedFields.includes("active"))
-      assertNotLastAdmin(context, member);
-  },
-  createRecord: createMember,
-  patchRecord: patchMember,
-};
-
-const issues = {
-  valuesSchema: buildPatchSchema({ ...issueFields, externalId }),
-  requiredColumns: [
-    {
-      fieldNames: ["text", "category", "externalId"],
-      message: "Which column describes each report?",
-    },
-    {
-      fieldNames: ["lat", "position", "address", "externalId"],
-      message: "Which columns hold each report's position or address?",
-    },
-  ],
-  buildInput(values) {
-    if (!hasPosition(values) && !values.address)
-      throw createRowError(
-        "A report needs a position or an address, and this row has neither.",
-      );
-    return parseInput(importedIssueSchema, {
-      category: "other",
-      text: values.category,
-      channel: "import",
-      ...values,
-    });
-  },
-  listByKey: (db, orgId, key) =>
-    listIssueIdsByExternalId(db, orgId, key).map((id) =>
-      findIssue(db, orgId, id),
-    ),
-  listPage: listIssues,
-  createRecord: createIssue,
-  patchRecord(context, actor, id, patch) {
-    const record = findIssue(context.db, actor.orgId, id);
-    const { changes } = mergePatch(context, actor, {
-      recordType: "issue",
-      record,
-      patch,
-    });
-    updateIssue(context.db, actor.orgId, id, changes);
-  },
-  searchTableName: "issues",
-};
+import { assets } from "./assets.js";
+import { equipment } from "./equipment.js";
+import { issues } from "./issues.js";
+import { members } from "./members.js";
+import { stockItems } from "./stockItems.js";
+import { workOrders } from "./workOrders.js";
 
 /** @type {Record<string, RecordKind>} */
-export const RECORD_KINDS = { assets, equipment, members, issues };
+export const RECORD_KINDS = {
+  assets,
+  equipment,
+  members,
+  issues,
+  workOrders,
+  stockItems,
+};

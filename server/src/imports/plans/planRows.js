@@ -1,170 +1,270 @@
-/** Compares rows with the stored records, and decides what each row does. It writes nothing. */
-import { hash } from "node:crypto";
-
-import {
-  IMPORT_FIELDS,
-  IMPORT_KEY_FIELDS,
-} from "@townkeep/domain/importFields.js";
+/**
+ * Compares rows with the stored records, and decides what each row does. It writes nothing.
+ * A plan has its `row`, an `outcome`, and with it: "created" `input`; "updated" `stored` and
+ * `changes`; "unchanged" `stored`; "skipped" `problem`. A match by key also has that `keyField`.
+ */
+import { getLocalDate } from "@townkeep/domain/calendar.js";
+import { IMPORT_KEY_FIELDS } from "@townkeep/domain/importFields.js";
 import isEmpty from "lodash/isEmpty.js";
 import pickBy from "lodash/pickBy.js";
-import toLower from "lodash/toLower.js";
 
-import { listKeylessNames } from "../../queries/imports.js";
-import { cleanCell } from "../values/cells.js";
+import { groupIntoMap } from "../../utils/groupIntoMap.js";
+import { getKeptLabel } from "../columns/keptColumns.js";
 import { createRowError, describeRowError, quoteCell } from "../errors.js";
 import { RECORD_KINDS } from "../kinds/recordKinds.js";
+import { findChanges, getFingerprint, measureMove } from "./compareValues.js";
+import { findLikelyMatches } from "./likelyMatches.js";
+import {
+  assertKeyMatchesRelated,
+  createLikelyMatchQuestion,
+  FAR_MOVE_METERS,
+} from "./matchQuestions.js";
+import { generateUnmatchedRecords } from "./storedRecords.js";
 
 const FIRST_RATE_WARNING =
   "this sets a first rate. Any earlier work stays unpriced until you price it in the record's editor.";
-const SCAN_PAGE_SIZE = 1000;
-// A spreadsheet keeps only so many digits of a coordinate. This is about a millimeter.
-const COMPARED_DECIMAL_PLACES = 8;
+const FAR_MOVE_WARNING = `an existing record moves by more than ${FAR_MOVE_METERS} m. Check that this file does not use the same numbers for different things.`;
 
-/** `value` without the differences that a round trip through a file introduces. */
-function toComparable(fieldName, value) {
-  if (typeof value === "number") return value.toFixed(COMPARED_DECIMAL_PLACES);
-  if (fieldName === "submittedAt") return value.replace(/\.\d+Z$/, "");
-  return cleanCell(Array.isArray(value) ? value.join(" ") : value);
+function addWarning({ warnings }, message) {
+  if (!warnings.includes(message)) warnings.push(message);
 }
 
-function getFingerprint(record, fieldNames) {
-  const entries = fieldNames.map((fieldName) => [
-    fieldName,
-    toComparable(fieldName, record[fieldName]),
-  ]);
-  return hash("sha256", JSON.stringify(entries), "base64");
+function planSkip(row, error, { fields }) {
+  return {
+    row,
+    outcome: "skipped",
+    problem: describeRowError(error, fields),
+    missingField: error.missingField,
+  };
 }
 
-/** Maps the fingerprint of each row without a key to the number of stored records with its values. */
-function countStoredMatches(rowReader, keyField, listPage) {
-  const matchCounts = new Map();
-  if (!rowReader.hasKeylessRows || listPage({ limit: 1 }).items.length === 0)
-    return matchCounts;
+function omitIgnoredKeys(values, { ignoredKeyFields }) {
+  return ignoredKeyFields.length > 0
+    ? pickBy(
+        values,
+        (value, fieldName) => !ignoredKeyFields.includes(fieldName),
+      )
+    : values;
+}
+
+function fitValues(row, base, { recordKind }) {
+  return (
+    recordKind.fitValues?.(row.values, base, (message) =>
+      addWarning(row, message),
+    ) ?? row.values
+  );
+}
+
+function planCreate(row, scope) {
+  const { recordKind, defaults } = scope;
+  // An ignored key can still give the record its name.
+  const input = recordKind.buildInput({
+    ...defaults,
+    ...fitValues(row, defaults, scope),
+  });
+  return { row, outcome: "created", input: omitIgnoredKeys(input, scope) };
+}
+
+function planUpdate(row, stored, scope, keyField) {
+  const changes = findChanges(
+    omitIgnoredKeys(fitValues(row, stored, scope), scope),
+    stored,
+    keyField,
+  );
+  return {
+    row,
+    outcome: isEmpty(changes) ? "unchanged" : "updated",
+    stored,
+    changes,
+    keyField,
+  };
+}
+
+/** Returns `planByKey(row)`, which must be called once for each row, in order. */
+function createKeyPlanner(scope) {
+  const { db, orgId, recordKind, keyFields, fields, timeZone } = scope;
+  const firstRowNumbers = new Map();
+  const describeKey = (row, keyField) =>
+    `${fields[keyField].label} ${quoteCell(row.values[keyField])}`;
+  const getKeyDate = (record) =>
+    recordKind.isKeyDated &&
+    record[recordKind.dateField] &&
+    getLocalDate(record[recordKind.dateField], timeZone);
+
+  function assertFirstUse(identity, row, keyField) {
+    if (firstRowNumbers.has(identity))
+      throw createRowError(
+        `${describeKey(row, keyField)} is already in row ${firstRowNumbers.get(identity)}.`,
+      );
+    firstRowNumbers.set(identity, row.rowNumber);
+  }
+
+  return (row) => {
+    const { values } = row;
+    const keyDate = getKeyDate(values);
+    const rowKeyFields = keyFields.filter((keyField) => values[keyField]);
+    for (const keyField of rowKeyFields) {
+      // Only another system's ids are case-sensitive.
+      const key =
+        keyField === "externalId"
+          ? values[keyField]
+          : values[keyField].toLowerCase();
+      assertFirstUse(`${keyField} ${keyDate} ${key}`, row, keyField);
+    }
+
+    for (const keyField of rowKeyFields) {
+      const plans = recordKind
+        .listByKey(db, orgId, values[keyField], keyField)
+        .filter(
+          (stored) =>
+            !keyDate || [keyDate, undefined].includes(getKeyDate(stored)),
+        )
+        .map((stored) => planUpdate(row, stored, scope, keyField));
+      if (plans.length === 0) continue;
+      const plan =
+        plans.length === 1
+          ? plans[0]
+          : plans.find(({ outcome }) => outcome === "unchanged");
+      if (!plan)
+        throw createRowError(
+          `${describeKey(row, keyField)} belongs to ${plans.length} of your records, so it is unclear which to update.`,
+        );
+      assertFirstUse(plan.stored.id, row, keyField);
+      return plan;
+    }
+    return planCreate(row, scope);
+  };
+}
+
+/** In place: a row without a key is unchanged if a stored record has all its values. */
+function matchKeylessRows(plans, scope) {
+  const { db, orgId, recordKind, keyFields, defaults } = scope;
+  const keylessPlans = plans.filter(
+    ({ input }) => input && !keyFields.some((keyField) => input[keyField]),
+  );
+  if (keylessPlans.length === 0) return;
+  const getValues = ({ row }) =>
+    omitIgnoredKeys(fitValues(row, defaults, scope), scope);
 
   const fieldSets = new Map();
-  rowReader.forEachRow(({ values }) => {
-    if (!values || values[keyField]) return;
-    const fieldNames = Object.keys(values);
+  const plansByFingerprint = groupIntoMap(keylessPlans, (plan) => {
+    const values = getValues(plan);
+    // Kept columns are often empty, so with them there would be a set for almost every row.
+    const fieldNames = Object.keys(values).filter(
+      (fieldName) => !getKeptLabel(fieldName),
+    );
     fieldSets.set(fieldNames.join(), fieldNames);
-    matchCounts.set(getFingerprint(values, fieldNames), 0);
+    return getFingerprint(values, fieldNames);
   });
+  for (const stored of generateUnmatchedRecords(db, orgId, recordKind, plans)) {
+    const plan = [...fieldSets.values()]
+      .flatMap(
+        (fieldNames) =>
+          plansByFingerprint.get(getFingerprint(stored, fieldNames)) ?? [],
+      )
+      .find(
+        (candidate) =>
+          !candidate.stored &&
+          planUpdate(candidate.row, stored, scope).outcome === "unchanged",
+      );
+    if (plan)
+      Object.assign(plan, { outcome: "unchanged", stored, input: undefined });
+  }
 
-  let cursor;
-  do {
-    const page = listPage({ limit: SCAN_PAGE_SIZE, cursor });
-    for (const record of page.items) {
-      for (const fieldNames of fieldSets.values()) {
-        const fingerprint = getFingerprint(record, fieldNames);
-        if (matchCounts.has(fingerprint))
-          matchCounts.set(fingerprint, matchCounts.get(fingerprint) + 1);
-      }
-    }
-    cursor = page.nextCursor;
-  } while (cursor);
-  return matchCounts;
+  if (recordKind.allowsIdenticalRows) return;
+  const similarPlans = [...plansByFingerprint.values()]
+    .filter((group) => group.length > 1)
+    .flat();
+  for (const [first, ...repeats] of groupIntoMap(similarPlans, ({ row }) =>
+    JSON.stringify(row.values),
+  ).values()) {
+    const problem = `This row has the same values as row ${first.row.rowNumber}.`;
+    for (const plan of repeats.filter(({ input }) => input))
+      Object.assign(plan, { outcome: "skipped", problem, input: undefined });
+  }
 }
 
-/**
- * Returns `planRow(row)`, which must be called once for each row, in order. A plan has an
- * `outcome` and with it: "created" `input`; "updated" `stored` and `changes`; "unchanged" `stored`
- * if the row has a key; "skipped" `problem`. It may also have `warnings`.
- */
-export function createRowPlanner(context, actor, { kind, rowReader }) {
-  const { db } = context;
-  const { defaults } = rowReader;
+/** In place: updates the likely matches that the option `likelyMatches` accepts. Asks without it. */
+function applyLikelyMatches(plans, scope) {
+  const { db, orgId, recordKind, keyFields, options } = scope;
+  const { kind, likelyMatches } = options;
+  // An event with a number of its own is new.
+  const newPlans = plans.filter(
+    ({ input }) =>
+      input &&
+      !(recordKind.dateField && keyFields.some((keyField) => input[keyField])),
+  );
+  if (
+    likelyMatches === "add" ||
+    newPlans.length === 0 ||
+    recordKind.listPage(db, orgId, { limit: 1 }).items.length === 0
+  )
+    return;
+
+  const matches = findLikelyMatches(
+    newPlans,
+    generateUnmatchedRecords(db, orgId, recordKind, plans),
+    {
+      kind,
+      isFileKnown: plans.some(({ stored }) => stored),
+    },
+  );
+  const matchedPlans = newPlans.filter((plan) => matches.has(plan));
+  const toUpdate = (plan) => planUpdate(plan.row, matches.get(plan), scope);
+  if (!likelyMatches && matchedPlans.length > 0)
+    throw createLikelyMatchQuestion(matchedPlans.map(toUpdate), scope);
+
+  const acceptedRows = Array.isArray(likelyMatches) && new Set(likelyMatches);
+  for (const plan of matchedPlans) {
+    if (!acceptedRows || acceptedRows.has(plan.row.rowNumber))
+      Object.assign(plan, toUpdate(plan), { input: undefined });
+  }
+}
+
+function checkPlan(plan, checkWrite, scope) {
+  const { row, outcome, stored, changes } = plan;
+  if (outcome !== "created" && outcome !== "updated") return plan;
+  if (stored && measureMove(stored, row.values) > FAR_MOVE_METERS)
+    addWarning(row, FAR_MOVE_WARNING);
+  if (changes?.hourlyRate && stored.hourlyRate === 0)
+    addWarning(row, FIRST_RATE_WARNING);
+  try {
+    checkWrite?.(plan, (message) => addWarning(row, message));
+    return plan;
+  } catch (error) {
+    return planSkip(row, error, scope);
+  }
+}
+
+/** One plan for each of `rows`. `settings` is `{ options, mapping, fields, defaults, timeZone }`. */
+export function planRows(context, actor, rows, settings) {
+  const { kind, keyMatches } = settings.options;
   const recordKind = RECORD_KINDS[kind];
-  const fields = IMPORT_FIELDS[kind];
-  const keyField = IMPORT_KEY_FIELDS[kind];
-  const firstRowByKey = new Map();
-  const firstRowByFingerprint = new Map();
-  const matchCounts = countStoredMatches(rowReader, keyField, (page) =>
-    recordKind.listPage(db, actor.orgId, page),
-  );
-
-  const keylessNames = new Set(
-    fields.name
-      ? listKeylessNames(db, actor.orgId, {
-          tableName: kind,
-          keyColumn: keyField,
-        }).map(toLower)
-      : [],
-  );
-  const sameNameWarning = `this adds a second record with a name that you already have. To update the first one instead, fill in its ${fields[keyField].label} in the app and in the file.`;
-
-  function planCreate(input) {
-    recordKind.assertAllowed?.(context, actor, input);
-    const warnings = keylessNames.has(toLower(input.name))
-      ? [sameNameWarning]
-      : [];
-    return { outcome: "created", input, warnings };
-  }
-
-  function findChanges(values, stored) {
-    return pickBy(
-      values,
-      (value, fieldName) =>
-        fieldName !== keyField &&
-        value !== stored[fieldName] &&
-        toComparable(fieldName, value) !==
-          toComparable(fieldName, stored[fieldName]),
-    );
-  }
-
-  function planKeyedRow({ rowNumber, values }) {
-    const key = values[keyField];
-    const describeKey = () => `${fields[keyField].label} ${quoteCell(key)}`;
-    // Only another system's ids are case-sensitive.
-    const normalizedKey = keyField === "externalId" ? key : key.toLowerCase();
-    if (firstRowByKey.has(normalizedKey))
-      throw createRowError(
-        `${describeKey()} is already in row ${firstRowByKey.get(normalizedKey)}.`,
-      );
-    firstRowByKey.set(normalizedKey, rowNumber);
-
-    const records = recordKind.listByKey(db, actor.orgId, key);
-    if (records.length === 0)
-      return planCreate(recordKind.buildInput({ ...defaults, ...values }));
-    const identical = records.find((record) =>
-      isEmpty(findChanges(values, record)),
-    );
-    if (identical) return { outcome: "unchanged", stored: identical };
-    if (records.length > 1)
-      throw createRowError(
-        `${describeKey()} belongs to ${records.length} of your records, so it is unclear which to update.`,
-      );
-
-    const [stored] = records;
-    const changes = findChanges(values, stored);
-    recordKind.assertAllowed?.(context, actor, changes, stored);
-    const warnings =
-      changes.hourlyRate && stored.hourlyRate === 0 ? [FIRST_RATE_WARNING] : [];
-    return { outcome: "updated", stored, changes, warnings };
-  }
-
-  function planKeylessRow({ rowNumber, values }) {
-    // First, so that a row with too few values to be a record matches none.
-    const input = recordKind.buildInput({ ...defaults, ...values });
-    const fingerprint = getFingerprint(values, Object.keys(values));
-    const firstRowNumber = firstRowByFingerprint.get(fingerprint);
-    if (!firstRowNumber) firstRowByFingerprint.set(fingerprint, rowNumber);
-
-    if (matchCounts.get(fingerprint) > 0) {
-      matchCounts.set(fingerprint, matchCounts.get(fingerprint) - 1);
-      return { outcome: "unchanged" };
-    }
-    if (firstRowNumber)
-      throw createRowError(
-        `This row has the same values as row ${firstRowNumber}.`,
-      );
-    return planCreate(input);
-  }
-
-  return function planRow(row) {
-    if (row.problem) return { outcome: "skipped", problem: row.problem };
-    try {
-      return row.values[keyField] ? planKeyedRow(row) : planKeylessRow(row);
-    } catch (error) {
-      return { outcome: "skipped", problem: describeRowError(error, fields) };
-    }
+  const isIgnored = (keyField) =>
+    keyMatches === "ignore" && settings.fields[keyField].type === "identifier";
+  const scope = {
+    ...settings,
+    db: context.db,
+    orgId: actor.orgId,
+    recordKind,
+    keyFields: IMPORT_KEY_FIELDS[kind].filter(
+      (keyField) => !isIgnored(keyField),
+    ),
+    ignoredKeyFields: IMPORT_KEY_FIELDS[kind].filter(isIgnored),
   };
+
+  const planByKey = createKeyPlanner(scope);
+  const plans = rows.map((row) => {
+    if (row.problem) return { row, outcome: "skipped", problem: row.problem };
+    try {
+      return planByKey(row);
+    } catch (error) {
+      return planSkip(row, error, scope);
+    }
+  });
+  assertKeyMatchesRelated(plans, scope);
+  matchKeylessRows(plans, scope);
+  applyLikelyMatches(plans, scope);
+  const checkWrite = recordKind.createPlanCheck?.(context, actor);
+  return plans.map((plan) => checkPlan(plan, checkWrite, scope));
 }

@@ -1,82 +1,90 @@
-/** Adds up the plans of an import: the counts, the problems, and the preview's rows and map. */
-import { getDistanceMeters, hasPosition } from "@townkeep/domain/geo.js";
+/** Adds up the plans of an import: the counts, the problems, and the preview's rows, changes and map. */
+import { hasPosition } from "@townkeep/domain/geo.js";
 import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
+import countBy from "lodash/countBy.js";
+import isPlainObject from "lodash/isPlainObject.js";
+import partition from "lodash/partition.js";
 import pick from "lodash/pick.js";
+import upperFirst from "lodash/upperFirst.js";
+
+import { RECORD_KINDS } from "../kinds/recordKinds.js";
 
 const PREVIEW_ROW_COUNT = 5;
+const MAX_DESCRIBED_UPDATES = 200;
 const MAX_MAP_POINTS = 10_000;
-const FAR_MOVE_METERS = 200;
 
-/** Evenly spaced through the file, when there are too many to send. */
-function sampleMapPoints(positions) {
+/** Its points are evenly spaced through the file, when there are too many to send. */
+function buildMap(records) {
+  const positions = records.filter(hasPosition);
+  if (positions.length === 0) return null;
   const step = Math.ceil(positions.length / MAX_MAP_POINTS);
-  return positions.filter((position, index) => index % step === 0);
+  return {
+    count: positions.length,
+    points: positions
+      .filter((position, index) => index % step === 0)
+      .map(({ lat, lng }) => ({ lat, lng })),
+  };
 }
 
-function exceedsMoveThreshold({ stored }, values) {
-  return (
-    stored &&
-    hasPosition(stored) &&
-    hasPosition(values) &&
-    getDistanceMeters(stored, values) > FAR_MOVE_METERS
-  );
+// A shape is too long to show, so its type stands for it.
+function toShownValue(value) {
+  return isPlainObject(value) ? value.type : (value ?? null);
 }
 
-function isRenamedWithoutPosition({ stored, changes }, values) {
-  if (!changes?.name || hasPosition(values)) return false;
-  // A name that fell back to the key was never the record's own.
-  return ![stored.tag, stored.identifier].includes(stored.name);
+/** The first of `plans`, each as `{ row, name, changes }`, with the old value of each change beside the new. */
+export function describeUpdates(plans, kind, fields) {
+  return plans
+    .slice(0, MAX_DESCRIBED_UPDATES)
+    .map(({ row, stored, changes }) => ({
+      row: row.rowNumber,
+      name: stored[RECORD_KINDS[kind].nameField],
+      changes: Object.entries(changes).map(([field, value]) => ({
+        field,
+        label: fields[field]?.label ?? upperFirst(field),
+        before: toShownValue(stored[field]),
+        after: toShownValue(value),
+      })),
+    }));
 }
 
-export function createSummary({ kind, dryRun }, warnings) {
-  const counts = { created: 0, updated: 0, unchanged: 0, skipped: 0 };
-  const problems = [];
-  const firstRows = [];
-  const positions = [];
-  let unrelatedCount = 0;
+/** Also passes the rows' warnings to `warnings`. */
+export function summarizePlans(
+  plans,
+  { options: { kind, dryRun }, fields, warnings },
+) {
+  const [skippedPlans, usedPlans] = partition(plans, "problem");
+  const records = usedPlans.map(({ row, input }) => input ?? row.values);
+  for (const { row } of usedPlans) {
+    for (const message of row.warnings)
+      warnings.addForRow(row.rowNumber, message);
+  }
 
   return {
-    addRow({ rowNumber, values, warnings: rowWarnings }, plan) {
-      counts[plan.outcome] += 1;
-      if (plan.outcome === "skipped") {
-        problems.push({ row: rowNumber, message: plan.problem });
-        return;
-      }
-      if (dryRun && hasPosition(values))
-        positions.push({ lat: values.lat, lng: values.lng });
-      for (const message of rowWarnings) warnings.addForRow(rowNumber, message);
-      for (const message of plan.warnings ?? [])
-        warnings.addForRow(rowNumber, message);
-      if (
-        exceedsMoveThreshold(plan, values) ||
-        isRenamedWithoutPosition(plan, values)
-      )
-        unrelatedCount += 1;
-      if (exceedsMoveThreshold(plan, values)) {
-        warnings.addForRow(
-          rowNumber,
-          `an existing record moves by more than ${FAR_MOVE_METERS} m. Check that this file does not use the same numbers for different things.`,
-        );
-      }
-      if (firstRows.length < PREVIEW_ROW_COUNT) {
-        const record = plan.input ?? { ...plan.stored, ...values };
-        firstRows.push({
-          row: rowNumber,
-          outcome: plan.outcome,
-          record: pick(record, Object.keys(IMPORT_FIELDS[kind])),
-        });
-      }
-    },
-    areMostMatchesUnrelated: () =>
-      unrelatedCount > (counts.updated + counts.unchanged) / 2,
-    buildResult: () => ({
-      ...counts,
-      problems,
-      firstRows,
-      map:
-        positions.length > 0
-          ? { count: positions.length, points: sampleMapPoints(positions) }
-          : null,
-    }),
+    created: 0,
+    updated: 0,
+    unchanged: 0,
+    skipped: 0,
+    ...countBy(plans, "outcome"),
+    problems: skippedPlans.map(({ row, problem }) => ({
+      row: row.rowNumber,
+      message: problem,
+    })),
+    firstRows: usedPlans
+      .slice(0, PREVIEW_ROW_COUNT)
+      .map(({ row, outcome, input, stored, changes }) => ({
+        row: row.rowNumber,
+        outcome,
+        record: pick(
+          input ?? { ...stored, ...changes },
+          Object.keys(IMPORT_FIELDS[kind]),
+        ),
+      })),
+    updates: describeUpdates(
+      plans.filter(({ outcome }) => outcome === "updated"),
+      kind,
+      fields,
+    ),
+    totals: RECORD_KINDS[kind].sumValues?.(records),
+    map: dryRun ? buildMap(records) : null,
   };
 }

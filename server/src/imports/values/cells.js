@@ -1,9 +1,13 @@
 /** Parsers for single cells. A cleaned cell is text, a number, a GeoJSON geometry or undefined. */
 import { parseDecimal } from "@townkeep/domain/decimals.js";
 import { normalizeSearchText } from "@townkeep/domain/searchText.js";
+import words from "lodash/words.js";
 
 const NULL_MARKER = /^(|#?N\/A|n\/a|NULL|null|<Null>|\\N|[-–—])$/;
-const NULL_WORD = /^(na|nan|none|nil|unknown|n\.a\.|-+)$/i;
+const NULL_WORD =
+  /^(na|nan|none|nil|unknown|tbd|not (available|applicable|set)|no e-?mail|n\.a\.|-+)$/i;
+// Printable ASCII with no space at either end and no escape at its start.
+const PLAIN_TEXT = /^(?![ '=])[ -~]*[!-~]$/;
 const INVISIBLE_CHARACTERS = /[\0\u200b\u2060\ufeff]/g;
 const NO_BREAK_SPACES = /[\u00a0\u202f]/g;
 // The apostrophe that formatCsv puts before text that starts like a formula.
@@ -12,20 +16,9 @@ const FORMULA_ESCAPE = /^'(?=[-=+@\uff1d\uff0b\uff0d\uff20])/;
 const TEXT_FORMULA = /^="([^"]*)"$/;
 const SCIENTIFIC_NOTATION = /^[-+]?\d+([.,]\d+)?e[-+]?\d+$/i;
 
-const ENUM_SYNONYMS = {
-  road_segment: /^(road|street|highway)s?$/,
-  lighting: /^((street)?(light|lamp)(s|ing)?|lamppost|lightpole)$/,
-  common_space: /^(park|playground|garden|square|(open|green|public)space)s?$/,
-  available: /^(inservice|active|ready)$/,
-  out_of_service: /^(inactive|retired|broken|(in|under)repair)$/,
-  field: /^(worker|crew|fieldstaff)$/,
-};
-
-const TRUE_TEXT = /^(true|t|yes|y|1|x|ja|wahr|si|oui|vrai|verdadero)$/;
-const FALSE_TEXT = /^(false|f|no|n|0|nein|falsch|non|faux|falso)$/;
-
 /** Removes what saving a file adds to a text. */
 export function unescapeText(text) {
+  if (PLAIN_TEXT.test(text)) return text;
   return text
     .replace(INVISIBLE_CHARACTERS, "")
     .replace(/\r\n?/g, "\n")
@@ -65,22 +58,7 @@ export function parseNumberCell(cell, decimalMark) {
   return parseDecimal(cell, { decimalMark });
 }
 
-/** The key of `labels` that `cell` names, or undefined. */
-export function findEnumValue(cell, labels) {
-  const slug = toSlug(cell);
-  return Object.keys(labels).find(
-    (value) =>
-      slug === toSlug(value) ||
-      slug === toSlug(labels[value]) ||
-      ENUM_SYNONYMS[value]?.test(slug),
-  );
-}
-
-/** True, false or undefined. Under the `label` "Active", "Active" is true and "Inactive" false. */
-export function findBooleanValue(cell, label) {
-  const slug = toSlug(cell);
-  if (TRUE_TEXT.test(slug) || slug === toSlug(label)) return true;
-  if (FALSE_TEXT.test(slug) || slug.replace(/^(in|not)/, "") === toSlug(label))
-    return false;
-  return undefined;
+/** The slugs of the words in `text`: "DATE_RECORDED" and "dateRecorded" both have two. */
+export function listWords(text) {
+  return words(String(text)).map(toSlug);
 }

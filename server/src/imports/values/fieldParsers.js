@@ -1,20 +1,21 @@
 /** Converts a row's cleaned cells to the types of their fields. */
 import { inferDecimalMark } from "@townkeep/domain/decimals.js";
-import {
-  IMPORT_FIELDS,
-  IMPORT_KEY_FIELDS,
-} from "@townkeep/domain/importFields.js";
+import { getLocalDate } from "@townkeep/domain/calendar.js";
+import { isChoiceField } from "@townkeep/domain/importFields.js";
 import isString from "lodash/isString.js";
+import mapValues from "lodash/mapValues.js";
 import memoize from "lodash/memoize.js";
+import once from "lodash/once.js";
+import round from "lodash/round.js";
+import sumBy from "lodash/sumBy.js";
 
-import {
-  findBooleanValue,
-  findEnumValue,
-  parseNumberCell,
-  toSlug,
-} from "./cells.js";
 import { createRowError, quoteCell } from "../errors.js";
+import { isNullWord, parseNumberCell } from "./cells.js";
+import { findBooleanValue, findKnownValue, toChoiceKey } from "./choices.js";
 import { createTimestampParser } from "./timestamps.js";
+
+export const NUMBER_TYPES = ["rate", "amount", "number", "hours"];
+export const DATE_TYPES = ["timestamp", "date"];
 
 // Excel shows a long number as 1.01004E+11, and saves it to CSV that way.
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d\d$/i;
@@ -22,92 +23,214 @@ const FORMATTED_INTEGER = /^(\d+\.0+|[1-9]\d{0,2}([,. ]\d{3})+)$/;
 const THREE_DECIMALS = /[1-9][.,]\d{3}(?!\d)/;
 const RATE_UNITS =
   /^[A-Z]{3}(?![A-Za-z])|(?<![A-Za-z])[A-Z]{3}\b|(\/ ?|per )(hour|hr|h)$/g;
-const CLOSED_STATUS =
-  /^(closed|resolved|completed?$|fixed|done$|cancell?ed|converted|duplicate|rejected)/;
+const FORMULA_ERROR =
+  /^#(DIV\/0!|VALUE!|REF!|NAME\?|NUM!|NULL!|SPILL!|CALC!|#{3,})$/;
+const ACCOUNTING_NEGATIVE = /^[^\d(]{0,3}\((.+)\)$/;
+const ACCOUNTING_ZERO = /^\p{Currency_Symbol}\s*-$/u;
+const HOURS_AND_MINUTES = /^(\d+):([0-5]\d)(:[0-5]\d)?$/;
+const HOUR_UNIT = /(hours?|hrs?|h)$/i;
+const YEAR = /(?<![\d.,])[12][,. ]?\d{3}(?!\d)|(?<=\.)[12]\d{3}$/;
+// Removes the binary noise of a sum.
+const SUM_DECIMAL_PLACES = 8;
 
-export function isClosed({ closedAt, status }) {
-  return (
-    (closedAt !== undefined &&
-      findBooleanValue(closedAt, "Closed") !== false) ||
-    (status !== undefined && CLOSED_STATUS.test(toSlug(status)))
-  );
+function toResult(value, error) {
+  return value === undefined || value === null ? { error } : { value };
 }
 
-/** Numbers that are read as written, but that a spreadsheet's display format may have changed. */
-export function listNumberWarnings(cells, values, kind) {
-  const keyField = IMPORT_KEY_FIELDS[kind];
-  const hasThreeDecimals =
-    isString(cells.hourlyRate) &&
-    THREE_DECIMALS.test(cells.hourlyRate) &&
-    values.hourlyRate < 10;
-  return [
-    FORMATTED_INTEGER.test(cells[keyField]) &&
-      `the ${IMPORT_FIELDS[kind][keyField].label.toLowerCase()} has a decimal or thousands separator, which is kept. If a spreadsheet added it, format the column as text.`,
-    hasThreeDecimals &&
-      "a rate such as 1.250 is read as 1.25. If it means 1250, write it without the separator.",
-  ].filter(Boolean);
+function toBareNumber(text) {
+  return text
+    .replace(RATE_UNITS, "")
+    .replace(ACCOUNTING_NEGATIVE, "-$1")
+    .replace(ACCOUNTING_ZERO, "0");
 }
 
-/** Maps each field type to a function from `(cell, field)` to `{ value }` or `{ error }`. */
-export function createCellParsers(
-  { rateTexts, dateCells },
-  { options, timeZone },
-) {
-  const decimalMark = inferDecimalMark(
-    rateTexts.map((text) => text.replace(RATE_UNITS, "")),
+function findDecimalMark(cells) {
+  return inferDecimalMark(cells.flat().filter(isString).map(toBareNumber));
+}
+
+/** The cell of several joined columns is an array, whose numbers are added. */
+function createNumberParser({ type }, decimalMark) {
+  function parseNumber(cell) {
+    if (!isString(cell)) return parseNumberCell(cell);
+    if (type !== "hours")
+      return parseNumberCell(toBareNumber(cell), decimalMark);
+    const [, hours, minutes] = HOURS_AND_MINUTES.exec(cell) ?? [];
+    return hours
+      ? { value: Number(hours) + minutes / 60 }
+      : parseNumberCell(cell.replace(HOUR_UNIT, ""), decimalMark);
+  }
+  return (cell) => {
+    if (!Array.isArray(cell)) return parseNumber(cell);
+    const results = cell.map(parseNumber);
+    return (
+      results.find(({ error }) => error) ?? {
+        value: round(sumBy(results, "value"), SUM_DECIMAL_PLACES),
+      }
+    );
+  };
+}
+
+/** `entries` are from listChoiceValues. A cell that they lack is a default. */
+function createChoiceParser(field, entries = []) {
+  const resultsByKey = new Map(
+    entries.map(({ value, result }) => [toChoiceKey(value), result]),
   );
-  const parseTimestamp = createTimestampParser(dateCells, {
-    dateOrder: options.dateOrder,
-    timeZone,
+  return memoize((cell) => {
+    const result = resultsByKey.get(toChoiceKey(cell));
+    if (result === null) return { error: "You chose to skip these rows." };
+    if (result === "") return {};
+    if (result !== undefined) return { value: result };
+    if (field.type === "recordName") return { value: String(cell) };
+    return toResult(
+      findKnownValue(cell, field),
+      `Use one of ${Object.values(field.labels ?? ["Yes", "No"]).join(", ")}.`,
+    );
   });
-  const toResult = (value, error) =>
-    value === undefined || value === null ? { error } : { value };
+}
+
+/** Gives every spelling of a choice the form in which it first appears in `choices`. */
+function createSpellingParser(choices) {
+  const spellings = new Map(
+    choices.toReversed().map((choice) => [toChoiceKey(choice), String(choice)]),
+  );
+  return (cell) => ({ value: spellings.get(toChoiceKey(cell)) });
+}
+
+function createDateParsers(cells, { options, timeZone }) {
+  const parseTimestamp = createTimestampParser(cells, { ...options, timeZone });
+  const [parseDayFirst, parseMonthFirst] = ["dmy", "mdy"].map((dateOrder) =>
+    createTimestampParser([], { dateOrder, timeZone: "UTC" }),
+  );
+  const parseInEitherOrder = (cell) =>
+    parseDayFirst(cell) ?? parseMonthFirst(cell);
 
   return {
-    text: (cell) => ({ value: String(cell) }),
-    identifier: (cell) =>
-      ROUNDED_NUMBER.test(cell)
-        ? {
-            error:
-              "A spreadsheet has rounded it. Format the column as text and save the file again.",
-          }
-        : { value: String(cell) },
-    urls: (cell) => ({
-      value: String(cell).split(/[\s,;|]{1,10}(?=https?:\/\/)/i),
-    }),
-    rate: (cell) =>
-      parseNumberCell(
-        isString(cell) ? cell.replace(RATE_UNITS, "") : cell,
-        decimalMark,
-      ),
-    // Memoized by cell alone, since no kind has two enum fields.
-    enum: memoize((cell, { labels }) =>
-      toResult(
-        findEnumValue(cell, labels),
-        `Use one of ${Object.values(labels).join(", ")}.`,
-      ),
-    ),
-    boolean: (cell, { label }) =>
-      toResult(findBooleanValue(cell, label), "Use Yes or No."),
     timestamp: (cell) =>
       toResult(parseTimestamp(cell), "Write a date such as 2026-03-31 14:30."),
+    date: memoize((cell) => {
+      const timestamp = parseTimestamp(cell);
+      if (!timestamp) return { error: "Write a date such as 2026-03-31." };
+      // A GIS writes a date without a time as midnight UTC.
+      return {
+        value: getLocalDate(
+          timestamp,
+          timestamp.endsWith("T00:00:00.000Z") ? "UTC" : timeZone,
+        ),
+      };
+    }),
+    year: memoize((cell) => {
+      // A GIS writes 0 for an unknown year.
+      if (Number(cell) === 0) return {};
+      const year =
+        parseInEitherOrder(cell)?.slice(0, 4) ??
+        YEAR.exec(cell)?.[0].replace(/\D/, "");
+      return toResult(year && Number(year), "Write a year such as 2014.");
+    }),
+    closure: (cell) =>
+      toResult(
+        parseInEitherOrder(cell) ? true : findBooleanValue(cell, "Closed"),
+        "Write a date, or leave it empty for an open report.",
+      ),
   };
+}
+
+const TEXT_PARSERS = {
+  text: (cell) => ({ value: String(cell) }),
+  email: (cell) => ({ value: String(cell) }),
+  identifier: (cell) =>
+    ROUNDED_NUMBER.test(cell)
+      ? {
+          error:
+            "A spreadsheet has rounded it. Format the column as text and save the file again.",
+        }
+      : { value: String(cell) },
+  urls: (cell) => ({
+    value: String(cell).split(/[\s,;|]{1,10}(?=https?:\/\/)/i),
+  }),
+};
+
+/**
+ * Maps each of `fields` to a function from a cell to `{ value }` or `{ error }`.
+ * `listDistinctCells(fieldName)` returns the file's cells, which show how numbers and dates are written.
+ */
+export function createCellParsers(
+  fields,
+  { listDistinctCells, valueLists, ...settings },
+) {
+  const listCellsOfTypes = (types) =>
+    Object.keys(fields)
+      .filter((fieldName) => types.includes(fields[fieldName].type))
+      .flatMap((fieldName) => listDistinctCells(fieldName));
+  const getFileDecimalMark = once(() =>
+    findDecimalMark(listCellsOfTypes(NUMBER_TYPES)),
+  );
+  const parsersByType = {
+    ...TEXT_PARSERS,
+    ...createDateParsers(listCellsOfTypes(DATE_TYPES), settings),
+  };
+
+  return mapValues(fields, (field, fieldName) => {
+    if (isChoiceField(field))
+      return createChoiceParser(field, valueLists[fieldName]);
+    if (NUMBER_TYPES.includes(field.type))
+      return createNumberParser(
+        field,
+        findDecimalMark(listDistinctCells(fieldName)) ?? getFileDecimalMark(),
+      );
+    if (field.type === "choice")
+      return createSpellingParser([
+        ...field.choices,
+        ...listDistinctCells(fieldName),
+      ]);
+    return parsersByType[field.type ?? "text"];
+  });
+}
+
+/** Whether `cell` is a word such as "none" in a field where that cannot be the value. */
+export function isPlaceholder(cell, { type = "text" }) {
+  return (
+    !["text", "identifier", "choice", "recordName"].includes(type) &&
+    isNullWord(cell)
+  );
 }
 
 export function parseCells(cells, fields, cellParsers) {
   const values = {};
-  for (const [fieldName, cell] of Object.entries(cells)) {
-    const field = fields[fieldName];
-    const parseCell = cellParsers[field.type ?? "text"];
-    if (!parseCell) continue;
-    const { value, error } = parseCell(cell, field);
+  for (const fieldName of Object.keys(cells)) {
+    const cell = cells[fieldName];
+    const parseCell = cellParsers[fieldName];
+    if (!parseCell || isPlaceholder(cell, fields[fieldName])) continue;
+    const { value, error } = FORMULA_ERROR.test(cell)
+      ? { error: "That is a spreadsheet's error. Correct the cell." }
+      : parseCell(cell);
     if (error)
-      throw createRowError(`${field.label} is ${quoteCell(cell)}. ${error}`);
-    values[fieldName] = value;
+      throw createRowError(
+        `${fields[fieldName].label} is ${quoteCell(cell)}. ${error}`,
+      );
+    if (value !== undefined) values[fieldName] = value;
   }
-  if (values.firstName || values.lastName)
-    values.name ??= [values.firstName, values.lastName]
-      .filter(Boolean)
-      .join(" ");
   return values;
+}
+
+/** Numbers that are read as written, but that a spreadsheet's display format may have changed. */
+export function listNumberWarnings(cells, values, fields, keyFields) {
+  const warnings = [];
+  for (const fieldName of Object.keys(cells)) {
+    const cell = cells[fieldName];
+    const { type, label } = fields[fieldName];
+    if (keyFields.includes(fieldName) && FORMATTED_INTEGER.test(cell))
+      warnings.push(
+        `the ${label.toLowerCase()} has a decimal or thousands separator, which is kept. If a spreadsheet added it, format the column as text.`,
+      );
+    if (
+      NUMBER_TYPES.includes(type) &&
+      isString(cell) &&
+      values[fieldName] < 10 &&
+      THREE_DECIMALS.test(cell)
+    )
+      warnings.push(
+        "a number such as 1.250 is read as 1.25. If it means 1250, write it without the separator.",
+      );
+  }
+  return warnings;
 }

@@ -3,128 +3,182 @@ import { createFieldError } from "@townkeep/domain/errors.js";
 import {
   IMPORT_FIELDS,
   IMPORT_KEY_FIELDS,
+  isChoiceField,
 } from "@townkeep/domain/importFields.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
-import isString from "lodash/isString.js";
-import pick from "lodash/pick.js";
+import mapValues from "lodash/mapValues.js";
+import memoize from "lodash/memoize.js";
 import pickBy from "lodash/pickBy.js";
 
-import { cleanCell, isNullWord, unescapeText } from "./cells.js";
+import { buildKeptFields, buildKeptSchemas } from "../columns/keptColumns.js";
 import { createRowError, describeRowError } from "../errors.js";
+import { RECORD_KINDS } from "../kinds/recordKinds.js";
+import { createPositionReader } from "../positions/positions.js";
+import { cleanCell, unescapeText } from "./cells.js";
+import { assertValuesKnown, listChoiceValues } from "./choices.js";
 import {
   createCellParsers,
-  isClosed,
+  isPlaceholder,
   listNumberWarnings,
   parseCells,
 } from "./fieldParsers.js";
-import { createPositionReader } from "../positions/positions.js";
-import { RECORD_KINDS } from "../kinds/recordKinds.js";
 
-const TEXT_TYPES = [undefined, "identifier"];
-const SURVEYED_FIELD_NAMES = [
-  "hourlyRate",
-  "submittedAt",
-  "lat",
-  "lng",
-  "position",
-];
 const NAME_SOURCES = ["name", "firstName", "lastName", "address"];
 const POSITION_SAMPLE_SIZE = 1000;
 
 /** The cleaned cells that have a value, by field. `getCell(fieldName)` returns the raw cell. */
-function collectCells(fields, getCell) {
+function collectCells(fieldEntries, getCell) {
   const cells = {};
-  for (const fieldName of Object.keys(fields)) {
+  for (const [fieldName, field] of fieldEntries) {
     const cell = cleanCell(getCell(fieldName));
-    const isEmpty =
-      cell === undefined ||
-      (!TEXT_TYPES.includes(fields[fieldName].type) && isNullWord(cell));
-    if (!isEmpty) cells[fieldName] = cell;
+    if (cell !== undefined && !isPlaceholder(cell, field))
+      cells[fieldName] = cell;
   }
   return cells;
 }
 
-/** A first pass that counts the rows, and keeps the cells that show how their columns are written. */
-function scanTable(table, keyField, getCells) {
-  const survey = {
-    rowCount: 0,
-    hasKeylessRows: false,
-    rateTexts: [],
-    dateCells: [],
-    locatedRows: [],
-  };
-  table.forEachRow((rawCells) => {
-    const cells = getCells(rawCells);
-    survey.rowCount += 1;
-    if (!(keyField in cells)) survey.hasKeylessRows = true;
-    if (isString(cells.hourlyRate)) survey.rateTexts.push(cells.hourlyRate);
-    if (cells.submittedAt) survey.dateCells.push(cells.submittedAt);
-    if (
-      (cells.lat || cells.position) &&
-      survey.locatedRows.length < POSITION_SAMPLE_SIZE
-    )
-      survey.locatedRows.push(cells);
-  });
-  return survey;
-}
-
-/**
- * Returns what the first pass found, the parsed `defaults`, and `forEachRow`, which parses the rows anew on
- * each call, so they are never all in memory. A row is `{ rowNumber, values }`, where `values` has
- * only the fields whose cells are filled, or `{ rowNumber, problem }`.
- */
-export function createRowReader(table, settings) {
-  const { mapping, options, now } = settings;
+/** Each row as `{ rowNumber, cells }`, or as `{ rowNumber, problem }` if it is no record. */
+function scanTable(table, { mapping, keptColumns, options }) {
   const fields = IMPORT_FIELDS[options.kind];
-  const keyField = IMPORT_KEY_FIELDS[options.kind];
-  const { valuesSchema } = RECORD_KINDS[options.kind];
-  const mappedFields = pickBy(fields, (field, fieldName) => mapping[fieldName]);
-  const createCellGetter = (selectedFields) => (rawCells) =>
-    collectCells(
-      selectedFields,
-      (fieldName) => rawCells[mapping[fieldName].index],
-    );
-  const getCleanCells = createCellGetter(mappedFields);
+  const keyFields = IMPORT_KEY_FIELDS[options.kind];
+  const nameSources = [...keyFields, ...NAME_SOURCES];
+  const columns = { ...pickBy(mapping), ...keptColumns };
+  const fieldEntries = Object.keys(columns).map((fieldName) => [
+    fieldName,
+    fields[fieldName] ?? {},
+  ]);
+  const refineCells = RECORD_KINDS[options.kind].createCellRefiner?.(options);
 
   // A key must equal the stored one exactly, and "N/A" is a name when the row has no other.
   function getCells(rawCells) {
-    const cells = getCleanCells(rawCells);
+    const getCell = (fieldName) => columns[fieldName].getCell(rawCells);
     const getLiteralText = (fieldName) =>
-      unescapeText(String(rawCells[mapping[fieldName].index] ?? ""));
-    if (keyField in cells) cells[keyField] = getLiteralText(keyField);
-    else if (
-      mapping.name &&
-      !NAME_SOURCES.some((fieldName) => fieldName in cells)
-    )
+      unescapeText(String(getCell(fieldName) ?? ""));
+    const cells = collectCells(fieldEntries, getCell);
+    for (const keyField of keyFields) {
+      if (keyField in cells) cells[keyField] = getLiteralText(keyField);
+    }
+    const isNameless =
+      mapping.name && !nameSources.some((fieldName) => fieldName in cells);
+    if (isNameless && getLiteralText("name"))
       cells.name = getLiteralText("name");
+    refineCells?.(cells);
     return cells;
   }
 
-  const surveyedFields = pick(mappedFields, keyField, SURVEYED_FIELD_NAMES);
-  const survey = scanTable(table, keyField, createCellGetter(surveyedFields));
+  const rows = [];
+  table.forEachRow((rawCells, rowNumber) => {
+    const problem = table.findLayoutProblem(rawCells);
+    rows.push(
+      problem
+        ? { rowNumber, problem }
+        : { rowNumber, cells: getCells(rawCells) },
+    );
+  });
+  return rows;
+}
+
+/** Settles from all of a file's cells how each field is read. Throws the questions that they raise. */
+function surveyCells(rows, defaultCells, settings) {
+  const { mapping, keptColumns, options, storedNames } = settings;
+  const listCells = memoize((fieldName) =>
+    rows
+      .map(({ cells }) => cells?.[fieldName])
+      .filter((cell) => cell !== undefined),
+  );
+  const listDistinctCells = memoize((fieldName) =>
+    [...new Set(listCells(fieldName))].concat(defaultCells[fieldName] ?? []),
+  );
+
+  const keptFields = buildKeptFields(keptColumns, listCells, options);
+  const fields = { ...IMPORT_FIELDS[options.kind], ...keptFields };
+  const valueLists = mapValues(
+    pickBy(
+      fields,
+      (field, fieldName) =>
+        isChoiceField(field) && listCells(fieldName).length > 0,
+    ),
+    (field, fieldName) =>
+      listChoiceValues(listCells(fieldName), {
+        field,
+        answers: options.values[fieldName],
+        storedNames: storedNames[fieldName],
+      }),
+  );
+  assertValuesKnown(valueLists, fields, mapping);
+  const cellParsers = createCellParsers(fields, {
+    ...settings,
+    listDistinctCells,
+    valueLists,
+  });
+  return { fields, keptFields, valueLists, cellParsers };
+}
+
+/** A record is stored as no later than `now`, so a future time could never match it again. */
+function removeFutureTimes(values, fields, now) {
+  const fieldNames = Object.keys(values).filter(
+    (fieldName) =>
+      fields[fieldName]?.type === "timestamp" && values[fieldName] > now,
+  );
+  for (const fieldName of fieldNames) delete values[fieldName];
+  return fieldNames.map(
+    (fieldName) =>
+      `the date for “${fields[fieldName].label}” is in the future, so it is not used.`,
+  );
+}
+
+/**
+ * Returns `{ rows, defaults, valueLists, keptFields, systemName }`. A row is `{ rowNumber, values,
+ * warnings }`, where `values` has only the fields whose cells are filled, or `{ rowNumber, problem }`.
+ */
+export function readRows(table, settings) {
+  const { options, now } = settings;
+  const recordKind = RECORD_KINDS[options.kind];
+  const keyFields = IMPORT_KEY_FIELDS[options.kind];
+  const rows = scanTable(table, settings);
   const defaultCells = collectCells(
-    fields,
+    Object.entries(IMPORT_FIELDS[options.kind]),
     (fieldName) => options.defaults[fieldName],
   );
-  if (defaultCells.submittedAt) survey.dateCells.push(defaultCells.submittedAt);
-  const cellParsers = createCellParsers(survey, settings);
+  const { fields, keptFields, valueLists, cellParsers } = surveyCells(
+    rows,
+    defaultCells,
+    settings,
+  );
   const { systemName, readPosition, listPositionWarnings } =
-    createPositionReader(survey.locatedRows, {
-      ...settings,
-      declaredEpsg: table.epsg,
-    });
-  const readValues = (cells) =>
-    parseInput(
-      valuesSchema,
-      Object.assign(
-        parseCells(cells, fields, cellParsers),
-        readPosition(cells),
-      ),
+    createPositionReader(
+      rows
+        .filter(({ cells }) => cells?.lat || cells?.position)
+        .slice(0, POSITION_SAMPLE_SIZE)
+        .map(({ cells }) => cells),
+      { ...settings, declaredEpsg: table.epsg },
     );
+
+  // Zod spends time on every field of a schema, so those that no file fills are left out.
+  const fullSchema = recordKind.valuesSchema.extend(
+    buildKeptSchemas(keptFields),
+  );
+  const valuesSchema = fullSchema.pick(
+    mapValues(fullSchema.shape, (schema, fieldName) => fieldName in fields),
+  );
+
+  function readValues(cells) {
+    const values = Object.assign(
+      parseCells(cells, fields, cellParsers),
+      readPosition(cells),
+    );
+    if (!recordKind.hasShape && values.shape) delete values.shape;
+    const refinedValues = recordKind.refineValues?.(values) ?? values;
+    return Object.assign(
+      refinedValues,
+      parseInput(valuesSchema, refinedValues),
+    );
+  }
 
   function readDefaults() {
     try {
-      if (keyField in defaultCells)
+      const keyField = keyFields.find((fieldName) => fieldName in defaultCells);
+      if (keyField)
         throw createRowError(
           `${keyField} identifies a record, so it cannot have a default.`,
         );
@@ -134,39 +188,24 @@ export function createRowReader(table, settings) {
     }
   }
 
-  function readRow(rawCells, rowNumber) {
-    const problem = table.findLayoutProblem(rawCells);
-    if (problem) return { rowNumber, problem };
+  function readRow({ rowNumber, cells }) {
     try {
-      const cells = getCells(rawCells);
-      if (isClosed(cells))
-        return { rowNumber, problem: "This report is already closed." };
       const values = readValues(cells);
       const warnings = [
-        ...listNumberWarnings(cells, values, options.kind),
+        ...listNumberWarnings(cells, values, fields, keyFields),
         ...listPositionWarnings(values),
+        ...removeFutureTimes(values, fields, now),
       ];
-      // A report is stored as no later than now, so a future date could never match it again.
-      if (values.submittedAt > now) {
-        delete values.submittedAt;
-        warnings.push(
-          "the date is in the future, so the time of the import is used.",
-        );
-      }
       return { rowNumber, values, warnings };
     } catch (error) {
       return { rowNumber, problem: describeRowError(error, fields) };
     }
   }
 
-  return {
-    rowCount: survey.rowCount,
-    hasKeylessRows: survey.hasKeylessRows,
-    defaults: readDefaults(),
-    systemName,
-    forEachRow: (visit) =>
-      table.forEachRow((rawCells, rowNumber) =>
-        visit(readRow(rawCells, rowNumber)),
-      ),
-  };
+  const defaults = readDefaults();
+  // In place, so that the cells and the values of a large file are not both in memory.
+  rows.forEach((row, index) => {
+    if (row.cells) rows[index] = readRow(row);
+  });
+  return { rows, defaults, valueLists, keptFields, systemName };
 }

@@ -1,6 +1,6 @@
 /** Parses a column of dates, with or without times, as spreadsheets and 311 systems write them. */
 import { DATE_FORMAT } from "@townkeep/domain/calendar.js";
-import { DAY_MS } from "@townkeep/domain/timeSpans.js";
+import { DAY_MS, MINUTE_MS } from "@townkeep/domain/timeSpans.js";
 import memoize from "lodash/memoize.js";
 import moment from "moment-timezone";
 
@@ -16,12 +16,14 @@ const TIME =
 const UNIX_MILLISECONDS = /^\d{13}$/;
 // A spreadsheet date that lost its format is a count of days. This range covers 1982 to 2064.
 const SERIAL_DATE = /^[345]\d{4}([.,]\d+)?$/;
-const SERIAL_EPOCH = "1899-12-30";
+const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 // Separators are replaced by spaces before these formats are tried.
 const UNAMBIGUOUS_FORMATS = [
   "YYYY M D",
   "YYYYMMDD",
+  "YYYY MMM D",
+  "YYYY MMMM D",
   "D MMM YYYY",
   "D MMMM YYYY",
   "D MMM YY",
@@ -42,7 +44,7 @@ function parseDate(text, dateOrder) {
     .replace(/[-/.,\s]+/g, " ")
     .trim()
     // Strict parsing rejects a leading zero under D and M, and requires it under a final YY.
-    .replace(/\b0(?=\d )|(?<=^\d{4} \d+ )0/g, "");
+    .replace(/\b0(?=\d )|(?<=^\d{4} \w+ )0/g, "");
   return moment.utc(bareText, formats, true);
 }
 
@@ -59,7 +61,7 @@ function createDateOrderError(dateText) {
 }
 
 /** The order that a day above 12 proves. Asks when the column proves neither order, or both. */
-function inferDateOrder(cells) {
+function inferDateOrder(cells, rememberedOrder) {
   const provenOrders = new Set();
   let ambiguousDate;
   for (const cell of cells) {
@@ -76,11 +78,13 @@ function inferDateOrder(cells) {
     else if (second > MONTH_COUNT) provenOrders.add("mdy");
     else if (first !== second) ambiguousDate ??= match[0];
   }
+  if (rememberedOrder && provenOrders.size === 0) return rememberedOrder;
   if (ambiguousDate && provenOrders.size !== 1)
     throw createDateOrderError(ambiguousDate);
   return [...provenOrders][0] ?? "dmy";
 }
 
+/** The `time` and the UTC `offset`, if any, of a match of TIME, as Date.parse reads them. */
 function toIsoTime([
   ,
   hourText,
@@ -93,38 +97,59 @@ function toIsoTime([
   let hour = Number(hourText);
   if (meridiem && hour <= 12)
     hour = (hour % 12) + (/p/i.test(meridiem) ? 12 : 0);
-  return `${String(hour).padStart(2, "0")}:${minutes}${seconds}${offset ?? (utcName ? "Z" : "")}`;
+  return {
+    time: `${String(hour).padStart(2, "0")}:${minutes}${seconds.replace(",", ".")}`,
+    offset: offset
+      ? `${offset.slice(0, 3)}:${offset.length > 3 ? offset.slice(-2) : "00"}`
+      : utcName && "Z",
+  };
 }
 
 /**
- * Returns a function from a cell of the column `cells` to a UTC timestamp, or to null when the
- * cell is not a date. A time without an offset is local to `timeZone`.
+ * Returns a function from one of `cells` to a UTC timestamp, or to null when the cell is not a
+ * date. A time without an offset is local to `timeZone`.
  */
-export function createTimestampParser(cells, { dateOrder, timeZone }) {
-  const order = dateOrder ?? inferDateOrder(cells);
-  const toIsoDate = memoize((text) =>
-    parseDate(text, order).format(DATE_FORMAT),
-  );
+export function createTimestampParser(
+  cells,
+  { dateOrder, rememberedDateOrder, timeZone },
+) {
+  const order = dateOrder ?? inferDateOrder(cells, rememberedDateOrder);
+  const zone = moment.tz.zone(timeZone);
+  const toIsoDate = memoize((text) => {
+    const date = parseDate(text, order);
+    return date.isValid() ? date.format(DATE_FORMAT) : null;
+  });
+  const convertLocalTime = (localMs) =>
+    new Date(localMs + zone.parse(localMs) * MINUTE_MS).toJSON();
 
   return (cell) => {
     const text = String(cell).replace(WEEKDAY, "");
     if (text.length > MAX_TIMESTAMP_LENGTH) return null;
-    if (UNIX_MILLISECONDS.test(text))
-      return new Date(Number(text)).toISOString();
-
+    if (UNIX_MILLISECONDS.test(text)) return new Date(Number(text)).toJSON();
     if (SERIAL_DATE.test(text)) {
       const seconds = Math.round(
         (Number(text.replace(",", ".")) * DAY_MS) / 1000,
       );
-      return moment
-        .utc(SERIAL_EPOCH)
-        .add(seconds, "seconds")
-        .tz(timeZone, true)
-        .toISOString();
+      return convertLocalTime(SERIAL_EPOCH_MS + seconds * 1000);
     }
 
-    const time = TIME.exec(text);
-    const isoText = `${toIsoDate(text.slice(0, time?.index))}T${time ? toIsoTime(time) : "00:00"}`;
-    return moment.tz(isoText, moment.ISO_8601, true, timeZone).toISOString();
+    const timeMatch = TIME.exec(text);
+    const date = toIsoDate(text.slice(0, timeMatch?.index));
+    if (!date) return null;
+    const { time, offset } = timeMatch
+      ? toIsoTime(timeMatch)
+      : { time: "00:00" };
+    const parsedMs = Date.parse(`${date}T${time}${offset ?? "Z"}`);
+    return offset ? new Date(parsedMs).toJSON() : convertLocalTime(parsedMs);
   };
+}
+
+/** Whether `cell` is a date in either order of day and month. A bare number is not taken for one. */
+export function isDateCell(cell) {
+  const text = String(cell).replace(WEEKDAY, "");
+  if (text.length > MAX_TIMESTAMP_LENGTH || !/\d\D+\d/.test(text)) return false;
+  const dateText = text.replace(TIME, "");
+  return Object.keys(FORMATS_BY_ORDER).some((order) =>
+    parseDate(dateText, order).isValid(),
+  );
 }

@@ -1,0 +1,89 @@
+/** Stores imported assets. Their classes have every field and choice that they need by now. */
+import { randomUUID } from "node:crypto";
+
+import memoize from "lodash/memoize.js";
+
+import { patchAsset } from "../../operations/assets.js";
+import {
+  findAssetClass,
+  findAssetClassByName,
+} from "../../queries/assetClasses.js";
+import { findAsset, insertAsset } from "../../queries/assets.js";
+import { insertConditionRating } from "../../queries/conditionRatings.js";
+import { insertRecordId } from "../../queries/recordIds.js";
+import { getKeptLabel } from "../columns/keptColumns.js";
+import { indexClassFields } from "./assetClasses.js";
+
+/** `values` with the kept ones under `attributes`, by the keys of `classFields`. */
+function nestKeptValues(values, classFields) {
+  const record = { attributes: {} };
+  for (const fieldName of Object.keys(values)) {
+    const field = classFields.get(fieldName);
+    if (field) record.attributes[field.key] = values[fieldName];
+    else if (!getKeptLabel(fieldName)) record[fieldName] = values[fieldName];
+  }
+  return record;
+}
+
+function rateAsset({ db, clock, noteCreated }, actor, assetId, condition) {
+  const id = randomUUID();
+  const now = clock.now();
+  insertConditionRating(db, actor.orgId, {
+    id,
+    assetId,
+    condition,
+    at: now,
+    createdBy: actor.id,
+    createdAt: now,
+  });
+  noteCreated("condition_ratings", id);
+}
+
+/** Skips the checks of createAsset, which the plans have passed. */
+export function createImportedAssets(context, actor, inputs) {
+  const { db, clock } = context;
+  const { orgId } = actor;
+  const now = clock.now();
+  const findClass = memoize(
+    (name) => name && findAssetClassByName(db, orgId, name),
+  );
+  const getClassFields = memoize(indexClassFields);
+
+  for (const { class: className, condition, ...values } of inputs) {
+    const assetClass = findClass(className);
+    insertAsset(
+      db,
+      orgId,
+      Object.assign(nestKeptValues(values, getClassFields(assetClass)), {
+        classId: assetClass?.id,
+        type: assetClass?.type ?? values.type,
+        createdAt: now,
+        updatedAt: now,
+      }),
+    );
+    insertRecordId(db, orgId, {
+      id: values.id,
+      recordType: "asset",
+      createdBy: actor.id,
+    });
+    if (condition) rateAsset(context, actor, values.id, condition);
+  }
+}
+
+export function patchImportedAsset(
+  context,
+  actor,
+  id,
+  { class: className, condition, ...changes },
+) {
+  const { db } = context;
+  const { orgId } = actor;
+  const assetClass =
+    className === undefined
+      ? findAssetClass(db, orgId, findAsset(db, orgId, id).classId)
+      : findAssetClassByName(db, orgId, className);
+  const patch = nestKeptValues(changes, indexClassFields(assetClass));
+  if (className !== undefined) patch.classId = assetClass?.id ?? null;
+  patchAsset(context, actor, id, patch);
+  if (condition) rateAsset(context, actor, id, condition);
+}

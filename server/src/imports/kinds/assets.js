@@ -1,0 +1,182 @@
+import { hasPosition } from "@townkeep/domain/geo.js";
+import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
+import { MAX_SHORT_TEXT_LENGTH } from "@townkeep/domain/limits.js";
+import { patchAssetClassSchema } from "@townkeep/domain/schemas/assetClasses.js";
+import { patchAssetSchema } from "@townkeep/domain/schemas/assets.js";
+import mapValues from "lodash/mapValues.js";
+import memoize from "lodash/memoize.js";
+import pickBy from "lodash/pickBy.js";
+
+import { findAssetClass } from "../../queries/assetClasses.js";
+import { findAssetByTag, listAssets } from "../../queries/assets.js";
+import { holdsKnownValues } from "../columns/columnValues.js";
+import { getKeptLabel, listKeptFieldNames } from "../columns/keptColumns.js";
+import { createMissingFieldError } from "../errors.js";
+import {
+  findKnownValue,
+  indexAnswers,
+  toChoiceKey,
+} from "../values/choices.js";
+import {
+  createClasses,
+  loadClassReferences,
+  toKeptValues,
+} from "./assetClasses.js";
+import { createImportedAssets, patchImportedAsset } from "./assetWrites.js";
+import {
+  ARCHIVED,
+  GENERIC_KEY,
+  LOOSE_KEYS,
+  NAME,
+  POSITION_PATTERNS,
+  TYPE,
+} from "./sharedPatterns.js";
+
+const headingPatterns = {
+  tag: {
+    exact: [/^(asset)?tag$/, /^asset(id|number|no|code|ref)$/, GENERIC_KEY],
+    loose: LOOSE_KEYS,
+  },
+  name: {
+    exact: [NAME, /^(assetname|title|label)$/],
+    loose: [/^(?!.*(owner|user|file|ward|district|city)).*name$/],
+  },
+  class: { exact: [/^(asset)?class$/] },
+  type: { exact: [/^assettype$/, TYPE] },
+  ...POSITION_PATTERNS,
+  notes: {
+    exact: [
+      /^(notes?|comments?|remarks?|notas|observa[ct]ion(e?s)?|bemerkung(en)?)$/,
+      /^(description|descripcion|beschreibung)$/,
+    ],
+  },
+  archived: ARCHIVED,
+  condition: {
+    exact: [/^condition$/],
+    loose: [/^(?!air)(.*[^e])?cond$|condition(rating|score)?$/],
+    byValues: /./,
+  },
+  installYear: {
+    exact: [/^install(ation|ed)?year$|^yearinstalled$/],
+    loose: [
+      /^(date|year|yr)?(install(ation|ed)?|built|planted)(on|date|dt|year|yr)?$/,
+    ],
+  },
+};
+
+const TYPE_FIELD = IMPORT_FIELDS.assets.type;
+
+function toStored(asset, assetClass) {
+  return assetClass
+    ? { ...asset, class: assetClass.name, ...toKeptValues(asset, assetClass) }
+    : asset;
+}
+
+export const assets = {
+  tableName: "assets",
+  headingPatterns,
+  requiredColumns: [
+    {
+      fieldNames: ["name", "tag", "address", "class"],
+      message: "Which column holds each asset's name or tag?",
+    },
+    {
+      fieldNames: ["lat", "position", "tag"],
+      message: "Which columns hold each asset's position?",
+    },
+  ],
+  valuesSchema: patchAssetSchema.extend({
+    class: patchAssetClassSchema.shape.name,
+  }),
+  nameField: "name",
+
+  // Beside a class, a Type column of other words describes the asset, as "Wood" does a pole.
+  refineMapping(mapping, { columns, defaults }) {
+    const hasClass = mapping.class?.samples.length > 0 || defaults.class;
+    if (
+      hasClass &&
+      mapping.type &&
+      !columns.type &&
+      !holdsKnownValues(mapping.type, TYPE_FIELD)
+    )
+      mapping.type = null;
+  },
+
+  loadReferences: loadClassReferences,
+
+  // A type that is none of ours is a class.
+  createCellRefiner({ values }) {
+    const answers = indexAnswers(values.type);
+    const isType = memoize(
+      (cell) =>
+        answers.has(toChoiceKey(cell)) ||
+        Boolean(findKnownValue(cell, TYPE_FIELD)),
+    );
+    return (cells) => {
+      if (cells.type === undefined || isType(cells.type)) return;
+      cells.class ??= cells.type;
+      delete cells.type;
+    };
+  },
+
+  // A class supplies its assets' type, and only a class has fields.
+  fitValues(values, base, warn) {
+    if (values.class ?? base.class)
+      return values.type
+        ? pickBy(values, (value, fieldName) => fieldName !== "type")
+        : values;
+    if (listKeptFieldNames(values).length === 0) return values;
+    warn("the asset has no class, so the ticked columns are not stored.");
+    return pickBy(values, (value, fieldName) => !getKeptLabel(fieldName));
+  },
+
+  buildInput(values) {
+    if (!hasPosition(values))
+      throw createMissingFieldError(
+        "lat",
+        "A new asset needs a position, and this row has none.",
+      );
+    const name =
+      values.name ??
+      values.tag ??
+      values.address?.slice(0, MAX_SHORT_TEXT_LENGTH) ??
+      values.class;
+    if (!name) throw createMissingFieldError("name", "Name: Enter a name.");
+    return { name, type: "other", archived: false, ...values };
+  },
+
+  listByKey(db, orgId, tag) {
+    const asset = findAssetByTag(db, orgId, tag);
+    return asset
+      ? [
+          toStored(
+            asset,
+            asset.classId && findAssetClass(db, orgId, asset.classId),
+          ),
+        ]
+      : [];
+  },
+
+  listPage(db, orgId, page) {
+    const findClass = memoize((id) => id && findAssetClass(db, orgId, id));
+    const { items, nextCursor } = listAssets(db, orgId, {
+      ...page,
+      archived: true,
+    });
+    return {
+      items: items.map((asset) => toStored(asset, findClass(asset.classId))),
+      nextCursor,
+    };
+  },
+
+  createReferences: createClasses,
+  createRecords: createImportedAssets,
+  patchRecord: patchImportedAsset,
+
+  // Deleting the import's rating restores the condition. Leaving a class does not restore the type.
+  getFormerValues: (stored, changes) => ({
+    ...mapValues(changes, (value, fieldName) => stored[fieldName] ?? null),
+    condition: null,
+    type: stored.type,
+  }),
+};

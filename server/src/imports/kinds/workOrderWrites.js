@@ -1,0 +1,213 @@
+/**
+ * Stores imported work orders, and tells nobody. An order keeps its row's values in `importedRow`,
+ * so a later file is compared with the earlier one, and never with what was done here since.
+ */
+import { CATEGORY_LABELS } from "@townkeep/domain/enums.js";
+import { hasPosition } from "@townkeep/domain/geo.js";
+import { splitImportedCost } from "@townkeep/domain/importedWork.js";
+import { isUnfinished } from "@townkeep/domain/lifecycle.js";
+import { MAX_DECIMAL_PLACES } from "@townkeep/domain/limits.js";
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import { createWorkTypeSchema } from "@townkeep/domain/schemas/workTypes.js";
+import { HOUR_MS } from "@townkeep/domain/timeSpans.js";
+import isEmpty from "lodash/isEmpty.js";
+import isEqual from "lodash/isEqual.js";
+import isNil from "lodash/isNil.js";
+import memoize from "lodash/memoize.js";
+import omitBy from "lodash/omitBy.js";
+import pick from "lodash/pick.js";
+import round from "lodash/round.js";
+import uniq from "lodash/uniq.js";
+
+import { recordAudit } from "../../operations/shared/recordAudit.js";
+import { createWorkType } from "../../operations/workTypes.js";
+import { findAssetByTag } from "../../queries/assets.js";
+import {
+  findImportedRow,
+  listStaffNames,
+} from "../../queries/importedOrders.js";
+import { insertRecordId } from "../../queries/recordIds.js";
+import { recordUnassignment } from "../../queries/unassignments.js";
+import {
+  findWorkOrder,
+  insertWorkOrders,
+  updateWorkOrder,
+} from "../../queries/workOrders.js";
+import { findWorkTypeByName } from "../../queries/workTypes.js";
+import { groupIntoMap } from "../../utils/groupIntoMap.js";
+import { listWords } from "../values/cells.js";
+import { suggestEnumValue } from "../values/choices.js";
+
+const NAME_SEPARATOR = /[;\n|/&]| and /;
+const AUDITED_FIELD_NAMES = [
+  "title",
+  "description",
+  "category",
+  "priority",
+  "status",
+  "dueDate",
+  "address",
+  "lat",
+  "lng",
+  "assigneeIds",
+  "quantity",
+  "costTotal",
+];
+
+/** Equal for "Ana Ruiz" and "RUIZ, ANA". */
+function toNameKey(name) {
+  return listWords(name).sort().join(" ");
+}
+
+/** Returns a function from a cell of names to the staff members that it names beyond doubt. */
+function createStaffFinder(db, orgId) {
+  const membersByName = groupIntoMap(listStaffNames(db, orgId), ({ name }) =>
+    toNameKey(name),
+  );
+  function findMember(name) {
+    const members = membersByName.get(toNameKey(name));
+    return members?.length === 1 ? members[0] : undefined;
+  }
+  return memoize((names = "") =>
+    uniq(
+      names
+        .split(NAME_SEPARATOR)
+        .flatMap(
+          (name) =>
+            findMember(name) ??
+            name.split(",").flatMap((part) => findMember(part) ?? []),
+        ),
+    ),
+  );
+}
+
+/** Returns a function from a row's values to the order's columns. One import shares it. */
+const getOrderBuilder = memoize(({ db, clock }, orgId) => {
+  const findStaff = createStaffFinder(db, orgId);
+  const findType = memoize(
+    (name) => name && findWorkTypeByName(db, orgId, name),
+  );
+
+  // A stored order passes its `createdAt`, which never changes.
+  return (
+    values,
+    createdAt = values.createdAt ?? values.finishedAt ?? clock.now(),
+  ) => {
+    const finishedAt = isUnfinished(values)
+      ? null
+      : (values.finishedAt ?? createdAt);
+    const workType = findType(values.workType);
+    const asset = values.assetTag && findAssetByTag(db, orgId, values.assetTag);
+    const position = hasPosition(values) ? values : asset;
+    const quantity = values.quantity
+      ? round(values.quantity, MAX_DECIMAL_PLACES)
+      : null;
+    return {
+      externalId: values.externalId ?? null,
+      title: values.title,
+      description: values.description ?? "",
+      workTypeId: workType?.id ?? null,
+      category:
+        values.category && values.category !== "other"
+          ? values.category
+          : (workType?.category ?? "other"),
+      priority: values.priority,
+      status: values.status,
+      lat: position?.lat ?? null,
+      lng: position?.lng ?? null,
+      address: values.address ?? asset?.address ?? null,
+      assetId: asset?.id ?? null,
+      assigneeIds: findStaff(values.assignees)
+        .filter(({ active }) => active || finishedAt)
+        .map(({ id }) => id),
+      dueDate: values.dueDate ?? null,
+      quantity,
+      createdAt,
+      // Without both of its dates, a finished order has no response time.
+      reportedAt:
+        !finishedAt || (values.createdAt && values.finishedAt)
+          ? createdAt
+          : null,
+      finishedAt,
+      updatedAt: clock.now(),
+      importedRow: {
+        values,
+        costedAt: finishedAt ?? createdAt,
+        cents: splitImportedCost(values).cents,
+        laborMs: Math.round((values.laborHours ?? 0) * HOUR_MS),
+        quantity,
+      },
+    };
+  };
+});
+getOrderBuilder.cache = new WeakMap();
+
+/** Creates the work types that `plans` name and the organization lacks. */
+export function createWorkTypes(context, actor, plans) {
+  for (const [name, [{ row }]] of groupIntoMap(
+    plans,
+    ({ input, changes = input }) => changes.workType,
+  )) {
+    if (findWorkTypeByName(context.db, actor.orgId, name)) continue;
+    const category =
+      row.values.category ?? suggestEnumValue(name, CATEGORY_LABELS) ?? "other";
+    const { record } = createWorkType(
+      context,
+      actor,
+      parseInput(createWorkTypeSchema, { name, category }),
+    );
+    context.noteCreated("work_types", record.id);
+  }
+}
+
+export function createImportedOrders(
+  context,
+  { orgId, id: createdBy },
+  inputs,
+) {
+  const buildOrder = getOrderBuilder(context, orgId);
+  function* generateOrders() {
+    for (const { id, ...values } of inputs) {
+      insertRecordId(context.db, orgId, {
+        id,
+        recordType: "workOrder",
+        createdBy,
+      });
+      yield Object.assign(buildOrder(values), { id, createdBy });
+    }
+  }
+  insertWorkOrders(context.db, orgId, generateOrders());
+}
+
+export function patchImportedOrder(context, actor, id, changes) {
+  const { db, clock } = context;
+  const { orgId } = actor;
+  const before = findWorkOrder(db, orgId, id);
+  const values = omitBy(
+    { ...findImportedRow(db, id).values, ...changes },
+    isNil,
+  );
+  const after = updateWorkOrder(
+    db,
+    orgId,
+    id,
+    getOrderBuilder(context, orgId)(values, before.createdAt),
+  );
+
+  for (const memberId of before.assigneeIds) {
+    if (!after.assigneeIds.includes(memberId))
+      recordUnassignment(db, orgId, id, memberId, clock.now());
+  }
+  const changedNames = AUDITED_FIELD_NAMES.filter(
+    (name) => !isEqual(before[name], after[name]),
+  );
+  if (isEmpty(changedNames)) return;
+  recordAudit(context, actor, {
+    recordType: "workOrder",
+    recordId: id,
+    workOrderId: id,
+    action: "update",
+    before: pick(before, changedNames),
+    after: pick(after, changedNames),
+  });
+}

@@ -1,0 +1,283 @@
+import { splitImportedCost } from "@townkeep/domain/importedWork.js";
+import {
+  MAX_DECIMAL_VALUE,
+  MAX_TITLE_LENGTH,
+  MIN_TITLE_LENGTH,
+} from "@townkeep/domain/limits.js";
+import { toAmount } from "@townkeep/domain/money.js";
+import {
+  buildPatchSchema,
+  createTextSchema,
+  timestampSchema,
+} from "@townkeep/domain/schemas/fields.js";
+import { workOrderFields } from "@townkeep/domain/schemas/workOrders.js";
+import { formatNumber } from "@townkeep/domain/format.js";
+import compact from "lodash/compact.js";
+import memoize from "lodash/memoize.js";
+import round from "lodash/round.js";
+import sum from "lodash/sum.js";
+import sumBy from "lodash/sumBy.js";
+import truncate from "lodash/truncate.js";
+import { z } from "zod/v3";
+
+import { findAssetByTag } from "../../queries/assets.js";
+import {
+  hasOwnOrder,
+  isOrderWorkedOn,
+  listImportedOrders,
+  listOrdersByExternalId,
+} from "../../queries/importedOrders.js";
+import { listAllWorkTypes } from "../../queries/workTypes.js";
+import { getKeptLabel } from "../columns/keptColumns.js";
+import { createMissingFieldError, createRowError } from "../errors.js";
+import {
+  createImportedOrders,
+  createWorkTypes,
+  patchImportedOrder,
+} from "./workOrderWrites.js";
+import {
+  GENERIC_KEY,
+  OPENING_DATE,
+  POSITION_PATTERNS,
+  STATUS_WORD,
+} from "./sharedPatterns.js";
+
+const MAX_ORDER_COST = 100_000_000;
+
+/** Matches "Labor", "Labor cost" and "Actual labor total", but no estimate or budget. */
+function buildCostPatterns(subject) {
+  return {
+    exact: [
+      new RegExp(
+        `^(actual|act|total|tot)?(${subject})(costs?|total|amount|amt|charges?)$`,
+      ),
+    ],
+    loose: [new RegExp(`^(costof)?(${subject})$`)],
+  };
+}
+
+const headingPatterns = {
+  externalId: {
+    exact: [
+      /^(oldnumber|externalid)$/,
+      /^(workorder|wo|order|job|ticket)(id|number|num|no|nbr|ref)$/,
+      /^(number|no|wo|workorder)$/,
+      GENERIC_KEY,
+    ],
+  },
+  title: {
+    exact: [
+      /^(workorder|wo|job)?(title|name)$/,
+      /^(summary|subject|shortdescription)$/,
+    ],
+  },
+  description: {
+    exact: [/^(workorder|wo|work|job|long)?desc(ription)?$/],
+    loose: [
+      /^(details?|instructions)$/,
+      /^problem(description)?$/,
+      /^(notes?|comments?|remarks?)$/,
+    ],
+  },
+  workType: {
+    exact: [/^(work|job|workorder|wo)type$|^typeofwork$/],
+    loose: [/^(main)?(task|activity)(type|name)?$/, /^type$/],
+  },
+  category: { exact: [/^(workorder|wo|work)?category$/] },
+  priority: { exact: [/^priority$/], loose: [/priority|urgency/] },
+  status: {
+    exact: [/^(workorder|wo|job)?status$/],
+    loose: [STATUS_WORD],
+    byValues: /./,
+  },
+  createdAt: {
+    exact: [
+      /^(date)?creat(ed?|ion)(at|on|date|dt|datetime)?$/,
+      ...OPENING_DATE.exact,
+    ],
+    loose: OPENING_DATE.loose,
+  },
+  finishedAt: {
+    exact: [
+      /^(actual|date)?(finish(ed)?|complet(ed?|ion))(at|on|date|dt|datetime)?$/,
+      /^(actual|date)?end(ed)?(at|on|date|dt|datetime)?$/,
+      /^(date)?closed?(at|on|date|dt|datetime)?$/,
+    ],
+  },
+  dueDate: {
+    exact: [/^(date)?due(date|on|by|dt)?$/],
+    loose: [/^(targetdate|deadline)$/],
+  },
+  ...POSITION_PATTERNS,
+  assetTag: {
+    exact: [/^asset(tag|id|number|num|no|code|ref)$/],
+    loose: [/^asset$/],
+  },
+  assignees: {
+    exact: [/^(assignees?|assignedto)$/],
+    loose: [
+      /^assigned(crew|staff|workers?|employees?)?$/,
+      /^(crew|technicians?|workers?|employees?|staff|(completed|performed|done)by)(name)?$/,
+    ],
+  },
+  quantity: {
+    exact: [/^(actual)?(quantity|qty)$/],
+    loose: [/^units(accomplished|completed|done)$/],
+  },
+  laborHours: {
+    exact: [/^(actual|act|total|tot)?(labou?r|man|staff|work)(hours|hrs)$/],
+    loose: [/^(actual|act|total|tot)?(hours|hrs)(worked)?$/],
+  },
+  laborCost: buildCostPatterns("labou?r|lab"),
+  equipmentCost: buildCostPatterns("equipment|equip|eq|vehicle"),
+  materialsCost: buildCostPatterns("materials?|matl?|parts?"),
+  outsideCost: buildCostPatterns("outside|contract(ors?)?|vendor"),
+  totalCost: {
+    exact: [/^(actual|act|wo)?total(actual)?(costs?|amount)$/],
+    loose: [/^((actual|job|wo)?costs?|(grand)?total|amount)$/],
+  },
+};
+
+function createTotalSchema(min, max) {
+  const message = `Enter a number from ${formatNumber(min)} to ${formatNumber(max)}.`;
+  return z.number().min(min, message).max(max, message);
+}
+
+const costSchema = createTotalSchema(-MAX_ORDER_COST, MAX_ORDER_COST);
+
+const valuesSchema = buildPatchSchema({
+  ...workOrderFields,
+  externalId: createTextSchema(),
+  title: createTextSchema(MAX_TITLE_LENGTH),
+  workType: createTextSchema(MAX_TITLE_LENGTH),
+  createdAt: timestampSchema,
+  finishedAt: timestampSchema,
+  assetTag: createTextSchema(),
+  assignees: createTextSchema(1000),
+  quantity: createTotalSchema(0, MAX_DECIMAL_VALUE),
+  laborHours: createTotalSchema(0, MAX_DECIMAL_VALUE),
+  laborCost: costSchema,
+  equipmentCost: costSchema,
+  materialsCost: costSchema,
+  outsideCost: costSchema,
+  totalCost: costSchema,
+});
+
+function toTitle(text) {
+  const title = truncate(text.split("\n")[0], {
+    length: MAX_TITLE_LENGTH,
+    omission: "…",
+  });
+  return title.length < MIN_TITLE_LENGTH ? `Work order ${title}` : title;
+}
+
+/** Moves the kept columns, and the whole of a title that is too long, into the description. */
+function refineValues(rowValues) {
+  const values = {};
+  const keptLines = [];
+  for (const [fieldName, value] of Object.entries(rowValues)) {
+    const label = getKeptLabel(fieldName);
+    if (label) keptLines.push(`${label}: ${value}`);
+    else values[fieldName] = value;
+  }
+  if (values.title) values.title = toTitle(values.title);
+  const isTitleCut = values.title && !values.title.endsWith(rowValues.title);
+  const description = compact([
+    isTitleCut && rowValues.title,
+    values.description,
+    ...keptLines,
+  ]).join("\n");
+  if (description) values.description = description;
+  if (values.finishedAt) values.status ??= "completed";
+  return values;
+}
+
+function createPlanCheck({ db }, { orgId }) {
+  const hasAsset = memoize((tag) => Boolean(findAssetByTag(db, orgId, tag)));
+  return ({ stored, input, changes }, warn) => {
+    const values = stored ? { ...stored, ...changes } : input;
+    if (stored && isOrderWorkedOn(db, stored.id))
+      throw createRowError(
+        "This order has been worked on or edited here since it was imported, so a file no longer changes it.",
+      );
+    if (
+      !stored &&
+      hasOwnOrder(db, orgId, {
+        number: Number(values.externalId),
+        createdAt: values.createdAt,
+      })
+    )
+      throw createRowError(
+        "This order was made in Townkeep, so a file does not change it.",
+      );
+    if (values.assetTag && !hasAsset(values.assetTag))
+      warn(
+        "no asset has this tag, so the order keeps it as text. To link the two, import the assets first.",
+      );
+    if (values.totalCost && splitImportedCost(values).remainderCents !== 0)
+      warn(
+        "the total cost is not the sum of its parts. The difference counts as outside costs.",
+      );
+  };
+}
+
+export const workOrders = {
+  tableName: "work_orders",
+  headingPatterns,
+  requiredColumns: [
+    {
+      fieldNames: ["title", "workType", "description", "externalId"],
+      message: "Which column says what each job was, or holds its number?",
+    },
+  ],
+  valuesSchema,
+  nameField: "title",
+  dateField: "createdAt",
+  isKeyDated: true,
+  allowsIdenticalRows: true,
+  loadReferences: (db, orgId) => ({
+    storedNames: {
+      workType: listAllWorkTypes(db, orgId).map(({ name }) => name),
+    },
+  }),
+  refineValues,
+
+  buildInput(values) {
+    const subject =
+      values.title ??
+      values.workType ??
+      values.description ??
+      (values.externalId && `Work order ${values.externalId}`);
+    if (!subject)
+      throw createMissingFieldError(
+        "title",
+        "An order needs a title, work type, description or number, and this row has none.",
+      );
+    return {
+      title: toTitle(subject),
+      status: "open",
+      priority: "normal",
+      ...values,
+    };
+  },
+
+  listByKey: listOrdersByExternalId,
+  listPage: listImportedOrders,
+  createPlanCheck,
+
+  sumValues: (records) => ({
+    totalCost: toAmount(
+      sumBy(records, (values) =>
+        sum(Object.values(splitImportedCost(values).cents)),
+      ),
+    ),
+    laborHours: round(
+      sumBy(records, ({ laborHours = 0 }) => laborHours),
+      2,
+    ),
+  }),
+
+  createReferences: createWorkTypes,
+  createRecords: createImportedOrders,
+  patchRecord: patchImportedOrder,
+};

@@ -1,0 +1,32 @@
+import { after, before, test } from "node:test";
+
+import { createAdmin } from "./factories.js";
+import { buildImportForm, importFile } from "./imports.js";
+import { startTestServer } from "./testServer.js";
+
+/** Starts one server for the test file. Returns a `test` that hands each test a new town. */
+export function setUpImportTests() {
+  let server;
+  before(async () => {
+    server = await startTestServer();
+  });
+  after(() => server.stop());
+
+  return (title, run) =>
+    test(title, async () => {
+      const admin = await createAdmin(server, { timeZone: "America/New_York" });
+      await run({
+        server,
+        admin,
+        runImport: (kind, content, options) =>
+          importFile(admin, kind, content, options),
+        runPreview: (kind, content, options) =>
+          admin.post(
+            "/imports/preview",
+            buildImportForm(content, { kind, ...options }),
+          ),
+        undoImport: ({ importId }) => admin.post(`/imports/${importId}/undo`),
+        listRecords: async (path) => (await admin.get(path)).items,
+      });
+    });
+}
