@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { test } from "node:test";
 
 import {
+  getPreviousYearRange,
   resolveDateRange,
   splitIntoMonths,
 } from "@townkeep/domain/reporting.js";
@@ -22,6 +23,28 @@ for (const [rollingRange, today, from, to] of ROLLING_RANGE_CASES) {
   });
 }
 
+const FISCAL_RANGE_CASES = [
+  ["this_fiscal_year", "2026-06-30", "2025-07-01", "2026-06-30"],
+  ["this_fiscal_year", "2026-07-01", "2026-07-01", "2027-06-30"],
+  ["last_fiscal_year", "2026-07-01", "2025-07-01", "2026-06-30"],
+];
+
+for (const [rollingRange, today, from, to] of FISCAL_RANGE_CASES) {
+  test(`from July, ${rollingRange} on ${today} runs from ${from} to ${to}`, () => {
+    assert.deepEqual(resolveDateRange({ rollingRange }, today, 7), {
+      from,
+      to,
+    });
+  });
+}
+
+test("the February before a whole February includes its leap day", () => {
+  assert.deepEqual(
+    getPreviousYearRange({ from: "2029-02-01", to: "2029-02-28" }),
+    { from: "2028-02-01", to: "2028-02-29" },
+  );
+});
+
 test("a range's first and last months are clipped to it", () => {
   assert.deepEqual(splitIntoMonths({ from: "2025-12-31", to: "2026-02-01" }), [
     { month: "2025-12", from: "2025-12-31", to: "2025-12-31" },
@@ -41,6 +64,7 @@ test("invalid params in a link to a report take their defaults", () => {
       measures: ["cost", "hours", "count"],
       groupBy: "category",
       rollingRange: undefined,
+      compare: false,
     },
   );
 });

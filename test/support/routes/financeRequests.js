@@ -101,7 +101,9 @@ export function buildReportRequests(ids) {
   const params = { id: ids.savedReportId };
   const query = {
     ...DATE_RANGE,
-    measures: "cost,hours,count",
+    measures: "cost,hours,count,quantity,response",
+    compare: "true",
+    districtId: "",
     groupBy: "asset",
   };
   const savedReport = {
@@ -110,6 +112,8 @@ export function buildReportRequests(ids) {
     groupBy: "month",
     ...DATE_RANGE,
     rollingRange: null,
+    compare: true,
+    workTypeId: ids.workTypeId,
   };
 
   return {
