@@ -23,6 +23,7 @@ import {
   createOutsideCost,
   createProject,
 } from "../support/projectFactories.js";
+import { enterOtherHours } from "../support/timesheetFactories.js";
 import { getButton, getTitle, openApp } from "./support/actions.js";
 import { auditPage } from "./support/audit.js";
 import { test as baseTest, expect } from "./support/fixtures.js";
@@ -149,6 +150,11 @@ async function createLongNamedTown(server) {
   });
   await admin.patch(`/work-orders/${workOrder.id}`, { needsReview: true });
 
+  const otherHours = await enterOtherHours(worker, {
+    date: today,
+    note: LONG_NAME,
+  });
+
   const replacements = {
     ":workOrderId/log/:id": `:id/log/${entry.id}`,
     ":workOrderId/equipment/:id": `:id/equipment/${use.id}`,
@@ -165,6 +171,7 @@ async function createLongNamedTown(server) {
     "staff/:id": `staff/${worker.member.id}`,
     "work-types/:id": `work-types/${workType.id}`,
     "projects/:id": `projects/${project.id}`,
+    "other-hours/:id": `other-hours/${otherHours.id}`,
     "crews/:id": `crews/${crew.id}`,
     "schedules/:id": `schedules/${schedule.id}`,
     "materials/:id": `materials/${stockItem.id}`,
@@ -220,7 +227,7 @@ test.describe("with very long names, at desktop and phone width", () => {
     .flatMap(readPaths);
   const visits = [
     ...memberPaths.map((path) => [
-      path === "report-a-problem" ? "worker" : "admin",
+      ["report-a-problem", "my-hours"].includes(path) ? "worker" : "admin",
       path,
     ]),
     ["worker", "home"],

@@ -10,6 +10,7 @@ import { createPlanningApi } from "./planning";
 import { createProjectsApi } from "./projects";
 import { createRecordsApi } from "./records";
 import { createStockApi } from "./stock";
+import { createTimesheetsApi } from "./timesheets";
 import { createWorkApi } from "./work";
 
 /** The API interface: one named function per call. `options` are those of createHttpClient. */
@@ -27,6 +28,7 @@ export function createApi(options) {
     ...createFinanceApi(http),
     ...createStockApi(http),
     ...createProjectsApi(http),
+    ...createTimesheetsApi(http),
     ...createDataTransferApi(http),
   };
 }

@@ -12,6 +12,7 @@ import {
   KEPT_ASSETS_KEY,
   prefetchKeptAssets,
 } from "./assetQueries";
+import { getOwnHoursQuery, OWN_HOURS_KEY } from "./ownHoursQueries";
 
 const PICK_LIST_STALE_TIME_MS = 5 * 60_000;
 const DETAIL_FETCH_CONCURRENCY = 4;
@@ -173,6 +174,7 @@ export const LIST_QUERY_KEYS = [
   ASSIGNED_ORDERS_KEY,
   MAP_SETTINGS_KEY,
   ...Object.keys(PICK_LIST_FETCHERS).map(getPickListKey),
+  OWN_HOURS_KEY,
   KEPT_ASSETS_KEY,
 ];
 
@@ -184,7 +186,7 @@ export function getPickListQuery(api, name) {
   };
 }
 
-/** Fetches the pick lists, the map's area, the assigned orders, and the detail of each order that has changed. */
+/** Fetches the pick lists, the map's area, a worker's hours, the assigned orders, and the detail of each order that has changed. */
 export async function prefetchOfflineQueries({ api, queryClient }, member) {
   const pickListNames = isOfficeMember(member)
     ? Object.keys(PICK_LIST_FETCHERS)
@@ -196,6 +198,11 @@ export async function prefetchOfflineQueries({ api, queryClient }, member) {
       queryFn: () => api.getMapSettings(),
       staleTime: PICK_LIST_STALE_TIME_MS,
     }),
+    !isOfficeMember(member) &&
+      queryClient.fetchQuery({
+        ...getOwnHoursQuery(api),
+        staleTime: PICK_LIST_STALE_TIME_MS,
+      }),
     ...pickListNames.map((name) =>
       queryClient.fetchQuery({
         ...getPickListQuery(api, name),

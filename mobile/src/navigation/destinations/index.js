@@ -21,6 +21,7 @@ import { FINANCE_DESTINATIONS } from "./finance";
 import { PROJECT_DESTINATIONS } from "./projects";
 import { RECORD_DESTINATIONS } from "./records";
 import { STOCK_DESTINATIONS } from "./stock";
+import { TIMESHEET_DESTINATIONS } from "./timesheets";
 import { TRANSFER_DESTINATIONS } from "./transfer";
 import { WORK_DESTINATIONS } from "./work";
 
@@ -33,6 +34,7 @@ export const DESTINATIONS = [
   ...DISPATCH_DESTINATIONS,
   ...PROJECT_DESTINATIONS,
   ...STOCK_DESTINATIONS,
+  ...TIMESHEET_DESTINATIONS,
   ...FINANCE_DESTINATIONS,
   ...TRANSFER_DESTINATIONS,
   ...ACCOUNT_DESTINATIONS,

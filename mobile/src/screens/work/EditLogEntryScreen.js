@@ -7,6 +7,7 @@ import ChipsField from "../../components/form/ChipsField";
 import FormScreen from "../../components/layout/FormScreen";
 import PhotosField from "../../components/photos/PhotosField";
 import MemberPickerSheet from "../../components/records/MemberPickerSheet";
+import ApprovedHoursBanner from "../../components/timesheets/ApprovedHoursBanner";
 import Banner from "../../components/ui/Banner";
 import EntryDetailFields from "../../components/workLog/EntryDetailFields";
 import QuantityField from "../../components/workLog/QuantityField";
@@ -83,7 +84,11 @@ function CorrectionForm({ workOrder, entry, onSaved }) {
   return (
     <FormScreen title={TITLE} form={form}>
       <WorkOrderCaption workOrder={workOrder} />
-      {entry.syncError ? <Banner tone="red" message={entry.syncError} /> : null}
+      {entry.syncError ? (
+        <Banner tone="red" message={entry.syncError} />
+      ) : (
+        <ApprovedHoursBanner id={entry.id} />
+      )}
       <SpanField control={control} />
       <SpanWarnings
         control={control}

@@ -33,10 +33,13 @@ import {
   isNoOpTransition,
 } from "@townkeep/domain/lifecycle.js";
 import { toAmount } from "@townkeep/domain/money.js";
+import { formatDay } from "@townkeep/domain/timesheets/payPeriods.js";
 
 import { describeChecklistChange } from "../../utils/describeChecklistChange";
 import { joinFacts } from "../../utils/text";
+import { formatHours, getCodeLabel } from "../../utils/timesheets";
 import { cacheAcceptedAsset, cacheAcceptedRating } from "../assetQueries";
+import { createHoursCacher } from "../ownHoursQueries";
 import { cacheAcceptedOrder } from "./unsentOrders";
 import { cacheComment } from "../threadQueries";
 
@@ -93,6 +96,7 @@ export const RECORD_TYPES = {
     }),
     changeOrder: ({ status }) =>
       status === "open" ? { status: "in_progress" } : {},
+    cacheRecord: createHoursCacher("logEntries"),
     editScreenName: "EditLogEntry",
     isMovable: true,
   },
@@ -110,6 +114,25 @@ export const RECORD_TYPES = {
     deriveFields: (use) => ({ cost: toAmount(calculateEquipmentCents(use)) }),
     editScreenName: "EditEquipmentUse",
     isMovable: true,
+  },
+
+  otherHours: {
+    label: "Timesheet entry",
+    icon: "calendar-clear-outline",
+    requests: {
+      create: "createOtherHours",
+      patch: "patchOtherHours",
+      delete: "deleteOtherHours",
+    },
+    describe: ({ preview: { summary } }) => ({
+      subtitle: joinFacts(
+        summary.memberName,
+        `${getCodeLabel(summary)} ${formatHours(summary.hours)} h`,
+        formatDay(summary.date),
+      ),
+    }),
+    cacheRecord: createHoursCacher("otherHours"),
+    editScreenName: "EditOtherHours",
   },
 
   statusChange: {

@@ -15,6 +15,7 @@ import { comments } from "./comments";
 import { deviceFaults } from "./deviceFaults";
 import { fieldJobs } from "./fieldJobs";
 import { officeActs } from "./officeActs";
+import { otherHours } from "./otherHours";
 import { problemReports } from "./problemReports";
 import { statuses } from "./statuses";
 import { workRecords } from "./workRecords";
@@ -24,6 +25,7 @@ export const SUBJECTS = [
   statuses,
   checklists,
   comments,
+  otherHours,
   problemReports,
   assets,
   fieldJobs,
