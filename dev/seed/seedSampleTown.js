@@ -21,6 +21,7 @@ import { SAMPLE_TIME_ZONE, seedOrganization } from "./organization.js";
 import { seedPairings } from "./pairings.js";
 import { seedSchedules } from "./schedules.js";
 import { seedStorm } from "./storm.js";
+import { seedTimesheets } from "./timesheets.js";
 import { seedWorkOrders } from "./workOrders.js";
 import { seedWorkTypesAndCrews } from "./workTypes.js";
 
@@ -85,5 +86,6 @@ export async function seedSampleTown(serverContext) {
   seedSchedules(town);
   seedInspections(town);
   seedCouncilReports(town);
+  seedTimesheets(town);
   db.exec("COMMIT");
 }
