@@ -109,7 +109,7 @@ export default function Sidebar({ groups }) {
 const styles = StyleSheet.create({
   sidebar: { flex: 1, backgroundColor: palette.royalNavy },
   brand: { padding: space.lg, paddingTop: space.gutter },
-  groups: { gap: space.sm, paddingHorizontal: space.md },
+  groups: { gap: space.xs, paddingHorizontal: space.md },
   row: {
     minHeight: 44,
     flexDirection: "row",

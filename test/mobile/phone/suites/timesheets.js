@@ -1,0 +1,208 @@
+import { screen } from "@testing-library/react-native";
+import { getLocalDate } from "@townkeep/domain/calendar.js";
+
+import {
+  approvePeriod,
+  enterOtherHours,
+} from "../../../support/timesheetFactories";
+import {
+  fillFields,
+  findLabeled,
+  findText,
+  pickDateTime,
+  press,
+  waitFor,
+} from "../support/actions";
+import {
+  admin,
+  createAssignment,
+  killApp,
+  launchApp,
+  server,
+  setConnected,
+} from "../support/app";
+import { native } from "../support/nativeModules";
+import { testScreen } from "../support/testScreen";
+
+const { createStaffClient, logWork } = globalThis.serverSide;
+
+const WEEK = { from: "2026-01-12", to: "2026-01-18" };
+const WEEK_QUERY = { date: WEEK.from };
+
+async function createWorkedWeek() {
+  const { worker, workOrder } = await createAssignment();
+  await logWork(worker, workOrder, { hours: 6 });
+  return { worker, workOrder, leave: await enterOtherHours(worker) };
+}
+
+function expectOtherHours(range, expected) {
+  return waitFor(async () => {
+    const { rows } = await admin.get("/timesheets", range);
+    expect(rows.map(({ otherHours }) => otherHours)).toEqual(expected);
+  });
+}
+
+testScreen(
+  "Timesheets",
+  "opens the entries behind a flagged cell",
+  async (openScreen) => {
+    await createWorkedWeek();
+    await openScreen(admin, {}, WEEK_QUERY);
+    await press("Ana Field, Mon, Jan 12: 6 regular · Short day");
+
+    await findText("8:00 AM – 2:00 PM");
+  },
+);
+
+testScreen(
+  "Timesheets",
+  "approves a period, and shows late hours on the next",
+  async (openScreen) => {
+    const { worker } = await createWorkedWeek();
+    await openScreen(admin, {}, WEEK_QUERY);
+    await press("Approve period");
+    await press("Approve");
+    await findText(/^Approved by Ruth Admin/);
+    await enterOtherHours(worker, { code: "yard", date: WEEK.from, hours: 2 });
+    await press("Next period");
+
+    await findText("Yard +2 h");
+  },
+);
+
+testScreen(
+  "Timesheets",
+  "does not approve figures that the office has not seen",
+  async (openScreen) => {
+    const { worker } = await createWorkedWeek();
+    await openScreen(admin, {}, WEEK_QUERY);
+    await press("Approve period");
+    await enterOtherHours(worker, { date: "2026-01-14" });
+    await press("Approve");
+
+    await findText(/changed after you opened it/);
+    await findLabeled("Ana Field, Wed, Jan 14: 8 other");
+  },
+);
+
+testScreen(
+  "Timesheets",
+  "withdraws the latest approval",
+  async (openScreen) => {
+    await approvePeriod(admin, WEEK);
+    await openScreen(admin, {}, WEEK_QUERY);
+    await press("Withdraw approval");
+    await press("Withdraw");
+
+    await findText("Not approved");
+  },
+);
+
+testScreen("Timesheets", "changes the pay period", async (openScreen) => {
+  await openScreen(admin, {}, WEEK_QUERY);
+  await press("Pay period");
+  await press("Monthly");
+  await press("Save");
+
+  await findText("Jan 1 – Jan 31, 2026");
+});
+
+testScreen(
+  "Timesheets",
+  "prints one person's sheet to sign",
+  async (openScreen) => {
+    await createWorkedWeek();
+    await openScreen(admin, {}, WEEK_QUERY);
+    await press("Print the sheet of Ana Field");
+
+    await waitFor(() =>
+      expect(native.print.printToFileAsync.mock.lastCall[0].html).toMatch(
+        /Ana Field.*Vacation 8 h.*Supervisor/s,
+      ),
+    );
+  },
+);
+
+testScreen(
+  "NewOtherHours",
+  "enters a week of leave for every field worker",
+  async (openScreen) => {
+    await createStaffClient(server, admin);
+    await admin.post("/members", { name: "Marcus Bell" });
+    await openScreen(admin, {}, WEEK_QUERY);
+    await press("All field workers");
+    await press("Holiday");
+    await pickDateTime("Last day", `${WEEK.to}T12:00`);
+    await findText("8 h a day on 5 days, for each of 2 people");
+    await press("Save");
+
+    await expectOtherHours(WEEK, [40, 40]);
+  },
+);
+
+testScreen(
+  "MyHours",
+  "shows stored and unsent hours offline, and sends them later",
+  async (openScreen) => {
+    const { worker, workOrder } = await createAssignment();
+    const { start } = await logWork(worker, workOrder, {
+      start: new Date().toISOString(),
+    });
+    await launchApp({ client: worker });
+    await findText("All work sent. Ready to work offline.");
+    setConnected(false);
+    killApp();
+    await openScreen(worker);
+    await press("Add hours");
+    await press("Yard");
+    await fillFields({ Hours: "1.5" });
+    await press("Save");
+    await findText("2 regular · 1.5 other");
+
+    setConnected(true);
+    const today = getLocalDate(start, admin.organization.timeZone);
+    await expectOtherHours({ from: today, to: today }, [1.5]);
+  },
+);
+
+testScreen("MyHours", "includes an unsent log entry", async (openScreen) => {
+  const { worker, workOrder } = await createAssignment();
+  await launchApp({ client: worker, path: `work-orders/${workOrder.id}/log` });
+  await findText("Save");
+  setConnected(false);
+  await press("Save");
+  await waitFor(() => expect(screen.queryByText("Save")).toBeNull());
+  killApp();
+  await openScreen(worker);
+
+  await findText("#1 Patch pothole");
+  await findText("Pending sync");
+});
+
+testScreen(
+  "EditOtherHours",
+  "lets the office delete a worker's entry",
+  async (openScreen) => {
+    const { leave } = await createWorkedWeek();
+    await openScreen(admin, leave);
+    await press("Delete entry");
+    await press("Delete");
+
+    await expectOtherHours(WEEK, [0]);
+  },
+);
+
+testScreen(
+  "EditOtherHours",
+  "explains a change that an approval refused",
+  async (openScreen) => {
+    const { worker, leave } = await createWorkedWeek();
+    await approvePeriod(admin, WEEK);
+    await openScreen(worker, leave);
+    await fillFields({ Hours: "4" });
+    await press("Save");
+    await press(/needs attention/);
+
+    await findText(/approved Jan 12 – Jan 18, 2026 for payroll/);
+  },
+);
