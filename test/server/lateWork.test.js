@@ -141,3 +141,30 @@ test("a future booking of a machine that went out of service can be deleted", as
   await admin.delete(`/equipment-uses/${id}`);
   assert.equal((await getWorkOrder(admin, workOrder)).costTotal, 0);
 });
+
+describe("a worker who was taken off an order", () => {
+  async function logWorkAndUnassign() {
+    const workOrder = await createWorkOrder(admin, { assignees: [worker] });
+    const { id } = await logWork(worker, workOrder);
+    await admin.patch(`/work-orders/${workOrder.id}`, { assigneeIds: [] });
+    return { workOrder, entryPath: `/log-entries/${id}` };
+  }
+
+  test("can correct the hours that they began before", async () => {
+    const { workOrder, entryPath } = await logWorkAndUnassign();
+    await worker.patch(entryPath, buildSpan({ hours: 5 }));
+    assert.equal((await getWorkOrder(admin, workOrder)).costTotal, 150);
+  });
+
+  test("can delete the hours that they began before", async () => {
+    const { workOrder, entryPath } = await logWorkAndUnassign();
+    await worker.delete(entryPath);
+    assert.equal((await getWorkOrder(admin, workOrder)).costTotal, 0);
+  });
+
+  test("cannot delete them 31 days later", async () => {
+    const { entryPath } = await logWorkAndUnassign();
+    await advanceDays(31);
+    await assert.rejects(worker.delete(entryPath), { code: "not_found" });
+  });
+});

@@ -6,6 +6,7 @@ import {
 } from "@townkeep/domain/permissions.js";
 import { findWorkRefusal } from "@townkeep/domain/workWrites.js";
 import memoize from "lodash/memoize.js";
+import min from "lodash/min.js";
 
 import { findOrderBilling } from "../queries/billing.js";
 import { findEquipment } from "../queries/equipment.js";
@@ -15,7 +16,10 @@ import { findWorkOrder } from "../queries/workOrders.js";
 import { clampSavedAt } from "../utils/timestamps.js";
 import { requireWorkOrder } from "./workOrderAccess.js";
 
-/** Returns the order of `record`, which other hours lack, if `actor` could correct the record at `editedAt`. */
+/**
+ * Returns the order of `record`, which other hours lack, if `actor` may correct the record. One who
+ * was taken off that order still may, if the record's start or `editedAt` precedes that.
+ */
 export function requireCorrectionAccess(context, actor, record, editedAt) {
   const workOrder =
     record.workOrderId &&
@@ -23,7 +27,7 @@ export function requireCorrectionAccess(context, actor, record, editedAt) {
       context,
       actor,
       record.workOrderId,
-      clampSavedAt(editedAt, context.clock),
+      clampSavedAt(min([record.start, editedAt]), context.clock),
     );
   if (!canCorrectWorkRecord(actor, record)) {
     throw new ApiError("forbidden", {

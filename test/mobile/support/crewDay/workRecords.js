@@ -80,10 +80,11 @@ async function restartTimer(day, order) {
   };
 }
 
-/** A change made now to billed work, or by a worker who was taken off, is rightly refused. */
-function chooseEditableEntry({ choose }, { expected }) {
+/** A change made now to billed work is rightly refused. A device drops an order once it learns of a reassignment. */
+function chooseEditableEntry({ choose, device }, order) {
+  const { expected } = order;
   const billedIds = expected.billedOrder?.logEntries.map(({ id }) => id) ?? [];
-  if (expected.isReassigned) return undefined;
+  if (expected.isReassigned && !device.getWorkOrder(order)) return undefined;
   return choose(expected.entries.filter(({ id }) => !billedIds.includes(id)));
 }
 
