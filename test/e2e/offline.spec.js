@@ -202,3 +202,26 @@ test("two tabs share one outbox, and each entry arrives once", async ({
   await expect(getTotalCost(secondTab)).toContainText("$60.00");
   expect((await getWorkOrder(admin, workOrder)).logEntries).toHaveLength(2);
 });
+
+test("a chosen photo stays when another chosen file is not an image", async ({
+  page,
+  worker,
+  workOrder,
+}) => {
+  await openApp(page, worker, `work-orders/${workOrder.id}/log`);
+  const chooser = page.waitForEvent("filechooser");
+  await getButton(page, "Choose photos").click();
+  await (
+    await chooser
+  ).setFiles([
+    { name: "notes.txt", mimeType: "text/plain", buffer: Buffer.from("Cones") },
+    {
+      name: "photo.jpg",
+      mimeType: "image/jpeg",
+      buffer: await createImage().jpeg().toBuffer(),
+    },
+  ]);
+
+  await expect(getText(page, "Could not be read: notes.txt.")).toBeVisible();
+  await expect(getButton(page, "View photo 1")).toBeVisible();
+});

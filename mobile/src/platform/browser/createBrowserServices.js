@@ -7,6 +7,7 @@ import BrowserDateTimeInput from "./BrowserDateTimeInput";
 import BrowserMapView from "./BrowserMapView";
 import { cacheStorage } from "./cacheStorage";
 import { documents } from "./documents";
+import { photoPicker } from "./photoPicker";
 import { photoStore } from "./photoStore";
 
 export function createBrowserServices() {
@@ -32,6 +33,7 @@ export function createBrowserServices() {
         : createThumbnail(download.uri),
     cacheStorage,
     appLifecycle,
+    photoPicker,
     photoStore,
     documents,
     DateTimeInput: BrowserDateTimeInput,

@@ -16,7 +16,7 @@ const CAMERA_UNAVAILABLE_CODES = [
 ];
 
 // One at a time, because ten decoded camera images would exhaust a phone's memory.
-async function resizePickedPhotos(result, limit) {
+export async function resizePickedPhotos(result, limit) {
   const selection = { uris: [], unreadableNames: [], excessNames: [] };
   for (const [index, asset] of (result?.assets ?? []).entries()) {
     const name = asset.fileName ?? `photo ${index + 1}`;
