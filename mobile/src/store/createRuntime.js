@@ -10,6 +10,7 @@ import { createOfflineCache, createPriorityStorage } from "./offlineCache";
 import { createAcceptedItems } from "./outbox/acceptedItems";
 import { createOutbox } from "./outbox/createOutbox";
 import { getRecordType } from "./outbox/recordTypes";
+import { listSupersededFields } from "./outbox/rejections";
 import { isCreateItem } from "./outbox/sendOrder";
 import { createPhotoCopies } from "./photoCopies";
 import { removeUnusedPhotos } from "./removeUnusedPhotos";
@@ -66,8 +67,12 @@ export function createRuntime(services) {
       for (const { item, record } of results) {
         if (isCreateItem(item))
           getRecordType(item).announceCreation?.(feedback, record);
-        if (record?.superseded?.length > 0) {
-          feedback.showToast(describeSupersededFields(record.superseded), {
+        const fieldNames = listSupersededFields(
+          { item, record },
+          outbox.store.getState().items,
+        );
+        if (fieldNames.length > 0) {
+          feedback.showToast(describeSupersededFields(fieldNames), {
             isPersistent: true,
           });
         }

@@ -286,6 +286,23 @@ describe("sending", () => {
       { message: expect.stringContaining("notes") },
     ]);
   });
+
+  test("an edit that is resent after the member's own later edit is not reported as lost", async () => {
+    const { device, order, worker, reconnect } = fixture;
+    const entryId = await device.logWork(order);
+    await reconnect();
+    device.switches.isOffline = true;
+    await device.correctEntry(order, entryId, { notes: "Older" });
+    await waitForClockTick();
+    await device.correctEntry(order, entryId, { notes: "Newer" });
+    await waitForClockTick();
+    // As if both were sent, and the app ended before it stored the responses.
+    for (const { payload } of device.getItems())
+      await worker.patch(`/log-entries/${entryId}`, payload);
+    await reconnect();
+
+    expect(device.runtime.feedback.store.getState().toasts).toEqual([]);
+  });
 });
 
 describe("a rejected entry", () => {
@@ -387,6 +404,50 @@ test("a deletion made before the worker was taken off the order is accepted afte
   await reconnect();
 
   expect([(await fetchOrder()).costTotal, device.getItems()]).toEqual([0, []]);
+});
+
+describe("a rejected move", () => {
+  async function moveSentEntry() {
+    const { device, order, otherOrder, reconnect } = fixture;
+    await waitForClockTick();
+    const start = device.runtime.clock.now();
+    const entryId = await device.logWork(order, { start });
+    await reconnect();
+    device.switches.isOffline = true;
+    await device.moveEntry(order, entryId, otherOrder);
+  }
+
+  async function expectCostOnFirstOrder(errorCode) {
+    const { device, order, otherOrder, reconnect, fetchOrder } = fixture;
+    await reconnect();
+    const expectedOrders = [{ costTotal: 60 }, { costTotal: 0 }];
+    expect({
+      items: device.getItems(),
+      shown: [device.getWorkOrder(order), device.getWorkOrder(otherOrder)],
+      stored: [await fetchOrder(order), await fetchOrder(otherOrder)],
+    }).toMatchObject({
+      items: [{ state: "needs_attention", errorCode }],
+      shown: expectedOrders,
+      stored: expectedOrders,
+    });
+  }
+
+  test("leaves the entry on its order when that was invoiced meanwhile", async () => {
+    const { order, admin } = fixture;
+    await moveSentEntry();
+    await changeStatus(admin, order, "completed");
+    await admin.post("/invoices", {
+      workOrderIds: [order.id],
+      billTo: "Granite Mutual",
+    });
+    await expectCostOnFirstOrder("invoiced");
+  });
+
+  test("leaves the entry on its order when the other was cancelled before it began", async () => {
+    await changeStatus(fixture.admin, fixture.otherOrder, "cancelled");
+    await moveSentEntry();
+    await expectCostOnFirstOrder("bad_transition");
+  });
 });
 
 test("an entry that was moved offline arrives although its first order rejects it", async () => {

@@ -1,4 +1,4 @@
-/** Explains a rejected item in the member's words. */
+/** Explains a rejected or superseded item in the member's words. */
 import { ApiError } from "@townkeep/domain/errors.js";
 
 import { getRecordType } from "./recordTypes";
@@ -79,4 +79,21 @@ export function describeRejection(item, { hasOrderAccess = true } = {}) {
   return item.workOrderId && !hasOrderAccess
     ? describeMissingOrder(item)
     : describeMissingRecord(item);
+}
+
+/**
+ * The fields of an accepted `item` that lost to someone else's edit. An item that is sent again
+ * after a crash also loses to the member's own later edits, which are then still in `queuedItems`.
+ */
+export function listSupersededFields({ item, record }, queuedItems) {
+  if (!Array.isArray(record?.superseded)) return [];
+  return record.superseded.filter(
+    (fieldName) =>
+      !queuedItems.some(
+        ({ recordId, sequence, payload }) =>
+          recordId === item.recordId &&
+          sequence > item.sequence &&
+          fieldName in payload,
+      ),
+  );
 }
