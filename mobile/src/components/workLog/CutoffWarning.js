@@ -23,6 +23,8 @@ export default function CutoffWarning({
     ...workOrder.logEntries,
     ...workOrder.equipmentUses,
   ].find(({ id }) => id === storedRecordId);
+  // The device knows when a member was taken off the order only from their notification.
+  const { unassignedAt } = workOrder;
   const findRefusal = (item) =>
     findWorkRefusal({
       member,
@@ -30,8 +32,11 @@ export default function CutoffWarning({
       before: storedRecord && { record: storedRecord, workOrder },
       after: {
         record: { ...storedRecord, ...span, equipmentId: item?.id },
-        // Only the server knows when a member was taken off the order.
-        workOrder: { ...workOrder, assigneeIds: [member.id] },
+        workOrder: {
+          ...workOrder,
+          assigneeIds: unassignedAt ? [] : [member.id],
+        },
+        unassignedAt,
         equipment: item,
       },
     });

@@ -18,7 +18,13 @@ import {
 } from "../../utils/describeNotification";
 import { joinFacts } from "../../utils/text";
 
+// A field worker can no longer read an order that they were taken off, but can log earlier work on it.
+function opensLogForm({ kind }, isOffice) {
+  return kind === "unassigned" && !isOffice;
+}
+
 function NoticeCard({ item, onPress }) {
+  const isOffice = usePermission("manageWorkOrders");
   const { formatAge } = useFormat();
   const { title, icon, tone, recordName } = describeNotification(item);
   const tags = (
@@ -46,6 +52,12 @@ function NoticeCard({ item, onPress }) {
       {item.note ? (
         <Typography color="textSecondary">{item.note}</Typography>
       ) : null}
+      {opensLogForm(item, isOffice) && (
+        <IconCaption
+          icon="time-outline"
+          text="Log work you had already begun"
+        />
+      )}
     </RecordCard>
   );
 }
@@ -59,9 +71,9 @@ export default function NotificationsScreen({ navigation }) {
 
   function handleOpen(notification) {
     if (!notification.readAt) markRead.run([notification.id]);
-    // A field worker can no longer read an order that they were taken off.
-    if (notification.kind === "unassigned" && !isOffice) return;
-    const route = findNotificationRoute(notification);
+    const route = opensLogForm(notification, isOffice)
+      ? { name: "LogWork", params: { workOrderId: notification.recordId } }
+      : findNotificationRoute(notification);
     if (route) navigation.push(route.name, route.params);
   }
 

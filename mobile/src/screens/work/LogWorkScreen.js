@@ -63,9 +63,9 @@ function CrewLogForm({ workOrder, onSaved, onDraftDiscarded }) {
     [setValue],
   );
   const isTiming = timer?.workOrderId === workOrder.id;
-  const canComplete = getStatusActions(workOrder, member).some(
-    ({ to }) => to === "completed",
-  );
+  const canComplete =
+    acceptsNewWork &&
+    getStatusActions(workOrder, member).some(({ to }) => to === "completed");
 
   return (
     <FormScreen

@@ -124,6 +124,19 @@ describe("late work", () => {
 describe("notifications", () => {
   testScreen(
     "Notifications",
+    "lets a worker who was taken off an order log their earlier work",
+    async (openScreen) => {
+      const { worker, workOrder } = await createAssignment();
+      await admin.patch(`/work-orders/${workOrder.id}`, { assigneeIds: [] });
+      await openScreen(worker);
+      await press("You were taken off");
+      await press("Save");
+      await expectCostTotal(workOrder, 30);
+    },
+  );
+
+  testScreen(
+    "Notifications",
     "gives a hold's location and reason",
     async (openScreen) => {
       const { worker, workOrder } = await createAssignment({
