@@ -61,6 +61,8 @@ const PAGE_CHANGES = {
     admin.patch(`/equipment/${equipmentUses[0].equipmentId}`, { name: "Plow" }),
   "renaming an assignee": () =>
     admin.patch(`/members/${worker.member.id}`, { name: "Ana Meadow" }),
+  "renaming the author of a status change": () =>
+    admin.patch(`/members/${admin.member.id}`, { name: "Ruth Meadow" }),
 };
 
 for (const [description, changePage] of Object.entries(PAGE_CHANGES)) {

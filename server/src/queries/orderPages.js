@@ -10,8 +10,11 @@ const ORDER_CONDITIONS = {
   project: "project_id = @id",
   equipment:
     "id IN (SELECT work_order_id FROM equipment_uses WHERE equipment_id = @id)",
-  member:
-    "seq IN (SELECT work_order_seq FROM work_order_assignees WHERE member_id = @id)",
+  // Comments, ticks and status changes name their author too, and have no index by member.
+  member: `seq IN (
+    SELECT work_order_seq FROM work_order_assignees WHERE member_id = @id
+    UNION ALL SELECT w.seq FROM log_entries e JOIN work_orders w ON w.id = e.work_order_id WHERE e.member_id = @id
+    UNION ALL SELECT seq FROM work_orders WHERE org_id = @orgId AND finished_at IS NULL)`,
 };
 
 /** Does nothing for a `recordType` that no order's page shows. */
