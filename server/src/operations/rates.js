@@ -9,6 +9,7 @@ import {
 } from "@townkeep/domain/costing.js";
 import { assertPermission } from "@townkeep/domain/permissions.js";
 
+import { insertAuditEntry } from "../queries/auditLog.js";
 import {
   listUnpricedEquipmentUses,
   updateEquipmentUse,
@@ -22,7 +23,6 @@ import {
   insertFormerRate,
 } from "../queries/rateHistory.js";
 import { repriceDrafts } from "./invoiceOrders.js";
-import { recordAudit } from "./shared/recordAudit.js";
 import { filterRepriceable } from "./workGuard.js";
 import { refreshCostTotal } from "./workRecords.js";
 
@@ -52,7 +52,10 @@ function repriceWork(context, actor, kind, ownerId, hourlyRate) {
   const records = listRepriceable(context, actor, kind, ownerId);
   const updatedAt = context.clock.now();
   for (const record of records) {
-    recordAudit(context, actor, {
+    // Not recordAudit, which would touch the order for every record. refreshCostTotal does that once.
+    insertAuditEntry(context.db, actor.orgId, {
+      actorId: actor.id,
+      at: updatedAt,
       recordType: kind.recordType,
       recordId: record.id,
       workOrderId: record.workOrderId,
