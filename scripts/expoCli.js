@@ -1,9 +1,11 @@
 import { spawn } from "node:child_process";
 import { once } from "node:events";
+import { cpSync, rmSync } from "node:fs";
 import { createRequire } from "node:module";
 import path from "node:path";
 
 export const REPOSITORY_ROOT = path.resolve(import.meta.dirname, "..");
+export const PUBLIC_DIRECTORY = path.join(REPOSITORY_ROOT, "mobile", "public");
 
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve("expo/bin/cli");
 
@@ -16,11 +18,28 @@ const EXPO_ENVIRONMENT = {
   BROWSER: "none",
 };
 
+/**
+ * Gives every project the page, manifest and icons that ship. Expo takes them only from a
+ * directory inside the project, so each `command` gets a copy there. Returns the copy's path.
+ */
+function copyPublicFiles(projectRoot, command) {
+  const directory = path.join(projectRoot, ".expo", `public-${command}`);
+  rmSync(directory, { recursive: true, force: true });
+  cpSync(PUBLIC_DIRECTORY, directory, { recursive: true });
+  return directory;
+}
+
 /** Starts Expo's command line in the workspace `project`, and returns the child process. */
 export function spawnExpo({ project, args, environment, stdio = "inherit" }) {
+  const projectRoot = path.join(REPOSITORY_ROOT, project);
   return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
-    cwd: path.join(REPOSITORY_ROOT, project),
-    env: { ...process.env, ...EXPO_ENVIRONMENT, ...environment },
+    cwd: projectRoot,
+    env: {
+      ...process.env,
+      ...EXPO_ENVIRONMENT,
+      EXPO_PUBLIC_FOLDER: copyPublicFiles(projectRoot, args[0]),
+      ...environment,
+    },
     stdio,
   });
 }

@@ -1,4 +1,4 @@
-/** Renders the app's icon, splash and logo into mobile/assets. Run it after changing the mark. */
+/** Renders the app's icons, splash and logo into mobile/. Run it after changing the mark. */
 import { fileURLToPath } from "node:url";
 
 import sharp from "sharp";
@@ -20,16 +20,20 @@ const NAVY_BACKGROUND = `<linearGradient id="navy" x2="1" y2="1">
   <stop stop-color="${NAVY}"/><stop offset="1" stop-color="${ROYAL_NAVY}"/>
 </linearGradient><rect width="100" height="100" fill="url(#navy)"/>`;
 
+const ICON = NAVY_BACKGROUND + drawMark("white", 0.9);
+
 const IMAGES = [
+  { name: "assets/icon", size: 1024, content: ICON },
+  { name: "public/icon-192", size: 192, content: ICON },
+  { name: "public/icon-512", size: 512, content: ICON },
   {
-    name: "icon",
+    name: "assets/adaptive-icon",
     size: 1024,
-    content: NAVY_BACKGROUND + drawMark("white", 0.9),
+    content: drawMark("white", 0.62),
   },
-  { name: "adaptive-icon", size: 1024, content: drawMark("white", 0.62) },
-  { name: "splash", size: 640, content: drawMark("white", 1) },
+  { name: "assets/splash", size: 640, content: drawMark("white", 1) },
   {
-    name: "logo",
+    name: "assets/logo",
     size: 204,
     content: `<circle cx="50" cy="50" r="50" fill="white"/>${drawMark(ROYAL_NAVY, 0.84)}`,
   },
@@ -38,6 +42,6 @@ const IMAGES = [
 for (const { name, size, content } of IMAGES) {
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100" width="${size}" height="${size}">${content}</svg>`;
   await sharp(Buffer.from(svg)).toFile(
-    fileURLToPath(new URL(`../mobile/assets/${name}.png`, import.meta.url)),
+    fileURLToPath(new URL(`../mobile/${name}.png`, import.meta.url)),
   );
 }

@@ -23,6 +23,10 @@ export function createWebAppRouter(directory) {
   const router = Router();
 
   router.get("/", (req, res) => res.redirect("/app/"));
+  router.get("/app/redirect-worker.js", (req, res, next) => {
+    res.setHeader("Service-Worker-Allowed", "/");
+    next();
+  });
   router.use(
     "/app",
     setPageSecurityHeaders,

@@ -2,17 +2,31 @@ import { Component } from "react";
 
 import Button from "../ui/Button";
 import MessagePage from "./MessagePage";
+import ScriptFailurePage from "./ScriptFailurePage";
+
+// Expo's error for a script chunk that a browser could not download.
+const SCRIPT_ERROR_NAME = "AsyncRequireError";
 
 /** Keeps a rendering error or a script chunk that failed to load from blanking the app. */
 export default class ErrorBoundary extends Component {
   state = { hasFailed: false };
 
-  static getDerivedStateFromError() {
-    return { hasFailed: true };
+  static getDerivedStateFromError(error) {
+    return {
+      hasFailed: true,
+      isScriptError: error?.name === SCRIPT_ERROR_NAME,
+    };
   }
 
   render() {
-    if (!this.state.hasFailed) return this.props.children;
+    const { children, onGoBack } = this.props;
+    if (!this.state.hasFailed) return children;
+
+    const backButton = onGoBack && (
+      <Button label="Go back" variant="link" onPress={onGoBack} />
+    );
+    if (this.state.isScriptError)
+      return <ScriptFailurePage>{backButton}</ScriptFailurePage>;
     return (
       <MessagePage
         title="This screen could not be shown"
@@ -23,6 +37,7 @@ export default class ErrorBoundary extends Component {
           icon="refresh"
           onPress={() => this.setState({ hasFailed: false })}
         />
+        {backButton}
       </MessagePage>
     );
   }

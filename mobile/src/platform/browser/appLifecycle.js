@@ -7,7 +7,7 @@ const UPDATE_CHECK_INTERVAL_MS = 15 * 60_000;
 // Browsers check only when a page loads, and this page can stay open for days.
 function checkForUpdate() {
   navigator.serviceWorker
-    ?.getRegistration()
+    ?.getRegistration("/app/")
     .then((registration) => registration?.update())
     .catch(noop);
 }
@@ -29,8 +29,21 @@ export const appLifecycle = {
     return () => window.removeEventListener("beforeunload", handleUnload);
   },
 
+  /** Without it, a browser that is short of space may delete the outbox. A refusal changes nothing. */
+  requestPersistentStorage() {
+    navigator.storage?.persist?.().catch(noop);
+  },
+
+  /** Reloads unless the browser's own error page would replace the app. Resolves to whether it did. */
+  async reloadIfReachable() {
+    const response = await fetch("/app/").catch(noop);
+    if (!response?.ok) return false;
+    window.location.reload();
+    return true;
+  },
+
   /**
-   * Registers the service worker. A new one waits until the user agrees to reload, because the
+   * Registers the service workers. A new one waits until the user agrees to reload, because the
    * open page may still need the previous release's script chunks.
    */
   onUpdateReady(listener) {
@@ -65,6 +78,9 @@ export const appLifecycle = {
     navigator.serviceWorker
       ?.register("/app/service-worker.js")
       .then(watchRegistration)
+      .catch(noop);
+    navigator.serviceWorker
+      ?.register("/app/redirect-worker.js", { scope: "/" })
       .catch(noop);
     const interval = setInterval(checkForUpdate, UPDATE_CHECK_INTERVAL_MS);
     const removeForegroundListener = onForeground(checkForUpdate);

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { ROLE_LABELS } from "@townkeep/domain/enums.js";
 
 import EmailSheet from "../../components/account/EmailSheet";
+import HomeScreenRow from "../../components/account/HomeScreenRow";
 import PasswordSheet from "../../components/account/PasswordSheet";
 import ProfileSheet from "../../components/account/ProfileSheet";
 import SignOutEverywhereRow from "../../components/account/SignOutEverywhereRow";
@@ -87,6 +88,7 @@ export default function SettingsScreen({ navigation }) {
           onPress={() => setOpenSheet("password")}
         />
         <SignOutEverywhereRow member={member} />
+        <HomeScreenRow />
       </Panel>
       {canDispatch && (
         <Panel title="Work">

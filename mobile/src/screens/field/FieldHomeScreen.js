@@ -3,6 +3,7 @@ import { isOverdue, isUnfinished } from "@townkeep/domain/lifecycle.js";
 import partition from "lodash/partition";
 
 import FieldHero from "../../components/home/FieldHero";
+import HomeScreenOffer from "../../components/home/HomeScreenOffer";
 import Screen from "../../components/layout/Screen";
 import Banner from "../../components/ui/Banner";
 import Button from "../../components/ui/Button";
@@ -19,6 +20,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useHomeSort } from "../../hooks/useHomeSort";
 import { useMemberValue, useSession } from "../../hooks/useSession";
 import { useAssignedWorkOrders } from "../../hooks/useWorkOrders";
+import { useServices } from "../../services/RuntimeContext";
 
 const SORT_OPTIONS = [
   { value: "priority", label: "Most urgent" },
@@ -55,6 +57,7 @@ function SortChoice({
 
 export default function FieldHomeScreen() {
   const navigation = useNavigation();
+  const { homeScreen } = useServices();
   const { organization } = useSession();
   const { query, items } = useAssignedWorkOrders();
   const timer = useMemberValue("timer");
@@ -71,6 +74,7 @@ export default function FieldHomeScreen() {
       <FieldHero />
       {timer && <RunningTimer timer={timer} />}
       <DraftReminders />
+      {homeScreen && <HomeScreenOffer />}
       {(organization.fieldCanCreateOrders ||
         organization.fieldCanUseAssets) && (
         <Row wrap>
