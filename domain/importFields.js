@@ -102,6 +102,10 @@ export const IMPORT_FIELDS = {
     outsideCost: { label: "Outside cost", type: "amount" },
     totalCost: { label: "Total cost", type: "amount" },
   },
+  districts: {
+    name: { label: "Name" },
+    position: { label: "Boundary", type: "position" },
+  },
   stockItems: {
     name: { label: "Name" },
     unit: { label: "Unit" },
@@ -118,6 +122,7 @@ export const IMPORT_KEY_FIELDS = {
   members: ["employeeId", "email"],
   issues: ["externalId"],
   workOrders: ["externalId"],
+  districts: ["name"],
   stockItems: ["name"],
 };
 

@@ -24,8 +24,8 @@ export function createDataTransferApi(http) {
     getImportProgress: () => http.get("/imports/progress"),
     describeTemplateDownload: (kind) =>
       http.describeDownload(`/imports/templates/${kind}.csv`),
-    describeListDownload: (kind, filters) =>
-      http.describeDownload(`/export/${kebabCase(kind)}.csv`, filters),
+    describeListDownload: (kind, filters, extension = "csv") =>
+      http.describeDownload(`/export/${kebabCase(kind)}.${extension}`, filters),
     describeFullExportDownload: () => http.describeDownload("/export"),
   };
 }

@@ -17,7 +17,7 @@ const FILE_STEMS = {
 
 /**
  * `importAction` and `exportAction` for the list of `kind` under `filters`, as header actions.
- * `setExportArea(bbox)` limits the export to what a map shows.
+ * Assets also have `exportLayerAction`. `setExportArea(bbox)` limits an export to what a map shows.
  */
 export function useTransferActions(kind, filters) {
   const { api, services } = useRuntime();
@@ -25,12 +25,19 @@ export function useTransferActions(kind, filters) {
   const { getToday } = useFormat();
   const isOffice = usePermission("importRecords");
   const [bbox, setExportArea] = useState(null);
-  const exportList = useLocalAction(() =>
+  const shareList = (extension, mimeType) =>
     services.documents.shareDownload({
-      ...api.describeListDownload(kind, bbox ? { ...filters, bbox } : filters),
-      fileName: `${FILE_STEMS[kind]}-${getToday()}.csv`,
-      mimeType: "text/csv",
-    }),
+      ...api.describeListDownload(
+        kind,
+        bbox ? { ...filters, bbox } : filters,
+        extension,
+      ),
+      fileName: `${FILE_STEMS[kind]}-${getToday()}.${extension}`,
+      mimeType,
+    });
+  const exportList = useLocalAction(() => shareList("csv", "text/csv"));
+  const exportLayer = useLocalAction(() =>
+    shareList("geojson", "application/geo+json"),
   );
 
   if (!isOffice) return { setExportArea };
@@ -47,6 +54,12 @@ export function useTransferActions(kind, filters) {
       icon: "download-outline",
       isBusy: exportList.isRunning,
       onPress: exportList.run,
+    },
+    exportLayerAction: {
+      label: "Export GeoJSON",
+      icon: "layers-outline",
+      isBusy: exportLayer.isRunning,
+      onPress: exportLayer.run,
     },
   };
 }

@@ -110,7 +110,7 @@ function readTable(
     warnings.add("The file has no rows below its headings.");
   if (table.sheetNames.length > 1 && !options.sheet)
     warnings.add(
-      `The workbook has ${table.sheetNames.length} sheets. Only ${quoteCell(table.sheetName)} is read.`,
+      `The file has ${table.sheetNames.length} sheets or layers. Only ${quoteCell(table.sheetName)} is read.`,
     );
   return {
     ...content,
@@ -131,11 +131,6 @@ function storeImport(
 ) {
   const { db, clock } = context;
   const { kind } = options;
-  const journal = writePlans(context, actor, plans, {
-    kind,
-    keptFields,
-    progress,
-  });
   const id = randomUUID();
   const facts = {
     kind,
@@ -151,8 +146,10 @@ function storeImport(
     createdBy: actor.id,
     createdAt: clock.now(),
   });
-  if (summary.created + summary.updated === 0) return null;
+  if (summary.created + summary.updated === 0 && !summary.removed) return null;
 
+  const write = RECORD_KINDS[kind].writeReplacement ?? writePlans;
+  const journal = write(context, actor, plans, { kind, keptFields, progress });
   recordAudit(context, actor, {
     recordType: "import",
     recordId: id,
@@ -171,9 +168,12 @@ async function importTable(db, input, layout, acquireWriteLock) {
   const now = options.dryRun ? input.now : await acquireWriteLock();
   const context = { db, clock: { now: () => now } };
   function applyRows() {
-    const plans = planRows(context, input.actor, rows, settings);
+    const { planReplacement } = RECORD_KINDS[options.kind];
+    const { plans, removed } = planReplacement
+      ? planReplacement(context, input.actor, rows, settings)
+      : { plans: planRows(context, input.actor, rows, settings) };
     assertSomeRowUsable(plans, content.unusedColumns, options);
-    const summary = summarizePlans(plans, settings);
+    const summary = { ...summarizePlans(plans, settings), removed };
     const importId = options.dryRun
       ? null
       : storeImport(context, input, plans, { ...settings, summary });

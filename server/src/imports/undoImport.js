@@ -122,7 +122,10 @@ export default async function undoImport(
         message: "Only the latest import of each kind can be undone.",
       });
 
-    const result = undoJournal(context, actor, record, journal);
+    const { undoReplacement } = RECORD_KINDS[record.kind];
+    const result = undoReplacement
+      ? undoReplacement(context, actor, journal)
+      : undoJournal(context, actor, record, journal);
     markImportUndone(db, actor.orgId, importId, {
       undoneAt: now,
       undoResult: result,

@@ -17,7 +17,7 @@ const MAX_IMMEDIATE_ORDERS = 10_000;
 // Sorts "Ward 2" before "Ward 10".
 const nameCollator = new Intl.Collator("en", { numeric: true });
 
-function getNameKey({ name }) {
+export function getNameKey({ name }) {
   return name.toLowerCase();
 }
 
@@ -25,22 +25,29 @@ function listPolygons({ geometry: { type, coordinates } }) {
   return type === "Polygon" ? [coordinates] : coordinates;
 }
 
+/** One district of all `areas`, with the id and name of the first. */
+export function mergeAreas(areas) {
+  const [{ id, name }] = areas;
+  return {
+    id,
+    name,
+    boundary: {
+      type: "MultiPolygon",
+      coordinates: areas.flatMap(listPolygons),
+    },
+  };
+}
+
 function mergeAreasByName(areas) {
   return Object.values(groupBy(areas, getNameKey))
-    .map((parts) => ({
-      name: parts[0].name,
-      boundary: {
-        type: "MultiPolygon",
-        coordinates: parts.flatMap(listPolygons),
-      },
-    }))
+    .map(mergeAreas)
     .sort((left, right) => nameCollator.compare(left.name, right.name));
 }
 
 /**
  * Replaces all of the organization's districts, and reassigns its orders. Each of `areas` has a
  * `name` and a `geometry`: a GeoJSON Polygon or MultiPolygon in WGS 84. Areas of one name become one
- * district, and a name that the organization already has keeps its id.
+ * district, and a name that the organization already has keeps its id. A restored area brings its `id`.
  */
 export function replaceDistricts(context, actor, areas) {
   const { db, clock } = context;
@@ -52,7 +59,7 @@ export function replaceDistricts(context, actor, areas) {
   );
   const districts = mergeAreasByName(areas).map((district, sortIndex) => ({
     ...district,
-    id: idsByName.get(getNameKey(district)) ?? randomUUID(),
+    id: idsByName.get(getNameKey(district)) ?? district.id ?? randomUUID(),
     sortIndex,
     now,
   }));

@@ -2,7 +2,7 @@ import { bbox } from "@turf/bbox";
 import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 
 import { selectPage } from "../db/pagination.js";
-import { getStatement } from "../db/statements.js";
+import { createRowMapper, getStatement } from "../db/statements.js";
 
 const SELECT_DISTRICT = `
   SELECT id, name, sort_index AS sortIndex, created_at AS createdAt, updated_at AS updatedAt FROM districts`;
@@ -40,6 +40,15 @@ export function findDistrict(db, orgId, id) {
 export function listAllDistricts(db, orgId) {
   const sql = `${SELECT_DISTRICT} WHERE org_id = ? ORDER BY sort_index`;
   return getStatement(db, sql).all(orgId);
+}
+
+/** Each district as `{ id, name, geometry }`. */
+export function listDistrictAreas(db, orgId) {
+  const sql =
+    "SELECT id, name, boundary_json AS geometry FROM districts WHERE org_id = ? ORDER BY sort_index";
+  return getStatement(db, sql)
+    .all(orgId)
+    .map(createRowMapper({ jsonFields: ["geometry"] }));
 }
 
 export function listDistricts(db, orgId, { q, ...page }) {

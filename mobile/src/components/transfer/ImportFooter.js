@@ -14,6 +14,12 @@ function describeImportError(error) {
     : `Nothing was imported. ${error.message}`;
 }
 
+function describeAction({ created, updated, removed }, nouns) {
+  if (created + updated > 0)
+    return `Import ${formatCount(created + updated, ...nouns)}`;
+  return removed > 0 ? `Remove ${formatCount(removed, ...nouns)}` : null;
+}
+
 /** The Import button of `flow` (from useImportFlow), or the failure that blocks it. */
 export default function ImportFooter({ flow }) {
   const { options, preview, previewError, importError, isPreviewing } = flow;
@@ -21,11 +27,8 @@ export default function ImportFooter({ flow }) {
 
   if (previewError) return <PreviewErrorBanner flow={flow} />;
 
-  const changeCount = preview.created + preview.updated;
-  const label =
-    changeCount > 0
-      ? `Import ${formatCount(changeCount, ...IMPORT_KINDS[options.kind].nouns)}`
-      : "Nothing to import";
+  const actionLabel = describeAction(preview, IMPORT_KINDS[options.kind].nouns);
+  const label = actionLabel ?? "Nothing to import";
   return (
     <Stack gap="sm">
       {importError && (
@@ -36,7 +39,7 @@ export default function ImportFooter({ flow }) {
         icon="cloud-upload-outline"
         isTall
         isBusy={isPreviewing}
-        disabled={isPreviewing || changeCount === 0}
+        disabled={isPreviewing || !actionLabel}
         onPress={flow.startImport}
         style={isWide && styles.wideButton}
       />

@@ -20,7 +20,11 @@ export default function ImportResult({ flow, onOpenList }) {
           icon="checkmark-circle-outline"
           tone="green"
           title={`${formatCount(result.created + result.updated, ...nouns)} imported`}
-          message={`From ${file.name}`}
+          message={
+            result.removed > 0
+              ? `From ${file.name}, which removed ${formatCount(result.removed, ...nouns)}`
+              : `From ${file.name}`
+          }
         >
           <Button label={listLabel} onPress={onOpenList} />
           <Button

@@ -11,7 +11,7 @@ import ListRow from "../ui/ListRow";
 import Panel from "../ui/Panel";
 import { IMPORT_KINDS } from "./importKinds";
 
-const FORMATS_MESSAGE = `Excel (XLSX), CSV, TSV or GeoJSON, up to ${MAX_IMPORT_BYTES / 1024 / 1024} MB and ${formatNumber(MAX_IMPORT_ROWS)} rows. You check a preview before anything is saved.`;
+const FORMATS_MESSAGE = `Excel (XLSX), CSV, TSV, GeoJSON, KML or a zipped shapefile, up to ${MAX_IMPORT_BYTES / 1024 / 1024} MB and ${formatNumber(MAX_IMPORT_ROWS)} rows. You check a preview before anything is saved.`;
 
 export default function ImportStart({ kind, onPickFile }) {
   const { api, services } = useRuntime();

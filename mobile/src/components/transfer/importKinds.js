@@ -176,6 +176,28 @@ export const IMPORT_KINDS = {
       order.description,
     ],
   },
+  districts: {
+    title: "Import districts",
+    nouns: ["district", "districts"],
+    listLabel: "View districts",
+    listRoute: ["Districts"],
+    tips: [
+      {
+        icon: "map-outline",
+        title: "An area and a name for each district",
+        subtitle:
+          "Export the layer from your GIS. Rows of one name become one district.",
+      },
+      {
+        icon: "sync-outline",
+        title: "All districts in one file",
+        subtitle:
+          "It replaces the ones that you have, and past work orders follow it.",
+      },
+    ],
+    getTitle: ({ name }) => name,
+    listFacts: () => [],
+  },
   stockItems: {
     title: "Import materials",
     nouns: ["material", "materials"],

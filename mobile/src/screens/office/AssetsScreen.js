@@ -82,10 +82,8 @@ export default function AssetsScreen({ navigation, route }) {
   const assetClasses = usePickList("assetClasses").items;
   const hasClasses = assetClasses.length > 0;
   const openAsset = useOpenRecord("AssetDetail");
-  const { importAction, exportAction, setExportArea } = useTransferActions(
-    "assets",
-    filters,
-  );
+  const { importAction, exportAction, exportLayerAction, setExportArea } =
+    useTransferActions("assets", filters);
   const addAction = {
     label: "Add an asset",
     onPress: () => navigation.navigate("NewAsset"),
@@ -130,7 +128,12 @@ export default function AssetsScreen({ navigation, route }) {
     <Screen
       title="Assets"
       isTopLevel
-      actions={compact([selectAction, importAction, exportAction])}
+      actions={compact([
+        selectAction,
+        importAction,
+        exportAction,
+        exportLayerAction,
+      ])}
       footer={footer}
       primaryAction={isWide || !isMap ? addAction : undefined}
     >

@@ -13,9 +13,21 @@ function listMatchingColumns(columns, patterns = []) {
   return sortBy(matches, ({ samples }) => samples.length === 0);
 }
 
+function holdsPositions(column) {
+  return matchesHalfOfSamples(column, isPositionCell);
+}
+
 /** Prefers a feature's geometry, then latitude and longitude, then one combined column, then X and Y. */
 export function guessPositionColumns(columns, patterns, named) {
   if (named.position) return {};
+  if (!patterns.lat)
+    return "position" in named
+      ? {}
+      : {
+          position:
+            columns.find(hasGeometry) ?? columns.find(holdsPositions) ?? null,
+        };
+
   const findAxis = (fieldName, axisPatterns) =>
     fieldName in named
       ? named[fieldName]
@@ -38,9 +50,7 @@ export function guessPositionColumns(columns, patterns, named) {
     { position: combinedColumns.find(hasGeometry) },
     degreePair,
     {
-      position: combinedColumns.find((column) =>
-        matchesHalfOfSamples(column, isPositionCell),
-      ),
+      position: combinedColumns.find(holdsPositions),
     },
     axisPair,
     {

@@ -3,12 +3,17 @@ import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
 import { MAX_SHORT_TEXT_LENGTH } from "@townkeep/domain/limits.js";
 import { patchAssetClassSchema } from "@townkeep/domain/schemas/assetClasses.js";
 import { patchAssetSchema } from "@townkeep/domain/schemas/assets.js";
+import isEqual from "lodash/isEqual.js";
 import mapValues from "lodash/mapValues.js";
 import memoize from "lodash/memoize.js";
 import pickBy from "lodash/pickBy.js";
 
 import { findAssetClass } from "../../queries/assetClasses.js";
-import { findAssetByTag, listAssets } from "../../queries/assets.js";
+import {
+  findAssetByTag,
+  findAssetShape,
+  listAssets,
+} from "../../queries/assets.js";
 import { holdsKnownValues } from "../columns/columnValues.js";
 import { getKeptLabel, listKeptFieldNames } from "../columns/keptColumns.js";
 import { createMissingFieldError } from "../errors.js";
@@ -66,10 +71,22 @@ const headingPatterns = {
 
 const TYPE_FIELD = IMPORT_FIELDS.assets.type;
 
-function toStored(asset, assetClass) {
-  return assetClass
-    ? { ...asset, class: assetClass.name, ...toKeptValues(asset, assetClass) }
-    : asset;
+function toStored(db, asset, assetClass) {
+  return {
+    ...asset,
+    shape: findAssetShape(db, asset.orgId, asset.id),
+    ...(assetClass && {
+      class: assetClass.name,
+      ...toKeptValues(asset, assetClass),
+    }),
+  };
+}
+
+// Someone may have moved the pin from the middle of a park to its gate.
+function keepPinOfSameShape(values, { shape, lat, lng }) {
+  return shape && isEqual(values.shape, shape)
+    ? { ...values, lat, lng }
+    : values;
 }
 
 export const assets = {
@@ -89,6 +106,7 @@ export const assets = {
     class: patchAssetClassSchema.shape.name,
   }),
   nameField: "name",
+  hasShape: true,
 
   // Beside a class, a Type column of other words describes the asset, as "Wood" does a pole.
   refineMapping(mapping, { columns, defaults }) {
@@ -120,7 +138,8 @@ export const assets = {
   },
 
   // A class supplies its assets' type, and only a class has fields.
-  fitValues(values, base, warn) {
+  fitValues(rowValues, base, warn) {
+    const values = keepPinOfSameShape(rowValues, base);
     if (values.class ?? base.class)
       return values.type
         ? pickBy(values, (value, fieldName) => fieldName !== "type")
@@ -150,6 +169,7 @@ export const assets = {
     return asset
       ? [
           toStored(
+            db,
             asset,
             asset.classId && findAssetClass(db, orgId, asset.classId),
           ),
@@ -164,7 +184,9 @@ export const assets = {
       archived: true,
     });
     return {
-      items: items.map((asset) => toStored(asset, findClass(asset.classId))),
+      items: items.map((asset) =>
+        toStored(db, asset, findClass(asset.classId)),
+      ),
       nextCursor,
     };
   },

@@ -28,8 +28,14 @@
  * @property {Function} createRecords `(context, actor, inputs)`, where `inputs` is an iterable and each has its `id`.
  * @property {Function} patchRecord `(context, actor, id, changes)`
  * @property {Function} [getFormerValues] `(stored, changes)` → the changes that undo `changes`.
+ *
+ * A kind whose file replaces all of its records has these in place of `tableName` and of all from `fitValues` on.
+ * @property {Function} [planReplacement] `(context, actor, rows, settings)` → `{ plans, removed }`, where `removed` is a count.
+ * @property {Function} [writeReplacement] `(context, actor, plans)` → the journal.
+ * @property {Function} [undoReplacement] `(context, actor, journal)` → the counts of an undo.
  */
 import { assets } from "./assets.js";
+import { districts } from "./districts.js";
 import { equipment } from "./equipment.js";
 import { issues } from "./issues.js";
 import { members } from "./members.js";
@@ -43,5 +49,6 @@ export const RECORD_KINDS = {
   members,
   issues,
   workOrders,
+  districts,
   stockItems,
 };

@@ -167,7 +167,7 @@ export function readRows(table, settings) {
       parseCells(cells, fields, cellParsers),
       readPosition(cells),
     );
-    if (!recordKind.hasShape && values.shape) delete values.shape;
+    if (!recordKind.hasShape && "shape" in values) delete values.shape;
     const refinedValues = recordKind.refineValues?.(values) ?? values;
     return Object.assign(
       refinedValues,

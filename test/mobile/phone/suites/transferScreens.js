@@ -26,4 +26,13 @@ describe("import and export", () => {
     await press("Export CSV");
     expect((await waitFor(getSharedFile)).text).toContain(asset.name);
   });
+
+  testScreen("Assets", "shares its list as GeoJSON", async (openScreen) => {
+    const { lat, lng } = await createAsset(admin);
+    await openScreen(admin);
+    await press("More actions");
+    await press("Export GeoJSON");
+    const { features } = JSON.parse((await waitFor(getSharedFile)).text);
+    expect(features[0].geometry.coordinates).toEqual([lng, lat]);
+  });
 });
