@@ -18,7 +18,8 @@ export function canEditItem(item) {
 /** Whether another work order could accept it. A correction's record is locked on, or gone from, its order. */
 export function canMoveItem(item) {
   const isLocked = !isCreateItem(item) && item.errorCode === "invoiced";
-  if (isLocked || item.errorCode === "out_of_service") return false;
+  if (isLocked || ["out_of_service", "period_locked"].includes(item.errorCode))
+    return false;
   return Boolean(getRecordType(item).isMovable && item.payload.workOrderId);
 }
 
@@ -61,6 +62,8 @@ function getNextStep(item) {
     return "Discard it, then check the file and attach it to the comment again.";
   if (item.errorCode === "photo_missing")
     return "Discard it, and add the photo again if you still have it.";
+  if (item.errorCode === "period_locked")
+    return "Ask the office to make the correction, then discard this.";
   if (item.errorCode === "needs_log_entry")
     return "Retry once that is done, or discard it.";
   if (item.errorCode === "out_of_service")

@@ -204,5 +204,6 @@ testScreen(
     await press(/needs attention/);
 
     await findText(/approved Jan 12 – Jan 18, 2026 for payroll/);
+    await findText("Ask the office to make the correction, then discard this.");
   },
 );
