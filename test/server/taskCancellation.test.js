@@ -97,3 +97,15 @@ test("an import whose client leaves before it writes stores nothing", async () =
     /ABANDONED/,
   );
 });
+
+test("the full export begins to answer before its snapshot is written", async () => {
+  const spinTask = startSpinTask();
+  await spinTask.started;
+
+  const response = await fetch(`${server.url}/export`, {
+    headers: { authorization: `Bearer ${admin.token}` },
+    signal: AbortSignal.timeout(20_000),
+  }).finally(spinTask.stop);
+
+  assert.match(await response.text(), /audit-log\.csv/);
+});

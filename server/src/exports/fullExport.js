@@ -1,13 +1,14 @@
 import { once } from "node:events";
-import { createReadStream } from "node:fs";
 import path from "node:path";
 import { addAbortSignal, Readable } from "node:stream";
 
 import { ZipArchive } from "archiver";
+import noop from "lodash/noop.js";
 
 import { sendDownload } from "../utils/sendDownload.js";
 import { withTemporaryDirectory } from "../utils/spool.js";
-import { WRITE_TABLES_TASK } from "./writeTables.js";
+import { followFile } from "./followFile.js";
+import { TABLE_FILE_NAMES, WRITE_TABLES_TASK } from "./writeTables.js";
 
 const README_LINES = [
   "Townkeep export",
@@ -29,13 +30,15 @@ async function readUploadEntry(mediaStore, { key, isPdf }) {
       };
 }
 
-async function* listEntries(
-  { log, mediaStore },
-  { directory, fileNames, uploads },
-) {
+async function* listEntries({ log, mediaStore }, directory, task) {
   yield { name: "README.txt", content: README_LINES.join("\r\n") };
-  for (const name of fileNames)
-    yield { name, content: createReadStream(path.join(directory, name)) };
+  const filePaths = TABLE_FILE_NAMES.map((name) => path.join(directory, name));
+  for (const [index, name] of TABLE_FILE_NAMES.entries())
+    yield {
+      name,
+      content: followFile(filePaths[index], task, filePaths[index + 1]),
+    };
+  const { uploads } = await task;
 
   // One lost file must not keep a town from taking out everything else.
   const missingKeys = [];
@@ -73,16 +76,19 @@ async function appendEntries(archive, entries) {
 /** Sends a ZIP of all the records, photos and PDFs of an organization. */
 export function sendFullExport(context, res, orgId) {
   return withTemporaryDirectory(context, async (directory) => {
-    const snapshot = await context.taskRunner.runTask(
+    const task = context.taskRunner.runTask(
       WRITE_TABLES_TASK,
       { orgId, directory },
       { isBulk: true },
     );
+    // A failure reaches the client through the archive.
+    const taskEnd = task.catch(noop);
     const archive = new ZipArchive();
-    appendEntries(
-      archive,
-      listEntries(context, { ...snapshot, directory }),
-    ).catch((error) => archive.destroy(error));
-    await sendDownload(res, "townkeep-export.zip", archive);
+    appendEntries(archive, listEntries(context, directory, task)).catch(
+      (error) => archive.destroy(error),
+    );
+    await sendDownload(res, "townkeep-export.zip", archive).finally(
+      () => taskEnd,
+    );
   });
 }

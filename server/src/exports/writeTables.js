@@ -21,7 +21,10 @@ const RENAMED_COLUMNS = {
   end_at: "end",
 };
 
+const getFileName = (tableName) => `${kebabCase(tableName)}.csv`;
+
 export const WRITE_TABLES_TASK = import.meta.url;
+export const TABLE_FILE_NAMES = EXPORTED_TABLES.map(getFileName);
 
 function toHeading(columnName) {
   return (
@@ -41,32 +44,31 @@ function* iterateRows(db, orgId, table) {
   }
 }
 
-/** Writes each table to `directory` from one snapshot, and returns `{ fileNames, uploads }`. */
+/** Writes TABLE_FILE_NAMES to `directory` in order, from one snapshot, and returns `{ uploads }`. */
 export default function writeTables(db, { orgId, directory }, controls) {
   function writeTable(tableName) {
-    const fileName = `${kebabCase(tableName)}.csv`;
     const columnNames = listColumnNames(db, tableName).filter(
       (name) => !PRIVATE_COLUMN.test(name),
     );
     writeCsvFile(
-      path.join(directory, fileName),
+      path.join(directory, getFileName(tableName)),
       {
         headings: columnNames.map(toHeading),
         rows: iterateRows(db, orgId, { tableName, columnNames }),
       },
       controls,
     );
-    return fileName;
   }
 
-  return db.transaction(() => ({
-    fileNames: EXPORTED_TABLES.map(writeTable),
-    uploads: Array.from(
+  return db.transaction(() => {
+    EXPORTED_TABLES.forEach(writeTable);
+    const uploads = Array.from(
       iterateTableRows(db, orgId, {
         tableName: "media",
         columnNames: ["id", "file_name"],
       }),
       ([key, fileName]) => ({ key, isPdf: Boolean(fileName) }),
-    ),
-  }))();
+    );
+    return { uploads };
+  })();
 }
