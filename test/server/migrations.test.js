@@ -178,3 +178,21 @@ describe("an upgrade", () => {
     );
   });
 });
+
+test("an upgrade revokes only the sessions of members who were already deactivated", () => {
+  const db = createFirstVersionDatabase();
+  db.exec(`
+    INSERT INTO accounts VALUES ('2', 'Joe', 'joe@town.example', '', '');
+    INSERT INTO organizations (id, name, currency, tax_rate_pct, time_zone, created_at, updated_at)
+    VALUES ('town', 'Testbury', 'USD', 0, 'UTC', '', '');
+    INSERT INTO members (id, org_id, account_id, name, role, hourly_rate, active, created_at, updated_at)
+    VALUES ('ruth', 'town', '1', 'Ruth', 'admin', 0, 1, '', ''), ('joe', 'town', '2', 'Joe', 'field', 0, 0, '', '');
+    INSERT INTO sessions VALUES ('active', '1', ''), ('deactivated', '2', '')`);
+
+  migrateDatabase(db);
+
+  assert.deepEqual(
+    db.prepare("SELECT token_hash FROM sessions WHERE revoked").pluck().all(),
+    ["deactivated"],
+  );
+});
