@@ -16,11 +16,13 @@ const REVOKE_SESSIONS_AND_CODES = `
   UPDATE members SET invited_at = NULL, invite_status = NULL WHERE account_id IS NULL;`;
 
 /** False for data such as an earlier rehearsal, whose passwords are older than the backup's. */
-function isAtLeastAsRecent(db, replacedOrganization) {
+function isAtLeastAsRecent({ db, clock }, replacedOrganization) {
   const backupLastSeenAt = db
-    .prepare("SELECT max(last_seen_at) FROM members WHERE org_id = ?")
+    .prepare(
+      "SELECT max(last_seen_at) FROM members WHERE org_id = ? AND last_seen_at <= ?",
+    )
     .pluck()
-    .get(replacedOrganization.id);
+    .get(replacedOrganization.id, clock.now());
   return replacedOrganization.members.some(
     ({ lastSeenAt }) => !backupLastSeenAt || lastSeenAt >= backupLastSeenAt,
   );
@@ -33,10 +35,23 @@ function carryOverOrganization(context, replacedOrganization) {
   raiseNextNumbers(db, orgId, nextNumbers);
   for (const { id, revokedAt } of replacedOrganization.revokedPairings)
     updatePairing(db, orgId, id, { revokedAt });
-  if (!isAtLeastAsRecent(db, replacedOrganization)) return false;
+  if (!isAtLeastAsRecent(context, replacedOrganization)) return false;
 
   carryOverMembers(context, orgId, members);
   return !replacedOrganization.hasUnconfirmedRestore;
+}
+
+/**
+ * Devices resend what was accepted after this time. A backup that is dated in the future counts
+ * from its last change in the past, because resending too much changes nothing.
+ */
+function getEffectiveBackupTime(db, backupAt, now) {
+  if (backupAt <= now) return backupAt;
+  const lastChangeAt = db
+    .prepare("SELECT max(at) FROM audit_log WHERE at <= ?")
+    .pluck()
+    .get(now);
+  return lastChangeAt ?? new Date(0).toISOString();
 }
 
 /**
@@ -45,6 +60,7 @@ function carryOverOrganization(context, replacedOrganization) {
  */
 export function applyRestore(db, { backupAt, now, replacedData }) {
   const context = { db, clock: { now: () => now } };
+  const effectiveBackupAt = getEffectiveBackupTime(db, backupAt, now);
 
   function restoreOrganization(orgId) {
     const replacedOrganization = replacedData?.organizations.find(
@@ -55,7 +71,7 @@ export function applyRestore(db, { backupAt, now, replacedData }) {
       carryOverOrganization(context, replacedOrganization);
     insertRestore(db, orgId, {
       id: randomUUID(),
-      backupAt,
+      backupAt: effectiveBackupAt,
       restoredAt: now,
       needsConfirmation: !isComplete,
     });

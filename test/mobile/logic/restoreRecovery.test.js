@@ -1,9 +1,17 @@
+import { randomUUID } from "node:crypto";
+
 import { addMilliseconds, DAY_MS } from "@townkeep/domain/timeSpans.js";
 import {
   createAcceptedItems,
   readAcceptedItems,
 } from "@townkeep/mobile/src/store/outbox/acceptedItems";
 import { describeRejection } from "@townkeep/mobile/src/store/outbox/rejections";
+import { buildFieldJob } from "@townkeep/mobile/src/utils/buildFieldJob";
+import {
+  buildOrderThread,
+  queueComment,
+} from "@townkeep/mobile/src/utils/threads";
+import { buildTarget } from "@townkeep/mobile/src/utils/workRecords";
 
 import { setUpCrewFixture } from "../support/crewFixture";
 
@@ -12,8 +20,10 @@ const {
   createStaffClient,
   createWorkOrder,
   getWorkOrder,
+  PDF_BYTES,
   signIn,
   startInMemoryTestServer,
+  TEST_POSITION,
 } = globalThis.serverSide;
 
 const fixture = setUpCrewFixture();
@@ -25,10 +35,10 @@ function takeBackup(backupAt = new Date().toISOString()) {
 }
 
 /** Replaces the server's data, and resolves to a new session of the administrator. */
-async function restoreBackup({ snapshot, backupAt }) {
+async function restoreBackup({ snapshot, backupAt }, now = backupAt) {
   const { server, admin } = fixture;
   Object.assign(server, startInMemoryTestServer({ snapshot }));
-  applyRestore(server.context.db, { backupAt, now: new Date().toISOString() });
+  applyRestore(server.context.db, { backupAt, now });
   return signIn(server, admin);
 }
 
@@ -61,6 +71,112 @@ test("work sent since the backup is sent again, with its corrections and photo",
     logEntries: [{ id, notes: "Corrected", photoKeys: [photoKey] }],
   });
   expect(device.getItems()).toEqual([]);
+});
+
+test("a comment is sent again, with its photo and PDF", async () => {
+  const { device, order, reconnect } = fixture;
+  const file = { key: randomUUID(), name: "plan.pdf", size: PDF_BYTES.length };
+  device.photos.set(file.key, new Blob([PDF_BYTES]));
+  const comment = {
+    id: randomUUID(),
+    text: "See the plan",
+    photoKeys: [await device.storePhoto()],
+    files: [file],
+  };
+  await queueComment(device.runtime, buildOrderThread(order), comment);
+  await reconnect();
+
+  const admin = await restoreBackup(backup);
+  await signInAndSend();
+
+  expect((await getWorkOrder(admin, order)).comments).toMatchObject([comment]);
+});
+
+describe("what was started in the field", () => {
+  let workType;
+  beforeEach(async () => {
+    const { admin, organization } = fixture;
+    await admin.patch(`/organizations/${organization.id}`, {
+      fieldCanCreateOrders: true,
+      fieldCanUseAssets: true,
+    });
+    workType = await admin.post("/work-types", {
+      name: "Sign check",
+      category: "road",
+      checklist: ["Post upright"],
+    });
+    backup = takeBackup();
+  });
+
+  test("a job is sent again, with its hours and checklist result", async () => {
+    const { device, worker, reconnect } = fixture;
+    const { runtime } = device;
+    const record = buildFieldJob(runtime, {
+      workType,
+      assignees: [worker.member],
+      address: "1 Main Street",
+    });
+    const job = { id: record.recordId };
+    await runtime.outbox.createRecords([record]);
+    await device.logWork(job);
+    await runtime.outbox.updateRecord(
+      buildTarget(job, "checklistItem", record.payload.checklistItems[0].id),
+      { changes: { result: "fail", note: "Leaning" } },
+    );
+    await reconnect();
+
+    const admin = await restoreBackup(backup);
+    await signInAndSend();
+
+    expect(await getWorkOrder(admin, job)).toMatchObject({
+      costTotal: 60,
+      checklist: [{ result: "fail", note: "Leaning" }],
+    });
+  });
+
+  test("an asset is sent again, with its rating", async () => {
+    const { outbox, clock } = fixture.device.runtime;
+    const assetId = randomUUID();
+    const savedAt = clock.now();
+    await outbox.createRecords([
+      {
+        recordType: "asset",
+        recordId: assetId,
+        payload: {
+          name: "Stop sign",
+          type: "other",
+          ...TEST_POSITION,
+          savedAt,
+        },
+      },
+      {
+        recordType: "conditionRating",
+        recordId: randomUUID(),
+        payload: { assetId, condition: "poor", savedAt },
+      },
+    ]);
+    await fixture.reconnect();
+
+    const admin = await restoreBackup(backup);
+    await signInAndSend();
+
+    expect((await admin.get(`/assets/${assetId}`)).condition).toBe("poor");
+  });
+});
+
+test("work is sent again after the restore of a backup that is dated in the future", async () => {
+  const { device, order, reconnect } = fixture;
+  await device.logWork(order);
+  await reconnect();
+
+  const backupAt = addMilliseconds(backup.backupAt, 7 * DAY_MS);
+  const admin = await restoreBackup(
+    { ...backup, backupAt },
+    new Date().toISOString(),
+  );
+  await signInAndSend();
+
+  expect((await getWorkOrder(admin, order)).costTotal).toBe(60);
 });
 
 test("the member is told that their work is sent again", async () => {
