@@ -1,6 +1,9 @@
 import { AsyncResource } from "node:async_hooks";
 
-import { correctFutureTimes } from "./clock/correctFutureTimes.js";
+import {
+  correctFutureTimes,
+  recordClockReading,
+} from "./clock/correctFutureTimes.js";
 import { watchClock } from "./clock/watchClock.js";
 import { createWriteQueue } from "./db/writeQueue.js";
 
@@ -18,19 +21,25 @@ import { createWriteQueue } from "./db/writeQueue.js";
  * @param {object} services.settings
  */
 export function createContext(services) {
+  const logFailure = (error) =>
+    services.log.error({ err: error }, "Correcting stored times failed");
   // Bound, so that the correction does not depend on the session of the request that read the clock.
-  const handleClockStepBack = AsyncResource.bind((step) => {
-    services.log.warn(step, "The clock was set back");
-    correctFutureTimes(context);
+  const handleClockJump = AsyncResource.bind((jump) => {
+    if (jump.to < jump.from) {
+      services.log.warn(jump, "The clock was set back");
+      correctFutureTimes(context).catch(logFailure);
+    } else {
+      recordClockReading(context).catch(logFailure);
+    }
   });
   const context = {
     ...services,
-    clock: watchClock(services.clock, handleClockStepBack),
+    clock: watchClock(services.clock, handleClockJump),
     ...createWriteQueue(services.db),
     /** Maps each job whose latest run failed to `{ since }`. */
     jobFailures: new Map(),
   };
-  // The clock may have been set back while the server was stopped.
-  correctFutureTimes(context);
+  // The clock may have been set while the server was stopped.
+  correctFutureTimes(context).catch(logFailure);
   return context;
 }

@@ -44,6 +44,8 @@ export const EXPORTED_TABLES = [
 export const OMITTED_TABLES = {
   credentials: ["accounts", "sessions", "one_time_codes"],
   deliveryAndSyncState: [
+    "backdated_times",
+    "clock_reading",
     "database_identity",
     "mail_queue",
     "outcome_mails",

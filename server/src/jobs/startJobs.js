@@ -3,6 +3,8 @@ import { setTimeout as delay } from "node:timers/promises";
 import { HOUR_MS, MINUTE_MS } from "@townkeep/domain/timeSpans.js";
 import noop from "lodash/noop.js";
 
+import { recordClockReading } from "../clock/correctFutureTimes.js";
+import { CLOCK_READING_INTERVAL_MS } from "../clock/watchClock.js";
 import { continueDistrictAssignments } from "./continueDistrictAssignments.js";
 import { continueScheduleTasks } from "./continueScheduleTasks.js";
 import { deliverAccountMail, deliverGeneralMail } from "./deliverMail.js";
@@ -16,6 +18,7 @@ const JOBS = [
   { run: runSchedules, intervalMs: MINUTE_MS },
   { run: continueScheduleTasks, intervalMs: 250 },
   { run: continueDistrictAssignments, intervalMs: 1000 },
+  { run: recordClockReading, intervalMs: CLOCK_READING_INTERVAL_MS },
   { run: sweepExpiredRecords, intervalMs: HOUR_MS },
   { run: runNightlyBackup, intervalMs: MINUTE_MS, retryDelayMs: HOUR_MS },
 ];

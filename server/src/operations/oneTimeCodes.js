@@ -5,6 +5,7 @@ import {
   DAY_MS,
   HOUR_MS,
 } from "@townkeep/domain/timeSpans.js";
+import mapValues from "lodash/mapValues.js";
 
 import { deleteQueuedCodeMail } from "../queries/mailQueue.js";
 import {
@@ -21,6 +22,13 @@ const PURPOSES = {
   email: { screenPath: "confirm-email", lifetimeMs: DAY_MS },
   setup: { screenPath: "create-account", lifetimeMs: 7 * DAY_MS },
 };
+
+/** When a code of each purpose expires if it is issued at `now`. */
+export function getExpiryByPurpose(now) {
+  return mapValues(PURPOSES, ({ lifetimeMs }) =>
+    addMilliseconds(now, lifetimeMs),
+  );
+}
 
 /**
  * Returns `{ code, link }`. The subject's earlier codes stay valid until revokeCode, because a
