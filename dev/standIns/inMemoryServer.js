@@ -15,11 +15,19 @@ import {
   deliverGeneralMail,
 } from "@townkeep/server/src/jobs/deliverMail.js";
 import { readSettings } from "@townkeep/server/src/settings.js";
+import memoize from "lodash/memoize.js";
 import noop from "lodash/noop.js";
 import pino from "pino";
 
+// Migrating takes longer than all the rest of a start, and each test starts a server.
+const getEmptySnapshot = memoize(() => {
+  const db = openDatabase(":memory:");
+  migrateDatabase(db);
+  return db.serialize();
+});
+
 function createInMemoryContext(sentMail, snapshot) {
-  const db = openDatabase(snapshot ?? ":memory:");
+  const db = openDatabase(snapshot ?? getEmptySnapshot());
   migrateDatabase(db);
   const photos = new Map();
   const pdfs = new Map();
