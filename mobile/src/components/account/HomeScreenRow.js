@@ -5,7 +5,7 @@ import ListRow from "../ui/ListRow";
 import HomeScreenSheet from "./HomeScreenSheet";
 
 export default function HomeScreenRow() {
-  const { homeScreen } = useServices();
+  const { homeScreen } = useServices().appLifecycle;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   if (!homeScreen) return null;
 

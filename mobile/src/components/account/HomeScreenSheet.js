@@ -46,7 +46,7 @@ const OTHER_STEPS = [
 
 /** Installs the browser app with one tap where the browser can, and lists the steps elsewhere. */
 export default function HomeScreenSheet({ onClose }) {
-  const { store, isApple } = useServices().homeScreen;
+  const { store, isApple } = useServices().appLifecycle.homeScreen;
   const { showInstallPrompt } = useStore(store);
   const install = useLocalAction(async () => {
     await showInstallPrompt();

@@ -9,10 +9,10 @@ import Banner from "../ui/Banner";
 
 const DISMISSAL_NAME = "isHomeScreenOfferDismissed";
 
-/** Needs the `homeScreen` service. Settings keeps the offer after it is dismissed here. */
+/** Needs `appLifecycle.homeScreen`. Settings keeps the offer after it is dismissed here. */
 export default function HomeScreenOffer() {
   const { services, memberState } = useRuntime();
-  const { isAdded } = useStore(services.homeScreen.store);
+  const { isAdded } = useStore(services.appLifecycle.homeScreen.store);
   const isDismissed = useMemberValue(DISMISSAL_NAME);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const dismiss = useLocalAction(() =>

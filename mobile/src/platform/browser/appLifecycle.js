@@ -1,6 +1,7 @@
 import noop from "lodash/noop";
 
 import { onForeground } from "../shared/onForeground";
+import { createHomeScreen } from "./createHomeScreen";
 
 const UPDATE_CHECK_INTERVAL_MS = 15 * 60_000;
 
@@ -14,6 +15,7 @@ function checkForUpdate() {
 
 export const appLifecycle = {
   onForeground,
+  homeScreen: createHomeScreen(),
 
   onStorageChange(key, listener) {
     // `event.key` is null when the whole storage was cleared.

@@ -4,7 +4,10 @@ function matchesMedia(query) {
   return window.matchMedia(query).matches;
 }
 
-/** The `homeScreen` service, or undefined on a desktop and in the installed app. */
+/**
+ * Undefined on a desktop and in the installed app. Otherwise `isApple`, and a `store` of
+ * `{ isAdded, showInstallPrompt }`, where the function is null unless the browser has a prompt.
+ */
 export function createHomeScreen() {
   if (
     !matchesMedia("(pointer: coarse)") ||

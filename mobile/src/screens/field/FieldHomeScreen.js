@@ -57,7 +57,7 @@ function SortChoice({
 
 export default function FieldHomeScreen() {
   const navigation = useNavigation();
-  const { homeScreen } = useServices();
+  const { homeScreen } = useServices().appLifecycle;
   const { organization } = useSession();
   const { query, items } = useAssignedWorkOrders();
   const timer = useMemberValue("timer");
