@@ -279,7 +279,7 @@ describe("KML", () => {
 
   test("refuses more elements than memory should hold", async () => {
     await assert.rejects(
-      previewAssets(buildKml("<a/>".repeat(1_500_000))),
+      previewAssets(buildKml("<a/>".repeat(600_000))),
       /too large to read/,
     );
   });

@@ -3,6 +3,7 @@ import { createDrawerNavigator } from "@react-navigation/drawer";
 
 import { palette } from "../constants/colors";
 import { sizes } from "../constants/spacing";
+import { usePersistentStorage } from "../hooks/usePersistentStorage";
 import { useIsWide } from "../hooks/useIsWide";
 import { useSession } from "../hooks/useSession";
 import Menu from "./Menu";
@@ -14,6 +15,7 @@ const renderMenu = (drawerProps) => <Menu {...drawerProps} />;
 
 /** A drawer on a phone, and a permanent sidebar on a desktop. */
 export default function MenuNavigator() {
+  usePersistentStorage();
   const isWide = useIsWide();
   const { member } = useSession();
   // On a phone this screen stays mounted after sign-out, until its closing transition ends.

@@ -12,8 +12,8 @@ import { createFeatureSheet } from "./featureSheet.js";
 
 export const KML_EXTENSION = /\.kml$/i;
 
-// The parser holds every element and attribute in memory.
-const MAX_MARKUP_COUNT = 1_500_000;
+// The parser holds every element and attribute in memory, at about 650 bytes a tag.
+const MAX_MARKUP_COUNT = 600_000;
 const TAG_OR_ATTRIBUTE = /[<=]/g;
 const PLACEMARK_TAG = /<Placemark\b/g;
 const DISPLAY_PROPERTY =
