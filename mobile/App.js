@@ -21,7 +21,6 @@ import MessagePage from "./src/components/layout/MessagePage";
 import SessionNavigator from "./src/navigation/SessionNavigator";
 import { RuntimeContext } from "./src/services/RuntimeContext";
 import { startBackgroundSync } from "./src/store/backgroundSync";
-import { createRuntime } from "./src/store/createRuntime";
 import { watchSession } from "./src/store/watchSession";
 
 const FONTS = {
@@ -36,11 +35,6 @@ preventAutoHideAsync();
 // Off by default in browsers, where hidden screens would then keep taking keyboard focus.
 enableScreens(true);
 
-async function restoreDeviceState({ services, clock, session }) {
-  if (services.unsupportedReason) throw new Error(services.unsupportedReason);
-  await Promise.all([clock.restore(), session.restore()]);
-}
-
 function offerUpdates({ services, feedback }) {
   return services.appLifecycle.onUpdateReady((applyUpdate) =>
     feedback.showToast("A new version of Townkeep is ready.", {
@@ -51,9 +45,8 @@ function offerUpdates({ services, feedback }) {
   );
 }
 
-/** The whole app. The entry point hands in `services` (see src/services/RuntimeContext.js). */
-export default function App({ services }) {
-  const [runtime] = useState(() => createRuntime(services));
+/** The whole app, on the `runtime` from src/store/startRuntime.js. */
+export default function App({ runtime }) {
   const [restoration, setRestoration] = useState(null);
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const sessionKey = useStore(
@@ -64,7 +57,7 @@ export default function App({ services }) {
     Boolean(restoration) && (areFontsLoaded || Boolean(fontError));
 
   useEffect(() => {
-    restoreDeviceState(runtime).then(
+    runtime.restoreDeviceState().then(
       () => setRestoration({}),
       (error) => setRestoration({ error }),
     );

@@ -96,6 +96,9 @@ module.exports = ({ projectRoot }) => {
           androidGoogleMapsApiKey: GOOGLE_MAPS_ANDROID_KEY,
         },
       ],
+      // An app that is built with Xcode 27 and has no scene manifest crashes at launch on iOS 27.
+      ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+      "expo-background-task",
       "@react-native-community/datetimepicker",
       resolveFile("plugins/withLargerAsyncStorage.js"),
     ],

@@ -1,10 +1,12 @@
 import { registerRootComponent } from "expo";
 
 import App from "./App";
+import { startRuntime } from "./src/store/startRuntime";
 
 /** Starts the app with the given services. */
 export function registerApp(services) {
+  const runtime = startRuntime(services);
   registerRootComponent(function Root() {
-    return <App services={services} />;
+    return <App runtime={runtime} />;
   });
 }

@@ -39,6 +39,19 @@ test("each platform gets its own map key", () => {
   assert.equal(androidKey.$["android:value"], "android-key");
 });
 
+test("the iOS app has a scene manifest", () => {
+  const { UISceneConfigurations } = ios.infoPlist.UIApplicationSceneManifest;
+  const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+  assert.equal(scene.UISceneDelegateClassName, "EXExpoAppSceneDelegate");
+});
+
+test("the iOS app may run its background task", () => {
+  assert.ok(ios.infoPlist.UIBackgroundModes.includes("processing"));
+  assert.deepEqual(ios.infoPlist.BGTaskSchedulerPermittedIdentifiers, [
+    "com.expo.modules.backgroundtask.processing",
+  ]);
+});
+
 test("every iOS permission text is the app's own", () => {
   const texts = Object.entries(ios.infoPlist).filter(([key]) =>
     key.endsWith("UsageDescription"),

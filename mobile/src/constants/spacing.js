@@ -18,4 +18,5 @@ export const sizes = {
   form: 720,
   content: 1200,
   wideBreakpoint: 900,
+  maxPhoneWidth: 500,
 };

@@ -11,17 +11,32 @@ export function useLatestPosition() {
   const [fix, setFix] = useState(null);
 
   useEffect(() => {
-    async function updateFix() {
-      const position = await location.getPosition();
+    let isMounted = true;
+    let timeout = setTimeout(pollFix);
+
+    async function pollFix() {
+      const { position, failure } = await location.getFix();
+      if (!isMounted) return;
       if (position) setFix({ position, receivedAtMs: Date.now() });
+      // Polling after a denial would repeat the prompt.
+      if (failure !== "denied") timeout = setTimeout(pollFix, POLL_INTERVAL_MS);
     }
-    // Each fix schedules the next. After a denial nothing does, so the prompt is not repeated.
-    const timeout = setTimeout(updateFix, fix ? POLL_INTERVAL_MS : 0);
+
+    return () => {
+      isMounted = false;
+      clearTimeout(timeout);
+    };
+  }, [location]);
+
+  useEffect(() => {
+    if (!fix) return undefined;
+    const timeout = setTimeout(setFix, MAX_FIX_AGE_MS, null);
     return () => clearTimeout(timeout);
-  }, [location, fix]);
+  }, [fix]);
 
   return {
     hasFix: Boolean(fix),
+    // The age is checked again because timers pause while the app is in the background.
     getLatestPosition: () =>
       fix && Date.now() - fix.receivedAtMs <= MAX_FIX_AGE_MS
         ? fix.position

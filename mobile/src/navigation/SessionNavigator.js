@@ -4,6 +4,7 @@ import { createStackNavigator } from "@react-navigation/stack";
 
 import { palette } from "../constants/colors";
 import { useSession } from "../hooks/useSession";
+import { useRuntime } from "../services/RuntimeContext";
 import { getSessionKind } from "../store/session";
 import { AUTH_DESTINATIONS } from "./destinations/auth";
 import { createLinking } from "./linking";
@@ -27,7 +28,8 @@ const DOCUMENT_TITLE = {
 
 export default function SessionNavigator() {
   const sessionKind = getSessionKind(useSession());
-  const [linking] = useState(createLinking);
+  const runtime = useRuntime();
+  const [linking] = useState(() => createLinking(runtime));
   const authDestinations = AUTH_DESTINATIONS.filter((destination) =>
     [undefined, sessionKind].includes(destination.sessionKind),
   );

@@ -3,13 +3,14 @@ import partition from "lodash/partition";
 
 import { DESTINATIONS } from "./destinations";
 import { AUTH_DESTINATIONS } from "./destinations/auth";
+import { getInitialUrl } from "./getInitialUrl";
 
 function toPathConfig(destinations) {
   return Object.fromEntries(destinations.map(({ name, path }) => [name, path]));
 }
 
 /** React Navigation's mapping between URLs and screens. */
-export function createLinking() {
+export function createLinking(runtime) {
   const [tabDestinations, stackDestinations] = partition(
     DESTINATIONS,
     "tabLabel",
@@ -24,6 +25,7 @@ export function createLinking() {
   };
   return {
     prefixes: ["townkeep://", createURL("/")],
+    getInitialURL: () => getInitialUrl(runtime),
     config: {
       path: "app",
       screens: {

@@ -1,5 +1,5 @@
 /**
- * The services that an entry point hands to App. Only `platform/` imports device libraries.
+ * The services that an entry point hands to registerApp. Only `platform/` imports device libraries.
  *
  * @typedef {object} Services
  * @property {Function} createApi See api/createApi.js.
@@ -15,12 +15,17 @@
  * @property {object} appLifecycle `onForeground(listener)`; `preventExit()`; `onUpdateReady(listener)`,
  *   whose listener receives a function that loads the new release;
  *   `onStorageChange(key, listener)`, for writes by another browser tab. Each returns a cleanup function.
- * @property {object} location `getPosition()` resolves to `{ lat, lng }`, or null when unavailable.
- * @property {object} photoPicker `takePhoto(limit)`, `choosePhotos(limit)` and `recoverPhotos(limit)`
+ * @property {(runTask: Function) => void} [registerBackgroundTask] Lets a phone's system call `runTask`.
+ * @property {object} location `getFix()` resolves to `{ position, failure }`: `{ lat, lng }`, or null with
+ *   "denied", "approximate" or "unavailable". `getPosition()` resolves to the position alone.
+ * @property {object} photoPicker `takePhoto(limit, formPath)` and `choosePhotos(limit, formPath)`
  *   resolve to `{ uris, unreadableNames, excessNames }`, with the temporary URIs of resized JPEGs.
+ *   On a phone, `takeInterruption()` resolves to the `{ formPath, uris }` of a picker that was open
+ *   when the system closed the app, or null. `takeRecoveredUris(formPath)` then returns them once.
  * @property {object} photoStore Unsent photos and PDFs: `save(id, uri)`, `getUri(id)`, `getFilePart(id)`,
  *   `remove(id)` and `listIds()`. The getters resolve to null for a missing photo.
  * @property {(download: object) => Promise<object>} loadImageSource An Image source for `{ uri, headers }`.
+ * @property {() => Promise} [clearPhotoCache] Deletes the photos that a phone's PhotoView has downloaded.
  * @property {(download: object) => Promise<string>} downloadThumbnail A small copy of the image at
  *   `{ uri, headers }`, as a data URI. Another host's image has no `headers`.
  * @property {object} documents `sharePdf({ html, fileName, isLandscape })`,
@@ -30,8 +35,9 @@
  * @property {(text: string) => Promise} copyText
  * @property {Function} DateTimeInput Props: `mode` ("date" or "time"), `value` (YYYY-MM-DD, HH:mm
  *   or empty), `onChange(value)`, `label`. A half-typed date is reported as text that is not a date.
+ * @property {Function} PhotoView Props: `source`, `label`, `isThumbnail`, `onError()`. It fills its parent.
  * @property {Function} MapView Props: `bounds` (fitted whenever it changes), `markers`
- *   (`{ key, lat, lng, count, label, onPress }`), `settings` (GET /me/map), `onPress(position)`,
+ *   (`{ key, lat, lng, count, label, onPress }`), `settings` (GET /me/map), `isReadOnly`, `onPress(position)`,
  *   `onViewportChange({ bounds, zoom })`, `onLoad()`, and `onError(reason)`, where the reason
  *   "notConfigured" means that there is no key.
  */

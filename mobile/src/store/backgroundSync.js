@@ -1,5 +1,6 @@
 import noop from "lodash/noop";
 
+import { showBackgroundMessages } from "./backgroundTask";
 import {
   ASSIGNED_ORDERS_KEY,
   prefetchFieldAssets,
@@ -41,6 +42,11 @@ export function startBackgroundSync(runtime) {
     synchronize(runtime);
   }
 
+  function handleForeground() {
+    showBackgroundMessages(runtime).catch(noop);
+    handleResume();
+  }
+
   let wasConnected = true;
   function handleConnectivityHint(isConnected) {
     if (isConnected === wasConnected) return;
@@ -52,6 +58,7 @@ export function startBackgroundSync(runtime) {
     }
   }
 
+  showBackgroundMessages(runtime).catch(noop);
   synchronize(runtime);
   const interval = setInterval(() => synchronize(runtime), REFRESH_INTERVAL_MS);
   const stopWatchingNetwork = services.network.subscribe(
@@ -59,7 +66,7 @@ export function startBackgroundSync(runtime) {
     handleConnectivityHint,
   );
   const stopWatchingForeground =
-    services.appLifecycle.onForeground(handleResume);
+    services.appLifecycle.onForeground(handleForeground);
 
   return function stopBackgroundSync() {
     clearInterval(interval);

@@ -5,6 +5,8 @@ import isError from "lodash/isError";
 export const SESSION_KEY = "townkeep:session";
 export const SIGN_OUT_PREFIX = "townkeep:signOut:";
 export const CLOCK_OFFSET_KEY = "townkeep:clockOffset";
+export const OPEN_PICKER_KEY = "townkeep:openPicker";
+export const LAUNCH_CODE_KEY = "townkeep:launchCode";
 export const OUTBOX_PREFIX = "townkeep:outbox:";
 export const ACCEPTED_PREFIX = "townkeep:accepted:";
 export const MEMBER_STATE_PREFIX = "townkeep:member:";

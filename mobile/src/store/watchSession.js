@@ -16,7 +16,9 @@ export function watchSession({ services, session, feedback }) {
     session.adoptStoredSession().catch(noop),
   );
   const stopWatchingToken = session.store.subscribe((current, previous) => {
-    if (current.token !== previous.token) feedback.clearSessionFeedback();
+    if (current.token === previous.token) return;
+    feedback.clearSessionFeedback();
+    if (previous.token) services.clearPhotoCache?.().catch(noop);
   });
 
   return function stopWatchingSession() {

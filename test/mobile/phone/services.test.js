@@ -221,7 +221,7 @@ describe("documents", () => {
     expect(getSharedFile().name).toBe("..-Roads 2026-27 -2.csv");
   });
 
-  const { downloadAsync } = native.legacyFileSystem;
+  const downloadAsync = native.legacyFileSystem.downloadResumableStartAsync;
   const SERVER_HEADERS = { "X-Server-Time": "2026-01-05T12:00:00.000Z" };
 
   function setDownloadResponse(body, response) {
@@ -234,7 +234,7 @@ describe("documents", () => {
   test("shareDownload fetches with the headers and shares the body", async () => {
     setDownloadResponse("Road,100");
     await documents.shareDownload(DOWNLOAD);
-    const [url, , { headers }] = downloadAsync.mock.lastCall;
+    const [url, , , { headers }] = downloadAsync.mock.lastCall;
     expect([url, headers]).toEqual([DOWNLOAD.uri, DOWNLOAD.headers]);
     expect(getSharedFile().text).toBe("Road,100");
   });
@@ -270,6 +270,7 @@ describe("documents", () => {
   test("pickFile gives a file of unknown type the content type that Android's upload needs", async () => {
     setPickedDocument({ name: "lights.geojson", text: "{}" });
     expect(await documents.pickFile()).toEqual({
+      uri: expect.any(String),
       name: "lights.geojson",
       size: 2,
       filePart: {

@@ -19,6 +19,8 @@ import CoordinatesSheet from "./CoordinatesSheet";
 import Field from "./Field";
 
 const NO_MAP_ERROR = "Enter coordinates, or use your location.";
+const APPROXIMATE_LOCATION_MESSAGE =
+  "Your location is only approximate. Allow precise location in your device's settings, or try again outdoors.";
 
 /**
  * Edits `lat` and `lng` by a pin, the device's location or typed coordinates. A form that accepts
@@ -39,7 +41,7 @@ export default function LocationField({
   const [isMapReady, setIsMapReady] = useState(false);
   const [isMapUnavailable, setIsMapUnavailable] = useState(false);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const [isLocationUnavailable, setIsLocationUnavailable] = useState(false);
+  const [locationFailure, setLocationFailure] = useState(null);
   const [focus, setFocus] = useState({ positionKey: null, bounds: undefined });
 
   // The map follows a position that came from elsewhere (the device, an asset), not its own taps.
@@ -52,7 +54,7 @@ export default function LocationField({
   }, [isMapUnavailable, onMapUnavailableChange]);
 
   function setPosition({ lat, lng }) {
-    setIsLocationUnavailable(false);
+    setLocationFailure(null);
     longitude.field.onChange(lng);
     latitude.field.onChange(lat);
   }
@@ -63,9 +65,9 @@ export default function LocationField({
   }
 
   const locateDevice = useLocalAction(async () => {
-    const devicePosition = await location.getPosition();
-    setIsLocationUnavailable(!devicePosition);
-    if (devicePosition) setPosition(devicePosition);
+    const fix = await location.getFix();
+    if (fix.position) setPosition(fix.position);
+    else setLocationFailure(fix.failure);
   });
 
   const error =
@@ -139,10 +141,14 @@ export default function LocationField({
             onPress={() => setIsSheetOpen(true)}
           />
         </Row>
-        {isLocationUnavailable && (
+        {locationFailure && (
           <Banner
             tone="amber"
-            message={`Your location is not available. ${isMapUnavailable ? "Enter coordinates instead" : "Place the pin by hand"}.`}
+            message={
+              locationFailure === "approximate"
+                ? APPROXIMATE_LOCATION_MESSAGE
+                : `Your location is not available. ${isMapUnavailable ? "Enter coordinates instead" : "Place the pin by hand"}.`
+            }
           />
         )}
       </Stack>

@@ -139,6 +139,7 @@ export default function MapPanel({ height, ...mapProps }) {
           // Settings that arrive after a failed request start the map again.
           key={`${Boolean(settings.area)}:${settings.browserKey}`}
           {...mapProps}
+          isReadOnly={!mapProps.onPress && !mapProps.onViewportChange}
           settings={settings}
           onRetry={settingsQuery.refetch}
         />

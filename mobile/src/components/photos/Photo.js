@@ -1,13 +1,15 @@
 import { useState } from "react";
-import { Image, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { palette } from "../../constants/colors";
 import { usePhotoSource } from "../../hooks/usePhotoSource";
 import { useIsOffline } from "../../hooks/useSession";
+import { useServices } from "../../services/RuntimeContext";
 import Icon from "../ui/Icon";
 
 /** A square thumbnail of `size`, or the whole picture when `size` is omitted. */
 export default function Photo({ photo, size, label }) {
+  const { PhotoView } = useServices();
   const isOffline = useIsOffline();
   // With no signal, the viewer enlarges the thumbnail, which can have an offline copy.
   const query = usePhotoSource(photo, size || isOffline ? "thumb" : undefined);
@@ -23,12 +25,11 @@ export default function Photo({ photo, size, label }) {
   return (
     <View style={[styles.frame, frameStyle]}>
       {source && !hasFailed ? (
-        <Image
+        <PhotoView
           source={source}
-          aria-label={label}
-          resizeMode={size ? "cover" : "contain"}
+          label={label}
+          isThumbnail={Boolean(size)}
           onError={() => setFailure({ source, isOffline })}
-          style={styles.image}
         />
       ) : (
         <Icon
@@ -48,5 +49,4 @@ const styles = StyleSheet.create({
   frame: { overflow: "hidden", alignItems: "center", justifyContent: "center" },
   thumbnail: { backgroundColor: palette.track },
   full: { flex: 1 },
-  image: { width: "100%", height: "100%" },
 });

@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState } from "react";
+import { useRoutePath } from "@react-navigation/native";
 import { MAX_PHOTOS_PER_RECORD } from "@townkeep/domain/limits.js";
 import { useController } from "react-hook-form";
 
@@ -30,27 +31,32 @@ export default function PhotosField({ form }) {
     control: form.control,
     name: "photoKeys",
   });
+  const formPath = useRoutePath();
   const [skippedMessage, setSkippedMessage] = useState("");
   const photoKeys = field.value;
   const freeCount = MAX_PHOTOS_PER_RECORD - photoKeys.length;
 
-  async function storePhotos(pickPhotos) {
-    const selection = await pickPhotos(freeCount).catch((cause) => {
-      throw new Error(
-        "That could not be opened. Choose only photos, and try again.",
-        { cause },
-      );
-    });
-    setSkippedMessage(describeSkippedPhotos(selection));
-    for (const uri of selection.uris) {
+  async function storePhotos(uris) {
+    for (const uri of uris) {
       const key = createId();
       await photoStore.save(key, uri);
       field.onChange([...form.getValues("photoKeys"), key]);
     }
   }
 
+  async function storePickedPhotos(pickPhotos) {
+    const selection = await pickPhotos(freeCount, formPath).catch((cause) => {
+      throw new Error(
+        "That could not be opened. Choose only photos, and try again.",
+        { cause },
+      );
+    });
+    setSkippedMessage(describeSkippedPhotos(selection));
+    await storePhotos(selection.uris);
+  }
+
   const addPhotos = useLocalAction((pickPhotos) =>
-    form.delaySubmitUntil(storePhotos(pickPhotos)),
+    form.delaySubmitUntil(storePickedPhotos(pickPhotos)),
   );
 
   const removePhoto = useLocalAction(async ({ key }) => {
@@ -60,9 +66,13 @@ export default function PhotosField({ form }) {
       await photoStore.remove(key);
   });
 
-  const recoverPhotos = useEffectEvent(() =>
-    addPhotos.run(photoPicker.recoverPhotos),
+  const addRecoveredPhotos = useLocalAction((uris) =>
+    form.delaySubmitUntil(storePhotos(uris)),
   );
+  const recoverPhotos = useEffectEvent(() => {
+    const uris = photoPicker.takeRecoveredUris?.(formPath) ?? [];
+    if (uris.length > 0) addRecoveredPhotos.run(uris.slice(0, freeCount));
+  });
   useEffect(() => {
     recoverPhotos();
   }, []);

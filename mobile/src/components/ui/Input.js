@@ -40,6 +40,8 @@ export default function Input({
       <TextInput
         placeholderTextColor={palette.textMuted}
         aria-invalid={hasError}
+        // iOS reveals a focused field by scrolling the nearest scroll view, which must be the form.
+        scrollEnabled={false}
         {...inputProps}
         onFocus={handleFocus}
         onBlur={handleBlur}

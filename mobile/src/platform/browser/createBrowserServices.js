@@ -5,6 +5,7 @@ import { appLifecycle } from "./appLifecycle";
 import { fetchBlob, toDataUri } from "./blobs";
 import BrowserDateTimeInput from "./BrowserDateTimeInput";
 import BrowserMapView from "./BrowserMapView";
+import BrowserPhotoView from "./BrowserPhotoView";
 import { cacheStorage } from "./cacheStorage";
 import { documents } from "./documents";
 import { photoPicker } from "./photoPicker";
@@ -38,5 +39,6 @@ export function createBrowserServices() {
     documents,
     DateTimeInput: BrowserDateTimeInput,
     MapView: BrowserMapView,
+    PhotoView: BrowserPhotoView,
   };
 }

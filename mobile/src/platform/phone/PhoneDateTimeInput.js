@@ -27,20 +27,22 @@ const MODES = {
   },
 };
 
-// The picker works in the device's zone and only its wall-clock reading is used. A time is put
-// on a day without a clock change, on which every time exists.
+// Only the picker's wall-clock reading is used. In the device's zone, Hermes and the native picker
+// can disagree about a past day's offset, and a clock change skips an hour.
+const PICKER_TIME_ZONE = "UTC";
+
 function toPickerDate(mode, value) {
-  if (!value) return new Date();
-  return moment(
-    mode === "date" ? `${value}T12:00` : `2001-01-15T${value}`,
-  ).toDate();
+  if (!value) return moment().utc(true).toDate();
+  return moment
+    .utc(mode === "date" ? `${value}T12:00` : `2001-01-15T${value}`)
+    .toDate();
 }
 
 export default function PhoneDateTimeInput({ mode, value, onChange, label }) {
   const [pickerDate, setPickerDate] = useState(null);
   const { valueFormat, displayFormat, placeholder, iosDisplay } = MODES[mode];
   const displayText = value
-    ? moment(toPickerDate(mode, value)).format(displayFormat)
+    ? moment.utc(toPickerDate(mode, value)).format(displayFormat)
     : placeholder;
 
   function handleOpen() {
@@ -54,6 +56,7 @@ export default function PhoneDateTimeInput({ mode, value, onChange, label }) {
     DateTimePickerAndroid.open({
       mode,
       value: initialDate,
+      timeZoneName: PICKER_TIME_ZONE,
       onValueChange: (event, date) => handleConfirm(date),
     });
   }
@@ -64,7 +67,7 @@ export default function PhoneDateTimeInput({ mode, value, onChange, label }) {
 
   function handleConfirm(date) {
     handleClose();
-    onChange(moment(date).format(valueFormat));
+    onChange(moment.utc(date).format(valueFormat));
   }
 
   return (
@@ -94,6 +97,7 @@ export default function PhoneDateTimeInput({ mode, value, onChange, label }) {
           <DateTimePicker
             mode={mode}
             value={pickerDate}
+            timeZoneName={PICKER_TIME_ZONE}
             display={iosDisplay}
             themeVariant="light"
             style={styles.picker}

@@ -1,15 +1,14 @@
-import { useEffect, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { useEffect, useMemo, useRef, useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useIsFocused } from "@react-navigation/native";
 import { getBoundsCenter } from "@townkeep/domain/geo.js";
 import clamp from "lodash/clamp";
-import NativeMapView, { Marker, PROVIDER_GOOGLE } from "react-native-maps";
+import NativeMapView, { PROVIDER_GOOGLE } from "react-native-maps";
 
-import MarkerBadge from "../../components/map/MarkerBadge";
-import { palette } from "../../constants/colors";
+import PhoneMapMarker from "./PhoneMapMarker";
 
 const TILE_SIZE = 256;
 const MAX_ZOOM = 22;
-const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 function toRegion(bounds) {
   const { lat, lng } = getBoundsCenter(bounds);
@@ -31,21 +30,32 @@ function toBounds({ latitude, longitude, latitudeDelta, longitudeDelta }) {
 }
 
 /** react-native-maps has no error event: a map that never reports its tiles is timed out by MapPanel. */
-export default function PhoneMapView({
+function MountedMap({
   bounds,
+  restoredRegion,
   markers,
+  isReadOnly,
   onPress,
+  onRegionChange,
   onViewportChange,
   onLoad,
 }) {
   const mapRef = useRef(null);
   const [width, setWidth] = useState(TILE_SIZE);
   const [isReady, setIsReady] = useState(false);
+  const [initial] = useState({
+    bounds,
+    region: restoredRegion ?? toRegion(bounds),
+  });
+  const targetRegion = useMemo(
+    () => (bounds === initial.bounds ? initial.region : toRegion(bounds)),
+    [bounds, initial],
+  );
 
   // The native map ignores camera commands until it is ready.
   useEffect(() => {
-    if (isReady) mapRef.current.animateToRegion(toRegion(bounds));
-  }, [isReady, bounds]);
+    if (isReady) mapRef.current.animateToRegion(targetRegion);
+  }, [isReady, targetRegion]);
 
   function handleRegionChange(region) {
     // The delta is east minus west, which is negative while the antimeridian is in view.
@@ -54,6 +64,7 @@ export default function PhoneMapView({
         ? region.longitudeDelta + 360
         : region.longitudeDelta;
     const zoom = Math.log2((360 * width) / (TILE_SIZE * longitudeDelta));
+    onRegionChange({ ...region, longitudeDelta });
     onViewportChange({
       bounds: toBounds({ ...region, longitudeDelta }),
       zoom: clamp(zoom, 0, MAX_ZOOM),
@@ -62,7 +73,7 @@ export default function PhoneMapView({
 
   function handleReady() {
     setIsReady(true);
-    handleRegionChange(toRegion(bounds));
+    handleRegionChange(targetRegion);
   }
 
   function handlePress({ nativeEvent }) {
@@ -79,9 +90,11 @@ export default function PhoneMapView({
       ref={mapRef}
       provider={PROVIDER_GOOGLE}
       style={styles.map}
-      initialRegion={toRegion(bounds)}
+      initialRegion={initial.region}
       userInterfaceStyle="light"
       toolbarEnabled={false}
+      scrollEnabled={!isReadOnly}
+      zoomEnabled={!isReadOnly}
       rotateEnabled={false}
       pitchEnabled={false}
       moveOnMarkerPress={false}
@@ -92,24 +105,35 @@ export default function PhoneMapView({
       onPress={handlePress}
       onPoiClick={handlePress}
     >
-      {markers.map(
-        ({ key, lat, lng, count, label, onPress: onMarkerPress }) => (
-          <Marker
-            key={key}
-            coordinate={{ latitude: lat, longitude: lng }}
-            anchor={count > 1 ? CENTER_ANCHOR : undefined}
-            pinColor={palette.royalNavy}
-            accessibilityLabel={label}
-            onPress={onMarkerPress}
-          >
-            {count > 1 ? <MarkerBadge count={count} /> : null}
-          </Marker>
-        ),
-      )}
+      {markers.map(({ key, ...marker }) => (
+        <PhoneMapMarker key={`${key}:${marker.count}`} {...marker} />
+      ))}
     </NativeMapView>
+  );
+}
+
+/**
+ * Mounts the native map only while its screen has focus, because Android leaks a renderer each time
+ * a mounted map is attached again. The map returns where it was, unless `bounds` has changed.
+ */
+export default function PhoneMapView(mapProps) {
+  const { bounds, isReadOnly } = mapProps;
+  const isFocused = useIsFocused();
+  const [camera, setCamera] = useState(null);
+  if (!isFocused) return null;
+  return (
+    <View style={[styles.map, isReadOnly && styles.readOnly]}>
+      <MountedMap
+        {...mapProps}
+        restoredRegion={camera?.bounds === bounds ? camera.region : null}
+        onRegionChange={(region) => setCamera({ bounds, region })}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   map: { flex: 1 },
+  // A drag that starts on the map then scrolls the page.
+  readOnly: { pointerEvents: "none" },
 });

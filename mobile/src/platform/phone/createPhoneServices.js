@@ -1,15 +1,19 @@
 import { createKeyedLock } from "@townkeep/domain/keyedLock.js";
 import Constants from "expo-constants";
+import { Image } from "expo-image";
 import noop from "lodash/noop";
 
 import { onForeground } from "../shared/onForeground";
 import { sharedServices } from "../shared/sharedServices";
 import { cacheStorage } from "./cacheStorage";
 import ConfiguredMapView from "./ConfiguredMapView";
+import { createPhonePhotoPicker } from "./createPhonePhotoPicker";
 import { documents } from "./documents";
 import { downloadThumbnail } from "./downloadThumbnail";
 import PhoneDateTimeInput from "./PhoneDateTimeInput";
+import PhonePhotoView from "./PhonePhotoView";
 import { photoStore } from "./photoStore";
+import { registerBackgroundTask } from "./registerBackgroundTask";
 
 export function createPhoneServices() {
   return {
@@ -24,13 +28,17 @@ export function createPhoneServices() {
       preventExit: () => noop,
       onUpdateReady: () => noop,
     },
-    // The native Image sends the headers itself, but Android's reads them only from an array.
-    loadImageSource: async (download) => [download],
+    registerBackgroundTask,
+    // The native view sends the headers itself.
+    loadImageSource: async (download) => download,
+    clearPhotoCache: () => Image.clearDiskCache(),
     downloadThumbnail,
     cacheStorage,
+    photoPicker: createPhonePhotoPicker(),
     photoStore,
     documents,
     DateTimeInput: PhoneDateTimeInput,
     MapView: ConfiguredMapView,
+    PhotoView: PhonePhotoView,
   };
 }

@@ -1,6 +1,9 @@
 import { getDocumentAsync } from "expo-document-picker";
 import { File, Paths } from "expo-file-system";
-import { downloadAsync, FileSystemSessionType } from "expo-file-system/legacy";
+import {
+  createDownloadResumable,
+  FileSystemSessionType,
+} from "expo-file-system/legacy";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import mapKeys from "lodash/mapKeys";
@@ -22,13 +25,14 @@ function getCacheFile(fileName) {
   );
 }
 
-// Unlike File.downloadFileAsync, downloadAsync reports the status and the headers.
+// File.downloadFileAsync reports no headers, and on Android the plain downloadAsync never settles
+// if the connection drops during the body.
 async function downloadToFile({ uri, headers }, file) {
-  const response = await downloadAsync(uri, file.uri, {
+  const response = await createDownloadResumable(uri, file.uri, {
     headers,
     // A background session on iOS waits for a connection instead of failing.
     sessionType: FileSystemSessionType.FOREGROUND,
-  });
+  }).downloadAsync();
   return {
     status: response.status,
     headers: mapKeys(response.headers, (value, name) => name.toLowerCase()),

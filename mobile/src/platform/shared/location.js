@@ -7,6 +7,12 @@ import {
 
 const TIMEOUT_MS = 15_000;
 const MAX_FIX_AGE_MS = 30_000;
+// An approximate permission gives kilometers, and so does a fix from a cell tower or an IP address.
+const MAX_ACCURACY_RADIUS_METERS = 100;
+
+function createFailedFix(failure) {
+  return { position: null, failure };
+}
 
 // On Android every request pauses the app, even when the permission is already granted.
 async function ensurePermission() {
@@ -15,7 +21,7 @@ async function ensurePermission() {
   return (await requestForegroundPermissionsAsync()).granted;
 }
 
-async function readPosition() {
+async function readFix() {
   // Only browsers read `maximumAge` and `timeout`; without them a fix of any age is accepted.
   const { coords } = await getCurrentPositionAsync({
     accuracy: Accuracy.High,
@@ -24,23 +30,28 @@ async function readPosition() {
     // With only GPS on, Android would ask for network location each time, and fail if declined.
     mayShowUserSettingsDialog: false,
   });
-  return { lat: coords.latitude, lng: coords.longitude };
+  if (coords.accuracy > MAX_ACCURACY_RADIUS_METERS)
+    return createFailedFix("approximate");
+  return { position: { lat: coords.latitude, lng: coords.longitude } };
+}
+
+async function getFix() {
+  let timeout;
+  try {
+    if (!(await ensurePermission())) return createFailedFix("denied");
+    const deadline = new Promise((resolve) => {
+      timeout = setTimeout(resolve, TIMEOUT_MS, createFailedFix("unavailable"));
+    });
+    return await Promise.race([readFix(), deadline]);
+  } catch {
+    // Location services are off or have no fix. No feature depends on a position.
+    return createFailedFix("unavailable");
+  } finally {
+    clearTimeout(timeout);
+  }
 }
 
 export const location = {
-  async getPosition() {
-    let timeout;
-    try {
-      if (!(await ensurePermission())) return null;
-      const deadline = new Promise((resolve) => {
-        timeout = setTimeout(resolve, TIMEOUT_MS, null);
-      });
-      return await Promise.race([readPosition(), deadline]);
-    } catch {
-      // Location services are off or have no fix. No feature depends on a position.
-      return null;
-    } finally {
-      clearTimeout(timeout);
-    }
-  },
+  getFix,
+  getPosition: async () => (await getFix()).position,
 };

@@ -1,6 +1,5 @@
 import { MAX_PHOTO_EDGE_PIXELS } from "@townkeep/domain/limits.js";
 import {
-  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -17,8 +16,14 @@ const CAMERA_UNAVAILABLE_CODES = [
 
 // One at a time, because ten decoded camera images would exhaust a phone's memory.
 export async function resizePickedPhotos(result, limit) {
-  const selection = { uris: [], unreadableNames: [], excessNames: [] };
-  for (const [index, asset] of (result?.assets ?? []).entries()) {
+  const assets = result?.assets ?? [];
+  const selection = {
+    uris: [],
+    originalUris: assets.map(({ uri }) => uri),
+    unreadableNames: [],
+    excessNames: [],
+  };
+  for (const [index, asset] of assets.entries()) {
     const name = asset.fileName ?? `photo ${index + 1}`;
     if (selection.uris.length >= limit) {
       selection.excessNames.push(name);
@@ -56,10 +61,5 @@ export const photoPicker = {
       if (!CAMERA_UNAVAILABLE_CODES.includes(error.code)) throw error;
       return choosePhotos(limit);
     }
-  },
-
-  /** Android can end the app while the camera is open, and keeps the photo for its next start. */
-  async recoverPhotos(limit) {
-    return resizePickedPhotos(await getPendingResultAsync(), limit);
   },
 };

@@ -5,7 +5,6 @@ import { randomUUID } from "expo-crypto";
 import { createApi } from "../../api/createApi";
 import { location } from "./location";
 import { network } from "./network";
-import { photoPicker } from "./photoPicker";
 
 /** The services whose libraries work the same on phones and in browsers. */
 export const sharedServices = {
@@ -15,5 +14,4 @@ export const sharedServices = {
   copyText: setStringAsync,
   network,
   location,
-  photoPicker,
 };

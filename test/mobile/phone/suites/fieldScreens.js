@@ -1,5 +1,3 @@
-import { Platform } from "react-native";
-
 import {
   fillFields,
   findLabeled,
@@ -94,8 +92,7 @@ describe("field screens", () => {
       await openScreen(worker, workOrder);
       await press("View photo 1");
       const { props } = await findLabeled("Photo 1 of 1");
-      const headers =
-        Platform.OS === "android" ? props.headers : props.source[0].headers;
+      const [{ headers }] = props.source;
       expect(headers).toEqual({ Authorization: `Bearer ${worker.token}` });
     },
   );

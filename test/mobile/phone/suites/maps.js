@@ -87,6 +87,56 @@ describe("the phone's map", () => {
     await findText("0 work orders in view");
   });
 
+  test("is unmounted while another screen covers it", async () => {
+    await createWorkOrder(admin);
+    await openOrderMap();
+    const map = await loadMap();
+    fireEvent.press(await findLabeled(/Patch pothole/));
+    await findText("Work order #1");
+    expect(listNativeViews(MAP_VIEW_NAME).includes(map)).toBe(false);
+  });
+
+  test("returns to the region that it was panned to", async () => {
+    const region = {
+      latitude: TEST_POSITION.lat,
+      longitude: TEST_POSITION.lng,
+      latitudeDelta: 0.5,
+      longitudeDelta: 0.5,
+    };
+    await createWorkOrder(admin);
+    await openOrderMap();
+    fireEvent(await loadMap(), "regionChangeComplete", {
+      nativeEvent: { region },
+    });
+    fireEvent.press(await findLabeled(/Patch pothole/));
+    await findText("Work order #1");
+    await press("Back");
+    await findText("1 work order in view");
+    await loadMap();
+    expect(getCameraRegion()).toEqual(region);
+  });
+
+  test("takes no gestures where it only shows a position", async () => {
+    const workOrder = await createWorkOrder(admin);
+    await launchApp({ client: admin, path: `work-orders/${workOrder.id}` });
+    expect((await findMap()).props).toMatchObject({
+      scrollEnabled: false,
+      zoomEnabled: false,
+    });
+  });
+
+  test("stops redrawing a cluster's badge", async () => {
+    await createWorkOrder(admin);
+    await createWorkOrder(admin);
+    await openOrderMap();
+    await loadMap();
+    await waitFor(async () =>
+      expect((await findLabeled("2 work orders")).props.tracksViewChanges).toBe(
+        false,
+      ),
+    );
+  });
+
   test("moves to a position that arrived before it was ready", async () => {
     await openPinForm();
     await findMap();

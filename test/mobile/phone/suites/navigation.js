@@ -2,10 +2,22 @@ import { DeviceEventEmitter, Dimensions, Platform } from "react-native";
 import { act, screen } from "@testing-library/react-native";
 import { REFRESH_INTERVAL_MS } from "@townkeep/mobile/src/store/backgroundSync";
 
-import { fillFields, findText, press, waitFor } from "../support/actions";
+import {
+  fillFields,
+  findLabeled,
+  findText,
+  press,
+  waitFor,
+} from "../support/actions";
 import { admin, createAssignment, launchApp } from "../support/app";
 
 const TABLET_DIMENSIONS = { width: 1180, height: 820, scale: 2, fontScale: 1 };
+const LANDSCAPE_PHONE_DIMENSIONS = {
+  width: 956,
+  height: 440,
+  scale: 3,
+  fontScale: 1,
+};
 
 function pressHardwareBack() {
   act(() => DeviceEventEmitter.emit("hardwareBackPress"));
@@ -47,6 +59,23 @@ describe("navigation", () => {
     await press("Log work");
     await press(/Patch pothole/);
     await findText("Who worked");
+  });
+
+  test("a large phone in landscape keeps the phone layout", async () => {
+    Dimensions.set({
+      window: LANDSCAPE_PHONE_DIMENSIONS,
+      screen: LANDSCAPE_PHONE_DIMENSIONS,
+    });
+    await launchApp({ client: admin });
+    await findLabeled("Open menu");
+  });
+
+  test("a multiline field leaves scrolling to its form, which the keyboard then moves", async () => {
+    await launchApp({ client: admin, path: "work-orders/new" });
+    expect((await findLabeled("Description")).props).toMatchObject({
+      multiline: true,
+      scrollEnabled: false,
+    });
   });
 
   test("a tablet has a permanent sidebar", async () => {

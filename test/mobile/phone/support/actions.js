@@ -1,10 +1,13 @@
 /** What a user does on screen. Each action waits for its target, and reaches only the top modal. */
 import { Platform } from "react-native";
 import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import moment from "moment-timezone";
 
 import { native } from "./nativeModules";
 
 const isIos = Platform.OS === "ios";
+// Not the zone of the JavaScript engine, which on a phone can also disagree with the native picker.
+const NATIVE_TIME_ZONE = "Pacific/Marquesas";
 
 /** Calls `check` until it stops throwing, and resolves to its result. */
 export async function waitFor(check) {
@@ -122,21 +125,23 @@ export async function pickOption(label, optionLabel) {
   }
 }
 
-/** Confirms `wallTime` (YYYY-MM-DDTHH:mm, in the device's zone) in the date or time picker `label`. */
+/** Confirms the reading `wallTime` (YYYY-MM-DDTHH:mm) in the date or time picker `label`. */
 export async function pickDateTime(label, wallTime) {
-  const timestamp = new Date(wallTime).getTime();
-  native.dateDialog.open.mockResolvedValue({
+  const getTimestamp = ({ timeZoneName }) =>
+    moment.tz(wallTime, timeZoneName ?? NATIVE_TIME_ZONE).valueOf();
+  native.dateDialog.open.mockImplementation(async (options) => ({
     action: "dateSetAction",
-    timestamp,
-  });
-  native.timeDialog.open.mockResolvedValue({
+    timestamp: getTimestamp(options),
+  }));
+  native.timeDialog.open.mockImplementation(async (options) => ({
     action: "timeSetAction",
-    timestamp,
-  });
+    timestamp: getTimestamp(options),
+  }));
   await press(label);
   if (!isIos) return;
-  fireEvent(await findNativeView("RNDateTimePicker"), "change", {
-    nativeEvent: { timestamp },
+  const picker = await findNativeView("RNDateTimePicker");
+  fireEvent(picker, "change", {
+    nativeEvent: { timestamp: getTimestamp(picker.props) },
   });
   await press("Done");
 }

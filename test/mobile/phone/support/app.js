@@ -4,11 +4,12 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { render, screen } from "@testing-library/react-native";
 import App from "@townkeep/mobile/App";
 import { createPhoneServices } from "@townkeep/mobile/src/platform/phone/createPhoneServices";
+import { startRuntime } from "@townkeep/mobile/src/store/startRuntime";
 import { SESSION_KEY } from "@townkeep/mobile/src/store/storageKeys";
 import { File } from "expo-file-system";
 
 import { createInMemoryApi } from "../../../../dev/standIns/inMemoryApi";
-import { native, SERVER_URL } from "./nativeModules";
+import { native, SERVER_URL, TASK_EVENT_NAME } from "./nativeModules";
 
 const {
   createAdmin,
@@ -22,6 +23,7 @@ export let server;
 /** The client of the organization's founder. */
 export let admin;
 export let api;
+let runtime;
 
 // Native networking reads each `{ uri, name, type }` part from the file system.
 async function encodeBody(body) {
@@ -66,7 +68,9 @@ beforeEach(async () => {
       sendRequest({ ...request, body: await encodeBody(request.body) }),
   });
   native.fileSystem.downloadFileAsync.mockImplementation(downloadFile);
-  native.legacyFileSystem.downloadAsync.mockImplementation(downloadResponse);
+  native.legacyFileSystem.downloadResumableStartAsync.mockImplementation(
+    (url, fileUri, taskId, options) => downloadResponse(url, fileUri, options),
+  );
 });
 
 afterEach(() => {
@@ -94,6 +98,14 @@ export async function createInviteCode() {
   return (await server.mail.takeMail(email)).code;
 }
 
+/** Does what loading the bundle does, and mounts no screen. */
+export function startProcess() {
+  runtime = startRuntime({
+    ...createPhoneServices(),
+    createApi: api.createApi,
+  });
+}
+
 /** Starts the app from `url` or the link to `path`, with the stored session of `client` if any. */
 export async function launchApp({
   client,
@@ -109,9 +121,26 @@ export async function launchApp({
     await AsyncStorage.setItem(SESSION_KEY, JSON.stringify(session));
   }
   Linking.getInitialURL.mockResolvedValue(url);
-  render(
-    <App services={{ ...createPhoneServices(), createApi: api.createApi }} />,
-  );
+  startProcess();
+  render(<App runtime={runtime} />);
+}
+
+/** Mounts the screens again in the same process, as Android does after it destroys the activity. */
+export function recreateActivity() {
+  screen.unmount();
+  render(<App runtime={runtime} />);
+}
+
+/** Starts the task as the system does, and resolves to the result that it reports. */
+export function runBackgroundTask() {
+  return new Promise((resolve) => {
+    native.taskManager.notifyTaskFinishedAsync.mockImplementation(
+      (taskName, { result }) => resolve(result),
+    );
+    DeviceEventEmitter.emit(TASK_EVENT_NAME, {
+      executionInfo: { eventId: "1", taskName: "sendOutbox" },
+    });
+  });
 }
 
 /** Ends the app as the system does: only storage and files remain. */

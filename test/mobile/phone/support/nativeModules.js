@@ -8,6 +8,7 @@ import { File, Paths } from "expo-file-system";
 const { sharp, createImage, TEST_POSITION } = globalThis.serverSide;
 
 export const SERVER_URL = "https://works.town.example";
+export const TASK_EVENT_NAME = "TaskManager.executeTask";
 export const GRANTED = { granted: true, canAskAgain: true };
 export const UNDETERMINED = { granted: false, canAskAgain: true };
 export const DENIED = { granted: false, canAskAgain: false };
@@ -89,7 +90,16 @@ export const native = {
   ),
   // The rest of the file system is the in-memory mock that expo-file-system ships.
   fileSystem: { downloadFileAsync: jest.spyOn(File, "downloadFileAsync") },
-  legacyFileSystem: createMocks("downloadAsync"),
+  legacyFileSystem: createMocks("downloadResumableStartAsync", "addListener"),
+  core: { reloadAppAsync: jest.spyOn(globalThis.expo, "reloadAppAsync") },
+  image: createMocks("clearDiskCache"),
+  backgroundTask: createMocks("getStatusAsync", "registerTaskAsync"),
+  taskManager: createMocks(
+    "isTaskRegisteredAsync",
+    "notifyTaskFinishedAsync",
+    "addListener",
+    "removeListeners",
+  ),
   print: createMocks("printToFileAsync"),
   sharing: createMocks("shareAsync"),
   documentPicker: createMocks("getDocumentAsync"),
@@ -111,12 +121,18 @@ export const EXPO_MODULES = {
   ExponentFileSystem: native.legacyFileSystem,
   ExponentImagePicker: native.imagePicker,
   ExpoImageManipulator: { manipulate: createManipulatorContext },
+  ExpoImage: native.image,
+  ExpoBackgroundTask: native.backgroundTask,
+  ExpoTaskManager: { ...native.taskManager, EVENT_NAME: TASK_EVENT_NAME },
   ExpoLocation: native.location,
   ExpoPrint: native.print,
   ExpoSharing: native.sharing,
   ExpoDocumentPicker: native.documentPicker,
   ExpoClipboard: native.clipboard,
   ExpoCrypto: { randomUUID },
+  // The preset mocks these, but they are not in a build of the app.
+  ExpoGo: null,
+  ExpoObserve: null,
 };
 
 /** By their names in React Native's module registry. */
@@ -146,7 +162,11 @@ export function resetNativeModules() {
   native.imagePicker.getPendingResultAsync.mockResolvedValue(null);
   native.location.getForegroundPermissionsAsync.mockResolvedValue(GRANTED);
   native.location.getCurrentPositionAsync.mockResolvedValue({
-    coords: { latitude: TEST_POSITION.lat, longitude: TEST_POSITION.lng },
+    coords: {
+      latitude: TEST_POSITION.lat,
+      longitude: TEST_POSITION.lng,
+      accuracy: 5,
+    },
   });
   native.fileSystem.downloadFileAsync.mockImplementation(
     async (url, file) => new File(writeFile(file.uri, `Body of ${url}`)),

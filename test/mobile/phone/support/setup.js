@@ -51,7 +51,7 @@ function installNativeModules() {
   ]) {
     const requirePresetMock = expoModulesCore[functionName];
     expoModulesCore[functionName] = (name) =>
-      EXPO_MODULES[name] ?? requirePresetMock(name);
+      name in EXPO_MODULES ? EXPO_MODULES[name] : requirePresetMock(name);
   }
   for (const [name, value] of Object.entries(TURBO_MODULES))
     Object.defineProperty(NativeModules, name, { value });
