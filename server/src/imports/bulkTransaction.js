@@ -3,7 +3,12 @@ const PAGE_CACHE_KIB = 32 * 1024;
 
 /** Runs `write` in one transaction, with `pragmas` and a larger page cache for its duration. */
 export function runBulkTransaction(db, write, pragmas) {
-  const settings = Object.entries({ cache_size: -PAGE_CACHE_KIB, ...pragmas });
+  const settings = Object.entries({
+    cache_size: -PAGE_CACHE_KIB,
+    // A write to a table with triggers keeps a statement journal, which is otherwise a file.
+    temp_store: "MEMORY",
+    ...pragmas,
+  });
   const formerSettings = settings.map(([name]) => [
     name,
     db.pragma(name, { simple: true }),

@@ -1,30 +1,71 @@
+import { read, SSF, utils } from "@e965/xlsx";
 import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
-// Unlike the Node build, this one unzips by the central directory, which is what the limits check.
-import readExcelFile from "read-excel-file/universal";
+import identity from "lodash/identity.js";
+import memoize from "lodash/memoize.js";
 
 import { createSheet } from "./sheet.js";
 import { assertWorkbookWithinLimits } from "./workbookLimits.js";
 
 // Excel shows 15 significant digits. The rest is binary noise, as in 28.150000000000002.
 const EXCEL_PRECISION = 15;
+// Such as 00000, 000-0000 or "T-"0000.
+const CODE_FORMAT = /^[^.,#%?]*00[^.,#%?]*$/;
 
-function toCell(value) {
-  if (typeof value === "number" && !Number.isInteger(value))
-    return Number(value.toPrecision(EXCEL_PRECISION));
-  if (!(value instanceof Date)) return value;
-  // A workbook's dates have no time zone, and the library returns them as if they were UTC.
-  const nearestSecond = new Date(Math.round(value.getTime() / 1000) * 1000);
-  return nearestSecond.toJSON()?.slice(0, 19).replace("T", " ");
+/** The format in which numbers of `numberFormat` are read as text, or undefined if they are plain numbers. */
+function findTextFormat(numberFormat = "General") {
+  if (!SSF.is_date(numberFormat))
+    return CODE_FORMAT.test(numberFormat) ? numberFormat : undefined;
+  const hasDate = /[dy]/i.test(numberFormat.replace(/\[.*?\]|".*?"/g, ""));
+  return hasDate ? "yyyy-mm-dd hh:mm:ss" : "[h]:mm:ss";
 }
 
-/** One Sheet for each sheet of an XLSX file. */
+function createCellReader({ Workbook }) {
+  const getTextFormat = memoize(findTextFormat);
+  return (cell) => {
+    if (cell?.t === "e") return utils.format_cell(cell) || "#VALUE!";
+    if (cell?.t !== "n") return cell?.v ?? null;
+    const textFormat = getTextFormat(cell.z);
+    if (textFormat)
+      return SSF.format(textFormat, cell.v, {
+        date1904: Workbook.WBProps?.date1904,
+      });
+    return Number.isInteger(cell.v)
+      ? cell.v
+      : Number(cell.v.toPrecision(EXCEL_PRECISION));
+  };
+}
+
+/** The library leaves out empty rows and cells. A heading row must be as wide as the widest row. */
+function readRows(worksheet, readCell) {
+  const rows = worksheet?.["!data"] ?? [];
+  const length = rows.reduce(
+    (width, cells) => Math.max(width, cells.length),
+    0,
+  );
+  return Array.from(rows, (cells) =>
+    cells
+      ? Array.from({ length }, (value, index) => readCell(cells[index]))
+      : [],
+  );
+}
+
+/** One Sheet for each visible sheet of cells in an XLSX file. */
 export async function readWorkbook(buffer) {
   try {
     await assertWorkbookWithinLimits(buffer);
-    const worksheets = await readExcelFile(buffer);
-    return worksheets.map(({ sheet, data }) => ({
-      ...createSheet(data, (values) => values.map(toCell)),
-      name: sheet,
+    const workbook = read(buffer, {
+      dense: true,
+      cellNF: true,
+      cellText: false,
+      cellHTML: false,
+      cellFormula: false,
+    });
+    const readCell = createCellReader(workbook);
+    return workbook.Workbook.Sheets.filter(
+      ({ name, Hidden }) => !Hidden && !workbook.Sheets[name]?.["!type"],
+    ).map(({ name }) => ({
+      ...createSheet(readRows(workbook.Sheets[name], readCell), identity),
+      name,
     }));
   } catch (error) {
     if (error instanceof ApiError) throw error;

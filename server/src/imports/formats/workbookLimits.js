@@ -6,6 +6,13 @@ const CHUNK_OVERLAP_LENGTH = 200;
 const ROW_OR_CELL_TAG =
   /<(?:\w+:)?(?:row|c)\s[^<>]{0,80}?\br=["']([A-Z]*)(\d+)["'][^<>]{0,200}>/g;
 
+// The reader makes a cell for each one that a link covers.
+const LINK_RANGE_END =
+  /<(?:\w+:)?hyperlink\s[^<>]*?\bref=["'][^:"']*:\$?([A-Z]+)\$?(\d+)/g;
+// These parts make the reader take the file for ODS, Numbers or XLSB, whose sizes are not measured here.
+const OTHER_FORMAT_PART =
+  /(meta-inf\/manifest\.xml|objectdata\.xml|\.iwa|index\.zip|workbook\.bin)$/i;
+
 /** "A" is 1 and "AA" is 27. */
 function toColumnNumber(letters) {
   return [...letters].reduce(
@@ -21,7 +28,10 @@ async function measureGrid(xmlStream) {
   let text = "";
   for await (const chunk of xmlStream) {
     text = text.slice(-CHUNK_OVERLAP_LENGTH) + chunk.toString("latin1");
-    for (const [tag, letters, digits] of text.matchAll(ROW_OR_CELL_TAG)) {
+    for (const [tag, letters, digits] of [
+      ...text.matchAll(ROW_OR_CELL_TAG),
+      ...text.matchAll(LINK_RANGE_END),
+    ]) {
       if (Number(digits) > MAX_ROW_NUMBER) throw createUnpackedSizeError();
       if (tag.endsWith("/>")) continue;
       rowCount = Math.max(rowCount, Number(digits));
@@ -35,6 +45,8 @@ async function measureGrid(xmlStream) {
 export async function assertWorkbookWithinLimits(buffer) {
   let cellCount = 0;
   for (const entry of await listZipEntries(buffer)) {
+    if (OTHER_FORMAT_PART.test(entry.name))
+      throw new TypeError(`${entry.name} is not part of an XLSX file`);
     cellCount += await measureGrid(await entry.openStream());
     if (cellCount > MAX_CELL_COUNT) throw createUnpackedSizeError();
   }
