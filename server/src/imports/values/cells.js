@@ -55,7 +55,7 @@ export function parseNumberCell(cell, decimalMark) {
   if (typeof cell === "number") return { value: cell };
   if (SCIENTIFIC_NOTATION.test(cell))
     return { value: Number(cell.replace(",", ".")) };
-  return parseDecimal(cell, { decimalMark });
+  return parseDecimal(cell.normalize("NFKC"), { decimalMark });
 }
 
 /** The slugs of the words in `text`: "DATE_RECORDED" and "dateRecorded" both have two. */

@@ -58,7 +58,9 @@ export function findBooleanValue(cell, label) {
 /** The value of an enum or boolean field that `cell` certainly means, or undefined. */
 export function findKnownValue(cell, { type, label, labels }) {
   if (type === "boolean") return findBooleanValue(cell, label);
-  const words = listWords(cell).filter((word) => !RECORD_NOUN.test(word));
+  const words = listWords(toChoiceKey(cell)).filter(
+    (word) => !RECORD_NOUN.test(word),
+  );
   return findEnumValue(words.join(""), labels);
 }
 
@@ -76,7 +78,12 @@ export function suggestEnumValue(cell, labels) {
 
 /** Equal for the spellings of one value. */
 export function toChoiceKey(cell) {
-  return String(cell).trim().toLowerCase().replace(/\s+/g, " ");
+  return String(cell)
+    .normalize("NFKC")
+    .trim()
+    .toLowerCase()
+    .replace(/\s+/g, " ")
+    .replace(/\.$/, "");
 }
 
 /** One field's part of the option `values`, by toChoiceKey. */
