@@ -19,6 +19,7 @@ import RunningTimer from "../../components/workLog/RunningTimer";
 import WorkRecordsPanel from "../../components/workLog/WorkRecordsPanel";
 import AuditPanel from "../../components/workOrders/AuditPanel";
 import CostCard from "../../components/workOrders/CostCard";
+import ImportedWorkPanel from "../../components/workOrders/ImportedWorkPanel";
 import HoldReasons from "../../components/workOrders/HoldReasons";
 import LinkedIssuesPanel from "../../components/workOrders/LinkedIssuesPanel";
 import OverlapFlags from "../../components/workOrders/OverlapFlags";
@@ -130,6 +131,7 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
   const side = (
     <>
       {isWide && costCard}
+      <ImportedWorkPanel workOrder={workOrder} />
       <WorkOrderFacts workOrder={workOrder} />
       <StatusHistoryPanel
         createdAt={workOrder.createdAt}
