@@ -6,10 +6,11 @@ const POLL_INTERVAL_MS = 100;
 
 /** Resolves to whether `task` finishes within `timeoutMs`, and rejects if it fails by then. */
 export function waitForTask(task, timeoutMs) {
+  const controller = new AbortController();
   return Promise.race([
     task.then(() => true),
-    delay(timeoutMs, false, { ref: false }),
-  ]);
+    delay(timeoutMs, false, { signal: controller.signal }),
+  ]).finally(() => controller.abort());
 }
 
 async function* readChunks(filePath, task, nextFilePath) {
