@@ -85,6 +85,7 @@ describe("the work order map", () => {
     await createWorkOrder(admin, { title: "Far gate", ...DISTANT_POSITION });
     await panToDistantPosition();
     await findText("1 work order in view");
+    await press("More actions");
     await press("Export this area");
     const { text } = await waitFor(getSharedFile);
     expect(text.match(/\w+ gate/g)).toEqual(["Far gate"]);
