@@ -95,6 +95,12 @@ export function findDueDateInSamePeriod(recurrence, date) {
     : null;
 }
 
+/** If so, a schedule that is created on `today` makes this period's orders for that day. */
+export function hasPeriodDatePassed(recurrence, today) {
+  const dueDate = findDueDateInSamePeriod(recurrence, today);
+  return Boolean(dueDate) && dueDate < today;
+}
+
 export function subtractPeriods({ every }, date, periodCount) {
   return moment
     .utc(date)

@@ -220,3 +220,19 @@ test("a schedule that is created out of season makes no order for last season", 
   });
   assert.deepEqual(await listDueDates(schedule), []);
 });
+
+test("a first date earlier this month makes this month's order due today", async () => {
+  const schedule = await createScheduleOn("2027-01-09", {
+    firstDueDate: "2027-01-05",
+  });
+  await runSchedulerOn("2027-02-05");
+  assert.deepEqual(await listDueDates(schedule), ["2027-01-09", "2027-02-05"]);
+});
+
+test("a first date in a past month makes no order for that month", async () => {
+  const schedule = await createScheduleOn("2027-01-09", {
+    firstDueDate: "2026-12-20",
+  });
+  for (const date of ["2027-01-10", "2027-01-20"]) await runSchedulerOn(date);
+  assert.deepEqual(await listDueDates(schedule), ["2027-01-20"]);
+});

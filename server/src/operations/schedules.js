@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { addDays } from "@townkeep/domain/calendar.js";
 import {
   ApiError,
   createFieldError,
@@ -7,6 +8,7 @@ import {
 } from "@townkeep/domain/errors.js";
 import { formatNumber } from "@townkeep/domain/format.js";
 import { MAX_ASSETS_PER_CLASS_SCHEDULE } from "@townkeep/domain/limits.js";
+import { hasPeriodDatePassed } from "@townkeep/domain/recurrence.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { createScheduleSchema } from "@townkeep/domain/schemas/schedules.js";
 import difference from "lodash/difference.js";
@@ -94,6 +96,22 @@ function applyValidChanges(context, record, changes) {
   return schedule;
 }
 
+/** A `firstDueDate` in the past only anchors the recurrence: no order is backdated. */
+function queueFirstOrders(context, actor, schedule) {
+  const { orgId, id, paused, onDemand } = schedule;
+  if (paused || onDemand) return;
+  const today = getToday(context, orgId);
+  const lastDueDate = addDays(today, -1);
+  updateSchedule(context.db, orgId, id, { lastDueDate });
+  queueDueOrders(context, schedule, {
+    actor,
+    dueDates: [
+      ...(hasPeriodDatePassed(schedule, today) ? [today] : []),
+      ...getPendingDueDates(context, { ...schedule, lastDueDate }),
+    ],
+  });
+}
+
 export function createSchedule(context, actor, input) {
   const { db, clock } = context;
   const { orgId } = actor;
@@ -113,11 +131,7 @@ export function createSchedule(context, actor, input) {
         createdAt: now,
         updatedAt: now,
       });
-      const schedule = findSchedule(db, orgId, id);
-      queueDueOrders(context, schedule, {
-        actor,
-        dueDates: getPendingDueDates(context, schedule),
-      });
+      queueFirstOrders(context, actor, findSchedule(db, orgId, id));
     },
     find: (id) => findSchedule(db, orgId, id),
   });

@@ -2,6 +2,7 @@ import { addDays } from "@townkeep/domain/calendar.js";
 import { RECURRENCE_UNIT_LABELS } from "@townkeep/domain/enums.js";
 import { formatCalendarDate } from "@townkeep/domain/format.js";
 import {
+  hasPeriodDatePassed,
   listDueDatesAfter,
   listPendingDueDates,
   UPCOMING_DATE_COUNT,
@@ -58,6 +59,24 @@ function MonthsField({ control }) {
   );
 }
 
+function listPreviewDates(recurrence, lastDueDate, today) {
+  if (lastDueDate === undefined) {
+    return [
+      ...(hasPeriodDatePassed(recurrence, today) ? [today] : []),
+      ...listDueDatesAfter(recurrence, addDays(today, -1), UPCOMING_DATE_COUNT),
+    ];
+  }
+  const currentDates = listPendingDueDates(
+    { ...recurrence, lastDueDate, leadDays: 0 },
+    today,
+  );
+  const latestDate = currentDates[0] ?? lastDueDate;
+  return [
+    ...currentDates,
+    ...listDueDatesAfter(recurrence, latestDate, UPCOMING_DATE_COUNT),
+  ];
+}
+
 function DueDatePreview({ control, lastDueDate }) {
   const today = useFormat().getToday();
   const [every, months, firstDueDate] = useWatch({
@@ -70,17 +89,12 @@ function DueDatePreview({ control, lastDueDate }) {
     firstDueDate,
   }).data;
 
-  const currentDates = recurrence
-    ? listPendingDueDates({ ...recurrence, lastDueDate, leadDays: 0 }, today)
-    : [];
-  const laterDates = recurrence
-    ? listDueDatesAfter(
-        recurrence,
-        currentDates[0] ?? lastDueDate,
-        UPCOMING_DATE_COUNT - currentDates.length,
+  const dueDates = recurrence
+    ? listPreviewDates(recurrence, lastDueDate, today).slice(
+        0,
+        UPCOMING_DATE_COUNT,
       )
     : [];
-  const dueDates = [...currentDates, ...laterDates];
 
   return (
     <InsetPanel role="group" aria-label="Next due dates">
@@ -147,7 +161,7 @@ function DueDateFields({ control, lastDueDate }) {
   );
 }
 
-/** `lastDueDate` is the latest date that already has work orders: null without any, and undefined for a new schedule. */
+/** `lastDueDate` is the latest date that needs no more work orders, or null. It is undefined for a new schedule. */
 export default function RecurrenceFields({ control, lastDueDate }) {
   const onDemand = useWatch({ control, name: "onDemand" });
   return (
