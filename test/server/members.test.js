@@ -294,6 +294,23 @@ describe("work left with a deactivated member", () => {
     assert.deepEqual(await listFlagged(), []);
   });
 
+  test("does not include a schedule that has ended", async () => {
+    const owner = await createAdmin(server);
+    const { id } = await owner.post("/members", { name: "Walter" });
+    const schedule = await owner.post("/schedules", {
+      title: "Plow",
+      category: "road",
+      priority: "normal",
+      address: "Mill Road",
+      onDemand: true,
+      assigneeIds: [id],
+    });
+    await owner.post(`/schedules/${schedule.id}/end`);
+    await owner.patch(`/members/${id}`, { active: false });
+    const { items } = await owner.get("/dashboard/deactivated-assignees");
+    assert.deepEqual(items, []);
+  });
+
   test("is marked on the order", async () => {
     const { owner, id, workOrder } = await createAbandonedOrder();
     const { assignees } = await owner.get(`/work-orders/${workOrder.id}`);

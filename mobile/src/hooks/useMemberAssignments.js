@@ -21,8 +21,10 @@ export function useMemberAssignments(memberId) {
     ]);
     return {
       workOrders: workOrders.items,
-      schedules: schedules.items.filter(({ assigneeIds }) =>
-        assigneeIds.includes(memberId),
+      hasMoreOrders: workOrders.nextCursor !== null,
+      schedules: schedules.items.filter(
+        ({ assigneeIds, endedAt }) =>
+          !endedAt && assigneeIds.includes(memberId),
       ),
     };
   }
@@ -32,7 +34,7 @@ export function useMemberAssignments(memberId) {
     queryFn: fetchAssignments,
     enabled: Boolean(memberId),
   });
-  const { workOrders = [], schedules = [] } = query.data ?? {};
+  const { workOrders = [], schedules = [], hasMoreOrders } = query.data ?? {};
 
   const reassign = useAction(async (successor) => {
     const patch = {
@@ -56,7 +58,13 @@ export function useMemberAssignments(memberId) {
       finishedCount > 0
         ? `, except ${formatCount(finishedCount, "work order")} finished meanwhile`
         : "";
-    feedback.showToast(`Reassigned to ${successor.name}${exception}.`);
+    const remainder = hasMoreOrders
+      ? " More work orders remain, so reassign again."
+      : "";
+    feedback.showToast(
+      `Reassigned to ${successor.name}${exception}.${remainder}`,
+      { isPersistent: Boolean(exception || remainder) },
+    );
   });
 
   return { query, workOrders, schedules, reassign };

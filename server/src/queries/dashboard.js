@@ -57,7 +57,8 @@ export function listDeactivatedAssignees(db, orgId) {
     db,
     `WITH schedule_counts AS MATERIALIZED (
        SELECT a.value AS member_id, count(*) AS schedule_count
-       FROM schedules s, json_each(s.assignee_ids_json) a WHERE s.org_id = @orgId GROUP BY a.value
+       FROM schedules s, json_each(s.assignee_ids_json) a
+       WHERE s.org_id = @orgId AND s.ended_at IS NULL GROUP BY a.value
      )
      SELECT m.id, m.name, coalesce(c.schedule_count, 0) AS scheduleCount,
             (SELECT count(*) FROM work_order_assignees a
