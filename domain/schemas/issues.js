@@ -121,6 +121,7 @@ export const convertEachIssueSchema = z
 export const duplicateIssueSchema = z.object({
   workOrderId: idSchema,
   otherIssueIds,
+  refuseEarlierFinish: booleanSchema.default(false),
 });
 
 export const rejectIssueSchema = z.object({

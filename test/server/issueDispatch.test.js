@@ -6,6 +6,7 @@ import {
   createIssue,
   createTown,
   createWorkOrder,
+  logWork,
 } from "../support/factories.js";
 import { createPairedApp } from "../support/open311Client.js";
 import { startTestServer } from "../support/testServer.js";
@@ -132,4 +133,37 @@ test("a paired app's position of 0, 0 is no position", async () => {
     `/issues/${await app.submitReport({ lat: 0, long: 0 })}`,
   );
   assert.deepEqual([lat, lng], [null, null]);
+});
+
+describe("refuseEarlierFinish", () => {
+  async function createCompletedOrder() {
+    const workOrder = await createWorkOrder(admin);
+    await logWork(admin, workOrder);
+    await changeStatus(admin, workOrder, "completed", {
+      at: "2026-01-12T15:00:00Z",
+    });
+    return workOrder;
+  }
+
+  async function linkIssues(submissionTimes) {
+    const issues = await Promise.all(
+      submissionTimes.map((submittedAt) => createIssue(admin, { submittedAt })),
+    );
+    return decideIssue(issues[0], "duplicate", {
+      workOrderId: (await createCompletedOrder()).id,
+      otherIssueIds: issues.slice(1).map(({ id }) => id),
+      refuseEarlierFinish: true,
+    });
+  }
+
+  test("links a report that arrived before the work was finished", async () => {
+    const { state } = await linkIssues(["2026-01-11T12:00:00Z"]);
+    assert.equal(state, "duplicate");
+  });
+
+  test("refuses when any of the reports arrived afterwards", () =>
+    assert.rejects(
+      linkIssues(["2026-01-11T12:00:00Z", "2026-01-13T12:00:00Z"]),
+      { code: "bad_transition" },
+    ));
 });

@@ -3,10 +3,21 @@ import { formatCount } from "@townkeep/domain/format.js";
 
 import { useRuntime } from "../services/RuntimeContext";
 import { useAction } from "./useAction";
+import { useFormat } from "./useFormat";
+
+/** The question before a report is linked to an order that was finished before it arrived. */
+export function buildEarlierFinishQuestion({ number, finishedAt }, format) {
+  return {
+    title: `#${number} was finished before the report arrived`,
+    message: `It was completed on ${format.formatDateTime(finishedAt)}, so the problem may be back. Linking closes the report as fixed, and nobody is sent.`,
+    confirmLabel: "Link anyway",
+  };
+}
 
 /** The decisions on `issues`. `onDecided(nextIssueId)` follows each one. */
 export function useTriage(issues, onDecided) {
   const { api, feedback } = useRuntime();
+  const format = useFormat();
   const [id, ...otherIssueIds] = issues.map((issue) => issue.id);
   const countText = formatCount(issues.length, "report");
   const restore = useAction(async () => {
@@ -27,13 +38,27 @@ export function useTriage(issues, onDecided) {
     onDecided(issue.nextIssueId);
   }
 
-  const markDuplicate = useAction(async (workOrder) => {
-    const issue = await api.markIssueDuplicate(id, {
-      workOrderId: workOrder.id,
-      otherIssueIds,
-    });
-    finishDecision(issue, `marked as duplicate of #${workOrder.number}`);
-  });
+  async function linkIssues(workOrder, { isConfirmed = false } = {}) {
+    const { number } = workOrder;
+    try {
+      const issue = await api.markIssueDuplicate(id, {
+        workOrderId: workOrder.id,
+        otherIssueIds,
+        refuseEarlierFinish: !isConfirmed,
+      });
+      finishDecision(issue, `marked as duplicate of #${number}`);
+    } catch (error) {
+      const finishedAt = error.details?.finishedAt;
+      if (!finishedAt) throw error;
+      const question = buildEarlierFinishQuestion(
+        { number, finishedAt },
+        format,
+      );
+      if (await feedback.confirm(question))
+        await linkIssues(workOrder, { isConfirmed: true });
+    }
+  }
+  const markDuplicate = useAction(linkIssues);
 
   async function rejectIssues(reason) {
     finishDecision(

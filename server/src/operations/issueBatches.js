@@ -1,8 +1,11 @@
 import { requireRecord } from "@townkeep/domain/errors.js";
 import { hasPosition } from "@townkeep/domain/geo.js";
+import chunk from "lodash/chunk.js";
 
 import { findIssue } from "../queries/issues.js";
 import { convertIssue } from "./triage.js";
+
+const ISSUES_PER_TRANSACTION = 40;
 
 /** `{ reason, message }` if the report cannot be converted with `fields`. */
 function findConversionProblem(issue, fields, requirePin) {
@@ -21,8 +24,7 @@ function findConversionProblem(issue, fields, requirePin) {
     : null;
 }
 
-/** Makes one work order for each report. Those that cannot be converted are returned in `skipped`. */
-export function convertEachIssue(
+function convertIssueBatch(
   context,
   actor,
   { issueIds, requirePin, ...fields },
@@ -40,4 +42,27 @@ export function convertEachIssue(
       );
   }
   return { items, skipped };
+}
+
+/**
+ * Makes one work order for each report, in short transactions so that other requests are answered
+ * meanwhile. Reports that cannot be converted are returned in `skipped`, which makes a retry safe.
+ */
+export async function convertEachIssue(context, actor, input) {
+  // An unknown id must fail the request before the first commit.
+  for (const id of input.issueIds)
+    requireRecord(findIssue(context.db, actor.orgId, id));
+
+  const results = [];
+  for (const issueIds of chunk(input.issueIds, ISSUES_PER_TRANSACTION)) {
+    results.push(
+      await context.runTransaction(() =>
+        convertIssueBatch(context, actor, { ...input, issueIds }),
+      ),
+    );
+  }
+  return {
+    items: results.flatMap((result) => result.items),
+    skipped: results.flatMap((result) => result.skipped),
+  };
 }

@@ -3,7 +3,10 @@ import { ApiError, requireRecord } from "@townkeep/domain/errors.js";
 import { suggestWorkOrderFields } from "@townkeep/domain/issueConversion.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
-import { canLinkIssue } from "@townkeep/domain/triage.js";
+import {
+  canLinkIssue,
+  wasReportedAfterFinish,
+} from "@townkeep/domain/triage.js";
 import { suggestWorkType } from "@townkeep/domain/workTypes.js";
 import min from "lodash/min.js";
 
@@ -136,9 +139,10 @@ export function markIssueDuplicate(
   context,
   actor,
   id,
-  { workOrderId, otherIssueIds },
+  { workOrderId, otherIssueIds, refuseEarlierFinish },
 ) {
-  const { status, number } = requireWorkOrder(context, actor, workOrderId);
+  const workOrder = requireWorkOrder(context, actor, workOrderId);
+  const { status, number, finishedAt } = workOrder;
   if (status === "cancelled") {
     throw new ApiError("bad_transition", {
       message: `Work order #${number} is cancelled, so it takes no reports. Choose another.`,
@@ -147,6 +151,12 @@ export function markIssueDuplicate(
   for (const issueId of new Set([id, ...otherIssueIds])) {
     const issue = requireRecord(findIssue(context.db, actor.orgId, issueId));
     if (!canLinkIssue(issue)) throw new ApiError("already_triaged");
+    if (refuseEarlierFinish && wasReportedAfterFinish(issue, workOrder)) {
+      throw new ApiError("bad_transition", {
+        message: `Work order #${number} was finished before report #${issue.number} arrived.`,
+        details: { finishedAt },
+      });
+    }
     setTriageState(context, actor, issue, { state: "duplicate", workOrderId });
   }
   return findDecidedIssue(context, actor, id);

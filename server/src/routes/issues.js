@@ -103,8 +103,10 @@ export function createIssuesRouter(context) {
 
   router.post("/convert-each", requireOffice, async (req, res) => {
     const input = parseInput(convertEachIssueSchema, req.body);
-    const { items, skipped } = await runTransaction(() =>
-      convertEachIssue(context, req.member, input),
+    const { items, skipped } = await convertEachIssue(
+      context,
+      req.member,
+      input,
     );
     res
       .status(items.length > 0 ? 201 : 200)

@@ -2,13 +2,14 @@ import { useState } from "react";
 import { wasReportedAfterFinish } from "@townkeep/domain/triage.js";
 
 import { useFormat } from "../../hooks/useFormat";
+import { buildEarlierFinishQuestion } from "../../hooks/useTriage";
 import { ConfirmationDialog } from "../layout/FeedbackHost";
 import Button from "../ui/Button";
 import WorkOrderPickerSheet from "../workOrders/WorkOrderPickerSheet";
 
 /** Marks the reports of `triage` as duplicates of an order. Asks first if it was finished before one arrived. */
 export default function LinkIssuesButton({ triage, ...buttonProps }) {
-  const { formatDateTime } = useFormat();
+  const format = useFormat();
   const [isPicking, setIsPicking] = useState(false);
   const [finishedOrder, setFinishedOrder] = useState(null);
   const { issues, markDuplicate } = triage;
@@ -24,7 +25,7 @@ export default function LinkIssuesButton({ triage, ...buttonProps }) {
   function handleConfirmation(isConfirmed) {
     setFinishedOrder(null);
     setIsPicking(!isConfirmed);
-    if (isConfirmed) markDuplicate.run(finishedOrder);
+    if (isConfirmed) markDuplicate.run(finishedOrder, { isConfirmed });
   }
 
   // The dialog is inside the picker, because iOS cannot present it while the picker is closing.
@@ -44,9 +45,7 @@ export default function LinkIssuesButton({ triage, ...buttonProps }) {
         >
           {finishedOrder && (
             <ConfirmationDialog
-              title={`#${finishedOrder.number} was finished before the report arrived`}
-              message={`It was completed on ${formatDateTime(finishedOrder.finishedAt)}, so the problem may be back. Linking closes the report as fixed, and nobody is sent.`}
-              confirmLabel="Link anyway"
+              {...buildEarlierFinishQuestion(finishedOrder, format)}
               resolveConfirmation={handleConfirmation}
             />
           )}

@@ -61,6 +61,21 @@ describe("dispatching reports", () => {
   );
 
   testScreen(
+    "IssueDetail",
+    "asks about nearby work whose earlier completion has just been synced",
+    async (openScreen) => {
+      const workOrder = await createWorkOrder(admin);
+      const { end } = await logWork(admin, workOrder);
+      await openScreen(admin, await createIssue(admin));
+      await findText("Unfinished work nearby");
+      await changeStatus(admin, workOrder, "completed", { at: end });
+      await press("Mark as duplicate of #1");
+      await press("Link anyway");
+      await findText("1 report marked as duplicate of #1.");
+    },
+  );
+
+  testScreen(
     "WorkOrderDetail",
     "opens a cancelled order's report, which links to another order",
     async (openScreen) => {
