@@ -2,6 +2,8 @@
 import differenceBy from "lodash/differenceBy.js";
 import isEmpty from "lodash/isEmpty.js";
 import isEqual from "lodash/isEqual.js";
+import mapValues from "lodash/mapValues.js";
+import omit from "lodash/omit.js";
 import omitBy from "lodash/omitBy.js";
 import snakeCase from "lodash/snakeCase.js";
 
@@ -101,6 +103,18 @@ export function getFieldEdits(originalFields, fields) {
     if (!isEmpty(edit)) fieldEdits[key] = edit;
   }
   return fieldEdits;
+}
+
+/** `fieldEdits` without the fields and properties that `otherEdits` also change. */
+export function omitOverlappingEdits(fieldEdits, otherEdits) {
+  const propertyEdits = omitBy(
+    fieldEdits,
+    (edit, key) => Object.hasOwn(otherEdits, key) && !(edit && otherEdits[key]),
+  );
+  return mapValues(
+    propertyEdits,
+    (edit, key) => edit && omit(edit, Object.keys(otherEdits[key] ?? {})),
+  );
 }
 
 /** A value from before its field changed kind is shown as it was stored. */

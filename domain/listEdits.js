@@ -76,6 +76,14 @@ export function applyChecklistEdits(items, edits) {
   ];
 }
 
+/** Whether `edits` reword an item that is no longer among `texts`, because someone reworded or removed it. */
+export function hasChecklistConflict(texts, edits) {
+  return edits.some(
+    ({ from, to }) =>
+      from && to && !texts.includes(from) && !texts.includes(to),
+  );
+}
+
 /**
  * Matches a whole new list of `texts` to `items`. An unchanged text keeps its item, and a new text
  * in the position of a removed one is a rewording of that item.
@@ -96,4 +104,28 @@ export function matchChecklistItems(items, texts) {
     if (item) nextIndex = items.indexOf(item) + 1;
     return { ...item, text };
   });
+}
+
+/**
+ * The `texts`, in the form that getChecklistEdits takes, that carry `edits` of `originalTexts` over
+ * to `currentTexts`. An item that both have changed follows `edits` only if `prefersEdits`.
+ */
+export function rebaseChecklistEdits({
+  originalTexts,
+  currentTexts,
+  edits,
+  prefersEdits,
+}) {
+  const originalItems = originalTexts.map((text, index) => ({
+    text,
+    edit: edits.find((edit) => edit.index === index),
+  }));
+  const texts = matchChecklistItems(originalItems, currentTexts).map(
+    ({ text, edit }) =>
+      edit && (prefersEdits || edit.from === text) ? edit.to : text,
+  );
+  const addedTexts = edits
+    .filter(({ from, to }) => to && (prefersEdits || !from))
+    .map(({ to }) => to);
+  return [...texts, ...difference(addedTexts, texts)];
 }

@@ -46,6 +46,16 @@ describe("a class", () => {
     );
   });
 
+  test("refuses choices that would overwrite someone else's", async () => {
+    const setChoices = (choices) =>
+      patchClass({
+        fieldEdits: { make: { choices } },
+        expected: { fields: HYDRANT_FIELDS },
+      });
+    await setChoices(["Mueller", "Waterous"]);
+    await assert.rejects(setChoices(["Mueller", "AVK"]), { code: "stale" });
+  });
+
   test("refuses two fields with one key", () =>
     assert.rejects(
       patchClass({ fields: [...HYDRANT_FIELDS, HYDRANT_FIELDS[0]] }),

@@ -161,6 +161,27 @@ describe("checklists", () => {
     ]);
   });
 
+  async function rewordAfterColleague(from) {
+    const checklist = ["Gate", "Swngs"];
+    const workOrder = await createWorkOrder(admin, { checklist });
+    await patchOrder(workOrder, {
+      checklistEdits: [{ from: "Swngs", to: "Swings" }],
+    });
+    return patchOrder(workOrder, {
+      checklistEdits: [{ from, to: "Chains" }],
+      expected: { checklist },
+    });
+  }
+
+  test("two rewordings of one item conflict", () =>
+    assert.rejects(rewordAfterColleague("Swngs"), { code: "stale" }));
+
+  test("rewordings of different items are both kept", async () =>
+    assert.deepEqual(getTexts(await rewordAfterColleague("Gate")), [
+      "Chains",
+      "Swings",
+    ]));
+
   test("additions cannot exceed the item limit", async () => {
     const workOrder = await createWorkOrder(admin, {
       checklist: Array.from({ length: 100 }, (_, index) => `Item ${index}`),

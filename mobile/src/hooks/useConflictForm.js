@@ -13,8 +13,13 @@ export function useConflictForm({ record, save, ...formOptions }) {
   const originalRecordRef = useRef(record);
   const [conflict, setConflict] = useState(null);
 
-  async function saveValues(values) {
+  async function saveValues(parsedValues) {
     const original = originalRecordRef.current;
+    // Parsing drops the empty slots that tell a removed checklist item from a reworded one.
+    const values =
+      original && parsedValues.checklist
+        ? { ...parsedValues, checklist: form.getValues("checklist") }
+        : parsedValues;
     try {
       return await save(values, original);
     } catch (error) {

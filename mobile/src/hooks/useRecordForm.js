@@ -45,19 +45,12 @@ export function useRecordForm({ record, create, patch, ...formOptions }) {
       : { ...createdRecord, ...(await saveChanges(laterEdits)) };
   }
 
-  function updateRecord(values, original) {
-    // Parsing drops the empty slots that tell a removed checklist item from a reworded one.
-    const editedValues = values.checklist
-      ? { ...values, checklist: form.getValues("checklist") }
-      : values;
-    return saveChanges(buildPatch(original, editedValues));
-  }
-
-  const form = useConflictForm({
+  return useConflictForm({
     ...formOptions,
     record,
     save: (values, original) =>
-      original ? updateRecord(values, original) : createRecord(values),
+      original
+        ? saveChanges(buildPatch(original, values))
+        : createRecord(values),
   });
-  return form;
 }

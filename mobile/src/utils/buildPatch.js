@@ -19,6 +19,7 @@ export function buildPatch(record, values) {
       Object.assign(patch, getIdSetEdits(fieldName, record[fieldName], value));
     } else if (fieldName === "checklist") {
       patch.checklistEdits = getChecklistEdits(record.checklist, value);
+      patch.expected.checklist = record.checklist;
     } else if (fieldName === "attributes") {
       patch.attributes = getChangedFields(record.attributes, value);
       patch.expected.attributes = mapValues(

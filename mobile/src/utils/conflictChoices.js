@@ -6,6 +6,7 @@ import pick from "lodash/pick";
 import upperFirst from "lodash/upperFirst";
 
 import { getFieldLabel } from "./fieldLabels";
+import { isMergedList, listMergedOptions } from "./listConflicts";
 
 const LONG_TEXT_FIELD_NAMES = [
   "description",
@@ -25,27 +26,37 @@ function combineTexts(fieldName, { original, current, edited }) {
   return [...getLines(current), ...addedLines].join("\n").trim();
 }
 
+function listOptions(fieldNames, conflict) {
+  const [fieldName] = fieldNames;
+  if (isMergedList(fieldName)) return listMergedOptions(fieldName, conflict);
+
+  const { current, edited } = conflict;
+  const theirValues = pick(current, fieldNames);
+  // A name may be a path, such as "attributes.make".
+  const myValues = mapValues(theirValues, (value, path) => get(edited, path));
+  const options = [
+    { label: "Keep theirs", values: theirValues },
+    { label: "Keep mine", values: myValues },
+  ];
+  if (LONG_TEXT_FIELD_NAMES.includes(fieldName)) {
+    const text = combineTexts(fieldName, conflict);
+    if (text !== current[fieldName] && text !== edited[fieldName])
+      options.push({ label: "Keep both", values: { [fieldName]: text } });
+  }
+  return options;
+}
+
 /**
  * One `{ label, options: [{ label, values }] }` per conflicting field. Fields that share a label,
  * such as `lat` and `lng`, are chosen together.
  */
 export function listConflictChoices(conflict) {
-  const { current, edited } = conflict;
-  const fieldNamesByLabel = groupBy(Object.keys(current), getFieldLabel);
-  return Object.entries(fieldNamesByLabel).map(([label, fieldNames]) => {
-    const theirValues = pick(current, fieldNames);
-    // A name may be a path, such as "attributes.make".
-    const myValues = mapValues(theirValues, (value, path) => get(edited, path));
-    const options = [
-      { label: "Keep theirs", values: theirValues },
-      { label: "Keep mine", values: myValues },
-    ];
-    const [fieldName] = fieldNames;
-    if (LONG_TEXT_FIELD_NAMES.includes(fieldName)) {
-      const text = combineTexts(fieldName, conflict);
-      if (text !== current[fieldName] && text !== edited[fieldName])
-        options.push({ label: "Keep both", values: { [fieldName]: text } });
-    }
-    return { label: upperFirst(label), options };
-  });
+  const fieldNamesByLabel = groupBy(
+    Object.keys(conflict.current),
+    getFieldLabel,
+  );
+  return Object.entries(fieldNamesByLabel).map(([label, fieldNames]) => ({
+    label: upperFirst(label),
+    options: listOptions(fieldNames, conflict),
+  }));
 }

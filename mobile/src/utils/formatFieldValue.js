@@ -1,7 +1,9 @@
+import { FIELD_KIND_LABELS } from "@townkeep/domain/assetClasses.js";
 import {
   ASSET_TYPE_LABELS,
   CATEGORY_LABELS,
   EQUIPMENT_STATUS_LABELS,
+  getLabel,
   ISSUE_CHANNEL_LABELS,
   PRIORITY_LABELS,
   RECURRENCE_UNIT_LABELS,
@@ -9,6 +11,7 @@ import {
 } from "@townkeep/domain/enums.js";
 import { formatCalendarDate, formatNumber } from "@townkeep/domain/format.js";
 import isPlainObject from "lodash/isPlainObject";
+import moment from "moment";
 
 const ENUM_LABELS = {
   category: CATEGORY_LABELS,
@@ -27,6 +30,25 @@ const FORMATTERS = {
   amount: (amount, format) => format.formatMoney(amount),
   hourlyRate: (rate, format) => format.formatRate(rate),
   unitPrice: (price, format) => format.formatUnitPrice(price),
+  unitCost: (cost, format) => format.formatUnitPrice(cost),
+  replacementCost: (cost, format) => format.formatMoney(cost),
+  months: (months) =>
+    months.map((month) => moment.monthsShort(month - 1)).join(", ") ||
+    "All year",
+  budgets: (budgets, format) =>
+    budgets
+      .map(
+        ({ fiscalYear, amount }) =>
+          `${fiscalYear}: ${format.formatMoney(amount)}`,
+      )
+      .join(", "),
+  fields: (fields) =>
+    fields
+      .map(
+        ({ label, kind, choices }) =>
+          `${label}: ${kind === "choice" ? choices.join(", ") : getLabel(FIELD_KIND_LABELS, kind)}`,
+      )
+      .join("\n"),
   mediaKeys: (keys) => String(keys.length),
   backingPhotoKeys: (keys) => String(keys.length),
   photoKeys: (keys) => String(keys.length),

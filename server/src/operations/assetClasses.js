@@ -1,6 +1,8 @@
 import {
   applyFieldEdits,
+  getFieldEdits,
   listRetiredFields,
+  omitOverlappingEdits,
 } from "@townkeep/domain/assetClasses.js";
 import {
   ApiError,
@@ -9,6 +11,8 @@ import {
 } from "@townkeep/domain/errors.js";
 import { patchAssetClassSchema } from "@townkeep/domain/schemas/assetClasses.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import isEqual from "lodash/isEqual.js";
+import omit from "lodash/omit.js";
 
 import {
   countClassAssets,
@@ -54,14 +58,27 @@ export function createAssetClass(context, actor, input) {
   });
 }
 
+/** With `fieldEdits`, someone else's edit of another field or property is no conflict. */
+function narrowExpected(record, expected, fieldEdits) {
+  if (!expected?.fields) return expected;
+  const { fields } = parseInput(patchAssetClassSchema, {
+    fields: expected.fields,
+  });
+  const otherEdits = getFieldEdits(fields, record.fields);
+  return isEqual(fieldEdits, omitOverlappingEdits(fieldEdits, otherEdits))
+    ? omit(expected, "fields")
+    : expected;
+}
+
 /** Replaces the `fieldEdits` of a patch with the `fields` that they result in. */
 function resolveFieldEdits(record, { fieldEdits, ...patch }) {
   if (!fieldEdits) return patch;
   const { fields } = parseInput(patchAssetClassSchema, {
     fields: applyFieldEdits({ ...record, ...patch }, fieldEdits),
   });
+  const expected = narrowExpected(record, patch.expected, fieldEdits);
   // The edits apply to the stored fields, so the time of another edit must not supersede them.
-  return { ...patch, fields, updatedAt: undefined };
+  return { ...patch, fields, expected, updatedAt: undefined };
 }
 
 export function patchAssetClass(context, actor, id, patch) {

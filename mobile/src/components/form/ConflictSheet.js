@@ -21,11 +21,12 @@ const REFERENCE_FIELDS = {
   classId: ORDER_FIELDS.assetClassId,
   equipmentId: { kind: "record", resource: "equipment", label: "Machine" },
   memberId: { kind: "record", resource: "members", label: "Staff member" },
+  operatorId: { kind: "record", resource: "members", label: "Operator" },
 };
 
 function ConflictOption({ option, isSelected, onSelect }) {
   const format = useFormat();
-  const entries = Object.entries(option.values);
+  const entries = Object.entries(option.shownValues ?? option.values);
   const [firstFieldName, firstValue] = entries[0];
   const recordName = useRecordName(
     REFERENCE_FIELDS[firstFieldName],

@@ -34,7 +34,6 @@ function toFieldEditsPatch(patch) {
   if (!patch.expected?.fields) return patch;
   return {
     ...omit(patch, "fields"),
-    expected: omit(patch.expected, "fields"),
     fieldEdits: getFieldEdits(patch.expected.fields, patch.fields),
   };
 }

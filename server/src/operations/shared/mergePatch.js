@@ -1,5 +1,6 @@
 import { assertExpected } from "@townkeep/domain/expectedValues.js";
 import { mergeFields } from "@townkeep/domain/fieldMerge.js";
+import { hasChecklistConflict } from "@townkeep/domain/listEdits.js";
 import isEmpty from "lodash/isEmpty.js";
 import isEqual from "lodash/isEqual.js";
 import omit from "lodash/omit.js";
@@ -10,6 +11,14 @@ import { getFieldTimes, setFieldTimes } from "../../queries/fieldTimes.js";
 import { clampTimestampToNow } from "../../utils/timestamps.js";
 import { recordAudit } from "./recordAudit.js";
 import { resolveListEdits } from "./resolveListEdits.js";
+
+/** With `checklistEdits`, someone else's edit of another item is no conflict. */
+function narrowExpected(record, { expected, checklistEdits }) {
+  return checklistEdits &&
+    !hasChecklistConflict(record.checklist, checklistEdits)
+    ? omit(expected, "checklist")
+    : expected;
+}
 
 /**
  * Merges `patch` into `record` field by field and audits the difference. Returns `superseded`
@@ -24,10 +33,10 @@ export function mergePatch(
   { recordType, record, patch, workOrderId, unauditedFields = [] },
 ) {
   const { db, clock } = context;
-  const { updatedAt, expected, ...edits } = patch;
+  const edits = omit(patch, ["updatedAt", "expected"]);
   const { values, lists } = resolveListEdits(record, edits);
-  assertExpected(record, expected, values);
-  const editedAt = clampTimestampToNow(updatedAt, clock);
+  assertExpected(record, narrowExpected(record, patch), values);
+  const editedAt = clampTimestampToNow(patch.updatedAt, clock);
 
   const { accepted, superseded } = mergeFields(
     getFieldTimes(db, actor.orgId, record.id),

@@ -11,8 +11,11 @@ import { admin, server } from "../support/app";
 import { testScreen } from "../support/testScreen";
 
 const {
+  allocateEquipment,
   changeStatus,
   createAsset,
+  createAssetClass,
+  createEquipment,
   createWorkOrder,
   getWorkOrder,
   logWork,
@@ -67,6 +70,107 @@ describe("concurrent edits", () => {
           { id: workOrder.checklist[1].id, text: "Swings" },
           { text: "Slide" },
         ],
+      });
+    },
+  );
+
+  const ITEM_TEXTS_BY_CHOICE = {
+    "Keep theirs": ["Swings", "Slide"],
+    "Keep mine": ["Swing chains", "Slide"],
+    "Keep both": ["Swings", "Slide", "Swing chains"],
+  };
+  for (const [choice, texts] of Object.entries(ITEM_TEXTS_BY_CHOICE)) {
+    testScreen(
+      "EditWorkOrder",
+      `resolves two rewordings of one item with "${choice}"`,
+      async (openScreen) => {
+        const workOrder = await createWorkOrder(admin, {
+          checklist: ["Gate", "Swngs"],
+        });
+        await openScreen(admin, workOrder);
+        await press("Remove item 1");
+        await fillFields({ "Checklist item 2": "Swing chains" });
+        await patchOrder(workOrder, { checklist: ["Gate", "Swings", "Slide"] });
+        await press("Save");
+        await press(choice);
+        await press("Save choice");
+        await expectStoredOrder(workOrder, {
+          checklist: texts.map((text) => ({ text })),
+        });
+      },
+    );
+  }
+
+  testScreen(
+    "EditAssetClass",
+    "keeps the choice that each of two people added",
+    async (openScreen) => {
+      const { id } = await createAssetClass(admin);
+      await openScreen(admin, { id });
+      await press("Edit Make");
+      await fillFields({ Choices: "Clow\nAVK" });
+      await press("Keep field");
+      await admin.patch(`/asset-classes/${id}`, {
+        fieldEdits: { make: { choices: ["Clow", "Waterous"] } },
+      });
+      await press("Save");
+      await press("Keep both");
+      await press("Save choice");
+      await findText(/4 fields/);
+      const { fields } = await admin.get(`/asset-classes/${id}`);
+      expect(fields[0].choices).toEqual(["Clow", "Waterous", "AVK"]);
+    },
+  );
+
+  testScreen(
+    "EditEquipmentUse",
+    "asks the office about a machine that a colleague has changed",
+    async (openScreen) => {
+      const workOrder = await createWorkOrder(admin);
+      const [truck, loader, roller] = await Promise.all(
+        ["Truck", "Loader", "Roller"].map((name) =>
+          createEquipment(admin, { name }),
+        ),
+      );
+      const equipmentUse = await allocateEquipment(admin, workOrder, truck);
+      await openScreen(admin, equipmentUse);
+      await press(/Roller/);
+      await admin.patch(`/equipment-uses/${equipmentUse.id}`, {
+        equipmentId: loader.id,
+      });
+      await press("Save");
+      await press("Keep mine");
+      await press("Save choice");
+      await expectStoredOrder(workOrder, {
+        equipmentUses: [{ equipmentId: roller.id }],
+      });
+    },
+  );
+
+  testScreen(
+    "EditMember",
+    "reassigns work past an ended schedule, and keeps a new assignee",
+    async (openScreen) => {
+      const walter = await admin.post("/members", { name: "Walter" });
+      const successor = await admin.post("/members", { name: "Sue Next" });
+      const assigneeIds = [walter.id];
+      const workOrder = await createWorkOrder(admin, { assigneeIds });
+      const schedule = await admin.post("/schedules", {
+        title: "Plow",
+        category: "road",
+        priority: "normal",
+        onDemand: true,
+        assigneeIds,
+        ...TEST_POSITION,
+      });
+      await admin.post(`/schedules/${schedule.id}/end`);
+      await admin.patch(`/members/${walter.id}`, { active: false });
+      await openScreen(admin, walter);
+      await press("Reassign their work");
+      await patchOrder(workOrder, { addAssigneeIds: [admin.member.id] });
+      await press("Sue Next");
+      await expectStoredOrder(workOrder, {
+        assigneeIds: [admin.member.id, successor.id],
       });
     },
   );
