@@ -37,25 +37,25 @@ export function useBoardDrop() {
     });
   }
 
-  /** Resolves to whether `values` were saved. */
+  /** Resolves to the order as it was before `values` were saved, or null if they were not. */
   async function saveMove(workOrder, values) {
     try {
       await patchUnfinishedOrder(workOrder, buildPatch(workOrder, values));
-      return true;
+      return workOrder;
     } catch (error) {
       const current = error.details?.current;
       if (!current) {
         feedback.showToast(error.message, { isError: true });
-        return false;
+        return null;
       }
       const isConfirmed = await confirmDueDate(
         workOrder,
         current.dueDate,
         values.dueDate,
       );
-      return (
-        isConfirmed && (await saveMove({ ...workOrder, ...current }, values))
-      );
+      return isConfirmed
+        ? await saveMove({ ...workOrder, ...current }, values)
+        : null;
     } finally {
       queryClient.invalidateQueries();
     }
@@ -64,9 +64,10 @@ export function useBoardDrop() {
   return async ({ workOrder, fromMemberIds }, cell) => {
     const values = getDropValues(workOrder, fromMemberIds, cell);
     if (Object.keys(getChangedFields(workOrder, values)).length === 0) return;
-    if (!(await saveMove(workOrder, values))) return;
+    const formerOrder = await saveMove(workOrder, values);
+    if (!formerOrder) return;
 
-    const { number, dueDate, assigneeIds } = workOrder;
+    const { number, dueDate, assigneeIds } = formerOrder;
     const undoMove = () =>
       saveMove({ ...workOrder, ...values }, { dueDate, assigneeIds });
     feedback.showToast(
