@@ -10,6 +10,7 @@ import {
   addressSchema,
   allowBlank,
   booleanSchema,
+  buildBatchExpectedSchema,
   buildCreateSchema,
   buildPatchSchema,
   createIdSetSchema,
@@ -90,6 +91,7 @@ export const bulkEditAssetsSchema = z
     ),
     classId: assetFields.classId,
     archived: booleanSchema.optional(),
+    expected: buildBatchExpectedSchema(["classId", "archived"]),
   })
   .refine(
     ({ classId, archived }) => classId !== undefined || archived !== undefined,

@@ -250,6 +250,15 @@ export function buildExpectedSchema(fieldNames) {
     .strict(`Only these can be expected: ${fieldNames.join(", ")}.`);
 }
 
+/** The `expected` of a batch action: each record's loaded values, by its id. */
+export function buildBatchExpectedSchema(fieldNames) {
+  return z
+    .record(idSchema, buildExpectedSchema(fieldNames), {
+      message: "Send the loaded values by record id.",
+    })
+    .optional();
+}
+
 /**
  * The body of a PATCH: any subset of the fields, edits of its lists, the time of the edit, and the
  * `expected` values of those fields or of `readOnlyFieldNames`.

@@ -17,8 +17,8 @@ import {
   addressSchema,
   allowBlank,
   booleanSchema,
+  buildBatchExpectedSchema,
   buildCreateSchema,
-  buildExpectedSchema,
   buildPatchSchema,
   createArraySchema,
   createEnumSchema,
@@ -131,11 +131,7 @@ function buildBatchSchema(fields) {
   return z.object({
     workOrderIds: createIdSetSchema(MAX_BATCH_SIZE, "work orders"),
     ...fields,
-    expected: z
-      .record(idSchema, buildExpectedSchema(Object.keys(fields)), {
-        message: "Send the loaded values by work order id.",
-      })
-      .optional(),
+    expected: buildBatchExpectedSchema(Object.keys(fields)),
   });
 }
 

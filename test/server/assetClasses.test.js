@@ -252,3 +252,17 @@ test("orders follow their asset into another class, in lists and reports", async
   assert.deepEqual(await listOrderIds(sign.id), [workOrder.id]);
   assert.deepEqual(map(rows, "key"), [sign.id]);
 });
+
+test("a bulk edit skips an asset whose class has just been changed", async () => {
+  const { id, name } = await createHydrant({});
+  const sign = await createAssetClass(admin);
+  const result = await admin.post("/assets/bulk-edit", {
+    assetIds: [id],
+    classId: sign.id,
+    expected: { [id]: { classId: null } },
+  });
+  assert.deepEqual(result, {
+    items: [],
+    skipped: [{ id, name, reason: "stale" }],
+  });
+});

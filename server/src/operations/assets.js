@@ -1,6 +1,8 @@
 import { createFieldError, requireRecord } from "@townkeep/domain/errors.js";
+import { getConflictingValues } from "@townkeep/domain/expectedValues.js";
 import { MAX_SHORT_TEXT_LENGTH } from "@townkeep/domain/limits.js";
 import { parseAttributes } from "@townkeep/domain/schemas/assetAttributes.js";
+import isEmpty from "lodash/isEmpty.js";
 import isNil from "lodash/isNil.js";
 import mapKeys from "lodash/mapKeys.js";
 import mapValues from "lodash/mapValues.js";
@@ -143,6 +145,19 @@ export function patchAsset(context, actor, id, patch) {
   return { ...findAsset(db, orgId, id), superseded };
 }
 
-export function bulkEditAssets(context, actor, { assetIds, ...patch }) {
-  return assetIds.map((id) => patchAsset(context, actor, id, patch));
+/** `expected` maps an asset's id to its expected values. Stale assets are left unchanged and returned in `skipped`. */
+export function bulkEditAssets(
+  context,
+  actor,
+  { assetIds, expected = {}, ...patch },
+) {
+  const items = [];
+  const skipped = [];
+  for (const id of assetIds) {
+    const asset = requireRecord(findAsset(context.db, actor.orgId, id));
+    const isStale = !isEmpty(getConflictingValues(asset, expected[id], patch));
+    if (isStale) skipped.push({ id, name: asset.name, reason: "stale" });
+    else items.push(patchAsset(context, actor, id, patch));
+  }
+  return { items, skipped };
 }

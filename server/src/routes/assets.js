@@ -110,10 +110,10 @@ export function createAssetsRouter(context) {
 
   router.post("/bulk-edit", requireOffice, async (req, res) => {
     const input = parseInput(bulkEditAssetsSchema, req.body);
-    const assets = await runTransaction(() =>
+    const { items, skipped } = await runTransaction(() =>
       bulkEditAssets(context, req.member, input),
     );
-    res.json({ items: presentAssets(db, req.member, assets) });
+    res.json({ items: presentAssets(db, req.member, items), skipped });
   });
 
   router.patch("/:id", requireOffice, async (req, res) => {

@@ -3,21 +3,25 @@ import { formatCount, formatNumber } from "@townkeep/domain/format.js";
 import { MAX_BATCH_SIZE } from "@townkeep/domain/limits.js";
 import { patchAssetSchema } from "@townkeep/domain/schemas/assets.js";
 import chunk from "lodash/chunk";
+import pick from "lodash/pick";
 
 import { fetchAllPages } from "../../api/fetchAllPages";
 import { useAction, useLocalAction } from "../../hooks/useAction";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
+import { describeSkippedRecords } from "../../utils/describeSkippedRecords";
 import FormSheet from "../form/FormSheet";
 import SelectionBar from "../layout/SelectionBar";
 import Button from "../ui/Button";
 import AssetClassSelect from "./AssetClassSelect";
 
-function ChangeClassSheet({ countText, onSave, onClose }) {
+function ChangeClassSheet({ assets, countText, onSave, onClose }) {
+  // The list refreshes behind the sheet, where nobody sees what changed.
+  const [loadedAssets] = useState(assets);
   const form = useSchemaForm({
     schema: patchAssetSchema,
     defaultValues: { classId: null },
-    save: onSave,
+    save: (changes) => onSave(loadedAssets, changes),
   });
   return (
     <FormSheet
@@ -43,10 +47,23 @@ export default function AssetSelectionBar({ selection, filters, hasClasses }) {
   const areAllArchived = selection.records.every(({ archived }) => archived);
 
   // After a failure the selection remains, and sending a batch again changes nothing.
-  async function editAssets(changes) {
-    for (const assetIds of chunk(selection.ids, MAX_BATCH_SIZE))
-      await api.bulkEditAssets({ assetIds, ...changes });
-    feedback.showToast(`${countText} changed.`);
+  async function editAssets(loadedAssets, changes) {
+    const skipped = [];
+    for (const assets of chunk(loadedAssets, MAX_BATCH_SIZE)) {
+      const expected = Object.fromEntries(
+        assets.map((asset) => [asset.id, pick(asset, Object.keys(changes))]),
+      );
+      const assetIds = assets.map(({ id }) => id);
+      const result = await api.bulkEditAssets({
+        assetIds,
+        ...changes,
+        expected,
+      });
+      skipped.push(...result.skipped);
+    }
+    const changedCount = loadedAssets.length - skipped.length;
+    const message = `${formatCount(changedCount, "asset")} changed. ${describeSkippedRecords(skipped)}`;
+    feedback.showToast(message.trim(), { isPersistent: skipped.length > 0 });
     selection.clear();
   }
 
@@ -67,7 +84,8 @@ export default function AssetSelectionBar({ selection, filters, hasClasses }) {
           "Archived assets keep their work orders, but are hidden from pickers and passed over by schedules. You can restore them.",
         confirmLabel: "Archive",
       }));
-    if (isConfirmed) await editAssets({ archived: !areAllArchived });
+    if (isConfirmed)
+      await editAssets(selection.records, { archived: !areAllArchived });
   });
 
   return (
@@ -89,6 +107,7 @@ export default function AssetSelectionBar({ selection, filters, hasClasses }) {
       )}
       {isSheetOpen && (
         <ChangeClassSheet
+          assets={selection.records}
           countText={countText}
           onSave={editAssets}
           onClose={() => setIsSheetOpen(false)}

@@ -4,7 +4,7 @@ import { useFormState } from "react-hook-form";
 
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
-import { describeSkippedOrders } from "../../utils/describeSkippedOrders";
+import { describeSkippedRecords } from "../../utils/describeSkippedRecords";
 import AssigneesField from "../form/AssigneesField";
 import Field from "../form/Field";
 import FormSheet from "../form/FormSheet";
@@ -23,7 +23,7 @@ export default function AssignSheet({ workOrders, onAssigned, onClose }) {
     },
     save: api.assignWorkOrders,
     onSaved({ items, skipped }) {
-      const message = `Assignees set on ${formatCount(items.length, "work order")}. ${describeSkippedOrders(skipped)}`;
+      const message = `Assignees set on ${formatCount(items.length, "work order")}. ${describeSkippedRecords(skipped)}`;
       feedback.showToast(message.trim(), { isPersistent: skipped.length > 0 });
       onClose();
       onAssigned();

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { PRIORITY_LABELS } from "@townkeep/domain/enums.js";
 import { formatCount } from "@townkeep/domain/format.js";
 import { bulkEditWorkOrdersSchema } from "@townkeep/domain/schemas/workOrders.js";
@@ -8,7 +9,7 @@ import { useController, useFormState } from "react-hook-form";
 
 import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
-import { describeSkippedOrders } from "../../utils/describeSkippedOrders";
+import { describeSkippedRecords } from "../../utils/describeSkippedRecords";
 import { toOptions } from "../../utils/text";
 import DueDateField from "../form/DueDateField";
 import Field from "../form/Field";
@@ -25,12 +26,14 @@ const PRIORITY_OPTIONS = [
 /** Sets the fields that are filled in on every one of `workOrders`. */
 export default function BulkEditSheet({ workOrders, onEdited, onClose }) {
   const { api, feedback } = useRuntime();
+  // The list refreshes behind the sheet, where nobody sees what changed.
+  const [loadedOrders] = useState(workOrders);
 
   function saveChanges({ workOrderIds, ...values }) {
     const changes = pickBy(values);
     if (isEmpty(changes)) throw new Error("Choose something to change.");
     const expected = Object.fromEntries(
-      workOrders.map((workOrder) => [
+      loadedOrders.map((workOrder) => [
         workOrder.id,
         pick(workOrder, Object.keys(changes)),
       ]),
@@ -48,7 +51,7 @@ export default function BulkEditSheet({ workOrders, onEdited, onClose }) {
     },
     save: saveChanges,
     onSaved({ items, skipped }) {
-      const message = `${formatCount(items.length, "work order")} changed. ${describeSkippedOrders(skipped)}`;
+      const message = `${formatCount(items.length, "work order")} changed. ${describeSkippedRecords(skipped)}`;
       feedback.showToast(message.trim(), { isPersistent: skipped.length > 0 });
       onClose();
       onEdited();
