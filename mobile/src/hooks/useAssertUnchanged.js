@@ -6,9 +6,15 @@ import { usePermission } from "./useSession";
 
 const CHECK_TIMEOUT_MS = 1500;
 
+async function fetchStoredRecord(api, listName, { id, workOrderId }) {
+  if (listName === "otherHours") return api.getOtherHours(id);
+  const workOrder = await api.getWorkOrder(workOrderId);
+  return workOrder[listName].find((record) => record.id === id);
+}
+
 /**
  * For a correction that goes through the outbox, where nobody is present to resolve a conflict.
- * Returns `assertUnchanged(record, changes)`, which reads the record from the order's `listName`
+ * Returns `assertUnchanged(record, changes)`, which reads that record of `listName` again
  * and throws `stale`. A field worker's save never waits for it, and an unanswered read passes.
  */
 export function useAssertUnchanged(listName) {
@@ -17,15 +23,12 @@ export function useAssertUnchanged(listName) {
 
   return async (record, changes) => {
     if (!isOffice || record.syncState) return;
-    const workOrder = await Promise.race([
-      api.getWorkOrder(record.workOrderId).catch(() => null),
+    const storedRecord = await Promise.race([
+      fetchStoredRecord(api, listName, record).catch(() => null),
       new Promise((resolve) => {
         setTimeout(resolve, CHECK_TIMEOUT_MS);
       }),
     ]);
-    const storedRecord = workOrder?.[listName].find(
-      ({ id }) => id === record.id,
-    );
     if (storedRecord)
       assertExpected(storedRecord, pick(record, Object.keys(changes)), changes);
   };

@@ -6,6 +6,7 @@ const FIELD_LABELS = {
   assigneeIds: "assignees",
   classId: "class",
   backingPhotoKeys: "photos to print",
+  code: "kind of hours",
   desc: "description",
   done: "checklist item",
   email: "e-mail",

@@ -10,12 +10,14 @@ import {
   ROLE_LABELS,
 } from "@townkeep/domain/enums.js";
 import { formatCalendarDate, formatNumber } from "@townkeep/domain/format.js";
+import { OTHER_HOURS_LABELS } from "@townkeep/domain/timesheets/hourLines.js";
 import isPlainObject from "lodash/isPlainObject";
 import moment from "moment";
 
 const ENUM_LABELS = {
   category: CATEGORY_LABELS,
   channel: ISSUE_CHANNEL_LABELS,
+  code: OTHER_HOURS_LABELS,
   priority: PRIORITY_LABELS,
   role: ROLE_LABELS,
   status: EQUIPMENT_STATUS_LABELS,

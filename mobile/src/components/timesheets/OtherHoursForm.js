@@ -9,11 +9,13 @@ import { OTHER_HOURS_LABELS } from "@townkeep/domain/timesheets/hourLines.js";
 import pick from "lodash/pick";
 import { useWatch } from "react-hook-form";
 
+import { useAssertUnchanged } from "../../hooks/useAssertUnchanged";
+import { useConflictForm } from "../../hooks/useConflictForm";
 import { useFormat } from "../../hooks/useFormat";
 import { usePickList } from "../../hooks/usePickList";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
 import { usePermission, useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
+import { getChangedFields } from "../../utils/getChangedFields";
 import {
   OTHER_HOURS_FIELD_NAMES,
   queueOtherHours,
@@ -95,9 +97,16 @@ export default function OtherHoursForm({
   const isOffice = usePermission("manageTimesheets");
   const staff = usePickList("members", { enabled: isOffice }).items;
   const firstMemberId = isOffice ? (record?.memberId ?? memberId) : member.id;
+  const assertUnchanged = useAssertUnchanged("otherHours");
 
-  function save(values) {
-    if (record) return queueOtherHoursEdit(runtime, record, values);
+  async function save(values, original) {
+    if (original) {
+      await assertUnchanged(
+        original,
+        getChangedFields(original, pick(values, OTHER_HOURS_FIELD_NAMES)),
+      );
+      return queueOtherHoursEdit(runtime, original, values);
+    }
     if (listFormDates(values).length === 0)
       throw createFieldError(
         "includesWeekends",
@@ -109,7 +118,8 @@ export default function OtherHoursForm({
     return queueOtherHours(runtime, members, values);
   }
 
-  const form = useSchemaForm({
+  const form = useConflictForm({
+    record,
     schema: otherHoursFormSchema,
     defaultValues: {
       memberIds: firstMemberId ? [firstMemberId] : [],

@@ -1,4 +1,4 @@
-import { Fragment } from "react";
+import { Fragment, lazy, Suspense } from "react";
 
 import { useFormat } from "../../hooks/useFormat";
 import { usePickList } from "../../hooks/usePickList";
@@ -9,7 +9,9 @@ import {
 import { joinFacts } from "../../utils/text";
 import Panel from "../ui/Panel";
 import Timeline from "../ui/Timeline";
-import TextChange from "./TextChange";
+
+// Keeps the diff library out of the first screen's script.
+const TextChange = lazy(() => import("./TextChange"));
 
 // Values up to this length are easier to compare whole than word by word.
 const MAX_SHORT_VALUE_LENGTH = 60;
@@ -24,7 +26,9 @@ function renderChange({ label, before, after }, index) {
       {isShort ? (
         `${before || "none"} → ${after || "none"}`
       ) : (
-        <TextChange before={before} after={after} />
+        <Suspense fallback="…">
+          <TextChange before={before} after={after} />
+        </Suspense>
       )}
     </Fragment>
   );

@@ -148,6 +148,29 @@ describe("concurrent edits", () => {
   );
 
   testScreen(
+    "EditOtherHours",
+    "asks the office about hours that a colleague has changed",
+    async (openScreen) => {
+      const { id } = await admin.post("/other-hours", {
+        code: "yard",
+        date: "2026-01-12",
+        hours: 8,
+      });
+      await openScreen(admin, { id });
+      await fillFields({ Hours: "6" });
+      await admin.patch(`/other-hours/${id}`, { hours: 7 });
+      await press("Save");
+      await press("Keep mine");
+      await press("Save choice");
+      await waitFor(async () =>
+        expect(await admin.get(`/other-hours/${id}`)).toMatchObject({
+          hours: 6,
+        }),
+      );
+    },
+  );
+
+  testScreen(
     "EditMember",
     "reassigns work past an ended schedule, and keeps a new assignee",
     async (openScreen) => {
