@@ -1,5 +1,6 @@
 import { addDays } from "@townkeep/domain/calendar.js";
 
+import { createAssetClass } from "../../../support/assetFactories";
 import {
   fillFields,
   findText,
@@ -14,7 +15,6 @@ const {
   allocateEquipment,
   changeStatus,
   createAsset,
-  createAssetClass,
   createEquipment,
   createWorkOrder,
   getWorkOrder,

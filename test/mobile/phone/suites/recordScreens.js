@@ -112,7 +112,7 @@ describe("record screens", () => {
   testScreen("Staff", "opens a member", async (openScreen) => {
     await openScreen(admin);
     await press(admin.member.name);
-    await findText("Used to sign in, so nobody else can change it.");
+    await findText("Used to sign in. Its owner can change it under Settings.");
   });
 
   testScreen("NewMember", "sends an invite", async (openScreen) => {
