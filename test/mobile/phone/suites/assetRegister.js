@@ -39,6 +39,13 @@ async function createHydrant(fields) {
 const fetchAsset = ({ id }) => admin.get(`/assets/${id}`);
 
 describe("asset register in the office", () => {
+  testScreen("AssetClasses", "opens a class", async (openScreen) => {
+    await createHydrant();
+    await openScreen(admin);
+    await press("Hydrant");
+    await findLabeled("Retire Flow");
+  });
+
   testScreen("NewAssetClass", "saves a choice field", async (openScreen) => {
     await openScreen(admin);
     await fillFields({ Name: "Sign" });
@@ -225,6 +232,26 @@ describe("asset register in the field", () => {
         attributes: { flow: 800 },
       });
     });
+  });
+
+  testScreen("FieldAsset", "shows the class's fields", async (openScreen) => {
+    await setFieldAssetAccess(admin, true);
+    await openScreen((await createAssignment()).worker, await createHydrant());
+    await findText("Clow");
+  });
+
+  testScreen("AddFieldAsset", "sends the new asset", async (openScreen) => {
+    await createHydrant();
+    await setFieldAssetAccess(admin, true);
+    await openScreen((await createAssignment()).worker);
+    await press("Class: No class");
+    await press("Hydrant");
+    await fillFields({ Name: "Oak hydrant" });
+    await placePin(TEST_POSITION);
+    await press("Save asset");
+    await waitFor(async () =>
+      expect((await admin.get("/assets", { q: "Oak" })).items).toHaveLength(1),
+    );
   });
 
   testScreen("FindAssets", "is closed by default", async (openScreen) => {
