@@ -1,9 +1,12 @@
 /** The few helpers over better-sqlite3 that every query module uses. */
+import chunk from "lodash/chunk.js";
+import isEqual from "lodash/isEqual.js";
 import memoize from "lodash/memoize.js";
 import snakeCase from "lodash/snakeCase.js";
 
 // Combinations of filters and of edited fields make far more statements than memory should hold.
 const MAX_CACHED_STATEMENTS = 500;
+const ROWS_PER_INSERT = 50;
 
 const statementsByConnection = new WeakMap();
 const fieldNamesByStatement = new WeakMap();
@@ -69,12 +72,36 @@ export function createRowMapper({ jsonFields = [], booleanFields = [] }) {
   };
 }
 
+function getInsertStatement(db, tableName, columns, rowCount) {
+  const placeholders = `(${columns.map(() => "?").join(", ")})`;
+  return getStatement(
+    db,
+    `INSERT INTO ${tableName} (${columns.join(", ")}) VALUES ${Array(rowCount).fill(placeholders).join(", ")}`,
+  );
+}
+
 /** Inserts `record`, whose camelCase keys name the columns, and returns the new rowid. */
 export function insertRow(db, tableName, record) {
   const { columns, values } = toColumnsAndValues(record);
-  const placeholders = columns.map(() => "?");
-  const sql = `INSERT INTO ${tableName} (${columns.join(", ")}) VALUES (${placeholders.join(", ")})`;
-  return getStatement(db, sql).run(values).lastInsertRowid;
+  return getInsertStatement(db, tableName, columns, 1).run(values)
+    .lastInsertRowid;
+}
+
+/** insertRow for each of `records`, in order. Rows that share a statement open and journal each index once. */
+export function insertRows(db, tableName, records) {
+  for (const rows of chunk(records.map(toColumnsAndValues), ROWS_PER_INSERT)) {
+    const [{ columns }] = rows;
+    const canShareStatement =
+      rows.length === ROWS_PER_INSERT &&
+      rows.every((row) => isEqual(row.columns, columns));
+    if (canShareStatement)
+      getInsertStatement(db, tableName, columns, rows.length).run(
+        ...rows.map(({ values }) => values),
+      );
+    else
+      for (const row of rows)
+        getInsertStatement(db, tableName, row.columns, 1).run(row.values);
+  }
 }
 
 /** Sets the columns named by the camelCase keys of `changes` on one organization's row. */

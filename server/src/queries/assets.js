@@ -12,7 +12,7 @@ import { selectClusters, selectNearby } from "../db/spatial.js";
 import {
   createRowMapper,
   getStatement,
-  insertRow,
+  insertRows,
   updateRow,
 } from "../db/statements.js";
 import { buildAssetFilter } from "./assetFilter.js";
@@ -136,10 +136,21 @@ export function getAssetTotals(db, orgId, id) {
   return { workOrderCount, lifetimeCost: toAmount(cents) };
 }
 
+export function insertAssets(db, orgId, assets) {
+  const { seq: firstSeq } = allocateSeq(db, "assets", orgId);
+  const rows = assets.map((asset, index) =>
+    Object.assign({}, asset, {
+      orgId,
+      seq: firstSeq + index,
+      shape: asset.shape ?? undefined,
+    }),
+  );
+  insertRows(db, "assets", rows);
+  for (const row of rows) indexAsset(db, row);
+}
+
 export function insertAsset(db, orgId, asset) {
-  const row = { ...asset, orgId, seq: allocateSeq(db, "assets", orgId).seq };
-  insertRow(db, "assets", { ...row, shape: row.shape ?? undefined });
-  indexAsset(db, row);
+  insertAssets(db, orgId, [asset]);
 }
 
 export function updateAsset(db, orgId, id, changes) {

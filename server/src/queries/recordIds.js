@@ -12,6 +12,13 @@ export function insertRecordId(db, orgId, { id, recordType, createdBy }) {
   insertRow(db, "record_ids", { id, orgId, recordType, createdBy });
 }
 
+export function insertRecordIds(db, orgId, { ids, recordType, createdBy }) {
+  getStatement(
+    db,
+    "INSERT INTO record_ids (id, org_id, record_type, created_by) SELECT value, ?, ?, ? FROM json_each(?)",
+  ).run(orgId, recordType, createdBy, JSON.stringify(ids));
+}
+
 export function deleteRecordId(db, id) {
   getStatement(db, "DELETE FROM record_ids WHERE id = ?").run(id);
 }

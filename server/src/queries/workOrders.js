@@ -6,7 +6,7 @@ import { selectClusters, selectNearby } from "../db/spatial.js";
 import {
   createRowMapper,
   getStatement,
-  insertRow,
+  insertRows,
   selectRows,
   updateRow,
 } from "../db/statements.js";
@@ -25,7 +25,6 @@ import { buildWorkOrderFilter } from "./workOrderFilter.js";
 import { selectWorkOrderKeys } from "./workOrderKeys.js";
 import { indexOrderRange, indexWorkOrder } from "./workOrderSearch.js";
 
-const INSERT_BATCH_SIZE = 5000;
 const STORED_FIELDS = listOrderFields((field, name) => isStoredField(name));
 
 const WORK_ORDER_COLUMNS = `
@@ -89,28 +88,21 @@ export function listNearbyUnfinishedOrders(db, orgId, position, radiusMeters) {
   );
 }
 
-/** Gives each order of the iterable `workOrders` the organization's next number. */
+/** Gives each of `workOrders` the organization's next number. */
 export function insertWorkOrders(db, orgId, workOrders) {
   const { seq: firstSeq } = allocateSeq(db, "work_orders", orgId);
   const firstNumber = getNextNumbers(db, orgId).nextWorkOrderNo;
-  let count = 0;
-  for (const workOrder of workOrders) {
-    insertRow(db, "work_orders", {
-      reportedAt: workOrder.createdAt,
-      ...workOrder,
-      districtId: findDistrictIdAt(db, orgId, workOrder),
-      orgId,
-      seq: firstSeq + count,
-      number: firstNumber + count,
-    });
-    count += 1;
-  }
-  const lastSeq = firstSeq + count - 1;
-  for (let seq = firstSeq; seq <= lastSeq; seq += INSERT_BATCH_SIZE) {
-    const batchLastSeq = Math.min(seq + INSERT_BATCH_SIZE - 1, lastSeq);
-    writeCostLedger(db, seq, batchLastSeq);
-    indexOrderRange(db, seq, batchLastSeq);
-  }
+  const rows = workOrders.map((workOrder, index) => ({
+    reportedAt: workOrder.createdAt,
+    ...workOrder,
+    districtId: findDistrictIdAt(db, orgId, workOrder),
+    orgId,
+    seq: firstSeq + index,
+    number: firstNumber + index,
+  }));
+  insertRows(db, "work_orders", rows);
+  writeCostLedger(db, firstSeq, rows.at(-1).seq);
+  indexOrderRange(db, firstSeq, rows.at(-1).seq);
 }
 
 /** Returns the stored record. */

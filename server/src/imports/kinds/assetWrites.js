@@ -8,11 +8,20 @@ import {
   findAssetClass,
   findAssetClassByName,
 } from "../../queries/assetClasses.js";
-import { findAsset, insertAsset } from "../../queries/assets.js";
+import { findAsset, insertAssets } from "../../queries/assets.js";
 import { insertConditionRating } from "../../queries/conditionRatings.js";
-import { insertRecordId } from "../../queries/recordIds.js";
+import { insertRecordIds } from "../../queries/recordIds.js";
 import { getKeptLabel } from "../columns/keptColumns.js";
 import { indexClassFields } from "./assetClasses.js";
+
+// Rows that have the same fields in the same order can share an INSERT.
+const BLANK_ASSET = {
+  tag: null,
+  address: null,
+  notes: null,
+  installYear: null,
+  condition: null,
+};
 
 /** `values` with the kept ones under `attributes`, by the keys of `classFields`. */
 function nestKeptValues(values, classFields) {
@@ -49,24 +58,29 @@ export function createImportedAssets(context, actor, inputs) {
   );
   const getClassFields = memoize(indexClassFields);
 
-  for (const { class: className, condition, ...values } of inputs) {
-    const assetClass = findClass(className);
-    insertAsset(
-      db,
-      orgId,
-      Object.assign(nestKeptValues(values, getClassFields(assetClass)), {
-        classId: assetClass?.id,
+  const assets = inputs.map((values) => {
+    const assetClass = findClass(values.class);
+    return Object.assign(
+      {},
+      BLANK_ASSET,
+      nestKeptValues(values, getClassFields(assetClass)),
+      {
+        class: undefined,
+        classId: assetClass?.id ?? null,
         type: assetClass?.type ?? values.type,
         createdAt: now,
         updatedAt: now,
-      }),
+      },
     );
-    insertRecordId(db, orgId, {
-      id: values.id,
-      recordType: "asset",
-      createdBy: actor.id,
-    });
-    if (condition) rateAsset(context, actor, values.id, condition);
+  });
+  insertAssets(db, orgId, assets);
+  insertRecordIds(db, orgId, {
+    ids: inputs.map(({ id }) => id),
+    recordType: "asset",
+    createdBy: actor.id,
+  });
+  for (const { id, condition } of inputs) {
+    if (condition) rateAsset(context, actor, id, condition);
   }
 }
 

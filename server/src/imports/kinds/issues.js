@@ -13,7 +13,7 @@ import {
   listIssues,
   updateIssue,
 } from "../../queries/issues.js";
-import { insertRecordId } from "../../queries/recordIds.js";
+import { insertRecordIds } from "../../queries/recordIds.js";
 import { createMissingFieldError, createRowError } from "../errors.js";
 import {
   EMAIL,
@@ -141,12 +141,12 @@ export const issues = {
         updatedAt: now,
         ...input,
       });
-      insertRecordId(db, orgId, {
-        id: input.id,
-        recordType: "issue",
-        createdBy,
-      });
     }
+    insertRecordIds(db, orgId, {
+      ids: inputs.map(({ id }) => id),
+      recordType: "issue",
+      createdBy,
+    });
   },
 
   patchRecord(context, actor, id, patch) {

@@ -25,7 +25,7 @@
  * @property {Function} [sumValues] `(records)` → the result's `totals`.
  * @property {Function} [createReferences] `(context, actor, plans, keptFields)` creates what the records refer to.
  *   Every write gives any record besides the kind's own to `context.noteCreated(tableName, id)`.
- * @property {Function} createRecords `(context, actor, inputs)`, where `inputs` is an iterable and each has its `id`.
+ * @property {Function} createRecords `(context, actor, inputs)` stores a batch. Each input has its `id`.
  * @property {Function} patchRecord `(context, actor, id, changes)`
  * @property {Function} [getFormerValues] `(stored, changes)` → the changes that undo `changes`.
  *

@@ -26,7 +26,7 @@ import {
   findImportedRow,
   listStaffNames,
 } from "../../queries/importedOrders.js";
-import { insertRecordId } from "../../queries/recordIds.js";
+import { insertRecordIds } from "../../queries/recordIds.js";
 import { recordUnassignment } from "../../queries/unassignments.js";
 import {
   findWorkOrder,
@@ -166,17 +166,15 @@ export function createImportedOrders(
   inputs,
 ) {
   const buildOrder = getOrderBuilder(context, orgId);
-  function* generateOrders() {
-    for (const { id, ...values } of inputs) {
-      insertRecordId(context.db, orgId, {
-        id,
-        recordType: "workOrder",
-        createdBy,
-      });
-      yield Object.assign(buildOrder(values), { id, createdBy });
-    }
-  }
-  insertWorkOrders(context.db, orgId, generateOrders());
+  const orders = inputs.map(({ id, ...values }) =>
+    Object.assign(buildOrder(values), { id, createdBy }),
+  );
+  insertWorkOrders(context.db, orgId, orders);
+  insertRecordIds(context.db, orgId, {
+    ids: inputs.map(({ id }) => id),
+    recordType: "workOrder",
+    createdBy,
+  });
 }
 
 export function patchImportedOrder(context, actor, id, changes) {

@@ -7,6 +7,8 @@ import { deferIndexing } from "../../db/searchIndex.js";
 import { RECORD_KINDS } from "../kinds/recordKinds.js";
 import { writeProgress } from "../progress.js";
 
+const BATCH_SIZE = 1000;
+
 function getStoredValues(stored, changes) {
   return mapValues(changes, (value, fieldName) => stored[fieldName] ?? null);
 }
@@ -49,15 +51,9 @@ export function writePlans(
   };
 
   let processedCount = plans.length - writtenPlans.length;
-  function countRow() {
-    processedCount += 1;
+  function countRows(rowCount) {
+    processedCount += rowCount;
     writeProgress(progress, { processedCount, totalCount: plans.length });
-  }
-  function* generateInputs() {
-    for (const [index, input] of inputs.entries()) {
-      yield { id: ids[index], ...input };
-      countRow();
-    }
   }
 
   deferIndexing(context.db, () => {
@@ -70,9 +66,15 @@ export function writePlans(
         id: stored.id,
         formerValues: getFormerValues(stored, changes),
       });
-      countRow();
+      countRows(1);
     }
-    recordKind.createRecords(context, actor, generateInputs());
+    for (let start = 0; start < inputs.length; start += BATCH_SIZE) {
+      const batch = inputs
+        .slice(start, start + BATCH_SIZE)
+        .map((input, index) => ({ id: ids[start + index], ...input }));
+      recordKind.createRecords(context, actor, batch);
+      countRows(batch.length);
+    }
   });
   return journal;
 }
