@@ -61,12 +61,12 @@ function PreviewOutcome({ flow, columnsPanel }) {
                 />
               </Panel>
             )}
-            {columnsPanel}
             <OtherColumnsPanel
               kind={kind}
               preview={preview}
               onChange={changeOptions}
             />
+            {columnsPanel}
           </>
         }
         side={

@@ -22,7 +22,7 @@ function ImportSteps({ kind, navigation }) {
       </ScrollScreen>
     );
   }
-  // The key resets the scroll position that the long preview was left at.
+  // Each step has its own key, so that it starts scrolled to the top.
   if (flow.isImporting || flow.result) {
     return (
       <ScrollScreen key="import" {...screenProps} isNarrow>
@@ -39,6 +39,7 @@ function ImportSteps({ kind, navigation }) {
   }
   return (
     <ScrollScreen
+      key={flow.preview?.question?.message ?? "preview"}
       {...screenProps}
       isNarrow={!flow.hasOutcome}
       footer={flow.hasOutcome && <ImportFooter flow={flow} />}
