@@ -53,10 +53,11 @@ test.describe("on an iPhone", () => {
 });
 
 test("Try again loads a screen whose script failed, once there is a connection", async ({
-  page,
   context,
   admin,
 }) => {
+  // Not the page fixture, which fails on the error that React logs for the aborted script.
+  const page = await context.newPage();
   await page.route("**/ImportScreen-*.js", (route) => route.abort(), {
     times: 1,
   });
