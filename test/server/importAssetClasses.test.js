@@ -139,3 +139,12 @@ test("an asset that holds a removed choice can still be updated", async ({
     ["Wood"],
   );
 });
+
+test("a Type column of bare codes makes no classes", async ({ runImport }) => {
+  const { unusedColumns } = await runImport(
+    "assets",
+    "Name,Type,Lat,Lng\nNorth Park,1,42.61,-72.93",
+  );
+
+  assert.deepEqual(unusedColumns, ["Type"]);
+});

@@ -14,7 +14,7 @@ import {
   findAssetShape,
   listAssets,
 } from "../../queries/assets.js";
-import { holdsKnownValues } from "../columns/columnValues.js";
+import { holdsKnownValues, holdsWords } from "../columns/columnValues.js";
 import { getKeptLabel, listKeptFieldNames } from "../columns/keptColumns.js";
 import { createMissingFieldError } from "../errors.js";
 import {
@@ -108,16 +108,14 @@ export const assets = {
   nameField: "name",
   hasShape: true,
 
-  // Beside a class, a Type column of other words describes the asset, as "Wood" does a pole.
+  // Bare codes name no class. Beside a class, other words describe the asset, as "Wood" does a pole.
   refineMapping(mapping, { columns, defaults }) {
+    if (columns.type || !mapping.type?.samples.length) return;
     const hasClass = mapping.class?.samples.length > 0 || defaults.class;
-    if (
-      hasClass &&
-      mapping.type &&
-      !columns.type &&
-      !holdsKnownValues(mapping.type, TYPE_FIELD)
-    )
-      mapping.type = null;
+    const fitsType = hasClass
+      ? holdsKnownValues(mapping.type, TYPE_FIELD)
+      : holdsWords(mapping.type);
+    if (!fitsType) delete mapping.type;
   },
 
   loadReferences: loadClassReferences,
