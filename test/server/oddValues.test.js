@@ -7,6 +7,7 @@ import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
 import { array, nat, sample, shuffledSubarray, tuple } from "fast-check";
 import cloneDeep from "lodash/cloneDeep.js";
 import isObject from "lodash/isObject.js";
+import kebabCase from "lodash/kebabCase.js";
 import mapValues from "lodash/mapValues.js";
 import omit from "lodash/omit.js";
 import pick from "lodash/pick.js";
@@ -53,6 +54,11 @@ const GEO_JSON = {
     },
   ],
 };
+const UNEXPORTED_ROWS = {
+  stockItems: { Name: "Sand", Unit: "ton", "Unit cost": "20" },
+  districts: { Name: "North", Shape: "POLYGON((-73 42,-72 42,-72 43,-73 42))" },
+};
+
 const IMPORT_FILES = {
   CSV: Buffer.from(Papa.unparse(ASSET_ROWS)),
   GeoJSON: Buffer.from(JSON.stringify(GEO_JSON)),
@@ -120,6 +126,11 @@ function assertSuccessOrClearRefusal({ status, text }, description) {
       /"(message|description)":"[^"]|<description>[^<]/,
       message,
     );
+}
+
+async function exportFirstRow(kind) {
+  const csv = await town.admin.get(`/export/${kebabCase(kind)}.csv`);
+  return Papa.parse(String(csv), { header: true }).data[0];
 }
 
 function postImport(kind, file) {
@@ -254,10 +265,7 @@ describe("file readers", () => {
 
   for (const kind of Object.keys(IMPORT_FIELDS)) {
     test(`odd values in each column of an import of ${kind}`, async () => {
-      const [row] = Papa.parse(
-        String(await town.admin.get(`/export/${kind}.csv`)),
-        { header: true },
-      ).data;
+      const row = UNEXPORTED_ROWS[kind] ?? (await exportFirstRow(kind));
       for (const { variant, description } of listVariants(
         row,
         listPaths(row),
