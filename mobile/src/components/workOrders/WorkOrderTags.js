@@ -4,7 +4,6 @@ import {
   WORK_ORDER_STATUS_LABELS,
 } from "@townkeep/domain/enums.js";
 import { formatCalendarDate } from "@townkeep/domain/format.js";
-import { hasPosition } from "@townkeep/domain/geo.js";
 import { isOverdue } from "@townkeep/domain/lifecycle.js";
 
 import {
@@ -49,7 +48,8 @@ export function PriorityTag({ priority }) {
 }
 
 export function NoPinTag({ workOrder }) {
-  return hasPosition(workOrder) ? null : <Tag label="No pin" tone="amber" />;
+  // The list rows that release 1 stored on a device have no `lat` at all.
+  return workOrder.lat === null ? <Tag label="No pin" tone="amber" /> : null;
 }
 
 export function DueDateLabel({ workOrder }) {
