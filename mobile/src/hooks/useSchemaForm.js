@@ -3,6 +3,7 @@ import { standardSchemaResolver } from "@hookform/resolvers/standard-schema";
 import { useForm } from "react-hook-form";
 
 import { useRuntime } from "../services/RuntimeContext";
+import { allowUnknownChoices } from "../utils/allowUnknownChoices";
 
 /**
  * react-hook-form, validated by a domain schema. `submit()` passes the parsed values to `save`
@@ -19,7 +20,9 @@ export function useSchemaForm({
   const { queryClient, feedback } = useRuntime();
   const form = useForm({
     defaultValues,
-    resolver: standardSchemaResolver(schema),
+    resolver: standardSchemaResolver(
+      allowUnknownChoices(schema, defaultValues),
+    ),
   });
   const isSubmittingRef = useRef(false);
   const hasSavedRef = useRef(false);

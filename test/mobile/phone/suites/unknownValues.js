@@ -1,9 +1,9 @@
 import { getLocalDate } from "@townkeep/domain/calendar.js";
 
-import { findText } from "../support/actions";
+import { fillFields, findText, press } from "../support/actions";
 import { admin, api, createAssignment, launchApp } from "../support/app";
 
-const { createEquipment, logWork } = globalThis.serverSide;
+const { createEquipment, getWorkOrder, logWork } = globalThis.serverSide;
 
 const LATER_VALUES = {
   status: "awaiting_parts",
@@ -34,6 +34,20 @@ describe("with values from a later server", () => {
     await launchApp({ client: worker, path: `work-orders/${workOrder.id}` });
     await findText("Status history");
     await findText("Awaiting parts");
+  });
+
+  test("an order can be edited without replacing its unknown values", async () => {
+    const { workOrder } = await createAssignment({ priority: "high" });
+    replaceResponseValues(LATER_VALUES);
+    await launchApp({ client: admin, path: `work-orders/${workOrder.id}` });
+    await press("Edit");
+    await fillFields({ Title: "Clear the inlet" });
+    await press("Save");
+    await findText("Clear the inlet");
+    expect(await getWorkOrder(admin, workOrder)).toMatchObject({
+      title: "Clear the inlet",
+      priority: "high",
+    });
   });
 
   test("a member with an unknown role sees their own orders", async () => {
