@@ -165,6 +165,28 @@ describe("response", () => {
   });
 });
 
+describe("a report that names no measures", () => {
+  const getDefaultReport = (query) =>
+    admin.get("/reports", { ...YEAR_2026, groupBy: "category", ...query });
+
+  test("answers every figure", async () => {
+    const workOrder = await createPotholeOrder();
+    await logTwoHours(workOrder, { quantity: 8 });
+    await completeAt(workOrder, "2026-01-12T03:00:00.000Z");
+    const { rows } = await getDefaultReport();
+    assert.deepEqual(
+      pickColumns(rows, "quantity", "unitCost", "onTimePct", "medianDays"),
+      [[8, 25, 100, 1.5]],
+    );
+  });
+
+  test("has no row for a late order without any work", async () => {
+    await createPotholeOrder();
+    clock.set("2026-01-20T06:00:00.000Z");
+    assert.deepEqual((await getDefaultReport({ from: "2026-01-12" })).rows, []);
+  });
+});
+
 describe("budgets", () => {
   test("only the cost of budgeted types uses up the total budget", async () => {
     await createWorkType(admin, {

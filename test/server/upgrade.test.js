@@ -15,6 +15,8 @@ import groupBy from "lodash/groupBy.js";
 import noop from "lodash/noop.js";
 
 import { SAMPLE_PASSWORD } from "../../dev/seed/logins.js";
+import { createWorkType } from "../support/dispatchFactories.js";
+import { buildArea, setDistricts } from "../support/districtFactories.js";
 import {
   createIssue,
   createWorkOrder,
@@ -39,6 +41,8 @@ const FIXTURES_DIRECTORY = path.join(
   import.meta.dirname,
   "../upgrade/fixtures",
 );
+
+const LIFETIME_RANGE = { from: "2015-01-01", to: "2030-12-31" };
 
 for (const fixtureName of readdirSync(FIXTURES_DIRECTORY)) {
   describe(`a ${fixtureName} town, after its upgrade,`, () => {
@@ -282,6 +286,46 @@ for (const fixtureName of readdirSync(FIXTURES_DIRECTORY)) {
         items.map(({ number }) => number),
         items.map((issue, index) => items.length - index),
       );
+    });
+
+    test("reports stored orders under a work type that they are given", async () => {
+      const admin = getClient("admin");
+      const { id: workTypeId } = await createWorkType(admin, { targetDays: 3 });
+      const { items } = await admin.get("/work-orders", {
+        status: "completed",
+      });
+      await admin.post("/work-orders/bulk-edit", {
+        workOrderIds: items.map(({ id }) => id),
+        workTypeId,
+      });
+
+      const { total } = await admin.get("/reports", {
+        ...LIFETIME_RANGE,
+        groupBy: "category",
+        workTypeId,
+      });
+      assert.deepEqual(
+        [total.cost, total.dueCount],
+        [sumAmounts(items.map(({ costTotal }) => costTotal)), items.length],
+      );
+    });
+
+    test("reports a stored order under a new district", async () => {
+      const admin = getClient("admin");
+      const storedOrder = await admin.get(`/work-orders/${workOrder.id}`);
+      const [ward] = await setDistricts(
+        server.context,
+        await admin.get("/me"),
+        [buildArea("Ward 1", storedOrder)],
+      );
+
+      const { items } = await admin.get("/reports/orders", {
+        ...LIFETIME_RANGE,
+        groupBy: "district",
+        key: ward.id,
+        limit: 200,
+      });
+      assert.ok(items.some(({ id }) => id === workOrder.id));
     });
 
     test("continues the invoice numbers", async () => {

@@ -3,7 +3,7 @@ import {
   reassignOrderDistricts,
 } from "../queries/orderDistricts.js";
 
-const BATCH_SIZE = 250;
+const BATCH_SIZE = 100;
 
 /** Gives older orders their district under new boundaries, in transactions short enough for saves to pass. */
 export async function continueDistrictAssignments(context, signal) {

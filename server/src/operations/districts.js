@@ -12,7 +12,7 @@ import { reassignOrderDistricts } from "../queries/orderDistricts.js";
 import { recordAudit } from "./shared/recordAudit.js";
 
 // Older orders follow in jobs/continueDistrictAssignments.js, so that no save waits long.
-const MAX_IMMEDIATE_ORDERS = 10_000;
+const MAX_IMMEDIATE_ORDERS = 1000;
 
 // Sorts "Ward 2" before "Ward 10".
 const nameCollator = new Intl.Collator("en", { numeric: true });

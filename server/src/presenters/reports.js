@@ -76,15 +76,17 @@ function presentRows(rows, figureSets, { groupBy, measures: [measure] }) {
   const entries = rows.map((sums) => {
     const row = createRow(sums.key, getRowLabel(sums, groupBy));
     assignFigures(row, sums, sums.count);
-    for (const { byKey } of figureSets) assignExtraFigures(row, byKey[row.key]);
-    return { row, size: row[measure] ?? 0, name: sums.name ?? "" };
+    for (const { byKey } of figureSets)
+      assignExtraFigures(row, byKey.get(row.key));
+    const { cost, count } = row;
+    return { row, size: row[measure] ?? 0, cost, count, name: sums.name ?? "" };
   });
   if (groupBy !== "month") {
     entries.sort(
       (left, right) =>
         right.size - left.size ||
-        right.row.cost - left.row.cost ||
-        right.row.count - left.row.count ||
+        right.cost - left.cost ||
+        right.count - left.count ||
         Number(left.name > right.name) - Number(left.name < right.name),
     );
   }
@@ -93,7 +95,8 @@ function presentRows(rows, figureSets, { groupBy, measures: [measure] }) {
 
 function sumRows(rows, orderCount) {
   const sums = { hourHundredths: sumBy(rows, "hourHundredths") };
-  for (const { column } of COST_COLUMNS) sums[column] = sumBy(rows, column);
+  for (const { column } of COST_COLUMNS)
+    sums[column] = sumBy(rows, (row) => row[column]);
   return assignFigures(createRow(), sums, orderCount);
 }
 

@@ -75,7 +75,7 @@ const LINE_SOURCES = [
     ...Object.fromEntries(
       COST_KINDS.map((kind) => [
         getCentsColumn(kind),
-        `x.imported_row_json ->> '$.cents.${kind.field}'`,
+        `coalesce(x.imported_row_json ->> '$.cents.${kind.field}', 0)`,
       ]),
     ),
   },

@@ -5,8 +5,6 @@ import {
   FIELDS_BY_GROUPING,
   splitIntoMonths,
 } from "@townkeep/domain/reporting.js";
-import groupRecords from "lodash/groupBy.js";
-import mapValues from "lodash/mapValues.js";
 import pick from "lodash/pick.js";
 import round from "lodash/round.js";
 import sumBy from "lodash/sumBy.js";
@@ -15,7 +13,11 @@ import uniqBy from "lodash/uniqBy.js";
 
 import { selectRows } from "../db/statements.js";
 import { COST_CENTS, LINE_VALUE_SUMS } from "./costLineSql.js";
-import { buildReportFilter, describeGrouping } from "./reportGroups.js";
+import {
+  buildReportFilter,
+  describeGrouping,
+  summarizeByKey,
+} from "./reportGroups.js";
 import { buildMonthShares, buildOrderShareParts } from "./reportSql.js";
 
 const MIN_ROUNDED_UNIT_CENTS = 10;
@@ -26,7 +28,7 @@ function selectUnitSums(
   { shareParts, groupColumn = "profile_seq", key },
   params,
 ) {
-  const groupColumns = uniq(["profile_seq", groupColumn]).join(", ");
+  const groupColumns = uniq([groupColumn, "profile_seq"]).join(", ");
   const sums = shareParts.map(
     (part) => `
       SELECT ${groupColumns}, sum(quantity) AS quantity, sum(${COST_CENTS}) AS cents, count(*) AS count
@@ -100,8 +102,8 @@ export function getReportQuantities(db, organization, query) {
         );
   return {
     total: summarizeQuantities(totalSums),
-    byKey: mapValues(
-      groupRecords(rowSums, "key"),
+    byKey: summarizeByKey(
+      rowSums,
       groupBy === "assignee"
         ? summarizeAssigneeQuantities
         : summarizeQuantities,

@@ -5,13 +5,15 @@ import {
   splitIntoMonths,
 } from "@townkeep/domain/reporting.js";
 import { DAY_MS } from "@townkeep/domain/timeSpans.js";
-import groupRecords from "lodash/groupBy.js";
-import mapValues from "lodash/mapValues.js";
 import round from "lodash/round.js";
 import sumBy from "lodash/sumBy.js";
 
 import { selectRows } from "../db/statements.js";
-import { buildFieldKey, buildReportFilter } from "./reportGroups.js";
+import {
+  buildFieldKey,
+  buildReportFilter,
+  summarizeByKey,
+} from "./reportGroups.js";
 
 const DAY_SECONDS = DAY_MS / 1000;
 
@@ -28,11 +30,15 @@ function selectTallies(db, organization, query, { key, join = "" }) {
   const { conditions, params } = buildReportFilter(organization, query);
   const filter = ["r.org_id = @orgId", ...conditions].join(" AND ");
   const sql = `
-    SELECT ${key} AS key, count(*) AS dueCount,
-           count(*) FILTER (WHERE r.finished_at < next_day_start(r.target_date, @timeZone)) AS onTimeCount,
+    WITH target_days AS MATERIALIZED (
+      SELECT target_date, next_day_start(target_date, @timeZone) AS end_at
+      FROM work_orders INDEXED BY work_orders_by_target_date
+      WHERE org_id = @orgId AND target_date BETWEEN @from AND @to GROUP BY target_date
+    )
+    SELECT ${key} AS key, count(*) AS dueCount, count(*) FILTER (WHERE r.finished_at < d.end_at) AS onTimeCount,
            '[]' AS secondsJson
-    FROM work_orders r INDEXED BY work_orders_by_target_date ${join}
-    WHERE ${filter} AND r.target_date BETWEEN @from AND @to AND r.status <> 'cancelled'
+    FROM target_days d CROSS JOIN work_orders r INDEXED BY work_orders_by_target_date ${join}
+    WHERE ${filter} AND r.target_date = d.target_date AND r.status <> 'cancelled'
       AND iif(r.status = 'completed', ${ENDS_AFTER_REPORT}, r.target_date < @today)
     GROUP BY 1
     UNION ALL
@@ -92,6 +98,6 @@ export function getReportResponse(db, organization, query) {
       : rowTallies;
   return {
     total: summarizeResponse(totalTallies),
-    byKey: mapValues(groupRecords(rowTallies, "key"), summarizeResponse),
+    byKey: summarizeByKey(rowTallies, summarizeResponse),
   };
 }

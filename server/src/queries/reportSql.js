@@ -18,7 +18,9 @@ const BOUND_PERIOD = {
   end: "CAST(@endMs AS INTEGER)",
 };
 
-const ORDER_COLUMNS = "work_order_seq, profile_seq, asset_seq";
+// SQLite sorts a column faster when it holds only integers.
+const ORDER_COLUMNS =
+  "work_order_seq, profile_seq, coalesce(asset_seq, 0) AS asset_seq";
 const SHARE_COLUMNS = `${ORDER_COLUMNS}, ${LINE_VALUES}`;
 
 const ORDER_SCOPE = "s.scope = 'order' AND s.assignee_key = ''";

@@ -30,7 +30,10 @@ export function createReportsRouter(context) {
 
   router.get("/", async (req, res) => {
     const query = parseInput(reportQuerySchema, req.query);
-    const json = await runReport(context, req.member, "json", query);
+    const json = await runReport(context, req.member, "json", {
+      ...query,
+      hasDefaultMeasures: req.query.measures === undefined,
+    });
     res.type("json").send(json);
   });
 

@@ -1,5 +1,6 @@
 import { getPreviousYearRange } from "@townkeep/domain/reporting.js";
 import map from "lodash/map.js";
+import pick from "lodash/pick.js";
 
 import {
   formatReportCsv,
@@ -19,20 +20,27 @@ import {
 } from "../queries/reports.js";
 import { listUnpricedReportWork } from "../queries/unpricedWork.js";
 
-// Unlike cost, hours and count, these are computed only when they are asked for.
+// Each takes a further pass over the orders, so a query that names other measures does without it.
 const QUERIES_BY_MEASURE = {
   quantity: getReportQuantities,
   response: getReportResponse,
 };
 
 function buildPeriodReport(db, organization, query, requiredKeys = []) {
+  const { hasDefaultMeasures, measures } = query;
+  const measureQueries = hasDefaultMeasures
+    ? QUERIES_BY_MEASURE
+    : pick(QUERIES_BY_MEASURE, measures);
+  const budgets = getReportBudgets(db, organization, query);
   const figureSets = [
-    getReportBudgets,
-    ...query.measures.flatMap((measure) => QUERIES_BY_MEASURE[measure] ?? []),
-  ].map((getFigures) => getFigures(db, organization, query));
+    budgets,
+    ...map(measureQueries, (getFigures) => getFigures(db, organization, query)),
+  ];
+  // The default measures have every figure, but no row for a group that has only a response figure.
+  const rowFigureSets = hasDefaultMeasures ? [budgets] : figureSets;
   const rows = listReportRows(db, organization, query, [
     ...requiredKeys,
-    ...figureSets.flatMap(({ byKey }) => Object.keys(byKey)),
+    ...rowFigureSets.flatMap(({ byKey }) => [...byKey.keys()]),
   ]);
   const orderCount = countReportOrders(db, organization, query, rows);
   return presentReport({ rows, orderCount, figureSets }, query);

@@ -18,6 +18,7 @@ export default function CostTrendPanel() {
   const { groupBy } = TREND_REPORT;
   const query = useApiQuery("getReport", {
     groupBy,
+    measures: "cost",
     ...resolveDateRange(TREND_REPORT, getToday()),
   });
   const rows = query.data?.rows;

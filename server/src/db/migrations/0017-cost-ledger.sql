@@ -53,7 +53,4 @@ CREATE TABLE cost_subtotals (
 
 CREATE INDEX cost_subtotals_by_order ON cost_subtotals (work_order_seq, scope);
 
--- The columns by which reports group and filter, without the rest of each row.
-CREATE INDEX work_orders_for_reports ON work_orders (seq, category, status, asset_id);
-
 SELECT request_rebuild('cost_ledger');

@@ -88,9 +88,6 @@ CREATE INDEX condition_ratings_by_work_order ON condition_ratings (work_order_id
 -- The current class of the order's asset, copied so that reports read it from their index.
 ALTER TABLE work_orders ADD COLUMN asset_class_id TEXT;
 
-DROP INDEX work_orders_for_reports;
-CREATE INDEX work_orders_for_reports ON work_orders (seq, category, status, asset_id, work_type_id, asset_class_id);
-
 CREATE TRIGGER work_orders_after_asset_insert AFTER INSERT ON work_orders
 WHEN (SELECT class_id FROM assets WHERE id = new.asset_id) IS NOT new.asset_class_id
 BEGIN

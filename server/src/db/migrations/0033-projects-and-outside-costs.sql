@@ -16,9 +16,6 @@ ALTER TABLE work_orders ADD COLUMN project_id TEXT REFERENCES projects (id);
 
 CREATE INDEX work_orders_by_project ON work_orders (project_id, status, cost_total_cents) WHERE project_id IS NOT NULL;
 
-DROP INDEX work_orders_for_reports;
-CREATE INDEX work_orders_for_reports ON work_orders (seq, category, status, asset_id, work_type_id, asset_class_id, project_id);
-
 ALTER TABLE organizations ADD COLUMN fringe_pct REAL;
 ALTER TABLE organizations ADD COLUMN overtime_fringe_pct REAL;
 

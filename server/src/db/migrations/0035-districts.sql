@@ -21,7 +21,3 @@ CREATE INDEX districts_by_organization ON districts (org_id, sort_index);
 ALTER TABLE work_orders ADD COLUMN district_id TEXT;
 
 CREATE INDEX work_orders_by_district ON work_orders (district_id) WHERE district_id IS NOT NULL;
-
-DROP INDEX work_orders_for_reports;
-CREATE INDEX work_orders_for_reports
-  ON work_orders (seq, category, status, asset_id, work_type_id, asset_class_id, project_id, district_id);

@@ -27,14 +27,15 @@ ALTER TABLE cost_subtotals ADD COLUMN asset_seq INTEGER;
 ALTER TABLE cost_subtotals ADD COLUMN quantity REAL;
 ALTER TABLE cost_lines ADD COLUMN quantity REAL;
 
-DROP INDEX work_orders_for_reports;
-
+-- These two hold every field by which reports group and filter, so that response figures read no work order.
 CREATE INDEX work_orders_by_target_date ON work_orders (
-  org_id, target_date, finished_at, reported_at, status, category, work_type_id, district_id
+  org_id, target_date, finished_at, reported_at,
+  status, category, work_type_id, district_id, asset_class_id, project_id, asset_id, assignee_ids_json
 ) WHERE target_date IS NOT NULL;
 
 CREATE INDEX completed_orders_by_time ON work_orders (
-  org_id, finished_at, reported_at, status, category, work_type_id, district_id
+  org_id, finished_at, reported_at, unixepoch(finished_at) - unixepoch(reported_at),
+  status, category, work_type_id, district_id, asset_class_id, project_id, asset_id, assignee_ids_json
 ) WHERE status = 'completed';
 
 SELECT request_rebuild('cost_ledger');
