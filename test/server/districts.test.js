@@ -3,6 +3,7 @@ import { after, before, beforeEach, test } from "node:test";
 
 import { continueDistrictAssignments } from "@townkeep/server/src/jobs/continueDistrictAssignments.js";
 import { reassignOrderDistricts } from "@townkeep/server/src/queries/orderDistricts.js";
+import runReport from "@townkeep/server/src/tasks/runReport.js";
 
 import {
   buildArea,
@@ -107,6 +108,27 @@ test("the job reassigns the orders that one batch left", async () => {
   await continueDistrictAssignments(server.context);
 
   assert.equal((await getWorkOrder(admin, olderOrder)).districtId, null);
+});
+
+test("a report by district says when older orders await their district", async () => {
+  const { db, clock } = server.context;
+  const orgId = admin.organization.id;
+  await createWorkOrder(admin);
+  await createWorkOrder(admin);
+  reassignOrderDistricts(db, orgId, { limit: 1, now: clock.now() });
+
+  // Called directly, because the job could empty the backlog during a request.
+  const json = runReport(db, {
+    output: "json",
+    orgId,
+    query: {
+      groupBy: "district",
+      measures: ["cost"],
+      from: "2026-01-01",
+      to: "2026-12-31",
+    },
+  });
+  assert.equal(JSON.parse(json).reassigning, true);
 });
 
 test("a search does not match a district's name", async () => {

@@ -80,6 +80,8 @@ describe("cost", () => {
           quantity: null,
           unitCost: null,
           onTimePct: null,
+          onTimeCount: 0,
+          dueCount: 0,
           medianDays: null,
           budget: null,
         },

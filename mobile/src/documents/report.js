@@ -12,6 +12,7 @@ import {
   listReportNotes,
   listTableFields,
   listTotals,
+  REASSIGNING_MESSAGE,
 } from "../utils/reportFigures";
 import { getReportFilters, toReportQuery } from "../utils/reportParams";
 import { joinFacts } from "../utils/text";
@@ -135,6 +136,7 @@ export async function loadReportDocument(
           "Some work in these dates has no hourly rate, so the cost is understated.",
           "alert",
         ),
+      report.reassigning && renderParagraph(REASSIGNING_MESSAGE, "alert"),
       renderHeadlines(report, definition, format),
       renderSection(
         chart.title,

@@ -149,3 +149,6 @@ export function listReportNotes({ total }, definition) {
       `Figures after “was” are for ${formatDateRange(getPreviousYearRange(definition))}.`,
   ].filter(Boolean);
 }
+
+export const REASSIGNING_MESSAGE =
+  "Older work orders are still being placed in their districts, so these figures are not final.";

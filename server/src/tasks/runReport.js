@@ -8,6 +8,7 @@ import {
   presentReport,
   presentReportOrder,
 } from "../presenters/reports.js";
+import { listDistrictBacklogs } from "../queries/orderDistricts.js";
 import { findOrganization } from "../queries/organizations.js";
 import { getReportBudgets } from "../queries/reportBudgets.js";
 import { buildReportFilter } from "../queries/reportGroups.js";
@@ -59,10 +60,18 @@ function buildReport(db, organization, query) {
   return presentComparison(current, previous, query);
 }
 
+function awaitsDistricts(db, organization, { groupBy, districtId }) {
+  if (groupBy !== "district" && !districtId) return false;
+  return listDistrictBacklogs(db).some(
+    ({ orgId }) => orgId === organization.id,
+  );
+}
+
 // Text crosses to the request thread much faster than thousands of row objects.
 function buildReportJson(db, organization, query) {
   return JSON.stringify({
     ...buildReport(db, organization, query),
+    ...(awaitsDistricts(db, organization, query) && { reassigning: true }),
     unpricedWork: listUnpricedReportWork(
       db,
       buildReportFilter(organization, query),

@@ -13,6 +13,7 @@ import ReportControls from "../../components/reports/ReportControls";
 import ReportTable from "../../components/reports/ReportTable";
 import ReportTotalsCard from "../../components/reports/ReportTotalsCard";
 import SavedReportSheet from "../../components/reports/SavedReportSheet";
+import Banner from "../../components/ui/Banner";
 import EmptyCard from "../../components/ui/EmptyCard";
 import Panel from "../../components/ui/Panel";
 import QueryStatus from "../../components/ui/QueryStatus";
@@ -23,7 +24,11 @@ import { usePrintAction } from "../../hooks/usePrintAction";
 import { useRememberedParams } from "../../hooks/useRememberedParams";
 import { useReportDefinition } from "../../hooks/useReportDefinition";
 import { useRuntime } from "../../services/RuntimeContext";
-import { formatDateRange, listReportNotes } from "../../utils/reportFigures";
+import {
+  formatDateRange,
+  listReportNotes,
+  REASSIGNING_MESSAGE,
+} from "../../utils/reportFigures";
 import { getReportFilters, toReportQuery } from "../../utils/reportParams";
 import { joinFacts } from "../../utils/text";
 
@@ -74,6 +79,9 @@ function ReportResults({
   return (
     <>
       <UnpricedWorkBanner unpricedWork={report.unpricedWork} />
+      {report.reassigning && (
+        <Banner tone="amber" message={REASSIGNING_MESSAGE} />
+      )}
       <ReportTotalsCard
         caption={joinFacts(name, formatDateRange(definition))}
         figures={report.total}
