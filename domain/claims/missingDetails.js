@@ -9,12 +9,16 @@ function listLaborGaps({ record: { member }, hourlyRate }) {
   ];
 }
 
-function listEquipmentGaps({ record: use }) {
+function listEquipmentGaps({ record: use }, usesClaimRates) {
   const { equipment, id, workOrderId, workOrderNumber, start, end } = use;
   const subject = { id: equipment.id, name: equipment.name };
-  const hasRate = equipment.claimRate !== null || use.hourlyRate > 0;
+  const lacksClaimRate = equipment.claimRate === null;
+  const hasRate = !lacksClaimRate || use.hourlyRate > 0;
   return [
     !hasRate && { kind: "equipmentRate", ...subject },
+    hasRate &&
+      lacksClaimRate &&
+      usesClaimRates && { kind: "claimRate", ...subject },
     !equipment.costCode && { kind: "costCode", ...subject },
     !use.operator && {
       kind: "operator",
@@ -28,11 +32,14 @@ function listEquipmentGaps({ record: use }) {
   ];
 }
 
-/** Takes the result of buildClaimLines. */
+/** Takes the result of buildClaimLines. A claim rate is missing only if another machine has one. */
 export function listMissingDetails({ labor, equipment }) {
+  const usesClaimRates = equipment.some(
+    ({ record }) => record.equipment.claimRate !== null,
+  );
   const items = [
     ...labor.flatMap(listLaborGaps),
-    ...equipment.flatMap(listEquipmentGaps),
+    ...equipment.flatMap((line) => listEquipmentGaps(line, usesClaimRates)),
   ];
   return uniqBy(items.filter(Boolean), ({ kind, id }) => `${kind} ${id}`);
 }

@@ -213,6 +213,22 @@ test("a claim lists each missing detail once, with the record to correct", async
   ]);
 });
 
+test("a claim names a machine that lacks a claim rate when another has one", async () => {
+  const { workOrder, member, getClaim } = await createStorm();
+  const machines = [
+    await createEquipment(admin, { costCode: "8720" }),
+    await createEquipment(admin, { costCode: "8393", claimRate: 80 }),
+  ];
+  for (const machine of machines)
+    await allocateEquipment(admin, workOrder, machine, {
+      operatorId: member.id,
+    });
+
+  assert.deepEqual(pickColumns((await getClaim()).missing, "kind", "id"), [
+    ["claimRate", machines[0].id],
+  ]);
+});
+
 test("a claim's workbook has figures as numbers and users' text as text", async () => {
   const { project, logShift } = await createStorm({
     name: "=1+1 <b>&",

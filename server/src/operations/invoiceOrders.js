@@ -1,6 +1,7 @@
 /** Keeps a draft's lines in step with the work of its orders. */
 import { randomUUID } from "node:crypto";
 
+import { ApiError } from "@townkeep/domain/errors.js";
 import {
   applyRepricings,
   insertOrderLines,
@@ -48,12 +49,15 @@ export function createOrderLines(context, actor, workOrderIds) {
     requireWorkOrder(context, actor, id),
   );
   workOrders.forEach(assertInvoiceable);
-  return sortBy(workOrders, "number").flatMap((workOrder) =>
-    createLines(
-      workOrder,
-      listCostRecords(context.db, actor.orgId, workOrder.id),
-    ),
-  );
+  return sortBy(workOrders, "number").flatMap((workOrder) => {
+    const recordLists = listCostRecords(context.db, actor.orgId, workOrder.id);
+    if (workOrder.imported && recordLists.logEntries.length === 0) {
+      throw new ApiError("bad_transition", {
+        message: `Work order #${workOrder.number} has only imported work, so it cannot be invoiced.`,
+      });
+    }
+    return createLines(workOrder, recordLists);
+  });
 }
 
 /** Reserves and frees orders so that `draft` holds `workOrderIds`, and returns its new lines. */

@@ -5,6 +5,10 @@ import { getStatement } from "../db/statements.js";
 const SELECT_IMPORTED_ORDER =
   "SELECT seq, id, imported_row_json -> 'values' AS valuesJson FROM work_orders";
 
+/** The part of the order `w`'s cost that was imported, which is never billed or claimed. */
+export const IMPORTED_CENTS =
+  "(SELECT total(value) FROM json_each(w.imported_row_json, '$.cents'))";
+
 function mapImportedOrder({ seq, id, valuesJson }) {
   return { seq, id, ...JSON.parse(valuesJson) };
 }

@@ -7,6 +7,7 @@ import {
   insertRow,
   updateRow,
 } from "../db/statements.js";
+import { IMPORTED_CENTS } from "./importedOrders.js";
 
 const OVERDUE_CONDITION = "(status = 'issued' AND due_date < @today) IS TRUE";
 
@@ -123,11 +124,12 @@ export function listBillingParties(db, orgId, { q, ...page }) {
   );
 }
 
+/** Each order's `costTotal` is what can be billed, so it leaves out imported costs. */
 export function listInvoiceOrders(db, orgId, workOrderIds) {
   return getStatement(
     db,
     `SELECT w.id, w.number, w.title, w.status, w.invoice_id AS invoiceId,
-            w.cost_total_cents / 100.0 AS costTotal, w.unbilled_cents / 100.0 AS unbilledCost
+            (w.cost_total_cents - ${IMPORTED_CENTS}) / 100.0 AS costTotal, w.unbilled_cents / 100.0 AS unbilledCost
      FROM json_each(?) ids CROSS JOIN work_orders w ON w.id = ids.value
      WHERE w.org_id = ? ORDER BY w.number`,
   ).all(JSON.stringify(workOrderIds), orgId);

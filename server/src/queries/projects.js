@@ -6,6 +6,7 @@ import {
   updateRow,
 } from "../db/statements.js";
 import { MEASURE_SUMS } from "./costLineSql.js";
+import { IMPORTED_CENTS } from "./importedOrders.js";
 
 const PROJECT_ORDERS = "work_orders w INDEXED BY work_orders_by_project";
 
@@ -62,6 +63,11 @@ export function sumProjectLedger(db, orgId, id) {
     `SELECT ${MEASURE_SUMS} FROM ${PROJECT_ORDERS} CROSS JOIN cost_lines l ON l.work_order_seq = w.seq
      WHERE w.project_id = (SELECT id FROM projects WHERE org_id = ? AND id = ?)`,
   ).get(orgId, id);
+}
+
+export function sumProjectImportedCost(db, orgId, id) {
+  const sql = `SELECT total(${IMPORTED_CENTS}) / 100 FROM ${PROJECT_ORDERS} WHERE w.org_id = ? AND w.project_id = ?`;
+  return getStatement(db, sql).pluck().get(orgId, id);
 }
 
 export function insertProject(db, orgId, project) {

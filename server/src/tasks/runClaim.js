@@ -3,7 +3,7 @@ import { buildClaim } from "@townkeep/domain/claims/buildClaim.js";
 import { createClaimWorkbook } from "../exports/claimWorkbook.js";
 import { listClaimRecords } from "../queries/claimRecords.js";
 import { findOrganization } from "../queries/organizations.js";
-import { findProject } from "../queries/projects.js";
+import { findProject, sumProjectImportedCost } from "../queries/projects.js";
 
 const SERIALIZERS = { json: JSON.stringify, xlsx: createClaimWorkbook };
 
@@ -17,6 +17,7 @@ function loadClaim(db, { orgId, projectId, claimWindow }) {
     project: findProject(db, orgId, projectId),
     from: claimWindow.from ?? null,
     to: claimWindow.to ?? null,
+    importedCost: sumProjectImportedCost(db, orgId, projectId),
     ...buildClaim(records, organization, claimWindow),
   };
 }

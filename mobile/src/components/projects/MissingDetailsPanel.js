@@ -13,6 +13,7 @@ const KIND_LABELS = {
   memberRate: "time without an hourly rate",
   jobTitle: "no job title",
   equipmentRate: "no rate",
+  claimRate: "no claim rate, so your own is used",
   costCode: "no cost code",
   operator: "no operator",
 };

@@ -11,6 +11,7 @@ import ScrollScreen from "../../components/layout/ScrollScreen";
 import ClaimSheetPanel from "../../components/projects/ClaimSheetPanel";
 import ClaimWindowSheet from "../../components/projects/ClaimWindowSheet";
 import MissingDetailsPanel from "../../components/projects/MissingDetailsPanel";
+import Banner from "../../components/ui/Banner";
 import Button from "../../components/ui/Button";
 import EmptyCard from "../../components/ui/EmptyCard";
 import FigureHero from "../../components/ui/FigureHero";
@@ -93,7 +94,7 @@ export default function ClaimScreen({ navigation, route }) {
   const claim = query.data;
   if (!claim) return <LoadingScreen title="Claim" query={query} />;
 
-  const { project, totals, missing } = claim;
+  const { project, totals, missing, importedCost } = claim;
   const sheets = buildClaimSheets(claim).filter(({ rows }) => rows.length > 0);
   return (
     <ScrollScreen title="Claim">
@@ -107,6 +108,11 @@ export default function ClaimScreen({ navigation, route }) {
           value: formatMoney(totals[name]),
         }))}
       />
+      {Boolean(importedCost) && (
+        <Banner
+          message={`${formatMoney(importedCost)} of this project's cost was imported from other records, and is left out of the claim.`}
+        />
+      )}
       <WindowButtons claim={claim} onChange={navigation.setParams} />
       {missing.length > 0 && <MissingDetailsPanel items={missing} />}
       {sheets.length > 0 ? (
