@@ -30,7 +30,12 @@ export const createPaymentSchema = buildCreateSchema({
   expected: buildExpectedSchema(["balance"]).optional(),
 });
 
-export const paymentFormSchema = z.object({
-  ...paymentFields,
-  date: dateSchema,
-});
+export function createPaymentFormSchema(today) {
+  return z.object({
+    ...paymentFields,
+    date: dateSchema.refine(
+      (date) => date <= today,
+      "Choose today or an earlier day.",
+    ),
+  });
+}

@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { paymentFormSchema } from "@townkeep/domain/schemas/payments.js";
+import { createPaymentFormSchema } from "@townkeep/domain/schemas/payments.js";
 
 import { useCreateOnce } from "../../hooks/useCreateOnce";
 import { useFormat } from "../../hooks/useFormat";
@@ -41,7 +41,7 @@ export default function PaymentSheet({ invoice, onClose }) {
   }
 
   const form = useSchemaForm({
-    schema: paymentFormSchema,
+    schema: createPaymentFormSchema(format.getToday()),
     defaultValues: { amount: "", date: format.getToday(), reference: "" },
     save: useCreateOnce(createPayment),
     onSaved: onClose,
