@@ -6,6 +6,7 @@ import sumBy from "lodash/sumBy.js";
 import { getLocalDate } from "./calendar.js";
 import { calculateLineCents, sumAmounts, toAmount } from "./money.js";
 import { calculateOrderCost } from "./orderCost.js";
+import { isPercentageLine } from "./percentageLines.js";
 import { getDurationMs } from "./timeSpans.js";
 
 export const MAX_BACKING_PHOTOS = 30;
@@ -73,4 +74,27 @@ export function buildOrderBacking(
       cost: bill.amount,
     })),
   };
+}
+
+/**
+ * The `{ label, amount }` parts that add up to the invoice's subtotal: the sheet's recorded cost, each
+ * percentage, and the net of any lines that were typed, changed or removed.
+ */
+export function listSubtotalParts({ lines, subtotal }, { workOrders }) {
+  const parts = [
+    {
+      label: "Cost of the work, as detailed below",
+      amount: sumAmounts(workOrders.map(({ costTotal }) => costTotal)),
+    },
+    ...lines
+      .filter(isPercentageLine)
+      .map(({ desc, unitPrice }) => ({ label: desc, amount: unitPrice })),
+  ];
+  const remainder = sumAmounts([
+    subtotal,
+    ...parts.map(({ amount }) => -amount),
+  ]);
+  if (remainder === 0) return parts;
+  const label = remainder > 0 ? "Other charges" : "Reductions";
+  return [...parts, { label, amount: remainder }];
 }

@@ -1,3 +1,4 @@
+import { listSubtotalParts } from "@townkeep/domain/backingSheet.js";
 import {
   formatCalendarDate,
   formatDate,
@@ -121,14 +122,32 @@ function renderOrder(workOrder, { currency, timeZone }, photoUris) {
   ];
 }
 
+function renderSubtotalParts(invoice, sheet) {
+  const { currency } = invoice.issuer;
+  const parts = listSubtotalParts(invoice, sheet);
+  const columns = [
+    { heading: "The invoice, before tax", getValue: ({ label }) => label },
+    {
+      heading: "Amount",
+      width: 17,
+      isNumeric: true,
+      getValue: ({ amount }) => formatMoney(amount, currency),
+      total: formatMoney(invoice.subtotal, currency),
+    },
+  ];
+  return (
+    parts.length > 1 &&
+    markup`<section>${renderTable(columns, parts)}</section>`
+  );
+}
+
 /** `sheet` is from GET /invoices/:id/backing-sheet, and `photoUris` from loadPhotoUris. */
-export function renderBackingSheet(
-  { number, reference, issuer },
-  { sheet, photoUris },
-) {
+export function renderBackingSheet(invoice, { sheet, photoUris }) {
+  const { number, reference, issuer } = invoice;
   return markup`<header class="columns new-page">
     <div><h1>Backing sheet</h1><p class="lead">Invoice #${number}</p></div>
     <div class="origin"><p><strong>${issuer.name}</strong></p><p>${reference}</p></div>
   </header>
+  ${renderSubtotalParts(invoice, sheet)}
   ${sheet.workOrders.map((workOrder) => renderOrder(workOrder, issuer, photoUris))}`;
 }

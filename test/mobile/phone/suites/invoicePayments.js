@@ -144,3 +144,23 @@ testScreen(
     expect(html.match(/<img/g)).toHaveLength(1);
   },
 );
+
+testScreen(
+  "InvoiceDetail",
+  "reconciles the backing sheet with an edited draft",
+  async (openScreen) => {
+    const { id, lines } = await createDraft();
+    const draft = await admin.patch(`/invoices/${id}`, {
+      hasBackingSheet: true,
+      lines: [
+        { ...lines[0], unitPrice: 80 },
+        { desc: "Overhead", percent: 10 },
+      ],
+    });
+    await openScreen(admin, draft);
+
+    expect(await getSharedHtml()).toMatch(
+      /Backing sheet.*\$100\.00.*Overhead.*\$8\.00.*Reductions.*\$20\.00.*\$88\.00/s,
+    );
+  },
+);
