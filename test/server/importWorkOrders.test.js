@@ -1,5 +1,6 @@
 import assert from "node:assert/strict";
 
+import { createWorkType } from "../support/dispatchFactories.js";
 import {
   createAsset,
   createStaffClient,
@@ -179,6 +180,29 @@ test("work that is logged later adds to the imported quantity", async ({
   await logWork(admin, await findOrder(admin, "patch"), { quantity: 2 });
 
   assert.equal((await findOrder(admin, "patch")).quantity, 5);
+});
+
+test("an order gets its type's target date", async ({ admin, runImport }) => {
+  await createWorkType(admin, { name: "Mowing", targetDays: 3 });
+  await runImport("workOrders", ORDERS);
+
+  assert.equal((await findOrder(admin, "18-000358")).targetDate, "2024-03-18");
+});
+
+test("a later file leaves an order the target days that it was given", async ({
+  admin,
+  runImport,
+}) => {
+  const { id } = await createWorkType(admin, { name: "Mowing", targetDays: 3 });
+  await runImport("workOrders", ORDERS);
+  await admin.patch(`/work-types/${id}`, { targetDays: 30 });
+  await runImport(
+    "workOrders",
+    ORDERS.map((line) => line.replace("On Hold", "Open")),
+  );
+
+  const { status, targetDays } = await findOrder(admin, "18-000358");
+  assert.deepEqual([status, targetDays], ["open", 3]);
 });
 
 test("an unknown work type is offered as new, and can be mapped to a stored one", async ({

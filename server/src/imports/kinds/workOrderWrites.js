@@ -10,6 +10,7 @@ import { MAX_DECIMAL_PLACES } from "@townkeep/domain/limits.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { createWorkTypeSchema } from "@townkeep/domain/schemas/workTypes.js";
 import { HOUR_MS } from "@townkeep/domain/timeSpans.js";
+import { getTargetDate } from "@townkeep/domain/workTypes.js";
 import isEmpty from "lodash/isEmpty.js";
 import isEqual from "lodash/isEqual.js";
 import isNil from "lodash/isNil.js";
@@ -26,6 +27,7 @@ import {
   findImportedRow,
   listStaffNames,
 } from "../../queries/importedOrders.js";
+import { findOrganization } from "../../queries/organizations.js";
 import { insertRecordIds } from "../../queries/recordIds.js";
 import { recordUnassignment } from "../../queries/unassignments.js";
 import {
@@ -83,20 +85,25 @@ function createStaffFinder(db, orgId) {
 
 /** Returns a function from a row's values to the order's columns. One import shares it. */
 const getOrderBuilder = memoize(({ db, clock }, orgId) => {
+  const { timeZone } = findOrganization(db, orgId);
   const findStaff = createStaffFinder(db, orgId);
   const findType = memoize(
     (name) => name && findWorkTypeByName(db, orgId, name),
   );
 
-  // A stored order passes its `createdAt`, which never changes.
-  return (
-    values,
-    createdAt = values.createdAt ?? values.finishedAt ?? clock.now(),
-  ) => {
+  // A `storedOrder` keeps its `createdAt`, and with its type its `targetDays`.
+  return (values, storedOrder) => {
+    const createdAt =
+      storedOrder?.createdAt ??
+      values.createdAt ??
+      values.finishedAt ??
+      clock.now();
     const finishedAt = isUnfinished(values)
       ? null
       : (values.finishedAt ?? createdAt);
     const workType = findType(values.workType);
+    const keepsType = workType && storedOrder?.workTypeId === workType.id;
+    const targetDays = (keepsType ? storedOrder : workType)?.targetDays ?? null;
     const asset = values.assetTag && findAssetByTag(db, orgId, values.assetTag);
     const position = hasPosition(values) ? values : asset;
     const quantity = values.quantity
@@ -128,6 +135,11 @@ const getOrderBuilder = memoize(({ db, clock }, orgId) => {
         !finishedAt || (values.createdAt && values.finishedAt)
           ? createdAt
           : null,
+      targetDays,
+      targetDate: getTargetDate(
+        { reportedAt: createdAt, targetDays },
+        timeZone,
+      ),
       finishedAt,
       updatedAt: clock.now(),
       importedRow: {
@@ -189,7 +201,7 @@ export function patchImportedOrder(context, actor, id, changes) {
     db,
     orgId,
     id,
-    getOrderBuilder(context, orgId)(values, before.createdAt),
+    getOrderBuilder(context, orgId)(values, before),
   );
 
   for (const memberId of before.assigneeIds) {
