@@ -12,9 +12,11 @@ const DOWNLOAD_CONCURRENCY = 4;
 async function loadPhotoUri({ api, services, photoCopies }, photo) {
   const uri = (await photoCopies.getUri(photo)) ?? photo.url;
   if (uri) return uri;
-  return services
-    .downloadThumbnail(api.describePhotoDownload(photo.key, "thumb"))
-    .catch(() => null);
+  const unsentUri = await services.photoStore.getUri(photo.key);
+  const thumbnail = unsentUri
+    ? services.createThumbnail(unsentUri)
+    : services.downloadThumbnail(api.describePhotoDownload(photo.key, "thumb"));
+  return thumbnail.catch(() => null);
 }
 
 /** Resolves to the URIs of the photos of `records`, by `copyId`. One that failed to load is null. */

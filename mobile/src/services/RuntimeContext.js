@@ -27,6 +27,7 @@
  *   `remove(id)` and `listIds()`. The getters resolve to null for a missing photo.
  * @property {(download: object) => Promise<object>} loadImageSource An Image source for `{ uri, headers }`.
  * @property {() => Promise} [clearPhotoCache] Deletes the photos that a phone's PhotoView has downloaded.
+ * @property {(uri: string) => Promise<string>} createThumbnail A small copy of a local image, as a data URI.
  * @property {(download: object) => Promise<string>} downloadThumbnail A small copy of the image at
  *   `{ uri, headers }`, as a data URI. Another host's image has no `headers`.
  * @property {object} documents `sharePdf({ html, fileName, isLandscape })`,

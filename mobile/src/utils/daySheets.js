@@ -19,7 +19,7 @@ export const DAY_SHEET_SCOPES = {
   all: { label: "All unfinished", getQuery: () => ({}) },
 };
 
-/** Crews, then active staff. `isDefault` marks the crews, and the field workers who are in none. */
+/** Crews, then active staff. `isDefault` marks the crews, and the people who are in none. */
 export function listSheetOwners(crews, members) {
   const crewOwners = crews
     .filter(({ activeMemberIds }) => activeMemberIds.length > 0)
@@ -33,7 +33,7 @@ export function listSheetOwners(crews, members) {
       id: member.id,
       name: getDisplayName(member),
       activeMemberIds: [member.id],
-      isDefault: member.role === "field" && !crewMemberIds.has(member.id),
+      isDefault: !crewMemberIds.has(member.id),
     }));
   return [...crewOwners, ...memberOwners];
 }

@@ -5,6 +5,7 @@ import { randomUUID } from "expo-crypto";
 import { createApi } from "../../api/createApi";
 import { location } from "./location";
 import { network } from "./network";
+import { createThumbnail } from "./resizeImage";
 
 /** The services whose libraries work the same on phones and in browsers. */
 export const sharedServices = {
@@ -12,6 +13,7 @@ export const sharedServices = {
   storage: AsyncStorage,
   createId: randomUUID,
   copyText: setStringAsync,
+  createThumbnail,
   network,
   location,
 };

@@ -2,6 +2,7 @@ import sortBy from "lodash/sortBy";
 
 import { fillFields, findText, press, waitFor } from "../support/actions";
 import { admin, createAssignment, server } from "../support/app";
+import { saveEntryOffline } from "../support/logForm";
 import { getSharedFile } from "../support/nativeModules";
 import { testScreen } from "../support/testScreen";
 
@@ -84,6 +85,11 @@ describe("a printed work order", () => {
         expect(html).not.toContain(text);
     },
   );
+
+  test("has a photo that is not sent yet", async () => {
+    await saveEntryOffline({ photoCount: 1 });
+    expect(await printDocument()).toContain('<img src="data:image/jpeg');
+  });
 });
 
 describe("a printed list", () => {
@@ -147,6 +153,18 @@ describe("day sheets", () => {
       const html = await printDocument("Print day sheets");
       expect(html).toContain("Roads job");
       expect(html).not.toContain("Parks job");
+    },
+  );
+
+  testScreen(
+    "DaySheets",
+    "counts a working administrator among everyone with work",
+    async (openScreen) => {
+      await createWorkOrder(admin, { assignees: [admin] });
+      await openScreen(admin);
+      expect(await printDocument("Print day sheets")).toContain(
+        "<h1>Ruth Admin",
+      );
     },
   );
 
