@@ -6,6 +6,7 @@ import {
   changeStatus,
   createAdmin,
   createWorkOrder,
+  getWorkOrder,
 } from "../support/factories.js";
 import { createCompletedOrder } from "../support/financeFactories.js";
 import { startTestServer } from "../support/testServer.js";
@@ -74,6 +75,45 @@ describe("a bulk edit", () => {
     await assert.rejects(editOrders([await createWorkOrder(admin)]), {
       code: "invalid",
     });
+  });
+});
+
+describe("a type that is set in bulk", async () => {
+  const { id: workTypeId } = await createWorkType(admin, {
+    targetDays: 3,
+    checklist: ["Set out cones"],
+  });
+
+  async function setType(order) {
+    await editOrders([order], { workTypeId });
+    const { checklist, ...fields } = await getWorkOrder(admin, order);
+    return { ...fields, checklist: checklist.map(({ text }) => text) };
+  }
+
+  test("fills in a missing checklist and due date", async () => {
+    const order = await setType(await createWorkOrder(admin));
+    assert.deepEqual(
+      [order.checklist, order.dueDate],
+      [["Set out cones"], order.targetDate],
+    );
+  });
+
+  test("keeps the order's own checklist and due date", async () => {
+    const order = await setType(
+      await createWorkOrder(admin, {
+        checklist: ["Call first"],
+        dueDate: "2027-02-01",
+      }),
+    );
+    assert.deepEqual(
+      [order.checklist, order.dueDate],
+      [["Call first"], "2027-02-01"],
+    );
+  });
+
+  test("fills in nothing on a completed order", async () => {
+    const order = await setType(await createCompletedOrder(admin));
+    assert.deepEqual([order.checklist, order.dueDate], [[], null]);
   });
 });
 

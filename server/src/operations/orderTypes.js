@@ -4,10 +4,15 @@ import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { workTypeChoiceSchema } from "@townkeep/domain/schemas/workTypes.js";
 import { getTargetDate } from "@townkeep/domain/workTypes.js";
 
+import { listAllChecklistItems } from "../queries/checklistItems.js";
 import { findEarliestReportTime } from "../queries/issues.js";
 import { findOrganization } from "../queries/organizations.js";
 import { findWorkOrder, updateWorkOrder } from "../queries/workOrders.js";
-import { findWorkType } from "../queries/workTypes.js";
+import {
+  findWorkType,
+  listOrderTargets,
+  updateOrderTarget,
+} from "../queries/workTypes.js";
 
 /** Gives the unparsed `body` of a new order or schedule its type's category, and any omitted title or checklist. */
 export function applyWorkTypeDefaults({ db }, orgId, body) {
@@ -38,6 +43,32 @@ export function buildTarget({ db }, orgId, { workTypeId, reportedAt }) {
     targetDays,
     targetDate: getTargetDate({ reportedAt, targetDays }, timeZone),
   };
+}
+
+/** The `checklist` and `dueDate` that the type `workTypeId` fills in where `workOrder` has none. */
+export function buildTypeFillPatch(context, workOrder, workTypeId) {
+  const { db } = context;
+  const { orgId, id, reportedAt, dueDate } = workOrder;
+  const { checklist } = requireRecord(findWorkType(db, orgId, workTypeId));
+  const { targetDate } = buildTarget(context, orgId, {
+    workTypeId,
+    reportedAt,
+  });
+  const hasChecklist = listAllChecklistItems(db, orgId, id).length > 0;
+  return {
+    ...(!hasChecklist && checklist.length > 0 && { checklist }),
+    ...(!dueDate && targetDate && { dueDate: targetDate }),
+  };
+}
+
+/** Counts each target date from the day of `reportedAt` in the organization's new `timeZone`. */
+export function realignTargetDates({ db, clock }, orgId, timeZone) {
+  const updatedAt = clock.now();
+  for (const target of listOrderTargets(db, orgId)) {
+    const targetDate = getTargetDate(target, timeZone);
+    if (targetDate !== target.targetDate)
+      updateOrderTarget(db, orgId, target.id, { targetDate, updatedAt });
+  }
 }
 
 /** Call after a report joins or leaves the order, or a linked report's `submittedAt` changes. */

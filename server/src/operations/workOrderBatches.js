@@ -3,6 +3,7 @@ import { isUnfinished } from "@townkeep/domain/lifecycle.js";
 import isEmpty from "lodash/isEmpty.js";
 import omit from "lodash/omit.js";
 
+import { buildTypeFillPatch } from "./orderTypes.js";
 import { requireWorkOrder } from "./workOrderAccess.js";
 import { patchWorkOrder } from "./workOrders.js";
 
@@ -14,6 +15,15 @@ function getSkipReason(workOrder, expected, patch) {
   if (isPlanningEdit && !isUnfinished(workOrder)) return workOrder.status;
   const isStale = !isEmpty(getConflictingValues(workOrder, expected, patch));
   return isStale ? "stale" : null;
+}
+
+/** A new type fills in an unfinished order's empty fields, as it does in the order's form. */
+function applyTypeFill(context, workOrder, patch) {
+  const { workTypeId } = patch;
+  const isNewType = workTypeId && workTypeId !== workOrder.workTypeId;
+  return isNewType && isUnfinished(workOrder)
+    ? { ...buildTypeFillPatch(context, workOrder, workTypeId), ...patch }
+    : patch;
 }
 
 /**
@@ -32,7 +42,15 @@ export function patchWorkOrders(
     const workOrder = requireWorkOrder(context, actor, id);
     const reason = getSkipReason(workOrder, expected[id], patch);
     if (reason) skipped.push({ id, number: workOrder.number, reason });
-    else items.push(patchWorkOrder(context, actor, id, patch));
+    else
+      items.push(
+        patchWorkOrder(
+          context,
+          actor,
+          id,
+          applyTypeFill(context, workOrder, patch),
+        ),
+      );
   }
   return { items, skipped };
 }

@@ -60,6 +60,20 @@ export function isWorkTypeInUse(db, orgId, id) {
   return Boolean(getStatement(db, sql).pluck().get({ orgId, id }));
 }
 
+/** The `{ id, reportedAt, targetDays, targetDate }` of each order that has a target. */
+export function listOrderTargets(db, orgId) {
+  const sql = `
+    SELECT id, coalesce(reported_at, created_at) AS reportedAt, target_days AS targetDays,
+           target_date AS targetDate
+    FROM work_orders WHERE org_id = ? AND target_date IS NOT NULL`;
+  return getStatement(db, sql).all(orgId);
+}
+
+/** Unlike updateWorkOrder, it writes neither the ledger nor the search index, which hold no target date. */
+export function updateOrderTarget(db, orgId, id, { targetDate, updatedAt }) {
+  updateRow(db, "work_orders", { orgId, id }, { targetDate, updatedAt });
+}
+
 export function insertWorkType(db, orgId, workType) {
   insertRow(db, "work_types", { ...workType, orgId });
 }

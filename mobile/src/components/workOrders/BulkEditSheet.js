@@ -81,7 +81,7 @@ export default function BulkEditSheet({ workOrders, onEdited, onClose }) {
       <WorkTypeSelect
         control={control}
         placeholder="Keep"
-        hint="A type also sets the category and the target date."
+        hint="A type also sets the category and the target date, and fills in a missing checklist or due date."
       />
       <ProjectField control={control} placeholder="Keep" />
       <Field
