@@ -102,6 +102,15 @@ describe("a resident's comment", () => {
     );
   });
 
+  test("with a time that has no offset is dated on arrival", async () => {
+    const issueId = await app.submitReport();
+
+    await postUpdate(issueId, { updated_datetime: "2026-01-12T10:00:00" });
+
+    const [{ savedAt, createdAt }] = await listComments(admin, { issueId });
+    assert.equal(savedAt.slice(0, 10), createdAt.slice(0, 10));
+  });
+
   test("notifies the office only", async () => {
     const recordId = await app.submitReport();
     await postUpdate(recordId);

@@ -8,6 +8,8 @@ import attempt from "lodash/attempt.js";
 import noop from "lodash/noop.js";
 import multer from "multer";
 
+import { createTruncatingStorage } from "./truncatingStorage.js";
+
 // multer's defaults leave all of these unlimited but fieldSize, which allows 1 MB a field.
 const MULTIPART_FIELD_LIMITS = {
   fields: 100,
@@ -16,6 +18,8 @@ const MULTIPART_FIELD_LIMITS = {
   fieldNestingDepth: 3,
   fieldArrayIndexLimit: 1000,
 };
+
+const MAX_TRUNCATED_FILE_COUNT = 100;
 
 // Parsing takes about 100 bytes for each object or array, which 3 bytes of JSON can describe.
 const MAX_JSON_CONTAINERS = 200_000;
@@ -66,22 +70,29 @@ function deleteSpooledFiles({ files = [] }, log) {
 /**
  * Parses a multipart body into `req.body` and `req.files`. Each file is spooled to its `path`, and
  * deleted when the response ends. `assertCanUpload(req)` runs before each file, and sees the
- * fields that preceded it.
+ * fields that preceded it. Files past the limits refuse the request, unless `truncatesFiles` is
+ * set: see createTruncatingStorage.
  */
 export function parseMultipartBody(
   { log, spoolDirectory },
-  { maxFileBytes, maxFileCount = 1, assertCanUpload = noop },
+  {
+    maxFileBytes,
+    maxFileCount = 1,
+    truncatesFiles = false,
+    assertCanUpload = noop,
+  },
 ) {
+  const fileLimits = truncatesFiles
+    ? { files: MAX_TRUNCATED_FILE_COUNT }
+    : { files: maxFileCount, fileSize: maxFileBytes };
   const parse = multer({
-    dest: spoolDirectory,
+    storage: truncatesFiles
+      ? createTruncatingStorage(spoolDirectory, { maxFileBytes, maxFileCount })
+      : multer.diskStorage({ destination: spoolDirectory }),
     fileFilter: (req, file, callback) =>
       callback(attempt(assertCanUpload, req), true),
     defParamCharset: "utf8",
-    limits: {
-      fileSize: maxFileBytes,
-      files: maxFileCount,
-      ...MULTIPART_FIELD_LIMITS,
-    },
+    limits: { ...fileLimits, ...MULTIPART_FIELD_LIMITS },
   }).any();
   return (req, res, next) =>
     parse(req, res, (error) => {
@@ -93,8 +104,12 @@ export function parseMultipartBody(
       if (error instanceof ApiError || error.syscall) return next(error);
       if (error.code === "LIMIT_FILE_SIZE")
         return next(createTooLargeError("A file", maxFileBytes));
+      if (error.code === "LIMIT_FIELD_VALUE") {
+        const message = `A form field can be at most ${MULTIPART_FIELD_LIMITS.fieldSize / 1024} KB.`;
+        return next(new ApiError("too_large", { message }));
+      }
       if (error.code === "LIMIT_FILE_COUNT") {
-        const message = `Attach at most ${formatCount(maxFileCount, "file")}.`;
+        const message = `Attach at most ${formatCount(fileLimits.files, "file")}.`;
         return next(createFieldError("file", message));
       }
       return next(

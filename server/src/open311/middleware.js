@@ -4,8 +4,8 @@ import { ApiError } from "@townkeep/domain/errors.js";
 import { formatNumber } from "@townkeep/domain/format.js";
 import {
   MAX_JSON_BYTES,
+  MAX_PHOTO_BYTES,
   MAX_PHOTOS_PER_RECORD,
-  MAX_UPLOAD_BYTES,
 } from "@townkeep/domain/limits.js";
 import { MINUTE_MS } from "@townkeep/domain/timeSpans.js";
 import express from "express";
@@ -104,8 +104,9 @@ export function parseFormBody(context) {
   return [
     parseUrlEncodedBody(),
     parseMultipartBody(context, {
-      maxFileBytes: MAX_UPLOAD_BYTES,
+      maxFileBytes: MAX_PHOTO_BYTES,
       maxFileCount: MAX_PHOTOS_PER_RECORD,
+      truncatesFiles: true,
       assertCanUpload: createFileCheck(),
     }),
   ];

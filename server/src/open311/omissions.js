@@ -1,10 +1,22 @@
 /** A resident cannot correct and resend a post, so what exceeds a limit is left out and named. */
-import { formatNumber } from "@townkeep/domain/format.js";
-import { MAX_LONG_TEXT_LENGTH } from "@townkeep/domain/limits.js";
+import { formatCount, formatNumber } from "@townkeep/domain/format.js";
+import {
+  MAX_LONG_TEXT_LENGTH,
+  MAX_PHOTOS_PER_RECORD,
+} from "@townkeep/domain/limits.js";
 
 const TRUNCATION_NOTICE = `The end of the description was left out. The limit is ${formatNumber(MAX_LONG_TEXT_LENGTH)} characters.`;
 
 const formatSuffix = (notice) => (notice ? `\n\n[${notice}]` : "");
+
+/** A list of one notice if there are more than MAX_PHOTOS_PER_RECORD `items`, or else of none. */
+export function listExcessNotices(items, noun) {
+  return items.length > MAX_PHOTOS_PER_RECORD
+    ? [
+        `Of ${formatCount(items.length, noun)}, all after the first ${MAX_PHOTOS_PER_RECORD} were left out.`,
+      ]
+    : [];
+}
 
 /**
  * Returns the `notice` that names every omission, if there is one, and the `text` to store, which

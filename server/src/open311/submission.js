@@ -1,4 +1,5 @@
 /** Translates a posted service request into an issue, and a posted update into a comment. */
+import { MAX_PHOTOS_PER_RECORD } from "@townkeep/domain/limits.js";
 import {
   createTextSchema,
   latitudeSchema,
@@ -11,6 +12,7 @@ import without from "lodash/without.js";
 import { z } from "zod/v3";
 
 import { assertServiceExists, CLIENT_ID_ATTRIBUTE } from "./documents.js";
+import { listExcessNotices } from "./omissions.js";
 import { parseParameters } from "./parameters.js";
 
 const CLIENT_ID_PARAMETER = `attribute[${CLIENT_ID_ATTRIBUTE}]`;
@@ -38,7 +40,8 @@ const updateSchema = z.object({
     .trim()
     .toLowerCase(),
   update_id: optionalTextSchema,
-  updated_datetime: timestampSchema.optional(),
+  // A comment with an unreadable time takes the time of its arrival.
+  updated_datetime: timestampSchema.optional().catch(undefined),
   status: createTextSchema().toUpperCase().optional(),
 });
 
@@ -62,10 +65,12 @@ const submissionSchema = z
 
 /** `parameters` is the result of collectParameters. */
 function parseForm(schema, parameters) {
-  return parseParameters(schema, {
+  const urls = [...new Set(parameters.getAll("media_url"))];
+  const values = parseParameters(schema, {
     ...Object.fromEntries(parameters),
-    media_url: [...new Set(parameters.getAll("media_url"))],
+    media_url: urls.slice(0, MAX_PHOTOS_PER_RECORD),
   });
+  return { ...values, linkNotices: listExcessNotices(urls, "photo link") };
 }
 
 function getFullName(values) {
@@ -89,6 +94,7 @@ export function parseSubmission(parameters) {
     address: values.address_string,
     reporterContact: contact || null,
     photoUrls: values.media_url,
+    linkNotices: values.linkNotices,
     clientReportId: values[CLIENT_ID_PARAMETER],
   };
 }
@@ -104,6 +110,7 @@ export function parseUpdate(parameters) {
     residentName: getFullName(values) || null,
     residentContact: compact([values.email, values.phone]).join(", ") || null,
     photoUrls: values.media_url,
+    linkNotices: values.linkNotices,
   };
 }
 

@@ -2,8 +2,9 @@
 import { randomUUID } from "node:crypto";
 
 import { ApiError } from "@townkeep/domain/errors.js";
+import { MAX_PHOTOS_PER_RECORD } from "@townkeep/domain/limits.js";
 
-import { describeOmissions } from "../open311/omissions.js";
+import { describeOmissions, listExcessNotices } from "../open311/omissions.js";
 import { findCommentByClientId } from "../queries/comments.js";
 import {
   findPairedIssue,
@@ -27,10 +28,16 @@ export function requirePairedIssue(db, pairing, id) {
 }
 
 /** Uploads the usable `photos`, and resolves to `{ photoKeys, text, notice }`. See describeOmissions. */
-async function prepareContent(context, resident, description, photos) {
+async function prepareContent(
+  context,
+  resident,
+  { text, linkNotices, photos },
+) {
   const photoKeys = [];
   const photoNotices = [];
-  for (const [index, photo] of photos.entries()) {
+  for (const [index, photo] of photos
+    .slice(0, MAX_PHOTOS_PER_RECORD)
+    .entries()) {
     try {
       photoKeys.push((await uploadPhoto(context, resident, photo)).record.key);
     } catch (error) {
@@ -38,14 +45,20 @@ async function prepareContent(context, resident, description, photos) {
       photoNotices.push(`Photo ${index + 1} was left out. ${error.message}`);
     }
   }
-  return { photoKeys, ...describeOmissions(description, photoNotices) };
+  photoNotices.push(...listExcessNotices(photos, "photo"), ...linkNotices);
+  return { photoKeys, ...describeOmissions(text, photoNotices) };
 }
 
 /**
  * Stores a report, and resolves to `{ id, notice }`. A `report.clientReportId` that the pairing
  * has sent before gives the first report's id.
  */
-export async function receivePairedIssue(context, pairing, report, photos) {
+export async function receivePairedIssue(
+  context,
+  pairing,
+  { linkNotices, ...report },
+  photos,
+) {
   const { db, runTransaction } = context;
   const resident = getResident(pairing);
   const findExisting = () =>
@@ -54,12 +67,11 @@ export async function receivePairedIssue(context, pairing, report, photos) {
   const existing = findExisting();
   if (existing) return { id: existing.id };
 
-  const { notice, ...content } = await prepareContent(
-    context,
-    resident,
-    report.text,
+  const { notice, ...content } = await prepareContent(context, resident, {
+    text: report.text,
+    linkNotices,
     photos,
-  );
+  });
   const input = { ...report, ...content, pairingId: pairing.id };
   // A concurrent retry may have stored the report while the photos were processed.
   const issue = await runTransaction(
@@ -84,7 +96,12 @@ function appendResidentComment(context, pairing, { claimsOpen, ...fields }) {
 }
 
 /** receivePairedIssue for a comment on one of the pairing's reports, repeatable by `clientUpdateId`. */
-export async function receivePairedComment(context, pairing, comment, photos) {
+export async function receivePairedComment(
+  context,
+  pairing,
+  { linkNotices, ...comment },
+  photos,
+) {
   const { db, runTransaction } = context;
   requirePairedIssue(db, pairing, comment.issueId);
   const findExisting = () => findCommentByClientId(db, pairing.orgId, comment);
@@ -95,8 +112,7 @@ export async function receivePairedComment(context, pairing, comment, photos) {
   const { notice, text, photoKeys } = await prepareContent(
     context,
     getResident(pairing),
-    comment.text,
-    photos,
+    { text: comment.text, linkNotices, photos },
   );
   const fields = { ...comment, text, mediaKeys: photoKeys };
   const { id } = await runTransaction(
