@@ -294,6 +294,40 @@ describe("a comment notifies", () => {
   });
 });
 
+describe("a comment's notification", () => {
+  async function createAnnouncedComment() {
+    const thread = await createOrderThread();
+    const { id } = await postComment(supervisor, thread);
+    return { thread, path: `/comments/${id}` };
+  }
+
+  async function listWorkerNotes({ workOrderId: recordId }) {
+    return map(
+      await listNotices(worker, { kind: "comment", recordId }),
+      "note",
+    );
+  }
+
+  test("quotes the corrected text", async () => {
+    const { thread, path } = await createAnnouncedComment();
+    await supervisor.patch(path, { text: "Which key?" });
+    assert.deepEqual(await listWorkerNotes(thread), ["Which key?"]);
+  });
+
+  test("quotes no correction to someone who was unassigned since", async () => {
+    const { thread, path } = await createAnnouncedComment();
+    await unassignAll(thread);
+    await supervisor.patch(path, { text: "Which key?" });
+    assert.deepEqual(await listWorkerNotes(thread), [null]);
+  });
+
+  test("is deleted with the comment", async () => {
+    const { thread, path } = await createAnnouncedComment();
+    await supervisor.delete(path);
+    assert.deepEqual(await listWorkerNotes(thread), []);
+  });
+});
+
 describe("order search", () => {
   const searchOrderIds = async (q, client = admin) =>
     map((await client.get("/work-orders", { q })).items, "id");

@@ -53,6 +53,18 @@ export function insertNotification(db, orgId, notification) {
   insertRow(db, "notifications", { ...notification, orgId });
 }
 
+/** The `{ seq, memberId }` of each notification that quotes the comment. */
+export function listCommentNotifications(db, orgId, commentId) {
+  const sql =
+    "SELECT seq, member_id AS memberId FROM notifications WHERE org_id = ? AND comment_id = ?";
+  return getStatement(db, sql).all(orgId, commentId);
+}
+
+export function setNotificationNote(db, orgId, seq, note) {
+  const sql = "UPDATE notifications SET note = ? WHERE org_id = ? AND seq = ?";
+  getStatement(db, sql).run(note, orgId, seq);
+}
+
 /** Counts more records on the member's notification of this batch. Returns false when there is none. */
 export function extendBatchNotification(
   db,

@@ -22,7 +22,11 @@ import { linkOwnMedia } from "../media.js";
 import { createOnce } from "../shared/createOnce.js";
 import { deleteOnce } from "../shared/deleteOnce.js";
 import { mergePatch } from "../shared/mergePatch.js";
-import { notifyThread, requireThreadRecord } from "./threads.js";
+import {
+  notifyThread,
+  refreshNoticeExcerpts,
+  requireThreadRecord,
+} from "./threads.js";
 
 const recordType = "comment";
 
@@ -99,7 +103,9 @@ export function patchComment(context, actor, id, { mediaFollows, ...patch }) {
     linkOwnMedia(context, actor, record, changes.mediaKeys);
   const editedAt = "text" in changes ? changes.updatedAt : undefined;
   updateComment(db, actor.orgId, record, { ...changes, editedAt });
-  return { ...findComment(db, actor.orgId, id), superseded };
+  const comment = findComment(db, actor.orgId, id);
+  if (editedAt) refreshNoticeExcerpts(context, actor.orgId, comment);
+  return { ...comment, superseded };
 }
 
 export function deleteComment(context, actor, id, deletedAt) {

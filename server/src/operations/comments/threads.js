@@ -17,13 +17,17 @@ import { findInvoice } from "../../queries/invoices.js";
 import { findIssue } from "../../queries/issues.js";
 import { findMember } from "../../queries/members.js";
 import { listActiveOfficeMembers } from "../../queries/notificationRecipients.js";
+import {
+  listCommentNotifications,
+  setNotificationNote,
+} from "../../queries/notifications.js";
 import { findRecordId } from "../../queries/recordIds.js";
 import { findWorkOrder } from "../../queries/workOrders.js";
 import {
   listResponsibleMemberIds,
   notifyAboutOrder,
 } from "../notifications.js";
-import { notify } from "../shared/notify.js";
+import { getNoteExcerpt, notify } from "../shared/notify.js";
 import { requireWorkOrder } from "../workOrderAccess.js";
 
 /** The threads that a role opens. A work order's depends on its assignees instead. */
@@ -138,5 +142,16 @@ export function notifyThread(context, orgId, comment) {
     kind: getNoticeKind(comment),
     actorId: comment.createdBy,
     note: comment.text || null,
+    commentId: comment.id,
   });
+}
+
+/** Replaces the text that the notifications of `comment` quote. A former reader's quotes none. */
+export function refreshNoticeExcerpts({ db }, orgId, comment) {
+  const excerpt = getNoteExcerpt(comment.text || null);
+  const notifications = listCommentNotifications(db, orgId, comment.id);
+  for (const { seq, memberId } of notifications) {
+    const canRead = canReadThread(db, findMember(db, orgId, memberId), comment);
+    setNotificationNote(db, orgId, seq, canRead ? excerpt : null);
+  }
 }

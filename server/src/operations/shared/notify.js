@@ -12,6 +12,11 @@ import { enqueueMail } from "../mail.js";
 
 const MAX_NOTE_LENGTH = 200;
 
+/** The part of a user's `note` that a notification quotes. */
+export function getNoteExcerpt(note) {
+  return note && truncate(note, { length: MAX_NOTE_LENGTH, omission: "…" });
+}
+
 function mailNotices(context, notices) {
   const [{ orgId, memberId, composeMail }] = notices;
   const member = findMember(context.db, orgId, memberId);
@@ -26,15 +31,18 @@ function mailNotices(context, notices) {
 
 /** `notices` share a recipient and a kind, and become one notification that names the first. */
 function deliverNotices(context, notices, batchId) {
-  const [{ orgId, memberId, kind, subject, actorId, note, details }] = notices;
+  const [
+    { orgId, memberId, kind, subject, actorId, note, details, commentId },
+  ] = notices;
   const batchFields = { batchId, memberId, kind, recordCount: notices.length };
   if (batchId && extendBatchNotification(context.db, batchFields)) return;
   insertNotification(context.db, orgId, {
     ...subject,
     id: randomUUID(),
     ...batchFields,
-    note: note && truncate(note, { length: MAX_NOTE_LENGTH, omission: "…" }),
+    note: getNoteExcerpt(note),
     details,
+    commentId,
     actorId,
     createdAt: context.clock.now(),
   });
@@ -47,6 +55,7 @@ function deliverNotices(context, notices, batchId) {
  * - `orgId`, `kind`, and `actorId`, which is null when no member acted;
  * - `subject`: `{ recordType, recordId, recordTitle }`, with any `recordNumber` and `location`;
  * - optionally a user's `note`, and `details` that the app needs to word this kind;
+ * - optionally the `commentId` that `note` quotes, whose deletion deletes the notification;
  * - optionally `composeMail({ member, subjects, publicUrl })`, to mail it as well.
  */
 export function notify(context, recipientIds, notice) {
