@@ -19,9 +19,13 @@ const checklistItemSchema = z.object(
   { message: "Send each item's id and text." },
 );
 
-/** What decides whether a field worker may create the order. `savedAt` is when a device queued it. */
+/**
+ * What decides whether a field worker may create the order. `savedAt` is when a device queued it,
+ * and `settingsUpdatedAt` the organization's `updatedAt` in the device's copy at that time.
+ */
 export const fieldJobOriginSchema = buildCreateSchema({
   savedAt: allowBlank(timestampSchema),
+  settingsUpdatedAt: allowBlank(timestampSchema),
   workTypeId: workOrderFields.workTypeId,
   assetId: workOrderFields.assetId,
 });

@@ -123,6 +123,26 @@ describe("each kind of caller", () => {
   }
 });
 
+test("fieldCanCreateOrders opens only POST /work-orders to a field worker", async (t) => {
+  const setSwitch = (fieldCanCreateOrders) =>
+    town.admin.patch(`/organizations/${town.ids.organizationId}`, {
+      fieldCanCreateOrders,
+    });
+  await setSwitch(true);
+  t.after(() => setSwitch(false));
+
+  const openedRoutes = [];
+  for (const request of buildSampleRequests(town)) {
+    if (!REFUSALS_BY_ACCESS[request.access].otherWorker) continue;
+    // A job on an asset depends on fieldCanUseAssets instead.
+    if (request.route === "POST /work-orders") delete request.body.assetId;
+    const { status } = await sendAndRollBack(server, town.colleague, request);
+    if (status < 300) openedRoutes.push(request.route);
+  }
+
+  assert.deepEqual(openedRoutes, ["POST /work-orders"]);
+});
+
 describe("another organization's administrator", () => {
   const requestsWithIds = adminRequests.filter(
     (request) =>

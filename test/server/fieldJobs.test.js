@@ -155,7 +155,27 @@ describe("with the switch off", () => {
     assert.deepEqual((await crew.get("/me/coworkers")).items, []);
   });
 
-  test("only a job that was saved while it was on is accepted", async () => {
+  async function queueJobAfterSwitchOff(offlineMs) {
+    const { updatedAt } = await setSwitch(otherTown.admin, true);
+    goOffline();
+    await setSwitch(otherTown.admin, false);
+    goOffline();
+    return { settingsUpdatedAt: updatedAt, savedAt: goOffline(offlineMs) };
+  }
+
+  test("a job from a device that could not know is accepted", async () => {
+    const job = await createWorkOrder(crew, await queueJobAfterSwitchOff());
+
+    assert.equal(job.needsReview, true);
+  });
+
+  test("that ends 30 days after the switch was turned off", async () => {
+    const fields = await queueJobAfterSwitchOff(30 * DAY_MS);
+
+    await assert.rejects(createWorkOrder(crew, fields), { status: 403 });
+  });
+
+  test("a job without settingsUpdatedAt must have been saved while it was on", async () => {
     await setSwitch(otherTown.admin, true);
     const savedAt = goOffline();
     await setSwitch(otherTown.admin, false);
@@ -256,6 +276,12 @@ describe("access with the switch on", () => {
       worker.patch(`/work-orders/${job.id}`, { needsReview: false }),
       { status: 403 },
     );
+  });
+
+  test("a job cannot name an asset while field workers may not use assets", async () => {
+    const { id: assetId } = await createAsset(admin);
+
+    await assert.rejects(createWorkOrder(worker, { assetId }), { status: 403 });
   });
 
   test("posting another order's id reads nothing", async () => {

@@ -54,6 +54,7 @@ export function buildFieldJob({ services, clock, session }, job) {
         text,
       })),
       savedAt,
+      settingsUpdatedAt: organization.updatedAt,
     },
   };
 }

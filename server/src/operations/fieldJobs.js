@@ -10,6 +10,7 @@ import {
 } from "@townkeep/domain/schemas/fieldJobs.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import compact from "lodash/compact.js";
+import min from "lodash/min.js";
 import partition from "lodash/partition.js";
 import union from "lodash/union.js";
 
@@ -24,25 +25,24 @@ import { findRecordId } from "../queries/recordIds.js";
 import { recordUnassignment } from "../queries/unassignments.js";
 import { findWorkType } from "../queries/workTypes.js";
 import { clampSavedAt } from "../utils/timestamps.js";
-import { hasAssetAccess } from "./assetAccess.js";
+import { assertCanUseAssets } from "./assetAccess.js";
 import { applyWorkTypeDefaults } from "./orderTypes.js";
 import { createWorkOrder } from "./workOrders.js";
 
-function assertFieldJobAllowed(
-  context,
-  actor,
-  { id, assetId, savedAt },
-  startedAt,
-) {
-  const { db } = context;
-  if (
-    assetId &&
-    findAsset(db, actor.orgId, assetId) &&
-    hasAssetAccess(context, actor, savedAt)
-  )
-    return;
+/** A device that was offline is judged by the settings that it knew. */
+function assertFieldJobAllowed(context, actor, origin) {
+  const { db, clock } = context;
+  const { id, assetId, savedAt, settingsUpdatedAt } = origin;
   const isReplay = id && findRecordId(db, id)?.createdBy === actor.id;
-  if (isReplay || allowsFieldJobAt(db, actor.orgId, startedAt)) return;
+  if (isReplay) return;
+
+  const asOf = min([savedAt, settingsUpdatedAt]);
+  // An order shows its asset to the assignees, so naming one takes the right to use assets.
+  if (assetId && findAsset(db, actor.orgId, assetId)) {
+    assertCanUseAssets(context, actor, asOf);
+    return;
+  }
+  if (allowsFieldJobAt(db, actor.orgId, clampSavedAt(asOf, clock))) return;
   throw new ApiError("forbidden", {
     message:
       "Crews cannot start their own jobs. An administrator can allow it in the organization's settings.",
@@ -73,7 +73,7 @@ export function createFieldJob(context, actor, body) {
   const origin = parseInput(fieldJobOriginSchema, body);
   const wasQueued = Boolean(origin.savedAt);
   const startedAt = clampSavedAt(origin.savedAt, clock);
-  assertFieldJobAllowed(context, actor, origin, startedAt);
+  assertFieldJobAllowed(context, actor, origin);
 
   const { checklistItems, ...input } = parseInput(
     createFieldJobSchema,

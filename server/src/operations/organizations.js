@@ -78,8 +78,8 @@ export function patchOrganization(context, actor, patch) {
   if (changes.timeZone)
     realignOutsideCosts(context, actor.orgId, changes.timeZone);
   if (changes.fieldCanUseAssets === false)
-    setFieldAssetsDisabledAt(db, actor.orgId, context.clock.now());
+    setFieldAssetsDisabledAt(db, actor.orgId, changes.updatedAt);
   if (changes.fieldCanCreateOrders === false)
-    setFieldOrdersDisabledAt(db, actor.orgId, context.clock.now());
+    setFieldOrdersDisabledAt(db, actor.orgId, changes.updatedAt);
   return { ...findOrganization(db, actor.orgId), superseded };
 }

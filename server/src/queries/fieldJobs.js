@@ -23,11 +23,11 @@ export function listCompletedJobsAtAddress(db, orgId, address) {
   return selectRows(db, sql, { orgId, address });
 }
 
-/** Whether the organization lets field workers start jobs now, or last did after `savedAt`. */
-export function allowsFieldJobAt(db, orgId, savedAt) {
+/** Whether the organization lets field workers start jobs now, or last did after `asOf`. */
+export function allowsFieldJobAt(db, orgId, asOf) {
   const sql =
     "SELECT field_can_create_orders OR field_orders_disabled_at > ? FROM organizations WHERE id = ?";
-  return Boolean(getStatement(db, sql).pluck().get(savedAt, orgId));
+  return Boolean(getStatement(db, sql).pluck().get(asOf, orgId));
 }
 
 export function setFieldOrdersDisabledAt(db, orgId, now) {

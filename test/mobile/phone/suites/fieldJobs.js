@@ -185,20 +185,17 @@ describe("jobs started in the field", () => {
     expect(screen.getAllByText("Pending sync")).toHaveLength(1);
   });
 
-  test("a job begun after the switch was turned off keeps its hours for a retry", async () => {
+  test("a job begun offline after the switch was turned off arrives with its hours", async () => {
     await createTreeWork();
     await launchThenDisconnect(await createPermittedWorker());
+    jest.setSystemTime(Date.now() + HOUR_MS);
     await setSwitch(false);
     jest.setSystemTime(Date.now() + HOUR_MS);
     await startTreeWork();
     await press("Save");
     await findText("New job");
-    setConnected(true);
-    await findText(/Not sent: Crews cannot start their own jobs/);
-    await setSwitch(true);
 
-    await press("Review");
-    await press("Retry");
+    setConnected(true);
 
     await expectOnlyOrder({ costTotal: 30 });
   });

@@ -1,4 +1,4 @@
-/** A job started while the switch was on arrives once, with its work. A later one stays on the device. */
+/** A job arrives once, with its work. One from a device that knew the switch to be off stays on it. */
 import { getDurationMs, HOUR_MS } from "@townkeep/domain/timeSpans.js";
 import { buildFieldJob } from "@townkeep/mobile/src/utils/buildFieldJob";
 import {
@@ -26,10 +26,12 @@ async function startJob(day) {
     address: day.name,
   });
   await runtime.outbox.createRecords([record]);
+  const { jobsDisabledAt } = day.expected;
   day.openJob = {
     id: record.recordId,
     checklistItemId: record.payload.checklistItems[0].id,
-    isRefused: day.expected.areJobsDisabled,
+    isRefused:
+      jobsDisabledAt && record.payload.settingsUpdatedAt >= jobsDisabledAt,
   };
 }
 
@@ -82,8 +84,8 @@ async function withdrawTypeOrSwitch(day) {
   if (day.choose([false, true])) {
     await day.admin.patch(`/work-types/${day.jobType.id}`, { archived: true });
   } else {
-    await setSwitch(day, false);
-    day.expected.areJobsDisabled = true;
+    const { updatedAt } = await setSwitch(day, false);
+    day.expected.jobsDisabledAt ??= updatedAt;
   }
 }
 
