@@ -57,8 +57,11 @@ test("a fileName field overrides the part's name", async () => {
 });
 
 test("other content under a .pdf name is refused", async () => {
-  const { status } = await postFile("<html>%PDF-</html>", {}, "plan.pdf");
-  assert.equal(status, 400);
+  const { status, body } = await postFile("<html>%PDF-</html>", {}, "plan.pdf");
+  assert.deepEqual(
+    [status, body.message],
+    [400, "That file is not a readable PDF."],
+  );
 });
 
 test("a repeated upload keeps the first bytes", async () => {

@@ -317,6 +317,16 @@ describe("urgency and the on-call address", async () => {
     }
   });
 
+  test("an urgent report notifies the office whatever its channel", async () => {
+    const { id } = await createIssue(worker, {
+      urgent: true,
+      channel: "import",
+    });
+
+    const [{ recordId }] = (await admin.get("/notifications")).items;
+    assert.equal(recordId, id);
+  });
+
   test("an urgent report is mailed once, without the caller's contact", async () => {
     const listMail = await setOnCallAddress();
     const fields = {

@@ -46,7 +46,7 @@ export function createIssue(context, actor, input) {
         createdBy: actor.id,
         updatedAt: clock.now(),
       });
-      if (input.channel !== "import")
+      if (input.urgent || input.channel !== "import")
         sendIssueAlerts(context, actor, findIssue(db, actor.orgId, id));
     },
     find: (id) => findIssue(db, actor.orgId, id),

@@ -1,3 +1,4 @@
+import { createFieldError } from "@townkeep/domain/errors.js";
 import { MAX_UPLOAD_BYTES } from "@townkeep/domain/limits.js";
 import { uploadSchema } from "@townkeep/domain/schemas/media.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
@@ -18,6 +19,13 @@ import { isPdfFile } from "../utils/isPdfFile.js";
 import { sendCreateResult } from "../utils/responses.js";
 import { sendDownload } from "../utils/sendDownload.js";
 
+/** Other content is read as a photo, whose error would not help someone who chose a PDF. */
+function rethrowUploadError(error, fileName) {
+  if (error.code === "invalid" && /\.pdf$/i.test(fileName))
+    throw createFieldError("file", "That file is not a readable PDF.");
+  throw error;
+}
+
 export function createMediaRouter(context) {
   const router = Router();
 
@@ -37,7 +45,7 @@ export function createMediaRouter(context) {
           ...input,
           source: path,
           byteCount: size,
-        }),
+        }).catch((error) => rethrowUploadError(error, input.fileName)),
       );
     },
   );
