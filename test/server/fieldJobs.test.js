@@ -155,26 +155,6 @@ describe("with the switch off", () => {
     assert.deepEqual((await crew.get("/me/coworkers")).items, []);
   });
 
-  async function queueJobAfterSwitchOff(offlineMs) {
-    const { updatedAt } = await setSwitch(otherTown.admin, true);
-    goOffline();
-    await setSwitch(otherTown.admin, false);
-    goOffline();
-    return { settingsUpdatedAt: updatedAt, savedAt: goOffline(offlineMs) };
-  }
-
-  test("a job from a device that could not know is accepted", async () => {
-    const job = await createWorkOrder(crew, await queueJobAfterSwitchOff());
-
-    assert.equal(job.needsReview, true);
-  });
-
-  test("that ends 30 days after the switch was turned off", async () => {
-    const fields = await queueJobAfterSwitchOff(30 * DAY_MS);
-
-    await assert.rejects(createWorkOrder(crew, fields), { status: 403 });
-  });
-
   test("a job without settingsUpdatedAt must have been saved while it was on", async () => {
     await setSwitch(otherTown.admin, true);
     const savedAt = goOffline();
@@ -316,4 +296,29 @@ describe("access with the switch on", () => {
     ]);
     assert.deepEqual(await search(colleague.email), []);
   });
+});
+
+// Last, because it moves the clock past the end of the other tests' sessions.
+describe("a job from a device that has not learned that the switch is off", () => {
+  async function postJobAfter(dayCount) {
+    const town = await createTown(server);
+    const { updatedAt } = await setSwitch(town.admin, true);
+    goOffline();
+    await setSwitch(town.admin, false);
+    for (let day = 0; day < dayCount; day += 1) {
+      clock.advance(DAY_MS);
+      await town.worker.get("/me");
+    }
+    return createWorkOrder(town.worker, {
+      savedAt: clock.now(),
+      settingsUpdatedAt: updatedAt,
+    });
+  }
+
+  test("is accepted", async () => {
+    assert.equal((await postJobAfter(1)).needsReview, true);
+  });
+
+  test("is refused after 30 days", () =>
+    assert.rejects(postJobAfter(31), { status: 403 }));
 });

@@ -31,7 +31,7 @@ export function requirePairedIssue(db, pairing, id) {
 async function prepareContent(
   context,
   resident,
-  { text, linkNotices, photos },
+  { text, linkNotices = [], photos },
 ) {
   const photoKeys = [];
   const photoNotices = [];
