@@ -211,6 +211,19 @@ describe("the target date", () => {
     assert.equal(await getField(order, "targetDate"), "2026-03-03");
   });
 
+  test("follows a change of time zone", async () => {
+    const founder = await createAdmin(server);
+    const { id: workTypeId } = await createWorkType(founder, { targetDays: 3 });
+    const issue = await createIssue(founder, EARLY_REPORT);
+    const order = await founder.post(`/issues/${issue.id}/convert`, {
+      workTypeId,
+    });
+    await founder.patch(`/organizations/${founder.organization.id}`, {
+      timeZone: "Europe/London",
+    });
+    assert.equal((await getWorkOrder(founder, order)).targetDate, "2026-03-05");
+  });
+
   test("counts from the creation again once the report is restored", async () => {
     const order = await createTypedOrder();
     const issue = await linkIssue(

@@ -14,6 +14,7 @@ import {
   updateOrganization,
 } from "../queries/organizations.js";
 import { assertSignUpOpen } from "./accounts.js";
+import { realignTargetDates } from "./orderTypes.js";
 import { realignOutsideCosts } from "./outsideCosts.js";
 import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
@@ -75,8 +76,10 @@ export function patchOrganization(context, actor, patch) {
     );
   }
   updateOrganization(db, { ...record, ...changes });
-  if (changes.timeZone)
+  if (changes.timeZone) {
     realignOutsideCosts(context, actor.orgId, changes.timeZone);
+    realignTargetDates(context, actor.orgId, changes.timeZone);
+  }
   if (changes.fieldCanUseAssets === false)
     setFieldAssetsDisabledAt(db, actor.orgId, changes.updatedAt);
   if (changes.fieldCanCreateOrders === false)
