@@ -31,6 +31,7 @@ const STYLESHEET = `
   .rows .total { break-before: avoid; font-weight: 700; border-top: 1.5pt solid ${palette.deepNavy}; }
   .totals { min-width: 42%; margin: 8pt 0 0 auto; break-before: avoid; }
   .totals th, .totals td { padding: 3pt 0; font-weight: inherit; }
+  .totals td { padding-left: 16pt; }
   .totals tr:last-child { border-top: 1.5pt solid ${palette.deepNavy}; font-size: 13pt; font-weight: 700; }
   .signatures { break-before: avoid; }
   .blanks { display: flex; gap: 14pt; }

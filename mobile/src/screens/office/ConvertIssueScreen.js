@@ -1,5 +1,5 @@
 import { CATEGORY_BY_ASSET_TYPE } from "@townkeep/domain/enums.js";
-import { formatCount } from "@townkeep/domain/format.js";
+import { formatCalendarDate, formatCount } from "@townkeep/domain/format.js";
 import { hasPosition } from "@townkeep/domain/geo.js";
 import { suggestWorkOrderFields } from "@townkeep/domain/issueConversion.js";
 import {
@@ -26,6 +26,21 @@ import { useRuntime } from "../../services/RuntimeContext";
 import { getWorkTypeValues } from "../../utils/workTypeValues";
 
 const TITLE = "Convert to work order";
+
+/** Names the remembered values, whose fields are below the first screen. */
+function LastDispatchBanner({ assigneeIds, dueDate }) {
+  const values = [
+    assigneeIds.length > 0 && "the same assignees",
+    dueDate && `due ${formatCalendarDate(dueDate)}`,
+  ].filter(Boolean);
+  if (values.length === 0) return null;
+  return (
+    <Banner
+      icon="people"
+      message={`Filled in as in your last conversion: ${values.join(", ")}.`}
+    />
+  );
+}
 
 function ConversionForm({ issue, otherIssueIds, workTypes, navigation }) {
   const { api, feedback } = useRuntime();
@@ -85,12 +100,7 @@ function ConversionForm({ issue, otherIssueIds, workTypes, navigation }) {
 
   return (
     <FormScreen title={TITLE} form={form} submitLabel="Create work order">
-      {lastDispatch.assigneeIds.length > 0 && (
-        <Banner
-          icon="people"
-          message="The assignees below start as in your last conversion."
-        />
-      )}
+      <LastDispatchBanner {...lastDispatch} />
       {otherIssueIds.length > 0 && (
         <Banner
           message={`${formatCount(otherIssueIds.length, "other report")} will be linked to this work order as well.`}
