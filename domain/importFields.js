@@ -3,6 +3,7 @@
  * its heading in templates and exports, and its `type` (text by default) selects the cell parser.
  * An `isAlternative` field is another way to write other fields, so templates leave it out.
  * An enum's `fallback` stands for the values that it does not know. Without one, they are asked about.
+ * Under an `isState` field, a word such as "Unknown" is asked about too, and is not an empty cell.
  */
 import { CONDITION_LABELS } from "./assetClasses.js";
 import {
@@ -42,7 +43,12 @@ export const IMPORT_FIELDS = {
     identifier: { label: "Identifier", type: "identifier" },
     type: { label: "Type" },
     hourlyRate: { label: "Hourly rate", type: "rate" },
-    status: { label: "Status", type: "enum", labels: EQUIPMENT_STATUS_LABELS },
+    status: {
+      label: "Status",
+      type: "enum",
+      labels: EQUIPMENT_STATUS_LABELS,
+      isState: true,
+    },
     costCode: { label: "Cost code", type: "identifier" },
   },
   members: {
@@ -51,9 +57,9 @@ export const IMPORT_FIELDS = {
     lastName: { label: "Last name", isAlternative: true },
     email: { label: "E-mail", type: "email" },
     phone: { label: "Phone", type: "identifier" },
-    role: { label: "Role", type: "enum", labels: ROLE_LABELS },
+    role: { label: "Role", type: "enum", labels: ROLE_LABELS, isState: true },
     hourlyRate: { label: "Hourly rate", type: "rate" },
-    active: { label: "Active", type: "boolean" },
+    active: { label: "Active", type: "boolean", isState: true },
     employeeId: { label: "Employee ID", type: "identifier" },
     jobTitle: { label: "Job title" },
   },
@@ -71,6 +77,7 @@ export const IMPORT_FIELDS = {
       label: "Open or closed",
       type: "enum",
       labels: { open: "Open", closed: "Closed" },
+      isState: true,
       isAlternative: true,
     },
   },
@@ -86,7 +93,12 @@ export const IMPORT_FIELDS = {
       fallback: "other",
     },
     priority: { label: "Priority", type: "enum", labels: PRIORITY_LABELS },
-    status: { label: "Status", type: "enum", labels: WORK_ORDER_STATUS_LABELS },
+    status: {
+      label: "Status",
+      type: "enum",
+      labels: WORK_ORDER_STATUS_LABELS,
+      isState: true,
+    },
     createdAt: { label: "Created", type: "timestamp" },
     finishedAt: { label: "Finished", type: "timestamp" },
     dueDate: { label: "Due date", type: "date" },

@@ -1,9 +1,11 @@
+import { WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
 import { formatCount } from "@townkeep/domain/format.js";
 import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
 
 import { useFormat } from "../../hooks/useFormat";
 import Columns from "../layout/Columns";
 import Banner from "../ui/Banner";
+import ChipChoice from "../ui/ChipChoice";
 import Panel from "../ui/Panel";
 import Spinner from "../ui/Spinner";
 import AssetDefaultsFields from "./AssetDefaultsFields";
@@ -18,6 +20,11 @@ import OtherColumnsPanel from "./OtherColumnsPanel";
 import PreviewErrorBanner from "./PreviewErrorBanner";
 import SkippedRowsPanel from "./SkippedRowsPanel";
 import UpdateList from "./UpdateList";
+
+const DEFAULT_STATUS_OPTIONS = ["open", "completed"].map((value) => ({
+  value,
+  label: WORK_ORDER_STATUS_LABELS[value],
+}));
 
 function PreviewOutcome({ flow, columnsPanel }) {
   const { formatMoney } = useFormat();
@@ -58,6 +65,19 @@ function PreviewOutcome({ flow, columnsPanel }) {
                 <AssetDefaultsFields
                   defaults={options.defaults}
                   onChange={changeOptions}
+                />
+              </Panel>
+            )}
+            {kind === "workOrders" && !preview.columns.status && (
+              <Panel
+                title="Without a status or finishing date"
+                icon="flag-outline"
+              >
+                <ChipChoice
+                  label="Orders without a status or finishing date"
+                  options={DEFAULT_STATUS_OPTIONS}
+                  value={options.defaults?.status ?? "open"}
+                  onChange={(status) => changeOptions({ defaults: { status } })}
                 />
               </Panel>
             )}

@@ -3,7 +3,13 @@ import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
 
 import { MissingOptionError, quoteCell } from "../errors.js";
 import { RECORD_KINDS } from "../kinds/recordKinds.js";
-import { holdsDates, holdsWords, isCompatibleColumn } from "./columnValues.js";
+import {
+  holdsDates,
+  holdsWords,
+  isCompatibleColumn,
+  isEvidentAmount,
+  mentionsClosure,
+} from "./columnValues.js";
 
 const MAX_OFFERED_COLUMNS = 8;
 
@@ -49,7 +55,68 @@ function createMissingColumnQuestion(group, unusedColumns, { kind }) {
   return createColumnQuestion(group.message, group.fieldNames[0], columns);
 }
 
-/** Asks about a field that several columns fit, a needed field that none fits, and an unused column of dates. */
+/** Without a total to check them against, whole numbers under "Vendor" or "Parts" may be codes or counts. */
+function assertAmountsEvident(mapping, options) {
+  if (mapping.totalCost) return;
+  for (const [fieldName, { type, label }] of Object.entries(
+    IMPORT_FIELDS[options.kind],
+  )) {
+    const column = mapping[fieldName];
+    if (
+      type === "amount" &&
+      column &&
+      !options.columns[fieldName] &&
+      !isEvidentAmount(column)
+    )
+      throw createColumnQuestion(
+        `Are the numbers under ${quoteCell(column.heading)} the ${label.toLowerCase()}?`,
+        fieldName,
+        [column],
+        "No, they are not money",
+      );
+  }
+}
+
+/** Asks about the unused columns that may say when an event began, whether it has ended, and when. */
+function assertEventColumnsSettled({ mapping, unusedColumns }, options) {
+  const { dateField, endDateField, storesEndDate } = RECORD_KINDS[options.kind];
+  function assertNoCandidates(fieldName, columns, subject) {
+    const isSettled =
+      mapping[fieldName] ||
+      options.defaults[fieldName] ||
+      fieldName in options.columns;
+    if (isSettled || columns.length === 0) return;
+    throw createColumnQuestion(
+      `Does ${listHeadings(columns)} say ${subject}?`,
+      fieldName,
+      columns,
+      `No, import without that ${fieldName === "status" ? "column" : "date"}`,
+    );
+  }
+
+  const dateColumns = unusedColumns.filter(holdsDates);
+  assertNoCandidates(dateField, dateColumns, "when each one came in");
+  if (!mapping[endDateField])
+    assertNoCandidates(
+      "status",
+      unusedColumns.filter(mentionsClosure),
+      "whether each one is open or closed",
+    );
+
+  // An end date that is not stored only tells closed records from open ones, which lack it.
+  const startColumn = mapping[dateField]?.parts?.[0] ?? mapping[dateField];
+  const isPartlyFilled = ({ samples }) =>
+    samples.length < startColumn?.samples.length;
+  assertNoCandidates(
+    endDateField,
+    dateColumns.filter(
+      (column) => storesEndDate || (!mapping.status && isPartlyFilled(column)),
+    ),
+    "when each one was finished",
+  );
+}
+
+/** Asks about a field that several columns fit, a needed field that none fits, and a column that may fit one. */
 export function assertColumnsSettled(
   { mapping, rivals, unusedColumns },
   options,
@@ -81,16 +148,8 @@ export function assertColumnsSettled(
   if (missing)
     throw createMissingColumnQuestion(missing, unusedColumns, options);
 
-  if (!dateField || hasSource(dateField) || dateField in options.columns)
-    return;
-  const dateColumns = unusedColumns.filter(holdsDates);
-  if (dateColumns.length > 0)
-    throw createColumnQuestion(
-      `Does ${listHeadings(dateColumns)} say when each one came in?`,
-      dateField,
-      dateColumns,
-      "No, import without that date",
-    );
+  assertAmountsEvident(mapping, options);
+  if (dateField) assertEventColumnsSettled({ mapping, unusedColumns }, options);
 }
 
 /** Asks for a field's column when every record of the file would be skipped for lack of it. */

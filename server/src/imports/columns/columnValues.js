@@ -6,18 +6,23 @@ import uniq from "lodash/uniq.js";
 
 import { isPositionCell } from "../positions/coordinates.js";
 import { isNullWord, listWords, toSlug } from "../values/cells.js";
-import { findKnownValue } from "../values/choices.js";
+import { findKnownValue, suggestEnumValue } from "../values/choices.js";
 import { DATE_TYPES, NUMBER_TYPES } from "../values/fieldParsers.js";
 import { isDateCell } from "../values/timestamps.js";
 
 const JUDGED_SAMPLE_COUNT = 100;
 const MAX_GUESSED_CHOICES = 50;
+const MAX_STATUS_WORDS = 5;
 const MIN_DISTINCT_KEY_FRACTION = 0.9;
 const CURRENCY_CODE = new RegExp(
   `\\b(${Intl.supportedValuesOf("currency").join("|")})\\b`,
   "i",
 );
 const HOURLY_UNIT = /^(in)?((per)?(hour|hourly|hr|h))?$/;
+const MONEY_UNIT =
+  /^(in)?(|actual|total|costs?|dollars|each|per[a-z]+|(ex|in)c?l?(vat|tax))$/;
+const MONEY_WORD = /cost|price|total|amount|amt|charge|\p{Currency_Symbol}/iu;
+const CODE_OR_COUNT = /^([a-z]{1,2}-?)?\d+$/i;
 const JSON_TEXT = /^(\{\s*["}]|\[\s*[[{"\]])/;
 const CLOCK_TIME = /^\d{1,2}:\d\d(:\d\d)?\s*([ap]\.?m\.?)?$/i;
 const EMAIL_ADDRESS = /^[^\s@]+@[^\s@]+$/;
@@ -49,10 +54,10 @@ export function hasDistinctValues({ samples }) {
   );
 }
 
-/** "Rate ($/h)" is hourly. "Rate (per day)", or any other remark in brackets, may not be. */
-function hasHourlyUnit({ heading }) {
+/** Whether any remark in brackets, less its currency, matches `unitPattern`. "Labor (hrs)" is not a cost. */
+function hasUnit({ heading }, unitPattern) {
   const [, ...remarks] = heading.split(/[([]/);
-  return HOURLY_UNIT.test(toSlug(remarks.join("").replace(CURRENCY_CODE, "")));
+  return unitPattern.test(toSlug(remarks.join("").replace(CURRENCY_CODE, "")));
 }
 
 export function holdsDates(column) {
@@ -77,10 +82,34 @@ export function holdsKnownValues(column, field) {
   );
 }
 
+/** Whether `column` has few distinct values, of which one says closed, as "Fixed by council" does. */
+export function mentionsClosure({ samples }) {
+  const values = uniq(samples);
+  return (
+    values.length <= MAX_GUESSED_CHOICES &&
+    values.every((value) => listWords(value).length <= MAX_STATUS_WORDS) &&
+    values.some((value) => suggestEnumValue(value, { closed: "Closed" }))
+  );
+}
+
+/** Whether the heading or the values of `column` show that it holds money. */
+export function isEvidentAmount({ heading, samples }) {
+  const cells = samples.filter(
+    (cell) => !isNullWord(cell) && String(cell) !== "0",
+  );
+  return (
+    MONEY_WORD.test(heading) ||
+    CURRENCY_CODE.test(heading) ||
+    cells.length === 0 ||
+    !cells.every((cell) => CODE_OR_COUNT.test(cell))
+  );
+}
+
 /** Whether `column`, whose heading names `field` outright, could hold its values. */
 export function isCompatibleColumn(column, { type }) {
   if (hasGeometry(column) || holdsPattern(column, JSON_TEXT)) return false;
-  if (type === "rate") return hasHourlyUnit(column);
+  if (type === "rate") return hasUnit(column, HOURLY_UNIT);
+  if (type === "amount") return hasUnit(column, MONEY_UNIT);
   if (column.samples.length === 0) return true;
   if (type === "urls") return holdsPattern(column, /^[a-z]{2,}:/i);
   return ![...DATE_TYPES, "closure"].includes(type) || !holdsClockTimes(column);

@@ -4,6 +4,8 @@ import { cleanCell, parseNumberCell } from "../values/cells.js";
 const FOOTNOTE =
   /^(# |[-=_*`.]{3}|(source|notes?|total):|(exported|generated|printed|last updated)\b|page \d|\(?\d+ (rows|records))/i;
 const TOTAL_LABEL = /^(grand |sub)?totals?:?$/i;
+const GROUP_TOTAL_LABEL = /^(grand |sub-?)?totals?\b|\b(sub-?)?totals?:?$/i;
+const COORDINATE = /^-?\d{1,3}[.,]\d{4,}$/;
 const CAPITALS = /^\p{Uppercase_Letter}[\p{Uppercase_Letter} &/'-]{3,}$/u;
 
 export function isFilled(cell) {
@@ -29,6 +31,23 @@ function createSectionTest(sampleRows) {
   };
 }
 
+/** "Streets Total" could also be a name, so it needs the empty cells that a total leaves before its sums. */
+function isTotalRow(cells, labelIndex) {
+  const label = cleanCell(cells[labelIndex]);
+  if (!GROUP_TOTAL_LABEL.test(label)) return false;
+  const laterCells = cells.slice(
+    labelIndex + 1,
+    cells.findLastIndex(isFilled) + 1,
+  );
+  const sums = laterCells.filter(isFilled);
+  if (!sums.every(isNumeric)) return false;
+  return (
+    TOTAL_LABEL.test(label) ||
+    (sums.length < laterCells.length &&
+      !sums.some((cell) => COORDINATE.test(cell)))
+  );
+}
+
 /** Returns a function from a row's cells to the reason that it is not a record, or undefined. */
 export function createLayoutCheck(headingCells, sampleRows) {
   const isSectionHeading = createSectionTest(sampleRows);
@@ -42,10 +61,7 @@ export function createLayoutCheck(headingCells, sampleRows) {
     const firstIndex = cells.findIndex(isFilled);
     const firstCell = cleanCell(cells[firstIndex]);
     if (typeof firstCell !== "string") return undefined;
-    if (
-      TOTAL_LABEL.test(firstCell) &&
-      cells.filter(isFilled).slice(1).every(isNumeric)
-    )
+    if (isTotalRow(cells, firstIndex))
       return "This row is a total, not a record.";
     if (cells.findLastIndex(isFilled) > firstIndex) return undefined;
     if (FOOTNOTE.test(firstCell)) return "This row is a note, not a record.";

@@ -55,6 +55,8 @@ function createHeadingMatcher(columns) {
   );
   return (column, pattern, { type }) => {
     if (type === "identifier") return pattern.test(slugs.get(column));
+    // The unit in "Labor (hrs)" is what names the field.
+    if (type === "hours" && pattern.test(toSlug(column.heading))) return true;
     return (
       !codeColumns.has(column) &&
       [slugs.get(column), stems.get(column) ?? ""].some((slug) =>

@@ -97,6 +97,7 @@ export const issues = {
   }),
   nameField: "text",
   dateField: "submittedAt",
+  endDateField: "closedAt",
 
   // A reopened report keeps its closing date, so the status decides where there is one.
   refineValues({ closedAt: hasClosingDate, status, ...values }) {

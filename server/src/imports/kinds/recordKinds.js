@@ -10,6 +10,8 @@
  * @property {object} valuesSchema Validates any subset of the fields.
  * @property {string} nameField
  * @property {string} [dateField] Set for events, which unlike things are told apart by their date.
+ * @property {string} [endDateField] Set with `dateField`.
+ * @property {boolean} [storesEndDate] Without it, `endDateField` only marks a record as closed.
  * @property {boolean} [isKeyDated] A key with another `dateField` day is another record.
  * @property {boolean} [allowsIdenticalRows]
  * @property {boolean} [hasShape] Keeps the `shape` that a position has.

@@ -5,6 +5,7 @@ import {
   MIN_TITLE_LENGTH,
 } from "@townkeep/domain/limits.js";
 import { toAmount } from "@townkeep/domain/money.js";
+import { COST_KINDS } from "@townkeep/domain/orderCost.js";
 import {
   buildPatchSchema,
   createTextSchema,
@@ -49,7 +50,7 @@ function buildCostPatterns(subject) {
   return {
     exact: [
       new RegExp(
-        `^(actual|act|total|tot)?(${subject})(costs?|total|amount|amt|charges?)$`,
+        `^(actual|act|total|tot|wo)?(${subject})(costs?|total|amount|amt|charges?)$`,
       ),
     ],
     loose: [new RegExp(`^(costof)?(${subject})$`)],
@@ -192,9 +193,17 @@ function refineValues(rowValues) {
   return values;
 }
 
+function hasCostOrHours(values) {
+  return Boolean(
+    values.totalCost ||
+    values.laborHours ||
+    COST_KINDS.some(({ field }) => values[field]),
+  );
+}
+
 function createPlanCheck({ db }, { orgId }) {
   const hasAsset = memoize((tag) => Boolean(findAssetByTag(db, orgId, tag)));
-  return ({ stored, input, changes }, warn) => {
+  return ({ row, stored, input, changes }, warn) => {
     const values = stored ? { ...stored, ...changes } : input;
     if (stored && isOrderWorkedOn(db, stored.id))
       throw createRowError(
@@ -214,9 +223,15 @@ function createPlanCheck({ db }, { orgId }) {
       warn(
         "no asset has this tag, so the order keeps it as text. To link the two, import the assets first.",
       );
+    if (input?.status === "open" && !row.values.status && hasCostOrHours(input))
+      warn(
+        "the order has hours or costs but no status or finishing date, so it arrives as open.",
+      );
     if (values.totalCost && splitImportedCost(values).remainderCents !== 0)
       warn(
-        "the total cost is not the sum of its parts. The difference counts as outside costs.",
+        COST_KINDS.some(({ field }) => values[field])
+          ? "the total cost is not the sum of its parts. The difference counts as outside costs."
+          : "the total cost is not split into labor, equipment and materials, so it counts as outside costs.",
       );
   };
 }
@@ -233,6 +248,8 @@ export const workOrders = {
   valuesSchema,
   nameField: "title",
   dateField: "createdAt",
+  endDateField: "finishedAt",
+  storesEndDate: true,
   isKeyDated: true,
   allowsIdenticalRows: true,
   loadReferences: (db, orgId) => ({

@@ -12,10 +12,12 @@ import sumBy from "lodash/sumBy.js";
 import { createRowError, quoteCell } from "../errors.js";
 import { isNullWord, parseNumberCell } from "./cells.js";
 import { findBooleanValue, findKnownValue, toChoiceKey } from "./choices.js";
-import { createTimestampParser } from "./timestamps.js";
+import { createTimestampParser, isNullDate } from "./timestamps.js";
 
 export const NUMBER_TYPES = ["rate", "amount", "number", "hours"];
 export const DATE_TYPES = ["timestamp", "date"];
+const CALENDAR_TYPES = [...DATE_TYPES, "year", "closure"];
+const WORD_TYPES = ["text", "identifier", "choice", "recordName"];
 
 // Excel shows a long number as 1.01004E+11, and saves it to CSV that way.
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d\d$/i;
@@ -96,7 +98,7 @@ function createSpellingParser(choices) {
   return (cell) => ({ value: spellings.get(toChoiceKey(cell)) });
 }
 
-function createDateParsers(cells, { options, timeZone }) {
+function createDateParsers(cells, { options, timeZone, now }) {
   const parseTimestamp = createTimestampParser(cells, { ...options, timeZone });
   const [parseDayFirst, parseMonthFirst] = ["dmy", "mdy"].map((dateOrder) =>
     createTimestampParser([], { dateOrder, timeZone: "UTC" }),
@@ -124,7 +126,11 @@ function createDateParsers(cells, { options, timeZone }) {
       const year =
         parseInEitherOrder(cell)?.slice(0, 4) ??
         YEAR.exec(cell)?.[0].replace(/\D/, "");
-      return toResult(year && Number(year), "Write a year such as 2014.");
+      if (!year) return { error: "Write a year such as 2014." };
+      // A year of two digits, as in 1/5/65, is in the past.
+      const isCenturyAhead =
+        year > now.slice(0, 4) && !String(cell).includes(year);
+      return { value: Number(year) - (isCenturyAhead ? 100 : 0) };
     }),
     closure: (cell) =>
       toResult(
@@ -187,10 +193,10 @@ export function createCellParsers(
 }
 
 /** Whether `cell` is a word such as "none" in a field where that cannot be the value. */
-export function isPlaceholder(cell, { type = "text" }) {
+export function isPlaceholder(cell, { type = "text", isState }) {
+  if (isState || WORD_TYPES.includes(type)) return false;
   return (
-    !["text", "identifier", "choice", "recordName"].includes(type) &&
-    isNullWord(cell)
+    isNullWord(cell) || (CALENDAR_TYPES.includes(type) && isNullDate(cell))
   );
 }
 

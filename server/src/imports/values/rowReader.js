@@ -162,12 +162,13 @@ export function readRows(table, settings) {
     mapValues(fullSchema.shape, (schema, fieldName) => fieldName in fields),
   );
 
-  function readValues(cells) {
+  function readValues(cells, warnings = []) {
     const values = Object.assign(
       parseCells(cells, fields, cellParsers),
       readPosition(cells),
     );
     if (!recordKind.hasShape && "shape" in values) delete values.shape;
+    warnings.push(...removeFutureTimes(values, fields, now));
     const refinedValues = recordKind.refineValues?.(values) ?? values;
     return Object.assign(
       refinedValues,
@@ -190,12 +191,12 @@ export function readRows(table, settings) {
 
   function readRow({ rowNumber, cells }) {
     try {
-      const values = readValues(cells);
-      const warnings = [
+      const warnings = [];
+      const values = readValues(cells, warnings);
+      warnings.push(
         ...listNumberWarnings(cells, values, fields, keyFields),
         ...listPositionWarnings(values),
-        ...removeFutureTimes(values, fields, now),
-      ];
+      );
       return { rowNumber, values, warnings };
     } catch (error) {
       return { rowNumber, problem: describeRowError(error, fields) };

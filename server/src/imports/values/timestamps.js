@@ -17,6 +17,9 @@ const UNIX_MILLISECONDS = /^\d{13}$/;
 // A spreadsheet date that lost its format is a count of days. This range covers 1982 to 2064.
 const SERIAL_DATE = /^[345]\d{4}([.,]\d+)?$/;
 const SERIAL_EPOCH_MS = Date.UTC(1899, 11, 30);
+// What databases and spreadsheets write for no date: zeros, or the first or last day that they can store.
+const NULL_DATE =
+  /^(0$|(0000-00-00|00\/00\/0000|(0001|1753|1900)[-/]01[-/]0[01]|0?[01][-/.]0?[01][-/.](0001|1753|1900)|(1899|9999)[-/]12[-/]3[01]|(12[-/.]3[01]|3[01][-/.]12)[-/.](1899|9999))(?!\d))/;
 
 // Separators are replaced by spaces before these formats are tried.
 const UNAMBIGUOUS_FORMATS = [
@@ -142,6 +145,10 @@ export function createTimestampParser(
     const parsedMs = Date.parse(`${date}T${time}${offset ?? "Z"}`);
     return offset ? new Date(parsedMs).toJSON() : convertLocalTime(parsedMs);
   };
+}
+
+export function isNullDate(cell) {
+  return NULL_DATE.test(cell);
 }
 
 /** Whether `cell` is a date in either order of day and month. A bare number is not taken for one. */
