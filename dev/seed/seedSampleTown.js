@@ -13,6 +13,7 @@ import { seedCouncilReports } from "./council.js";
 import { seedFieldJob } from "./fieldJobs.js";
 import { seedFinance } from "./finance.js";
 import { seedFormerStaff } from "./formerStaff.js";
+import { seedImportedOrders } from "./importedOrders.js";
 import { seedInspections } from "./inspections.js";
 import { seedIssues } from "./issues.js";
 import { seedLateWork } from "./lateWork.js";
@@ -72,6 +73,7 @@ export async function seedSampleTown(serverContext) {
   Object.assign(town, seedWorkTypesAndCrews(town));
   town.assetClasses = seedAssetRegister(town);
   await seedPairings(town);
+  seedImportedOrders(town);
   seedWorkOrders(town);
   seedStorm(town);
   db.prepare(
