@@ -237,3 +237,31 @@ test("a supervisor cannot undo someone else's import", async ({
     code: "forbidden",
   });
 });
+
+test("undo removes the fields and choices that the import gave an existing class", async ({
+  admin,
+  runImport,
+  undoImport,
+  listRecords,
+}) => {
+  const { fields } = await admin.post("/asset-classes", {
+    name: "Bench",
+    type: "other",
+    fields: [
+      { key: "material", label: "Material", kind: "choice", choices: ["Wood"] },
+    ],
+  });
+  const result = await runImport(
+    "assets",
+    ["Tag,Lat,Lng,Material,Legend", "S-1,41.7,-74,Aluminum,STOP"],
+    {
+      defaults: { class: "Bench" },
+      keepColumns: ["Material", "Legend"],
+    },
+  );
+
+  await undoImport(result);
+
+  const [assetClass] = await listRecords("/asset-classes");
+  assert.deepEqual(assetClass.fields, fields);
+});

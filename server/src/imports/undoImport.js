@@ -33,7 +33,7 @@ function undoJournal(
   context,
   actor,
   { kind, createdAt },
-  { created, updated, auditSeq },
+  { created, updated, formerReferences = [], auditSeq },
 ) {
   const { db, clock } = context;
   const { orgId } = actor;
@@ -84,6 +84,11 @@ function undoJournal(
     db,
     { ratingIds, assetIds: [...removedIds, ...restoredIds] },
     clock.now(),
+  );
+  recordKind.restoreReferences?.(
+    context,
+    actor,
+    formerReferences.filter(({ id }) => !editedIds.has(id)),
   );
   for (const [tableName, ids] of Object.entries(referenceIds))
     deleteUntouched(tableName, ids);

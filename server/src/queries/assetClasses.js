@@ -72,6 +72,13 @@ export function updateAssetClass(db, orgId, id, changes) {
     ).run(changes.type, changes.updatedAt, orgId, id);
 }
 
+/** The distinct values, as text, that the class's assets have in the field `key`. */
+export function listHeldValues(db, orgId, classId, key) {
+  const sql = `SELECT DISTINCT value FROM asset_values
+               WHERE org_seq = (SELECT seq FROM organizations WHERE id = ?) AND field_key = ? AND class_id = ?`;
+  return getStatement(db, sql).pluck().all(orgId, key, classId);
+}
+
 export function deleteAssetClassRow(db, orgId, id) {
   const sql = "DELETE FROM asset_classes WHERE org_id = ? AND id = ?";
   getStatement(db, sql).run(orgId, id);

@@ -7,6 +7,7 @@ import {
 import { ASSET_TYPE_LABELS } from "@townkeep/domain/enums.js";
 import { createAssetClassSchema } from "@townkeep/domain/schemas/assetClasses.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import intersection from "lodash/intersection.js";
 import isEmpty from "lodash/isEmpty.js";
 import union from "lodash/union.js";
 import uniq from "lodash/uniq.js";
@@ -16,8 +17,11 @@ import {
   patchAssetClass,
 } from "../../operations/assetClasses.js";
 import {
+  findAssetClass,
   findAssetClassByName,
   listAllAssetClasses,
+  listHeldValues,
+  updateAssetClass,
 } from "../../queries/assetClasses.js";
 import { findAssetByTag } from "../../queries/assets.js";
 import { groupIntoMap } from "../../utils/groupIntoMap.js";
@@ -122,8 +126,9 @@ function chooseClassType(name, [{ row, input, stored }]) {
     : type;
 }
 
-/** Creates the classes, fields and choices that `plans` need. */
+/** Creates the classes, fields and choices that `plans` need. Returns the changed classes as they were. */
 export function createClasses(context, actor, plans, keptFields) {
+  const formerClasses = [];
   const getWrittenValues = ({ input, changes }) => changes ?? input;
   for (const [name, classPlans] of groupIntoMap(
     plans,
@@ -147,6 +152,27 @@ export function createClasses(context, actor, plans, keptFields) {
       );
     } else if (!isEmpty(fieldEdits)) {
       patchAssetClass(context, actor, assetClass.id, { fieldEdits });
+      formerClasses.push({
+        id: assetClass.id,
+        fields: listAllFields(assetClass),
+      });
     }
+  }
+  return formerClasses;
+}
+
+/** Removes the fields and choices that `formerClasses` lacked, apart from those that an asset still holds. */
+export function restoreClasses({ db, clock }, { orgId }, formerClasses) {
+  for (const { id, fields: formerFields } of formerClasses) {
+    const fields = findAssetClass(db, orgId, id).fields.flatMap((field) => {
+      const formerField = formerFields.find(({ key }) => key === field.key);
+      const heldValues = listHeldValues(db, orgId, id, field.key);
+      if (!formerField && heldValues.length === 0) return [];
+      const neededChoices = union(formerField?.choices, heldValues);
+      return field.choices
+        ? { ...field, choices: intersection(field.choices, neededChoices) }
+        : field;
+    });
+    updateAssetClass(db, orgId, id, { fields, updatedAt: clock.now() });
   }
 }

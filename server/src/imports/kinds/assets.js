@@ -25,6 +25,7 @@ import {
 import {
   createClasses,
   loadClassReferences,
+  restoreClasses,
   toKeptValues,
 } from "./assetClasses.js";
 import { createImportedAssets, patchImportedAsset } from "./assetWrites.js";
@@ -190,6 +191,7 @@ export const assets = {
   },
 
   createReferences: createClasses,
+  restoreReferences: restoreClasses,
   createRecords: createImportedAssets,
   patchRecord: patchImportedAsset,
 

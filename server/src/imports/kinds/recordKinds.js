@@ -27,6 +27,8 @@
  * @property {Function} [sumValues] `(records)` → the result's `totals`.
  * @property {Function} [createReferences] `(context, actor, plans, keptFields)` creates what the records refer to.
  *   Every write gives any record besides the kind's own to `context.noteCreated(tableName, id)`.
+ * @property {Function} [restoreReferences] `(context, actor, formerReferences)` undoes the changes to stored
+ *   references, which `createReferences` returns as a list of records with their `id`.
  * @property {Function} createRecords `(context, actor, inputs)` stores a batch. Each input has its `id`.
  * @property {Function} patchRecord `(context, actor, id, changes)`
  * @property {Function} [getFormerValues] `(stored, changes)` → the changes that undo `changes`.

@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import compact from "lodash/compact.js";
 import mapValues from "lodash/mapValues.js";
 import sortBy from "lodash/sortBy.js";
 
@@ -9,13 +10,18 @@ import { writeProgress } from "../progress.js";
 
 const BATCH_SIZE = 1000;
 
+// randomUUID returns a tree of joined strings, which takes eight times the memory of this copy.
+function createCompactId() {
+  return randomUUID().toLowerCase();
+}
+
 function getStoredValues(stored, changes) {
   return mapValues(changes, (value, fieldName) => stored[fieldName] ?? null);
 }
 
 /**
- * Stores `plans`, and returns the journal that undoes them: `{ created, updated }`, where `created`
- * lists ids by table, and each of `updated` is `{ id, formerValues }`. A plan has passed every
+ * Stores `plans`, and returns the journal that undoes them: `{ created, updated, formerReferences }`, where
+ * `created` lists ids by table, and each of `updated` is `{ id, formerValues }`. A plan has passed every
  * check, so an error here is unexpected and must roll the transaction back.
  */
 export function writePlans(
@@ -33,13 +39,11 @@ export function writePlans(
   const writtenPlans = plans.filter(
     ({ outcome }) => outcome === "created" || outcome === "updated",
   );
+  const unsortedInputs = compact(writtenPlans.map(({ input }) => input));
   // Numbers and the order of "newest first" follow the order of insertion.
-  const inputs = sortBy(
-    writtenPlans.flatMap(({ input }) => input ?? []),
-    (input) => input[dateField],
-  );
+  const inputs = dateField ? sortBy(unsortedInputs, dateField) : unsortedInputs;
   // Ascending ids fill the indexes by id page after page, instead of all over.
-  const ids = inputs.map(() => randomUUID()).sort();
+  const ids = inputs.map(createCompactId).sort();
 
   const journal = { created: { [tableName]: ids }, updated: [] };
   const context = {
@@ -57,7 +61,12 @@ export function writePlans(
   }
 
   deferIndexing(context.db, () => {
-    recordKind.createReferences?.(context, actor, writtenPlans, keptFields);
+    journal.formerReferences = recordKind.createReferences?.(
+      context,
+      actor,
+      writtenPlans,
+      keptFields,
+    );
     for (const { stored, changes } of writtenPlans.filter(
       (plan) => plan.stored,
     )) {
@@ -71,7 +80,9 @@ export function writePlans(
     for (let start = 0; start < inputs.length; start += BATCH_SIZE) {
       const batch = inputs
         .slice(start, start + BATCH_SIZE)
-        .map((input, index) => ({ id: ids[start + index], ...input }));
+        .map((input, index) =>
+          Object.assign({ id: ids[start + index] }, input),
+        );
       recordKind.createRecords(context, actor, batch);
       countRows(batch.length);
     }
