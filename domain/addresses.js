@@ -92,13 +92,12 @@ function parseStreet(text) {
       ? street.type || !STREET_TYPE_WORDS.has(street.name)
       : street.trailingWords.length === 0;
     if (isHouseNumber)
-      return {
-        ...street,
+      return Object.assign(street, {
         houseNumbers: listHouseNumbers(groups),
         hasLeadingNumber: Boolean(leading),
-      };
+      });
   }
-  return { ...parseStreetName(text), houseNumbers: [] };
+  return Object.assign(parseStreetName(text), { houseNumbers: [] });
 }
 
 function parseClauses(text) {
@@ -156,9 +155,13 @@ export function matchesAddress(address, searchText) {
 
 /** The keys under which to index a record with `address`. */
 export function listAddressKeys(address) {
-  return parseClauses(address)
-    .flat()
-    .flatMap((street) => [street.name, ...listHouseKeys(street)]);
+  const keys = [];
+  if (!address) return keys;
+  for (const streets of parseClauses(address)) {
+    for (const street of streets)
+      keys.push(street.name, ...listHouseKeys(street));
+  }
+  return keys;
 }
 
 /** Groups of keys. A record can match `searchText` only if it has one key of every group. */

@@ -4,6 +4,7 @@
  * pays for a large one's rows.
  */
 import { normalizeSearchText } from "@townkeep/domain/searchText.js";
+import memoize from "lodash/memoize.js";
 
 import { getStatement, selectRows } from "./statements.js";
 
@@ -14,6 +15,7 @@ const NAMESPACE_LENGTH = 4;
 // longest indexed prefix, so that all tags share one entry in each prefix index.
 const TAG_PREFIX = "_filter_tag_";
 const MAX_SORTED_MATCHES = 1000;
+const MAX_DEFERRED_ENTRIES = 5000;
 const REBUILD_BATCH_SIZE = 20_000;
 
 const deferredEntriesByConnection = new WeakMap();
@@ -63,26 +65,28 @@ export function allocateSeq(db, tableName, orgId) {
   return { seq, ordinal: seq - minSeq + 1 };
 }
 
+const getInsertSql = memoize(
+  (tableName) =>
+    `INSERT OR REPLACE INTO ${tableName}_search (rowid, terms) VALUES (?, ?)`,
+);
+
 function writeEntries(db, entries) {
   for (const { tableName, seq, text } of entries.sort(
     (first, second) => first.seq - second.seq,
   )) {
-    const sql = `INSERT OR REPLACE INTO ${tableName}_search (rowid, terms) VALUES (?, ?)`;
-    getStatement(db, sql).run(BigInt(seq), text);
+    getStatement(db, getInsertSql(tableName)).run(BigInt(seq), text);
   }
 }
 
 /** `tags` are `[fieldName, values]` pairs, which let the index intersect filters as well as words. */
 export function indexRecord(db, tableName, seq, { texts, tags = [] }) {
   const namespace = getNamespace(seq);
-  const terms = [
-    ...extractWords(texts.join(" ")),
-    ...tags.flatMap(toTagTerms),
-  ].map((term) => `${namespace}${term}`);
-  const entry = { tableName, seq, text: terms.join(" ") };
+  const terms = extractWords(texts.join(" ")).concat(...tags.map(toTagTerms));
+  const text = terms.map((term) => `${namespace}${term}`).join(" ");
+  const entry = { tableName, seq, text };
   const deferredEntries = deferredEntriesByConnection.get(db);
   if (!deferredEntries) writeEntries(db, [entry]);
-  else if (deferredEntries.push(entry) >= REBUILD_BATCH_SIZE)
+  else if (deferredEntries.push(entry) >= MAX_DEFERRED_ENTRIES)
     writeEntries(db, deferredEntries.splice(0));
 }
 

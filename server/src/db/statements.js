@@ -1,6 +1,5 @@
 /** The few helpers over better-sqlite3 that every query module uses. */
 import chunk from "lodash/chunk.js";
-import isEqual from "lodash/isEqual.js";
 import memoize from "lodash/memoize.js";
 import snakeCase from "lodash/snakeCase.js";
 
@@ -91,9 +90,10 @@ export function insertRow(db, tableName, record) {
 export function insertRows(db, tableName, records) {
   for (const rows of chunk(records.map(toColumnsAndValues), ROWS_PER_INSERT)) {
     const [{ columns }] = rows;
+    const columnList = columns.join();
     const canShareStatement =
       rows.length === ROWS_PER_INSERT &&
-      rows.every((row) => isEqual(row.columns, columns));
+      rows.every((row) => row.columns.join() === columnList);
     if (canShareStatement)
       getInsertStatement(db, tableName, columns, rows.length).run(
         ...rows.map(({ values }) => values),

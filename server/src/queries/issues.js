@@ -11,7 +11,7 @@ import {
 import {
   createRowMapper,
   getStatement,
-  insertRow,
+  insertRows,
   updateRow,
 } from "../db/statements.js";
 import {
@@ -181,15 +181,22 @@ export function findNextNewIssueId(db, orgId, { urgent, submittedAt, seq }) {
 }
 
 /** Gives the report the organization's next number. */
+export function insertIssues(db, orgId, issues) {
+  const { seq: firstSeq } = allocateSeq(db, "issues", orgId);
+  const firstNumber = getNextNumbers(db, orgId).nextIssueNo;
+  const rows = issues.map((issue, index) =>
+    Object.assign({}, issue, {
+      orgId,
+      seq: firstSeq + index,
+      number: firstNumber + index,
+    }),
+  );
+  insertRows(db, "issues", rows);
+  for (const row of rows) indexIssue(db, row);
+}
+
 export function insertIssue(db, orgId, issue) {
-  const row = {
-    ...issue,
-    orgId,
-    seq: allocateSeq(db, "issues", orgId).seq,
-    number: getNextNumbers(db, orgId).nextIssueNo,
-  };
-  insertRow(db, "issues", row);
-  indexIssue(db, row);
+  insertIssues(db, orgId, [issue]);
 }
 
 export function updateIssue(db, orgId, id, changes) {

@@ -62,6 +62,8 @@ function assertAmountsEvident(mapping, options) {
     IMPORT_FIELDS[options.kind],
   )) {
     const column = mapping[fieldName];
+    // "Labor" could only be hours, and those have their own column.
+    if (fieldName === "laborCost" && mapping.laborHours) continue;
     if (
       type === "amount" &&
       column &&

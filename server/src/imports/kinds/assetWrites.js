@@ -1,6 +1,7 @@
 /** Stores imported assets. Their classes have every field and choice that they need by now. */
 import { randomUUID } from "node:crypto";
 
+import isEmpty from "lodash/isEmpty.js";
 import memoize from "lodash/memoize.js";
 
 import { patchAsset } from "../../operations/assets.js";
@@ -11,7 +12,7 @@ import {
 import { findAsset, insertAssets } from "../../queries/assets.js";
 import { insertConditionRating } from "../../queries/conditionRatings.js";
 import { insertRecordIds } from "../../queries/recordIds.js";
-import { getKeptLabel } from "../columns/keptColumns.js";
+import { getKeptLabel, listKeptFieldNames } from "../columns/keptColumns.js";
 import { indexClassFields } from "./assetClasses.js";
 
 // Rows that have the same fields in the same order can share an INSERT.
@@ -84,6 +85,11 @@ export function createImportedAssets(context, actor, inputs) {
   }
 }
 
+function findClassOfKeptValues(db, orgId, assetId, changes) {
+  if (listKeptFieldNames(changes).length === 0) return undefined;
+  return findAssetClass(db, orgId, findAsset(db, orgId, assetId).classId);
+}
+
 export function patchImportedAsset(
   context,
   actor,
@@ -94,9 +100,10 @@ export function patchImportedAsset(
   const { orgId } = actor;
   const assetClass =
     className === undefined
-      ? findAssetClass(db, orgId, findAsset(db, orgId, id).classId)
+      ? findClassOfKeptValues(db, orgId, id, changes)
       : findAssetClassByName(db, orgId, className);
   const patch = nestKeptValues(changes, indexClassFields(assetClass));
+  if (isEmpty(patch.attributes)) delete patch.attributes;
   if (className !== undefined) patch.classId = assetClass?.id ?? null;
   patchAsset(context, actor, id, patch);
   if (condition) rateAsset(context, actor, id, condition);

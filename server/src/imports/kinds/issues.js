@@ -9,7 +9,7 @@ import { mergePatch } from "../../operations/shared/mergePatch.js";
 import { listIdsByKey } from "../../queries/imports.js";
 import {
   findIssue,
-  insertIssue,
+  insertIssues,
   listIssues,
   updateIssue,
 } from "../../queries/issues.js";
@@ -132,17 +132,25 @@ export const issues = {
   // Not through createIssue, because an import links no uploads and alerts nobody.
   createRecords({ db, clock }, { orgId, id: createdBy }, inputs) {
     const now = clock.now();
-    for (const input of inputs) {
-      insertIssue(db, orgId, {
-        submittedAt: now,
-        photoKeys: [],
-        channel: "import",
-        state: "new",
-        createdBy,
-        updatedAt: now,
-        ...input,
-      });
-    }
+    // Rows that have the same fields in the same order can share an INSERT.
+    const blankIssue = {
+      externalId: null,
+      address: null,
+      lat: null,
+      lng: null,
+      reporterContact: null,
+      submittedAt: now,
+      photoKeys: [],
+      channel: "import",
+      state: "new",
+      createdBy,
+      updatedAt: now,
+    };
+    insertIssues(
+      db,
+      orgId,
+      inputs.map((input) => Object.assign({}, blankIssue, input)),
+    );
     insertRecordIds(db, orgId, {
       ids: inputs.map(({ id }) => id),
       recordType: "issue",

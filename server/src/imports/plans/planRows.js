@@ -58,10 +58,9 @@ function fitValues(row, base, { recordKind }) {
 function planCreate(row, scope) {
   const { recordKind, defaults } = scope;
   // An ignored key can still give the record its name.
-  const input = recordKind.buildInput({
-    ...defaults,
-    ...fitValues(row, defaults, scope),
-  });
+  const input = recordKind.buildInput(
+    Object.assign({}, defaults, fitValues(row, defaults, scope)),
+  );
   return { row, outcome: "created", input: omitIgnoredKeys(input, scope) };
 }
 
@@ -109,7 +108,7 @@ function createKeyPlanner(scope) {
         keyField === "externalId"
           ? values[keyField]
           : values[keyField].toLowerCase();
-      assertFirstUse(`${keyField} ${keyDate} ${key}`, row, keyField);
+      assertFirstUse([keyField, keyDate, key].join(" "), row, keyField);
     }
 
     for (const keyField of rowKeyFields) {

@@ -48,7 +48,12 @@ function parseDate(text, dateOrder) {
     .trim()
     // Strict parsing rejects a leading zero under D and M, and requires it under a final YY.
     .replace(/\b0(?=\d )|(?<=^\d{4} \w+ )0/g, "");
-  return moment.utc(bareText, formats, true);
+  // Given a list, Moment parses with every format, even after one has fitted.
+  for (const format of formats) {
+    const date = moment.utc(bareText, format, true);
+    if (date.isValid()) return date;
+  }
+  return moment.invalid();
 }
 
 function createDateOrderError(dateText) {
