@@ -15,6 +15,18 @@ const EARLIEST_START = new Date(0).toISOString();
 // A correction of any other field is not checked against the cutoffs again.
 const CUTOFF_FIELD_NAMES = ["workOrderId", "equipmentId", "start", "end"];
 
+// The fields of a log entry or other hours that a timesheet shows.
+const PAYROLL_FIELD_NAMES = [
+  "memberId",
+  "workOrderId",
+  "start",
+  "end",
+  "overtime",
+  "code",
+  "date",
+  "hours",
+];
+
 /** `record.unbilled` marks work that reached `workOrder` after it was invoiced. */
 export function isBilled(record, workOrder) {
   return Boolean(workOrder.invoiceId) && !record.unbilled;
@@ -78,16 +90,22 @@ function isLockedByInvoice({ before, isRepricing }) {
   return !(isRepricing && before.workOrder.invoiceStatus === "draft");
 }
 
+function changesAnyField({ before, after }, fieldNames) {
+  return fieldNames.some(
+    (fieldName) => before.record[fieldName] !== after.record[fieldName],
+  );
+}
+
 // New hours are never locked, nor are late ones that no approval has included yet.
-function findLockingApproval({ member, before, after, editedAt }) {
+function findLockingApproval(write) {
+  const { member, before, after, editedAt } = write;
   if (!before || isOfficeMember(member)) return null;
-  const precedesEdit = (timestamp) =>
-    Boolean(timestamp) && timestamp <= editedAt;
-  if (precedesEdit(before.hoursApprovedAt)) return before.approval;
-  const isEnteringPeriod =
-    after?.approval && after.approval.id !== before.approval?.id;
-  return isEnteringPeriod && precedesEdit(after.approval.approvedAt)
-    ? after.approval
+  if (!before.hoursApprovedAt)
+    return after?.approval?.id === before.approval?.id ? null : after?.approval;
+  // `editedAt` is the client's claim, so it admits notes, materials and photos, but never hours.
+  const changesHours = !after || changesAnyField(write, PAYROLL_FIELD_NAMES);
+  return changesHours || editedAt >= before.hoursApprovedAt
+    ? before.approval
     : null;
 }
 
@@ -95,9 +113,7 @@ function isSubjectToCutoffs({ before, after }) {
   // An outside cost has no start: its bill is dated after the work, however long after.
   if (after && "vendor" in after.record) return false;
   if (!before || !after) return Boolean(after);
-  return CUTOFF_FIELD_NAMES.some(
-    (fieldName) => before.record[fieldName] !== after.record[fieldName],
-  );
+  return changesAnyField({ before, after }, CUTOFF_FIELD_NAMES);
 }
 
 /**
@@ -108,7 +124,7 @@ function isSubjectToCutoffs({ before, after }) {
  * - `after`, absent for a deletion: `{ record, workOrder }`, with the `equipment` of a use, and
  *   `unassignedAt` if `member` was taken off that order;
  * - in both, for a person's hours: the `approval` of their pay period, and `hoursApprovedAt`, when
- *   an approval first included the record. These are compared with `editedAt`, the time of the edit;
+ *   an approval first included the record. That is compared with `editedAt`, the time of the edit;
  * - `isRepricing`, if it only gives a rate to work that has none. That reads the `invoiceStatus`
  *   of `before.workOrder`.
  */

@@ -18,14 +18,31 @@ export const FLAG_LABELS = {
 const sumHours = (lines) => sumBy(lines, "durationMs") / HOUR_MS;
 const isLeave = ({ code }) => LEAVE_CODES.includes(code);
 
-/** Leave has no times, so its entries overlap when together they exceed a full day. */
+/**
+ * Other hours have no times. They overlap when several entries of leave exceed a full day, or when
+ * one entry fills a day that has more ordinary hours. Standby and overtime are outside that day.
+ */
+function hasUntimedOverlap(dayLines) {
+  const leaveLines = dayLines.filter(isLeave);
+  if (leaveLines.length > 1 && sumHours(leaveLines) > FULL_DAY_HOURS)
+    return true;
+  const ordinaryLines = dayLines.filter(
+    ({ code, overtime }) => !overtime && code !== "standby",
+  );
+  return (
+    ordinaryLines.length > 1 &&
+    ordinaryLines.some(
+      (line) => !line.start && sumHours([line]) >= FULL_DAY_HOURS,
+    )
+  );
+}
+
 export function listOverlapFlags(lines) {
   return Object.entries(groupBy(lines, "date"))
     .filter(
       ([, dayLines]) =>
         dayLines.some(({ overlaps }) => overlaps) ||
-        (sumHours(dayLines.filter(isLeave)) > FULL_DAY_HOURS &&
-          dayLines.filter(isLeave).length > 1),
+        hasUntimedOverlap(dayLines),
     )
     .map(([date]) => ({ kind: "overlap", date }));
 }

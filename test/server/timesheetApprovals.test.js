@@ -65,6 +65,10 @@ async function createApprovedOctober() {
   };
 }
 
+function setTimeZone(timeZone) {
+  return admin.patch(`/organizations/${organization.id}`, { timeZone });
+}
+
 async function getRow(range, { member } = worker) {
   return (await admin.get("/timesheets", { ...range, memberId: member.id }))
     .rows[0];
@@ -121,19 +125,44 @@ describe("in an approved period, a field worker", () => {
     );
   });
 
-  test("has changes that were made offline before the approval counted as adjustments", async () => {
-    const { entryPath, leavePath, november, timeBeforeApproval } =
-      await createApprovedOctober();
-    await worker.patch(entryPath, {
-      overtime: true,
-      updatedAt: timeBeforeApproval,
-    });
-    await worker.delete(`${leavePath}?deletedAt=${timeBeforeApproval}`);
+  test("cannot change or delete hours by dating the request before the approval", async () => {
+    const {
+      entryPath,
+      leavePath,
+      timeBeforeApproval: updatedAt,
+    } = await createApprovedOctober();
 
-    assert.deepEqual(await listAdjustments(november), [
-      ["10-05", -3, 3, 0],
-      ["10-06", 0, 0, -8],
-    ]);
+    for (const path of [entryPath, leavePath]) {
+      await assert.rejects(
+        worker.patch(path, { overtime: true, updatedAt }),
+        LOCKED,
+      );
+      await assert.rejects(
+        worker.delete(`${path}?deletedAt=${updatedAt}`),
+        LOCKED,
+      );
+    }
+  });
+
+  test("keeps notes that were changed offline before the approval, and no later ones", async () => {
+    const { entryPath, timeBeforeApproval: updatedAt } =
+      await createApprovedOctober();
+
+    const { notes } = await worker.patch(entryPath, {
+      notes: "Two lifts",
+      updatedAt,
+    });
+    assert.equal(notes, "Two lifts");
+    await assert.rejects(worker.patch(entryPath, { notes: "Three" }), LOCKED);
+  });
+
+  test("can resend a correction that the approval included", async () => {
+    const { entryPath, october } = await createOctober();
+    const patch = { overtime: true, updatedAt: clock.now() };
+    await worker.patch(entryPath, patch);
+    await approvePeriod(admin, october);
+
+    assert.equal((await worker.patch(entryPath, patch)).overtime, true);
   });
 
   test("can fix a late entry until its adjustment is approved", async () => {
@@ -197,6 +226,16 @@ describe("an adjustment", () => {
     ]);
   });
 
+  test("is flagged when it repeats leave that was approved", async () => {
+    const { year, november } = await createApprovedOctober();
+    const date = `${year}-10-06`;
+    await enterOtherHours(worker, { date });
+
+    assert.deepEqual((await admin.get("/timesheets", november)).flags, [
+      { memberId: worker.member.id, kind: "overlap", date },
+    ]);
+  });
+
   test("passes over a few skipped days, which the timesheet names", async () => {
     const { getRange, logOn } = await createApprovedOctober();
     const week = getRange("11-03", "11-07");
@@ -210,8 +249,6 @@ describe("an adjustment", () => {
   });
 
   test("does not arise from a change of time zone", async (t) => {
-    const setTimeZone = (timeZone) =>
-      admin.patch(`/organizations/${organization.id}`, { timeZone });
     t.after(() => setTimeZone(organization.timeZone));
     const { year, october, november } = await createOctober();
     const { id } = await logWork(worker, workOrder, {
@@ -223,6 +260,16 @@ describe("an adjustment", () => {
     const row = await getRow(november);
     assert.deepEqual([row.days, row.adjustments], [[], []]);
     await assert.rejects(worker.delete(`/log-entries/${id}`), LOCKED);
+  });
+
+  test("pays an entry that a new time zone moves into an approved period", async (t) => {
+    t.after(() => setTimeZone(organization.timeZone));
+    const { year, october, november } = await createOctober();
+    await logWork(worker, workOrder, { start: `${year}-11-01T06:00:00Z` });
+    await approvePeriod(admin, october);
+    await setTimeZone("Pacific/Honolulu");
+
+    assert.deepEqual(await listAdjustments(november), [["10-31", 2, 0, 0]]);
   });
 });
 

@@ -138,6 +138,28 @@ describe("flags", () => {
     ]);
   });
 
+  test("mark a full day of other hours that has more ordinary hours", async () => {
+    const person = await createPerson();
+    await person.log();
+    await person.enter({ date: "2026-01-12" });
+    await person.enter({ code: "training" });
+    await person.enter({ code: "training" });
+
+    assert.deepEqual(await listFlagDates(person, "overlap"), [
+      "2026-01-12",
+      "2026-01-13",
+    ]);
+  });
+
+  test("do not mark standby or a call-out on a holiday", async () => {
+    const person = await createPerson();
+    await person.log({ overtime: true });
+    for (const code of ["holiday", "standby"])
+      await person.enter({ code, date: "2026-01-12" });
+
+    assert.deepEqual(await listFlagDates(person, "overlap"), []);
+  });
+
   test("mark weekdays under eight hours, and no weekend", async () => {
     const person = await createPerson();
     for (const [day, hours] of [

@@ -21,7 +21,10 @@ import {
   listWeeks,
 } from "@townkeep/domain/timesheets/payPeriods.js";
 import groupBy from "lodash/groupBy.js";
+import map from "lodash/map.js";
 import mapValues from "lodash/mapValues.js";
+import unionBy from "lodash/unionBy.js";
+import uniq from "lodash/uniq.js";
 
 import { listAllMembers } from "../queries/members.js";
 import { getMemberLabels } from "../queries/namesakes.js";
@@ -75,18 +78,31 @@ function presentRow({ member, dayLines, adjustmentLines }, weeks, labels) {
   };
 }
 
-function listFlags(sheets, { range, weeks, today }) {
+/** The current lines of each day to which an adjustment adds hours, which may repeat approved ones. */
+function listAdjustedDayLines(db, organization, { member, adjustmentLines }) {
+  const addedLines = adjustmentLines.filter(({ durationMs }) => durationMs > 0);
+  return uniq(map(addedLines, "date")).flatMap((date) =>
+    buildLines(
+      listHourRecords(db, organization, { from: date, to: date }, member.id),
+    ),
+  );
+}
+
+function listFlags(db, organization, sheets, { range, weeks, today }) {
   const pastDates = listDates(range).filter((date) => date < today);
-  return sheets.flatMap(({ member, loggedLines, adjustmentLines }) =>
-    [
-      ...listOverlapFlags([
-        ...adjustmentLines,
-        ...filterByDate(loggedLines, range),
-      ]),
+  return sheets.flatMap((sheet) => {
+    const { member, loggedLines } = sheet;
+    const shownLines = unionBy(
+      listAdjustedDayLines(db, organization, sheet),
+      filterByDate(loggedLines, range),
+      "recordId",
+    );
+    return [
+      ...listOverlapFlags(shownLines),
       ...listOvertimeFlags(loggedLines, weeks),
       ...listShortDayFlags(loggedLines, { member, pastDates, weeks }),
-    ].map((flag) => ({ memberId: member.id, ...flag })),
-  );
+    ].map((flag) => ({ memberId: member.id, ...flag }));
+  });
 }
 
 function listUnsyncedMembers(sheets, periodEnd, now) {
@@ -151,7 +167,7 @@ export function presentTimesheet(db, { orgId, from, to, memberId, now }) {
     version: getLinesVersion(lines),
     payable: sumFigures([...lines.dayLines, ...lines.adjustmentLines]),
     rows: sheets.map((sheet) => presentRow(sheet, clippedWeeks, labels)),
-    flags: listFlags(sheets, {
+    flags: listFlags(db, organization, sheets, {
       range,
       weeks,
       today: getLocalDate(now, timeZone),

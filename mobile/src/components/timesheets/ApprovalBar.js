@@ -16,9 +16,13 @@ import Button from "../ui/Button";
 import Row from "../ui/Row";
 import Typography from "../ui/Typography";
 
-function describeApproval({ to, payable, flags, unsyncedMembers }, today) {
+function describeApproval(timesheet, today) {
+  const { to, payable, rows, flags, unsyncedMembers } = timesheet;
+  const adjustmentCount = rows.flatMap(({ adjustments }) => adjustments).length;
   return [
     `${describeFigures(payable)}.`,
+    adjustmentCount > 0 &&
+      `That includes ${formatCount(adjustmentCount, "adjustment")} to earlier periods.`,
     to >= today && "This period has not ended.",
     flags.length > 0 && `It has ${formatCount(flags.length, "flag")}.`,
     unsyncedMembers.length > 0 &&

@@ -24,18 +24,10 @@ export function listPendingAdjustments(db, organization, approvals) {
   const loggedLines = buildLines(listChangedRecords(db, organization)).filter(
     ({ date }) => findRangeAt(approvals, date),
   );
-  const overlappingIds = new Set(
-    loggedLines
-      .filter(({ overlaps }) => overlaps)
-      .map(({ recordId }) => recordId),
-  );
   return subtractLines(
     loggedLines,
     listChangedRecordLines(db, organization.id),
-  ).map((line) => ({
-    ...line,
-    overlaps: line.durationMs > 0 && overlappingIds.has(line.recordId),
-  }));
+  );
 }
 
 /** `{ dayLines, adjustmentLines }` of `range`. `loggedLines` are the current lines of at least that range. */

@@ -72,6 +72,19 @@ testScreen(
 
 testScreen(
   "Timesheets",
+  "counts the adjustments before it approves them",
+  async (openScreen) => {
+    await approvePeriod(admin, WEEK);
+    await createWorkedWeek();
+    await openScreen(admin, {}, { date: "2026-01-19" });
+    await press("Approve period");
+
+    await findText(/That includes 2 adjustments to earlier periods/);
+  },
+);
+
+testScreen(
+  "Timesheets",
   "does not approve figures that the office has not seen",
   async (openScreen) => {
     const { worker } = await createWorkedWeek();
