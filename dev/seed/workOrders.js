@@ -1,5 +1,6 @@
 import { addDays, getDayStart } from "@townkeep/domain/calendar.js";
 import { CATEGORY_BY_ASSET_TYPE } from "@townkeep/domain/enums.js";
+import { isUnfinished } from "@townkeep/domain/lifecycle.js";
 import { createLogEntrySchema } from "@townkeep/domain/schemas/logEntries.js";
 import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
 import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
@@ -7,6 +8,7 @@ import { createEquipmentUse } from "@townkeep/server/src/operations/equipmentUse
 import { createLogEntry } from "@townkeep/server/src/operations/logEntries.js";
 import { changeStatus } from "@townkeep/server/src/operations/statusChanges.js";
 import { createWorkOrder } from "@townkeep/server/src/operations/workOrders.js";
+import max from "lodash/max.js";
 
 import { JOB_KINDS } from "./catalog.js";
 import { getStreetLocation, STREETS } from "./geography.js";
@@ -69,16 +71,29 @@ function chooseWorkDate({ choose }, createdDate, daysAgo) {
   return isWeekend ? addDays(createdDate, 1) : date;
 }
 
+/** A span on `date` that follows the earlier work of each member and machine in `resources`. */
+function reserveSpan({ choose, timeZone, latestEnds }, date, resources) {
+  const keys = resources.map(({ id }) => `${date} ${id}`);
+  const start = max([
+    addMilliseconds(
+      getDayStart(date, timeZone),
+      choose([7, 7.5, 8, 8.5, 9]) * HOUR_MS,
+    ),
+    ...keys.map((key) => latestEnds.get(key)),
+  ]);
+  const end = addMilliseconds(start, choose([1, 1.5, 2, 2.25, 3, 4]) * HOUR_MS);
+  for (const key of keys) latestEnds.set(key, end);
+  return { start, end };
+}
+
 function logShift(town, workOrder, job, workers, date) {
-  const { context, choose, equipment } = town;
-  const start = addMilliseconds(
-    getDayStart(date, town.timeZone),
-    choose([7.5, 8, 9, 10.5, 13]) * HOUR_MS,
+  const { context, choose } = town;
+  const machine = town.equipment.find(
+    ({ identifier }) => identifier === job.equipment,
   );
   const span = {
     workOrderId: workOrder.id,
-    start,
-    end: addMilliseconds(start, choose([1, 1.5, 2, 2.25, 3, 4]) * HOUR_MS),
+    ...reserveSpan(town, date, [...workers, machine]),
   };
   town.setTime(span.end);
 
@@ -110,12 +125,17 @@ function logShift(town, workOrder, job, workers, date) {
       leader,
       createLogEntrySchema.parse({ ...span, overtime, memberId: id }),
     );
-  createEquipmentUse(context, leader, {
-    ...span,
-    equipmentId: equipment.find(
-      ({ identifier }) => identifier === job.equipment,
-    ).id,
-  });
+  createEquipmentUse(context, leader, { ...span, equipmentId: machine.id });
+}
+
+/** Most unfinished work has been planned again for the coming days, so that little is overdue. */
+function chooseDueDate({ random, choose, today }, createdDate, status) {
+  const draw = random();
+  if (draw < 0.1) return null;
+  const dayCount = choose([3, 5, 7, 10]);
+  return isUnfinished({ status }) && draw > 0.3
+    ? addDays(today, dayCount - 3)
+    : addDays(createdDate, dayCount);
 }
 
 function seedWorkOrder(town, daysAgo) {
@@ -141,8 +161,7 @@ function seedWorkOrder(town, daysAgo) {
       priority: choose(PRIORITIES),
       workTypeId: town.workTypesByName[job.workTypeName].id,
       assigneeIds: workers.map(({ id }) => id),
-      dueDate:
-        random() < 0.1 ? null : addDays(createdDate, choose([3, 5, 7, 10])),
+      dueDate: chooseDueDate(town, createdDate, status),
     }),
   );
 
@@ -184,6 +203,7 @@ function seedUnpinnedOrder({ context, supervisor }) {
 
 /** A year of work, finished but for the last two weeks. */
 export function seedWorkOrders(town) {
+  const latestEnds = new Map();
   for (let daysAgo = HISTORY_DAY_COUNT; daysAgo >= 1; daysAgo -= 1) {
     const isEveOfWeekend = [5, 6].includes(
       new Date(addDays(town.today, -daysAgo)).getUTCDay(),
@@ -192,7 +212,7 @@ export function seedWorkOrders(town) {
     const orderCount =
       daysAgo > RECENT_DAY_COUNT ? town.choose([1, 1, 2, 2]) : 4;
     for (let index = 0; index < orderCount; index += 1)
-      seedWorkOrder(town, daysAgo);
+      seedWorkOrder({ ...town, latestEnds }, daysAgo);
   }
   seedUnpinnedOrder(town);
 }

@@ -40,3 +40,11 @@ test("no list in the sample town is empty", async () => {
   for (const path of LIST_PATHS)
     assert.notDeepEqual((await admin.get(path)).items, [], path);
 });
+
+test("less than a quarter of the unfinished work is overdue", async () => {
+  const admin = server.createClient((await signIn("admin")).token);
+  const { byStatus, overdue } = await admin.get("/dashboard");
+  const unfinishedCount =
+    byStatus.open + byStatus.in_progress + byStatus.on_hold;
+  assert.ok(overdue < unfinishedCount / 4, `${overdue} of ${unfinishedCount}`);
+});
