@@ -75,7 +75,7 @@ export function updateAssetClass(db, orgId, id, changes) {
 /** The distinct values, as text, that the class's assets have in the field `key`. */
 export function listHeldValues(db, orgId, classId, key) {
   const sql = `SELECT DISTINCT value FROM asset_values
-               WHERE org_seq = (SELECT seq FROM organizations WHERE id = ?) AND field_key = ? AND class_id = ?`;
+               WHERE org_seq = (SELECT seq FROM organizations WHERE id = ?) AND field_key = ? AND asset_class_id = ?`;
   return getStatement(db, sql).pluck().all(orgId, key, classId);
 }
 
