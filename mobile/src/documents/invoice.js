@@ -21,12 +21,13 @@ import {
   renderTable,
   renderTotals,
 } from "./parts";
-import { loadPhotoUris } from "./photos";
+import { loadLargePhotoUri, loadPhotoUris } from "./photos";
 
 const STYLESHEET = `
   .stamp { display: inline-block; margin-top: 6pt; padding: 1pt 8pt; border: 1.5pt solid; border-radius: 4pt; font-weight: 700; letter-spacing: 0.1em; text-transform: uppercase; color: ${tones.red.ink}; }
   .stamp.paid { color: ${tones.green.ink}; }
   .watermark { position: fixed; top: 38%; width: 100%; text-align: center; font-size: 100pt; font-weight: 700; text-transform: uppercase; transform: rotate(-24deg); color: ${tones.red.ink}; opacity: 0.08; }
+  .photos img { max-width: 48%; height: 180pt; }
   .totals td { padding-left: 18pt; }
   .billing .facts { flex: none; max-width: 45%; }
   .billing .facts td { text-align: right; font-weight: 700; }`;
@@ -135,6 +136,10 @@ function createInvoiceDocument(invoice, backing) {
 export async function loadInvoiceDocument(runtime, invoice) {
   if (!invoice.hasBackingSheet) return createInvoiceDocument(invoice);
   const sheet = await runtime.api.getBackingSheet(invoice.id);
-  const photoUris = await loadPhotoUris(runtime, sheet.workOrders);
+  const photoUris = await loadPhotoUris(
+    runtime,
+    sheet.workOrders,
+    loadLargePhotoUri,
+  );
   return createInvoiceDocument(invoice, { sheet, photoUris });
 }

@@ -7,6 +7,8 @@ import { markup } from "./markup";
 import { renderParagraph } from "./parts";
 
 const DOWNLOAD_CONCURRENCY = 4;
+// About 270 dpi at half a page's width.
+const LARGE_PHOTO_EDGE_PIXELS = 900;
 
 // A document can send no token and, on iOS, read no local file, so uploads become data URIs.
 async function loadPhotoUri({ api, services, photoCopies }, photo) {
@@ -19,8 +21,15 @@ async function loadPhotoUri({ api, services, photoCopies }, photo) {
   return thumbnail.catch(() => null);
 }
 
+/** For an uploaded photo that is printed as evidence. */
+export function loadLargePhotoUri({ api, services }, { key }) {
+  return services
+    .downloadThumbnail(api.describePhotoDownload(key), LARGE_PHOTO_EDGE_PIXELS)
+    .catch(() => null);
+}
+
 /** Resolves to the URIs of the photos of `records`, by `copyId`. One that failed to load is null. */
-export async function loadPhotoUris(runtime, records) {
+export async function loadPhotoUris(runtime, records, loadUri = loadPhotoUri) {
   const uris = new Map();
   for (const batch of chunk(
     records.flatMap(listPhotos),
@@ -28,7 +37,7 @@ export async function loadPhotoUris(runtime, records) {
   )) {
     await Promise.all(
       batch.map(async (photo) =>
-        uris.set(photo.copyId, await loadPhotoUri(runtime, photo)),
+        uris.set(photo.copyId, await loadUri(runtime, photo)),
       ),
     );
   }

@@ -28,7 +28,7 @@
  * @property {(download: object) => Promise<object>} loadImageSource An Image source for `{ uri, headers }`.
  * @property {() => Promise} [clearPhotoCache] Deletes the photos that a phone's PhotoView has downloaded.
  * @property {(uri: string) => Promise<string>} createThumbnail A small copy of a local image, as a data URI.
- * @property {(download: object) => Promise<string>} downloadThumbnail A small copy of the image at
+ * @property {(download: object, edgePixels?: number) => Promise<string>} downloadThumbnail A small copy of the image at
  *   `{ uri, headers }`, as a data URI. Another host's image has no `headers`.
  * @property {object} documents `sharePdf({ html, fileName, isLandscape })`,
  *   `shareText({ text, fileName, mimeType })`, `shareDownload({ uri, headers, fileName, mimeType })`,

@@ -11,6 +11,13 @@ import { documents } from "./documents";
 import { photoPicker } from "./photoPicker";
 import { photoStore } from "./photoStore";
 
+async function downloadThumbnail(download, edgePixels) {
+  // The page may load another host's photo only as an image, and read it only if that host allows.
+  if (!download.headers) return createThumbnail(download.uri, edgePixels);
+  const uri = await toDataUri(await fetchBlob(download));
+  return edgePixels ? createThumbnail(uri, edgePixels) : uri;
+}
+
 export function createBrowserServices() {
   addPrintStylesheet();
   return {
@@ -27,11 +34,7 @@ export function createBrowserServices() {
     loadImageSource: async (download) => ({
       uri: await toDataUri(await fetchBlob(download)),
     }),
-    // The page may load another host's photo only as an image, and read it only if that host allows.
-    downloadThumbnail: async (download) =>
-      download.headers
-        ? toDataUri(await fetchBlob(download))
-        : createThumbnail(download.uri),
+    downloadThumbnail,
     cacheStorage,
     appLifecycle,
     photoPicker,

@@ -29,8 +29,8 @@ export async function resizeImage(uri, maxEdgePixels, { base64 = false } = {}) {
 }
 
 /** A small copy of the image at `uri`, as a data URI. */
-export async function createThumbnail(uri) {
-  const { base64 } = await resizeImage(uri, THUMBNAIL_EDGE_PIXELS, {
+export async function createThumbnail(uri, edgePixels = THUMBNAIL_EDGE_PIXELS) {
+  const { base64 } = await resizeImage(uri, edgePixels, {
     base64: true,
   });
   return `data:image/jpeg;base64,${base64}`;
