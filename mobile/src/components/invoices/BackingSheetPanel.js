@@ -13,6 +13,8 @@ import Panel from "../ui/Panel";
 import Typography from "../ui/Typography";
 import BackingPhotosSheet from "./BackingPhotosSheet";
 
+const ADD_LABEL = "Add a backing sheet to the PDF";
+
 function MissingTitlesBanner({ invoiceId }) {
   const navigation = useNavigation();
   const hasMissingTitle = useApiQuery(
@@ -40,31 +42,38 @@ export default function BackingSheetPanel({ invoice }) {
   const patchDraft = useAction(writes.patchDraft);
   const [isChoosingPhotos, setIsChoosingPhotos] = useState(false);
   const isDraft = status === "draft";
-  if (!isDraft && !hasBackingSheet) return null;
+  if (!hasBackingSheet) {
+    return (
+      isDraft && (
+        <Button
+          label={ADD_LABEL}
+          variant="link"
+          isBusy={patchDraft.isRunning}
+          onPress={() => patchDraft.run({ hasBackingSheet: true })}
+        />
+      )
+    );
+  }
 
   return (
     <Panel title="Backing sheet">
       {isDraft ? (
         <CheckboxRow
-          title="Add a backing sheet to the PDF"
+          title={ADD_LABEL}
           subtitle="The place, hours and rates by job title and machine, materials, bills and photos"
-          isChecked={hasBackingSheet}
-          onChange={(isChecked) =>
-            patchDraft.run({ hasBackingSheet: isChecked })
-          }
+          isChecked
+          onChange={() => patchDraft.run({ hasBackingSheet: false })}
         />
       ) : (
         <Typography variant="secondary">
           It follows the invoice in the PDF.
         </Typography>
       )}
-      {hasBackingSheet && (
-        <PhotoGrid
-          photos={listPhotos({ photoKeys: backingPhotoKeys })}
-          size={72}
-        />
-      )}
-      {hasBackingSheet && isDraft && (
+      <PhotoGrid
+        photos={listPhotos({ photoKeys: backingPhotoKeys })}
+        size={72}
+      />
+      {isDraft && (
         <>
           <Button
             label="Choose photos"

@@ -2,6 +2,7 @@ import {
   fillFields,
   findLabeled,
   findText,
+  pickDateTime,
   press,
   waitFor,
 } from "../support/actions";
@@ -9,7 +10,7 @@ import { admin, api } from "../support/app";
 import { getSharedFile } from "../support/nativeModules";
 import { testScreen } from "../support/testScreen";
 
-const { createCompletedOrder, createInvoice, uploadPhoto } =
+const { createCompletedOrder, createInvoice, sharp, uploadPhoto } =
   globalThis.serverSide;
 
 /** Labor of 100, and tax of 10. */
@@ -80,6 +81,14 @@ describe("payments", () => {
     },
   );
 
+  testScreen("InvoiceDetail", "refuses a future date", async (openScreen) => {
+    await openScreen(admin, await issueInvoice());
+    await press("Add payment");
+    await pickDateTime(/^Received on/, "2072-01-05");
+    await savePayment("40");
+    await findText("Choose today or an earlier day.");
+  });
+
   testScreen("InvoiceDetail", "removes a payment", async (openScreen) => {
     await openScreen(admin, await payForty(await issueInvoice()));
     await press(/^Remove the \$40/);
@@ -142,6 +151,9 @@ testScreen(
     const html = await getSharedHtml();
     expect(html).toMatch(/Backing sheet.*Staff.*2 h.*\$50\.00\/h/s);
     expect(html.match(/<img/g)).toHaveLength(1);
+    const [, base64] = html.match(/<img src="[^,]*,([^"]*)/);
+    const { width } = await sharp(Buffer.from(base64, "base64")).metadata();
+    expect(width).toBe(400);
   },
 );
 
