@@ -120,3 +120,31 @@ test("an install date with a year of two digits is in the past", async ({
 
   assert.equal(installYear, 1965);
 });
+
+test("assets of another class with the same numbers are asked about", async ({
+  runImport,
+  runPreview,
+}) => {
+  const lines = ["ID,Lat,Lng", "101,41.7,-74"];
+  await runImport("assets", lines, { defaults: { class: "Bench" } });
+
+  const { question } = await runPreview("assets", lines, {
+    defaults: { class: "Trash can" },
+  });
+
+  assert.match(question.message, /different things/);
+});
+
+test("an undated number that was finished in another year is asked about", async ({
+  runImport,
+  runPreview,
+}) => {
+  await runImport("workOrders", ["WO,Completed", "77,2019-03-01"]);
+
+  const { question } = await runPreview("workOrders", [
+    "WO,Completed",
+    "77,2021-01-04",
+  ]);
+
+  assert.match(question.message, /different things/);
+});
