@@ -17,14 +17,21 @@ test("a server that is killed while it stores an import keeps none of its rows",
   context.after(() => server.stop());
   const admin = await createAdmin(server);
   const lines = times(ROW_COUNT, (index) => `P-${index},41.7,-74`);
-  const failure = assert.rejects(importFile(admin, "assets", ["Tag,Lat,Lng", ...lines]));
+  const failure = assert.rejects(
+    importFile(admin, "assets", ["Tag,Lat,Lng", ...lines]),
+  );
 
-  await waitUntil(async () => (await admin.get("/imports/progress")).processedCount > 0, "the first rows to be written");
+  await waitUntil(
+    async () => (await admin.get("/imports/progress")).processedCount > 0,
+    "the first rows to be written",
+  );
   await server.stop("SIGKILL");
   await failure;
 
   const restartedServer = await startServerProcess({ environment });
   context.after(() => restartedServer.stop());
-  const { items } = await restartedServer.createClient(admin.token).get("/assets");
+  const { items } = await restartedServer
+    .createClient(admin.token)
+    .get("/assets");
   assert.deepEqual(items, []);
 });

@@ -41,9 +41,13 @@ function escapeTag(text) {
   );
 }
 
+const getTagPrefix = memoize(
+  (fieldName) => `${TAG_PREFIX}${escapeTag(`${fieldName}=`)}`,
+);
+
 function toTagTerms([fieldName, values]) {
   return values.map(
-    (value) => `${TAG_PREFIX}${escapeTag(`${fieldName}=${value}`)}`,
+    (value) => `${getTagPrefix(fieldName)}${escapeTag(String(value))}`,
   );
 }
 

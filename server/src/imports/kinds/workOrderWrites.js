@@ -18,6 +18,7 @@ import memoize from "lodash/memoize.js";
 import omitBy from "lodash/omitBy.js";
 import pick from "lodash/pick.js";
 import round from "lodash/round.js";
+import sum from "lodash/sum.js";
 import uniq from "lodash/uniq.js";
 
 import { recordAudit } from "../../operations/shared/recordAudit.js";
@@ -178,9 +179,12 @@ export function createImportedOrders(
   inputs,
 ) {
   const buildOrder = getOrderBuilder(context, orgId);
-  const orders = inputs.map(({ id, ...values }) =>
-    Object.assign(buildOrder(values), { id, createdBy }),
-  );
+  const orders = inputs.map(({ id, ...values }) => {
+    const order = buildOrder(values);
+    // With the right total from the start, the ledger need not rewrite the row and its indexes.
+    const costTotalCents = sum(Object.values(order.importedRow.cents));
+    return Object.assign(order, { id, createdBy, costTotalCents });
+  });
   insertWorkOrders(context.db, orgId, orders);
   insertRecordIds(context.db, orgId, {
     ids: inputs.map(({ id }) => id),
