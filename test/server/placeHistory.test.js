@@ -129,6 +129,24 @@ test("a report and its order are found together when only one is at the place", 
   await assertHistory({ ...CIRCLE, ...DISTANT_POSITION }, expected);
 });
 
+test("a record without an address is found by its asset's address", async () => {
+  const { id: assetId } = await createAsset(admin, ADDRESS);
+  await createWorkOrder(admin, { assetId, address: "900 Elm St" });
+  const fields = { assetId, address: null, ...TEST_POSITION };
+  await assertHistory(ADDRESS, {
+    issues: [await createIssue(admin, fields)],
+    workOrders: [await createWorkOrder(admin, fields)],
+  });
+});
+
+test("a record without a pin is found by its asset's pin", async () => {
+  const { id: assetId } = await createAsset(admin);
+  await createWorkOrder(admin, { assetId, ...DISTANT_POSITION });
+  await assertHistory(CIRCLE, {
+    issues: [await createIssue(admin, { assetId, ...ADDRESS, ...NO_PIN })],
+  });
+});
+
 test("the dates are whole days in the organization's time zone", async () => {
   const issue = await createIssue(admin, {
     submittedAt: "2026-01-31T23:59:00-05:00",

@@ -1,4 +1,4 @@
-/** The records at a place: within its circle, at its address, or linked to those. */
+/** The records at a place: within its circle, at its address, on an asset there, or linked to those. */
 import { getDayStart, getNextDayStart } from "@townkeep/domain/calendar.js";
 import { ISSUE_STATE_LABELS } from "@townkeep/domain/enums.js";
 import { getBoundsAround, hasPosition } from "@townkeep/domain/geo.js";
@@ -25,16 +25,34 @@ const CIRCLE_QUERIES = {
 const buildPeriodCondition = (column) =>
   `${column} >= @periodStart AND ${column} < @periodEnd`;
 
-function buildPlaceSubquery(db, tableName, orgId, search) {
-  const filter = buildAddressFilter(db, tableName, orgId, search.address);
-  const queries = [
-    `SELECT seq FROM ${filter.from} WHERE ${filter.condition}`,
-    hasPosition(search) && CIRCLE_QUERIES[tableName],
-  ];
+function buildAddressQuery(db, tableName, orgId, { address }) {
+  const filter = buildAddressFilter(db, tableName, orgId, address);
   return {
-    sql: queries.filter(Boolean).join(" UNION ALL "),
+    sql: `SELECT seq FROM ${filter.from} WHERE ${filter.condition}`,
     params: filter.params,
   };
+}
+
+/** A record without an address has its asset's address, and one without a pin has its asset's pin. */
+function listInheritedLocationQueries(db, tableName, orgId, search) {
+  if (tableName === "assets") return [];
+  const buildQuery = (assetSql, columnName) => `
+    SELECT t.seq FROM assets a CROSS JOIN ${tableName} t INDEXED BY ${tableName}_by_asset
+    WHERE a.seq IN (${assetSql}) AND t.org_id = @orgId AND t.asset_id = a.id AND t.${columnName} IS NULL`;
+  return [
+    buildQuery(buildAddressQuery(db, "assets", orgId, search).sql, "address"),
+    hasPosition(search) && buildQuery(CIRCLE_QUERIES.assets, "lat"),
+  ];
+}
+
+function buildPlaceSubquery(db, tableName, orgId, search) {
+  const { sql, params } = buildAddressQuery(db, tableName, orgId, search);
+  const queries = [
+    sql,
+    hasPosition(search) && CIRCLE_QUERIES[tableName],
+    ...listInheritedLocationQueries(db, tableName, orgId, search),
+  ];
+  return { sql: queries.filter(Boolean).join(" UNION ALL "), params };
 }
 
 function getSearchParams(db, orgId, search) {
