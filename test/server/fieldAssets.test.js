@@ -80,6 +80,7 @@ describe("with fieldCanUseAssets a field worker", () => {
       at: otherOrder.createdAt,
       status: "in_progress",
       category: otherOrder.category,
+      failedCount: 0,
       workTypeName: null,
     });
   });
@@ -121,6 +122,17 @@ describe("with fieldCanUseAssets a field worker", () => {
     await createAsset(worker, { ...queuedAsset, id });
     const replay = await createAsset(worker, { ...queuedAsset, id });
     assert.equal(replay.tag, "HY-9 (2)");
+  });
+
+  test("has a queued asset accepted although its class was deleted", async () => {
+    const { id } = await createAssetClass(admin);
+    await admin.delete(`/asset-classes/${id}`);
+    const asset = await createAsset(worker, {
+      classId: id,
+      attributes: { flow: 900 },
+      savedAt: hydrant.createdAt,
+    });
+    assert.deepEqual([asset.classId, asset.attributes], [null, { flow: 900 }]);
   });
 
   test("has work accepted that was saved before the switch was turned off", async () => {

@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { after, describe, test } from "node:test";
 
 import { addMilliseconds, MINUTE_MS } from "@townkeep/domain/timeSpans.js";
+import Papa from "papaparse";
 
 import {
   changeStatus,
@@ -107,6 +108,15 @@ describe("answers", () => {
     assert.deepEqual([listed.id, listed.failedCount], [order.id, 2]);
   });
 
+  test("the export counts failures", async () => {
+    const { asset } = await completeWithFailure();
+    const csv = await admin.get("/export/work-orders.csv", {
+      assetId: asset.id,
+    });
+    const [row] = Papa.parse(String(csv), { header: true }).data;
+    assert.equal(row["Failed items"], "1");
+  });
+
   test("a failed item cannot be removed from the checklist", async () => {
     const { order, chains } = await startInspection();
     await failItem(chains);
@@ -156,6 +166,13 @@ describe("the report of failures", () => {
     await changeStatus(worker, order, "completed");
     await failItem(seats, "Cracked");
     assert.equal((await getOnlyReport(order)).text, "Seats: Cracked");
+  });
+
+  test("is made by a failure that arrives after the order was cancelled", async () => {
+    const { order, chains } = await startInspection();
+    await changeStatus(admin, order, "cancelled", { note: "Round ended" });
+    await failItem(chains);
+    assert.equal((await getOnlyReport(order)).text, "Chains: Worn");
   });
 
   test("gains a late photo, which the repair crew can open", async () => {

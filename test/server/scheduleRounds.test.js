@@ -3,11 +3,13 @@ import { randomUUID } from "node:crypto";
 import { after, describe, test } from "node:test";
 
 import { addDays } from "@townkeep/domain/calendar.js";
+import { MAX_ASSETS_PER_CLASS_SCHEDULE } from "@townkeep/domain/limits.js";
 import { createAssetSchema } from "@townkeep/domain/schemas/assets.js";
 import { continueScheduleTasks } from "@townkeep/server/src/jobs/continueScheduleTasks.js";
 import { runSchedules } from "@townkeep/server/src/jobs/runSchedules.js";
 import { createAsset as storeAsset } from "@townkeep/server/src/operations/assets.js";
 import { getToday } from "@townkeep/server/src/operations/shared/getToday.js";
+import { insertAssets } from "@townkeep/server/src/queries/assets.js";
 import map from "lodash/map.js";
 import times from "lodash/times.js";
 import uniq from "lodash/uniq.js";
@@ -16,12 +18,14 @@ import pino from "pino";
 import { createAssetClass } from "../support/assetFactories.js";
 import {
   changeStatus,
+  createAdmin,
   createAsset,
   createTown,
   getWorkOrder,
   logWork,
   TEST_POSITION,
 } from "../support/factories.js";
+import { importFile } from "../support/imports.js";
 import { startTestServer } from "../support/testServer.js";
 
 const MULTI_BATCH_ASSET_COUNT = 120;
@@ -135,6 +139,56 @@ describe("a class schedule", () => {
     await runSchedules(context);
     await runSchedules(context);
     assert.equal((await listOrders(schedule)).length, 3);
+  });
+
+  test("skips the queued assets that an undone import removed", async () => {
+    const rows = times(
+      MULTI_BATCH_ASSET_COUNT,
+      (index) => `Valve ${index},V-${index},42.${600 + index},-72.93`,
+    );
+    const { importId } = await importFile(
+      admin,
+      "assets",
+      ["Name,Tag,Latitude,Longitude", ...rows],
+      { defaults: { class: "Valve" } },
+    );
+    const { items } = await admin.get("/asset-classes", { q: "Valve" });
+    const schedule = await postSchedule({
+      assetClassId: items[0].id,
+      every: { count: 1, unit: "year" },
+      firstDueDate: today,
+    });
+    const { removed, kept } = await admin.post(`/imports/${importId}/undo`);
+    assert.equal(removed, schedule.pendingOrderCount);
+    assert.equal((await listOrders(schedule)).length, kept);
+  });
+
+  test("refuses a class of more than 20,000 assets", async () => {
+    const otherAdmin = await createAdmin(server);
+    const { id: classId, createdAt } = await createAssetClass(otherAdmin);
+    const assets = times(MAX_ASSETS_PER_CLASS_SCHEDULE + 1, () => ({
+      id: randomUUID(),
+      name: "Sign",
+      type: "other",
+      classId,
+      ...TEST_POSITION,
+      archived: false,
+      createdAt,
+      updatedAt: createdAt,
+    }));
+    await context.runTransaction(() =>
+      insertAssets(context.db, otherAdmin.organization.id, assets),
+    );
+    await assert.rejects(
+      otherAdmin.post("/schedules", {
+        title: "Inspection",
+        category: "other",
+        priority: "normal",
+        assetClassId: classId,
+        onDemand: true,
+      }),
+      /at most 20,000 assets, and this class has 20,001/,
+    );
   });
 
   test("moves its orders to a new date, with one notice", async () => {

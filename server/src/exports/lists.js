@@ -157,6 +157,7 @@ export const EXPORTED_LISTS = {
       "Target date": ({ targetDate }) => targetDate,
       Quantity: ({ quantity }) => quantity,
       Unit: ({ unit }) => unit,
+      "Failed items": ({ failedCount }) => failedCount,
       ...otherOrderFieldColumns,
     },
   },

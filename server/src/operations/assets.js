@@ -49,7 +49,8 @@ function findChosenClass(db, orgId, classId) {
 /**
  * An asset with `savedAt` comes from a device's outbox, and ratings, reports and jobs may wait for
  * it. The device checked it against its own copy of the class and of the tags, so it is not refused
- * for what has changed since: its attributes stay as they are, and a taken tag gets a suffix.
+ * for what has changed since: its attributes stay as they are, a taken tag gets a suffix, and a
+ * deleted class is omitted.
  */
 export function createAsset(context, actor, { savedAt, ...input }) {
   const { db, clock } = context;
@@ -58,7 +59,9 @@ export function createAsset(context, actor, { savedAt, ...input }) {
     recordType: "asset",
     id: input.id,
     create(id) {
-      const assetClass = findChosenClass(db, orgId, input.classId);
+      const assetClass = savedAt
+        ? findAssetClass(db, orgId, input.classId)
+        : findChosenClass(db, orgId, input.classId);
       let { tag, attributes } = input;
       if (savedAt) {
         tag &&= findUnusedTag(db, orgId, tag);
@@ -71,7 +74,8 @@ export function createAsset(context, actor, { savedAt, ...input }) {
         ...input,
         id,
         tag,
-        type: assetClass?.type ?? input.type,
+        classId: assetClass?.id,
+        type: assetClass?.type ?? input.type ?? "other",
         attributes: omitBy(attributes, isNil),
         createdAt: now,
         updatedAt: now,

@@ -104,7 +104,11 @@ export function syncFailureReport(
   const { db } = context;
   const { orgId, id, status, failedCount } = workOrder;
   const reportId = findFailureReportId(db, orgId, id);
-  const needsReport = status === "completed" && failedCount > 0;
+  // An order that was cancelled while its failure waited in an outbox will never be completed.
+  const needsReport =
+    status === "cancelled"
+      ? hasNewFailure
+      : status === "completed" && failedCount > 0;
   if (!reportId && !needsReport) return;
 
   const failedItems = listFailedItems(listAllChecklistItems(db, orgId, id));

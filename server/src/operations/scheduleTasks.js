@@ -27,11 +27,11 @@ const TASKS_PER_TRANSACTION = 50;
 // Each checklist item is a row of its own, so a long checklist makes a batch shorter.
 const CHECKLIST_ITEMS_PER_TRANSACTION = 1000;
 
-/** Null for an asset that was archived after its task was queued. */
+/** Null for an asset that was archived, or deleted by undoing its import, after its task was queued. */
 function findLocation({ db }, { orgId, lat, lng }, assetId) {
   if (!assetId) return { assetId, lat, lng };
   const asset = findAsset(db, orgId, assetId);
-  if (asset.archived) return null;
+  if (!asset || asset.archived) return null;
   return {
     assetId,
     lat: asset.lat,

@@ -9,7 +9,7 @@ const MAX_HISTORY_COUNT = 50;
 export function listPastWork(db, orgId, assetId) {
   return getStatement(
     db,
-    `SELECT coalesce(finished_at, created_at) AS at, status, category,
+    `SELECT coalesce(finished_at, created_at) AS at, status, category, failed_count AS failedCount,
             (SELECT name FROM work_types WHERE id = r.work_type_id) AS workTypeName
      FROM work_orders r INDEXED BY work_orders_by_asset
      WHERE org_id = ? AND asset_id = ? AND status <> 'cancelled'

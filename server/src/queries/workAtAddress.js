@@ -16,7 +16,7 @@ export function listUnfinishedOrdersAtAddress(db, orgId, address) {
     address,
     [["status", UNFINISHED_STATUSES]],
   );
-  const sql = `SELECT id, number, title, category, status, lat, lng, address FROM ${from}
+  const sql = `SELECT id, number, title, category, status, failed_count AS failedCount, lat, lng, address FROM ${from}
                WHERE ${condition} ORDER BY seq DESC LIMIT ${MAX_CANDIDATES}`;
   return selectRows(db, sql, params);
 }

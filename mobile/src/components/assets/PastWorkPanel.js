@@ -1,11 +1,8 @@
-import {
-  CATEGORY_LABELS,
-  getLabel,
-  WORK_ORDER_STATUS_LABELS,
-} from "@townkeep/domain/enums.js";
+import { CATEGORY_LABELS, getLabel } from "@townkeep/domain/enums.js";
 
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
 import { useFormat } from "../../hooks/useFormat";
+import { describeOrderStatus } from "../../utils/orderStatus";
 import { joinFacts } from "../../utils/text";
 import Panel from "../ui/Panel";
 import Timeline from "../ui/Timeline";
@@ -19,10 +16,7 @@ export default function PastWorkPanel({ pastWork }) {
     key: index,
     title:
       work.workTypeName ?? `${getLabel(CATEGORY_LABELS, work.category)} work`,
-    subtitle: joinFacts(
-      formatDate(work.at),
-      getLabel(WORK_ORDER_STATUS_LABELS, work.status),
-    ),
+    subtitle: joinFacts(formatDate(work.at), describeOrderStatus(work)),
   }));
   return (
     <Panel title="Past work" icon="construct-outline">

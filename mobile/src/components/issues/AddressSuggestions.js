@@ -1,6 +1,5 @@
 import { useRoute } from "@react-navigation/native";
 import { keepPreviousData } from "@tanstack/react-query";
-import { getLabel, WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
 import { suggestCategory } from "@townkeep/domain/issueConversion.js";
 import sortBy from "lodash/sortBy";
 import { useWatch } from "react-hook-form";
@@ -9,6 +8,7 @@ import { CATEGORY_APPEARANCE } from "../../constants/appearance";
 import { useApiQuery } from "../../hooks/useApiQuery";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
+import { describeOrderStatus } from "../../utils/orderStatus";
 import { getWorkOrderName, joinFacts } from "../../utils/text";
 import InsetPanel from "../ui/InsetPanel";
 import ListRow from "../ui/ListRow";
@@ -24,10 +24,7 @@ function WorkOrderRow({ workOrder }) {
     <ListRow
       {...CATEGORY_APPEARANCE[workOrder.category]}
       title={`Work order ${getWorkOrderName(workOrder)}`}
-      subtitle={joinFacts(
-        getLabel(WORK_ORDER_STATUS_LABELS, workOrder.status),
-        workOrder.address,
-      )}
+      subtitle={joinFacts(describeOrderStatus(workOrder), workOrder.address)}
       onPress={() => openWorkOrder(workOrder)}
     />
   );

@@ -1,10 +1,10 @@
-import { getLabel, WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
 import { isUnfinished } from "@townkeep/domain/lifecycle.js";
 import xor from "lodash/xor";
 
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
+import { describeOrderStatus } from "../../utils/orderStatus";
 import {
   describeDistance,
   getWorkOrderName,
@@ -35,7 +35,7 @@ export function NearbyWorkOrdersPanel({ workOrders, onMarkDuplicate }) {
             title={getWorkOrderName(workOrder)}
             subtitle={joinFacts(
               describeDistance(workOrder) ?? workOrder.address,
-              getLabel(WORK_ORDER_STATUS_LABELS, workOrder.status),
+              describeOrderStatus(workOrder),
             )}
             onPress={() => openWorkOrder(workOrder)}
           />
