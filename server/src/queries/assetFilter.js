@@ -7,8 +7,13 @@ import compact from "lodash/compact.js";
 
 import { buildTextFilter } from "../db/searchIndex.js";
 import { buildBoundsCondition } from "../db/spatial.js";
+import { getStatement } from "../db/statements.js";
 import { findAssetClass, listAllAssetClasses } from "./assetClasses.js";
 
+const MAX_SORTED_ASSETS = 1000;
+
+const HAS_CONDITION =
+  "condition IN (SELECT value FROM json_each(@conditionsJson))";
 const IS_DUE = `install_year + (SELECT life_years FROM asset_classes WHERE id = r.class_id) <= @replaceBy`;
 const IS_POOR = `condition IN ('${POOR_CONDITIONS.join("', '")}')`;
 // The value goes through JSON, so that a number becomes the same text as in asset_values.
@@ -31,18 +36,31 @@ function parseFilterValue(db, orgId, query) {
   return (field && getAttributeSchema(field).safeParse(value).data) ?? value;
 }
 
+/** Whether it is cheaper to read and sort every asset in `params.conditionsJson` than to look for them along another index. */
+function hasFewInCondition(db, params) {
+  const sql = `SELECT 1 FROM assets INDEXED BY assets_by_condition
+               WHERE org_id = @orgId AND ${HAS_CONDITION} LIMIT 1 OFFSET ${MAX_SORTED_ASSETS}`;
+  return !getStatement(db, sql).get(params);
+}
+
 /** `{ from, conditions, params, sortKeys }` for the assets (aliased `r`) that `query` selects. */
 export function buildAssetFilter(db, orgId, query) {
   const { type, classId, condition, attribute, replaceBy, bbox } = query;
   const textFilter = buildTextFilter(db, "assets", orgId, query.q);
+  const conditionsJson = JSON.stringify(condition);
+  const isRareCondition =
+    Boolean(condition) && hasFewInCondition(db, { orgId, conditionsJson });
   const filter = {
-    from: textFilter.from,
+    from: isRareCondition
+      ? "assets r INDEXED BY assets_by_condition"
+      : textFilter.from,
     conditions: compact([
       "org_id = @orgId",
       !query.archived && "NOT archived",
       type && "type = @type",
       classId && "class_id = @classId",
-      condition && "instr(@conditions, condition)",
+      // The unary plus rules out assets_by_condition.
+      condition && (isRareCondition ? HAS_CONDITION : `+${HAS_CONDITION}`),
       replaceBy && (query.orPoor ? `(${IS_DUE} OR ${IS_POOR})` : IS_DUE),
       bbox && buildBoundsCondition(bbox),
       textFilter.condition,
@@ -51,7 +69,7 @@ export function buildAssetFilter(db, orgId, query) {
       orgId,
       type,
       classId,
-      conditions: condition?.join(),
+      conditionsJson,
       replaceBy,
       ...textFilter.params,
       ...bbox,
@@ -60,10 +78,14 @@ export function buildAssetFilter(db, orgId, query) {
   };
   if (!attribute) return filter;
 
+  const valuesTable = `asset_values v ${classId ? "INDEXED BY asset_values_by_class" : ""}`;
   return {
-    from: `asset_values v ${classId ? "INDEXED BY asset_values_by_class" : ""} CROSS JOIN ${filter.from}`,
+    from: isRareCondition
+      ? `${filter.from} CROSS JOIN ${valuesTable}`
+      : `${valuesTable} CROSS JOIN ${filter.from}`,
     conditions: compact([
       HAS_VALUE,
+      isRareCondition && "v.asset_name = r.name",
       classId && "v.asset_class_id = @classId",
       ...filter.conditions,
     ]),
