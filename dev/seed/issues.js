@@ -50,6 +50,28 @@ function chooseLocation({ random, choose }, category) {
   };
 }
 
+/** A call without a pin, rejected weeks ago, which only the history of the place brings back. */
+function seedEarlierCall(town, { address }) {
+  const { context, supervisor } = town;
+  town.setDaysAgo(45);
+  const { record } = createIssue(
+    context,
+    supervisor,
+    createIssueSchema.parse({
+      category: "road",
+      channel: "phone",
+      text: "The road is cracking and sinking outside the bakery.",
+      address,
+    }),
+  );
+  town.setDaysAgo(43);
+  rejectIssue(context, supervisor, record.id, {
+    reason: "Looked at it. The cracks are only in the surface.",
+    otherIssueIds: [],
+  });
+  town.setTime(town.now);
+}
+
 /** A busy inbox, with one pothole reported many times, and a report in each other state. */
 export async function seedIssues(town) {
   const { context, supervisor, crew, random } = town;
@@ -67,26 +89,24 @@ export async function seedIssues(town) {
     }
   }
 
-  const potholeIds = [];
+  const potholes = [];
   for (const [index, text] of POTHOLE_REPORT_TEXTS.entries()) {
     const location = getStreetLocation(STREETS[0], 0.565 + random() * 0.008);
-    potholeIds.push(
-      (
-        await seedIssue(town, {
-          category: "Pothole",
-          text,
-          ...location,
-          hasPhoto: index % 2 === 0,
-        })
-      ).id,
+    potholes.push(
+      await seedIssue(town, {
+        category: "Pothole",
+        text,
+        ...location,
+        hasPhoto: index % 2 === 0,
+      }),
     );
   }
-  convertIssue(context, supervisor, potholeIds[0], {
+  convertIssue(context, supervisor, potholes[0].id, {
     title: "Patch pothole outside the bakery",
     priority: "urgent",
     dueDate: town.today,
     assigneeIds: crew.slice(0, 3).map(({ id }) => id),
-    otherIssueIds: [potholeIds[1]],
+    otherIssueIds: [potholes[1].id],
   });
 
   const hedge = await seedIssue(town, {
@@ -98,4 +118,5 @@ export async function seedIssues(town) {
     reason: "This is on private property.",
     otherIssueIds: [],
   });
+  seedEarlierCall(town, potholes[0]);
 }
