@@ -1,18 +1,30 @@
+import { resolveResult } from "@townkeep/domain/checklists.js";
 import { buildTarget } from "@townkeep/mobile/src/utils/workRecords";
 
 import { defineOfficeAct } from "./officeActs";
 
-async function toggleChecklistItem({ device, expected }, order) {
+const ANSWERS = [
+  { done: false },
+  { done: true },
+  { done: true, result: "pass" },
+  { done: true, result: "not_applicable" },
+  { done: true, result: "fail", note: "Two cones are missing" },
+];
+
+async function answerChecklistItem({ device, choose, expected }, order) {
   const [{ id }] = order.checklist;
-  const done = !order.expected.isChecked;
+  const changes = choose(ANSWERS);
   await device.runtime.outbox.updateRecord(
     buildTarget(order, "checklistItem", id),
-    { changes: { done } },
+    { changes },
   );
   if (order.expected.isReassigned) {
     expected.refusableIds.add(id);
   } else {
-    order.expected.isChecked = done;
+    order.expected.checklistResult = resolveResult({
+      result: order.expected.checklistResult,
+      ...changes,
+    });
   }
 }
 
@@ -24,17 +36,21 @@ const rewordChecklistItem = defineOfficeAct(({ admin, choose }, order) =>
 
 export const checklists = {
   setUp({ orders }) {
-    for (const order of orders) order.expected.isChecked = false;
+    for (const order of orders) order.expected.checklistResult = null;
   },
   actions: [
-    [2, toggleChecklistItem],
+    [2, answerChecklistItem],
     [1, rewordChecklistItem],
   ],
   verify({ orders }) {
     for (const { stored, expected, checklist } of orders) {
-      expect(stored.checklist).toMatchObject([
-        { id: checklist[0].id, done: expected.isChecked },
-      ]);
+      const result = expected.checklistResult;
+      expect(stored).toMatchObject({
+        checklist: [{ id: checklist[0].id, done: Boolean(result), result }],
+        failedCount: Number(result === "fail"),
+      });
+      if (result === "fail" && stored.status === "completed")
+        expect(stored.failureReportId).toEqual(expect.any(String));
     }
   },
 };
