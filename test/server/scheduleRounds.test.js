@@ -125,6 +125,14 @@ describe("a class schedule", () => {
     ]);
   });
 
+  test("says in its urgent mail that more orders follow the first batch", async () => {
+    await listOrders(
+      await scheduleClass(MULTI_BATCH_ASSET_COUNT, { priority: "urgent" }),
+    );
+    const { text } = await server.mail.takeMail(worker.member.email);
+    assert.match(text, /assigned to over 50 urgent work orders/);
+  });
+
   test("refuses an edit while its orders are being made", () =>
     withInterruptedBatches(({ id }) =>
       assert.rejects(

@@ -48,8 +48,13 @@ export function composeEmailChangedMail({ member, email }) {
   };
 }
 
-/** `subjects` are those of the notices that the mail stands for. */
-export function composeUrgentAssignmentMail({ member, subjects, publicUrl }) {
+/** `subjects` are those of the notices that the mail stands for, or only the first of them if `isPartial`. */
+export function composeUrgentAssignmentMail({
+  member,
+  subjects,
+  isPartial,
+  publicUrl,
+}) {
   const getName = ({ recordNumber, recordTitle }) =>
     `#${recordNumber} ${recordTitle}`;
   const describeOrder = (subject) =>
@@ -60,13 +65,15 @@ export function composeUrgentAssignmentMail({ member, subjects, publicUrl }) {
     ]
       .filter(Boolean)
       .join("\n");
+  const qualifier = isPartial ? "over " : "";
   const otherCount = subjects.length - 1;
-  const suffix = otherCount > 0 ? ` and ${formatNumber(otherCount)} more` : "";
+  const suffix =
+    otherCount > 0 ? ` and ${qualifier}${formatNumber(otherCount)} more` : "";
   return {
     subject: `Urgent: ${getName(subjects[0])}${suffix}`,
     body: [
       `Hello ${member.name},`,
-      `You are assigned to ${formatCount(subjects.length, "urgent work order")}.`,
+      `You are assigned to ${qualifier}${formatCount(subjects.length, "urgent work order")}.`,
       ...subjects.slice(0, MAX_LISTED_ORDERS).map(describeOrder),
       subjects.length > MAX_LISTED_ORDERS && "The rest are in the app.",
     ]

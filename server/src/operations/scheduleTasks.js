@@ -17,7 +17,7 @@ import {
   setScheduleOrderPeriod,
 } from "../queries/scheduleOrders.js";
 import { findSchedule } from "../queries/schedules.js";
-import { takeScheduleTasks } from "../queries/scheduleTasks.js";
+import { hasBatchTasks, takeScheduleTasks } from "../queries/scheduleTasks.js";
 import { findWorkOrder } from "../queries/workOrders.js";
 import { batchNotifications } from "./shared/notify.js";
 import { changeStatus } from "./statusChanges.js";
@@ -124,7 +124,7 @@ export function performScheduleTasks(context, { orgId, id }) {
         for (const task of batch)
           TASK_HANDLERS[task.action](batchContext, actor, task, schedule);
       },
-      { batchId },
+      { batchId, isPartial: hasBatchTasks(db, schedule, batchId) },
     );
   }
   return tasks.length === limit;

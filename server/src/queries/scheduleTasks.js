@@ -51,6 +51,12 @@ export function countScheduleTasks(db, { id }) {
   return getStatement(db, sql).pluck().get(id);
 }
 
+export function hasBatchTasks(db, { id }, batchId) {
+  const sql =
+    "SELECT 1 FROM schedule_tasks WHERE schedule_id = ? AND batch_id = ?";
+  return Boolean(getStatement(db, sql).get(id, batchId));
+}
+
 export function deleteCreationTasks(db, { orgId, id }) {
   const sql =
     "DELETE FROM schedule_tasks WHERE org_id = ? AND schedule_id = ? AND action = 'create'";

@@ -17,20 +17,21 @@ export function getNoteExcerpt(note) {
   return note && truncate(note, { length: MAX_NOTE_LENGTH, omission: "…" });
 }
 
-function mailNotices(context, notices) {
+function mailNotices(context, notices, isPartial) {
   const [{ orgId, memberId, composeMail }] = notices;
   const member = findMember(context.db, orgId, memberId);
   if (!member.email || !member.active) return;
   const message = composeMail({
     member,
     subjects: notices.map((notice) => notice.subject),
+    isPartial,
     publicUrl: context.settings.publicUrl,
   });
   enqueueMail(context, { ...message, recipient: member.email });
 }
 
 /** `notices` share a recipient and a kind, and become one notification that names the first. */
-function deliverNotices(context, notices, batchId) {
+function deliverNotices(context, notices, { batchId, isPartial } = {}) {
   const [
     { orgId, memberId, kind, subject, actorId, note, details, commentId },
   ] = notices;
@@ -47,7 +48,7 @@ function deliverNotices(context, notices, batchId) {
     createdAt: context.clock.now(),
   });
   const mailedNotices = notices.filter((notice) => notice.composeMail);
-  if (mailedNotices.length > 0) mailNotices(context, mailedNotices);
+  if (mailedNotices.length > 0) mailNotices(context, mailedNotices, isPartial);
 }
 
 /**
@@ -56,7 +57,7 @@ function deliverNotices(context, notices, batchId) {
  * - `subject`: `{ recordType, recordId, recordTitle }`, with any `recordNumber` and `location`;
  * - optionally a user's `note`, and `details` that the app needs to word this kind;
  * - optionally the `commentId` that `note` quotes, whose deletion deletes the notification;
- * - optionally `composeMail({ member, subjects, publicUrl })`, to mail it as well.
+ * - optionally `composeMail({ member, subjects, isPartial, publicUrl })`, to mail it as well.
  */
 export function notify(context, recipientIds, notice) {
   for (const memberId of new Set(recipientIds)) {
@@ -72,9 +73,10 @@ export function notify(context, recipientIds, notice) {
 /**
  * Returns the result of `runOperation(batchContext)`. What it notifies through `batchContext`
  * becomes one notification, and at most one mail, for each member and kind. A batch inside
- * another joins it, and so does a later transaction's with the same `batchId`.
+ * another joins it, and so does a later transaction's with the same `batch.batchId`.
+ * `batch.isPartial` tells the mail that such transactions will follow.
  */
-export function batchNotifications(context, runOperation, { batchId } = {}) {
+export function batchNotifications(context, runOperation, batch) {
   if (context.batchedNotices) return runOperation(context);
   const batchedNotices = [];
   const result = runOperation({ ...context, batchedNotices });
@@ -83,6 +85,6 @@ export function batchNotifications(context, runOperation, { batchId } = {}) {
     ({ memberId, kind }) => `${memberId} ${kind}`,
   );
   for (const notices of Object.values(groups))
-    deliverNotices(context, notices, batchId);
+    deliverNotices(context, notices, batch);
   return result;
 }
