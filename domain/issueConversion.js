@@ -53,7 +53,8 @@ export function suggestTitle(issue) {
   // FixMyStreet starts a description with a "title:" line.
   const [firstLine] = issue.text.replace(/^title:\s*/i, "").split("\n");
   return [
-    firstLine,
+    // A checklist item names the good state, such as "Chains are sound".
+    issue.inspectionOrderId ? `Failed: ${firstLine}` : firstLine,
     `${getIssueCategoryLabel(issue)} report`,
     "Resident report",
   ]

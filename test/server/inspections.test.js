@@ -241,6 +241,11 @@ describe("the report of failures", () => {
     );
   });
 
+  test("gives its repair a title that says the item failed", async () => {
+    const { report } = await completeWithFailure();
+    assert.equal((await convertReport(report)).title, "Failed: Chains: Worn");
+  });
+
   test("converts to a repair on the same asset", async () => {
     const { asset, report } = await completeWithFailure();
     assert.equal((await convertReport(report)).assetId, asset.id);

@@ -73,7 +73,7 @@ function IssueDetail({ issue }) {
       )}
     </Row>
   );
-  const callerPanel = (
+  const callerPanel = !issue.inspectionOrderId && (
     <Panel title="Tell the caller" icon="call-outline">
       <Typography selectable>{issue.callerMessage}</Typography>
     </Panel>
