@@ -31,9 +31,14 @@ export function getIssueCategoryLabel({ category }) {
     : category;
 }
 
-export function suggestCategory({ category, text }) {
+export function suggestCategory({ category, text, inspectionCategory }) {
   if (Object.hasOwn(CATEGORY_LABELS, category)) return category;
-  return matchCategory(category) ?? matchCategory(text) ?? "other";
+  return (
+    inspectionCategory ??
+    matchCategory(category) ??
+    matchCategory(text) ??
+    "other"
+  );
 }
 
 function shortenTitle(text) {

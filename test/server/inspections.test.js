@@ -246,6 +246,11 @@ describe("the report of failures", () => {
     assert.equal((await convertReport(report)).title, "Failed: Chains: Worn");
   });
 
+  test("gives its repair the category of the inspection", async () => {
+    const { order, report } = await completeWithFailure();
+    assert.equal((await convertReport(report)).category, order.category);
+  });
+
   test("converts to a repair on the same asset", async () => {
     const { asset, report } = await completeWithFailure();
     assert.equal((await convertReport(report)).assetId, asset.id);

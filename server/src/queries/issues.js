@@ -32,6 +32,7 @@ export const ISSUE_COLUMNS = `
   (SELECT status FROM work_orders WHERE id = r.work_order_id) AS workOrderStatus,
   inspection_order_id AS inspectionOrderId,
   (SELECT number FROM work_orders WHERE id = r.inspection_order_id) AS inspectionOrderNumber,
+  (SELECT category FROM work_orders WHERE id = r.inspection_order_id) AS inspectionCategory,
   decided_at AS decidedAt, (SELECT name FROM members WHERE id = r.decided_by) AS decidedByName,
   reject_reason AS rejectReason, not_fixed_at AS notFixedAt, created_by AS createdBy,
   (SELECT name FROM members WHERE id = r.created_by) AS createdByName,
