@@ -64,6 +64,7 @@ function listStems(text) {
 /**
  * The unarchived type whose name shares the most words with the report. Words of the report's
  * category count double, and our category breaks a tie. Undefined when none or several fit best.
+ * The repair of a failed inspection stays in its category.
  */
 export function suggestWorkType(issue, workTypes) {
   const category = suggestCategory(issue);
@@ -85,6 +86,9 @@ export function suggestWorkType(issue, workTypes) {
 
   const candidates = workTypes
     .filter((workType) => !workType.archived)
+    .filter(
+      (workType) => !issue.inspectionCategory || workType.category === category,
+    )
     .map((workType) => ({ workType, score: calculateScore(workType) }));
   const [best, next] = orderBy(candidates, "score", "desc");
   return best?.score > (next?.score ?? 0) ? best.workType : undefined;

@@ -247,6 +247,7 @@ describe("the report of failures", () => {
   });
 
   test("gives its repair the category of the inspection", async () => {
+    await admin.post("/work-types", { name: "Snow chains", category: "other" });
     const { order, report } = await completeWithFailure();
     assert.equal((await convertReport(report)).category, order.category);
   });
