@@ -68,19 +68,22 @@ function PreviewOutcome({ flow, columnsPanel }) {
                 />
               </Panel>
             )}
-            {kind === "workOrders" && !preview.columns.status && (
-              <Panel
-                title="Without a status or finishing date"
-                icon="flag-outline"
-              >
-                <ChipChoice
-                  label="Orders without a status or finishing date"
-                  options={DEFAULT_STATUS_OPTIONS}
-                  value={options.defaults?.status ?? "open"}
-                  onChange={(status) => changeOptions({ defaults: { status } })}
-                />
-              </Panel>
-            )}
+            {kind === "workOrders" &&
+              (!preview.columns.status || options.defaults?.status) && (
+                <Panel
+                  title="Without a status or finishing date"
+                  icon="flag-outline"
+                >
+                  <ChipChoice
+                    label="Orders without a status or finishing date"
+                    options={DEFAULT_STATUS_OPTIONS}
+                    value={options.defaults?.status ?? "open"}
+                    onChange={(status) =>
+                      changeOptions({ defaults: { status } })
+                    }
+                  />
+                </Panel>
+              )}
             <OtherColumnsPanel
               kind={kind}
               preview={preview}
