@@ -1,5 +1,7 @@
 import { getLabel } from "@townkeep/domain/enums.js";
 import { formatBillName } from "@townkeep/domain/outsideCosts.js";
+import difference from "lodash/difference";
+import isEqual from "lodash/isEqual";
 import lowerCase from "lodash/lowerCase";
 import uniqBy from "lodash/uniqBy";
 import upperFirst from "lodash/upperFirst";
@@ -24,6 +26,14 @@ function formatCoordinates(values) {
   return POSITION_FIELD_NAMES.map((name) => values[name]?.toFixed(5))
     .filter(Boolean)
     .join(", ");
+}
+
+// A photo is uploaded after its record, so the server logs it as an update.
+function isPhotoAddition(before, after) {
+  return (
+    isEqual(Object.keys(after), ["photoKeys"]) &&
+    difference(before.photoKeys, after.photoKeys).length === 0
+  );
 }
 
 /** The `namesById` for an order's audit entries. `records` are the staff and the equipment. */
@@ -70,6 +80,8 @@ export function describeAuditEntry(
   }
   if (action !== "update")
     return { title: `${recordLabel}: ${lowerCase(action)}` };
+  if (isPhotoAddition(before, after))
+    return { title: `Photo added to ${lowerCase(recordLabel)}` };
 
   function describeChange(fieldName) {
     const isPosition = POSITION_FIELD_NAMES.includes(fieldName);
