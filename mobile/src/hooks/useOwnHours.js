@@ -21,6 +21,14 @@ export function useStoredHours() {
   });
 }
 
+/** Whether the stored hours say that the field worker's record `id` is approved for payroll. */
+export function useIsApproved(id) {
+  const { logEntries = [], otherHours = [] } = useStoredHours().data ?? {};
+  return [...logEntries, ...otherHours].some(
+    (record) => record.id === id && record.isApproved,
+  );
+}
+
 /**
  * Returns `{ query, isLoaded, period, records }` for the pay period of `date`. Until it is loaded,
  * `records` holds only unsent work.

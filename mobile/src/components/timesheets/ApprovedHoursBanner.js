@@ -1,12 +1,9 @@
-import { useStoredHours } from "../../hooks/useOwnHours";
+import { useIsApproved } from "../../hooks/useOwnHours";
 import Banner from "../ui/Banner";
 
 /** Warns a field worker that the server will refuse a change to their record `id`. */
 export default function ApprovedHoursBanner({ id }) {
-  const { logEntries = [], otherHours = [] } = useStoredHours().data ?? {};
-  const isApproved = [...logEntries, ...otherHours].some(
-    (record) => record.id === id && record.isApproved,
-  );
+  const isApproved = useIsApproved(id);
   if (!isApproved) return null;
   return (
     <Banner

@@ -1,4 +1,4 @@
-import { createFieldError } from "@townkeep/domain/errors.js";
+import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
 import { formatCount } from "@townkeep/domain/format.js";
 import {
   listFormDates,
@@ -12,6 +12,7 @@ import { useWatch } from "react-hook-form";
 import { useAssertUnchanged } from "../../hooks/useAssertUnchanged";
 import { useConflictForm } from "../../hooks/useConflictForm";
 import { useFormat } from "../../hooks/useFormat";
+import { useIsApproved } from "../../hooks/useOwnHours";
 import { usePickList } from "../../hooks/usePickList";
 import { usePermission, useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
@@ -98,8 +99,13 @@ export default function OtherHoursForm({
   const staff = usePickList("members", { enabled: isOffice }).items;
   const firstMemberId = isOffice ? (record?.memberId ?? memberId) : member.id;
   const assertUnchanged = useAssertUnchanged("otherHours");
+  const isApproved = useIsApproved(record?.id);
 
   async function save(values, original) {
+    if (isApproved)
+      throw new ApiError("period_locked", {
+        message: "Not saved. Ask the office to make this correction.",
+      });
     if (original) {
       await assertUnchanged(
         original,
@@ -191,7 +197,7 @@ export default function OtherHoursForm({
       />
       <CheckboxField control={control} name="overtime" label="Overtime" />
       <TextField control={control} name="note" label="Note" />
-      {record && (
+      {record && !isApproved && (
         <DeleteRecordButton
           form={form}
           noun="entry"

@@ -220,3 +220,20 @@ testScreen(
     await findText("Ask the office to make the correction, then discard this.");
   },
 );
+
+testScreen(
+  "MyHours",
+  "refuses at once a change to hours that it knows are approved",
+  async (openScreen) => {
+    const { worker } = await createAssignment();
+    const { from, to } = (await worker.get("/timesheets/mine")).periods[0];
+    await enterOtherHours(worker, { date: from });
+    await approvePeriod(admin, { from, to });
+    await openScreen(worker, undefined, { date: from });
+    await press(/^Vacation/);
+    await fillFields({ Hours: "4" });
+    await press("Save");
+
+    await findText("Not saved. Ask the office to make this correction.");
+  },
+);
