@@ -12,6 +12,7 @@ import {
   TEST_POSITION,
 } from "../support/factories.js";
 import { createPairedApp } from "../support/open311Client.js";
+import { signIn } from "../support/signIn.js";
 import { createTestClock } from "../support/testClock.js";
 import { startTestServer } from "../support/testServer.js";
 
@@ -212,7 +213,9 @@ describe("the list of requests", () => {
     oldId = await submitDaysAgo(91);
     rejectedId = await submitDaysAgo(10);
     lightingId = await submitDaysAgo(2, { service_code: "lighting" });
-    await admin.post(`/issues/${rejectedId}/reject`, {
+    // The first request after a jump of the clock can find its session expired.
+    const office = await signIn(server, admin);
+    await office.post(`/issues/${rejectedId}/reject`, {
       reason: "Private",
       otherIssueIds: [oldId],
     });
