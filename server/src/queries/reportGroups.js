@@ -1,7 +1,6 @@
 /** Which shares a report's filters select, and which row each belongs to. */
 import { FIELDS_BY_GROUPING } from "@townkeep/domain/reporting.js";
 
-import { groupIntoMap } from "../utils/groupIntoMap.js";
 import { buildOrderFieldFilter, getOrderFieldSql } from "./orderFieldSql.js";
 import { buildPeriod } from "./reportPeriods.js";
 import { buildAssigneeShareParts, buildOrderShareParts } from "./reportSql.js";
@@ -45,10 +44,4 @@ export function describeGrouping(groupBy, conditions) {
     groupColumn: "profile_seq",
     key: `(SELECT ${buildFieldKey(groupBy)} FROM order_profiles r WHERE r.seq = profile_seq)`,
   };
-}
-
-/** Maps each `key` of `records` to what `summarize` returns for the records that have it. */
-export function summarizeByKey(records, summarize) {
-  const groups = groupIntoMap(records, ({ key }) => key);
-  return new Map([...groups].map(([key, group]) => [key, summarize(group)]));
 }

@@ -1,60 +1,30 @@
 /** Quantities and unit costs. An order counts when it recorded a quantity in the row's dates. */
 import { MAX_DECIMAL_PLACES } from "@townkeep/domain/limits.js";
 import { toAmount } from "@townkeep/domain/money.js";
-import {
-  FIELDS_BY_GROUPING,
-  splitIntoMonths,
-} from "@townkeep/domain/reporting.js";
+import { FIELDS_BY_GROUPING } from "@townkeep/domain/reporting.js";
+import memoize from "lodash/memoize.js";
 import pick from "lodash/pick.js";
 import round from "lodash/round.js";
 import sumBy from "lodash/sumBy.js";
-import uniq from "lodash/uniq.js";
-import uniqBy from "lodash/uniqBy.js";
 
-import { selectRows } from "../db/statements.js";
-import { COST_CENTS, LINE_VALUE_SUMS } from "./costLineSql.js";
-import {
-  buildReportFilter,
-  describeGrouping,
-  summarizeByKey,
-} from "./reportGroups.js";
-import { buildMonthShares, buildOrderShareParts } from "./reportSql.js";
+import { getStatement } from "../db/statements.js";
+import { buildReportFilter } from "./reportGroups.js";
+import { buildOrderShares, QUANTITY_SUMS } from "./reportSql.js";
 
 const MIN_ROUNDED_UNIT_CENTS = 10;
 
-/** One row per key and unit. */
-function selectUnitSums(
-  db,
-  { shareParts, groupColumn = "profile_seq", key },
-  params,
-) {
-  const groupColumns = uniq([groupColumn, "profile_seq"]).join(", ");
-  const sums = shareParts.map(
-    (part) => `
-      SELECT ${groupColumns}, sum(quantity) AS quantity, sum(${COST_CENTS}) AS cents, count(*) AS count
-      FROM (${part}) WHERE quantity IS NOT NULL GROUP BY ${groupColumns}`,
-  );
-  const sql = `
-    SELECT ${key} AS key, t.unit, sum(quantity) AS quantity, sum(cents) AS cents, sum(count) AS count
-    FROM (${sums.join(" UNION ALL ")})
-    CROSS JOIN order_profiles p ON p.seq = profile_seq LEFT JOIN work_types t ON t.id = p.work_type_id
-    GROUP BY key, t.unit`;
-  return selectRows(db, sql, params);
-}
+const SELECT_PROFILE_UNIT = `
+  SELECT t.unit FROM order_profiles p LEFT JOIN work_types t ON t.id = p.work_type_id WHERE p.seq = ?`;
 
-function selectMonthSums(db, organization, query) {
-  return splitIntoMonths(query).flatMap(({ month, ...range }) => {
-    const { conditions, params } = buildReportFilter(organization, {
-      ...query,
-      ...range,
-    });
-    const shares = `SELECT profile_seq, ${LINE_VALUE_SUMS} FROM (${buildMonthShares(conditions)}) GROUP BY work_order_seq`;
-    return selectUnitSums(
-      db,
-      { shareParts: [shares], key: "@month" },
-      { ...params, month },
-    );
-  });
+/**
+ * The unit that all `items` share, ignoring case: null if they have none, and undefined if they
+ * differ. Most large rows mix units, which shows after a few calls of `getUnit`.
+ */
+function findSharedUnit(items, getUnit) {
+  const unitKey = getUnit(items[0])?.toLowerCase();
+  return items.every((item) => getUnit(item)?.toLowerCase() === unitKey)
+    ? [...new Set(items.map(getUnit))].sort()[0]
+    : undefined;
 }
 
 // Whole cents would say too little about a cost per foot.
@@ -66,47 +36,61 @@ function calculateUnitCost(cents, quantity) {
     : toAmount(Math.round(unitCents));
 }
 
-function summarizeQuantities(unitSums) {
-  const units = uniqBy(unitSums, ({ unit }) => unit?.toLowerCase());
-  if (units.length !== 1) return {};
-  const quantity = round(sumBy(unitSums, "quantity"), MAX_DECIMAL_PLACES);
+function summarizeQuantities(sums, unit) {
+  const quantity = round(sums.quantity, MAX_DECIMAL_PLACES);
   return {
     quantity,
-    unit: units[0].unit,
-    unitCost: calculateUnitCost(sumBy(unitSums, "cents"), quantity),
-    withQuantityCount: sumBy(unitSums, "count"),
+    unit,
+    unitCost: calculateUnitCost(sums.quantityCents, quantity),
+    withQuantityCount: sums.quantityCount,
   };
 }
 
 // One person enters the whole crew's quantity, so their own cost per unit has no meaning.
-function summarizeAssigneeQuantities(unitSums) {
-  return pick(summarizeQuantities(unitSums), ["quantity", "unit"]);
+function summarizeAssigneeQuantities(sums, unit) {
+  return pick(summarizeQuantities(sums, unit), ["quantity", "unit"]);
 }
 
-/** `{ total, byKey }`, whose figures are empty where there is no quantity, or more than one unit. */
-export function getReportQuantities(db, organization, query) {
-  const { groupBy } = query;
-  const { conditions, params } = buildReportFilter(organization, query);
-  const rowSums =
-    groupBy === "month"
-      ? selectMonthSums(db, organization, query)
-      : selectUnitSums(db, describeGrouping(groupBy, conditions), params);
+function getTotalSums(db, organization, query, rows) {
+  if (query.groupBy in FIELDS_BY_GROUPING) {
+    return {
+      quantity: sumBy(rows, "quantity"),
+      quantityCents: sumBy(rows, "quantityCents"),
+      quantityCount: sumBy(rows, "quantityCount"),
+    };
+  }
   // By month or assignee, an order's quantity and its cost can lie in different rows.
-  const totalSums =
-    groupBy in FIELDS_BY_GROUPING
-      ? rowSums
-      : selectUnitSums(
-          db,
-          { shareParts: buildOrderShareParts(conditions), key: "NULL" },
-          params,
-        );
-  return {
-    total: summarizeQuantities(totalSums),
-    byKey: summarizeByKey(
-      rowSums,
-      groupBy === "assignee"
-        ? summarizeAssigneeQuantities
-        : summarizeQuantities,
-    ),
-  };
+  const { conditions, params } = buildReportFilter(organization, query);
+  const sql = `SELECT ${QUANTITY_SUMS.quantity} AS quantity, ${QUANTITY_SUMS.quantityCents} AS quantityCents,
+                      ${QUANTITY_SUMS.quantityCount} AS quantityCount
+               FROM (${buildOrderShares(conditions)})`;
+  return getStatement(db, sql).get(params);
+}
+
+/**
+ * `{ total, byKey }` for `reportRows`, which are from listReportRows with `query.sumsQuantities`.
+ * There are no figures where there is no quantity, or more than one unit.
+ */
+export function getReportQuantities(db, organization, query, reportRows) {
+  const rows = reportRows.filter(({ quantityCount }) => quantityCount > 0);
+  const byKey = new Map();
+  if (rows.length === 0) return { total: {}, byKey };
+
+  const unitStatement = getStatement(db, SELECT_PROFILE_UNIT).pluck();
+  const getProfileUnit = memoize((seq) => unitStatement.get(seq));
+  const summarizeRow =
+    query.groupBy === "assignee"
+      ? summarizeAssigneeQuantities
+      : summarizeQuantities;
+  for (const row of rows) {
+    const profileSeqs = JSON.parse(`[${row.quantityProfileSeqs}]`);
+    const unit = findSharedUnit(profileSeqs, getProfileUnit);
+    if (unit !== undefined) byKey.set(row.key, summarizeRow(row, unit));
+  }
+
+  const totalUnit = findSharedUnit(rows, ({ key }) => byKey.get(key)?.unit);
+  if (byKey.size < rows.length || totalUnit === undefined)
+    return { total: {}, byKey };
+  const totalSums = getTotalSums(db, organization, query, rows);
+  return { total: summarizeQuantities(totalSums, totalUnit), byKey };
 }

@@ -7,6 +7,7 @@ import { DAY_MS } from "@townkeep/domain/timeSpans.js";
 
 import {
   buildAssigneeShares,
+  COST_CENTS,
   LINE_VALUE_SUMS,
   LINE_VALUES,
 } from "./costLineSql.js";
@@ -22,6 +23,15 @@ const BOUND_PERIOD = {
 const ORDER_COLUMNS =
   "work_order_seq, profile_seq, coalesce(asset_seq, 0) AS asset_seq";
 const SHARE_COLUMNS = `${ORDER_COLUMNS}, ${LINE_VALUES}`;
+
+/** Aggregates over the shares that have a quantity, by column name. Their profiles give their units. */
+export const QUANTITY_SUMS = {
+  quantity: "sum(quantity)",
+  quantityCount: "count(quantity)",
+  quantityCents: `sum(${COST_CENTS}) FILTER (WHERE quantity IS NOT NULL)`,
+  quantityProfileSeqs:
+    "group_concat(profile_seq) FILTER (WHERE quantity IS NOT NULL)",
+};
 
 const ORDER_SCOPE = "s.scope = 'order' AND s.assignee_key = ''";
 const MONTH_SCOPE = "s.scope = 'month' AND s.assignee_key = ''";

@@ -12,8 +12,8 @@ import { selectPage } from "../db/pagination.js";
 import { getStatement, selectRows } from "../db/statements.js";
 import {
   COST_CENTS,
+  LINE_VALUE_SUMS,
   MEASURE_COLUMNS,
-  MEASURE_SUMS,
   MEASURES,
 } from "./costLineSql.js";
 import { getAssetLabels, getMemberLabels } from "./namesakes.js";
@@ -24,6 +24,7 @@ import {
   buildMonthShares,
   buildOrderCount,
   buildOrderShares,
+  QUANTITY_SUMS,
 } from "./reportSql.js";
 
 const ASSET_NAME =
@@ -37,8 +38,30 @@ function buildRowName(groupBy) {
   return resource ? getRecordNameSql({ resource }, "key") : "NULL";
 }
 
-function buildGroupSums(shares, groupColumn) {
-  return `SELECT ${groupColumn}, count(*) AS count, ${MEASURE_SUMS} FROM (${shares}) GROUP BY ${groupColumn}`;
+/** The aggregates that make a row of its shares, by column name. */
+function getRowSums({ sumsQuantities }) {
+  return {
+    count: "count(*)",
+    ...Object.fromEntries(
+      MEASURE_COLUMNS.map((column) => [column, `coalesce(sum(${column}), 0)`]),
+    ),
+    ...(sumsQuantities && QUANTITY_SUMS),
+  };
+}
+
+function buildGroupSums(query, shares, groupColumn) {
+  const sums = map(getRowSums(query), (sql, column) => `${sql} AS ${column}`);
+  return `SELECT ${groupColumn}, ${sums.join(", ")} FROM (${shares}) GROUP BY ${groupColumn}`;
+}
+
+/** The aggregates that merge several rows of buildGroupSums. */
+function buildMergedSums(query) {
+  return Object.keys(getRowSums(query))
+    .map(
+      (column) =>
+        `${column === "quantityProfileSeqs" ? "group_concat" : "sum"}(${column}) AS ${column}`,
+    )
+    .join(", ");
 }
 
 function selectKeyedRows(db, organization, query) {
@@ -48,10 +71,12 @@ function selectKeyedRows(db, organization, query) {
     groupBy,
     conditions,
   );
-  const sums = shareParts.map((part) => buildGroupSums(part, groupColumn));
+  const sums = shareParts.map((part) =>
+    buildGroupSums(query, part, groupColumn),
+  );
   const sql = `
     SELECT *, ${buildRowName(groupBy)} AS name FROM (
-      SELECT ${key} AS key, sum(count) AS count, ${MEASURE_SUMS} FROM (${sums.join(" UNION ALL ")}) GROUP BY key
+      SELECT ${key} AS key, ${buildMergedSums(query)} FROM (${sums.join(" UNION ALL ")}) GROUP BY key
     )`;
   return selectRows(db, sql, params);
 }
@@ -60,8 +85,8 @@ function selectKeyedRows(db, organization, query) {
 function selectAssetRows(db, organization, query) {
   const { conditions, params } = buildReportFilter(organization, query);
   const sql = `
-    SELECT coalesce(id, 'none') AS key, ${ASSET_NAME} AS name, count, ${MEASURES}
-    FROM (${buildGroupSums(buildOrderShares(conditions), "asset_seq")}) LEFT JOIN assets ON seq = asset_seq`;
+    SELECT coalesce(id, 'none') AS key, ${ASSET_NAME} AS name, ${Object.keys(getRowSums(query)).join(", ")}
+    FROM (${buildGroupSums(query, buildOrderShares(conditions), "asset_seq")}) LEFT JOIN assets ON seq = asset_seq`;
   return selectRows(db, sql, params);
 }
 
@@ -76,16 +101,24 @@ function selectMonthRows(db, organization, query) {
     start: "m.start_ms",
     end: "m.end_ms",
   });
-  const sums = MEASURE_COLUMNS.map(
-    (column) => `'${column}', coalesce(sum(${column}), 0)`,
+  // An order can have several shares in a month, and its unit cost needs the cost of them all.
+  const [source, count] = query.sumsQuantities
+    ? [
+        `SELECT profile_seq, ${LINE_VALUE_SUMS} FROM (${shares}) GROUP BY work_order_seq`,
+        "count(*)",
+      ]
+    : [shares, "count(DISTINCT work_order_seq)"];
+  const sums = map(
+    { ...getRowSums(query), count },
+    (sql, column) => `'${column}', ${sql}`,
   );
   const sql = `
     WITH months AS MATERIALIZED (
       SELECT value ->> 'month' AS key, value ->> 'startMs' AS start_ms, value ->> 'endMs' AS end_ms
       FROM json_each(@monthsJson)
     )
-    SELECT (SELECT json_object('key', m.key, 'count', count(DISTINCT work_order_seq), ${sums.join(", ")})
-            FROM (${shares}))
+    SELECT (SELECT json_object('key', m.key, ${sums.join(", ")})
+            FROM (${source}))
     FROM months m`;
   return getStatement(db, sql)
     .pluck()
@@ -126,7 +159,8 @@ function assignHours(rows, totalHundredths) {
 
 /**
  * The rows in the order of their `key`, with `name`, `count`, `hourHundredths` and the ledger's
- * measures. Every month and each of `requiredKeys` has a row; any other counts at least one order.
+ * measures, and with QUANTITY_SUMS if `query.sumsQuantities`. Every month and each of `requiredKeys`
+ * has a row; any other counts at least one order.
  */
 export function listReportRows(db, organization, query, requiredKeys = []) {
   const selectGroupRows = ROW_SELECTORS[query.groupBy] ?? selectKeyedRows;

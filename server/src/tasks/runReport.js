@@ -1,6 +1,5 @@
 import { getPreviousYearRange } from "@townkeep/domain/reporting.js";
 import map from "lodash/map.js";
-import pick from "lodash/pick.js";
 
 import {
   formatReportCsv,
@@ -21,28 +20,26 @@ import {
 } from "../queries/reports.js";
 import { listUnpricedReportWork } from "../queries/unpricedWork.js";
 
-// Each takes a further pass over the orders, so a query that names other measures does without it.
-const QUERIES_BY_MEASURE = {
-  quantity: getReportQuantities,
-  response: getReportResponse,
-};
+const NO_FIGURES = { total: {}, byKey: new Map() };
 
 function buildPeriodReport(db, organization, query, requiredKeys = []) {
   const { hasDefaultMeasures, measures } = query;
-  const measureQueries = hasDefaultMeasures
-    ? QUERIES_BY_MEASURE
-    : pick(QUERIES_BY_MEASURE, measures);
+  const sumsQuantities = hasDefaultMeasures || measures.includes("quantity");
   const budgets = getReportBudgets(db, organization, query);
-  const figureSets = [
-    budgets,
-    ...map(measureQueries, (getFigures) => getFigures(db, organization, query)),
-  ];
-  // The default measures have every figure, but no row for a group that has only a response figure.
-  const rowFigureSets = hasDefaultMeasures ? [budgets] : figureSets;
-  const rows = listReportRows(db, organization, query, [
+  const response =
+    hasDefaultMeasures || measures.includes("response")
+      ? getReportResponse(db, organization, query)
+      : NO_FIGURES;
+  const rows = listReportRows(db, organization, { ...query, sumsQuantities }, [
     ...requiredKeys,
-    ...rowFigureSets.flatMap(({ byKey }) => [...byKey.keys()]),
+    ...budgets.byKey.keys(),
+    // The default measures have every figure, but no row for a group that has only a response figure.
+    ...(hasDefaultMeasures ? [] : response.byKey.keys()),
   ]);
+  const quantities = sumsQuantities
+    ? getReportQuantities(db, organization, query, rows)
+    : NO_FIGURES;
+  const figureSets = [budgets, quantities, response];
   const orderCount = countReportOrders(db, organization, query, rows);
   return presentReport({ rows, orderCount, figureSets }, query);
 }
