@@ -104,6 +104,42 @@ describe("quantity", () => {
       [null, null],
     ]);
   });
+
+  test("a month with one unit has a quantity beside a month with two", async () => {
+    const mowing = await createWorkType(admin, {
+      name: "Mowing",
+      unit: "acre",
+    });
+    const potholeOrder = await createPotholeOrder();
+    await logTwoHours(potholeOrder, {
+      start: "2025-12-09T14:00:00.000Z",
+      quantity: 5,
+    });
+    await logTwoHours(potholeOrder, { quantity: 4 });
+    await logTwoHours(await createWorkOrder(admin, { workTypeId: mowing.id }), {
+      quantity: 2.5,
+    });
+    const { rows, total } = await getReport({
+      groupBy: "month",
+      from: "2025-12-01",
+      to: "2026-01-31",
+    });
+    assert.deepEqual(pickColumns([...rows, total], "quantity", "unitCost"), [
+      [5, 20],
+      [null, null],
+      [null, null],
+    ]);
+  });
+
+  test("units that differ only in case are added, under every grouping", async () => {
+    const signs = await createWorkType(admin, { name: "Signs", unit: "Each" });
+    await logTwoHours(await createPotholeOrder(), { quantity: 4 });
+    await logTwoHours(await createWorkOrder(admin, { workTypeId: signs.id }), {
+      quantity: 1,
+    });
+    for (const groupBy of ["workType", "asset", "assignee", "month"])
+      await assertTotal({ quantity: 5, unitCost: 40 }, { groupBy });
+  });
 });
 
 describe("response", () => {

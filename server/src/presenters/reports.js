@@ -55,10 +55,7 @@ function createRow(key, label) {
 /** Adds `figures` to `row` in place, with those that follow from both. */
 function assignExtraFigures(row, figures) {
   if (!figures) return;
-  const { withQuantityCount, ...shownFigures } = figures;
-  Object.assign(row, shownFigures);
-  if (withQuantityCount)
-    row.withoutQuantityCount = row.count - withQuantityCount;
+  Object.assign(row, figures);
   if ("budget" in figures)
     row.budgetUsedPct = calculatePercent(row.cost, row.budget);
 }

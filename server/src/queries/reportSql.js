@@ -7,7 +7,6 @@ import { DAY_MS } from "@townkeep/domain/timeSpans.js";
 
 import {
   buildAssigneeShares,
-  COST_CENTS,
   LINE_VALUE_SUMS,
   LINE_VALUES,
 } from "./costLineSql.js";
@@ -23,15 +22,6 @@ const BOUND_PERIOD = {
 const ORDER_COLUMNS =
   "work_order_seq, profile_seq, coalesce(asset_seq, 0) AS asset_seq";
 const SHARE_COLUMNS = `${ORDER_COLUMNS}, ${LINE_VALUES}`;
-
-/** Aggregates over the shares that have a quantity, by column name. Their profiles give their units. */
-export const QUANTITY_SUMS = {
-  quantity: "sum(quantity)",
-  quantityCount: "count(quantity)",
-  quantityCents: `sum(${COST_CENTS}) FILTER (WHERE quantity IS NOT NULL)`,
-  quantityProfileSeqs:
-    "group_concat(profile_seq) FILTER (WHERE quantity IS NOT NULL)",
-};
 
 const ORDER_SCOPE = "s.scope = 'order' AND s.assignee_key = ''";
 const MONTH_SCOPE = "s.scope = 'month' AND s.assignee_key = ''";
@@ -88,6 +78,12 @@ export function buildOrderCount(conditions) {
         SELECT 1 FROM cost_lines l
         WHERE l.work_order_seq = s.work_order_seq AND l.at_ms >= ${start} AND l.at_ms < ${end}))`;
 }
+
+/** Selects a row if an order that overlaps the period has a quantity, on whichever date. */
+export const SELECT_ANY_QUANTITY = `SELECT 1 FROM cost_subtotals s
+  WHERE s.quantity IS NOT NULL AND s.last_ms >= ${BOUND_PERIOD.start} AND s.first_ms < ${BOUND_PERIOD.end}
+    AND ${buildSubtotalCondition(ORDER_SCOPE, [])}
+  LIMIT 1`;
 
 /** Faster for one month, but an order can have several rows. `period` has the SQL of `start` and `end`. */
 export function buildMonthShares(conditions, period = BOUND_PERIOD) {

@@ -6,6 +6,7 @@ import {
 } from "@townkeep/domain/reporting.js";
 import difference from "lodash/difference.js";
 import map from "lodash/map.js";
+import mapValues from "lodash/mapValues.js";
 import sumBy from "lodash/sumBy.js";
 
 import { selectPage } from "../db/pagination.js";
@@ -20,11 +21,11 @@ import { getAssetLabels, getMemberLabels } from "./namesakes.js";
 import { getRecordNameSql } from "./orderFieldSql.js";
 import { buildReportFilter, describeGrouping } from "./reportGroups.js";
 import { buildPeriod } from "./reportPeriods.js";
+import { getQuantitySums } from "./reportQuantities.js";
 import {
   buildMonthShares,
   buildOrderCount,
   buildOrderShares,
-  QUANTITY_SUMS,
 } from "./reportSql.js";
 
 const ASSET_NAME =
@@ -39,13 +40,13 @@ function buildRowName(groupBy) {
 }
 
 /** The aggregates that make a row of its shares, by column name. */
-function getRowSums({ sumsQuantities }) {
+function getRowSums({ groupBy, sumsQuantities }) {
   return {
     count: "count(*)",
     ...Object.fromEntries(
       MEASURE_COLUMNS.map((column) => [column, `coalesce(sum(${column}), 0)`]),
     ),
-    ...(sumsQuantities && QUANTITY_SUMS),
+    ...(sumsQuantities && getQuantitySums(groupBy)),
   };
 }
 
@@ -81,13 +82,23 @@ function selectKeyedRows(db, organization, query) {
   return selectRows(db, sql, params);
 }
 
-// There can be thousands of rows, so the assets are read once, in the order of their table.
+function buildJsonObject(sqlByName) {
+  return `json_object(${map(sqlByName, (sql, name) => `'${name}', ${sql}`).join(", ")})`;
+}
+
+// There can be thousands of rows. The assets are read once, in the order of their table, and one
+// JSON text is parsed faster than that many rows are fetched.
 function selectAssetRows(db, organization, query) {
   const { conditions, params } = buildReportFilter(organization, query);
+  const row = buildJsonObject({
+    key: "coalesce(id, 'none')",
+    name: ASSET_NAME,
+    ...mapValues(getRowSums(query), (sql, column) => column),
+  });
   const sql = `
-    SELECT coalesce(id, 'none') AS key, ${ASSET_NAME} AS name, ${Object.keys(getRowSums(query)).join(", ")}
+    SELECT json_group_array(${row})
     FROM (${buildGroupSums(query, buildOrderShares(conditions), "asset_seq")}) LEFT JOIN assets ON seq = asset_seq`;
-  return selectRows(db, sql, params);
+  return JSON.parse(getStatement(db, sql).pluck().get(params));
 }
 
 // One statement evaluates the filters once, and a subquery per month needs no sort.
@@ -108,18 +119,13 @@ function selectMonthRows(db, organization, query) {
         "count(*)",
       ]
     : [shares, "count(DISTINCT work_order_seq)"];
-  const sums = map(
-    { ...getRowSums(query), count },
-    (sql, column) => `'${column}', ${sql}`,
-  );
+  const row = buildJsonObject({ key: "m.key", ...getRowSums(query), count });
   const sql = `
     WITH months AS MATERIALIZED (
       SELECT value ->> 'month' AS key, value ->> 'startMs' AS start_ms, value ->> 'endMs' AS end_ms
       FROM json_each(@monthsJson)
     )
-    SELECT (SELECT json_object('key', m.key, ${sums.join(", ")})
-            FROM (${source}))
-    FROM months m`;
+    SELECT (SELECT ${row} FROM (${source})) FROM months m`;
   return getStatement(db, sql)
     .pluck()
     .all({ ...params, monthsJson: JSON.stringify(months) })
@@ -159,7 +165,7 @@ function assignHours(rows, totalHundredths) {
 
 /**
  * The rows in the order of their `key`, with `name`, `count`, `hourHundredths` and the ledger's
- * measures, and with QUANTITY_SUMS if `query.sumsQuantities`. Every month and each of `requiredKeys`
+ * measures, and with quantities if `query.sumsQuantities`. Every month and each of `requiredKeys`
  * has a row; any other counts at least one order.
  */
 export function listReportRows(db, organization, query, requiredKeys = []) {

@@ -11,7 +11,10 @@ import { listDistrictBacklogs } from "../queries/orderDistricts.js";
 import { findOrganization } from "../queries/organizations.js";
 import { getReportBudgets } from "../queries/reportBudgets.js";
 import { buildReportFilter } from "../queries/reportGroups.js";
-import { getReportQuantities } from "../queries/reportQuantities.js";
+import {
+  getReportQuantities,
+  mayHaveQuantities,
+} from "../queries/reportQuantities.js";
 import { getReportResponse } from "../queries/reportResponse.js";
 import {
   countReportOrders,
@@ -24,7 +27,9 @@ const NO_FIGURES = { total: {}, byKey: new Map() };
 
 function buildPeriodReport(db, organization, query, requiredKeys = []) {
   const { hasDefaultMeasures, measures } = query;
-  const sumsQuantities = hasDefaultMeasures || measures.includes("quantity");
+  const sumsQuantities =
+    (hasDefaultMeasures || measures.includes("quantity")) &&
+    mayHaveQuantities(db, organization, query);
   const budgets = getReportBudgets(db, organization, query);
   const response =
     hasDefaultMeasures || measures.includes("response")
@@ -36,11 +41,11 @@ function buildPeriodReport(db, organization, query, requiredKeys = []) {
     // The default measures have every figure, but no row for a group that has only a response figure.
     ...(hasDefaultMeasures ? [] : response.byKey.keys()),
   ]);
+  const orderCount = countReportOrders(db, organization, query, rows);
   const quantities = sumsQuantities
-    ? getReportQuantities(db, organization, query, rows)
+    ? getReportQuantities(db, organization, query, { rows, orderCount })
     : NO_FIGURES;
   const figureSets = [budgets, quantities, response];
-  const orderCount = countReportOrders(db, organization, query, rows);
   return presentReport({ rows, orderCount, figureSets }, query);
 }
 
