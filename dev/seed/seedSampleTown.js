@@ -80,13 +80,14 @@ export async function seedSampleTown(serverContext) {
     "UPDATE notifications SET read_at = created_at WHERE org_id = ? AND created_at < ?",
   ).run(town.admin.orgId, addDays(town.today, -3));
   await seedFinance(town);
+  // Before the other recent orders, so that the list does not open on one round alone.
+  seedInspections(town);
   await seedIssues(town);
   seedLateWork(town);
   seedFieldJob(town);
   await seedComments(town);
   seedFormerStaff(town);
   seedSchedules(town);
-  seedInspections(town);
   seedCouncilReports(town);
   seedTimesheets(town);
   db.exec("COMMIT");

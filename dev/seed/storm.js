@@ -151,7 +151,7 @@ export function seedStorm(town) {
     supervisor,
     createProjectSchema.parse({
       name: "Two-night snowstorm",
-      reference: "EM-0000, project 12",
+      reference: "State storm aid, project 12",
       location: "Town-wide",
       description: "Plowing, salting and hauling after 26 inches of snow.",
     }),
