@@ -13,7 +13,7 @@ export function describeRecurrence({ onDemand, every, months }) {
 }
 
 export function describeCoverage({ assetClassName, assetIds, address }) {
-  if (assetClassName) return `Each ${assetClassName}`;
+  if (assetClassName) return `${assetClassName} class`;
   return assetIds.length > 0
     ? formatCount(assetIds.length, "asset")
     : (address ?? "One place");

@@ -19,7 +19,6 @@ import Stack from "../../components/ui/Stack";
 import Typography from "../../components/ui/Typography";
 import { usePermission, useSession } from "../../hooks/useSession";
 import { useSignOut } from "../../hooks/useSignOut";
-import { joinFacts } from "../../utils/text";
 
 export default function SettingsScreen({ navigation }) {
   const { member } = useSession();
@@ -53,7 +52,7 @@ export default function SettingsScreen({ navigation }) {
               {member.name}
             </Typography>
             <Typography variant="secondary" color="onNavyMuted">
-              {joinFacts(member.email, member.phone)}
+              {[member.email, member.phone].filter(Boolean).join("\n")}
             </Typography>
           </Stack>
         </Row>

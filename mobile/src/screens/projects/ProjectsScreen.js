@@ -79,7 +79,7 @@ export default function ProjectsScreen({ navigation, route }) {
     />
   );
   return (
-    <Screen title="Projects" primaryAction={addAction}>
+    <Screen title="Projects" isTopLevel primaryAction={addAction}>
       <RecordList
         list={list}
         header={header}
