@@ -186,9 +186,14 @@ export function formatMonth(monthKey, pattern = "MMM YYYY") {
   return moment.utc(monthKey, MONTH_KEY_FORMAT).format(pattern);
 }
 
+/** lodash rounds by way of text, which a report of thousands of rows spares its integers. */
+export function roundFigure(value, precision) {
+  return Number.isInteger(value) ? value : round(value, precision);
+}
+
 /** To two decimals. Null when `whole` is 0. */
 export function calculatePercent(part, whole) {
-  return whole === 0 ? null : round((100 * part) / whole, 2);
+  return whole === 0 ? null : roundFigure((100 * part) / whole, 2);
 }
 
 /** Null when `values` is empty. */

@@ -3,10 +3,9 @@ import { MAX_DECIMAL_PLACES } from "@townkeep/domain/limits.js";
 import { toAmount } from "@townkeep/domain/money.js";
 import {
   FIELDS_BY_GROUPING,
+  roundFigure,
   splitIntoMonths,
 } from "@townkeep/domain/reporting.js";
-import memoize from "lodash/memoize.js";
-import round from "lodash/round.js";
 import sumBy from "lodash/sumBy.js";
 
 import { getStatement } from "../db/statements.js";
@@ -47,10 +46,24 @@ export function getQuantitySums(groupBy) {
  * differ or `items` is empty. Most large rows mix units, which shows after a few items.
  */
 function findSharedUnit(items, getUnit) {
-  const unitKey = getUnit(items[0])?.toLowerCase();
-  return items.every((item) => getUnit(item)?.toLowerCase() === unitKey)
-    ? [...new Set(items.map(getUnit))].sort()[0]
-    : undefined;
+  let sharedUnit;
+  for (const item of items) {
+    const unit = getUnit(item);
+    if (sharedUnit === undefined) sharedUnit = unit;
+    if (unit === sharedUnit) continue;
+    if (unit?.toLowerCase() !== sharedUnit?.toLowerCase()) return undefined;
+    if (unit < sharedUnit) sharedUnit = unit;
+  }
+  return sharedUnit;
+}
+
+function createProfileUnitGetter(db) {
+  const statement = getStatement(db, SELECT_PROFILE_UNIT).pluck();
+  const unitsBySeq = new Map();
+  return (seq) => {
+    if (!unitsBySeq.has(seq)) unitsBySeq.set(seq, statement.get(seq));
+    return unitsBySeq.get(seq);
+  };
 }
 
 // Whole cents would say too little about a cost per foot.
@@ -58,7 +71,7 @@ function calculateUnitCost(cents, quantity) {
   if (quantity === 0) return null;
   const unitCents = cents / quantity;
   return Math.abs(unitCents) < MIN_ROUNDED_UNIT_CENTS
-    ? round(toAmount(unitCents), MAX_DECIMAL_PLACES)
+    ? roundFigure(toAmount(unitCents), MAX_DECIMAL_PLACES)
     : toAmount(Math.round(unitCents));
 }
 
@@ -84,7 +97,7 @@ export function mayHaveQuantities(db, organization, query) {
 }
 
 function summarizeQuantities(sums, unit, orderCount) {
-  const quantity = round(sums.quantity, MAX_DECIMAL_PLACES);
+  const quantity = roundFigure(sums.quantity, MAX_DECIMAL_PLACES);
   if (!sums.quantityCount) return { quantity, unit };
   return {
     quantity,
@@ -116,10 +129,7 @@ function getTotalSums(db, organization, query, rows) {
 export function getReportQuantities(db, organization, query, report) {
   const rows = report.rows.filter(({ quantity }) => Number.isFinite(quantity));
   const byKey = new Map();
-  if (rows.length === 0) return { total: {}, byKey };
-
-  const unitStatement = getStatement(db, SELECT_PROFILE_UNIT).pluck();
-  const getProfileUnit = memoize((seq) => unitStatement.get(seq));
+  const getProfileUnit = createProfileUnitGetter(db);
   for (const row of rows) {
     const profileSeqs = JSON.parse(`[${row.quantityProfileSeqs}]`);
     const unit = findSharedUnit(profileSeqs, getProfileUnit);
@@ -127,9 +137,9 @@ export function getReportQuantities(db, organization, query, report) {
       byKey.set(row.key, summarizeQuantities(row, unit, row.count));
   }
 
-  const totalUnit = findSharedUnit(rows, ({ key }) => byKey.get(key)?.unit);
-  if (byKey.size < rows.length || totalUnit === undefined)
-    return { total: {}, byKey };
+  if (byKey.size < rows.length) return { total: {}, byKey };
+  const totalUnit = findSharedUnit(byKey.values(), ({ unit }) => unit);
+  if (totalUnit === undefined) return { total: {}, byKey };
   const totalSums = getTotalSums(db, organization, query, rows);
   return {
     total: summarizeQuantities(totalSums, totalUnit, report.orderCount),
