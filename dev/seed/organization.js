@@ -76,7 +76,7 @@ export function seedOrganization(context, passwordHash) {
   const admin = findMemberByAccount(context.db, accountId);
   patchOrganization(context, admin, {
     address: "14 Depot Road\nAlder Falls, MA 01399",
-    onCallEmail: "oncall@example.com",
+    onCallEmail: "oncall@alderfalls.example",
     fieldCanCreateOrders: true,
     fieldCanUseAssets: true,
     paymentInstructions:

@@ -17,6 +17,9 @@ import { updateMember } from "@townkeep/server/src/queries/members.js";
 import { findOrganization } from "@townkeep/server/src/queries/organizations.js";
 import { listHourRecords } from "@townkeep/server/src/queries/timesheets/loggedHours.js";
 
+import { logStandingWork, seedStandingOrders } from "./standingOrders.js";
+
+const MIN_YARD_HOURS = 1;
 const YARD_NOTES = [
   "Washed and greased the trucks",
   "Loaded salt",
@@ -47,24 +50,34 @@ function enterHours({ context }, member, fields) {
   createOtherHours(context, member, createOtherHoursSchema.parse(fields));
 }
 
-/** Enters the `planned` hours unless they clash with logged work, and fills a weekday with yard time. */
+/** Enters the `planned` hours unless they clash with logged work, and fills a weekday with standing work and yard time. */
 function fillDay(town, member, date, planned) {
   const { db } = town.context;
-  const getLines = () =>
-    buildLines(
-      listHourRecords(
-        db,
-        findOrganization(db, member.orgId),
-        { from: date, to: date },
-        member.id,
-      ),
+  const getRecords = () =>
+    listHourRecords(
+      db,
+      findOrganization(db, member.orgId),
+      { from: date, to: date },
+      member.id,
     );
-  if (planned && (planned.hours || getLines().length === 0))
-    enterHours(town, member, { date, hours: FULL_DAY_HOURS, ...planned });
+  function getUnfilledHours() {
+    const { regularHours, otherHours } = sumFigures(buildLines(getRecords()));
+    return Math.ceil((FULL_DAY_HOURS - regularHours - otherHours) * 4) / 4;
+  }
 
-  const { regularHours, otherHours } = sumFigures(getLines());
-  const hours = Math.ceil((FULL_DAY_HOURS - regularHours - otherHours) * 4) / 4;
-  if (isWeekday(date) && hours > 0)
+  if (planned && (planned.hours || buildLines(getRecords()).length === 0))
+    enterHours(town, member, { date, hours: FULL_DAY_HOURS, ...planned });
+  if (!isWeekday(date)) return;
+
+  const standingHours = getUnfilledHours() - MIN_YARD_HOURS;
+  if (standingHours >= 1)
+    logStandingWork(town, member, {
+      date,
+      hours: standingHours,
+      logEntries: getRecords().logEntries,
+    });
+  const hours = getUnfilledHours();
+  if (hours > 0)
     enterHours(town, member, {
       date,
       hours,
@@ -81,6 +94,8 @@ export function seedTimesheets(town) {
     getPayPeriodAt(addDays(today, -7 * weeksAgo), organization, []);
   const dates = listDates({ from: getPeriod(3).from, to: addDays(today, -1) });
 
+  setLocalTime(town, dates[0], 7);
+  town.standingOrderIds = seedStandingOrders(town);
   for (const [day, date] of dates.entries()) {
     setLocalTime(town, date, 16);
     for (const [crewIndex, member] of crew.entries()) {
