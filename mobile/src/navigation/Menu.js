@@ -14,8 +14,21 @@ import PhoneMenu from "./PhoneMenu";
 import Sidebar from "./Sidebar";
 import { useCurrentRouteName } from "./useCurrentRouteName";
 
+/** For paths without a menu item, the section whose screen leads to them. */
+const PARENT_SECTIONS = {
+  "asset-classes": "settings",
+  crews: "settings",
+  "day-sheets": "board",
+  districts: "settings",
+  materials: "settings",
+  "other-hours": "timesheets",
+  "place-history": "reports",
+  "work-types": "settings",
+};
+
 function getPathSection({ path }) {
-  return path.split("/")[0];
+  const [section] = path.split("/");
+  return PARENT_SECTIONS[section] ?? section;
 }
 
 /** Chooses the member's menu items, and shows them as the drawer or the sidebar. */

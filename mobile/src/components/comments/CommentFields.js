@@ -3,7 +3,6 @@ import { getThreadFieldName } from "@townkeep/domain/comments.js";
 import FilesField from "../files/FilesField";
 import TextField from "../form/TextField";
 import PhotosField from "../photos/PhotosField";
-import Card from "../ui/Card";
 import Stack from "../ui/Stack";
 
 const AUDIENCE_HINTS = {
@@ -16,7 +15,7 @@ const AUDIENCE_HINTS = {
 /** The fields of commentFormSchema. */
 export default function CommentFields({ form, thread }) {
   return (
-    <Card>
+    <>
       <Stack gap="lg">
         <TextField
           control={form.control}
@@ -28,6 +27,6 @@ export default function CommentFields({ form, thread }) {
         <PhotosField form={form} />
         <FilesField form={form} />
       </Stack>
-    </Card>
+    </>
   );
 }

@@ -114,7 +114,7 @@ export default function ReportControls({ definition, onChange }) {
           onChange={(groupBy) => onChange({ groupBy })}
         />
       </Row>
-      <ChipRow role="group" aria-label="Measures">
+      <ChipRow role="group" aria-label="Report options">
         {measureOptions.map(({ value, label }) => (
           <CheckChip
             key={value}
@@ -123,8 +123,6 @@ export default function ReportControls({ definition, onChange }) {
             onPress={() => toggleMeasure(value)}
           />
         ))}
-      </ChipRow>
-      <ChipRow>
         <CheckChip
           label="Year before"
           isSelected={definition.compare}

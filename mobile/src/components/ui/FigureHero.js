@@ -2,11 +2,14 @@ import { StyleSheet } from "react-native";
 
 import { corners } from "../../constants/corners";
 import { space } from "../../constants/spacing";
+import { useIsWide } from "../../hooks/useIsWide";
 import HeroCard from "./HeroCard";
 import Row from "./Row";
 import Rule from "./Rule";
 import Stack from "./Stack";
 import Typography from "./Typography";
+
+const MAX_PHONE_ROW_PARTS = 3;
 
 /** A HeroCard with one large `value` above its `parts`, each of which is `{ label, value }`. */
 export default function FigureHero({
@@ -17,6 +20,9 @@ export default function FigureHero({
   parts,
   isCompact = false,
 }) {
+  const isWide = useIsWide();
+  const hasTwoColumns =
+    !isWide && !isCompact && parts.length > MAX_PHONE_ROW_PARTS;
   const TotalLayout = isCompact ? Row : Stack;
   return (
     <HeroCard style={isCompact && styles.compactCard}>
@@ -48,7 +54,11 @@ export default function FigureHero({
           <Rule color="onNavyRule" />
           <Row spread wrap>
             {parts.map((part) => (
-              <Stack key={part.label} gap="none">
+              <Stack
+                key={part.label}
+                gap="none"
+                style={hasTwoColumns && styles.column}
+              >
                 <Typography
                   variant={isCompact ? "label" : "title"}
                   color="onNavy"
@@ -68,6 +78,7 @@ export default function FigureHero({
 }
 
 const styles = StyleSheet.create({
+  column: { flexGrow: 1, flexBasis: "45%" },
   compactCard: { gap: space.sm, padding: space.lg, borderRadius: corners.card },
   compactTotal: { flexWrap: "wrap", justifyContent: "space-between" },
 });

@@ -22,8 +22,11 @@ import {
 const MAX_PHOTOS = 3;
 
 function describePlace(workOrder) {
+  const { address, asset } = workOrder;
+  // A road segment is usually named after the street in the address.
+  const showsAsset = asset && !address?.includes(asset.name);
   return (
-    joinFacts(workOrder.address, workOrder.asset?.name) ||
+    joinFacts(address, showsAsset && asset.name) ||
     (hasPosition(workOrder) ? formatPosition(workOrder) : "")
   );
 }

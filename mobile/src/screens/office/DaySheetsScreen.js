@@ -14,6 +14,7 @@ import Panel from "../../components/ui/Panel";
 import Typography from "../../components/ui/Typography";
 import { createDaySheetsDocument } from "../../documents/daySheets";
 import { useFormat } from "../../hooks/useFormat";
+import { useIsWide } from "../../hooks/useIsWide";
 import { usePickList } from "../../hooks/usePickList";
 import { usePrintAction } from "../../hooks/usePrintAction";
 import { useSchemaForm } from "../../hooks/useSchemaForm";
@@ -34,6 +35,7 @@ const formSchema = z.object({ date: dateSchema });
 
 function DaySheetsForm({ owners }) {
   const { api } = useRuntime();
+  const isWide = useIsWide();
   const today = useFormat().getToday();
   const form = useSchemaForm({
     schema: formSchema,
@@ -60,7 +62,8 @@ function DaySheetsForm({ owners }) {
     <ScrollScreen
       title={TITLE}
       isNarrow
-      footer={<Button {...printAction} isTall />}
+      primaryAction={isWide && printAction}
+      footer={!isWide && <Button {...printAction} isTall />}
     >
       <Panel title="Paper for the truck" icon="print-outline">
         <Typography variant="secondary">

@@ -76,6 +76,17 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
       }
     : { actions: [editAction], footer: phoneFooter };
   const costCard = <CostCard workOrder={workOrder} />;
+  const hasChecklist = workOrder.checklist.length > 0;
+  // A rating is part of an inspection. On other orders it comes after the work.
+  const conditionCard = workOrder.asset && workOrder.status !== "cancelled" && (
+    <Card>
+      <ConditionControl
+        asset={workOrder.asset}
+        workOrder={workOrder}
+        label="Condition of the asset"
+      />
+    </Card>
+  );
 
   const main = (
     <>
@@ -85,18 +96,8 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
       </WorkOrderSummary>
       <JobReviewPanel workOrder={workOrder} />
       {timer?.workOrderId === id && <RunningTimer timer={timer} />}
-      {workOrder.checklist.length > 0 && (
-        <ChecklistPanel workOrder={workOrder} />
-      )}
-      {workOrder.asset && workOrder.status !== "cancelled" && (
-        <Card>
-          <ConditionControl
-            asset={workOrder.asset}
-            workOrder={workOrder}
-            label="Condition of the asset"
-          />
-        </Card>
-      )}
+      {hasChecklist && <ChecklistPanel workOrder={workOrder} />}
+      {hasChecklist && conditionCard}
       <OrderComments workOrder={workOrder} />
       {!isWide && costCard}
       <WorkRecordsPanel
@@ -122,6 +123,7 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
           />
         )}
       </WorkRecordsPanel>
+      {!hasChecklist && conditionCard}
       <OutsideCostsPanel workOrder={workOrder} />
       {workOrder.issues.length > 0 && (
         <LinkedIssuesPanel issues={workOrder.issues} />

@@ -54,7 +54,7 @@ function WorkOrderForm({ title, workOrder, asset, projectId = null, onSaved }) {
           reportedAt: workOrder?.reportedAt,
           hint:
             workOrder?.quantity > 0 &&
-            `${formatQuantity(workOrder)} is logged. Another type keeps the number, in its own unit.`,
+            `Changing the type does not convert the logged quantity (${formatQuantity(workOrder)}).`,
         }}
         form={form}
         pinRule={pinRule}
