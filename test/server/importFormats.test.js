@@ -350,11 +350,11 @@ describe("workbooks", () => {
   });
 
   test("rejects a workbook that unpacks past the limit", async () => {
-    const workbook = await zipWorksheet(Buffer.alloc(101 * 1024 * 1024, " "));
+    const workbook = await zipWorksheet(Buffer.alloc(36 * 1024 * 1024, " "));
 
     await assert.rejects(importFile(admin, "assets", workbook), {
       status: 413,
-      message: /100 MB/,
+      message: /a workbook to 35 MB.*save it as CSV/,
     });
   });
 

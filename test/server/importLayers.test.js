@@ -190,7 +190,7 @@ describe("zipped shapefiles", () => {
       previewAssets(
         zipShapefile({ "parks.shp": Buffer.alloc(4 * MAX_IMPORT_BYTES) }),
       ),
-      /can unpack to at most 100 MB/,
+      /can unpack to at most 50 MB/,
     );
   });
 });

@@ -86,14 +86,21 @@ export function insertRow(db, tableName, record) {
     .lastInsertRowid;
 }
 
+function hasColumns(row, columns) {
+  return (
+    row.columns.length === columns.length &&
+    row.columns.every((column, index) => column === columns[index])
+  );
+}
+
 /** insertRow for each of `records`, in order. Rows that share a statement open and journal each index once. */
 export function insertRows(db, tableName, records) {
-  for (const rows of chunk(records.map(toColumnsAndValues), ROWS_PER_INSERT)) {
+  for (const batch of chunk(records, ROWS_PER_INSERT)) {
+    const rows = batch.map(toColumnsAndValues);
     const [{ columns }] = rows;
-    const columnList = columns.join();
     const canShareStatement =
       rows.length === ROWS_PER_INSERT &&
-      rows.every((row) => row.columns.join() === columnList);
+      rows.every((row) => hasColumns(row, columns));
     if (canShareStatement)
       getInsertStatement(db, tableName, columns, rows.length).run(
         ...rows.map(({ values }) => values),

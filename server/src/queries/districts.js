@@ -21,6 +21,7 @@ function getBoundary(db, { id, revision }) {
 
 /** Null outside every district and without a position. On a shared border, the first district by name. */
 export function findDistrictIdAt(db, orgId, { lat = null, lng = null }) {
+  if (lat === null) return null;
   const candidates = getStatement(
     db,
     `SELECT id, revision FROM districts

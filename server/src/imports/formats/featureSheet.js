@@ -1,7 +1,18 @@
+import { ApiError } from "@townkeep/domain/errors.js";
 import { MAX_IMPORT_ROWS } from "@townkeep/domain/limits.js";
 
 import { createRowLimitError } from "../errors.js";
 import { assertColumnCount, createSheet } from "./sheet.js";
+
+// A layer is parsed whole, at about 150 bytes an item: a vertex, another array or object, or two cells of a shapefile.
+export const MAX_LAYER_ITEM_COUNT = 800_000;
+
+export function createLayerSizeError() {
+  return new ApiError("too_large", {
+    message:
+      "This layer is too large to read. Remove the columns that you do not need, simplify its shapes, or split it into several files.",
+  });
+}
 
 /**
  * A Sheet with a row for each GeoJSON feature: its properties, its id if any has one, and its

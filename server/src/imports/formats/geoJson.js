@@ -1,7 +1,14 @@
 import { createFieldError } from "@townkeep/domain/errors.js";
 import isObject from "lodash/isObject.js";
 
-import { createFeatureSheet } from "./featureSheet.js";
+import {
+  createFeatureSheet,
+  createLayerSizeError,
+  MAX_LAYER_ITEM_COUNT,
+} from "./featureSheet.js";
+import { exceedsMatchCount } from "./matchCount.js";
+
+const ARRAY_OR_OBJECT_START = /[[{]/g;
 
 /** `convert` is JSON.parse or JSON.stringify, which overflows the stack on very deep nesting. */
 function convertJson(convert, input) {
@@ -21,6 +28,9 @@ function toCell(value) {
 
 /** One Sheet with a row for each feature. */
 export function readGeoJson(text) {
+  if (exceedsMatchCount(text, ARRAY_OR_OBJECT_START, MAX_LAYER_ITEM_COUNT))
+    throw createLayerSizeError();
+
   const document = convertJson(JSON.parse, text);
   const features = document.type === "Feature" ? [document] : document.features;
   if (

@@ -9,11 +9,18 @@ import omitBy from "lodash/omitBy.js";
 import { createRowLimitError } from "../errors.js";
 import { decodeText } from "./encodings.js";
 import { createFeatureSheet } from "./featureSheet.js";
+import { exceedsMatchCount } from "./matchCount.js";
 
 export const KML_EXTENSION = /\.kml$/i;
 
-// The parser holds every element and attribute in memory, at about 650 bytes a tag.
 const MAX_MARKUP_COUNT = 600_000;
+// The parser holds every element and attribute of its input in memory, at about 1 KB a tag.
+const MAX_PARSED_MARKUP_COUNT = 120_000;
+const MAX_NAMESPACE_COUNT = 1000;
+const NAMESPACE_DECLARATION = /\sxmlns:([\w.-]+)\s*=\s*["']([^"']+)/g;
+// Captures up to 20 adjacent placemarks. Comments and CDATA match without a capture, to be passed over.
+const PLACEMARK_BATCH =
+  /<!--.*?(?:-->|$)|<!\[CDATA\[.*?(?:\]\]>|$)|((?:<Placemark\b[^<>]*(?<!\/)>.*?(?:<\/Placemark\s*>\s*|$)){1,20})/gs;
 const TAG_OR_ATTRIBUTE = /[<=]/g;
 const PLACEMARK_TAG = /<Placemark\b/g;
 const DISPLAY_PROPERTY =
@@ -38,39 +45,48 @@ function createSizeError() {
   });
 }
 
-function exceedsMatchCount(text, pattern, maxCount) {
-  const matches = text.matchAll(pattern);
-  for (let count = 0; count <= maxCount; count += 1) {
-    if (matches.next().done) return false;
-  }
-  return true;
-}
-
-function parseDocument(text) {
+/** The tree of folders and features in `text`. `xmlns` maps prefixes to namespaces. */
+function parseFolders(text, xmlns) {
+  if (exceedsMatchCount(text, TAG_OR_ATTRIBUTE, MAX_PARSED_MARKUP_COUNT))
+    throw createSizeError();
   // Fatal errors are thrown whatever onError does.
-  const parser = new DOMParser({
-    locator: false,
-    onError: noop,
-    xmlns: DEFAULT_NAMESPACES,
-  });
-  const document = parser.parseFromString(text.trim(), "text/xml");
-  // With a type, togeojson reads an empty number as 0 and an empty flag as false.
-  for (const field of Array.from(document.getElementsByTagName("SimpleField")))
-    field.removeAttribute("type");
-  return document;
+  const parser = new DOMParser({ locator: false, onError: noop, xmlns });
+  return kmlWithFolders(parser.parseFromString(text.trim(), "text/xml"));
 }
 
 /** The placemarks at any depth, each with its folder's name. Overlays and network links have a "@geometry-type". */
-function listPlacemarks({ children, meta }) {
-  return children.flatMap((child) => {
-    if (child.type === "folder") return listPlacemarks(child);
-    if ("@geometry-type" in child.properties) return [];
-    const properties = omitBy(child.properties, (value, name) =>
-      DISPLAY_PROPERTY.test(name),
-    );
-    if (meta?.name) properties.Folder ??= meta.name;
-    return { ...child, properties };
+function listPlacemarks({ children, meta }, batchesById) {
+  return children
+    .flatMap((child) => batchesById.get(child.id) ?? child)
+    .flatMap((child) => {
+      if (child.type === "folder") return listPlacemarks(child, batchesById);
+      if ("@geometry-type" in child.properties) return [];
+      const properties = omitBy(child.properties, (value, name) =>
+        DISPLAY_PROPERTY.test(name),
+      );
+      if (meta?.name) properties.Folder ??= meta.name;
+      return { ...child, properties };
+    });
+}
+
+/**
+ * Parses the placemarks in batches, and then the rest of the document with one stub for each batch.
+ * Apart from their Schema, values stay text: with it, togeojson reads an empty number as 0.
+ */
+function parsePlacemarks(text) {
+  const xmlns = { ...DEFAULT_NAMESPACES };
+  for (const [, prefix, namespace] of text.matchAll(NAMESPACE_DECLARATION))
+    xmlns[prefix] = namespace;
+  if (Object.keys(xmlns).length > MAX_NAMESPACE_COUNT) throw createSizeError();
+
+  const batchesById = new Map();
+  const outline = text.replace(PLACEMARK_BATCH, (match, batch) => {
+    if (!batch) return match;
+    const id = `batch:${batchesById.size}`;
+    batchesById.set(id, parseFolders(`<kml>${batch}</kml>`, xmlns).children);
+    return `<Placemark id="${id}"/>`;
   });
+  return listPlacemarks(parseFolders(outline, xmlns), batchesById);
 }
 
 function toCell(value) {
@@ -90,7 +106,7 @@ export function readKml(text) {
   if (exceedsMatchCount(text, TAG_OR_ATTRIBUTE, MAX_MARKUP_COUNT))
     throw createSizeError();
 
-  const placemarks = listPlacemarks(kmlWithFolders(parseDocument(text)));
+  const placemarks = parsePlacemarks(text);
   if (placemarks.length === 0)
     throw createFieldError(
       "file",

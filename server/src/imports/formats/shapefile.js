@@ -3,17 +3,25 @@ import path from "node:path";
 
 import { createFieldError } from "@townkeep/domain/errors.js";
 import { MAX_IMPORT_ROWS } from "@townkeep/domain/limits.js";
+import range from "lodash/range.js";
 import moment from "moment-timezone";
 import { parseDbf, parseShp } from "shpjs";
 
+import { compactObject } from "../compactObject.js";
 import { createRowLimitError, quoteCell } from "../errors.js";
 import { createEncodingError, NOT_UTF8_REASON } from "./encodings.js";
-import { createFeatureSheet } from "./featureSheet.js";
-import { MAX_CELL_COUNT } from "./sheet.js";
-import { createUnpackedSizeError } from "./zipArchive.js";
+import {
+  createFeatureSheet,
+  createLayerSizeError,
+  MAX_LAYER_ITEM_COUNT,
+} from "./featureSheet.js";
 
 export const SHAPEFILE_EXTENSION = /\.shp$/i;
 
+const VERTEX_BYTES = 16;
+const CELLS_PER_ITEM = 2;
+const DBF_BATCH_SIZE = 1000;
+const DBF_ROW_COUNT_OFFSET = 4;
 const DBF_DESCRIPTOR_BYTES = 32;
 const DBF_DELETED_FLAG = "*".charCodeAt(0);
 const REPLACEMENT_CHARACTER = "\ufffd";
@@ -24,7 +32,9 @@ function describeTable(dbf) {
   const headerBytes = dbf.readUInt16LE(8);
   const rowBytes = dbf.readUInt16LE(10);
   return {
-    rowCount: dbf.readUInt32LE(4),
+    headerBytes,
+    rowBytes,
+    rowCount: dbf.readUInt32LE(DBF_ROW_COUNT_OFFSET),
     columnCount: Math.floor(headerBytes / DBF_DESCRIPTOR_BYTES) - 1,
     isDeleted: (index) =>
       dbf[headerBytes + index * rowBytes] === DBF_DELETED_FLAG,
@@ -32,7 +42,10 @@ function describeTable(dbf) {
 }
 
 function hasUndecodedText(row) {
-  return Object.entries(row).join().includes(REPLACEMENT_CHARACTER);
+  return [...Object.keys(row), ...Object.values(row)].some(
+    (value) =>
+      typeof value === "string" && value.includes(REPLACEMENT_CHARACTER),
+  );
 }
 
 // shpjs reads an empty number as NaN, an empty date as an invalid one, and dates in the local zone.
@@ -71,8 +84,24 @@ async function unpackLayer(shapeEntry, entries) {
   };
 }
 
-function parseLayer({ name, shp, dbf, prj, cpg, isDeleted }, encoding) {
-  const rows = parseDbf(dbf, encoding ?? cpg);
+/** Parses the table in batches, so that only one batch of shpjs's large row objects is in memory. */
+function parseRows({ dbf, headerBytes, rowBytes, rowCount }, encoding) {
+  return range(0, rowCount, DBF_BATCH_SIZE).flatMap((firstIndex) => {
+    const batchRowCount = Math.min(DBF_BATCH_SIZE, rowCount - firstIndex);
+    const start = headerBytes + firstIndex * rowBytes;
+    const batch = Buffer.concat([
+      dbf.subarray(0, headerBytes),
+      dbf.subarray(start, start + batchRowCount * rowBytes),
+    ]);
+    batch.writeUInt32LE(batchRowCount, DBF_ROW_COUNT_OFFSET);
+    // shpjs reads the underlying ArrayBuffer, which a small Buffer shares with others.
+    return parseDbf(new Uint8Array(batch), encoding).map(compactObject);
+  });
+}
+
+function parseLayer(layer, encoding) {
+  const { name, shp, prj, cpg, isDeleted } = layer;
+  const rows = parseRows(layer, encoding ?? cpg);
   if (!encoding && rows.some(hasUndecodedText))
     throw createEncodingError(NOT_UTF8_REASON);
 
@@ -92,14 +121,16 @@ function parseLayer({ name, shp, dbf, prj, cpg, isDeleted }, encoding) {
 /** One Sheet for each shapefile among a ZIP archive's `entries`. */
 export async function readShapefiles(entries, encoding) {
   const sheets = [];
-  let cellCount = 0;
+  let itemCount = 0;
   for (const entry of entries.filter(({ name }) =>
     SHAPEFILE_EXTENSION.test(name),
   )) {
     const layer = await unpackLayer(entry, entries);
     if (layer.rowCount > MAX_IMPORT_ROWS) throw createRowLimitError();
-    cellCount += layer.rowCount * layer.columnCount;
-    if (cellCount > MAX_CELL_COUNT) throw createUnpackedSizeError();
+    itemCount +=
+      (layer.rowCount * layer.columnCount) / CELLS_PER_ITEM +
+      layer.shp.length / VERTEX_BYTES;
+    if (itemCount > MAX_LAYER_ITEM_COUNT) throw createLayerSizeError();
     sheets.push(parseLayer(layer, encoding));
   }
   return sheets;

@@ -14,9 +14,6 @@ import { formatNumber } from "@townkeep/domain/format.js";
 
 export const MAX_COLUMN_COUNT = 1000;
 
-// For the formats whose readers hold every cell of every sheet in memory.
-export const MAX_CELL_COUNT = 10_000_000;
-
 export const LEADING_ROW_COUNT = 1000;
 
 // The height of an Excel sheet. It bounds the time spent on empty rows, which are not records.

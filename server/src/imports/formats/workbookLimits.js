@@ -1,7 +1,14 @@
 /** The workbook reader holds every sheet in memory as a full grid, so sizes are checked first. */
-import { MAX_CELL_COUNT, MAX_ROW_NUMBER } from "./sheet.js";
-import { createUnpackedSizeError, listZipEntries } from "./zipArchive.js";
+import sumBy from "lodash/sumBy.js";
 
+import { MAX_ROW_NUMBER } from "./sheet.js";
+import {
+  createUnpackedSizeError,
+  listZipEntries,
+  MAX_WORKBOOK_BYTES,
+} from "./zipArchive.js";
+
+const MAX_CELL_COUNT = 3_000_000;
 const CHUNK_OVERLAP_LENGTH = 200;
 const ROW_OR_CELL_TAG =
   /<(?:\w+:)?(?:row|c)\s[^<>]{0,80}?\br=["']([A-Z]*)(\d+)["'][^<>]{0,200}>/g;
@@ -43,8 +50,12 @@ async function measureGrid(xmlStream) {
 
 /** Streams every part once. */
 export async function assertWorkbookWithinLimits(buffer) {
+  const entries = await listZipEntries(buffer);
+  if (sumBy(entries, "byteCount") > MAX_WORKBOOK_BYTES)
+    throw createUnpackedSizeError();
+
   let cellCount = 0;
-  for (const entry of await listZipEntries(buffer)) {
+  for (const entry of entries) {
     if (OTHER_FORMAT_PART.test(entry.name))
       throw new TypeError(`${entry.name} is not part of an XLSX file`);
     cellCount += await measureGrid(await entry.openStream());

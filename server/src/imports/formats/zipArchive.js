@@ -1,16 +1,18 @@
-/** Workbooks, shapefiles and KMZ files are ZIP archives, and unpack within the same limits. */
+/** Workbooks, shapefiles and KMZ files are ZIP archives. */
 import { buffer as readStream } from "node:stream/consumers";
 
 import { ApiError } from "@townkeep/domain/errors.js";
 import { MAX_IMPORT_BYTES } from "@townkeep/domain/limits.js";
 import yauzl from "yauzl";
 
-const MAX_UNPACKED_BYTES = 4 * MAX_IMPORT_BYTES;
+const MAX_UNPACKED_BYTES = 2 * MAX_IMPORT_BYTES;
+// The workbook reader takes about six bytes of memory for each unpacked byte.
+export const MAX_WORKBOOK_BYTES = 35 * 1024 * 1024;
 const MAX_ENTRY_COUNT = 2000;
 
 export function createUnpackedSizeError() {
   return new ApiError("too_large", {
-    message: `A workbook or ZIP file can unpack to at most ${MAX_UNPACKED_BYTES / 1024 / 1024} MB. Remove the sheets, layers, rows and columns that you do not need, or save it as CSV.`,
+    message: `A ZIP file can unpack to at most ${MAX_UNPACKED_BYTES / 1024 / 1024} MB, and a workbook to ${MAX_WORKBOOK_BYTES / 1024 / 1024} MB. Remove the sheets, layers, rows and columns that you do not need, or save it as CSV.`,
   });
 }
 

@@ -25,8 +25,10 @@ const FIRST_RATE_WARNING =
   "this sets a first rate. Any earlier work stays unpriced until you price it in the record's editor.";
 const FAR_MOVE_WARNING = `an existing record moves by more than ${FAR_MOVE_METERS} m. Check that this file does not use the same numbers for different things.`;
 
-function addWarning({ warnings }, message) {
-  if (!warnings.includes(message)) warnings.push(message);
+// push would reserve 17 elements in each row's array.
+function addWarning(row, message) {
+  if (!row.warnings.includes(message))
+    row.warnings = row.warnings.concat(message);
 }
 
 function planSkip(row, error, { fields }) {

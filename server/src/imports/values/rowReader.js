@@ -1,5 +1,6 @@
 /** Turns a table's rows into validated field values. It reads no stored records. */
-import { createFieldError } from "@townkeep/domain/errors.js";
+import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
+import { formatNumber } from "@townkeep/domain/format.js";
 import {
   IMPORT_FIELDS,
   IMPORT_KEY_FIELDS,
@@ -11,6 +12,7 @@ import memoize from "lodash/memoize.js";
 import pickBy from "lodash/pickBy.js";
 
 import { buildKeptFields, buildKeptSchemas } from "../columns/keptColumns.js";
+import { compactObject } from "../compactObject.js";
 import { createRowError, describeRowError } from "../errors.js";
 import { RECORD_KINDS } from "../kinds/recordKinds.js";
 import { createPositionReader } from "../positions/positions.js";
@@ -25,6 +27,14 @@ import {
 
 const NAME_SOURCES = ["name", "firstName", "lastName", "address"];
 const POSITION_SAMPLE_SIZE = 1000;
+// Every value is held in memory until the last row is stored.
+const MAX_VALUE_COUNT = 1_500_000;
+
+function createValueLimitError() {
+  return new ApiError("too_large", {
+    message: `A file can have at most ${formatNumber(MAX_VALUE_COUNT)} filled cells in the columns that are imported. Split it into several files, or import fewer columns.`,
+  });
+}
 
 /** The cleaned cells that have a value, by field. `getCell(fieldName)` returns the raw cell. */
 function collectCells(fieldEntries, getCell) {
@@ -67,13 +77,17 @@ function scanTable(table, { mapping, keptColumns, options }) {
   }
 
   const rows = [];
+  let valueCount = 0;
   table.forEachRow((rawCells, rowNumber) => {
     const problem = table.findLayoutProblem(rawCells);
-    rows.push(
-      problem
-        ? { rowNumber, problem }
-        : { rowNumber, cells: getCells(rawCells) },
-    );
+    if (problem) {
+      rows.push({ rowNumber, problem });
+      return;
+    }
+    const cells = getCells(rawCells);
+    valueCount += Object.keys(cells).length;
+    if (valueCount > MAX_VALUE_COUNT) throw createValueLimitError();
+    rows.push({ rowNumber, cells: compactObject(cells) });
   });
   return rows;
 }
@@ -197,7 +211,7 @@ export function readRows(table, settings) {
         ...listNumberWarnings(cells, values, fields, keyFields),
         ...listPositionWarnings(values),
       );
-      return { rowNumber, values, warnings };
+      return { rowNumber, values: compactObject(values), warnings };
     } catch (error) {
       return { rowNumber, problem: describeRowError(error, fields) };
     }
