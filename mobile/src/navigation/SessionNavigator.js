@@ -9,6 +9,7 @@ import { getSessionKind } from "../store/session";
 import { AUTH_DESTINATIONS } from "./destinations/auth";
 import { createLinking } from "./linking";
 import MenuNavigator from "./MenuNavigator";
+import { renderScreenBoundary } from "./ScreenBoundary";
 import { STACK_OPTIONS } from "./stackOptions";
 
 const Stack = createStackNavigator();
@@ -53,6 +54,7 @@ export default function SessionNavigator() {
             key={name}
             name={name}
             component={component}
+            layout={renderScreenBoundary}
             options={{ title }}
           />
         ))}

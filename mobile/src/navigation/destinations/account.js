@@ -1,17 +1,14 @@
-import { lazy } from "react";
-
 import NotificationsScreen from "../../screens/account/NotificationsScreen";
 import SettingsScreen from "../../screens/account/SettingsScreen";
 import EditProblemScreen from "../../screens/field/EditProblemScreen";
 import UnsentWorkScreen from "../../screens/field/UnsentWorkScreen";
+import { createLazyScreen } from "../../screens/createLazyScreen";
 
-const OrganizationSettingsScreen = lazy(
-  () => import("../../screens/admin/OrganizationSettingsScreen"),
+const OrganizationSettingsScreen = createLazyScreen(
+  "OrganizationSettingsScreen",
 );
-const PairingsScreen = lazy(() => import("../../screens/admin/PairingsScreen"));
-const RestoreChecklistScreen = lazy(
-  () => import("../../screens/admin/RestoreChecklistScreen"),
-);
+const PairingsScreen = createLazyScreen("PairingsScreen");
+const RestoreChecklistScreen = createLazyScreen("RestoreChecklistScreen");
 
 export const ACCOUNT_DESTINATIONS = [
   {

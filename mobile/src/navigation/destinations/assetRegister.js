@@ -1,15 +1,10 @@
-import { lazy } from "react";
-
 import AddFieldAssetScreen from "../../screens/field/AddFieldAssetScreen";
 import FieldAssetScreen from "../../screens/field/FieldAssetScreen";
 import FindAssetsScreen from "../../screens/field/FindAssetsScreen";
+import { createLazyScreen } from "../../screens/createLazyScreen";
 
-const AssetClassEditorScreen = lazy(
-  () => import("../../screens/office/AssetClassEditorScreen"),
-);
-const AssetClassesScreen = lazy(
-  () => import("../../screens/office/AssetClassesScreen"),
-);
+const AssetClassEditorScreen = createLazyScreen("AssetClassEditorScreen");
+const AssetClassesScreen = createLazyScreen("AssetClassesScreen");
 
 export const ASSET_REGISTER_DESTINATIONS = [
   {

@@ -1,11 +1,11 @@
 import AcceptInviteScreen from "../../screens/auth/AcceptInviteScreen";
 import ConfirmEmailScreen from "../../screens/auth/ConfirmEmailScreen";
 import CreateAccountScreen from "../../screens/auth/CreateAccountScreen";
-import CreateOrganizationScreen from "../../screens/auth/CreateOrganizationScreen";
 import ForgotPasswordScreen from "../../screens/auth/ForgotPasswordScreen";
 import NoMembershipScreen from "../../screens/auth/NoMembershipScreen";
 import ResetPasswordScreen from "../../screens/auth/ResetPasswordScreen";
 import SignInScreen from "../../screens/auth/SignInScreen";
+import { createLazyScreen } from "../../screens/createLazyScreen";
 
 /** Screens outside an organization. Mailed links have no `sessionKind`, and open in any state. */
 export const AUTH_DESTINATIONS = [
@@ -41,7 +41,7 @@ export const AUTH_DESTINATIONS = [
     name: "CreateOrganization",
     path: "create-organization",
     title: "Create organization",
-    component: CreateOrganizationScreen,
+    component: createLazyScreen("CreateOrganizationScreen"),
     sessionKind: "noMembership",
   },
   {

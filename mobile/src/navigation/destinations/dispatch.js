@@ -1,15 +1,9 @@
-import { lazy } from "react";
+import { createLazyScreen } from "../../screens/createLazyScreen";
 
-const CrewEditorScreen = lazy(
-  () => import("../../screens/office/CrewEditorScreen"),
-);
-const CrewsScreen = lazy(() => import("../../screens/office/CrewsScreen"));
-const WorkTypeEditorScreen = lazy(
-  () => import("../../screens/office/WorkTypeEditorScreen"),
-);
-const WorkTypesScreen = lazy(
-  () => import("../../screens/office/WorkTypesScreen"),
-);
+const CrewEditorScreen = createLazyScreen("CrewEditorScreen");
+const CrewsScreen = createLazyScreen("CrewsScreen");
+const WorkTypeEditorScreen = createLazyScreen("WorkTypeEditorScreen");
+const WorkTypesScreen = createLazyScreen("WorkTypesScreen");
 
 export const DISPATCH_DESTINATIONS = [
   {
@@ -39,7 +33,7 @@ export const DISPATCH_DESTINATIONS = [
     name: "Districts",
     path: "districts",
     title: "Districts",
-    component: lazy(() => import("../../screens/office/DistrictsScreen")),
+    component: createLazyScreen("DistrictsScreen"),
     permission: "manageWorkOrders",
   },
   {

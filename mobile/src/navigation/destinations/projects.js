@@ -1,18 +1,14 @@
-import { lazy } from "react";
+import { createLazyScreen } from "../../screens/createLazyScreen";
 
-const ProjectEditorScreen = lazy(
-  () => import("../../screens/projects/ProjectEditorScreen"),
-);
-const OutsideCostScreen = lazy(
-  () => import("../../screens/office/OutsideCostScreen"),
-);
+const ProjectEditorScreen = createLazyScreen("ProjectEditorScreen");
+const OutsideCostScreen = createLazyScreen("OutsideCostScreen");
 
 export const PROJECT_DESTINATIONS = [
   {
     name: "Projects",
     path: "projects",
     title: "Projects",
-    component: lazy(() => import("../../screens/projects/ProjectsScreen")),
+    component: createLazyScreen("ProjectsScreen"),
     permission: "manageWorkOrders",
     icon: "folder",
     menuGroup: "Finance",
@@ -29,7 +25,7 @@ export const PROJECT_DESTINATIONS = [
     name: "ProjectDetail",
     path: "projects/:id",
     title: "Project",
-    component: lazy(() => import("../../screens/projects/ProjectDetailScreen")),
+    component: createLazyScreen("ProjectDetailScreen"),
     permission: "manageWorkOrders",
   },
   {
@@ -44,7 +40,7 @@ export const PROJECT_DESTINATIONS = [
     name: "Claim",
     path: "projects/:id/claim",
     title: "Claim",
-    component: lazy(() => import("../../screens/projects/ClaimScreen")),
+    component: createLazyScreen("ClaimScreen"),
     permission: "manageWorkOrders",
   },
   {

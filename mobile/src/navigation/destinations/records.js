@@ -1,27 +1,14 @@
-import { lazy } from "react";
-
+import { createLazyScreen } from "../../screens/createLazyScreen";
 import { ASSET_REGISTER_DESTINATIONS } from "./assetRegister";
 
-const AssetDetailScreen = lazy(
-  () => import("../../screens/office/AssetDetailScreen"),
-);
-const AssetEditorScreen = lazy(
-  () => import("../../screens/office/AssetEditorScreen"),
-);
-const AssetsScreen = lazy(() => import("../../screens/office/AssetsScreen"));
-const EquipmentDetailScreen = lazy(
-  () => import("../../screens/office/EquipmentDetailScreen"),
-);
-const EquipmentEditorScreen = lazy(
-  () => import("../../screens/office/EquipmentEditorScreen"),
-);
-const EquipmentScreen = lazy(
-  () => import("../../screens/office/EquipmentScreen"),
-);
-const MemberEditorScreen = lazy(
-  () => import("../../screens/office/MemberEditorScreen"),
-);
-const StaffScreen = lazy(() => import("../../screens/office/StaffScreen"));
+const AssetDetailScreen = createLazyScreen("AssetDetailScreen");
+const AssetEditorScreen = createLazyScreen("AssetEditorScreen");
+const AssetsScreen = createLazyScreen("AssetsScreen");
+const EquipmentDetailScreen = createLazyScreen("EquipmentDetailScreen");
+const EquipmentEditorScreen = createLazyScreen("EquipmentEditorScreen");
+const EquipmentScreen = createLazyScreen("EquipmentScreen");
+const MemberEditorScreen = createLazyScreen("MemberEditorScreen");
+const StaffScreen = createLazyScreen("StaffScreen");
 
 export const RECORD_DESTINATIONS = [
   {

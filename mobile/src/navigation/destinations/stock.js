@@ -1,15 +1,13 @@
-import { lazy } from "react";
+import { createLazyScreen } from "../../screens/createLazyScreen";
 
-const StockItemEditorScreen = lazy(
-  () => import("../../screens/office/StockItemEditorScreen"),
-);
+const StockItemEditorScreen = createLazyScreen("StockItemEditorScreen");
 
 export const STOCK_DESTINATIONS = [
   {
     name: "StockItems",
     path: "materials",
     title: "Materials",
-    component: lazy(() => import("../../screens/office/StockItemsScreen")),
+    component: createLazyScreen("StockItemsScreen"),
     permission: "manageWorkOrders",
   },
   {
@@ -24,14 +22,14 @@ export const STOCK_DESTINATIONS = [
     name: "TypedMaterials",
     path: "materials/typed",
     title: "Typed materials",
-    component: lazy(() => import("../../screens/office/TypedMaterialsScreen")),
+    component: createLazyScreen("TypedMaterialsScreen"),
     permission: "manageWorkOrders",
   },
   {
     name: "StockItemDetail",
     path: "materials/:id",
     title: "Material",
-    component: lazy(() => import("../../screens/office/StockItemDetailScreen")),
+    component: createLazyScreen("StockItemDetailScreen"),
     permission: "manageWorkOrders",
   },
   {

@@ -1,14 +1,13 @@
-import { lazy } from "react";
-
 import MyHoursScreen from "../../screens/timesheets/MyHoursScreen";
 import OtherHoursScreen from "../../screens/timesheets/OtherHoursScreen";
+import { createLazyScreen } from "../../screens/createLazyScreen";
 
 export const TIMESHEET_DESTINATIONS = [
   {
     name: "Timesheets",
     path: "timesheets",
     title: "Timesheets",
-    component: lazy(() => import("../../screens/timesheets/TimesheetsScreen")),
+    component: createLazyScreen("TimesheetsScreen"),
     permission: "manageTimesheets",
     icon: "time",
     menuGroup: "Finance",

@@ -1,5 +1,3 @@
-import { lazy } from "react";
-
 import ReportProblemScreen from "../../screens/field/ReportProblemScreen";
 import StartJobScreen from "../../screens/field/StartJobScreen";
 import ConvertIssueScreen from "../../screens/office/ConvertIssueScreen";
@@ -12,20 +10,13 @@ import LogWorkScreen from "../../screens/work/LogWorkScreen";
 import WorkOrderDetailScreen from "../../screens/work/WorkOrderDetailScreen";
 import WorkOrderEditorScreen from "../../screens/work/WorkOrderEditorScreen";
 import WorkOrdersScreen from "../../screens/work/WorkOrdersScreen";
+import { createLazyScreen } from "../../screens/createLazyScreen";
 
-const BoardScreen = lazy(() => import("../../screens/office/BoardScreen"));
-const CorrectIssueScreen = lazy(
-  () => import("../../screens/office/CorrectIssueScreen"),
-);
-const ScheduleDetailScreen = lazy(
-  () => import("../../screens/office/ScheduleDetailScreen"),
-);
-const ScheduleEditorScreen = lazy(
-  () => import("../../screens/office/ScheduleEditorScreen"),
-);
-const SchedulesScreen = lazy(
-  () => import("../../screens/office/SchedulesScreen"),
-);
+const BoardScreen = createLazyScreen("BoardScreen");
+const CorrectIssueScreen = createLazyScreen("CorrectIssueScreen");
+const ScheduleDetailScreen = createLazyScreen("ScheduleDetailScreen");
+const ScheduleEditorScreen = createLazyScreen("ScheduleEditorScreen");
+const SchedulesScreen = createLazyScreen("SchedulesScreen");
 
 export const WORK_DESTINATIONS = [
   {
@@ -152,7 +143,7 @@ export const WORK_DESTINATIONS = [
     name: "DaySheets",
     path: "day-sheets",
     title: "Day sheets",
-    component: lazy(() => import("../../screens/office/DaySheetsScreen")),
+    component: createLazyScreen("DaySheetsScreen"),
     permission: "manageWorkOrders",
   },
   {

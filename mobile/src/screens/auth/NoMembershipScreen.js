@@ -7,7 +7,9 @@ import Typography from "../../components/ui/Typography";
 import { useApiQuery } from "../../hooks/useApiQuery";
 import { useSession } from "../../hooks/useSession";
 import { useSignOut } from "../../hooks/useSignOut";
-import CreateOrganizationScreen from "./CreateOrganizationScreen";
+import { createLazyScreen } from "../createLazyScreen";
+
+const CreateOrganizationScreen = createLazyScreen("CreateOrganizationScreen");
 
 export default function NoMembershipScreen({ navigation }) {
   const { serverUrl, isNewAccount } = useSession();

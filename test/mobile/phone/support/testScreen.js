@@ -1,3 +1,6 @@
+// Loaded here, so that compiling these screens does not count against a test's timeout.
+import "../../../../mobile/src/screens/lazyScreens";
+
 import { screen } from "@testing-library/react-native";
 import { DESTINATIONS } from "@townkeep/mobile/src/navigation/destinations";
 import { AUTH_DESTINATIONS } from "@townkeep/mobile/src/navigation/destinations/auth";
