@@ -4,11 +4,7 @@ import {
   listRetiredFields,
   omitOverlappingEdits,
 } from "@townkeep/domain/assetClasses.js";
-import {
-  ApiError,
-  createFieldError,
-  requireRecord,
-} from "@townkeep/domain/errors.js";
+import { ApiError, requireRecord } from "@townkeep/domain/errors.js";
 import { patchAssetClassSchema } from "@townkeep/domain/schemas/assetClasses.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import isEqual from "lodash/isEqual.js";
@@ -23,19 +19,16 @@ import {
   updateAssetClass,
 } from "../queries/assetClasses.js";
 import { hasClassSchedule } from "../queries/schedules.js";
+import { assertNameAvailable } from "./shared/assertNameAvailable.js";
 import { createOnce } from "./shared/createOnce.js";
 import { deleteOnce } from "./shared/deleteOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
 
 const recordType = "assetClass";
 
-function assertNameAvailable(db, orgId, { id, name }) {
-  const existing = name && findAssetClassByName(db, orgId, name);
-  if (!existing || existing.id === id) return;
-  const message = existing.archived
-    ? "An archived class has this name. Restore or rename that one."
-    : "Another class has this name.";
-  throw createFieldError("name", message, "taken");
+function assertClassNameAvailable(db, orgId, { id, name }) {
+  const namesake = name && findAssetClassByName(db, orgId, name);
+  assertNameAvailable({ id, namesake, noun: "class" });
 }
 
 export function createAssetClass(context, actor, input) {
@@ -45,7 +38,7 @@ export function createAssetClass(context, actor, input) {
     recordType,
     id: input.id,
     create(id) {
-      assertNameAvailable(db, orgId, input);
+      assertClassNameAvailable(db, orgId, input);
       const now = clock.now();
       insertAssetClass(db, orgId, {
         ...input,
@@ -91,7 +84,7 @@ export function patchAssetClass(context, actor, id, patch) {
     patch: resolveFieldEdits(record, patch),
   });
 
-  assertNameAvailable(db, orgId, { id, name: changes.name });
+  assertClassNameAvailable(db, orgId, { id, name: changes.name });
   if (changes.fields)
     changes.retiredFields = listRetiredFields(record, changes.fields);
   updateAssetClass(db, orgId, id, changes);

@@ -1,4 +1,4 @@
-import { createFieldError, requireRecord } from "@townkeep/domain/errors.js";
+import { requireRecord } from "@townkeep/domain/errors.js";
 import { createCrewSchema } from "@townkeep/domain/schemas/crews.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import difference from "lodash/difference.js";
@@ -11,6 +11,7 @@ import {
   updateCrew,
 } from "../queries/crews.js";
 import { findEquipment } from "../queries/equipment.js";
+import { assertNameAvailable } from "./shared/assertNameAvailable.js";
 import { createOnce } from "./shared/createOnce.js";
 import { deleteOnce } from "./shared/deleteOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
@@ -29,9 +30,8 @@ function assertValidCrew(context, orgId, crew, currentMemberIds = []) {
   );
   for (const equipmentId of crew.equipmentIds)
     requireRecord(findEquipment(db, orgId, equipmentId));
-  const existing = findCrewByName(db, orgId, crew.name);
-  if (existing && existing.id !== crew.id)
-    throw createFieldError("name", "Another crew has this name.", "taken");
+  const namesake = findCrewByName(db, orgId, crew.name);
+  assertNameAvailable({ id: crew.id, namesake, noun: "crew" });
 }
 
 export function createCrew(context, actor, input) {

@@ -1,8 +1,4 @@
-import {
-  ApiError,
-  createFieldError,
-  requireRecord,
-} from "@townkeep/domain/errors.js";
+import { ApiError, requireRecord } from "@townkeep/domain/errors.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { createWorkTypeSchema } from "@townkeep/domain/schemas/workTypes.js";
 import { STARTER_WORK_TYPES } from "@townkeep/domain/workTypes.js";
@@ -16,19 +12,16 @@ import {
   isWorkTypeInUse,
   updateWorkType,
 } from "../queries/workTypes.js";
+import { assertNameAvailable } from "./shared/assertNameAvailable.js";
 import { createOnce } from "./shared/createOnce.js";
 import { deleteOnce } from "./shared/deleteOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
 
 const recordType = "workType";
 
-function assertNameAvailable(db, orgId, { id, name }) {
-  const existing = findWorkTypeByName(db, orgId, name);
-  if (!existing || existing.id === id) return;
-  const message = existing.archived
-    ? "An archived work type has this name. Restore or rename that one."
-    : "Another work type has this name.";
-  throw createFieldError("name", message, "taken");
+function assertTypeNameAvailable(db, orgId, { id, name }) {
+  const namesake = findWorkTypeByName(db, orgId, name);
+  assertNameAvailable({ id, namesake, noun: "work type" });
 }
 
 export function createWorkType(context, actor, input) {
@@ -38,7 +31,7 @@ export function createWorkType(context, actor, input) {
     recordType,
     id: input.id,
     create(id) {
-      assertNameAvailable(db, orgId, input);
+      assertTypeNameAvailable(db, orgId, input);
       const now = clock.now();
       insertWorkType(db, orgId, {
         ...input,
@@ -72,7 +65,7 @@ export function patchWorkType(context, actor, id, patch) {
     patch,
   });
 
-  assertNameAvailable(
+  assertTypeNameAvailable(
     db,
     orgId,
     parseInput(createWorkTypeSchema, { ...record, ...changes }),
