@@ -1,4 +1,4 @@
-import { createFieldError, requireRecord } from "@townkeep/domain/errors.js";
+import { requireRecord } from "@townkeep/domain/errors.js";
 
 import { insertFormerRate } from "../../queries/rateHistory.js";
 import {
@@ -7,6 +7,7 @@ import {
   insertStockItem,
   updateStockItem,
 } from "../../queries/stockItems.js";
+import { assertNameAvailable } from "../shared/assertNameAvailable.js";
 import { createOnce } from "../shared/createOnce.js";
 import { mergePatch } from "../shared/mergePatch.js";
 
@@ -16,20 +17,16 @@ export function requireStockItem({ db }, { orgId }, id) {
   return requireRecord(findStockItem(db, orgId, id));
 }
 
-function assertNameAvailable(db, orgId, id, name) {
-  const existing = findStockItemByName(db, orgId, name);
-  if (!existing || existing.id === id) return;
-  const message = existing.archived
-    ? "An archived material has this name. Restore or rename that one."
-    : "Another material has this name.";
-  throw createFieldError("name", message, "taken");
+function assertItemNameAvailable(db, orgId, id, name) {
+  const namesake = findStockItemByName(db, orgId, name);
+  assertNameAvailable({ id, namesake, noun: "material" });
 }
 
 export function createStockItem(context, actor, input) {
   const { db, clock } = context;
 
   function create(id) {
-    assertNameAvailable(db, actor.orgId, id, input.name);
+    assertItemNameAvailable(db, actor.orgId, id, input.name);
     const createdAt = clock.now();
     insertStockItem(db, actor.orgId, {
       ...input,
@@ -57,7 +54,7 @@ export function patchStockItem(context, actor, id, patch) {
     patch,
   });
 
-  if (changes.name) assertNameAvailable(db, orgId, id, changes.name);
+  if (changes.name) assertItemNameAvailable(db, orgId, id, changes.name);
   if ("unitCost" in changes)
     insertFormerRate(db, orgId, record, clock.now(), "unitCost");
   updateStockItem(db, orgId, id, changes);
