@@ -3,7 +3,7 @@ import { networkInterfaces } from "node:os";
 import path from "node:path";
 
 import { ROLE_LABELS } from "@townkeep/domain/enums.js";
-import { hasAnyOrganization } from "@townkeep/server/src/queries/organizations.js";
+import { hasAnyOrganization } from "@townkeep/server/src/queries/accounts/organizations.js";
 import { readSettings } from "@townkeep/server/src/settings.js";
 import { startServer } from "@townkeep/server/src/startServer.js";
 import pick from "lodash/pick.js";

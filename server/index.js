@@ -4,7 +4,7 @@ import once from "lodash/once.js";
 import pino from "pino";
 
 import { runCommand } from "./commands/runCommand.js";
-import { issueSetupLink } from "./src/operations/accounts.js";
+import { issueSetupLink } from "./src/operations/accounts/accounts.js";
 import { createWebAppRouter } from "./src/routes/webApp.js";
 import { startServer } from "./src/startServer.js";
 

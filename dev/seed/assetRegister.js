@@ -1,12 +1,12 @@
 import { addDays } from "@townkeep/domain/calendar.js";
 import { createAssetClassSchema } from "@townkeep/domain/schemas/assetClasses.js";
 import { createAssetSchema } from "@townkeep/domain/schemas/assets.js";
-import { createAssetClass } from "@townkeep/server/src/operations/assetClasses.js";
+import { createAssetClass } from "@townkeep/server/src/operations/assets/assetClasses.js";
 import {
   createAsset,
   patchAsset,
-} from "@townkeep/server/src/operations/assets.js";
-import { createConditionRating } from "@townkeep/server/src/operations/conditionRatings.js";
+} from "@townkeep/server/src/operations/assets/assets.js";
+import { createConditionRating } from "@townkeep/server/src/operations/assets/conditionRatings.js";
 import clamp from "lodash/clamp.js";
 import mapValues from "lodash/mapValues.js";
 import seedrandom from "seedrandom";

@@ -5,14 +5,14 @@ import { createCommentSchema } from "@townkeep/domain/schemas/comments.js";
 import { createIssueSchema } from "@townkeep/domain/schemas/issues.js";
 import { addMilliseconds, MINUTE_MS } from "@townkeep/domain/timeSpans.js";
 import { createComment } from "@townkeep/server/src/operations/comments/comments.js";
-import { createIssue } from "@townkeep/server/src/operations/issues.js";
+import { createIssue } from "@townkeep/server/src/operations/issues/issues.js";
 import {
   uploadPdf,
   uploadPhoto,
 } from "@townkeep/server/src/operations/media.js";
-import { receivePairedComment } from "@townkeep/server/src/operations/pairedIssues.js";
-import { markIssueDuplicate } from "@townkeep/server/src/operations/triage.js";
-import { listWorkOrders } from "@townkeep/server/src/queries/workOrders.js";
+import { receivePairedComment } from "@townkeep/server/src/operations/issues/pairedIssues.js";
+import { markIssueDuplicate } from "@townkeep/server/src/operations/issues/triage.js";
+import { listWorkOrders } from "@townkeep/server/src/queries/workOrders/workOrders.js";
 import pick from "lodash/pick.js";
 
 import { SAMPLE_LOGINS } from "./logins.js";

@@ -1,11 +1,11 @@
 import { addDays } from "@townkeep/domain/calendar.js";
 import { getFiscalYear } from "@townkeep/domain/fiscalYears.js";
 import { resolveDateRange } from "@townkeep/domain/reporting.js";
-import { replaceDistricts } from "@townkeep/server/src/operations/districts.js";
-import { patchOrganization } from "@townkeep/server/src/operations/organizations.js";
-import { createSavedReport } from "@townkeep/server/src/operations/savedReports.js";
-import { patchWorkType } from "@townkeep/server/src/operations/workTypes.js";
-import { listReportRows } from "@townkeep/server/src/queries/reports.js";
+import { replaceDistricts } from "@townkeep/server/src/operations/reports/districts.js";
+import { patchOrganization } from "@townkeep/server/src/operations/accounts/organizations.js";
+import { createSavedReport } from "@townkeep/server/src/operations/reports/savedReports.js";
+import { patchWorkType } from "@townkeep/server/src/operations/planning/workTypes.js";
+import { listReportRows } from "@townkeep/server/src/queries/reports/reports.js";
 import { presentReport } from "@townkeep/server/src/presenters/reports.js";
 import ceil from "lodash/ceil.js";
 

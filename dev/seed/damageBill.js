@@ -2,20 +2,20 @@ import { createLogEntrySchema } from "@townkeep/domain/schemas/logEntries.js";
 import { createOutsideCostSchema } from "@townkeep/domain/schemas/outsideCosts.js";
 import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
 import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
-import { createEquipmentUse } from "@townkeep/server/src/operations/equipmentUses.js";
-import { createInvoiceLine } from "@townkeep/server/src/operations/invoiceLines.js";
+import { createEquipmentUse } from "@townkeep/server/src/operations/workLog/equipmentUses.js";
+import { createInvoiceLine } from "@townkeep/server/src/operations/invoices/invoiceLines.js";
 import {
   applyInvoiceAction,
   createInvoice,
   patchInvoice,
-} from "@townkeep/server/src/operations/invoices.js";
-import { createLogEntry } from "@townkeep/server/src/operations/logEntries.js";
+} from "@townkeep/server/src/operations/invoices/invoices.js";
+import { createLogEntry } from "@townkeep/server/src/operations/workLog/logEntries.js";
 import { uploadPhoto } from "@townkeep/server/src/operations/media.js";
-import { createOutsideCost } from "@townkeep/server/src/operations/outsideCosts.js";
-import { createPayment } from "@townkeep/server/src/operations/payments.js";
-import { changeStatus } from "@townkeep/server/src/operations/statusChanges.js";
-import { createWorkOrder } from "@townkeep/server/src/operations/workOrders.js";
-import { findStockItemByName } from "@townkeep/server/src/queries/stockItems.js";
+import { createOutsideCost } from "@townkeep/server/src/operations/costs/outsideCosts.js";
+import { createPayment } from "@townkeep/server/src/operations/invoices/payments.js";
+import { changeStatus } from "@townkeep/server/src/operations/workOrders/statusChanges.js";
+import { createWorkOrder } from "@townkeep/server/src/operations/workOrders/workOrders.js";
+import { findStockItemByName } from "@townkeep/server/src/queries/stock/stockItems.js";
 
 import { drawSamplePhoto } from "./photos.js";
 

@@ -1,11 +1,11 @@
 import { createIssueSchema } from "@townkeep/domain/schemas/issues.js";
 import { createLogEntrySchema } from "@townkeep/domain/schemas/logEntries.js";
 import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
-import { createFieldJob } from "@townkeep/server/src/operations/fieldJobs.js";
-import { createIssue } from "@townkeep/server/src/operations/issues.js";
-import { createLogEntry } from "@townkeep/server/src/operations/logEntries.js";
-import { changeStatus } from "@townkeep/server/src/operations/statusChanges.js";
-import { listAllWorkTypes } from "@townkeep/server/src/queries/workTypes.js";
+import { createFieldJob } from "@townkeep/server/src/operations/workOrders/fieldJobs.js";
+import { createIssue } from "@townkeep/server/src/operations/issues/issues.js";
+import { createLogEntry } from "@townkeep/server/src/operations/workLog/logEntries.js";
+import { changeStatus } from "@townkeep/server/src/operations/workOrders/statusChanges.js";
+import { listAllWorkTypes } from "@townkeep/server/src/queries/planning/workTypes.js";
 
 import { getStreetLocation, STREETS } from "./geography.js";
 

@@ -3,9 +3,9 @@ import { createInvoiceSchema } from "@townkeep/domain/schemas/invoices.js";
 import {
   applyInvoiceAction,
   createInvoice,
-} from "@townkeep/server/src/operations/invoices.js";
-import { createSavedReport } from "@townkeep/server/src/operations/savedReports.js";
-import { listWorkOrders } from "@townkeep/server/src/queries/workOrders.js";
+} from "@townkeep/server/src/operations/invoices/invoices.js";
+import { createSavedReport } from "@townkeep/server/src/operations/reports/savedReports.js";
+import { listWorkOrders } from "@townkeep/server/src/queries/workOrders/workOrders.js";
 
 import { seedDamageBill } from "./damageBill.js";
 import { seedStock } from "./stock.js";

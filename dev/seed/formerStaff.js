@@ -3,8 +3,8 @@ import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
 import {
   createMember,
   patchMember,
-} from "@townkeep/server/src/operations/members.js";
-import { createWorkOrder } from "@townkeep/server/src/operations/workOrders.js";
+} from "@townkeep/server/src/operations/accounts/members.js";
+import { createWorkOrder } from "@townkeep/server/src/operations/workOrders/workOrders.js";
 
 import { getStreetLocation, STREETS } from "./geography.js";
 

@@ -1,11 +1,11 @@
 import { addDays } from "@townkeep/domain/calendar.js";
 import { createLogEntrySchema } from "@townkeep/domain/schemas/logEntries.js";
 import { addMilliseconds, MINUTE_MS } from "@townkeep/domain/timeSpans.js";
-import { patchChecklistItem } from "@townkeep/server/src/operations/checklistResults.js";
-import { createLogEntry } from "@townkeep/server/src/operations/logEntries.js";
-import { changeStatus } from "@townkeep/server/src/operations/statusChanges.js";
-import { listAllChecklistItems } from "@townkeep/server/src/queries/checklistItems.js";
-import { listScheduleOrdersFrom } from "@townkeep/server/src/queries/scheduleOrders.js";
+import { patchChecklistItem } from "@townkeep/server/src/operations/workOrders/checklistResults.js";
+import { createLogEntry } from "@townkeep/server/src/operations/workLog/logEntries.js";
+import { changeStatus } from "@townkeep/server/src/operations/workOrders/statusChanges.js";
+import { listAllChecklistItems } from "@townkeep/server/src/queries/workOrders/checklistItems.js";
+import { listScheduleOrdersFrom } from "@townkeep/server/src/queries/planning/scheduleOrders.js";
 
 import { seedSchedule } from "./schedules.js";
 

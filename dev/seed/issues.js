@@ -1,12 +1,12 @@
 import { CATEGORY_LABELS } from "@townkeep/domain/enums.js";
 import { createIssueSchema } from "@townkeep/domain/schemas/issues.js";
 import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
-import { createIssue } from "@townkeep/server/src/operations/issues.js";
+import { createIssue } from "@townkeep/server/src/operations/issues/issues.js";
 import { uploadPhoto } from "@townkeep/server/src/operations/media.js";
 import {
   convertIssue,
   rejectIssue,
-} from "@townkeep/server/src/operations/triage.js";
+} from "@townkeep/server/src/operations/issues/triage.js";
 
 import { POTHOLE_REPORT_TEXTS, REPORT_TEXTS, REPORTERS } from "./catalog.js";
 import { getStreetLocation, PARKS, STREETS, toPosition } from "./geography.js";

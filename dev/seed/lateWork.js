@@ -4,9 +4,9 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from "@townkeep/domain/timeSpans.js";
-import { createLogEntry } from "@townkeep/server/src/operations/logEntries.js";
-import { changeStatus } from "@townkeep/server/src/operations/statusChanges.js";
-import { listWorkOrders } from "@townkeep/server/src/queries/workOrders.js";
+import { createLogEntry } from "@townkeep/server/src/operations/workLog/logEntries.js";
+import { changeStatus } from "@townkeep/server/src/operations/workOrders/statusChanges.js";
+import { listWorkOrders } from "@townkeep/server/src/queries/workOrders/workOrders.js";
 
 /** The newest order that matches `filters` and `isSuitable`, with its first assignee. */
 function findAssignment(

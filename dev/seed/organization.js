@@ -1,17 +1,17 @@
 import { createAssetSchema } from "@townkeep/domain/schemas/assets.js";
 import { createEquipmentSchema } from "@townkeep/domain/schemas/equipment.js";
 import { createMemberSchema } from "@townkeep/domain/schemas/members.js";
-import { createAccount } from "@townkeep/server/src/operations/accounts.js";
-import { createAsset } from "@townkeep/server/src/operations/assets.js";
+import { createAccount } from "@townkeep/server/src/operations/accounts/accounts.js";
+import { createAsset } from "@townkeep/server/src/operations/assets/assets.js";
 import { createEquipment } from "@townkeep/server/src/operations/equipment.js";
-import { acceptInvite } from "@townkeep/server/src/operations/invites.js";
-import { createMember } from "@townkeep/server/src/operations/members.js";
-import { issueCode } from "@townkeep/server/src/operations/oneTimeCodes.js";
+import { acceptInvite } from "@townkeep/server/src/operations/accounts/invites.js";
+import { createMember } from "@townkeep/server/src/operations/accounts/members.js";
+import { issueCode } from "@townkeep/server/src/operations/accounts/oneTimeCodes.js";
 import {
   createOrganization,
   patchOrganization,
-} from "@townkeep/server/src/operations/organizations.js";
-import { findMemberByAccount } from "@townkeep/server/src/queries/members.js";
+} from "@townkeep/server/src/operations/accounts/organizations.js";
+import { findMemberByAccount } from "@townkeep/server/src/queries/accounts/members.js";
 
 import { EQUIPMENT, STAFF } from "./catalog.js";
 import { getStreetLocation, PARKS, STREETS, toPosition } from "./geography.js";

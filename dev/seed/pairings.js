@@ -1,4 +1,4 @@
-import { insertPairing } from "@townkeep/server/src/queries/pairings.js";
+import { insertPairing } from "@townkeep/server/src/queries/issues/pairings.js";
 import { hashSecret } from "@townkeep/server/src/utils/secrets.js";
 
 /** A test login like the others in this directory, so that residentApp.js needs no arguments. */

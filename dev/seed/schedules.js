@@ -1,9 +1,9 @@
 import { addDays } from "@townkeep/domain/calendar.js";
 import { createAssetSchema } from "@townkeep/domain/schemas/assets.js";
 import { createScheduleSchema } from "@townkeep/domain/schemas/schedules.js";
-import { createAsset } from "@townkeep/server/src/operations/assets.js";
-import { createSchedule } from "@townkeep/server/src/operations/schedules.js";
-import { performScheduleTasks } from "@townkeep/server/src/operations/scheduleTasks.js";
+import { createAsset } from "@townkeep/server/src/operations/assets/assets.js";
+import { createSchedule } from "@townkeep/server/src/operations/planning/schedules.js";
+import { performScheduleTasks } from "@townkeep/server/src/operations/planning/scheduleTasks.js";
 import times from "lodash/times.js";
 
 import { getStreetLocation, STREETS } from "./geography.js";

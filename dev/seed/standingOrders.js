@@ -2,8 +2,8 @@ import { getDayStart } from "@townkeep/domain/calendar.js";
 import { createLogEntrySchema } from "@townkeep/domain/schemas/logEntries.js";
 import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
 import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
-import { createLogEntry } from "@townkeep/server/src/operations/logEntries.js";
-import { createWorkOrder } from "@townkeep/server/src/operations/workOrders.js";
+import { createLogEntry } from "@townkeep/server/src/operations/workLog/logEntries.js";
+import { createWorkOrder } from "@townkeep/server/src/operations/workOrders/workOrders.js";
 import max from "lodash/max.js";
 
 import { getStreetLocation, STREETS } from "./geography.js";

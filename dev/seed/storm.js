@@ -7,14 +7,14 @@ import { createProjectSchema } from "@townkeep/domain/schemas/projects.js";
 import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
 import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
 import { createEquipment } from "@townkeep/server/src/operations/equipment.js";
-import { createEquipmentUse } from "@townkeep/server/src/operations/equipmentUses.js";
-import { createLogEntry } from "@townkeep/server/src/operations/logEntries.js";
-import { patchMember } from "@townkeep/server/src/operations/members.js";
-import { patchOrganization } from "@townkeep/server/src/operations/organizations.js";
-import { createOutsideCost } from "@townkeep/server/src/operations/outsideCosts.js";
-import { createProject } from "@townkeep/server/src/operations/projects.js";
-import { changeStatus } from "@townkeep/server/src/operations/statusChanges.js";
-import { createWorkOrder } from "@townkeep/server/src/operations/workOrders.js";
+import { createEquipmentUse } from "@townkeep/server/src/operations/workLog/equipmentUses.js";
+import { createLogEntry } from "@townkeep/server/src/operations/workLog/logEntries.js";
+import { patchMember } from "@townkeep/server/src/operations/accounts/members.js";
+import { patchOrganization } from "@townkeep/server/src/operations/accounts/organizations.js";
+import { createOutsideCost } from "@townkeep/server/src/operations/costs/outsideCosts.js";
+import { createProject } from "@townkeep/server/src/operations/costs/projects.js";
+import { changeStatus } from "@townkeep/server/src/operations/workOrders/statusChanges.js";
+import { createWorkOrder } from "@townkeep/server/src/operations/workOrders/workOrders.js";
 
 import { getStreetLocation, STREETS } from "./geography.js";
 

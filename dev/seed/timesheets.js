@@ -11,10 +11,10 @@ import {
   listDates,
 } from "@townkeep/domain/timesheets/payPeriods.js";
 import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
-import { createOtherHours } from "@townkeep/server/src/operations/otherHours.js";
-import { approvePeriod } from "@townkeep/server/src/operations/timesheetApprovals.js";
-import { updateMember } from "@townkeep/server/src/queries/members.js";
-import { findOrganization } from "@townkeep/server/src/queries/organizations.js";
+import { createOtherHours } from "@townkeep/server/src/operations/timesheets/otherHours.js";
+import { approvePeriod } from "@townkeep/server/src/operations/timesheets/timesheetApprovals.js";
+import { updateMember } from "@townkeep/server/src/queries/accounts/members.js";
+import { findOrganization } from "@townkeep/server/src/queries/accounts/organizations.js";
 import { listHourRecords } from "@townkeep/server/src/queries/timesheets/loggedHours.js";
 
 import { logStandingWork, seedStandingOrders } from "./standingOrders.js";

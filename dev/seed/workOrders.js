@@ -4,10 +4,10 @@ import { isUnfinished } from "@townkeep/domain/lifecycle.js";
 import { createLogEntrySchema } from "@townkeep/domain/schemas/logEntries.js";
 import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
 import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
-import { createEquipmentUse } from "@townkeep/server/src/operations/equipmentUses.js";
-import { createLogEntry } from "@townkeep/server/src/operations/logEntries.js";
-import { changeStatus } from "@townkeep/server/src/operations/statusChanges.js";
-import { createWorkOrder } from "@townkeep/server/src/operations/workOrders.js";
+import { createEquipmentUse } from "@townkeep/server/src/operations/workLog/equipmentUses.js";
+import { createLogEntry } from "@townkeep/server/src/operations/workLog/logEntries.js";
+import { changeStatus } from "@townkeep/server/src/operations/workOrders/statusChanges.js";
+import { createWorkOrder } from "@townkeep/server/src/operations/workOrders/workOrders.js";
 import max from "lodash/max.js";
 
 import { JOB_KINDS } from "./catalog.js";

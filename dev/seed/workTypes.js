@@ -1,7 +1,7 @@
 import { createCrewSchema } from "@townkeep/domain/schemas/crews.js";
 import { createWorkTypeSchema } from "@townkeep/domain/schemas/workTypes.js";
-import { createCrew } from "@townkeep/server/src/operations/crews.js";
-import { createWorkType } from "@townkeep/server/src/operations/workTypes.js";
+import { createCrew } from "@townkeep/server/src/operations/planning/crews.js";
+import { createWorkType } from "@townkeep/server/src/operations/planning/workTypes.js";
 import keyBy from "lodash/keyBy.js";
 
 // prettier-ignore

@@ -6,8 +6,11 @@ import { emailSchema } from "@townkeep/domain/schemas/fields.js";
 import { systemClock } from "../src/adapters/systemClock.js";
 import { openExistingDatabase } from "../src/dataDirectory.js";
 import { requireSupportedVersion } from "../src/db/migrate.js";
-import { issueCode, revokeCode } from "../src/operations/oneTimeCodes.js";
-import { findAccountByEmail } from "../src/queries/accounts.js";
+import {
+  issueCode,
+  revokeCode,
+} from "../src/operations/accounts/oneTimeCodes.js";
+import { findAccountByEmail } from "../src/queries/accounts/accounts.js";
 import { OperatorError } from "../src/utils/OperatorError.js";
 import { runCommand } from "./runCommand.js";
 

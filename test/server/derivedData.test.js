@@ -11,7 +11,7 @@ import {
 import { isUnfinished } from "@townkeep/domain/lifecycle.js";
 import { sumAmounts } from "@townkeep/domain/money.js";
 import { HOUR_MS } from "@townkeep/domain/timeSpans.js";
-import { indexWorkOrder } from "@townkeep/server/src/queries/workOrderSearch.js";
+import { indexWorkOrder } from "@townkeep/server/src/queries/workOrders/workOrderSearch.js";
 import mapValues from "lodash/mapValues.js";
 import pickBy from "lodash/pickBy.js";
 import seedrandom from "seedrandom";

@@ -1,8 +1,8 @@
 /** Many records in one transaction, through the server's own operations. */
 import { createAssetSchema } from "@townkeep/domain/schemas/assets.js";
 import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
-import { createAsset } from "@townkeep/server/src/operations/assets.js";
-import { createWorkOrder } from "@townkeep/server/src/operations/workOrders.js";
+import { createAsset } from "@townkeep/server/src/operations/assets/assets.js";
+import { createWorkOrder } from "@townkeep/server/src/operations/workOrders/workOrders.js";
 import times from "lodash/times.js";
 
 import { TEST_POSITION } from "./factories.js";

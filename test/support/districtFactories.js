@@ -1,4 +1,4 @@
-import { replaceDistricts } from "@townkeep/server/src/operations/districts.js";
+import { replaceDistricts } from "@townkeep/server/src/operations/reports/districts.js";
 
 import { TEST_POSITION } from "./factories.js";
 

@@ -7,7 +7,7 @@ import {
 import chunk from "lodash/chunk";
 import partition from "lodash/partition";
 
-import { formatClaimCell, isNumericColumn } from "../utils/claimCells";
+import { formatClaimCell, isNumericColumn } from "../utils/finance/claimCells";
 import { createDocument, renderHeader } from "./frame";
 import { markup } from "./markup";
 import {

@@ -3,7 +3,7 @@ import { formatCalendarDate, formatCount } from "@townkeep/domain/format.js";
 import truncate from "lodash/truncate";
 
 import { palette } from "../constants/colors";
-import { formatDay } from "../utils/board";
+import { formatDay } from "../utils/planning/board";
 import { getAssigneeNames, getWorkOrderName, joinFacts } from "../utils/text";
 import { createDocument, renderHeader } from "./frame";
 import { markup, quoteCssString } from "./markup";

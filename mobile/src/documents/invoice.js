@@ -9,7 +9,7 @@ import { calculateLineCents, toAmount } from "@townkeep/domain/money.js";
 import { isPercentageLine } from "@townkeep/domain/percentageLines.js";
 
 import { tones } from "../constants/colors";
-import { getTaxLabel, listInvoiceFacts } from "../utils/invoiceFacts";
+import { getTaxLabel, listInvoiceFacts } from "../utils/finance/invoiceFacts";
 import { joinFacts } from "../utils/text";
 import { renderBackingSheet } from "./backingSheet";
 import { createDocument } from "./frame";

@@ -2,7 +2,7 @@
 import { formatOrderLocation } from "@townkeep/domain/format.js";
 import { formatPosition, hasPosition } from "@townkeep/domain/geo.js";
 
-import { listHoldReasons } from "../utils/statusHistory";
+import { listHoldReasons } from "../utils/workOrders/statusHistory";
 import { markup } from "./markup";
 import { renderParagraph } from "./parts";
 

@@ -1,6 +1,6 @@
 import { getIssueCategoryLabel } from "@townkeep/domain/issueConversion.js";
 
-import { describeOrderStatus } from "../utils/orderStatus";
+import { describeOrderStatus } from "../utils/workOrders/orderStatus";
 import { describeLocation } from "../utils/placeHistory/describeLocation";
 import { listPlaceEvents, listPlaceIssues } from "../utils/placeHistory/events";
 import { describeDecision } from "../utils/placeHistory/issueEvents";

@@ -2,7 +2,7 @@ import { GROUPING_LABELS, REPORT_FIGURES } from "@townkeep/domain/reporting.js";
 import sumBy from "lodash/sumBy";
 
 import { palette } from "../constants/colors";
-import { buildChart, describeChart } from "../utils/chartData";
+import { buildChart, describeChart } from "../utils/finance/chartData";
 import {
   describeReport,
   formatDateRange,
@@ -13,8 +13,8 @@ import {
   listTableFields,
   listTotals,
   REASSIGNING_MESSAGE,
-} from "../utils/reportFigures";
-import { getReportFilters, toReportQuery } from "../utils/reportParams";
+} from "../utils/finance/reportFigures";
+import { getReportFilters, toReportQuery } from "../utils/finance/reportParams";
 import { joinFacts } from "../utils/text";
 import { createDocument, renderHeader } from "./frame";
 import { markup } from "./markup";

@@ -15,7 +15,7 @@ import {
 import { formatPosition, hasPosition } from "@townkeep/domain/geo.js";
 import { formatQuantity } from "@townkeep/domain/quantities.js";
 
-import { describeOrderStatus } from "../utils/orderStatus";
+import { describeOrderStatus } from "../utils/workOrders/orderStatus";
 import { getAssigneeNames } from "../utils/text";
 import { createDocument, renderHeader } from "./frame";
 import { markup } from "./markup";

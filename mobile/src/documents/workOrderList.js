@@ -7,14 +7,14 @@ import { formatCalendarDate, formatCount } from "@townkeep/domain/format.js";
 import { sumAmounts } from "@townkeep/domain/money.js";
 import { hasPermission } from "@townkeep/domain/permissions.js";
 
-import { describeOrderStatus } from "../utils/orderStatus";
+import { describeOrderStatus } from "../utils/workOrders/orderStatus";
 import { fetchAllPages } from "../api/fetchAllPages";
 import { getAssigneeNames, joinFacts } from "../utils/text";
 import {
   describeFilter,
   FILTER_FIELDS,
   FILTER_NAMES,
-} from "../utils/workOrderFilters";
+} from "../utils/workOrders/workOrderFilters";
 import { createDocument, renderHeader } from "./frame";
 import { getOrderLocation, renderTitledText } from "./orderParts";
 import { renderParagraph, renderTable } from "./parts";

@@ -9,10 +9,10 @@ import { formatBillName } from "@townkeep/domain/outsideCosts.js";
 import { getDurationMs } from "@townkeep/domain/timeSpans.js";
 import sortBy from "lodash/sortBy";
 
-import { describeAuditEntry } from "../utils/describeAuditEntry";
-import { describeOrderCost } from "../utils/describeOrderCost";
+import { describeAuditEntry } from "../utils/edits/describeAuditEntry";
+import { describeOrderCost } from "../utils/workOrders/describeOrderCost";
 import { listPhotos } from "../utils/photos";
-import { getStatusChangeTitle } from "../utils/statusHistory";
+import { getStatusChangeTitle } from "../utils/workOrders/statusHistory";
 import { joinFacts } from "../utils/text";
 import { markup } from "./markup";
 import { renderTitledText } from "./orderParts";

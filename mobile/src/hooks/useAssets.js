@@ -10,12 +10,12 @@ import unionBy from "lodash/unionBy";
 import { useRuntime } from "../services/RuntimeContext";
 import { addRatings, getKeptAssetsQuery } from "../store/assetQueries";
 import { overlayRecords } from "../store/outbox/overlay";
-import { sortByDistance } from "../utils/sortByDistance";
+import { sortByDistance } from "../utils/workOrders/sortByDistance";
 import { useApiQuery } from "./useApiQuery";
 import { useDebouncedValue } from "./useDebouncedValue";
 import { usePickList } from "./usePickList";
 import { useSession } from "./useSession";
-import { useOutboxItems } from "./useWorkOrders";
+import { useOutboxItems } from "./workOrders/useWorkOrders";
 
 const MAX_FOUND_ASSETS = 100;
 

@@ -1,6 +1,6 @@
 import { useApiQuery } from "./useApiQuery";
 import { usePermission } from "./useSession";
-import { useOutboxItems } from "./useWorkOrders";
+import { useOutboxItems } from "./workOrders/useWorkOrders";
 
 export function useUnreadNotificationCount() {
   return useApiQuery("listNotifications", { limit: 1 }).data?.unreadCount ?? 0;

@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { useServices } from "../services/RuntimeContext";
-import { useRecordForm } from "./useRecordForm";
+import { useRecordForm } from "./forms/useRecordForm";
 
 /** Edits `line`, or adds one when it is undefined. `writes` is from useDraftWrites. */
 export function useInvoiceLineForm(

@@ -2,7 +2,7 @@ import { formatCount } from "@townkeep/domain/format.js";
 
 import { fetchAllPages } from "../api/fetchAllPages";
 import { useRuntime } from "../services/RuntimeContext";
-import { UNFINISHED_FILTER } from "../utils/workOrderFilters";
+import { UNFINISHED_FILTER } from "../utils/workOrders/workOrderFilters";
 import { useAction } from "./useAction";
 import { useLiveQuery } from "./useApiQuery";
 

@@ -4,7 +4,7 @@ import { useRuntime } from "../services/RuntimeContext";
 import { KEPT_ASSETS_KEY } from "../store/assetQueries";
 import { getOfflineReadiness } from "../store/offlineReadiness";
 import { useSession } from "./useSession";
-import { useAssignedWorkOrders } from "./useWorkOrders";
+import { useAssignedWorkOrders } from "./workOrders/useWorkOrders";
 
 /** getOfflineReadiness, kept current. */
 export function useOfflineReadiness() {

@@ -1,4 +1,4 @@
-import { parseReportParams } from "../utils/reportParams";
+import { parseReportParams } from "../utils/finance/reportParams";
 import { useFormat } from "./useFormat";
 import { useSession } from "./useSession";
 

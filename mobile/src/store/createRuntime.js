@@ -2,7 +2,7 @@ import { QueryClient } from "@tanstack/react-query";
 import { formatCount } from "@townkeep/domain/format.js";
 import { createStore } from "zustand";
 
-import { describeSupersededFields } from "../utils/fieldLabels";
+import { describeSupersededFields } from "../utils/edits/fieldLabels";
 import { cacheAcceptedResults } from "./cacheAcceptedResults";
 import { createFeedback } from "./feedback";
 import { createMemberState } from "./memberState";

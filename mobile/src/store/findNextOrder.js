@@ -2,7 +2,7 @@ import { hasPosition } from "@townkeep/domain/geo.js";
 import filter from "lodash/filter";
 import pick from "lodash/pick";
 
-import { sortByDistance } from "../utils/sortByDistance";
+import { sortByDistance } from "../utils/workOrders/sortByDistance";
 import { ASSIGNED_ORDERS_KEY } from "./offlineQueries";
 import { overlayWorkOrderSummary } from "./outbox/overlay";
 

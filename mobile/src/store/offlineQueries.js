@@ -6,7 +6,7 @@ import differenceBy from "lodash/differenceBy";
 import pick from "lodash/pick";
 
 import { fetchAllPages } from "../api/fetchAllPages";
-import { UNFINISHED_FILTER } from "../utils/workOrderFilters";
+import { UNFINISHED_FILTER } from "../utils/workOrders/workOrderFilters";
 import {
   clearKeptAssets,
   KEPT_ASSETS_KEY,

@@ -6,7 +6,7 @@ import {
 } from "@townkeep/domain/timeSpans.js";
 import pick from "lodash/pick";
 
-import { floorToMinute } from "../utils/spanEditing";
+import { floorToMinute } from "../utils/workLog/spanEditing";
 import { getShortOrderName } from "../utils/text";
 import { LOG_DRAFT_DEFAULTS } from "./storedFormats";
 

@@ -2,7 +2,7 @@
 import { listFormDates } from "@townkeep/domain/schemas/timesheets.js";
 import pick from "lodash/pick";
 
-import { getChangedFields } from "./getChangedFields";
+import { getChangedFields } from "./edits/getChangedFields";
 
 export const OTHER_HOURS_FIELD_NAMES = [
   "code",

@@ -9,7 +9,7 @@ import unionBy from "lodash/unionBy";
 
 import { overlayRecords } from "../store/outbox/overlay";
 import { listMediaKeys } from "./photos";
-import { buildTarget } from "./workRecords";
+import { buildTarget } from "./workLog/workRecords";
 
 const recordType = "comment";
 

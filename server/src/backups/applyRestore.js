@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 
 import { setDatabaseId } from "../queries/databaseIdentity.js";
 import { raiseNextNumbers } from "../queries/nextNumbers.js";
-import { updatePairing } from "../queries/pairings.js";
+import { updatePairing } from "../queries/issues/pairings.js";
 import { insertRestore } from "../queries/restores.js";
 import { carryOverMembers } from "./carryOverMembers.js";
 

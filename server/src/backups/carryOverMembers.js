@@ -1,21 +1,21 @@
 /** Carries roles, deactivations and logins from replaced data into a restored database. */
 import pick from "lodash/pick.js";
 
-import { createAccount } from "../operations/accounts.js";
+import { createAccount } from "../operations/accounts/accounts.js";
 import { mergePatch } from "../operations/shared/mergePatch.js";
 import {
   applyPendingEmail,
   findAccountByEmail,
   updateAccountPassword,
   updatePendingEmail,
-} from "../queries/accounts.js";
+} from "../queries/accounts/accounts.js";
 import {
   findMember,
   findMemberByEmail,
   hasOtherActiveAdmin,
   insertMember,
   updateMember,
-} from "../queries/members.js";
+} from "../queries/accounts/members.js";
 
 function carryOverLogin({ db, clock }, record, { email, passwordHash }) {
   const { orgId } = record;

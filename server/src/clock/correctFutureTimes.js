@@ -2,7 +2,7 @@ import { getDurationMs } from "@townkeep/domain/timeSpans.js";
 import isEmpty from "lodash/isEmpty.js";
 import pickBy from "lodash/pickBy.js";
 
-import { getExpiryByPurpose } from "../operations/oneTimeCodes.js";
+import { getExpiryByPurpose } from "../operations/accounts/oneTimeCodes.js";
 import { getToday } from "../operations/shared/getToday.js";
 import {
   backdateFutureTimes,

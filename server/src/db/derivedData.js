@@ -1,7 +1,7 @@
-import { rebuildAssetSearch } from "../queries/assets.js";
-import { rebuildCostLedger } from "../queries/costLedger.js";
-import { rebuildIssueSearch } from "../queries/issues.js";
-import { rebuildWorkOrderSearch } from "../queries/workOrderSearch.js";
+import { rebuildAssetSearch } from "../queries/assets/assets.js";
+import { rebuildCostLedger } from "../queries/costs/costLedger.js";
+import { rebuildIssueSearch } from "../queries/issues/issues.js";
+import { rebuildWorkOrderSearch } from "../queries/workOrders/workOrderSearch.js";
 
 /**
  * Data that application code derives from the records. A migration asks for one with

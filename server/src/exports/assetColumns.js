@@ -3,7 +3,7 @@ import {
   listAllFields,
 } from "@townkeep/domain/assetClasses.js";
 
-import { listQueriedClasses } from "../queries/assetFilter.js";
+import { listQueriedClasses } from "../queries/assets/assetFilter.js";
 
 const REGISTER_COLUMNS = {
   Class: ({ className }) => className,

@@ -20,16 +20,16 @@ import { workOrderListQuerySchema } from "@townkeep/domain/schemas/workOrders.js
 import moment from "moment-timezone";
 
 import { getToday } from "../operations/shared/getToday.js";
-import { scopeWorkOrderQuery } from "../operations/workOrderAccess.js";
+import { scopeWorkOrderQuery } from "../operations/workOrders/workOrderAccess.js";
 import { presentAssets } from "../presenters/assets.js";
 import { presentWorkOrders } from "../presenters/workOrders.js";
-import { listAssets } from "../queries/assets.js";
+import { listAssets } from "../queries/assets/assets.js";
 import { listEquipment } from "../queries/equipment.js";
-import { listInvoices } from "../queries/invoices.js";
-import { listIssues } from "../queries/issues.js";
-import { listMembers } from "../queries/members.js";
-import { isStoredField } from "../queries/orderFieldSql.js";
-import { listWorkOrders } from "../queries/workOrders.js";
+import { listInvoices } from "../queries/invoices/invoices.js";
+import { listIssues } from "../queries/issues/issues.js";
+import { listMembers } from "../queries/accounts/members.js";
+import { isStoredField } from "../queries/workOrders/orderFieldSql.js";
+import { listWorkOrders } from "../queries/workOrders/workOrders.js";
 import { extendAssetColumns } from "./assetColumns.js";
 
 // Spreadsheets recognize this form as a date in every locale, and none accepts a UTC offset.

@@ -4,7 +4,7 @@ import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
 import mapValues from "lodash/mapValues.js";
 import omit from "lodash/omit.js";
 
-import { findAssetShape } from "../queries/assets.js";
+import { findAssetShape } from "../queries/assets/assets.js";
 import { EXPORTED_LISTS } from "./lists.js";
 import { MAX_PAGE_CHARACTERS } from "./writeCsvFile.js";
 import { iterateRecords } from "./writeList.js";

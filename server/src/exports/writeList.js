@@ -1,4 +1,4 @@
-import { findOrganization } from "../queries/organizations.js";
+import { findOrganization } from "../queries/accounts/organizations.js";
 import { EXPORTED_LISTS } from "./lists.js";
 import { writeCsvFile } from "./writeCsvFile.js";
 

@@ -13,9 +13,12 @@ import mapValues from "lodash/mapValues.js";
 import truncate from "lodash/truncate.js";
 
 import { recordAudit } from "../operations/shared/recordAudit.js";
-import { insertImport, replaceImportJournal } from "../queries/imports.js";
+import {
+  insertImport,
+  replaceImportJournal,
+} from "../queries/imports/imports.js";
 import { findMapArea } from "../queries/mapArea.js";
-import { findOrganization } from "../queries/organizations.js";
+import { findOrganization } from "../queries/accounts/organizations.js";
 import { runBulkTransaction } from "./bulkTransaction.js";
 import {
   assertColumnsSettled,

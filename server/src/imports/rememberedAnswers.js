@@ -9,7 +9,10 @@ import isPlainObject from "lodash/isPlainObject.js";
 import omitBy from "lodash/omitBy.js";
 import pick from "lodash/pick.js";
 
-import { findImportAnswers, listImportEncodings } from "../queries/imports.js";
+import {
+  findImportAnswers,
+  listImportEncodings,
+} from "../queries/imports/imports.js";
 import { findTable } from "./columns/table.js";
 import { readSheets } from "./formats/readSheets.js";
 

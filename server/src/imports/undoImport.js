@@ -8,12 +8,12 @@ import { recordAudit } from "../operations/shared/recordAudit.js";
 import {
   deleteImportedRatings,
   deleteImportedRecords,
-} from "../queries/importedRecords.js";
+} from "../queries/imports/importedRecords.js";
 import {
   findImport,
   findImportJournal,
   markImportUndone,
-} from "../queries/imports.js";
+} from "../queries/imports/imports.js";
 import { listAuditedIds, listReferencedIds } from "../queries/recordUsage.js";
 import { runBulkTransaction } from "./bulkTransaction.js";
 import { RECORD_KINDS } from "./kinds/recordKinds.js";

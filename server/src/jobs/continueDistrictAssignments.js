@@ -1,7 +1,7 @@
 import {
   listDistrictBacklogs,
   reassignOrderDistricts,
-} from "../queries/orderDistricts.js";
+} from "../queries/reports/orderDistricts.js";
 
 const BATCH_SIZE = 100;
 

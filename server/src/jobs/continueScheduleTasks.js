@@ -1,5 +1,5 @@
-import { performScheduleTasks } from "../operations/scheduleTasks.js";
-import { listSchedulesWithTasks } from "../queries/scheduleTasks.js";
+import { performScheduleTasks } from "../operations/planning/scheduleTasks.js";
+import { listSchedulesWithTasks } from "../queries/planning/scheduleTasks.js";
 
 /** Empties the task queue. Schedules take turns, so a large or failing one delays no other. */
 export async function continueScheduleTasks(context, signal) {

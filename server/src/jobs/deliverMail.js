@@ -10,13 +10,16 @@ import {
 } from "../mail/deliveryErrors.js";
 import { appendCodeLink } from "../mail/messages.js";
 import { MAIL_PRIORITIES } from "../operations/mail.js";
-import { issueCode } from "../operations/oneTimeCodes.js";
+import { issueCode } from "../operations/accounts/oneTimeCodes.js";
 import {
   deleteQueuedMail,
   findNextDueMail,
   postponeQueuedMail,
 } from "../queries/mailQueue.js";
-import { findInvitedMember, updateMember } from "../queries/members.js";
+import {
+  findInvitedMember,
+  updateMember,
+} from "../queries/accounts/members.js";
 
 const FIRST_RETRY_DELAY_MS = 2000;
 const MAX_RETRY_DELAY_MS = 15 * MINUTE_MS;

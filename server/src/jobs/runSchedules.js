@@ -1,9 +1,9 @@
 import {
   getPendingDueDates,
   queuePendingOrders,
-} from "../operations/scheduleRuns.js";
-import { startScheduleTasks } from "../operations/scheduleTasks.js";
-import { listAllActiveSchedules } from "../queries/schedules.js";
+} from "../operations/planning/scheduleRuns.js";
+import { startScheduleTasks } from "../operations/planning/scheduleTasks.js";
+import { listAllActiveSchedules } from "../queries/planning/schedules.js";
 
 /** Queues the due work orders of every schedule, and starts on them. */
 export async function runSchedules(context) {

@@ -3,8 +3,8 @@ import { addMilliseconds } from "@townkeep/domain/timeSpans.js";
 import { SESSION_IDLE_TIMEOUT_MS } from "../middleware/session.js";
 import { deleteExpiredUpload } from "../operations/media.js";
 import { listExpiredMediaIds } from "../queries/media.js";
-import { deleteExpiredCodes } from "../queries/oneTimeCodes.js";
-import { deleteSessionsUnusedSince } from "../queries/sessions.js";
+import { deleteExpiredCodes } from "../queries/accounts/oneTimeCodes.js";
+import { deleteSessionsUnusedSince } from "../queries/accounts/sessions.js";
 
 /** Deletes expired codes and sessions, and expired uploads that no record has attached. */
 export async function sweepExpiredRecords(context, abortSignal) {

@@ -8,7 +8,7 @@ import {
 } from "@townkeep/domain/timeSpans.js";
 import { ipKeyGenerator, rateLimit } from "express-rate-limit";
 
-import { findAccountByEmail } from "../queries/accounts.js";
+import { findAccountByEmail } from "../queries/accounts/accounts.js";
 
 const PASSWORD_WINDOW_MS = 15 * MINUTE_MS;
 

@@ -1,4 +1,4 @@
-import { assertCanUseAssets } from "../operations/assetAccess.js";
+import { assertCanUseAssets } from "../operations/assets/assetAccess.js";
 
 export function requireAssetAccess(context) {
   return (req, res, next) => {

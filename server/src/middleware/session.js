@@ -7,8 +7,8 @@ import {
 } from "@townkeep/domain/timeSpans.js";
 
 import { runWithWriteCheck } from "../db/writeQueue.js";
-import { findMemberByAccount } from "../queries/members.js";
-import { findSession, recordSessionUse } from "../queries/sessions.js";
+import { findMemberByAccount } from "../queries/accounts/members.js";
+import { findSession, recordSessionUse } from "../queries/accounts/sessions.js";
 import { hashSecret } from "../utils/secrets.js";
 
 export const SESSION_IDLE_TIMEOUT_MS = 30 * DAY_MS;

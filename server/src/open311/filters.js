@@ -1,4 +1,4 @@
-/** Translates the filters of the two Open311 lists into those of queries/pairedIssues.js. */
+/** Translates the filters of the two Open311 lists into those of queries/issues/pairedIssues.js. */
 import {
   createIntegerSchema,
   timestampSchema,

@@ -14,7 +14,7 @@ import { runWithWriteCheck } from "../db/writeQueue.js";
 import { toApiError } from "../middleware/errors.js";
 import { createRateLimit } from "../middleware/rateLimits.js";
 import { parseMultipartBody } from "../middleware/requestBody.js";
-import { findPairingByEndpoint } from "../queries/pairings.js";
+import { findPairingByEndpoint } from "../queries/issues/pairings.js";
 import { hashSecret } from "../utils/secrets.js";
 import { collectParameters } from "./parameters.js";
 import { serializeXml } from "./xml.js";

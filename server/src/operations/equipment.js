@@ -5,7 +5,7 @@ import {
   insertEquipment,
   updateEquipment,
 } from "../queries/equipment.js";
-import { applyEquipmentRate } from "./rates.js";
+import { applyEquipmentRate } from "./costs/rates.js";
 import { createOnce } from "./shared/createOnce.js";
 import { mergePatch } from "./shared/mergePatch.js";
 

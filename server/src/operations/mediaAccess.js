@@ -6,14 +6,14 @@ import {
   isOfficeMember,
 } from "@townkeep/domain/permissions.js";
 
-import { findChecklistItem } from "../queries/checklistItems.js";
+import { findChecklistItem } from "../queries/workOrders/checklistItems.js";
 import { findComment } from "../queries/comments.js";
-import { findInvoice } from "../queries/invoices.js";
-import { findIssue } from "../queries/issues.js";
-import { findLogEntry } from "../queries/logEntries.js";
+import { findInvoice } from "../queries/invoices/invoices.js";
+import { findIssue } from "../queries/issues/issues.js";
+import { findLogEntry } from "../queries/workLog/logEntries.js";
 import { findMedia, listLinkedRecordIds } from "../queries/media.js";
-import { findOutsideCost } from "../queries/outsideCosts.js";
-import { findWorkOrder } from "../queries/workOrders.js";
+import { findOutsideCost } from "../queries/costs/outsideCosts.js";
+import { findWorkOrder } from "../queries/workOrders/workOrders.js";
 import { canReadThread } from "./comments/threads.js";
 
 function canReadOrderRecord(db, member, { workOrderId }) {

@@ -9,13 +9,13 @@ import difference from "lodash/difference.js";
 import intersection from "lodash/intersection.js";
 
 import { composeUrgentAssignmentMail } from "../mail/messages.js";
-import { findMember } from "../queries/members.js";
+import { findMember } from "../queries/accounts/members.js";
 import {
   listActiveOfficeMembers,
   listAssignerIds,
 } from "../queries/notificationRecipients.js";
 import { hasUnreadNotification } from "../queries/notifications.js";
-import { findWorkOrder } from "../queries/workOrders.js";
+import { findWorkOrder } from "../queries/workOrders/workOrders.js";
 import { notify } from "./shared/notify.js";
 
 /** By the name of the status action. Assignees get all of them. */

@@ -3,10 +3,10 @@ import { hasPermission } from "@townkeep/domain/permissions.js";
 import memoize from "lodash/memoize.js";
 import omit from "lodash/omit.js";
 
-import { findAssetClass } from "../queries/assetClasses.js";
-import { listPastWork } from "../queries/assetHistory.js";
-import { getAssetTotals } from "../queries/assets.js";
-import { listConditionRatings } from "../queries/conditionRatings.js";
+import { findAssetClass } from "../queries/assets/assetClasses.js";
+import { listPastWork } from "../queries/assets/assetHistory.js";
+import { getAssetTotals } from "../queries/assets/assets.js";
+import { listConditionRatings } from "../queries/assets/conditionRatings.js";
 
 const RECENT_RATING_COUNT = 10;
 

@@ -1,8 +1,8 @@
-import { findAsset } from "../queries/assets.js";
+import { findAsset } from "../queries/assets/assets.js";
 import { listWorkOrderAuditEntries } from "../queries/auditLog.js";
-import { findProjectName } from "../queries/projects.js";
-import { findWorkOrder } from "../queries/workOrders.js";
-import { findWorkType } from "../queries/workTypes.js";
+import { findProjectName } from "../queries/costs/projects.js";
+import { findWorkOrder } from "../queries/workOrders/workOrders.js";
+import { findWorkType } from "../queries/planning/workTypes.js";
 
 /** By id field: the name of a record that the app has no stored list of. */
 const NAME_LOOKUPS = {

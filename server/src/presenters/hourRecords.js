@@ -7,7 +7,7 @@ import {
 } from "@townkeep/domain/timesheets/payPeriods.js";
 import mapValues from "lodash/mapValues.js";
 
-import { findOrganization } from "../queries/organizations.js";
+import { findOrganization } from "../queries/accounts/organizations.js";
 import { listAllApprovals } from "../queries/timesheets/approvals.js";
 import {
   isAssignedTo,

@@ -3,7 +3,7 @@ import { hasPermission } from "@townkeep/domain/permissions.js";
 import mapValues from "lodash/mapValues.js";
 import omit from "lodash/omit.js";
 
-import { findImportedRow } from "../queries/importedOrders.js";
+import { findImportedRow } from "../queries/imports/importedOrders.js";
 
 /** What an imported order brought with it, without the costs that `viewer` may not see. */
 export function presentImportedWork(db, viewer, workOrderId) {

@@ -2,9 +2,9 @@ import { ApiError } from "@townkeep/domain/errors.js";
 import { buildIssuer, findInvoicingError } from "@townkeep/domain/invoicing.js";
 import partition from "lodash/partition.js";
 
-import { listInvoiceOrders } from "../queries/invoices.js";
-import { findOrganization } from "../queries/organizations.js";
-import { listUnpricedOrderWork } from "../queries/unpricedWork.js";
+import { listInvoiceOrders } from "../queries/invoices/invoices.js";
+import { findOrganization } from "../queries/accounts/organizations.js";
+import { listUnpricedOrderWork } from "../queries/costs/unpricedWork.js";
 
 /** Adds `workOrders` and a draft's `unpricedWork`. An invoice that was never issued shows the organization's current details. */
 export function presentInvoiceDetail(db, invoice) {

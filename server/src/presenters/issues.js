@@ -10,10 +10,13 @@ import { NEARBY_RADIUS_METERS } from "@townkeep/domain/triage.js";
 import omit from "lodash/omit.js";
 import sortBy from "lodash/sortBy.js";
 
-import { listNearbyAssets } from "../queries/assets.js";
-import { findNextNewIssueId } from "../queries/issues.js";
-import { listWorkOrders, findWorkOrder } from "../queries/workOrders.js";
-import { findOrganization } from "../queries/organizations.js";
+import { listNearbyAssets } from "../queries/assets/assets.js";
+import { findNextNewIssueId } from "../queries/issues/issues.js";
+import {
+  listWorkOrders,
+  findWorkOrder,
+} from "../queries/workOrders/workOrders.js";
+import { findOrganization } from "../queries/accounts/organizations.js";
 import {
   listRelatedIssues,
   listRelatedJobs,

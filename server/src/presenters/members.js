@@ -1,4 +1,4 @@
-import { hasUnexpiredCode } from "../queries/oneTimeCodes.js";
+import { hasUnexpiredCode } from "../queries/accounts/oneTimeCodes.js";
 
 /** Gives a sent invite whose link no longer works the `inviteStatus` "expired". */
 export function presentMember({ db, clock }, member) {

@@ -1,4 +1,4 @@
-import { findLastReportTime } from "../queries/pairedIssues.js";
+import { findLastReportTime } from "../queries/issues/pairedIssues.js";
 
 export function getEndpointUrl({ publicUrl }, pairing) {
   return `${publicUrl}/open311/${pairing.endpointId}/`;

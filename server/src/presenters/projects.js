@@ -1,8 +1,8 @@
 import { toAmount } from "@townkeep/domain/money.js";
 import { COST_KINDS } from "@townkeep/domain/orderCost.js";
 
-import { getCentsColumn } from "../queries/costLineSql.js";
-import { sumProjectLedger } from "../queries/projects.js";
+import { getCentsColumn } from "../queries/costs/costLineSql.js";
+import { sumProjectLedger } from "../queries/costs/projects.js";
 
 /** Adds the sum of each of COST_KINDS under its `field`. */
 export function presentProjectDetail(db, project) {

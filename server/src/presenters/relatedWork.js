@@ -9,13 +9,13 @@ import unionBy from "lodash/unionBy.js";
 import {
   listCompletedJobsAtAddress,
   listNearbyCompletedJobs,
-} from "../queries/fieldJobs.js";
-import { listNearbyNewIssues } from "../queries/issues.js";
+} from "../queries/workOrders/fieldJobs.js";
+import { listNearbyNewIssues } from "../queries/issues/issues.js";
 import {
   listNewIssuesAtAddress,
   listUnfinishedOrdersAtAddress,
 } from "../queries/workAtAddress.js";
-import { listNearbyUnfinishedOrders } from "../queries/workOrders.js";
+import { listNearbyUnfinishedOrders } from "../queries/workOrders/workOrders.js";
 
 const MAX_RELATED_ORDERS = 10;
 const MAX_RELATED_ISSUES = 50;

@@ -1,4 +1,4 @@
-/** Shapes the integer sums of queries/reports.js for the API and for CSV. */
+/** Shapes the integer sums of queries/reports/reports.js for the API and for CSV. */
 import { sumAmounts, toAmount } from "@townkeep/domain/money.js";
 import { COST_KINDS } from "@townkeep/domain/orderCost.js";
 import {
@@ -14,7 +14,7 @@ import keyBy from "lodash/keyBy.js";
 import omit from "lodash/omit.js";
 import sumBy from "lodash/sumBy.js";
 
-import { getCentsColumn } from "../queries/costLineSql.js";
+import { getCentsColumn } from "../queries/costs/costLineSql.js";
 import { formatCsv } from "../utils/csv.js";
 
 const ASSIGNEE_ROW_LABELS = {

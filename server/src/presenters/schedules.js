@@ -7,16 +7,16 @@ import { chooseCurrentRound } from "@townkeep/domain/scheduleRounds.js";
 import omit from "lodash/omit.js";
 import pick from "lodash/pick.js";
 
-import { findAsset } from "../queries/assets.js";
-import { getAssigneesById } from "../queries/members.js";
+import { findAsset } from "../queries/assets/assets.js";
+import { getAssigneesById } from "../queries/accounts/members.js";
 import {
   findAdjacentPeriods,
   listCoveredAssetIds,
   listRunOrderIds,
   summarizeRound,
-} from "../queries/scheduleOrders.js";
-import { countScheduleTasks } from "../queries/scheduleTasks.js";
-import { findWorkOrder } from "../queries/workOrders.js";
+} from "../queries/planning/scheduleOrders.js";
+import { countScheduleTasks } from "../queries/planning/scheduleTasks.js";
+import { findWorkOrder } from "../queries/workOrders/workOrders.js";
 import { presentWorkOrders } from "./workOrders.js";
 
 export function presentSchedule(db, schedule, today) {

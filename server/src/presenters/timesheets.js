@@ -26,9 +26,9 @@ import mapValues from "lodash/mapValues.js";
 import unionBy from "lodash/unionBy.js";
 import uniq from "lodash/uniq.js";
 
-import { listAllMembers } from "../queries/members.js";
+import { listAllMembers } from "../queries/accounts/members.js";
 import { getMemberLabels } from "../queries/namesakes.js";
-import { findOrganization } from "../queries/organizations.js";
+import { findOrganization } from "../queries/accounts/organizations.js";
 import {
   findLatestApproval,
   listAllApprovals,

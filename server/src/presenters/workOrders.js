@@ -3,22 +3,22 @@ import { toAmount, toCents } from "@townkeep/domain/money.js";
 import { hasPermission, isOfficeMember } from "@townkeep/domain/permissions.js";
 import omit from "lodash/omit.js";
 
-import { findAsset } from "../queries/assets.js";
+import { findAsset } from "../queries/assets/assets.js";
 import {
   findFailureReportId,
   listAllChecklistItems,
-} from "../queries/checklistItems.js";
+} from "../queries/workOrders/checklistItems.js";
 import { listAllComments } from "../queries/comments.js";
-import { listOrderConditionRatings } from "../queries/conditionRatings.js";
-import { listAllEquipmentUses } from "../queries/equipmentUses.js";
-import { sumHiddenCosts } from "../queries/hiddenCosts.js";
-import { listAllLinkedIssues } from "../queries/issues.js";
-import { listAllLogEntries } from "../queries/logEntries.js";
-import { getAssigneesById, findMember } from "../queries/members.js";
+import { listOrderConditionRatings } from "../queries/assets/conditionRatings.js";
+import { listAllEquipmentUses } from "../queries/workLog/equipmentUses.js";
+import { sumHiddenCosts } from "../queries/costs/hiddenCosts.js";
+import { listAllLinkedIssues } from "../queries/issues/issues.js";
+import { listAllLogEntries } from "../queries/workLog/logEntries.js";
+import { getAssigneesById, findMember } from "../queries/accounts/members.js";
 import { getMemberLabels } from "../queries/namesakes.js";
-import { listAllOutsideCosts } from "../queries/outsideCosts.js";
-import { listOrderOverlaps } from "../queries/overlaps.js";
-import { listAllStatusChanges } from "../queries/statusChanges.js";
+import { listAllOutsideCosts } from "../queries/costs/outsideCosts.js";
+import { listOrderOverlaps } from "../queries/workLog/overlaps.js";
+import { listAllStatusChanges } from "../queries/workOrders/statusChanges.js";
 import { presentWorkOrderAudit } from "./auditLog.js";
 import { presentComment } from "./comments.js";
 import { presentImportedWork } from "./importedWork.js";

@@ -3,7 +3,7 @@ import difference from "lodash/difference.js";
 import omit from "lodash/omit.js";
 import pick from "lodash/pick.js";
 
-import { findWorkOrder } from "../queries/workOrders.js";
+import { findWorkOrder } from "../queries/workOrders/workOrders.js";
 
 /** The fields of `record` that hold what `patch` has just set. */
 function listWrittenFieldNames(record, patch) {

@@ -9,7 +9,7 @@ import {
   selectRows,
   updateRow,
 } from "../db/statements.js";
-import { reindexOrderById } from "./workOrderSearch.js";
+import { reindexOrderById } from "./workOrders/workOrderSearch.js";
 
 const SELECT_COMMENT = `
   SELECT seq, id, work_order_id AS workOrderId, issue_id AS issueId, asset_id AS assetId,

@@ -5,7 +5,7 @@ import { getBoundsAround, hasPosition } from "@townkeep/domain/geo.js";
 
 import { buildAddressFilter } from "../db/addressIndex.js";
 import { getStatement } from "../db/statements.js";
-import { findOrganization } from "./organizations.js";
+import { findOrganization } from "./accounts/organizations.js";
 
 // The circle is the ellipse that fits the bounds of getBoundsAround.
 const IN_CIRCLE = `org_id = @orgId AND lat BETWEEN @south AND @north

@@ -3,7 +3,7 @@ import { UNFINISHED_STATUSES } from "@townkeep/domain/lifecycle.js";
 
 import { buildAddressFilter } from "../db/addressIndex.js";
 import { selectRows } from "../db/statements.js";
-import { ISSUE_COLUMNS, mapIssue } from "./issues.js";
+import { ISSUE_COLUMNS, mapIssue } from "./issues/issues.js";
 
 // An address without a house number covers its whole street.
 const MAX_CANDIDATES = 100;

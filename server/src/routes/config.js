@@ -1,8 +1,11 @@
 import { Router } from "express";
 
 import { isLocalRequest } from "../middleware/clientAddress.js";
-import { isSetupCodeRequired, isSignUpOpen } from "../operations/accounts.js";
-import { hasAnyOrganization } from "../queries/organizations.js";
+import {
+  isSetupCodeRequired,
+  isSignUpOpen,
+} from "../operations/accounts/accounts.js";
+import { hasAnyOrganization } from "../queries/accounts/organizations.js";
 
 /** What the app needs to know about the server before anyone signs in. */
 export function createConfigRouter(context) {

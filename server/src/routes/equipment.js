@@ -9,7 +9,7 @@ import { Router } from "express";
 
 import { requirePermission } from "../middleware/requirePermission.js";
 import { createEquipment, patchEquipment } from "../operations/equipment.js";
-import { countRepriceableUses } from "../operations/rates.js";
+import { countRepriceableUses } from "../operations/costs/rates.js";
 import { findEquipment, listEquipment } from "../queries/equipment.js";
 import { sendCreateResult } from "../utils/responses.js";
 

@@ -1,6 +1,6 @@
 import { Router } from "express";
 
-import { hasAnyOrganization } from "../queries/organizations.js";
+import { hasAnyOrganization } from "../queries/accounts/organizations.js";
 
 export function createHealthRouter({ db }) {
   const router = Router();

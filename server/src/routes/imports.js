@@ -16,7 +16,7 @@ import {
   requireUploadedFile,
 } from "../middleware/requestBody.js";
 import { requirePermission } from "../middleware/requirePermission.js";
-import { listUndoableImports } from "../queries/imports.js";
+import { listUndoableImports } from "../queries/imports/imports.js";
 import { formatCsv } from "../utils/csv.js";
 
 function parseImportRequest(req, optionOverrides) {

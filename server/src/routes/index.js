@@ -6,51 +6,57 @@ import {
 import { parseJsonBody } from "../middleware/requestBody.js";
 import { requirePermission } from "../middleware/requirePermission.js";
 import { requireMembership, requireSession } from "../middleware/session.js";
-import { createAssetClassesRouter } from "./assetClasses.js";
-import { createAssetsRouter } from "./assets.js";
-import { createAuthRouter } from "./auth.js";
-import { createChecklistItemsRouter } from "./checklistItems.js";
+import { createAssetClassesRouter } from "./assets/assetClasses.js";
+import { createAssetsRouter } from "./assets/assets.js";
+import { createAuthRouter } from "./accounts/auth.js";
+import { createChecklistItemsRouter } from "./workOrders/checklistItems.js";
 import { createCommentsRouter } from "./comments.js";
-import { createConditionRatingsRouter } from "./conditionRatings.js";
+import { createConditionRatingsRouter } from "./assets/conditionRatings.js";
 import { createConfigRouter } from "./config.js";
-import { createCrewsRouter } from "./crews.js";
+import { createCrewsRouter } from "./planning/crews.js";
 import { createDashboardRouter } from "./dashboard.js";
-import { createDaySheetsRouter } from "./daySheets.js";
-import { createDistrictsRouter } from "./districts.js";
+import { createDaySheetsRouter } from "./planning/daySheets.js";
+import { createDistrictsRouter } from "./reports/districts.js";
 import { createEquipmentRouter } from "./equipment.js";
-import { createEquipmentUsesRouter } from "./equipmentUses.js";
+import { createEquipmentUsesRouter } from "./workLog/equipmentUses.js";
 import { createExportsRouter } from "./exports.js";
 import { createHealthRouter } from "./health.js";
 import { createImportsRouter } from "./imports.js";
-import { createInvitesRouter } from "./invites.js";
+import { createInvitesRouter } from "./accounts/invites.js";
 import { createInvoicesRouter } from "./invoices.js";
-import { createIssuesRouter } from "./issues.js";
-import { createLogEntriesRouter } from "./logEntries.js";
-import { createMaterialsRouter } from "./materials.js";
-import { createMeRouter } from "./me.js";
+import { createIssuesRouter } from "./issues/issues.js";
+import { createLogEntriesRouter } from "./workLog/logEntries.js";
+import { createMaterialsRouter } from "./stock/materials.js";
+import { createMeRouter } from "./accounts/me.js";
 import { createMediaRouter } from "./media.js";
-import { createMembersRouter } from "./members.js";
+import { createMembersRouter } from "./accounts/members.js";
 import { createNotificationsRouter } from "./notifications.js";
 import { createOpen311Router } from "./open311.js";
-import { createOrganizationsRouter } from "./organizations.js";
-import { createOtherHoursRouter } from "./otherHours.js";
-import { createOutsideCostsRouter } from "./outsideCosts.js";
-import { createPairingsRouter } from "./pairings.js";
+import { createOrganizationsRouter } from "./accounts/organizations.js";
+import { createOtherHoursRouter } from "./timesheets/otherHours.js";
+import { createOutsideCostsRouter } from "./costs/outsideCosts.js";
+import { createPairingsRouter } from "./issues/pairings.js";
 import { createPlaceHistoryRouter } from "./placeHistory.js";
-import { createProjectsRouter } from "./projects.js";
-import { createReportCsvRouter, createReportsRouter } from "./reports.js";
-import { createSavedReportsRouter } from "./savedReports.js";
-import { createSchedulesRouter } from "./schedules.js";
+import { createProjectsRouter } from "./costs/projects.js";
+import {
+  createReportCsvRouter,
+  createReportsRouter,
+} from "./reports/reports.js";
+import { createSavedReportsRouter } from "./reports/savedReports.js";
+import { createSchedulesRouter } from "./planning/schedules.js";
 import { createServerStatusRouter } from "./serverStatus.js";
-import { createStatusChangesRouter } from "./statusChanges.js";
-import { createStockItemsRouter, createStockMovementsRouter } from "./stock.js";
+import { createStatusChangesRouter } from "./workOrders/statusChanges.js";
+import {
+  createStockItemsRouter,
+  createStockMovementsRouter,
+} from "./stock/stock.js";
 import {
   createTimesheetApprovalsRouter,
   createTimesheetCsvRouter,
   createTimesheetsRouter,
-} from "./timesheets.js";
-import { createWorkOrdersRouter } from "./workOrders.js";
-import { createWorkTypesRouter } from "./workTypes.js";
+} from "./timesheets/timesheets.js";
+import { createWorkOrdersRouter } from "./workOrders/workOrders.js";
+import { createWorkTypesRouter } from "./planning/workTypes.js";
 
 /** Every API router as `[path, middleware, router]`. A body is parsed only after authentication. */
 export function createApiRouters(context) {

@@ -14,31 +14,34 @@ import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { createPaymentSchema } from "@townkeep/domain/schemas/payments.js";
 import { Router } from "express";
 
-import { requireBackingSheet } from "../operations/backingSheets.js";
-import { requireInvoice } from "../operations/invoiceDrafts.js";
+import { requireBackingSheet } from "../operations/invoices/backingSheets.js";
+import { requireInvoice } from "../operations/invoices/invoiceDrafts.js";
 import {
   createInvoiceLine,
   deleteInvoiceLine,
   patchInvoiceLine,
-} from "../operations/invoiceLines.js";
-import { billLateWork } from "../operations/invoiceOrders.js";
+} from "../operations/invoices/invoiceLines.js";
+import { billLateWork } from "../operations/invoices/invoiceOrders.js";
 import {
   applyInvoiceAction,
   createInvoice,
   patchInvoice,
-} from "../operations/invoices.js";
-import { createPayment, deletePayment } from "../operations/payments.js";
+} from "../operations/invoices/invoices.js";
+import {
+  createPayment,
+  deletePayment,
+} from "../operations/invoices/payments.js";
 import { getToday } from "../operations/shared/getToday.js";
 import {
   presentInvoiceDetail,
   presentInvoicePreview,
 } from "../presenters/invoices.js";
-import { listOrderPhotos } from "../queries/backingSheets.js";
+import { listOrderPhotos } from "../queries/invoices/backingSheets.js";
 import {
   listBillingParties,
   listInvoices,
   summarizeInvoices,
-} from "../queries/invoices.js";
+} from "../queries/invoices/invoices.js";
 import { sendCreateResult } from "../utils/responses.js";
 
 /** routes/index.js requires manageInvoices, before it parses the large body. */

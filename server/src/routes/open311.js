@@ -35,14 +35,14 @@ import {
   receivePairedComment,
   receivePairedIssue,
   requirePairedIssue,
-} from "../operations/pairedIssues.js";
+} from "../operations/issues/pairedIssues.js";
 import { getEndpointUrl } from "../presenters/pairings.js";
-import { findOrganization } from "../queries/organizations.js";
+import { findOrganization } from "../queries/accounts/organizations.js";
 import {
   findPairedIssue,
   listIssueUpdates,
   listPairedIssues,
-} from "../queries/pairedIssues.js";
+} from "../queries/issues/pairedIssues.js";
 
 const addFormats = (path) => [`${path}.json`, `${path}.xml`];
 

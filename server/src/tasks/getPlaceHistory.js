@@ -5,12 +5,12 @@ import difference from "lodash/difference.js";
 import unionBy from "lodash/unionBy.js";
 
 import { presentWorkOrderDetail } from "../presenters/workOrders.js";
-import { findAsset } from "../queries/assets.js";
+import { findAsset } from "../queries/assets/assets.js";
 import { listAllComments } from "../queries/comments.js";
-import { findConditionRating } from "../queries/conditionRatings.js";
-import { findIssue } from "../queries/issues.js";
+import { findConditionRating } from "../queries/assets/conditionRatings.js";
+import { findIssue } from "../queries/issues/issues.js";
 import { listPlaceRecordIds } from "../queries/placeHistory.js";
-import { findWorkOrder } from "../queries/workOrders.js";
+import { findWorkOrder } from "../queries/workOrders/workOrders.js";
 
 const MAX_RECORD_COUNT = 1000;
 

@@ -1,6 +1,6 @@
-import { listAssetClusters } from "../queries/assets.js";
-import { listIssueClusters } from "../queries/issues.js";
-import { listWorkOrderClusters } from "../queries/workOrders.js";
+import { listAssetClusters } from "../queries/assets/assets.js";
+import { listIssueClusters } from "../queries/issues/issues.js";
+import { listWorkOrderClusters } from "../queries/workOrders/workOrders.js";
 
 const QUERIES_BY_LAYER = {
   assets: listAssetClusters,

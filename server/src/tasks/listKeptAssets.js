@@ -1,5 +1,5 @@
 import { presentAssetDetails } from "../presenters/assets.js";
-import { listAssetsAroundOrders } from "../queries/nearestAssets.js";
+import { listAssetsAroundOrders } from "../queries/assets/nearestAssets.js";
 
 export const LIST_KEPT_ASSETS_TASK = import.meta.url;
 

@@ -1,9 +1,12 @@
 import { buildClaim } from "@townkeep/domain/claims/buildClaim.js";
 
 import { createClaimWorkbook } from "../exports/claimWorkbook.js";
-import { listClaimRecords } from "../queries/claimRecords.js";
-import { findOrganization } from "../queries/organizations.js";
-import { findProject, sumProjectImportedCost } from "../queries/projects.js";
+import { listClaimRecords } from "../queries/costs/claimRecords.js";
+import { findOrganization } from "../queries/accounts/organizations.js";
+import {
+  findProject,
+  sumProjectImportedCost,
+} from "../queries/costs/projects.js";
 
 const SERIALIZERS = { json: JSON.stringify, xlsx: createClaimWorkbook };
 

@@ -7,21 +7,21 @@ import {
   presentReport,
   presentReportOrder,
 } from "../presenters/reports.js";
-import { listDistrictBacklogs } from "../queries/orderDistricts.js";
-import { findOrganization } from "../queries/organizations.js";
-import { getReportBudgets } from "../queries/reportBudgets.js";
-import { buildReportFilter } from "../queries/reportGroups.js";
+import { listDistrictBacklogs } from "../queries/reports/orderDistricts.js";
+import { findOrganization } from "../queries/accounts/organizations.js";
+import { getReportBudgets } from "../queries/reports/reportBudgets.js";
+import { buildReportFilter } from "../queries/reports/reportGroups.js";
 import {
   getReportQuantities,
   mayHaveQuantities,
-} from "../queries/reportQuantities.js";
-import { getReportResponse } from "../queries/reportResponse.js";
+} from "../queries/reports/reportQuantities.js";
+import { getReportResponse } from "../queries/reports/reportResponse.js";
 import {
   countReportOrders,
   listReportRowOrders,
   listReportRows,
-} from "../queries/reports.js";
-import { listUnpricedReportWork } from "../queries/unpricedWork.js";
+} from "../queries/reports/reports.js";
+import { listUnpricedReportWork } from "../queries/costs/unpricedWork.js";
 
 const NO_FIGURES = { total: {}, byKey: new Map() };
 

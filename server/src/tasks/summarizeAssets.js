@@ -1,4 +1,4 @@
-import { summarizeAssets } from "../queries/assets.js";
+import { summarizeAssets } from "../queries/assets/assets.js";
 
 export const SUMMARIZE_ASSETS_TASK = import.meta.url;
 

@@ -1,4 +1,4 @@
-import { getWorkOrderTotals } from "../queries/workOrderTotals.js";
+import { getWorkOrderTotals } from "../queries/workOrders/workOrderTotals.js";
 
 export const SUMMARIZE_WORK_ORDERS_TASK = import.meta.url;
 

@@ -4,8 +4,8 @@ import {
   presentWorkLogRows,
 } from "../presenters/workLog.js";
 import { getAssetLabels, getMemberLabels } from "../queries/namesakes.js";
-import { findOrganization } from "../queries/organizations.js";
-import { iterateWorkRecords } from "../queries/workLog.js";
+import { findOrganization } from "../queries/accounts/organizations.js";
+import { iterateWorkRecords } from "../queries/workLog/workLog.js";
 
 export const WRITE_WORK_LOG_TASK = import.meta.url;
 

@@ -1,7 +1,7 @@
 import {
   buildBoardRows,
   getDropValues,
-} from "@townkeep/mobile/src/utils/board";
+} from "@townkeep/mobile/src/utils/planning/board";
 
 test.each([
   ["out of a row replaces only that person", ["ana"], ["eve"], ["carl", "eve"]],

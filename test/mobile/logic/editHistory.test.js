@@ -1,4 +1,4 @@
-import { describeAuditEntry } from "@townkeep/mobile/src/utils/describeAuditEntry";
+import { describeAuditEntry } from "@townkeep/mobile/src/utils/edits/describeAuditEntry";
 
 test.each([
   ["an upload", [], ["a"], "Photo added to log entry"],

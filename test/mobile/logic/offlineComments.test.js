@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { buildFieldJob } from "@townkeep/mobile/src/utils/buildFieldJob";
+import { buildFieldJob } from "@townkeep/mobile/src/utils/workLog/buildFieldJob";
 import {
   buildOrderThread,
   queueComment,

@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import { overlayRecords } from "@townkeep/mobile/src/store/outbox/overlay";
 import { RECORD_TYPES } from "@townkeep/mobile/src/store/outbox/recordTypes";
 import { describeRejection } from "@townkeep/mobile/src/store/outbox/rejections";
-import { buildTarget } from "@townkeep/mobile/src/utils/workRecords";
+import { buildTarget } from "@townkeep/mobile/src/utils/workLog/workRecords";
 
 import { setUpCrewFixture } from "../support/crewFixture";
 

@@ -6,12 +6,12 @@ import {
   readAcceptedItems,
 } from "@townkeep/mobile/src/store/outbox/acceptedItems";
 import { describeRejection } from "@townkeep/mobile/src/store/outbox/rejections";
-import { buildFieldJob } from "@townkeep/mobile/src/utils/buildFieldJob";
+import { buildFieldJob } from "@townkeep/mobile/src/utils/workLog/buildFieldJob";
 import {
   buildOrderThread,
   queueComment,
 } from "@townkeep/mobile/src/utils/threads";
-import { buildTarget } from "@townkeep/mobile/src/utils/workRecords";
+import { buildTarget } from "@townkeep/mobile/src/utils/workLog/workRecords";
 
 import { setUpCrewFixture } from "../support/crewFixture";
 

@@ -1,4 +1,4 @@
-import { searchWorkOrders } from "@townkeep/mobile/src/utils/searchWorkOrders";
+import { searchWorkOrders } from "@townkeep/mobile/src/utils/workOrders/searchWorkOrders";
 
 const WORK_ORDERS = [
   { number: 120, title: "Inspect", assetName: "Hydrant", assetTag: "H-7" },

@@ -4,7 +4,7 @@ import {
   inferStartDate,
   parseDurationMs,
   toWallTimes,
-} from "@townkeep/mobile/src/utils/spanEditing";
+} from "@townkeep/mobile/src/utils/workLog/spanEditing";
 
 const TIME_ZONE = "America/New_York";
 

@@ -10,7 +10,7 @@ import {
   buildStatusChange,
   buildTarget,
   moveRecord,
-} from "@townkeep/mobile/src/utils/workRecords";
+} from "@townkeep/mobile/src/utils/workLog/workRecords";
 import mapValues from "lodash/mapValues";
 
 import { createInMemoryApi } from "../../../dev/standIns/inMemoryApi";

@@ -1,6 +1,6 @@
 import { mailedCodeSchema } from "@townkeep/domain/schemas/accounts.js";
 
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { parseCodeOrLink } from "../../utils/links";
 import TextField from "../form/TextField";
 import AuthForm from "./AuthForm";

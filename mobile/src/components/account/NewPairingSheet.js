@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { createPairingSchema } from "@townkeep/domain/schemas/pairings.js";
 
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";

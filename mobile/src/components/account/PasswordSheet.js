@@ -1,6 +1,6 @@
 import { changePasswordSchema } from "@townkeep/domain/schemas/accounts.js";
 
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";

@@ -1,7 +1,7 @@
 import { createMemberSchema } from "@townkeep/domain/schemas/members.js";
 import pick from "lodash/pick";
 
-import { useRecordForm } from "../../hooks/useRecordForm";
+import { useRecordForm } from "../../hooks/forms/useRecordForm";
 import { useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
 import { synchronize } from "../../store/backgroundSync";

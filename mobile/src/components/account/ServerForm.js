@@ -2,7 +2,7 @@ import { createFieldError } from "@townkeep/domain/errors.js";
 import { formatCount } from "@townkeep/domain/format.js";
 import { z } from "zod/v3";
 
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
 import { parseServerUrl } from "../../utils/links";

@@ -11,7 +11,7 @@ import { allowBlank } from "@townkeep/domain/schemas/fields.js";
 import { z } from "zod/v3";
 
 import { useAssetClass } from "../../hooks/useAssets";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { NO_REGISTER_FILTERS } from "../../utils/assetFilters";
 import CheckboxField from "../form/CheckboxField";
 import ChipsField from "../form/ChipsField";

@@ -7,9 +7,9 @@ import pick from "lodash/pick";
 
 import { fetchAllPages } from "../../api/fetchAllPages";
 import { useAction, useLocalAction } from "../../hooks/useAction";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
-import { describeSkippedRecords } from "../../utils/describeSkippedRecords";
+import { describeSkippedRecords } from "../../utils/edits/describeSkippedRecords";
 import FormSheet from "../form/FormSheet";
 import SelectionBar from "../layout/SelectionBar";
 import Button from "../ui/Button";

@@ -3,7 +3,7 @@ import { FIELD_KIND_LABELS } from "@townkeep/domain/assetClasses.js";
 import { createFieldError } from "@townkeep/domain/errors.js";
 import { classFieldFormSchema } from "@townkeep/domain/schemas/assetClasses.js";
 
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { toOptions } from "../../utils/text";
 import FormSheet from "../form/FormSheet";
 import PickerField from "../form/PickerField";

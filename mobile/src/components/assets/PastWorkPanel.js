@@ -2,7 +2,7 @@ import { CATEGORY_LABELS, getLabel } from "@townkeep/domain/enums.js";
 
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
 import { useFormat } from "../../hooks/useFormat";
-import { describeOrderStatus } from "../../utils/orderStatus";
+import { describeOrderStatus } from "../../utils/workOrders/orderStatus";
 import { joinFacts } from "../../utils/text";
 import Panel from "../ui/Panel";
 import Timeline from "../ui/Timeline";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { listFailedItems } from "@townkeep/domain/checklists.js";
 
-import { useChecklistAnswers } from "../../hooks/useChecklistAnswers";
+import { useChecklistAnswers } from "../../hooks/workOrders/useChecklistAnswers";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import SyncTag from "../outbox/SyncTag";
 import Button from "../ui/Button";

@@ -1,6 +1,6 @@
 import { failureSchema } from "@townkeep/domain/schemas/checklistItems.js";
 
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";
 import PhotosField from "../photos/PhotosField";

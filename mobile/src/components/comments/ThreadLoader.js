@@ -1,7 +1,7 @@
 import isEmpty from "lodash/isEmpty";
 
 import { useRecordThread } from "../../hooks/useRecordThread";
-import { useWorkOrderOrStub } from "../../hooks/useWorkOrderOrStub";
+import { useWorkOrderOrStub } from "../../hooks/workOrders/useWorkOrderOrStub";
 import { buildOrderThread } from "../../utils/threads";
 import LoadingScreen from "../layout/LoadingScreen";
 import ScrollScreen from "../layout/ScrollScreen";

@@ -1,9 +1,9 @@
 import intersection from "lodash/intersection";
 import { useWatch } from "react-hook-form";
 
-import { useCrews } from "../../hooks/useCrews";
+import { useCrews } from "../../hooks/planning/useCrews";
 import { usePermission } from "../../hooks/useSession";
-import { listOrderCrews } from "../../utils/crews";
+import { listOrderCrews } from "../../utils/planning/crews";
 import CrewChip from "./CrewChip";
 
 function listAvailableIds(records) {

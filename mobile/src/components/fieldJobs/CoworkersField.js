@@ -3,7 +3,7 @@ import sortBy from "lodash/sortBy";
 import without from "lodash/without";
 import { useController } from "react-hook-form";
 
-import { useCrews } from "../../hooks/useCrews";
+import { useCrews } from "../../hooks/planning/useCrews";
 import { usePickList } from "../../hooks/usePickList";
 import { useSession } from "../../hooks/useSession";
 import { getDisplayName } from "../../utils/text";

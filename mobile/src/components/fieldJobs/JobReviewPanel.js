@@ -3,7 +3,7 @@ import noop from "lodash/noop";
 import { useAction } from "../../hooks/useAction";
 import { useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/useSession";
-import { useTriage } from "../../hooks/useTriage";
+import { useTriage } from "../../hooks/planning/useTriage";
 import { useRuntime } from "../../services/RuntimeContext";
 import IssueRow from "../issues/IssueRow";
 import Button from "../ui/Button";

@@ -1,6 +1,6 @@
 import { useController } from "react-hook-form";
 
-import { useCrews } from "../../hooks/useCrews";
+import { useCrews } from "../../hooks/planning/useCrews";
 import CrewChip from "../crews/CrewChip";
 import MembersField from "./MembersField";
 

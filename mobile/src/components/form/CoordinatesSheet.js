@@ -1,6 +1,6 @@
 import { coordinatesFormSchema } from "@townkeep/domain/schemas/coordinates.js";
 
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import FormSheet from "./FormSheet";
 import TextField from "./TextField";
 

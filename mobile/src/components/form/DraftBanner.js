@@ -1,4 +1,4 @@
-import { useDiscardDraft } from "../../hooks/useDraft";
+import { useDiscardDraft } from "../../hooks/forms/useDraft";
 import Banner from "../ui/Banner";
 
 /** Says that the form was restored from the draft `draftName`, and offers to discard it. */

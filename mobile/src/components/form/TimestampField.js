@@ -3,7 +3,7 @@ import { useController } from "react-hook-form";
 
 import { useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
-import { fromWallTimes, toWallTimes } from "../../utils/spanEditing";
+import { fromWallTimes, toWallTimes } from "../../utils/workLog/spanEditing";
 import ChipChoice from "../ui/ChipChoice";
 import { DateTimeControl } from "./DateField";
 import Field from "./Field";

@@ -9,7 +9,7 @@ import { space } from "../../constants/spacing";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useOfflineReadiness } from "../../hooks/useOfflineReadiness";
 import { useIsOffline, useSession } from "../../hooks/useSession";
-import { useOutboxItems } from "../../hooks/useWorkOrders";
+import { useOutboxItems } from "../../hooks/workOrders/useWorkOrders";
 import NotificationBell from "../layout/NotificationBell";
 import HeroCard from "../ui/HeroCard";
 import IconButton from "../ui/IconButton";

@@ -7,7 +7,7 @@ import { palette } from "../../constants/colors";
 import { corners } from "../../constants/corners";
 import { space } from "../../constants/spacing";
 import { useApiQuery } from "../../hooks/useApiQuery";
-import { useRecordForm } from "../../hooks/useRecordForm";
+import { useRecordForm } from "../../hooks/forms/useRecordForm";
 import { useVisibleRows } from "../../hooks/useVisibleRows";
 import FormSheet from "../form/FormSheet";
 import Field from "../form/Field";

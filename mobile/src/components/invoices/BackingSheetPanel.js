@@ -3,7 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useAction } from "../../hooks/useAction";
 import { useApiQuery } from "../../hooks/useApiQuery";
-import { useDraftWrites } from "../../hooks/useDraftWrites";
+import { useDraftWrites } from "../../hooks/forms/useDraftWrites";
 import { listPhotos } from "../../utils/photos";
 import PhotoGrid from "../photos/PhotoGrid";
 import Banner from "../ui/Banner";

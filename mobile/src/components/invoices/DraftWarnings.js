@@ -1,9 +1,9 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useAction } from "../../hooks/useAction";
-import { useDraftWrites } from "../../hooks/useDraftWrites";
+import { useDraftWrites } from "../../hooks/forms/useDraftWrites";
 import { useFormat } from "../../hooks/useFormat";
-import { listDraftWarnings } from "../../utils/invoiceFacts";
+import { listDraftWarnings } from "../../utils/finance/invoiceFacts";
 import Banner from "../ui/Banner";
 import UnpricedWorkBanner from "./UnpricedWorkBanner";
 

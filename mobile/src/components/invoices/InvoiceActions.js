@@ -10,7 +10,7 @@ import {
   describePayments,
   formatDueDate,
   listDraftWarnings,
-} from "../../utils/invoiceFacts";
+} from "../../utils/finance/invoiceFacts";
 import Button from "../ui/Button";
 import Row from "../ui/Row";
 

@@ -1,7 +1,10 @@
 import { formatCount } from "@townkeep/domain/format.js";
 
 import { useFormat } from "../../hooks/useFormat";
-import { formatDueDate, formatLateness } from "../../utils/invoiceFacts";
+import {
+  formatDueDate,
+  formatLateness,
+} from "../../utils/finance/invoiceFacts";
 import { joinFacts } from "../../utils/text";
 import Card from "../ui/Card";
 import IconCaption from "../ui/IconCaption";

@@ -4,7 +4,7 @@ import { calculateLineCents, toAmount } from "@townkeep/domain/money.js";
 import { isPercentageLine } from "@townkeep/domain/percentageLines.js";
 
 import { useAction } from "../../hooks/useAction";
-import { useDraftWrites } from "../../hooks/useDraftWrites";
+import { useDraftWrites } from "../../hooks/forms/useDraftWrites";
 import { useFormat } from "../../hooks/useFormat";
 import { useVisibleRows } from "../../hooks/useVisibleRows";
 import { useRuntime } from "../../services/RuntimeContext";

@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { listBilledOrders } from "@townkeep/domain/invoiceLines.js";
 
 import { useAction } from "../../hooks/useAction";
-import { useDraftWrites } from "../../hooks/useDraftWrites";
+import { useDraftWrites } from "../../hooks/forms/useDraftWrites";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { useVisibleRows } from "../../hooks/useVisibleRows";

@@ -1,6 +1,6 @@
 import { createInvoiceSchema } from "@townkeep/domain/schemas/invoices.js";
 
-import { useRecordForm } from "../../hooks/useRecordForm";
+import { useRecordForm } from "../../hooks/forms/useRecordForm";
 import { useRuntime } from "../../services/RuntimeContext";
 import FormSheet from "../form/FormSheet";
 import BillingPartyFields from "./BillingPartyFields";

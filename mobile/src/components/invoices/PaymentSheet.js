@@ -1,11 +1,11 @@
 import { useRef } from "react";
 import { createPaymentFormSchema } from "@townkeep/domain/schemas/payments.js";
 
-import { useCreateOnce } from "../../hooks/useCreateOnce";
+import { useCreateOnce } from "../../hooks/forms/useCreateOnce";
 import { useFormat } from "../../hooks/useFormat";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
-import { describePayments } from "../../utils/invoiceFacts";
+import { describePayments } from "../../utils/finance/invoiceFacts";
 import DateField from "../form/DateField";
 import FieldRow from "../form/FieldRow";
 import FormSheet from "../form/FormSheet";

@@ -4,7 +4,7 @@ import { formatCalendarDate } from "@townkeep/domain/format.js";
 import { useAction } from "../../hooks/useAction";
 import { useFormat } from "../../hooks/useFormat";
 import { useRuntime } from "../../services/RuntimeContext";
-import { describePayment } from "../../utils/invoiceFacts";
+import { describePayment } from "../../utils/finance/invoiceFacts";
 import { joinFacts } from "../../utils/text";
 import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";

@@ -1,7 +1,7 @@
 import { formatNumber } from "@townkeep/domain/format.js";
 import { priceWorkFormSchema } from "@townkeep/domain/schemas/invoices.js";
 
-import { useRecordForm } from "../../hooks/useRecordForm";
+import { useRecordForm } from "../../hooks/forms/useRecordForm";
 import { useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
 import FormSheet from "../form/FormSheet";

@@ -1,4 +1,4 @@
-import { formatOrderNumbers } from "../../utils/invoiceFacts";
+import { formatOrderNumbers } from "../../utils/finance/invoiceFacts";
 import Banner from "../ui/Banner";
 
 export default function UnavailableOrdersBanner({ workOrders, action }) {

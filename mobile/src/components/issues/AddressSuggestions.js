@@ -8,7 +8,7 @@ import { CATEGORY_APPEARANCE } from "../../constants/appearance";
 import { useApiQuery } from "../../hooks/useApiQuery";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
-import { describeOrderStatus } from "../../utils/orderStatus";
+import { describeOrderStatus } from "../../utils/workOrders/orderStatus";
 import { getWorkOrderName, joinFacts } from "../../utils/text";
 import InsetPanel from "../ui/InsetPanel";
 import ListRow from "../ui/ListRow";

@@ -5,10 +5,10 @@ import pick from "lodash/pick";
 import pickBy from "lodash/pickBy";
 import { useFormState } from "react-hook-form";
 
-import { useLastDispatch } from "../../hooks/useLastDispatch";
+import { useLastDispatch } from "../../hooks/planning/useLastDispatch";
 import { usePickList } from "../../hooks/usePickList";
-import { usePinRule } from "../../hooks/usePinRule";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { usePinRule } from "../../hooks/location/usePinRule";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
 import AssigneesField from "../form/AssigneesField";
 import DueDateField from "../form/DueDateField";

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { wasReportedAfterFinish } from "@townkeep/domain/triage.js";
 
 import { useFormat } from "../../hooks/useFormat";
-import { buildEarlierFinishQuestion } from "../../hooks/useTriage";
+import { buildEarlierFinishQuestion } from "../../hooks/planning/useTriage";
 import { ConfirmationDialog } from "../layout/FeedbackHost";
 import Button from "../ui/Button";
 import WorkOrderPickerSheet from "../workOrders/WorkOrderPickerSheet";

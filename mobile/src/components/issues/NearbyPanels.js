@@ -4,7 +4,7 @@ import xor from "lodash/xor";
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
-import { describeOrderStatus } from "../../utils/orderStatus";
+import { describeOrderStatus } from "../../utils/workOrders/orderStatus";
 import {
   describeDistance,
   getWorkOrderName,

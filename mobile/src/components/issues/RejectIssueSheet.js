@@ -2,7 +2,7 @@ import { formatCount } from "@townkeep/domain/format.js";
 import { rejectIssueSchema } from "@townkeep/domain/schemas/issues.js";
 import { OUTCOME_MAIL_DELAY_MINUTES } from "@townkeep/domain/triage.js";
 
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useSession } from "../../hooks/useSession";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";

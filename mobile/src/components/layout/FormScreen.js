@@ -2,7 +2,7 @@ import { StyleSheet } from "react-native";
 
 import { sizes } from "../../constants/spacing";
 import { useIsWide } from "../../hooks/useIsWide";
-import { useLeaveGuard } from "../../hooks/useLeaveGuard";
+import { useLeaveGuard } from "../../hooks/forms/useLeaveGuard";
 import FormError from "../form/FormError";
 import SubmitButton from "../form/SubmitButton";
 import Row from "../ui/Row";

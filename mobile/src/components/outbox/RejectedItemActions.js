@@ -9,7 +9,7 @@ import { getRecordType } from "../../store/outbox/recordTypes";
 import { canEditItem, canMoveItem } from "../../store/outbox/rejections";
 import { isCreateItem, needsAttention } from "../../store/outbox/sendOrder";
 import { describeDiscard } from "../../utils/describeOutboxItem";
-import { moveRecord } from "../../utils/workRecords";
+import { moveRecord } from "../../utils/workLog/workRecords";
 import Button from "../ui/Button";
 import Row from "../ui/Row";
 import MoveToSheet from "../workLog/MoveToSheet";

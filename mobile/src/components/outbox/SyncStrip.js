@@ -7,7 +7,7 @@ import { sizes, space } from "../../constants/spacing";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useFormat } from "../../hooks/useFormat";
 import { useIsOffline, useMemberValue } from "../../hooks/useSession";
-import { useOutboxItems } from "../../hooks/useWorkOrders";
+import { useOutboxItems } from "../../hooks/workOrders/useWorkOrders";
 import { needsAttention } from "../../store/outbox/sendOrder";
 import { joinFacts } from "../../utils/text";
 import Icon from "../ui/Icon";

@@ -2,7 +2,7 @@ import { hasPosition } from "@townkeep/domain/geo.js";
 import { placeSearchSchema } from "@townkeep/domain/schemas/placeHistory.js";
 import { useWatch } from "react-hook-form";
 
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import DateField from "../form/DateField";
 import FieldRow from "../form/FieldRow";
 import LocationField from "../form/LocationField";

@@ -1,7 +1,7 @@
 import groupBy from "lodash/groupBy";
 import sortBy from "lodash/sortBy";
 
-import { formatDay } from "../../utils/board";
+import { formatDay } from "../../utils/planning/board";
 import Panel from "../ui/Panel";
 import Stack from "../ui/Stack";
 import Tag from "../ui/Tag";

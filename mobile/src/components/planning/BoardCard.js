@@ -12,7 +12,7 @@ import { tones } from "../../constants/colors";
 import { corners } from "../../constants/corners";
 import { sizes, space } from "../../constants/spacing";
 import { useFormat } from "../../hooks/useFormat";
-import { describeFailedCount } from "../../utils/orderStatus";
+import { describeFailedCount } from "../../utils/workOrders/orderStatus";
 import {
   getAssigneeNames,
   getWorkOrderName,

@@ -5,7 +5,7 @@ import { isUnfinished } from "@townkeep/domain/lifecycle.js";
 import { palette } from "../../constants/colors";
 import { corners } from "../../constants/corners";
 import { space } from "../../constants/spacing";
-import { formatDay } from "../../utils/board";
+import { formatDay } from "../../utils/planning/board";
 import Button from "../ui/Button";
 import Typography from "../ui/Typography";
 import BoardCard from "./BoardCard";

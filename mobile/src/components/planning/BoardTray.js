@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet } from "react-native";
 
 import { space } from "../../constants/spacing";
 import { toOptions } from "../../utils/text";
-import { ATTENTION_FILTER_LABELS } from "../../utils/workOrderFilters";
+import { ATTENTION_FILTER_LABELS } from "../../utils/workOrders/workOrderFilters";
 import Button from "../ui/Button";
 import Card from "../ui/Card";
 import ChipChoice from "../ui/ChipChoice";

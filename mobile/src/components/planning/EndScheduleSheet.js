@@ -1,6 +1,6 @@
 import { endScheduleSchema } from "@townkeep/domain/schemas/schedules.js";
 
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
 import CheckboxField from "../form/CheckboxField";
 import FormSheet from "../form/FormSheet";

@@ -2,10 +2,10 @@ import { createWorkOrderSchema } from "@townkeep/domain/schemas/workOrders.js";
 import pick from "lodash/pick";
 import { useController } from "react-hook-form";
 
-import { usePatchUnfinishedOrder } from "../../hooks/useBoardMoves";
+import { usePatchUnfinishedOrder } from "../../hooks/planning/useBoardMoves";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
-import { useRecordForm } from "../../hooks/useRecordForm";
-import { formatDay } from "../../utils/board";
+import { useRecordForm } from "../../hooks/forms/useRecordForm";
+import { formatDay } from "../../utils/planning/board";
 import AssigneesField from "../form/AssigneesField";
 import DateField from "../form/DateField";
 import FormSheet from "../form/FormSheet";

@@ -1,7 +1,7 @@
 import { formatCalendarDate, formatNumber } from "@townkeep/domain/format.js";
 import { describeRound } from "@townkeep/domain/scheduleRounds.js";
 
-import { UNFINISHED_FILTER } from "../../utils/workOrderFilters";
+import { UNFINISHED_FILTER } from "../../utils/workOrders/workOrderFilters";
 import Panel from "../ui/Panel";
 import ProgressBar from "../ui/ProgressBar";
 import Row from "../ui/Row";

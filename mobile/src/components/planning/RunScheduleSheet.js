@@ -3,7 +3,7 @@ import { formatCount } from "@townkeep/domain/format.js";
 import { runScheduleSchema } from "@townkeep/domain/schemas/schedules.js";
 
 import { useFormat } from "../../hooks/useFormat";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
 import DateField from "../form/DateField";
 import FormSheet from "../form/FormSheet";

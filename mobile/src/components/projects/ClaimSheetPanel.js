@@ -5,7 +5,10 @@ import { space } from "../../constants/spacing";
 import { useFormat } from "../../hooks/useFormat";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useVisibleRows } from "../../hooks/useVisibleRows";
-import { formatClaimCell, isNumericColumn } from "../../utils/claimCells";
+import {
+  formatClaimCell,
+  isNumericColumn,
+} from "../../utils/finance/claimCells";
 import { joinFacts } from "../../utils/text";
 import Button from "../ui/Button";
 import InsetPanel from "../ui/InsetPanel";

@@ -10,8 +10,8 @@ import moment from "moment-timezone";
 import { useWatch } from "react-hook-form";
 
 import { useFormat } from "../../hooks/useFormat";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { toWallTimes } from "../../utils/spanEditing";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
+import { toWallTimes } from "../../utils/workLog/spanEditing";
 import DateField from "../form/DateField";
 import Field from "../form/Field";
 import FieldRow from "../form/FieldRow";

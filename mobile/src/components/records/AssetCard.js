@@ -5,7 +5,7 @@ import {
 } from "@townkeep/domain/enums.js";
 
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
-import { formatDistance } from "../../utils/sortByDistance";
+import { formatDistance } from "../../utils/workOrders/sortByDistance";
 import { joinFacts } from "../../utils/text";
 import ConditionTag from "../assets/ConditionTag";
 import SyncTag from "../outbox/SyncTag";

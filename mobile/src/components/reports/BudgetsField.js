@@ -6,7 +6,7 @@ import { useFieldArray, useFormState, useWatch } from "react-hook-form";
 
 import { useFormat } from "../../hooks/useFormat";
 import { useSession } from "../../hooks/useSession";
-import { formatDateRange } from "../../utils/reportFigures";
+import { formatDateRange } from "../../utils/finance/reportFigures";
 import Field from "../form/Field";
 import FieldRow from "../form/FieldRow";
 import TextField from "../form/TextField";

@@ -1,7 +1,7 @@
 import { ROLLING_RANGE_LABELS } from "@townkeep/domain/reporting.js";
 import { dateRangeSchema } from "@townkeep/domain/schemas/reports.js";
 
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { toOptions } from "../../utils/text";
 import DateField from "../form/DateField";
 import FieldRow from "../form/FieldRow";

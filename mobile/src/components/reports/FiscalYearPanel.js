@@ -4,8 +4,11 @@ import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
 import { useHasRecords } from "../../hooks/useHasRecords";
 import { useReportDefinition } from "../../hooks/useReportDefinition";
-import { formatFigure, listKeyFigures } from "../../utils/reportFigures";
-import { toReportQuery } from "../../utils/reportParams";
+import {
+  formatFigure,
+  listKeyFigures,
+} from "../../utils/finance/reportFigures";
+import { toReportQuery } from "../../utils/finance/reportParams";
 import { joinFacts } from "../../utils/text";
 import Button from "../ui/Button";
 import ListRow from "../ui/ListRow";

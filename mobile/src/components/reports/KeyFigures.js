@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { useFormat } from "../../hooks/useFormat";
-import { listKeyFigures } from "../../utils/reportFigures";
+import { listKeyFigures } from "../../utils/finance/reportFigures";
 import { joinFacts } from "../../utils/text";
 import Row from "../ui/Row";
 import StatTile from "../ui/StatTile";

@@ -10,7 +10,7 @@ import {
   buildChart,
   formatAxisValue,
   shortenLabel,
-} from "../../utils/chartData";
+} from "../../utils/finance/chartData";
 import Row from "../ui/Row";
 import Stack from "../ui/Stack";
 import Typography from "../ui/Typography";

@@ -1,6 +1,6 @@
 import { REPORT_FIGURES } from "@townkeep/domain/reporting.js";
 
-import { describeChart } from "../../utils/chartData";
+import { describeChart } from "../../utils/finance/chartData";
 import Panel from "../ui/Panel";
 import SegmentTabs from "../ui/SegmentTabs";
 import ReportChart from "./ReportChart";

@@ -6,8 +6,8 @@ import xor from "lodash/xor";
 
 import { useHasRecords } from "../../hooks/useHasRecords";
 import { useIsWide } from "../../hooks/useIsWide";
-import { getRangeLabel } from "../../utils/reportFigures";
-import { getReportFilters } from "../../utils/reportParams";
+import { getRangeLabel } from "../../utils/finance/reportFigures";
+import { getReportFilters } from "../../utils/finance/reportParams";
 import { toOptions } from "../../utils/text";
 import Button from "../ui/Button";
 import Chip from "../ui/Chip";

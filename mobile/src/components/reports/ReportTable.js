@@ -10,7 +10,7 @@ import {
   formatFigure,
   listCellNotes,
   listTableFields,
-} from "../../utils/reportFigures";
+} from "../../utils/finance/reportFigures";
 import Button from "../ui/Button";
 import Touchable from "../ui/Touchable";
 import Typography from "../ui/Typography";

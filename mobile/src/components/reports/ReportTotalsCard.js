@@ -2,7 +2,7 @@ import { formatCount } from "@townkeep/domain/format.js";
 import { COST_PART_LABELS, listCostParts } from "@townkeep/domain/reporting.js";
 
 import { useFormat } from "../../hooks/useFormat";
-import { listTotals } from "../../utils/reportFigures";
+import { listTotals } from "../../utils/finance/reportFigures";
 import { joinFacts } from "../../utils/text";
 import FigureHero from "../ui/FigureHero";
 

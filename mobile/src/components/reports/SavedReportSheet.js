@@ -1,8 +1,8 @@
 import { createSavedReportSchema } from "@townkeep/domain/schemas/reports.js";
 
-import { useRecordForm } from "../../hooks/useRecordForm";
+import { useRecordForm } from "../../hooks/forms/useRecordForm";
 import { useRuntime } from "../../services/RuntimeContext";
-import { getRangeLabel } from "../../utils/reportFigures";
+import { getRangeLabel } from "../../utils/finance/reportFigures";
 import ChoiceField from "../form/ChoiceField";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";

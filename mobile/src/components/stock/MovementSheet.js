@@ -1,7 +1,7 @@
 import { createStockMovementSchema } from "@townkeep/domain/schemas/stock.js";
 
-import { useCreateOnce } from "../../hooks/useCreateOnce";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useCreateOnce } from "../../hooks/forms/useCreateOnce";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";

@@ -1,4 +1,4 @@
-import { useIsApproved } from "../../hooks/useOwnHours";
+import { useIsApproved } from "../../hooks/timesheets/useOwnHours";
 import Banner from "../ui/Banner";
 
 /** Warns a field worker that the server will refuse a change to their record `id`. */

@@ -9,14 +9,14 @@ import { OTHER_HOURS_LABELS } from "@townkeep/domain/timesheets/hourLines.js";
 import pick from "lodash/pick";
 import { useWatch } from "react-hook-form";
 
-import { useAssertUnchanged } from "../../hooks/useAssertUnchanged";
-import { useConflictForm } from "../../hooks/useConflictForm";
+import { useAssertUnchanged } from "../../hooks/forms/useAssertUnchanged";
+import { useConflictForm } from "../../hooks/forms/useConflictForm";
 import { useFormat } from "../../hooks/useFormat";
-import { useIsApproved } from "../../hooks/useOwnHours";
+import { useIsApproved } from "../../hooks/timesheets/useOwnHours";
 import { usePickList } from "../../hooks/usePickList";
 import { usePermission, useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
-import { getChangedFields } from "../../utils/getChangedFields";
+import { getChangedFields } from "../../utils/edits/getChangedFields";
 import {
   OTHER_HOURS_FIELD_NAMES,
   queueOtherHours,

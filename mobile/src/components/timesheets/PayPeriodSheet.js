@@ -2,7 +2,7 @@ import { payPeriodSchema } from "@townkeep/domain/schemas/timesheets.js";
 import { PAY_PERIOD_LABELS } from "@townkeep/domain/timesheets/payPeriods.js";
 import { useWatch } from "react-hook-form";
 
-import { useRecordForm } from "../../hooks/useRecordForm";
+import { useRecordForm } from "../../hooks/forms/useRecordForm";
 import { useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
 import { toOptions } from "../../utils/text";

@@ -1,6 +1,6 @@
 import { getTotalHours } from "@townkeep/domain/timesheets/hourLines.js";
 
-import { useTimesheetPrinting } from "../../hooks/useTimesheetPrinting";
+import { useTimesheetPrinting } from "../../hooks/timesheets/useTimesheetPrinting";
 import { joinFacts } from "../../utils/text";
 import { describeFigures, formatHours } from "../../utils/timesheets";
 import IconButton from "../ui/IconButton";

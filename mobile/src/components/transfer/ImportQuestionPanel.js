@@ -1,7 +1,7 @@
 import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
 import { epsgAnswerSchema } from "@townkeep/domain/schemas/imports.js";
 
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import SubmitButton from "../form/SubmitButton";
 import TextField from "../form/TextField";
 import Button from "../ui/Button";

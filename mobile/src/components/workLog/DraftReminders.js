@@ -2,7 +2,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useStore } from "zustand";
 import { useShallow } from "zustand/react/shallow";
 
-import { useDiscardDraft } from "../../hooks/useDraft";
+import { useDiscardDraft } from "../../hooks/forms/useDraft";
 import { useRuntime } from "../../services/RuntimeContext";
 import { getLogDraftName, LOG_DRAFT_PREFIX } from "../../store/timer";
 import { getShortOrderName } from "../../utils/text";

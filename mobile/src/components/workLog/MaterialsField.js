@@ -4,7 +4,7 @@ import { useFieldArray, useWatch } from "react-hook-form";
 
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useFormat } from "../../hooks/useFormat";
-import { useHasStockItems } from "../../hooks/useHasStockItems";
+import { useHasStockItems } from "../../hooks/workLog/useHasStockItems";
 import { usePickList } from "../../hooks/usePickList";
 import { joinFacts } from "../../utils/text";
 import Field from "../form/Field";

@@ -6,7 +6,7 @@ import { getDurationMs, HOUR_MS } from "@townkeep/domain/timeSpans.js";
 
 import { space } from "../../constants/spacing";
 import { useFormat } from "../../hooks/useFormat";
-import { useSpanInputs } from "../../hooks/useSpanInputs";
+import { useSpanInputs } from "../../hooks/workLog/useSpanInputs";
 import { joinFacts } from "../../utils/text";
 import { DateTimeControl } from "../form/DateField";
 import Field from "../form/Field";

@@ -7,7 +7,7 @@ import groupBy from "lodash/groupBy";
 import { useWatch } from "react-hook-form";
 
 import { useFormat } from "../../hooks/useFormat";
-import { useOverlaps } from "../../hooks/useOverlaps";
+import { useOverlaps } from "../../hooks/workLog/useOverlaps";
 import { useRuntime } from "../../services/RuntimeContext";
 import Banner from "../ui/Banner";
 import CutoffWarning from "./CutoffWarning";

@@ -1,4 +1,4 @@
-import { useWorkOrderOrStub } from "../../hooks/useWorkOrderOrStub";
+import { useWorkOrderOrStub } from "../../hooks/workOrders/useWorkOrderOrStub";
 import LoadingScreen from "../layout/LoadingScreen";
 
 /** Calls `children(workOrder)` with the stored or fetched order, so that it also works offline. */

@@ -5,7 +5,7 @@ import { useFormState } from "react-hook-form";
 import { useLocalAction } from "../../hooks/useAction";
 import { useRuntime } from "../../services/RuntimeContext";
 import { describeLostContents } from "../../utils/describeOutboxItem";
-import { moveRecord } from "../../utils/workRecords";
+import { moveRecord } from "../../utils/workLog/workRecords";
 import Button from "../ui/Button";
 import Row from "../ui/Row";
 import MoveToSheet from "./MoveToSheet";

@@ -1,6 +1,6 @@
 import { useState } from "react";
 
-import { useWorkOrderOrStub } from "../../hooks/useWorkOrderOrStub";
+import { useWorkOrderOrStub } from "../../hooks/workOrders/useWorkOrderOrStub";
 import LoadingScreen from "../layout/LoadingScreen";
 import ScrollScreen from "../layout/ScrollScreen";
 import EmptyCard from "../ui/EmptyCard";

@@ -2,9 +2,9 @@ import { formatCount } from "@townkeep/domain/format.js";
 import { assignWorkOrdersSchema } from "@townkeep/domain/schemas/workOrders.js";
 import { useFormState } from "react-hook-form";
 
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
-import { describeSkippedRecords } from "../../utils/describeSkippedRecords";
+import { describeSkippedRecords } from "../../utils/edits/describeSkippedRecords";
 import AssigneesField from "../form/AssigneesField";
 import Field from "../form/Field";
 import FormSheet from "../form/FormSheet";

@@ -5,7 +5,7 @@ import { usePickList } from "../../hooks/usePickList";
 import {
   describeAuditEntry,
   getAuditNames,
-} from "../../utils/describeAuditEntry";
+} from "../../utils/edits/describeAuditEntry";
 import { joinFacts } from "../../utils/text";
 import Panel from "../ui/Panel";
 import Timeline from "../ui/Timeline";

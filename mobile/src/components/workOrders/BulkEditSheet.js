@@ -7,9 +7,9 @@ import pick from "lodash/pick";
 import pickBy from "lodash/pickBy";
 import { useController, useFormState } from "react-hook-form";
 
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
-import { describeSkippedRecords } from "../../utils/describeSkippedRecords";
+import { describeSkippedRecords } from "../../utils/edits/describeSkippedRecords";
 import { toOptions } from "../../utils/text";
 import DueDateField from "../form/DueDateField";
 import Field from "../form/Field";

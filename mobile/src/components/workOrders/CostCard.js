@@ -1,5 +1,5 @@
 import { useFormat } from "../../hooks/useFormat";
-import { describeOrderCost } from "../../utils/describeOrderCost";
+import { describeOrderCost } from "../../utils/workOrders/describeOrderCost";
 import FigureHero from "../ui/FigureHero";
 
 export default function CostCard({ workOrder }) {

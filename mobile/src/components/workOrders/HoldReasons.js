@@ -1,5 +1,5 @@
 import { useFormat } from "../../hooks/useFormat";
-import { listHoldReasons } from "../../utils/statusHistory";
+import { listHoldReasons } from "../../utils/workOrders/statusHistory";
 import Banner from "../ui/Banner";
 
 /** Why the order is on hold, who said so and when. */

@@ -1,7 +1,10 @@
 import { workOrderFilterSchema } from "@townkeep/domain/schemas/workOrders.js";
 
 import { useRecordName } from "../../hooks/useRecordName";
-import { describeFilter, FILTER_FIELDS } from "../../utils/workOrderFilters";
+import {
+  describeFilter,
+  FILTER_FIELDS,
+} from "../../utils/workOrders/workOrderFilters";
 import Chip from "../ui/Chip";
 
 /** Names the `value` of the work order filter `name`, and removes it when pressed. */

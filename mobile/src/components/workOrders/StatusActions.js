@@ -8,8 +8,8 @@ import {
 import { useLocalAction } from "../../hooks/useAction";
 import { useMemberValue, useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
-import { confirmCompletion } from "../../utils/confirmCompletion";
-import { buildStatusChange } from "../../utils/workRecords";
+import { confirmCompletion } from "../../utils/workOrders/confirmCompletion";
+import { buildStatusChange } from "../../utils/workLog/workRecords";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Row from "../ui/Row";

@@ -2,7 +2,7 @@ import { memo } from "react";
 
 import { STATUS_APPEARANCE } from "../../constants/appearance";
 import { useFormat } from "../../hooks/useFormat";
-import { getStatusChangeTitle } from "../../utils/statusHistory";
+import { getStatusChangeTitle } from "../../utils/workOrders/statusHistory";
 import { joinFacts } from "../../utils/text";
 import SyncTag from "../outbox/SyncTag";
 import Panel from "../ui/Panel";

@@ -1,7 +1,7 @@
 import { booleanSchema } from "@townkeep/domain/schemas/fields.js";
 import { createStatusChangeSchema } from "@townkeep/domain/schemas/workOrders.js";
 
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import CheckboxField from "../form/CheckboxField";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";

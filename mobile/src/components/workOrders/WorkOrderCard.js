@@ -1,6 +1,6 @@
 import { formatOrderLocation } from "@townkeep/domain/format.js";
 
-import { formatDistance } from "../../utils/sortByDistance";
+import { formatDistance } from "../../utils/workOrders/sortByDistance";
 import {
   getAssigneeNames,
   getWorkKindLabel,

@@ -4,7 +4,10 @@ import pick from "lodash/pick";
 
 import { useIsWide } from "../../hooks/useIsWide";
 import { toOptions } from "../../utils/text";
-import { FILTER_NAMES, UNFINISHED_FILTER } from "../../utils/workOrderFilters";
+import {
+  FILTER_NAMES,
+  UNFINISHED_FILTER,
+} from "../../utils/workOrders/workOrderFilters";
 import ListToolbar from "../layout/ListToolbar";
 import Button from "../ui/Button";
 import ChipChoice from "../ui/ChipChoice";

@@ -1,6 +1,9 @@
 import { useState } from "react";
 
-import { FILTER_FIELDS, NO_FILTERS } from "../../utils/workOrderFilters";
+import {
+  FILTER_FIELDS,
+  NO_FILTERS,
+} from "../../utils/workOrders/workOrderFilters";
 import { DateTimeControl, getDateError } from "../form/DateField";
 import Field from "../form/Field";
 import FieldRow from "../form/FieldRow";

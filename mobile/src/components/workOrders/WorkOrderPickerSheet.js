@@ -6,9 +6,9 @@ import { usePermission } from "../../hooks/useSession";
 import {
   useAssignedWorkOrders,
   useWorkOrderList,
-} from "../../hooks/useWorkOrders";
-import { describeOrderStatus } from "../../utils/orderStatus";
-import { searchWorkOrders } from "../../utils/searchWorkOrders";
+} from "../../hooks/workOrders/useWorkOrders";
+import { describeOrderStatus } from "../../utils/workOrders/orderStatus";
+import { searchWorkOrders } from "../../utils/workOrders/searchWorkOrders";
 import { getWorkOrderName, joinFacts } from "../../utils/text";
 import OptionSheet from "../ui/OptionSheet";
 

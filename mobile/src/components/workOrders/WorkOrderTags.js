@@ -11,7 +11,7 @@ import {
   STATUS_APPEARANCE,
 } from "../../constants/appearance";
 import { useFormat } from "../../hooks/useFormat";
-import { describeFailedCount } from "../../utils/orderStatus";
+import { describeFailedCount } from "../../utils/workOrders/orderStatus";
 import Tag from "../ui/Tag";
 import Typography from "../ui/Typography";
 

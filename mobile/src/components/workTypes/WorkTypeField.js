@@ -6,7 +6,7 @@ import { useRuntime } from "../../services/RuntimeContext";
 import {
   getWorkTypeValues,
   pickFillableValues,
-} from "../../utils/workTypeValues";
+} from "../../utils/planning/workTypeValues";
 import WorkTypeSelect from "./WorkTypeSelect";
 
 /**

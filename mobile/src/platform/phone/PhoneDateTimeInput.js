@@ -10,7 +10,7 @@ import Button from "../../components/ui/Button";
 import Sheet from "../../components/ui/Sheet";
 import Touchable from "../../components/ui/Touchable";
 import Typography from "../../components/ui/Typography";
-import { TIME_FORMAT } from "../../utils/spanEditing";
+import { TIME_FORMAT } from "../../utils/workLog/spanEditing";
 
 const MODES = {
   date: {

@@ -24,7 +24,7 @@ import {
   formatLateness,
   getTaxLabel,
   listInvoiceFacts,
-} from "../../utils/invoiceFacts";
+} from "../../utils/finance/invoiceFacts";
 import { joinFacts } from "../../utils/text";
 
 function TotalsCard({ invoice }) {

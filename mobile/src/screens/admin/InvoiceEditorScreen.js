@@ -7,9 +7,9 @@ import TextField from "../../components/form/TextField";
 import BillingPartyFields from "../../components/invoices/BillingPartyFields";
 import FormScreen from "../../components/layout/FormScreen";
 import RecordLoader from "../../components/layout/RecordLoader";
-import { useRecordForm } from "../../hooks/useRecordForm";
+import { useRecordForm } from "../../hooks/forms/useRecordForm";
 import { useRuntime } from "../../services/RuntimeContext";
-import { DEFAULT_DUE_TEXT } from "../../utils/invoiceFacts";
+import { DEFAULT_DUE_TEXT } from "../../utils/finance/invoiceFacts";
 
 const TITLE = "Edit invoice details";
 const FIELD_NAMES = [

@@ -16,7 +16,7 @@ import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { useTransferActions } from "../../hooks/useTransferActions";
-import { formatLateness } from "../../utils/invoiceFacts";
+import { formatLateness } from "../../utils/finance/invoiceFacts";
 import { toOptions } from "../../utils/text";
 
 const STATUS_OPTIONS = [

@@ -17,7 +17,7 @@ import Stack from "../../components/ui/Stack";
 import Typography from "../../components/ui/Typography";
 import { useAction } from "../../hooks/useAction";
 import { usePagedQuery } from "../../hooks/useApiQuery";
-import { useDraftWrites } from "../../hooks/useDraftWrites";
+import { useDraftWrites } from "../../hooks/forms/useDraftWrites";
 import { useFormat } from "../../hooks/useFormat";
 import { useInvoiceSelection } from "../../hooks/useInvoiceSelection";
 import { useRuntime } from "../../services/RuntimeContext";

@@ -9,7 +9,7 @@ import FormScreen from "../../components/layout/FormScreen";
 import RecordLoader from "../../components/layout/RecordLoader";
 import { DefaultBenefitFields } from "../../components/projects/ClaimDetailFields";
 import Panel from "../../components/ui/Panel";
-import { useRecordForm } from "../../hooks/useRecordForm";
+import { useRecordForm } from "../../hooks/forms/useRecordForm";
 import { useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
 import { synchronize } from "../../store/backgroundSync";

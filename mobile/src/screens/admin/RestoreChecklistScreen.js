@@ -11,7 +11,7 @@ import ListRow from "../../components/ui/ListRow";
 import Panel from "../../components/ui/Panel";
 import { useApiQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
 
 const TITLE = "After the restore";

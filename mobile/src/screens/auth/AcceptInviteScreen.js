@@ -12,7 +12,7 @@ import Button from "../../components/ui/Button";
 import FactRow from "../../components/ui/FactRow";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useReturnToStart } from "../../hooks/useReturnToStart";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
 import { buildPhoneInviteLink } from "../../utils/links";

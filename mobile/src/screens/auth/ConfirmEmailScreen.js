@@ -7,7 +7,7 @@ import CodeLoader from "../../components/account/CodeLoader";
 import ReturnButton from "../../components/account/ReturnButton";
 import FactRow from "../../components/ui/FactRow";
 import { useReturnToStart } from "../../hooks/useReturnToStart";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
 import { synchronize } from "../../store/backgroundSync";
 

@@ -6,7 +6,7 @@ import NewPasswordField from "../../components/account/NewPasswordField";
 import ReturnButton from "../../components/account/ReturnButton";
 import TextField from "../../components/form/TextField";
 import { useApiQuery } from "../../hooks/useApiQuery";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
 import { parseCodeOrLink } from "../../utils/links";

@@ -9,7 +9,7 @@ import OrganizationFields from "../../components/account/OrganizationFields";
 import TextField from "../../components/form/TextField";
 import Button from "../../components/ui/Button";
 import Row from "../../components/ui/Row";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useSignOut } from "../../hooks/useSignOut";
 import { useRuntime } from "../../services/RuntimeContext";
 

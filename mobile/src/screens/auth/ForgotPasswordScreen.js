@@ -7,7 +7,7 @@ import ReturnButton from "../../components/account/ReturnButton";
 import TextField from "../../components/form/TextField";
 import Banner from "../../components/ui/Banner";
 import Button from "../../components/ui/Button";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
 
 export default function ForgotPasswordScreen({ navigation }) {

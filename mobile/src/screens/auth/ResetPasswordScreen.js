@@ -8,7 +8,7 @@ import NewPasswordField from "../../components/account/NewPasswordField";
 import ReturnButton from "../../components/account/ReturnButton";
 import FactRow from "../../components/ui/FactRow";
 import { useReturnToStart } from "../../hooks/useReturnToStart";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
 

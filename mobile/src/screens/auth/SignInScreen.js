@@ -10,7 +10,7 @@ import Button from "../../components/ui/Button";
 import FactRow from "../../components/ui/FactRow";
 import Row from "../../components/ui/Row";
 import { useApiQuery } from "../../hooks/useApiQuery";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
 

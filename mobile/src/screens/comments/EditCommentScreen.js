@@ -9,9 +9,9 @@ import ScrollScreen from "../../components/layout/ScrollScreen";
 import Button from "../../components/ui/Button";
 import EmptyCard from "../../components/ui/EmptyCard";
 import { useLocalAction } from "../../hooks/useAction";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useSession } from "../../hooks/useSession";
-import { useOutboxItems } from "../../hooks/useWorkOrders";
+import { useOutboxItems } from "../../hooks/workOrders/useWorkOrders";
 import { useRuntime } from "../../services/RuntimeContext";
 import { queueCommentDeletion, queueCommentEdit } from "../../utils/threads";
 

@@ -7,10 +7,10 @@ import AssetFields, { EMPTY_ASSET } from "../../components/assets/AssetFields";
 import DraftBanner from "../../components/form/DraftBanner";
 import FormScreen from "../../components/layout/FormScreen";
 import { useAssetWithTag } from "../../hooks/useAssets";
-import { useDraftWriter, useStoredDraft } from "../../hooks/useDraft";
+import { useDraftWriter, useStoredDraft } from "../../hooks/forms/useDraft";
 import { usePickList } from "../../hooks/usePickList";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { useOutboxItems } from "../../hooks/useWorkOrders";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
+import { useOutboxItems } from "../../hooks/workOrders/useWorkOrders";
 import { useRuntime } from "../../services/RuntimeContext";
 
 const TITLE = "Add a missing asset";

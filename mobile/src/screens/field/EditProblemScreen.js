@@ -5,11 +5,11 @@ import IssueFields from "../../components/issues/IssueFields";
 import FormScreen from "../../components/layout/FormScreen";
 import ScrollScreen from "../../components/layout/ScrollScreen";
 import EmptyCard from "../../components/ui/EmptyCard";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
-import { useOutboxItems } from "../../hooks/useWorkOrders";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
+import { useOutboxItems } from "../../hooks/workOrders/useWorkOrders";
 import { useRuntime } from "../../services/RuntimeContext";
 import { isPhotoItem, needsAttention } from "../../store/outbox/sendOrder";
-import { getRecordUpdate } from "../../utils/workRecords";
+import { getRecordUpdate } from "../../utils/workLog/workRecords";
 
 const TITLE = "Edit report";
 

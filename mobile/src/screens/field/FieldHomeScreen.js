@@ -17,9 +17,9 @@ import DraftReminders from "../../components/workLog/DraftReminders";
 import RunningTimer from "../../components/workLog/RunningTimer";
 import WorkOrderList from "../../components/workOrders/WorkOrderList";
 import { useFormat } from "../../hooks/useFormat";
-import { useHomeSort } from "../../hooks/useHomeSort";
+import { useHomeSort } from "../../hooks/workOrders/useHomeSort";
 import { useMemberValue, useSession } from "../../hooks/useSession";
-import { useAssignedWorkOrders } from "../../hooks/useWorkOrders";
+import { useAssignedWorkOrders } from "../../hooks/workOrders/useWorkOrders";
 import { useServices } from "../../services/RuntimeContext";
 
 const SORT_OPTIONS = [

@@ -6,7 +6,7 @@ import AssetCard from "../../components/records/AssetCard";
 import Banner from "../../components/ui/Banner";
 import EmptyCard from "../../components/ui/EmptyCard";
 import { useFoundAssets } from "../../hooks/useAssets";
-import { useDevicePosition } from "../../hooks/useDevicePosition";
+import { useDevicePosition } from "../../hooks/location/useDevicePosition";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { useIsOffline } from "../../hooks/useSession";
 

@@ -8,10 +8,10 @@ import IssueFields, { EMPTY_ISSUE } from "../../components/issues/IssueFields";
 import FormScreen from "../../components/layout/FormScreen";
 import LoadingScreen from "../../components/layout/LoadingScreen";
 import { useAsset } from "../../hooks/useAssets";
-import { useDraftWriter, useStoredDraft } from "../../hooks/useDraft";
-import { useSchemaForm } from "../../hooks/useSchemaForm";
+import { useDraftWriter, useStoredDraft } from "../../hooks/forms/useDraft";
+import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { usePermission } from "../../hooks/useSession";
-import { useOutboxItems } from "../../hooks/useWorkOrders";
+import { useOutboxItems } from "../../hooks/workOrders/useWorkOrders";
 import { useRuntime } from "../../services/RuntimeContext";
 
 const DRAFT_NAME = "reportDraft";

@@ -8,7 +8,7 @@ import LoadingScreen from "../../components/layout/LoadingScreen";
 import ScrollScreen from "../../components/layout/ScrollScreen";
 import EmptyCard from "../../components/ui/EmptyCard";
 import { useAsset } from "../../hooks/useAssets";
-import { useFieldJobForm } from "../../hooks/useFieldJobForm";
+import { useFieldJobForm } from "../../hooks/workLog/useFieldJobForm";
 import { usePickList } from "../../hooks/usePickList";
 import { useSession } from "../../hooks/useSession";
 

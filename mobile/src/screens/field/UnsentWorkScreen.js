@@ -13,7 +13,7 @@ import { useMemberValue, usePermission } from "../../hooks/useSession";
 import {
   useAssignedWorkOrders,
   useOutboxItems,
-} from "../../hooks/useWorkOrders";
+} from "../../hooks/workOrders/useWorkOrders";
 import { useRuntime } from "../../services/RuntimeContext";
 import { synchronize } from "../../store/backgroundSync";
 import { needsAttention } from "../../store/outbox/sendOrder";

@@ -26,7 +26,7 @@ import InviteStatusBanner from "../../components/records/InviteStatusBanner";
 import RateField from "../../components/records/RateField";
 import Button from "../../components/ui/Button";
 import { useMemberAssignments } from "../../hooks/useMemberAssignments";
-import { useRecordForm } from "../../hooks/useRecordForm";
+import { useRecordForm } from "../../hooks/forms/useRecordForm";
 import { usePermission, useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
 import { synchronize } from "../../store/backgroundSync";

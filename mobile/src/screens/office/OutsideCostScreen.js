@@ -14,7 +14,7 @@ import DeleteRecordButton from "../../components/records/DeleteRecordButton";
 import Button from "../../components/ui/Button";
 import WorkOrderCaption from "../../components/workLog/WorkOrderCaption";
 import { useFormat } from "../../hooks/useFormat";
-import { useRecordForm } from "../../hooks/useRecordForm";
+import { useRecordForm } from "../../hooks/forms/useRecordForm";
 import { useRuntime } from "../../services/RuntimeContext";
 import { toOptions } from "../../utils/text";
 

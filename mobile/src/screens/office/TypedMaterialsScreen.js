@@ -11,7 +11,7 @@ import Typography from "../../components/ui/Typography";
 import { useAction } from "../../hooks/useAction";
 import { usePagedQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
-import { useHasStockItems } from "../../hooks/useHasStockItems";
+import { useHasStockItems } from "../../hooks/workLog/useHasStockItems";
 import { useRuntime } from "../../services/RuntimeContext";
 
 function buildColumns({ formatDate, formatUnitPrice }) {

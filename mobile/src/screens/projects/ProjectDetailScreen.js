@@ -14,9 +14,9 @@ import Typography from "../../components/ui/Typography";
 import WorkOrderList from "../../components/workOrders/WorkOrderList";
 import { useApiQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
-import { useOrderSort } from "../../hooks/useOrderSort";
-import { useWorkOrderList } from "../../hooks/useWorkOrders";
-import { getProjectProgress } from "../../utils/projectProgress";
+import { useOrderSort } from "../../hooks/workOrders/useOrderSort";
+import { useWorkOrderList } from "../../hooks/workOrders/useWorkOrders";
+import { getProjectProgress } from "../../utils/finance/projectProgress";
 import { joinFacts } from "../../utils/text";
 
 function ProjectOverview({ project, onOpenClaim }) {

@@ -6,7 +6,7 @@ import CheckboxField from "../../components/form/CheckboxField";
 import TextField from "../../components/form/TextField";
 import FormScreen from "../../components/layout/FormScreen";
 import RecordLoader from "../../components/layout/RecordLoader";
-import { useRecordForm } from "../../hooks/useRecordForm";
+import { useRecordForm } from "../../hooks/forms/useRecordForm";
 import { useRuntime } from "../../services/RuntimeContext";
 
 const EMPTY_PROJECT = {

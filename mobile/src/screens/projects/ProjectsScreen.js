@@ -8,7 +8,7 @@ import Typography from "../../components/ui/Typography";
 import { usePagedQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
-import { getProjectProgress } from "../../utils/projectProgress";
+import { getProjectProgress } from "../../utils/finance/projectProgress";
 import { joinFacts } from "../../utils/text";
 
 function ProjectCost({ project }) {

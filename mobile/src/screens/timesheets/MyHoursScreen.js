@@ -26,8 +26,8 @@ import Panel from "../../components/ui/Panel";
 import QueryStatus from "../../components/ui/QueryStatus";
 import Row from "../../components/ui/Row";
 import Typography from "../../components/ui/Typography";
-import { useOwnHours } from "../../hooks/useOwnHours";
-import { usePeriodDate } from "../../hooks/usePeriodDate";
+import { useOwnHours } from "../../hooks/timesheets/useOwnHours";
+import { usePeriodDate } from "../../hooks/timesheets/usePeriodDate";
 import { useSession } from "../../hooks/useSession";
 import {
   describeFigures,

@@ -3,8 +3,8 @@ import { useState } from "react";
 import LoadingScreen from "../../components/layout/LoadingScreen";
 import OtherHoursForm from "../../components/timesheets/OtherHoursForm";
 import { useApiQuery } from "../../hooks/useApiQuery";
-import { useStoredHours } from "../../hooks/useOwnHours";
-import { useOutboxItems } from "../../hooks/useWorkOrders";
+import { useStoredHours } from "../../hooks/timesheets/useOwnHours";
+import { useOutboxItems } from "../../hooks/workOrders/useWorkOrders";
 import { overlayRecords } from "../../store/outbox/overlay";
 
 const EDIT_TITLE = "Edit hours";

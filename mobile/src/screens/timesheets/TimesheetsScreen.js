@@ -18,9 +18,9 @@ import WeekGrid from "../../components/timesheets/WeekGrid";
 import ChipChoice from "../../components/ui/ChipChoice";
 import EmptyCard from "../../components/ui/EmptyCard";
 import { useApiQuery } from "../../hooks/useApiQuery";
-import { usePeriodDate } from "../../hooks/usePeriodDate";
+import { usePeriodDate } from "../../hooks/timesheets/usePeriodDate";
 import { usePermission } from "../../hooks/useSession";
-import { useTimesheetPrinting } from "../../hooks/useTimesheetPrinting";
+import { useTimesheetPrinting } from "../../hooks/timesheets/useTimesheetPrinting";
 import { getApprovalLabel } from "../../utils/timesheets";
 
 const TITLE = "Timesheets";

@@ -16,15 +16,15 @@ import SpanWarnings from "../../components/workLog/SpanWarnings";
 import WorkOrderCaption from "../../components/workLog/WorkOrderCaption";
 import WorkRecordActions from "../../components/workLog/WorkRecordActions";
 import WorkRecordLoader from "../../components/workLog/WorkRecordLoader";
-import { useAssertUnchanged } from "../../hooks/useAssertUnchanged";
-import { useConflictForm } from "../../hooks/useConflictForm";
-import { useCrewChoices } from "../../hooks/useWorkChoices";
+import { useAssertUnchanged } from "../../hooks/forms/useAssertUnchanged";
+import { useConflictForm } from "../../hooks/forms/useConflictForm";
+import { useCrewChoices } from "../../hooks/workLog/useWorkChoices";
 import { useRuntime } from "../../services/RuntimeContext";
 import {
   buildTarget,
   getMemberPreview,
   getRecordUpdate,
-} from "../../utils/workRecords";
+} from "../../utils/workLog/workRecords";
 
 const TITLE = "Edit log entry";
 const FIELD_NAMES = [

@@ -15,21 +15,21 @@ import WorkOrderCaption from "../../components/workLog/WorkOrderCaption";
 import WorkOrderLoader from "../../components/workLog/WorkOrderLoader";
 import WorkRecordActions from "../../components/workLog/WorkRecordActions";
 import WorkRecordLoader from "../../components/workLog/WorkRecordLoader";
-import { useAssertUnchanged } from "../../hooks/useAssertUnchanged";
-import { useConflictForm } from "../../hooks/useConflictForm";
+import { useAssertUnchanged } from "../../hooks/forms/useAssertUnchanged";
+import { useConflictForm } from "../../hooks/forms/useConflictForm";
 import { useSession } from "../../hooks/useSession";
 import {
   useCrewChoices,
   useEquipmentChoices,
-} from "../../hooks/useWorkChoices";
+} from "../../hooks/workLog/useWorkChoices";
 import { useRuntime } from "../../services/RuntimeContext";
-import { getSpanEndingAt } from "../../utils/spanEditing";
+import { getSpanEndingAt } from "../../utils/workLog/spanEditing";
 import {
   buildEquipmentUse,
   buildTarget,
   getEquipmentPreview,
   getRecordUpdate,
-} from "../../utils/workRecords";
+} from "../../utils/workLog/workRecords";
 
 function getDefaultOperatorId({ assigneeIds }, member) {
   return assigneeIds.includes(member.id) ? member.id : (assigneeIds[0] ?? null);

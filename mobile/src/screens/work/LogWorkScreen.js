@@ -18,16 +18,16 @@ import SpanField from "../../components/workLog/SpanField";
 import TimerCard from "../../components/workLog/TimerCard";
 import WorkOrderCaption from "../../components/workLog/WorkOrderCaption";
 import WorkOrderLoader from "../../components/workLog/WorkOrderLoader";
-import { useCrewLogForm } from "../../hooks/useCrewLogForm";
+import { useCrewLogForm } from "../../hooks/workLog/useCrewLogForm";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useMemberValue, useSession } from "../../hooks/useSession";
-import { useStartTimer } from "../../hooks/useStartTimer";
-import { useWorkAcceptance } from "../../hooks/useWorkAcceptance";
+import { useStartTimer } from "../../hooks/workLog/useStartTimer";
+import { useWorkAcceptance } from "../../hooks/workLog/useWorkAcceptance";
 import {
   useCrewChoices,
   useEquipmentChoices,
-} from "../../hooks/useWorkChoices";
-import { useWorkOrder } from "../../hooks/useWorkOrders";
+} from "../../hooks/workLog/useWorkChoices";
+import { useWorkOrder } from "../../hooks/workOrders/useWorkOrders";
 import { useRuntime } from "../../services/RuntimeContext";
 import { findNextOrder } from "../../store/findNextOrder";
 import { getShortOrderName } from "../../utils/text";

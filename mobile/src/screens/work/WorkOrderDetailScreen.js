@@ -29,11 +29,11 @@ import UnbilledBanner from "../../components/workOrders/UnbilledBanner";
 import WorkOrderFacts from "../../components/workOrders/WorkOrderFacts";
 import WorkOrderSummary from "../../components/workOrders/WorkOrderSummary";
 import { useIsWide } from "../../hooks/useIsWide";
-import { usePrintWorkOrder } from "../../hooks/useOrderPrinting";
+import { usePrintWorkOrder } from "../../hooks/workOrders/useOrderPrinting";
 import { useMemberValue, usePermission } from "../../hooks/useSession";
-import { useStartTimer } from "../../hooks/useStartTimer";
-import { useWorkAcceptance } from "../../hooks/useWorkAcceptance";
-import { useWorkOrder } from "../../hooks/useWorkOrders";
+import { useStartTimer } from "../../hooks/workLog/useStartTimer";
+import { useWorkAcceptance } from "../../hooks/workLog/useWorkAcceptance";
+import { useWorkOrder } from "../../hooks/workOrders/useWorkOrders";
 
 const WorkOrderDetail = memo(function WorkOrderDetail({
   navigation,

@@ -11,8 +11,8 @@ import RecordLoader from "../../components/layout/RecordLoader";
 import WorkOrderFields, {
   EMPTY_WORK_ORDER,
 } from "../../components/workOrders/WorkOrderFields";
-import { usePinRule } from "../../hooks/usePinRule";
-import { useRecordForm } from "../../hooks/useRecordForm";
+import { usePinRule } from "../../hooks/location/usePinRule";
+import { useRecordForm } from "../../hooks/forms/useRecordForm";
 import { useRuntime } from "../../services/RuntimeContext";
 
 function getAssetValues(asset) {

@@ -16,16 +16,19 @@ import WorkOrderList from "../../components/workOrders/WorkOrderList";
 import WorkOrderTotals from "../../components/workOrders/WorkOrderTotals";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
-import { useOrderSort } from "../../hooks/useOrderSort";
-import { usePrintWorkOrderList } from "../../hooks/useOrderPrinting";
+import { useOrderSort } from "../../hooks/workOrders/useOrderSort";
+import { usePrintWorkOrderList } from "../../hooks/workOrders/useOrderPrinting";
 import { useSelection } from "../../hooks/useSelection";
 import { usePermission } from "../../hooks/useSession";
 import { useTransferActions } from "../../hooks/useTransferActions";
 import {
   useAssignedWorkOrders,
   useWorkOrderList,
-} from "../../hooks/useWorkOrders";
-import { FILTER_NAMES, NO_FILTERS } from "../../utils/workOrderFilters";
+} from "../../hooks/workOrders/useWorkOrders";
+import {
+  FILTER_NAMES,
+  NO_FILTERS,
+} from "../../utils/workOrders/workOrderFilters";
 
 const MAP_LAYER = {
   clustersMethodName: "listWorkOrderClusters",

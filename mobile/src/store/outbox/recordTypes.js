@@ -35,7 +35,7 @@ import {
 import { toAmount } from "@townkeep/domain/money.js";
 import { formatDay } from "@townkeep/domain/timesheets/payPeriods.js";
 
-import { describeChecklistChange } from "../../utils/describeChecklistChange";
+import { describeChecklistChange } from "../../utils/edits/describeChecklistChange";
 import { joinFacts } from "../../utils/text";
 import { formatHours, getCodeLabel } from "../../utils/timesheets";
 import { cacheAcceptedAsset, cacheAcceptedRating } from "../assetQueries";

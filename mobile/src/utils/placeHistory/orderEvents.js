@@ -16,7 +16,7 @@ import max from "lodash/max";
 import uniq from "lodash/uniq";
 
 import { STATUS_APPEARANCE } from "../../constants/appearance";
-import { getStatusChangeTitle } from "../statusHistory";
+import { getStatusChangeTitle } from "../workOrders/statusHistory";
 import { joinFacts } from "../text";
 import { describeLocation } from "./describeLocation";
 

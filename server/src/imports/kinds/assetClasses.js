@@ -15,15 +15,15 @@ import uniq from "lodash/uniq.js";
 import {
   createAssetClass,
   patchAssetClass,
-} from "../../operations/assetClasses.js";
+} from "../../operations/assets/assetClasses.js";
 import {
   findAssetClass,
   findAssetClassByName,
   listAllAssetClasses,
   listHeldValues,
   updateAssetClass,
-} from "../../queries/assetClasses.js";
-import { findAssetByTag } from "../../queries/assets.js";
+} from "../../queries/assets/assetClasses.js";
+import { findAssetByTag } from "../../queries/assets/assets.js";
 import { groupIntoMap } from "../../utils/groupIntoMap.js";
 import { toKeptFieldName } from "../columns/keptColumns.js";
 import { MissingOptionError } from "../errors.js";

@@ -4,13 +4,13 @@ import { randomUUID } from "node:crypto";
 import isEmpty from "lodash/isEmpty.js";
 import memoize from "lodash/memoize.js";
 
-import { patchAsset } from "../../operations/assets.js";
+import { patchAsset } from "../../operations/assets/assets.js";
 import {
   findAssetClass,
   findAssetClassByName,
-} from "../../queries/assetClasses.js";
-import { findAsset, insertAssets } from "../../queries/assets.js";
-import { insertConditionRating } from "../../queries/conditionRatings.js";
+} from "../../queries/assets/assetClasses.js";
+import { findAsset, insertAssets } from "../../queries/assets/assets.js";
+import { insertConditionRating } from "../../queries/assets/conditionRatings.js";
 import { insertRecordIds } from "../../queries/recordIds.js";
 import { getKeptLabel, listKeptFieldNames } from "../columns/keptColumns.js";
 import { indexClassFields } from "./assetClasses.js";

@@ -8,12 +8,12 @@ import mapValues from "lodash/mapValues.js";
 import memoize from "lodash/memoize.js";
 import pickBy from "lodash/pickBy.js";
 
-import { findAssetClass } from "../../queries/assetClasses.js";
+import { findAssetClass } from "../../queries/assets/assetClasses.js";
 import {
   findAssetByTag,
   findAssetShape,
   listAssets,
-} from "../../queries/assets.js";
+} from "../../queries/assets/assets.js";
 import { holdsKnownValues, holdsWords } from "../columns/columnValues.js";
 import { getKeptLabel, listKeptFieldNames } from "../columns/keptColumns.js";
 import { createMissingFieldError } from "../errors.js";

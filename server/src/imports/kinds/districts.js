@@ -8,8 +8,8 @@ import {
   getNameKey,
   mergeAreas,
   replaceDistricts,
-} from "../../operations/districts.js";
-import { listDistrictAreas } from "../../queries/districts.js";
+} from "../../operations/reports/districts.js";
+import { listDistrictAreas } from "../../queries/reports/districts.js";
 import { groupIntoMap } from "../../utils/groupIntoMap.js";
 import { quoteCell } from "../errors.js";
 import { findChanges } from "../plans/compareValues.js";

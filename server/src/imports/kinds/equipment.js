@@ -5,7 +5,7 @@ import {
 
 import { createEquipment, patchEquipment } from "../../operations/equipment.js";
 import { findEquipment, listEquipment } from "../../queries/equipment.js";
-import { listIdsByKey } from "../../queries/imports.js";
+import { listIdsByKey } from "../../queries/imports/imports.js";
 import { createMissingFieldError } from "../errors.js";
 import {
   GENERIC_KEY,

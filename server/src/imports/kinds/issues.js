@@ -6,13 +6,13 @@ import {
 import { issueFields } from "@townkeep/domain/schemas/issues.js";
 
 import { mergePatch } from "../../operations/shared/mergePatch.js";
-import { listIdsByKey } from "../../queries/imports.js";
+import { listIdsByKey } from "../../queries/imports/imports.js";
 import {
   findIssue,
   insertIssues,
   listIssues,
   updateIssue,
-} from "../../queries/issues.js";
+} from "../../queries/issues/issues.js";
 import { insertRecordIds } from "../../queries/recordIds.js";
 import { createMissingFieldError, createRowError } from "../errors.js";
 import {

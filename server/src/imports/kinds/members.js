@@ -12,9 +12,12 @@ import {
   assertEmailUnused,
   createMember,
   patchMember,
-} from "../../operations/members.js";
-import { listActiveAdminIds, listIdsByKey } from "../../queries/imports.js";
-import { findMember, listMembers } from "../../queries/members.js";
+} from "../../operations/accounts/members.js";
+import {
+  listActiveAdminIds,
+  listIdsByKey,
+} from "../../queries/imports/imports.js";
+import { findMember, listMembers } from "../../queries/accounts/members.js";
 import { holdsPattern } from "../columns/columnValues.js";
 import { createMissingFieldError, createRowError } from "../errors.js";
 import { EMAIL, GENERIC_KEY, HOURLY_RATE, NAME } from "./sharedPatterns.js";

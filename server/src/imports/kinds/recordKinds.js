@@ -3,7 +3,7 @@
  * record has `id` and its values under the names of the kind's fields.
  *
  * @typedef {object} RecordKind
- * @property {string} tableName Where its records are stored. Undo clears derived data in queries/importedRecords.js.
+ * @property {string} tableName Where its records are stored. Undo clears derived data in queries/imports/importedRecords.js.
  * @property {object} headingPatterns By field: `exact` and `loose` patterns, and `byValues`, which
  *   matches the headings under which the values alone may identify the column.
  * @property {{ fieldNames: string[], message: string }[]} requiredColumns One field of each group must be mapped.

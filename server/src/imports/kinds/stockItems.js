@@ -8,7 +8,7 @@ import {
 import {
   findStockItemByName,
   listStockItems,
-} from "../../queries/stockItems.js";
+} from "../../queries/stock/stockItems.js";
 import { createMissingFieldError } from "../errors.js";
 import { ARCHIVED, NAME } from "./sharedPatterns.js";
 

@@ -22,21 +22,21 @@ import sum from "lodash/sum.js";
 import uniq from "lodash/uniq.js";
 
 import { recordAudit } from "../../operations/shared/recordAudit.js";
-import { createWorkType } from "../../operations/workTypes.js";
-import { findAssetByTag } from "../../queries/assets.js";
+import { createWorkType } from "../../operations/planning/workTypes.js";
+import { findAssetByTag } from "../../queries/assets/assets.js";
 import {
   findImportedRow,
   listStaffNames,
-} from "../../queries/importedOrders.js";
-import { findOrganization } from "../../queries/organizations.js";
+} from "../../queries/imports/importedOrders.js";
+import { findOrganization } from "../../queries/accounts/organizations.js";
 import { insertRecordIds } from "../../queries/recordIds.js";
-import { recordUnassignment } from "../../queries/unassignments.js";
+import { recordUnassignment } from "../../queries/workOrders/unassignments.js";
 import {
   findWorkOrder,
   insertWorkOrders,
   updateWorkOrder,
-} from "../../queries/workOrders.js";
-import { findWorkTypeByName } from "../../queries/workTypes.js";
+} from "../../queries/workOrders/workOrders.js";
+import { findWorkTypeByName } from "../../queries/planning/workTypes.js";
 import { groupIntoMap } from "../../utils/groupIntoMap.js";
 import { listWords } from "../values/cells.js";
 import { suggestEnumValue } from "../values/choices.js";

@@ -21,14 +21,14 @@ import sumBy from "lodash/sumBy.js";
 import truncate from "lodash/truncate.js";
 import { z } from "zod/v3";
 
-import { findAssetByTag } from "../../queries/assets.js";
+import { findAssetByTag } from "../../queries/assets/assets.js";
 import {
   hasOwnOrder,
   isOrderWorkedOn,
   listImportedOrders,
   listOrdersByExternalId,
-} from "../../queries/importedOrders.js";
-import { listAllWorkTypes } from "../../queries/workTypes.js";
+} from "../../queries/imports/importedOrders.js";
+import { listAllWorkTypes } from "../../queries/planning/workTypes.js";
 import { getKeptLabel } from "../columns/keptColumns.js";
 import { createMissingFieldError, createRowError } from "../errors.js";
 import {

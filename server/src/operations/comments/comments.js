@@ -16,7 +16,7 @@ import {
   insertComment,
   updateComment,
 } from "../../queries/comments.js";
-import { touchWorkOrder } from "../../queries/orderPages.js";
+import { touchWorkOrder } from "../../queries/workOrders/orderPages.js";
 import { clampSavedAt } from "../../utils/timestamps.js";
 import { linkOwnMedia } from "../media.js";
 import { createOnce } from "../shared/createOnce.js";

@@ -1,7 +1,7 @@
 /** A report's `notFixedAt`: when a resident last said that its finished work is not fixed. */
 import { ApiError, requireRecord } from "@townkeep/domain/errors.js";
 
-import { findIssue, updateIssue } from "../../queries/issues.js";
+import { findIssue, updateIssue } from "../../queries/issues/issues.js";
 import { recordAudit } from "../shared/recordAudit.js";
 
 /** Leaves the report's `updatedAt`, which tells a paired app that its status changed. */

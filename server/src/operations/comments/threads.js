@@ -11,24 +11,24 @@ import {
 import compact from "lodash/compact.js";
 import uniq from "lodash/uniq.js";
 
-import { findAsset } from "../../queries/assets.js";
+import { findAsset } from "../../queries/assets/assets.js";
 import { listCommentAuthorIds } from "../../queries/comments.js";
-import { findInvoice } from "../../queries/invoices.js";
-import { findIssue } from "../../queries/issues.js";
-import { findMember } from "../../queries/members.js";
+import { findInvoice } from "../../queries/invoices/invoices.js";
+import { findIssue } from "../../queries/issues/issues.js";
+import { findMember } from "../../queries/accounts/members.js";
 import { listActiveOfficeMembers } from "../../queries/notificationRecipients.js";
 import {
   listCommentNotifications,
   setNotificationNote,
 } from "../../queries/notifications.js";
 import { findRecordId } from "../../queries/recordIds.js";
-import { findWorkOrder } from "../../queries/workOrders.js";
+import { findWorkOrder } from "../../queries/workOrders/workOrders.js";
 import {
   listResponsibleMemberIds,
   notifyAboutOrder,
 } from "../notifications.js";
 import { getNoteExcerpt, notify } from "../shared/notify.js";
-import { requireWorkOrder } from "../workOrderAccess.js";
+import { requireWorkOrder } from "../workOrders/workOrderAccess.js";
 
 /** The threads that a role opens. A work order's depends on its assignees instead. */
 const OFFICE_THREAD_TYPES = {

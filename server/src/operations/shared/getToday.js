@@ -1,6 +1,6 @@
 import { getLocalDate } from "@townkeep/domain/calendar.js";
 
-import { findOrganization } from "../../queries/organizations.js";
+import { findOrganization } from "../../queries/accounts/organizations.js";
 
 /** The current date in the organization's time zone. */
 export function getToday({ db, clock }, orgId) {

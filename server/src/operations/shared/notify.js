@@ -3,7 +3,7 @@ import { randomUUID } from "node:crypto";
 import groupBy from "lodash/groupBy.js";
 import truncate from "lodash/truncate.js";
 
-import { findMember } from "../../queries/members.js";
+import { findMember } from "../../queries/accounts/members.js";
 import {
   extendBatchNotification,
   insertNotification,

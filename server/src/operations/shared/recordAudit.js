@@ -4,7 +4,7 @@ import { insertAuditEntry } from "../../queries/auditLog.js";
 import {
   touchOrdersShowing,
   touchWorkOrder,
-} from "../../queries/orderPages.js";
+} from "../../queries/workOrders/orderPages.js";
 
 // An order's page shows only these fields of these records.
 const SHOWN_FIELD_NAMES = {

@@ -1,12 +1,12 @@
 import { requireRecord } from "@townkeep/domain/errors.js";
 
-import { insertFormerRate } from "../../queries/rateHistory.js";
+import { insertFormerRate } from "../../queries/costs/rateHistory.js";
 import {
   findStockItem,
   findStockItemByName,
   insertStockItem,
   updateStockItem,
-} from "../../queries/stockItems.js";
+} from "../../queries/stock/stockItems.js";
 import { assertNameAvailable } from "../shared/assertNameAvailable.js";
 import { createOnce } from "../shared/createOnce.js";
 import { mergePatch } from "../shared/mergePatch.js";

@@ -6,7 +6,7 @@ import {
   findMaterialMatchByText,
   insertMaterialMatch,
   listMaterialMatches,
-} from "../../queries/materialMatches.js";
+} from "../../queries/stock/materialMatches.js";
 import { createOnce } from "../shared/createOnce.js";
 import { deleteOnce } from "../shared/deleteOnce.js";
 import { recordAudit } from "../shared/recordAudit.js";

@@ -5,7 +5,7 @@ import {
   deleteStockMovementRow,
   findStockMovement,
   insertStockMovement,
-} from "../../queries/stockMovements.js";
+} from "../../queries/stock/stockMovements.js";
 import { createOnce } from "../shared/createOnce.js";
 import { deleteOnce } from "../shared/deleteOnce.js";
 import { requireStockItem } from "./items.js";

@@ -1,7 +1,7 @@
 import { ApiError } from "@townkeep/domain/errors.js";
 
-import { getRateAt } from "../../queries/rateHistory.js";
-import { findStockItem } from "../../queries/stockItems.js";
+import { getRateAt } from "../../queries/costs/rateHistory.js";
+import { findStockItem } from "../../queries/stock/stockItems.js";
 
 /**
  * `sentMaterials` as `entry` stores them. A listed item gets its name, its unit and its price at

@@ -7,7 +7,7 @@ import {
   getStatement,
   selectRows,
 } from "../../db/statements.js";
-import { buildOverlappingOrderIdSql } from "../overlaps.js";
+import { buildOverlappingOrderIdSql } from "../workLog/overlaps.js";
 import { mapOtherHours, OTHER_HOURS_COLUMNS } from "./otherHours.js";
 
 // An entry keeps the date on which it was approved, so a change of time zone moves no paid hours.

@@ -1,4 +1,4 @@
-import { findOrganization } from "../organizations.js";
+import { findOrganization } from "../accounts/organizations.js";
 import { findApprovalIn, findFirstApprovedAt } from "./approvals.js";
 import { getEntryDate } from "./loggedHours.js";
 

@@ -1,5 +1,5 @@
 import { resolveResult } from "@townkeep/domain/checklists.js";
-import { buildTarget } from "@townkeep/mobile/src/utils/workRecords";
+import { buildTarget } from "@townkeep/mobile/src/utils/workLog/workRecords";
 
 import { defineOfficeAct } from "./officeActs";
 

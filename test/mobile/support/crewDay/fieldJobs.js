@@ -1,10 +1,10 @@
 /** A job arrives once, with its work. One from a device that knew the switch to be off stays on it. */
 import { getDurationMs, HOUR_MS } from "@townkeep/domain/timeSpans.js";
-import { buildFieldJob } from "@townkeep/mobile/src/utils/buildFieldJob";
+import { buildFieldJob } from "@townkeep/mobile/src/utils/workLog/buildFieldJob";
 import {
   buildStatusChange,
   buildTarget,
-} from "@townkeep/mobile/src/utils/workRecords";
+} from "@townkeep/mobile/src/utils/workLog/workRecords";
 import sortBy from "lodash/sortBy";
 import sumBy from "lodash/sumBy";
 

@@ -1,0 +1,28 @@
+import { useState } from "react";
+import { ApiError } from "@townkeep/domain/errors.js";
+import isEmpty from "lodash/isEmpty";
+import isNil from "lodash/isNil";
+import omitBy from "lodash/omitBy";
+
+import { useServices } from "../../services/RuntimeContext";
+import { getChangedFields } from "../../utils/edits/getChangedFields";
+
+/**
+ * A form's `save` for a record that cannot be edited. Every attempt calls `create` with one id, so a
+ * retry after a lost reply creates nothing. It throws if the stored record has other values.
+ */
+export function useCreateOnce(create) {
+  const [id] = useState(useServices().createId);
+
+  return async (values) => {
+    const record = await create({ ...values, id });
+    // The server fills in an empty value.
+    const sentValues = omitBy(values, isNil);
+    if (!isEmpty(getChangedFields(record, sentValues))) {
+      const message =
+        "Your first try was saved after all, without your later changes. Close this, remove that one and enter it again.";
+      throw new ApiError("stale", { message });
+    }
+    return record;
+  };
+}

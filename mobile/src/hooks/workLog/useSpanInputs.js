@@ -1,0 +1,127 @@
+import { useState } from "react";
+import { dateSchema } from "@townkeep/domain/schemas/fields.js";
+import {
+  addMilliseconds,
+  getDurationMs,
+  HOUR_MS,
+} from "@townkeep/domain/timeSpans.js";
+import round from "lodash/round";
+import { useController } from "react-hook-form";
+
+import { useRuntime } from "../../services/RuntimeContext";
+import {
+  fromWallTimes,
+  getSpanEndingAt,
+  inferStartDate,
+  parseDurationMs,
+  toWallTimes,
+} from "../../utils/workLog/spanEditing";
+import { useSession } from "../useSession";
+
+const SOURCES_ENDING_NOW = ["default", "duration"];
+// A duration that was chosen longer ago than this belongs to an earlier shift.
+const MAX_SHIFT_GAP_MS = 12 * HOUR_MS;
+
+function toInputs(span, timeZone) {
+  return {
+    ...toWallTimes(span, timeZone),
+    hours: String(round(getDurationMs(span) / HOUR_MS, 2)),
+  };
+}
+
+/**
+ * The form's `start` and `end` as a date, two times and hours, in the organization's zone. While an
+ * input is incomplete, `end` is null, so that the form cannot save a span other than the one shown.
+ * The source is "default", "duration", "typed" or "timer". With the first two, a duration ends now.
+ */
+export function useSpanInputs({ control, initialSource, onSourceChange }) {
+  const { clock } = useRuntime();
+  const { timeZone } = useSession().organization;
+  const start = useController({ control, name: "start" });
+  const end = useController({ control, name: "end" });
+  const span = { start: start.field.value, end: end.field.value };
+  const endsNow = SOURCES_ENDING_NOW.includes(initialSource);
+  const [inputs, setInputs] = useState(() => toInputs(span, timeZone));
+  // Each is null once the user has typed it.
+  const [assumedEnd, setAssumedEnd] = useState(endsNow ? span.end : null);
+  const [assumedDate, setAssumedDate] = useState(endsNow ? inputs.date : null);
+
+  function setSpan(newSpan, typedInputs) {
+    setInputs({ ...toInputs(newSpan, timeZone), ...typedInputs });
+    start.field.onChange(newSpan.start);
+    end.field.onChange(newSpan.end);
+  }
+
+  function setIncomplete(typedInputs) {
+    setInputs({ ...inputs, ...typedInputs, endDate: null });
+    end.field.onChange(null);
+  }
+
+  function setDuration(durationMs, typedInputs) {
+    onSourceChange?.(assumedEnd ? "duration" : "typed");
+    if (!assumedEnd) {
+      setSpan(
+        { start: span.start, end: addMilliseconds(span.start, durationMs) },
+        typedInputs,
+      );
+      return;
+    }
+    const now = clock.now();
+    const isSameShift =
+      getDurationMs({ start: assumedEnd, end: now }) <= MAX_SHIFT_GAP_MS;
+    const newSpan = getSpanEndingAt(isSameShift ? now : assumedEnd, durationMs);
+    setAssumedEnd(newSpan.end);
+    setAssumedDate(toWallTimes(newSpan, timeZone).date);
+    setSpan(newSpan, typedInputs);
+  }
+
+  function setHours(hours) {
+    const durationMs = parseDurationMs(hours);
+    if (durationMs) {
+      setDuration(durationMs, { hours });
+    } else {
+      setIncomplete({ hours });
+    }
+  }
+
+  /** `typedInputs` holds one of `date`, `startTime` and `endTime`. */
+  function setWallTime(typedInputs) {
+    const wallTimes = { ...inputs, ...typedInputs };
+    onSourceChange?.("typed");
+    setAssumedEnd(null);
+    if ("date" in typedInputs) setAssumedDate(null);
+    if (
+      !dateSchema.safeParse(wallTimes.date).success ||
+      !wallTimes.startTime ||
+      !wallTimes.endTime
+    ) {
+      setIncomplete(typedInputs);
+      return;
+    }
+    const date =
+      assumedDate && !typedInputs.date
+        ? inferStartDate(
+            { ...wallTimes, date: assumedDate },
+            timeZone,
+            clock.now(),
+          )
+        : wallTimes.date;
+    setSpan(fromWallTimes({ ...wallTimes, date }, timeZone), typedInputs);
+  }
+
+  function getErrorMessage() {
+    if (!end.fieldState.error) return undefined;
+    return span.end || parseDurationMs(inputs.hours)
+      ? end.fieldState.error.message
+      : "Enter the hours, such as 1.5 or 1:30.";
+  }
+
+  return {
+    span,
+    inputs,
+    errorMessage: getErrorMessage(),
+    setDuration,
+    setHours,
+    setWallTime,
+  };
+}

@@ -1,0 +1,54 @@
+/** What the search index holds of a report, and how typed text is matched against it. */
+import {
+  listContactSpellings,
+  listPhoneKeys,
+  listPhoneSearchKeys,
+  removePunctuation,
+} from "@townkeep/domain/contactSearch.js";
+import { parseOrderNumber } from "@townkeep/domain/searchText.js";
+
+import { buildAddressTag } from "../../db/addressIndex.js";
+import { buildTextFilter, indexRecord } from "../../db/searchIndex.js";
+
+const IDENTIFYING_FIELDS = ["externalId", "clientReportId", "reporterContact"];
+
+export const SEARCHED_FIELDS = [
+  "category",
+  "text",
+  "address",
+  ...IDENTIFYING_FIELDS,
+];
+
+export function indexIssue(db, issue) {
+  const identifiers = IDENTIFYING_FIELDS.flatMap((name) => issue[name] ?? []);
+  indexRecord(db, "issues", issue.seq, {
+    texts: [
+      ...SEARCHED_FIELDS.map((fieldName) => issue[fieldName]),
+      ...identifiers.flatMap(listContactSpellings),
+    ],
+    tags: [
+      ["number", [issue.number]],
+      ["phone", listPhoneKeys(issue.reporterContact ?? "")],
+      buildAddressTag(issue.address),
+    ],
+  });
+}
+
+/** buildTextFilter for reports. */
+export function buildIssueTextFilter(db, orgId, text) {
+  if (!text) return buildTextFilter(db, "issues", orgId);
+  const number = parseOrderNumber(text);
+  const phoneKeys = listPhoneSearchKeys(text);
+  const plainText = removePunctuation(text).trim();
+  return buildTextFilter(
+    db,
+    "issues",
+    orgId,
+    text,
+    [
+      plainText && plainText !== text && { text: plainText },
+      number && { tags: [["number", [number]]] },
+      phoneKeys.length > 0 && { tags: [["phone", phoneKeys]] },
+    ].filter(Boolean),
+  );
+}

@@ -1,0 +1,99 @@
+/**
+ * Chooses the index through which a work order query reaches its rows. It is chosen here because
+ * SQLite's planner cannot tell a rare word from a common one.
+ */
+import {
+  buildMatchCondition,
+  buildMatchSubquery,
+  hasFewMatches,
+} from "../../db/searchIndex.js";
+import { listFilteredFields } from "./orderFieldSql.js";
+
+// The fields that the secondary indexes can test without reading the rows.
+const COVERED_FIELDS = new Set([
+  "status",
+  "category",
+  "assigneeId",
+  "unassigned",
+  "undated",
+  "uninvoiced",
+]);
+
+const ORDER_COLUMNS = { seqColumn: "r.seq", priorityColumn: "r.priority_key" };
+
+const TABLE_PATH = {
+  ...ORDER_COLUMNS,
+  from: "work_orders r NOT INDEXED",
+  condition: "r.seq BETWEEN @minSeq AND @maxSeq",
+};
+
+const NUMBER_PATH = {
+  ...ORDER_COLUMNS,
+  from: "work_orders r",
+  condition: "r.number = @number",
+};
+
+const SEARCH_PATH = {
+  ...ORDER_COLUMNS,
+  from: "work_orders_search CROSS JOIN work_orders r ON r.seq = work_orders_search.rowid",
+  seqColumn: "work_orders_search.rowid",
+  condition: buildMatchCondition("work_orders"),
+};
+
+const ASSIGNEE_PATH = {
+  from: "work_order_assignees a CROSS JOIN work_orders r ON a.member_id = @assigneeId AND r.seq = a.work_order_seq",
+  seqColumn: "a.work_order_seq",
+  priorityColumn: "a.priority_key",
+  statusKeyColumn: "a.priority_key",
+};
+
+function createIndexPath(indexName, statusKeyColumn) {
+  return {
+    ...ORDER_COLUMNS,
+    from: `work_orders r INDEXED BY ${indexName}`,
+    statusKeyColumn,
+  };
+}
+
+export function isNewestFirst({ sort }) {
+  return !sort || sort === "newest";
+}
+
+/** Null when the table or the search index already has the rows in the order that is asked for. */
+function chooseSecondaryPath(query) {
+  const hasDueRange = query.dueFrom || query.dueTo;
+  if (isNewestFirst(query) && !hasDueRange && !query.bbox) return null;
+
+  if (query.assigneeId) return ASSIGNEE_PATH;
+  if (query.unassigned) return createIndexPath("unassigned_orders");
+  if (query.bbox && query.isUnfinishedOnly)
+    return createIndexPath("unfinished_orders_by_position");
+  if (query.bbox) return createIndexPath("work_orders_by_position");
+  if (hasDueRange) return createIndexPath("work_orders_by_due_date");
+  if (query.sort === "dueDate")
+    return createIndexPath("work_orders_by_due_date_key", "r.due_date_key");
+  return createIndexPath("work_orders_by_priority", "r.priority_key");
+}
+
+/**
+ * Returns `{ from, condition, seqColumn, priorityColumn, statusKeyColumn }`, with work_orders
+ * aliased as `r`. The `condition` applies the search text; the caller applies every other filter.
+ * An index with a `statusKeyColumn` has the unfinished orders first, in the order of that column.
+ */
+export function chooseAccessPath(db, query, params) {
+  if (query.number) return NUMBER_PATH;
+  const path = chooseSecondaryPath(query);
+  if (!path) return params.match ? SEARCH_PATH : TABLE_PATH;
+
+  const needsSearchIndex =
+    query.q ||
+    listFilteredFields(query).some(({ name }) => !COVERED_FIELDS.has(name));
+  if (needsSearchIndex && hasFewMatches(db, "work_orders", params))
+    return SEARCH_PATH;
+
+  const seqTest = needsSearchIndex
+    ? `IN (${buildMatchSubquery("work_orders")})`
+    : "BETWEEN @minSeq AND @maxSeq";
+  // The unary plus makes the condition filter the index's entries, and not drive the scan.
+  return { ...path, condition: `+${path.seqColumn} ${seqTest}` };
+}

@@ -1,0 +1,85 @@
+/** What the search index holds of a work order: its words, and a tag for each value of each field. */
+import { listOrderFields } from "@townkeep/domain/orderFields.js";
+
+import { buildAddressTag } from "../../db/addressIndex.js";
+import {
+  buildMatchParams,
+  buildMatchSubquery,
+  indexRecord,
+  rebuildSearchIndex,
+} from "../../db/searchIndex.js";
+import { selectRows } from "../../db/statements.js";
+import {
+  buildOrderFieldColumns,
+  RECORD_NAME_COLUMNS,
+} from "./orderFieldSql.js";
+
+const FIELDS = listOrderFields();
+const NAME_FIELDS = FIELDS.filter(
+  (field) => field.nameField && !field.isNameUnsearched,
+).map((field) => field.nameField);
+
+const INDEXED_COLUMNS = `
+  r.seq, r.address, ${buildOrderFieldColumns(FIELDS)}, ${RECORD_NAME_COLUMNS},
+  concat_ws(' ', r.number, r.title, r.description, r.address, (SELECT tag FROM assets WHERE id = r.asset_id),
+            r.external_id, r.imported_row_json ->> '$.values.assignees', r.imported_row_json ->> '$.values.assetTag',
+            (SELECT group_concat(notes, ' ') FROM log_entries WHERE work_order_id = r.id),
+            (SELECT group_concat(text, ' ') FROM comments WHERE work_order_id = r.id)) AS text`;
+
+function listFieldValues(row, { name, kind, isMultiValued }) {
+  if (isMultiValued) return JSON.parse(row[name]);
+  if (!row[name]) return [];
+  return [kind === "flag" ? true : row[name]];
+}
+
+function indexRow(db, row) {
+  indexRecord(db, "work_orders", row.seq, {
+    texts: [row.text, ...NAME_FIELDS.map((nameField) => row[nameField])],
+    tags: [
+      ...FIELDS.map((field) => [field.name, listFieldValues(row, field)]),
+      buildAddressTag(row.address),
+    ],
+  });
+}
+
+function indexMatchingOrders(db, condition, params) {
+  const sql = `SELECT ${INDEXED_COLUMNS} FROM work_orders r WHERE ${condition}`;
+  for (const row of selectRows(db, sql, params)) indexRow(db, row);
+}
+
+export function indexWorkOrder(db, { seq }) {
+  indexMatchingOrders(db, "r.seq = @seq", { seq });
+}
+
+export function indexOrderRange(db, firstSeq, lastSeq) {
+  indexMatchingOrders(db, "r.seq BETWEEN @firstSeq AND @lastSeq", {
+    firstSeq,
+    lastSeq,
+  });
+}
+
+/** Call after changing the order's comments or log notes. */
+export function reindexOrderById(db, id) {
+  indexMatchingOrders(db, "r.id = @id", { id });
+}
+
+/** Call after renaming the record `id`, to which orders refer by their field `fieldName`. */
+export function reindexReferringOrders(db, orgId, fieldName, id) {
+  indexMatchingOrders(
+    db,
+    `r.seq IN (${buildMatchSubquery("work_orders")})`,
+    buildMatchParams(db, orgId, null, [[fieldName, [id]]]),
+  );
+}
+
+export function rebuildWorkOrderSearch(db, onProgress) {
+  rebuildSearchIndex(
+    db,
+    {
+      tableName: "work_orders",
+      columns: INDEXED_COLUMNS,
+      indexRow: (row) => indexRow(db, row),
+    },
+    onProgress,
+  );
+}

@@ -1,0 +1,119 @@
+import { randomUUID } from "node:crypto";
+
+import { requireRecord } from "@townkeep/domain/errors.js";
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import { buildListQuerySchema } from "@townkeep/domain/schemas/queryParameters.js";
+import {
+  createScheduleSchema,
+  endScheduleSchema,
+  patchScheduleSchema,
+  runScheduleSchema,
+} from "@townkeep/domain/schemas/schedules.js";
+import { Router } from "express";
+
+import { requirePermission } from "../../middleware/requirePermission.js";
+import { runScheduleNow } from "../../operations/planning/scheduleRuns.js";
+import {
+  applyScheduleDefaults,
+  createSchedule,
+  endSchedule,
+  patchSchedule,
+  previewSchedulePatch,
+} from "../../operations/planning/schedules.js";
+import { startScheduleTasks } from "../../operations/planning/scheduleTasks.js";
+import { getToday } from "../../operations/shared/getToday.js";
+import {
+  presentSchedule,
+  presentScheduleDetail,
+  presentScheduleRun,
+} from "../../presenters/schedules.js";
+import {
+  findSchedule,
+  listSchedules,
+} from "../../queries/planning/schedules.js";
+import { sendCreateResult } from "../../utils/responses.js";
+
+const listQuerySchema = buildListQuerySchema();
+
+export function createSchedulesRouter(context) {
+  const { db, runTransaction } = context;
+  const router = Router();
+  router.use(requirePermission("manageWorkOrders"));
+
+  function getDetail(orgId, id) {
+    const schedule = requireRecord(findSchedule(db, orgId, id));
+    return presentScheduleDetail(db, schedule, getToday(context, orgId));
+  }
+
+  router.get("/", (req, res) => {
+    const { orgId } = req.member;
+    const today = getToday(context, orgId);
+    const { items, nextCursor } = listSchedules(
+      db,
+      orgId,
+      parseInput(listQuerySchema, req.query),
+    );
+    res.json({
+      items: items.map((schedule) => presentSchedule(db, schedule, today)),
+      nextCursor,
+    });
+  });
+
+  router.get("/:id", (req, res) => {
+    res.json(getDetail(req.member.orgId, req.params.id));
+  });
+
+  router.post("/", async (req, res) => {
+    const input = parseInput(
+      createScheduleSchema,
+      applyScheduleDefaults(context, req.member.orgId, req.body),
+    );
+    const result = await runTransaction(() =>
+      createSchedule(context, req.member, input),
+    );
+    await startScheduleTasks(context, result.record);
+    sendCreateResult(res, result, ({ orgId, id }) => getDetail(orgId, id));
+  });
+
+  router.post("/:id/preview", (req, res) => {
+    const patch = parseInput(patchScheduleSchema, req.body);
+    res.json(previewSchedulePatch(context, req.member, req.params.id, patch));
+  });
+
+  router.patch("/:id", async (req, res) => {
+    const patch = parseInput(patchScheduleSchema, req.body);
+    const schedule = await runTransaction(() =>
+      patchSchedule(context, req.member, req.params.id, patch),
+    );
+    await startScheduleTasks(context, schedule);
+    res.json({
+      ...getDetail(schedule.orgId, schedule.id),
+      superseded: schedule.superseded,
+    });
+  });
+
+  router.post("/:id/run", async (req, res) => {
+    const input = {
+      id: randomUUID(),
+      ...parseInput(runScheduleSchema, req.body),
+    };
+    const result = await runTransaction(() =>
+      runScheduleNow(context, req.member, req.params.id, input),
+    );
+    await startScheduleTasks(context, result.record);
+    sendCreateResult(res, result, (schedule) =>
+      presentScheduleRun(db, req.member, schedule, input.id),
+    );
+  });
+
+  router.post("/:id/end", async (req, res) => {
+    const input = parseInput(endScheduleSchema, req.body);
+    const schedule = await runTransaction(() =>
+      endSchedule(context, req.member, req.params.id, input),
+    );
+    await startScheduleTasks(context, schedule);
+    res.json(getDetail(schedule.orgId, schedule.id));
+  });
+
+  return router;
+}

@@ -1,0 +1,68 @@
+import {
+  getReportFileName,
+  getWorkLogFileName,
+} from "@townkeep/domain/reporting.js";
+import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
+import {
+  dateRangeSchema,
+  reportOrdersQuerySchema,
+  reportQuerySchema,
+} from "@townkeep/domain/schemas/reports.js";
+import { Router } from "express";
+
+import { sendFileExport } from "../../exports/sendFileExport.js";
+import { requirePermission } from "../../middleware/requirePermission.js";
+import { getToday } from "../../operations/shared/getToday.js";
+import { RUN_REPORT_TASK } from "../../tasks/runReport.js";
+import { WRITE_WORK_LOG_TASK } from "../../tasks/writeWorkLog.js";
+
+function runReport(context, { orgId }, output, query) {
+  return context.taskRunner.runTask(RUN_REPORT_TASK, {
+    output,
+    orgId,
+    query: { ...query, today: getToday(context, orgId) },
+  });
+}
+
+export function createReportsRouter(context) {
+  const router = Router();
+  router.use(requirePermission("runReports"));
+
+  router.get("/", async (req, res) => {
+    const query = parseInput(reportQuerySchema, req.query);
+    const json = await runReport(context, req.member, "json", {
+      ...query,
+      hasDefaultMeasures: req.query.measures === undefined,
+    });
+    res.type("json").send(json);
+  });
+
+  router.get("/orders", async (req, res) => {
+    const query = parseInput(reportOrdersQuerySchema, req.query);
+    res.json(await runReport(context, req.member, "orders", query));
+  });
+
+  router.get("/work-log.csv", async (req, res) => {
+    const range = parseInput(dateRangeSchema, req.query);
+    await sendFileExport(context, res, {
+      fileName: getWorkLogFileName(range),
+      task: WRITE_WORK_LOG_TASK,
+      input: { orgId: req.member.orgId, range },
+    });
+  });
+
+  return router;
+}
+
+export function createReportCsvRouter(context) {
+  const router = Router();
+
+  router.get("/", requirePermission("runReports"), async (req, res) => {
+    const query = parseInput(reportQuerySchema, req.query);
+    const csv = await runReport(context, req.member, "csv", query);
+    res.attachment(getReportFileName(query));
+    res.send(csv);
+  });
+
+  return router;
+}

@@ -1,0 +1,317 @@
+import assert from "node:assert/strict";
+
+import { createWorkType } from "../../support/dispatchFactories.js";
+import {
+  createAsset,
+  createStaffClient,
+  createWorkOrder,
+  logWork,
+} from "../../support/factories.js";
+import { buildCounts, getCounts } from "../../support/imports.js";
+import { setUpImportTests } from "../../support/importTown.js";
+
+const ORDERS = [
+  "WO #,Activity,Status,Created,End Date,Asset,Assigned To,Qty,Hours,Labor,Equipment Cost,Materials,Contractor Cost,Cause",
+  '18-000357,Patching,Complete,1/30/2024,2/14/2024,R-1,"Gone, Walt",3,2.5,100.10,20.20,3.30,40,Frost',
+  "18-000358,Mowing,On Hold,3/15/2024,,,,,1,10,,,,",
+];
+const REPORT_PATH =
+  "/reports?from=2024-01-01&to=2024-03-31&measures=cost,hours";
+
+async function findOrder(admin, searchText) {
+  const { items } = await admin.get(`/work-orders?q=${searchText}`);
+  return admin.get(`/work-orders/${items[0].id}`);
+}
+
+const test = setUpImportTests();
+
+test("an order without a title or a place keeps its number, dates, status and type", async ({
+  admin,
+  runImport,
+}) => {
+  await runImport("workOrders", ORDERS);
+
+  const {
+    title,
+    externalId,
+    imported,
+    status,
+    workTypeName,
+    createdAt,
+    finishedAt,
+    quantity,
+    costTotal,
+  } = await findOrder(admin, "18-000357");
+  assert.deepEqual(
+    {
+      title,
+      externalId,
+      imported,
+      status,
+      workTypeName,
+      createdAt,
+      finishedAt,
+      quantity,
+      costTotal,
+    },
+    {
+      title: "Patching",
+      externalId: "18-000357",
+      imported: true,
+      status: "completed",
+      workTypeName: "Patching",
+      createdAt: "2024-01-30T05:00:00.000Z",
+      finishedAt: "2024-02-14T05:00:00.000Z",
+      quantity: 3,
+      costTotal: 163.6,
+    },
+  );
+});
+
+test("the names of staff who have left are kept and found", async ({
+  admin,
+  runImport,
+}) => {
+  await runImport("workOrders", ORDERS);
+
+  assert.equal(
+    (await findOrder(admin, "walt")).importedWork.assignees,
+    "Gone, Walt",
+  );
+});
+
+test("costs count on the finishing date, or else the creation date", async ({
+  admin,
+  runImport,
+}) => {
+  await runImport("workOrders", ORDERS);
+
+  const { rows } = await admin.get(`${REPORT_PATH}&groupBy=month`);
+
+  assert.deepEqual(
+    rows.map(({ cost, hours }) => [cost, hours]),
+    [
+      [0, 0],
+      [163.6, 2.5],
+      [10, 1],
+    ],
+  );
+});
+
+test("costs count in their asset's lifetime cost", async ({
+  admin,
+  runImport,
+}) => {
+  const { id } = await createAsset(admin, { tag: "R-1" });
+
+  await runImport("workOrders", ORDERS);
+
+  assert.equal((await admin.get(`/assets/${id}`)).lifetimeCost, 163.6);
+});
+
+test("what a total has beyond its parts counts as outside costs, with a warning", async ({
+  admin,
+  runImport,
+}) => {
+  const { warnings } = await runImport(
+    "workOrders",
+    "Title,Labor cost,Total cost\nPatch,60,100",
+  );
+
+  assert.match(warnings.join(), /not the sum of its parts/);
+  assert.equal((await findOrder(admin, "patch")).importedWork.outsideCost, 40);
+});
+
+test("past orders are not offered for invoicing", async ({
+  runImport,
+  listRecords,
+}) => {
+  await runImport("workOrders", ORDERS);
+
+  for (const query of ["", "&q=patching"])
+    assert.deepEqual(
+      await listRecords(
+        `/work-orders?status=completed&uninvoiced=true${query}`,
+      ),
+      [],
+    );
+});
+
+test("an open order is assigned by name, and its worker is not notified", async ({
+  server,
+  admin,
+  runImport,
+}) => {
+  const worker = await createStaffClient(server, admin, { name: "Ana Ruiz" });
+
+  await runImport(
+    "workOrders",
+    'Title,Assigned to\nPatch,"RUIZ, ANA; Walt Gone"',
+  );
+
+  assert.deepEqual((await findOrder(admin, "patch")).assigneeIds, [
+    worker.member.id,
+  ]);
+  assert.deepEqual((await worker.get("/notifications")).items, []);
+});
+
+test("a field worker sees no imported labor or outside cost", async ({
+  server,
+  admin,
+  runImport,
+}) => {
+  const worker = await createStaffClient(server, admin, { name: "Walt Gone" });
+  await runImport("workOrders", ORDERS);
+
+  const { costTotal, importedWork } = await findOrder(worker, "patching");
+
+  assert.deepEqual(
+    [costTotal, importedWork.laborCost, importedWork.outsideCost],
+    [23.5, undefined, undefined],
+  );
+});
+
+test("work that is logged later adds to the imported quantity", async ({
+  admin,
+  runImport,
+}) => {
+  await runImport("workOrders", "Title,Quantity\nPatch,3");
+
+  await logWork(admin, await findOrder(admin, "patch"), { quantity: 2 });
+
+  assert.equal((await findOrder(admin, "patch")).quantity, 5);
+});
+
+test("an order gets its type's target date", async ({ admin, runImport }) => {
+  await createWorkType(admin, { name: "Mowing", targetDays: 3 });
+  await runImport("workOrders", ORDERS);
+
+  assert.equal((await findOrder(admin, "18-000358")).targetDate, "2024-03-18");
+});
+
+test("a later file leaves an order the target days that it was given", async ({
+  admin,
+  runImport,
+}) => {
+  const { id } = await createWorkType(admin, { name: "Mowing", targetDays: 3 });
+  await runImport("workOrders", ORDERS);
+  await admin.patch(`/work-types/${id}`, { targetDays: 30 });
+  await runImport(
+    "workOrders",
+    ORDERS.map((line) => line.replace("On Hold", "Open")),
+  );
+
+  const { status, targetDays } = await findOrder(admin, "18-000358");
+  assert.deepEqual([status, targetDays], ["open", 3]);
+});
+
+test("an unknown work type is offered as new, and can be mapped to a stored one", async ({
+  admin,
+  runPreview,
+}) => {
+  await admin.post("/work-types", { name: "Pothole repair", category: "road" });
+
+  const { values } = await runPreview("workOrders", ORDERS, {
+    values: { workType: { Patching: "pothole repair" } },
+  });
+
+  assert.deepEqual(
+    values.workType.map(({ result, isNew }) => [result, isNew]),
+    [
+      ["Pothole repair", false],
+      ["Mowing", true],
+    ],
+  );
+});
+
+test("kept columns go into the description", async ({ admin, runImport }) => {
+  await runImport("workOrders", ORDERS, { keepColumns: ["Cause"] });
+
+  assert.equal(
+    (await findOrder(admin, "patching")).description,
+    "Cause: Frost",
+  );
+});
+
+test("a number that repeats with another creation date is another job", async ({
+  runImport,
+}) => {
+  const result = await runImport("workOrders", [
+    "Number,Created",
+    "7,2024-01-30",
+    "7,2024-02-20",
+    "7,2024-02-20 09:00",
+  ]);
+
+  assert.deepEqual(getCounts(result), buildCounts({ created: 2, skipped: 1 }));
+});
+
+test("identical rows without a number are separate jobs, once", async ({
+  runImport,
+}) => {
+  const lines = ["Title,Created,Cost", "Mow,2024-01-30,5", "Mow,2024-01-30,5"];
+  await runImport("workOrders", lines);
+
+  assert.deepEqual(
+    getCounts(await runImport("workOrders", lines)),
+    buildCounts({ unchanged: 2 }),
+  );
+});
+
+test("the same file again changes nothing, even after an edit here", async ({
+  admin,
+  runImport,
+}) => {
+  await runImport("workOrders", ORDERS);
+  await admin.patch(`/work-orders/${(await findOrder(admin, "mowing")).id}`, {
+    title: "Mow the green",
+  });
+
+  assert.deepEqual(
+    getCounts(await runImport("workOrders", ORDERS)),
+    buildCounts({ unchanged: 2 }),
+  );
+});
+
+test("a later file finishes an order and replaces its cost", async ({
+  admin,
+  runImport,
+}) => {
+  await runImport("workOrders", ORDERS);
+
+  await runImport("workOrders", [
+    ORDERS[0],
+    "18-000358,Mowing,Complete,3/15/2024,3/20/2024,,,,2,25,,,,",
+  ]);
+
+  const { status, costTotal } = await findOrder(admin, "mowing");
+  assert.deepEqual([status, costTotal], ["completed", 25]);
+});
+
+test("a later file does not change an order that was worked on here", async ({
+  admin,
+  runImport,
+}) => {
+  await runImport("workOrders", ORDERS);
+  await logWork(admin, await findOrder(admin, "mowing"));
+
+  const { problems } = await runImport("workOrders", [
+    ORDERS[0],
+    ORDERS[2].replace("On Hold", "Cancelled"),
+  ]);
+
+  assert.match(problems[0].message, /worked on or edited here/);
+});
+
+test("the town's own export does not double its orders", async ({
+  admin,
+  runImport,
+}) => {
+  await createWorkOrder(admin);
+
+  assert.equal(
+    (await runImport("workOrders", await admin.get("/export/work-orders.csv")))
+      .created,
+    0,
+  );
+});
