@@ -24,6 +24,7 @@ import {
 } from "../support/financeFactories.js";
 import { importFile } from "../support/imports.js";
 import { createPairedApp } from "../support/open311Client.js";
+import { createExtendedTown } from "./createExtendedTown.js";
 
 export const FOUNDED_AT = "2026-01-20T14:00:00.000Z";
 
@@ -266,6 +267,7 @@ export async function createFullTown(server, clock) {
   const work = await createWork(town, registers, clock);
   await createInvoices(town, registers);
   await createPlans(town, registers);
+  const extendedAdmin = await createExtendedTown(server, clock);
   clock.advance(7 * DAY_MS);
 
   const clients = {
@@ -275,12 +277,14 @@ export async function createFullTown(server, clock) {
     colleague,
     neighbor,
     deactivated,
+    extendedAdmin,
   };
   return {
     tokens: Object.fromEntries(
       Object.entries(clients).map(([name, { token }]) => [name, token]),
     ),
     adminEmail: admin.email,
+    extendedPaths: extendedAdmin.paths,
     unattachedPhotoKey: await uploadPhoto(worker, 280),
     ...pairing,
     ...work,

@@ -28,6 +28,12 @@ const RESOURCES = [
   "schedules",
   "invoices",
   "saved-reports",
+  "work-types",
+  "crews",
+  "asset-classes",
+  "districts",
+  "projects",
+  "stock-items",
 ];
 const EXPORTED_LISTS = [
   "assets",
@@ -55,6 +61,8 @@ const ORDER_QUERIES = [
   "sort=priority",
   BBOX,
 ];
+// These hold rows only while a round is being made, or after the clock was set back.
+const TRANSIENT_TABLES = ["backdated_times", "schedule_tasks"];
 const COMMON_PATHS = [
   "/me",
   "/dashboard",
@@ -63,7 +71,7 @@ const COMMON_PATHS = [
   "/work-orders",
 ];
 
-async function listOfficePaths(admin, { endpointPath, apiKey }) {
+async function listOfficePaths(admin) {
   const listIds = async (resource) =>
     (await admin.get(`/${resource}`)).items.map(({ id }) => id);
   const paths = [
@@ -76,8 +84,6 @@ async function listOfficePaths(admin, { endpointPath, apiKey }) {
     "/assets?q=lokken",
     "/issues?q=graffiti",
     "/issues?state=new",
-    `${endpointPath}requests.json`,
-    `${endpointPath}servicerequestupdates.json?api_key=${apiKey}&start_date=${FOUNDED_AT}`,
     ...ORDER_QUERIES.map((query) => `/work-orders?${query}`),
     ...["work-orders", "assets", "issues"].map(
       (resource) => `/${resource}/map?${BBOX}&zoom=14`,
@@ -123,7 +129,16 @@ async function recordAnswers(server, town) {
   const extraPaths = {
     admin: [
       ...recordPaths,
-      ...(await listOfficePaths(server.createClient(town.tokens.admin), town)),
+      `${town.endpointPath}requests.json`,
+      `${town.endpointPath}servicerequestupdates.json?api_key=${town.apiKey}&start_date=${FOUNDED_AT}`,
+      ...(await listOfficePaths(server.createClient(town.tokens.admin))),
+    ],
+    extendedAdmin: [
+      ...recordPaths,
+      ...town.extendedPaths,
+      ...(await listOfficePaths(
+        server.createClient(town.tokens.extendedAdmin),
+      )),
     ],
     worker: recordPaths,
   };
@@ -145,7 +160,7 @@ async function recordAnswers(server, town) {
 function listEmptyTables(db) {
   return db
     .prepare(
-      "SELECT name FROM pragma_table_list WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
+      "SELECT name FROM pragma_table_list WHERE type = 'table' AND name NOT LIKE 'sqlite%' ORDER BY name",
     )
     .pluck()
     .all()
@@ -162,8 +177,8 @@ const town = await createFullTown(server, clock);
 const answers = await recordAnswers(server, town);
 assert.deepEqual(
   listEmptyTables(server.context.db),
-  [],
-  "createFullTown must fill every table",
+  TRANSIENT_TABLES,
+  "createFullTown must fill every table that is not in TRANSIENT_TABLES",
 );
 const version = server.context.db.pragma("user_version", { simple: true });
 await server.stop();
