@@ -5,9 +5,11 @@ import {
   MAX_PHOTOS_PER_RECORD,
 } from "@townkeep/domain/limits.js";
 
-const TRUNCATION_NOTICE = `The end of the description was left out. The limit is ${formatNumber(MAX_LONG_TEXT_LENGTH)} characters.`;
-
 const formatSuffix = (notice) => (notice ? `\n\n[${notice}]` : "");
+
+export function describeTruncation(noun, maxLength) {
+  return `The end of the ${noun} was left out. The limit is ${formatNumber(maxLength)} characters.`;
+}
 
 /** A list of one notice if there are more than MAX_PHOTOS_PER_RECORD `items`, or else of none. */
 export function listExcessNotices(items, noun) {
@@ -22,13 +24,13 @@ export function listExcessNotices(items, noun) {
  * Returns the `notice` that names every omission, if there is one, and the `text` to store, which
  * ends with that notice and is within MAX_LONG_TEXT_LENGTH.
  */
-export function describeOmissions(description, photoNotices) {
+export function describeOmissions(description, otherNotices) {
   const isTooLong =
-    description.length + formatSuffix(photoNotices.join(" ")).length >
+    description.length + formatSuffix(otherNotices.join(" ")).length >
     MAX_LONG_TEXT_LENGTH;
   const notices = isTooLong
-    ? [TRUNCATION_NOTICE, ...photoNotices]
-    : photoNotices;
+    ? [describeTruncation("description", MAX_LONG_TEXT_LENGTH), ...otherNotices]
+    : otherNotices;
   const notice = notices.join(" ") || undefined;
   const suffix = formatSuffix(notice);
   const keptText = description

@@ -1,5 +1,9 @@
 /** Translates a posted service request into an issue, and a posted update into a comment. */
-import { MAX_PHOTOS_PER_RECORD } from "@townkeep/domain/limits.js";
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_PHOTOS_PER_RECORD,
+  MAX_SHORT_TEXT_LENGTH,
+} from "@townkeep/domain/limits.js";
 import {
   createTextSchema,
   latitudeSchema,
@@ -12,7 +16,7 @@ import without from "lodash/without.js";
 import { z } from "zod/v3";
 
 import { assertServiceExists, CLIENT_ID_ATTRIBUTE } from "./documents.js";
-import { listExcessNotices } from "./omissions.js";
+import { describeTruncation, listExcessNotices } from "./omissions.js";
 import { parseParameters } from "./parameters.js";
 
 const CLIENT_ID_PARAMETER = `attribute[${CLIENT_ID_ATTRIBUTE}]`;
@@ -21,6 +25,17 @@ const OPEN_STATUSES = ["OPEN", "REOPEN"];
 // FixMyStreet sends this as the last name of someone who gave only one name.
 const MISSING_NAME = "-";
 
+const MAX_EMAIL_LENGTH = 254;
+
+/** What a resident types besides the description, as `[parameter name, noun, maximum length]`. */
+const TRUNCATED_PARAMETERS = [
+  ["address_string", "address", MAX_ADDRESS_LENGTH],
+  ["first_name", "first name", MAX_SHORT_TEXT_LENGTH],
+  ["last_name", "last name", MAX_SHORT_TEXT_LENGTH],
+  ["email", "e-mail address", MAX_EMAIL_LENGTH],
+  ["phone", "phone number", MAX_SHORT_TEXT_LENGTH],
+];
+
 const optionalTextSchema = createTextSchema().optional();
 const degreesSchema = z.coerce.number({ message: "Send decimal degrees." });
 
@@ -28,7 +43,7 @@ const contentFields = {
   description: z.string().trim().default(""),
   first_name: optionalTextSchema,
   last_name: optionalTextSchema,
-  email: createTextSchema(254).optional(),
+  email: createTextSchema(MAX_EMAIL_LENGTH).optional(),
   phone: optionalTextSchema,
   media_url: issueFields.photoUrls,
 };
@@ -66,11 +81,18 @@ const submissionSchema = z
 /** `parameters` is the result of collectParameters. */
 function parseForm(schema, parameters) {
   const urls = [...new Set(parameters.getAll("media_url"))];
-  const values = parseParameters(schema, {
+  const values = {
     ...Object.fromEntries(parameters),
     media_url: urls.slice(0, MAX_PHOTOS_PER_RECORD),
-  });
-  return { ...values, linkNotices: listExcessNotices(urls, "photo link") };
+  };
+  const parameterNotices = listExcessNotices(urls, "photo link");
+  for (const [name, noun, maxLength] of TRUNCATED_PARAMETERS) {
+    const text = values[name]?.trim() ?? "";
+    if (text.length <= maxLength) continue;
+    values[name] = text.slice(0, maxLength).toWellFormed();
+    parameterNotices.push(describeTruncation(noun, maxLength));
+  }
+  return { ...parseParameters(schema, values), parameterNotices };
 }
 
 function getFullName(values) {
@@ -94,7 +116,7 @@ export function parseSubmission(parameters) {
     address: values.address_string,
     reporterContact: contact || null,
     photoUrls: values.media_url,
-    linkNotices: values.linkNotices,
+    parameterNotices: values.parameterNotices,
     clientReportId: values[CLIENT_ID_PARAMETER],
   };
 }
@@ -110,7 +132,7 @@ export function parseUpdate(parameters) {
     residentName: getFullName(values) || null,
     residentContact: compact([values.email, values.phone]).join(", ") || null,
     photoUrls: values.media_url,
-    linkNotices: values.linkNotices,
+    parameterNotices: values.parameterNotices,
   };
 }
 

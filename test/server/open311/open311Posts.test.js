@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { after, describe, test } from "node:test";
 
 import {
+  MAX_ADDRESS_LENGTH,
   MAX_JSON_BYTES,
   MAX_PHOTO_BYTES,
   MAX_UPLOAD_BYTES,
@@ -269,6 +270,21 @@ describe("a report is kept, and names what was left out,", async () => {
       text,
       /x\n\n\[The end of the description was left out.*10,000/,
     );
+  });
+
+  test("when its address is too long", async () => {
+    const { address, text } = await submitAndGetIssue({
+      address_string: "x".repeat(MAX_ADDRESS_LENGTH + 1),
+    });
+
+    assert.equal(address, "x".repeat(MAX_ADDRESS_LENGTH));
+    assert.match(text, /\[The end of the address was left out/);
+  });
+
+  test("when the resident's name is too long", async () => {
+    const { text } = await submitAndGetIssue({ last_name: "x".repeat(201) });
+
+    assert.match(text, /\[The end of the last name was left out.*200/);
   });
 });
 

@@ -34,10 +34,10 @@ export function requirePairedIssue(db, pairing, id) {
 async function prepareContent(
   context,
   resident,
-  { text, linkNotices = [], photos },
+  { text, parameterNotices = [], photos },
 ) {
   const photoKeys = [];
-  const photoNotices = [];
+  const notices = [];
   for (const [index, photo] of photos
     .slice(0, MAX_PHOTOS_PER_RECORD)
     .entries()) {
@@ -45,11 +45,11 @@ async function prepareContent(
       photoKeys.push((await uploadPhoto(context, resident, photo)).record.key);
     } catch (error) {
       if (!UNUSABLE_PHOTO_CODES.includes(error.code)) throw error;
-      photoNotices.push(`Photo ${index + 1} was left out. ${error.message}`);
+      notices.push(`Photo ${index + 1} was left out. ${error.message}`);
     }
   }
-  photoNotices.push(...listExcessNotices(photos, "photo"), ...linkNotices);
-  return { photoKeys, ...describeOmissions(text, photoNotices) };
+  notices.push(...listExcessNotices(photos, "photo"), ...parameterNotices);
+  return { photoKeys, ...describeOmissions(text, notices) };
 }
 
 /**
@@ -59,7 +59,7 @@ async function prepareContent(
 export async function receivePairedIssue(
   context,
   pairing,
-  { linkNotices, ...report },
+  { parameterNotices, ...report },
   photos,
 ) {
   const { db, runTransaction } = context;
@@ -72,7 +72,7 @@ export async function receivePairedIssue(
 
   const { notice, ...content } = await prepareContent(context, resident, {
     text: report.text,
-    linkNotices,
+    parameterNotices,
     photos,
   });
   const input = { ...report, ...content, pairingId: pairing.id };
@@ -102,7 +102,7 @@ function appendResidentComment(context, pairing, { claimsOpen, ...fields }) {
 export async function receivePairedComment(
   context,
   pairing,
-  { linkNotices, ...comment },
+  { parameterNotices, ...comment },
   photos,
 ) {
   const { db, runTransaction } = context;
@@ -115,7 +115,7 @@ export async function receivePairedComment(
   const { notice, text, photoKeys } = await prepareContent(
     context,
     getResident(pairing),
-    { text: comment.text, linkNotices, photos },
+    { text: comment.text, parameterNotices, photos },
   );
   const fields = { ...comment, text, mediaKeys: photoKeys };
   const { id } = await runTransaction(
