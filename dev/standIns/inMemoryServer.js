@@ -52,7 +52,8 @@ function createInMemoryContext(sentMail, snapshot) {
       runTask: async (moduleUrl, input) =>
         (await import(moduleUrl)).default(db, input, {
           throwIfCancelled: noop,
-          acquireWriteLock: async () => systemClock.now(),
+          runWithWriteLock: async (write) =>
+            write({ now: systemClock.now(), hasTimeLeft: () => true }),
         }),
     },
   });

@@ -18,6 +18,7 @@ import {
 import { migrateDatabase } from "./db/migrate.js";
 import { openDatabase } from "./db/openDatabase.js";
 import { startHttpListener } from "./httpListener.js";
+import { recoverImports } from "./imports/importRunner.js";
 import { startJobs } from "./jobs/startJobs.js";
 import { resetSpoolDirectory } from "./utils/spool.js";
 
@@ -43,7 +44,7 @@ function openContext({ settings, log, upgradeLog, clock }) {
   });
 }
 
-// Queued behind the pending writes, so that an import that has begun to write still finishes.
+// Queued behind the pending writes. An import that is still running is removed at the next start.
 function closeContext({ db, taskRunner, runExclusive }) {
   return runExclusive(async () => {
     await taskRunner.close();
@@ -68,7 +69,15 @@ export async function startServer({
   try {
     unlockDataDirectory = lockDataDirectory(settings.dataDirectory);
     const context = openContext({ settings, log, upgradeLog, clock });
-    httpServer.on("request", createServer(context, webApp));
+    const handleRequest = createServer(context, webApp);
+    // No request may see part of an import that a kill interrupted. After a failure, a job tries again.
+    const recovery = recoverImports(context).catch((error) =>
+      log.error({ err: error }, "Removing an interrupted import failed"),
+    );
+    httpServer.on("request", (req, res) =>
+      recovery.then(() => handleRequest(req, res)),
+    );
+    await recovery;
     const stopJobs = startJobs(context);
 
     const stop = once(async () => {

@@ -8,6 +8,8 @@ import { openDatabase } from "../db/openDatabase.js";
 
 // Tasks mostly scan, which gains little from a cache. This also bounds the memory of each sort.
 const PAGE_CACHE_KIB = 4096;
+// After this long, a task should commit and let the waiting writes run.
+const LOCK_TIME_MS = 1000;
 
 const getConnection = memoize((writable) => {
   const db = openDatabase(workerData.databasePath, { readonly: !writable });
@@ -18,21 +20,32 @@ const getConnection = memoize((writable) => {
 class CancellationError extends Error {}
 
 function createControls({ cancelFlag, lockPort }) {
+  let hasWritten = false;
+
   function throwIfCancelled() {
     if (Atomics.load(cancelFlag, 0)) throw new CancellationError();
   }
 
-  /** Resolves to the current time once no other write can run. The lock lasts until the task ends. */
-  async function acquireWriteLock() {
-    throwIfCancelled();
+  /**
+   * Calls the synchronous `write({ now, hasTimeLeft })` while no other write can run. A task that has
+   * written once is no longer cancelled.
+   */
+  async function runWithWriteLock(write) {
+    if (!hasWritten) throwIfCancelled();
     lockPort.postMessage("request");
     const [{ isGranted, now }] = await once(lockPort, "message");
     if (!isGranted) throw new CancellationError();
-    throwIfCancelled();
-    return now;
+    try {
+      if (!hasWritten) throwIfCancelled();
+      hasWritten = true;
+      const deadline = performance.now() + LOCK_TIME_MS;
+      return write({ now, hasTimeLeft: () => performance.now() < deadline });
+    } finally {
+      lockPort.postMessage("release");
+    }
   }
 
-  return { throwIfCancelled, acquireWriteLock };
+  return { throwIfCancelled, runWithWriteLock };
 }
 
 export default async function executeTask(job) {

@@ -1,5 +1,5 @@
 import { AsyncResource } from "node:async_hooks";
-import { once } from "node:events";
+import { on } from "node:events";
 import { MessageChannel } from "node:worker_threads";
 
 import { ApiError } from "@townkeep/domain/errors.js";
@@ -12,7 +12,7 @@ const IDLE_TIMEOUT_MS = 60_000;
 
 /**
  * Runs long database work in worker threads, so that it never delays other requests. A task is a
- * module whose default export is `(db, input, { throwIfCancelled, acquireWriteLock }) => result`.
+ * module whose default export is `(db, input, { throwIfCancelled, runWithWriteLock }) => result`.
  * It is cancelled when the client of the request that started it leaves.
  */
 export function createWorkerTaskRunner(databasePath) {
@@ -37,16 +37,20 @@ export function createWorkerTaskRunner(databasePath) {
       { ...job, lockPort },
       { transferList: [lockPort] },
     );
-    try {
-      const isLockRequested = await Promise.race([
-        once(port, "message").then(() => true),
+    const messages = on(port, "message");
+    // The task alternates between requesting and releasing the lock. False once it has ended.
+    const waitForMessage = () =>
+      Promise.race([
+        messages.next().then(() => true),
         outcome.then(() => false),
       ]);
-      if (!isLockRequested) return await outcome;
-      return await withWriteLock((now) => {
-        port.postMessage({ isGranted: true, now });
-        return outcome;
-      });
+    try {
+      while (await waitForMessage())
+        await withWriteLock((now) => {
+          port.postMessage({ isGranted: true, now });
+          return waitForMessage();
+        });
+      return await outcome;
     } catch (error) {
       port.postMessage({ isGranted: false });
       throw error;
@@ -57,7 +61,7 @@ export function createWorkerTaskRunner(databasePath) {
 
   return {
     /**
-     * A task can write only with `withWriteLock(resume)`, which is called when it asks for the lock.
+     * A task can write only with `withWriteLock(resume)`, which is called whenever it asks for the lock.
      * That must call `resume(now)` inside `context.runExclusive`, and return its result.
      */
     async runTask(moduleUrl, input, { isBulk = false, withWriteLock } = {}) {

@@ -1,6 +1,4 @@
 /** The worker task behind POST /imports: file → table → column mapping → values → plans → writes. */
-import { randomUUID } from "node:crypto";
-
 import { createFieldError } from "@townkeep/domain/errors.js";
 import { getBoundsCenter } from "@townkeep/domain/geo.js";
 import {
@@ -12,14 +10,9 @@ import isObject from "lodash/isObject.js";
 import mapValues from "lodash/mapValues.js";
 import truncate from "lodash/truncate.js";
 
-import { recordAudit } from "../operations/shared/recordAudit.js";
-import {
-  insertImport,
-  replaceImportJournal,
-} from "../queries/imports/imports.js";
 import { findMapArea } from "../queries/mapArea.js";
 import { findOrganization } from "../queries/accounts/organizations.js";
-import { runBulkTransaction } from "./bulkTransaction.js";
+import { getLastAuditSeq } from "../queries/recordUsage.js";
 import {
   assertColumnsSettled,
   assertSomeRowUsable,
@@ -32,12 +25,9 @@ import { RECORD_KINDS } from "./kinds/recordKinds.js";
 import { planRows } from "./plans/planRows.js";
 import { formatSkippedRows } from "./plans/skippedRows.js";
 import { summarizePlans } from "./plans/summary.js";
-import { writePlans } from "./plans/writePlans.js";
-import {
-  getHeadingsHash,
-  pickAnswers,
-  readTableWithAnswers,
-} from "./rememberedAnswers.js";
+import { readTableWithAnswers } from "./rememberedAnswers.js";
+import { storeImport } from "./storeImport.js";
+import undoUnfinishedImports from "./undo/undoUnfinishedImports.js";
 import { readRows } from "./values/rowReader.js";
 import { createWarnings } from "./warnings.js";
 
@@ -66,7 +56,7 @@ function describeLayout(table, mapping) {
   };
 }
 
-/** Reads every row, which needs no write lock. Returns the result of readRows and the `unusedColumns`. */
+/** Reads every row. Returns the result of readRows and the `unusedColumns`. */
 function readTable(
   db,
   { actor, now },
@@ -125,69 +115,36 @@ function readTable(
   };
 }
 
-/** Stores `plans` and the import's own record. Returns its id if there is something to undo. */
-function storeImport(
-  context,
-  { actor, file, progress },
-  plans,
-  { table, options, keptFields, summary },
-) {
-  const { db, clock } = context;
-  const { kind } = options;
-  const id = randomUUID();
-  const facts = {
-    kind,
-    fileName: file.name,
-    createdCount: summary.created,
-    updatedCount: summary.updated,
-  };
-  insertImport(db, actor.orgId, {
-    ...facts,
-    id,
-    headingsHash: getHeadingsHash(table),
-    answers: pickAnswers(options),
-    createdBy: actor.id,
-    createdAt: clock.now(),
-  });
-  if (summary.created + summary.updated === 0 && !summary.removed) return null;
-
-  const write = RECORD_KINDS[kind].writeReplacement ?? writePlans;
-  const journal = write(context, actor, plans, { kind, keptFields, progress });
-  recordAudit(context, actor, {
-    recordType: "import",
-    recordId: id,
-    action: "create",
-    after: facts,
-  });
-  replaceImportJournal(db, actor.orgId, { kind, importId: id, journal });
-  return id;
+/** Returns `{ plans, removed }`, from one snapshot of the stored records. */
+function planTable(db, { actor, now }, rows, settings) {
+  const context = { db, clock: { now: () => now } };
+  const { planReplacement } = RECORD_KINDS[settings.options.kind];
+  return db.transaction(() =>
+    planReplacement
+      ? planReplacement(context, actor, rows, settings)
+      : { plans: planRows(context, actor, rows, settings) },
+  )();
 }
 
-async function importTable(db, input, layout, acquireWriteLock) {
+async function importTable(db, input, layout, controls) {
   const { table, options, warnings } = layout;
+  if (!options.dryRun)
+    await undoUnfinishedImports(db, { orgId: input.actor.orgId }, controls);
+  const auditSeq = getLastAuditSeq(db);
   const { rows, ...content } = readTable(db, input, layout);
-  const settings = { ...layout, ...content };
+  const settings = { ...layout, ...content, auditSeq };
 
-  const now = options.dryRun ? input.now : await acquireWriteLock();
-  const context = { db, clock: { now: () => now } };
-  function applyRows() {
-    const { planReplacement } = RECORD_KINDS[options.kind];
-    const { plans, removed } = planReplacement
-      ? planReplacement(context, input.actor, rows, settings)
-      : { plans: planRows(context, input.actor, rows, settings) };
-    assertSomeRowUsable(plans, content.unusedColumns, options);
-    const summary = { ...summarizePlans(plans, settings), removed };
-    const importId = options.dryRun
-      ? null
-      : storeImport(context, input, plans, { ...settings, summary });
-    return { ...summary, importId };
-  }
-  const result = options.dryRun
-    ? db.transaction(applyRows).deferred()
-    : runBulkTransaction(db, applyRows);
+  const planning = planTable(db, input, rows, settings);
+  assertSomeRowUsable(planning.plans, content.unusedColumns, options);
+  const importId = options.dryRun
+    ? null
+    : await storeImport(db, controls, input, planning, settings);
+  const summary = summarizePlans(planning.plans, settings);
 
   return {
-    ...result,
+    ...summary,
+    removed: planning.removed,
+    importId,
     unusedColumns: listHeadings(content.unusedColumns),
     keptColumns: Object.values(content.keptFields).map(
       ({ heading, type, isNew }) => ({ heading, kind: type, isNew }),
@@ -196,7 +153,7 @@ async function importTable(db, input, layout, acquireWriteLock) {
     coordinateSystem: content.systemName ?? null,
     warnings: warnings.listMessages(),
     skippedRowsCsv: options.includeSkippedRows
-      ? formatSkippedRows(table, result.problems)
+      ? formatSkippedRows(table, summary.problems)
       : undefined,
   };
 }
@@ -205,7 +162,7 @@ async function importTable(db, input, layout, acquireWriteLock) {
  * `input` is `{ actor, file, options, now, progress }`. When the file cannot be read without an
  * answer, the result has `question` and as much of the layout as is known, and nothing is stored.
  */
-export default async function importFile(db, input, { acquireWriteLock }) {
+export default async function importFile(db, input, controls) {
   let description;
   try {
     const warnings = createWarnings();
@@ -223,7 +180,7 @@ export default async function importFile(db, input, { acquireWriteLock }) {
         db,
         input,
         { table, options, mapping, rivals, warnings },
-        acquireWriteLock,
+        controls,
       )),
     };
   } catch (error) {

@@ -1,42 +1,67 @@
+import { AsyncResource } from "node:async_hooks";
+
+import { listUnfinishedImports } from "../queries/imports/imports.js";
 import { createProgress, readProgress } from "./progress.js";
 
 // By URL, so that the main thread never loads the parsers.
 const IMPORT_FILE_TASK = new URL("./importFile.js", import.meta.url).href;
-const UNDO_IMPORT_TASK = new URL("./undoImport.js", import.meta.url).href;
+const UNDO_IMPORT_TASK = new URL("./undo/undoImport.js", import.meta.url).href;
+const UNDO_UNFINISHED_TASK = new URL(
+  "./undo/undoUnfinishedImports.js",
+  import.meta.url,
+).href;
 
-export function createImportRunner({ clock, taskRunner, runExclusive }) {
-  const progressByMemberId = new Map();
+// Bound outside any request, so that no session is checked.
+const runWithoutWriteCheck = AsyncResource.bind((callback) => callback());
+
+/** The caller's session is checked at the first lock only: a task that has begun to write must finish or clean up. */
+function runWritingTask({ clock, taskRunner, runExclusive }, moduleUrl, input) {
+  let lockCount = 0;
+  function withWriteLock(resume) {
+    const runLocked = () => runExclusive(() => resume(clock.now()));
+    lockCount += 1;
+    return lockCount === 1 ? runLocked() : runWithoutWriteCheck(runLocked);
+  }
+  return taskRunner.runTask(moduleUrl, input, { isBulk: true, withWriteLock });
+}
+
+/** Removes what a kill, or a failure to clean up, has left of any import. */
+export async function recoverImports(context) {
+  for (const { orgId } of listUnfinishedImports(context.db))
+    await runWritingTask(context, UNDO_UNFINISHED_TASK, { orgId });
+}
+
+export function createImportRunner(context) {
+  const { clock, taskRunner } = context;
+  const runningImports = new Set();
 
   return {
-    /** `input` is `{ actor, file, options }`. Other writes wait only once the file has been read. */
-    runImport(input) {
-      const progress = createProgress();
-      const withWriteLock = (resume) =>
-        runExclusive(() => {
-          progressByMemberId.set(input.actor.id, progress);
-          return resume(clock.now()).finally(() =>
-            progressByMemberId.delete(input.actor.id),
-          );
-        });
-      return taskRunner.runTask(
-        IMPORT_FILE_TASK,
-        { ...input, progress, now: clock.now() },
-        {
-          isBulk: true,
-          withWriteLock: input.options.dryRun ? undefined : withWriteLock,
-        },
-      );
+    /** `request` is `{ actor, file, options }`. */
+    async runImport(request) {
+      const input = {
+        ...request,
+        progress: createProgress(),
+        now: clock.now(),
+      };
+      if (input.options.dryRun)
+        return taskRunner.runTask(IMPORT_FILE_TASK, input, { isBulk: true });
+      runningImports.add(input);
+      try {
+        return await runWritingTask(context, IMPORT_FILE_TASK, input);
+      } finally {
+        runningImports.delete(input);
+      }
     },
 
     /** `input` is `{ actor, importId }`. */
-    undoImport: (input) =>
-      taskRunner.runTask(UNDO_IMPORT_TASK, input, {
-        isBulk: true,
-        withWriteLock: (resume) => runExclusive(() => resume(clock.now())),
-      }),
+    undoImport: (input) => runWritingTask(context, UNDO_IMPORT_TASK, input),
 
     /** Both counts are 0 until the member's import starts to write, and after it ends. */
-    getProgress: (memberId) =>
-      readProgress(progressByMemberId.get(memberId) ?? createProgress()),
+    getProgress(memberId) {
+      const input = [...runningImports].find(
+        ({ actor }) => actor.id === memberId,
+      );
+      return readProgress(input?.progress ?? createProgress());
+    },
   };
 }

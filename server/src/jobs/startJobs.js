@@ -5,6 +5,7 @@ import noop from "lodash/noop.js";
 
 import { recordClockReading } from "../clock/correctFutureTimes.js";
 import { CLOCK_READING_INTERVAL_MS } from "../clock/watchClock.js";
+import { recoverImports } from "../imports/importRunner.js";
 import { continueDistrictAssignments } from "./continueDistrictAssignments.js";
 import { continueScheduleTasks } from "./continueScheduleTasks.js";
 import { deliverAccountMail, deliverGeneralMail } from "./deliverMail.js";
@@ -18,6 +19,7 @@ const JOBS = [
   { run: runSchedules, intervalMs: MINUTE_MS },
   { run: continueScheduleTasks, intervalMs: 250 },
   { run: continueDistrictAssignments, intervalMs: 1000 },
+  { run: recoverImports, intervalMs: MINUTE_MS },
   { run: recordClockReading, intervalMs: CLOCK_READING_INTERVAL_MS },
   { run: sweepExpiredRecords, intervalMs: HOUR_MS },
   { run: runNightlyBackup, intervalMs: MINUTE_MS, retryDelayMs: HOUR_MS },

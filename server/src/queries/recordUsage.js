@@ -85,9 +85,16 @@ export function listReferencedIds(
   ].flatMap((sql) => getStatement(db, sql).pluck().all(params));
 }
 
-/** The records, and their work orders, that have an audit entry after the entry `auditSeq`. */
-export function listAuditedIds(db, orgId, auditSeq) {
-  const sql =
-    "SELECT record_id, work_order_id FROM audit_log WHERE seq > ? AND +org_id = ?";
-  return getStatement(db, sql).raw().all(auditSeq, orgId).flat();
+export function getLastAuditSeq(db) {
+  const sql = "SELECT coalesce(max(seq), 0) FROM audit_log";
+  return getStatement(db, sql).pluck().get();
+}
+
+/** Yields `{ seq, recordType, recordId, workOrderId }` of the audit entries after `auditSeq`, oldest first. */
+export function iterateAuditedRecords(db, orgId, auditSeq) {
+  return getStatement(
+    db,
+    `SELECT seq, record_type AS recordType, record_id AS recordId, work_order_id AS workOrderId
+     FROM audit_log WHERE seq > ? AND +org_id = ? ORDER BY seq`,
+  ).iterate(auditSeq, orgId);
 }

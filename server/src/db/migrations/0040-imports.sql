@@ -10,21 +10,25 @@ CREATE TABLE imports (
   updated_count INTEGER NOT NULL,
   created_by TEXT NOT NULL REFERENCES members (id),
   created_at TEXT NOT NULL,
+  state TEXT NOT NULL CHECK (state IN ('storing', 'stored', 'undoing', 'undone')),
+  undone_by TEXT REFERENCES members (id),
   undone_at TEXT,
   undo_result_json TEXT
 ) STRICT;
 
 CREATE INDEX imports_by_headings ON imports (org_id, kind, headings_hash);
 
--- What undoes the latest import of each kind. An audit entry after audit_seq is an edit since.
+-- What undoes each step of the latest import of each kind. An audit entry after audit_seq is an edit since.
 CREATE TABLE import_journals (
+  seq INTEGER PRIMARY KEY,
   org_id TEXT NOT NULL REFERENCES organizations (id),
   kind TEXT NOT NULL,
-  import_id TEXT NOT NULL UNIQUE REFERENCES imports (id),
+  import_id TEXT NOT NULL REFERENCES imports (id),
   audit_seq INTEGER NOT NULL,
-  journal_json TEXT NOT NULL,
-  PRIMARY KEY (org_id, kind)
+  journal_json TEXT NOT NULL
 ) STRICT;
+
+CREATE INDEX import_journals_by_import ON import_journals (import_id);
 
 CREATE INDEX members_by_employee_id ON members (org_id, employee_id COLLATE NOCASE) WHERE employee_id IS NOT NULL;
 
@@ -36,6 +40,16 @@ ALTER TABLE work_orders ADD COLUMN imported INTEGER GENERATED ALWAYS AS (importe
 
 CREATE INDEX work_orders_by_external_id ON work_orders (org_id, external_id) WHERE external_id IS NOT NULL;
 CREATE INDEX imported_orders ON work_orders (org_id) WHERE imported_row_json IS NOT NULL;
+
+-- Only undoing an import deletes an order.
+CREATE TRIGGER work_orders_after_delete AFTER DELETE ON work_orders
+BEGIN
+  DELETE FROM work_order_assignees
+  WHERE member_id IN (SELECT value FROM json_each(old.assignee_ids_json))
+    AND priority_key = old.priority_key AND work_order_seq = old.seq;
+  UPDATE work_order_counts SET order_count = order_count - 1, cost_total_cents = cost_total_cents - old.cost_total_cents
+  WHERE org_id = old.org_id AND status = old.status;
+END;
 
 -- An order's quantity is that of its log entries plus the imported one.
 DROP TRIGGER log_entries_after_quantity_insert;

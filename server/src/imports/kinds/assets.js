@@ -190,6 +190,7 @@ export const assets = {
     };
   },
 
+  referenceType: "assetClass",
   createReferences: createClasses,
   restoreReferences: restoreClasses,
   createRecords: createImportedAssets,

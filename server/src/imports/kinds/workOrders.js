@@ -294,6 +294,7 @@ export const workOrders = {
     ),
   }),
 
+  referenceType: "workType",
   createReferences: createWorkTypes,
   createRecords: createImportedOrders,
   patchRecord: patchImportedOrder,

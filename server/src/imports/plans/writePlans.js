@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import compact from "lodash/compact.js";
+import chunk from "lodash/chunk.js";
 import mapValues from "lodash/mapValues.js";
 import sortBy from "lodash/sortBy.js";
 
-import { deferIndexing } from "../../db/searchIndex.js";
 import { RECORD_KINDS } from "../kinds/recordKinds.js";
 import { writeProgress } from "../progress.js";
+import { createStaleCheck } from "./staleCheck.js";
 
 const BATCH_SIZE = 1000;
 
@@ -20,72 +20,79 @@ function getStoredValues(stored, changes) {
 }
 
 /**
- * Stores `plans`, and returns the journal that undoes them: `{ created, updated, formerReferences }`, where
- * `created` lists ids by table, and each of `updated` is `{ id, formerValues }`. A plan has passed every
- * check, so an error here is unexpected and must roll the transaction back.
+ * Steps for runBulkWrite that store `plans`. Each step calls `saveJournal` with what undoes it:
+ * `{ created, updated, formerReferences }`, where `created` lists ids by table, and each of `updated`
+ * is `{ id, formerValues }`. A plan has passed every check, so an error here fails the whole import.
  */
-export function writePlans(
-  baseContext,
-  actor,
-  plans,
-  { kind, keptFields, progress },
-) {
+export function* writePlans(baseContext, actor, plans, settings) {
+  const { kind, keptFields, progress, saveJournal } = settings;
   const recordKind = RECORD_KINDS[kind];
   const {
     tableName,
     dateField,
     getFormerValues = getStoredValues,
   } = recordKind;
+  const { runStep, confirmPlan } = createStaleCheck(
+    baseContext,
+    actor,
+    settings,
+  );
   const writtenPlans = plans.filter(
     ({ outcome }) => outcome === "created" || outcome === "updated",
   );
-  const unsortedInputs = compact(writtenPlans.map(({ input }) => input));
-  // Numbers and the order of "newest first" follow the order of insertion.
-  const inputs = dateField ? sortBy(unsortedInputs, dateField) : unsortedInputs;
-  // Ascending ids fill the indexes by id page after page, instead of all over.
-  const ids = inputs.map(createCompactId).sort();
+  let processedCount = plans.length - writtenPlans.length;
 
-  const journal = { created: { [tableName]: ids }, updated: [] };
-  const context = {
-    ...baseContext,
-    noteCreated(otherTableName, id) {
+  function writeStep(write) {
+    const journal = { created: { [tableName]: [] }, updated: [] };
+    function noteCreated(otherTableName, id) {
       journal.created[otherTableName] ??= [];
       journal.created[otherTableName].push(id);
-    },
-  };
-
-  let processedCount = plans.length - writtenPlans.length;
-  function countRows(rowCount) {
-    processedCount += rowCount;
+    }
+    runStep(() => write({ ...baseContext, noteCreated }, journal));
+    saveJournal(journal);
     writeProgress(progress, { processedCount, totalCount: plans.length });
   }
 
-  deferIndexing(context.db, () => {
+  yield writeStep((context, journal) => {
     journal.formerReferences = recordKind.createReferences?.(
       context,
       actor,
       writtenPlans,
       keptFields,
     );
-    for (const { stored, changes } of writtenPlans.filter(
-      (plan) => plan.stored,
-    )) {
-      recordKind.patchRecord(context, actor, stored.id, changes);
-      journal.updated.push({
-        id: stored.id,
-        formerValues: getFormerValues(stored, changes),
-      });
-      countRows(1);
-    }
-    for (let start = 0; start < inputs.length; start += BATCH_SIZE) {
-      const batch = inputs
-        .slice(start, start + BATCH_SIZE)
-        .map((input, index) =>
-          Object.assign({ id: ids[start + index] }, input),
-        );
-      recordKind.createRecords(context, actor, batch);
-      countRows(batch.length);
-    }
   });
-  return journal;
+
+  // An update can reindex any number of orders, so the time is checked after each.
+  const pendingUpdates = writtenPlans.filter(({ stored }) => stored).reverse();
+  while (pendingUpdates.length > 0)
+    yield writeStep((context, journal) => {
+      do {
+        const plan = pendingUpdates.pop();
+        processedCount += 1;
+        if (!confirmPlan(plan)) continue;
+        const { stored, changes } = plan;
+        recordKind.patchRecord(context, actor, stored.id, changes);
+        journal.updated.push({
+          id: stored.id,
+          formerValues: getFormerValues(stored, changes),
+        });
+      } while (pendingUpdates.length > 0 && context.hasTimeLeft());
+    });
+
+  const newPlans = writtenPlans.filter(({ input }) => input);
+  // Numbers and the order of "newest first" follow the order of insertion.
+  const sortedPlans = dateField
+    ? sortBy(newPlans, ({ input }) => input[dateField])
+    : newPlans;
+  // Ascending ids fill the indexes by id page after page, instead of all over.
+  const unusedIds = newPlans.map(createCompactId).sort().reverse();
+  for (const batch of chunk(sortedPlans, BATCH_SIZE))
+    yield writeStep((context, journal) => {
+      const inputs = batch
+        .filter(confirmPlan)
+        .map(({ input }) => Object.assign({ id: unusedIds.pop() }, input));
+      if (inputs.length > 0) recordKind.createRecords(context, actor, inputs);
+      journal.created[tableName] = inputs.map(({ id }) => id);
+      processedCount += batch.length;
+    });
 }

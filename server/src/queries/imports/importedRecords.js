@@ -1,5 +1,5 @@
 /** Deletes what an import created, with the data derived from it. Nothing else deletes orders, assets, reports or staff. */
-import { removeFromIndex } from "../../db/searchIndex.js";
+import { allocateSeq, removeFromIndex } from "../../db/searchIndex.js";
 import { getStatement } from "../../db/statements.js";
 import { refreshAssetCondition } from "../assets/conditionRatings.js";
 import { writeCostLedger } from "../costs/costLedger.js";
@@ -7,24 +7,14 @@ import { getNextNumbers, raiseNextNumbers } from "../nextNumbers.js";
 
 const HAS_ID = "id IN (SELECT value FROM json_each(@ids))";
 
-// The triggers that keep these tables expect no order to be deleted.
-const ORDER_SUMMARY_STATEMENTS = [
-  `DELETE FROM work_order_assignees
-   WHERE member_id IN (SELECT id FROM members WHERE org_id = @orgId)
-     AND work_order_seq IN (SELECT value FROM json_each(@seqs))`,
-  "DELETE FROM work_order_counts WHERE org_id = @orgId",
-  `INSERT INTO work_order_counts (org_id, status, order_count, cost_total_cents)
-   SELECT org_id, status, count(*), sum(cost_total_cents) FROM work_orders WHERE org_id = @orgId GROUP BY status`,
-  "DELETE FROM work_order_days WHERE org_id = @orgId",
-  `INSERT INTO work_order_days (org_id, utc_date, first_seq, last_seq)
-   SELECT org_id, substr(created_at, 1, 10), min(seq), max(seq) FROM work_orders WHERE org_id = @orgId GROUP BY 2`,
-];
-
 function clearOrderData(db, orgId, seqs) {
   removeFromIndex(db, "work_orders", seqs);
   writeCostLedger(db, seqs[0], seqs.at(-1));
-  for (const sql of ORDER_SUMMARY_STATEMENTS)
-    getStatement(db, sql).run({ orgId, seqs: JSON.stringify(seqs) });
+  // A day's range may be wider than its orders, but must not begin after a `seq` that will be used again.
+  getStatement(
+    db,
+    "DELETE FROM work_order_days WHERE org_id = ? AND first_seq >= ?",
+  ).run(orgId, allocateSeq(db, "work_orders", orgId).seq);
 }
 
 /** By table. Each receives the deleted rows' `seq` values in ascending order. */

@@ -4,6 +4,7 @@ import {
   insertRow,
   updateRow,
 } from "../../db/statements.js";
+import { getLastAuditSeq } from "../recordUsage.js";
 
 const IMPORT_COLUMNS = `
   i.id, i.kind, i.file_name AS fileName, i.created_count AS created, i.updated_count AS updated,
@@ -27,7 +28,30 @@ export function listActiveAdminIds(db, orgId) {
 }
 
 export function insertImport(db, orgId, record) {
-  insertRow(db, "imports", { ...record, orgId });
+  insertRow(db, "imports", { ...record, orgId, state: "storing" });
+}
+
+export function updateImport(db, orgId, id, changes) {
+  updateRow(db, "imports", { orgId, id }, changes);
+}
+
+/** If the import has journals, they replace those of the earlier one of its kind. */
+export function markImportStored(db, orgId, id, counts) {
+  updateImport(db, orgId, id, { ...counts, state: "stored" });
+  getStatement(
+    db,
+    `DELETE FROM import_journals WHERE org_id = @orgId AND import_id <> @id
+       AND kind = (SELECT kind FROM import_journals WHERE import_id = @id)`,
+  ).run({ orgId, id });
+}
+
+/** The imports of every organization that are being stored or undone, or were when their task was interrupted. */
+export function listUnfinishedImports(db) {
+  return getStatement(
+    db,
+    `SELECT id, org_id AS orgId, coalesce(undone_by, created_by) AS actorId FROM imports
+     WHERE state IN ('storing', 'undoing')`,
+  ).all();
 }
 
 export function findImport(db, orgId, id) {
@@ -39,8 +63,8 @@ export function findImport(db, orgId, id) {
 export function listUndoableImports(db, orgId) {
   return getStatement(
     db,
-    `SELECT ${IMPORT_COLUMNS} FROM import_journals j JOIN imports i ON i.id = j.import_id
-     WHERE j.org_id = ? ORDER BY i.seq DESC`,
+    `SELECT ${IMPORT_COLUMNS} FROM imports i
+     WHERE org_id = ? AND state = 'stored' AND id IN (SELECT import_id FROM import_journals) ORDER BY i.seq DESC`,
   ).all(orgId);
 }
 
@@ -48,7 +72,7 @@ export function listUndoableImports(db, orgId) {
 export function findImportAnswers(db, orgId, { kind, headingsHash }) {
   const answersJson = getStatement(
     db,
-    `SELECT answers_json FROM imports WHERE org_id = ? AND kind = ? AND headings_hash = ? AND undone_at IS NULL
+    `SELECT answers_json FROM imports WHERE org_id = ? AND kind = ? AND headings_hash = ? AND state = 'stored'
      ORDER BY seq DESC LIMIT 1`,
   )
     .pluck()
@@ -66,24 +90,27 @@ export function listImportEncodings(db, orgId, kind) {
     .all(orgId, kind);
 }
 
-/** Call last in the import's transaction: any later audit entry counts as an edit since the import. */
-export function replaceImportJournal(db, orgId, { kind, importId, journal }) {
-  getStatement(
+/** Call last in the step that `journal` undoes: any later audit entry of its records counts as an edit since. */
+export function insertImportJournal(db, orgId, row) {
+  insertRow(db, "import_journals", {
+    ...row,
+    orgId,
+    auditSeq: getLastAuditSeq(db),
+  });
+}
+
+/** Null once a later import has replaced the import's journals. */
+export function getFirstJournalAuditSeq(db, importId) {
+  const sql = "SELECT min(audit_seq) FROM import_journals WHERE import_id = ?";
+  return getStatement(db, sql).pluck().get(importId);
+}
+
+/** Deletes the import's last journal, and returns it with its `auditSeq`. Undefined when none is left. */
+export function takeLastJournal(db, importId) {
+  const row = getStatement(
     db,
-    `INSERT OR REPLACE INTO import_journals (org_id, kind, import_id, audit_seq, journal_json)
-     VALUES (?, ?, ?, (SELECT max(seq) FROM audit_log), ?)`,
-  ).run(orgId, kind, importId, JSON.stringify(journal));
-}
-
-/** The journal of writePlans with its `auditSeq`, or undefined once a later import has replaced it. */
-export function findImportJournal(db, importId) {
-  const sql =
-    "SELECT audit_seq AS auditSeq, journal_json AS journalJson FROM import_journals WHERE import_id = ?";
-  const row = getStatement(db, sql).get(importId);
+    `DELETE FROM import_journals WHERE seq = (SELECT max(seq) FROM import_journals WHERE import_id = ?)
+     RETURNING audit_seq AS auditSeq, journal_json AS journalJson`,
+  ).get(importId);
   return row && { ...JSON.parse(row.journalJson), auditSeq: row.auditSeq };
-}
-
-export function markImportUndone(db, orgId, id, changes) {
-  updateRow(db, "imports", { orgId, id }, changes);
-  getStatement(db, "DELETE FROM import_journals WHERE import_id = ?").run(id);
 }
