@@ -8,7 +8,7 @@ import memoize from "lodash/memoize.js";
 
 import { getStatement, selectRows } from "./statements.js";
 
-const SEQ_RANGE_SIZE = 2 ** 32;
+export const SEQ_RANGE_SIZE = 2 ** 32;
 // The prefix lengths of the FTS5 tables count these characters too.
 const NAMESPACE_LENGTH = 4;
 // The underscores keep a tag apart from every word that a user can type. It is as long as the
