@@ -17,6 +17,7 @@ test("a PDF attached offline reaches the office with its name and bytes", async 
   const name = '桥 "north".pdf';
   const orderPath = `work-orders/${workOrder.id}`;
   await openApp(page, worker, orderPath);
+  await getButton(page, "More actions").click();
   await getButton(page, "Write a comment").click();
   await context.setOffline(true);
   const fileChooser = page.waitForEvent("filechooser");

@@ -21,6 +21,7 @@ export function createAccountsApi(http) {
     getServerStatus: () => http.get("/server-status"),
     confirmRestore: (nextNumbers) =>
       http.post("/server-status/confirm-restore", nextNumbers),
+    getFeatureUsage: () => http.get("/me/features"),
     getMapSettings: () => http.get("/me/map"),
     createOrganization: (organization) =>
       http.post("/organizations", organization),

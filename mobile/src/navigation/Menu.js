@@ -7,6 +7,7 @@ import {
 import { isOfficeMember } from "@townkeep/domain/permissions.js";
 
 import { useBadgeCounts } from "../hooks/useBadgeCounts";
+import { useFeatureUsage } from "../hooks/useFeatureUsage";
 import { useIsWide } from "../hooks/useIsWide";
 import { useSession } from "../hooks/useSession";
 import { listDestinations, MENU_GROUPS } from "./destinations";
@@ -36,6 +37,7 @@ export default function Menu({ state, navigation }) {
   const isWide = useIsWide();
   const { member } = useSession();
   const counts = useBadgeCounts();
+  const usage = useFeatureUsage();
   // Unlike the drawer's own navigation, the container reaches the stack inside the drawer.
   const container = useContext(NavigationContainerRefContext);
   const currentName = useCurrentRouteName(container);
@@ -57,9 +59,18 @@ export default function Menu({ state, navigation }) {
     }
   }
 
-  // The office rarely has unsent work, so that item shows for them only while there is some.
-  const isListed = ({ name }) =>
-    name !== "UnsentWork" || !isOfficeMember(member) || counts.UnsentWork > 0;
+  const isCurrent = (destination) =>
+    getPathSection(destination) === getPathSection(current);
+
+  function isListed(destination) {
+    const { name, feature } = destination;
+    if (feature) return usage[feature] || isCurrent(destination);
+    // The office rarely has unsent work, so that item shows for them only while there is some.
+    return (
+      name !== "UnsentWork" || !isOfficeMember(member) || counts.UnsentWork > 0
+    );
+  }
+
   const groups = MENU_GROUPS.map((title) => ({
     title,
     items: destinations
@@ -70,7 +81,7 @@ export default function Menu({ state, navigation }) {
       .map((destination) => ({
         ...destination,
         count: counts[destination.name],
-        isCurrent: getPathSection(destination) === getPathSection(current),
+        isCurrent: isCurrent(destination),
         onPress: () => openDestination(destination),
       })),
   })).filter(({ items }) => items.length > 0);

@@ -81,7 +81,9 @@ export default function Sidebar({ groups }) {
       <ScrollView contentContainerStyle={styles.groups}>
         {groups.map(({ title, items }) => (
           <Fragment key={title}>
-            <Rule color="onNavyFill" />
+            <View style={styles.separator}>
+              <Rule color="onNavyFill" />
+            </View>
             <View>
               {items.map((item) => (
                 <SidebarRow key={item.name} item={item} />
@@ -108,8 +110,15 @@ export default function Sidebar({ groups }) {
 
 const styles = StyleSheet.create({
   sidebar: { flex: 1, backgroundColor: palette.royalNavy },
-  brand: { padding: space.lg, paddingTop: space.gutter },
-  groups: { gap: space.xs, paddingHorizontal: space.md },
+  brand: { paddingHorizontal: space.lg, paddingVertical: space.md },
+  groups: { flexGrow: 1, paddingHorizontal: space.md },
+  // The separators take what height is spare, so that the fullest menu fits a window 800 high.
+  separator: {
+    flexGrow: 1,
+    minHeight: space.xs,
+    maxHeight: space.lg,
+    justifyContent: "center",
+  },
   row: {
     minHeight: 44,
     flexDirection: "row",
@@ -135,7 +144,8 @@ const styles = StyleSheet.create({
   },
   label: { flex: 1 },
   footer: {
-    padding: space.sm,
+    paddingVertical: space.xs,
+    paddingRight: space.sm,
     paddingLeft: space.gutter,
     backgroundColor: palette.onNavyShade,
   },

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
-import CountPill from "../components/ui/CountPill";
+import CountPill, { formatBadgeCount } from "../components/ui/CountPill";
 import Icon from "../components/ui/Icon";
 import Touchable from "../components/ui/Touchable";
 import Typography from "../components/ui/Typography";
@@ -30,21 +30,19 @@ function TabButton({ label, icon, count = 0, isSelected = false, onPress }) {
   const color = isSelected ? "onNavy" : "onNavyMuted";
   return (
     <Touchable
-      aria-label={count > 0 ? `${label}, ${count}` : label}
+      aria-label={count > 0 ? `${label}, ${formatBadgeCount(count)}` : label}
       aria-current={isSelected ? "page" : undefined}
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
       style={styles.tab}
     >
-      <View>
-        <Icon
-          name={isSelected ? icon : `${icon}-outline`}
-          size={22}
-          color={color}
-        />
-        <CountPill count={count} style={styles.count} />
-      </View>
+      <Icon
+        name={isSelected ? icon : `${icon}-outline`}
+        size={22}
+        color={color}
+      />
       <TabLabel label={label} color={color} />
+      <CountPill count={count} style={styles.count} />
       <View style={[styles.dot, isSelected && styles.selectedDot]} />
     </Touchable>
   );
@@ -144,7 +142,7 @@ const styles = StyleSheet.create({
     borderRadius: corners.control,
   },
   raisedTab: { marginTop: -space.xl },
-  count: { position: "absolute", top: -6, left: 14 },
+  count: { position: "absolute", top: 6, left: "50%", marginLeft: 3 },
   dot: { width: 4, height: 4, borderRadius: corners.round },
   selectedDot: { backgroundColor: palette.onNavy },
   disc: {

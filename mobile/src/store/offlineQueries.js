@@ -162,6 +162,12 @@ const getPickListKey = (name) => ["pickList", name];
 // The key under which useApiQuery reads it.
 const MAP_SETTINGS_KEY = ["getMapSettings", undefined];
 
+const FEATURE_USAGE_KEY = ["getFeatureUsage"];
+
+export function getFeatureUsageQuery(api) {
+  return { queryKey: FEATURE_USAGE_KEY, queryFn: () => api.getFeatureUsage() };
+}
+
 /** What a field worker needs beside the orders' details. */
 export const FIELD_QUERY_KEYS = [
   ASSIGNED_ORDERS_KEY,
@@ -174,6 +180,7 @@ export const LIST_QUERY_KEYS = [
   ASSIGNED_ORDERS_KEY,
   MAP_SETTINGS_KEY,
   ...Object.keys(PICK_LIST_FETCHERS).map(getPickListKey),
+  FEATURE_USAGE_KEY,
   OWN_HOURS_KEY,
   KEPT_ASSETS_KEY,
 ];
@@ -186,7 +193,7 @@ export function getPickListQuery(api, name) {
   };
 }
 
-/** Fetches the pick lists, the map's area, a worker's hours, the assigned orders, and the detail of each order that has changed. */
+/** Fetches the pick lists, the map's area, the features in use, a worker's hours, the assigned orders, and the detail of each order that has changed. */
 export async function prefetchOfflineQueries({ api, queryClient }, member) {
   const pickListNames = isOfficeMember(member)
     ? Object.keys(PICK_LIST_FETCHERS)
@@ -198,6 +205,7 @@ export async function prefetchOfflineQueries({ api, queryClient }, member) {
       queryFn: () => api.getMapSettings(),
       staleTime: PICK_LIST_STALE_TIME_MS,
     }),
+    queryClient.prefetchQuery(getFeatureUsageQuery(api)),
     !isOfficeMember(member) &&
       queryClient.fetchQuery({
         ...getOwnHoursQuery(api),

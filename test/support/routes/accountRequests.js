@@ -73,6 +73,7 @@ export function buildAccountRequests(ids, secrets) {
       body: { code: secrets.inviteCode, password, leaveCurrent: false },
     },
     "GET /me": { access: "member" },
+    "GET /me/features": { access: "member" },
     "GET /me/map": { access: "member" },
     "GET /me/coworkers": { access: "member", query: SEARCH_QUERY },
     "GET /server-status": { access: "admin" },

@@ -33,6 +33,7 @@ export default function AssetFields({ form, asset }) {
   const { control, setValue } = form;
   const classId = useWatch({ control, name: "classId" });
   const assetClasses = usePickList("assetClasses").items;
+  const hasClasses = assetClasses.length > 0;
   const assetClass = assetClasses.find(({ id }) => id === classId);
 
   return (
@@ -44,7 +45,7 @@ export default function AssetFields({ form, asset }) {
         icon="cube-outline"
       />
       <FieldRow>
-        {assetClasses.length > 0 && (
+        {hasClasses && (
           <AssetClassSelect
             control={control}
             onChange={(chosen) => chosen && setValue("type", chosen.type)}
@@ -68,17 +69,19 @@ export default function AssetFields({ form, asset }) {
           icon="pricetag-outline"
           hint="Optional and unique, such as a pole number."
         />
-        <TextField
-          control={control}
-          name="installYear"
-          label="Install year"
-          kind="integer"
-          hint={
-            assetClass?.lifeYears
-              ? `Due for replacement ${formatCount(assetClass.lifeYears, "year")} later.`
-              : "Optional."
-          }
-        />
+        {(hasClasses || Boolean(asset?.installYear)) && (
+          <TextField
+            control={control}
+            name="installYear"
+            label="Install year"
+            kind="integer"
+            hint={
+              assetClass?.lifeYears
+                ? `Due for replacement ${formatCount(assetClass.lifeYears, "year")} later.`
+                : "Optional."
+            }
+          />
+        )}
       </FieldRow>
       {assetClass?.fields.length > 0 && (
         <FieldRow>

@@ -2,6 +2,7 @@ import { useState } from "react";
 import { ASSET_TYPE_LABELS } from "@townkeep/domain/enums.js";
 import pick from "lodash/pick";
 
+import { useFeatureUsage } from "../../hooks/useFeatureUsage";
 import { useIsWide } from "../../hooks/useIsWide";
 import {
   listRegisterFilters,
@@ -25,6 +26,7 @@ export default function AssetFilterBar({ params, assetClasses, onChange }) {
   const isWide = useIsWide();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const activeFilters = listRegisterFilters(params, assetClasses);
+  const hasSheet = useFeatureUsage().conditionRatings;
 
   return (
     <>
@@ -34,14 +36,16 @@ export default function AssetFilterBar({ params, assetClasses, onChange }) {
         onChange={onChange}
         hasMap
       >
-        <Button
-          label={isWide ? "Filters" : undefined}
-          aria-label="Filters"
-          icon="options"
-          variant={activeFilters.length > 0 ? "primary" : "outlined"}
-          isTall
-          onPress={() => setIsSheetOpen(true)}
-        />
+        {hasSheet && (
+          <Button
+            label={isWide ? "Filters" : undefined}
+            aria-label="Filters"
+            icon="options"
+            variant={activeFilters.length > 0 ? "primary" : "outlined"}
+            isTall
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
       </ListToolbar>
       <ChipRow scrolls>
         <ChipChoice

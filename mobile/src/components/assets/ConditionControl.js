@@ -20,6 +20,7 @@ export default function ConditionControl({
   asset,
   workOrder,
   label = "Rate its condition",
+  onRated,
 }) {
   const { outbox, services, clock } = useRuntime();
   const { formatDate } = useFormat();
@@ -54,6 +55,7 @@ export default function ConditionControl({
         },
       },
     ]);
+    onRated?.();
   });
 
   return (

@@ -4,6 +4,7 @@ import { formatCount } from "@townkeep/domain/format.js";
 import { commentFormSchema } from "@townkeep/domain/schemas/comments.js";
 import { useStore } from "zustand";
 
+import { useFeatureUsage } from "../../hooks/useFeatureUsage";
 import { useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
 import { getCommentDraftName } from "../../utils/threads";
@@ -16,10 +17,14 @@ import CommentRow from "./CommentRow";
 const INITIAL_ROW_COUNT = 5;
 const ROWS_PER_STEP = 20;
 
-/** The newest comments of `thread`. A `status` element stands for those that have not loaded. */
+/**
+ * The newest comments of `thread`. A `status` element stands for those that have not loaded.
+ * An empty thread is hidden from an organization that has no comments.
+ */
 export default function CommentsPanel({ thread, emptyMessage, status }) {
   const navigation = useNavigation();
   const { member } = useSession();
+  const usage = useFeatureUsage();
   const hasDraft = useStore(
     useRuntime().memberState.store,
     (values) =>
@@ -28,6 +33,7 @@ export default function CommentsPanel({ thread, emptyMessage, status }) {
   const [rowCount, setRowCount] = useState(INITIAL_ROW_COUNT);
   const { filter, comments } = thread;
   const nextRowCount = Math.min(comments.length - rowCount, ROWS_PER_STEP);
+  if (!usage.comments && comments.length === 0 && !hasDraft) return null;
 
   function handleEdit({ id }) {
     navigation.navigate("EditComment", { ...filter, id });

@@ -3,6 +3,7 @@ import { useNavigation } from "@react-navigation/native";
 
 import { useAction } from "../../hooks/useAction";
 import { useApiQuery } from "../../hooks/useApiQuery";
+import { useFeatureUsage } from "../../hooks/useFeatureUsage";
 import { useDraftWrites } from "../../hooks/forms/useDraftWrites";
 import { listPhotos } from "../../utils/photos";
 import PhotoGrid from "../photos/PhotoGrid";
@@ -13,7 +14,7 @@ import Panel from "../ui/Panel";
 import Typography from "../ui/Typography";
 import BackingPhotosSheet from "./BackingPhotosSheet";
 
-const ADD_LABEL = "Add a backing sheet to the PDF";
+export const ADD_BACKING_SHEET_LABEL = "Add a backing sheet to the PDF";
 
 function MissingTitlesBanner({ invoiceId }) {
   const navigation = useNavigation();
@@ -38,15 +39,17 @@ function MissingTitlesBanner({ invoiceId }) {
 
 export default function BackingSheetPanel({ invoice }) {
   const { id, status, hasBackingSheet, backingPhotoKeys } = invoice;
+  const usage = useFeatureUsage();
   const writes = useDraftWrites(id);
   const patchDraft = useAction(writes.patchDraft);
   const [isChoosingPhotos, setIsChoosingPhotos] = useState(false);
   const isDraft = status === "draft";
   if (!hasBackingSheet) {
     return (
-      isDraft && (
+      isDraft &&
+      usage.backingSheets && (
         <Button
-          label={ADD_LABEL}
+          label={ADD_BACKING_SHEET_LABEL}
           variant="link"
           isBusy={patchDraft.isRunning}
           onPress={() => patchDraft.run({ hasBackingSheet: true })}
@@ -59,7 +62,7 @@ export default function BackingSheetPanel({ invoice }) {
     <Panel title="Backing sheet">
       {isDraft ? (
         <CheckboxRow
-          title={ADD_LABEL}
+          title={ADD_BACKING_SHEET_LABEL}
           subtitle="The place, hours and rates by job title and machine, materials, bills and photos"
           isChecked
           onChange={() => patchDraft.run({ hasBackingSheet: false })}

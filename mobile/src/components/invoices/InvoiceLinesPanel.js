@@ -5,6 +5,7 @@ import { isPercentageLine } from "@townkeep/domain/percentageLines.js";
 
 import { useAction } from "../../hooks/useAction";
 import { useDraftWrites } from "../../hooks/forms/useDraftWrites";
+import { useFeatureUsage } from "../../hooks/useFeatureUsage";
 import { useFormat } from "../../hooks/useFormat";
 import { useVisibleRows } from "../../hooks/useVisibleRows";
 import { useRuntime } from "../../services/RuntimeContext";
@@ -41,6 +42,7 @@ function LineRow({ line, onPress }) {
 /** An invoice's lines. On a draft, each change to one is saved at once. */
 export default function InvoiceLinesPanel({ invoice: { id, lines, status } }) {
   const { services, feedback } = useRuntime();
+  const usage = useFeatureUsage();
   const writes = useDraftWrites(id);
   const isEditable = status === "draft";
   const { visibleRows, showMoreAction } = useVisibleRows(lines);
@@ -86,7 +88,7 @@ export default function InvoiceLinesPanel({ invoice: { id, lines, status } }) {
         ))}
       </Stack>
       {showMoreAction && <Button variant="quiet" {...showMoreAction} />}
-      {isEditable && (
+      {isEditable && usage.percentageLines && (
         <Button
           label="Add a percentage"
           icon="add"

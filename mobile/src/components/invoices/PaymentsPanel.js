@@ -1,7 +1,7 @@
-import { useState } from "react";
 import { formatCalendarDate } from "@townkeep/domain/format.js";
 
 import { useAction } from "../../hooks/useAction";
+import { useFeatureUsage } from "../../hooks/useFeatureUsage";
 import { useFormat } from "../../hooks/useFormat";
 import { useRuntime } from "../../services/RuntimeContext";
 import { describePayment } from "../../utils/finance/invoiceFacts";
@@ -11,12 +11,11 @@ import IconButton from "../ui/IconButton";
 import ListRow from "../ui/ListRow";
 import Panel from "../ui/Panel";
 import Typography from "../ui/Typography";
-import PaymentSheet from "./PaymentSheet";
 
-export default function PaymentsPanel({ invoice }) {
+export default function PaymentsPanel({ invoice, onAdd }) {
   const { api, queryClient, feedback } = useRuntime();
   const format = useFormat();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const usage = useFeatureUsage();
   const { id, status, payments } = invoice;
 
   const removePayment = useAction(async (payment) => {
@@ -34,15 +33,11 @@ export default function PaymentsPanel({ invoice }) {
       await api.deletePayment(id, payment.id),
     );
   });
-  if (status !== "issued" && payments.length === 0 && !isSheetOpen) return null;
+  const offersFirstPayment = status === "issued" && usage.partPayments;
+  if (payments.length === 0 && !offersFirstPayment) return null;
 
   const addButton = status === "issued" && (
-    <Button
-      label="Add payment"
-      icon="add"
-      variant="tinted"
-      onPress={() => setIsSheetOpen(true)}
-    />
+    <Button label="Add payment" icon="add" variant="tinted" onPress={onAdd} />
   );
   return (
     <Panel title="Payments" action={addButton}>
@@ -68,9 +63,6 @@ export default function PaymentsPanel({ invoice }) {
           }
         />
       ))}
-      {isSheetOpen && (
-        <PaymentSheet invoice={invoice} onClose={() => setIsSheetOpen(false)} />
-      )}
     </Panel>
   );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useUnreadNotificationCount } from "../../hooks/useBadgeCounts";
+import { formatBadgeCount } from "../ui/CountPill";
 import IconButton from "../ui/IconButton";
 
 export default function NotificationBell({ variant }) {
@@ -11,7 +12,7 @@ export default function NotificationBell({ variant }) {
       icon="notifications-outline"
       label={
         unreadCount > 0
-          ? `Notifications, ${unreadCount} unread`
+          ? `Notifications, ${formatBadgeCount(unreadCount)} unread`
           : "Notifications"
       }
       variant={variant}

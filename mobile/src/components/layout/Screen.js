@@ -14,6 +14,7 @@ import { useContentStyle } from "./useContentStyle";
  *
  * @param {boolean} [props.isTopLevel] Shows the menu button in place of Back.
  * @param {object[]} [props.actions] `{ label, icon, onPress }`: header buttons, or a menu on a phone.
+ * @param {object[]} [props.moreActions] Actions that stay in that menu at every width. They may have a `hint`.
  * @param {object} [props.primaryAction] `{ label, onPress }`: the add button, which floats on a phone.
  * @param {import("react").ReactNode} [props.footer] Stays visible above the keyboard.
  */

@@ -34,7 +34,14 @@ function NavigationButton({ isTopLevel }) {
   );
 }
 
-function WideHeader({ title, subtitle, isTopLevel, actions, primaryAction }) {
+function WideHeader({
+  title,
+  subtitle,
+  isTopLevel,
+  actions,
+  moreActions,
+  primaryAction,
+}) {
   return (
     <Row gap="md" wrap style={styles.wideHeader}>
       {!isTopLevel && <NavigationButton />}
@@ -52,12 +59,15 @@ function WideHeader({ title, subtitle, isTopLevel, actions, primaryAction }) {
         <Button key={action.label} variant="outlined" {...action} />
       ))}
       {primaryAction ? <Button icon="add" {...primaryAction} /> : null}
+      {moreActions.length > 0 && <MenuButton actions={moreActions} />}
     </Row>
   );
 }
 
-function PhoneHeader({ title, isTopLevel, actions }) {
+function PhoneHeader({ title, isTopLevel, actions, moreActions }) {
   const { organization } = useSession();
+  const menuActions =
+    actions.length > 1 ? [...actions, ...moreActions] : moreActions;
   return (
     <Row gap="xs" style={styles.phoneHeader}>
       <NavigationButton isTopLevel={isTopLevel} />
@@ -87,15 +97,25 @@ function PhoneHeader({ title, isTopLevel, actions }) {
           onPress={actions[0].onPress}
         />
       )}
-      {actions.length > 1 && <MenuButton actions={actions} />}
+      {menuActions.length > 0 && <MenuButton actions={menuActions} />}
       {isTopLevel && <NotificationBell variant="outlined" />}
     </Row>
   );
 }
 
-export default function ScreenHeader({ actions = [], ...headerProps }) {
+export default function ScreenHeader({
+  actions = [],
+  moreActions = [],
+  ...headerProps
+}) {
   const Header = useIsWide() ? WideHeader : PhoneHeader;
-  return <Header {...headerProps} actions={actions.filter(Boolean)} />;
+  return (
+    <Header
+      {...headerProps}
+      actions={actions.filter(Boolean)}
+      moreActions={moreActions.filter(Boolean)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

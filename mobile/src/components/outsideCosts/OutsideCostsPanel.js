@@ -7,6 +7,7 @@ import {
 } from "@townkeep/domain/outsideCosts.js";
 import { isBilled } from "@townkeep/domain/workWrites.js";
 
+import { useFeatureUsage } from "../../hooks/useFeatureUsage";
 import { useFormat } from "../../hooks/useFormat";
 import { usePermission } from "../../hooks/useSession";
 import { listPhotos } from "../../utils/photos";
@@ -65,19 +66,28 @@ function OutsideCostRow({ cost, onEdit }) {
   );
 }
 
-/** For the office: the order's bills, or only the button that adds the first one. */
+/** False for a member who may not add one. */
+export function useAddOutsideCostAction(workOrderId) {
+  const navigation = useNavigation();
+  return (
+    usePermission("manageOutsideCosts") && {
+      label: "Add outside cost",
+      icon: "receipt-outline",
+      onPress: () => navigation.navigate("NewOutsideCost", { workOrderId }),
+    }
+  );
+}
+
+/** For the office: the order's bills, or only the add button if the organization has bills on other orders. */
 export default function OutsideCostsPanel({ workOrder }) {
   const { id: workOrderId, outsideCosts } = workOrder;
   const navigation = useNavigation();
-  if (!usePermission("manageOutsideCosts")) return null;
+  const usage = useFeatureUsage();
+  const addAction = useAddOutsideCostAction(workOrderId);
+  if (!addAction) return null;
 
-  const addAction = {
-    label: "Add outside cost",
-    icon: "receipt-outline",
-    onPress: () => navigation.navigate("NewOutsideCost", { workOrderId }),
-  };
   if (outsideCosts.length === 0)
-    return <Button {...addAction} variant="outlined" />;
+    return usage.outsideCosts && <Button {...addAction} variant="outlined" />;
   return (
     <Panel title="Outside costs">
       <Stack gap="sm" role="list" aria-label="Outside costs">

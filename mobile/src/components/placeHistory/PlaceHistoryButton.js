@@ -19,7 +19,7 @@ export default function PlaceHistoryButton({ record: { address, lat, lng } }) {
     <Button
       label="History of this place"
       icon="time-outline"
-      variant="tinted"
+      variant="link"
       onPress={() =>
         navigation.dispatch(StackActions.push("PlaceHistory", search))
       }

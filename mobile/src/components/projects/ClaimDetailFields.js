@@ -2,12 +2,13 @@
 import { useState } from "react";
 import { BENEFIT_FIELD_NAMES } from "@townkeep/domain/permissions.js";
 
-import { useHasRecords } from "../../hooks/useHasRecords";
+import { useFeatureUsage } from "../../hooks/useFeatureUsage";
 import { useSession } from "../../hooks/useSession";
 import FieldRow from "../form/FieldRow";
 import TextField from "../form/TextField";
 import Button from "../ui/Button";
 import Panel from "../ui/Panel";
+import Row from "../ui/Row";
 import Typography from "../ui/Typography";
 
 export const EMPTY_MEMBER_DETAILS = {
@@ -24,7 +25,9 @@ const BENEFIT_LABELS = {
 };
 
 function useShowsDetails(record, fieldNames) {
-  return useHasRecords("projects") || fieldNames.some((name) => record?.[name]);
+  return (
+    useFeatureUsage().projects || fieldNames.some((name) => record?.[name])
+  );
 }
 
 function BenefitFields({ control, getHint, readOnly }) {
@@ -57,11 +60,14 @@ export function MemberDetailFields({ control, member, editableFields }) {
   if (!showsDetails && !wasOpened) {
     return (
       !readOnly && (
-        <Button
-          label="Add a job title or employee ID"
-          variant="link"
-          onPress={() => setWasOpened(true)}
-        />
+        <Row>
+          <Button
+            label="Add a job title or employee ID"
+            icon="add"
+            variant="link"
+            onPress={() => setWasOpened(true)}
+          />
+        </Row>
       )
     );
   }

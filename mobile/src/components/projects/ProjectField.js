@@ -1,7 +1,7 @@
 import { ORDER_FIELDS } from "@townkeep/domain/orderFields.js";
 import { useController } from "react-hook-form";
 
-import { useHasRecords } from "../../hooks/useHasRecords";
+import { useFeatureUsage } from "../../hooks/useFeatureUsage";
 import { useRecordName } from "../../hooks/useRecordName";
 import SelectControl from "../form/SelectControl";
 import RecordPickerSheet from "../records/RecordPickerSheet";
@@ -24,7 +24,7 @@ export default function ProjectField({
 }) {
   const { field, fieldState } = useController({ control, name: "projectId" });
   const selectedName = useRecordName(ORDER_FIELDS.projectId, field.value);
-  const hasProjects = useHasRecords("projects");
+  const hasProjects = useFeatureUsage().projects;
   if (!hasProjects && !field.value) return null;
 
   return (

@@ -1,8 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
 
 import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery";
+import { useFeatureUsage } from "../../hooks/useFeatureUsage";
 import { useFormat } from "../../hooks/useFormat";
-import { useHasRecords } from "../../hooks/useHasRecords";
 import { useReportDefinition } from "../../hooks/useReportDefinition";
 import {
   formatFigure,
@@ -96,7 +96,7 @@ export default function FiscalYearPanel() {
   const isShown = usePagedQuery("listWorkTypes", {
     archived: false,
   }).items.some(hasTargetOrBudget);
-  const typeGrouping = useHasRecords("districts") ? "district" : "month";
+  const typeGrouping = useFeatureUsage().districts ? "district" : "month";
   const query = useApiQuery(
     "getReport",
     toReportQuery(useReportDefinition(YEAR_REPORT)),

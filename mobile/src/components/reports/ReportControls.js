@@ -4,7 +4,7 @@ import intersection from "lodash/intersection";
 import pickBy from "lodash/pickBy";
 import xor from "lodash/xor";
 
-import { useHasRecords } from "../../hooks/useHasRecords";
+import { useFeatureUsage } from "../../hooks/useFeatureUsage";
 import { useIsWide } from "../../hooks/useIsWide";
 import { getRangeLabel } from "../../utils/finance/reportFigures";
 import { getReportFilters } from "../../utils/finance/reportParams";
@@ -21,18 +21,21 @@ import OrderFilterChip from "../workOrders/OrderFilterChip";
 import DateRangeSheet from "./DateRangeSheet";
 import ReportFilterSheet from "./ReportFilterSheet";
 
+const FEATURES_BY_OPTION = {
+  quantity: "workTypes",
+  workType: "workTypes",
+  assetClass: "assetClasses",
+  project: "projects",
+  district: "districts",
+};
+
 /** The options of `labels`, without those for records that the organization does not have. */
 function useOfferedOptions(labels, selectedValues) {
-  const hasWorkTypes = useHasRecords("work-types");
-  const isOfferedByValue = {
-    quantity: hasWorkTypes,
-    workType: hasWorkTypes,
-    assetClass: useHasRecords("asset-classes"),
-    project: useHasRecords("projects"),
-    district: useHasRecords("districts"),
-  };
-  const isOffered = (label, value) =>
-    isOfferedByValue[value] !== false || selectedValues.includes(value);
+  const usage = useFeatureUsage();
+  function isOffered(label, value) {
+    const feature = FEATURES_BY_OPTION[value];
+    return !feature || usage[feature] || selectedValues.includes(value);
+  }
   return toOptions(pickBy(labels, isOffered));
 }
 

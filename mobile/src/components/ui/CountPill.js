@@ -6,13 +6,17 @@ import Typography from "./Typography";
 
 const MAX_SHOWN_COUNT = 99;
 
+export function formatBadgeCount(count) {
+  return count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
+}
+
 /** A red count, hidden at zero. */
 export default function CountPill({ count, style }) {
   if (!count) return null;
   return (
     <View style={[styles.pill, style]}>
       <Typography variant="tag" color="onNavy" maxFontSizeMultiplier={1.3}>
-        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+        {formatBadgeCount(count)}
       </Typography>
     </View>
   );

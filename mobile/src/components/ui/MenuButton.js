@@ -5,7 +5,7 @@ import IconButton from "./IconButton";
 import ListRow from "./ListRow";
 import Sheet from "./Sheet";
 
-/** A "more" button that lists `actions` (`{ label, icon, onPress }`) in a sheet. */
+/** A "more" button that lists `actions` (`{ label, hint, icon, onPress }`) in a sheet. */
 export default function MenuButton({ actions }) {
   const [isOpen, setIsOpen] = useState(false);
   const [pendingAction, setPendingAction] = useState(null);
@@ -39,6 +39,7 @@ export default function MenuButton({ actions }) {
               key={action.label}
               icon={action.icon}
               title={action.label}
+              subtitle={action.hint}
               disabled={action.disabled}
               onPress={() => handleSelect(action)}
             />

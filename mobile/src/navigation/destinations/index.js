@@ -9,6 +9,7 @@
  * @property {string} [permission] Without it, the screen is for every role.
  * @property {string} [icon] An Ionicons name that has an "-outline" variant.
  * @property {string} [menuGroup] Lists it in the drawer, under one of MENU_GROUPS.
+ * @property {string} [feature] Keeps it out of the drawer until the organization uses that feature.
  * @property {string} [tabLabel] Makes it a bottom tab.
  * @property {boolean} [isForm] The menu replaces it rather than covering it, so it can ask first.
  */

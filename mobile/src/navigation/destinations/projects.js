@@ -12,6 +12,7 @@ export const PROJECT_DESTINATIONS = [
     permission: "manageWorkOrders",
     icon: "folder",
     menuGroup: "Finance",
+    feature: "projects",
   },
   {
     name: "NewProject",

@@ -11,6 +11,7 @@ export const TIMESHEET_DESTINATIONS = [
     permission: "manageTimesheets",
     icon: "time",
     menuGroup: "Finance",
+    feature: "timesheets",
   },
   {
     name: "MyHours",
@@ -20,6 +21,7 @@ export const TIMESHEET_DESTINATIONS = [
     permission: "reportFromField",
     icon: "time",
     menuGroup: "Work",
+    feature: "timesheets",
   },
   {
     name: "NewOtherHours",

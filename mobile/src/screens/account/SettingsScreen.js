@@ -6,6 +6,7 @@ import HomeScreenRow from "../../components/account/HomeScreenRow";
 import PasswordSheet from "../../components/account/PasswordSheet";
 import ProfileSheet from "../../components/account/ProfileSheet";
 import SignOutEverywhereRow from "../../components/account/SignOutEverywhereRow";
+import WorkSettingsPanel from "../../components/account/WorkSettingsPanel";
 import ScrollScreen from "../../components/layout/ScrollScreen";
 import FullExportRow from "../../components/transfer/FullExportRow";
 import Banner from "../../components/ui/Banner";
@@ -23,7 +24,6 @@ import { useSignOut } from "../../hooks/useSignOut";
 export default function SettingsScreen({ navigation }) {
   const { member } = useSession();
   const canManageOrganization = usePermission("manageOrganization");
-  const canDispatch = usePermission("manageWorkOrders");
   const signOut = useSignOut();
   const [openSheet, setOpenSheet] = useState(null);
   const [requestedEmail, setRequestedEmail] = useState(null);
@@ -89,40 +89,7 @@ export default function SettingsScreen({ navigation }) {
         <SignOutEverywhereRow member={member} />
         <HomeScreenRow />
       </Panel>
-      {canDispatch && (
-        <Panel title="Work">
-          <ListRow
-            icon="pricetags-outline"
-            title="Work types"
-            subtitle="Your kinds of work, with units and targets"
-            onPress={() => navigation.navigate("WorkTypes")}
-          />
-          <ListRow
-            icon="people-outline"
-            title="Crews"
-            subtitle="People and machines that go out together"
-            onPress={() => navigation.navigate("Crews")}
-          />
-          <ListRow
-            icon="map-outline"
-            title="Districts"
-            subtitle="Ward boundaries, for reports"
-            onPress={() => navigation.navigate("Districts")}
-          />
-          <ListRow
-            icon="cube-outline"
-            title="Materials"
-            subtitle="Prices, and what is in the yard"
-            onPress={() => navigation.navigate("StockItems")}
-          />
-          <ListRow
-            icon="shapes-outline"
-            title="Asset classes"
-            subtitle="Your kinds of asset, with their fields and life"
-            onPress={() => navigation.navigate("AssetClasses")}
-          />
-        </Panel>
-      )}
+      <WorkSettingsPanel />
       {canManageOrganization && (
         <Panel title="Organization">
           <ListRow

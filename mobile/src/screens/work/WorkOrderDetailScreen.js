@@ -1,6 +1,9 @@
-import { memo } from "react";
+import { memo, useState } from "react";
 
 import ConditionControl from "../../components/assets/ConditionControl";
+import ConditionSheet, {
+  RATE_ASSET_ACTION,
+} from "../../components/assets/ConditionSheet";
 import ChecklistPanel from "../../components/checklists/ChecklistPanel";
 import NotFixedBanner from "../../components/comments/NotFixedBanner";
 import OrderComments from "../../components/comments/OrderComments";
@@ -9,7 +12,9 @@ import Columns from "../../components/layout/Columns";
 import LoadingScreen from "../../components/layout/LoadingScreen";
 import ScrollScreen from "../../components/layout/ScrollScreen";
 import CheckingTimeBanner from "../../components/outsideCosts/CheckingTimeBanner";
-import OutsideCostsPanel from "../../components/outsideCosts/OutsideCostsPanel";
+import OutsideCostsPanel, {
+  useAddOutsideCostAction,
+} from "../../components/outsideCosts/OutsideCostsPanel";
 import Banner from "../../components/ui/Banner";
 import Button from "../../components/ui/Button";
 import Card from "../../components/ui/Card";
@@ -28,6 +33,8 @@ import StatusHistoryPanel from "../../components/workOrders/StatusHistoryPanel";
 import UnbilledBanner from "../../components/workOrders/UnbilledBanner";
 import WorkOrderFacts from "../../components/workOrders/WorkOrderFacts";
 import WorkOrderSummary from "../../components/workOrders/WorkOrderSummary";
+import { useFeatureUsage } from "../../hooks/useFeatureUsage";
+import { useFirstCommentAction } from "../../hooks/useFirstCommentAction";
 import { useIsWide } from "../../hooks/useIsWide";
 import { usePrintWorkOrder } from "../../hooks/workOrders/useOrderPrinting";
 import { useMemberValue, usePermission } from "../../hooks/useSession";
@@ -46,6 +53,10 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
   const startTimer = useStartTimer();
   const { acceptsAnyWork, acceptsNewWork } = useWorkAcceptance(workOrder);
   const printAction = usePrintWorkOrder(workOrder);
+  const usage = useFeatureUsage();
+  const firstCommentAction = useFirstCommentAction({ workOrderId: id });
+  const addOutsideCostAction = useAddOutsideCostAction(id);
+  const [isRating, setIsRating] = useState(false);
 
   const editAction = canEdit && {
     label: "Edit",
@@ -77,8 +88,24 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
     : { actions: [editAction], footer: phoneFooter };
   const costCard = <CostCard workOrder={workOrder} />;
   const hasChecklist = workOrder.checklist.length > 0;
+  const canRate = workOrder.asset && workOrder.status !== "cancelled";
+  const showsCondition =
+    usage.conditionRatings || workOrder.conditionRatings.length > 0;
+  const moreActions = [
+    firstCommentAction,
+    canRate &&
+      !showsCondition && {
+        ...RATE_ASSET_ACTION,
+        onPress: () => setIsRating(true),
+      },
+    addOutsideCostAction &&
+      !usage.outsideCosts && {
+        ...addOutsideCostAction,
+        hint: "A contractor's or rental bill",
+      },
+  ];
   // A rating is part of an inspection. On other orders it comes after the work.
-  const conditionCard = workOrder.asset && workOrder.status !== "cancelled" && (
+  const conditionCard = canRate && showsCondition && (
     <Card>
       <ConditionControl
         asset={workOrder.asset}
@@ -148,6 +175,7 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
     <ScrollScreen
       title={workOrder.number ? `Work order #${workOrder.number}` : "New job"}
       {...actionProps}
+      moreActions={moreActions}
     >
       {workOrder.syncError ? (
         <Banner
@@ -167,6 +195,13 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
       ))}
       <UnbilledBanner workOrder={workOrder} />
       <Columns main={main} side={side} />
+      {isRating && canRate && (
+        <ConditionSheet
+          asset={workOrder.asset}
+          workOrder={workOrder}
+          onClose={() => setIsRating(false)}
+        />
+      )}
     </ScrollScreen>
   );
 });

@@ -23,6 +23,7 @@ CREATE TABLE comments (
   CHECK ((work_order_id IS NOT NULL) + (issue_id IS NOT NULL) + (asset_id IS NOT NULL) + (invoice_id IS NOT NULL) = 1)
 ) STRICT;
 
+CREATE INDEX comments_by_organization ON comments (org_id);
 CREATE INDEX comments_by_work_order ON comments (work_order_id, saved_at) WHERE work_order_id IS NOT NULL;
 CREATE INDEX comments_by_issue ON comments (issue_id, saved_at) WHERE issue_id IS NOT NULL;
 CREATE INDEX comments_by_asset ON comments (asset_id, saved_at) WHERE asset_id IS NOT NULL;

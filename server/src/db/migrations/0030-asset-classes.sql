@@ -82,6 +82,7 @@ CREATE TABLE condition_ratings (
   created_at TEXT NOT NULL
 ) STRICT;
 
+CREATE INDEX condition_ratings_by_organization ON condition_ratings (org_id);
 CREATE INDEX condition_ratings_by_asset ON condition_ratings (asset_id, at);
 CREATE INDEX condition_ratings_by_work_order ON condition_ratings (work_order_id) WHERE work_order_id IS NOT NULL;
 

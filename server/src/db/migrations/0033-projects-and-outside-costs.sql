@@ -52,6 +52,7 @@ CREATE TABLE outside_costs (
   updated_at TEXT NOT NULL
 ) STRICT;
 
+CREATE INDEX outside_costs_by_organization ON outside_costs (org_id);
 CREATE INDEX outside_costs_by_work_order ON outside_costs (work_order_id, date);
 
 ALTER TABLE cost_lines ADD COLUMN outside_cents INTEGER NOT NULL DEFAULT 0;

@@ -43,12 +43,16 @@ export default function addPaymentsAndBackingSheets(db) {
       created_at TEXT NOT NULL
     ) STRICT;
 
+    CREATE INDEX payments_by_organization ON invoice_payments (org_id);
     CREATE INDEX payments_by_invoice ON invoice_payments (invoice_id, amount_cents);
 
     ALTER TABLE invoices ADD COLUMN has_backing_sheet INTEGER NOT NULL DEFAULT 0;
     ALTER TABLE invoices ADD COLUMN backing_photo_keys_json TEXT NOT NULL DEFAULT '[]';
     -- Frozen when the invoice is issued.
     ALTER TABLE invoices ADD COLUMN backing_sheet_json TEXT;
+
+    CREATE INDEX invoices_with_backing_sheet ON invoices (org_id) WHERE has_backing_sheet;
+    CREATE INDEX invoices_with_percentage_line ON invoices (org_id) WHERE lines_json GLOB '*"percent":[-0-9]*';
   `);
   addPaymentsOfPaidInvoices(db);
 }

@@ -1,12 +1,17 @@
+import { isOfficeMember } from "@townkeep/domain/permissions.js";
 import { coworkerListQuerySchema } from "@townkeep/domain/schemas/fieldJobs.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
+import pick from "lodash/pick.js";
 
 import { listCoworkers } from "../../queries/workOrders/fieldJobs.js";
+import { getFeatureUsage } from "../../queries/featureUsage.js";
 import { findMapArea } from "../../queries/mapArea.js";
 import { getMemberLabels } from "../../queries/namesakes.js";
 import { findOrganization } from "../../queries/accounts/organizations.js";
 import { listRestores } from "../../queries/restores.js";
+
+const FIELD_FEATURE_NAMES = ["comments", "conditionRatings", "timesheets"];
 
 export function createMeRouter({ db, settings }) {
   const router = Router();
@@ -28,6 +33,13 @@ export function createMeRouter({ db, settings }) {
       browserKey: settings.googleMapsBrowserKey ?? null,
       mapId: settings.googleMapsMapId ?? null,
     });
+  });
+
+  router.get("/features", (req, res) => {
+    const usage = getFeatureUsage(db, req.member.orgId);
+    res.json(
+      isOfficeMember(req.member) ? usage : pick(usage, FIELD_FEATURE_NAMES),
+    );
   });
 
   // Empty unless crews may start jobs, because a field worker otherwise has no need of the staff list.

@@ -40,7 +40,8 @@ async function createOrderThread() {
   };
 }
 
-async function typeComment(text) {
+async function typeFirstComment(text) {
+  await press("More actions");
   await press("Write a comment");
   await fillFields({ Comment: text });
 }
@@ -57,7 +58,7 @@ describe("comments", () => {
         await createPickerResult(),
       );
       await launchApp({ client: worker, path });
-      await typeComment("Which gate?");
+      await typeFirstComment("Which gate?");
       setConnected(false);
       await press("Take photo");
       await findLabeled("View photo 1");
@@ -82,7 +83,7 @@ describe("comments", () => {
   test("keep an unposted draft across a restart", async () => {
     const { worker, path } = await createOrderThread();
     await launchApp({ client: worker, path });
-    await typeComment("Which ga");
+    await typeFirstComment("Which ga");
     await press("Back");
     killApp();
     await launchApp({ path });
@@ -94,7 +95,7 @@ describe("comments", () => {
   test("refuse to be empty", async () => {
     const { worker, path } = await createOrderThread();
     await launchApp({ client: worker, path });
-    await typeComment(" ");
+    await typeFirstComment(" ");
     await press("Post comment");
 
     await findText("Write something, or attach a photo or a PDF.");
@@ -150,7 +151,7 @@ describe("comments", () => {
     api.switches.override = ({ body }) =>
       String(body).includes("Refused") && { refusal };
     await launchApp({ client: admin, path: `inbox/${thread.issueId}` });
-    await typeComment("Refused");
+    await typeFirstComment("Refused");
     await press("Post comment");
     await press(/1 item needs/);
     await press("Edit");

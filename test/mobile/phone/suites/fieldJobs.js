@@ -117,6 +117,7 @@ describe("jobs started in the field", () => {
     await findLabeled("View photo 1");
     await press("Save");
     await press("Cones out");
+    await press("More actions");
     await press("Write a comment");
     await fillFields({ Comment: "Who takes the logs?" });
     await press("Post comment");

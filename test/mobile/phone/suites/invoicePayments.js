@@ -42,6 +42,7 @@ async function getSharedHtml() {
 describe("payments", () => {
   testScreen("InvoiceDetail", "records a part payment", async (openScreen) => {
     await openScreen(admin, await issueInvoice());
+    await press("More actions");
     await press("Add payment");
     await savePayment("$40");
     await findText("$70.00 still owed");
@@ -53,6 +54,7 @@ describe("payments", () => {
     async (openScreen) => {
       const invoice = await issueInvoice();
       await openScreen(admin, invoice);
+      await press("More actions");
       await press("Add payment");
       await payForty(invoice);
       await savePayment("40");
@@ -69,6 +71,7 @@ describe("payments", () => {
     async (openScreen) => {
       const invoice = await issueInvoice();
       await openScreen(admin, invoice);
+      await press("More actions");
       await press("Add payment");
       api.switches.dropsReplies = true;
       await savePayment("40");
@@ -83,6 +86,7 @@ describe("payments", () => {
 
   testScreen("InvoiceDetail", "refuses a future date", async (openScreen) => {
     await openScreen(admin, await issueInvoice());
+    await press("More actions");
     await press("Add payment");
     await pickDateTime(/^Received on/, "2072-01-05");
     await savePayment("40");
@@ -127,6 +131,7 @@ testScreen(
   "works out a percentage line",
   async (openScreen) => {
     await openScreen(admin, await createDraft());
+    await press("More actions");
     await press("Add a percentage");
     await fillFields({ Description: "Benefits", Percent: "35%" });
     await press("Labor");
@@ -142,6 +147,7 @@ testScreen(
   async (openScreen) => {
     const photoKeys = [await uploadPhoto(admin), await uploadPhoto(admin)];
     await openScreen(admin, await createDraft({ photoKeys }));
+    await press("More actions");
     await press("Add a backing sheet to the PDF");
     await press("Choose photos");
     await press("Photo 2");

@@ -162,6 +162,7 @@ describe("outside costs", () => {
       const workOrder = await createWorkOrder(admin);
       setPickedDocument({ name: "bill.pdf", text: "%PDF-1.7" });
       await launchApp({ client: admin, path: `work-orders/${workOrder.id}` });
+      await press("More actions");
       await press("Add outside cost");
       await fillFields({ Vendor: "Acme", Amount: "1,200.50" });
       await press("Attach a PDF");

@@ -1,9 +1,13 @@
+import { useState } from "react";
 import { formatNumber } from "@townkeep/domain/format.js";
 
 import AssetFactsPanel from "../../../components/assets/AssetFactsPanel";
 import AssetHeading from "../../../components/assets/AssetHeading";
 import AssetHistoryPanels from "../../../components/assets/AssetHistoryPanels";
 import ConditionPanel from "../../../components/assets/ConditionPanel";
+import ConditionSheet, {
+  RATE_ASSET_ACTION,
+} from "../../../components/assets/ConditionSheet";
 import RecordComments from "../../../components/comments/RecordComments";
 import Columns from "../../../components/layout/Columns";
 import LoadingScreen from "../../../components/layout/LoadingScreen";
@@ -18,12 +22,14 @@ import Typography from "../../../components/ui/Typography";
 import WorkOrderList from "../../../components/workOrders/WorkOrderList";
 import { useAction } from "../../../hooks/useAction";
 import { useAsset } from "../../../hooks/useAssets";
+import { useFeatureUsage } from "../../../hooks/useFeatureUsage";
+import { useFirstCommentAction } from "../../../hooks/useFirstCommentAction";
 import { useFormat } from "../../../hooks/useFormat";
 import { useOrderSort } from "../../../hooks/workOrders/useOrderSort";
 import { useWorkOrderList } from "../../../hooks/workOrders/useWorkOrders";
 import { useRuntime } from "../../../services/RuntimeContext";
 
-function AssetOverview({ asset }) {
+function AssetOverview({ asset, showsCondition }) {
   const { formatMoney } = useFormat();
   const main = (
     <>
@@ -46,7 +52,7 @@ function AssetOverview({ asset }) {
   );
   const side = (
     <>
-      <ConditionPanel asset={asset} />
+      {showsCondition && <ConditionPanel asset={asset} />}
       <Card>
         <LocationFacts record={asset} />
       </Card>
@@ -68,6 +74,9 @@ export default function AssetDetailScreen({ navigation, route }) {
   const { query, asset } = useAsset(id);
   const sort = useOrderSort();
   const list = useWorkOrderList({ assetId: id, sort: sort.name });
+  const usage = useFeatureUsage();
+  const firstCommentAction = useFirstCommentAction({ assetId: id });
+  const [isRating, setIsRating] = useState(false);
 
   const toggleArchived = useAction(async () => {
     const isConfirmed =
@@ -94,16 +103,30 @@ export default function AssetDetailScreen({ navigation, route }) {
       onPress: toggleArchived.run,
     },
   ];
+  const showsCondition =
+    usage.conditionRatings || asset.conditionRatings.length > 0;
+  const moreActions = [
+    firstCommentAction,
+    !showsCondition && {
+      ...RATE_ASSET_ACTION,
+      onPress: () => setIsRating(true),
+    },
+  ];
   const addAction = !asset.archived && {
     label: "New work order",
     onPress: () => navigation.navigate("NewWorkOrder", { assetId: id }),
   };
   return (
-    <Screen title="Asset" actions={actions} primaryAction={addAction}>
+    <Screen
+      title="Asset"
+      actions={actions}
+      moreActions={moreActions}
+      primaryAction={addAction}
+    >
       <WorkOrderList
         list={list}
         sort={sort}
-        header={<AssetOverview asset={asset} />}
+        header={<AssetOverview asset={asset} showsCondition={showsCondition} />}
         empty={
           <EmptyCard
             icon="construct-outline"
@@ -112,6 +135,9 @@ export default function AssetDetailScreen({ navigation, route }) {
           />
         }
       />
+      {isRating && (
+        <ConditionSheet asset={asset} onClose={() => setIsRating(false)} />
+      )}
     </Screen>
   );
 }

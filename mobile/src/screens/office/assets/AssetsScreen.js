@@ -1,5 +1,4 @@
 import { ASSET_TYPE_LABELS, getLabel } from "@townkeep/domain/enums.js";
-import compact from "lodash/compact";
 import pick from "lodash/pick";
 
 import AssetFilterBar from "../../../components/assets/AssetFilterBar";
@@ -16,6 +15,7 @@ import AssetCard, {
 } from "../../../components/records/AssetCard";
 import IconTile from "../../../components/ui/IconTile";
 import { usePagedQuery } from "../../../hooks/useApiQuery";
+import { useFeatureUsage } from "../../../hooks/useFeatureUsage";
 import { useIsWide } from "../../../hooks/useIsWide";
 import { useOpenRecord } from "../../../hooks/useOpenRecord";
 import { usePickList } from "../../../hooks/usePickList";
@@ -52,6 +52,10 @@ const COLUMNS = [
         (className ?? getLabel(ASSET_TYPE_LABELS, type))
       ),
   },
+];
+
+const COLUMNS_WITH_CONDITION = [
+  ...COLUMNS,
   {
     title: "Condition",
     width: 100,
@@ -60,7 +64,7 @@ const COLUMNS = [
 ];
 
 const COLUMNS_WITH_CLASSES = [
-  ...COLUMNS.map((column) =>
+  ...COLUMNS_WITH_CONDITION.map((column) =>
     column.title === "Type" ? { ...column, title: "Class" } : column,
   ),
   {
@@ -69,6 +73,11 @@ const COLUMNS_WITH_CLASSES = [
     render: ({ replacementYear }) => replacementYear?.toString(),
   },
 ];
+
+function getColumns({ hasClasses, hasRatings }) {
+  if (hasClasses) return COLUMNS_WITH_CLASSES;
+  return hasRatings ? COLUMNS_WITH_CONDITION : COLUMNS;
+}
 
 export default function AssetsScreen({ navigation, route }) {
   const params = route.params ?? {};
@@ -81,6 +90,7 @@ export default function AssetsScreen({ navigation, route }) {
   });
   const assetClasses = usePickList("assetClasses").items;
   const hasClasses = assetClasses.length > 0;
+  const hasRatings = useFeatureUsage().conditionRatings;
   const openAsset = useOpenRecord("AssetDetail");
   const { importAction, exportAction, exportLayerAction, setExportArea } =
     useTransferActions("assets", filters);
@@ -128,12 +138,13 @@ export default function AssetsScreen({ navigation, route }) {
     <Screen
       title="Assets"
       isTopLevel
-      actions={compact([
+      actions={[
         selectAction,
         importAction,
         exportAction,
-        exportLayerAction,
-      ])}
+        hasClasses && exportLayerAction,
+      ]}
+      moreActions={[!hasClasses && exportLayerAction]}
       footer={footer}
       primaryAction={isWide || !isMap ? addAction : undefined}
     >
@@ -150,7 +161,7 @@ export default function AssetsScreen({ navigation, route }) {
           list={list}
           header={header}
           empty={empty}
-          columns={hasClasses ? COLUMNS_WITH_CLASSES : COLUMNS}
+          columns={getColumns({ hasClasses, hasRatings })}
           selection={selection}
           getItemLabel={({ name }) => name}
           CardComponent={AssetCard}

@@ -24,6 +24,7 @@ import Panel from "../../../components/ui/Panel";
 import Row from "../../../components/ui/Row";
 import Typography from "../../../components/ui/Typography";
 import { useApiQuery } from "../../../hooks/useApiQuery";
+import { useFirstCommentAction } from "../../../hooks/useFirstCommentAction";
 import { useFormat } from "../../../hooks/useFormat";
 import { useIsWide } from "../../../hooks/useIsWide";
 import { useOpenNextIssue, useTriage } from "../../../hooks/planning/useTriage";
@@ -43,6 +44,7 @@ function IssueDetail({ issue }) {
   const { formatDateTime } = useFormat();
   const isWide = useIsWide();
   const openNextIssue = useOpenNextIssue();
+  const firstCommentAction = useFirstCommentAction({ issueId: issue.id });
   const [selectedIds, setSelectedIds] = useState([]);
   const { nearbyIssues, nearbyWorkOrders, nextIssueId, state } = issue;
   const otherIssues = nearbyIssues.filter(({ id }) => selectedIds.includes(id));
@@ -137,6 +139,7 @@ function IssueDetail({ issue }) {
           onPress: () => openNextIssue(nextIssueId),
         },
       ]}
+      moreActions={[firstCommentAction]}
       footer={footer}
     >
       <NotFixedBanner issue={issue} isOnIssuePage />
