@@ -1,4 +1,4 @@
-import { Linking, Platform } from "react-native";
+import { Linking } from "react-native";
 import noop from "lodash/noop";
 
 import { LAUNCH_CODE_KEY } from "../store/storageKeys";
@@ -8,10 +8,10 @@ const PHOTO_LOST_MESSAGE =
 const PHOTO_KEPT_MESSAGE =
   "Your phone closed Townkeep while you were adding a photo. The photo was kept: check the form, then save it.";
 
-/** Android repeats the link that started the app whenever it recreates the activity. */
+/** The link that started the app is repeated when Android recreates the activity, or iOS the scene. */
 async function isReplayedLink({ services: { storage }, session }, url) {
   const code = new URL(url).searchParams.get("code");
-  if (Platform.OS !== "android" || !code) return false;
+  if (!code) return false;
   const previousCode = await storage.getItem(LAUNCH_CODE_KEY);
   await storage.setItem(LAUNCH_CODE_KEY, code).catch(noop);
   // Someone who is still signed out may be opening an unfinished invite again.

@@ -29,6 +29,7 @@ export default function Photo({ photo, size, label }) {
           source={source}
           label={label}
           isThumbnail={Boolean(size)}
+          isExternal={Boolean(photo.url)}
           onError={() => setFailure({ source, isOffline })}
         />
       ) : (

@@ -18,7 +18,7 @@ function CachedImage({ label, ...imageProps }) {
   );
 }
 
-function ZoomableImage(imageProps) {
+function ZoomableImage({ isExternal, ...imageProps }) {
   const [{ width, height }, setLayout] = useState({ width: 0, height: 0 });
   // The viewer is a Modal, which on Android is outside the app's own gesture root.
   return (
@@ -30,7 +30,8 @@ function ZoomableImage(imageProps) {
         <CachedImage
           {...imageProps}
           contentFit="contain"
-          allowDownscaling={false}
+          // Android ends the app when it draws more than 25 megapixels, as a resident's photo can have.
+          allowDownscaling={isExternal}
           style={{ width, height }}
         />
       </ResumableZoom>
@@ -38,12 +39,20 @@ function ZoomableImage(imageProps) {
   );
 }
 
-export default function PhonePhotoView({ isThumbnail, ...imageProps }) {
+export default function PhonePhotoView({
+  isThumbnail,
+  isExternal,
+  ...imageProps
+}) {
   return isThumbnail ? (
     <CachedImage {...imageProps} contentFit="cover" style={styles.filling} />
   ) : (
     // The key resets the zoom for each photo.
-    <ZoomableImage key={imageProps.source.uri} {...imageProps} />
+    <ZoomableImage
+      key={imageProps.source.uri}
+      isExternal={isExternal}
+      {...imageProps}
+    />
   );
 }
 

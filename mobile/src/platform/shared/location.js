@@ -2,6 +2,7 @@ import {
   Accuracy,
   getCurrentPositionAsync,
   getForegroundPermissionsAsync,
+  PermissionStatus,
   requestForegroundPermissionsAsync,
 } from "expo-location";
 
@@ -18,7 +19,9 @@ function createFailedFix(failure) {
 async function ensurePermission() {
   const { granted, canAskAgain } = await getForegroundPermissionsAsync();
   if (granted || !canAskAgain) return granted;
-  return (await requestForegroundPermissionsAsync()).granted;
+  // A browser asks by reading a fix. If that fails after the user agrees, only `status` says so.
+  const response = await requestForegroundPermissionsAsync();
+  return response.granted || response.status === PermissionStatus.GRANTED;
 }
 
 async function readFix() {

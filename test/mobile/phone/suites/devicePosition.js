@@ -51,6 +51,21 @@ describe("the log form's position", () => {
     await findText(SAVED_LOCATION_TEXT);
   });
 
+  test("is read again when a browser's first fix fails during its prompt", async () => {
+    native.location.getForegroundPermissionsAsync.mockResolvedValueOnce(
+      UNDETERMINED,
+    );
+    requestForegroundPermissionsAsync.mockResolvedValue({
+      status: "granted",
+      granted: false,
+    });
+    getCurrentPositionAsync.mockRejectedValueOnce(new Error("No fix"));
+    await openLogForm();
+    await advanceSeconds(1);
+    await advanceSeconds(21);
+    await findText(SAVED_LOCATION_TEXT);
+  });
+
   test("is no longer promised once the last fix is too old", async () => {
     await openLogForm();
     await findText(SAVED_LOCATION_TEXT);

@@ -1,4 +1,4 @@
-import { Linking, Platform } from "react-native";
+import { Linking } from "react-native";
 import { act } from "@testing-library/react-native";
 import { buildPhoneInviteLink } from "@townkeep/mobile/src/utils/links";
 
@@ -32,15 +32,13 @@ describe("an invite link", () => {
     await findText("Ivy Invited");
   });
 
-  if (Platform.OS === "android") {
-    test("is ignored when the system replays it after it was accepted", async () => {
-      const url = await launchFromInviteLink();
-      await fillFields({ "Choose a password": TEST_PASSWORD });
-      await press("Accept invite");
-      await findText("My work orders");
-      killApp();
-      await launchApp({ url });
-      await findText("My work orders");
-    });
-  }
+  test("is ignored when the system replays it after it was accepted", async () => {
+    const url = await launchFromInviteLink();
+    await fillFields({ "Choose a password": TEST_PASSWORD });
+    await press("Accept invite");
+    await findText("My work orders");
+    killApp();
+    await launchApp({ url });
+    await findText("My work orders");
+  });
 });
