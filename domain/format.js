@@ -1,5 +1,6 @@
 /** Display formats shared by screens, documents and mail. */
 import memoize from "lodash/memoize.js";
+import once from "lodash/once.js";
 import moment from "moment-timezone";
 
 import { DATE_FORMAT } from "./calendar.js";
@@ -21,9 +22,10 @@ const getCurrencyFormat = memoize(
   (currency, maximumFractionDigits) => `${currency}:${maximumFractionDigits}`,
 );
 
-const numberFormat = new Intl.NumberFormat("en", {
-  maximumFractionDigits: MAX_DECIMAL_PLACES,
-});
+const getNumberFormat = once(
+  () =>
+    new Intl.NumberFormat("en", { maximumFractionDigits: MAX_DECIMAL_PLACES }),
+);
 
 export function formatMoney(amount, currency) {
   return getCurrencyFormat(currency, 2).format(amount);
@@ -35,7 +37,7 @@ export function formatUnitPrice(unitPrice, currency) {
 }
 
 export function formatNumber(value) {
-  return numberFormat.format(value);
+  return getNumberFormat().format(value);
 }
 
 /** "1 work order", "1,200 work orders". */

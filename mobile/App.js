@@ -63,9 +63,10 @@ export default function App({ runtime }) {
     );
   }, [runtime]);
 
+  // Only after the first screen, which shows what the device has stored.
   useEffect(
-    () => (sessionKey ? startBackgroundSync(runtime) : undefined),
-    [runtime, sessionKey],
+    () => (isReady && sessionKey ? startBackgroundSync(runtime) : undefined),
+    [runtime, isReady, sessionKey],
   );
 
   useEffect(() => watchSession(runtime), [runtime]);

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useState } from "react";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createStackNavigator } from "@react-navigation/stack";
 
@@ -9,6 +9,7 @@ import { getSessionKind } from "../store/session";
 import { AUTH_DESTINATIONS } from "./destinations/auth";
 import { createLinking } from "./linking";
 import MenuNavigator from "./MenuNavigator";
+import { preloadScreens } from "./preloadScreens";
 import { renderScreenBoundary } from "./ScreenBoundary";
 import { STACK_OPTIONS } from "./stackOptions";
 
@@ -31,6 +32,7 @@ export default function SessionNavigator() {
   const sessionKind = getSessionKind(useSession());
   const runtime = useRuntime();
   const [linking] = useState(() => createLinking(runtime));
+  useEffect(() => preloadScreens(), []);
   const authDestinations = AUTH_DESTINATIONS.filter((destination) =>
     [undefined, sessionKind].includes(destination.sessionKind),
   );
@@ -49,11 +51,12 @@ export default function SessionNavigator() {
         {sessionKind === "member" && (
           <Stack.Screen name="Main" component={MenuNavigator} />
         )}
-        {authDestinations.map(({ name, title, component }) => (
+        {authDestinations.map(({ name, title, component, getComponent }) => (
           <Stack.Screen
             key={name}
             name={name}
             component={component}
+            getComponent={getComponent}
             layout={renderScreenBoundary}
             options={{ title }}
           />

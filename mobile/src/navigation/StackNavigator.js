@@ -18,11 +18,12 @@ export default function StackNavigator() {
       screenLayout={renderScreenBoundary}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      {destinations.map(({ name, title, component }) => (
+      {destinations.map(({ name, title, component, getComponent }) => (
         <Stack.Screen
           key={name}
           name={name}
           component={component}
+          getComponent={getComponent}
           options={{ title }}
         />
       ))}

@@ -37,11 +37,12 @@ export default function TabNavigator() {
           )
         }
       >
-        {destinations.map(({ name, title, component }) => (
+        {destinations.map(({ name, title, component, getComponent }) => (
           <Tabs.Screen
             key={name}
             name={name}
             component={component}
+            getComponent={getComponent}
             options={{ title }}
           />
         ))}

@@ -1,9 +1,19 @@
-import { lazy } from "react";
+import { lazy, useState } from "react";
+
+let loadedScreens = null;
 
 /** The screen that lazyScreens.js exports as `exportName`, loaded on its first render. */
 export function createLazyScreen(exportName) {
-  return lazy(async () => {
-    const screens = await import("./lazyScreens");
-    return { default: screens[exportName] };
+  const SuspendingScreen = lazy(async () => {
+    loadedScreens = await import("./lazyScreens");
+    return { default: loadedScreens[exportName] };
   });
+
+  return function LazyScreen(props) {
+    // lazy() suspends once even when the script is loaded, and React then shows the fallback for 300 ms.
+    const [Screen] = useState(
+      () => loadedScreens?.[exportName] ?? SuspendingScreen,
+    );
+    return <Screen {...props} />;
+  };
 }

@@ -1,4 +1,5 @@
-/** The documents are imported when first printed, which keeps them out of the first script. */
+import { loadWorkOrderDocument } from "../../documents/workOrder";
+import { loadWorkOrderListDocument } from "../../documents/workOrderList";
 import { useRuntime } from "../../services/RuntimeContext";
 import { getPickListQuery } from "../../store/offlineQueries";
 import { getAuditNames } from "../../utils/edits/describeAuditEntry";
@@ -11,8 +12,7 @@ export function usePrintWorkOrder(workOrder) {
       getPickListQuery(runtime.api, listName).queryKey,
     )?.items ?? [];
 
-  return usePrintAction(async (context) => {
-    const { loadWorkOrderDocument } = await import("../../documents/workOrder");
+  return usePrintAction((context) => {
     const namesById = getAuditNames(
       workOrder,
       ["members", "equipment"].flatMap(getStoredItems),
@@ -23,9 +23,7 @@ export function usePrintWorkOrder(workOrder) {
 
 export function usePrintWorkOrderList(query) {
   const runtime = useRuntime();
-  return usePrintAction(async (context) => {
-    const { loadWorkOrderListDocument } =
-      await import("../../documents/workOrderList");
-    return loadWorkOrderListDocument(runtime, query, context);
-  });
+  return usePrintAction((context) =>
+    loadWorkOrderListDocument(runtime, query, context),
+  );
 }

@@ -1,7 +1,3 @@
-import NotificationsScreen from "../../screens/account/NotificationsScreen";
-import SettingsScreen from "../../screens/account/SettingsScreen";
-import EditProblemScreen from "../../screens/field/EditProblemScreen";
-import UnsentWorkScreen from "../../screens/field/UnsentWorkScreen";
 import { createLazyScreen } from "../../screens/createLazyScreen";
 
 const OrganizationSettingsScreen = createLazyScreen(
@@ -15,7 +11,8 @@ export const ACCOUNT_DESTINATIONS = [
     name: "Notifications",
     path: "notifications",
     title: "Notifications",
-    component: NotificationsScreen,
+    getComponent: () =>
+      require("../../screens/account/NotificationsScreen").default,
     icon: "notifications",
     menuGroup: "Account",
   },
@@ -23,7 +20,7 @@ export const ACCOUNT_DESTINATIONS = [
     name: "UnsentWork",
     path: "unsent",
     title: "Unsent work",
-    component: UnsentWorkScreen,
+    getComponent: () => require("../../screens/field/UnsentWorkScreen").default,
     icon: "cloud-upload",
     menuGroup: "Account",
   },
@@ -31,14 +28,15 @@ export const ACCOUNT_DESTINATIONS = [
     name: "EditProblem",
     path: "unsent/:id",
     title: "Edit report",
-    component: EditProblemScreen,
+    getComponent: () =>
+      require("../../screens/field/EditProblemScreen").default,
     isForm: true,
   },
   {
     name: "Settings",
     path: "settings",
     title: "Settings",
-    component: SettingsScreen,
+    getComponent: () => require("../../screens/account/SettingsScreen").default,
     icon: "settings",
     menuGroup: "Account",
   },

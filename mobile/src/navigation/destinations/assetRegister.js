@@ -1,6 +1,3 @@
-import AddFieldAssetScreen from "../../screens/field/AddFieldAssetScreen";
-import FieldAssetScreen from "../../screens/field/FieldAssetScreen";
-import FindAssetsScreen from "../../screens/field/FindAssetsScreen";
 import { createLazyScreen } from "../../screens/createLazyScreen";
 
 const AssetClassEditorScreen = createLazyScreen("AssetClassEditorScreen");
@@ -34,19 +31,20 @@ export const ASSET_REGISTER_DESTINATIONS = [
     name: "FindAssets",
     path: "field-assets",
     title: "Find an asset",
-    component: FindAssetsScreen,
+    getComponent: () => require("../../screens/field/FindAssetsScreen").default,
   },
   {
     name: "AddFieldAsset",
     path: "field-assets/new",
     title: "Add a missing asset",
-    component: AddFieldAssetScreen,
+    getComponent: () =>
+      require("../../screens/field/AddFieldAssetScreen").default,
     isForm: true,
   },
   {
     name: "FieldAsset",
     path: "field-assets/:id",
     title: "Asset",
-    component: FieldAssetScreen,
+    getComponent: () => require("../../screens/field/FieldAssetScreen").default,
   },
 ];

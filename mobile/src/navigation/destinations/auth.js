@@ -1,10 +1,3 @@
-import AcceptInviteScreen from "../../screens/auth/AcceptInviteScreen";
-import ConfirmEmailScreen from "../../screens/auth/ConfirmEmailScreen";
-import CreateAccountScreen from "../../screens/auth/CreateAccountScreen";
-import ForgotPasswordScreen from "../../screens/auth/ForgotPasswordScreen";
-import NoMembershipScreen from "../../screens/auth/NoMembershipScreen";
-import ResetPasswordScreen from "../../screens/auth/ResetPasswordScreen";
-import SignInScreen from "../../screens/auth/SignInScreen";
 import { createLazyScreen } from "../../screens/createLazyScreen";
 
 /** Screens outside an organization. Mailed links have no `sessionKind`, and open in any state. */
@@ -13,28 +6,31 @@ export const AUTH_DESTINATIONS = [
     name: "SignIn",
     path: "sign-in",
     title: "Sign in",
-    component: SignInScreen,
+    getComponent: () => require("../../screens/auth/SignInScreen").default,
     sessionKind: "signedOut",
   },
   {
     name: "CreateAccount",
     path: "create-account",
     title: "Create account",
-    component: CreateAccountScreen,
+    getComponent: () =>
+      require("../../screens/auth/CreateAccountScreen").default,
     sessionKind: "signedOut",
   },
   {
     name: "ForgotPassword",
     path: "forgot-password",
     title: "Forgot password",
-    component: ForgotPasswordScreen,
+    getComponent: () =>
+      require("../../screens/auth/ForgotPasswordScreen").default,
     sessionKind: "signedOut",
   },
   {
     name: "NoMembership",
     path: "welcome",
     title: "Welcome",
-    component: NoMembershipScreen,
+    getComponent: () =>
+      require("../../screens/auth/NoMembershipScreen").default,
     sessionKind: "noMembership",
   },
   {
@@ -48,18 +44,21 @@ export const AUTH_DESTINATIONS = [
     name: "ResetPassword",
     path: "reset",
     title: "Choose a new password",
-    component: ResetPasswordScreen,
+    getComponent: () =>
+      require("../../screens/auth/ResetPasswordScreen").default,
   },
   {
     name: "ConfirmEmail",
     path: "confirm-email",
     title: "Confirm your e-mail",
-    component: ConfirmEmailScreen,
+    getComponent: () =>
+      require("../../screens/auth/ConfirmEmailScreen").default,
   },
   {
     name: "AcceptInvite",
     path: "invite",
     title: "Join your team",
-    component: AcceptInviteScreen,
+    getComponent: () =>
+      require("../../screens/auth/AcceptInviteScreen").default,
   },
 ];

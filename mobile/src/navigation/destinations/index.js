@@ -5,7 +5,8 @@
  * @property {string} name
  * @property {string} path The URL under /app/.
  * @property {string} title
- * @property {Function} component
+ * @property {Function} [component] Home, or a screen from createLazyScreen.
+ * @property {Function} [getComponent] Requires any other screen, which the start then need not evaluate.
  * @property {string} [permission] Without it, the screen is for every role.
  * @property {string} [icon] An Ionicons name that has an "-outline" variant.
  * @property {string} [menuGroup] Lists it in the drawer, under one of MENU_GROUPS.

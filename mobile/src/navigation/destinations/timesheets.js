@@ -1,5 +1,3 @@
-import MyHoursScreen from "../../screens/timesheets/MyHoursScreen";
-import OtherHoursScreen from "../../screens/timesheets/OtherHoursScreen";
 import { createLazyScreen } from "../../screens/createLazyScreen";
 
 export const TIMESHEET_DESTINATIONS = [
@@ -17,7 +15,8 @@ export const TIMESHEET_DESTINATIONS = [
     name: "MyHours",
     path: "my-hours",
     title: "My hours",
-    component: MyHoursScreen,
+    getComponent: () =>
+      require("../../screens/timesheets/MyHoursScreen").default,
     permission: "reportFromField",
     icon: "time",
     menuGroup: "Work",
@@ -27,14 +26,16 @@ export const TIMESHEET_DESTINATIONS = [
     name: "NewOtherHours",
     path: "other-hours/new",
     title: "Add hours",
-    component: OtherHoursScreen,
+    getComponent: () =>
+      require("../../screens/timesheets/OtherHoursScreen").default,
     isForm: true,
   },
   {
     name: "EditOtherHours",
     path: "other-hours/:id",
     title: "Edit hours",
-    component: OtherHoursScreen,
+    getComponent: () =>
+      require("../../screens/timesheets/OtherHoursScreen").default,
     isForm: true,
   },
 ];

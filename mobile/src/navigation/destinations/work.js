@@ -1,15 +1,4 @@
-import ReportProblemScreen from "../../screens/field/ReportProblemScreen";
-import StartJobScreen from "../../screens/field/StartJobScreen";
-import ConvertIssueScreen from "../../screens/office/issues/ConvertIssueScreen";
-import InboxScreen from "../../screens/office/issues/InboxScreen";
-import IssueDetailScreen from "../../screens/office/issues/IssueDetailScreen";
-import EditLogEntryScreen from "../../screens/work/EditLogEntryScreen";
-import EquipmentUseScreen from "../../screens/work/EquipmentUseScreen";
 import HomeScreen from "../../screens/work/HomeScreen";
-import LogWorkScreen from "../../screens/work/LogWorkScreen";
-import WorkOrderDetailScreen from "../../screens/work/WorkOrderDetailScreen";
-import WorkOrderEditorScreen from "../../screens/work/WorkOrderEditorScreen";
-import WorkOrdersScreen from "../../screens/work/WorkOrdersScreen";
 import { createLazyScreen } from "../../screens/createLazyScreen";
 
 const BoardScreen = createLazyScreen("BoardScreen");
@@ -33,7 +22,7 @@ export const WORK_DESTINATIONS = [
     name: "Inbox",
     path: "inbox",
     title: "Inbox",
-    component: InboxScreen,
+    component: createLazyScreen("InboxScreen"),
     permission: "triageIssues",
     icon: "file-tray",
     menuGroup: "Work",
@@ -43,7 +32,8 @@ export const WORK_DESTINATIONS = [
     name: "TakeReport",
     path: "inbox/new",
     title: "Take a report",
-    component: ReportProblemScreen,
+    getComponent: () =>
+      require("../../screens/field/ReportProblemScreen").default,
     permission: "triageIssues",
     isForm: true,
   },
@@ -51,14 +41,14 @@ export const WORK_DESTINATIONS = [
     name: "IssueDetail",
     path: "inbox/:id",
     title: "Resident report",
-    component: IssueDetailScreen,
+    component: createLazyScreen("IssueDetailScreen"),
     permission: "triageIssues",
   },
   {
     name: "ConvertIssue",
     path: "inbox/:id/convert",
     title: "Convert to work order",
-    component: ConvertIssueScreen,
+    component: createLazyScreen("ConvertIssueScreen"),
     permission: "triageIssues",
     isForm: true,
   },
@@ -74,7 +64,7 @@ export const WORK_DESTINATIONS = [
     name: "WorkOrders",
     path: "work-orders",
     title: "Work orders",
-    component: WorkOrdersScreen,
+    getComponent: () => require("../../screens/work/WorkOrdersScreen").default,
     icon: "construct",
     menuGroup: "Work",
     tabLabel: "Work orders",
@@ -83,7 +73,7 @@ export const WORK_DESTINATIONS = [
     name: "NewWorkOrder",
     path: "work-orders/new",
     title: "New work order",
-    component: WorkOrderEditorScreen,
+    component: createLazyScreen("WorkOrderEditorScreen"),
     permission: "manageWorkOrders",
     isForm: true,
   },
@@ -91,13 +81,14 @@ export const WORK_DESTINATIONS = [
     name: "WorkOrderDetail",
     path: "work-orders/:id",
     title: "Work order",
-    component: WorkOrderDetailScreen,
+    getComponent: () =>
+      require("../../screens/work/WorkOrderDetailScreen").default,
   },
   {
     name: "EditWorkOrder",
     path: "work-orders/:id/edit",
     title: "Edit work order",
-    component: WorkOrderEditorScreen,
+    component: createLazyScreen("WorkOrderEditorScreen"),
     permission: "manageWorkOrders",
     isForm: true,
   },
@@ -105,28 +96,31 @@ export const WORK_DESTINATIONS = [
     name: "LogWork",
     path: "work-orders/:workOrderId/log",
     title: "Log work",
-    component: LogWorkScreen,
+    getComponent: () => require("../../screens/work/LogWorkScreen").default,
     isForm: true,
   },
   {
     name: "EditLogEntry",
     path: "work-orders/:workOrderId/log/:id",
     title: "Edit log entry",
-    component: EditLogEntryScreen,
+    getComponent: () =>
+      require("../../screens/work/EditLogEntryScreen").default,
     isForm: true,
   },
   {
     name: "AllocateEquipment",
     path: "work-orders/:workOrderId/equipment",
     title: "Allocate equipment",
-    component: EquipmentUseScreen,
+    getComponent: () =>
+      require("../../screens/work/EquipmentUseScreen").default,
     isForm: true,
   },
   {
     name: "EditEquipmentUse",
     path: "work-orders/:workOrderId/equipment/:id",
     title: "Edit equipment use",
-    component: EquipmentUseScreen,
+    getComponent: () =>
+      require("../../screens/work/EquipmentUseScreen").default,
     isForm: true,
   },
   {
@@ -182,7 +176,7 @@ export const WORK_DESTINATIONS = [
     name: "StartJob",
     path: "start-a-job",
     title: "Start a job",
-    component: StartJobScreen,
+    getComponent: () => require("../../screens/field/StartJobScreen").default,
     permission: "reportFromField",
     isForm: true,
   },
@@ -190,7 +184,8 @@ export const WORK_DESTINATIONS = [
     name: "ReportProblem",
     path: "report-a-problem",
     title: "Report a problem",
-    component: ReportProblemScreen,
+    getComponent: () =>
+      require("../../screens/field/ReportProblemScreen").default,
     permission: "reportFromField",
     icon: "megaphone",
     menuGroup: "Work",

@@ -1,0 +1,15 @@
+import { DESTINATIONS } from "./destinations";
+
+const PRELOAD_INTERVAL_MS = 50;
+
+/**
+ * Evaluates the modules of each screen that has a `getComponent`, one screen in each task, so that
+ * neither the first screen nor a tap waits for them. Returns a cleanup function.
+ */
+export function preloadScreens() {
+  const timeouts = DESTINATIONS.filter(({ getComponent }) => getComponent).map(
+    ({ getComponent }, index) =>
+      setTimeout(getComponent, (index + 1) * PRELOAD_INTERVAL_MS),
+  );
+  return () => timeouts.forEach((timeout) => clearTimeout(timeout));
+}
