@@ -3,7 +3,7 @@ import keyBy from "lodash/keyBy.js";
 import mapValues from "lodash/mapValues.js";
 import pick from "lodash/pick.js";
 import round from "lodash/round.js";
-import sum from "lodash/sum.js";
+import sumBy from "lodash/sumBy.js";
 import moment from "moment-timezone";
 
 import { addDays, DATE_FORMAT } from "./calendar.js";
@@ -205,20 +205,30 @@ export function calculateMedian(values) {
 }
 
 /**
- * Rounds `durationsMs` to hundredths of an hour by the largest remainder method, so that they add
- * up to `totalHundredths` exactly. Of equal remainders, the earlier is rounded up first.
+ * Rounds the `laborMs` of each of `shares` to hundredths of an hour by the largest remainder method, so
+ * that they add up to `totalHundredths` exactly. Of equal remainders, the lower `key` is rounded up first.
  */
 export function apportionHundredths(
-  durationsMs,
-  totalHundredths = Math.round(sum(durationsMs) / HOUR_HUNDREDTH_MS),
+  shares,
+  totalHundredths = Math.round(sumBy(shares, "laborMs") / HOUR_HUNDREDTH_MS),
 ) {
-  const hundredths = durationsMs.map((ms) =>
-    Math.floor(ms / HOUR_HUNDREDTH_MS),
-  );
-  const remainders = durationsMs.map((ms) => ms % HOUR_HUNDREDTH_MS);
-  const roundedUpIndexes = [...remainders.keys()]
-    .sort((left, right) => remainders[right] - remainders[left])
-    .slice(0, totalHundredths - sum(hundredths));
-  for (const index of roundedUpIndexes) hundredths[index] += 1;
-  return hundredths;
+  const parts = shares.map(({ key, laborMs }) => ({
+    key,
+    hundredths: Math.floor(laborMs / HOUR_HUNDREDTH_MS),
+    remainder: laborMs % HOUR_HUNDREDTH_MS,
+  }));
+  const roundedUpCount = totalHundredths - sumBy(parts, "hundredths");
+  // There can be thousands of parts, so only those with the last remainder to be rounded up are sorted by key.
+  const remainders = new Float64Array(
+    parts.map((part) => part.remainder),
+  ).sort();
+  const threshold = remainders[parts.length - roundedUpCount] ?? Infinity;
+  const candidates = [
+    ...parts.filter(({ remainder }) => remainder > threshold),
+    ...parts
+      .filter(({ remainder }) => remainder === threshold)
+      .sort((left, right) => (left.key < right.key ? -1 : 1)),
+  ];
+  for (const part of candidates.slice(0, roundedUpCount)) part.hundredths += 1;
+  return parts.map(({ hundredths }) => hundredths);
 }

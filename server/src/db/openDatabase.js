@@ -1,19 +1,11 @@
 import { matchesAddress } from "@townkeep/domain/addresses.js";
-import { getNextDayStart } from "@townkeep/domain/calendar.js";
 import {
   containsSearchText,
   normalizeSearchText,
 } from "@townkeep/domain/searchText.js";
 import Database from "better-sqlite3";
-import memoize from "lodash/memoize.js";
 
 const MAX_IDLE_WAL_BYTES = 16 * 1024 * 1024;
-
-// A report asks for the same few hundred dates thousands of times.
-const getCachedNextDayStart = memoize(
-  getNextDayStart,
-  (date, timeZone) => date + timeZone,
-);
 
 /** Opens a connection with the settings that every thread must share. */
 export function openDatabase(filePath, { readonly = false } = {}) {
@@ -38,9 +30,6 @@ export function openDatabase(filePath, { readonly = false } = {}) {
     "matches_address",
     { deterministic: true },
     (address, searchText) => Number(matchesAddress(address, searchText)),
-  );
-  db.function("next_day_start", { deterministic: true }, (date, timeZone) =>
-    getCachedNextDayStart(date, timeZone),
   );
   return db;
 }

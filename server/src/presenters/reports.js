@@ -1,6 +1,5 @@
-/** Shapes the integer sums of queries/reports/reports.js for the API and for CSV. */
-import { sumAmounts, toAmount } from "@townkeep/domain/money.js";
-import { COST_KINDS } from "@townkeep/domain/orderCost.js";
+/** Shapes the sums of queries/reports/reports.js for the API and for CSV. */
+import { sumAmounts } from "@townkeep/domain/money.js";
 import {
   calculatePercent,
   FIELDS_BY_GROUPING,
@@ -12,10 +11,13 @@ import {
 } from "@townkeep/domain/reporting.js";
 import keyBy from "lodash/keyBy.js";
 import omit from "lodash/omit.js";
-import sumBy from "lodash/sumBy.js";
 
-import { getCentsColumn } from "../queries/costs/costLineSql.js";
 import { formatCsv } from "../utils/csv.js";
+import {
+  assignCostFigures,
+  createFigurePresenter,
+  EMPTY_FIGURES,
+} from "./reportFigures.js";
 
 const ASSIGNEE_ROW_LABELS = {
   equipment: "Equipment",
@@ -23,42 +25,6 @@ const ASSIGNEE_ROW_LABELS = {
   outside: "Outside costs",
   unassigned: "Unassigned",
 };
-
-const COST_COLUMNS = COST_KINDS.map((kind) => ({
-  field: kind.field,
-  column: getCentsColumn(kind),
-}));
-
-/** Adds the figures of `sums` to `target` in place, because a report can have thousands of rows. */
-function assignFigures(target, sums, count) {
-  target.cost = toAmount(sumBy(COST_COLUMNS, ({ column }) => sums[column]));
-  target.hours = sums.hourHundredths / 100;
-  target.count = count;
-  for (const { field, column } of COST_COLUMNS)
-    target[field] = toAmount(sums[column]);
-  return target;
-}
-
-/** The total has no `key` or `label`. A figure stays null where it has no meaning. */
-function createRow(key, label) {
-  return {
-    key,
-    label,
-    quantity: null,
-    unitCost: null,
-    onTimePct: null,
-    medianDays: null,
-    budget: null,
-  };
-}
-
-/** Adds `figures` to `row` in place, with those that follow from both. */
-function assignExtraFigures(row, figures) {
-  if (!figures) return;
-  Object.assign(row, figures);
-  if ("budget" in figures)
-    row.budgetUsedPct = calculatePercent(row.cost, row.budget);
-}
 
 function getRowLabel({ key, name }, groupBy) {
   if (name) return name;
@@ -68,41 +34,52 @@ function getRowLabel({ key, name }, groupBy) {
   return labels?.[key] ?? `No ${label.toLowerCase()}`;
 }
 
+function compareText(left, right) {
+  return Number(left > right) - Number(left < right);
+}
+
+function compareKeys(left, right) {
+  return compareText(left.key, right.key);
+}
+
+function compareSizes(left, right) {
+  return (
+    right.size - left.size ||
+    right.cost - left.cost ||
+    right.count - left.count ||
+    compareText(left.name, right.name) ||
+    compareKeys(left, right)
+  );
+}
+
 // Months stay in calendar order. Other rows are largest first by the first measure, then by name.
-function presentRows(rows, figureSets, { groupBy, measures: [measure] }) {
-  const entries = rows.map((sums) => {
-    const row = createRow(sums.key, getRowLabel(sums, groupBy));
-    assignFigures(row, sums, sums.count);
-    for (const { byKey } of figureSets)
-      assignExtraFigures(row, byKey.get(row.key));
+function presentRows(groups, budgets, query) {
+  const {
+    groupBy,
+    measures: [measure],
+  } = query;
+  const presentFigures = createFigurePresenter(query);
+  const entries = groups.map((group) => {
+    const { key, name } = group;
+    const label = getRowLabel(group, groupBy);
+    const row = presentFigures(group, {
+      key,
+      label,
+      budget: budgets.byKey.get(key),
+    });
     const { cost, count } = row;
-    return { row, size: row[measure] ?? 0, cost, count, name: sums.name ?? "" };
+    return { row, size: row[measure] ?? 0, cost, count, name: name ?? "", key };
   });
-  if (groupBy !== "month") {
-    entries.sort(
-      (left, right) =>
-        right.size - left.size ||
-        right.cost - left.cost ||
-        right.count - left.count ||
-        Number(left.name > right.name) - Number(left.name < right.name),
-    );
-  }
+  entries.sort(groupBy === "month" ? compareKeys : compareSizes);
   return entries.map(({ row }) => row);
 }
 
-function sumRows(rows, orderCount) {
-  const sums = { hourHundredths: sumBy(rows, "hourHundredths") };
-  for (const { column } of COST_COLUMNS)
-    sums[column] = sumBy(rows, (row) => row[column]);
-  return assignFigures(createRow(), sums, orderCount);
-}
-
-/** Each of `figureSets` is `{ total, byKey }`, with further figures for the total and the rows. */
-export function presentReport({ rows: sums, orderCount, figureSets }, query) {
-  const rows = presentRows(sums, figureSets, query);
-  const total = sumRows(sums, orderCount);
-  for (const figureSet of figureSets)
-    assignExtraFigures(total, figureSet.total);
+/** `groups` and `totalSums` are from sumReport, and `budgets` from getReportBudgets. */
+export function presentReport({ groups, totalSums }, budgets, query) {
+  const rows = presentRows(groups, budgets, query);
+  const total = createFigurePresenter({ ...query, groupBy: null })(totalSums, {
+    budget: budgets.total,
+  });
 
   // The cost of a type without a budget uses up no other type's.
   const budgetedRows = rows.filter(({ budget }) => budget !== null);
@@ -118,13 +95,12 @@ export function presentReport({ rows: sums, orderCount, figureSets }, query) {
 /** Gives each row and the total of `current` the figures of the year before, as `previous`. */
 export function presentComparison(current, previous, { groupBy }) {
   const previousRowsByKey = keyBy(previous.rows, "key");
-  const emptyFigures = sumRows([], 0);
   const findPreviousRow = ({ key }, index) =>
     groupBy === "month" ? previous.rows[index] : previousRowsByKey[key];
   return {
     rows: current.rows.map((row, index) => ({
       ...row,
-      previous: omit(findPreviousRow(row, index) ?? emptyFigures, [
+      previous: omit(findPreviousRow(row, index) ?? EMPTY_FIGURES, [
         "key",
         "label",
       ]),
@@ -135,11 +111,10 @@ export function presentComparison(current, previous, { groupBy }) {
 
 /** The figures are the order's share of the row; `costTotal` is its lifetime cost. */
 export function presentReportOrder(order) {
-  const { id, number, title, category, status, costTotal } = order;
-  return assignFigures(
+  const { id, number, title, category, status, costTotal, share } = order;
+  return assignCostFigures(
     { id, number, title, category, status, costTotal },
-    order,
-    1,
+    share,
   );
 }
 

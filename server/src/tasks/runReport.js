@@ -10,43 +10,16 @@ import {
 import { listDistrictBacklogs } from "../queries/reports/orderDistricts.js";
 import { findOrganization } from "../queries/accounts/organizations.js";
 import { getReportBudgets } from "../queries/reports/reportBudgets.js";
-import { buildReportFilter } from "../queries/reports/reportGroups.js";
-import {
-  getReportQuantities,
-  mayHaveQuantities,
-} from "../queries/reports/reportQuantities.js";
-import { getReportResponse } from "../queries/reports/reportResponse.js";
-import {
-  countReportOrders,
-  listReportRowOrders,
-  listReportRows,
-} from "../queries/reports/reports.js";
+import { listReportRowOrders, sumReport } from "../queries/reports/reports.js";
 import { listUnpricedReportWork } from "../queries/costs/unpricedWork.js";
 
-const NO_FIGURES = { total: {}, byKey: new Map() };
-
 function buildPeriodReport(db, organization, query, requiredKeys = []) {
-  const { hasDefaultMeasures, measures } = query;
-  const sumsQuantities =
-    (hasDefaultMeasures || measures.includes("quantity")) &&
-    mayHaveQuantities(db, organization, query);
   const budgets = getReportBudgets(db, organization, query);
-  const response =
-    hasDefaultMeasures || measures.includes("response")
-      ? getReportResponse(db, organization, query)
-      : NO_FIGURES;
-  const rows = listReportRows(db, organization, { ...query, sumsQuantities }, [
+  const sums = sumReport(db, organization, query, [
     ...requiredKeys,
     ...budgets.byKey.keys(),
-    // The default measures have every figure, but no row for a group that has only a response figure.
-    ...(hasDefaultMeasures ? [] : response.byKey.keys()),
   ]);
-  const orderCount = countReportOrders(db, organization, query, rows);
-  const quantities = sumsQuantities
-    ? getReportQuantities(db, organization, query, { rows, orderCount })
-    : NO_FIGURES;
-  const figureSets = [budgets, quantities, response];
-  return presentReport({ rows, orderCount, figureSets }, query);
+  return presentReport(sums, budgets, query);
 }
 
 function buildReport(db, organization, query) {
@@ -74,10 +47,7 @@ function buildReportJson(db, organization, query) {
   return JSON.stringify({
     ...buildReport(db, organization, query),
     ...(awaitsDistricts(db, organization, query) && { reassigning: true }),
-    unpricedWork: listUnpricedReportWork(
-      db,
-      buildReportFilter(organization, query),
-    ),
+    unpricedWork: listUnpricedReportWork(db, organization, query),
   });
 }
 
@@ -90,16 +60,7 @@ function buildReportCsv(db, organization, query) {
 }
 
 function buildOrdersPage(db, organization, query) {
-  const row = listReportRows(db, organization, query).find(
-    ({ key }) => key === query.key,
-  );
-  if (!row) return { items: [], nextCursor: null };
-  const { items, nextCursor } = listReportRowOrders(
-    db,
-    organization,
-    query,
-    row,
-  );
+  const { items, nextCursor } = listReportRowOrders(db, organization, query);
   return { items: items.map(presentReportOrder), nextCursor };
 }
 

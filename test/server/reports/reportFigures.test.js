@@ -2,6 +2,7 @@
 import assert from "node:assert/strict";
 import { after, before, beforeEach, describe, test } from "node:test";
 
+import { updateWorkOrder } from "@townkeep/server/src/queries/workOrders/workOrders.js";
 import pick from "lodash/pick.js";
 
 import { createWorkType } from "../../support/dispatchFactories.js";
@@ -174,9 +175,9 @@ describe("response", () => {
   test("an order that ends before it begins is left out", async () => {
     const workOrder = await createPotholeOrder();
     await completeAt(workOrder, START);
-    server.context.db
-      .prepare("UPDATE work_orders SET finished_at = ? WHERE id = ?")
-      .run("2026-01-02T00:00:00.000Z", workOrder.id);
+    updateWorkOrder(server.context.db, workOrder.orgId, workOrder.id, {
+      finishedAt: "2026-01-02T00:00:00.000Z",
+    });
     await assertTotal({ onTimePct: null, medianDays: null });
   });
 

@@ -54,6 +54,3 @@ CREATE TABLE outside_costs (
 
 CREATE INDEX outside_costs_by_organization ON outside_costs (org_id);
 CREATE INDEX outside_costs_by_work_order ON outside_costs (work_order_id, date);
-
-ALTER TABLE cost_lines ADD COLUMN outside_cents INTEGER NOT NULL DEFAULT 0;
-ALTER TABLE cost_subtotals ADD COLUMN outside_cents INTEGER NOT NULL DEFAULT 0;

@@ -6,6 +6,7 @@ import { getTargetDate } from "@townkeep/domain/workTypes.js";
 
 import { listAllChecklistItems } from "../../queries/workOrders/checklistItems.js";
 import { findEarliestReportTime } from "../../queries/issues/issues.js";
+import { writeOrderLedgers } from "../../queries/costs/costLedger.js";
 import { findOrganization } from "../../queries/accounts/organizations.js";
 import {
   findWorkOrder,
@@ -67,11 +68,14 @@ export function buildTypeFillPatch(context, workOrder, workTypeId) {
 /** Counts each target date from the day of `reportedAt` in the organization's new `timeZone`. */
 export function realignTargetDates({ db, clock }, orgId, timeZone) {
   const updatedAt = clock.now();
+  const changedSeqs = [];
   for (const target of listOrderTargets(db, orgId)) {
     const targetDate = getTargetDate(target, timeZone);
-    if (targetDate !== target.targetDate)
-      updateOrderTarget(db, orgId, target.id, { targetDate, updatedAt });
+    if (targetDate === target.targetDate) continue;
+    updateOrderTarget(db, orgId, target.id, { targetDate, updatedAt });
+    changedSeqs.push(target.seq);
   }
+  writeOrderLedgers(db, changedSeqs);
 }
 
 /** Call after a report joins or leaves the order, or a linked report's `submittedAt` changes. */

@@ -16,7 +16,7 @@ import {
   updateRow,
 } from "../../db/statements.js";
 import { buildAssetFilter } from "./assetFilter.js";
-import { refreshLedgerProfiles } from "../costs/costLedger.js";
+import { writeOrderLedgers } from "../costs/costLedger.js";
 import { reindexReferringOrders } from "../workOrders/workOrderSearch.js";
 
 const ASSET_COLUMNS = `
@@ -155,8 +155,10 @@ export function insertAsset(db, orgId, asset) {
 
 export function updateAsset(db, orgId, id, changes) {
   updateRow(db, "assets", { orgId, id }, changes);
-  if ("classId" in changes)
-    refreshLedgerProfiles(db, "r.asset_id = @id", { id });
+  if ("classId" in changes) {
+    const sql = "SELECT seq FROM work_orders WHERE asset_id = ?";
+    writeOrderLedgers(db, getStatement(db, sql).pluck().all(id));
+  }
   indexAsset(db, findAsset(db, orgId, id));
   if (["name", "tag", "classId"].some((fieldName) => fieldName in changes))
     reindexReferringOrders(db, orgId, "assetId", id);

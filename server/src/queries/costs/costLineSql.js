@@ -1,5 +1,6 @@
-/** How records become the lines of the cost ledger, and how lines are shared among assignees. */
+/** How an order's records become its cost lines. */
 import { COST_KINDS } from "@townkeep/domain/orderCost.js";
+import map from "lodash/map.js";
 import snakeCase from "lodash/snakeCase.js";
 
 /** The ledger's column for one of COST_KINDS: `labor_cents` for `laborCost`. */
@@ -8,35 +9,18 @@ export function getCentsColumn({ field }) {
 }
 
 /** The SQL that converts an ISO timestamp to milliseconds since the epoch. */
-export function buildEpochMs(timestampSql) {
+function buildEpochMs(timestampSql) {
   return `CAST(round(unixepoch(${timestampSql}, 'subsec') * 1000) AS INTEGER)`;
 }
 
-const CENTS_COLUMNS = COST_KINDS.map(getCentsColumn);
-export const MEASURE_COLUMNS = [...CENTS_COLUMNS, "labor_ms"];
-
+export const CENTS_COLUMNS = COST_KINDS.map(getCentsColumn);
 export const COST_CENTS = CENTS_COLUMNS.join(" + ");
-export const MEASURES = MEASURE_COLUMNS.join(", ");
-export const MEASURE_SUMS = MEASURE_COLUMNS.map(
-  (column) => `coalesce(sum(${column}), 0) AS ${column}`,
-).join(", ");
-
-/** The measures and `quantity`, which stays null where none was recorded. */
-export const LINE_VALUES = `${MEASURES}, quantity`;
-export const LINE_VALUE_SUMS = `${MEASURE_SUMS}, sum(quantity) AS quantity`;
 
 /**
  * Each source makes one line from each record `x` of the order `w`. `assignee_key` is the line's row
  * in a report by assignee. A measure that a source leaves out is 0.
  */
 const LINE_SOURCES = [
-  {
-    // An order counts in the period of its creation, even without work.
-    join: "work_orders x ON x.seq = w.seq",
-    record_type: "'order'",
-    at_ms: buildEpochMs("x.created_at"),
-    assignee_key: "NULL",
-  },
   {
     join: "log_entries x ON x.work_order_id = w.id",
     record_type: "'entry'",
@@ -81,46 +65,25 @@ const LINE_SOURCES = [
   },
 ];
 
-/** A change to one of these fields of an order changes its lines or their subtotals. */
-export const LEDGER_ORDER_FIELDS = ["createdAt", "assigneeIds", "importedRow"];
+const DEFAULTS_BY_COLUMN = {
+  work_order_seq: "w.seq",
+  record_seq: "x.seq",
+  record_type: "NULL",
+  at_ms: "NULL",
+  assignee_key: "NULL",
+  quantity: "NULL",
+  unbilled: 0,
+  labor_ms: 0,
+  ...Object.fromEntries(CENTS_COLUMNS.map((column) => [column, 0])),
+};
 
-const SOURCE_COLUMNS = [
-  "record_type",
-  "at_ms",
-  "assignee_key",
-  "unbilled",
-  ...MEASURE_COLUMNS,
-];
-
-/** Inserts the lines of the orders from `@firstSeq` to `@lastSeq`. */
-export const INSERT_LINES = `
-  INSERT INTO cost_lines (org_seq, work_order_seq, record_seq, quantity, ${SOURCE_COLUMNS.join(", ")})
-  ${LINE_SOURCES.map(
-    (source) => `
-      SELECT o.seq, w.seq, x.seq, ${source.quantity ?? "NULL"}, ${SOURCE_COLUMNS.map((column) => source[column] ?? 0).join(", ")}
-      FROM work_orders w CROSS JOIN organizations o ON o.id = w.org_id CROSS JOIN ${source.join}
-      WHERE w.seq BETWEEN @firstSeq AND @lastSeq`,
-  ).join(" UNION ALL ")}`;
-
-/**
- * Sums the lines of `linesSql` by `assignee_key` and `work_order_seq`. An order also has a row for
- * each of its assignees, or under "unassigned" when it has neither an assignee nor a log entry.
- * Each row has the other columns of its order's subtotal.
- */
-export function buildAssigneeShares(linesSql) {
-  return `
-    WITH lines AS MATERIALIZED (${linesSql}),
-    orders AS (SELECT work_order_seq, max(record_type = 'entry') AS has_entry FROM lines GROUP BY work_order_seq),
-    shares AS (
-      SELECT assignee_key, work_order_seq, ${LINE_VALUE_SUMS} FROM (
-        SELECT assignee_key, work_order_seq, ${LINE_VALUES} FROM lines WHERE assignee_key IS NOT NULL
-        UNION ALL
-        SELECT coalesce(assignee.value, 'unassigned'), w.seq, ${MEASURE_COLUMNS.map(() => 0).join(", ")}, NULL
-        FROM orders CROSS JOIN work_orders w ON w.seq = work_order_seq
-        LEFT JOIN json_each(w.assignee_ids_json) assignee
-        WHERE assignee.value IS NOT NULL OR NOT has_entry
-      ) GROUP BY assignee_key, work_order_seq
-    )
-    SELECT shares.*, o.org_seq, o.first_ms, o.last_ms, o.profile_seq, o.asset_seq
-    FROM shares CROSS JOIN cost_subtotals o ON o.work_order_seq = shares.work_order_seq AND o.scope = 'order'`;
+/** Selects the lines of the orders `w` that meet `condition`, as the columns of DEFAULTS_BY_COLUMN. */
+export function buildSelectLines(condition) {
+  return LINE_SOURCES.map(({ join, ...sqlByColumn }) => {
+    const columns = map(
+      { ...DEFAULTS_BY_COLUMN, ...sqlByColumn },
+      (sql, column) => `${sql} AS ${column}`,
+    );
+    return `SELECT ${columns.join(", ")} FROM work_orders w CROSS JOIN ${join} WHERE ${condition}`;
+  }).join(" UNION ALL ");
 }

@@ -4,6 +4,8 @@
  */
 import { selectRows } from "../../db/statements.js";
 import { getEquipmentLabels, getMemberLabels } from "../namesakes.js";
+import { buildPeriod } from "../reports/reportPeriods.js";
+import { buildOrderFieldFilter } from "../workOrders/orderFieldSql.js";
 
 const SOURCES = [
   {
@@ -51,8 +53,10 @@ export function listUnpricedOrderWork(db, orgId, workOrderIds) {
   );
 }
 
-/** What a report counts. Takes the result of buildReportFilter. */
-export function listUnpricedReportWork(db, { conditions, params }) {
+/** What the report `query` counts. */
+export function listUnpricedReportWork(db, { id: orgId, timeZone }, query) {
+  const { conditions, params } = buildOrderFieldFilter(query);
+  const { startMs, endMs } = buildPeriod(query, timeZone);
   const orderConditions = conditions.map(
     (condition) =>
       `AND EXISTS (SELECT 1 FROM work_orders r WHERE r.id = x.work_order_id AND ${condition})`,
@@ -64,8 +68,9 @@ export function listUnpricedReportWork(db, { conditions, params }) {
       WHERE x.start_at >= @start AND x.start_at < @end ${orderConditions.join(" ")}`,
     {
       ...params,
-      start: new Date(params.startMs).toISOString(),
-      end: new Date(params.endMs).toISOString(),
+      orgId,
+      start: new Date(startMs).toISOString(),
+      end: new Date(endMs).toISOString(),
     },
   );
 }

@@ -60,16 +60,16 @@ export function isWorkTypeInUse(db, orgId, id) {
   return Boolean(getStatement(db, sql).pluck().get({ orgId, id }));
 }
 
-/** The `{ id, reportedAt, targetDays, targetDate }` of each order that has a target. */
+/** The `{ seq, id, reportedAt, targetDays, targetDate }` of each order that has a target. */
 export function listOrderTargets(db, orgId) {
   const sql = `
-    SELECT id, coalesce(reported_at, created_at) AS reportedAt, target_days AS targetDays,
+    SELECT seq, id, coalesce(reported_at, created_at) AS reportedAt, target_days AS targetDays,
            target_date AS targetDate
     FROM work_orders WHERE org_id = ? AND target_date IS NOT NULL`;
   return getStatement(db, sql).all(orgId);
 }
 
-/** Unlike updateWorkOrder, it writes neither the ledger nor the search index, which hold no target date. */
+/** Unlike updateWorkOrder, it skips the search index, which holds no target date, and leaves the ledger to the caller. */
 export function updateOrderTarget(db, orgId, id, { targetDate, updatedAt }) {
   updateRow(db, "work_orders", { orgId, id }, { targetDate, updatedAt });
 }

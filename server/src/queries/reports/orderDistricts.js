@@ -1,7 +1,7 @@
 /** Keeps each order's `district_id` in step with its position and the boundaries. */
 import { getSeqRange } from "../../db/searchIndex.js";
 import { getStatement, selectRows } from "../../db/statements.js";
-import { refreshLedgerProfiles } from "../costs/costLedger.js";
+import { writeOrderLedgers } from "../costs/costLedger.js";
 import { findDistrictIdAt } from "./districts.js";
 import { indexWorkOrder } from "../workOrders/workOrderSearch.js";
 
@@ -44,10 +44,12 @@ export function reassignOrderDistricts(db, orgId, { now, ...batch }) {
     db,
     "UPDATE work_orders SET district_id = ?, updated_at = ? WHERE seq = ?",
   );
-  for (const { districtId, seq } of movedOrders) {
+  for (const { districtId, seq } of movedOrders)
     update.run(districtId, now, seq);
-    refreshLedgerProfiles(db, "r.seq = @seq", { seq });
-  }
+  writeOrderLedgers(
+    db,
+    movedOrders.map(({ seq }) => seq),
+  );
   for (const order of movedOrders) indexWorkOrder(db, order);
   getStatement(
     db,

@@ -29,13 +29,13 @@ function listBudgets(db, organization, query) {
   );
 }
 
-/** `{ total, byKey }`, with a `budget` wherever the report has a work type's cost so far in a fiscal year. */
+/** `{ total, byKey }`, with an amount wherever the report has a work type's cost so far in a fiscal year. */
 export function getReportBudgets(db, organization, query) {
   const budgets = listBudgets(db, organization, query);
-  if (budgets.length === 0) return { total: {}, byKey: new Map() };
+  if (budgets.length === 0) return { total: null, byKey: new Map() };
   const rowBudgets = query.groupBy === "workType" ? budgets : [];
   return {
-    total: { budget: sumAmounts(budgets.map(({ budget }) => budget)) },
-    byKey: new Map(rowBudgets.map(({ id, budget }) => [id, { budget }])),
+    total: sumAmounts(budgets.map(({ budget }) => budget)),
+    byKey: new Map(rowBudgets.map(({ id, budget }) => [id, budget])),
   };
 }

@@ -10,8 +10,11 @@ import {
   selectRows,
   updateRow,
 } from "../../db/statements.js";
-import { refreshLedgerProfiles, writeCostLedger } from "../costs/costLedger.js";
-import { LEDGER_ORDER_FIELDS } from "../costs/costLineSql.js";
+import {
+  LEDGER_ORDER_FIELDS,
+  writeCostLedger,
+  writeOrderLedgers,
+} from "../costs/costLedger.js";
 import { findDistrictIdAt } from "../reports/districts.js";
 import { getNextNumbers } from "../nextNumbers.js";
 import { assignOrderDistrict } from "../reports/orderDistricts.js";
@@ -20,7 +23,6 @@ import {
   isStoredField,
   RECORD_NAME_COLUMNS,
 } from "./orderFieldSql.js";
-import { REPORTED_FIELD_NAMES } from "../reports/orderProfiles.js";
 import { buildWorkOrderFilter } from "./workOrderFilter.js";
 import { selectWorkOrderKeys } from "./workOrderKeys.js";
 import { indexOrderRange, indexWorkOrder } from "./workOrderSearch.js";
@@ -48,9 +50,9 @@ const mapWorkOrder = createRowMapper({
   ),
 });
 
-function writeOrderLedger(db, orgId, id) {
+function getOrderSeq(db, orgId, id) {
   const sql = "SELECT seq FROM work_orders WHERE org_id = ? AND id = ?";
-  writeCostLedger(db, getStatement(db, sql).pluck().get(orgId, id));
+  return getStatement(db, sql).pluck().get(orgId, id);
 }
 
 export function findWorkOrder(db, orgId, id) {
@@ -122,10 +124,11 @@ export function updateWorkOrders(db, orgId, ids, changes) {
   const changesAny = (fieldNames) => fieldNames.some((name) => name in changes);
   const isMoved = changesAny(["lat", "lng"]);
   if (isMoved) for (const id of ids) assignOrderDistrict(db, orgId, id);
-  if (changesAny(LEDGER_ORDER_FIELDS))
-    for (const id of ids) writeOrderLedger(db, orgId, id);
-  else if (isMoved || changesAny(REPORTED_FIELD_NAMES))
-    for (const id of ids) refreshLedgerProfiles(db, "r.id = @id", { id });
+  if (isMoved || changesAny(LEDGER_ORDER_FIELDS))
+    writeOrderLedgers(
+      db,
+      ids.map((id) => getOrderSeq(db, orgId, id)),
+    );
   const workOrders = ids.map((id) => findWorkOrder(db, orgId, id));
   for (const workOrder of sortBy(workOrders, "seq"))
     indexWorkOrder(db, workOrder);
@@ -135,7 +138,7 @@ export function updateWorkOrders(db, orgId, ids, changes) {
 /** Rewrites the order's ledger after a change to its records, and returns its total in cents. */
 export function recalculateCostTotal(db, orgId, id, now) {
   updateRow(db, "work_orders", { orgId, id }, { updatedAt: now });
-  writeOrderLedger(db, orgId, id);
+  writeCostLedger(db, getOrderSeq(db, orgId, id));
   const sql =
     "SELECT cost_total_cents FROM work_orders WHERE org_id = ? AND id = ?";
   return getStatement(db, sql).pluck().get(orgId, id);
