@@ -5,8 +5,7 @@ import { replaceDistricts } from "@townkeep/server/src/operations/reports/distri
 import { patchOrganization } from "@townkeep/server/src/operations/accounts/organizations.js";
 import { createSavedReport } from "@townkeep/server/src/operations/reports/savedReports.js";
 import { patchWorkType } from "@townkeep/server/src/operations/planning/workTypes.js";
-import { listReportRows } from "@townkeep/server/src/queries/reports/reports.js";
-import { presentReport } from "@townkeep/server/src/presenters/reports.js";
+import runReport from "@townkeep/server/src/tasks/runReport.js";
 import ceil from "lodash/ceil.js";
 
 import { toPosition } from "./geography.js";
@@ -44,11 +43,11 @@ function seedBudgets({ context, supervisor, today }, organization) {
   const query = {
     groupBy: "workType",
     measures: ["cost"],
+    today,
     ...resolveDateRange({ rollingRange: "last_12_months" }, today),
   };
-  const { rows } = presentReport(
-    { rows: listReportRows(context.db, organization, query), figureSets: [] },
-    query,
+  const { rows } = JSON.parse(
+    runReport(context.db, { output: "json", orgId: organization.id, query }),
   );
   const typeRows = rows.filter(({ key }) => key !== "none");
   for (const [index, { key, cost }] of typeRows.entries()) {
