@@ -31,6 +31,8 @@ function createPhoneProject(platform) {
 export default {
   // The default of one less than the cores would run the two presets one after the other on two.
   maxWorkers: 2,
+  // Prints the failures and the counts. `--reporters=default` also lists the tests and their logs.
+  reporters: [["summary", { summaryThreshold: 0 }]],
   testTimeout: 60_000,
   projects: [
     {

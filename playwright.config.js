@@ -14,7 +14,8 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,
-  reporter: "list",
+  retries: process.env.CI ? 1 : 0,
+  reporter: "dot",
   use: {
     actionTimeout: 20_000,
     viewport: { width: 1280, height: 800 },

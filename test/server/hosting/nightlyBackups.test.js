@@ -22,7 +22,11 @@ import { startTestServer } from "../../support/testServer.js";
 import { waitUntil } from "../../support/waitUntil.js";
 
 // BACKUP_TIME, like the times without an offset below, is in the process's time zone.
+const { timeZone: initialTimeZone } = Intl.DateTimeFormat().resolvedOptions();
 process.env.TZ = "America/New_York";
+after(() => {
+  process.env.TZ = initialTimeZone;
+});
 
 const server = await startTestServer();
 after(server.stop);
