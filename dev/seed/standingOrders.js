@@ -26,7 +26,7 @@ export function seedStandingOrders({ context, supervisor, crewsByName }) {
       const { memberIds } = crewsByName[crewName];
       const input = createWorkOrderSchema.parse({
         ...fields,
-        ...getStreetLocation(STREETS[index + 2], 0.7),
+        ...getStreetLocation(STREETS[index + 2], 0.2 + index * 0.17),
         priority: "low",
         assigneeIds: memberIds,
       });

@@ -87,7 +87,7 @@ export default function MergeIssuesSheet({ issues, onMerge, onClose }) {
       {distantCount > 0 && (
         <Banner
           tone="amber"
-          message={`Nobody would be sent to the ${formatCount(distantCount, "report")} more than ${NEARBY_RADIUS_METERS} m away. Convert makes one order each.`}
+          message={`${formatCount(distantCount, "report is", "reports are")} more than ${NEARBY_RADIUS_METERS} m away, and nobody would be sent there. Convert makes one order each.`}
         />
       )}
       <Stack

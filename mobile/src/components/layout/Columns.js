@@ -1,32 +1,28 @@
 import { StyleSheet } from "react-native";
 
 import { useIsWide } from "../../hooks/useIsWide";
-import Row from "../ui/Row";
 import Stack from "../ui/Stack";
 
-/** `main` beside `side` on a desktop, and above it on a phone. */
+/**
+ * `main` beside `side` on a desktop, and above it on a phone. Only the styles differ, so that
+ * turning a tablet does not remount the panels and close their sheets.
+ */
 export default function Columns({ main, side }) {
-  if (!useIsWide()) {
-    return (
-      <Stack gap="lg">
-        {main}
-        {side}
-      </Stack>
-    );
-  }
+  const isWide = useIsWide();
   return (
-    <Row gap="lg" align="flex-start">
-      <Stack gap="lg" style={styles.main}>
+    <Stack gap="lg" style={isWide && styles.row}>
+      <Stack gap="lg" style={isWide && styles.main}>
         {main}
       </Stack>
-      <Stack gap="lg" style={styles.side}>
+      <Stack gap="lg" style={isWide && styles.side}>
         {side}
       </Stack>
-    </Row>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: "row", alignItems: "flex-start" },
   main: { flex: 3 },
   side: { flex: 2 },
 });

@@ -16,6 +16,7 @@ export default function ListRow({
   title,
   subtitle,
   trailing,
+  numberOfLines,
   onPress,
   ...touchableProps
 }) {
@@ -26,9 +27,13 @@ export default function ListRow({
         {overline ? (
           <Typography variant="overline">{overline}</Typography>
         ) : null}
-        <Typography variant="strong">{title}</Typography>
+        <Typography variant="strong" numberOfLines={numberOfLines}>
+          {title}
+        </Typography>
         {subtitle ? (
-          <Typography variant="secondary">{subtitle}</Typography>
+          <Typography variant="secondary" numberOfLines={numberOfLines}>
+            {subtitle}
+          </Typography>
         ) : null}
       </View>
       {trailing}

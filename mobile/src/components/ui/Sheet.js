@@ -120,7 +120,12 @@ const styles = StyleSheet.create({
     borderTopRightRadius: corners.sheet,
     backgroundColor: palette.card,
   },
-  dialog: { width: "90%", maxWidth: sizes.dialog, borderRadius: corners.sheet },
+  dialog: {
+    width: "90%",
+    maxWidth: sizes.dialog,
+    borderRadius: corners.sheet,
+    overflow: "hidden",
+  },
   handle: {
     alignSelf: "center",
     width: 50,
@@ -135,7 +140,7 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     paddingVertical: space.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: space.sm },
   content: { gap: space.lg, padding: space.gutter },
   footer: {
     flexShrink: 0,

@@ -22,6 +22,10 @@ const SELECT_PROPS_BY_RESOURCE = {
     pickerProps: { isEligible: () => true },
   },
   assets: { icon: "cube-outline", PickerSheet: AssetPickerSheet },
+  "asset-classes": { icon: "shapes-outline" },
+  districts: { icon: "map-outline" },
+  projects: { icon: "folder-outline" },
+  "work-types": { icon: "pricetag-outline" },
 };
 
 // Hidden from an organization that has no such records.

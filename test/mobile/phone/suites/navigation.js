@@ -78,6 +78,20 @@ describe("navigation", () => {
     });
   });
 
+  test("turning a tablet keeps an open sheet and its text", async () => {
+    const { worker, workOrder } = await createAssignment({
+      checklist: ["Caps"],
+    });
+    await launchApp({ client: worker, path: `work-orders/${workOrder.id}` });
+    await press("Fail: Caps");
+    await fillFields({ "What is wrong?": "Seized" });
+    act(() =>
+      Dimensions.set({ window: TABLET_DIMENSIONS, screen: TABLET_DIMENSIONS }),
+    );
+    await findText("Settings");
+    expect((await findLabeled("What is wrong?")).props.value).toBe("Seized");
+  });
+
   test("a tablet has a permanent sidebar", async () => {
     Dimensions.set({ window: TABLET_DIMENSIONS, screen: TABLET_DIMENSIONS });
     await launchApp({ client: admin });
