@@ -1,19 +1,17 @@
-import { useState } from "react";
 import { ASSET_TYPE_LABELS } from "@townkeep/domain/enums.js";
 import pick from "lodash/pick";
 
 import { useFeatureUsage } from "../../hooks/useFeatureUsage";
-import { useIsWide } from "../../hooks/useIsWide";
 import {
   listRegisterFilters,
   NO_REGISTER_FILTERS,
 } from "../../utils/assetFilters";
 import { toOptions } from "../../utils/text";
-import ListToolbar from "../layout/ListToolbar";
-import Button from "../ui/Button";
+import FilterBar from "../layout/FilterBar";
 import Chip from "../ui/Chip";
 import ChipChoice from "../ui/ChipChoice";
 import ChipRow from "../ui/ChipRow";
+import FilterChip from "../ui/FilterChip";
 import AssetFilterSheet from "./AssetFilterSheet";
 
 const TYPE_OPTIONS = [
@@ -23,30 +21,33 @@ const TYPE_OPTIONS = [
 
 /** Search, the filter sheet, the type chips, and a removable chip for each other filter. */
 export default function AssetFilterBar({ params, assetClasses, onChange }) {
-  const isWide = useIsWide();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const activeFilters = listRegisterFilters(params, assetClasses);
   const hasSheet = useFeatureUsage().conditionRatings;
+  const activeChips = listRegisterFilters(params, assetClasses).map(
+    ({ label, names }) => (
+      <FilterChip
+        key={names[0]}
+        label={label}
+        onRemove={() => onChange(pick(NO_REGISTER_FILTERS, names))}
+      />
+    ),
+  );
+  const renderSheet = (onClose) => (
+    <AssetFilterSheet
+      filters={params}
+      hasClasses={assetClasses.length > 0}
+      onApply={onChange}
+      onClose={onClose}
+    />
+  );
 
   return (
-    <>
-      <ListToolbar
-        searchLabel="Search assets"
-        params={params}
-        onChange={onChange}
-        hasMap
-      >
-        {hasSheet && (
-          <Button
-            label={isWide ? "Filters" : undefined}
-            aria-label="Filters"
-            icon="options"
-            variant={activeFilters.length > 0 ? "primary" : "outlined"}
-            isTall
-            onPress={() => setIsSheetOpen(true)}
-          />
-        )}
-      </ListToolbar>
+    <FilterBar
+      searchLabel="Search assets"
+      params={params}
+      onChange={onChange}
+      activeChips={activeChips}
+      renderSheet={hasSheet ? renderSheet : undefined}
+    >
       <ChipRow scrolls>
         <ChipChoice
           label="Type"
@@ -64,28 +65,6 @@ export default function AssetFilterBar({ params, assetClasses, onChange }) {
           }
         />
       </ChipRow>
-      {activeFilters.length > 0 && (
-        <ChipRow scrolls>
-          {activeFilters.map(({ label, names }) => (
-            <Chip
-              key={names[0]}
-              label={label}
-              aria-label={`Remove filter: ${label}`}
-              icon="close"
-              isSelected
-              onPress={() => onChange(pick(NO_REGISTER_FILTERS, names))}
-            />
-          ))}
-        </ChipRow>
-      )}
-      {isSheetOpen && (
-        <AssetFilterSheet
-          filters={params}
-          hasClasses={assetClasses.length > 0}
-          onApply={onChange}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    </FilterBar>
   );
 }

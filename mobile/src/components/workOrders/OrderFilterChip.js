@@ -5,7 +5,7 @@ import {
   describeFilter,
   FILTER_FIELDS,
 } from "../../utils/workOrders/workOrderFilters";
-import Chip from "../ui/Chip";
+import FilterChip from "../ui/FilterChip";
 
 /** Names the `value` of the work order filter `name`, and removes it when pressed. */
 export default function OrderFilterChip({ name, value, onRemove }) {
@@ -16,13 +16,5 @@ export default function OrderFilterChip({ name, value, onRemove }) {
   const label = isValid
     ? (recordName ?? describeFilter(field, value))
     : "Unknown filter";
-  return (
-    <Chip
-      label={label}
-      aria-label={`Remove filter: ${label}`}
-      icon="close"
-      isSelected
-      onPress={onRemove}
-    />
-  );
+  return <FilterChip label={label} onRemove={onRemove} />;
 }

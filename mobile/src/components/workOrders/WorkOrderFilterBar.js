@@ -1,17 +1,13 @@
-import { useState } from "react";
 import { WORK_ORDER_STATUS_LABELS } from "@townkeep/domain/enums.js";
 import pick from "lodash/pick";
 
-import { useIsWide } from "../../hooks/useIsWide";
 import { toOptions } from "../../utils/text";
 import {
   FILTER_NAMES,
   UNFINISHED_FILTER,
 } from "../../utils/workOrders/workOrderFilters";
-import ListToolbar from "../layout/ListToolbar";
-import Button from "../ui/Button";
+import FilterBar from "../layout/FilterBar";
 import ChipChoice from "../ui/ChipChoice";
-import ChipRow from "../ui/ChipRow";
 import OrderFilterChip from "./OrderFilterChip";
 import WorkOrderFilterSheet from "./WorkOrderFilterSheet";
 
@@ -23,33 +19,36 @@ const STATUS_OPTIONS = [
 
 /** Search, the filter sheet, the status chips, and a removable chip for each other filter. */
 export default function WorkOrderFilterBar({ params, isOffice, onChange }) {
-  const isWide = useIsWide();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const hasStatusChip = STATUS_OPTIONS.some(
     ({ value }) => value === params.status,
   );
-
-  const activeFilters = FILTER_NAMES.filter(
+  const activeChips = FILTER_NAMES.filter(
     (name) => params[name] && !(name === "status" && hasStatusChip),
+  ).map((name) => (
+    <OrderFilterChip
+      key={name}
+      name={name}
+      value={params[name]}
+      onRemove={() => onChange({ [name]: undefined })}
+    />
+  ));
+  const renderSheet = (onClose) => (
+    <WorkOrderFilterSheet
+      filters={pick(params, FILTER_NAMES)}
+      isOffice={isOffice}
+      onApply={onChange}
+      onClose={onClose}
+    />
   );
 
   return (
-    <>
-      <ListToolbar
-        searchLabel="Search work orders"
-        params={params}
-        onChange={onChange}
-        hasMap
-      >
-        <Button
-          label={isWide ? "Filters" : undefined}
-          aria-label="Filters"
-          icon="options"
-          variant={activeFilters.length > 0 ? "primary" : "outlined"}
-          isTall
-          onPress={() => setIsSheetOpen(true)}
-        />
-      </ListToolbar>
+    <FilterBar
+      searchLabel="Search work orders"
+      params={params}
+      onChange={onChange}
+      activeChips={activeChips}
+      renderSheet={renderSheet}
+    >
       <ChipChoice
         label="Status"
         scrolls
@@ -57,26 +56,6 @@ export default function WorkOrderFilterBar({ params, isOffice, onChange }) {
         value={params.status}
         onChange={(status) => onChange({ status })}
       />
-      {activeFilters.length > 0 && (
-        <ChipRow scrolls>
-          {activeFilters.map((name) => (
-            <OrderFilterChip
-              key={name}
-              name={name}
-              value={params[name]}
-              onRemove={() => onChange({ [name]: undefined })}
-            />
-          ))}
-        </ChipRow>
-      )}
-      {isSheetOpen && (
-        <WorkOrderFilterSheet
-          filters={pick(params, FILTER_NAMES)}
-          isOffice={isOffice}
-          onApply={onChange}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
+    </FilterBar>
   );
 }

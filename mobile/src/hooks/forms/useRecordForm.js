@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 import isEmpty from "lodash/isEmpty";
+import pick from "lodash/pick";
 
 import { useRuntime } from "../../services/RuntimeContext";
 import { buildPatch } from "../../utils/edits/buildPatch";
@@ -10,8 +11,15 @@ import { useConflictForm } from "./useConflictForm";
 /**
  * A form that calls `create(values)`, or `patch(id, changes)` with only the fields that differ
  * from `record` as it was when the form opened. useConflictForm handles a conflict.
+ * It starts from `defaultValues`, or from `emptyValues` overlaid with the same fields of `record`.
  */
-export function useRecordForm({ record, create, patch, ...formOptions }) {
+export function useRecordForm({
+  record,
+  emptyValues,
+  create,
+  patch,
+  ...formOptions
+}) {
   const { services, clock, feedback } = useRuntime();
   const [id] = useState(() => record?.id ?? services.createId());
   const attemptedValuesRef = useRef([]);
@@ -46,6 +54,10 @@ export function useRecordForm({ record, create, patch, ...formOptions }) {
   }
 
   return useConflictForm({
+    defaultValues: emptyValues && {
+      ...emptyValues,
+      ...pick(record, Object.keys(emptyValues)),
+    },
     ...formOptions,
     record,
     save: (values, original) =>

@@ -1,5 +1,4 @@
 import { createStockItemSchema } from "@townkeep/domain/schemas/stock.js";
-import pick from "lodash/pick";
 
 import CheckboxField from "../../components/form/CheckboxField";
 import FieldRow from "../../components/form/FieldRow";
@@ -34,7 +33,7 @@ function StockItemForm({ title, item, typedMaterial, onSaved }) {
   const form = useRecordForm({
     schema: createStockItemSchema,
     record: item,
-    defaultValues: { ...emptyItem, ...pick(item, Object.keys(emptyItem)) },
+    emptyValues: emptyItem,
     create: createItem,
     patch: api.patchStockItem,
     onSaved,

@@ -1,17 +1,12 @@
 import { useMemo } from "react";
 
-import EmptyList from "../../components/layout/EmptyList";
-import ListToolbar from "../../components/layout/ListToolbar";
-import RecordList from "../../components/layout/RecordList";
-import Screen from "../../components/layout/Screen";
+import SetupListScreen from "../../components/layout/SetupListScreen";
 import RecordCard from "../../components/records/RecordCard";
 import StockTag from "../../components/stock/StockTag";
 import Banner from "../../components/ui/Banner";
-import ChipChoice from "../../components/ui/ChipChoice";
 import IconTile from "../../components/ui/IconTile";
-import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery";
+import { useApiQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
-import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { useTransferActions } from "../../hooks/useTransferActions";
 import {
   formatItemPrice,
@@ -20,11 +15,11 @@ import {
 } from "../../utils/stockFacts";
 import { joinFacts } from "../../utils/text";
 
-const SHOW_OPTIONS = [
-  { value: undefined, label: "Current" },
-  { value: "low", label: "Running low" },
-  { value: "archived", label: "Archived" },
-];
+const LOW_STOCK_VIEW = {
+  value: "low",
+  label: "Running low",
+  filters: { archived: false, low: true },
+};
 
 function buildColumns(format) {
   return [
@@ -60,79 +55,44 @@ function StockItemCard({ item, onPress }) {
   );
 }
 
-export default function StockItemsScreen({ navigation, route }) {
-  const params = route.params ?? {};
-  const { q, show } = params;
+export default function StockItemsScreen({ navigation }) {
   const format = useFormat();
   const columns = useMemo(() => buildColumns(format), [format]);
-  const list = usePagedQuery("listStockItems", {
-    q,
-    archived: show === "archived",
-    low: show === "low",
-  });
   const hasTypedMaterials =
     useApiQuery("listMaterials", { limit: 1 }).data?.items.length > 0;
   const openTypedMaterials = () => navigation.navigate("TypedMaterials");
   const { importAction } = useTransferActions("stockItems");
-  const addAction = {
-    label: "Add material",
-    onPress: () => navigation.navigate("NewStockItem"),
-  };
 
-  const header = (
-    <>
-      {hasTypedMaterials && list.items.length > 0 && (
-        <Banner
-          message="Crews have typed materials that are not on this list."
-          action={{ label: "Match them", onPress: openTypedMaterials }}
-        />
-      )}
-      <ListToolbar
-        searchLabel="Search materials"
-        params={params}
-        onChange={navigation.setParams}
-      />
-      <ChipChoice
-        label="Show"
-        options={SHOW_OPTIONS}
-        value={show}
-        onChange={(value) => navigation.setParams({ show: value })}
-      />
-    </>
-  );
-  const empty = (
-    <EmptyList
-      isFiltered={Boolean(q || show)}
-      onClearFilters={() =>
-        navigation.setParams({ q: undefined, show: undefined })
+  return (
+    <SetupListScreen
+      title="Materials"
+      methodName="listStockItems"
+      addLabel="Add material"
+      addScreenName="NewStockItem"
+      recordScreenName="StockItemDetail"
+      actions={[importAction]}
+      extraViews={[LOW_STOCK_VIEW]}
+      columns={columns}
+      CardComponent={StockItemCard}
+      banner={
+        hasTypedMaterials && (
+          <Banner
+            message="Crews have typed materials that are not on this list."
+            action={{ label: "Match them", onPress: openTypedMaterials }}
+          />
+        )
       }
-      icon="cube-outline"
-      title="No materials listed yet"
-      message="List what you keep in the yard. Crews then pick an item and type no price, and you see what is on hand."
-      addAction={addAction}
-      importAction={
-        hasTypedMaterials && {
+      emptyProps={{
+        icon: "cube-outline",
+        title: "No materials listed yet",
+        message:
+          "List what you keep in the yard. Crews then pick an item and type no price, and you see what is on hand.",
+        importAction: hasTypedMaterials && {
           label: "Start from what was logged",
           icon: "list-outline",
           onPress: openTypedMaterials,
-        }
-      }
+        },
+      }}
     />
-  );
-  return (
-    <Screen
-      title="Materials"
-      actions={[importAction]}
-      primaryAction={addAction}
-    >
-      <RecordList
-        list={list}
-        header={header}
-        empty={empty}
-        columns={columns}
-        CardComponent={StockItemCard}
-        onOpen={useOpenRecord("StockItemDetail")}
-      />
-    </Screen>
   );
 }

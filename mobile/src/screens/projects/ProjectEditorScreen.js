@@ -1,6 +1,5 @@
 import { MAX_LONG_TEXT_LENGTH } from "@townkeep/domain/limits.js";
 import { createProjectSchema } from "@townkeep/domain/schemas/projects.js";
-import pick from "lodash/pick";
 
 import CheckboxField from "../../components/form/CheckboxField";
 import TextField from "../../components/form/TextField";
@@ -22,10 +21,7 @@ function ProjectForm({ title, project, onSaved }) {
   const form = useRecordForm({
     schema: createProjectSchema,
     record: project,
-    defaultValues: {
-      ...EMPTY_PROJECT,
-      ...pick(project, Object.keys(EMPTY_PROJECT)),
-    },
+    emptyValues: EMPTY_PROJECT,
     create: api.createProject,
     patch: api.patchProject,
     onSaved,

@@ -1,13 +1,8 @@
-import ArchivableListToolbar from "../../components/layout/ArchivableListToolbar";
-import EmptyList from "../../components/layout/EmptyList";
-import RecordList from "../../components/layout/RecordList";
-import Screen from "../../components/layout/Screen";
+import SetupListScreen from "../../components/layout/SetupListScreen";
 import RecordCard from "../../components/records/RecordCard";
 import IconTile from "../../components/ui/IconTile";
 import Typography from "../../components/ui/Typography";
-import { usePagedQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
-import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { getProjectProgress } from "../../utils/finance/projectProgress";
 import { joinFacts } from "../../utils/text";
 
@@ -47,47 +42,23 @@ function ProjectCard({ item, onPress }) {
   );
 }
 
-export default function ProjectsScreen({ navigation, route }) {
-  const params = route.params ?? {};
-  const { q, archived } = params;
-  const list = usePagedQuery("listProjects", {
-    q,
-    archived: archived ?? "false",
-  });
-  const addAction = {
-    label: "Add project",
-    onPress: () => navigation.navigate("NewProject"),
-  };
-
-  const header = (
-    <ArchivableListToolbar
-      searchLabel="Search projects"
-      params={params}
-      onChange={navigation.setParams}
-    />
-  );
-  const empty = (
-    <EmptyList
-      isFiltered={Boolean(q || archived)}
-      onClearFilters={() =>
-        navigation.setParams({ q: undefined, archived: undefined })
-      }
-      icon="folder-outline"
-      title="No projects yet"
-      message="Gather the work orders of a storm or a paving program, to see what it cost and to claim the money back."
-      addAction={addAction}
-    />
-  );
+export default function ProjectsScreen() {
   return (
-    <Screen title="Projects" isTopLevel primaryAction={addAction}>
-      <RecordList
-        list={list}
-        header={header}
-        empty={empty}
-        columns={COLUMNS}
-        CardComponent={ProjectCard}
-        onOpen={useOpenRecord("ProjectDetail")}
-      />
-    </Screen>
+    <SetupListScreen
+      title="Projects"
+      isTopLevel
+      methodName="listProjects"
+      addLabel="Add project"
+      addScreenName="NewProject"
+      recordScreenName="ProjectDetail"
+      columns={COLUMNS}
+      CardComponent={ProjectCard}
+      emptyProps={{
+        icon: "folder-outline",
+        title: "No projects yet",
+        message:
+          "Gather the work orders of a storm or a paving program, to see what it cost and to claim the money back.",
+      }}
+    />
   );
 }

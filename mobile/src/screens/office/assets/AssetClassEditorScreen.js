@@ -3,7 +3,6 @@ import { ASSET_TYPE_LABELS } from "@townkeep/domain/enums.js";
 import { formatCount } from "@townkeep/domain/format.js";
 import { createAssetClassSchema } from "@townkeep/domain/schemas/assetClasses.js";
 import omit from "lodash/omit";
-import pick from "lodash/pick";
 
 import ClassFieldsField from "../../../components/assets/ClassFieldsField";
 import CheckboxField from "../../../components/form/CheckboxField";
@@ -45,10 +44,7 @@ function AssetClassForm({ title, assetClass, navigation }) {
   const form = useRecordForm({
     schema: createAssetClassSchema,
     record: assetClass,
-    defaultValues: {
-      ...EMPTY_CLASS,
-      ...pick(assetClass, Object.keys(EMPTY_CLASS)),
-    },
+    emptyValues: EMPTY_CLASS,
     create: api.createAssetClass,
     patch: (id, patch) => api.patchAssetClass(id, toFieldEditsPatch(patch)),
     onSaved: handleDone,

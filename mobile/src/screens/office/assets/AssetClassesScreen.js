@@ -1,16 +1,11 @@
 import { formatCount } from "@townkeep/domain/format.js";
 
 import { describeAssetClass } from "../../../components/assets/AssetClassPickerSheet";
-import EmptyList from "../../../components/layout/EmptyList";
-import RecordList from "../../../components/layout/RecordList";
-import Screen from "../../../components/layout/Screen";
-import { ArchivedTag } from "../../../components/records/AssetCard";
+import SetupListScreen from "../../../components/layout/SetupListScreen";
 import RecordCard from "../../../components/records/RecordCard";
 import IconTile from "../../../components/ui/IconTile";
 import Typography from "../../../components/ui/Typography";
-import { usePagedQuery } from "../../../hooks/useApiQuery";
 import { useFormat } from "../../../hooks/useFormat";
-import { useOpenRecord } from "../../../hooks/useOpenRecord";
 import { joinFacts } from "../../../utils/text";
 
 const describeFields = ({ fields }) => formatCount(fields.length, "field");
@@ -30,8 +25,7 @@ const COLUMNS = [
   { title: "Name", flex: 2, isPrimary: true, render: ({ name }) => name },
   {
     title: "Type",
-    render: (item) =>
-      item.archived ? <ArchivedTag /> : describeAssetClass(item).subtitle,
+    render: (item) => describeAssetClass(item).subtitle,
   },
   { title: "Fields", render: describeFields },
   { title: "Life", render: describeLife },
@@ -48,7 +42,6 @@ function AssetClassCard({ item, onPress }) {
       leading={<IconTile icon={icon} tone={tone} size={48} />}
       title={title}
       facts={joinFacts(subtitle, describeFields(item), describeLife(item))}
-      tags={item.archived && <ArchivedTag />}
       onPress={onPress}
     >
       <ReplacementCost assetClass={item} />
@@ -56,29 +49,22 @@ function AssetClassCard({ item, onPress }) {
   );
 }
 
-export default function AssetClassesScreen({ navigation }) {
-  const list = usePagedQuery("listAssetClasses");
-  const addAction = {
-    label: "Add asset class",
-    onPress: () => navigation.navigate("NewAssetClass"),
-  };
-  const empty = (
-    <EmptyList
-      icon="shapes-outline"
-      title="No asset classes yet"
-      message="Name your kinds of asset, such as Sign or Hydrant. A class has its own fields, a life in years and a replacement cost."
-      addAction={addAction}
-    />
-  );
+export default function AssetClassesScreen() {
   return (
-    <Screen title="Asset classes" primaryAction={addAction}>
-      <RecordList
-        list={list}
-        empty={empty}
-        columns={COLUMNS}
-        CardComponent={AssetClassCard}
-        onOpen={useOpenRecord("EditAssetClass")}
-      />
-    </Screen>
+    <SetupListScreen
+      title="Asset classes"
+      methodName="listAssetClasses"
+      addLabel="Add asset class"
+      addScreenName="NewAssetClass"
+      recordScreenName="EditAssetClass"
+      columns={COLUMNS}
+      CardComponent={AssetClassCard}
+      emptyProps={{
+        icon: "shapes-outline",
+        title: "No asset classes yet",
+        message:
+          "Name your kinds of asset, such as Sign or Hydrant. A class has its own fields, a life in years and a replacement cost.",
+      }}
+    />
   );
 }

@@ -1,5 +1,4 @@
 import { buildAssetFormSchema } from "@townkeep/domain/schemas/assets.js";
-import pick from "lodash/pick";
 
 import AssetFields, {
   EMPTY_ASSET,
@@ -16,7 +15,7 @@ function AssetForm({ title, asset, navigation }) {
   const form = useRecordForm({
     schema: buildAssetFormSchema(assetClasses, asset?.attributes),
     record: asset,
-    defaultValues: { ...EMPTY_ASSET, ...pick(asset, Object.keys(EMPTY_ASSET)) },
+    emptyValues: EMPTY_ASSET,
     create: api.createAsset,
     patch: api.patchAsset,
     onSaved: ({ id }) =>

@@ -1,5 +1,4 @@
 import { createCrewSchema } from "@townkeep/domain/schemas/crews.js";
-import pick from "lodash/pick";
 
 import ChipsField from "../../../components/form/ChipsField";
 import MembersField from "../../../components/form/MembersField";
@@ -20,7 +19,7 @@ function CrewForm({ title, crew, onDone }) {
   const form = useRecordForm({
     schema: createCrewSchema,
     record: crew,
-    defaultValues: { ...EMPTY_CREW, ...pick(crew, Object.keys(EMPTY_CREW)) },
+    emptyValues: EMPTY_CREW,
     create: api.createCrew,
     patch: api.patchCrew,
     onSaved: onDone,

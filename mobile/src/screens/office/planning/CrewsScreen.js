@@ -1,14 +1,10 @@
 import { formatCount } from "@townkeep/domain/format.js";
 
-import EmptyList from "../../../components/layout/EmptyList";
-import RecordList from "../../../components/layout/RecordList";
-import Screen from "../../../components/layout/Screen";
+import SetupListScreen from "../../../components/layout/SetupListScreen";
 import RecordCard from "../../../components/records/RecordCard";
 import IconCaption from "../../../components/ui/IconCaption";
 import IconTile from "../../../components/ui/IconTile";
 import Tag from "../../../components/ui/Tag";
-import { usePagedQuery } from "../../../hooks/useApiQuery";
-import { useOpenRecord } from "../../../hooks/useOpenRecord";
 import { usePickList } from "../../../hooks/usePickList";
 import { getDisplayName } from "../../../utils/text";
 
@@ -46,28 +42,22 @@ function CrewCard({ item: crew, onPress }) {
   );
 }
 
-export default function CrewsScreen({ navigation }) {
-  const list = usePagedQuery("listCrews");
-  const addAction = {
-    label: "Add crew",
-    onPress: () => navigation.navigate("NewCrew"),
-  };
-  const empty = (
-    <EmptyList
-      icon="people-outline"
-      title="No crews yet"
-      message="Name the people and machines that usually go out together, and assign them with one tap."
-      addAction={addAction}
-    />
-  );
+export default function CrewsScreen() {
   return (
-    <Screen title="Crews" primaryAction={addAction}>
-      <RecordList
-        list={list}
-        empty={empty}
-        CardComponent={CrewCard}
-        onOpen={useOpenRecord("EditCrew")}
-      />
-    </Screen>
+    <SetupListScreen
+      title="Crews"
+      methodName="listCrews"
+      addLabel="Add crew"
+      addScreenName="NewCrew"
+      recordScreenName="EditCrew"
+      hasFilters={false}
+      CardComponent={CrewCard}
+      emptyProps={{
+        icon: "people-outline",
+        title: "No crews yet",
+        message:
+          "Name the people and machines that usually go out together, and assign them with one tap.",
+      }}
+    />
   );
 }

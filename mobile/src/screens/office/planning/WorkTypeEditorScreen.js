@@ -1,5 +1,4 @@
 import { patchWorkTypeSchema } from "@townkeep/domain/schemas/workTypes.js";
-import pick from "lodash/pick";
 
 import CheckboxField from "../../../components/form/CheckboxField";
 import ChecklistField from "../../../components/form/ChecklistField";
@@ -31,10 +30,7 @@ function WorkTypeForm({ title, workType, onDone }) {
   const form = useRecordForm({
     schema: patchWorkTypeSchema,
     record: workType,
-    defaultValues: {
-      ...EMPTY_WORK_TYPE,
-      ...pick(workType, Object.keys(EMPTY_WORK_TYPE)),
-    },
+    emptyValues: EMPTY_WORK_TYPE,
     create: api.createWorkType,
     patch: api.patchWorkType,
     onSaved: onDone,
