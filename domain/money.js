@@ -6,8 +6,14 @@ import { MAX_AMOUNT } from "./limits.js";
 
 /** Rounds `amount` (a number or a Big) half up to whole cents. */
 export function toCents(amount) {
+  const nearestCents = Math.round(amount * 100);
+  // Only an amount with a fraction of a cent needs decimal arithmetic.
+  const cents =
+    toAmount(nearestCents) === amount
+      ? nearestCents
+      : new Big(amount).times(100).round(0, Big.roundHalfUp).toNumber();
   // Adding zero turns the -0 of a tiny negative amount into 0.
-  return new Big(amount).times(100).round(0, Big.roundHalfUp).toNumber() + 0;
+  return cents + 0;
 }
 
 export function toAmount(cents) {

@@ -1,8 +1,13 @@
 import deburr from "lodash/deburr.js";
 
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
 /** Removes case and accents. `deburr` covers letters such as ø and ß, which do not decompose. */
 export function normalizeSearchText(text) {
-  return deburr(text.normalize("NFD")).toLowerCase();
+  const plainText = PRINTABLE_ASCII.test(text)
+    ? text
+    : deburr(text.normalize("NFD"));
+  return plainText.toLowerCase();
 }
 
 // People type names, phone numbers and codes with or without these, and keyboards vary them.

@@ -155,6 +155,11 @@ function createCoordinateSchema(name, limit) {
 export const latitudeSchema = createCoordinateSchema("Latitude", 90);
 export const longitudeSchema = createCoordinateSchema("Longitude", 180);
 
+/** For text that is known to be an ISO 8601 date or timestamp. */
+export const supportedYearSchema = z
+  .string()
+  .refine(hasSupportedYear, YEAR_MESSAGE);
+
 export const dateSchema = z
   .string({ message: "Enter a date." })
   .date("Enter a valid date, such as 2026-03-31.")

@@ -4,8 +4,8 @@
  * pays for a large one's rows.
  */
 import { normalizeSearchText } from "@townkeep/domain/searchText.js";
-import memoize from "lodash/memoize.js";
 
+import { memoizeBounded } from "../utils/memoizeBounded.js";
 import { getStatement, selectRows } from "./statements.js";
 
 export const SEQ_RANGE_SIZE = 2 ** 32;
@@ -34,21 +34,19 @@ function getNamespace(seq) {
 }
 
 // The tokenizer ignores case and splits at punctuation, so each such character becomes its code.
-function escapeTag(text) {
-  return text.replace(
+const escapeTag = memoizeBounded((value) =>
+  String(value).replace(
     /[^a-z0-9]/g,
     (character) => `_${character.charCodeAt(0)}_`,
-  );
-}
+  ),
+);
 
-const getTagPrefix = memoize(
+const getTagPrefix = memoizeBounded(
   (fieldName) => `${TAG_PREFIX}${escapeTag(`${fieldName}=`)}`,
 );
 
 function toTagTerms([fieldName, values]) {
-  return values.map(
-    (value) => `${getTagPrefix(fieldName)}${escapeTag(String(value))}`,
-  );
+  return values.map((value) => `${getTagPrefix(fieldName)}${escapeTag(value)}`);
 }
 
 export function getSeqRange(db, orgId) {
@@ -69,24 +67,27 @@ export function allocateSeq(db, tableName, orgId) {
   return { seq, ordinal: seq - minSeq + 1 };
 }
 
-const getInsertSql = memoize(
+const getInsertSql = memoizeBounded(
   (tableName) =>
     `INSERT OR REPLACE INTO ${tableName}_search (rowid, terms) VALUES (?, ?)`,
 );
 
+/** Writes the last entry of each record, by ascending `seq`. */
 function writeEntries(db, entries) {
-  for (const { tableName, seq, text } of entries.sort(
-    (first, second) => first.seq - second.seq,
-  )) {
-    getStatement(db, getInsertSql(tableName)).run(BigInt(seq), text);
-  }
+  entries.sort((first, second) => first.seq - second.seq);
+  entries.forEach(({ tableName, seq, text }, index) => {
+    const next = entries[index + 1];
+    if (next?.seq !== seq || next.tableName !== tableName)
+      getStatement(db, getInsertSql(tableName)).run(BigInt(seq), text);
+  });
 }
 
 /** `tags` are `[fieldName, values]` pairs, which let the index intersect filters as well as words. */
 export function indexRecord(db, tableName, seq, { texts, tags = [] }) {
   const namespace = getNamespace(seq);
-  const terms = extractWords(texts.join(" ")).concat(...tags.map(toTagTerms));
-  const text = terms.map((term) => `${namespace}${term}`).join(" ");
+  const terms = extractWords(texts.join(" "));
+  for (const tag of tags) terms.push(...toTagTerms(tag));
+  const text = ["", ...terms].join(` ${namespace}`);
   const entry = { tableName, seq, text };
   const deferredEntries = deferredEntriesByConnection.get(db);
   if (!deferredEntries) writeEntries(db, [entry]);
@@ -102,8 +103,9 @@ export function deferIndexing(db, write) {
   const entries = [];
   deferredEntriesByConnection.set(db, entries);
   try {
-    write();
+    const result = write();
     writeEntries(db, entries);
+    return result;
   } finally {
     deferredEntriesByConnection.delete(db);
   }

@@ -1,15 +1,17 @@
 /** The few helpers over better-sqlite3 that every query module uses. */
 import chunk from "lodash/chunk.js";
-import memoize from "lodash/memoize.js";
 import snakeCase from "lodash/snakeCase.js";
+
+import { memoizeBounded } from "../utils/memoizeBounded.js";
 
 // Combinations of filters and of edited fields make far more statements than memory should hold.
 const MAX_CACHED_STATEMENTS = 500;
-const ROWS_PER_INSERT = 50;
+const ROWS_PER_INSERT = 250;
 
 const statementsByConnection = new WeakMap();
 const fieldNamesByStatement = new WeakMap();
-const toColumnName = memoize(snakeCase);
+const toColumnName = memoizeBounded(snakeCase);
+const toJsonColumnName = memoizeBounded((name) => `${snakeCase(name)}_json`);
 
 /** Returns the cached prepared statement for `sql`, which must hold no user input. */
 export function getStatement(db, sql) {
@@ -49,7 +51,7 @@ function toColumnsAndValues(record) {
     const value = record[fieldName];
     if (value === undefined) continue;
     if (typeof value === "object" && value !== null) {
-      columns.push(`${toColumnName(fieldName)}_json`);
+      columns.push(toJsonColumnName(fieldName));
       values.push(JSON.stringify(value));
     } else {
       columns.push(toColumnName(fieldName));

@@ -10,7 +10,10 @@ import {
   findAssetClassByName,
 } from "../../queries/assets/assetClasses.js";
 import { findAsset, insertAssets } from "../../queries/assets/assets.js";
-import { insertConditionRating } from "../../queries/assets/conditionRatings.js";
+import {
+  insertConditionRating,
+  insertRatingRows,
+} from "../../queries/assets/conditionRatings.js";
 import { insertRecordIds } from "../../queries/recordIds.js";
 import { getKeptLabel, listKeptFieldNames } from "../columns/keptColumns.js";
 import { indexClassFields } from "./assetClasses.js";
@@ -35,18 +38,18 @@ function nestKeptValues(values, classFields) {
   return record;
 }
 
-function rateAsset({ db, clock, noteCreated }, actor, assetId, condition) {
+function createRating({ clock, noteCreated }, actor, assetId, condition) {
   const id = randomUUID();
   const now = clock.now();
-  insertConditionRating(db, actor.orgId, {
+  noteCreated("condition_ratings", id);
+  return {
     id,
     assetId,
     condition,
     at: now,
     createdBy: actor.id,
     createdAt: now,
-  });
-  noteCreated("condition_ratings", id);
+  };
 }
 
 /** Skips the checks of createAsset, which the plans have passed. */
@@ -80,9 +83,13 @@ export function createImportedAssets(context, actor, inputs) {
     recordType: "asset",
     createdBy: actor.id,
   });
-  for (const { id, condition } of inputs) {
-    if (condition) rateAsset(context, actor, id, condition);
-  }
+  insertRatingRows(
+    db,
+    orgId,
+    inputs
+      .filter(({ condition }) => condition)
+      .map(({ id, condition }) => createRating(context, actor, id, condition)),
+  );
 }
 
 function findClassOfKeptValues(db, orgId, assetId, changes) {
@@ -106,5 +113,10 @@ export function patchImportedAsset(
   if (isEmpty(patch.attributes)) delete patch.attributes;
   if (className !== undefined) patch.classId = assetClass?.id ?? null;
   patchAsset(context, actor, id, patch);
-  if (condition) rateAsset(context, actor, id, condition);
+  if (condition)
+    insertConditionRating(
+      db,
+      orgId,
+      createRating(context, actor, id, condition),
+    );
 }

@@ -67,7 +67,9 @@ function areWordsSimilar(...words) {
 /** Whether one name has every word of the other. "Elm Park bench" and "Elm Park trash can" are not similar. */
 export function areNamesSimilar(...names) {
   const [fewerWords, moreWords] = sortBy(names.map(listWords), "length");
-  return fewerWords.every((word) =>
-    moreWords.some((other) => areWordsSimilar(word, other)),
+  return fewerWords.every(
+    (word) =>
+      moreWords.includes(word) ||
+      moreWords.some((other) => areWordsSimilar(word, other)),
   );
 }

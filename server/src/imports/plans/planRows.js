@@ -81,9 +81,29 @@ function planUpdate(row, stored, scope, keyField) {
   };
 }
 
-/** Returns `planByKey(row)`, which must be called once for each row, in order. */
-function createKeyPlanner(scope) {
+// Only another system's ids are case-sensitive.
+function getComparableKey({ values }, keyField) {
+  const key = values?.[keyField];
+  return keyField === "externalId" ? key : key?.toLowerCase();
+}
+
+function findRepeatedKeys(rows, keyFields) {
+  const keys = new Set();
+  const repeatedKeys = new Set();
+  for (const keyField of keyFields) {
+    for (const row of rows) {
+      const key = getComparableKey(row, keyField);
+      if (keys.has(key)) repeatedKeys.add(key);
+      else keys.add(key);
+    }
+  }
+  return repeatedKeys;
+}
+
+/** Returns `planByKey(row)`, which must be called once for each of `rows`, in order. */
+function createKeyPlanner(rows, scope) {
   const { db, orgId, recordKind, keyFields, fields, timeZone } = scope;
+  const repeatedKeys = findRepeatedKeys(rows, keyFields);
   const firstRowNumbers = new Map();
   const describeKey = (row, keyField) =>
     `${fields[keyField].label} ${quoteCell(row.values[keyField])}`;
@@ -91,6 +111,15 @@ function createKeyPlanner(scope) {
     recordKind.isKeyDated &&
     record[recordKind.dateField] &&
     getLocalDate(record[recordKind.dateField], timeZone);
+
+  function isSameDay(values, stored) {
+    const { isKeyDated, dateField } = recordKind;
+    return (
+      !(isKeyDated && values[dateField] && stored[dateField]) ||
+      values[dateField] === stored[dateField] ||
+      getKeyDate(values) === getKeyDate(stored)
+    );
+  }
 
   function assertFirstUse(identity, row, keyField) {
     if (firstRowNumbers.has(identity))
@@ -102,24 +131,21 @@ function createKeyPlanner(scope) {
 
   return (row) => {
     const { values } = row;
-    const keyDate = getKeyDate(values);
     const rowKeyFields = keyFields.filter((keyField) => values[keyField]);
     for (const keyField of rowKeyFields) {
-      // Only another system's ids are case-sensitive.
-      const key =
-        keyField === "externalId"
-          ? values[keyField]
-          : values[keyField].toLowerCase();
-      assertFirstUse([keyField, keyDate, key].join(" "), row, keyField);
+      const key = getComparableKey(row, keyField);
+      if (repeatedKeys.has(key))
+        assertFirstUse(
+          [keyField, getKeyDate(values), key].join(" "),
+          row,
+          keyField,
+        );
     }
 
     for (const keyField of rowKeyFields) {
       const plans = recordKind
         .listByKey(db, orgId, values[keyField], keyField)
-        .filter(
-          (stored) =>
-            !keyDate || [keyDate, undefined].includes(getKeyDate(stored)),
-        )
+        .filter((stored) => isSameDay(values, stored))
         .map((stored) => planUpdate(row, stored, scope, keyField));
       if (plans.length === 0) continue;
       const plan =
@@ -254,7 +280,7 @@ export function planRows(context, actor, rows, settings) {
     ignoredKeyFields: IMPORT_KEY_FIELDS[kind].filter(isIgnored),
   };
 
-  const planByKey = createKeyPlanner(scope);
+  const planByKey = createKeyPlanner(rows, scope);
   const plans = rows.map((row) => {
     if (row.problem) return { row, outcome: "skipped", problem: row.problem };
     try {

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import chunk from "lodash/chunk.js";
+import isEmpty from "lodash/isEmpty.js";
 import mapValues from "lodash/mapValues.js";
 import sortBy from "lodash/sortBy.js";
 
@@ -13,6 +14,14 @@ const BATCH_SIZE = 1000;
 // randomUUID returns a tree of joined strings, which takes eight times the memory of this copy.
 function createCompactId() {
   return randomUUID().toLowerCase();
+}
+
+/** Inputs without the field come last. */
+function compareInputsBy(fieldName) {
+  return ({ input: first }, { input: second }) => {
+    if (first[fieldName] === second[fieldName]) return 0;
+    return !second[fieldName] || first[fieldName] < second[fieldName] ? -1 : 1;
+  };
 }
 
 function getStoredValues(stored, changes) {
@@ -29,6 +38,7 @@ export function* writePlans(baseContext, actor, plans, settings) {
   const recordKind = RECORD_KINDS[kind];
   const {
     tableName,
+    nameField,
     dateField,
     getFormerValues = getStoredValues,
   } = recordKind;
@@ -63,7 +73,11 @@ export function* writePlans(baseContext, actor, plans, settings) {
   });
 
   // An update can reindex any number of orders, so the time is checked after each.
-  const pendingUpdates = writtenPlans.filter(({ stored }) => stored).reverse();
+  const pendingUpdates = sortBy(
+    writtenPlans.filter(({ stored }) => stored),
+    // Neighboring records share their pages.
+    ({ stored }) => stored.seq,
+  ).reverse();
   while (pendingUpdates.length > 0)
     yield writeStep((context, journal) => {
       do {
@@ -81,12 +95,12 @@ export function* writePlans(baseContext, actor, plans, settings) {
 
   const newPlans = writtenPlans.filter(({ input }) => input);
   // Numbers and the order of "newest first" follow the order of insertion.
-  const sortedPlans = dateField
-    ? sortBy(newPlans, ({ input }) => input[dateField])
-    : newPlans;
+  if (dateField) newPlans.sort(compareInputsBy(dateField));
+  // Each kept value is indexed with its record's name.
+  else if (!isEmpty(keptFields)) newPlans.sort(compareInputsBy(nameField));
   // Ascending ids fill the indexes by id page after page, instead of all over.
   const unusedIds = newPlans.map(createCompactId).sort().reverse();
-  for (const batch of chunk(sortedPlans, BATCH_SIZE))
+  for (const batch of chunk(newPlans, BATCH_SIZE))
     yield writeStep((context, journal) => {
       const inputs = batch
         .filter(confirmPlan)

@@ -14,6 +14,7 @@ const NO_BREAK_SPACES = /[\u00a0\u202f]/g;
 const FORMULA_ESCAPE = /^'(?=[-=+@\uff1d\uff0b\uff0d\uff20])/;
 // ="01035" is how programs make Excel keep leading zeros.
 const TEXT_FORMULA = /^="([^"]*)"$/;
+const PLAIN_NUMBER = /^-?\d+(\.\d+)?$/;
 const SCIENTIFIC_NOTATION = /^[-+]?\d+([.,]\d+)?e[-+]?\d+$/i;
 
 /** Removes what saving a file adds to a text. */
@@ -53,6 +54,8 @@ export function toSlug(cell) {
 /** Like parseDecimal, for a cell that may be a number already or be in scientific notation. */
 export function parseNumberCell(cell, decimalMark) {
   if (typeof cell === "number") return { value: cell };
+  if (decimalMark === "." && PLAIN_NUMBER.test(cell))
+    return { value: Number(cell) };
   if (SCIENTIFIC_NOTATION.test(cell))
     return { value: Number(cell.replace(",", ".")) };
   return parseDecimal(cell.normalize("NFKC"), { decimalMark });

@@ -4,6 +4,7 @@ import { formatNumber } from "@townkeep/domain/format.js";
 import orderBy from "lodash/orderBy.js";
 import uniq from "lodash/uniq.js";
 
+import { memoizeBounded } from "../../utils/memoizeBounded.js";
 import { MissingOptionError, quoteCell } from "../errors.js";
 import { listWords, toSlug } from "./cells.js";
 
@@ -98,8 +99,9 @@ export function indexAnswers(answers = {}) {
 
 function countValues(cells) {
   const entriesByKey = new Map();
+  const getKey = memoizeBounded(toChoiceKey);
   for (const cell of cells) {
-    const key = toChoiceKey(cell);
+    const key = getKey(cell);
     if (!entriesByKey.has(key))
       entriesByKey.set(key, { value: String(cell), count: 0 });
     entriesByKey.get(key).count += 1;

@@ -4,11 +4,11 @@ import { getLocalDate } from "@townkeep/domain/calendar.js";
 import { isChoiceField } from "@townkeep/domain/importFields.js";
 import isString from "lodash/isString.js";
 import mapValues from "lodash/mapValues.js";
-import memoize from "lodash/memoize.js";
 import once from "lodash/once.js";
 import round from "lodash/round.js";
 import sumBy from "lodash/sumBy.js";
 
+import { memoizeBounded } from "../../utils/memoizeBounded.js";
 import { createRowError, quoteCell } from "../errors.js";
 import { isNullWord, parseNumberCell } from "./cells.js";
 import { findBooleanValue, findKnownValue, toChoiceKey } from "./choices.js";
@@ -77,7 +77,7 @@ function createChoiceParser(field, entries = []) {
   const resultsByKey = new Map(
     entries.map(({ value, result }) => [toChoiceKey(value), result]),
   );
-  return memoize((cell) => {
+  return (cell) => {
     const result = resultsByKey.get(toChoiceKey(cell));
     if (result === null) return { error: "You chose to skip these rows." };
     if (result === "") return {};
@@ -87,7 +87,7 @@ function createChoiceParser(field, entries = []) {
       findKnownValue(cell, field),
       `Use one of ${Object.values(field.labels ?? ["Yes", "No"]).join(", ")}.`,
     );
-  });
+  };
 }
 
 /** Gives every spelling of a choice the form in which it first appears in `choices`. */
@@ -109,7 +109,7 @@ function createDateParsers(cells, { options, timeZone, now }) {
   return {
     timestamp: (cell) =>
       toResult(parseTimestamp(cell), "Write a date such as 2026-03-31 14:30."),
-    date: memoize((cell) => {
+    date: (cell) => {
       const timestamp = parseTimestamp(cell);
       if (!timestamp) return { error: "Write a date such as 2026-03-31." };
       // A GIS writes a date without a time as midnight UTC.
@@ -119,8 +119,8 @@ function createDateParsers(cells, { options, timeZone, now }) {
           timestamp.endsWith("T00:00:00.000Z") ? "UTC" : timeZone,
         ),
       };
-    }),
-    year: memoize((cell) => {
+    },
+    year: (cell) => {
       // A GIS writes 0 for an unknown year.
       if (Number(cell) === 0) return {};
       const year =
@@ -131,7 +131,7 @@ function createDateParsers(cells, { options, timeZone, now }) {
       const isCenturyAhead =
         year > now.slice(0, 4) && !String(cell).includes(year);
       return { value: Number(year) - (isCenturyAhead ? 100 : 0) };
-    }),
+    },
     closure: (cell) =>
       toResult(
         parseInEitherOrder(cell) ? true : findBooleanValue(cell, "Closed"),
@@ -175,7 +175,7 @@ export function createCellParsers(
     ...createDateParsers(listCellsOfTypes(DATE_TYPES), settings),
   };
 
-  return mapValues(fields, (field, fieldName) => {
+  function chooseParser(field, fieldName) {
     if (isChoiceField(field))
       return createChoiceParser(field, valueLists[fieldName]);
     if (NUMBER_TYPES.includes(field.type))
@@ -189,6 +189,19 @@ export function createCellParsers(
         ...listDistinctCells(fieldName),
       ]);
     return parsersByType[field.type ?? "text"];
+  }
+
+  return mapValues(fields, (field, fieldName) => {
+    const parseCell = chooseParser(field, fieldName);
+    return (
+      parseCell &&
+      memoizeBounded((cell) => {
+        if (isPlaceholder(cell, field)) return {};
+        return FORMULA_ERROR.test(cell)
+          ? { error: "That is a spreadsheet's error. Correct the cell." }
+          : parseCell(cell);
+      })
+    );
   });
 }
 
@@ -204,11 +217,7 @@ export function parseCells(cells, fields, cellParsers) {
   const values = {};
   for (const fieldName of Object.keys(cells)) {
     const cell = cells[fieldName];
-    const parseCell = cellParsers[fieldName];
-    if (!parseCell || isPlaceholder(cell, fields[fieldName])) continue;
-    const { value, error } = FORMULA_ERROR.test(cell)
-      ? { error: "That is a spreadsheet's error. Correct the cell." }
-      : parseCell(cell);
+    const { value, error } = cellParsers[fieldName]?.(cell) ?? {};
     if (error)
       throw createRowError(
         `${fields[fieldName].label} is ${quoteCell(cell)}. ${error}`,

@@ -6,7 +6,6 @@ import {
   IMPORT_KEY_FIELDS,
   isChoiceField,
 } from "@townkeep/domain/importFields.js";
-import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import mapValues from "lodash/mapValues.js";
 import memoize from "lodash/memoize.js";
 import pickBy from "lodash/pickBy.js";
@@ -24,6 +23,7 @@ import {
   listNumberWarnings,
   parseCells,
 } from "./fieldParsers.js";
+import { createValueValidator } from "./valueValidator.js";
 
 const NAME_SOURCES = ["name", "firstName", "lastName", "address"];
 const POSITION_SAMPLE_SIZE = 1000;
@@ -168,12 +168,9 @@ export function readRows(table, settings) {
       { ...settings, declaredEpsg: table.epsg },
     );
 
-  // Zod spends time on every field of a schema, so those that no file fills are left out.
-  const fullSchema = recordKind.valuesSchema.extend(
-    buildKeptSchemas(keptFields),
-  );
-  const valuesSchema = fullSchema.pick(
-    mapValues(fullSchema.shape, (schema, fieldName) => fieldName in fields),
+  const validateValues = createValueValidator(
+    recordKind.valuesSchema.extend(buildKeptSchemas(keptFields)),
+    fields,
   );
 
   function readValues(cells, warnings = []) {
@@ -183,11 +180,7 @@ export function readRows(table, settings) {
     );
     if (!recordKind.hasShape && "shape" in values) delete values.shape;
     warnings.push(...removeFutureTimes(values, fields, now));
-    const refinedValues = recordKind.refineValues?.(values) ?? values;
-    return Object.assign(
-      refinedValues,
-      parseInput(valuesSchema, refinedValues),
-    );
+    return validateValues(recordKind.refineValues?.(values) ?? values);
   }
 
   function readDefaults() {

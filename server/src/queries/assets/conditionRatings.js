@@ -1,5 +1,5 @@
 import { selectPage } from "../../db/pagination.js";
-import { getStatement, insertRow } from "../../db/statements.js";
+import { getStatement, insertRows } from "../../db/statements.js";
 
 const SELECT_RATING = `
   SELECT seq, id, org_id AS orgId, asset_id AS assetId, condition, at, work_order_id AS workOrderId,
@@ -43,7 +43,16 @@ export function refreshAssetCondition(db, assetId, now) {
   ).run({ assetId, now });
 }
 
+/** The caller keeps the assets' `condition` equal to their latest rating. */
+export function insertRatingRows(db, orgId, ratings) {
+  insertRows(
+    db,
+    "condition_ratings",
+    ratings.map((rating) => ({ ...rating, orgId })),
+  );
+}
+
 export function insertConditionRating(db, orgId, rating) {
-  insertRow(db, "condition_ratings", { ...rating, orgId });
+  insertRatingRows(db, orgId, [rating]);
   refreshAssetCondition(db, rating.assetId, rating.createdAt);
 }
