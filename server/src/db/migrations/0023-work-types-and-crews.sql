@@ -48,8 +48,6 @@ UPDATE work_orders SET reported_at = coalesce(
 );
 
 CREATE INDEX work_orders_by_work_type ON work_orders (work_type_id) WHERE work_type_id IS NOT NULL;
-CREATE INDEX work_orders_by_due_date_key
-  ON work_orders (org_id, due_date_key, seq, status, category, due_date, invoice_id);
 
 CREATE TRIGGER log_entries_after_quantity_insert AFTER INSERT ON log_entries
 WHEN new.quantity IS NOT NULL

@@ -20,6 +20,14 @@ const IS_POOR = `condition IN ('${POOR_CONDITIONS.join("', '")}')`;
 const HAS_VALUE = `v.org_seq = (SELECT seq FROM organizations WHERE id = @orgId)
   AND v.field_key = @fieldKey AND v.value = CAST(@valueJson ->> '$' AS TEXT) AND r.seq = v.asset_seq`;
 
+const DUE_ASSETS = `
+  SELECT a.seq FROM asset_classes c CROSS JOIN assets a INDEXED BY assets_by_install_year
+  WHERE c.org_id = @orgId AND a.class_id = c.id AND a.install_year <= @replaceBy - c.life_years`;
+
+function buildConditionSubquery(condition) {
+  return `SELECT seq FROM assets INDEXED BY assets_by_condition WHERE org_id = @orgId AND ${condition}`;
+}
+
 /** The classes whose assets `query` can match. */
 export function listQueriedClasses(db, orgId, { classId }) {
   return classId
@@ -36,56 +44,62 @@ function parseFilterValue(db, orgId, query) {
   return (field && getAttributeSchema(field).safeParse(value).data) ?? value;
 }
 
-/** Whether it is cheaper to read and sort every asset in `params.conditionsJson` than to look for them along another index. */
-function hasFewInCondition(db, params) {
-  const sql = `SELECT 1 FROM assets INDEXED BY assets_by_condition
-               WHERE org_id = @orgId AND ${HAS_CONDITION} LIMIT 1 OFFSET ${MAX_SORTED_ASSETS}`;
-  return !getStatement(db, sql).get(params);
+/** A subquery for the `seq` of every asset that `query` can match, if they are few enough to read and sort. */
+function findFewCandidates(db, query, params) {
+  const dueSubquery = query.orPoor
+    ? `${DUE_ASSETS} UNION ALL ${buildConditionSubquery(IS_POOR)}`
+    : DUE_ASSETS;
+  return compact([
+    query.condition && buildConditionSubquery(HAS_CONDITION),
+    query.replaceBy && dueSubquery,
+  ]).find((subquery) => {
+    const sql = `${subquery} LIMIT 1 OFFSET ${MAX_SORTED_ASSETS}`;
+    return !getStatement(db, sql).get(params);
+  });
 }
 
 /** `{ from, conditions, params, sortKeys }` for the assets (aliased `r`) that `query` selects. */
 export function buildAssetFilter(db, orgId, query) {
   const { type, classId, condition, attribute, replaceBy, bbox } = query;
   const textFilter = buildTextFilter(db, "assets", orgId, query.q);
-  const conditionsJson = JSON.stringify(condition);
-  const isRareCondition =
-    Boolean(condition) && hasFewInCondition(db, { orgId, conditionsJson });
+  const params = {
+    orgId,
+    type,
+    classId,
+    conditionsJson: JSON.stringify(condition),
+    replaceBy,
+    ...textFilter.params,
+    ...bbox,
+  };
+  const candidates = findFewCandidates(db, query, params);
   const filter = {
-    from: isRareCondition
-      ? "assets r INDEXED BY assets_by_condition"
-      : textFilter.from,
+    // NOT INDEXED leaves only the lookup by seq.
+    from: candidates ? "assets r NOT INDEXED" : textFilter.from,
     conditions: compact([
       "org_id = @orgId",
+      candidates && `r.seq IN (${candidates})`,
       !query.archived && "NOT archived",
       type && "type = @type",
       classId && "class_id = @classId",
       // The unary plus rules out assets_by_condition.
-      condition && (isRareCondition ? HAS_CONDITION : `+${HAS_CONDITION}`),
+      condition && `+${HAS_CONDITION}`,
       replaceBy && (query.orPoor ? `(${IS_DUE} OR ${IS_POOR})` : IS_DUE),
       bbox && buildBoundsCondition(bbox),
       textFilter.condition,
     ]),
-    params: {
-      orgId,
-      type,
-      classId,
-      conditionsJson,
-      replaceBy,
-      ...textFilter.params,
-      ...bbox,
-    },
+    params,
     sortKeys: { name: "name", seq: "seq" },
   };
   if (!attribute) return filter;
 
   const valuesTable = `asset_values v ${classId ? "INDEXED BY asset_values_by_class" : ""}`;
   return {
-    from: isRareCondition
+    from: candidates
       ? `${filter.from} CROSS JOIN ${valuesTable}`
       : `${valuesTable} CROSS JOIN ${filter.from}`,
     conditions: compact([
       HAS_VALUE,
-      isRareCondition && "v.asset_name = r.name",
+      candidates && "v.asset_name = r.name",
       classId && "v.asset_class_id = @classId",
       ...filter.conditions,
     ]),

@@ -40,10 +40,11 @@ export function listNearestAssets(db, orgId, position) {
 
 /** The assets of the member's unfinished orders, then each order's nearest, second nearest and so on. */
 export function listAssetsAroundOrders(db, { id: memberId, orgId }) {
+  // An unfinished order's priority_key starts with 0.
   const orders = getStatement(
     db,
     `SELECT asset_id AS assetId, lat, lng FROM work_orders
-     WHERE seq IN (SELECT work_order_seq FROM work_order_assignees WHERE member_id = ?) AND finished_at IS NULL
+     WHERE seq IN (SELECT work_order_seq FROM work_order_assignees WHERE member_id = ? AND priority_key < '1')
      ORDER BY priority_key LIMIT ${MAX_ASSETS_AROUND_ORDERS}`,
   ).all(memberId);
   const limitPerOrder = Math.max(

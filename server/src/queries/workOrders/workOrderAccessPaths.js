@@ -2,6 +2,8 @@
  * Chooses the index through which a work order query reaches its rows. It is chosen here because
  * SQLite's planner cannot tell a rare word from a common one.
  */
+import difference from "lodash/difference.js";
+
 import {
   buildMatchCondition,
   buildMatchSubquery,
@@ -9,15 +11,22 @@ import {
 } from "../../db/searchIndex.js";
 import { listFilteredFields } from "./orderFieldSql.js";
 
-// The fields that the secondary indexes can test without reading the rows.
-const COVERED_FIELDS = new Set([
+// The fields that every secondary index tests well enough by itself.
+const BASIC_FIELDS = [
   "status",
   "category",
-  "assigneeId",
   "unassigned",
   "undated",
   "uninvoiced",
-]);
+];
+// The further fields that the two sort indexes test without reading the rows.
+const SORT_INDEX_FIELDS = [
+  "workTypeId",
+  "assetClassId",
+  "projectId",
+  "districtId",
+  "scheduleId",
+];
 
 const ORDER_COLUMNS = { seqColumn: "r.seq", priorityColumn: "r.priority_key" };
 
@@ -45,15 +54,24 @@ const ASSIGNEE_PATH = {
   seqColumn: "a.work_order_seq",
   priorityColumn: "a.priority_key",
   statusKeyColumn: "a.priority_key",
+  leadingField: "assigneeId",
 };
 
-function createIndexPath(indexName, statusKeyColumn) {
-  return {
-    ...ORDER_COLUMNS,
-    from: `work_orders r INDEXED BY ${indexName}`,
-    statusKeyColumn,
-  };
+function createIndexPath(indexName) {
+  return { ...ORDER_COLUMNS, from: `work_orders r INDEXED BY ${indexName}` };
 }
+
+const PRIORITY_PATH = {
+  ...createIndexPath("work_orders_by_priority"),
+  statusKeyColumn: "r.priority_key",
+  coveredFields: SORT_INDEX_FIELDS,
+};
+
+const DUE_DATE_PATH = {
+  ...createIndexPath("work_orders_by_due_date_key"),
+  statusKeyColumn: "r.due_date_key",
+  coveredFields: [...SORT_INDEX_FIELDS, "assigneeId"],
+};
 
 export function isNewestFirst({ sort }) {
   return !sort || sort === "newest";
@@ -62,7 +80,9 @@ export function isNewestFirst({ sort }) {
 /** Null when the table or the search index already has the rows in the order that is asked for. */
 function chooseSecondaryPath(query) {
   const hasDueRange = query.dueFrom || query.dueTo;
-  if (isNewestFirst(query) && !hasDueRange && !query.bbox) return null;
+  const hasRange = hasDueRange || query.bbox;
+  if (isNewestFirst(query) && !hasRange) return null;
+  if (query.sort === "dueDate" && !hasRange) return DUE_DATE_PATH;
 
   if (query.assigneeId) return ASSIGNEE_PATH;
   if (query.unassigned) return createIndexPath("unassigned_orders");
@@ -70,9 +90,7 @@ function chooseSecondaryPath(query) {
     return createIndexPath("unfinished_orders_by_position");
   if (query.bbox) return createIndexPath("work_orders_by_position");
   if (hasDueRange) return createIndexPath("work_orders_by_due_date");
-  if (query.sort === "dueDate")
-    return createIndexPath("work_orders_by_due_date_key", "r.due_date_key");
-  return createIndexPath("work_orders_by_priority", "r.priority_key");
+  return PRIORITY_PATH;
 }
 
 /**
@@ -85,10 +103,18 @@ export function chooseAccessPath(db, query, params) {
   const path = chooseSecondaryPath(query);
   if (!path) return params.match ? SEARCH_PATH : TABLE_PATH;
 
+  const otherFields = difference(
+    listFilteredFields(query).map(({ name }) => name),
+    [...BASIC_FIELDS, path.leadingField],
+  );
   const needsSearchIndex =
-    query.q ||
-    listFilteredFields(query).some(({ name }) => !COVERED_FIELDS.has(name));
-  if (needsSearchIndex && hasFewMatches(db, "work_orders", params))
+    query.q || difference(otherFields, path.coveredFields).length > 0;
+  // A rare value would be looked for along the whole index, whose unfinished part alone is short.
+  const mayScanHistory = otherFields.length > 0 && !query.isUnfinishedOnly;
+  if (
+    (needsSearchIndex || mayScanHistory) &&
+    hasFewMatches(db, "work_orders", params)
+  )
     return SEARCH_PATH;
 
   const seqTest = needsSearchIndex
