@@ -3,6 +3,8 @@ import { setImmediate } from "node:timers/promises";
 
 import PQueue from "p-queue";
 
+import { deferIndexing } from "./searchIndex.js";
+
 const writeChecks = new AsyncLocalStorage();
 
 /**
@@ -18,6 +20,8 @@ export function runWithWriteCheck(assertAuthorized, callback) {
  * that met a worker thread's open transaction would otherwise block every read.
  */
 export function createWriteQueue(db) {
+  // The statement journal of a write to work_orders, with its many indexes, would otherwise spill to a new file.
+  db.pragma("temp_store = MEMORY");
   const queue = new PQueue({ concurrency: 1 });
   // Unbound, a task would run in the asynchronous context of the task before it.
   const enqueue = (task) => queue.add(AsyncResource.bind(task));
@@ -26,10 +30,15 @@ export function createWriteQueue(db) {
     writeChecks.getStore()?.();
     return operation();
   }
-  const transaction = db.transaction(runChecked);
+  const transaction = db.transaction((operation) =>
+    deferIndexing(db, () => runChecked(operation)),
+  );
 
   return {
-    /** Runs the synchronous `operation` in one transaction and resolves after its commit. */
+    /**
+     * Runs the synchronous `operation` in one transaction and resolves after its commit. Search finds
+     * what it writes only afterwards.
+     */
     runTransaction: (operation) =>
       enqueue(async () => {
         // One write per turn of the event loop, so that reads do not wait for a whole burst of writes.
