@@ -67,6 +67,7 @@ export default async function executeTask(job) {
         code: error.code,
         message: error.message,
         fields: error.fields,
+        details: error.details,
       },
     };
   }

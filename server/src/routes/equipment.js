@@ -11,6 +11,7 @@ import { requirePermission } from "../middleware/requirePermission.js";
 import { createEquipment, patchEquipment } from "../operations/equipment.js";
 import { countRepriceableUses } from "../operations/costs/rates.js";
 import { findEquipment, listEquipment } from "../queries/equipment.js";
+import { MAX_INLINE_RECORDS, runSizedWrite } from "../tasks/runOperation.js";
 import { sendCreateResult } from "../utils/responses.js";
 
 export function createEquipmentRouter(context) {
@@ -54,10 +55,15 @@ export function createEquipmentRouter(context) {
     requirePermission("manageEquipment"),
     async (req, res) => {
       const patch = parseInput(patchEquipmentSchema, req.body);
+      const repricedCount = patch.priceEarlierWork
+        ? countRepriceableUses(context, req.member, req.params.id)
+        : 0;
       res.json(
-        await runTransaction(() =>
-          patchEquipment(context, req.member, req.params.id, patch),
-        ),
+        await runSizedWrite(context, {
+          operation: patchEquipment,
+          args: [req.member, req.params.id, patch],
+          isLarge: repricedCount > MAX_INLINE_RECORDS,
+        }),
       );
     },
   );

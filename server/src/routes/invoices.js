@@ -13,6 +13,7 @@ import {
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { createPaymentSchema } from "@townkeep/domain/schemas/payments.js";
 import { Router } from "express";
+import xor from "lodash/xor.js";
 
 import { requireBackingSheet } from "../operations/invoices/backingSheets.js";
 import { requireInvoice } from "../operations/invoices/invoiceDrafts.js";
@@ -42,6 +43,11 @@ import {
   listInvoices,
   summarizeInvoices,
 } from "../queries/invoices/invoices.js";
+import {
+  MAX_INLINE_RECORDS,
+  runSizedRead,
+  runSizedWrite,
+} from "../tasks/runOperation.js";
 import { sendCreateResult } from "../utils/responses.js";
 
 /** routes/index.js requires manageInvoices, before it parses the large body. */
@@ -53,9 +59,15 @@ function parseConditionalBody(schema, body) {
   return input;
 }
 
+function hasManyOrders({ workOrderIds }) {
+  return workOrderIds.length > MAX_INLINE_RECORDS;
+}
+
 export function createInvoicesRouter(context) {
   const { db, runTransaction } = context;
   const presentDetail = (invoice) => presentInvoiceDetail(db, invoice);
+  const getInvoice = (req) =>
+    requireInvoice(context, req.member, req.params.id);
   const router = Router();
 
   router.get("/", (req, res) => {
@@ -77,14 +89,16 @@ export function createInvoicesRouter(context) {
   });
 
   router.get("/:id", (req, res) => {
-    res.json(presentDetail(requireInvoice(context, req.member, req.params.id)));
+    res.json(presentDetail(getInvoice(req)));
   });
 
   router.post("/", async (req, res) => {
     const input = parseInput(createInvoiceSchema, req.body);
-    const result = await runTransaction(() =>
-      createInvoice(context, req.member, input),
-    );
+    const result = await runSizedWrite(context, {
+      operation: createInvoice,
+      args: [req.member, input],
+      isLarge: hasManyOrders(input),
+    });
     sendCreateResult(res, result, presentDetail);
   });
 
@@ -95,9 +109,14 @@ export function createInvoicesRouter(context) {
 
   router.patch("/:id", async (req, res) => {
     const patch = parseConditionalBody(patchInvoiceSchema, req.body);
-    const invoice = await runTransaction(() =>
-      patchInvoice(context, req.member, req.params.id, patch),
-    );
+    const changedOrderIds = patch.workOrderIds
+      ? xor(patch.workOrderIds, getInvoice(req).workOrderIds)
+      : [];
+    const invoice = await runSizedWrite(context, {
+      operation: patchInvoice,
+      args: [req.member, req.params.id, patch],
+      isLarge: changedOrderIds.length > MAX_INLINE_RECORDS,
+    });
     res.json(presentDetail(invoice));
   });
 
@@ -125,9 +144,11 @@ export function createInvoicesRouter(context) {
   });
 
   router.post("/:id/bill-late-work", async (req, res) => {
-    const invoice = await runTransaction(() =>
-      billLateWork(context, req.member, req.params.id),
-    );
+    const invoice = await runSizedWrite(context, {
+      operation: billLateWork,
+      args: [req.member, req.params.id],
+      isLarge: hasManyOrders(getInvoice(req)),
+    });
     res.json(presentDetail(invoice));
   });
 
@@ -146,32 +167,30 @@ export function createInvoicesRouter(context) {
     res.json(presentDetail(invoice));
   });
 
-  router.get("/:id/backing-sheet", (req, res) => {
-    const invoice = requireInvoice(context, req.member, req.params.id);
-    res.json(requireBackingSheet(context, invoice));
+  router.get("/:id/backing-sheet", async (req, res) => {
+    const invoice = getInvoice(req);
+    res.json(
+      await runSizedRead(context, {
+        operation: requireBackingSheet,
+        args: [invoice],
+        isLarge: hasManyOrders(invoice),
+      }),
+    );
   });
 
   router.get("/:id/photos", (req, res) => {
-    const { orgId, workOrderIds } = requireInvoice(
-      context,
-      req.member,
-      req.params.id,
-    );
+    const { orgId, workOrderIds } = getInvoice(req);
     res.json({ items: listOrderPhotos(db, orgId, workOrderIds) });
   });
 
   for (const actionName of Object.keys(INVOICE_ACTIONS)) {
     router.post(`/:id/${actionName}`, async (req, res) => {
       const input = parseConditionalBody(invoiceActionSchema, req.body);
-      const invoice = await runTransaction(() =>
-        applyInvoiceAction(
-          context,
-          req.member,
-          req.params.id,
-          actionName,
-          input,
-        ),
-      );
+      const invoice = await runSizedWrite(context, {
+        operation: applyInvoiceAction,
+        args: [req.member, req.params.id, actionName, input],
+        isLarge: hasManyOrders(getInvoice(req)),
+      });
       res.json(presentDetail(invoice));
     });
   }

@@ -5,6 +5,13 @@ import { listOrderConditionRatings } from "./conditionRatings.js";
 const MAX_PAST_WORK_COUNT = 20;
 const MAX_HISTORY_COUNT = 50;
 
+export function countAssetOrders(db, orgId, assetIds) {
+  const sql = `
+    SELECT count(*) FROM json_each(?) ids CROSS JOIN assets a ON a.id = ids.value AND a.org_id = ?
+    CROSS JOIN work_orders INDEXED BY work_orders_by_asset ON asset_id = a.id`;
+  return getStatement(db, sql).pluck().get(JSON.stringify(assetIds), orgId);
+}
+
 /** The dates and kinds of the latest work on an asset. Nothing in it identifies an order or a cost. */
 export function listPastWork(db, orgId, assetId) {
   return getStatement(

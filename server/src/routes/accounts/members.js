@@ -18,6 +18,7 @@ import { countRepriceableEntries } from "../../operations/costs/rates.js";
 import { presentMember } from "../../presenters/members.js";
 import { findMember, listMembers } from "../../queries/accounts/members.js";
 import { getMemberLabels } from "../../queries/namesakes.js";
+import { MAX_INLINE_RECORDS, runSizedWrite } from "../../tasks/runOperation.js";
 import { sendCreateResult } from "../../utils/responses.js";
 
 function requireSelfOrOffice(req, res, next) {
@@ -66,9 +67,14 @@ export function createMembersRouter(context) {
 
   router.patch("/:id", requireSelfOrOffice, async (req, res) => {
     const patch = parseInput(patchMemberSchema, req.body);
-    const member = await runTransaction(() =>
-      patchMember(context, req.member, req.params.id, patch),
-    );
+    const repricedCount = patch.priceEarlierWork
+      ? countRepriceableEntries(context, req.member, req.params.id)
+      : 0;
+    const member = await runSizedWrite(context, {
+      operation: patchMember,
+      args: [req.member, req.params.id, patch],
+      isLarge: repricedCount > MAX_INLINE_RECORDS,
+    });
     res.json(presentRecord(member));
   });
 

@@ -21,6 +21,7 @@ import {
 } from "../../operations/assets/assets.js";
 import { presentAssetDetails, presentAssets } from "../../presenters/assets.js";
 import {
+  countAssetOrders,
   listAssetInspections,
   listAssetReports,
 } from "../../queries/assets/assetHistory.js";
@@ -28,6 +29,7 @@ import { findAsset, listAssets } from "../../queries/assets/assets.js";
 import { listNearestAssets } from "../../queries/assets/nearestAssets.js";
 import { LIST_CLUSTERS_TASK } from "../../tasks/listClusters.js";
 import { LIST_KEPT_ASSETS_TASK } from "../../tasks/listKeptAssets.js";
+import { MAX_INLINE_RECORDS, runSizedWrite } from "../../tasks/runOperation.js";
 import { SUMMARIZE_ASSETS_TASK } from "../../tasks/summarizeAssets.js";
 import { sendCreateResult } from "../../utils/responses.js";
 
@@ -110,9 +112,13 @@ export function createAssetsRouter(context) {
 
   router.post("/bulk-edit", requireOffice, async (req, res) => {
     const input = parseInput(bulkEditAssetsSchema, req.body);
-    const { items, skipped } = await runTransaction(() =>
-      bulkEditAssets(context, req.member, input),
-    );
+    const { items, skipped } = await runSizedWrite(context, {
+      operation: bulkEditAssets,
+      args: [req.member, input],
+      isLarge:
+        countAssetOrders(db, req.member.orgId, input.assetIds) >
+        MAX_INLINE_RECORDS,
+    });
     res.json({ items: presentAssets(db, req.member, items), skipped });
   });
 

@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import { requireRecord } from "@townkeep/domain/errors.js";
+import { MAX_ASSETS_PER_SCHEDULE } from "@townkeep/domain/limits.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { buildListQuerySchema } from "@townkeep/domain/schemas/queryParameters.js";
 import {
@@ -27,10 +28,12 @@ import {
   presentScheduleDetail,
   presentScheduleRun,
 } from "../../presenters/schedules.js";
+import { listCoveredAssetIds } from "../../queries/planning/scheduleOrders.js";
 import {
   findSchedule,
   listSchedules,
 } from "../../queries/planning/schedules.js";
+import { runSizedRead, runSizedWrite } from "../../tasks/runOperation.js";
 import { sendCreateResult } from "../../utils/responses.js";
 
 const listQuerySchema = buildListQuerySchema();
@@ -43,6 +46,12 @@ export function createSchedulesRouter(context) {
   function getDetail(orgId, id) {
     const schedule = requireRecord(findSchedule(db, orgId, id));
     return presentScheduleDetail(db, schedule, getToday(context, orgId));
+  }
+
+  // Planning a change reads the round's orders, and only a class has more of them than a list of assets.
+  function hasLargeRound({ member, params }) {
+    const schedule = requireRecord(findSchedule(db, member.orgId, params.id));
+    return listCoveredAssetIds(db, schedule).length > MAX_ASSETS_PER_SCHEDULE;
   }
 
   router.get("/", (req, res) => {
@@ -75,16 +84,24 @@ export function createSchedulesRouter(context) {
     sendCreateResult(res, result, ({ orgId, id }) => getDetail(orgId, id));
   });
 
-  router.post("/:id/preview", (req, res) => {
+  router.post("/:id/preview", async (req, res) => {
     const patch = parseInput(patchScheduleSchema, req.body);
-    res.json(previewSchedulePatch(context, req.member, req.params.id, patch));
+    res.json(
+      await runSizedRead(context, {
+        operation: previewSchedulePatch,
+        args: [req.member, req.params.id, patch],
+        isLarge: hasLargeRound(req),
+      }),
+    );
   });
 
   router.patch("/:id", async (req, res) => {
     const patch = parseInput(patchScheduleSchema, req.body);
-    const schedule = await runTransaction(() =>
-      patchSchedule(context, req.member, req.params.id, patch),
-    );
+    const schedule = await runSizedWrite(context, {
+      operation: patchSchedule,
+      args: [req.member, req.params.id, patch],
+      isLarge: hasLargeRound(req),
+    });
     await startScheduleTasks(context, schedule);
     res.json({
       ...getDetail(schedule.orgId, schedule.id),

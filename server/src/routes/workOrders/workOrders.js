@@ -32,6 +32,7 @@ import {
 } from "../../presenters/workOrders.js";
 import { listWorkOrders } from "../../queries/workOrders/workOrders.js";
 import { LIST_CLUSTERS_TASK } from "../../tasks/listClusters.js";
+import { MAX_INLINE_RECORDS, runSizedWrite } from "../../tasks/runOperation.js";
 import { SUMMARIZE_WORK_ORDERS_TASK } from "../../tasks/summarizeWorkOrders.js";
 import { sendCreateResult } from "../../utils/responses.js";
 
@@ -113,9 +114,11 @@ export function createWorkOrdersRouter(context) {
 
   const createBatchHandler = (schema) => async (req, res) => {
     const input = parseInput(schema, req.body);
-    const { items, skipped } = await runTransaction(() =>
-      patchWorkOrders(context, req.member, input),
-    );
+    const { items, skipped } = await runSizedWrite(context, {
+      operation: patchWorkOrders,
+      args: [req.member, input],
+      isLarge: input.workOrderIds.length > MAX_INLINE_RECORDS,
+    });
     res.json({ items: presentWorkOrders(db, req.member, items), skipped });
   };
   router.post(

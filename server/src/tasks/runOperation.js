@@ -1,0 +1,74 @@
+/** Runs an operation that can be large: on the request thread, or in a worker when `isLarge`. */
+import { runBulkTransaction } from "../db/bulkTransaction.js";
+import { patchMember } from "../operations/accounts/members.js";
+import { bulkEditAssets } from "../operations/assets/assets.js";
+import { patchEquipment } from "../operations/equipment.js";
+import { requireBackingSheet } from "../operations/invoices/backingSheets.js";
+import { billLateWork } from "../operations/invoices/invoiceOrders.js";
+import {
+  applyInvoiceAction,
+  createInvoice,
+  patchInvoice,
+} from "../operations/invoices/invoices.js";
+import {
+  patchSchedule,
+  previewSchedulePatch,
+} from "../operations/planning/schedules.js";
+import { patchWorkOrders } from "../operations/workOrders/workOrderBatches.js";
+
+/** This many orders or entries take about 0.1 s, which is less than starting a worker. */
+export const MAX_INLINE_RECORDS = 100;
+
+// A function cannot cross threads, so a worker finds it here by its name.
+const OPERATIONS = {
+  applyInvoiceAction,
+  billLateWork,
+  bulkEditAssets,
+  createInvoice,
+  patchEquipment,
+  patchInvoice,
+  patchMember,
+  patchSchedule,
+  patchWorkOrders,
+  previewSchedulePatch,
+  requireBackingSheet,
+};
+
+export default function runOperation(db, input, { runWithWriteLock }) {
+  const { name, args, isWrite, mailer, settings } = input;
+  const runAt = (now) =>
+    OPERATIONS[name](
+      { db, clock: { now: () => now }, mailer, settings },
+      ...args,
+    );
+  return isWrite
+    ? runWithWriteLock(({ now }) => runBulkTransaction(db, () => runAt(now)))
+    : db.transaction(runAt)(input.now);
+}
+
+function buildTaskInput({ clock, mailer, settings }, operation, args) {
+  return {
+    name: operation.name,
+    args,
+    now: clock.now(),
+    // Operations only queue mail, so they need to know no more than that there is a mailer.
+    mailer: mailer && {},
+    settings: { publicUrl: settings.publicUrl },
+  };
+}
+
+/** Resolves to `operation(context, ...args)`, which must not write. */
+export async function runSizedRead(context, { operation, args, isLarge }) {
+  if (!isLarge) return operation(context, ...args);
+  const input = buildTaskInput(context, operation, args);
+  return context.taskRunner.runTask(import.meta.url, input);
+}
+
+/** Runs `operation(context, ...args)` in one transaction, and resolves to its result after the commit. */
+export function runSizedWrite(context, { operation, args, isLarge }) {
+  const { clock, runExclusive, runTransaction, taskRunner } = context;
+  if (!isLarge) return runTransaction(() => operation(context, ...args));
+  const input = { ...buildTaskInput(context, operation, args), isWrite: true };
+  const withWriteLock = (resume) => runExclusive(() => resume(clock.now()));
+  return taskRunner.runTask(import.meta.url, input, { withWriteLock });
+}

@@ -1,0 +1,135 @@
+/** Operations on more than MAX_INLINE_RECORDS records, which run in a worker thread. */
+import assert from "node:assert/strict";
+import { randomUUID } from "node:crypto";
+import { after, beforeEach, test } from "node:test";
+
+import { createLogEntrySchema } from "@townkeep/domain/schemas/logEntries.js";
+import { createLogEntry } from "@townkeep/server/src/operations/workLog/logEntries.js";
+import { changeStatus } from "@townkeep/server/src/operations/workOrders/statusChanges.js";
+import { MAX_INLINE_RECORDS } from "@townkeep/server/src/tasks/runOperation.js";
+
+import { insertManyWorkOrders } from "../support/bulkRecords.js";
+import {
+  buildSpan,
+  createAdmin,
+  createStaffClient,
+  getWorkOrder,
+} from "../support/factories.js";
+import { createInvoice } from "../support/financeFactories.js";
+import { startTestServer } from "../support/testServer.js";
+
+const ORDER_COUNT = MAX_INLINE_RECORDS + 1;
+
+const server = await startTestServer();
+after(server.stop);
+const { context } = server;
+
+let admin;
+let workOrders;
+let workOrderIds;
+beforeEach(async () => {
+  admin = await createAdmin(server);
+  const results = await insertManyWorkOrders(server, admin, ORDER_COUNT);
+  workOrders = results.map(({ record }) => record);
+  workOrderIds = workOrders.map(({ id }) => id);
+});
+
+/** Logs two hours of `member` on each order, and completes it. */
+function completeOrders(member) {
+  return context.runTransaction(() => {
+    for (const workOrderId of workOrderIds) {
+      const entry = { workOrderId, memberId: member.id, ...buildSpan() };
+      createLogEntry(context, admin.member, createLogEntrySchema.parse(entry));
+      changeStatus(context, admin.member, { workOrderId, to: "completed" });
+    }
+  });
+}
+
+async function completeOrdersWithoutRate() {
+  const member = await admin.post("/members", { name: "Volunteer" });
+  await completeOrders(member);
+  return member;
+}
+
+test("a large batch writes nothing on the request thread's connection", async () => {
+  const countChanges = () =>
+    context.db.prepare("SELECT total_changes()").pluck().get();
+  const formerCount = countChanges();
+
+  await admin.post("/work-orders/bulk-edit", { workOrderIds, priority: "low" });
+
+  assert.equal((await getWorkOrder(admin, workOrders.at(-1))).priority, "low");
+  // A job may write a row meanwhile.
+  assert.ok(countChanges() - formerCount < ORDER_COUNT);
+});
+
+test("a large batch that fails at its last order changes none", async () => {
+  await assert.rejects(
+    admin.post("/work-orders/bulk-edit", {
+      workOrderIds: [...workOrderIds, randomUUID()],
+      priority: "low",
+    }),
+    { code: "not_found" },
+  );
+  assert.equal((await getWorkOrder(admin, workOrders[0])).priority, "normal");
+});
+
+test("a large invoice bills every order", async () => {
+  await completeOrders(admin.member);
+  const { subtotal } = await createInvoice(admin, workOrders);
+  assert.equal(subtotal, ORDER_COUNT * 100);
+});
+
+test("the orders of a large invoice leave the list of those to invoice", async () => {
+  await completeOrders(admin.member);
+  await createInvoice(admin, workOrders);
+  const { items } = await admin.get("/work-orders", { uninvoiced: true });
+  assert.deepEqual(items, []);
+});
+
+test("voiding a large invoice lets search find its orders as uninvoiced", async () => {
+  await completeOrders(admin.member);
+  const { id } = await createInvoice(admin, workOrders);
+  await admin.post(`/invoices/${id}/void`);
+  const totals = await admin.get("/work-orders/summary", { uninvoiced: true });
+  assert.equal(totals.count, ORDER_COUNT);
+});
+
+test("a large invoice's backing sheet has every order", async () => {
+  await completeOrders(admin.member);
+  const { id } = await createInvoice(admin, workOrders);
+  await admin.patch(`/invoices/${id}`, { hasBackingSheet: true });
+  const sheet = await admin.get(`/invoices/${id}/backing-sheet`);
+  assert.equal(sheet.workOrders.length, ORDER_COUNT);
+});
+
+test("the refusal to issue a large invoice names the unpriced work", async () => {
+  await completeOrdersWithoutRate();
+  const { id } = await createInvoice(admin, workOrders);
+  const { body } = await admin.request("POST", `/invoices/${id}/issue`, {});
+  assert.equal(body.unpricedWork[0].hours, ORDER_COUNT * 2);
+});
+
+test("pricing many entries prices the draft that holds them", async () => {
+  const member = await completeOrdersWithoutRate();
+  const { id } = await createInvoice(admin, workOrders);
+  await admin.patch(`/members/${member.id}`, {
+    hourlyRate: 20,
+    priceEarlierWork: true,
+  });
+  assert.equal((await admin.get(`/invoices/${id}`)).subtotal, ORDER_COUNT * 40);
+});
+
+test("a large assignment of urgent orders mails the assignee a link", async () => {
+  const worker = await createStaffClient(server, admin);
+  await admin.post("/work-orders/bulk-edit", {
+    workOrderIds,
+    priority: "urgent",
+  });
+  await admin.post("/work-orders/assign", {
+    workOrderIds,
+    assigneeIds: [worker.member.id],
+  });
+  const { text } = await server.mail.takeMail(worker.email);
+  assert.ok(text.includes(`${server.url}/app/`));
+});
