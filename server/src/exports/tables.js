@@ -48,6 +48,7 @@ export const OMITTED_TABLES = {
     "clock_reading",
     "database_identity",
     "mail_queue",
+    "order_refreshes",
     "outcome_mails",
     "record_ids",
     "field_times",

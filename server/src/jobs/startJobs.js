@@ -6,7 +6,7 @@ import noop from "lodash/noop.js";
 import { recordClockReading } from "../clock/correctFutureTimes.js";
 import { CLOCK_READING_INTERVAL_MS } from "../clock/watchClock.js";
 import { recoverImports } from "../imports/importRunner.js";
-import { continueDistrictAssignments } from "./continueDistrictAssignments.js";
+import { continueOrderRefreshes } from "./continueOrderRefreshes.js";
 import { continueScheduleTasks } from "./continueScheduleTasks.js";
 import { deliverAccountMail, deliverGeneralMail } from "./deliverMail.js";
 import { runNightlyBackup } from "./runNightlyBackup.js";
@@ -18,7 +18,7 @@ const JOBS = [
   { run: deliverGeneralMail, intervalMs: 250 },
   { run: runSchedules, intervalMs: MINUTE_MS },
   { run: continueScheduleTasks, intervalMs: 250 },
-  { run: continueDistrictAssignments, intervalMs: 1000 },
+  { run: continueOrderRefreshes, intervalMs: 1000 },
   { run: recoverImports, intervalMs: MINUTE_MS },
   { run: recordClockReading, intervalMs: CLOCK_READING_INTERVAL_MS },
   { run: sweepExpiredRecords, intervalMs: HOUR_MS },

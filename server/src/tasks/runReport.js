@@ -7,7 +7,7 @@ import {
   presentReport,
   presentReportOrder,
 } from "../presenters/reports.js";
-import { listDistrictBacklogs } from "../queries/reports/orderDistricts.js";
+import { hasOrderRefreshes } from "../queries/workOrders/orderRefreshes.js";
 import { findOrganization } from "../queries/accounts/organizations.js";
 import { getReportBudgets } from "../queries/reports/reportBudgets.js";
 import { listReportRowOrders, sumReport } from "../queries/reports/reports.js";
@@ -37,9 +37,7 @@ function buildReport(db, organization, query) {
 
 function awaitsDistricts(db, organization, { groupBy, districtId }) {
   if (groupBy !== "district" && !districtId) return false;
-  return listDistrictBacklogs(db).some(
-    ({ orgId }) => orgId === organization.id,
-  );
+  return hasOrderRefreshes(db, organization.id, "district");
 }
 
 // Text crosses to the request thread much faster than thousands of row objects.

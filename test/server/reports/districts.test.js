@@ -1,8 +1,9 @@
 import assert from "node:assert/strict";
 import { after, before, beforeEach, test } from "node:test";
 
-import { continueDistrictAssignments } from "@townkeep/server/src/jobs/continueDistrictAssignments.js";
-import { reassignOrderDistricts } from "@townkeep/server/src/queries/reports/orderDistricts.js";
+import { continueOrderRefreshes } from "@townkeep/server/src/jobs/continueOrderRefreshes.js";
+import { refreshOrders } from "@townkeep/server/src/operations/workOrders/orderRefreshes.js";
+import { listAllOrderSeqs } from "@townkeep/server/src/queries/workOrders/orderRefreshes.js";
 import runReport from "@townkeep/server/src/tasks/runReport.js";
 
 import {
@@ -97,25 +98,25 @@ test("areas of one name form one district, and numbers sort by value", async () 
 });
 
 test("the job reassigns the orders that one batch left", async () => {
-  const { db, clock } = server.context;
+  const { db } = server.context;
   const orgId = admin.organization.id;
   const [ward] = await createWards(server.context, admin);
   const olderOrder = await createWorkOrder(admin);
   await createWorkOrder(admin);
   db.prepare("DELETE FROM districts WHERE id = ?").run(ward.id);
-  reassignOrderDistricts(db, orgId, { limit: 1, now: clock.now() });
+  refreshOrders(server.context, "district", listAllOrderSeqs(db, orgId), 1);
 
-  await continueDistrictAssignments(server.context);
+  await continueOrderRefreshes(server.context);
 
   assert.equal((await getWorkOrder(admin, olderOrder)).districtId, null);
 });
 
 test("a report by district says when older orders await their district", async () => {
-  const { db, clock } = server.context;
+  const { db } = server.context;
   const orgId = admin.organization.id;
   await createWorkOrder(admin);
   await createWorkOrder(admin);
-  reassignOrderDistricts(db, orgId, { limit: 1, now: clock.now() });
+  refreshOrders(server.context, "district", listAllOrderSeqs(db, orgId), 1);
 
   // Called directly, because the job could empty the backlog during a request.
   const json = runReport(db, {

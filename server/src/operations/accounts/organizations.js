@@ -16,11 +16,11 @@ import {
   insertOrganization,
   updateOrganization,
 } from "../../queries/accounts/organizations.js";
+import { listAllOrderSeqs } from "../../queries/workOrders/orderRefreshes.js";
 import { assertSignUpOpen } from "./accounts.js";
-import { realignTargetDates } from "../planning/orderTypes.js";
-import { realignOutsideCosts } from "../costs/outsideCosts.js";
 import { createOnce } from "../shared/createOnce.js";
 import { mergePatch } from "../shared/mergePatch.js";
+import { refreshOrders } from "../workOrders/orderRefreshes.js";
 
 /** Creates the organization with the account as its first administrator. */
 export function createOrganization(
@@ -79,10 +79,8 @@ export function patchOrganization(context, actor, patch) {
     );
   }
   updateOrganization(db, { ...record, ...changes });
-  if (changes.timeZone) {
-    realignOutsideCosts(context, actor.orgId, changes.timeZone);
-    realignTargetDates(context, actor.orgId, changes.timeZone);
-  }
+  if (changes.timeZone)
+    refreshOrders(context, "timeZone", listAllOrderSeqs(db, actor.orgId));
   if (changes.fieldCanUseAssets === false)
     setFieldAssetsDisabledAt(db, actor.orgId, changes.updatedAt);
   if (changes.fieldCanCreateOrders === false)

@@ -3,17 +3,14 @@ import { requireRecord } from "@townkeep/domain/errors.js";
 import { toCents } from "@townkeep/domain/money.js";
 import isEmpty from "lodash/isEmpty.js";
 import omit from "lodash/omit.js";
-import uniq from "lodash/uniq.js";
 
 import { findOrganization } from "../../queries/accounts/organizations.js";
 import {
   deleteOutsideCostRow,
   findOutsideCost,
   insertOutsideCost,
-  listOrganizationOutsideCosts,
   updateOutsideCost,
 } from "../../queries/costs/outsideCosts.js";
-import { recalculateCostTotal } from "../../queries/workOrders/workOrders.js";
 import { linkOwnMedia } from "../media.js";
 import { createOnce } from "../shared/createOnce.js";
 import { mergePatch } from "../shared/mergePatch.js";
@@ -102,15 +99,4 @@ export function deleteOutsideCost(context, actor, id) {
     findRow: findOutsideCost,
     deleteRow: deleteOutsideCostRow,
   });
-}
-
-/** Keeps every outside cost on its date in reports after the organization changed to `timeZone`. */
-export function realignOutsideCosts({ db, clock }, orgId, timeZone) {
-  const costs = listOrganizationOutsideCosts(db, orgId);
-  for (const { id, date } of costs)
-    updateOutsideCost(db, orgId, id, {
-      dayStartAt: getDayStart(date, timeZone),
-    });
-  for (const workOrderId of uniq(costs.map((cost) => cost.workOrderId)))
-    recalculateCostTotal(db, orgId, workOrderId, clock.now());
 }

@@ -6,9 +6,10 @@ import {
   insertProject,
   updateProject,
 } from "../../queries/costs/projects.js";
-import { reindexReferringOrders } from "../../queries/workOrders/workOrderSearch.js";
+import { listOrderSeqsShowing } from "../../queries/workOrders/orderPages.js";
 import { createOnce } from "../shared/createOnce.js";
 import { mergePatch } from "../shared/mergePatch.js";
+import { refreshOrders } from "../workOrders/orderRefreshes.js";
 
 const recordType = "project";
 
@@ -44,6 +45,11 @@ export function patchProject(context, actor, id, patch) {
     patch,
   });
   updateProject(db, orgId, id, changes);
-  if (changes.name) reindexReferringOrders(db, orgId, "projectId", id);
+  if (changes.name)
+    refreshOrders(
+      context,
+      "search",
+      listOrderSeqsShowing(db, orgId, { recordType, id }),
+    );
   return { ...findProject(db, orgId, id), superseded };
 }

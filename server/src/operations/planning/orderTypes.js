@@ -6,17 +6,12 @@ import { getTargetDate } from "@townkeep/domain/workTypes.js";
 
 import { listAllChecklistItems } from "../../queries/workOrders/checklistItems.js";
 import { findEarliestReportTime } from "../../queries/issues/issues.js";
-import { writeOrderLedgers } from "../../queries/costs/costLedger.js";
 import { findOrganization } from "../../queries/accounts/organizations.js";
 import {
   findWorkOrder,
   updateWorkOrder,
 } from "../../queries/workOrders/workOrders.js";
-import {
-  findWorkType,
-  listOrderTargets,
-  updateOrderTarget,
-} from "../../queries/planning/workTypes.js";
+import { findWorkType } from "../../queries/planning/workTypes.js";
 
 /** Gives the unparsed `body` of a new order or schedule its type's category, and any omitted title or checklist. */
 export function applyWorkTypeDefaults({ db }, orgId, body) {
@@ -63,19 +58,6 @@ export function buildTypeFillPatch(context, workOrder, workTypeId) {
     ...(!hasChecklist && checklist.length > 0 && { checklist }),
     ...(!dueDate && targetDate && { dueDate: targetDate }),
   };
-}
-
-/** Counts each target date from the day of `reportedAt` in the organization's new `timeZone`. */
-export function realignTargetDates({ db, clock }, orgId, timeZone) {
-  const updatedAt = clock.now();
-  const changedSeqs = [];
-  for (const target of listOrderTargets(db, orgId)) {
-    const targetDate = getTargetDate(target, timeZone);
-    if (targetDate === target.targetDate) continue;
-    updateOrderTarget(db, orgId, target.id, { targetDate, updatedAt });
-    changedSeqs.push(target.seq);
-  }
-  writeOrderLedgers(db, changedSeqs);
 }
 
 /** Call after a report joins or leaves the order, or a linked report's `submittedAt` changes. */

@@ -3,7 +3,7 @@ import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { createWorkTypeSchema } from "@townkeep/domain/schemas/workTypes.js";
 import { STARTER_WORK_TYPES } from "@townkeep/domain/workTypes.js";
 
-import { reindexReferringOrders } from "../../queries/workOrders/workOrderSearch.js";
+import { listOrderSeqsShowing } from "../../queries/workOrders/orderPages.js";
 import {
   deleteWorkTypeRow,
   findWorkType,
@@ -16,6 +16,7 @@ import { assertNameAvailable } from "../shared/assertNameAvailable.js";
 import { createOnce } from "../shared/createOnce.js";
 import { deleteOnce } from "../shared/deleteOnce.js";
 import { mergePatch } from "../shared/mergePatch.js";
+import { refreshOrders } from "../workOrders/orderRefreshes.js";
 
 const recordType = "workType";
 
@@ -71,7 +72,12 @@ export function patchWorkType(context, actor, id, patch) {
     parseInput(createWorkTypeSchema, { ...record, ...changes }),
   );
   updateWorkType(db, orgId, id, changes);
-  if (changes.name) reindexReferringOrders(db, orgId, "workTypeId", id);
+  if (changes.name)
+    refreshOrders(
+      context,
+      "search",
+      listOrderSeqsShowing(db, orgId, { recordType, id }),
+    );
   return { ...findWorkType(db, orgId, id), superseded };
 }
 

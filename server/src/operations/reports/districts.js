@@ -8,10 +8,11 @@ import {
   listAllDistricts,
   saveDistrict,
 } from "../../queries/reports/districts.js";
-import { reassignOrderDistricts } from "../../queries/reports/orderDistricts.js";
+import { listAllOrderSeqs } from "../../queries/workOrders/orderRefreshes.js";
 import { recordAudit } from "../shared/recordAudit.js";
+import { refreshOrders } from "../workOrders/orderRefreshes.js";
 
-// Older orders follow in jobs/continueDistrictAssignments.js, so that no save waits long.
+// An import runs in a worker thread, so it can reassign more orders at once than a request could.
 const MAX_IMMEDIATE_ORDERS = 1000;
 
 // Sorts "Ward 2" before "Ward 10".
@@ -66,7 +67,12 @@ export function replaceDistricts(context, actor, areas) {
 
   deleteOtherDistricts(db, orgId, map(districts, "id"));
   for (const district of districts) saveDistrict(db, orgId, district);
-  reassignOrderDistricts(db, orgId, { limit: MAX_IMMEDIATE_ORDERS, now });
+  refreshOrders(
+    context,
+    "district",
+    listAllOrderSeqs(db, orgId),
+    MAX_IMMEDIATE_ORDERS,
+  );
   recordAudit(context, actor, {
     recordType: "organization",
     recordId: orgId,

@@ -2,9 +2,10 @@ import has from "lodash/has.js";
 
 import { insertAuditEntry } from "../../queries/auditLog.js";
 import {
-  touchOrdersShowing,
+  listOrderSeqsShowing,
   touchWorkOrder,
 } from "../../queries/workOrders/orderPages.js";
+import { refreshOrders } from "../workOrders/orderRefreshes.js";
 
 // An order's page shows only these fields of these records.
 const SHOWN_FIELD_NAMES = {
@@ -14,13 +15,18 @@ const SHOWN_FIELD_NAMES = {
   workType: ["name", "unit"],
 };
 
-function touchAffectedOrders(db, orgId, entry, now) {
+function touchAffectedOrders(context, orgId, entry, now) {
+  const { db } = context;
   const { recordType, recordId, workOrderId, before, after } = entry;
   for (const id of [workOrderId, before?.workOrderId].filter(Boolean))
     touchWorkOrder(db, orgId, id, now);
   const shownFieldNames = SHOWN_FIELD_NAMES[recordType];
   if (!shownFieldNames || shownFieldNames.some((name) => has(after, name)))
-    touchOrdersShowing(db, orgId, { recordType, id: recordId }, now);
+    refreshOrders(
+      context,
+      "page",
+      listOrderSeqsShowing(db, orgId, { recordType, id: recordId }),
+    );
 }
 
 /**
@@ -28,8 +34,9 @@ function touchAffectedOrders(db, orgId, entry, now) {
  * `updatedAt` of each order whose page shows the record. An entry that has a `workOrderId` is
  * listed on that order's detail.
  */
-export function recordAudit({ db, clock }, actor, entry) {
+export function recordAudit(context, actor, entry) {
+  const { db, clock } = context;
   const now = clock.now();
   insertAuditEntry(db, actor.orgId, { ...entry, actorId: actor.id, at: now });
-  touchAffectedOrders(db, actor.orgId, entry, now);
+  touchAffectedOrders(context, actor.orgId, entry, now);
 }

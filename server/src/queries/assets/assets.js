@@ -17,7 +17,8 @@ import {
 } from "../../db/statements.js";
 import { buildAssetFilter } from "./assetFilter.js";
 import { writeOrderLedgers } from "../costs/costLedger.js";
-import { reindexReferringOrders } from "../workOrders/workOrderSearch.js";
+import { listOrderSeqsShowing } from "../workOrders/orderPages.js";
+import { indexOrders } from "../workOrders/workOrderSearch.js";
 
 const ASSET_COLUMNS = `
   seq, id, org_id AS orgId, name, type, tag, lat, lng, address, notes, archived,
@@ -155,11 +156,10 @@ export function insertAsset(db, orgId, asset) {
 
 export function updateAsset(db, orgId, id, changes) {
   updateRow(db, "assets", { orgId, id }, changes);
-  if ("classId" in changes) {
-    const sql = "SELECT seq FROM work_orders WHERE asset_id = ?";
-    writeOrderLedgers(db, getStatement(db, sql).pluck().all(id));
-  }
   indexAsset(db, findAsset(db, orgId, id));
-  if (["name", "tag", "classId"].some((fieldName) => fieldName in changes))
-    reindexReferringOrders(db, orgId, "assetId", id);
+  if (!["name", "tag", "classId"].some((fieldName) => fieldName in changes))
+    return;
+  const seqs = listOrderSeqsShowing(db, orgId, { recordType: "asset", id });
+  if ("classId" in changes) writeOrderLedgers(db, seqs);
+  indexOrders(db, seqs);
 }

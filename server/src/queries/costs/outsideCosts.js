@@ -38,10 +38,6 @@ export function listProjectOutsideCosts(db, orgId, projectId) {
   return selectOutsideCosts(db, condition, orgId, projectId);
 }
 
-export function listOrganizationOutsideCosts(db, orgId) {
-  return selectOutsideCosts(db, "c.org_id = ?", orgId);
-}
-
 export function insertOutsideCost(db, orgId, row) {
   insertRow(db, "outside_costs", { ...row, orgId });
 }

@@ -60,13 +60,13 @@ export function isWorkTypeInUse(db, orgId, id) {
   return Boolean(getStatement(db, sql).pluck().get({ orgId, id }));
 }
 
-/** The `{ seq, id, reportedAt, targetDays, targetDate }` of each order that has a target. */
-export function listOrderTargets(db, orgId) {
+/** Each order's `{ seq, id, orgId, reportedAt, targetDays, targetDate }`, with its organization's `timeZone`. */
+export function listOrderTargets(db, seqs) {
   const sql = `
-    SELECT seq, id, coalesce(reported_at, created_at) AS reportedAt, target_days AS targetDays,
-           target_date AS targetDate
-    FROM work_orders WHERE org_id = ? AND target_date IS NOT NULL`;
-  return getStatement(db, sql).all(orgId);
+    SELECT seq, id, org_id AS orgId, coalesce(reported_at, created_at) AS reportedAt, target_days AS targetDays,
+           target_date AS targetDate, (SELECT time_zone FROM organizations WHERE id = r.org_id) AS timeZone
+    FROM work_orders r WHERE seq IN (SELECT value FROM json_each(?))`;
+  return getStatement(db, sql).all(JSON.stringify(seqs));
 }
 
 /** Unlike updateWorkOrder, it skips the search index, which holds no target date, and leaves the ledger to the caller. */

@@ -3,6 +3,7 @@ import { booleanPointInPolygon } from "@turf/boolean-point-in-polygon";
 
 import { selectPage } from "../../db/pagination.js";
 import { createRowMapper, getStatement } from "../../db/statements.js";
+import { hasOrderRefreshes } from "../workOrders/orderRefreshes.js";
 
 const SELECT_DISTRICT = `
   SELECT id, name, sort_index AS sortIndex, created_at AS createdAt, updated_at AS updatedAt FROM districts`;
@@ -72,13 +73,17 @@ export function countOrdersByDistrict(db, orgId) {
     `SELECT id, name, (SELECT count(*) FROM work_orders WHERE district_id = d.id) AS orderCount
      FROM districts d WHERE org_id = ? ORDER BY sort_index`,
   ).all(orgId);
-  const { orderCount, backlogSeq } = getStatement(
+  const orderCount = getStatement(
     db,
-    `SELECT (SELECT total(order_count) FROM work_order_counts WHERE org_id = o.id) AS orderCount,
-            district_backlog_seq AS backlogSeq
-     FROM organizations o WHERE id = ?`,
-  ).get(orgId);
-  return { items, orderCount, reassigning: backlogSeq !== null };
+    "SELECT total(order_count) FROM work_order_counts WHERE org_id = ?",
+  )
+    .pluck()
+    .get(orgId);
+  return {
+    items,
+    orderCount,
+    reassigning: hasOrderRefreshes(db, orgId, "district"),
+  };
 }
 
 /** Inserts the district, or replaces the one with its `id`. `boundary` is a GeoJSON MultiPolygon. */

@@ -1,5 +1,6 @@
 /** Devices refresh their copy of an order when its `updatedAt` moves, so any change to its page must move it. */
-import { getStatement } from "../../db/statements.js";
+import { getSeqRange } from "../../db/searchIndex.js";
+import { getStatement, updateRow } from "../../db/statements.js";
 
 /** Selects the orders whose page shows the record `@id`, by record type. */
 const ORDER_CONDITIONS = {
@@ -11,23 +12,30 @@ const ORDER_CONDITIONS = {
   equipment:
     "id IN (SELECT work_order_id FROM equipment_uses WHERE equipment_id = @id)",
   // Comments, ticks and status changes name their author too, and have no index by member.
-  member: `seq IN (
-    SELECT work_order_seq FROM work_order_assignees WHERE member_id = @id
-    UNION ALL SELECT w.seq FROM log_entries e JOIN work_orders w ON w.id = e.work_order_id WHERE e.member_id = @id
-    UNION ALL SELECT seq FROM work_orders WHERE org_id = @orgId AND finished_at IS NULL)`,
+  member: `id IN (SELECT work_order_id FROM log_entries WHERE member_id = @id)
+    UNION SELECT work_order_seq FROM work_order_assignees WHERE member_id = @id
+    UNION SELECT seq FROM work_orders INDEXED BY unfinished_orders_by_due_date WHERE org_id = @orgId AND finished_at IS NULL`,
 };
 
-/** Does nothing for a `recordType` that no order's page shows. */
-export function touchOrdersShowing(db, orgId, { recordType, id }, now) {
+/** In ascending order. Empty for a `recordType` that no order's page shows. */
+export function listOrderSeqsShowing(db, orgId, { recordType, id }) {
   const condition = ORDER_CONDITIONS[recordType];
-  if (!condition) return;
-  // The unary plus keeps SQLite off the indexes by organization.
+  if (!condition) return [];
+  // The range scopes by organization without reading the rows, and the unary plus keeps it from driving the scan.
+  const sql = `SELECT seq FROM (SELECT seq FROM work_orders WHERE ${condition})
+               WHERE +seq BETWEEN @minSeq AND @maxSeq ORDER BY +seq`;
+  return getStatement(db, sql)
+    .pluck()
+    .all({ orgId, id, ...getSeqRange(db, orgId) });
+}
+
+export function touchOrders(db, seqs, now) {
   getStatement(
     db,
-    `UPDATE work_orders SET updated_at = @now WHERE +org_id = @orgId AND ${condition}`,
-  ).run({ orgId, id, now });
+    "UPDATE work_orders SET updated_at = ? WHERE seq IN (SELECT value FROM json_each(?))",
+  ).run(now, JSON.stringify(seqs));
 }
 
 export function touchWorkOrder(db, orgId, id, now) {
-  touchOrdersShowing(db, orgId, { recordType: "workOrder", id }, now);
+  updateRow(db, "work_orders", { orgId, id }, { updatedAt: now });
 }

@@ -2,12 +2,7 @@
 import { listOrderFields } from "@townkeep/domain/orderFields.js";
 
 import { buildAddressTag } from "../../db/addressIndex.js";
-import {
-  buildMatchParams,
-  buildMatchSubquery,
-  indexRecord,
-  rebuildSearchIndex,
-} from "../../db/searchIndex.js";
+import { indexRecord, rebuildSearchIndex } from "../../db/searchIndex.js";
 import { selectRows } from "../../db/statements.js";
 import {
   buildOrderFieldColumns,
@@ -63,13 +58,10 @@ export function reindexOrderById(db, id) {
   indexMatchingOrders(db, "r.id = @id", { id });
 }
 
-/** Call after renaming the record `id`, to which orders refer by their field `fieldName`. */
-export function reindexReferringOrders(db, orgId, fieldName, id) {
-  indexMatchingOrders(
-    db,
-    `r.seq IN (${buildMatchSubquery("work_orders")})`,
-    buildMatchParams(db, orgId, null, [[fieldName, [id]]]),
-  );
+export function indexOrders(db, seqs) {
+  indexMatchingOrders(db, "r.seq IN (SELECT value FROM json_each(@seqsJson))", {
+    seqsJson: JSON.stringify(seqs),
+  });
 }
 
 export function rebuildWorkOrderSearch(db, onProgress) {

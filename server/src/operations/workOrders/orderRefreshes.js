@@ -1,0 +1,46 @@
+/**
+ * Brings orders in step with a change that can reach any number of them, such as a renamed work type.
+ * The newest follow in the change's own transaction, and the others in jobs/continueOrderRefreshes.js.
+ */
+import { reassignOrderDistricts } from "../../queries/reports/orderDistricts.js";
+import { touchOrders } from "../../queries/workOrders/orderPages.js";
+import {
+  insertOrderRefreshes,
+  isRefreshQueued,
+  takeOrderRefreshes,
+} from "../../queries/workOrders/orderRefreshes.js";
+import { indexOrders } from "../../queries/workOrders/workOrderSearch.js";
+import { realignOrderDates } from "./orderDates.js";
+
+export const ORDERS_PER_REFRESH = 100;
+
+// Each takes `(db, seqs, now)`, and works from what is stored when it runs.
+const REFRESHERS = {
+  page: touchOrders,
+  search: indexOrders,
+  district: reassignOrderDistricts,
+  timeZone: realignOrderDates,
+};
+
+/** `seqs` are in ascending order. `kind` is a key of REFRESHERS. */
+export function refreshOrders(
+  { db, clock },
+  kind,
+  seqs,
+  immediateCount = ORDERS_PER_REFRESH,
+) {
+  if (seqs.length > 0)
+    REFRESHERS[kind](db, seqs.slice(-immediateCount), clock.now());
+  if (seqs.length > immediateCount)
+    insertOrderRefreshes(db, kind, seqs.slice(0, -immediateCount));
+}
+
+export function listQueuedRefreshKinds(db) {
+  return Object.keys(REFRESHERS).filter((kind) => isRefreshQueued(db, kind));
+}
+
+/** Refreshes as many queued orders as fit one short transaction. */
+export function performOrderRefreshes({ db, clock }, kind) {
+  const seqs = takeOrderRefreshes(db, kind, ORDERS_PER_REFRESH);
+  REFRESHERS[kind](db, seqs, clock.now());
+}

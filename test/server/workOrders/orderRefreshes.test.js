@@ -1,0 +1,77 @@
+/** Changes that reach more orders than one transaction takes. Each test reads the oldest order, which the job refreshes. */
+import assert from "node:assert/strict";
+import { after, beforeEach, test } from "node:test";
+
+import { continueOrderRefreshes } from "@townkeep/server/src/jobs/continueOrderRefreshes.js";
+import { ORDERS_PER_REFRESH } from "@townkeep/server/src/operations/workOrders/orderRefreshes.js";
+import {
+  hasOrderRefreshes,
+  insertOrderRefreshes,
+} from "@townkeep/server/src/queries/workOrders/orderRefreshes.js";
+
+import { insertManyWorkOrders } from "../../support/bulkRecords.js";
+import { createAdmin, getWorkOrder } from "../../support/factories.js";
+import { createTestClock } from "../../support/testClock.js";
+import { startTestServer } from "../../support/testServer.js";
+
+const ORDER_COUNT = ORDERS_PER_REFRESH + 1;
+
+// It is 12 January in New York, and still 11 January in Los Angeles.
+const clock = createTestClock("2026-01-12T06:00:00.000Z");
+const server = await startTestServer({ clock });
+after(server.stop);
+const { context } = server;
+
+let admin;
+let workTypePath;
+let oldestOrder;
+beforeEach(async () => {
+  admin = await createAdmin(server);
+  const { id: workTypeId } = await admin.post("/work-types", {
+    name: "Pothole",
+    category: "road",
+    targetDays: 3,
+  });
+  workTypePath = `/work-types/${workTypeId}`;
+  [{ record: oldestOrder }] = await insertManyWorkOrders(
+    server,
+    admin,
+    ORDER_COUNT,
+    { workTypeId },
+  );
+});
+
+test("search finds every order by its type's new name", async () => {
+  await admin.patch(workTypePath, { name: "Crater" });
+  await continueOrderRefreshes(context);
+  const { count } = await admin.get("/work-orders/summary", { q: "crater" });
+  assert.equal(count, ORDER_COUNT);
+});
+
+test("renaming a type moves the updatedAt of its oldest order", async () => {
+  clock.advance(1000);
+  await admin.patch(workTypePath, { name: "Crater" });
+  await continueOrderRefreshes(context);
+  const { updatedAt } = await getWorkOrder(admin, oldestOrder);
+  assert.ok(updatedAt > oldestOrder.updatedAt);
+});
+
+test("a new time zone moves the target date of the oldest order", async () => {
+  await admin.patch(`/organizations/${admin.organization.id}`, {
+    timeZone: "America/Los_Angeles",
+  });
+  await continueOrderRefreshes(context);
+  const { targetDate } = await getWorkOrder(admin, oldestOrder);
+  assert.deepEqual(
+    [oldestOrder.targetDate, targetDate],
+    ["2026-01-15", "2026-01-14"],
+  );
+});
+
+test("the job skips a queued order that no longer exists", async () => {
+  const { db, runTransaction } = context;
+  const unusedSeq = oldestOrder.seq + ORDER_COUNT;
+  await runTransaction(() => insertOrderRefreshes(db, "district", [unusedSeq]));
+  await continueOrderRefreshes(context);
+  assert.equal(hasOrderRefreshes(db, admin.organization.id, "district"), false);
+});
