@@ -63,10 +63,9 @@ export default function App({ runtime }) {
     );
   }, [runtime]);
 
-  // Only after the first screen, which shows what the device has stored.
   useEffect(
-    () => (isReady && sessionKey ? startBackgroundSync(runtime) : undefined),
-    [runtime, isReady, sessionKey],
+    () => (sessionKey ? startBackgroundSync(runtime) : undefined),
+    [runtime, sessionKey],
   );
 
   useEffect(() => watchSession(runtime), [runtime]);

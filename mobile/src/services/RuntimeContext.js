@@ -37,6 +37,7 @@
  * @property {(text: string) => Promise} copyText
  * @property {Function} DateTimeInput Props: `mode` ("date" or "time"), `value` (YYYY-MM-DD, HH:mm
  *   or empty), `onChange(value)`, `label`. A half-typed date is reported as text that is not a date.
+ * @property {Function} Picker Props: `label`, `options` (`{ value, label }`), `value`, `onChange(value)`, `isDisabled`.
  * @property {Function} PhotoView Props: `source`, `label`, `isThumbnail`, `isExternal` (from another host,
  *   so of any size), `onError()`. It fills its parent.
  * @property {Function} MapView Props: `bounds` (fitted whenever it changes), `markers`

@@ -1,7 +1,6 @@
 import { useEffect, useRef } from "react";
 
-import { palette } from "../../constants/colors";
-import { textStyles } from "../../constants/typography";
+import { inputStyle } from "./inputStyle";
 
 // The browser gives a half-typed or impossible date the value of an empty one, which would clear it.
 const INVALID_DATE = "invalid";
@@ -36,15 +35,3 @@ export default function BrowserDateTimeInput({ mode, value, onChange, label }) {
     />
   );
 }
-
-const inputStyle = {
-  ...textStyles.input,
-  flex: 1,
-  alignSelf: "stretch",
-  width: "100%",
-  minWidth: 0,
-  padding: 0,
-  border: 0,
-  color: palette.text,
-  backgroundColor: palette.transparent,
-};

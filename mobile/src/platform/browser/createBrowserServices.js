@@ -6,6 +6,7 @@ import { fetchBlob, toDataUri } from "./blobs";
 import BrowserDateTimeInput from "./BrowserDateTimeInput";
 import BrowserMapView from "./BrowserMapView";
 import BrowserPhotoView from "./BrowserPhotoView";
+import BrowserPicker from "./BrowserPicker";
 import { cacheStorage } from "./cacheStorage";
 import { documents } from "./documents";
 import { photoPicker } from "./photoPicker";
@@ -43,5 +44,6 @@ export function createBrowserServices() {
     DateTimeInput: BrowserDateTimeInput,
     MapView: BrowserMapView,
     PhotoView: BrowserPhotoView,
+    Picker: BrowserPicker,
   };
 }

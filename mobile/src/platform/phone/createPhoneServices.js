@@ -12,6 +12,7 @@ import { documents } from "./documents";
 import { downloadThumbnail } from "./downloadThumbnail";
 import PhoneDateTimeInput from "./PhoneDateTimeInput";
 import PhonePhotoView from "./PhonePhotoView";
+import PhonePicker from "./PhonePicker";
 import { photoStore } from "./photoStore";
 import { registerBackgroundTask } from "./registerBackgroundTask";
 
@@ -40,5 +41,6 @@ export function createPhoneServices() {
     DateTimeInput: PhoneDateTimeInput,
     MapView: ConfiguredMapView,
     PhotoView: PhonePhotoView,
+    Picker: PhonePicker,
   };
 }
