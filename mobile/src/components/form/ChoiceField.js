@@ -33,11 +33,13 @@ export default function ChoiceField({ control, name, label, options }) {
                 },
               ]}
             >
-              <Icon
-                name={isSelected ? "checkmark-circle" : icon}
-                size={18}
-                {...ink}
-              />
+              {(isSelected || icon) && (
+                <Icon
+                  name={isSelected ? "checkmark-circle" : icon}
+                  size={18}
+                  {...ink}
+                />
+              )}
               <Typography variant="strong" {...ink}>
                 {optionLabel}
               </Typography>

@@ -5,10 +5,14 @@ import { usePickList } from "../../hooks/usePickList";
 import MemberPickerSheet from "../records/MemberPickerSheet";
 import ChipsField from "./ChipsField";
 
+const LOAD_FAILURE_HINT =
+  "The staff list could not be loaded. Check your signal: it appears here by itself.";
+
 /** A ChipsField of the staff, field workers first. A deactivated member shows only while still selected. */
-export default function MembersField({ control, name, ...chipsProps }) {
+export default function MembersField({ control, name, hint, ...chipsProps }) {
   const selectedIds = useWatch({ control, name });
-  const members = usePickList("members").items.filter(
+  const { query, items } = usePickList("members");
+  const members = items.filter(
     (member) => member.active || selectedIds.includes(member.id),
   );
   return (
@@ -16,6 +20,7 @@ export default function MembersField({ control, name, ...chipsProps }) {
       {...chipsProps}
       control={control}
       name={name}
+      hint={query.error && !query.data ? LOAD_FAILURE_HINT : hint}
       records={sortBy(members, (member) => member.role !== "field")}
       PickerSheet={MemberPickerSheet}
     />
