@@ -1,6 +1,6 @@
 import { useEffect, useState } from "react";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
-import { createStackNavigator } from "@react-navigation/stack";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { palette } from "../constants/colors";
 import { useSession } from "../hooks/useSession";
@@ -11,9 +11,8 @@ import { createLinking } from "./linking";
 import MenuNavigator from "./MenuNavigator";
 import { preloadScreens } from "./preloadScreens";
 import { renderScreenBoundary } from "./ScreenBoundary";
-import { STACK_OPTIONS } from "./stackOptions";
 
-const Stack = createStackNavigator();
+const Stack = createNativeStackNavigator();
 
 const THEME = {
   ...DefaultTheme,
@@ -45,7 +44,7 @@ export default function SessionNavigator() {
     >
       {/* "lastUnhandled" opens a link that needed a session once the member has signed in. */}
       <Stack.Navigator
-        screenOptions={STACK_OPTIONS}
+        screenOptions={{ headerShown: false }}
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       >
         {sessionKind === "member" && (

@@ -1,12 +1,11 @@
-import { createStackNavigator } from "@react-navigation/stack";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { useSession } from "../hooks/useSession";
 import { listDestinations } from "./destinations";
 import { renderScreenBoundary } from "./ScreenBoundary";
-import { STACK_OPTIONS } from "./stackOptions";
 import TabNavigator from "./TabNavigator";
 
-const Stack = createStackNavigator();
+const Stack = createNativeStackNavigator();
 
 export default function StackNavigator() {
   const destinations = listDestinations(useSession().member).filter(
@@ -14,7 +13,7 @@ export default function StackNavigator() {
   );
   return (
     <Stack.Navigator
-      screenOptions={STACK_OPTIONS}
+      screenOptions={{ headerShown: false }}
       screenLayout={renderScreenBoundary}
     >
       <Stack.Screen name="Tabs" component={TabNavigator} />

@@ -1,3 +1,4 @@
+import { useDeferredValue } from "react";
 import { KeyboardAvoidingView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -28,6 +29,8 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const contentStyle = useContentStyle();
   const { primaryAction } = headerProps;
+  // The header answers the tap at once, and the content follows in a background render.
+  const showsContent = useDeferredValue(true, false);
 
   return (
     <KeyboardAvoidingView
@@ -47,13 +50,15 @@ export default function Screen({
         {isWide && <SyncStrip />}
         {hasHeader && <ScreenHeader {...headerProps} />}
         {!isWide && <SyncStrip />}
-        <View style={styles.main}>
-          {children}
-          {primaryAction && !isWide && !footer ? (
-            <FloatingButton {...primaryAction} />
-          ) : null}
-        </View>
-        {footer ? (
+        {showsContent && (
+          <View style={styles.main}>
+            {children}
+            {primaryAction && !isWide && !footer ? (
+              <FloatingButton {...primaryAction} />
+            ) : null}
+          </View>
+        )}
+        {showsContent && footer ? (
           <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
             <View style={[contentStyle, styles.footerContent]}>{footer}</View>
           </View>

@@ -1,4 +1,3 @@
-import { useDeferredValue } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { sizes } from "../../constants/spacing";
@@ -18,8 +17,6 @@ export default function ScrollScreen({
 }) {
   const contentStyle = useContentStyle();
   const refreshControl = useRefreshControl();
-  // The header answers the tap at once, and the content follows in a background render.
-  const showsContent = useDeferredValue(true, false);
   return (
     <Screen {...screenProps}>
       <ScrollView
@@ -29,7 +26,7 @@ export default function ScrollScreen({
         contentContainerStyle={contentStyle}
       >
         <Stack ref={contentRef} gap="lg" style={isNarrow && styles.narrow}>
-          {showsContent && children}
+          {children}
         </Stack>
       </ScrollView>
     </Screen>
