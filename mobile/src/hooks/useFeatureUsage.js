@@ -13,7 +13,6 @@ export function useFeatureUsage() {
   const query = useQuery({
     ...getFeatureUsageQuery(useRuntime().api),
     staleTime: Infinity,
-    notifyOnChangeProps: ["data"],
   });
   return query.data ?? NO_USAGE;
 }

@@ -26,8 +26,16 @@ const QUERY_DEFAULTS = {
     networkMode: "always",
     retry: false,
     staleTime: 2000,
-    // Tracking would miss `error`, which a screen first reads in a later, deferred render.
-    notifyOnChangeProps: "all",
+    // A refetch that changes nothing renders nothing. Automatic tracking would miss a property
+    // that a screen first reads in a deferred render. A query that needs another must name it.
+    notifyOnChangeProps: [
+      "data",
+      "error",
+      "errorUpdateCount",
+      "isFetched",
+      "isFetchingNextPage",
+      "isPlaceholderData",
+    ],
   },
 };
 

@@ -9,6 +9,7 @@ export default function RecordLoader({ methodName, id, title, children }) {
   const query = useApiQuery(methodName, id, {
     enabled: Boolean(id),
     refetchOnMount: "always",
+    notifyOnChangeProps: ["data", "error", "isFetchedAfterMount"],
   });
   if (id && !(query.data && query.isFetchedAfterMount))
     return <LoadingScreen title={title} query={query} />;

@@ -9,6 +9,7 @@ export function useDevicePosition({ enabled = true } = {}) {
   // After a denial only `refetch` asks again, so that the prompt is not repeated.
   return useLiveQuery({
     queryKey: ["devicePosition"],
+    notifyOnChangeProps: ["data", "isFetching"],
     queryFn: () => location.getPosition(),
     enabled,
     staleTime: ({ state }) => (state.data === null ? "static" : 0),
