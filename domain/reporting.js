@@ -85,6 +85,11 @@ export const ROLLING_RANGE_LABELS = {
   last_fiscal_year: "Last fiscal year",
 };
 
+/** Whether the report `query` has the figures of `measure`. One that names no measures has them all. */
+export function hasReportMeasure({ measures, hasDefaultMeasures }, measure) {
+  return hasDefaultMeasures || measures.includes(measure);
+}
+
 /** The fields of REPORT_FIGURES that a report with these `measures` and this `total` shows. */
 export function listReportFigures(measures, total) {
   const hasBudget = Number.isFinite(total.budget);

@@ -4,8 +4,17 @@ import {
   normalizeSearchText,
 } from "@townkeep/domain/searchText.js";
 import Database from "better-sqlite3";
+import memoize from "lodash/memoize.js";
+import moment from "moment-timezone";
 
 const MAX_IDLE_WAL_BYTES = 16 * 1024 * 1024;
+
+const getZone = memoize((timeZone) => moment.tz.zone(timeZone));
+
+/** Shifts `epochSeconds` so that SQLite's date functions, which know only UTC, give its date in `timeZone`. */
+function toLocalEpochSeconds(epochSeconds, timeZone) {
+  return epochSeconds - 60 * getZone(timeZone).utcOffset(epochSeconds * 1000);
+}
 
 /** Opens a connection with the settings that every thread must share. */
 export function openDatabase(filePath, { readonly = false } = {}) {
@@ -31,5 +40,6 @@ export function openDatabase(filePath, { readonly = false } = {}) {
     { deterministic: true },
     (address, searchText) => Number(matchesAddress(address, searchText)),
   );
+  db.function("local_unixepoch", { deterministic: true }, toLocalEpochSeconds);
   return db;
 }

@@ -8,24 +8,32 @@ import { COST_KINDS } from "@townkeep/domain/orderCost.js";
 import {
   calculateMedian,
   calculatePercent,
+  hasReportMeasure,
   roundFigure,
 } from "@townkeep/domain/reporting.js";
 import { DAY_MS } from "@townkeep/domain/timeSpans.js";
-import sum from "lodash/sum.js";
 
-import { QUANTITY_SCALE } from "../queries/costs/ledgerBlocks.js";
+import { getCentsColumn } from "../queries/costs/costLineSql.js";
 import { createSums } from "../queries/reports/reportSums.js";
 
 const DAY_HUNDREDTH_SECONDS = DAY_MS / 1000 / 100;
 const MIN_ROUNDED_UNIT_CENTS = 10;
 
-export function assignCostFigures(row, { cents, hourHundredths, count }) {
-  row.cost = toAmount(sum(cents));
-  row.hours = hourHundredths / 100;
-  row.count = count;
-  COST_KINDS.forEach(({ field }, index) => {
-    row[field] = toAmount(cents[index]);
-  });
+const COST_COLUMNS = COST_KINDS.map((kind) => ({
+  field: kind.field,
+  column: getCentsColumn(kind),
+}));
+
+export function assignCostFigures(row, sums) {
+  let costCents = 0;
+  for (const { field, column } of COST_COLUMNS) {
+    const cents = sums[column];
+    row[field] = toAmount(cents);
+    costCents += cents;
+  }
+  row.cost = toAmount(costCents);
+  row.hours = sums.hourHundredths / 100;
+  row.count = sums.count;
   return row;
 }
 
@@ -39,8 +47,8 @@ function calculateUnitCost(cents, quantity) {
 }
 
 function assignQuantityFigures(row, sums, groupBy) {
-  if (sums.quantityCount === 0 || sums.hasMixedUnits) return;
-  row.quantity = Math.round(sums.scaledQuantity) / QUANTITY_SCALE;
+  if (sums.unit === undefined) return;
+  row.quantity = roundFigure(sums.quantity, MAX_DECIMAL_PLACES);
   row.unit = sums.unit;
   // One person enters the whole crew's quantity, so their own cost per unit has no meaning.
   if (groupBy === "assignee") return;
@@ -61,13 +69,9 @@ function assignResponseFigures(
 }
 
 /** Returns `presentFigures(sums, { key, label, budget })`. A figure stays null where it has no meaning. */
-export function createFigurePresenter({
-  groupBy,
-  measures,
-  hasDefaultMeasures,
-}) {
-  const hasQuantity = hasDefaultMeasures || measures.includes("quantity");
-  const hasResponse = hasDefaultMeasures || measures.includes("response");
+export function createFigurePresenter(query) {
+  const { groupBy } = query;
+  const hasResponse = hasReportMeasure(query, "response");
   return (sums, { key, label, budget = null }) => {
     const row = {
       key,
@@ -83,13 +87,13 @@ export function createFigurePresenter({
     };
     assignCostFigures(row, sums);
     if (hasResponse) assignResponseFigures(row, sums);
-    if (hasQuantity) assignQuantityFigures(row, sums, groupBy);
+    assignQuantityFigures(row, sums, groupBy);
     if (budget !== null) row.budgetUsedPct = calculatePercent(row.cost, budget);
     return row;
   };
 }
 
 export const EMPTY_FIGURES = createFigurePresenter({ measures: [] })(
-  createSums(),
+  { ...createSums(), hourHundredths: 0 },
   {},
 );

@@ -74,8 +74,8 @@ function presentRows(groups, budgets, query) {
   return entries.map(({ row }) => row);
 }
 
-/** `groups` and `totalSums` are from sumReport, and `budgets` from getReportBudgets. */
-export function presentReport({ groups, totalSums }, budgets, query) {
+/** `groups` and `total` are from sumReport, and `budgets` from getReportBudgets. */
+export function presentReport({ groups, total: totalSums }, budgets, query) {
   const rows = presentRows(groups, budgets, query);
   const total = createFigurePresenter({ ...query, groupBy: null })(totalSums, {
     budget: budgets.total,
@@ -111,10 +111,10 @@ export function presentComparison(current, previous, { groupBy }) {
 
 /** The figures are the order's share of the row; `costTotal` is its lifetime cost. */
 export function presentReportOrder(order) {
-  const { id, number, title, category, status, costTotal, share } = order;
+  const { id, number, title, category, status, costTotal } = order;
   return assignCostFigures(
     { id, number, title, category, status, costTotal },
-    share,
+    order,
   );
 }
 

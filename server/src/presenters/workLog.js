@@ -80,9 +80,8 @@ function buildOutsideCells({ vendor, reference, description, cost }) {
 /** The rows of one record from iterateWorkRecords, keyed like getWorkLogHeadings. */
 export function presentWorkLogRows(record, timeZone) {
   const { number, title, memberName, assetName, address, lat, lng } = record;
-  const start = moment.tz(record.startMs, timeZone);
   const sharedCells = {
-    date: start.format(DATE_FORMAT),
+    date: record.date,
     category: CATEGORY_LABELS[record.category],
     workTypeName: record.workTypeName,
     accountCode: record.accountCode,
@@ -97,6 +96,7 @@ export function presentWorkLogRows(record, timeZone) {
   if (record.recordType === "outside")
     return [{ ...sharedCells, ...buildOutsideCells(record) }];
 
+  const start = moment.tz(Date.parse(record.start), timeZone);
   const end = moment.tz(Date.parse(record.end), timeZone);
   const hours = round(end.diff(start, "hours", true), MAX_DECIMAL_PLACES);
   const timeCells = {

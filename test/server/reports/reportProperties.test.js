@@ -380,7 +380,10 @@ test("each order's stored totals equal the cost of its records", () => {
 
 test("the ledger equals one that is written afresh", () => {
   const { db } = server.context;
-  const readLedger = () => db.prepare("SELECT * FROM ledger_blocks").all();
+  const readLedger = () =>
+    ["cost_lines", "cost_subtotals"].map((tableName) =>
+      db.prepare(`SELECT * FROM ${tableName}`).all(),
+    );
   const storedLedger = readLedger();
 
   db.exec("BEGIN");

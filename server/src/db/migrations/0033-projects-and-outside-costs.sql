@@ -41,8 +41,6 @@ CREATE TABLE outside_costs (
   reference TEXT,
   description TEXT,
   date TEXT NOT NULL,
-  -- When that date begins in the organization's time zone: its time in the cost ledger.
-  day_start_at TEXT NOT NULL,
   -- Negative for a credit.
   amount_cents INTEGER NOT NULL,
   media_keys_json TEXT NOT NULL,

@@ -1,10 +1,8 @@
-import { getDayStart } from "@townkeep/domain/calendar.js";
 import { requireRecord } from "@townkeep/domain/errors.js";
 import { toCents } from "@townkeep/domain/money.js";
 import isEmpty from "lodash/isEmpty.js";
 import omit from "lodash/omit.js";
 
-import { findOrganization } from "../../queries/accounts/organizations.js";
 import {
   deleteOutsideCostRow,
   findOutsideCost,
@@ -24,13 +22,6 @@ import {
 
 const recordType = "outsideCost";
 
-function buildLedgerColumns(db, orgId, { amount, date }) {
-  return {
-    amountCents: toCents(amount),
-    dayStartAt: getDayStart(date, findOrganization(db, orgId).timeZone),
-  };
-}
-
 export function createOutsideCost(context, actor, input) {
   const { db, clock } = context;
   const { orgId } = actor;
@@ -42,7 +33,7 @@ export function createOutsideCost(context, actor, input) {
     linkOwnMedia(context, actor, { id, mediaKeys: [] }, mediaKeys);
     insertOutsideCost(db, orgId, {
       ...omit(input, "amount"),
-      ...buildLedgerColumns(db, orgId, input),
+      amountCents: toCents(input.amount),
       id,
       unbilled,
       createdBy: actor.id,
@@ -84,7 +75,7 @@ export function patchOutsideCost(context, actor, id, patch) {
     linkOwnMedia(context, actor, before, after.mediaKeys);
     updateOutsideCost(db, orgId, id, {
       ...omit(changes, "amount"),
-      ...buildLedgerColumns(db, orgId, after),
+      amountCents: toCents(after.amount),
       unbilled,
     });
     finishCorrection(context, actor, recordType, before, after);

@@ -1,24 +1,18 @@
-/** Writes the cost ledger, which reports read, and each order's own totals. */
-import { DAY_MS } from "@townkeep/domain/timeSpans.js";
+/** Writes the cost ledger: `cost_lines`, their `cost_subtotals`, and each order's own totals. */
 import chunk from "lodash/chunk.js";
-import groupBy from "lodash/groupBy.js";
-import memoize from "lodash/memoize.js";
+import map from "lodash/map.js";
 
 import { SEQ_RANGE_SIZE } from "../../db/searchIndex.js";
 import { getStatement } from "../../db/statements.js";
 import { getOrderFieldSql } from "../workOrders/orderFieldSql.js";
-import { buildSelectLines, CENTS_COLUMNS, COST_CENTS } from "./costLineSql.js";
+import { COST_CENTS, INSERT_LINES } from "./costLineSql.js";
 import {
-  BLOCK_SIZE,
-  getBlockSeq,
-  HEADER,
-  listBlockRecords,
-  NO_VALUE,
-  QUANTITY_SCALE,
+  buildKeyLookup,
+  getKeyColumn,
+  INSERT_KEYS,
   REPORTED_FIELD_NAMES,
-  saveBlock,
-} from "./ledgerBlocks.js";
-import { getOrCreateKeyNumber } from "./ledgerKeys.js";
+} from "./ledgerKeys.js";
+import { buildSumLines, SUBTOTAL_VALUES } from "./subtotalSql.js";
 
 const REBUILD_BATCH_SIZE = 10_000;
 
@@ -33,119 +27,79 @@ export const LEDGER_ORDER_FIELDS = [
   "targetDate",
 ];
 
-const ASSET_ORDINAL = `(SELECT seq % ${SEQ_RANGE_SIZE} FROM assets WHERE id = r.asset_id)`;
+const IN_SEQ_RANGE = "work_order_seq BETWEEN @firstSeq AND @lastSeq";
+const SELECT_LINES = `SELECT * FROM cost_lines WHERE ${IN_SEQ_RANGE}`;
 
-// An imported order can end before it begins. Like a cancelled one, it has no response figures.
-const HAS_RESPONSE =
-  "r.status = 'completed' AND r.finished_at >= r.reported_at";
-const COUNTS_AS_DUE = `r.status NOT IN ('completed', 'cancelled') OR ${HAS_RESPONSE}`;
+/** The columns that are the same in all subtotals of the order `r`, and their values. */
+const ORDER_VALUES = {
+  org_seq: "@orgSeq",
+  work_order_seq: "r.seq",
+  first_date: "(SELECT min(date) FROM cost_lines WHERE work_order_seq = r.seq)",
+  last_date: "(SELECT max(date) FROM cost_lines WHERE work_order_seq = r.seq)",
+  ...Object.fromEntries(
+    REPORTED_FIELD_NAMES.map((name) => [
+      getKeyColumn(name),
+      `coalesce(${buildKeyLookup(name, getOrderFieldSql(name))}, 0)`,
+    ]),
+  ),
+};
+const ORDER_COLUMNS = Object.keys(ORDER_VALUES).join(", ");
+const SELECT_ORDERS = `SELECT ${map(ORDER_VALUES, (sql, column) => `${sql} AS ${column}`).join(", ")} FROM work_orders r`;
+const SELECT_ORDER_SUBTOTALS = `SELECT ${ORDER_COLUMNS} FROM cost_subtotals WHERE scope = 'order'`;
 
-// Each statement answers one JSON text, which is parsed faster than its rows are fetched. The
-// `values` of an order or a line are in the order of HEADER or LINE, with each key as text.
-const SELECT_ORDERS = `
-  SELECT json_group_array(json_array(r.seq, r.cost_total_cents, r.unbilled_cents, json_array(
-    0,
-    (r.seq - 1) % ${BLOCK_SIZE},
-    CAST(floor(unixepoch(r.created_at) / 60.0) AS INTEGER),
-    iif(${COUNTS_AS_DUE}, unixepoch(r.target_date) / ${DAY_MS / 1000}),
-    iif(${HAS_RESPONSE}, CAST(floor(unixepoch(r.finished_at) / 60.0) AS INTEGER)),
-    iif(${HAS_RESPONSE}, unixepoch(r.finished_at) - unixepoch(r.reported_at)),
-    json_array_length(r.assignee_ids_json),
-    ${REPORTED_FIELD_NAMES.map((name) => (name === "assetId" ? ASSET_ORDINAL : getOrderFieldSql(name))).join(", ")}
-  ), json(r.assignee_ids_json)))
-  FROM work_orders r WHERE r.seq BETWEEN @firstSeq AND @lastSeq`;
-
-const SELECT_LINES = `
-  SELECT json_group_array(json_array(work_order_seq, ${COST_CENTS}, unbilled, json_array(
-    CAST(floor(at_ms / 60000.0) AS INTEGER), assignee_key, round(quantity * ${QUANTITY_SCALE}, 4), labor_ms, ${CENTS_COLUMNS.join(", ")}
-  ))) FROM (${buildSelectLines("w.seq BETWEEN @firstSeq AND @lastSeq")})`;
-
-function selectJson(db, sql, params) {
-  return JSON.parse(getStatement(db, sql).pluck().get(params));
+function buildInsertSubtotals(scope, ordersSql) {
+  return `
+    INSERT INTO cost_subtotals (scope, scope_key, ${ORDER_COLUMNS}, ${SUBTOTAL_VALUES})
+    SELECT '${scope}', scope_key, ${ORDER_COLUMNS}, ${SUBTOTAL_VALUES}
+    FROM (${buildSumLines(scope, SELECT_LINES, "work_order_seq")})
+    CROSS JOIN (${ordersSql}) USING (work_order_seq)`;
 }
 
-/** Each order of `seqRange`, with the `values` of its record and its stored and present totals. */
-function listLedgerOrders(db, seqRange) {
-  const ordersBySeq = new Map();
-  for (const row of selectJson(db, SELECT_ORDERS, seqRange)) {
-    const [seq, storedCents, storedUnbilledCents, header, assigneeIds] = row;
-    const values = header.concat(assigneeIds);
-    ordersBySeq.set(seq, {
-      seq,
-      storedCents,
-      storedUnbilledCents,
-      values,
-      cents: 0,
-      unbilledCents: 0,
-    });
-  }
-  for (const row of selectJson(db, SELECT_LINES, seqRange)) {
-    const [seq, cents, unbilled, values] = row;
-    const order = ordersBySeq.get(seq);
-    order.values.push(...values);
-    order.cents += cents;
-    if (unbilled) order.unbilledCents += cents;
-  }
-  return [...ordersBySeq.values()];
-}
+const UPDATE_ORDER_TOTALS = `
+  UPDATE work_orders SET cost_total_cents = totals.cost_cents, unbilled_cents = totals.unbilled_cents
+  FROM (
+    SELECT work_order_seq, sum(${COST_CENTS}) AS cost_cents, sum(iif(unbilled, ${COST_CENTS}, 0)) AS unbilled_cents
+    FROM cost_lines WHERE ${IN_SEQ_RANGE} GROUP BY work_order_seq
+  ) totals
+  WHERE seq = work_order_seq
+    AND (cost_total_cents, work_orders.unbilled_cents) <> (totals.cost_cents, totals.unbilled_cents)`;
 
-function updateOrderTotals(
-  db,
-  { seq, cents, unbilledCents, storedCents, storedUnbilledCents },
-) {
-  if (cents === storedCents && unbilledCents === storedUnbilledCents) return;
-  getStatement(
-    db,
-    "UPDATE work_orders SET cost_total_cents = ?, unbilled_cents = ? WHERE seq = ?",
-  ).run(cents, unbilledCents, seq);
-}
-
-function buildRecord({ values }, getKeyNumber) {
-  const record = values.map((value) =>
-    typeof value === "string" ? getKeyNumber(value) : (value ?? NO_VALUE),
-  );
-  record[HEADER.recordLength] = record.length;
-  return record;
-}
-
-/** Rewrites the orders of `seqRange`, which lies within one block. */
-function writeBlock(db, seqRange, getKeyNumber) {
-  const { firstSeq, lastSeq } = seqRange;
-  const orders = listLedgerOrders(db, seqRange);
-  for (const order of orders) updateOrderTotals(db, order);
-
-  const blockSeq = getBlockSeq(firstSeq);
-  const stored = listBlockRecords(db, blockSeq);
-  saveBlock(db, blockSeq, [
-    ...stored.filter(({ seq }) => seq < firstSeq).map(({ record }) => record),
-    ...orders.map((order) => buildRecord(order, getKeyNumber)),
-    ...stored.filter(({ seq }) => seq > lastSeq).map(({ record }) => record),
-  ]);
-}
+const WRITE_STATEMENTS = [
+  `DELETE FROM cost_lines WHERE ${IN_SEQ_RANGE}`,
+  `DELETE FROM cost_subtotals WHERE ${IN_SEQ_RANGE}`,
+  INSERT_LINES,
+  INSERT_KEYS,
+  buildInsertSubtotals("order", SELECT_ORDERS),
+  buildInsertSubtotals("month", SELECT_ORDER_SUBTOTALS),
+  buildInsertSubtotals("assignee", SELECT_ORDER_SUBTOTALS),
+  UPDATE_ORDER_TOTALS,
+];
 
 /** Replaces the ledger of one order, or of a range of one organization's, with what their records now say. */
 export function writeCostLedger(db, firstSeq, lastSeq = firstSeq) {
-  const getKeyNumber = memoize((key) => getOrCreateKeyNumber(db, key));
-  let seq = firstSeq;
-  while (seq <= lastSeq) {
-    const nextBlockSeq = getBlockSeq(seq) + BLOCK_SIZE;
-    const seqRange = {
-      firstSeq: seq,
-      lastSeq: Math.min(lastSeq, nextBlockSeq - 1),
-    };
-    writeBlock(db, seqRange, getKeyNumber);
-    seq = nextBlockSeq;
+  const orgSeq = Math.ceil(firstSeq / SEQ_RANGE_SIZE);
+  const timeZone = getStatement(
+    db,
+    "SELECT time_zone FROM organizations WHERE seq = ?",
+  )
+    .pluck()
+    .get(orgSeq);
+  for (const sql of WRITE_STATEMENTS)
+    getStatement(db, sql).run({ firstSeq, lastSeq, orgSeq, timeZone });
+}
+
+/** writeCostLedger for each run of consecutive orders among `seqs`. */
+export function writeOrderLedgers(db, seqs) {
+  const seqSet = new Set(seqs);
+  for (const firstSeq of seqSet) {
+    if (seqSet.has(firstSeq - 1)) continue;
+    let lastSeq = firstSeq;
+    while (seqSet.has(lastSeq + 1)) lastSeq += 1;
+    writeCostLedger(db, firstSeq, lastSeq);
   }
 }
 
-/** writeCostLedger for any orders, which writes each of their blocks once. */
-export function writeOrderLedgers(db, seqs) {
-  for (const blockSeqs of Object.values(groupBy(seqs, getBlockSeq)))
-    writeCostLedger(db, Math.min(...blockSeqs), Math.max(...blockSeqs));
-}
-
 export function rebuildCostLedger(db, onProgress) {
-  db.exec("DELETE FROM ledger_blocks");
   const seqs = db
     .prepare("SELECT seq FROM work_orders ORDER BY seq")
     .pluck()

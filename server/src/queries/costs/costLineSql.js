@@ -1,6 +1,5 @@
-/** How an order's records become its cost lines. */
+/** How an order's records become the lines of the cost ledger. */
 import { COST_KINDS } from "@townkeep/domain/orderCost.js";
-import map from "lodash/map.js";
 import snakeCase from "lodash/snakeCase.js";
 
 /** The ledger's column for one of COST_KINDS: `labor_cents` for `laborCost`. */
@@ -8,82 +7,115 @@ export function getCentsColumn({ field }) {
   return snakeCase(field).replace(/_cost$/, "_cents");
 }
 
-/** The SQL that converts an ISO timestamp to milliseconds since the epoch. */
 function buildEpochMs(timestampSql) {
   return `CAST(round(unixepoch(${timestampSql}, 'subsec') * 1000) AS INTEGER)`;
+}
+
+function buildLocalDate(timestampSql) {
+  return `date(local_unixepoch(unixepoch(${timestampSql}), @timeZone), 'unixepoch')`;
 }
 
 export const CENTS_COLUMNS = COST_KINDS.map(getCentsColumn);
 export const COST_CENTS = CENTS_COLUMNS.join(" + ");
 
+// An imported order can end before it begins. Like a cancelled one, it has no response figures.
+const IS_COMPLETED =
+  "w.status = 'completed' AND w.finished_at >= w.reported_at";
+
+/** The value of each column that a source leaves out. */
+const LINE_DEFAULTS = {
+  org_seq: "@orgSeq",
+  work_order_seq: "w.seq",
+  record_seq: 0,
+  assignee_key: "NULL",
+  counts_order: 1,
+  unbilled: 0,
+  ...Object.fromEntries(CENTS_COLUMNS.map((column) => [column, 0])),
+  labor_ms: 0,
+  quantity: "NULL",
+  on_time: "NULL",
+  response_seconds: "NULL",
+};
+
 /**
- * Each source makes one line from each record `x` of the order `w`. `assignee_key` is the line's row
- * in a report by assignee. A measure that a source leaves out is 0.
+ * A source makes one line from each record `x` of its `tableName`, or else from the order `w` if that
+ * meets its `condition`. `assignee_key` is the line's row in a report by assignee.
  */
 const LINE_SOURCES = [
+  // An order counts in the period of its creation, even without work.
+  { record_type: "'creation'", date: buildLocalDate("w.created_at") },
   {
-    join: "log_entries x ON x.work_order_id = w.id",
+    tableName: "log_entries",
     record_type: "'entry'",
-    at_ms: buildEpochMs("x.start_at"),
+    date: buildLocalDate("x.start_at"),
     assignee_key: "x.member_id",
-    unbilled: "x.unbilled",
     labor_cents: "x.labor_cents",
     materials_cents: "x.materials_cents",
     quantity: "x.quantity",
     labor_ms: `${buildEpochMs("x.end_at")} - ${buildEpochMs("x.start_at")}`,
   },
   {
-    join: "equipment_uses x ON x.work_order_id = w.id",
+    tableName: "equipment_uses",
     record_type: "'use'",
-    at_ms: buildEpochMs("x.start_at"),
+    date: buildLocalDate("x.start_at"),
     assignee_key: "'equipment'",
-    unbilled: "x.unbilled",
     equipment_cents: "x.cost_cents",
   },
   {
-    join: "outside_costs x ON x.work_order_id = w.id",
+    tableName: "outside_costs",
     record_type: "'outside'",
-    at_ms: buildEpochMs("x.day_start_at"),
+    date: "x.date",
     assignee_key: "'outside'",
-    unbilled: "x.unbilled",
     outside_cents: "x.amount_cents",
   },
   {
     // Imported totals belong to no worker, bill or stock item, so only the ledger has them.
-    join: "work_orders x ON x.seq = w.seq AND x.imported",
+    condition: "w.imported",
     record_type: "'imported'",
-    at_ms: buildEpochMs("x.imported_row_json ->> 'costedAt'"),
+    date: buildLocalDate("w.imported_row_json ->> 'costedAt'"),
     assignee_key: "'imported'",
-    quantity: "x.imported_row_json ->> 'quantity'",
-    labor_ms: "x.imported_row_json ->> 'laborMs'",
+    quantity: "w.imported_row_json ->> 'quantity'",
+    labor_ms: "w.imported_row_json ->> 'laborMs'",
     ...Object.fromEntries(
       COST_KINDS.map((kind) => [
         getCentsColumn(kind),
-        `coalesce(x.imported_row_json ->> '$.cents.${kind.field}', 0)`,
+        `coalesce(w.imported_row_json ->> '$.cents.${kind.field}', 0)`,
       ]),
     ),
   },
+  {
+    condition: IS_COMPLETED,
+    record_type: "'completion'",
+    date: buildLocalDate("w.finished_at"),
+    counts_order: 0,
+    response_seconds: "unixepoch(w.finished_at) - unixepoch(w.reported_at)",
+  },
+  {
+    // Reports leave out an 'openTarget' until its date is past.
+    condition: `w.target_date IS NOT NULL AND (w.finished_at IS NULL OR ${IS_COMPLETED})`,
+    record_type: "iif(w.finished_at IS NULL, 'openTarget', 'target')",
+    date: "w.target_date",
+    counts_order: 0,
+    on_time: `iif(w.finished_at IS NULL, 0, ${buildLocalDate("w.finished_at")} <= w.target_date)`,
+  },
 ];
 
-const DEFAULTS_BY_COLUMN = {
-  work_order_seq: "w.seq",
-  record_seq: "x.seq",
-  record_type: "NULL",
-  at_ms: "NULL",
-  assignee_key: "NULL",
-  quantity: "NULL",
-  unbilled: 0,
-  labor_ms: 0,
-  ...Object.fromEntries(CENTS_COLUMNS.map((column) => [column, 0])),
-};
+const LINE_COLUMNS = ["record_type", "date", ...Object.keys(LINE_DEFAULTS)];
 
-/** Selects the lines of the orders `w` that meet `condition`, as the columns of DEFAULTS_BY_COLUMN. */
-export function buildSelectLines(condition) {
-  return LINE_SOURCES.map(({ join, ...sqlByColumn }) => {
-    const columns = map(
-      { ...DEFAULTS_BY_COLUMN, ...sqlByColumn },
-      (sql, column) => `${sql} AS ${column}`,
-    );
-    return `SELECT ${columns.join(", ")} FROM work_orders w CROSS JOIN ${join} WHERE ${condition}`;
-  }).join(" UNION ALL ");
+function buildSelectLines({ tableName, condition = "TRUE", ...source }) {
+  const sqlByColumn = {
+    ...LINE_DEFAULTS,
+    ...(tableName && { record_seq: "x.seq", unbilled: "x.unbilled" }),
+    ...source,
+  };
+  return `
+    SELECT ${LINE_COLUMNS.map((column) => sqlByColumn[column]).join(", ")}
+    FROM work_orders w
+    ${tableName ? `CROSS JOIN ${tableName} x ON x.work_order_id = w.id` : ""}
+    WHERE w.seq BETWEEN @firstSeq AND @lastSeq AND ${condition}`;
 }
+
+/** Inserts the lines of the orders from `@firstSeq` to `@lastSeq`, whose organization has `@orgSeq` and `@timeZone`. */
+export const INSERT_LINES = `
+  INSERT INTO cost_lines (${LINE_COLUMNS.join(", ")})
+  ${LINE_SOURCES.map(buildSelectLines).join(" UNION ALL ")}`;

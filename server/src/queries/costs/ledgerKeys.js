@@ -1,19 +1,35 @@
 /**
- * The ledger holds only numbers, so each id, status and category in it has a key number. An asset's
- * is its ordinal in the organization instead, by which a report finds thousands of names faster.
+ * A subtotal has a key column for each order field by which reports group or filter. A key is an
+ * integer, which SQLite reads and sorts faster than an id: 0 for null, an asset's `seq`, and for any
+ * other value its `number` in `ledger_keys`.
  */
-import { getStatement } from "../../db/statements.js";
+import { listOrderFields } from "@townkeep/domain/orderFields.js";
+import snakeCase from "lodash/snakeCase.js";
 
-/** Undefined if no order has ever had `key`. */
-export function findKeyNumber(db, key) {
-  const sql = "SELECT number FROM ledger_keys WHERE key = ?";
-  return getStatement(db, sql).pluck().get(key);
+import { getOrderFieldSql } from "../workOrders/orderFieldSql.js";
+
+export const REPORTED_FIELD_NAMES = listOrderFields(
+  (field) => field.grouping || field.filtersReports,
+).map(({ name }) => name);
+
+/** `work_type_key` for `workTypeId`. */
+export function getKeyColumn(fieldName) {
+  return `${snakeCase(fieldName.replace(/Id$/, ""))}_key`;
 }
 
-export function getOrCreateKeyNumber(db, key) {
-  return (
-    findKeyNumber(db, key) ??
-    getStatement(db, "INSERT INTO ledger_keys (key) VALUES (?)").run(key)
-      .lastInsertRowid
-  );
+/** The SQL of the key of the field's value `valueSql`. It is null for a value that has no key. */
+export function buildKeyLookup(fieldName, valueSql) {
+  return fieldName === "assetId"
+    ? `(SELECT seq FROM assets WHERE id = ${valueSql})`
+    : `(SELECT number FROM ledger_keys WHERE field_value = ${valueSql})`;
 }
+
+const NUMBERED_FIELDS = REPORTED_FIELD_NAMES.filter(
+  (name) => name !== "assetId",
+).map(getOrderFieldSql);
+
+/** Numbers the new values of the orders from `@firstSeq` to `@lastSeq`. */
+export const INSERT_KEYS = `
+  INSERT OR IGNORE INTO ledger_keys (field_value)
+  SELECT field.value FROM work_orders r CROSS JOIN json_each(json_array(${NUMBERED_FIELDS.join(", ")})) field
+  WHERE r.seq BETWEEN @firstSeq AND @lastSeq AND field.value IS NOT NULL`;

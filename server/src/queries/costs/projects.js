@@ -5,7 +5,7 @@ import {
   insertRow,
   updateRow,
 } from "../../db/statements.js";
-import { buildSelectLines, CENTS_COLUMNS } from "./costLineSql.js";
+import { CENTS_COLUMNS } from "./costLineSql.js";
 import { IMPORTED_CENTS } from "../imports/importedOrders.js";
 
 const PROJECT_ORDERS = "work_orders w INDEXED BY work_orders_by_project";
@@ -58,7 +58,8 @@ export function listProjects(db, orgId, { q, archived, ...page }) {
 
 const SUM_PROJECT_LINES = `
   SELECT ${CENTS_COLUMNS.map((column) => `total(${column}) AS ${column}`).join(", ")}
-  FROM (${buildSelectLines("w.project_id = (SELECT id FROM projects WHERE org_id = @orgId AND id = @id)")})`;
+  FROM ${PROJECT_ORDERS} CROSS JOIN cost_lines l ON l.work_order_seq = w.seq
+  WHERE w.project_id = (SELECT id FROM projects WHERE org_id = @orgId AND id = @id)`;
 
 /** The cents of each cost kind, summed over the project's orders. */
 export function sumProjectLedger(db, orgId, id) {

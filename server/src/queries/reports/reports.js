@@ -1,92 +1,35 @@
-/** Chooses and names the rows of a report, and lists the orders behind one. */
+/** Chooses the rows of a report, and lists the orders behind one. */
 import {
   apportionHundredths,
   FIELDS_BY_GROUPING,
+  hasReportMeasure,
+  splitIntoMonths,
 } from "@townkeep/domain/reporting.js";
+import difference from "lodash/difference.js";
+import map from "lodash/map.js";
 import sum from "lodash/sum.js";
+import union from "lodash/union.js";
 
 import { selectPage } from "../../db/pagination.js";
-import { getSeqRange } from "../../db/searchIndex.js";
-import { getStatement } from "../../db/statements.js";
-import { NO_VALUE } from "../costs/ledgerBlocks.js";
-import { getAssetLabels, getMemberLabels } from "../namesakes.js";
-import { getRecordNameSql } from "../workOrders/orderFieldSql.js";
-import { createSums } from "./reportSums.js";
-import { listOrderShares, scanLedger } from "./scanLedger.js";
-
-const ASSET_NAME =
-  "iif(instr(name, tag) = 0, name || ' (' || tag || ')', name)";
-
-const LABEL_QUERIES = { assignee: getMemberLabels, asset: getAssetLabels };
-
-/** The SQL of the name of the row whose key is `keySql`. */
-function buildRowName(groupBy, keySql) {
-  if (groupBy === "asset")
-    return `(SELECT ${ASSET_NAME} FROM assets WHERE id = ${keySql})`;
-  const resource =
-    groupBy === "assignee" ? "members" : FIELDS_BY_GROUPING[groupBy]?.resource;
-  return resource ? getRecordNameSql({ resource }, keySql) : "NULL";
-}
-
-// There can be thousands of rows, and two JSON texts are parsed faster than that many are fetched.
-function buildSelectKeysAndNames(groupBy) {
-  if (groupBy === "asset") {
-    return `SELECT json_group_array(a.id), json_group_array(${ASSET_NAME})
-      FROM json_each(@numbersJson) n LEFT JOIN assets a ON a.seq = CAST(@minSeq AS INTEGER) - 1 + nullif(n.value, ${NO_VALUE})`;
-  }
-  return `SELECT json_group_array(k.key), json_group_array(${buildRowName(groupBy, "k.key")})
-    FROM json_each(@numbersJson) n LEFT JOIN ledger_keys k ON k.number = n.value`;
-}
-
-/** The groups that count an order, or that have a response figure under that measure. */
-function listKeyedGroups(
-  db,
-  orgId,
-  { groupBy, measures },
-  { sumsByKeyNumber },
-) {
-  const hasResponseRows = measures.includes("response");
-  // In ascending order, so that the assets are read in the order of their table.
-  const keyNumbers = new Int32Array(sumsByKeyNumber.keys()).sort();
-  const [keys, names] = getStatement(db, buildSelectKeysAndNames(groupBy))
-    .raw()
-    .get({ ...getSeqRange(db, orgId), numbersJson: `[${keyNumbers}]` })
-    .map((json) => JSON.parse(json));
-  return keys
-    .map((key, index) => {
-      const group = sumsByKeyNumber.get(keyNumbers[index]);
-      group.key = key ?? "none";
-      group.name = names[index];
-      return group;
-    })
-    .filter(({ count }) => count > 0 || hasResponseRows);
-}
-
-function listMonthGroups({ monthKeys, sumsByKeyNumber }) {
-  return monthKeys.map((key, index) =>
-    Object.assign(sumsByKeyNumber.get(index) ?? createSums(index), { key }),
-  );
-}
-
-/** An empty group for each of `requiredKeys` that `groups` lack. */
-function listMissingGroups(db, groupBy, groups, requiredKeys) {
-  if (requiredKeys.length === 0) return [];
-  const missingKeys = new Set(requiredKeys);
-  for (const { key } of groups) missingKeys.delete(key);
-  const sql = `SELECT k.value AS key, ${buildRowName(groupBy, "k.value")} AS name FROM json_each(?) k`;
-  return getStatement(db, sql)
-    .all(JSON.stringify([...missingKeys]))
-    .map((row) => Object.assign(createSums(), row));
-}
-
-/** Renames the groups that would otherwise read the same. */
-function labelNamesakeGroups(db, orgId, groupBy, groups) {
-  const getLabels = LABEL_QUERIES[groupBy];
-  const names = groups.map(({ key, name }) => name?.toLowerCase() ?? key);
-  if (!getLabels || new Set(names).size === groups.length) return;
-  const labels = getLabels(db, orgId);
-  for (const group of groups) group.name = labels.get(group.key) ?? group.name;
-}
+import { selectRows } from "../../db/statements.js";
+import { CENTS_COLUMNS, COST_CENTS } from "../costs/costLineSql.js";
+import {
+  assignKeysAndNames,
+  assignUnits,
+  labelNamesakeGroups,
+  listRowNames,
+} from "./reportNames.js";
+import {
+  buildShareParams,
+  buildShareParts,
+  describeGrouping,
+} from "./reportShares.js";
+import {
+  addGroupSums,
+  createSums,
+  listGroupSums,
+  selectDistinctSums,
+} from "./reportSums.js";
 
 /** Sets `hourHundredths` on each of `shares`, so that they add up to `totalHundredths`, and returns that. */
 function assignHours(shares, totalHundredths) {
@@ -97,50 +40,97 @@ function assignHours(shares, totalHundredths) {
   return sum(hundredths);
 }
 
-/**
- * `{ groups, totalSums }`, as createSums describes them. A group is one row, with its `key` and `name`.
- * Every month and each of `requiredKeys` has one.
- */
-export function sumReport(db, organization, query, requiredKeys = []) {
-  const { groupBy } = query;
-  const scan = scanLedger(db, organization, query);
-  const scannedGroups =
-    groupBy === "month"
-      ? listMonthGroups(scan)
-      : listKeyedGroups(db, organization.id, query, scan);
-  const groups = scannedGroups.concat(
-    listMissingGroups(db, groupBy, scannedGroups, requiredKeys),
-  );
-  labelNamesakeGroups(db, organization.id, groupBy, groups);
-  const { totalSums } = scan;
-  totalSums.hourHundredths = assignHours(groups);
-  return { groups, totalSums };
+// The default measures have every figure, but no row for a group that has only a response figure.
+function hasRow({ count, dueCount, responseSeconds }, { measures }) {
+  if (count > 0) return true;
+  return measures.includes("response") && dueCount + responseSeconds.length > 0;
 }
 
-/** A page of the orders behind the row `query.key`, each with its `share` of it. Costliest first. */
+/**
+ * `{ groups, total }`, each with the fields of createSums and `hourHundredths`. A group is one row, with
+ * its `key` and `name`. Every month and each of `requiredKeys` has one.
+ */
+export function sumReport(db, { id: orgId }, query, requiredKeys = []) {
+  const { groupBy } = query;
+  const groupSums = listGroupSums(db, orgId, query);
+  const total = addGroupSums(query, groupSums);
+  const groups = groupSums.filter((group) => hasRow(group, query));
+  assignKeysAndNames(db, groupBy, groups);
+  const monthKeys =
+    groupBy === "month" ? map(splitIntoMonths(query), "month") : [];
+  const missingKeys = difference(
+    union(requiredKeys, monthKeys),
+    map(groups, "key"),
+  );
+  for (const row of listRowNames(db, groupBy, missingKeys))
+    groups.push({ ...createSums(), ...row });
+  labelNamesakeGroups(db, orgId, groupBy, groups);
+  total.hourHundredths = assignHours(groups);
+
+  if (hasReportMeasure(query, "quantity"))
+    assignUnits(db, orgId, [...groups, total]);
+  if (groupBy in FIELDS_BY_GROUPING) return { groups, total };
+  const hasQuantity = total.unit !== undefined;
+  return {
+    groups,
+    total: {
+      ...total,
+      ...selectDistinctSums(db, orgId, query, { hasQuantity }),
+    },
+  };
+}
+
+/** Selects the `seq`, cents and `labor_ms` of each order that the row `@groupKey` counts. */
+function buildRowShares(query) {
+  const grouping = describeGrouping(query.groupBy);
+  return buildShareParts(grouping, query)
+    .map(
+      (
+        shares,
+      ) => `SELECT work_order_seq AS seq, ${CENTS_COLUMNS.join(", ")}, labor_ms
+                   FROM (${shares}) WHERE ${grouping.groupColumn} = @groupKey AND counts_order`,
+    )
+    .join(" UNION ALL ");
+}
+
+/** A page of the orders behind the row `query.key`, each with its share of it. Costliest first. */
 export function listReportRowOrders(db, organization, query) {
-  const { groups } = sumReport(db, organization, query);
+  const { groups } = sumReport(db, organization, {
+    ...query,
+    measures: ["hours"],
+  });
   const group = groups.find(({ key }) => key === query.key);
   if (!group) return { items: [], nextCursor: null };
-  const shares = listOrderShares(db, organization, query, group.keyNumber);
+
+  const sql = buildRowShares(query);
+  const params = {
+    ...buildShareParams(organization.id, query),
+    groupKey: group.groupKey,
+  };
+  const shares = selectRows(
+    db,
+    `SELECT seq AS key, labor_ms AS laborMs FROM (${sql})`,
+    params,
+  );
   assignHours(shares, group.hourHundredths);
-  const sharesBySeq = new Map(shares.map((share) => [share.key, share]));
-  const costs = shares.map(({ key, cents }) => [key, sum(cents)]);
+  const hoursBySeq = new Map(
+    shares.map((share) => [share.key, share.hourHundredths]),
+  );
   return selectPage(
     db,
     {
       select: `
-        SELECT w.seq, w.id, w.number, w.title, w.category, w.status, w.cost_total_cents / 100.0 AS costTotal,
-               cost.value AS costCents
-        FROM json_each(@costsJson) cost CROSS JOIN work_orders w ON w.seq = CAST(cost.key AS INTEGER)`,
+        SELECT s.*, ${COST_CENTS} AS costCents, 1 AS count, w.id, w.number, w.title, w.category, w.status,
+               w.cost_total_cents / 100.0 AS costTotal
+        FROM (${sql}) s CROSS JOIN work_orders w ON w.seq = s.seq`,
       conditions: ["w.org_id = @orgId"],
-      params: {
-        orgId: organization.id,
-        costsJson: JSON.stringify(Object.fromEntries(costs)),
-      },
-      sortKeys: { costCents: "cost.value", number: "w.number" },
+      params,
+      sortKeys: { costCents: COST_CENTS, number: "w.number" },
       descending: true,
-      mapRow: (order) => ({ ...order, share: sharesBySeq.get(order.seq) }),
+      mapRow: (order) => ({
+        ...order,
+        hourHundredths: hoursBySeq.get(order.seq),
+      }),
     },
     query,
   );
