@@ -25,7 +25,9 @@ const MIN_YEAR = 1900;
 const MAX_YEAR = 2200;
 const YEAR_MESSAGE = `Enter a year from ${MIN_YEAR} to ${MAX_YEAR}.`;
 
-function hasSupportedYear(isoText) {
+const filledSchemas = new WeakMap();
+
+export function hasSupportedYear(isoText) {
   const year = Number(isoText.slice(0, 4));
   return year >= MIN_YEAR && year <= MAX_YEAR;
 }
@@ -44,7 +46,15 @@ function convertTextToNumber(value, context) {
 
 /** Lets a field be omitted, null or blank. Blank text becomes null. */
 export function allowBlank(schema) {
-  return z.preprocess(convertBlankToNull, schema.nullable()).optional();
+  const blankableSchema = z.preprocess(convertBlankToNull, schema.nullable());
+  filledSchemas.set(blankableSchema, schema);
+  return blankableSchema.optional();
+}
+
+/** `schema` without `optional` and allowBlank, which is several times faster for a value that is known to be filled. */
+export function getFilledSchema(schema) {
+  if (schema instanceof z.ZodOptional) return getFilledSchema(schema.unwrap());
+  return filledSchemas.get(schema) ?? schema;
 }
 
 export function createTextSchema(
@@ -154,11 +164,6 @@ function createCoordinateSchema(name, limit) {
 
 export const latitudeSchema = createCoordinateSchema("Latitude", 90);
 export const longitudeSchema = createCoordinateSchema("Longitude", 180);
-
-/** For text that is known to be an ISO 8601 date or timestamp. */
-export const supportedYearSchema = z
-  .string()
-  .refine(hasSupportedYear, YEAR_MESSAGE);
 
 export const dateSchema = z
   .string({ message: "Enter a date." })

@@ -9,9 +9,8 @@ const MAX_CACHED_STATEMENTS = 500;
 const ROWS_PER_INSERT = 250;
 
 const statementsByConnection = new WeakMap();
-const fieldNamesByStatement = new WeakMap();
+const blankRowsByStatement = new WeakMap();
 const toColumnName = memoizeBounded(snakeCase);
-const toJsonColumnName = memoizeBounded((name) => `${snakeCase(name)}_json`);
 
 /** Returns the cached prepared statement for `sql`, which must hold no user input. */
 export function getStatement(db, sql) {
@@ -28,15 +27,17 @@ export function getStatement(db, sql) {
 /** Like `statement.all`, but builds the row objects in JavaScript, which takes a quarter less time. */
 export function selectRows(db, sql, ...params) {
   const statement = getStatement(db, sql).raw();
-  if (!fieldNamesByStatement.has(statement))
-    fieldNamesByStatement.set(
+  if (!blankRowsByStatement.has(statement))
+    blankRowsByStatement.set(
       statement,
-      statement.columns().map(({ name }) => name),
+      Object.fromEntries(statement.columns().map(({ name }) => [name, null])),
     );
-  const fieldNames = fieldNamesByStatement.get(statement);
+  const blankRow = blankRowsByStatement.get(statement);
+  const fieldNames = Object.keys(blankRow);
 
   return statement.all(...params).map((values) => {
-    const row = {};
+    // An object that gains many keys one by one becomes a hash table in V8.
+    const row = { ...blankRow };
     for (let index = 0; index < values.length; index += 1)
       row[fieldNames[index]] = values[index];
     return row;
@@ -44,21 +45,29 @@ export function selectRows(db, sql, ...params) {
 }
 
 // An array or object is stored as JSON in the column `<name>_json`, and a boolean as 0 or 1.
-function toColumnsAndValues(record) {
-  const columns = [];
-  const values = [];
-  for (const fieldName of Object.keys(record)) {
-    const value = record[fieldName];
-    if (value === undefined) continue;
-    if (typeof value === "object" && value !== null) {
-      columns.push(toJsonColumnName(fieldName));
-      values.push(JSON.stringify(value));
-    } else {
-      columns.push(toColumnName(fieldName));
-      values.push(typeof value === "boolean" ? Number(value) : value);
-    }
-  }
-  return { columns, values };
+function getStorageType(value) {
+  if (value === undefined) return "omitted";
+  return typeof value === "object" && value !== null ? "json" : "plain";
+}
+
+function listColumns(record) {
+  return Object.entries(record)
+    .filter(([, value]) => value !== undefined)
+    .map(
+      ([name, value]) =>
+        `${toColumnName(name)}${getStorageType(value) === "json" ? "_json" : ""}`,
+    );
+}
+
+function toColumnValue(value) {
+  if (getStorageType(value) === "json") return JSON.stringify(value);
+  return typeof value === "boolean" ? Number(value) : value;
+}
+
+function listColumnValues(record) {
+  return Object.values(record)
+    .filter((value) => value !== undefined)
+    .map(toColumnValue);
 }
 
 /** Creates the inverse mapping for selected rows. It changes the row in place and passes undefined through. */
@@ -73,51 +82,51 @@ export function createRowMapper({ jsonFields = [], booleanFields = [] }) {
   };
 }
 
-function getInsertStatement(db, tableName, columns, rowCount) {
+/** All `records` must have the columns of the first. */
+function runInsert(db, tableName, records) {
+  const columns = listColumns(records[0]);
   const placeholders = `(${columns.map(() => "?").join(", ")})`;
   return getStatement(
     db,
-    `INSERT INTO ${tableName} (${columns.join(", ")}) VALUES ${Array(rowCount).fill(placeholders).join(", ")}`,
-  );
+    `INSERT INTO ${tableName} (${columns.join(", ")}) VALUES ${records.map(() => placeholders).join(", ")}`,
+  ).run(...records.map(listColumnValues));
 }
 
 /** Inserts `record`, whose camelCase keys name the columns, and returns the new rowid. */
 export function insertRow(db, tableName, record) {
-  const { columns, values } = toColumnsAndValues(record);
-  return getInsertStatement(db, tableName, columns, 1).run(values)
-    .lastInsertRowid;
+  return runInsert(db, tableName, [record]).lastInsertRowid;
 }
 
-function hasColumns(row, columns) {
-  return (
-    row.columns.length === columns.length &&
-    row.columns.every((column, index) => column === columns[index])
-  );
+function haveSameColumns(records) {
+  const firstNames = Object.keys(records[0]);
+  const firstTypes = Object.values(records[0]).map(getStorageType);
+  return records.every((record) => {
+    const names = Object.keys(record);
+    return (
+      names.length === firstNames.length &&
+      Object.values(record).every(
+        (value, index) =>
+          names[index] === firstNames[index] &&
+          getStorageType(value) === firstTypes[index],
+      )
+    );
+  });
 }
 
 /** insertRow for each of `records`, in order. Rows that share a statement open and journal each index once. */
 export function insertRows(db, tableName, records) {
   for (const batch of chunk(records, ROWS_PER_INSERT)) {
-    const rows = batch.map(toColumnsAndValues);
-    const [{ columns }] = rows;
-    const canShareStatement =
-      rows.length === ROWS_PER_INSERT &&
-      rows.every((row) => hasColumns(row, columns));
-    if (canShareStatement)
-      getInsertStatement(db, tableName, columns, rows.length).run(
-        ...rows.map(({ values }) => values),
-      );
-    else
-      for (const row of rows)
-        getInsertStatement(db, tableName, row.columns, 1).run(row.values);
+    if (batch.length === ROWS_PER_INSERT && haveSameColumns(batch))
+      runInsert(db, tableName, batch);
+    else for (const record of batch) insertRow(db, tableName, record);
   }
 }
 
 /** Sets the columns named by the camelCase keys of `changes` on one organization's row. */
 export function updateRow(db, tableName, { orgId, id }, changes) {
-  const { columns, values } = toColumnsAndValues(changes);
+  const columns = listColumns(changes);
   if (columns.length === 0) return;
   const assignments = columns.map((column) => `${column} = ?`);
   const sql = `UPDATE ${tableName} SET ${assignments.join(", ")} WHERE org_id = ? AND id = ?`;
-  getStatement(db, sql).run(values, orgId, id);
+  getStatement(db, sql).run(listColumnValues(changes), orgId, id);
 }

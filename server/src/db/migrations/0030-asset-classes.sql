@@ -41,14 +41,7 @@ CREATE TABLE asset_values (
 -- Classes may share a key and its values, as signs and poles share a material.
 CREATE INDEX asset_values_by_class ON asset_values (org_seq, field_key, value, asset_class_id, asset_name, asset_seq);
 
-CREATE TRIGGER assets_after_attributes_insert AFTER INSERT ON assets
-WHEN new.attributes_json <> '{}'
-BEGIN
-  INSERT INTO asset_values
-  SELECT (SELECT seq FROM organizations WHERE id = new.org_id), key, CAST(value AS TEXT), new.name, new.seq, new.class_id
-  FROM json_each(new.attributes_json);
-END;
-
+-- queries/assets/assetValues.js handles inserted and deleted assets.
 CREATE TRIGGER assets_after_attributes_update AFTER UPDATE OF name, class_id, attributes_json ON assets
 BEGIN
   DELETE FROM asset_values
@@ -59,15 +52,6 @@ BEGIN
   INSERT INTO asset_values
   SELECT (SELECT seq FROM organizations WHERE id = new.org_id), key, CAST(value AS TEXT), new.name, new.seq, new.class_id
   FROM json_each(new.attributes_json);
-END;
-
-CREATE TRIGGER assets_after_delete AFTER DELETE ON assets
-BEGIN
-  DELETE FROM asset_values
-  WHERE (org_seq, field_key, value, asset_name, asset_seq) IN (
-    SELECT o.seq, CAST(j.key AS TEXT), CAST(j.value AS TEXT), CAST(old.name AS TEXT), CAST(old.seq AS INTEGER)
-    FROM organizations o, json_each(old.attributes_json) j WHERE o.id = old.org_id
-  );
 END;
 
 CREATE TABLE condition_ratings (

@@ -74,8 +74,8 @@ const TYPE_FIELD = IMPORT_FIELDS.assets.type;
 
 function toStored(db, asset, assetClass) {
   return {
-    ...asset,
     shape: findAssetShape(db, asset.orgId, asset.id),
+    ...asset,
     ...(assetClass && {
       class: assetClass.name,
       ...toKeptValues(asset, assetClass),

@@ -17,6 +17,7 @@ import isNil from "lodash/isNil.js";
 import memoize from "lodash/memoize.js";
 import omitBy from "lodash/omitBy.js";
 import pick from "lodash/pick.js";
+import pickBy from "lodash/pickBy.js";
 import round from "lodash/round.js";
 import sum from "lodash/sum.js";
 import uniq from "lodash/uniq.js";
@@ -201,12 +202,12 @@ export function patchImportedOrder(context, actor, id, changes) {
     { ...findImportedRow(db, id).values, ...changes },
     isNil,
   );
-  const after = updateWorkOrder(
-    db,
-    orgId,
-    id,
+  // An update rewrites the indexes of every column that it names. `before` shows no null `reportedAt`.
+  const changedColumns = pickBy(
     getOrderBuilder(context, orgId)(values, before),
+    (value, name) => name === "reportedAt" || !isEqual(value, before[name]),
   );
+  const after = updateWorkOrder(db, orgId, id, changedColumns);
 
   for (const memberId of before.assigneeIds) {
     if (!after.assigneeIds.includes(memberId))

@@ -9,7 +9,9 @@ import { RECORD_KINDS } from "../kinds/recordKinds.js";
 import { writeProgress } from "../progress.js";
 import { createStaleCheck } from "./staleCheck.js";
 
-const BATCH_SIZE = 1000;
+const NEW_RECORDS_PER_STEP = 1000;
+// A larger batch outlives V8's young generation, which makes its garbage costly to collect.
+const BATCH_SIZE = 250;
 
 // randomUUID returns a tree of joined strings, which takes eight times the memory of this copy.
 function createCompactId() {
@@ -100,13 +102,15 @@ export function* writePlans(baseContext, actor, plans, settings) {
   else if (!isEmpty(keptFields)) newPlans.sort(compareInputsBy(nameField));
   // Ascending ids fill the indexes by id page after page, instead of all over.
   const unusedIds = newPlans.map(createCompactId).sort().reverse();
-  for (const batch of chunk(newPlans, BATCH_SIZE))
-    yield writeStep((context, journal) => {
-      const inputs = batch
-        .filter(confirmPlan)
-        .map(({ input }) => Object.assign({ id: unusedIds.pop() }, input));
-      if (inputs.length > 0) recordKind.createRecords(context, actor, inputs);
-      journal.created[tableName] = inputs.map(({ id }) => id);
-      processedCount += batch.length;
+  for (const stepPlans of chunk(newPlans, NEW_RECORDS_PER_STEP))
+    yield writeStep((context) => {
+      for (const batch of chunk(stepPlans.filter(confirmPlan), BATCH_SIZE)) {
+        const inputs = batch.map(({ input }) =>
+          Object.assign({ id: unusedIds.pop() }, input),
+        );
+        recordKind.createRecords(context, actor, inputs);
+        for (const { id } of inputs) context.noteCreated(tableName, id);
+      }
+      processedCount += stepPlans.length;
     });
 }

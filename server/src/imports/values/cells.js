@@ -26,6 +26,7 @@ export function unescapeText(text) {
     .trim()
     .replace(FORMULA_ESCAPE, "")
     .replace(TEXT_FORMULA, "$1")
+    .trim()
     .normalize();
 }
 

@@ -16,6 +16,7 @@ import {
   updateRow,
 } from "../../db/statements.js";
 import { buildAssetFilter } from "./assetFilter.js";
+import { insertAssetValues } from "./assetValues.js";
 import { writeOrderLedgers } from "../costs/costLedger.js";
 import { listOrderSeqsShowing } from "../workOrders/orderPages.js";
 import { indexOrders } from "../workOrders/workOrderSearch.js";
@@ -147,6 +148,7 @@ export function insertAssets(db, orgId, assets) {
     }),
   );
   insertRows(db, "assets", rows);
+  insertAssetValues(db, firstSeq, firstSeq + rows.length - 1);
   for (const row of rows) indexAsset(db, row);
 }
 

@@ -48,7 +48,7 @@ export function insertRatingRows(db, orgId, ratings) {
   insertRows(
     db,
     "condition_ratings",
-    ratings.map((rating) => ({ ...rating, orgId })),
+    ratings.map((rating) => ({ orgId, ...rating })),
   );
 }
 

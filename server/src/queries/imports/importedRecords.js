@@ -1,6 +1,7 @@
 /** Deletes what an import created, with the data derived from it. Nothing else deletes orders, assets, reports or staff. */
 import { allocateSeq, removeFromIndex } from "../../db/searchIndex.js";
 import { getStatement } from "../../db/statements.js";
+import { deleteAssetValues } from "../assets/assetValues.js";
 import { refreshAssetCondition } from "../assets/conditionRatings.js";
 import { writeCostLedger } from "../costs/costLedger.js";
 import { getNextNumbers, raiseNextNumbers } from "../nextNumbers.js";
@@ -31,6 +32,7 @@ export function deleteImportedRecords(db, orgId, tableName, ids) {
   const { nextWorkOrderNo, nextIssueNo } = getNextNumbers(db, orgId);
   raiseNextNumbers(db, orgId, { nextWorkOrderNo, nextIssueNo });
 
+  if (tableName === "assets") deleteAssetValues(db, ids);
   const seqs = getStatement(
     db,
     `DELETE FROM ${tableName} WHERE +org_id = @orgId AND ${HAS_ID} RETURNING rowid`,
