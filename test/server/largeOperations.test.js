@@ -1,4 +1,4 @@
-/** Operations on more than MAX_INLINE_RECORDS records, which run in a worker thread. */
+/** Operations that are large enough to run in a worker thread. */
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, beforeEach, test } from "node:test";
@@ -6,7 +6,11 @@ import { after, beforeEach, test } from "node:test";
 import { createLogEntrySchema } from "@townkeep/domain/schemas/logEntries.js";
 import { createLogEntry } from "@townkeep/server/src/operations/workLog/logEntries.js";
 import { changeStatus } from "@townkeep/server/src/operations/workOrders/statusChanges.js";
-import { MAX_INLINE_RECORDS } from "@townkeep/server/src/tasks/runOperation.js";
+import {
+  MAX_INLINE_RECORDS,
+  MAX_INLINE_ROWS,
+} from "@townkeep/server/src/tasks/runOperation.js";
+import times from "lodash/times.js";
 
 import { insertManyWorkOrders } from "../support/bulkRecords.js";
 import {
@@ -132,4 +136,26 @@ test("a large assignment of urgent orders mails the assignee a link", async () =
   });
   const { text } = await server.mail.takeMail(worker.email);
   assert.ok(text.includes(`${server.url}/app/`));
+});
+
+test("approving a period of many entries freezes all of their hours", async () => {
+  const entryCount = MAX_INLINE_ROWS + 1;
+  const entry = createLogEntrySchema.parse({
+    workOrderId: workOrderIds[0],
+    ...buildSpan(),
+  });
+  await context.runTransaction(() =>
+    times(entryCount, (index) =>
+      createLogEntry(context, admin.member, {
+        ...entry,
+        workOrderId: workOrderIds[index % ORDER_COUNT],
+      }),
+    ),
+  );
+  const range = { from: "2026-01-11", to: "2026-01-17" };
+
+  await admin.post("/timesheet-approvals", range);
+
+  const { approved, payable } = await admin.get("/timesheets", range);
+  assert.deepEqual([approved, payable.regularHours], [true, entryCount * 2]);
 });

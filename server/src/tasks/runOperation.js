@@ -1,6 +1,7 @@
 /** Runs an operation that can be large: on the request thread, or in a worker when `isLarge`. */
 import { runBulkTransaction } from "../db/bulkTransaction.js";
 import { patchMember } from "../operations/accounts/members.js";
+import { patchAssetClass } from "../operations/assets/assetClasses.js";
 import { bulkEditAssets } from "../operations/assets/assets.js";
 import { patchEquipment } from "../operations/equipment.js";
 import { requireBackingSheet } from "../operations/invoices/backingSheets.js";
@@ -14,17 +15,23 @@ import {
   patchSchedule,
   previewSchedulePatch,
 } from "../operations/planning/schedules.js";
+import { approvePeriod } from "../operations/timesheets/timesheetApprovals.js";
 import { patchWorkOrders } from "../operations/workOrders/workOrderBatches.js";
 
-/** This many orders or entries take about 0.1 s, which is less than starting a worker. */
-export const MAX_INLINE_RECORDS = 100;
+// Up to these sizes, an operation takes about 0.1 s, which is less than starting a worker.
+/** For records whose change also rewrites a ledger or the search index. */
+export const MAX_INLINE_RECORDS = 50;
+/** For rows that are only copied or updated. */
+export const MAX_INLINE_ROWS = 1000;
 
 // A function cannot cross threads, so a worker finds it here by its name.
 const OPERATIONS = {
   applyInvoiceAction,
+  approvePeriod,
   billLateWork,
   bulkEditAssets,
   createInvoice,
+  patchAssetClass,
   patchEquipment,
   patchInvoice,
   patchMember,

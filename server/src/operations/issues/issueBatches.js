@@ -5,7 +5,7 @@ import chunk from "lodash/chunk.js";
 import { findIssue } from "../../queries/issues/issues.js";
 import { convertIssue } from "./triage.js";
 
-const ISSUES_PER_TRANSACTION = 40;
+const ISSUES_PER_TRANSACTION = 20;
 
 /** `{ reason, message }` if the report cannot be converted with `fields`. */
 function findConversionProblem(issue, fields, requirePin) {

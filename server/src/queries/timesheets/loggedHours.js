@@ -72,6 +72,13 @@ export function listHourRecords(db, organization, range, memberId) {
   };
 }
 
+/** Takes `from` and `to` as UTC dates. */
+export function estimateEntryCount(db, orgId, { from, to }) {
+  const sql = `SELECT count(*) FROM members m CROSS JOIN log_entries r ON r.member_id = m.id
+               WHERE m.org_id = ? AND r.start_at BETWEEN ? AND ?`;
+  return getStatement(db, sql).pluck().get(orgId, from, addDays(to, 1));
+}
+
 /** `{ logEntries, otherHours }` that are in timesheet_changes and still exist. */
 export function listChangedRecords(db, organization) {
   return selectRecords(db, organization, (tableName) => ({

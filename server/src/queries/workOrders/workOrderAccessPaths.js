@@ -77,11 +77,13 @@ export function isNewestFirst({ sort }) {
   return !sort || sort === "newest";
 }
 
-/** Null when the table or the search index already has the rows in the order that is asked for. */
+/** Null when the table or the search index is the better path. */
 function chooseSecondaryPath(query) {
   const hasDueRange = query.dueFrom || query.dueTo;
   const hasRange = hasDueRange || query.bbox;
   if (isNewestFirst(query) && !hasRange) return null;
+  // A project does not grow with the town, and a past one lies deep in every other index.
+  if (query.projectId && !query.isUnfinishedOnly) return null;
   if (query.sort === "dueDate" && !hasRange) return DUE_DATE_PATH;
 
   if (query.assigneeId) return ASSIGNEE_PATH;

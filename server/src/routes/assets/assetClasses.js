@@ -20,6 +20,7 @@ import {
   findAssetClass,
   listAssetClasses,
 } from "../../queries/assets/assetClasses.js";
+import { MAX_INLINE_ROWS, runSizedWrite } from "../../tasks/runOperation.js";
 import { sendCreateResult } from "../../utils/responses.js";
 
 export function createAssetClassesRouter(context) {
@@ -56,10 +57,15 @@ export function createAssetClassesRouter(context) {
 
   router.patch("/:id", requireOffice, async (req, res) => {
     const patch = parseInput(patchAssetClassSchema, req.body);
+    const changedAssetCount = patch.type
+      ? countClassAssets(db, req.member.orgId, req.params.id)
+      : 0;
     res.json(
-      await runTransaction(() =>
-        patchAssetClass(context, req.member, req.params.id, patch),
-      ),
+      await runSizedWrite(context, {
+        operation: patchAssetClass,
+        args: [req.member, req.params.id, patch],
+        isLarge: changedAssetCount > MAX_INLINE_ROWS,
+      }),
     );
   });
 

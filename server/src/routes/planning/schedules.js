@@ -1,7 +1,6 @@
 import { randomUUID } from "node:crypto";
 
 import { requireRecord } from "@townkeep/domain/errors.js";
-import { MAX_ASSETS_PER_SCHEDULE } from "@townkeep/domain/limits.js";
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { buildListQuerySchema } from "@townkeep/domain/schemas/queryParameters.js";
 import {
@@ -33,7 +32,11 @@ import {
   findSchedule,
   listSchedules,
 } from "../../queries/planning/schedules.js";
-import { runSizedRead, runSizedWrite } from "../../tasks/runOperation.js";
+import {
+  MAX_INLINE_ROWS,
+  runSizedRead,
+  runSizedWrite,
+} from "../../tasks/runOperation.js";
 import { sendCreateResult } from "../../utils/responses.js";
 
 const listQuerySchema = buildListQuerySchema();
@@ -48,10 +51,9 @@ export function createSchedulesRouter(context) {
     return presentScheduleDetail(db, schedule, getToday(context, orgId));
   }
 
-  // Planning a change reads the round's orders, and only a class has more of them than a list of assets.
   function hasLargeRound({ member, params }) {
     const schedule = requireRecord(findSchedule(db, member.orgId, params.id));
-    return listCoveredAssetIds(db, schedule).length > MAX_ASSETS_PER_SCHEDULE;
+    return listCoveredAssetIds(db, schedule).length > MAX_INLINE_ROWS;
   }
 
   router.get("/", (req, res) => {

@@ -28,6 +28,8 @@ import {
   listAllApprovals,
   listApprovals,
 } from "../../queries/timesheets/approvals.js";
+import { estimateEntryCount } from "../../queries/timesheets/loggedHours.js";
+import { MAX_INLINE_ROWS, runSizedWrite } from "../../tasks/runOperation.js";
 import { RUN_TIMESHEET_TASK } from "../../tasks/runTimesheet.js";
 import { WRITE_TIMESHEET_TASK } from "../../tasks/writeTimesheet.js";
 import { sendCreateResult } from "../../utils/responses.js";
@@ -113,10 +115,13 @@ export function createTimesheetApprovalsRouter(context) {
 
   router.post("/", async (req, res) => {
     const input = parseInput(createApprovalSchema, req.body);
-    sendCreateResult(
-      res,
-      await runTransaction(() => approvePeriod(context, req.member, input)),
-    );
+    const result = await runSizedWrite(context, {
+      operation: approvePeriod,
+      args: [req.member, input],
+      isLarge:
+        estimateEntryCount(db, req.member.orgId, input) > MAX_INLINE_ROWS,
+    });
+    sendCreateResult(res, result);
   });
 
   router.delete(
