@@ -6,7 +6,7 @@ import MemberPickerSheet from "../records/MemberPickerSheet";
 import ChipsField from "./ChipsField";
 
 const LOAD_FAILURE_HINT =
-  "The staff list could not be loaded. Check your signal: it appears here by itself.";
+  "The staff list could not be loaded. Townkeep keeps trying.";
 
 /** A ChipsField of the staff, field workers first. A deactivated member shows only while still selected. */
 export default function MembersField({ control, name, hint, ...chipsProps }) {

@@ -9,7 +9,10 @@ import { space } from "../../constants/spacing";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useOfflineReadiness } from "../../hooks/useOfflineReadiness";
 import { useIsOffline, useSession } from "../../hooks/useSession";
-import { useOutboxItems } from "../../hooks/workOrders/useWorkOrders";
+import {
+  useAssignedWorkOrders,
+  useOutboxItems,
+} from "../../hooks/workOrders/useWorkOrders";
 import NotificationBell from "../layout/NotificationBell";
 import HeroCard from "../ui/HeroCard";
 import IconButton from "../ui/IconButton";
@@ -27,6 +30,7 @@ function SyncSummary() {
   const isOffline = useIsOffline();
   const readiness = useOfflineReadiness();
   const isReady = readiness === "ready";
+  const hasFetchFailed = Boolean(useAssignedWorkOrders().query.error);
   const unsentCount = useOutboxItems().length;
 
   function getMessage() {
@@ -38,6 +42,7 @@ function SyncSummary() {
       return readiness === "missingOrders"
         ? "Connect once to fetch your work"
         : "Working without a signal";
+    if (hasFetchFailed && !isReady) return "Not ready to work offline yet";
     if (readiness === "missingPhotos") return "Fetching residents' photos…";
     return isReady
       ? "All work sent. Ready to work offline."
@@ -65,7 +70,7 @@ export default memo(function FieldHero() {
   const { organization } = useSession();
   const isWide = useIsWide();
   return (
-    <HeroCard style={styles.hero}>
+    <HeroCard style={[styles.hero, isWide && styles.wideHero]}>
       {!isWide && (
         <Row spread style={styles.topRow}>
           <IconButton
@@ -88,6 +93,7 @@ export default memo(function FieldHero() {
 
 const styles = StyleSheet.create({
   hero: { gap: space.md },
+  wideHero: { marginTop: space.md },
   topRow: { margin: -space.xs },
   strip: {
     padding: space.md,

@@ -20,7 +20,7 @@ export default function ProgressBar({
       aria-valuenow={percent}
       style={[styles.track, { width }]}
     >
-      <View style={[styles.fill, { width: `${percent}%` }]} />
+      {count > 0 && <View style={[styles.fill, { width: `${percent}%` }]} />}
     </View>
   );
 }

@@ -46,10 +46,13 @@ function AssetFinder({ navigation, params }) {
       )}
     </>
   );
+  const nearbyTitle = positionQuery.data
+    ? "No assets near you"
+    : "Search for an asset";
   const empty = (
     <EmptyCard
       icon="cube-outline"
-      title={params.q ? "Nothing matches" : "No assets near you"}
+      title={params.q ? "Nothing matches" : nearbyTitle}
       message="Search for its tag. If it is not in the register, add it."
     />
   );

@@ -94,7 +94,7 @@ testScreen(
     await press("Approve");
 
     await findText(/changed after you opened it/);
-    await findLabeled("Ana Field, Wed, Jan 14: 8 other");
+    await findLabeled("Ana Field, Wed, Jan 14: 8 V · 8 other");
   },
 );
 
