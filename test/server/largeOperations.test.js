@@ -1,23 +1,28 @@
 /** Operations that are large enough to run in a worker thread. */
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
-import { after, beforeEach, test } from "node:test";
+import { after, before, beforeEach, describe, test } from "node:test";
 
+import { addDays } from "@townkeep/domain/calendar.js";
 import { createLogEntrySchema } from "@townkeep/domain/schemas/logEntries.js";
 import { createLogEntry } from "@townkeep/server/src/operations/workLog/logEntries.js";
 import { changeStatus } from "@townkeep/server/src/operations/workOrders/statusChanges.js";
+import { insertAssets } from "@townkeep/server/src/queries/assets/assets.js";
 import {
   MAX_INLINE_RECORDS,
+  MAX_INLINE_ROUND_SIZE,
   MAX_INLINE_ROWS,
 } from "@townkeep/server/src/tasks/runOperation.js";
 import times from "lodash/times.js";
 
+import { createAssetClass } from "../support/assetFactories.js";
 import { insertManyWorkOrders } from "../support/bulkRecords.js";
 import {
   buildSpan,
   createAdmin,
   createStaffClient,
   getWorkOrder,
+  TEST_POSITION,
 } from "../support/factories.js";
 import { createInvoice } from "../support/financeFactories.js";
 import { startTestServer } from "../support/testServer.js";
@@ -158,4 +163,63 @@ test("approving a period of many entries freezes all of their hours", async () =
 
   const { approved, payable } = await admin.get("/timesheets", range);
   assert.deepEqual([approved, payable.regularHours], [true, entryCount * 2]);
+});
+
+describe("a large class with a schedule", () => {
+  const assetCount = MAX_INLINE_ROUND_SIZE + 1;
+  let owner;
+  let classId;
+  let schedulePath;
+
+  before(async () => {
+    owner = await createAdmin(server);
+    classId = (await createAssetClass(owner, { type: "other" })).id;
+    const now = context.clock.now();
+    const assets = times(assetCount, () => ({
+      id: randomUUID(),
+      name: "Hydrant",
+      type: "other",
+      classId,
+      ...TEST_POSITION,
+      archived: false,
+      createdAt: now,
+      updatedAt: now,
+    }));
+    await context.runTransaction(() =>
+      insertAssets(context.db, owner.organization.id, assets),
+    );
+    const { id } = await owner.post("/schedules", {
+      title: "Inspection",
+      category: "other",
+      priority: "normal",
+      assetClassId: classId,
+      every: { count: 1, unit: "year" },
+      firstDueDate: addDays(now.slice(0, 10), 100),
+      leadDays: 7,
+    });
+    schedulePath = `/schedules/${id}`;
+  });
+
+  test("the schedule's page counts the orders of a round", async () => {
+    assert.equal((await owner.get(schedulePath)).ordersPerRound, assetCount);
+  });
+
+  test("a preview counts the orders that an edit would create", async () => {
+    const { created } = await owner.post(`${schedulePath}/preview`, {
+      firstDueDate: addDays(context.clock.now().slice(0, 10), 2),
+    });
+    assert.equal(created[0].count, assetCount);
+  });
+
+  test("the list shows an edit of the schedule", async () => {
+    await owner.patch(schedulePath, { title: "Flushing" });
+    const { items } = await owner.get("/schedules");
+    assert.equal(items[0].title, "Flushing");
+  });
+
+  test("every asset takes the class's new type", async () => {
+    await owner.patch(`/asset-classes/${classId}`, { type: "lighting" });
+    const { count } = await owner.get("/assets/summary", { type: "lighting" });
+    assert.equal(count, assetCount);
+  });
 });

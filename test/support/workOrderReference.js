@@ -5,6 +5,13 @@ import orderBy from "lodash/orderBy.js";
 
 const PRIORITY_RANKS = { urgent: 0, high: 1, normal: 2, low: 3 };
 
+const getPriorityRank = (order) => PRIORITY_RANKS[order.priority];
+const getDueDateKey = (order) => order.dueDate ?? "9999-12-31";
+const SORT_KEYS = {
+  priority: [getPriorityRank, getDueDateKey],
+  dueDate: [getDueDateKey, getPriorityRank],
+};
+
 function isWithinBox({ lat, lng }, bbox) {
   const [west, south, east, north] = bbox.split(",").map(Number);
   return lat >= south && lat <= north && lng >= west && lng <= east;
@@ -28,6 +35,7 @@ const PREDICATES = {
   assigneeId: (order, id) => order.assigneeIds.includes(id),
   assetId: (order, id) => order.assetId === id,
   scheduleId: (order, id) => order.scheduleId === id,
+  workTypeId: (order, id) => order.workTypeId === id,
   from: (order, date, { timeZone }) =>
     getLocalDate(order.createdAt, timeZone) >= date,
   to: (order, date, { timeZone }) =>
@@ -50,13 +58,12 @@ export function selectExpectedOrders(orders, { sort, ...filters }, calendar) {
     ),
   );
   const isOtherNumber = (order) => String(order.number) !== filters.q;
-  if (sort !== "priority")
+  if (!SORT_KEYS[sort])
     return orderBy(matches, [isOtherNumber, "number"], ["asc", "desc"]);
   return orderBy(matches, [
     isOtherNumber,
     (order) => !isUnfinished(order),
-    (order) => PRIORITY_RANKS[order.priority],
-    (order) => order.dueDate ?? "9999-12-31",
+    ...SORT_KEYS[sort],
     "number",
   ]);
 }

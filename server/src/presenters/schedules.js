@@ -10,8 +10,8 @@ import pick from "lodash/pick.js";
 import { findAsset } from "../queries/assets/assets.js";
 import { getAssigneesById } from "../queries/accounts/members.js";
 import {
+  countCoveredAssets,
   findAdjacentPeriods,
-  listCoveredAssetIds,
   listRunOrderIds,
   summarizeRound,
 } from "../queries/planning/scheduleOrders.js";
@@ -19,7 +19,7 @@ import { countScheduleTasks } from "../queries/planning/scheduleTasks.js";
 import { findWorkOrder } from "../queries/workOrders/workOrders.js";
 import { presentWorkOrders } from "./workOrders.js";
 
-export function presentSchedule(db, schedule, today) {
+function presentSchedule(db, schedule, today) {
   const rounds = findAdjacentPeriods(db, schedule, today).map(
     (period) => period && summarizeRound(db, schedule, period),
   );
@@ -31,12 +31,16 @@ export function presentSchedule(db, schedule, today) {
   };
 }
 
-export function presentScheduleDetail(db, schedule, today) {
+export function presentSchedules({ db }, schedules, today) {
+  return schedules.map((schedule) => presentSchedule(db, schedule, today));
+}
+
+export function presentScheduleDetail({ db }, schedule, today) {
   const { orgId, assetIds, assigneeIds } = schedule;
   const assigneesById = getAssigneesById(db, orgId, assigneeIds);
   return {
     ...presentSchedule(db, schedule, today),
-    ordersPerRound: listCoveredAssetIds(db, schedule).length,
+    ordersPerRound: countCoveredAssets(db, schedule),
     assets: assetIds.map((id) =>
       pick(findAsset(db, orgId, id), [
         "id",

@@ -17,12 +17,18 @@ import {
 } from "../operations/planning/schedules.js";
 import { approvePeriod } from "../operations/timesheets/timesheetApprovals.js";
 import { patchWorkOrders } from "../operations/workOrders/workOrderBatches.js";
+import {
+  presentScheduleDetail,
+  presentSchedules,
+} from "../presenters/schedules.js";
 
 // Up to these sizes, an operation takes about 0.1 s, which is less than starting a worker.
 /** For records whose change also rewrites a ledger or the search index. */
 export const MAX_INLINE_RECORDS = 50;
 /** For rows that are only copied or updated. */
 export const MAX_INLINE_ROWS = 1000;
+/** For the orders of a schedule's round, which are only read. */
+export const MAX_INLINE_ROUND_SIZE = 5000;
 
 // A function cannot cross threads, so a worker finds it here by its name.
 const OPERATIONS = {
@@ -37,6 +43,8 @@ const OPERATIONS = {
   patchMember,
   patchSchedule,
   patchWorkOrders,
+  presentScheduleDetail,
+  presentSchedules,
   previewSchedulePatch,
   requireBackingSheet,
 };

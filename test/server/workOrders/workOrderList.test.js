@@ -31,7 +31,7 @@ import {
   selectExpectedOrders,
 } from "../../support/workOrderReference.js";
 
-// Enough that the word "repair" has more matches than the server sorts in memory.
+// Enough that the word "repair" and the work type have more matches than the server sorts in memory.
 const ORDER_COUNT = 1100;
 const CALENDAR = { today: "2026-03-20", timeZone: "America/New_York" };
 const WORLD_BBOX = "-180,-90,180,90";
@@ -48,7 +48,7 @@ const random = seedrandom("work order list");
 const choose = (values) => values[Math.floor(random() * values.length)];
 
 /** Inserted directly, because this many requests would take seconds. */
-function insertRandomOrders(indexes, { assetId, scheduleId }) {
+function insertRandomOrders(indexes, { assetId, scheduleId, workTypeId }) {
   const [workerId, colleagueId] = [
     town.worker.member.id,
     town.colleague.member.id,
@@ -71,6 +71,7 @@ function insertRandomOrders(indexes, { assetId, scheduleId }) {
       lng: -73 + random(),
       assetId: choose([null, null, assetId]),
       scheduleId: choose([null, null, scheduleId]),
+      workTypeId: index % 20 === 0 ? null : workTypeId,
       assigneeIds: choose([
         [],
         [workerId],
@@ -121,6 +122,10 @@ before(async () => {
     leadDays: 0,
     ...TEST_POSITION,
   });
+  const workType = await town.admin.post("/work-types", {
+    name: "Upkeep",
+    category: "road",
+  });
   // In batches, so that the client can drop its idle connections before the server resets them.
   for (const indexes of chunk(times(ORDER_COUNT), 50)) {
     await server.context.runTransaction(() =>
@@ -128,6 +133,7 @@ before(async () => {
         ...insertRandomOrders(indexes, {
           assetId: asset.id,
           scheduleId: schedule.id,
+          workTypeId: workType.id,
         }),
       ),
     );
@@ -145,6 +151,7 @@ before(async () => {
     assigneeId: [town.worker.member.id, town.colleague.member.id],
     assetId: [asset.id],
     scheduleId: [schedule.id],
+    workTypeId: [workType.id],
     from: ["2026-03-08", "2026-02-10"],
     to: ["2026-02-10", "2026-03-08", "2025-01-01"],
     dueFrom: [CALENDAR.today],
@@ -193,7 +200,7 @@ function checkFilterCombinations(check, numRuns) {
   });
 }
 
-for (const sort of ["newest", "priority"]) {
+for (const sort of ["newest", "priority", "dueDate"]) {
   describe(`GET /work-orders?sort=${sort}`, () => {
     test("lists all of the organization's orders and no others", () =>
       assertListMatchesReference(town.admin, { sort }));

@@ -16,7 +16,7 @@ import difference from "lodash/difference.js";
 import { findAssetClass } from "../../queries/assets/assetClasses.js";
 import { findAsset } from "../../queries/assets/assets.js";
 import {
-  listCoveredAssetIds,
+  countCoveredAssets,
   listUnstartedOrderIds,
 } from "../../queries/planning/scheduleOrders.js";
 import {
@@ -53,7 +53,7 @@ function assertAssetsExist({ db }, orgId, assetIds) {
 
 function assertClassWithinLimit({ db }, orgId, assetClassId) {
   requireRecord(findAssetClass(db, orgId, assetClassId));
-  const assetCount = listCoveredAssetIds(db, { orgId, assetClassId }).length;
+  const assetCount = countCoveredAssets(db, { orgId, assetClassId });
   if (assetCount <= MAX_ASSETS_PER_CLASS_SCHEDULE) return;
   throw createFieldError(
     "assetClassId",

@@ -14,18 +14,26 @@ const IS_UNSTARTED = `w.status = 'open'
 
 const ORDERS =
   "schedule_orders s CROSS JOIN work_orders w ON w.id = s.work_order_id";
+const CLASS_ASSETS =
+  "assets WHERE org_id = ? AND class_id = ? AND NOT archived";
 
 /** The schedule's assets that are not archived, or `[null]` for its own pin. */
 export function listCoveredAssetIds(db, { orgId, assetClassId, assetIds }) {
   if (assetClassId) {
-    const sql =
-      "SELECT id FROM assets WHERE org_id = ? AND class_id = ? AND NOT archived ORDER BY seq";
+    const sql = `SELECT id FROM ${CLASS_ASSETS} ORDER BY seq`;
     return getStatement(db, sql).pluck().all(orgId, assetClassId);
   }
   if (assetIds.length === 0) return [null];
   const sql = `SELECT a.id FROM json_each(?) ids CROSS JOIN assets a ON a.id = ids.value
                WHERE +a.org_id = ? AND NOT a.archived ORDER BY ids.key`;
   return getStatement(db, sql).pluck().all(JSON.stringify(assetIds), orgId);
+}
+
+export function countCoveredAssets(db, schedule) {
+  const { orgId, assetClassId } = schedule;
+  if (!assetClassId) return listCoveredAssetIds(db, schedule).length;
+  const sql = `SELECT count(*) FROM ${CLASS_ASSETS}`;
+  return getStatement(db, sql).pluck().get(orgId, assetClassId);
 }
 
 export function listAssetIdsWithOrder(db, { orgId, id }, period) {

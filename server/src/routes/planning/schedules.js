@@ -23,17 +23,17 @@ import {
 import { startScheduleTasks } from "../../operations/planning/scheduleTasks.js";
 import { getToday } from "../../operations/shared/getToday.js";
 import {
-  presentSchedule,
   presentScheduleDetail,
   presentScheduleRun,
+  presentSchedules,
 } from "../../presenters/schedules.js";
-import { listCoveredAssetIds } from "../../queries/planning/scheduleOrders.js";
+import { countCoveredAssets } from "../../queries/planning/scheduleOrders.js";
 import {
   findSchedule,
   listSchedules,
 } from "../../queries/planning/schedules.js";
 import {
-  MAX_INLINE_ROWS,
+  MAX_INLINE_ROUND_SIZE,
   runSizedRead,
   runSizedWrite,
 } from "../../tasks/runOperation.js";
@@ -46,32 +46,36 @@ export function createSchedulesRouter(context) {
   const router = Router();
   router.use(requirePermission("manageWorkOrders"));
 
+  const getSchedule = (orgId, id) => requireRecord(findSchedule(db, orgId, id));
+  const hasLargeRound = (schedule) =>
+    countCoveredAssets(db, schedule) > MAX_INLINE_ROUND_SIZE;
+
   function getDetail(orgId, id) {
-    const schedule = requireRecord(findSchedule(db, orgId, id));
-    return presentScheduleDetail(db, schedule, getToday(context, orgId));
+    const schedule = getSchedule(orgId, id);
+    return runSizedRead(context, {
+      operation: presentScheduleDetail,
+      args: [schedule, getToday(context, orgId)],
+      isLarge: hasLargeRound(schedule),
+    });
   }
 
-  function hasLargeRound({ member, params }) {
-    const schedule = requireRecord(findSchedule(db, member.orgId, params.id));
-    return listCoveredAssetIds(db, schedule).length > MAX_INLINE_ROWS;
-  }
-
-  router.get("/", (req, res) => {
+  router.get("/", async (req, res) => {
     const { orgId } = req.member;
-    const today = getToday(context, orgId);
-    const { items, nextCursor } = listSchedules(
+    const page = listSchedules(
       db,
       orgId,
       parseInput(listQuerySchema, req.query),
     );
-    res.json({
-      items: items.map((schedule) => presentSchedule(db, schedule, today)),
-      nextCursor,
+    const items = await runSizedRead(context, {
+      operation: presentSchedules,
+      args: [page.items, getToday(context, orgId)],
+      isLarge: page.items.some(hasLargeRound),
     });
+    res.json({ ...page, items });
   });
 
-  router.get("/:id", (req, res) => {
-    res.json(getDetail(req.member.orgId, req.params.id));
+  router.get("/:id", async (req, res) => {
+    res.json(await getDetail(req.member.orgId, req.params.id));
   });
 
   router.post("/", async (req, res) => {
@@ -79,11 +83,14 @@ export function createSchedulesRouter(context) {
       createScheduleSchema,
       applyScheduleDefaults(context, req.member.orgId, req.body),
     );
-    const result = await runTransaction(() =>
+    const { record, created } = await runTransaction(() =>
       createSchedule(context, req.member, input),
     );
-    await startScheduleTasks(context, result.record);
-    sendCreateResult(res, result, ({ orgId, id }) => getDetail(orgId, id));
+    await startScheduleTasks(context, record);
+    sendCreateResult(res, {
+      record: await getDetail(record.orgId, record.id),
+      created,
+    });
   });
 
   router.post("/:id/preview", async (req, res) => {
@@ -92,7 +99,7 @@ export function createSchedulesRouter(context) {
       await runSizedRead(context, {
         operation: previewSchedulePatch,
         args: [req.member, req.params.id, patch],
-        isLarge: hasLargeRound(req),
+        isLarge: hasLargeRound(getSchedule(req.member.orgId, req.params.id)),
       }),
     );
   });
@@ -102,11 +109,11 @@ export function createSchedulesRouter(context) {
     const schedule = await runSizedWrite(context, {
       operation: patchSchedule,
       args: [req.member, req.params.id, patch],
-      isLarge: hasLargeRound(req),
+      isLarge: hasLargeRound(getSchedule(req.member.orgId, req.params.id)),
     });
     await startScheduleTasks(context, schedule);
     res.json({
-      ...getDetail(schedule.orgId, schedule.id),
+      ...(await getDetail(schedule.orgId, schedule.id)),
       superseded: schedule.superseded,
     });
   });
@@ -131,7 +138,7 @@ export function createSchedulesRouter(context) {
       endSchedule(context, req.member, req.params.id, input),
     );
     await startScheduleTasks(context, schedule);
-    res.json(getDetail(schedule.orgId, schedule.id));
+    res.json(await getDetail(schedule.orgId, schedule.id));
   });
 
   return router;
