@@ -3,12 +3,14 @@ import { defineConfig } from "@playwright/test";
 import { getChromiumLaunchOptions } from "./test/e2e/support/chromium.js";
 
 const launchOptions = getChromiumLaunchOptions();
-// A test's page is closed before V8's optimizing compilers repay their processor time.
+// A test's app is unloaded before V8's optimizing compilers repay their processor time.
 launchOptions.args.push("--js-flags=--no-turbofan --no-maglev");
 
 export default defineConfig({
   testDir: "test/e2e",
   globalSetup: "./test/e2e/support/buildApp.js",
+  // Node runs these sources as they are, so Babel need not transform them.
+  build: { external: ["**/server/src/**", "**/domain/**"] },
   fullyParallel: true,
   workers: 2,
   timeout: 120_000,

@@ -163,21 +163,25 @@ test("signing out with unsent work warns first", async ({
   );
 });
 
-test("work is sent although the connectivity flag says offline", async ({
-  page,
-  admin,
-  worker,
-  workOrder,
-}) => {
-  await page.addInitScript(() =>
-    Object.defineProperty(navigator, "onLine", { value: false }),
-  );
-  await openApp(page, worker);
-  await logOneHour(page);
+test.describe("with an init script", () => {
+  test.use({ needsNewContext: true });
 
-  await expect
-    .poll(async () => (await getWorkOrder(admin, workOrder)).costTotal)
-    .toBe(30);
+  test("work is sent although the connectivity flag says offline", async ({
+    page,
+    admin,
+    worker,
+    workOrder,
+  }) => {
+    await page.addInitScript(() =>
+      Object.defineProperty(navigator, "onLine", { value: false }),
+    );
+    await openApp(page, worker);
+    await logOneHour(page);
+
+    await expect
+      .poll(async () => (await getWorkOrder(admin, workOrder)).costTotal)
+      .toBe(30);
+  });
 });
 
 test("two tabs share one outbox, and each entry arrives once", async ({

@@ -204,20 +204,24 @@ test.describe("the list", () => {
     ).toEqual([3, 1]);
   });
 
-  test("shows someone else's change within half a minute, and keeps the typed search", async ({
-    page,
-    admin,
-  }) => {
-    await page.clock.install();
-    await createWorkOrder(admin, { title: "Other work" });
-    await openApp(page, admin, "work-orders");
-    await page.getByRole("searchbox").fill("sinkhole");
-    await expect(getText(page, "Nothing matches")).toBeVisible();
-    await createWorkOrder(admin, { title: "Sinkhole on Elm" });
-    await page.clock.fastForward(30_000);
+  test.describe("with a fake clock", () => {
+    test.use({ needsNewContext: true });
 
-    await expect(getText(page, "Sinkhole on Elm")).toBeVisible();
-    await expect(page.getByRole("searchbox")).toHaveValue("sinkhole");
+    test("shows someone else's change within half a minute, and keeps the typed search", async ({
+      page,
+      admin,
+    }) => {
+      await page.clock.install();
+      await createWorkOrder(admin, { title: "Other work" });
+      await openApp(page, admin, "work-orders");
+      await page.getByRole("searchbox").fill("sinkhole");
+      await expect(getText(page, "Nothing matches")).toBeVisible();
+      await createWorkOrder(admin, { title: "Sinkhole on Elm" });
+      await page.clock.fastForward(30_000);
+
+      await expect(getText(page, "Sinkhole on Elm")).toBeVisible();
+      await expect(page.getByRole("searchbox")).toHaveValue("sinkhole");
+    });
   });
 });
 

@@ -1,6 +1,9 @@
 /** Locators and steps shared by the browser tests. Covered screens stay in the DOM, hidden. */
 import { createImage, TEST_PASSWORD } from "../../support/factories.js";
 
+/** A document without scripts. It has the app's headers, so Chromium keeps the same renderer. */
+export const BLANK_PATH = "/app/manifest.webmanifest";
+
 export function getButton(scope, name) {
   return scope.getByRole("button", { name, exact: true });
 }
@@ -60,7 +63,7 @@ export async function openApp(page, client, path = "") {
     await client.request("GET", "/me")
   ).body;
   const session = { token: client.token, member, organization };
-  await page.goto("/healthz");
+  if (!page.url().endsWith(BLANK_PATH)) await page.goto(BLANK_PATH);
   await page.evaluate(
     (stored) =>
       localStorage.setItem(

@@ -50,7 +50,7 @@ export async function listWcagViolations(page) {
     await page.evaluate(axeCore.source);
   const violations = await page.evaluate(
     async (options) => (await window.axe.run(options)).violations,
-    { runOnly: WCAG_AA_TAGS, resultTypes: ["violations"] },
+    { runOnly: WCAG_AA_TAGS, resultTypes: ["violations"], selectors: false },
   );
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),

@@ -8,6 +8,7 @@ import {
 } from "../../support/factories.js";
 import { createTestClock } from "../../support/testClock.js";
 import { startTestServer } from "../../support/testServer.js";
+import { createSharedPage, resetSharedPage } from "./sharedPage.js";
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
@@ -52,17 +53,48 @@ export const test = baseTest.extend({
     await context.close();
   },
 
-  async page({ page }, provide) {
+  /**
+   * Set it for a test that changes what resetSharedPage does not restore: init scripts, the page's
+   * clock, or a context option other than the viewport.
+   */
+  needsNewContext: [
+    ({ isMobile, serviceWorkers }, provide) =>
+      provide(isMobile || serviceWorkers === "allow"),
+    { option: true },
+  ],
+
+  sharedPage: [
+    async ({ browser, server }, provide, { project }) =>
+      provide(await createSharedPage(browser, server.url, project.use)),
+    { scope: "worker" },
+  ],
+
+  async context({ browser, needsNewContext, sharedPage, viewport }, provide) {
+    if (needsNewContext) {
+      const context = await browser.newContext();
+      await provide(context);
+      await context.close();
+    } else {
+      await sharedPage.setViewportSize(viewport);
+      await provide(sharedPage.context());
+      await resetSharedPage(sharedPage);
+    }
+  },
+
+  async page({ context }, provide) {
+    const page = context.pages()[0] ?? (await context.newPage());
     const problems = [];
-    page.on("pageerror", (error) => problems.push(error.stack));
-    page.on("console", (message) => {
+    const recordError = (error) => problems.push(error.stack);
+    function recordMessage(message) {
       if (
         ["error", "warning"].includes(message.type()) &&
         !EXPECTED_CONSOLE_MESSAGE.test(message.text())
       )
         problems.push(message.text());
-    });
+    }
+    page.on("pageerror", recordError).on("console", recordMessage);
     await provide(page);
+    page.off("pageerror", recordError).off("console", recordMessage);
     expect(problems).toEqual([]);
   },
 });
