@@ -9,8 +9,13 @@ import {
   insertOrderRefreshes,
 } from "@townkeep/server/src/queries/workOrders/orderRefreshes.js";
 
+import { createAssetClass } from "../../support/assetFactories.js";
 import { insertManyWorkOrders } from "../../support/bulkRecords.js";
-import { createAdmin, getWorkOrder } from "../../support/factories.js";
+import {
+  createAdmin,
+  createAsset,
+  getWorkOrder,
+} from "../../support/factories.js";
 import { createTestClock } from "../../support/testClock.js";
 import { startTestServer } from "../../support/testServer.js";
 
@@ -37,7 +42,7 @@ beforeEach(async () => {
     server,
     admin,
     ORDER_COUNT,
-    { workTypeId },
+    { workTypeId, assetId: (await createAsset(admin)).id },
   );
 });
 
@@ -66,6 +71,32 @@ test("a new time zone moves the target date of the oldest order", async () => {
     [oldestOrder.targetDate, targetDate],
     ["2026-01-15", "2026-01-14"],
   );
+});
+
+async function reclassifyAsset() {
+  const { id: classId } = await createAssetClass(admin);
+  await admin.post("/assets/bulk-edit", {
+    assetIds: [oldestOrder.assetId],
+    classId,
+  });
+  await continueOrderRefreshes(context);
+  return classId;
+}
+
+test("the list has every order under its asset's new class", async () => {
+  const assetClassId = await reclassifyAsset();
+  const { count } = await admin.get("/work-orders/summary", { assetClassId });
+  assert.equal(count, ORDER_COUNT);
+});
+
+test("a report has every order under its asset's new class", async () => {
+  const { total } = await admin.get("/reports", {
+    assetClassId: await reclassifyAsset(),
+    groupBy: "category",
+    from: "2026-01-01",
+    to: "2026-01-31",
+  });
+  assert.equal(total.count, ORDER_COUNT);
 });
 
 test("the job skips a queued order that no longer exists", async () => {

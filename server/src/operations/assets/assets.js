@@ -17,8 +17,13 @@ import {
   updateAsset,
   updateAssetShape,
 } from "../../queries/assets/assets.js";
+import { listOrderSeqsShowing } from "../../queries/workOrders/orderPages.js";
 import { createOnce } from "../shared/createOnce.js";
 import { mergePatch } from "../shared/mergePatch.js";
+import {
+  batchOrderRefreshes,
+  refreshOrders,
+} from "../workOrders/orderRefreshes.js";
 
 const ATTRIBUTE_PREFIX = "attributes.";
 const TAG_SUFFIX_LENGTH = 8;
@@ -124,6 +129,16 @@ function buildFlatPatch(db, record, { expected, ...patch }) {
   };
 }
 
+function refreshAssetOrders(context, { orgId, id }, changes) {
+  if (!["name", "tag", "classId"].some((name) => name in changes)) return;
+  const seqs = listOrderSeqsShowing(context.db, orgId, {
+    recordType: "asset",
+    id,
+  });
+  if ("classId" in changes) refreshOrders(context, "ledger", seqs);
+  refreshOrders(context, "search", seqs);
+}
+
 export function patchAsset(context, actor, id, patch) {
   const { db } = context;
   const { orgId } = actor;
@@ -146,6 +161,7 @@ export function patchAsset(context, actor, id, patch) {
     changes.type = findAssetClass(db, orgId, changes.classId).type;
   assertTagUnused(db, orgId, { id, tag: changes.tag });
   updateAsset(db, orgId, id, changes);
+  refreshAssetOrders(context, record, changes);
   return { ...findAsset(db, orgId, id), superseded };
 }
 
@@ -157,11 +173,15 @@ export function bulkEditAssets(
 ) {
   const items = [];
   const skipped = [];
-  for (const id of assetIds) {
-    const asset = requireRecord(findAsset(context.db, actor.orgId, id));
-    const isStale = !isEmpty(getConflictingValues(asset, expected[id], patch));
-    if (isStale) skipped.push({ id, name: asset.name, reason: "stale" });
-    else items.push(patchAsset(context, actor, id, patch));
-  }
+  batchOrderRefreshes(context, (batchContext) => {
+    for (const id of assetIds) {
+      const asset = requireRecord(findAsset(context.db, actor.orgId, id));
+      const isStale = !isEmpty(
+        getConflictingValues(asset, expected[id], patch),
+      );
+      if (isStale) skipped.push({ id, name: asset.name, reason: "stale" });
+      else items.push(patchAsset(batchContext, actor, id, patch));
+    }
+  });
   return { items, skipped };
 }

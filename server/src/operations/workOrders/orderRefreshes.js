@@ -2,6 +2,10 @@
  * Brings orders in step with a change that can reach any number of them, such as a renamed work type.
  * The newest follow in the change's own transaction, and the others in jobs/continueOrderRefreshes.js.
  */
+import groupBy from "lodash/groupBy.js";
+import sortBy from "lodash/sortBy.js";
+
+import { writeOrderLedgers } from "../../queries/costs/costLedger.js";
 import { reassignOrderDistricts } from "../../queries/reports/orderDistricts.js";
 import { touchOrders } from "../../queries/workOrders/orderPages.js";
 import {
@@ -18,21 +22,36 @@ export const ORDERS_PER_REFRESH = 100;
 const REFRESHERS = {
   page: touchOrders,
   search: indexOrders,
+  ledger: writeOrderLedgers,
   district: reassignOrderDistricts,
   timeZone: realignOrderDates,
 };
 
 /** `seqs` are in ascending order. `kind` is a key of REFRESHERS. */
 export function refreshOrders(
-  { db, clock },
+  { db, clock, batchedRefreshes },
   kind,
   seqs,
   immediateCount = ORDERS_PER_REFRESH,
 ) {
+  if (batchedRefreshes) {
+    batchedRefreshes.push({ kind, seqs });
+    return;
+  }
   if (seqs.length > 0)
     REFRESHERS[kind](db, seqs.slice(-immediateCount), clock.now());
   if (seqs.length > immediateCount)
     insertOrderRefreshes(db, kind, seqs.slice(0, -immediateCount));
+}
+
+/** Calls `runOperation(batchContext)`, and joins what it refreshes through `batchContext` into one refresh of each kind. */
+export function batchOrderRefreshes(context, runOperation) {
+  const batchedRefreshes = [];
+  runOperation({ ...context, batchedRefreshes });
+  for (const [kind, refreshes] of Object.entries(
+    groupBy(batchedRefreshes, "kind"),
+  ))
+    refreshOrders(context, kind, sortBy(refreshes.flatMap(({ seqs }) => seqs)));
 }
 
 export function listQueuedRefreshKinds(db) {

@@ -17,9 +17,6 @@ import {
 } from "../../db/statements.js";
 import { buildAssetFilter } from "./assetFilter.js";
 import { insertAssetValues } from "./assetValues.js";
-import { writeOrderLedgers } from "../costs/costLedger.js";
-import { listOrderSeqsShowing } from "../workOrders/orderPages.js";
-import { indexOrders } from "../workOrders/workOrderSearch.js";
 
 const ASSET_COLUMNS = `
   seq, id, org_id AS orgId, name, type, tag, lat, lng, address, notes, archived,
@@ -159,9 +156,4 @@ export function insertAsset(db, orgId, asset) {
 export function updateAsset(db, orgId, id, changes) {
   updateRow(db, "assets", { orgId, id }, changes);
   indexAsset(db, findAsset(db, orgId, id));
-  if (!["name", "tag", "classId"].some((fieldName) => fieldName in changes))
-    return;
-  const seqs = listOrderSeqsShowing(db, orgId, { recordType: "asset", id });
-  if ("classId" in changes) writeOrderLedgers(db, seqs);
-  indexOrders(db, seqs);
 }
