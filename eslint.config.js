@@ -104,6 +104,14 @@ export default [
     files: [`${APP}/**`, "domain/**"],
     ignores: [`${APP}/platform/browser/**`],
     rules: {
+      "no-restricted-imports": [
+        "error",
+        {
+          name: "moment-timezone",
+          message:
+            "It would join the first script. Import moment, to which store/loadTimeZones.js adds tz.",
+        },
+      ],
       "no-restricted-globals": [
         "error",
         "window",

@@ -39,6 +39,7 @@ export default {
       ...shared,
       displayName: "logic",
       testMatch: ["<rootDir>/test/mobile/logic/**/*.test.js"],
+      setupFiles: ["moment-timezone"],
       transform: createTransform("ios"),
     },
     createPhoneProject("ios"),

@@ -1,5 +1,5 @@
 /** Calendar dates (YYYY-MM-DD) and their relation to timestamps in an IANA time zone. */
-import moment from "moment-timezone";
+import moment from "moment";
 
 export const DATE_FORMAT = "YYYY-MM-DD";
 

@@ -1,5 +1,5 @@
 /** A fiscal year begins in `startMonth` (1 to 12), and is named for the calendar year in which it ends. */
-import moment from "moment-timezone";
+import moment from "moment";
 
 import { DATE_FORMAT } from "./calendar.js";
 

@@ -1,7 +1,7 @@
 /** Display formats shared by screens, documents and mail. */
 import memoize from "lodash/memoize.js";
 import once from "lodash/once.js";
-import moment from "moment-timezone";
+import moment from "moment";
 
 import { DATE_FORMAT } from "./calendar.js";
 import { MAX_DECIMAL_PLACES } from "./limits.js";

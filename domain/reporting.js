@@ -4,7 +4,7 @@ import mapValues from "lodash/mapValues.js";
 import pick from "lodash/pick.js";
 import round from "lodash/round.js";
 import sumBy from "lodash/sumBy.js";
-import moment from "moment-timezone";
+import moment from "moment";
 
 import { addDays, DATE_FORMAT } from "./calendar.js";
 import { getFiscalYear, getFiscalYearRange } from "./fiscalYears.js";

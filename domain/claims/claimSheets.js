@@ -8,7 +8,7 @@ import kebabCase from "lodash/kebabCase.js";
 import property from "lodash/property.js";
 import truncate from "lodash/truncate.js";
 import uniq from "lodash/uniq.js";
-import moment from "moment-timezone";
+import moment from "moment";
 
 import { formatCalendarDate, formatDateTime } from "../format.js";
 import { sumAmounts } from "../money.js";

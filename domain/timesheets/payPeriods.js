@@ -1,6 +1,6 @@
 /** Pay periods and weeks. A range is `{ from, to }`, two inclusive dates. `approvals` are ranges in date order. */
 import times from "lodash/times.js";
-import moment from "moment-timezone";
+import moment from "moment";
 
 import { addDays, DATE_FORMAT } from "../calendar.js";
 import { formatCalendarDate } from "../format.js";

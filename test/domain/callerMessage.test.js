@@ -1,3 +1,5 @@
+import "moment-timezone";
+
 import assert from "node:assert/strict";
 import { test } from "node:test";
 

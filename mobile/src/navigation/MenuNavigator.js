@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { createDrawerNavigator } from "@react-navigation/drawer";
 
@@ -7,6 +8,7 @@ import { usePersistentStorage } from "../hooks/usePersistentStorage";
 import { useIsWide } from "../hooks/useIsWide";
 import { useSession } from "../hooks/useSession";
 import Menu from "./Menu";
+import { preloadScreens } from "./preloadScreens";
 import StackNavigator from "./StackNavigator";
 
 const Drawer = createDrawerNavigator();
@@ -16,6 +18,7 @@ const renderMenu = (drawerProps) => <Menu {...drawerProps} />;
 /** A drawer on a phone, and a permanent sidebar on a desktop. */
 export default function MenuNavigator() {
   usePersistentStorage();
+  useEffect(() => preloadScreens(), []);
   const isWide = useIsWide();
   const { member } = useSession();
   // On a phone this screen stays mounted after sign-out, until its closing transition ends.

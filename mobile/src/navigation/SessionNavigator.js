@@ -1,4 +1,4 @@
-import { useEffect, useState } from "react";
+import { useState } from "react";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
@@ -9,7 +9,6 @@ import { getSessionKind } from "../store/session";
 import { AUTH_DESTINATIONS } from "./destinations/auth";
 import { createLinking } from "./linking";
 import MenuNavigator from "./MenuNavigator";
-import { preloadScreens } from "./preloadScreens";
 import { renderScreenBoundary } from "./ScreenBoundary";
 
 const Stack = createNativeStackNavigator();
@@ -31,7 +30,6 @@ export default function SessionNavigator() {
   const sessionKind = getSessionKind(useSession());
   const runtime = useRuntime();
   const [linking] = useState(() => createLinking(runtime));
-  useEffect(() => preloadScreens(), []);
   const authDestinations = AUTH_DESTINATIONS.filter((destination) =>
     [undefined, sessionKind].includes(destination.sessionKind),
   );

@@ -4,6 +4,7 @@ import noop from "lodash/noop";
 import pick from "lodash/pick";
 import { createStore } from "zustand";
 
+import { loadTimeZones } from "./loadTimeZones";
 import { createPendingSignOuts } from "./pendingSignOuts";
 import { SESSION_KEY } from "./storageKeys";
 
@@ -47,7 +48,12 @@ export function createSession({ store, api, storage, memberData }) {
   async function activateSession(session) {
     const current = store.getState();
     if (session.member && session.member.id !== current.member?.id) {
-      await memberData.load({ ...current, ...session });
+      await Promise.all([
+        loadTimeZones(),
+        memberData.load({ ...current, ...session }),
+      ]);
+    } else if (session.token) {
+      await loadTimeZones();
     }
     store.setState({ ...session, signOutMessage: null });
   }

@@ -5,6 +5,7 @@ import {
 } from "@townkeep/domain/searchText.js";
 import Database from "better-sqlite3";
 import memoize from "lodash/memoize.js";
+// This also adds `moment.tz` for the domain's rules, in every thread and command.
 import moment from "moment-timezone";
 
 const MAX_IDLE_WAL_BYTES = 16 * 1024 * 1024;

@@ -1,12 +1,15 @@
-import moment from "moment-timezone";
+import once from "lodash/once";
+import moment from "moment";
 
 import FieldRow from "../form/FieldRow";
 import PickerField from "../form/PickerField";
 import TextField from "../form/TextField";
 
-const TIME_ZONE_OPTIONS = moment.tz
-  .names()
-  .map((name) => ({ value: name, label: name.replaceAll("_", " ") }));
+const listTimeZoneOptions = once(() =>
+  moment.tz
+    .names()
+    .map((name) => ({ value: name, label: name.replaceAll("_", " ") })),
+);
 
 /** The fields that creating an organization and its settings share. */
 export default function OrganizationFields({ control }) {
@@ -41,7 +44,7 @@ export default function OrganizationFields({ control }) {
         name="timeZone"
         label="Time zone"
         icon="time-outline"
-        options={TIME_ZONE_OPTIONS}
+        options={listTimeZoneOptions()}
       />
     </>
   );

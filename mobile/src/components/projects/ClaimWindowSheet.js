@@ -6,7 +6,7 @@ import {
   getDurationMs,
   HOUR_MS,
 } from "@townkeep/domain/timeSpans.js";
-import moment from "moment-timezone";
+import moment from "moment";
 import { useWatch } from "react-hook-form";
 
 import { useFormat } from "../../hooks/useFormat";

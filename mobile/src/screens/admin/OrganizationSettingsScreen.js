@@ -1,5 +1,5 @@
 import { patchOrganizationSchema } from "@townkeep/domain/schemas/organizations.js";
-import moment from "moment-timezone";
+import moment from "moment";
 
 import OrganizationFields from "../../components/account/OrganizationFields";
 import CheckboxField from "../../components/form/CheckboxField";

@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { isTimeZone } from "@townkeep/domain/calendar.js";
 import { createOrganizationSchema } from "@townkeep/domain/schemas/organizations.js";
-import moment from "moment-timezone";
+import moment from "moment";
 
 import AuthForm from "../../components/account/AuthForm";
 import AuthLayout from "../../components/account/AuthLayout";

@@ -6,7 +6,7 @@ import {
   HOUR_MS,
   MINUTE_MS,
 } from "@townkeep/domain/timeSpans.js";
-import moment from "moment-timezone";
+import moment from "moment";
 
 export const TIME_FORMAT = "HH:mm";
 
