@@ -18,7 +18,7 @@ test("a PDF attached offline reaches the office with its name and bytes", async 
   const orderPath = `work-orders/${workOrder.id}`;
   await openApp(page, worker, orderPath);
   await getButton(page, "More actions").click();
-  await getButton(page, "Write a comment").click();
+  await getText(page, "Write a comment").click();
   await context.setOffline(true);
   const fileChooser = page.waitForEvent("filechooser");
   await getButton(page, "Attach a PDF").click();

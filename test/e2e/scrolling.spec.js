@@ -1,6 +1,14 @@
 import { insertManyWorkOrders } from "../support/bulkRecords.js";
 import { createIssue } from "../support/factories.js";
-import { getButton, getSummary, getText, openApp } from "./support/actions.js";
+import { createProject } from "../support/projectFactories.js";
+import { enterOtherHours } from "../support/timesheetFactories.js";
+import {
+  getButton,
+  getMenuItem,
+  getSummary,
+  getText,
+  openApp,
+} from "./support/actions.js";
 import { expect, PHONE_VIEWPORT, test } from "./support/fixtures.js";
 
 // A list shows no sign of having finished measuring its rows.
@@ -53,4 +61,22 @@ test("a form that is refused scrolls to its first error", async ({
   await getButton(page, "Create work order").click();
 
   await expect(getText(page, "Place a pin on the map.")).toBeInViewport();
+});
+
+test("the fullest menu fits 1280 × 800", async ({
+  page,
+  context,
+  admin,
+  workOrder,
+}) => {
+  await createProject(admin);
+  await enterOtherHours(admin);
+  await openApp(page, admin, `work-orders/${workOrder.id}`);
+  await expect(getMenuItem(page, /Projects|Timesheets/)).toHaveCount(2);
+  await expect(getSummary(page)).toBeVisible();
+  await context.setOffline(true);
+  await getButton(page, "Start").click();
+
+  for (const title of ["Unsent work", "Home", "Settings", "Sign out"])
+    await expect(getMenuItem(page, title)).toBeInViewport({ ratio: 1 });
 });
