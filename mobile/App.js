@@ -45,14 +45,23 @@ function offerUpdates({ services, feedback }) {
   );
 }
 
-/** The whole app, on the `runtime` from src/store/startRuntime.js. */
-export default function App({ runtime }) {
-  const [restoration, setRestoration] = useState(null);
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
+// Mounts with the first screen, so that its requests do not delay what the device has stored.
+function BackgroundSync({ runtime }) {
   const sessionKey = useStore(
     runtime.session.store,
     ({ token, member }) => token && `${token}:${member?.id}`,
   );
+  useEffect(
+    () => (sessionKey ? startBackgroundSync(runtime) : undefined),
+    [runtime, sessionKey],
+  );
+  return null;
+}
+
+/** The whole app, on the `runtime` from src/store/startRuntime.js. */
+export default function App({ runtime }) {
+  const [restoration, setRestoration] = useState(null);
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
   const isReady =
     Boolean(restoration) && (areFontsLoaded || Boolean(fontError));
 
@@ -62,11 +71,6 @@ export default function App({ runtime }) {
       (error) => setRestoration({ error }),
     );
   }, [runtime]);
-
-  useEffect(
-    () => (sessionKey ? startBackgroundSync(runtime) : undefined),
-    [runtime, sessionKey],
-  );
 
   useEffect(() => watchSession(runtime), [runtime]);
 
@@ -93,6 +97,7 @@ export default function App({ runtime }) {
             <SessionNavigator />
           </ErrorBoundary>
           <FeedbackHost />
+          <BackgroundSync runtime={runtime} />
         </SafeAreaProvider>
       </QueryClientProvider>
     </RuntimeContext>

@@ -1,5 +1,6 @@
 import { DESTINATIONS } from "./destinations";
 
+const PRELOAD_DELAY_MS = 500;
 const PRELOAD_INTERVAL_MS = 50;
 
 /**
@@ -9,7 +10,7 @@ const PRELOAD_INTERVAL_MS = 50;
 export function preloadScreens() {
   const timeouts = DESTINATIONS.filter(({ getComponent }) => getComponent).map(
     ({ getComponent }, index) =>
-      setTimeout(getComponent, (index + 1) * PRELOAD_INTERVAL_MS),
+      setTimeout(getComponent, PRELOAD_DELAY_MS + index * PRELOAD_INTERVAL_MS),
   );
   return () => timeouts.forEach((timeout) => clearTimeout(timeout));
 }

@@ -30,7 +30,7 @@ export default function Screen({
   const contentStyle = useContentStyle();
   const { primaryAction } = headerProps;
   // The header answers the tap at once, and the content follows in a background render.
-  const showsContent = useDeferredValue(true, false);
+  const showsContent = useDeferredValue(true, !hasHeader);
 
   return (
     <KeyboardAvoidingView
