@@ -46,12 +46,11 @@ function calculateUnitCost(cents, quantity) {
     : toAmount(Math.round(unitCents));
 }
 
-function assignQuantityFigures(row, sums, groupBy) {
+function assignQuantityFigures(row, sums) {
   if (sums.unit === undefined) return;
   row.quantity = roundFigure(sums.quantity, MAX_DECIMAL_PLACES);
   row.unit = sums.unit;
-  // One person enters the whole crew's quantity, so their own cost per unit has no meaning.
-  if (groupBy === "assignee") return;
+  if (!sums.quantityCount) return;
   row.unitCost = calculateUnitCost(sums.quantityCents, row.quantity);
   row.withoutQuantityCount = sums.count - sums.quantityCount;
 }
@@ -70,7 +69,6 @@ function assignResponseFigures(
 
 /** Returns `presentFigures(sums, { key, label, budget })`. A figure stays null where it has no meaning. */
 export function createFigurePresenter(query) {
-  const { groupBy } = query;
   const hasResponse = hasReportMeasure(query, "response");
   return (sums, { key, label, budget = null }) => {
     const row = {
@@ -87,7 +85,7 @@ export function createFigurePresenter(query) {
     };
     assignCostFigures(row, sums);
     if (hasResponse) assignResponseFigures(row, sums);
-    assignQuantityFigures(row, sums, groupBy);
+    assignQuantityFigures(row, sums);
     if (budget !== null) row.budgetUsedPct = calculatePercent(row.cost, budget);
     return row;
   };

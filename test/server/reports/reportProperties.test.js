@@ -7,6 +7,7 @@ import { CATEGORY_LABELS } from "@townkeep/domain/enums.js";
 import { sumAmounts } from "@townkeep/domain/money.js";
 import { calculateOrderCost } from "@townkeep/domain/orderCost.js";
 import {
+  calculateMedian,
   GROUPING_LABELS,
   REPORT_FILTER_NAMES,
 } from "@townkeep/domain/reporting.js";
@@ -19,7 +20,9 @@ import {
 import { rebuildCostLedger } from "@townkeep/server/src/queries/costs/costLedger.js";
 import * as fc from "fast-check";
 import groupRecords from "lodash/groupBy.js";
+import keyBy from "lodash/keyBy.js";
 import mapValues from "lodash/mapValues.js";
+import round from "lodash/round.js";
 import sumBy from "lodash/sumBy.js";
 import uniqBy from "lodash/uniqBy.js";
 
@@ -63,6 +66,12 @@ const TIME_ZONES = [
 
 const POSITIONS = [TEST_POSITION, EAST_POSITION, { lat: 1, lng: 1 }];
 
+// With and without response, because a report then reads other orders from their lines.
+const REPORT_CHOICES = Object.keys(GROUPING_LABELS).flatMap((groupBy) => [
+  { groupBy, measures: "cost,quantity" },
+  { groupBy, measures: "cost,quantity,response" },
+]);
+
 const stepArbitrary = fc.record({
   action: fc.constantFrom(
     ...[
@@ -77,6 +86,7 @@ const stepArbitrary = fc.record({
     ],
     ...["moveEntry", "moveUse", "deleteEntry", "deleteUse", "invoice", "void"],
     ...["cancel", "changeTimeZone", "reclassifyAsset", "redistrict", "movePin"],
+    ...["createOrder", "complete", "complete", "reopen", "invoice"],
   ),
   orderIndex: fc.nat(99),
   recordIndex: fc.nat(99),
@@ -146,7 +156,7 @@ async function applyStep(
 
   const actions = {
     async createOrder() {
-      clock.advance(3.3 * DAY_MS);
+      clock.advance(2.1 * DAY_MS);
       orders.push(await createWorkOrder(admin, orderFields));
     },
     editOrder: () => admin.patch(`/work-orders/${order.id}`, orderFields),
@@ -168,8 +178,10 @@ async function applyStep(
       );
       const orderCosts = [];
       for (const billedOrder of billedOrders) {
-        await changeStatus(admin, billedOrder, "completed");
-        orderCosts.push((await getWorkOrder(admin, billedOrder)).costTotal);
+        const { status, costTotal } = await getWorkOrder(admin, billedOrder);
+        if (status !== "completed")
+          await changeStatus(admin, billedOrder, "completed");
+        orderCosts.push(costTotal);
       }
       invoices.push(await createInvoice(admin, billedOrders));
       drafts.push({ subtotal: invoices.at(-1).subtotal, orderCosts });
@@ -191,7 +203,15 @@ async function applyStep(
         `/work-orders/${order.id}`,
         pickByIndex(POSITIONS, recordIndex),
       ),
-    cancel: () => changeStatus(admin, order, "cancelled"),
+    complete: () => changeStatus(admin, order, "completed"),
+    reopen: () => changeStatus(admin, order, "in_progress"),
+    // Only the first two, so that most orders can still be completed and invoiced.
+    cancel: () =>
+      changeStatus(
+        admin,
+        pickByIndex(orders.slice(0, 2), orderIndex),
+        "cancelled",
+      ),
     changeTimeZone: () =>
       setTimeZone(admin, pickByIndex(TIME_ZONES, recordIndex)),
     void: () => admin.post(`/invoices/${invoices.shift()?.id}/void`),
@@ -226,8 +246,14 @@ async function createHistory(timeZone, steps) {
       (await createAsset(admin)).id,
     ],
     workTypeIds: [
-      (await createWorkType(admin, { unit: "each" })).id,
-      (await createWorkType(admin, { unit: "each", category: "lighting" })).id,
+      (await createWorkType(admin, { unit: "each", targetDays: 3 })).id,
+      (
+        await createWorkType(admin, {
+          unit: "each",
+          category: "lighting",
+          targetDays: 12,
+        })
+      ).id,
       null,
     ],
     projectIds: [null, (await createProject(admin)).id],
@@ -249,14 +275,28 @@ async function createHistory(timeZone, steps) {
   };
 }
 
+function matchesFilters(order, range) {
+  return REPORT_FILTER_NAMES.every(
+    (name) => !range[name] || range[name] === order[name],
+  );
+}
+
+function getGroupKeys(order, date) {
+  return {
+    orderId: order.id,
+    category: order.category,
+    status: order.status,
+    asset: order.assetId ?? "none",
+    workType: order.workTypeId ?? "none",
+    project: order.projectId ?? "none",
+    district: order.districtId ?? "none",
+    assetClass: order.assetClassId ?? "none",
+    month: date.slice(0, 7),
+  };
+}
+
 /** The order's creation, entries and uses within `range`, each with its key under every grouping. */
 function listExpectedActivity(order, range, timeZone) {
-  if (
-    REPORT_FILTER_NAMES.some(
-      (name) => range[name] && range[name] !== order[name],
-    )
-  )
-    return [];
   const activity = [
     { start: order.createdAt },
     ...order.logEntries.map((entry) => ({
@@ -291,17 +331,38 @@ function listExpectedActivity(order, range, timeZone) {
     cost: 0,
     laborMs: 0,
     ...record,
-    orderId: order.id,
-    category: order.category,
-    status: order.status,
-    asset: order.assetId ?? "none",
-    workType: order.workTypeId ?? "none",
-    project: order.projectId ?? "none",
-    district: order.districtId ?? "none",
-    assetClass: order.assetClassId ?? "none",
+    ...getGroupKeys(order, record.date),
     unit: order.unit,
-    month: record.date.slice(0, 7),
   }));
+}
+
+/** The order's completion and its target date within `range`, once for each assignee. */
+function listExpectedResponses(order, range, timeZone) {
+  const { status, reportedAt, finishedAt, targetDate, assigneeIds } = order;
+  const responses = [];
+  if (status === "completed") {
+    const date = getLocalDate(finishedAt, timeZone);
+    const days = getDurationMs({ start: reportedAt, end: finishedAt }) / DAY_MS;
+    responses.push({ date, days });
+    if (targetDate)
+      responses.push({ date: targetDate, isOnTime: date <= targetDate });
+  } else if (
+    status !== "cancelled" &&
+    targetDate < getLocalDate(clock.now(), timeZone)
+  ) {
+    responses.push({ date: targetDate, isOnTime: false });
+  }
+  const assignees = assigneeIds.length > 0 ? assigneeIds : ["unassigned"];
+  return responses
+    .filter(({ date }) => date >= range.from && date <= range.to)
+    .flatMap((response) =>
+      assignees.map((assignee, index) => ({
+        ...response,
+        ...getGroupKeys(order, response.date),
+        assignee,
+        isRepeated: index > 0,
+      })),
+    );
 }
 
 function sumField(records, field) {
@@ -338,17 +399,24 @@ before(async () => {
       ...sample(rangeArbitrary, 3),
     ];
     for (const { coversAllWork, ...range } of ranges) {
-      const activity = orders.flatMap((order) =>
+      const matchingOrders = orders.filter((order) =>
+        matchesFilters(order, range),
+      );
+      const activity = matchingOrders.flatMap((order) =>
         listExpectedActivity(order, range, timeZone),
       );
-      for (const groupBy of Object.keys(GROUPING_LABELS)) {
-        const query = { ...range, groupBy, measures: "cost,quantity" };
+      const responses = matchingOrders.flatMap((order) =>
+        listExpectedResponses(order, range, timeZone),
+      );
+      for (const choice of REPORT_CHOICES) {
+        const query = { ...range, ...choice };
         const description = JSON.stringify({ timeZone, ...query });
         reports.push({
           ...(await admin.get("/reports", query)),
           admin,
           orders,
           activity,
+          responses,
           query,
           coversAllWork,
           description,
@@ -453,6 +521,58 @@ test("a quantity is the plain sum of its entries, if they have one unit", () => 
   }
 });
 
+/** Each row and total that has response figures, with the `responses` that it should count. */
+function listResponseCases() {
+  return reports
+    .filter(({ query }) => query.measures.includes("response"))
+    .flatMap(({ rows, total, responses, query, description }) => {
+      const orderResponses = responses.filter(({ isRepeated }) => !isRepeated);
+      const responsesByKey = groupRecords(
+        query.groupBy === "assignee" ? responses : orderResponses,
+        query.groupBy,
+      );
+      const rowsByKey = keyBy(rows, "key");
+      return [
+        {
+          figures: total,
+          responses: orderResponses,
+          description,
+        },
+        ...Object.keys({ ...responsesByKey, ...rowsByKey }).map((key) => ({
+          figures: rowsByKey[key],
+          responses: responsesByKey[key] ?? [],
+          description: `${key} of ${description}`,
+        })),
+      ];
+    });
+}
+
+test("the orders due and on time are plain counts by target date", () => {
+  const cases = listResponseCases();
+  assert.ok(
+    cases.some(
+      ({ figures }) => figures.onTimePct > 0 && figures.onTimePct < 100,
+    ),
+  );
+  for (const { figures, responses, description } of cases) {
+    const targets = responses.filter((response) => "isOnTime" in response);
+    assert.deepEqual(
+      [figures.dueCount, figures.onTimeCount],
+      [targets.length, targets.filter(({ isOnTime }) => isOnTime).length],
+      description,
+    );
+  }
+});
+
+test("median days is the plain median of the completed orders", () => {
+  const cases = listResponseCases();
+  assert.ok(cases.some(({ figures }) => figures.medianDays > 0));
+  for (const { figures, responses, description } of cases) {
+    const median = calculateMedian(responses.flatMap(({ days }) => days ?? []));
+    assert.equal(figures.medianDays, median && round(median, 2), description);
+  }
+});
+
 test("rows add up to the total exactly", () => {
   for (const { rows, total, description } of reports) {
     for (const field of [
@@ -471,7 +591,10 @@ test("rows add up to the total exactly", () => {
 });
 
 test("a row's orders add up to the row exactly", async () => {
-  for (const { admin, rows, query, description } of reports) {
+  const costReports = reports.filter(
+    ({ query }) => !query.measures.includes("response"),
+  );
+  for (const { admin, rows, query, description } of costReports) {
     for (const { key, cost, hours, count } of rows) {
       const { items } = await admin.get("/reports/orders", { ...query, key });
       assert.deepEqual(

@@ -52,6 +52,8 @@ CREATE TABLE cost_subtotals (
   last_date TEXT NOT NULL,
   work_order_seq INTEGER NOT NULL,
   first_date TEXT NOT NULL,
+  -- The date of the last line that counts the order.
+  last_work_date TEXT NOT NULL,
   -- The order's fields, as queries/costs/ledgerKeys.js numbers them.
   status_key INTEGER NOT NULL,
   category_key INTEGER NOT NULL,

@@ -36,6 +36,8 @@ const ORDER_VALUES = {
   work_order_seq: "r.seq",
   first_date: "(SELECT min(date) FROM cost_lines WHERE work_order_seq = r.seq)",
   last_date: "(SELECT max(date) FROM cost_lines WHERE work_order_seq = r.seq)",
+  last_work_date:
+    "(SELECT max(date) FROM cost_lines WHERE work_order_seq = r.seq AND counts_order)",
   ...Object.fromEntries(
     REPORTED_FIELD_NAMES.map((name) => [
       getKeyColumn(name),

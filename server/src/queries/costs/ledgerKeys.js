@@ -12,6 +12,9 @@ export const REPORTED_FIELD_NAMES = listOrderFields(
   (field) => field.grouping || field.filtersReports,
 ).map(({ name }) => name);
 
+/** The ledger's `org_seq` for the parameter `orgId`. */
+export const ORG_SEQ = "(SELECT seq FROM organizations WHERE id = @orgId)";
+
 /** `work_type_key` for `workTypeId`. */
 export function getKeyColumn(fieldName) {
   return `${snakeCase(fieldName.replace(/Id$/, ""))}_key`;

@@ -2,9 +2,10 @@
  * Work that was logged without a rate, as `{ recordType, id, name, hourlyRate, hours }` per member
  * or machine. `hourlyRate` is their present rate.
  */
+import { getDayStart, getNextDayStart } from "@townkeep/domain/calendar.js";
+
 import { selectRows } from "../../db/statements.js";
 import { getEquipmentLabels, getMemberLabels } from "../namesakes.js";
-import { buildPeriod } from "../reports/reportPeriods.js";
 import { buildOrderFieldFilter } from "../workOrders/orderFieldSql.js";
 
 const SOURCES = [
@@ -56,7 +57,6 @@ export function listUnpricedOrderWork(db, orgId, workOrderIds) {
 /** What the report `query` counts. */
 export function listUnpricedReportWork(db, { id: orgId, timeZone }, query) {
   const { conditions, params } = buildOrderFieldFilter(query);
-  const { startMs, endMs } = buildPeriod(query, timeZone);
   const orderConditions = conditions.map(
     (condition) =>
       `AND EXISTS (SELECT 1 FROM work_orders r WHERE r.id = x.work_order_id AND ${condition})`,
@@ -69,8 +69,8 @@ export function listUnpricedReportWork(db, { id: orgId, timeZone }, query) {
     {
       ...params,
       orgId,
-      start: new Date(startMs).toISOString(),
-      end: new Date(endMs).toISOString(),
+      start: getDayStart(query.from, timeZone),
+      end: getNextDayStart(query.to, timeZone),
     },
   );
 }

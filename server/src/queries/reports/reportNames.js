@@ -64,10 +64,15 @@ export function labelNamesakeGroups(db, orgId, groupBy, groups) {
   for (const group of groups) group.name = labels.get(group.key) ?? group.name;
 }
 
-/** The unit that all `units` share, ignoring case: null if they are null, and undefined if they differ or there are none. */
-function findSharedUnit(units) {
-  let [sharedUnit] = units;
-  for (const unit of units) {
+/**
+ * The unit that the work types `typeKeys` share, ignoring case: null if they have none, and undefined
+ * if they differ or `typeKeys` is empty. Most large rows mix units, which shows after a few keys.
+ */
+function findSharedUnit(typeKeys, unitsByKey) {
+  let sharedUnit;
+  for (const typeKey of typeKeys) {
+    const unit = unitsByKey.get(typeKey) ?? null;
+    if (sharedUnit === undefined) sharedUnit = unit;
     if (unit === sharedUnit) continue;
     if (unit?.toLowerCase() !== sharedUnit?.toLowerCase()) return undefined;
     if (unit < sharedUnit) sharedUnit = unit;
@@ -81,7 +86,5 @@ export function assignUnits(db, orgId, groups) {
     "SELECT k.number, t.unit FROM work_types t CROSS JOIN ledger_keys k ON k.field_value = t.id WHERE t.org_id = ?";
   const unitsByKey = new Map(getStatement(db, sql).raw().all(orgId));
   for (const group of groups)
-    group.unit = findSharedUnit(
-      group.quantityTypeKeys.map((key) => unitsByKey.get(key) ?? null),
-    );
+    group.unit = findSharedUnit(group.quantityTypeKeys, unitsByKey);
 }

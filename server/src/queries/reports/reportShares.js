@@ -3,17 +3,25 @@
  * lines all lie inside them is read as its stored subtotals. One that crosses a boundary is summed from its lines.
  */
 import { addDays } from "@townkeep/domain/calendar.js";
-import { FIELDS_BY_GROUPING } from "@townkeep/domain/reporting.js";
+import {
+  FIELDS_BY_GROUPING,
+  hasReportMeasure,
+} from "@townkeep/domain/reporting.js";
 import union from "lodash/union.js";
 import without from "lodash/without.js";
 
-import { buildKeyLookup, getKeyColumn } from "../costs/ledgerKeys.js";
+import { buildKeyLookup, getKeyColumn, ORG_SEQ } from "../costs/ledgerKeys.js";
 import { buildSumLines } from "../costs/subtotalSql.js";
 import {
   buildOrderFieldFilter,
   listFilteredFields,
 } from "../workOrders/orderFieldSql.js";
-import { ORG_SEQ } from "./reportPeriods.js";
+
+const IS_INSIDE =
+  "s.first_date >= @from AND s.last_work_date <= @to AND s.last_date <= @maxLastDate";
+
+// Without response figures, an order may be completed or due after the report's dates. This only bounds the scan.
+const SCANNED_LATER_DAYS = 60;
 
 /** The `scope` of the subtotals that a grouping reads, and their column that identifies its rows. */
 export function describeGrouping(groupBy) {
@@ -51,17 +59,20 @@ export function buildShareParts({ scope, groupColumn }, query) {
     union(["last_date", "work_order_seq", "work_type_key"], [groupColumn]),
     "scope_key",
   ).join(", ");
+  const lastDate = hasReportMeasure(query, "response")
+    ? "s.last_date"
+    : "s.last_work_date";
   const boundaryLines = `
     SELECT * FROM (
       SELECT ${orderColumns} FROM cost_subtotals s
-      WHERE ${buildScopeCondition("order")} AND s.last_date >= @from
-        AND (s.first_date < @from OR (s.last_date > @lastPastDate AND s.first_date <= @to)) AND ${buildFilter(query)}
+      WHERE ${buildScopeCondition("order")} AND s.last_date >= @from AND NOT (${IS_INSIDE})
+        AND s.first_date <= @to AND ${lastDate} >= @from AND ${buildFilter(query)}
     ) CROSS JOIN cost_lines l USING (work_order_seq)
     WHERE l.date BETWEEN @from AND @to AND (l.record_type <> 'openTarget' OR l.date <= @lastPastDate)`;
   return [
     `SELECT * FROM cost_subtotals s
      WHERE ${buildScopeCondition(scope)} AND ${buildFilter(query)}
-       AND s.last_date BETWEEN @from AND @lastPastDate AND s.first_date >= @from`,
+       AND s.last_date >= @from AND ${IS_INSIDE}`,
     buildSumLines(scope, boundaryLines, orderColumns),
   ];
 }
@@ -70,20 +81,18 @@ export function buildShareParts({ scope, groupColumn }, query) {
 export function buildOrderCount(query) {
   return `SELECT count(*) FROM cost_subtotals s
     WHERE ${buildScopeCondition("order")} AND ${buildFilter(query)} AND s.last_date >= @from
-      AND ((s.first_date >= @from AND s.last_date <= @to) OR (s.first_date <= @to AND EXISTS (
+      AND ((${IS_INSIDE}) OR (s.first_date <= @to AND EXISTS (
         SELECT 1 FROM cost_lines l
         WHERE l.work_order_seq = s.work_order_seq AND l.date BETWEEN @from AND @to AND l.counts_order)))`;
 }
 
-/** The parameters of buildShareParts. An unfinished order is late only once `today` is past its target date. */
+/** The parameters of the statements above. An unfinished order is late only once `today` is past its target date. */
 export function buildShareParams(orgId, query) {
   const { from, to, today } = query;
   const lastPastDate = to < today ? to : addDays(today, -1);
-  return {
-    ...buildOrderFieldFilter(query).params,
-    orgId,
-    from,
-    to,
-    lastPastDate,
-  };
+  const maxLastDate = hasReportMeasure(query, "response")
+    ? lastPastDate
+    : addDays(to, SCANNED_LATER_DAYS);
+  const { params } = buildOrderFieldFilter(query);
+  return { ...params, orgId, from, to, lastPastDate, maxLastDate };
 }

@@ -22,9 +22,11 @@ const COST_AGGREGATES = {
 };
 const QUANTITY_AGGREGATES = {
   quantity: "sum(quantity)",
+  quantityTypeKeys: `json_group_array(work_type_key) ${HAS_QUANTITY}`,
+};
+const UNIT_COST_AGGREGATES = {
   quantityCount: "count(quantity)",
   quantityCents: `sum(${COST_CENTS}) ${HAS_QUANTITY}`,
-  quantityTypeKeys: `json_group_array(DISTINCT work_type_key) ${HAS_QUANTITY}`,
 };
 const RESPONSE_AGGREGATES = {
   dueCount: "count(on_time)",
@@ -58,10 +60,13 @@ function addSums(target, sums, fieldNames) {
 }
 
 function getAggregates(query) {
+  const hasQuantity = hasReportMeasure(query, "quantity");
   return {
     ...COUNT_AGGREGATES,
     ...COST_AGGREGATES,
-    ...(hasReportMeasure(query, "quantity") && QUANTITY_AGGREGATES),
+    ...(hasQuantity && QUANTITY_AGGREGATES),
+    // One person enters the whole crew's quantity, so their own cost per unit has no meaning.
+    ...(hasQuantity && query.groupBy !== "assignee" && UNIT_COST_AGGREGATES),
     ...(hasReportMeasure(query, "response") && RESPONSE_AGGREGATES),
   };
 }
@@ -117,7 +122,7 @@ export function selectDistinctSums(db, orgId, query, { hasQuantity }) {
   }
   const aggregates = {
     ...COUNT_AGGREGATES,
-    ...(hasQuantity && QUANTITY_AGGREGATES),
+    ...(hasQuantity && UNIT_COST_AGGREGATES),
     ...(repeatsResponse && RESPONSE_AGGREGATES),
   };
   const grouping = { scope: "order", groupColumn: "scope_key" };

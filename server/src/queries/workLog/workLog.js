@@ -1,5 +1,5 @@
 import { getStatement } from "../../db/statements.js";
-import { ORG_SEQ } from "../reports/reportPeriods.js";
+import { ORG_SEQ } from "../costs/ledgerKeys.js";
 
 /**
  * Iterates over the log entries, equipment uses and outside costs of the range, oldest first.
