@@ -1,11 +1,9 @@
 import { usePermission } from "../../hooks/useSession";
 import FieldHomeScreen from "../field/FieldHomeScreen";
-import OfficeHomeScreen from "../office/OfficeHomeScreen";
 
 export default function HomeScreen({ navigation }) {
-  return usePermission("manageWorkOrders") ? (
-    <OfficeHomeScreen navigation={navigation} />
-  ) : (
-    <FieldHomeScreen />
-  );
+  if (!usePermission("manageWorkOrders")) return <FieldHomeScreen />;
+  // Required here, so that a crew's start does not evaluate the reports' modules.
+  const OfficeHomeScreen = require("../office/OfficeHomeScreen").default;
+  return <OfficeHomeScreen navigation={navigation} />;
 }
