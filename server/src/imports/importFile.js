@@ -23,13 +23,13 @@ import { mapColumns } from "./columns/mapColumns.js";
 import { MissingOptionError, quoteCell } from "./errors.js";
 import { RECORD_KINDS } from "./kinds/recordKinds.js";
 import { planRows } from "./plans/planRows.js";
-import { formatSkippedRows } from "./plans/skippedRows.js";
 import { summarizePlans } from "./plans/summary.js";
 import { readTableWithAnswers } from "./rememberedAnswers.js";
 import { storeImport } from "./storeImport.js";
 import undoUnfinishedImports from "./undo/undoUnfinishedImports.js";
 import { readRows } from "./values/rowReader.js";
 import { createWarnings } from "./warnings.js";
+import { writeResultFile } from "./writeResultFile.js";
 
 const MAX_EXAMPLE_LENGTH = 60;
 
@@ -127,7 +127,7 @@ function planTable(db, { actor, now }, rows, settings) {
 }
 
 async function importTable(db, input, layout, controls) {
-  const { table, options, warnings } = layout;
+  const { options, warnings } = layout;
   if (!options.dryRun)
     await undoUnfinishedImports(db, { orgId: input.actor.orgId }, controls);
   const auditSeq = getLastAuditSeq(db);
@@ -152,15 +152,13 @@ async function importTable(db, input, layout, controls) {
     values: content.valueLists,
     coordinateSystem: content.systemName ?? null,
     warnings: warnings.listMessages(),
-    skippedRowsCsv: options.includeSkippedRows
-      ? formatSkippedRows(table, summary.problems)
-      : undefined,
   };
 }
 
 /**
- * `input` is `{ actor, file, options, now, progress }`. When the file cannot be read without an
- * answer, the result has `question` and as much of the layout as is known, and nothing is stored.
+ * `input` is `{ actor, file, options, now, progress, resultPath }`. The result goes to `resultPath`, because a
+ * large one would hold up the main thread. When the file cannot be read without an answer, the result has
+ * `question`, which is also returned, and as much of the layout as is known, and nothing is stored.
  */
 export default async function importFile(db, input, controls) {
   let description;
@@ -174,17 +172,22 @@ export default async function importFile(db, input, controls) {
     );
     const { mapping, rivals } = mapColumns(table.columns, options, warnings);
     description = { ...describeLayout(table, mapping), rememberedAnswers };
-    return {
-      ...description,
-      ...(await importTable(
-        db,
-        input,
-        { table, options, mapping, rivals, warnings },
-        controls,
-      )),
-    };
+    const result = await importTable(
+      db,
+      input,
+      { table, options, mapping, rivals, warnings },
+      controls,
+    );
+    writeResultFile(
+      input.resultPath,
+      { ...description, ...result },
+      options.includeSkippedRows && table,
+    );
+    return undefined;
   } catch (error) {
     if (!(error instanceof MissingOptionError)) throw error;
-    return { ...description, question: error.question };
+    const { question } = error;
+    writeResultFile(input.resultPath, { ...description, question });
+    return question;
   }
 }

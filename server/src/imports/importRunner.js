@@ -36,7 +36,7 @@ export function createImportRunner(context) {
   const runningImports = new Set();
 
   return {
-    /** `request` is `{ actor, file, options }`. */
+    /** `request` is `{ actor, file, options, resultPath }`. Resolves to the question that stopped the import, if any. */
     async runImport(request) {
       const input = {
         ...request,

@@ -1,3 +1,6 @@
+import { join } from "node:path";
+import { promisify } from "node:util";
+
 import { createFieldError } from "@townkeep/domain/errors.js";
 import { IMPORT_FIELDS } from "@townkeep/domain/importFields.js";
 import { MAX_IMPORT_BYTES } from "@townkeep/domain/limits.js";
@@ -18,6 +21,9 @@ import {
 import { requirePermission } from "../middleware/requirePermission.js";
 import { listUndoableImports } from "../queries/imports/imports.js";
 import { formatCsv } from "../utils/csv.js";
+import { withTemporaryDirectory } from "../utils/spool.js";
+
+const RESULT_FILE_NAME = "result.json";
 
 function parseImportRequest(req, optionOverrides) {
   const { originalname, path } = requireUploadedFile(req);
@@ -37,6 +43,19 @@ function parseImportRequest(req, optionOverrides) {
   };
 }
 
+async function sendResultFile(res, directory) {
+  try {
+    await promisify(res.sendFile.bind(res))(RESULT_FILE_NAME, {
+      root: directory,
+      acceptRanges: false,
+      cacheControl: false,
+    });
+  } catch (error) {
+    // The client may have left.
+    if (!res.destroyed) throw error;
+  }
+}
+
 export function createImportsRouter(context) {
   const { runImport, undoImport, getProgress } = createImportRunner(context);
   const parseUpload = parseMultipartBody(context, {
@@ -45,17 +64,25 @@ export function createImportsRouter(context) {
   const router = Router();
   router.use(requirePermission("importRecords"));
 
-  router.post("/", parseUpload, async (req, res) => {
-    const result = await runImport(parseImportRequest(req));
-    if (result.question)
-      throw createFieldError(result.question.option, result.question.message);
-    res.json(result);
-  });
+  /** A preview is a dry run that answers a question as data, together with the columns found so far. */
+  function sendImportResult(req, res, { isPreview }) {
+    const request = parseImportRequest(req, isPreview ? { dryRun: true } : {});
+    return withTemporaryDirectory(context, async (directory) => {
+      const resultPath = join(directory, RESULT_FILE_NAME);
+      const question = await runImport({ ...request, resultPath });
+      if (question && !isPreview)
+        throw createFieldError(question.option, question.message);
+      await sendResultFile(res, directory);
+    });
+  }
 
-  // A dry run that returns its question as data, together with the columns found so far.
-  router.post("/preview", parseUpload, async (req, res) => {
-    res.json(await runImport(parseImportRequest(req, { dryRun: true })));
-  });
+  router.post("/", parseUpload, (req, res) =>
+    sendImportResult(req, res, { isPreview: false }),
+  );
+
+  router.post("/preview", parseUpload, (req, res) =>
+    sendImportResult(req, res, { isPreview: true }),
+  );
 
   router.get("/latest", (req, res) => {
     res.json({ items: listUndoableImports(context.db, req.member.orgId) });

@@ -1,6 +1,6 @@
 /** An import that takes several transactions: other writes between them, a failure, and an interruption. */
 import assert from "node:assert/strict";
-import { writeFileSync } from "node:fs";
+import { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { test as testWithOwnServer } from "node:test";
 
@@ -50,10 +50,11 @@ function getActor({ context }, { member }) {
   return { ...member, orgId: context.db.prepare(sql).pluck().get(member.id) };
 }
 
-function importInSteps({ server, admin }, kind, lines, actions) {
+async function importInSteps({ server, admin }, kind, lines, actions) {
   const filePath = path.join(createTemporaryDirectory(), "records.csv");
   writeFileSync(filePath, lines.join("\n"));
-  return importFileTask(
+  const resultPath = `${filePath}.json`;
+  await importFileTask(
     server.context.db,
     {
       actor: getActor(server, admin),
@@ -61,9 +62,11 @@ function importInSteps({ server, admin }, kind, lines, actions) {
       options: importOptionsSchema.parse({ kind, keyMatches: "update" }),
       now: server.context.clock.now(),
       progress: createProgress(),
+      resultPath,
     },
     createControls(server, actions),
   );
+  return JSON.parse(readFileSync(resultPath, "utf8"));
 }
 
 /** Calls `startTask(actions)`, and suspends the task for good after `transactionCount` transactions. */

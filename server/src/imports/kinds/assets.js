@@ -76,6 +76,12 @@ function toStored(db, asset, assetClass) {
   return {
     shape: findAssetShape(db, asset.orgId, asset.id),
     ...asset,
+    // No row has these, and every matched asset stays in memory.
+    orgId: undefined,
+    classId: undefined,
+    attributes: undefined,
+    createdAt: undefined,
+    updatedAt: undefined,
     ...(assetClass && {
       class: assetClass.name,
       ...toKeptValues(asset, assetClass),

@@ -204,7 +204,7 @@ function hasCostOrHours(values) {
 function createPlanCheck({ db }, { orgId }) {
   const hasAsset = memoize((tag) => Boolean(findAssetByTag(db, orgId, tag)));
   return ({ row, stored, input, changes }, warn) => {
-    const values = stored ? { ...stored, ...changes } : input;
+    const values = stored ? Object.assign({}, stored, changes) : input;
     if (stored && isOrderWorkedOn(db, stored.id))
       throw createRowError(
         "This order has been worked on or edited here since it was imported, so a file no longer changes it.",

@@ -6,6 +6,7 @@
 import { getLocalDate } from "@townkeep/domain/calendar.js";
 import { IMPORT_KEY_FIELDS } from "@townkeep/domain/importFields.js";
 import isEmpty from "lodash/isEmpty.js";
+import isEqual from "lodash/isEqual.js";
 import pickBy from "lodash/pickBy.js";
 
 import { groupIntoMap } from "../../utils/groupIntoMap.js";
@@ -67,11 +68,13 @@ function planCreate(row, scope) {
 }
 
 function planUpdate(row, stored, scope, keyField) {
-  const changes = findChanges(
-    omitIgnoredKeys(fitValues(row, stored, scope), scope),
-    stored,
-    keyField,
-  );
+  const values = omitIgnoredKeys(fitValues(row, stored, scope), scope);
+  // Every plan stays in memory, so it holds one copy of each equal value.
+  for (const fieldName of Object.keys(values)) {
+    if (isEqual(stored[fieldName], values[fieldName]))
+      stored[fieldName] = values[fieldName];
+  }
+  const changes = findChanges(values, stored, keyField);
   return {
     row,
     outcome: isEmpty(changes) ? "unchanged" : "updated",

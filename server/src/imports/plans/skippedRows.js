@@ -2,6 +2,7 @@ import isObject from "lodash/isObject.js";
 
 import { formatCsv } from "../../utils/csv.js";
 
+const ROWS_PER_PAGE = 200;
 const NEGATIVE_NUMBER = /^-(0|[1-9]\d{0,8})(\.\d+)?$/;
 
 function toCsvCell(cell) {
@@ -10,30 +11,26 @@ function toCsvCell(cell) {
   return NEGATIVE_NUMBER.test(cell) ? Number(cell) : cell;
 }
 
-/** The skipped rows as they were written, with their reasons, ready to correct and import again. */
-export function formatSkippedRows(table, problems) {
+/** Calls `write(csv)` with each page of the skipped rows as they were written, with their reasons, ready to correct and import again. */
+export function writeSkippedRows(table, problems, write) {
+  const headings = table.columns.map(({ heading }) => heading);
+  write(formatCsv([["Original row", "Why it was skipped", ...headings]]));
+  if (problems.length === 0) return;
+
   const messagesByRow = new Map(
     problems.map(({ row, message }) => [row, message]),
   );
-  const chunks = [
-    formatCsv([
-      [
-        "Original row",
-        "Why it was skipped",
-        ...table.columns.map(({ heading }) => heading),
-      ],
-    ]),
-  ];
-  if (problems.length === 0) return chunks[0];
-
+  const pageRows = [];
+  const flushPage = () =>
+    write(formatCsv(pageRows.splice(0), { isFirstChunk: false }));
   table.forEachRow((cells, rowNumber) => {
     if (!messagesByRow.has(rowNumber)) return;
-    const row = [
+    pageRows.push([
       rowNumber,
       messagesByRow.get(rowNumber),
       ...cells.map(toCsvCell),
-    ];
-    chunks.push(formatCsv([row], { isFirstChunk: false }));
+    ]);
+    if (pageRows.length === ROWS_PER_PAGE) flushPage();
   });
-  return chunks.join("");
+  flushPage();
 }

@@ -35,7 +35,9 @@ export function cleanCell(cell) {
   if (cell === "") return undefined;
   if (typeof cell === "boolean") return String(cell);
   if (typeof cell !== "string") return cell ?? undefined;
-  const text = unescapeText(cell).replace(NO_BREAK_SPACES, " ");
+  const text = PLAIN_TEXT.test(cell)
+    ? cell
+    : unescapeText(cell).replace(NO_BREAK_SPACES, " ");
   return NULL_MARKER.test(text) ? undefined : text;
 }
 

@@ -200,11 +200,14 @@ export function readRows(table, settings) {
     try {
       const warnings = [];
       const values = readValues(cells, warnings);
-      warnings.push(
-        ...listNumberWarnings(cells, values, fields, keyFields),
-        ...listPositionWarnings(values),
-      );
-      return { rowNumber, values: compactObject(values), warnings };
+      return {
+        rowNumber,
+        values: compactObject(values),
+        warnings: warnings.concat(
+          listNumberWarnings(cells, values, fields, keyFields),
+          listPositionWarnings(values),
+        ),
+      };
     } catch (error) {
       return { rowNumber, problem: describeRowError(error, fields) };
     }
