@@ -53,6 +53,7 @@ export function seedInspections(town) {
   town.setDaysAgo(1);
   const schedule = seedSchedule(town, {
     title: "Hydrant inspection",
+    workTypeId: town.workTypesByName["Hydrant inspection"].id,
     category: "other",
     assetClassId: assetClasses.hydrant.id,
     every: { count: 1, unit: "year" },

@@ -85,6 +85,7 @@ export function seedSchedules(town) {
     },
     {
       title: "Plow and salt",
+      workTypeId: workTypesByName["Plowing and salting"].id,
       category: "road",
       priority: "high",
       onDemand: true,

@@ -13,19 +13,26 @@ const LAST_HOUR = 18;
 
 // prettier-ignore
 const STANDING_ORDERS = [
-  { crewName: "Road crew", category: "road", title: "Rebuild the shoulders" },
-  { crewName: "Signs and drains", category: "road", title: "Clear the roadside ditches" },
-  { crewName: "Lighting crew", category: "lighting", title: "Convert streetlights to LED" },
-  { crewName: "Parks crew", category: "common_space", title: "Prune the street trees" },
+  { crewName: "Road crew", typeName: "Shoulders and ditches", title: "Rebuild the shoulders" },
+  { crewName: "Signs and drains", typeName: "Shoulders and ditches", title: "Clear the roadside ditches" },
+  { crewName: "Lighting crew", typeName: "LED conversion", title: "Convert streetlights to LED" },
+  { crewName: "Parks crew", typeName: "Street tree pruning", title: "Prune the street trees" },
 ];
 
 /** One long job for each crew to do between calls. Returns the orders' ids by member id. */
-export function seedStandingOrders({ context, supervisor, crewsByName }) {
+export function seedStandingOrders({
+  context,
+  supervisor,
+  crewsByName,
+  workTypesByName,
+}) {
   return new Map(
-    STANDING_ORDERS.flatMap(({ crewName, ...fields }, index) => {
+    STANDING_ORDERS.flatMap(({ crewName, typeName, title }, index) => {
       const { memberIds } = crewsByName[crewName];
       const input = createWorkOrderSchema.parse({
-        ...fields,
+        title,
+        category: workTypesByName[typeName].category,
+        workTypeId: workTypesByName[typeName].id,
         ...getStreetLocation(STREETS[index + 2], 0.2 + index * 0.17),
         priority: "low",
         assigneeIds: memberIds,

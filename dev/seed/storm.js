@@ -118,6 +118,7 @@ function seedJob(storm, { title, shifts, bills = [] }, street) {
       ...getStreetLocation(street, 0.5),
       title,
       category: "road",
+      workTypeId: storm.workTypesByName["Plowing and salting"].id,
       priority: "urgent",
       projectId,
       assigneeIds: shifts.map(({ crewIndex }) => crew[crewIndex].id),

@@ -16,6 +16,11 @@ const WORK_TYPES = [
   { name: "Tree work", category: "common_space", unit: "each", targetDays: 10, accountCode: "01-294-5290" },
   { name: "Mowing", category: "common_space", unit: "acre", accountCode: "01-650-5290" },
   { name: "Graffiti removal", category: "other", unit: "sq ft", targetDays: 5, accountCode: "01-650-5295" },
+  { name: "Plowing and salting", category: "road", accountCode: "01-423-5290" },
+  { name: "Shoulders and ditches", category: "road", accountCode: "01-422-5260" },
+  { name: "LED conversion", category: "lighting", accountCode: "01-424-5800" },
+  { name: "Street tree pruning", category: "common_space", accountCode: "01-294-5240" },
+  { name: "Hydrant inspection", category: "other", accountCode: "01-450-5290" },
 ];
 
 // `memberIndexes` are indexes into the town's field staff.

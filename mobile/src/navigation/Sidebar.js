@@ -116,7 +116,7 @@ const styles = StyleSheet.create({
   separator: {
     flexGrow: 1,
     minHeight: space.xs,
-    maxHeight: space.lg,
+    maxHeight: space.md,
     justifyContent: "center",
   },
   row: {
