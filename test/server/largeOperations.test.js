@@ -10,7 +10,7 @@ import { changeStatus } from "@townkeep/server/src/operations/workOrders/statusC
 import { insertAssets } from "@townkeep/server/src/queries/assets/assets.js";
 import {
   MAX_INLINE_RECORDS,
-  MAX_INLINE_ROUND_SIZE,
+  MAX_INLINE_LOOKUPS,
   MAX_INLINE_ROWS,
 } from "@townkeep/server/src/tasks/runOperation.js";
 import times from "lodash/times.js";
@@ -25,6 +25,7 @@ import {
   TEST_POSITION,
 } from "../support/factories.js";
 import { createInvoice } from "../support/financeFactories.js";
+import { createStockItem } from "../support/stockFactories.js";
 import { startTestServer } from "../support/testServer.js";
 
 const ORDER_COUNT = MAX_INLINE_RECORDS + 1;
@@ -44,10 +45,15 @@ beforeEach(async () => {
 });
 
 /** Logs two hours of `member` on each order, and completes it. */
-function completeOrders(member) {
+function completeOrders(member, entryFields) {
   return context.runTransaction(() => {
     for (const workOrderId of workOrderIds) {
-      const entry = { workOrderId, memberId: member.id, ...buildSpan() };
+      const entry = {
+        workOrderId,
+        memberId: member.id,
+        ...buildSpan(),
+        ...entryFields,
+      };
       createLogEntry(context, admin.member, createLogEntrySchema.parse(entry));
       changeStatus(context, admin.member, { workOrderId, to: "completed" });
     }
@@ -165,8 +171,36 @@ test("approving a period of many entries freezes all of their hours", async () =
   assert.deepEqual([approved, payable.regularHours], [true, entryCount * 2]);
 });
 
+/** Matches free text with more than MAX_INLINE_LOOKUPS uses to a new stock item. */
+async function matchManyUses() {
+  const material = { desc: "Salt", qty: 1, unitCost: 1 };
+  const materials = times(
+    Math.ceil((MAX_INLINE_LOOKUPS + 1) / ORDER_COUNT),
+    () => material,
+  );
+  await completeOrders(admin.member, { materials });
+  const itemPath = `/stock-items/${(await createStockItem(admin)).id}`;
+  const { id } = await admin.post(`${itemPath}/matches`, { desc: "Salt" });
+  return {
+    itemPath,
+    matchPath: `${itemPath}/matches/${id}`,
+    useCount: materials.length * ORDER_COUNT,
+  };
+}
+
+test("matching a much used material counts every use", async () => {
+  const { itemPath, useCount } = await matchManyUses();
+  assert.equal((await admin.get(itemPath)).onHand, -useCount);
+});
+
+test("removing the match of a much used material frees every use", async () => {
+  const { itemPath, matchPath } = await matchManyUses();
+  await admin.delete(matchPath);
+  assert.equal((await admin.get(itemPath)).onHand, 0);
+});
+
 describe("a large class with a schedule", () => {
-  const assetCount = MAX_INLINE_ROUND_SIZE + 1;
+  const assetCount = MAX_INLINE_LOOKUPS + 1;
   let owner;
   let classId;
   let schedulePath;

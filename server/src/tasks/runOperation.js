@@ -15,6 +15,10 @@ import {
   patchSchedule,
   previewSchedulePatch,
 } from "../operations/planning/schedules.js";
+import {
+  createMaterialMatch,
+  deleteMaterialMatch,
+} from "../operations/stock/matches.js";
 import { approvePeriod } from "../operations/timesheets/timesheetApprovals.js";
 import { patchWorkOrders } from "../operations/workOrders/workOrderBatches.js";
 import {
@@ -27,8 +31,8 @@ import {
 export const MAX_INLINE_RECORDS = 50;
 /** For rows that are only copied or updated. */
 export const MAX_INLINE_ROWS = 1000;
-/** For the orders of a schedule's round, which are only read. */
-export const MAX_INLINE_ROUND_SIZE = 5000;
+/** For rows that cost about one index lookup each, such as the orders of a schedule's round. */
+export const MAX_INLINE_LOOKUPS = 5000;
 
 // A function cannot cross threads, so a worker finds it here by its name.
 const OPERATIONS = {
@@ -37,6 +41,8 @@ const OPERATIONS = {
   billLateWork,
   bulkEditAssets,
   createInvoice,
+  createMaterialMatch,
+  deleteMaterialMatch,
   patchAssetClass,
   patchEquipment,
   patchInvoice,

@@ -26,7 +26,7 @@ import { batchNotifications } from "../shared/notify.js";
 import { changeStatus } from "../workOrders/statusChanges.js";
 import { createWorkOrder, patchWorkOrder } from "../workOrders/workOrders.js";
 
-const TASKS_PER_TRANSACTION = 50;
+const TASKS_PER_TRANSACTION = 25;
 // Each checklist item is a row of its own, so a long checklist makes a batch shorter.
 const CHECKLIST_ITEMS_PER_TRANSACTION = 1000;
 

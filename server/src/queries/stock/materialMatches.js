@@ -10,6 +10,12 @@ function setItemOfUses(db, orgId, desc, stockItemId) {
   ).run(stockItemId, orgId, desc);
 }
 
+export function countMaterialUses(db, orgId, desc) {
+  const sql =
+    "SELECT count(*) FROM material_uses WHERE org_id = ? AND search_text = normalize_search_text(?)";
+  return getStatement(db, sql).pluck().get(orgId, desc);
+}
+
 /** Ignores case and accents. */
 export function findMaterialMatchByText(db, orgId, desc) {
   const sql = `${SELECT_MATCH} WHERE org_id = ? AND search_text = normalize_search_text(?)`;

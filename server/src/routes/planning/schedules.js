@@ -33,7 +33,7 @@ import {
   listSchedules,
 } from "../../queries/planning/schedules.js";
 import {
-  MAX_INLINE_ROUND_SIZE,
+  MAX_INLINE_LOOKUPS,
   runSizedRead,
   runSizedWrite,
 } from "../../tasks/runOperation.js";
@@ -48,7 +48,7 @@ export function createSchedulesRouter(context) {
 
   const getSchedule = (orgId, id) => requireRecord(findSchedule(db, orgId, id));
   const hasLargeRound = (schedule) =>
-    countCoveredAssets(db, schedule) > MAX_INLINE_ROUND_SIZE;
+    countCoveredAssets(db, schedule) > MAX_INLINE_LOOKUPS;
 
   function getDetail(orgId, id) {
     const schedule = getSchedule(orgId, id);

@@ -23,9 +23,13 @@ import {
   createStockMovement,
   deleteStockMovement,
 } from "../../operations/stock/movements.js";
-import { listMaterialMatches } from "../../queries/stock/materialMatches.js";
+import {
+  countMaterialUses,
+  listMaterialMatches,
+} from "../../queries/stock/materialMatches.js";
 import { listStockItems } from "../../queries/stock/stockItems.js";
 import { listStockMovements } from "../../queries/stock/stockMovements.js";
+import { MAX_INLINE_LOOKUPS, runSizedWrite } from "../../tasks/runOperation.js";
 import { sendCreateResult } from "../../utils/responses.js";
 
 const requireOffice = requirePermission("manageWorkOrders");
@@ -63,18 +67,27 @@ export function createStockItemsRouter(context) {
     res.json(item);
   });
 
+  const hasManyUses = (orgId, { desc }) =>
+    countMaterialUses(db, orgId, desc) > MAX_INLINE_LOOKUPS;
+
   router.post("/:id/matches", requireOffice, async (req, res) => {
     const input = parseInput(createMaterialMatchSchema, req.body);
-    const result = await runTransaction(() =>
-      createMaterialMatch(context, req.member, req.params.id, input),
-    );
+    const result = await runSizedWrite(context, {
+      operation: createMaterialMatch,
+      args: [req.member, req.params.id, input],
+      isLarge: hasManyUses(req.member.orgId, input),
+    });
     sendCreateResult(res, result);
   });
 
   router.delete("/:id/matches/:matchId", requireOffice, async (req, res) => {
-    await runTransaction(() =>
-      deleteMaterialMatch(context, req.member, req.params),
-    );
+    const { orgId } = req.member;
+    const matches = listMaterialMatches(db, orgId, req.params.id);
+    await runSizedWrite(context, {
+      operation: deleteMaterialMatch,
+      args: [req.member, req.params],
+      isLarge: matches.some((match) => hasManyUses(orgId, match)),
+    });
     res.status(204).end();
   });
 
