@@ -74,10 +74,11 @@ export async function startServer({
     const recovery = recoverImports(context).catch((error) =>
       log.error({ err: error }, "Removing an interrupted import failed"),
     );
-    httpServer.on("request", (req, res) =>
-      recovery.then(() => handleRequest(req, res)),
-    );
+    const deferRequest = (req, res) =>
+      recovery.then(() => handleRequest(req, res));
+    httpServer.on("request", deferRequest);
     await recovery;
+    httpServer.off("request", deferRequest).on("request", handleRequest);
     const stopJobs = startJobs(context);
 
     const stop = once(async () => {
