@@ -1,6 +1,8 @@
 /** Stores a planned import in short transactions, and removes it again if it cannot be completed. */
 import { randomUUID } from "node:crypto";
+import fs from "node:fs";
 
+import { ApiError } from "@townkeep/domain/errors.js";
 import countBy from "lodash/countBy.js";
 
 import { recordAudit } from "../operations/shared/recordAudit.js";
@@ -14,6 +16,18 @@ import { RECORD_KINDS } from "./kinds/recordKinds.js";
 import { writePlans } from "./plans/writePlans.js";
 import { getHeadingsHash, pickAnswers } from "./rememberedAnswers.js";
 import undoUnfinishedImports from "./undo/undoUnfinishedImports.js";
+
+// Room to commit one transaction, and then to undo them all.
+const MIN_FREE_BYTES = 500 * 1024 * 1024;
+
+function assertRoomToUndo(db) {
+  const { bavail, bsize } = fs.statfsSync(db.name);
+  if (bavail * bsize < MIN_FREE_BYTES)
+    throw new ApiError("server_error", {
+      message:
+        "The server's disk is nearly full, so the import was cancelled. Ask whoever runs the server to free some space.",
+    });
+}
 
 function countWrites(plans) {
   const { created = 0, updated = 0 } = countBy(plans, "outcome");
@@ -71,8 +85,11 @@ function* writeImport(
 /** `planning` is `{ plans, removed }`. Resolves to the import's id if there is something to undo. */
 export async function storeImport(db, controls, input, planning, settings) {
   try {
-    return await runBulkWrite(db, controls, (context) =>
-      writeImport(context, input, planning, settings),
+    return await runBulkWrite(
+      db,
+      controls,
+      (context) => writeImport(context, input, planning, settings),
+      { beforePartialCommit: () => assertRoomToUndo(db) },
     );
   } catch (error) {
     await undoUnfinishedImports(db, { orgId: input.actor.orgId }, controls);

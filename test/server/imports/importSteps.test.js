@@ -1,8 +1,8 @@
 /** An import that takes several transactions: other writes between them, a failure, and an interruption. */
 import assert from "node:assert/strict";
-import { readFileSync, writeFileSync } from "node:fs";
+import fs, { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
-import { test as testWithOwnServer } from "node:test";
+import { mock, test as testWithOwnServer } from "node:test";
 
 import { importOptionsSchema } from "@townkeep/domain/schemas/imports.js";
 import importFileTask from "@townkeep/server/src/imports/importFile.js";
@@ -154,6 +154,20 @@ test("a failure undoes the transactions that were already committed", async (tow
     ["Gate light"],
   );
   assert.deepEqual(await town.listRecords("/asset-classes"), []);
+});
+
+test("an import is undone while the disk still has room for that", async (town) => {
+  const fillDisk = () =>
+    mock.method(fs, "statfsSync", () => ({ bavail: 1000, bsize: 4096 }), {
+      times: 1,
+    });
+
+  await assert.rejects(
+    importInSteps(town, "assets", ASSET_LINES, { 2: fillDisk }),
+    /disk is nearly full/,
+  );
+
+  assert.equal(await countAssets(town.admin), 0);
 });
 
 test("a failure keeps an imported asset that has been given an order", async (town) => {

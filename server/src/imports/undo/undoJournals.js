@@ -154,6 +154,6 @@ export function undoJournals(db, controls, actor, record) {
     controls,
     (context) => generateUndoSteps(context, actor, record),
     // listReferencedIds checks every foreign key once. SQLite would scan each unindexed one for every deleted row.
-    { foreign_keys: 0 },
+    { pragmas: { foreign_keys: 0 } },
   );
 }
