@@ -5,12 +5,24 @@ const shared = {
 
 function createTransform(platform) {
   const options = {
-    presets: ["babel-preset-expo"],
+    // The mocks of Reanimated and Worklets call plain functions.
+    presets: [["babel-preset-expo", { reanimated: false, worklets: false }]],
     // Jest runs CommonJS, in which import() must become require().
     plugins: ["@babel/plugin-transform-dynamic-import"],
-    caller: { name: "metro", bundler: "metro", platform },
+    caller: { name: "metro", bundler: "metro", engine: "hermes", platform },
+    // Babel would otherwise look for these files for each file that it transforms.
+    babelrc: false,
+    configFile: false,
+    browserslistConfigFile: false,
+    overrides: [
+      { test: "./node_modules", inputSourceMap: false, sourceMaps: false },
+    ],
   };
-  return { "\\.[jt]sx?$": ["babel-jest", options] };
+  const transformer =
+    platform === "web"
+      ? "babel-jest"
+      : "<rootDir>/test/mobile/support/phoneTransformer.cjs";
+  return { "\\.[jt]sx?$": [transformer, options] };
 }
 
 function createPhoneProject(platform) {
@@ -29,8 +41,8 @@ function createPhoneProject(platform) {
 }
 
 export default {
-  // The default of one less than the cores would run the two presets one after the other on two.
-  maxWorkers: 2,
+  // One process loads the server once, and transforms each file once for both phone presets.
+  maxWorkers: 1,
   // Prints the failures and the counts. `--reporters=default` also lists the tests and their logs.
   reporters: [["summary", { summaryThreshold: 0 }]],
   testTimeout: 60_000,

@@ -12,7 +12,8 @@ export default defineConfig({
   // Node runs these sources as they are, so Babel need not transform them.
   build: { external: ["**/server/src/**", "**/domain/**"] },
   fullyParallel: true,
-  workers: 2,
+  // `npm test` runs this beside the two other stages.
+  workers: 1,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,

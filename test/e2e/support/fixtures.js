@@ -1,3 +1,5 @@
+import "../../support/reusePasswordHashes.cjs";
+
 import { test as baseTest, expect } from "@playwright/test";
 import { createWebAppRouter } from "@townkeep/server/src/routes/webApp.js";
 

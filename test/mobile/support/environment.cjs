@@ -1,5 +1,7 @@
 const { TestEnvironment } = require("jest-environment-node");
 
+require("../../support/reusePasswordHashes.cjs");
+
 /**
  * Loads the server outside Jest's module sandbox, where its ES modules and native addons run
  * unchanged, and offers it to tests as `globalThis.serverSide`.

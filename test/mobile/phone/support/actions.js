@@ -82,16 +82,23 @@ function getPressableAncestor(element) {
   return getPressableAncestor(element.parent);
 }
 
+function listEnabledControls(elements) {
+  return elements.map(getPressableAncestor).filter((control) => {
+    const { disabled, busy } = control?.props.accessibilityState ?? {};
+    return control && !disabled && !busy;
+  });
+}
+
 /** Presses the last enabled control that has the accessibility label or text `name`. */
 export async function press(name) {
   function listControls() {
     const layer = getTopLayer();
-    return [...layer.queryAllByText(name), ...layer.queryAllByLabelText(name)]
-      .map(getPressableAncestor)
-      .filter((control) => {
-        const { disabled, busy } = control?.props.accessibilityState ?? {};
-        return control && !disabled && !busy;
-      });
+    const labeledControls = listEnabledControls(
+      layer.queryAllByLabelText(name),
+    );
+    return labeledControls.length > 0
+      ? labeledControls
+      : listEnabledControls(layer.queryAllByText(name));
   }
   fireEvent.press(await findLast(listControls, `enabled control ${name}`));
   // No user presses twice within one turn of the event loop.

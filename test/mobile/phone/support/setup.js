@@ -5,6 +5,7 @@ import { format } from "node:util";
 
 import { Dimensions, NativeModules, UIManager } from "react-native";
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import memoize from "lodash/memoize";
 import ReactNativeFormData from "react-native/Libraries/Network/FormData";
 
 import {
@@ -40,8 +41,8 @@ jest.mock("react-native/Libraries/Modal/Modal", () =>
 jest.unmock("react-native/Libraries/Image/Image");
 
 const PHONE_DIMENSIONS = { width: 390, height: 844, scale: 3, fontScale: 1 };
-// Logged by @react-navigation/stack when it is imported.
-const STACK_NAVIGATOR_WARNING = "InteractionManager has been deprecated";
+// Logged by react-native-drawer-layout when it is imported.
+const DRAWER_WARNING = "InteractionManager has been deprecated";
 
 function installNativeModules() {
   const expoModulesCore = jest.requireMock("expo-modules-core");
@@ -79,21 +80,35 @@ function removeApisMissingFromHermes() {
     delete Intl[name];
 }
 
+// Each export of react-native is a getter that calls Jest's slow require().
+function cacheReactNativeExports() {
+  const reactNative = jest.requireActual("react-native");
+  const descriptors = Object.getOwnPropertyDescriptors(reactNative);
+  for (const [name, { get, configurable }] of Object.entries(descriptors)) {
+    if (get && configurable)
+      Object.defineProperty(reactNative, name, { get: memoize(get) });
+  }
+}
+
+cacheReactNativeExports();
 installNativeModules();
 removeApisMissingFromHermes();
 globalThis.FormData = ReactNativeFormData;
 
-// React's development build reads the clock and captures a stack for each element. The preset's
-// performance.now is a mock that would record every call, and Jest's stacks have 100 frames.
+// The preset's performance.now is a mock that would record each of React's many calls.
 performance.now = Date.now;
-Error.stackTraceLimit = 10;
+
+// React's development build captures a stack for each element, and Jest's stacks have 100 frames.
+// This waits for the imports, during which the preset finds its mocks through the stack.
+beforeAll(() => {
+  Error.stackTraceLimit = Number(process.env.STACK_FRAMES ?? 1);
+});
 
 const consoleMessages = [];
 for (const level of ["error", "warn"]) {
   jest.spyOn(console, level).mockImplementation((...args) => {
     const message = format(...args);
-    if (!message.startsWith(STACK_NAVIGATOR_WARNING))
-      consoleMessages.push(message);
+    if (!message.startsWith(DRAWER_WARNING)) consoleMessages.push(message);
   });
 }
 

@@ -1,3 +1,0 @@
-import { loadShard } from "./support/shards";
-
-loadShard(2);
