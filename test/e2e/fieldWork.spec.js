@@ -247,20 +247,36 @@ test("an entry can be deleted", async ({ page, admin, worker, workOrder }) => {
   await pollLogEntries(admin, workOrder).toEqual([]);
 });
 
-test("a double tap on Complete does not reopen the order", async ({
-  page,
-  admin,
-  worker,
-  workOrder,
-}) => {
-  await logWork(worker, workOrder);
-  await openApp(page, worker, `work-orders/${workOrder.id}`);
-  await getButton(page, "Complete").dblclick({ delay: 50 });
+test.describe("with a fake clock", () => {
+  test.use({ needsNewContext: true });
 
-  await expect(getSummary(page)).not.toContainText("Pending sync");
-  await expect
-    .poll(async () => (await getWorkOrder(admin, workOrder)).status)
-    .toBe("completed");
+  test("a double tap on Complete does not reopen the order", async ({
+    page,
+    admin,
+    worker,
+    workOrder,
+  }) => {
+    await logWork(worker, workOrder);
+    await openApp(page, worker, `work-orders/${workOrder.id}`);
+    await getButton(page, "Complete").hover();
+    // The paused clock keeps the two taps close together on a slow machine.
+    await page.clock.pauseAt(Date.now() + 10_000);
+
+    await page.mouse.down();
+    await page.mouse.up();
+    await expect(async () => {
+      await page.clock.runFor(10);
+      expect(await getSummary(page).textContent()).toContain("Completed");
+    }).toPass();
+    await page.mouse.down({ clickCount: 2 });
+    await page.mouse.up({ clickCount: 2 });
+    await page.clock.resume();
+
+    await expect(getSummary(page)).not.toContainText("Pending sync");
+    await expect
+      .poll(async () => (await getWorkOrder(admin, workOrder)).status)
+      .toBe("completed");
+  });
 });
 
 test("timed work is accepted after the worker is taken off the order", async ({
