@@ -89,6 +89,19 @@ test("a large batch that fails at its last order changes none", async () => {
   assert.equal((await getWorkOrder(admin, workOrders[0])).priority, "normal");
 });
 
+test("a large batch is refused when its author is deactivated while it waits", async () => {
+  // Express authenticates in the "request" listener that precedes this one.
+  server.httpServer.once("request", () =>
+    context.db
+      .prepare("UPDATE members SET active = 0 WHERE id = ?")
+      .run(admin.member.id),
+  );
+  await assert.rejects(
+    admin.post("/work-orders/bulk-edit", { workOrderIds, priority: "low" }),
+    { code: "inactive" },
+  );
+});
+
 test("a large invoice bills every order", async () => {
   await completeOrders(admin.member);
   const { subtotal } = await createInvoice(admin, workOrders);
