@@ -6,6 +6,7 @@ import {
 } from "@react-navigation/native";
 import { isOfficeMember } from "@townkeep/domain/permissions.js";
 
+import Deferred from "../components/ui/Deferred";
 import { useBadgeCounts } from "../hooks/useBadgeCounts";
 import { useFeatureUsage } from "../hooks/useFeatureUsage";
 import { useIsWide } from "../hooks/useIsWide";
@@ -88,9 +89,11 @@ export default function Menu({ state, navigation }) {
 
   if (isWide) return <Sidebar groups={groups} />;
   return (
-    <PhoneMenu
-      groups={groups}
-      isOpen={getDrawerStatusFromState(state) === "open"}
-    />
+    <Deferred>
+      <PhoneMenu
+        groups={groups}
+        isOpen={getDrawerStatusFromState(state) === "open"}
+      />
+    </Deferred>
   );
 }

@@ -10,6 +10,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useOverlaps } from "../../hooks/workLog/useOverlaps";
 import { useRuntime } from "../../services/RuntimeContext";
 import Banner from "../ui/Banner";
+import Deferred from "../ui/Deferred";
 import CutoffWarning from "./CutoffWarning";
 
 const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
@@ -83,13 +84,15 @@ export default function SpanWarnings({
           message="This ends in the future. Check the date and times."
         />
       )}
-      <OverlapWarning
-        members={members}
-        equipment={equipment}
-        workOrder={workOrder}
-        span={span}
-        excludeId={excludeId}
-      />
+      <Deferred>
+        <OverlapWarning
+          members={members}
+          equipment={equipment}
+          workOrder={workOrder}
+          span={span}
+          excludeId={excludeId}
+        />
+      </Deferred>
     </>
   );
 }

@@ -8,8 +8,9 @@ import { useRuntime } from "../../services/RuntimeContext";
 export function useLeaveGuard(form, isEnabled = true) {
   const { services, feedback } = useRuntime();
   const navigation = useNavigation();
-  const hasChanges =
-    useFormState({ control: form.control }).isDirty && isEnabled;
+  const formState = useFormState({ control: form.control });
+  // Reading `isDirty` subscribes to it, so a disabled guard does not read it.
+  const hasChanges = isEnabled && formState.isDirty;
 
   usePreventRemove(hasChanges, async ({ data }) => {
     const canLeave =

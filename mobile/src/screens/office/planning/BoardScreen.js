@@ -16,6 +16,7 @@ import PlanSheet from "../../../components/planning/PlanSheet";
 import Banner from "../../../components/ui/Banner";
 import Button from "../../../components/ui/Button";
 import ChipChoice from "../../../components/ui/ChipChoice";
+import Deferred from "../../../components/ui/Deferred";
 import IconButton from "../../../components/ui/IconButton";
 import QueryStatus from "../../../components/ui/QueryStatus";
 import Row from "../../../components/ui/Row";
@@ -181,7 +182,9 @@ export default function BoardScreen({ navigation, route }) {
           />
         )}
       </Row>
-      {query.data ? renderBoard(query.data) : <QueryStatus query={query} />}
+      <Deferred>
+        {query.data ? renderBoard(query.data) : <QueryStatus query={query} />}
+      </Deferred>
       {plannedOrder && (
         <PlanSheet
           workOrder={plannedOrder}

@@ -14,6 +14,7 @@ import ReportTable from "../../../components/reports/ReportTable";
 import ReportTotalsCard from "../../../components/reports/ReportTotalsCard";
 import SavedReportSheet from "../../../components/reports/SavedReportSheet";
 import Banner from "../../../components/ui/Banner";
+import Deferred from "../../../components/ui/Deferred";
 import EmptyCard from "../../../components/ui/EmptyCard";
 import Panel from "../../../components/ui/Panel";
 import QueryStatus from "../../../components/ui/QueryStatus";
@@ -165,20 +166,25 @@ export default function ReportsScreen({ navigation, route }) {
         definition={definition}
         onChange={(changes) => changeParams({ ...changes, name: undefined })}
       />
-      {query.data ? (
-        <ReportResults
-          report={query.data}
-          definition={definition}
-          name={params.name}
-          chartField={params.chart}
-          onSelectChart={(chart) => changeParams({ chart })}
-          onOpenRow={({ key }) =>
-            navigation.navigate("ReportOrders", { ...reportQuery, rowKey: key })
-          }
-        />
-      ) : (
-        <QueryStatus query={query} />
-      )}
+      <Deferred>
+        {query.data ? (
+          <ReportResults
+            report={query.data}
+            definition={definition}
+            name={params.name}
+            chartField={params.chart}
+            onSelectChart={(chart) => changeParams({ chart })}
+            onOpenRow={({ key }) =>
+              navigation.navigate("ReportOrders", {
+                ...reportQuery,
+                rowKey: key,
+              })
+            }
+          />
+        ) : (
+          <QueryStatus query={query} />
+        )}
+      </Deferred>
       {isSaving && (
         <SavedReportSheet
           report={definition}
