@@ -1,4 +1,7 @@
-import { Pressable, StyleSheet } from "react-native";
+import { useState } from "react";
+import { Platform, Pressable, StyleSheet } from "react-native";
+
+import { runAfterPaint } from "../../utils/runAfterPaint";
 
 /** The base of everything that can be pressed: a role, press feedback and an optional `hoverStyle`. */
 export default function Touchable({
@@ -9,6 +12,22 @@ export default function Touchable({
   hoverStyle,
   ...pressableProps
 }) {
+  const [isPressPending, setIsPressPending] = useState(false);
+
+  // A browser paints on the thread that runs `onPress`, so a quick tap would show nothing until the
+  // result is rendered. There the pressed state is painted first.
+  function handlePress(event) {
+    if (Platform.OS !== "web" || event.nativeEvent?.pointerType !== "touch") {
+      onPress();
+      return;
+    }
+    setIsPressPending(true);
+    runAfterPaint(() => {
+      setIsPressPending(false);
+      onPress();
+    });
+  }
+
   // react-native-web activates only buttons with the space bar.
   function handleKeyDown(event) {
     if (event.key !== " " || role === "button" || disabled) return;
@@ -21,12 +40,12 @@ export default function Touchable({
       {...pressableProps}
       role={role}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       onKeyDown={handleKeyDown}
       style={({ pressed, hovered }) => [
         style,
         hovered && hoverStyle,
-        pressed && styles.pressed,
+        (pressed || isPressPending) && styles.pressed,
         disabled && styles.disabled,
       ]}
     />

@@ -1,0 +1,24 @@
+// Each of these runs the callback at once, so that no input overtakes it and no exit drops it.
+const FLUSHING_EVENT_TYPES = [
+  "pointerdown",
+  "keydown",
+  "visibilitychange",
+  "pagehide",
+];
+
+/** Calls `callback` once, after the browser has painted the next frame. For browsers only. */
+export function runAfterPaint(callback) {
+  const controller = new AbortController();
+  const { signal } = controller;
+
+  function runOnce() {
+    if (signal.aborted) return;
+    controller.abort();
+    callback();
+  }
+
+  for (const type of FLUSHING_EVENT_TYPES)
+    window.addEventListener(type, runOnce, { capture: true, signal });
+  // A task that is queued from an animation frame runs after that frame is painted.
+  requestAnimationFrame(() => setTimeout(runOnce));
+}
