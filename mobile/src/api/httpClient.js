@@ -25,6 +25,8 @@ export function createHttpClient({ getCredentials, onExchange, adapter }) {
   const instance = createAxios({
     adapter,
     validateStatus: null,
+    // The API has no cookies, and reading them blocks a browser's thread on every request.
+    withXSRFToken: false,
   });
 
   async function request({ credentials, headers, ...config }) {
