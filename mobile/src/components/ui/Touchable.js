@@ -1,7 +1,7 @@
 import { useState } from "react";
-import { Platform, Pressable, StyleSheet } from "react-native";
+import { Pressable, StyleSheet } from "react-native";
 
-import { runAfterPaint } from "../../utils/runAfterPaint";
+import { useServices } from "../../services/RuntimeContext";
 
 /** The base of everything that can be pressed: a role, press feedback and an optional `hoverStyle`. */
 export default function Touchable({
@@ -12,12 +12,13 @@ export default function Touchable({
   hoverStyle,
   ...pressableProps
 }) {
+  const { runAfterPaint } = useServices().appLifecycle;
   const [isPressPending, setIsPressPending] = useState(false);
 
   // A browser paints on the thread that runs `onPress`, so a quick tap would show nothing until the
   // result is rendered. There the pressed state is painted first.
   function handlePress(event) {
-    if (Platform.OS !== "web" || event.nativeEvent?.pointerType !== "touch") {
+    if (!runAfterPaint || event.nativeEvent?.pointerType !== "touch") {
       onPress();
       return;
     }

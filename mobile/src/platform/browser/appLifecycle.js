@@ -2,6 +2,7 @@ import noop from "lodash/noop";
 
 import { onForeground } from "../shared/onForeground";
 import { createHomeScreen } from "./createHomeScreen";
+import { runAfterPaint } from "./runAfterPaint";
 
 const UPDATE_CHECK_INTERVAL_MS = 15 * 60_000;
 
@@ -15,6 +16,7 @@ function checkForUpdate() {
 
 export const appLifecycle = {
   onForeground,
+  runAfterPaint,
   homeScreen: createHomeScreen(),
 
   onStorageChange(key, listener) {

@@ -6,7 +6,7 @@ const FLUSHING_EVENT_TYPES = [
   "pagehide",
 ];
 
-/** Calls `callback` once, after the browser has painted the next frame. For browsers only. */
+/** Calls `callback` once, after the browser has painted the next frame. */
 export function runAfterPaint(callback) {
   const controller = new AbortController();
   const { signal } = controller;
