@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { Pressable, StyleSheet } from "react-native";
 
-import { useServices } from "../../services/RuntimeContext";
+import { useRuntime } from "../../services/RuntimeContext";
 
 /** The base of everything that can be pressed: a role, press feedback and an optional `hoverStyle`. */
 export default function Touchable({
@@ -12,7 +12,7 @@ export default function Touchable({
   hoverStyle,
   ...pressableProps
 }) {
-  const { runAfterPaint } = useServices().appLifecycle;
+  const runAfterPaint = useRuntime()?.services.appLifecycle.runAfterPaint;
   const [isPressPending, setIsPressPending] = useState(false);
 
   // A browser paints on the thread that runs `onPress`, so a quick tap would show nothing until the
