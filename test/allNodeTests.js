@@ -4,9 +4,10 @@
  */
 import { readdirSync } from "node:fs";
 import path from "node:path";
-import { describe, test } from "node:test";
+import { describe } from "node:test";
 
 const TEST_DIRECTORIES = ["domain", "server", "dev"];
+const EXIT_TIMEOUT_MS = 5000;
 
 function listTestFiles(directory) {
   return readdirSync(path.join(import.meta.dirname, directory), {
@@ -17,8 +18,8 @@ function listTestFiles(directory) {
     .map((fileName) => `./${directory}/${fileName}`);
 }
 
-// Without a parent test, --test-force-exit would end the process after the first suite.
-test("every test file passes", async () => {
-  for (const filePath of TEST_DIRECTORIES.flatMap(listTestFiles))
-    await describe(filePath, () => import(filePath));
-});
+for (const filePath of TEST_DIRECTORIES.flatMap(listTestFiles))
+  await describe(filePath, () => import(filePath));
+
+// A file whose setup failed leaves its server listening. --test-force-exit would truncate the report.
+setTimeout(() => process.exit(), EXIT_TIMEOUT_MS).unref();
