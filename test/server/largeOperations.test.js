@@ -24,7 +24,10 @@ import {
   getWorkOrder,
   TEST_POSITION,
 } from "../support/factories.js";
-import { createInvoice } from "../support/financeFactories.js";
+import {
+  createCompletedOrder,
+  createInvoice,
+} from "../support/financeFactories.js";
 import { createStockItem } from "../support/stockFactories.js";
 import { startTestServer } from "../support/testServer.js";
 
@@ -66,9 +69,12 @@ async function completeOrdersWithoutRate() {
   return member;
 }
 
+/** Counts the rows written on the request thread's connection. */
+function countChanges() {
+  return context.db.prepare("SELECT total_changes()").pluck().get();
+}
+
 test("a large batch writes nothing on the request thread's connection", async () => {
-  const countChanges = () =>
-    context.db.prepare("SELECT total_changes()").pluck().get();
   const formerCount = countChanges();
 
   await admin.post("/work-orders/bulk-edit", { workOrderIds, priority: "low" });
@@ -106,6 +112,21 @@ test("a large invoice bills every order", async () => {
   await completeOrders(admin.member);
   const { subtotal } = await createInvoice(admin, workOrders);
   assert.equal(subtotal, ORDER_COUNT * 100);
+});
+
+test("adding many orders to a draft writes nothing on the request thread's connection", async () => {
+  await completeOrders(admin.member);
+  const { id } = await createInvoice(admin, [
+    await createCompletedOrder(admin),
+  ]);
+  const formerCount = countChanges();
+
+  const { subtotal } = await admin.patch(`/invoices/${id}`, {
+    addWorkOrderIds: workOrderIds,
+  });
+
+  assert.equal(subtotal, (ORDER_COUNT + 1) * 100);
+  assert.ok(countChanges() - formerCount < ORDER_COUNT);
 });
 
 test("the orders of a large invoice leave the list of those to invoice", async () => {

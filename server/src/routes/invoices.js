@@ -109,9 +109,16 @@ export function createInvoicesRouter(context) {
 
   router.patch("/:id", async (req, res) => {
     const patch = parseConditionalBody(patchInvoiceSchema, req.body);
-    const changedOrderIds = patch.workOrderIds
-      ? xor(patch.workOrderIds, getInvoice(req).workOrderIds)
-      : [];
+    const {
+      workOrderIds,
+      addWorkOrderIds = [],
+      removeWorkOrderIds = [],
+    } = patch;
+    const changedOrderIds = [
+      ...(workOrderIds ? xor(workOrderIds, getInvoice(req).workOrderIds) : []),
+      ...addWorkOrderIds,
+      ...removeWorkOrderIds,
+    ];
     const invoice = await runSizedWrite(context, {
       operation: patchInvoice,
       args: [req.member, req.params.id, patch],
