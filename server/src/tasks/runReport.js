@@ -35,16 +35,26 @@ function buildReport(db, organization, query) {
   return presentComparison(current, previous, query);
 }
 
-function awaitsDistricts(db, organization, { groupBy, districtId }) {
-  if (groupBy !== "district" && !districtId) return false;
-  return hasOrderRefreshes(db, organization.id, "district");
+/** The kinds of order refresh that can change the figures of a report. */
+export function listReportRefreshKinds({ groupBy, assetClassId, districtId }) {
+  return [
+    "timeZone",
+    (groupBy === "assetClass" || assetClassId) && "ledger",
+    (groupBy === "district" || districtId) && "district",
+  ].filter(Boolean);
+}
+
+function awaitsRefreshes(db, organization, query) {
+  return listReportRefreshKinds(query).some((kind) =>
+    hasOrderRefreshes(db, organization.id, kind),
+  );
 }
 
 // Text crosses to the request thread much faster than thousands of row objects.
 function buildReportJson(db, organization, query) {
   return JSON.stringify({
     ...buildReport(db, organization, query),
-    ...(awaitsDistricts(db, organization, query) && { reassigning: true }),
+    ...(awaitsRefreshes(db, organization, query) && { reassigning: true }),
     unpricedWork: listUnpricedReportWork(db, organization, query),
   });
 }

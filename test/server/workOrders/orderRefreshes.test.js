@@ -15,11 +15,14 @@ import {
   createAdmin,
   createAsset,
   getWorkOrder,
+  logWork,
 } from "../../support/factories.js";
+import { parseCsv } from "../../support/financeFactories.js";
 import { createTestClock } from "../../support/testClock.js";
 import { startTestServer } from "../../support/testServer.js";
 
 const ORDER_COUNT = ORDERS_PER_REFRESH + 1;
+const JANUARY_11 = { from: "2026-01-11", to: "2026-01-11" };
 
 // It is 12 January in New York, and still 11 January in Los Angeles.
 const clock = createTestClock("2026-01-12T06:00:00.000Z");
@@ -61,10 +64,33 @@ test("renaming a type moves the updatedAt of its oldest order", async () => {
   assert.ok(updatedAt > oldestOrder.updatedAt);
 });
 
-test("a new time zone moves the target date of the oldest order", async () => {
-  await admin.patch(`/organizations/${admin.organization.id}`, {
+function changeTimeZone() {
+  return admin.patch(`/organizations/${admin.organization.id}`, {
     timeZone: "America/Los_Angeles",
   });
+}
+
+test("a report dates every order in a new time zone at once", async () => {
+  await changeTimeZone();
+  const { total } = await admin.get("/reports", {
+    groupBy: "category",
+    ...JANUARY_11,
+  });
+  assert.equal(total.count, ORDER_COUNT);
+});
+
+test("the work log dates the oldest order's work in a new time zone at once", async () => {
+  await logWork(admin, oldestOrder, {
+    start: "2026-01-12T05:00:00.000Z",
+    hours: 1,
+  });
+  await changeTimeZone();
+  const csv = await admin.get("/reports/work-log.csv", JANUARY_11);
+  assert.equal(parseCsv(csv).length, 1);
+});
+
+test("a new time zone moves the target date of the oldest order", async () => {
+  await changeTimeZone();
   await continueOrderRefreshes(context);
   const { targetDate } = await getWorkOrder(admin, oldestOrder);
   assert.deepEqual(
@@ -79,17 +105,17 @@ async function reclassifyAsset() {
     assetIds: [oldestOrder.assetId],
     classId,
   });
-  await continueOrderRefreshes(context);
   return classId;
 }
 
 test("the list has every order under its asset's new class", async () => {
   const assetClassId = await reclassifyAsset();
+  await continueOrderRefreshes(context);
   const { count } = await admin.get("/work-orders/summary", { assetClassId });
   assert.equal(count, ORDER_COUNT);
 });
 
-test("a report has every order under its asset's new class", async () => {
+test("a report has every order under its asset's new class at once", async () => {
   const { total } = await admin.get("/reports", {
     assetClassId: await reclassifyAsset(),
     groupBy: "category",

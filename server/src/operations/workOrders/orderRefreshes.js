@@ -9,6 +9,7 @@ import { writeOrderLedgers } from "../../queries/costs/costLedger.js";
 import { reassignOrderDistricts } from "../../queries/reports/orderDistricts.js";
 import { touchOrders } from "../../queries/workOrders/orderPages.js";
 import {
+  hasOrderRefreshes,
   insertOrderRefreshes,
   isRefreshQueued,
   takeOrderRefreshes,
@@ -62,4 +63,12 @@ export function listQueuedRefreshKinds(db) {
 export function performOrderRefreshes({ db, clock }, kind) {
   const seqs = takeOrderRefreshes(db, kind, ORDERS_PER_REFRESH);
   REFRESHERS[kind](db, seqs, clock.now());
+}
+
+/** For a read that depends on refreshes of `kinds`. Resolves once the organization has none queued, or `signal` aborts. */
+export async function finishOrderRefreshes(context, orgId, kinds, signal) {
+  for (const kind of kinds) {
+    while (hasOrderRefreshes(context.db, orgId, kind) && !signal.aborted)
+      await context.runTransaction(() => performOrderRefreshes(context, kind));
+  }
 }

@@ -11,12 +11,30 @@ import {
 import { Router } from "express";
 
 import { sendFileExport } from "../../exports/sendFileExport.js";
+import { createRequestSignal } from "../../middleware/requestCancellation.js";
 import { requirePermission } from "../../middleware/requirePermission.js";
 import { getToday } from "../../operations/shared/getToday.js";
-import { RUN_REPORT_TASK } from "../../tasks/runReport.js";
+import { finishOrderRefreshes } from "../../operations/workOrders/orderRefreshes.js";
+import {
+  listReportRefreshKinds,
+  RUN_REPORT_TASK,
+} from "../../tasks/runReport.js";
 import { WRITE_WORK_LOG_TASK } from "../../tasks/writeWorkLog.js";
 
-function runReport(context, { orgId }, output, query) {
+const REFRESH_TIMEOUT_MS = 5000;
+
+async function runReport(context, { orgId }, output, query) {
+  // Only the "json" output can say that its figures are not final, so the others have no timeout.
+  const signal =
+    output === "json"
+      ? AbortSignal.timeout(REFRESH_TIMEOUT_MS)
+      : createRequestSignal();
+  await finishOrderRefreshes(
+    context,
+    orgId,
+    listReportRefreshKinds(query),
+    signal,
+  );
   return context.taskRunner.runTask(RUN_REPORT_TASK, {
     output,
     orgId,
@@ -44,10 +62,17 @@ export function createReportsRouter(context) {
 
   router.get("/work-log.csv", async (req, res) => {
     const range = parseInput(dateRangeSchema, req.query);
+    const { orgId } = req.member;
+    await finishOrderRefreshes(
+      context,
+      orgId,
+      ["timeZone"],
+      createRequestSignal(),
+    );
     await sendFileExport(context, res, {
       fileName: getWorkLogFileName(range),
       task: WRITE_WORK_LOG_TASK,
-      input: { orgId: req.member.orgId, range },
+      input: { orgId, range },
     });
   });
 
