@@ -17,6 +17,7 @@ import Row from "../ui/Row";
 import Stack from "../ui/Stack";
 import Typography from "../ui/Typography";
 
+const INITIAL_LIST_ROW_COUNT = 10;
 const COLUMN_WIDTHS = {
   text: 96,
   date: 112,
@@ -122,8 +123,12 @@ function SheetList({ name, columns, rows }) {
 /** One of buildClaimSheets: a table on a desktop, and a list on a phone. */
 export default function ClaimSheetPanel({ sheet }) {
   const { formatMoney } = useFormat();
-  const { visibleRows, showMoreAction } = useVisibleRows(sheet.rows);
-  const Rows = useIsWide() ? SheetTable : SheetList;
+  const isWide = useIsWide();
+  const { visibleRows, showMoreAction } = useVisibleRows(
+    sheet.rows,
+    isWide ? undefined : INITIAL_LIST_ROW_COUNT,
+  );
+  const Rows = isWide ? SheetTable : SheetList;
   return (
     <Panel title={sheet.name}>
       <Rows {...sheet} rows={visibleRows} />
