@@ -65,6 +65,12 @@ export default function ConflictSheet({ conflict }) {
   const choices = listConflictChoices(conflict);
   const [optionsByLabel, setOptionsByLabel] = useState({});
   const chosenOptions = Object.values(optionsByLabel);
+  const remainingCount = choices.length - chosenOptions.length;
+  // The remaining fields may be scrolled out of view.
+  const saveLabel =
+    remainingCount > 0 && choices.length > 1
+      ? `${remainingCount} left to choose`
+      : "Save choice";
 
   function handleSave() {
     conflict.resolve(
@@ -76,9 +82,9 @@ export default function ConflictSheet({ conflict }) {
     <>
       <Button label="Keep editing" variant="quiet" onPress={conflict.dismiss} />
       <Button
-        label="Save choice"
+        label={saveLabel}
         grow
-        disabled={chosenOptions.length < choices.length}
+        disabled={remainingCount > 0}
         onPress={handleSave}
       />
     </>

@@ -1,5 +1,7 @@
 import { useRef, useState } from "react";
 import isEmpty from "lodash/isEmpty";
+import isEqual from "lodash/isEqual";
+import omit from "lodash/omit";
 import pick from "lodash/pick";
 
 import { useRuntime } from "../../services/RuntimeContext";
@@ -23,6 +25,7 @@ export function useRecordForm({
   const { services, clock, feedback } = useRuntime();
   const [id] = useState(() => record?.id ?? services.createId());
   const attemptedValuesRef = useRef([]);
+  const unconfirmedChangesRef = useRef({});
 
   async function saveChanges(changes) {
     const savedRecord = await patch(id, { ...changes, updatedAt: clock.now() });
@@ -53,6 +56,30 @@ export function useRecordForm({
       : { ...createdRecord, ...(await saveChanges(laterEdits)) };
   }
 
+  // The server may hold the changes of an attempt whose reply was lost. A field that was changed
+  // back since must therefore be sent, and a conflict with those changes is not someone else's.
+  async function patchRecord(values, original) {
+    const unconfirmedChanges = unconfirmedChangesRef.current;
+    const changes = getChangedFields(original, values);
+    const base = {
+      ...original,
+      ...omit(unconfirmedChanges, Object.keys(changes)),
+    };
+    try {
+      return await saveChanges(buildPatch(base, values));
+    } catch (error) {
+      const current = error.details?.current;
+      if (
+        current &&
+        isEqual(current, pick(unconfirmedChanges, Object.keys(current)))
+      )
+        return saveChanges(buildPatch({ ...base, ...current }, values));
+      if (error.isRejection === false)
+        unconfirmedChangesRef.current = { ...unconfirmedChanges, ...changes };
+      throw error;
+    }
+  }
+
   return useConflictForm({
     defaultValues: emptyValues && {
       ...emptyValues,
@@ -61,8 +88,6 @@ export function useRecordForm({
     ...formOptions,
     record,
     save: (values, original) =>
-      original
-        ? saveChanges(buildPatch(original, values))
-        : createRecord(values),
+      original ? patchRecord(values, original) : createRecord(values),
   });
 }

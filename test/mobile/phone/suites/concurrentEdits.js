@@ -8,7 +8,7 @@ import {
   press,
   waitFor,
 } from "../support/actions";
-import { admin, server } from "../support/app";
+import { admin, api, server } from "../support/app";
 import { testScreen } from "../support/testScreen";
 
 const {
@@ -30,7 +30,54 @@ function expectStoredOrder(workOrder, expected) {
   );
 }
 
+async function saveWithLostReply() {
+  api.switches.dropsReplies = true;
+  await press("Save");
+  await findText(/A connection is needed for this/);
+  api.switches.dropsReplies = false;
+}
+
+describe("an edit whose reply was lost", () => {
+  testScreen("EditWorkOrder", "can be changed back", async (openScreen) => {
+    const workOrder = await createWorkOrder(admin, { title: "First" });
+    await openScreen(admin, workOrder);
+    await fillFields({ Title: "Second" });
+    await saveWithLostReply();
+    await fillFields({ Title: "First" });
+    await press("Save");
+    await expectStoredOrder(workOrder, { title: "First" });
+  });
+
+  testScreen(
+    "EditWorkOrder",
+    "is no conflict for the next one",
+    async (openScreen) => {
+      const workOrder = await createWorkOrder(admin, { title: "First" });
+      await openScreen(admin, workOrder);
+      await fillFields({ Title: "Second" });
+      await saveWithLostReply();
+      await fillFields({ Title: "Third" });
+      await press("Save");
+      await expectStoredOrder(workOrder, { title: "Third" });
+    },
+  );
+});
+
 describe("concurrent edits", () => {
+  testScreen(
+    "EditWorkOrder",
+    "counts the conflicts that are left",
+    async (openScreen) => {
+      const workOrder = await createWorkOrder(admin);
+      await openScreen(admin, workOrder);
+      await fillFields({ Title: "Mine", Description: "Call first" });
+      await patchOrder(workOrder, { title: "Theirs", description: "Gas line" });
+      await press("Save");
+      await press("Keep both");
+      await findText("1 left to choose");
+    },
+  );
+
   const DESCRIPTIONS_BY_CHOICE = {
     "Keep theirs": "Deep\nGas line",
     "Keep mine": "Deep\nCall first",
