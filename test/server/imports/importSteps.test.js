@@ -199,6 +199,26 @@ test("a failed import leaves the one before it undoable", async (town) => {
   assert.equal((await town.undoImport(earlierImport)).removed, 1);
 });
 
+for (const [kind, headings, cells] of [
+  ["assets", "Tag,Lat,Lng,Notes", "B-1,42.5,-72.9"],
+  ["workOrders", "Number,Title", "W-1"],
+])
+  test(`a failed update of ${kind} is no edit to the undo of the import that created them`, async (town) => {
+    const earlierImport = await town.runImport(kind, [
+      headings,
+      `${cells},Old`,
+    ]);
+
+    await assert.rejects(
+      importInSteps(town, kind, [headings, `${cells},New`], {
+        2: throwFailure,
+      }),
+      /simulated failure/,
+    );
+
+    assert.equal((await town.undoImport(earlierImport)).removed, 1);
+  });
+
 test("undo leaves an order that was created between an import's transactions", async (town) => {
   const lines = [
     "Number,Created,Labor cost",

@@ -1,6 +1,7 @@
 import assert from "node:assert/strict";
 
 import {
+  allocateEquipment,
   createAsset,
   createStaffClient,
   createWorkOrder,
@@ -264,4 +265,41 @@ test("undo removes the fields and choices that the import gave an existing class
 
   const [assetClass] = await listRecords("/asset-classes");
   assert.deepEqual(assetClass.fields, fields);
+});
+
+test("undo removes the kept values of an asset that had no class", async ({
+  runImport,
+  undoImport,
+  listRecords,
+}) => {
+  await runImport("assets", ["Tag,Lat,Lng", "S-1,42.61,-72.93"]);
+  const result = await runImport(
+    "assets",
+    ["Tag,Class,Legend", "S-1,Sign,STOP"],
+    { keepColumns: ["Legend"] },
+  );
+
+  await undoImport(result);
+
+  const [{ attributes }] = await listRecords("/assets");
+  assert.deepEqual(attributes, {});
+});
+
+test("work that is saved before an undo and sent after it gets the restored rate", async ({
+  server,
+  admin,
+  runImport,
+  undoImport,
+  listRecords,
+}) => {
+  await runImport("equipment", ["Identifier,Rate", "T-1,20"]);
+  const result = await runImport("equipment", ["Identifier,Rate", "T-1,2000"]);
+  const savedAt = server.context.clock.now();
+  const [truck] = await listRecords("/equipment");
+  const order = await createWorkOrder(admin);
+
+  await undoImport(result);
+
+  const use = await allocateEquipment(admin, order, truck, { savedAt });
+  assert.equal(use.hourlyRate, 20);
 });

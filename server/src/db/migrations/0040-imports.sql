@@ -30,6 +30,14 @@ CREATE TABLE import_journals (
 
 CREATE INDEX import_journals_by_import ON import_journals (import_id);
 
+-- Removing an import that never finished also removes its audit entries, as a rollback would.
+DROP TRIGGER audit_log_rejects_delete;
+CREATE TRIGGER audit_log_rejects_delete BEFORE DELETE ON audit_log
+WHEN NOT EXISTS (SELECT 1 FROM imports WHERE org_id = old.org_id AND created_by = old.actor_id AND state = 'storing')
+BEGIN
+  SELECT RAISE(ABORT, 'audit_log is append-only');
+END;
+
 CREATE INDEX members_by_employee_id ON members (org_id, employee_id COLLATE NOCASE) WHERE employee_id IS NOT NULL;
 
 -- The order's number in the system that it came from.

@@ -1,8 +1,11 @@
 /** Stores imported assets. Their classes have every field and choice that they need by now. */
 import { randomUUID } from "node:crypto";
 
+import defaults from "lodash/defaults.js";
 import isEmpty from "lodash/isEmpty.js";
+import isNull from "lodash/isNull.js";
 import memoize from "lodash/memoize.js";
+import pickBy from "lodash/pickBy.js";
 
 import { patchAsset } from "../../operations/assets/assets.js";
 import {
@@ -105,11 +108,19 @@ export function patchImportedAsset(
 ) {
   const { db } = context;
   const { orgId } = actor;
+  const storedClass = findClassOfKeptValues(db, orgId, id, changes);
   const assetClass =
     className === undefined
-      ? findClassOfKeptValues(db, orgId, id, changes)
+      ? storedClass
       : findAssetClassByName(db, orgId, className);
   const patch = nestKeptValues(changes, indexClassFields(assetClass));
+  // An undo also clears the values that belong to the class which the asset leaves.
+  if (className !== undefined)
+    defaults(
+      patch.attributes,
+      nestKeptValues(pickBy(changes, isNull), indexClassFields(storedClass))
+        .attributes,
+    );
   if (isEmpty(patch.attributes)) delete patch.attributes;
   if (className !== undefined) patch.classId = assetClass?.id ?? null;
   patchAsset(context, actor, id, patch);

@@ -5,6 +5,7 @@ import isEmpty from "lodash/isEmpty.js";
 import mapValues from "lodash/mapValues.js";
 import sortBy from "lodash/sortBy.js";
 
+import { getHistoryPosition } from "../../queries/imports/editHistory.js";
 import { RECORD_KINDS } from "../kinds/recordKinds.js";
 import { writeProgress } from "../progress.js";
 import { createStaleCheck } from "./staleCheck.js";
@@ -32,8 +33,8 @@ function getStoredValues(stored, changes) {
 
 /**
  * Steps for runBulkWrite that store `plans`. Each step calls `saveJournal` with what undoes it:
- * `{ created, updated, formerReferences }`, where `created` lists ids by table, and each of `updated`
- * is `{ id, formerValues }`. A plan has passed every check, so an error here fails the whole import.
+ * `{ created, updated, formerReferences, historyStart }`, where `created` lists ids by table, and each of
+ * `updated` is `{ id, formerValues }`. A plan has passed every check, so an error here fails the whole import.
  */
 export function* writePlans(baseContext, actor, plans, settings) {
   const { kind, keptFields, progress, saveJournal } = settings;
@@ -55,7 +56,11 @@ export function* writePlans(baseContext, actor, plans, settings) {
   let processedCount = plans.length - writtenPlans.length;
 
   function writeStep(write) {
-    const journal = { created: { [tableName]: [] }, updated: [] };
+    const journal = {
+      created: { [tableName]: [] },
+      updated: [],
+      historyStart: getHistoryPosition(baseContext.db),
+    };
     function noteCreated(otherTableName, id) {
       journal.created[otherTableName] ??= [];
       journal.created[otherTableName].push(id);

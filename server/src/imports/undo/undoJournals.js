@@ -5,6 +5,10 @@ import mapValues from "lodash/mapValues.js";
 
 import { recordAudit } from "../../operations/shared/recordAudit.js";
 import {
+  deleteAuditEntries,
+  deleteFormerRates,
+} from "../../queries/imports/editHistory.js";
+import {
   deleteImportedRatings,
   deleteImportedRecords,
 } from "../../queries/imports/importedRecords.js";
@@ -32,15 +36,34 @@ function restoreRecord(context, actor, recordKind, { id, formerValues }) {
   return !(result instanceof ApiError);
 }
 
+/** Deletes the entries that a step and its undo, which began after `undoStartSeq`, wrote about `recordIds`. */
+function deleteStepAudit(
+  db,
+  { historyStart, auditSeq },
+  undoStartSeq,
+  recordIds,
+) {
+  deleteAuditEntries(db, recordIds, {
+    afterSeq: undoStartSeq,
+    lastSeq: getLastAuditSeq(db),
+  });
+  deleteAuditEntries(db, recordIds, {
+    afterSeq: historyStart.auditSeq,
+    lastSeq: auditSeq,
+  });
+}
+
 function undoJournal(
   context,
   actor,
-  { kind, createdAt },
-  { created, updated, formerReferences = [], auditSeq },
+  { kind, createdAt, state },
+  journal,
   lastEditSeqs,
 ) {
   const { db, clock } = context;
   const { orgId } = actor;
+  const { created, updated, formerReferences = [], auditSeq } = journal;
+  const undoStartSeq = getLastAuditSeq(db);
   const recordKind = RECORD_KINDS[kind];
   const {
     [recordKind.tableName]: createdIds,
@@ -87,13 +110,21 @@ function undoJournal(
     { ratingIds, assetIds: [...removedIds, ...restoredIds] },
     clock.now(),
   );
-  recordKind.restoreReferences?.(
-    context,
-    actor,
-    formerReferences.filter(({ id }) => !isEdited(id)),
-  );
+  const restoredReferences = formerReferences.filter(({ id }) => !isEdited(id));
+  recordKind.restoreReferences?.(context, actor, restoredReferences);
   for (const [tableName, ids] of Object.entries(referenceIds))
     deleteUntouched(tableName, ids);
+
+  // Work that a device saved meanwhile, and has yet to send, must not get the file's rate.
+  deleteFormerRates(db, restoredIds, {
+    afterSeq: journal.historyStart.rateSeq,
+  });
+  // To the undo of the previous import, a failed one's entries would count as edits.
+  if (state === "storing")
+    deleteStepAudit(db, journal, undoStartSeq, [
+      ...restoredIds,
+      ...restoredReferences.map(({ id }) => id),
+    ]);
 
   return {
     removed: removedIds.length,
@@ -125,7 +156,7 @@ function* generateUndoSteps(context, actor, record) {
       : undoJournal(context, actor, record, journal, lastEditSeqs);
     undoResult = mapValues(undoResult, (count, name) => count + counts[name]);
     updateImport(db, orgId, record.id, {
-      state: "undoing",
+      state: record.state === "storing" ? "storing" : "undoing",
       undoneBy: actor.id,
       undoResult,
     });

@@ -55,7 +55,7 @@ export function listUnfinishedImports(db) {
 }
 
 export function findImport(db, orgId, id) {
-  const sql = `SELECT ${IMPORT_COLUMNS}, undo_result_json AS undoResult FROM imports i WHERE org_id = ? AND id = ?`;
+  const sql = `SELECT ${IMPORT_COLUMNS}, state, undo_result_json AS undoResult FROM imports i WHERE org_id = ? AND id = ?`;
   return mapImport(getStatement(db, sql).get(orgId, id));
 }
 
