@@ -18,11 +18,20 @@ import { getHeadingsHash, pickAnswers } from "./rememberedAnswers.js";
 import undoUnfinishedImports from "./undo/undoUnfinishedImports.js";
 
 // Room to commit one transaction, and then to undo them all.
-const MIN_FREE_BYTES = 500 * 1024 * 1024;
+const RESERVED_BYTES = 500 * 1024 * 1024;
+// A transaction cannot change more pages than the database has, so a small one needs less.
+const RESERVED_DATABASE_SIZES = 4;
 
 function assertRoomToUndo(db) {
   const { bavail, bsize } = fs.statfsSync(db.name);
-  if (bavail * bsize < MIN_FREE_BYTES)
+  const databaseBytes =
+    db.pragma("page_count", { simple: true }) *
+    db.pragma("page_size", { simple: true });
+  const reservedBytes = Math.min(
+    RESERVED_BYTES,
+    RESERVED_DATABASE_SIZES * databaseBytes,
+  );
+  if (bavail * bsize < reservedBytes)
     throw new ApiError("server_error", {
       message:
         "The server's disk is nearly full, so the import was cancelled. Ask whoever runs the server to free some space.",

@@ -84,6 +84,15 @@ function throwFailure() {
   throw new Error("simulated failure");
 }
 
+function mockFreeDiskOnce(freeMib) {
+  mock.method(
+    fs,
+    "statfsSync",
+    () => ({ bavail: freeMib, bsize: 1024 * 1024 }),
+    { times: 1 },
+  );
+}
+
 async function countAssets(client) {
   return (await client.get("/assets/summary")).count;
 }
@@ -156,14 +165,19 @@ test("a failure undoes the transactions that were already committed", async (tow
   assert.deepEqual(await town.listRecords("/asset-classes"), []);
 });
 
-test("an import is undone while the disk still has room for that", async (town) => {
-  const fillDisk = () =>
-    mock.method(fs, "statfsSync", () => ({ bavail: 1000, bsize: 4096 }), {
-      times: 1,
-    });
+test("a small database takes an import with 200 MiB of free disk", async (town) => {
+  const result = await importInSteps(town, "assets", ASSET_LINES, {
+    1: () => mockFreeDiskOnce(200),
+  });
 
+  assert.equal(result.created, 1002);
+});
+
+test("an import is undone while the disk still has room for that", async (town) => {
   await assert.rejects(
-    importInSteps(town, "assets", ASSET_LINES, { 2: fillDisk }),
+    importInSteps(town, "assets", ASSET_LINES, {
+      2: () => mockFreeDiskOnce(1),
+    }),
     /disk is nearly full/,
   );
 
