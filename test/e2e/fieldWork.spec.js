@@ -277,6 +277,30 @@ test.describe("with a fake clock", () => {
       .poll(async () => (await getWorkOrder(admin, workOrder)).status)
       .toBe("completed");
   });
+
+  test("a double tap on Log work does not save the form that it opens", async ({
+    page,
+    admin,
+    worker,
+    workOrder,
+  }) => {
+    await openApp(page, worker, `work-orders/${workOrder.id}`);
+    await getButton(page, "Log work").hover();
+    await page.clock.pauseAt(Date.now() + 10_000);
+
+    await page.mouse.down();
+    await page.mouse.up();
+    await getButton(page, "Save").waitFor();
+    await page.mouse.down({ clickCount: 2 });
+    await page.mouse.up({ clickCount: 2 });
+    await page.clock.resume();
+    await getRadio(page, "2 h").click();
+    await getButton(page, "Save").click();
+
+    await expect
+      .poll(async () => (await getWorkOrder(admin, workOrder)).costTotal)
+      .toBe(60);
+  });
 });
 
 test("timed work is accepted after the worker is taken off the order", async ({

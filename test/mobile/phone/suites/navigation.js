@@ -1,11 +1,12 @@
 import { DeviceEventEmitter, Dimensions, Platform } from "react-native";
-import { act, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import { REFRESH_INTERVAL_MS } from "@townkeep/mobile/src/store/backgroundSync";
 
 import {
   fillFields,
   findLabeled,
   findText,
+  listNativeViews,
   press,
   waitFor,
 } from "../support/actions";
@@ -116,6 +117,30 @@ if (Platform.OS === "android") {
       await launchApp({ client: admin, path: "equipment/new" });
       await fillFields({ Name: "Mower" });
       pressHardwareBack();
+      await findText("Discard your changes?");
+    });
+  });
+}
+
+if (Platform.OS === "ios") {
+  describe("the back swipe", () => {
+    const getTopScreen = () => listNativeViews("RNSScreen").at(-1);
+
+    test("starts only at the screen's edge", async () => {
+      await launchApp({ client: admin, path: "equipment/new" });
+      await findLabeled("Name");
+      expect(getTopScreen().props.fullScreenSwipeEnabled).toBe("false");
+    });
+
+    test("asks before it leaves a changed form", async () => {
+      await launchApp({ client: admin, path: "equipment/new" });
+      await fillFields({ Name: "Mower" });
+      await waitFor(() =>
+        expect(getTopScreen().props.preventNativeDismiss).toBe(true),
+      );
+      fireEvent(getTopScreen(), "nativeDismissCancelled", {
+        nativeEvent: { dismissCount: 1 },
+      });
       await findText("Discard your changes?");
     });
   });
