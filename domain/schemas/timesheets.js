@@ -1,6 +1,8 @@
+import round from "lodash/round.js";
 import { z } from "zod/v3";
 
-import { MAX_ASSIGNEES } from "../limits.js";
+import { MAX_ASSIGNEES, MAX_DECIMAL_PLACES } from "../limits.js";
+import { HOURS_FORMAT_MESSAGE, parseHours } from "../parseHours.js";
 import { OTHER_HOURS_LABELS } from "../timesheets/hourLines.js";
 import {
   countDays,
@@ -85,10 +87,23 @@ export function listFormDates({ date, to, includesWeekends }) {
   );
 }
 
+function convertTextToHours(value, context) {
+  if (typeof value !== "string") return value;
+  const hours = parseHours(value);
+  if (hours !== undefined) return round(hours, MAX_DECIMAL_PLACES);
+  context.addIssue({
+    code: "custom",
+    message: HOURS_FORMAT_MESSAGE,
+    fatal: true,
+  });
+  return z.NEVER;
+}
+
 /** The form that enters the same hours for several people, on each day from `date` through `to`. */
 export const otherHoursFormSchema = z
   .object({
     ...otherHoursFields,
+    hours: z.preprocess(convertTextToHours, otherHoursFields.hours),
     memberIds: createIdSetSchema(MAX_ASSIGNEES, "people").refine(
       (ids) => ids.length > 0,
       "Choose whose hours these are.",

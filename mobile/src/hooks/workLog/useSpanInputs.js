@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { HOURS_FORMAT_MESSAGE } from "@townkeep/domain/parseHours.js";
 import { dateSchema } from "@townkeep/domain/schemas/fields.js";
 import {
   addMilliseconds,
@@ -113,7 +114,7 @@ export function useSpanInputs({ control, initialSource, onSourceChange }) {
     if (!end.fieldState.error) return undefined;
     return span.end || parseDurationMs(inputs.hours)
       ? end.fieldState.error.message
-      : "Enter the hours, such as 1.5 or 1:30.";
+      : HOURS_FORMAT_MESSAGE;
   }
 
   return {

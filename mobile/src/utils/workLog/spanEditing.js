@@ -1,6 +1,6 @@
 /** Converts between a span and the date and times that are typed in the organization's zone. */
 import { addDays, DATE_FORMAT } from "@townkeep/domain/calendar.js";
-import { parseDecimal } from "@townkeep/domain/decimals.js";
+import { parseHours } from "@townkeep/domain/parseHours.js";
 import {
   addMilliseconds,
   HOUR_MS,
@@ -11,9 +11,6 @@ import moment from "moment";
 export const TIME_FORMAT = "HH:mm";
 
 const MAX_TYPED_HOURS = 1000;
-const HOURS_AND_MINUTES = /^(\d*)[:h]([0-5]\d)(?:m|min)?$/;
-const MINUTES = /^\d+(?:m|mins?)$/;
-const HOURS_SUFFIX = /(?::|h|hrs?|hours?)$/;
 
 export function floorToMinute(timestamp) {
   return new Date(
@@ -54,16 +51,9 @@ export function inferStartDate(wallTimes, timeZone, now) {
   return isFutureNight ? addDays(date, -1) : date;
 }
 
-function parseHours(compactText) {
-  const [, hours, minutes] = compactText.match(HOURS_AND_MINUTES) ?? [];
-  if (minutes) return Number(hours) + Number(minutes) / 60;
-  if (MINUTES.test(compactText)) return parseInt(compactText, 10) / 60;
-  return parseDecimal(compactText.replace(HOURS_SUFFIX, "")).value;
-}
-
-/** Hours as people type them: "1.5", "1,5", "1:30", "1h30", "90 min". Null for anything else. */
+/** Null unless parseHours reads `text` as a possible duration. */
 export function parseDurationMs(text) {
-  const hours = parseHours(text.toLowerCase().replace(/\s/g, ""));
+  const hours = parseHours(text);
   return hours > 0 && hours <= MAX_TYPED_HOURS
     ? Math.round(hours * HOUR_MS)
     : null;

@@ -154,6 +154,19 @@ testScreen(
 );
 
 testScreen(
+  "NewOtherHours",
+  "reads 1:30 as an hour and a half",
+  async (openScreen) => {
+    await openScreen(await createStaffClient(server, admin), {}, WEEK_QUERY);
+    await press("Yard");
+    await fillFields({ Hours: "1:30" });
+    await press("Save");
+
+    await expectOtherHours(WEEK, [1.5]);
+  },
+);
+
+testScreen(
   "MyHours",
   "shows stored and unsent hours offline, and sends them later",
   async (openScreen) => {
