@@ -1,4 +1,9 @@
-import { getButton, getText, openApp } from "./support/actions.js";
+import {
+  getButton,
+  getText,
+  openApp,
+  waitUntilReadyOffline,
+} from "./support/actions.js";
 import { expect, PHONE_VIEWPORT, test } from "./support/fixtures.js";
 
 const IPHONE_USER_AGENT =
@@ -113,6 +118,23 @@ test.describe("with the service workers", () => {
         ({ errorId }) => errorId !== "in-incognito",
       ),
     ]).toEqual([]);
+  });
+
+  test("Home is ready only after an interrupted download of the app has been repeated", async ({
+    page,
+    context,
+    worker,
+  }) => {
+    // Only the service worker requests this file.
+    await context.route("**/lazyScreens-*.js", (route) => route.abort());
+    await openApp(page, worker);
+    await expect(getText(page, "Saving Townkeep on this device")).toBeVisible();
+    await context.unrouteAll();
+    await waitUntilReadyOffline(page);
+
+    await context.setOffline(true);
+    await page.reload();
+    await expect(getText(page, "My work orders")).toBeVisible();
   });
 
   test("/ and /app open with no signal", async ({ page, context, worker }) => {

@@ -15,8 +15,8 @@
  * @property {object} appLifecycle `onForeground(listener)`; `preventExit()`; `onUpdateReady(listener)`,
  *   whose listener receives a function that loads the new release;
  *   `onStorageChange(key, listener)`, for writes by another browser tab. Each returns a cleanup function.
- *   Only a browser's has `requestPersistentStorage()`, `reloadIfReachable()`, `runAfterPaint(callback)`
- *   and `homeScreen`.
+ *   Only a browser's has `requestPersistentStorage()`, `reloadIfReachable()`, `runAfterPaint(callback)`,
+ *   `appDownloadStore` and `homeScreen`.
  * @property {(runTask: Function) => void} [registerBackgroundTask] Lets a phone's system call `runTask`.
  * @property {object} location `getFix()` resolves to `{ position, failure }`: `{ lat, lng }`, or null with
  *   "denied", "approximate" or "unavailable". `getPosition()` resolves to the position alone.

@@ -38,6 +38,10 @@ function SyncSummary() {
       return `${formatCount(unsentCount, "item")} saved on this device`;
     if (readiness in WARNINGS_BY_READINESS)
       return WARNINGS_BY_READINESS[readiness];
+    if (readiness === "missingApp")
+      return isOffline
+        ? "Keep this page open until you have a signal"
+        : "Saving Townkeep on this device…";
     if (isOffline)
       return readiness === "missingOrders"
         ? "Connect once to fetch your work"

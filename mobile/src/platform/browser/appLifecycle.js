@@ -3,6 +3,7 @@ import noop from "lodash/noop";
 import { onForeground } from "../shared/onForeground";
 import { createHomeScreen } from "./createHomeScreen";
 import { runAfterPaint } from "./runAfterPaint";
+import { appDownloadStore, registerServiceWorker } from "./serviceWorker";
 
 const UPDATE_CHECK_INTERVAL_MS = 15 * 60_000;
 
@@ -17,6 +18,7 @@ function checkForUpdate() {
 export const appLifecycle = {
   onForeground,
   runAfterPaint,
+  appDownloadStore,
   homeScreen: createHomeScreen(),
 
   onStorageChange(key, listener) {
@@ -78,11 +80,7 @@ export const appLifecycle = {
       registration.addEventListener("updatefound", watchInstallation);
     }
 
-    // Registration fails offline and is absent in some private windows; the app runs without it.
-    navigator.serviceWorker
-      ?.register("/app/service-worker.js")
-      .then(watchRegistration)
-      .catch(noop);
+    registerServiceWorker(watchRegistration);
     navigator.serviceWorker
       ?.register("/app/redirect-worker.js", { scope: "/" })
       .catch(noop);
