@@ -81,12 +81,17 @@ function StatusButton({ invoice, actionName }) {
 /** Share, and the changes of status that `invoice` allows. */
 export default function InvoiceActions({ invoice }) {
   const runtime = useRuntime();
-  const printAction = usePrintAction(
-    () => loadInvoiceDocument(runtime, invoice),
-    {
-      label: "Share PDF",
-    },
-  );
+
+  // The cached invoice may lack someone else's payment, edit or void.
+  async function loadDocument() {
+    const currentInvoice = await runtime.api.getInvoice(invoice.id);
+    runtime.queryClient.setQueryData(
+      ["getInvoice", invoice.id],
+      currentInvoice,
+    );
+    return loadInvoiceDocument(runtime, currentInvoice);
+  }
+  const printAction = usePrintAction(loadDocument, { label: "Share PDF" });
 
   return (
     <Row wrap>

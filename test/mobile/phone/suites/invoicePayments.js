@@ -40,6 +40,18 @@ async function getSharedHtml() {
 }
 
 describe("payments", () => {
+  testScreen(
+    "InvoiceDetail",
+    "shares the balance that a colleague's payment has just left",
+    async (openScreen) => {
+      const invoice = await issueInvoice();
+      await openScreen(admin, invoice);
+      await findText("$110.00 still owed");
+      await payForty(invoice);
+      expect(await getSharedHtml()).toContain("$70.00");
+    },
+  );
+
   testScreen("InvoiceDetail", "records a part payment", async (openScreen) => {
     await openScreen(admin, await issueInvoice());
     await press("More actions");
