@@ -206,6 +206,11 @@ describe("a report that names no measures", () => {
   const getDefaultReport = (query) =>
     admin.get("/reports", { ...YEAR_2026, groupBy: "category", ...query });
 
+  async function createLateOrder() {
+    await createPotholeOrder();
+    clock.set("2026-01-20T06:00:00.000Z");
+  }
+
   test("answers every figure", async () => {
     const workOrder = await createPotholeOrder();
     await logTwoHours(workOrder, { quantity: 8 });
@@ -218,9 +223,34 @@ describe("a report that names no measures", () => {
   });
 
   test("has no row for a late order without any work", async () => {
-    await createPotholeOrder();
-    clock.set("2026-01-20T06:00:00.000Z");
+    await createLateOrder();
     assert.deepEqual((await getDefaultReport({ from: "2026-01-12" })).rows, []);
+  });
+
+  test("counts a late order in the row of a month without any work", async () => {
+    await createLateOrder();
+    const { rows } = await getDefaultReport({
+      from: "2026-01-12",
+      groupBy: "month",
+    });
+    assert.equal(rows[0].onTimePct, 0);
+  });
+
+  test("counts a late order in the row of a budget without any work", async () => {
+    clock.set("2025-12-31T15:00:00.000Z");
+    await createLateOrder();
+    const { rows } = await getDefaultReport({ groupBy: "workType" });
+    assert.deepEqual(pickColumns(rows, "count", "onTimePct"), [[0, 0]]);
+  });
+
+  test("counts a late order in a year before without any work", async () => {
+    await createLateOrder();
+    const { rows } = await getDefaultReport({
+      from: "2027-01-12",
+      to: "2027-12-31",
+      compare: true,
+    });
+    assert.equal(rows[0].previous.onTimePct, 0);
   });
 });
 

@@ -8,7 +8,6 @@ import {
 import difference from "lodash/difference.js";
 import map from "lodash/map.js";
 import sum from "lodash/sum.js";
-import union from "lodash/union.js";
 
 import { selectPage } from "../../db/pagination.js";
 import { selectRows } from "../../db/statements.js";
@@ -40,10 +39,13 @@ function assignHours(shares, totalHundredths) {
   return sum(hundredths);
 }
 
-// The default measures have every figure, but no row for a group that has only a response figure.
-function hasRow({ count, dueCount, responseSeconds }, { measures }) {
+// The default measures have every figure, but outside a comparison a response figure alone adds no row.
+function hasRow({ count, dueCount, responseSeconds }, query) {
   if (count > 0) return true;
-  return measures.includes("response") && dueCount + responseSeconds.length > 0;
+  if (query.hasDefaultMeasures && !query.compare) return false;
+  return (
+    hasReportMeasure(query, "response") && dueCount + responseSeconds.length > 0
+  );
 }
 
 /**
@@ -54,14 +56,14 @@ export function sumReport(db, { id: orgId }, query, requiredKeys = []) {
   const { groupBy } = query;
   const groupSums = listGroupSums(db, orgId, query);
   const total = addGroupSums(query, groupSums);
-  const groups = groupSums.filter((group) => hasRow(group, query));
-  assignKeysAndNames(db, groupBy, groups);
+  assignKeysAndNames(db, groupBy, groupSums);
   const monthKeys =
     groupBy === "month" ? map(splitIntoMonths(query), "month") : [];
-  const missingKeys = difference(
-    union(requiredKeys, monthKeys),
-    map(groups, "key"),
+  const listedKeys = new Set([...requiredKeys, ...monthKeys]);
+  const groups = groupSums.filter(
+    (group) => hasRow(group, query) || listedKeys.has(group.key),
   );
+  const missingKeys = difference([...listedKeys], map(groups, "key"));
   for (const row of listRowNames(db, groupBy, missingKeys))
     groups.push({ ...createSums(), ...row });
   labelNamesakeGroups(db, orgId, groupBy, groups);
