@@ -7,9 +7,11 @@ import { useReportDefinition } from "../../hooks/useReportDefinition";
 import {
   formatFigure,
   listKeyFigures,
+  REASSIGNING_MESSAGE,
 } from "../../utils/finance/reportFigures";
 import { toReportQuery } from "../../utils/finance/reportParams";
 import { joinFacts } from "../../utils/text";
+import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import ListRow from "../ui/ListRow";
 import Panel from "../ui/Panel";
@@ -61,6 +63,9 @@ function YearFigures({ report, onOpenType }) {
     .slice(0, MAX_LISTED_TYPES);
   return (
     <>
+      {report.reassigning && (
+        <Banner tone="amber" message={REASSIGNING_MESSAGE} />
+      )}
       {headlines.length > 0 ? (
         <Row gap="xl" align="flex-start" wrap>
           {headlines.map(({ label, value, notes }) => (

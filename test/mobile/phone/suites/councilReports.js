@@ -33,6 +33,18 @@ async function createPotholeWork(fields) {
   return workType;
 }
 
+/** Every report then finds its orders queued for a new time zone, as after its wait has timed out. */
+function keepRefreshesQueued() {
+  const { db, taskRunner } = server.context;
+  const { runTask } = taskRunner;
+  taskRunner.runTask = (...args) => {
+    db.exec(
+      "INSERT OR IGNORE INTO order_refreshes (kind, work_order_seq) SELECT 'timeZone', seq FROM work_orders",
+    );
+    return runTask(...args);
+  };
+}
+
 describe("reports for the council", () => {
   testScreen("Reports", "filters by work type", async (openScreen) => {
     await createPotholeWork();
@@ -84,6 +96,29 @@ describe("reports for the council", () => {
       });
       await openScreen(admin);
       await findText("$0.00 of $900.00");
+    },
+  );
+
+  testScreen(
+    "Home",
+    "says when the year's figures are not final",
+    async (openScreen) => {
+      await createPotholeWork({ targetDays: 3 });
+      keepRefreshesQueued();
+      await openScreen(admin);
+      await findText(/these figures are not final/);
+    },
+  );
+
+  testScreen(
+    "Reports",
+    "says when an empty report is not final",
+    async (openScreen) => {
+      await createPotholeWork();
+      keepRefreshesQueued();
+      await openScreen(admin, {}, { ...POTHOLE_REPORT, to: "2026-01-11" });
+      await findText("No work in these dates");
+      await findText(/these figures are not final/);
     },
   );
 

@@ -83,9 +83,6 @@ function ReportResults({
   return (
     <>
       <UnpricedWorkBanner unpricedWork={report.unpricedWork} />
-      {report.reassigning && (
-        <Banner tone="amber" message={REASSIGNING_MESSAGE} />
-      )}
       <ReportTotalsCard
         caption={joinFacts(name, formatDateRange(definition))}
         figures={report.total}
@@ -166,6 +163,9 @@ export default function ReportsScreen({ navigation, route }) {
         definition={definition}
         onChange={(changes) => changeParams({ ...changes, name: undefined })}
       />
+      {query.data?.reassigning && (
+        <Banner tone="amber" message={REASSIGNING_MESSAGE} />
+      )}
       <Deferred>
         {query.data ? (
           <ReportResults
