@@ -62,18 +62,19 @@ export function buildShareParts({ scope, groupColumn }, query) {
   const lastDate = hasReportMeasure(query, "response")
     ? "s.last_date"
     : "s.last_work_date";
+  const boundaryOrders = `
+    SELECT ${orderColumns} FROM cost_subtotals s
+    WHERE ${buildScopeCondition("order")} AND s.last_date >= @from AND NOT (${IS_INSIDE})
+      AND s.first_date <= @to AND ${lastDate} >= @from AND ${buildFilter(query)}`;
   const boundaryLines = `
-    SELECT * FROM (
-      SELECT ${orderColumns} FROM cost_subtotals s
-      WHERE ${buildScopeCondition("order")} AND s.last_date >= @from AND NOT (${IS_INSIDE})
-        AND s.first_date <= @to AND ${lastDate} >= @from AND ${buildFilter(query)}
-    ) CROSS JOIN cost_lines l USING (work_order_seq)
+    SELECT * FROM boundary_orders CROSS JOIN cost_lines l USING (work_order_seq)
     WHERE l.date BETWEEN @from AND @to AND (l.record_type <> 'openTarget' OR l.date <= @lastPastDate)`;
   return [
     `SELECT * FROM cost_subtotals s
      WHERE ${buildScopeCondition(scope)} AND ${buildFilter(query)}
        AND s.last_date >= @from AND ${IS_INSIDE}`,
-    buildSumLines(scope, boundaryLines, orderColumns),
+    // By assignee the lines are read twice, and SQLite evaluates a WITH clause once.
+    `WITH boundary_orders AS (${boundaryOrders}) ${buildSumLines(scope, boundaryLines, orderColumns)}`,
   ];
 }
 
