@@ -21,7 +21,12 @@ import { expect, PHONE_VIEWPORT, test } from "./support/fixtures.js";
 
 const PARK_NAMES = ["Town Common", "Veterans Park", "Orchard Fields"];
 
-async function scheduleInspection(page, admin) {
+test("a new schedule is listed with its interval and its assets", async ({
+  page,
+  admin,
+}) => {
+  for (const name of PARK_NAMES)
+    await createAsset(admin, { name, type: "common_space" });
   await openApp(page, admin, "schedules/new");
   await getField(page, "Title").fill("Playground inspection");
   await getRadio(page, "Common space").click();
@@ -38,46 +43,68 @@ async function scheduleInspection(page, admin) {
   await expect(
     page.getByRole("button", { name: "Playground inspection" }),
   ).toContainText(/Every month.*3 assets/);
-}
+});
 
-test("a scheduled inspection is moved on the board, then ticked offline and completed by the notified worker", async ({
+test("an order is dragged from the tray to a worker's day", async ({
   page,
-  otherPage: phone,
   admin,
   worker,
 }) => {
-  for (const name of PARK_NAMES)
-    await createAsset(admin, { name, type: "common_space" });
-  await scheduleInspection(page, admin);
-
-  await getMenuItem(page, "Week board").click();
+  const workOrder = await createWorkOrder(admin);
+  await openApp(page, admin, "board");
   const sundayCell = page.getByRole("group", { name: "Ana Field, Sunday" });
+
   await page
     .getByRole("region", { name: "To plan" })
-    .getByRole("button", { name: "#2 Playground" })
+    .getByRole("button", { name: "#1 Patch pothole" })
     .dragTo(sundayCell, { steps: 40 });
-  await expect(sundayCell).toContainText("#2 Playground inspection");
 
-  await phone.setViewportSize(PHONE_VIEWPORT);
-  await openApp(phone, worker);
-  await waitUntilReadyOffline(phone);
-  await getButton(phone, "Notifications, 1 unread").click();
-  await phone.getByRole("button", { name: "Assigned to you" }).click();
-  await expect(getTitle(phone)).toHaveText("Work order #2");
+  await expect(sundayCell).toContainText("#1 Patch pothole");
+  await expect
+    .poll(async () => (await getWorkOrder(admin, workOrder)).assigneeIds)
+    .toEqual([worker.member.id]);
+});
 
-  await phone.context().setOffline(true);
-  await getCheckbox(phone, "Swings").click();
-  await getButton(phone, "Log work").click();
-  await getButton(phone, "Save").click();
-  await getButton(phone, "Complete").click();
-  await expect(phone.getByRole("dialog")).toContainText(
+test("the notification of an assignment opens its order", async ({
+  page,
+  worker,
+  workOrder,
+}) => {
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await openApp(page, worker);
+
+  await getButton(page, "Notifications, 1 unread").click();
+  await page.getByRole("button", { name: "Assigned to you" }).click();
+
+  await expect(getTitle(page)).toHaveText(`Work order #${workOrder.number}`);
+});
+
+test("an order that is completed offline with an unticked item arrives as it was left", async ({
+  page,
+  admin,
+  worker,
+}) => {
+  const workOrder = await createWorkOrder(admin, {
+    assignees: [worker],
+    checklist: ["Swings", "Slide"],
+  });
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await openApp(page, worker);
+  await waitUntilReadyOffline(page);
+  await page.getByRole("button", { name: "#1" }).click();
+
+  await page.context().setOffline(true);
+  await getCheckbox(page, "Swings").click();
+  await getButton(page, "Log work").click();
+  await getButton(page, "Save").click();
+  await getButton(page, "Complete").click();
+  await expect(page.getByRole("dialog")).toContainText(
     "1 checklist item is not ticked",
   );
-  await clickInDialog(phone, "Complete anyway");
-  await expect(getSummary(phone)).toContainText(/Completed.*Pending sync/);
-  await phone.context().setOffline(false);
+  await clickInDialog(page, "Complete anyway");
+  await expect(getSummary(page)).toContainText(/Completed.*Pending sync/);
+  await page.context().setOffline(false);
 
-  const [workOrder] = (await worker.get("/work-orders")).items;
   await expect
     .poll(() => getWorkOrder(admin, workOrder))
     .toMatchObject({

@@ -6,7 +6,10 @@ const FLUSHING_EVENT_TYPES = [
   "pagehide",
 ];
 
-/** Calls `callback` once, after the browser has painted the next frame. */
+/**
+ * Calls `callback` once, after the browser has painted the next frame. It can still open the camera:
+ * WebKit forwards a user gesture through animation frames and timers.
+ */
 export function runAfterPaint(callback) {
   const controller = new AbortController();
   const { signal } = controller;
