@@ -10,8 +10,7 @@ import { createRowLimitError } from "../errors.js";
 import { decodeText } from "./encodings.js";
 import { createFeatureSheet } from "./featureSheet.js";
 import { exceedsMatchCount } from "./matchCount.js";
-
-export const KML_EXTENSION = /\.kml$/i;
+import { KML_EXTENSION } from "./zipArchive.js";
 
 const MAX_MARKUP_COUNT = 600_000;
 // The parser holds every element and attribute of its input in memory, at about 1 KB a tag.

@@ -7,10 +7,11 @@ import { MissingOptionError } from "../errors.js";
 import { readDelimitedText } from "./delimitedText.js";
 import { decodeText } from "./encodings.js";
 import { readGeoJson } from "./geoJson.js";
-import { KML_EXTENSION, readKml, readKmz } from "./kml.js";
-import { readShapefiles, SHAPEFILE_EXTENSION } from "./shapefile.js";
-import { readWorkbook } from "./workbook.js";
-import { listZipEntries } from "./zipArchive.js";
+import {
+  KML_EXTENSION,
+  listZipEntries,
+  SHAPEFILE_EXTENSION,
+} from "./zipArchive.js";
 
 const ZIP_SIGNATURE = "PK\x03\x04";
 const BINARY_FILE_NAME = /\.(xls[xbm]?|pdf|doc|gpkg|mdb|accdb|gz|jpe?g|png)$/i;
@@ -45,14 +46,19 @@ async function readArchive(buffer, encoding) {
     await reportDamage("file", () => listZipEntries(buffer))
   ).filter(({ name }) => !METADATA_ENTRY_NAME.test(name));
   const hasEntry = (pattern) => entries.some(({ name }) => pattern.test(name));
-  if (hasEntry(SHAPEFILE_EXTENSION))
+  if (hasEntry(SHAPEFILE_EXTENSION)) {
+    const { readShapefiles } = await import("./shapefile.js");
     return reportDamage("shapefile", () => readShapefiles(entries, encoding));
-  if (hasEntry(KML_EXTENSION))
+  }
+  if (hasEntry(KML_EXTENSION)) {
+    const { readKmz } = await import("./kml.js");
     return reportDamage("KMZ file", () => readKmz(entries, encoding));
+  }
+  const { readWorkbook } = await import("./workbook.js");
   return readWorkbook(buffer);
 }
 
-/** Reads `file` (`{ name, path }`) into Sheets. Its content decides the format. */
+/** Reads `file` (`{ name, path }`) into Sheets. Its content decides the format, whose libraries load only then. */
 export async function readSheets({ name, path }, encoding) {
   const buffer = await readFile(path);
   if (buffer.toString("latin1", 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE)
@@ -65,8 +71,10 @@ export async function readSheets({ name, path }, encoding) {
   if (BINARY_FILE_NAME.test(name) && !isUtf8(buffer)) throw createFormatError();
 
   const text = decodeText(buffer, encoding);
-  if (KML_START.test(text))
+  if (KML_START.test(text)) {
+    const { readKml } = await import("./kml.js");
     return reportDamage("KML file", () => readKml(text));
+  }
   if (/^\s*(<[?!]|<html|%PDF)/i.test(text)) throw createFormatError();
   return /^\s*(\[\s*)?\{\s*["}]/.test(text)
     ? readGeoJson(text)

@@ -15,8 +15,7 @@ import {
   createLayerSizeError,
   MAX_LAYER_ITEM_COUNT,
 } from "./featureSheet.js";
-
-export const SHAPEFILE_EXTENSION = /\.shp$/i;
+import { SHAPEFILE_EXTENSION } from "./zipArchive.js";
 
 const VERTEX_BYTES = 16;
 const CELLS_PER_ITEM = 2;

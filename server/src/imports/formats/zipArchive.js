@@ -5,6 +5,9 @@ import { ApiError } from "@townkeep/domain/errors.js";
 import { MAX_IMPORT_BYTES } from "@townkeep/domain/limits.js";
 import yauzl from "yauzl";
 
+export const KML_EXTENSION = /\.kml$/i;
+export const SHAPEFILE_EXTENSION = /\.shp$/i;
+
 const MAX_UNPACKED_BYTES = 2 * MAX_IMPORT_BYTES;
 // The workbook reader takes about six bytes of memory for each unpacked byte.
 export const MAX_WORKBOOK_BYTES = 35 * 1024 * 1024;

@@ -9,10 +9,11 @@ const KEY_VALUES =
 const FROM_ATTRIBUTES =
   "assets a CROSS JOIN organizations o ON o.id = a.org_id, json_each(a.attributes_json) j";
 
+// OR FAIL leaves a failure to the transaction, so SQLite need not copy each page to a statement journal.
 export function insertAssetValues(db, firstSeq, lastSeq) {
   getStatement(
     db,
-    `INSERT INTO asset_values SELECT ${KEY_VALUES}, a.class_id FROM ${FROM_ATTRIBUTES}
+    `INSERT OR FAIL INTO asset_values SELECT ${KEY_VALUES}, a.class_id FROM ${FROM_ATTRIBUTES}
      WHERE a.seq BETWEEN ? AND ? AND a.attributes_json <> '{}' ORDER BY 2, 3`,
   ).run(firstSeq, lastSeq);
 }
