@@ -19,7 +19,7 @@ export function describeAsset({ name, type, className, tag, address }) {
     ...CATEGORY_APPEARANCE[CATEGORY_BY_ASSET_TYPE[type]],
     title: name,
     subtitle: joinFacts(
-      tag,
+      tag !== name && tag,
       className ?? getLabel(ASSET_TYPE_LABELS, type),
       address,
     ),
