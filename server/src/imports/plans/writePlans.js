@@ -101,15 +101,18 @@ export function* writePlans(baseContext, actor, plans, settings) {
     });
 
   const newPlans = writtenPlans.filter(({ input }) => input);
+  const indexesKeptValues = kind === "assets" && !isEmpty(keptFields);
   // Numbers and the order of "newest first" follow the order of insertion.
   if (dateField) newPlans.sort(compareInputsBy(dateField));
   // Each kept value is indexed with its record's name.
-  else if (!isEmpty(keptFields)) newPlans.sort(compareInputsBy(nameField));
+  else if (indexesKeptValues) newPlans.sort(compareInputsBy(nameField));
+  // Each batch goes through the whole index of values, which costs more than its garbage.
+  const batchSize = indexesKeptValues ? NEW_RECORDS_PER_STEP : BATCH_SIZE;
   // Ascending ids fill the indexes by id page after page, instead of all over.
   const unusedIds = newPlans.map(createCompactId).sort().reverse();
   for (const stepPlans of chunk(newPlans, NEW_RECORDS_PER_STEP))
     yield writeStep((context) => {
-      for (const batch of chunk(stepPlans.filter(confirmPlan), BATCH_SIZE)) {
+      for (const batch of chunk(stepPlans.filter(confirmPlan), batchSize)) {
         const inputs = batch.map(({ input }) =>
           Object.assign({ id: unusedIds.pop() }, input),
         );
