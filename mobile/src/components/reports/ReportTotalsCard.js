@@ -1,5 +1,6 @@
 import { formatCount } from "@townkeep/domain/format.js";
 import { COST_PART_LABELS, listCostParts } from "@townkeep/domain/reporting.js";
+import compact from "lodash/compact";
 
 import { useFormat } from "../../hooks/useFormat";
 import { listTotals } from "../../utils/finance/reportFigures";
@@ -16,15 +17,17 @@ export default function ReportTotalsCard({ caption, figures, measures }) {
     hours: formatCount(figures.hours, "labor hour"),
     count: formatCount(figures.count, "work order"),
   };
+  // On the line of the year before, the other totals would read as that year's.
+  const noteLines = [
+    ...firstTotal.notes,
+    joinFacts(...otherTotals.map(({ field }) => notesByMeasure[field])),
+  ];
   return (
     <FigureHero
       caption={caption}
       label={firstTotal.label}
       value={firstTotal.value}
-      note={joinFacts(
-        ...firstTotal.notes,
-        ...otherTotals.map(({ field }) => notesByMeasure[field]),
-      )}
+      note={compact(noteLines).join("\n")}
       parts={listCostParts(measures, [figures]).map((field) => ({
         label: COST_PART_LABELS[field],
         value: format.formatMoney(figures[field]),
