@@ -47,7 +47,9 @@ export default function ApprovalBar({ timesheet }) {
       message: describeApproval(timesheet, getToday()),
       confirmLabel: "Approve",
     });
-    if (isConfirmed) await api.approvePeriod({ from, to, version });
+    if (!isConfirmed) return;
+    await api.approvePeriod({ from, to, version });
+    feedback.showToast("Period approved.");
   });
   const withdraw = useAction(async () => {
     const isConfirmed = await feedback.confirm({

@@ -72,6 +72,25 @@ testScreen(
 
 testScreen(
   "Timesheets",
+  "removes the refusal of a stale approval once the period is approved",
+  async (openScreen) => {
+    const { worker } = await createWorkedWeek();
+    await openScreen(admin, {}, WEEK_QUERY);
+    await press("Approve period");
+    await enterOtherHours(worker, { code: "yard", date: WEEK.from, hours: 2 });
+    await press("Approve");
+    await findText(/changed after you opened it/);
+    await findText("2 Y");
+    await press("Approve period");
+    await press("Approve");
+    await findText(/^Approved by Ruth Admin/);
+
+    expect(screen.queryByText(/changed after you opened it/)).toBeNull();
+  },
+);
+
+testScreen(
+  "Timesheets",
   "counts the adjustments before it approves them",
   async (openScreen) => {
     await approvePeriod(admin, WEEK);
