@@ -8,6 +8,7 @@ import Panel from "../ui/Panel";
 import QueryStatus from "../ui/QueryStatus";
 import Row from "../ui/Row";
 import Typography from "../ui/Typography";
+import ReassigningBanner from "./ReassigningBanner";
 import ReportChart from "./ReportChart";
 
 const TREND_REPORT = { groupBy: "month", rollingRange: "last_12_months" };
@@ -36,6 +37,7 @@ export default function CostTrendPanel() {
     >
       {rows ? (
         <>
+          <ReassigningBanner report={query.data} />
           <Row align="baseline" wrap role="group" aria-label="Cost this month">
             <Typography variant="hero" color="royalNavy">
               {formatMoney(rows.at(-1).cost)}

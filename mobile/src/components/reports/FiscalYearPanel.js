@@ -7,11 +7,9 @@ import { useReportDefinition } from "../../hooks/useReportDefinition";
 import {
   formatFigure,
   listKeyFigures,
-  REASSIGNING_MESSAGE,
 } from "../../utils/finance/reportFigures";
 import { toReportQuery } from "../../utils/finance/reportParams";
 import { joinFacts } from "../../utils/text";
-import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import ListRow from "../ui/ListRow";
 import Panel from "../ui/Panel";
@@ -20,6 +18,7 @@ import Row from "../ui/Row";
 import Stack from "../ui/Stack";
 import Tag from "../ui/Tag";
 import Typography from "../ui/Typography";
+import ReassigningBanner from "./ReassigningBanner";
 
 const YEAR_REPORT = {
   groupBy: "workType",
@@ -63,9 +62,7 @@ function YearFigures({ report, onOpenType }) {
     .slice(0, MAX_LISTED_TYPES);
   return (
     <>
-      {report.reassigning && (
-        <Banner tone="amber" message={REASSIGNING_MESSAGE} />
-      )}
+      <ReassigningBanner report={report} />
       {headlines.length > 0 ? (
         <Row gap="xl" align="flex-start" wrap>
           {headlines.map(({ label, value, notes }) => (

@@ -101,12 +101,16 @@ describe("reports for the council", () => {
 
   testScreen(
     "Home",
-    "says when the year's figures are not final",
+    "says when the year's and the month's figures are not final",
     async (openScreen) => {
       await createPotholeWork({ targetDays: 3 });
       keepRefreshesQueued();
       await openScreen(admin);
-      await findText(/these figures are not final/);
+      await waitFor(() =>
+        expect(screen.getAllByText(/these figures are not final/)).toHaveLength(
+          2,
+        ),
+      );
     },
   );
 

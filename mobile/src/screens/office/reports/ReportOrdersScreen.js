@@ -4,8 +4,10 @@ import { DEFAULT_MEASURES, getRowRange } from "@townkeep/domain/reporting.js";
 import RecordList from "../../../components/layout/RecordList";
 import Screen from "../../../components/layout/Screen";
 import RecordCard from "../../../components/records/RecordCard";
+import ReassigningBanner from "../../../components/reports/ReassigningBanner";
 import ReportTotalsCard from "../../../components/reports/ReportTotalsCard";
 import EmptyCard from "../../../components/ui/EmptyCard";
+import Stack from "../../../components/ui/Stack";
 import Tag from "../../../components/ui/Tag";
 import { OutcomeTag } from "../../../components/workOrders/WorkOrderTags";
 import { useApiQuery, usePagedQuery } from "../../../hooks/useApiQuery";
@@ -79,11 +81,14 @@ export default function ReportOrdersScreen({ route }) {
   const row = report?.rows.find(({ key }) => key === params.rowKey);
 
   const header = row && (
-    <ReportTotalsCard
-      caption={formatDateRange(getRowRange(reportQuery, row.key))}
-      figures={row}
-      measures={DEFAULT_MEASURES}
-    />
+    <Stack>
+      <ReassigningBanner report={report} />
+      <ReportTotalsCard
+        caption={formatDateRange(getRowRange(reportQuery, row.key))}
+        figures={row}
+        measures={DEFAULT_MEASURES}
+      />
+    </Stack>
   );
   return (
     <Screen title={row?.label ?? "Work orders"}>

@@ -8,12 +8,12 @@ import UnpricedWorkBanner from "../../../components/invoices/UnpricedWorkBanner"
 import ScrollScreen from "../../../components/layout/ScrollScreen";
 import CsvButton from "../../../components/reports/CsvButton";
 import KeyFigures from "../../../components/reports/KeyFigures";
+import ReassigningBanner from "../../../components/reports/ReassigningBanner";
 import ReportChartPanel from "../../../components/reports/ReportChartPanel";
 import ReportControls from "../../../components/reports/ReportControls";
 import ReportTable from "../../../components/reports/ReportTable";
 import ReportTotalsCard from "../../../components/reports/ReportTotalsCard";
 import SavedReportSheet from "../../../components/reports/SavedReportSheet";
-import Banner from "../../../components/ui/Banner";
 import Deferred from "../../../components/ui/Deferred";
 import EmptyCard from "../../../components/ui/EmptyCard";
 import Panel from "../../../components/ui/Panel";
@@ -28,7 +28,6 @@ import { useRuntime } from "../../../services/RuntimeContext";
 import {
   formatDateRange,
   listReportNotes,
-  REASSIGNING_MESSAGE,
 } from "../../../utils/finance/reportFigures";
 import {
   getReportFilters,
@@ -163,9 +162,7 @@ export default function ReportsScreen({ navigation, route }) {
         definition={definition}
         onChange={(changes) => changeParams({ ...changes, name: undefined })}
       />
-      {query.data?.reassigning && (
-        <Banner tone="amber" message={REASSIGNING_MESSAGE} />
-      )}
+      <ReassigningBanner report={query.data} />
       <Deferred>
         {query.data ? (
           <ReportResults
