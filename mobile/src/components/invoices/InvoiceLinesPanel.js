@@ -10,6 +10,7 @@ import { useFormat } from "../../hooks/useFormat";
 import { useVisibleRows } from "../../hooks/useVisibleRows";
 import { useRuntime } from "../../services/RuntimeContext";
 import Button from "../ui/Button";
+import Incremental from "../ui/Incremental";
 import ListRow from "../ui/ListRow";
 import Panel from "../ui/Panel";
 import Rule from "../ui/Rule";
@@ -72,20 +73,22 @@ export default function InvoiceLinesPanel({ invoice: { id, lines, status } }) {
   return (
     <Panel title="Lines" action={addButton}>
       <Stack gap="sm">
-        {visibleRows.map((line, index) => (
-          <Fragment key={line.id}>
-            {index > 0 && <Rule />}
-            <LineRow
-              line={line}
-              onPress={
-                isEditable
-                  ? () =>
-                      setEdit({ line, isPercentage: isPercentageLine(line) })
-                  : undefined
-              }
-            />
-          </Fragment>
-        ))}
+        <Incremental>
+          {visibleRows.map((line, index) => (
+            <Fragment key={line.id}>
+              {index > 0 && <Rule />}
+              <LineRow
+                line={line}
+                onPress={
+                  isEditable
+                    ? () =>
+                        setEdit({ line, isPercentage: isPercentageLine(line) })
+                    : undefined
+                }
+              />
+            </Fragment>
+          ))}
+        </Incremental>
       </Stack>
       {showMoreAction && <Button variant="quiet" {...showMoreAction} />}
       {isEditable && usage.percentageLines && (

@@ -9,6 +9,7 @@ import { useVisibleRows } from "../../hooks/useVisibleRows";
 import { getWorkOrderName } from "../../utils/text";
 import Button from "../ui/Button";
 import IconButton from "../ui/IconButton";
+import Incremental from "../ui/Incremental";
 import ListRow from "../ui/ListRow";
 import Panel from "../ui/Panel";
 import Row from "../ui/Row";
@@ -37,29 +38,31 @@ export default function InvoiceOrdersPanel({ invoice }) {
   );
   return (
     <Panel title="Work orders" action={addButton}>
-      {visibleRows.map((workOrder) => (
-        <Row key={workOrder.id}>
-          <Stack grow>
-            <ListRow
-              title={getWorkOrderName(workOrder)}
-              subtitle={
-                isDraft &&
-                workOrder.billedAmount !== workOrder.costTotal &&
-                `Bills ${formatMoney(workOrder.billedAmount)} for a cost of ${formatMoney(workOrder.costTotal)}`
-              }
-              onPress={() => openWorkOrder(workOrder)}
-            />
-          </Stack>
-          {isDraft && invoice.workOrders.length > 1 && (
-            <IconButton
-              icon="close"
-              label={`Take #${workOrder.number} off this draft`}
-              variant="quiet"
-              onPress={() => removeOrder.run(workOrder)}
-            />
-          )}
-        </Row>
-      ))}
+      <Incremental>
+        {visibleRows.map((workOrder) => (
+          <Row key={workOrder.id}>
+            <Stack grow>
+              <ListRow
+                title={getWorkOrderName(workOrder)}
+                subtitle={
+                  isDraft &&
+                  workOrder.billedAmount !== workOrder.costTotal &&
+                  `Bills ${formatMoney(workOrder.billedAmount)} for a cost of ${formatMoney(workOrder.costTotal)}`
+                }
+                onPress={() => openWorkOrder(workOrder)}
+              />
+            </Stack>
+            {isDraft && invoice.workOrders.length > 1 && (
+              <IconButton
+                icon="close"
+                label={`Take #${workOrder.number} off this draft`}
+                variant="quiet"
+                onPress={() => removeOrder.run(workOrder)}
+              />
+            )}
+          </Row>
+        ))}
+      </Incremental>
       {showMoreAction && <Button variant="quiet" {...showMoreAction} />}
     </Panel>
   );

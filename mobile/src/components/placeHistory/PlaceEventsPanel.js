@@ -4,6 +4,7 @@ import { useNavigation } from "@react-navigation/native";
 import { useFormat } from "../../hooks/useFormat";
 import { joinFacts } from "../../utils/text";
 import Button from "../ui/Button";
+import Incremental from "../ui/Incremental";
 import ListRow from "../ui/ListRow";
 import Panel from "../ui/Panel";
 
@@ -17,21 +18,25 @@ export default function PlaceEventsPanel({ events }) {
 
   return (
     <Panel title="In time order">
-      {events
-        .slice(0, shownCount)
-        .map(({ key, icon, tone, at, title, byName, details, record }) => (
-          <ListRow
-            key={key}
-            icon={icon}
-            tone={tone}
-            overline={formatDateTime(at)}
-            title={title}
-            subtitle={[joinFacts(record.label, byName), ...details].join("\n")}
-            onPress={() =>
-              navigation.navigate(record.screenName, { id: record.id })
-            }
-          />
-        ))}
+      <Incremental>
+        {events
+          .slice(0, shownCount)
+          .map(({ key, icon, tone, at, title, byName, details, record }) => (
+            <ListRow
+              key={key}
+              icon={icon}
+              tone={tone}
+              overline={formatDateTime(at)}
+              title={title}
+              subtitle={[joinFacts(record.label, byName), ...details].join(
+                "\n",
+              )}
+              onPress={() =>
+                navigation.navigate(record.screenName, { id: record.id })
+              }
+            />
+          ))}
+      </Incremental>
       {events.length > shownCount && (
         <Button
           label="Show later events"

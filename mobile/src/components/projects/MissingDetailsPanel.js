@@ -5,6 +5,7 @@ import { formatNumber } from "@townkeep/domain/format.js";
 import { useFormat } from "../../hooks/useFormat";
 import { useVisibleRows } from "../../hooks/useVisibleRows";
 import Button from "../ui/Button";
+import Incremental from "../ui/Incremental";
 import ListRow from "../ui/ListRow";
 import Panel from "../ui/Panel";
 import Tag from "../ui/Tag";
@@ -47,20 +48,25 @@ export default function MissingDetailsPanel({ items }) {
         <Tag label={formatNumber(items.length)} icon="warning" tone="amber" />
       }
     >
-      {visibleRows.map((item) => (
-        <ListRow
-          key={`${item.kind} ${item.id}`}
-          icon={
-            MEMBER_KINDS.includes(item.kind) ? "person-outline" : "bus-outline"
-          }
-          tone="amber"
-          title={`${item.name}: ${getLabel(KIND_LABELS, item.kind)}`}
-          subtitle={
-            item.workOrderId && `#${item.workOrderNumber}, ${formatSpan(item)}`
-          }
-          onPress={() => openEditor(item)}
-        />
-      ))}
+      <Incremental>
+        {visibleRows.map((item) => (
+          <ListRow
+            key={`${item.kind} ${item.id}`}
+            icon={
+              MEMBER_KINDS.includes(item.kind)
+                ? "person-outline"
+                : "bus-outline"
+            }
+            tone="amber"
+            title={`${item.name}: ${getLabel(KIND_LABELS, item.kind)}`}
+            subtitle={
+              item.workOrderId &&
+              `#${item.workOrderNumber}, ${formatSpan(item)}`
+            }
+            onPress={() => openEditor(item)}
+          />
+        ))}
+      </Incremental>
       {showMoreAction && <Button variant="quiet" {...showMoreAction} />}
     </Panel>
   );

@@ -4,6 +4,7 @@ import { useTimesheetPrinting } from "../../hooks/timesheets/useTimesheetPrintin
 import { joinFacts } from "../../utils/text";
 import { describeFigures, formatHours } from "../../utils/timesheets";
 import IconButton from "../ui/IconButton";
+import Incremental from "../ui/Incremental";
 import ListRow from "../ui/ListRow";
 import Panel from "../ui/Panel";
 import Row from "../ui/Row";
@@ -33,9 +34,11 @@ function MemberTotalRow({ range, row }) {
 export default function PeriodTotalsPanel({ range, rows }) {
   return (
     <Panel title="Hours to pay" icon="people-outline">
-      {rows.map((row) => (
-        <MemberTotalRow key={row.memberId} range={range} row={row} />
-      ))}
+      <Incremental>
+        {rows.map((row) => (
+          <MemberTotalRow key={row.memberId} range={range} row={row} />
+        ))}
+      </Incremental>
     </Panel>
   );
 }

@@ -16,6 +16,7 @@ import { palette } from "../../constants/colors";
 import { sizes, space } from "../../constants/spacing";
 import { describeFigures, formatHours } from "../../utils/timesheets";
 import Card from "../ui/Card";
+import Incremental from "../ui/Incremental";
 import Tag from "../ui/Tag";
 import Typography from "../ui/Typography";
 import DayCell from "./DayCell";
@@ -120,17 +121,19 @@ export default memo(function WeekGrid({ rows, weekIndex, flags, onOpenDay }) {
           </Typography>
         ))}
       </GridLine>
-      {rows.map((row) => (
-        <MemberLine
-          key={row.memberId}
-          row={row}
-          weekIndex={weekIndex}
-          columns={columns}
-          flags={flagsByMemberId[row.memberId]}
-          isOneLine={isOneLine}
-          onOpenDay={onOpenDay}
-        />
-      ))}
+      <Incremental initialCount={isOneLine ? 8 : 4}>
+        {rows.map((row) => (
+          <MemberLine
+            key={row.memberId}
+            row={row}
+            weekIndex={weekIndex}
+            columns={columns}
+            flags={flagsByMemberId[row.memberId]}
+            isOneLine={isOneLine}
+            onOpenDay={onOpenDay}
+          />
+        ))}
+      </Incremental>
     </Card>
   );
 });

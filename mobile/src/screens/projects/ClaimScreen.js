@@ -15,6 +15,7 @@ import Banner from "../../components/ui/Banner";
 import Button from "../../components/ui/Button";
 import EmptyCard from "../../components/ui/EmptyCard";
 import FigureHero from "../../components/ui/FigureHero";
+import Incremental from "../../components/ui/Incremental";
 import Row from "../../components/ui/Row";
 import { createClaimDocument } from "../../documents/claim";
 import { useLocalAction } from "../../hooks/useAction";
@@ -124,9 +125,11 @@ export default function ClaimScreen({ navigation, route }) {
           message="Work and bills on this project's work orders appear here, if they fall inside the window."
         />
       )}
-      {sheets.map((sheet) => (
-        <ClaimSheetPanel key={sheet.name} sheet={sheet} />
-      ))}
+      <Incremental batchSize={1}>
+        {sheets.map((sheet) => (
+          <ClaimSheetPanel key={sheet.name} sheet={sheet} />
+        ))}
+      </Incremental>
     </ScrollScreen>
   );
 }

@@ -17,6 +17,7 @@ import PeriodWarnings from "../../components/timesheets/PeriodWarnings";
 import WeekGrid from "../../components/timesheets/WeekGrid";
 import ChipChoice from "../../components/ui/ChipChoice";
 import EmptyCard from "../../components/ui/EmptyCard";
+import Incremental from "../../components/ui/Incremental";
 import { useApiQuery } from "../../hooks/useApiQuery";
 import { usePeriodDate } from "../../hooks/timesheets/usePeriodDate";
 import { usePermission } from "../../hooks/useSession";
@@ -62,16 +63,18 @@ function PeopleHours({ timesheet }) {
         />
       )}
       <GridLegend flags={flags} />
-      {rows[0].weeks.map((week, weekIndex) => (
-        <WeekGrid
-          key={week.from}
-          rows={rows}
-          weekIndex={weekIndex}
-          flags={flags}
-          onOpenDay={setOpenDay}
-        />
-      ))}
-      <PeriodTotalsPanel range={{ from, to }} rows={rows} />
+      <Incremental batchSize={1}>
+        {rows[0].weeks.map((week, weekIndex) => (
+          <WeekGrid
+            key={week.from}
+            rows={rows}
+            weekIndex={weekIndex}
+            flags={flags}
+            onOpenDay={setOpenDay}
+          />
+        ))}
+        <PeriodTotalsPanel range={{ from, to }} rows={rows} />
+      </Incremental>
       {openDay && (
         <DayEntriesSheet
           {...openDay}

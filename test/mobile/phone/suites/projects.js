@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import times from "lodash/times";
 
 import {
   fillFields,
@@ -37,6 +38,17 @@ async function createStorm() {
   const workOrder = await createWorkOrder(admin, { projectId: project.id });
   await logWork(admin, workOrder);
   return { project, workOrder, claimPath: `projects/${project.id}/claim` };
+}
+
+async function openClaimWithMaterials(materialCount) {
+  const { workOrder, claimPath } = await createStorm();
+  const materials = times(materialCount, (index) => ({
+    desc: `Sandbag ${index}`,
+    qty: 1,
+    unitCost: 2,
+  }));
+  await logWork(admin, workOrder, { start: "2026-01-13T13:00:00Z", materials });
+  await launchApp({ client: admin, path: claimPath });
 }
 
 describe("projects", () => {
@@ -112,6 +124,22 @@ describe("claims", () => {
     await expectOrder(workOrder, {
       equipmentUses: [{ operatorName: "Ruth Admin" }],
     });
+  });
+
+  test("list the first ten lines of a sheet on a phone", async () => {
+    await openClaimWithMaterials(12);
+    await findText("Show more (2 left)");
+
+    expect(screen.getAllByText(/^Sandbag/)).toHaveLength(10);
+  });
+
+  test("list the remaining lines of a sheet on request", async () => {
+    await openClaimWithMaterials(12);
+    await press("Show more (2 left)");
+
+    await waitFor(() =>
+      expect(screen.getAllByText(/^Sandbag/)).toHaveLength(12),
+    );
   });
 
   test("narrow to a window of time", async () => {
