@@ -3,7 +3,16 @@ import {
   queuePendingOrders,
 } from "../operations/planning/scheduleRuns.js";
 import { startScheduleTasks } from "../operations/planning/scheduleTasks.js";
+import { listUnfinishedImports } from "../queries/imports/imports.js";
 import { listAllActiveSchedules } from "../queries/planning/schedules.js";
+
+// An order would keep its asset if the import that is adding it failed.
+function awaitsImport(db, { orgId, assetClassId }) {
+  return (
+    Boolean(assetClassId) &&
+    listUnfinishedImports(db).some((record) => record.orgId === orgId)
+  );
+}
 
 /** Queues the due work orders of every schedule, and starts on them. */
 export async function runSchedules(context) {
@@ -13,7 +22,9 @@ export async function runSchedules(context) {
   );
   for (const schedule of dueSchedules) {
     try {
-      await runTransaction(() => queuePendingOrders(context, schedule));
+      await runTransaction(() => {
+        if (!awaitsImport(db, schedule)) queuePendingOrders(context, schedule);
+      });
       await startScheduleTasks(context, schedule);
     } catch (error) {
       log.error({ err: error, scheduleId: schedule.id }, "Schedule run failed");

@@ -4,14 +4,17 @@ import fs, { readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 import { mock, test as testWithOwnServer } from "node:test";
 
+import { getLocalDate } from "@townkeep/domain/calendar.js";
 import { importOptionsSchema } from "@townkeep/domain/schemas/imports.js";
 import importFileTask from "@townkeep/server/src/imports/importFile.js";
 import { recoverImports } from "@townkeep/server/src/imports/importRunner.js";
 import { createProgress } from "@townkeep/server/src/imports/progress.js";
 import undoImportTask from "@townkeep/server/src/imports/undo/undoImport.js";
+import { runSchedules } from "@townkeep/server/src/jobs/runSchedules.js";
 import noop from "lodash/noop.js";
 import times from "lodash/times.js";
 
+import { createAssetClass } from "../../support/assetFactories.js";
 import {
   createAdmin,
   createAsset,
@@ -182,6 +185,34 @@ test("an import is undone while the disk still has room for that", async (town) 
   );
 
   assert.equal(await countAssets(town.admin), 0);
+});
+
+test("a class's schedule gives no order to the assets of an import that then fails", async (town) => {
+  const { server, admin } = town;
+  const { id: classId } = await createAssetClass(admin, { name: "Pole" });
+  await createAsset(admin, { type: "other", classId, lat: 40 });
+  await admin.post("/schedules", {
+    title: "Inspection",
+    category: "other",
+    priority: "normal",
+    assetClassId: classId,
+    every: { count: 1, unit: "year" },
+    firstDueDate: getLocalDate(
+      server.context.clock.now(),
+      admin.organization.timeZone,
+    ),
+  });
+  async function runSchedulesAndFail() {
+    await runSchedules(server.context);
+    throwFailure();
+  }
+
+  await assert.rejects(
+    importInSteps(town, "assets", ASSET_LINES, { 2: runSchedulesAndFail }),
+    /simulated failure/,
+  );
+
+  assert.equal(await countAssets(admin), 1);
 });
 
 test("a failure keeps an imported asset that has been given an order", async (town) => {
