@@ -10,6 +10,7 @@ import unionBy from "lodash/unionBy";
 
 import { useSession } from "../../hooks/useSession";
 import { RECORD_TYPES } from "../../store/outbox/recordTypes";
+import Incremental from "../ui/Incremental";
 import Panel from "../ui/Panel";
 import Stack from "../ui/Stack";
 import Tag from "../ui/Tag";
@@ -63,18 +64,22 @@ export default function WorkRecordsPanel({
         <Typography variant="secondary">{emptyMessage}</Typography>
       ) : (
         <Stack gap="sm" role="list" aria-label={title}>
-          {sortBy(listedRecords, "start").map((record) => (
-            <WorkRecordRow
-              key={record.id}
-              record={record}
-              name={
-                record.memberLabel ?? record.memberName ?? record.equipmentName
-              }
-              cost={record.laborCost ?? record.cost}
-              isCounted={records.includes(record)}
-              onEdit={canEdit(record) ? openEditor : undefined}
-            />
-          ))}
+          <Incremental>
+            {sortBy(listedRecords, "start").map((record) => (
+              <WorkRecordRow
+                key={record.id}
+                record={record}
+                name={
+                  record.memberLabel ??
+                  record.memberName ??
+                  record.equipmentName
+                }
+                cost={record.laborCost ?? record.cost}
+                isCounted={records.includes(record)}
+                onEdit={canEdit(record) ? openEditor : undefined}
+              />
+            ))}
+          </Incremental>
         </Stack>
       )}
       {children}
