@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { palette } from "../../constants/colors";
 import { space } from "../../constants/spacing";
 import { useIsWide } from "../../hooks/useIsWide";
+import { useServices } from "../../services/RuntimeContext";
 import SyncStrip from "../outbox/SyncStrip";
 import FloatingButton from "./FloatingButton";
 import ScreenHeader from "./ScreenHeader";
@@ -29,8 +30,11 @@ export default function Screen({
   const insets = useSafeAreaInsets();
   const contentStyle = useContentStyle();
   const { primaryAction } = headerProps;
-  // The header answers the tap at once, and the content follows in a background render.
-  const showsContent = useDeferredValue(true, !hasHeader);
+  const { runAfterPaint } = useServices().appLifecycle;
+  // The header answers the tap at once, and the content follows in a background render. In a phone's
+  // browser Touchable has already answered it, and that extra frame would only delay the content.
+  const isPhoneBrowser = Boolean(runAfterPaint) && !isWide;
+  const showsContent = useDeferredValue(true, !hasHeader || isPhoneBrowser);
 
   return (
     <KeyboardAvoidingView
