@@ -114,6 +114,7 @@ export const assets = {
   }),
   nameField: "name",
   hasShape: true,
+  indexesKeptValues: true,
 
   // Bare codes name no class. Beside a class, other words describe the asset, as "Wood" does a pole.
   refineMapping(mapping, { columns, defaults }) {

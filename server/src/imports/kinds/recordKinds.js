@@ -25,6 +25,7 @@
  * @property {Function} listPage `(db, orgId, page)` → a page of all stored records.
  * @property {Function} [createPlanCheck] `(context, actor)` → `check(plan, warn)`, which throws what the write would throw.
  * @property {Function} [sumValues] `(records)` → the result's `totals`.
+ * @property {boolean} [indexesKeptValues] Each kept value enters an index, with its record's name.
  * @property {string} [referenceType] The audit log's record type of what the records refer to. An edit of one cancels a running import.
  * @property {Function} [createReferences] `(context, actor, plans, keptFields)` creates what the records refer to.
  *   Every write gives any record besides the kind's own to `context.noteCreated(tableName, id)`.

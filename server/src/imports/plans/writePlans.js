@@ -101,7 +101,8 @@ export function* writePlans(baseContext, actor, plans, settings) {
     });
 
   const newPlans = writtenPlans.filter(({ input }) => input);
-  const indexesKeptValues = kind === "assets" && !isEmpty(keptFields);
+  const indexesKeptValues =
+    recordKind.indexesKeptValues && !isEmpty(keptFields);
   // Numbers and the order of "newest first" follow the order of insertion.
   if (dateField) newPlans.sort(compareInputsBy(dateField));
   // Each kept value is indexed with its record's name.
