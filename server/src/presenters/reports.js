@@ -77,7 +77,7 @@ function presentRows(groups, budgets, query) {
 /** `groups` and `total` are from sumReport, and `budgets` from getReportBudgets. */
 export function presentReport({ groups, total: totalSums }, budgets, query) {
   const rows = presentRows(groups, budgets, query);
-  const total = createFigurePresenter({ ...query, groupBy: null })(totalSums, {
+  const total = createFigurePresenter(query)(totalSums, {
     budget: budgets.total,
   });
 

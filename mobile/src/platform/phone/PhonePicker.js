@@ -57,7 +57,7 @@ export default function PhonePicker({
     <Picker
       aria-label={label}
       // The native pickers do not read aria-label.
-      accessibilityLabel={Platform.select({ native: label })}
+      accessibilityLabel={label}
       selectedValue={value}
       onValueChange={(selectedValue) => onChange(selectedValue)}
       enabled={!isDisabled}
