@@ -6,6 +6,7 @@ export const MAX_JSON_BYTES = MEGABYTE;
 export const MAX_INVOICE_JSON_BYTES = 10 * MEGABYTE;
 
 export const MAX_SHORT_TEXT_LENGTH = 200;
+export const MAX_EMAIL_LENGTH = 254;
 export const MAX_ADDRESS_LENGTH = 500;
 export const MAX_LONG_TEXT_LENGTH = 10_000;
 export const MIN_TITLE_LENGTH = 3;

@@ -14,6 +14,7 @@ import {
   MAX_CHECKLIST_ITEMS,
   MAX_DECIMAL_PLACES,
   MAX_DECIMAL_VALUE,
+  MAX_EMAIL_LENGTH,
   MAX_LONG_TEXT_LENGTH,
   MAX_PHOTOS_PER_RECORD,
   MAX_SHORT_TEXT_LENGTH,
@@ -149,7 +150,7 @@ export const booleanSchema = z.boolean({ message: "Choose yes or no." });
 
 export const emailSchema = createRequiredTextSchema(
   "Enter an e-mail address.",
-  254,
+  MAX_EMAIL_LENGTH,
 )
   .toLowerCase()
   .pipe(z.string().email("Enter a valid e-mail address."));

@@ -8,7 +8,7 @@ import { normalizeSearchText } from "@townkeep/domain/searchText.js";
 import { memoizeBounded } from "../utils/memoizeBounded.js";
 import { getStatement, selectRows } from "./statements.js";
 
-export const SEQ_RANGE_SIZE = 2 ** 32;
+const SEQ_RANGE_SIZE = 2 ** 32;
 // The prefix lengths of the FTS5 tables count these characters too.
 const NAMESPACE_LENGTH = 4;
 // The underscores keep a tag apart from every word that a user can type. It is as long as the
@@ -26,11 +26,14 @@ function extractWords(text) {
   );
 }
 
+/** The `seq` of the organization whose range holds a record's `seq`. */
+export function getOrgSeq(seq) {
+  return Math.ceil(seq / SEQ_RANGE_SIZE);
+}
+
 /** The text that starts every term of the organization that owns `seq`. */
 function getNamespace(seq) {
-  return Math.ceil(seq / SEQ_RANGE_SIZE)
-    .toString(36)
-    .padStart(NAMESPACE_LENGTH, "0");
+  return getOrgSeq(seq).toString(36).padStart(NAMESPACE_LENGTH, "0");
 }
 
 // The tokenizer ignores case and splits at punctuation, so each such character becomes its code.

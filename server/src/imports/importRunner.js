@@ -1,6 +1,6 @@
 import { AsyncResource } from "node:async_hooks";
 
-import { listUnfinishedImports } from "../queries/imports/imports.js";
+import { listOrgIdsWithUnfinishedImports } from "../queries/imports/imports.js";
 import { createProgress, readProgress } from "./progress.js";
 
 // By URL, so that the main thread never loads the parsers.
@@ -27,7 +27,7 @@ function runWritingTask({ clock, taskRunner, runExclusive }, moduleUrl, input) {
 
 /** Removes what a kill, or a failure to clean up, has left of any import. */
 export async function recoverImports(context) {
-  for (const { orgId } of listUnfinishedImports(context.db))
+  for (const orgId of listOrgIdsWithUnfinishedImports(context.db))
     await runWritingTask(context, UNDO_UNFINISHED_TASK, { orgId });
 }
 

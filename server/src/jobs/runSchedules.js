@@ -8,10 +8,7 @@ import { listAllActiveSchedules } from "../queries/planning/schedules.js";
 
 // An order would keep its asset if the import that is adding it failed.
 function awaitsImport(db, { orgId, assetClassId }) {
-  return (
-    Boolean(assetClassId) &&
-    listUnfinishedImports(db).some((record) => record.orgId === orgId)
-  );
+  return Boolean(assetClassId) && listUnfinishedImports(db, orgId).length > 0;
 }
 
 /** Queues the due work orders of every schedule, and starts on them. */

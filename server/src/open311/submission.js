@@ -1,6 +1,7 @@
 /** Translates a posted service request into an issue, and a posted update into a comment. */
 import {
   MAX_ADDRESS_LENGTH,
+  MAX_EMAIL_LENGTH,
   MAX_PHOTOS_PER_RECORD,
   MAX_SHORT_TEXT_LENGTH,
 } from "@townkeep/domain/limits.js";
@@ -24,8 +25,6 @@ const PHOTO_PART_NAME = /^(media|photo)\d*(\[\d*\])?$/;
 const OPEN_STATUSES = ["OPEN", "REOPEN"];
 // FixMyStreet sends this as the last name of someone who gave only one name.
 const MISSING_NAME = "-";
-
-const MAX_EMAIL_LENGTH = 254;
 
 /** What a resident types besides the description, as `[parameter name, noun, maximum length]`. */
 const TRUNCATED_PARAMETERS = [

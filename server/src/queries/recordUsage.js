@@ -1,5 +1,6 @@
 /** Whether anything has come to depend on a record. It reads the schema, so a new foreign key counts by itself. */
 import { getStatement } from "../db/statements.js";
+import { listColumnNames } from "./exports.js";
 
 const ID_LIST = "(SELECT value FROM json_each(@ids))";
 // These tables also name records inside JSON, where no foreign key shows it.
@@ -13,12 +14,6 @@ const USED_CONDITIONS = {
 
 function isTimeColumn(name) {
   return ["created_at", "changed_at", "used_at"].includes(name);
-}
-
-function listColumnNames(db, tableName) {
-  return getStatement(db, "SELECT name FROM pragma_table_info(?)")
-    .pluck()
-    .all(tableName);
 }
 
 function listReferringColumns(db, tableName) {

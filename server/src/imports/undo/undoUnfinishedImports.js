@@ -10,10 +10,7 @@ import {
 import { undoJournals } from "./undoJournals.js";
 
 export default async function undoUnfinishedImports(db, { orgId }, controls) {
-  const unfinishedImports = listUnfinishedImports(db).filter(
-    (unfinishedImport) => unfinishedImport.orgId === orgId,
-  );
-  for (const { id, actorId } of unfinishedImports) {
+  for (const { id, actorId } of listUnfinishedImports(db, orgId)) {
     // A change of role since the import began must not prevent its removal.
     const actor = { ...findMember(db, orgId, actorId), role: "admin" };
     await undoJournals(db, controls, actor, findImport(db, orgId, id));

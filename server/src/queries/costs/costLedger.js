@@ -2,7 +2,7 @@
 import chunk from "lodash/chunk.js";
 import map from "lodash/map.js";
 
-import { SEQ_RANGE_SIZE } from "../../db/searchIndex.js";
+import { getOrgSeq } from "../../db/searchIndex.js";
 import { getStatement } from "../../db/statements.js";
 import { getOrderFieldSql } from "../workOrders/orderFieldSql.js";
 import { COST_CENTS, INSERT_LINES } from "./costLineSql.js";
@@ -79,7 +79,7 @@ const WRITE_STATEMENTS = [
 
 /** Replaces the ledger of one order, or of a range of one organization's, with what their records now say. */
 export function writeCostLedger(db, firstSeq, lastSeq = firstSeq) {
-  const orgSeq = Math.ceil(firstSeq / SEQ_RANGE_SIZE);
+  const orgSeq = getOrgSeq(firstSeq);
   const timeZone = getStatement(
     db,
     "SELECT time_zone FROM organizations WHERE seq = ?",

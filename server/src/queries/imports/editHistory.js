@@ -1,15 +1,16 @@
 /** The rows that editing a record appends to `audit_log` and `rate_history`. */
 import { getStatement } from "../../db/statements.js";
+import { getLastAuditSeq } from "../recordUsage.js";
 
 const HAS_RECORD_ID = "record_id IN (SELECT value FROM json_each(@recordIds))";
 
 /** `{ auditSeq, rateSeq }`: the last `seq` of each table. */
 export function getHistoryPosition(db) {
-  return getStatement(
-    db,
-    `SELECT (SELECT coalesce(max(seq), 0) FROM audit_log) AS auditSeq,
-            (SELECT coalesce(max(seq), 0) FROM rate_history) AS rateSeq`,
-  ).get();
+  const sql = "SELECT coalesce(max(seq), 0) FROM rate_history";
+  return {
+    auditSeq: getLastAuditSeq(db),
+    rateSeq: getStatement(db, sql).pluck().get(),
+  };
 }
 
 export function deleteFormerRates(db, recordIds, { afterSeq }) {

@@ -45,13 +45,20 @@ export function markImportStored(db, orgId, id, counts) {
   ).run({ orgId, id });
 }
 
-/** The imports of every organization that are being stored or undone, or were when their task was interrupted. */
-export function listUnfinishedImports(db) {
+// Being stored or undone, now or when the import's task was interrupted.
+const IS_UNFINISHED = "state IN ('storing', 'undoing')";
+
+export function listOrgIdsWithUnfinishedImports(db) {
+  const sql = `SELECT DISTINCT org_id FROM imports WHERE ${IS_UNFINISHED}`;
+  return getStatement(db, sql).pluck().all();
+}
+
+export function listUnfinishedImports(db, orgId) {
   return getStatement(
     db,
-    `SELECT id, org_id AS orgId, coalesce(undone_by, created_by) AS actorId FROM imports
-     WHERE state IN ('storing', 'undoing')`,
-  ).all();
+    `SELECT id, coalesce(undone_by, created_by) AS actorId FROM imports
+     WHERE org_id = ? AND ${IS_UNFINISHED} ORDER BY seq`,
+  ).all(orgId);
 }
 
 export function findImport(db, orgId, id) {
