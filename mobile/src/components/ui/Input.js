@@ -40,7 +40,8 @@ export default function Input({
       <TextInput
         placeholderTextColor={palette.textMuted}
         aria-invalid={hasError}
-        // iOS reveals a focused field by scrolling the nearest scroll view, which must be the form.
+        // iOS reveals a focused field by scrolling the innermost enabled scroll view. A multiline
+        // field is itself one, so the form would stay under the keyboard.
         scrollEnabled={false}
         {...inputProps}
         onFocus={handleFocus}

@@ -113,8 +113,9 @@ function MountedMap({
 }
 
 /**
- * Mounts the native map only while its screen has focus, because Android leaks a renderer each time
- * a mounted map is attached again. The map returns where it was, unless `bounds` has changed.
+ * Mounts the native map only while its screen has focus. On Android a covered screen is detached,
+ * and react-native-maps creates a renderer at each attach but destroys one only at unmount.
+ * The map returns where it was, unless `bounds` has changed.
  */
 export default function PhoneMapView(mapProps) {
   const { bounds, isReadOnly } = mapProps;
