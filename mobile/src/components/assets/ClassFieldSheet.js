@@ -35,6 +35,7 @@ export default function ClassFieldSheet({
       title={field.key ? "Edit field" : "New field"}
       icon="list-outline"
       form={form}
+      subjectId={field.key}
       submitLabel="Keep field"
       onClose={onClose}
     >

@@ -18,6 +18,7 @@ export default function FailureSheet({ item, onSave, onClose }) {
     <FormSheet
       title="Fail this item"
       form={form}
+      subjectId={item.id}
       submitLabel="Save failure"
       submitVariant="danger"
       onClose={onClose}

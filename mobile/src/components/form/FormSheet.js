@@ -1,15 +1,21 @@
 import { useState } from "react";
 import { useFormState } from "react-hook-form";
 
+import { useInterruptedForm } from "../../hooks/forms/useInterruptedForm";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
 import Sheet from "../ui/Sheet";
 import FormError from "./FormError";
+import RestoredFields from "./RestoredFields";
 import SubmitButton from "./SubmitButton";
 
-/** A Sheet for a short `form` from useSchemaForm. Dismissing it with typed text asks first. */
+/**
+ * A Sheet for a short `form` from useSchemaForm. Dismissing it with typed text asks first.
+ * `subjectId` identifies its record, where one screen opens the same sheet for several.
+ */
 export default function FormSheet({
   form,
+  subjectId,
   submitLabel,
   submitVariant,
   cancelLabel = "Cancel",
@@ -19,6 +25,10 @@ export default function FormSheet({
 }) {
   const { isDirty } = useFormState({ control: form.control });
   const [isConfirmingClose, setIsConfirmingClose] = useState(false);
+  const isRestored = useInterruptedForm(form, {
+    title: sheetProps.title,
+    subjectId,
+  });
 
   function handleDismiss() {
     if (isDirty && !isConfirmingClose) {
@@ -48,7 +58,7 @@ export default function FormSheet({
           action={{ label: "Discard", onPress: onClose }}
         />
       )}
-      {children}
+      <RestoredFields isRestored={isRestored}>{children}</RestoredFields>
       <FormError control={form.control} isShortForm />
     </Sheet>
   );

@@ -11,7 +11,12 @@ export default function LineSheetFrame({
   ...sheetProps
 }) {
   return (
-    <FormSheet icon="list" submitLabel="Save line" {...sheetProps}>
+    <FormSheet
+      icon="list"
+      subjectId={line?.id}
+      submitLabel="Save line"
+      {...sheetProps}
+    >
       {wasRemoved && (
         <Banner
           tone="amber"

@@ -2,8 +2,10 @@ import { StyleSheet } from "react-native";
 
 import { sizes } from "../../constants/spacing";
 import { useIsWide } from "../../hooks/useIsWide";
+import { useInterruptedForm } from "../../hooks/forms/useInterruptedForm";
 import { useLeaveGuard } from "../../hooks/forms/useLeaveGuard";
 import FormError from "../form/FormError";
+import RestoredFields from "../form/RestoredFields";
 import SubmitButton from "../form/SubmitButton";
 import Row from "../ui/Row";
 import Stack from "../ui/Stack";
@@ -24,6 +26,7 @@ export default function FormScreen({
   secondaryButton,
   summary,
   keepsDraft = false,
+  children,
   ...screenProps
 }) {
   const isWide = useIsWide();
@@ -31,6 +34,10 @@ export default function FormScreen({
     form.control,
   );
   useLeaveGuard(form, !keepsDraft);
+  const isRestored = useInterruptedForm(form, {
+    title: screenProps.title,
+    isEnabled: !keepsDraft,
+  });
 
   // The button stays on screen during the closing transition.
   function handleSubmit() {
@@ -62,7 +69,9 @@ export default function FormScreen({
         footer={footer}
         scrollViewRef={scrollViewRef}
         contentRef={contentRef}
-      />
+      >
+        <RestoredFields isRestored={isRestored}>{children}</RestoredFields>
+      </ScrollScreen>
     </InvalidViewsContext>
   );
 }

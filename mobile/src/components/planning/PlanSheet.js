@@ -41,6 +41,7 @@ export default function PlanSheet({ workOrder, dates, onClose }) {
   return (
     <FormSheet
       form={form}
+      subjectId={workOrder.id}
       title="Plan work order"
       icon="calendar"
       submitLabel="Save"

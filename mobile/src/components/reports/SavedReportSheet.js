@@ -28,6 +28,7 @@ export default function SavedReportSheet({ report, onSaved, onClose }) {
       title={isRenaming ? "Rename report" : "Save this report"}
       icon="bookmark"
       form={form}
+      subjectId={report.id}
       submitLabel="Save"
       onClose={onClose}
     >

@@ -45,8 +45,14 @@ export function useConflictForm({ record, save, ...formOptions }) {
     return form.submit();
   }
 
+  function restoreOriginal(fields) {
+    originalRecordRef.current &&= { ...originalRecordRef.current, ...fields };
+  }
+
   return {
     ...form,
+    getOriginal: () => originalRecordRef.current,
+    restoreOriginal,
     conflict: conflict && {
       ...conflict,
       resolve: resolveConflict,

@@ -11,7 +11,7 @@ export function useStoredDraft(draftName, isAlreadySaved) {
   const { memberState } = useRuntime();
   const [draft] = useState(() => {
     const storedDraft = memberState.getValue(draftName);
-    return storedDraft && !isAlreadySaved(storedDraft) ? storedDraft : null;
+    return storedDraft && !isAlreadySaved?.(storedDraft) ? storedDraft : null;
   });
   return draft;
 }

@@ -4,6 +4,7 @@ import partition from "lodash/partition";
 
 import FieldHero from "../../components/home/FieldHero";
 import HomeScreenOffer from "../../components/home/HomeScreenOffer";
+import InterruptedFormBanners from "../../components/home/InterruptedFormBanners";
 import Screen from "../../components/layout/Screen";
 import Banner from "../../components/ui/Banner";
 import Button from "../../components/ui/Button";
@@ -74,6 +75,7 @@ export default function FieldHomeScreen() {
       <FieldHero />
       {timer && <RunningTimer timer={timer} />}
       <DraftReminders />
+      <InterruptedFormBanners />
       {homeScreen && <HomeScreenOffer />}
       {(organization.fieldCanCreateOrders ||
         organization.fieldCanUseAssets) && (

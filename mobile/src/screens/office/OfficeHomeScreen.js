@@ -1,5 +1,6 @@
 import AttentionCard from "../../components/home/AttentionCard";
 import DeactivatedAssigneeBanners from "../../components/home/DeactivatedAssigneeBanners";
+import InterruptedFormBanners from "../../components/home/InterruptedFormBanners";
 import NotFixedBanners from "../../components/home/NotFixedBanners";
 import OfficeHero from "../../components/home/OfficeHero";
 import ServerWarnings from "../../components/home/ServerWarnings";
@@ -34,6 +35,7 @@ export default function OfficeHomeScreen({ navigation }) {
       {isAdministrator && <ServerWarnings />}
       {timer && <RunningTimer timer={timer} />}
       <DraftReminders />
+      <InterruptedFormBanners />
       <DeactivatedAssigneeBanners />
       <NotFixedBanners />
       {dashboard ? (

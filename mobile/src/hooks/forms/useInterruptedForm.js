@@ -1,0 +1,68 @@
+import { useEffect, useEffectEvent } from "react";
+import { useRoute } from "@react-navigation/native";
+import isEmpty from "lodash/isEmpty";
+import omitBy from "lodash/omitBy";
+import pick from "lodash/pick";
+
+import { useRuntime } from "../../services/RuntimeContext";
+import { getChangedFields } from "../../utils/edits/getChangedFields";
+import { useMemberValue } from "../useSession";
+import { useStoredDraft } from "./useDraft";
+
+export const FORM_DRAFT_PREFIX = "formDraft:";
+
+function getUnsavedValues(form) {
+  return omitBy(
+    getChangedFields(form.formState.defaultValues, form.getValues()),
+    (value, fieldName) => /password/i.test(fieldName),
+  );
+}
+
+/**
+ * Stores the changed fields of `form`, except passwords, as the member's draft when their session
+ * ends. They are restored when the form with that `title` and `subjectId` next opens on the same
+ * route. Returns true once they are.
+ */
+export function useInterruptedForm(
+  form,
+  { title, subjectId, isEnabled = true },
+) {
+  const { session, memberState, feedback } = useRuntime();
+  const { name: routeName, params = {} } = useRoute();
+  const draftName =
+    FORM_DRAFT_PREFIX + JSON.stringify([routeName, params, title, subjectId]);
+  const draft = useStoredDraft(draftName);
+  const isStored = Boolean(useMemberValue(draftName));
+
+  function setDraft(value) {
+    memberState
+      .setValue(draftName, value)
+      .catch((error) => feedback.showToast(error.message));
+  }
+
+  const storeDraft = useEffectEvent(() => {
+    const values = getUnsavedValues(form);
+    if (!isEnabled || form.hasSaved() || isEmpty(values)) return;
+    // With `original`, an edit that someone else makes meanwhile is still a conflict.
+    const original = pick(form.getOriginal?.(), Object.keys(values));
+    setDraft({ ...values, origin: { routeName, params, title, original } });
+  });
+
+  const restoreDraft = useEffectEvent(() => {
+    if (!draft) return;
+    const { origin, ...values } = draft;
+    form.restoreOriginal?.(origin.original);
+    form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true });
+    setDraft(null);
+  });
+
+  useEffect(() => {
+    restoreDraft();
+    // The session store changes before the member's state is unloaded.
+    return session.store.subscribe(({ member }, previous) => {
+      if (previous.member && !member) storeDraft();
+    });
+  }, [session]);
+
+  return Boolean(draft) && !isStored;
+}
