@@ -2,7 +2,6 @@ import { useMemo } from "react";
 import { formatPosition, hasPosition } from "@townkeep/domain/geo.js";
 
 import { getStreetBounds } from "../../utils/mapBounds";
-import PlaceHistoryButton from "../placeHistory/PlaceHistoryButton";
 import FactRow from "../ui/FactRow";
 import MapPanel from "./MapPanel";
 
@@ -29,7 +28,6 @@ export default function LocationFacts({ record }) {
         subtitle={record.address && positionText}
       />
       {hasPosition(record) && <PinMap lat={record.lat} lng={record.lng} />}
-      <PlaceHistoryButton record={record} />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { placeSearchSchema } from "@townkeep/domain/schemas/placeHistory.js";
 import { useWatch } from "react-hook-form";
 
 import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
+import { DEFAULT_RADIUS_METERS } from "../../hooks/usePlaceHistoryAction";
 import DateField from "../form/DateField";
 import FieldRow from "../form/FieldRow";
 import LocationField from "../form/LocationField";
@@ -10,7 +11,6 @@ import TextField from "../form/TextField";
 import FormScreen from "../layout/FormScreen";
 import Button from "../ui/Button";
 import Panel from "../ui/Panel";
-import { DEFAULT_RADIUS_METERS } from "./PlaceHistoryButton";
 
 const EMPTY_SEARCH = {
   address: "",

@@ -23,6 +23,7 @@ import ReportFilterSheet from "./ReportFilterSheet";
 
 const FEATURES_BY_OPTION = {
   quantity: "workTypes",
+  response: "workTypes",
   workType: "workTypes",
   assetClass: "assetClasses",
   project: "projects",
@@ -88,6 +89,7 @@ export default function ReportControls({ definition, onChange }) {
   const isWide = useIsWide();
   const [openSheet, setOpenSheet] = useState(null);
   const measureOptions = useOfferedOptions(MEASURE_LABELS, measures);
+  const offersComparison = useFeatureUsage().workTypes || definition.compare;
   const filters = getReportFilters(definition);
   const handleClose = () => setOpenSheet(null);
   const rangeLabel = getRangeLabel(definition);
@@ -126,13 +128,15 @@ export default function ReportControls({ definition, onChange }) {
             onPress={() => toggleMeasure(value)}
           />
         ))}
-        <CheckChip
-          label="Year before"
-          isSelected={definition.compare}
-          onPress={() =>
-            onChange({ compare: definition.compare ? undefined : "true" })
-          }
-        />
+        {offersComparison && (
+          <CheckChip
+            label="Year before"
+            isSelected={definition.compare}
+            onPress={() =>
+              onChange({ compare: definition.compare ? undefined : "true" })
+            }
+          />
+        )}
         <Chip
           label="Filter"
           icon="funnel-outline"

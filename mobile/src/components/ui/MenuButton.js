@@ -5,10 +5,11 @@ import IconButton from "./IconButton";
 import ListRow from "./ListRow";
 import Sheet from "./Sheet";
 
-/** A "more" button that lists `actions` (`{ label, hint, icon, onPress }`) in a sheet. */
+/** A "more" button that lists `actions` (`{ label, hint, icon, isBusy, onPress }`) in a sheet. */
 export default function MenuButton({ actions }) {
   const [isOpen, setIsOpen] = useState(false);
   const [pendingAction, setPendingAction] = useState(null);
+  const isBusy = actions.some((action) => action.isBusy);
 
   function runAction(action) {
     setIsOpen(false);
@@ -22,7 +23,7 @@ export default function MenuButton({ actions }) {
   return (
     <>
       <IconButton
-        icon="ellipsis-horizontal"
+        icon={isBusy ? "hourglass-outline" : "ellipsis-horizontal"}
         label="More actions"
         variant="outlined"
         onPress={() => setIsOpen(true)}

@@ -37,6 +37,7 @@ import { useFeatureUsage } from "../../hooks/useFeatureUsage";
 import { useFirstCommentAction } from "../../hooks/useFirstCommentAction";
 import { useIsWide } from "../../hooks/useIsWide";
 import { usePrintWorkOrder } from "../../hooks/workOrders/useOrderPrinting";
+import { usePlaceHistoryAction } from "../../hooks/usePlaceHistoryAction";
 import { useMemberValue, usePermission } from "../../hooks/useSession";
 import { useStartTimer } from "../../hooks/workLog/useStartTimer";
 import { useWorkAcceptance } from "../../hooks/workLog/useWorkAcceptance";
@@ -53,6 +54,7 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
   const startTimer = useStartTimer();
   const { acceptsAnyWork, acceptsNewWork } = useWorkAcceptance(workOrder);
   const printAction = usePrintWorkOrder(workOrder);
+  const placeHistoryAction = usePlaceHistoryAction(workOrder);
   const usage = useFeatureUsage();
   const firstCommentAction = useFirstCommentAction({ workOrderId: id });
   const addOutsideCostAction = useAddOutsideCostAction(id);
@@ -82,7 +84,7 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
   );
   const actionProps = isWide
     ? {
-        actions: [printAction, editAction, timerAction],
+        actions: [editAction, timerAction],
         primaryAction: logAction,
       }
     : { actions: [editAction], footer: phoneFooter };
@@ -103,6 +105,8 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
         ...addOutsideCostAction,
         hint: "A contractor's or rental bill",
       },
+    placeHistoryAction,
+    printAction,
   ];
   // A rating is part of an inspection. On other orders it comes after the work.
   const conditionCard = canRate && showsCondition && (
@@ -167,7 +171,6 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
         statusChanges={workOrder.statusChanges}
       />
       {workOrder.audit && <AuditPanel workOrder={workOrder} />}
-      {!isWide && <Button {...printAction} variant="outlined" />}
     </>
   );
 

@@ -127,12 +127,8 @@ export default function WorkOrdersScreen({ navigation, route }) {
     <Screen
       title="Work orders"
       isTopLevel
-      actions={[
-        isOffice && selectAction,
-        printAction,
-        importAction,
-        exportAction,
-      ]}
+      actions={[isOffice && selectAction, importAction, exportAction]}
+      moreActions={[printAction]}
       primaryAction={isWide || !isMap ? addAction : undefined}
       footer={footer}
     >

@@ -25,6 +25,11 @@ async function printDocument(buttonName = "Print") {
   return (await waitFor(getSharedFile)).text;
 }
 
+async function printFromMenu() {
+  await press("More actions");
+  return printDocument();
+}
+
 function expectInOrder(html, texts) {
   const indexes = texts.map((text) => html.indexOf(text));
   expect(indexes).not.toContain(-1);
@@ -62,7 +67,7 @@ describe("a printed work order", () => {
       const { workOrder } = await createWorkedOrder();
       await changeStatus(admin, workOrder, "completed", { note: "Road open" });
       await openScreen(admin, workOrder);
-      expectInOrder(await printDocument(), [
+      expectInOrder(await printFromMenu(), [
         ESCAPED_MARKUP,
         "Set out cones",
         "$160.00",
@@ -79,7 +84,7 @@ describe("a printed work order", () => {
     async (openScreen) => {
       const { worker, workOrder } = await createWorkedOrder();
       await openScreen(worker, workOrder);
-      const html = await printDocument();
+      const html = await printFromMenu();
       expect(html).toContain("$60.00");
       for (const text of [REPORTER_CONTACT, "$50.00", "$100.00", "$160.00"])
         expect(html).not.toContain(text);
@@ -88,7 +93,7 @@ describe("a printed work order", () => {
 
   test("has a photo that is not sent yet", async () => {
     await saveEntryOffline({ photoCount: 1 });
-    expect(await printDocument()).toContain('<img src="data:image/jpeg');
+    expect(await printFromMenu()).toContain('<img src="data:image/jpeg');
   });
 });
 
@@ -104,8 +109,7 @@ describe("a printed list", () => {
         {},
         { status: "open", assigneeId: worker.member.id },
       );
-      await press("More actions");
-      const html = await printDocument();
+      const html = await printFromMenu();
       expectInOrder(html, ["Open · Assignee: Ana Field", ESCAPED_MARKUP]);
       expect(html).not.toContain("Mow the green");
     },
@@ -200,6 +204,7 @@ describe("the history of a place", () => {
       const { workOrder } = await createWorkedOrder();
       await changeStatus(admin, workOrder, "completed");
       await openScreen(admin, workOrder);
+      await press("More actions");
       await press("History of this place");
       await findText("1 report and 1 work order");
       const html = await printDocument();

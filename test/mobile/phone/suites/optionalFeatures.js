@@ -41,13 +41,42 @@ describe("in an organization that has used no optional feature", () => {
   testScreen("WorkOrderDetail", "shows none", async (openScreen) => {
     await openScreen(admin, await createAssetOrder());
     await findText("Status history");
-    expect(countTexts(/comment|condition|outside cost/i)).toBe(0);
+    expect(countTexts(/comment|condition|outside cost|print|this place/i)).toBe(
+      0,
+    );
   });
 
   testScreen("InvoiceDetail", "shows none", async (openScreen) => {
     await openScreen(admin, await createDraft());
     await findText("Lines");
     expect(countTexts(/comment|percentage|backing sheet/i)).toBe(0);
+  });
+
+  testScreen("Reports", "shows none", async (openScreen) => {
+    await openScreen(admin);
+    await findText("No work in these dates");
+    expect(countTexts(/response|year before/i)).toBe(0);
+  });
+
+  testScreen("Reports", "compares years on request", async (openScreen) => {
+    await openScreen(admin);
+    await press("More actions");
+    await press("Compare with the year before");
+    await findText("Year before");
+  });
+
+  testScreen("Reports", "shows response on request", async (openScreen) => {
+    await openScreen(admin);
+    await press("More actions");
+    await press("Show response times");
+    await findText("Response");
+  });
+
+  testScreen("Board", "has day sheets in its menu", async (openScreen) => {
+    await openScreen(admin);
+    await press("More actions");
+    await press("Day sheets");
+    await findText("Print day sheets");
   });
 
   testScreen(

@@ -25,6 +25,7 @@ import { useAsset } from "../../../hooks/useAssets";
 import { useFeatureUsage } from "../../../hooks/useFeatureUsage";
 import { useFirstCommentAction } from "../../../hooks/useFirstCommentAction";
 import { useFormat } from "../../../hooks/useFormat";
+import { usePlaceHistoryAction } from "../../../hooks/usePlaceHistoryAction";
 import { useOrderSort } from "../../../hooks/workOrders/useOrderSort";
 import { useWorkOrderList } from "../../../hooks/workOrders/useWorkOrders";
 import { useRuntime } from "../../../services/RuntimeContext";
@@ -76,6 +77,7 @@ export default function AssetDetailScreen({ navigation, route }) {
   const list = useWorkOrderList({ assetId: id, sort: sort.name });
   const usage = useFeatureUsage();
   const firstCommentAction = useFirstCommentAction({ assetId: id });
+  const placeHistoryAction = usePlaceHistoryAction(asset);
   const [isRating, setIsRating] = useState(false);
 
   const toggleArchived = useAction(async () => {
@@ -111,6 +113,7 @@ export default function AssetDetailScreen({ navigation, route }) {
       ...RATE_ASSET_ACTION,
       onPress: () => setIsRating(true),
     },
+    placeHistoryAction,
   ];
   const addAction = !asset.archived && {
     label: "New work order",

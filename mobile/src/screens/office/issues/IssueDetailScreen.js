@@ -27,6 +27,7 @@ import { useApiQuery } from "../../../hooks/useApiQuery";
 import { useFirstCommentAction } from "../../../hooks/useFirstCommentAction";
 import { useFormat } from "../../../hooks/useFormat";
 import { useIsWide } from "../../../hooks/useIsWide";
+import { usePlaceHistoryAction } from "../../../hooks/usePlaceHistoryAction";
 import { useOpenNextIssue, useTriage } from "../../../hooks/planning/useTriage";
 import { joinFacts } from "../../../utils/text";
 
@@ -45,6 +46,7 @@ function IssueDetail({ issue }) {
   const isWide = useIsWide();
   const openNextIssue = useOpenNextIssue();
   const firstCommentAction = useFirstCommentAction({ issueId: issue.id });
+  const placeHistoryAction = usePlaceHistoryAction(issue);
   const [selectedIds, setSelectedIds] = useState([]);
   const { nearbyIssues, nearbyWorkOrders, nextIssueId, state } = issue;
   const otherIssues = nearbyIssues.filter(({ id }) => selectedIds.includes(id));
@@ -139,7 +141,7 @@ function IssueDetail({ issue }) {
           onPress: () => openNextIssue(nextIssueId),
         },
       ]}
-      moreActions={[firstCommentAction]}
+      moreActions={[firstCommentAction, placeHistoryAction]}
       footer={footer}
     >
       <NotFixedBanner issue={issue} isOnIssuePage />

@@ -88,6 +88,13 @@ export default function BoardScreen({ navigation, route }) {
     memberState.setValue("boardRows", kind),
   );
   const handleDrop = useBoardDrop();
+  const hasCrews = crews.length > 0;
+  const daySheetsAction = {
+    label: "Day sheets",
+    hint: "A day's work on paper, for each person",
+    icon: "print-outline",
+    onPress: () => navigation.navigate("DaySheets"),
+  };
 
   function handleSelect(workOrder) {
     if (isUnfinished(workOrder)) {
@@ -159,13 +166,8 @@ export default function BoardScreen({ navigation, route }) {
         "Drag a work order to a person and a day, or select it to change both"
       }
       isTopLevel
-      actions={[
-        {
-          label: "Day sheets",
-          icon: "print-outline",
-          onPress: () => navigation.navigate("DaySheets"),
-        },
-      ]}
+      actions={[hasCrews && daySheetsAction]}
+      moreActions={[!hasCrews && daySheetsAction]}
     >
       <Row spread wrap>
         <WeekPicker
@@ -173,7 +175,7 @@ export default function BoardScreen({ navigation, route }) {
           today={today}
           onChange={(week) => navigation.setParams({ week })}
         />
-        {showsGrid && crews.length > 0 && (
+        {showsGrid && hasCrews && (
           <ChipChoice
             label="Rows"
             options={ROW_OPTIONS}

@@ -21,6 +21,8 @@ import QueryStatus from "../../../components/ui/QueryStatus";
 import Typography from "../../../components/ui/Typography";
 import { loadReportDocument } from "../../../documents/report";
 import { useApiQuery } from "../../../hooks/useApiQuery";
+import { useFeatureUsage } from "../../../hooks/useFeatureUsage";
+import { usePlaceHistoryAction } from "../../../hooks/usePlaceHistoryAction";
 import { usePrintAction } from "../../../hooks/usePrintAction";
 import { useRememberedParams } from "../../../hooks/useRememberedParams";
 import { useReportDefinition } from "../../../hooks/useReportDefinition";
@@ -116,6 +118,24 @@ function ReportResults({
   );
 }
 
+/** The menu entries that turn on what ReportControls offers only with work types. */
+function useOptionActions({ measures, compare }, onChange) {
+  if (useFeatureUsage().workTypes) return [];
+  return [
+    !compare && {
+      label: "Compare with the year before",
+      icon: "git-compare-outline",
+      onPress: () => onChange({ compare: "true" }),
+    },
+    !measures.includes("response") && {
+      label: "Show response times",
+      hint: "The days from first report to completion",
+      icon: "stopwatch-outline",
+      onPress: () => onChange({ measures: [...measures, "response"].join() }),
+    },
+  ];
+}
+
 export default function ReportsScreen({ navigation, route }) {
   const params = useRememberedParams("reportParams", route.params);
   const runtime = useRuntime();
@@ -132,6 +152,10 @@ export default function ReportsScreen({ navigation, route }) {
   );
   const changeParams = (changes) =>
     navigation.setParams({ ...params, ...changes });
+  const changeDefinition = (changes) =>
+    changeParams({ ...changes, name: undefined });
+  const optionActions = useOptionActions(definition, changeDefinition);
+  const placeHistoryAction = usePlaceHistoryAction();
 
   function handleSaved({ name }) {
     changeParams({ name });
@@ -139,11 +163,6 @@ export default function ReportsScreen({ navigation, route }) {
   }
 
   const actions = [
-    {
-      label: "History of a place",
-      icon: "time-outline",
-      onPress: () => navigation.navigate("PlaceHistory"),
-    },
     {
       label: "Saved reports",
       icon: "bookmarks-outline",
@@ -154,14 +173,16 @@ export default function ReportsScreen({ navigation, route }) {
       icon: "bookmark-outline",
       onPress: () => setIsSaving(true),
     },
-    printAction,
   ];
+  const moreActions = [...optionActions, placeHistoryAction, printAction];
   return (
-    <ScrollScreen title="Reports" isTopLevel actions={actions}>
-      <ReportControls
-        definition={definition}
-        onChange={(changes) => changeParams({ ...changes, name: undefined })}
-      />
+    <ScrollScreen
+      title="Reports"
+      isTopLevel
+      actions={actions}
+      moreActions={moreActions}
+    >
+      <ReportControls definition={definition} onChange={changeDefinition} />
       <ReassigningBanner report={query.data} />
       <Deferred>
         {query.data ? (
