@@ -5,25 +5,24 @@ import { formatCalendarDate, formatNumber } from "@townkeep/domain/format.js";
 import ConnectionBanner from "../../components/invoices/ConnectionBanner";
 import InvoiceCard from "../../components/invoices/InvoiceCard";
 import InvoiceStatusTag from "../../components/invoices/InvoiceStatusTag";
-import EmptyList from "../../components/layout/EmptyList";
-import ListToolbar from "../../components/layout/ListToolbar";
-import RecordList from "../../components/layout/RecordList";
-import Screen from "../../components/layout/Screen";
-import ChipChoice from "../../components/ui/ChipChoice";
+import ListScreen, { getListQuery } from "../../components/layout/ListScreen";
 import Row from "../../components/ui/Row";
 import StatTile from "../../components/ui/StatTile";
-import { useApiQuery, usePagedQuery } from "../../hooks/useApiQuery";
+import { useApiQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
-import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { useTransferActions } from "../../hooks/useTransferActions";
 import { formatLateness } from "../../utils/finance/invoiceFacts";
 import { toOptions } from "../../utils/text";
 
-const STATUS_OPTIONS = [
-  { value: undefined, label: "All" },
-  { value: "overdue", label: "Overdue" },
-  ...toOptions(INVOICE_STATUS_LABELS),
-];
+const STATUS_FILTER = {
+  paramName: "status",
+  label: "Status",
+  options: [
+    { value: undefined, label: "All" },
+    { value: "overdue", label: "Overdue", query: { overdue: true } },
+    ...toOptions(INVOICE_STATUS_LABELS),
+  ],
+};
 
 const SUMMARY_TILES = [
   { field: "outstanding", status: "issued", tone: "blue" },
@@ -73,79 +72,63 @@ function buildColumns({ formatMoney }) {
   ];
 }
 
+function InvoiceTotals({ summary, onSelectStatus }) {
+  const { formatMoney } = useFormat();
+  return (
+    <Row wrap align="stretch">
+      {SUMMARY_TILES.map(({ field, status, tone }) => (
+        <StatTile
+          key={field}
+          value={formatMoney(summary[field].total)}
+          label={`${formatNumber(summary[field].count)} ${field}`}
+          tone={tone}
+          onPress={() => onSelectStatus(status)}
+        />
+      ))}
+    </Row>
+  );
+}
+
 export default function InvoicesScreen({ navigation, route }) {
-  const params = route.params ?? {};
-  const { q, status } = params;
   const format = useFormat();
   const columns = useMemo(() => buildColumns(format), [format]);
   const summary = useApiQuery("getInvoiceSummary").data;
-  const filters = status === "overdue" ? { q, overdue: true } : { q, status };
-  const list = usePagedQuery("listInvoices", filters);
-  const { exportAction } = useTransferActions("invoices", filters);
-  const addAction = {
-    label: "New invoice",
-    onPress: () => navigation.navigate("NewInvoice"),
-  };
-
-  const header = (
+  const { exportAction } = useTransferActions(
+    "invoices",
+    getListQuery(STATUS_FILTER, route.params),
+  );
+  const banner = (
     <>
-      {list.query.data && <ConnectionBanner />}
+      <ConnectionBanner />
       {summary && (
-        <Row wrap align="stretch">
-          {SUMMARY_TILES.map((tile) => (
-            <StatTile
-              key={tile.field}
-              value={format.formatMoney(summary[tile.field].total)}
-              label={`${formatNumber(summary[tile.field].count)} ${tile.field}`}
-              tone={tile.tone}
-              onPress={() =>
-                navigation.setParams({ status: tile.status, q: undefined })
-              }
-            />
-          ))}
-        </Row>
+        <InvoiceTotals
+          summary={summary}
+          onSelectStatus={(status) =>
+            navigation.setParams({ status, q: undefined })
+          }
+        />
       )}
-      <ListToolbar
-        searchLabel="Search invoices"
-        params={params}
-        onChange={navigation.setParams}
-      />
-      <ChipChoice
-        label="Status"
-        scrolls
-        options={STATUS_OPTIONS}
-        value={status}
-        onChange={(value) => navigation.setParams({ status: value })}
-      />
     </>
   );
-  const empty = (
-    <EmptyList
-      isFiltered={Boolean(q || status)}
-      onClearFilters={() =>
-        navigation.setParams({ q: undefined, status: undefined })
-      }
-      icon="receipt-outline"
-      title="No invoices yet"
-      message="Bill an insurer, a utility or a neighboring town for completed work."
-      addAction={addAction}
-    />
-  );
   return (
-    <Screen
+    <ListScreen
       title="Invoices"
       isTopLevel
+      methodName="listInvoices"
+      addLabel="New invoice"
+      addScreenName="NewInvoice"
+      recordScreenName="InvoiceDetail"
+      filter={STATUS_FILTER}
       actions={[exportAction]}
-      primaryAction={addAction}
-    >
-      <RecordList
-        list={list}
-        header={header}
-        empty={empty}
-        columns={columns}
-        CardComponent={InvoiceCard}
-        onOpen={useOpenRecord("InvoiceDetail")}
-      />
-    </Screen>
+      columns={columns}
+      CardComponent={InvoiceCard}
+      banner={banner}
+      emptyProps={{
+        icon: "receipt-outline",
+        title: "No invoices yet",
+        message:
+          "Bill an insurer, a utility or a neighboring town for completed work.",
+      }}
+    />
   );
 }

@@ -1,28 +1,25 @@
 import { getLabel, ROLE_LABELS } from "@townkeep/domain/enums.js";
-import pick from "lodash/pick";
 
-import EmptyList from "../../components/layout/EmptyList";
-import ListToolbar from "../../components/layout/ListToolbar";
-import RecordList from "../../components/layout/RecordList";
-import Screen from "../../components/layout/Screen";
+import ListScreen, { getListQuery } from "../../components/layout/ListScreen";
 import AccessTag from "../../components/records/AccessTag";
 import RateLabel from "../../components/records/RateLabel";
 import RecordCard from "../../components/records/RecordCard";
-import ChipChoice from "../../components/ui/ChipChoice";
 import InitialBadge from "../../components/ui/InitialBadge";
-import { usePagedQuery } from "../../hooks/useApiQuery";
-import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { useTransferActions } from "../../hooks/useTransferActions";
 import { REFRESH_INTERVAL_MS } from "../../store/backgroundSync";
 import { getDisplayName, joinFacts } from "../../utils/text";
 
 const INVITE_POLL_INTERVAL_MS = 1000;
 
-const ACTIVE_OPTIONS = [
-  { value: undefined, label: "All" },
-  { value: "true", label: "Active" },
-  { value: "false", label: "Deactivated" },
-];
+const ACTIVE_FILTER = {
+  paramName: "active",
+  label: "Show",
+  options: [
+    { value: undefined, label: "All" },
+    { value: "true", label: "Active" },
+    { value: "false", label: "Deactivated" },
+  ],
+};
 
 const COLUMNS = [
   {
@@ -85,65 +82,32 @@ function getRefetchInterval({ state }) {
   return isSendingInvite ? INVITE_POLL_INTERVAL_MS : REFRESH_INTERVAL_MS;
 }
 
-export default function StaffScreen({ navigation, route }) {
-  const params = route.params ?? {};
-  const filters = pick(params, ["q", "active"]);
-  const isFiltered = Boolean(params.q || params.active);
-  const list = usePagedQuery("listMembers", filters, {
-    refetchInterval: getRefetchInterval,
-  });
-  const { importAction, exportAction } = useTransferActions("members", filters);
-  const addAction = {
-    label: "Add staff member",
-    onPress: () => navigation.navigate("NewMember"),
-  };
-
-  const empty = (
-    <EmptyList
-      isFiltered={isFiltered}
-      onClearFilters={() =>
-        navigation.setParams({ q: undefined, active: undefined })
-      }
-      icon="people-outline"
-      title="Add your first staff member"
-      message="People can be assigned and logged for before they have a login."
-      addAction={addAction}
-      importAction={importAction}
-    />
+export default function StaffScreen({ route }) {
+  const { importAction, exportAction } = useTransferActions(
+    "members",
+    getListQuery(ACTIVE_FILTER, route.params),
   );
-  const hasOnlyFounder = !isFiltered && list.items.length === 1;
-  const header = (
-    <>
-      <ListToolbar
-        searchLabel="Search staff"
-        params={params}
-        onChange={navigation.setParams}
-      />
-      <ChipChoice
-        label="Show"
-        options={ACTIVE_OPTIONS}
-        value={params.active}
-        onChange={(active) => navigation.setParams({ active })}
-      />
-      {hasOnlyFounder && !list.query.isPlaceholderData && empty}
-    </>
-  );
-
   return (
-    <Screen
+    <ListScreen
       title="Staff"
       isTopLevel
+      methodName="listMembers"
+      queryOptions={{ refetchInterval: getRefetchInterval }}
+      addLabel="Add staff member"
+      addScreenName="NewMember"
+      recordScreenName="EditMember"
+      filter={ACTIVE_FILTER}
       actions={[importAction, exportAction]}
-      primaryAction={addAction}
-    >
-      <RecordList
-        list={list}
-        header={header}
-        empty={empty}
-        columns={COLUMNS}
-        CardComponent={MemberCard}
-        onOpen={useOpenRecord("EditMember")}
-      />
-    </Screen>
+      columns={COLUMNS}
+      CardComponent={MemberCard}
+      initialCount={1}
+      emptyProps={{
+        icon: "people-outline",
+        title: "Add your first staff member",
+        message:
+          "People can be assigned and logged for before they have a login.",
+        importAction,
+      }}
+    />
   );
 }

@@ -1,6 +1,8 @@
 import { useMemo } from "react";
 
-import SetupListScreen from "../../components/layout/SetupListScreen";
+import ListScreen, {
+  createArchiveFilter,
+} from "../../components/layout/ListScreen";
 import RecordCard from "../../components/records/RecordCard";
 import StockTag from "../../components/stock/StockTag";
 import Banner from "../../components/ui/Banner";
@@ -15,11 +17,13 @@ import {
 } from "../../utils/stockFacts";
 import { joinFacts } from "../../utils/text";
 
-const LOW_STOCK_VIEW = {
-  value: "low",
-  label: "Running low",
-  filters: { archived: false, low: true },
-};
+const STOCK_FILTER = createArchiveFilter([
+  {
+    value: "low",
+    label: "Running low",
+    query: { archived: false, low: true },
+  },
+]);
 
 function buildColumns(format) {
   return [
@@ -64,14 +68,14 @@ export default function StockItemsScreen({ navigation }) {
   const { importAction } = useTransferActions("stockItems");
 
   return (
-    <SetupListScreen
+    <ListScreen
       title="Materials"
       methodName="listStockItems"
       addLabel="Add material"
       addScreenName="NewStockItem"
       recordScreenName="StockItemDetail"
       actions={[importAction]}
-      extraViews={[LOW_STOCK_VIEW]}
+      filter={STOCK_FILTER}
       columns={columns}
       CardComponent={StockItemCard}
       banner={

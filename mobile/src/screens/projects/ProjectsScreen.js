@@ -1,4 +1,4 @@
-import SetupListScreen from "../../components/layout/SetupListScreen";
+import ListScreen from "../../components/layout/ListScreen";
 import RecordCard from "../../components/records/RecordCard";
 import IconTile from "../../components/ui/IconTile";
 import Typography from "../../components/ui/Typography";
@@ -44,7 +44,7 @@ function ProjectCard({ item, onPress }) {
 
 export default function ProjectsScreen() {
   return (
-    <SetupListScreen
+    <ListScreen
       title="Projects"
       isTopLevel
       methodName="listProjects"

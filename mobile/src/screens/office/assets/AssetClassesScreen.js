@@ -1,7 +1,7 @@
 import { formatCount } from "@townkeep/domain/format.js";
 
 import { describeAssetClass } from "../../../components/assets/AssetClassPickerSheet";
-import SetupListScreen from "../../../components/layout/SetupListScreen";
+import ListScreen from "../../../components/layout/ListScreen";
 import RecordCard from "../../../components/records/RecordCard";
 import IconTile from "../../../components/ui/IconTile";
 import Typography from "../../../components/ui/Typography";
@@ -51,7 +51,7 @@ function AssetClassCard({ item, onPress }) {
 
 export default function AssetClassesScreen() {
   return (
-    <SetupListScreen
+    <ListScreen
       title="Asset classes"
       methodName="listAssetClasses"
       addLabel="Add asset class"

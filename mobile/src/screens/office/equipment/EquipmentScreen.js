@@ -1,26 +1,25 @@
 import { EQUIPMENT_STATUS_LABELS } from "@townkeep/domain/enums.js";
-import pick from "lodash/pick";
 
-import EmptyList from "../../../components/layout/EmptyList";
-import ListToolbar from "../../../components/layout/ListToolbar";
-import RecordList from "../../../components/layout/RecordList";
-import Screen from "../../../components/layout/Screen";
+import ListScreen, {
+  getListQuery,
+} from "../../../components/layout/ListScreen";
 import EquipmentTags, {
   EquipmentStatusTag,
 } from "../../../components/records/EquipmentTags";
 import RateLabel from "../../../components/records/RateLabel";
 import RecordCard from "../../../components/records/RecordCard";
-import ChipChoice from "../../../components/ui/ChipChoice";
 import IconTile from "../../../components/ui/IconTile";
-import { usePagedQuery } from "../../../hooks/useApiQuery";
-import { useOpenRecord } from "../../../hooks/useOpenRecord";
 import { useTransferActions } from "../../../hooks/useTransferActions";
 import { joinFacts, toOptions } from "../../../utils/text";
 
-const STATUS_OPTIONS = [
-  { value: undefined, label: "All" },
-  ...toOptions(EQUIPMENT_STATUS_LABELS),
-];
+const STATUS_FILTER = {
+  paramName: "status",
+  label: "Status",
+  options: [
+    { value: undefined, label: "All" },
+    ...toOptions(EQUIPMENT_STATUS_LABELS),
+  ],
+};
 
 const COLUMNS = [
   { title: "Name", flex: 2, isPrimary: true, render: ({ name }) => name },
@@ -50,63 +49,30 @@ function EquipmentCard({ item, onPress }) {
   );
 }
 
-export default function EquipmentScreen({ navigation, route }) {
-  const params = route.params ?? {};
-  const filters = pick(params, ["q", "status"]);
-  const list = usePagedQuery("listEquipment", filters);
+export default function EquipmentScreen({ route }) {
   const { importAction, exportAction } = useTransferActions(
     "equipment",
-    filters,
-  );
-  const addAction = {
-    label: "Add equipment",
-    onPress: () => navigation.navigate("NewEquipment"),
-  };
-
-  const header = (
-    <>
-      <ListToolbar
-        searchLabel="Search equipment"
-        params={params}
-        onChange={navigation.setParams}
-      />
-      <ChipChoice
-        label="Status"
-        scrolls
-        options={STATUS_OPTIONS}
-        value={params.status}
-        onChange={(status) => navigation.setParams({ status })}
-      />
-    </>
-  );
-  const empty = (
-    <EmptyList
-      isFiltered={Boolean(params.q || params.status)}
-      onClearFilters={() =>
-        navigation.setParams({ q: undefined, status: undefined })
-      }
-      icon="bus-outline"
-      title="No equipment yet"
-      message="Add trucks and machines with their hourly rates, so that their use is costed."
-      addAction={addAction}
-      importAction={importAction}
-    />
+    getListQuery(STATUS_FILTER, route.params),
   );
   return (
-    <Screen
+    <ListScreen
       title="Equipment"
       isTopLevel
+      methodName="listEquipment"
+      addLabel="Add equipment"
+      addScreenName="NewEquipment"
+      recordScreenName="EquipmentDetail"
+      filter={STATUS_FILTER}
       actions={[importAction, exportAction]}
-      primaryAction={addAction}
-    >
-      <RecordList
-        list={list}
-        header={header}
-        empty={empty}
-        columns={COLUMNS}
-        CardComponent={EquipmentCard}
-        onOpen={useOpenRecord("EquipmentDetail")}
-      />
-    </Screen>
+      columns={COLUMNS}
+      CardComponent={EquipmentCard}
+      emptyProps={{
+        icon: "bus-outline",
+        title: "No equipment yet",
+        message:
+          "Add trucks and machines with their hourly rates, so that their use is costed.",
+        importAction,
+      }}
+    />
   );
 }

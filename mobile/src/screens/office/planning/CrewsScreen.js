@@ -1,6 +1,6 @@
 import { formatCount } from "@townkeep/domain/format.js";
 
-import SetupListScreen from "../../../components/layout/SetupListScreen";
+import ListScreen from "../../../components/layout/ListScreen";
 import RecordCard from "../../../components/records/RecordCard";
 import IconCaption from "../../../components/ui/IconCaption";
 import IconTile from "../../../components/ui/IconTile";
@@ -44,13 +44,13 @@ function CrewCard({ item: crew, onPress }) {
 
 export default function CrewsScreen() {
   return (
-    <SetupListScreen
+    <ListScreen
       title="Crews"
       methodName="listCrews"
       addLabel="Add crew"
       addScreenName="NewCrew"
       recordScreenName="EditCrew"
-      hasFilters={false}
+      filter={null}
       CardComponent={CrewCard}
       emptyProps={{
         icon: "people-outline",

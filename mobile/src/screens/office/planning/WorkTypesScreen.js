@@ -1,6 +1,6 @@
 import { CATEGORY_LABELS, getLabel } from "@townkeep/domain/enums.js";
 
-import SetupListScreen from "../../../components/layout/SetupListScreen";
+import ListScreen from "../../../components/layout/ListScreen";
 import RecordCard from "../../../components/records/RecordCard";
 import IconTile from "../../../components/ui/IconTile";
 import { describeTarget } from "../../../components/workTypes/WorkTypePickerSheet";
@@ -33,7 +33,7 @@ function WorkTypeCard({ item, onPress }) {
 export default function WorkTypesScreen() {
   const addStarterTypes = useAction(useRuntime().api.addStarterWorkTypes);
   return (
-    <SetupListScreen
+    <ListScreen
       title="Work types"
       methodName="listWorkTypes"
       addLabel="Add work type"
