@@ -20,7 +20,7 @@ import {
 } from "../../queries/assets/assetClasses.js";
 import { hasClassSchedule } from "../../queries/planning/schedules.js";
 import { assertNameAvailable } from "../shared/assertNameAvailable.js";
-import { createOnce } from "../shared/createOnce.js";
+import { insertOnce } from "../shared/createOnce.js";
 import { deleteOnce } from "../shared/deleteOnce.js";
 import { mergePatch } from "../shared/mergePatch.js";
 
@@ -32,22 +32,12 @@ function assertClassNameAvailable(db, orgId, { id, name }) {
 }
 
 export function createAssetClass(context, actor, input) {
-  const { db, clock } = context;
-  const { orgId } = actor;
-  return createOnce(context, actor, {
+  return insertOnce(context, actor, {
     recordType,
-    id: input.id,
-    create(id) {
-      assertClassNameAvailable(db, orgId, input);
-      const now = clock.now();
-      insertAssetClass(db, orgId, {
-        ...input,
-        id,
-        createdAt: now,
-        updatedAt: now,
-      });
-    },
-    find: (id) => findAssetClass(db, orgId, id),
+    input,
+    validate: () => assertClassNameAvailable(context.db, actor.orgId, input),
+    insertRow: insertAssetClass,
+    findRow: findAssetClass,
   });
 }
 

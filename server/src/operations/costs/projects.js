@@ -7,7 +7,7 @@ import {
   updateProject,
 } from "../../queries/costs/projects.js";
 import { listOrderSeqsShowing } from "../../queries/workOrders/orderPages.js";
-import { createOnce } from "../shared/createOnce.js";
+import { insertOnce } from "../shared/createOnce.js";
 import { mergePatch } from "../shared/mergePatch.js";
 import { refreshOrders } from "../workOrders/orderRefreshes.js";
 
@@ -19,20 +19,11 @@ export function assertProjectExists({ db }, orgId, projectId) {
 }
 
 export function createProject(context, actor, input) {
-  const { db, clock } = context;
-  const { orgId } = actor;
-  const now = clock.now();
-  return createOnce(context, actor, {
+  return insertOnce(context, actor, {
     recordType,
-    id: input.id,
-    create: (id) =>
-      insertProject(db, orgId, {
-        ...input,
-        id,
-        createdAt: now,
-        updatedAt: now,
-      }),
-    find: (id) => findProject(db, orgId, id),
+    input,
+    insertRow: insertProject,
+    findRow: findProject,
   });
 }
 

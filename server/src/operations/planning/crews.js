@@ -12,7 +12,7 @@ import {
 } from "../../queries/planning/crews.js";
 import { findEquipment } from "../../queries/equipment.js";
 import { assertNameAvailable } from "../shared/assertNameAvailable.js";
-import { createOnce } from "../shared/createOnce.js";
+import { insertOnce } from "../shared/createOnce.js";
 import { deleteOnce } from "../shared/deleteOnce.js";
 import { mergePatch } from "../shared/mergePatch.js";
 import { assertAssignable } from "../workOrders/workOrders.js";
@@ -35,17 +35,12 @@ function assertValidCrew(context, orgId, crew, currentMemberIds = []) {
 }
 
 export function createCrew(context, actor, input) {
-  const { db, clock } = context;
-  const { orgId } = actor;
-  return createOnce(context, actor, {
+  return insertOnce(context, actor, {
     recordType,
-    id: input.id,
-    create(id) {
-      assertValidCrew(context, orgId, input);
-      const now = clock.now();
-      insertCrew(db, orgId, { ...input, id, createdAt: now, updatedAt: now });
-    },
-    find: (id) => findCrew(db, orgId, id),
+    input,
+    validate: () => assertValidCrew(context, actor.orgId, input),
+    insertRow: insertCrew,
+    findRow: findCrew,
   });
 }
 

@@ -13,7 +13,7 @@ import {
   updateWorkType,
 } from "../../queries/planning/workTypes.js";
 import { assertNameAvailable } from "../shared/assertNameAvailable.js";
-import { createOnce } from "../shared/createOnce.js";
+import { insertOnce } from "../shared/createOnce.js";
 import { deleteOnce } from "../shared/deleteOnce.js";
 import { mergePatch } from "../shared/mergePatch.js";
 import { refreshOrders } from "../workOrders/orderRefreshes.js";
@@ -26,22 +26,12 @@ function assertTypeNameAvailable(db, orgId, { id, name }) {
 }
 
 export function createWorkType(context, actor, input) {
-  const { db, clock } = context;
-  const { orgId } = actor;
-  return createOnce(context, actor, {
+  return insertOnce(context, actor, {
     recordType,
-    id: input.id,
-    create(id) {
-      assertTypeNameAvailable(db, orgId, input);
-      const now = clock.now();
-      insertWorkType(db, orgId, {
-        ...input,
-        id,
-        createdAt: now,
-        updatedAt: now,
-      });
-    },
-    find: (id) => findWorkType(db, orgId, id),
+    input,
+    validate: () => assertTypeNameAvailable(context.db, actor.orgId, input),
+    insertRow: insertWorkType,
+    findRow: findWorkType,
   });
 }
 

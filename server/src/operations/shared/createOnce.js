@@ -28,3 +28,26 @@ export function createOnce(
     throw createFieldError("id", "That id is already in use.", "taken");
   return { record: find(id) ?? { id, deleted: true }, created: false };
 }
+
+/**
+ * createOnce for a record that is `input` with its timestamps. `validate` runs only the first time.
+ * `insertRow` and `findRow` are queries that take `db` and `orgId` first.
+ */
+export function insertOnce(
+  context,
+  actor,
+  { recordType, input, validate, insertRow, findRow },
+) {
+  const { db, clock } = context;
+  const { orgId } = actor;
+  return createOnce(context, actor, {
+    recordType,
+    id: input.id,
+    create(id) {
+      validate?.();
+      const now = clock.now();
+      insertRow(db, orgId, { ...input, id, createdAt: now, updatedAt: now });
+    },
+    find: (id) => findRow(db, orgId, id),
+  });
+}

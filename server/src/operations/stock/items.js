@@ -8,7 +8,7 @@ import {
   updateStockItem,
 } from "../../queries/stock/stockItems.js";
 import { assertNameAvailable } from "../shared/assertNameAvailable.js";
-import { createOnce } from "../shared/createOnce.js";
+import { insertOnce } from "../shared/createOnce.js";
 import { mergePatch } from "../shared/mergePatch.js";
 
 const recordType = "stockItem";
@@ -23,24 +23,13 @@ function assertItemNameAvailable(db, orgId, id, name) {
 }
 
 export function createStockItem(context, actor, input) {
-  const { db, clock } = context;
-
-  function create(id) {
-    assertItemNameAvailable(db, actor.orgId, id, input.name);
-    const createdAt = clock.now();
-    insertStockItem(db, actor.orgId, {
-      ...input,
-      id,
-      createdAt,
-      updatedAt: createdAt,
-    });
-  }
-
-  return createOnce(context, actor, {
+  return insertOnce(context, actor, {
     recordType,
-    id: input.id,
-    create,
-    find: (id) => requireStockItem(context, actor, id),
+    input,
+    validate: () =>
+      assertItemNameAvailable(context.db, actor.orgId, input.id, input.name),
+    insertRow: insertStockItem,
+    findRow: findStockItem,
   });
 }
 
