@@ -5,9 +5,12 @@ import { after, before, beforeEach, describe, test } from "node:test";
 
 import { addDays } from "@townkeep/domain/calendar.js";
 import { createLogEntrySchema } from "@townkeep/domain/schemas/logEntries.js";
+import { runSchedules } from "@townkeep/server/src/jobs/runSchedules.js";
 import { createLogEntry } from "@townkeep/server/src/operations/workLog/logEntries.js";
 import { changeStatus } from "@townkeep/server/src/operations/workOrders/statusChanges.js";
 import { insertAssets } from "@townkeep/server/src/queries/assets/assets.js";
+import { updateSchedule } from "@townkeep/server/src/queries/planning/schedules.js";
+import { insertWorkOrders } from "@townkeep/server/src/queries/workOrders/workOrders.js";
 import {
   MAX_INLINE_RECORDS,
   MAX_INLINE_LOOKUPS,
@@ -72,6 +75,15 @@ async function completeOrdersWithoutRate() {
 /** Counts the rows written on the request thread's connection. */
 function countChanges() {
   return context.db.prepare("SELECT total_changes()").pluck().get();
+}
+
+/** Until the end of the test `t`, only another thread's connection can insert into `tableName`. */
+function forbidRequestThreadInserts(t, tableName) {
+  context.db.exec(
+    `CREATE TEMP TRIGGER forbid_inserts BEFORE INSERT ON ${tableName}
+     BEGIN SELECT raise(ABORT, 'The request thread inserted into ${tableName}'); END`,
+  );
+  t.after(() => context.db.exec("DROP TRIGGER forbid_inserts"));
 }
 
 test("a large batch writes nothing on the request thread's connection", async () => {
@@ -239,6 +251,23 @@ describe("a large class with a schedule", () => {
   let classId;
   let schedulePath;
 
+  function createSchedule(daysUntilDue) {
+    return owner.post("/schedules", {
+      title: "Inspection",
+      category: "other",
+      priority: "normal",
+      assetClassId: classId,
+      every: { count: 1, unit: "year" },
+      firstDueDate: addDays(context.clock.now().slice(0, 10), daysUntilDue),
+      leadDays: 7,
+    });
+  }
+
+  const endSchedule = ({ id }) =>
+    owner.post(`/schedules/${id}/end`, { cancelUnstartedOrders: true });
+  const countRoundOrders = ({ round, pendingOrderCount }) =>
+    (round?.orderCount ?? 0) + pendingOrderCount;
+
   before(async () => {
     owner = await createAdmin(server);
     classId = (await createAssetClass(owner, { type: "other" })).id;
@@ -256,16 +285,7 @@ describe("a large class with a schedule", () => {
     await context.runTransaction(() =>
       insertAssets(context.db, owner.organization.id, assets),
     );
-    const { id } = await owner.post("/schedules", {
-      title: "Inspection",
-      category: "other",
-      priority: "normal",
-      assetClassId: classId,
-      every: { count: 1, unit: "year" },
-      firstDueDate: addDays(now.slice(0, 10), 100),
-      leadDays: 7,
-    });
-    schedulePath = `/schedules/${id}`;
+    schedulePath = `/schedules/${(await createSchedule(100)).id}`;
   });
 
   test("the schedule's page counts the orders of a round", async () => {
@@ -285,9 +305,84 @@ describe("a large class with a schedule", () => {
     assert.equal(items[0].title, "Flushing");
   });
 
+  test("a new schedule's round is queued off the request thread", async (t) => {
+    forbidRequestThreadInserts(t, "schedule_tasks");
+    const schedule = await createSchedule(2);
+    t.after(() => endSchedule(schedule));
+    assert.equal(countRoundOrders(schedule), assetCount);
+  });
+
+  test("the scheduler queues a round off the request thread", async (t) => {
+    const schedule = await createSchedule(100);
+    t.after(() => endSchedule(schedule));
+    await context.runTransaction(() =>
+      updateSchedule(context.db, schedule.orgId, schedule.id, {
+        leadDays: 120,
+      }),
+    );
+    forbidRequestThreadInserts(t, "schedule_tasks");
+
+    await runSchedules(context);
+
+    assert.equal(
+      countRoundOrders(await owner.get(`/schedules/${schedule.id}`)),
+      assetCount,
+    );
+  });
+
+  test("Run now queues its orders off the request thread", async (t) => {
+    const schedule = await createSchedule(100);
+    t.after(() => endSchedule(schedule));
+    forbidRequestThreadInserts(t, "schedule_tasks");
+    const { items, pendingOrderCount } = await owner.post(
+      `/schedules/${schedule.id}/run`,
+    );
+    assert.equal(items.length + pendingOrderCount, assetCount);
+  });
+
+  test("ending a schedule queues its cancellations off the request thread", async (t) => {
+    const schedule = await createSchedule(2);
+    forbidRequestThreadInserts(t, "schedule_tasks");
+
+    await endSchedule(schedule);
+
+    const { items } = await owner.get("/work-orders", {
+      scheduleId: schedule.id,
+      status: "cancelled",
+    });
+    assert.ok(items.length > 0);
+  });
+
   test("every asset takes the class's new type", async () => {
     await owner.patch(`/asset-classes/${classId}`, { type: "lighting" });
     const { count } = await owner.get("/assets/summary", { type: "lighting" });
     assert.equal(count, assetCount);
   });
+});
+
+test("a new time zone queues many orders off the request thread", async (t) => {
+  const { id: orgId } = admin.organization;
+  const now = context.clock.now();
+  const orders = times(MAX_INLINE_LOOKUPS, () => ({
+    id: randomUUID(),
+    title: "Patch",
+    description: "",
+    category: "road",
+    priority: "normal",
+    status: "open",
+    assigneeIds: [],
+    createdBy: admin.member.id,
+    createdAt: now,
+    updatedAt: now,
+  }));
+  await context.runTransaction(() =>
+    insertWorkOrders(context.db, orgId, orders),
+  );
+  forbidRequestThreadInserts(t, "order_refreshes");
+
+  const { timeZone } = await admin.patch(`/organizations/${orgId}`, {
+    timeZone: "Asia/Tokyo",
+  });
+
+  assert.equal(timeZone, "Asia/Tokyo");
 });

@@ -1,26 +1,24 @@
 import {
+  estimateOrderCount,
   getPendingDueDates,
   queuePendingOrders,
 } from "../operations/planning/scheduleRuns.js";
 import { startScheduleTasks } from "../operations/planning/scheduleTasks.js";
-import { listUnfinishedImports } from "../queries/imports/imports.js";
 import { listAllActiveSchedules } from "../queries/planning/schedules.js";
-
-// An order would keep its asset if the import that is adding it failed.
-function awaitsImport(db, { orgId, assetClassId }) {
-  return Boolean(assetClassId) && listUnfinishedImports(db, orgId).length > 0;
-}
+import { MAX_INLINE_LOOKUPS, runSizedWrite } from "../tasks/runOperation.js";
 
 /** Queues the due work orders of every schedule, and starts on them. */
 export async function runSchedules(context) {
-  const { db, log, runTransaction } = context;
+  const { db, log } = context;
   const dueSchedules = listAllActiveSchedules(db).filter(
     (schedule) => getPendingDueDates(context, schedule).length > 0,
   );
   for (const schedule of dueSchedules) {
     try {
-      await runTransaction(() => {
-        if (!awaitsImport(db, schedule)) queuePendingOrders(context, schedule);
+      await runSizedWrite(context, {
+        operation: queuePendingOrders,
+        args: [schedule],
+        isLarge: estimateOrderCount(context, schedule) > MAX_INLINE_LOOKUPS,
       });
       await startScheduleTasks(context, schedule);
     } catch (error) {

@@ -1,6 +1,7 @@
 /** Runs an operation that can be large: on the request thread, or in a worker when `isLarge`. */
 import { runBulkTransaction } from "../db/bulkTransaction.js";
 import { patchMember } from "../operations/accounts/members.js";
+import { patchOrganization } from "../operations/accounts/organizations.js";
 import { patchAssetClass } from "../operations/assets/assetClasses.js";
 import { bulkEditAssets } from "../operations/assets/assets.js";
 import { patchEquipment } from "../operations/equipment.js";
@@ -12,6 +13,12 @@ import {
   patchInvoice,
 } from "../operations/invoices/invoices.js";
 import {
+  queuePendingOrders,
+  runScheduleNow,
+} from "../operations/planning/scheduleRuns.js";
+import {
+  createSchedule,
+  endSchedule,
   patchSchedule,
   previewSchedulePatch,
 } from "../operations/planning/schedules.js";
@@ -42,17 +49,22 @@ const OPERATIONS = {
   bulkEditAssets,
   createInvoice,
   createMaterialMatch,
+  createSchedule,
   deleteMaterialMatch,
+  endSchedule,
   patchAssetClass,
   patchEquipment,
   patchInvoice,
   patchMember,
+  patchOrganization,
   patchSchedule,
   patchWorkOrders,
   presentScheduleDetail,
   presentSchedules,
   previewSchedulePatch,
+  queuePendingOrders,
   requireBackingSheet,
+  runScheduleNow,
 };
 
 export default function runOperation(db, input, { runWithWriteLock }) {

@@ -19,7 +19,9 @@ import {
 import difference from "lodash/difference.js";
 import union from "lodash/union.js";
 
+import { listUnfinishedImports } from "../../queries/imports/imports.js";
 import {
+  countCoveredAssets,
   listAssetIdsWithOrder,
   listCoveredAssetIds,
 } from "../../queries/planning/scheduleOrders.js";
@@ -64,15 +66,27 @@ export function assertOrderCountWithinLimit(schedule, orderCount) {
   );
 }
 
+/** The due dates from `today` to the end of the lead time. */
+function listCurrentDueDates(schedule, today) {
+  return listPendingDueDates(
+    { ...schedule, lastDueDate: addDays(today, -1) },
+    today,
+  );
+}
+
+/** About how many orders a save or a run of `schedule` has to check: one round, or each within its lead time. */
+export function estimateOrderCount(context, schedule) {
+  const today = getToday(context, schedule.orgId);
+  const roundCount = Math.max(listCurrentDueDates(schedule, today).length, 1);
+  return roundCount * countCoveredAssets(context.db, schedule);
+}
+
 /** The dates that may lack orders. An asset that joins a class also joins its rounds that are not yet overdue. */
 export function getPendingDueDates(context, schedule) {
   if (schedule.paused || !isRecurring(schedule)) return [];
   const today = getToday(context, schedule.orgId);
   const currentDates = schedule.assetClassId
-    ? listPendingDueDates(
-        { ...schedule, lastDueDate: addDays(today, -1) },
-        today,
-      )
+    ? listCurrentDueDates(schedule, today)
     : [];
   return union(listPendingDueDates(schedule, today), currentDates).sort();
 }
@@ -101,10 +115,17 @@ export function queueDueOrders(
   }
 }
 
+// An order would keep its asset if the import that is adding it failed.
+function awaitsImport(db, { orgId, assetClassId }) {
+  return Boolean(assetClassId) && listUnfinishedImports(db, orgId).length > 0;
+}
+
 /** The scheduler's run. It waits for earlier tasks, whose orders would otherwise seem to be missing. */
 export function queuePendingOrders(context, { orgId, id }) {
-  const schedule = findSchedule(context.db, orgId, id);
-  if (countScheduleTasks(context.db, schedule) > 0) return;
+  const { db } = context;
+  const schedule = findSchedule(db, orgId, id);
+  if (countScheduleTasks(db, schedule) > 0 || awaitsImport(db, schedule))
+    return;
   queueDueOrders(context, schedule, {
     dueDates: getPendingDueDates(context, schedule),
   });

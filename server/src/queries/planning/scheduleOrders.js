@@ -36,6 +36,11 @@ export function countCoveredAssets(db, schedule) {
   return getStatement(db, sql).pluck().get(orgId, assetClassId);
 }
 
+export function countScheduleOrders(db, { id }) {
+  const sql = "SELECT count(*) FROM schedule_orders WHERE schedule_id = ?";
+  return getStatement(db, sql).pluck().get(id);
+}
+
 export function listAssetIdsWithOrder(db, { orgId, id }, period) {
   const sql =
     "SELECT asset_id FROM schedule_orders WHERE org_id = ? AND schedule_id = ? AND period = ? AND run_id IS NULL";

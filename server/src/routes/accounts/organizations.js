@@ -13,6 +13,8 @@ import {
   patchOrganization,
 } from "../../operations/accounts/organizations.js";
 import { findOrganization } from "../../queries/accounts/organizations.js";
+import { getWorkOrderTotals } from "../../queries/workOrders/workOrderTotals.js";
+import { MAX_INLINE_LOOKUPS, runSizedWrite } from "../../tasks/runOperation.js";
 import { sendCreateResult } from "../../utils/responses.js";
 
 function requireOwnOrganization(req, res, next) {
@@ -45,10 +47,15 @@ export function createOrganizationsRouter(context) {
     requireOwnOrganization,
     async (req, res) => {
       const patch = parseInput(patchOrganizationSchema, req.body);
+      const redatedCount = patch.timeZone
+        ? getWorkOrderTotals(db, req.member.orgId, {}).count
+        : 0;
       res.json(
-        await runTransaction(() =>
-          patchOrganization(context, req.member, patch),
-        ),
+        await runSizedWrite(context, {
+          operation: patchOrganization,
+          args: [req.member, patch],
+          isLarge: redatedCount > MAX_INLINE_LOOKUPS,
+        }),
       );
     },
   );

@@ -12,7 +12,10 @@ import {
 import { Router } from "express";
 
 import { requirePermission } from "../../middleware/requirePermission.js";
-import { runScheduleNow } from "../../operations/planning/scheduleRuns.js";
+import {
+  estimateOrderCount,
+  runScheduleNow,
+} from "../../operations/planning/scheduleRuns.js";
 import {
   applyScheduleDefaults,
   createSchedule,
@@ -27,7 +30,10 @@ import {
   presentScheduleRun,
   presentSchedules,
 } from "../../presenters/schedules.js";
-import { countCoveredAssets } from "../../queries/planning/scheduleOrders.js";
+import {
+  countCoveredAssets,
+  countScheduleOrders,
+} from "../../queries/planning/scheduleOrders.js";
 import {
   findSchedule,
   listSchedules,
@@ -42,13 +48,20 @@ import { sendCreateResult } from "../../utils/responses.js";
 const listQuerySchema = buildListQuerySchema();
 
 export function createSchedulesRouter(context) {
-  const { db, runTransaction } = context;
+  const { db } = context;
   const router = Router();
   router.use(requirePermission("manageWorkOrders"));
 
   const getSchedule = (orgId, id) => requireRecord(findSchedule(db, orgId, id));
   const hasLargeRound = (schedule) =>
     countCoveredAssets(db, schedule) > MAX_INLINE_LOOKUPS;
+  const plansManyOrders = (schedule) =>
+    estimateOrderCount(context, schedule) > MAX_INLINE_LOOKUPS;
+
+  function isLargeEdit({ member, params }, patch) {
+    const schedule = getSchedule(member.orgId, params.id);
+    return [schedule, { ...schedule, ...patch }].some(plansManyOrders);
+  }
 
   function getDetail(orgId, id) {
     const schedule = getSchedule(orgId, id);
@@ -83,9 +96,11 @@ export function createSchedulesRouter(context) {
       createScheduleSchema,
       applyScheduleDefaults(context, req.member.orgId, req.body),
     );
-    const { record, created } = await runTransaction(() =>
-      createSchedule(context, req.member, input),
-    );
+    const { record, created } = await runSizedWrite(context, {
+      operation: createSchedule,
+      args: [req.member, input],
+      isLarge: plansManyOrders({ ...input, orgId: req.member.orgId }),
+    });
     await startScheduleTasks(context, record);
     sendCreateResult(res, {
       record: await getDetail(record.orgId, record.id),
@@ -99,7 +114,7 @@ export function createSchedulesRouter(context) {
       await runSizedRead(context, {
         operation: previewSchedulePatch,
         args: [req.member, req.params.id, patch],
-        isLarge: hasLargeRound(getSchedule(req.member.orgId, req.params.id)),
+        isLarge: isLargeEdit(req, patch),
       }),
     );
   });
@@ -109,7 +124,7 @@ export function createSchedulesRouter(context) {
     const schedule = await runSizedWrite(context, {
       operation: patchSchedule,
       args: [req.member, req.params.id, patch],
-      isLarge: hasLargeRound(getSchedule(req.member.orgId, req.params.id)),
+      isLarge: isLargeEdit(req, patch),
     });
     await startScheduleTasks(context, schedule);
     res.json({
@@ -123,9 +138,11 @@ export function createSchedulesRouter(context) {
       id: randomUUID(),
       ...parseInput(runScheduleSchema, req.body),
     };
-    const result = await runTransaction(() =>
-      runScheduleNow(context, req.member, req.params.id, input),
-    );
+    const result = await runSizedWrite(context, {
+      operation: runScheduleNow,
+      args: [req.member, req.params.id, input],
+      isLarge: hasLargeRound(getSchedule(req.member.orgId, req.params.id)),
+    });
     await startScheduleTasks(context, result.record);
     sendCreateResult(res, result, (schedule) =>
       presentScheduleRun(db, req.member, schedule, input.id),
@@ -134,9 +151,14 @@ export function createSchedulesRouter(context) {
 
   router.post("/:id/end", async (req, res) => {
     const input = parseInput(endScheduleSchema, req.body);
-    const schedule = await runTransaction(() =>
-      endSchedule(context, req.member, req.params.id, input),
-    );
+    const schedule = getSchedule(req.member.orgId, req.params.id);
+    await runSizedWrite(context, {
+      operation: endSchedule,
+      args: [req.member, schedule.id, input],
+      isLarge:
+        plansManyOrders(schedule) ||
+        countScheduleOrders(db, schedule) > MAX_INLINE_LOOKUPS,
+    });
     await startScheduleTasks(context, schedule);
     res.json(await getDetail(schedule.orgId, schedule.id));
   });
