@@ -33,7 +33,6 @@ const PAST_ORDERS = [
 export function seedImportedOrders({ context, admin, now }) {
   const inputs = PAST_ORDERS.map(({ daysAgo, ...values }) => ({
     ...values,
-    id: randomUUID(),
     category: "road",
     priority: "normal",
     status: "completed",
@@ -41,5 +40,5 @@ export function seedImportedOrders({ context, admin, now }) {
     createdAt: addMilliseconds(now, -daysAgo * DAY_MS),
     finishedAt: addMilliseconds(now, (2 - daysAgo) * DAY_MS),
   }));
-  createImportedOrders(context, admin, inputs);
+  createImportedOrders({ ...context, allocateId: randomUUID }, admin, inputs);
 }

@@ -48,8 +48,8 @@ const getTagPrefix = memoizeBounded(
   (fieldName) => `${TAG_PREFIX}${escapeTag(`${fieldName}=`)}`,
 );
 
-function toTagTerms([fieldName, values]) {
-  return values.map((value) => `${getTagPrefix(fieldName)}${escapeTag(value)}`);
+function toTagTerm(fieldName, value) {
+  return getTagPrefix(fieldName) + escapeTag(value);
 }
 
 export function getSeqRange(db, orgId) {
@@ -87,10 +87,12 @@ function writeEntries(db, entries) {
 
 /** `tags` are `[fieldName, values]` pairs, which let the index intersect filters as well as words. */
 export function indexRecord(db, tableName, seq, { texts, tags = [] }) {
-  const namespace = getNamespace(seq);
+  const separator = ` ${getNamespace(seq)}`;
   const terms = extractWords(texts.join(" "));
-  for (const tag of tags) terms.push(...toTagTerms(tag));
-  const text = ["", ...terms].join(` ${namespace}`);
+  for (const [fieldName, values] of tags) {
+    for (const value of values) terms.push(toTagTerm(fieldName, value));
+  }
+  const text = terms.length > 0 ? separator + terms.join(separator) : "";
   const entry = { tableName, seq, text };
   const deferredEntries = deferredEntriesByConnection.get(db);
   if (!deferredEntries) writeEntries(db, [entry]);
@@ -162,7 +164,8 @@ export function buildMatchParams(db, orgId, text, tags = []) {
   // Text made only of punctuation matches nothing, rather than everything.
   if (text && wordTerms.length === 0) wordTerms.push(quoteTerm(""));
   const tagTerms = tags.map(
-    (tag) => `(${toTagTerms(tag).map(quoteTerm).join(" OR ")})`,
+    ([fieldName, values]) =>
+      `(${values.map((value) => quoteTerm(toTagTerm(fieldName, value))).join(" OR ")})`,
   );
   return { ...seqRange, match: [...wordTerms, ...tagTerms].join(" AND ") };
 }

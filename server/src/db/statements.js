@@ -45,29 +45,34 @@ export function selectRows(db, sql, ...params) {
 }
 
 // An array or object is stored as JSON in the column `<name>_json`, and a boolean as 0 or 1.
-function getStorageType(value) {
-  if (value === undefined) return "omitted";
-  return typeof value === "object" && value !== null ? "json" : "plain";
+function isStoredAsJson(value) {
+  return typeof value === "object" && value !== null;
+}
+
+function listDefinedFields(record) {
+  return Object.keys(record).filter((name) => record[name] !== undefined);
 }
 
 function listColumns(record) {
-  return Object.entries(record)
-    .filter(([, value]) => value !== undefined)
-    .map(
-      ([name, value]) =>
-        `${toColumnName(name)}${getStorageType(value) === "json" ? "_json" : ""}`,
-    );
+  return listDefinedFields(record).map(
+    (name) =>
+      `${toColumnName(name)}${isStoredAsJson(record[name]) ? "_json" : ""}`,
+  );
 }
 
 function toColumnValue(value) {
-  if (getStorageType(value) === "json") return JSON.stringify(value);
+  if (isStoredAsJson(value)) return JSON.stringify(value);
   return typeof value === "boolean" ? Number(value) : value;
 }
 
-function listColumnValues(record) {
-  return Object.values(record)
-    .filter((value) => value !== undefined)
-    .map(toColumnValue);
+/** The values of all `records` in one list, for the columns of the first. */
+function listColumnValues(records) {
+  const fieldNames = listDefinedFields(records[0]);
+  const values = [];
+  for (const record of records) {
+    for (const name of fieldNames) values.push(toColumnValue(record[name]));
+  }
+  return values;
 }
 
 /** Creates the inverse mapping for selected rows. It changes the row in place and passes undefined through. */
@@ -82,14 +87,13 @@ export function createRowMapper({ jsonFields = [], booleanFields = [] }) {
   };
 }
 
-/** All `records` must have the columns of the first. */
 function runInsert(db, tableName, records) {
   const columns = listColumns(records[0]);
   const placeholders = `(${columns.map(() => "?").join(", ")})`;
   return getStatement(
     db,
     `INSERT INTO ${tableName} (${columns.join(", ")}) VALUES ${records.map(() => placeholders).join(", ")}`,
-  ).run(...records.map(listColumnValues));
+  ).run(...listColumnValues(records));
 }
 
 /** Inserts `record`, whose camelCase keys name the columns, and returns the new rowid. */
@@ -97,27 +101,13 @@ export function insertRow(db, tableName, record) {
   return runInsert(db, tableName, [record]).lastInsertRowid;
 }
 
-function haveSameColumns(records) {
-  const firstNames = Object.keys(records[0]);
-  const firstTypes = Object.values(records[0]).map(getStorageType);
-  return records.every((record) => {
-    const names = Object.keys(record);
-    return (
-      names.length === firstNames.length &&
-      Object.values(record).every(
-        (value, index) =>
-          names[index] === firstNames[index] &&
-          getStorageType(value) === firstTypes[index],
-      )
-    );
-  });
-}
-
-/** insertRow for each of `records`, in order. Rows that share a statement open and journal each index once. */
+/**
+ * insertRow for each of `records`, in order. They must all define the same fields. Rows that share a
+ * statement open and journal each index once.
+ */
 export function insertRows(db, tableName, records) {
   for (const batch of chunk(records, ROWS_PER_INSERT)) {
-    if (batch.length === ROWS_PER_INSERT && haveSameColumns(batch))
-      runInsert(db, tableName, batch);
+    if (batch.length === ROWS_PER_INSERT) runInsert(db, tableName, batch);
     else for (const record of batch) insertRow(db, tableName, record);
   }
 }
@@ -128,5 +118,5 @@ export function updateRow(db, tableName, { orgId, id }, changes) {
   if (columns.length === 0) return;
   const assignments = columns.map((column) => `${column} = ?`);
   const sql = `UPDATE ${tableName} SET ${assignments.join(", ")} WHERE org_id = ? AND id = ?`;
-  getStatement(db, sql).run(listColumnValues(changes), orgId, id);
+  getStatement(db, sql).run(...listColumnValues([changes]), orgId, id);
 }

@@ -1,5 +1,11 @@
 import { formatCount } from "@townkeep/domain/format.js";
 
+/** Gives `row` its `warnings` only when it needs them, because every row stays in memory. */
+export function addRowWarning(row, message) {
+  const { warnings = [] } = row;
+  if (!warnings.includes(message)) row.warnings = warnings.concat(message);
+}
+
 /** Collects what the user should know about an import but that skips no row. */
 export function createWarnings() {
   const fileMessages = [];

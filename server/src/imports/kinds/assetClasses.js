@@ -77,16 +77,6 @@ export function indexClassFields(assetClass) {
   );
 }
 
-/** The attributes of `asset`, named as among a row's values. */
-export function toKeptValues({ attributes }, assetClass) {
-  return Object.fromEntries(
-    [...indexClassFields(assetClass)].map(([fieldName, { key }]) => [
-      fieldName,
-      attributes[key],
-    ]),
-  );
-}
-
 /** The `fieldEdits` that let `assetClass`, which may not exist yet, hold the kept values of `records`. */
 function buildFieldEdits(assetClass, records, keptFields) {
   const storedFields = listAllFields(assetClass);

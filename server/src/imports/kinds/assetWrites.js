@@ -1,13 +1,11 @@
 /** Stores imported assets. Their classes have every field and choice that they need by now. */
-import { randomUUID } from "node:crypto";
-
 import defaults from "lodash/defaults.js";
 import isEmpty from "lodash/isEmpty.js";
 import isNull from "lodash/isNull.js";
 import memoize from "lodash/memoize.js";
 import pickBy from "lodash/pickBy.js";
 
-import { patchAsset } from "../../operations/assets/assets.js";
+import { applyAssetPatch } from "../../operations/assets/assets.js";
 import {
   findAssetClass,
   findAssetClassByName,
@@ -21,32 +19,20 @@ import { insertRecordIds } from "../../queries/recordIds.js";
 import { getKeptLabel, listKeptFieldNames } from "../columns/keptColumns.js";
 import { indexClassFields } from "./assetClasses.js";
 
-// Rows that have the same fields in the same order can share an INSERT.
-const BLANK_ASSET = {
-  tag: null,
-  address: null,
-  notes: null,
-  installYear: null,
-  condition: null,
-};
-
-/** `values` with the kept ones under `attributes`, by the keys of `classFields`. */
-function nestKeptValues(values, classFields) {
-  const record = { attributes: {} };
+/** The kept ones among `values`, by the keys of `classFields`. */
+function pickAttributes(values, classFields) {
+  const attributes = {};
   for (const fieldName of Object.keys(values)) {
     const field = classFields.get(fieldName);
-    if (field) record.attributes[field.key] = values[fieldName];
-    else if (!getKeptLabel(fieldName)) record[fieldName] = values[fieldName];
+    if (field) attributes[field.key] = values[fieldName];
   }
-  return record;
+  return attributes;
 }
 
-function createRating({ clock, noteCreated }, actor, assetId, condition) {
-  const id = randomUUID();
+function createRating({ clock, allocateId }, actor, assetId, condition) {
   const now = clock.now();
-  noteCreated("condition_ratings", id);
   return {
-    id,
+    id: allocateId("condition_ratings"),
     assetId,
     condition,
     at: now,
@@ -67,29 +53,35 @@ export function createImportedAssets(context, actor, inputs) {
 
   const assets = inputs.map((values) => {
     const assetClass = findClass(values.class);
-    return Object.assign(
-      {},
-      BLANK_ASSET,
-      nestKeptValues(values, getClassFields(assetClass)),
-      {
-        class: undefined,
-        classId: assetClass?.id ?? null,
-        type: assetClass?.type ?? values.type,
-        createdAt: now,
-        updatedAt: now,
-      },
-    );
+    return {
+      id: context.allocateId(),
+      name: values.name,
+      tag: values.tag ?? null,
+      classId: assetClass?.id ?? null,
+      type: assetClass?.type ?? values.type,
+      attributes: pickAttributes(values, getClassFields(assetClass)),
+      lat: values.lat,
+      lng: values.lng,
+      shapeJson: values.shape ? JSON.stringify(values.shape) : null,
+      address: values.address ?? null,
+      notes: values.notes ?? null,
+      installYear: values.installYear ?? null,
+      condition: values.condition ?? null,
+      archived: values.archived,
+      createdAt: now,
+      updatedAt: now,
+    };
   });
   insertAssets(db, orgId, assets);
   insertRecordIds(db, orgId, {
-    ids: inputs.map(({ id }) => id),
+    ids: assets.map(({ id }) => id),
     recordType: "asset",
     createdBy: actor.id,
   });
   insertRatingRows(
     db,
     orgId,
-    inputs
+    assets
       .filter(({ condition }) => condition)
       .map(({ id, condition }) => createRating(context, actor, id, condition)),
   );
@@ -113,17 +105,17 @@ export function patchImportedAsset(
     className === undefined
       ? storedClass
       : findAssetClassByName(db, orgId, className);
-  const patch = nestKeptValues(changes, indexClassFields(assetClass));
+  const patch = pickBy(changes, (value, fieldName) => !getKeptLabel(fieldName));
+  patch.attributes = pickAttributes(changes, indexClassFields(assetClass));
   // An undo also clears the values that belong to the class which the asset leaves.
   if (className !== undefined)
     defaults(
       patch.attributes,
-      nestKeptValues(pickBy(changes, isNull), indexClassFields(storedClass))
-        .attributes,
+      pickAttributes(pickBy(changes, isNull), indexClassFields(storedClass)),
     );
   if (isEmpty(patch.attributes)) delete patch.attributes;
   if (className !== undefined) patch.classId = assetClass?.id ?? null;
-  patchAsset(context, actor, id, patch);
+  applyAssetPatch(context, actor, id, patch);
   if (condition)
     insertConditionRating(
       db,

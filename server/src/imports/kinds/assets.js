@@ -10,12 +10,12 @@ import pickBy from "lodash/pickBy.js";
 
 import { findAssetClass } from "../../queries/assets/assetClasses.js";
 import {
-  findAssetByTag,
-  findAssetShape,
-  listAssets,
-} from "../../queries/assets/assets.js";
+  listAssetIds,
+  listComparableAssets,
+} from "../../queries/imports/comparableAssets.js";
 import { holdsKnownValues, holdsWords } from "../columns/columnValues.js";
 import { getKeptLabel, listKeptFieldNames } from "../columns/keptColumns.js";
+import { compactObject } from "../compactObject.js";
 import { createMissingFieldError } from "../errors.js";
 import {
   findKnownValue,
@@ -24,9 +24,9 @@ import {
 } from "../values/choices.js";
 import {
   createClasses,
+  indexClassFields,
   loadClassReferences,
   restoreClasses,
-  toKeptValues,
 } from "./assetClasses.js";
 import { createImportedAssets, patchImportedAsset } from "./assetWrites.js";
 import {
@@ -72,21 +72,19 @@ const headingPatterns = {
 
 const TYPE_FIELD = IMPORT_FIELDS.assets.type;
 
-function toStored(db, asset, assetClass) {
-  return {
-    shape: findAssetShape(db, asset.orgId, asset.id),
-    ...asset,
-    // No row has these, and every matched asset stays in memory.
-    orgId: undefined,
-    classId: undefined,
-    attributes: undefined,
-    createdAt: undefined,
-    updatedAt: undefined,
-    ...(assetClass && {
-      class: assetClass.name,
-      ...toKeptValues(asset, assetClass),
-    }),
-  };
+function listByIds(db, orgId, ids) {
+  const findClass = memoize((id) => findAssetClass(db, orgId, id));
+  const getClassFields = memoize(indexClassFields);
+  return listComparableAssets(db, orgId, ids).map(
+    ({ classId, attributes, ...stored }) => {
+      if (!classId) return stored;
+      const assetClass = findClass(classId);
+      stored.class = assetClass.name;
+      for (const [fieldName, { key }] of getClassFields(assetClass))
+        stored[fieldName] = attributes[key];
+      return compactObject(stored);
+    },
+  );
 }
 
 // Someone may have moved the pin from the middle of a park to its gate.
@@ -170,31 +168,12 @@ export const assets = {
     return { name, type: "other", archived: false, ...values };
   },
 
-  listByKey(db, orgId, tag) {
-    const asset = findAssetByTag(db, orgId, tag);
-    return asset
-      ? [
-          toStored(
-            db,
-            asset,
-            asset.classId && findAssetClass(db, orgId, asset.classId),
-          ),
-        ]
-      : [];
-  },
+  listByIds,
 
   listPage(db, orgId, page) {
-    const findClass = memoize((id) => id && findAssetClass(db, orgId, id));
-    const { items, nextCursor } = listAssets(db, orgId, {
-      ...page,
-      archived: true,
-    });
-    return {
-      items: items.map((asset) =>
-        toStored(db, asset, findClass(asset.classId)),
-      ),
-      nextCursor,
-    };
+    const { items, nextCursor } = listAssetIds(db, orgId, page);
+    const ids = items.map(({ id }) => id);
+    return { items: listByIds(db, orgId, ids), nextCursor };
   },
 
   referenceType: "assetClass",

@@ -14,6 +14,7 @@ import { groupIntoMap } from "../../utils/groupIntoMap.js";
 import { quoteCell } from "../errors.js";
 import { findChanges } from "../plans/compareValues.js";
 import { listMembers } from "../positions/shapes.js";
+import { addRowWarning } from "../warnings.js";
 import { NAME, POSITION_PATTERNS } from "./sharedPatterns.js";
 
 function findArea({ shape }) {
@@ -40,7 +41,8 @@ function planDistrict(rows, storedArea) {
     })),
   );
   if (rows.length > 1)
-    row.warnings.push(
+    addRowWarning(
+      row,
       "later rows have the same name, and become parts of this district.",
     );
 

@@ -5,7 +5,6 @@ import {
 
 import { createEquipment, patchEquipment } from "../../operations/equipment.js";
 import { findEquipment, listEquipment } from "../../queries/equipment.js";
-import { listIdsByKey } from "../../queries/imports/imports.js";
 import { createMissingFieldError } from "../errors.js";
 import {
   GENERIC_KEY,
@@ -62,16 +61,12 @@ export const equipment = {
     return { ...EQUIPMENT_DEFAULTS, ...values, name };
   },
 
-  listByKey: (db, orgId, key) =>
-    listIdsByKey(db, orgId, {
-      tableName: "equipment",
-      keyColumn: "identifier",
-      key,
-    }).map((id) => findEquipment(db, orgId, id)),
+  listByIds: (db, orgId, ids) => ids.map((id) => findEquipment(db, orgId, id)),
   listPage: listEquipment,
 
   createRecords(context, actor, inputs) {
-    for (const input of inputs) createEquipment(context, actor, input);
+    for (const input of inputs)
+      createEquipment(context, actor, { id: context.allocateId(), ...input });
   },
   patchRecord: patchEquipment,
 };

@@ -6,7 +6,6 @@ import {
 import { issueFields } from "@townkeep/domain/schemas/issues.js";
 
 import { mergePatch } from "../../operations/shared/mergePatch.js";
-import { listIdsByKey } from "../../queries/imports/imports.js";
 import {
   findIssue,
   insertIssues,
@@ -121,38 +120,32 @@ export const issues = {
     return { category: "other", text, photoUrls: [], ...values };
   },
 
-  listByKey: (db, orgId, key) =>
-    listIdsByKey(db, orgId, {
-      tableName: "issues",
-      keyColumn: "external_id",
-      key,
-    }).map((id) => findIssue(db, orgId, id)),
+  listByIds: (db, orgId, ids) => ids.map((id) => findIssue(db, orgId, id)),
   listPage: listIssues,
 
   // Not through createIssue, because an import links no uploads and alerts nobody.
-  createRecords({ db, clock }, { orgId, id: createdBy }, inputs) {
+  createRecords({ db, clock, allocateId }, { orgId, id: createdBy }, inputs) {
     const now = clock.now();
-    // Rows that have the same fields in the same order can share an INSERT.
-    const blankIssue = {
-      externalId: null,
-      address: null,
-      lat: null,
-      lng: null,
-      reporterContact: null,
-      submittedAt: now,
+    const records = inputs.map((input) => ({
+      id: allocateId(),
+      externalId: input.externalId ?? null,
+      category: input.category,
+      text: input.text,
+      address: input.address ?? null,
+      lat: input.lat ?? null,
+      lng: input.lng ?? null,
+      reporterContact: input.reporterContact ?? null,
+      photoUrls: input.photoUrls,
       photoKeys: [],
+      submittedAt: input.submittedAt ?? now,
       channel: "import",
       state: "new",
       createdBy,
       updatedAt: now,
-    };
-    insertIssues(
-      db,
-      orgId,
-      inputs.map((input) => Object.assign({}, blankIssue, input)),
-    );
+    }));
+    insertIssues(db, orgId, records);
     insertRecordIds(db, orgId, {
-      ids: inputs.map(({ id }) => id),
+      ids: records.map(({ id }) => id),
       recordType: "issue",
       createdBy,
     });

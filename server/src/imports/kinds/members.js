@@ -6,17 +6,13 @@ import {
   patchMemberSchema,
 } from "@townkeep/domain/schemas/members.js";
 import compact from "lodash/compact.js";
-import snakeCase from "lodash/snakeCase.js";
 
 import {
   assertEmailUnused,
   createMember,
   patchMember,
 } from "../../operations/accounts/members.js";
-import {
-  listActiveAdminIds,
-  listIdsByKey,
-} from "../../queries/imports/imports.js";
+import { listActiveAdminIds } from "../../queries/imports/imports.js";
 import { findMember, listMembers } from "../../queries/accounts/members.js";
 import { holdsPattern } from "../columns/columnValues.js";
 import { createMissingFieldError, createRowError } from "../errors.js";
@@ -115,12 +111,7 @@ export const members = {
     return { ...MEMBER_DEFAULTS, ...values, name };
   },
 
-  listByKey: (db, orgId, key, keyField) =>
-    listIdsByKey(db, orgId, {
-      tableName: "members",
-      keyColumn: snakeCase(keyField),
-      key,
-    }).map((id) => findMember(db, orgId, id)),
+  listByIds: (db, orgId, ids) => ids.map((id) => findMember(db, orgId, id)),
   listPage: listMembers,
 
   createPlanCheck(context, actor) {
@@ -143,7 +134,8 @@ export const members = {
   },
 
   createRecords(context, actor, inputs) {
-    for (const input of inputs) createMember(context, actor, input);
+    for (const input of inputs)
+      createMember(context, actor, { id: context.allocateId(), ...input });
   },
   patchRecord: patchMember,
 };

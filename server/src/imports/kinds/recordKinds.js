@@ -21,18 +21,20 @@
  * @property {Function} [refineValues] `(values)` → a row's values, before they are validated.
  * @property {Function} [fitValues] `(values, base, warn)` → the values that apply over a stored record or the defaults.
  * @property {Function} buildInput `(values)` → all values of a new record.
- * @property {Function} listByKey `(db, orgId, key, keyField)` → stored records.
+ * @property {Function} listByIds `(db, orgId, ids)` → stored records, in any order.
  * @property {Function} listPage `(db, orgId, page)` → a page of all stored records.
  * @property {Function} [createPlanCheck] `(context, actor)` → `check(plan, warn)`, which throws what the write would throw.
  * @property {Function} [sumValues] `(records)` → the result's `totals`.
  * @property {boolean} [indexesKeptValues] Each kept value enters an index, with its record's name.
  * @property {string} [referenceType] The audit log's record type of what the records refer to. An edit of one cancels a running import.
  * @property {Function} [createReferences] `(context, actor, plans, keptFields)` creates what the records refer to.
- *   Every write gives any record besides the kind's own to `context.noteCreated(tableName, id)`.
+ *   It gives each of them to `context.noteCreated(tableName, id)`.
  * @property {Function} [restoreReferences] `(context, actor, formerReferences)` undoes the changes to stored
  *   references, which `createReferences` returns as a list of records with their `id`.
- * @property {Function} createRecords `(context, actor, inputs)` stores a batch. Each input has its `id`.
+ * @property {Function} createRecords `(context, actor, inputs)` stores a batch. It takes each id from
+ *   `context.allocateId(tableName)`, where `tableName` defaults to the kind's own.
  * @property {Function} patchRecord `(context, actor, id, changes)`
+ * @property {Function} [patchRecords] `(context, actor, updates)` is patchRecord for a batch of `{ id, changes }`.
  * @property {Function} [getFormerValues] `(stored, changes)` → the changes that undo `changes`.
  *
  * A kind whose file replaces all of its records has these in place of `tableName` and of all from `fitValues` on.

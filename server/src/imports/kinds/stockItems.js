@@ -1,12 +1,11 @@
 import { patchStockItemSchema } from "@townkeep/domain/schemas/stock.js";
-import compact from "lodash/compact.js";
 
 import {
   createStockItem,
   patchStockItem,
 } from "../../operations/stock/items.js";
 import {
-  findStockItemByName,
+  findStockItem,
   listStockItems,
 } from "../../queries/stock/stockItems.js";
 import { createMissingFieldError } from "../errors.js";
@@ -59,13 +58,13 @@ export const stockItems = {
     return { unit: "each", archived: false, ...values };
   },
 
-  listByKey: (db, orgId, name) =>
-    compact([findStockItemByName(db, orgId, name)]),
+  listByIds: (db, orgId, ids) => ids.map((id) => findStockItem(db, orgId, id)),
   listPage: (db, orgId, page) =>
     listStockItems(db, orgId, { ...page, archived: true }),
 
   createRecords(context, actor, inputs) {
-    for (const input of inputs) createStockItem(context, actor, input);
+    for (const input of inputs)
+      createStockItem(context, actor, { id: context.allocateId(), ...input });
   },
   patchRecord: patchStockItem,
 };

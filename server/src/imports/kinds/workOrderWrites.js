@@ -15,9 +15,7 @@ import isEmpty from "lodash/isEmpty.js";
 import isEqual from "lodash/isEqual.js";
 import isNil from "lodash/isNil.js";
 import memoize from "lodash/memoize.js";
-import omitBy from "lodash/omitBy.js";
 import pick from "lodash/pick.js";
-import pickBy from "lodash/pickBy.js";
 import round from "lodash/round.js";
 import sum from "lodash/sum.js";
 import uniq from "lodash/uniq.js";
@@ -26,16 +24,16 @@ import { recordAudit } from "../../operations/shared/recordAudit.js";
 import { createWorkType } from "../../operations/planning/workTypes.js";
 import { findAssetByTag } from "../../queries/assets/assets.js";
 import {
-  findImportedRow,
+  listImportedOrdersByIds,
   listStaffNames,
 } from "../../queries/imports/importedOrders.js";
 import { findOrganization } from "../../queries/accounts/organizations.js";
 import { insertRecordIds } from "../../queries/recordIds.js";
 import { recordUnassignment } from "../../queries/workOrders/unassignments.js";
 import {
-  findWorkOrder,
+  applyOrderUpdates,
   insertWorkOrders,
-  updateWorkOrder,
+  listWorkOrdersBySeqs,
 } from "../../queries/workOrders/workOrders.js";
 import { findWorkTypeByName } from "../../queries/planning/workTypes.js";
 import { groupIntoMap } from "../../utils/groupIntoMap.js";
@@ -180,35 +178,27 @@ export function createImportedOrders(
   inputs,
 ) {
   const buildOrder = getOrderBuilder(context, orgId);
-  const orders = inputs.map(({ id, ...values }) => {
+  const orders = inputs.map((values) => {
     const order = buildOrder(values);
     // With the right total from the start, the ledger need not rewrite the row and its indexes.
     const costTotalCents = sum(Object.values(order.importedRow.cents));
-    return Object.assign(order, { id, createdBy, costTotalCents });
+    return Object.assign(order, {
+      id: context.allocateId(),
+      createdBy,
+      costTotalCents,
+    });
   });
   insertWorkOrders(context.db, orgId, orders);
   insertRecordIds(context.db, orgId, {
-    ids: inputs.map(({ id }) => id),
+    ids: orders.map(({ id }) => id),
     recordType: "workOrder",
     createdBy,
   });
 }
 
-export function patchImportedOrder(context, actor, id, changes) {
+function recordOrderChange(context, actor, before, after) {
   const { db, clock } = context;
-  const { orgId } = actor;
-  const before = findWorkOrder(db, orgId, id);
-  const values = omitBy(
-    { ...findImportedRow(db, id).values, ...changes },
-    isNil,
-  );
-  // An update rewrites the indexes of every column that it names. `before` shows no null `reportedAt`.
-  const changedColumns = pickBy(
-    getOrderBuilder(context, orgId)(values, before),
-    (value, name) => name === "reportedAt" || !isEqual(value, before[name]),
-  );
-  const after = updateWorkOrder(db, orgId, id, changedColumns);
-
+  const { orgId, id } = before;
   for (const memberId of before.assigneeIds) {
     if (!after.assigneeIds.includes(memberId))
       recordUnassignment(db, orgId, id, memberId, clock.now());
@@ -225,4 +215,34 @@ export function patchImportedOrder(context, actor, id, changes) {
     before: pick(before, changedNames),
     after: pick(after, changedNames),
   });
+}
+
+/** Each of `updates` is `{ id, changes }`, where `changes` are to the values of the order's row. */
+export function patchImportedOrders(context, actor, updates) {
+  const { db } = context;
+  const { orgId } = actor;
+  const buildOrder = getOrderBuilder(context, orgId);
+  const changesById = new Map(updates.map(({ id, changes }) => [id, changes]));
+  const importedOrders = listImportedOrdersByIds(db, orgId, [
+    ...changesById.keys(),
+  ]);
+  const seqs = importedOrders.map(({ seq }) => seq);
+  const formerOrders = listWorkOrdersBySeqs(db, seqs);
+
+  const columnUpdates = importedOrders.map(({ seq, id, ...values }, index) => {
+    const before = formerOrders[index];
+    for (const [fieldName, value] of Object.entries(changesById.get(id))) {
+      if (isNil(value)) delete values[fieldName];
+      else values[fieldName] = value;
+    }
+    // An update rewrites the indexes of every column that it names. `before` shows no null `reportedAt`.
+    const changedColumns = Object.entries(buildOrder(values, before)).filter(
+      ([name, value]) => name === "reportedAt" || !isEqual(value, before[name]),
+    );
+    return { id, changes: Object.fromEntries(changedColumns) };
+  });
+  applyOrderUpdates(db, orgId, columnUpdates);
+  listWorkOrdersBySeqs(db, seqs).forEach((after, index) =>
+    recordOrderChange(context, actor, formerOrders[index], after),
+  );
 }

@@ -26,7 +26,7 @@ import {
   hasOwnOrder,
   isOrderWorkedOn,
   listImportedOrders,
-  listOrdersByExternalId,
+  listImportedOrdersByIds,
 } from "../../queries/imports/importedOrders.js";
 import { listAllWorkTypes } from "../../queries/planning/workTypes.js";
 import { getKeptLabel } from "../columns/keptColumns.js";
@@ -35,7 +35,7 @@ import { headingPatterns } from "./workOrderHeadings.js";
 import {
   createImportedOrders,
   createWorkTypes,
-  patchImportedOrder,
+  patchImportedOrders,
 } from "./workOrderWrites.js";
 
 const MAX_ORDER_COST = 100_000_000;
@@ -179,7 +179,7 @@ export const workOrders = {
     };
   },
 
-  listByKey: listOrdersByExternalId,
+  listByIds: listImportedOrdersByIds,
   listPage: listImportedOrders,
   createPlanCheck,
 
@@ -198,5 +198,7 @@ export const workOrders = {
   referenceType: "workType",
   createReferences: createWorkTypes,
   createRecords: createImportedOrders,
-  patchRecord: patchImportedOrder,
+  patchRecord: (context, actor, id, changes) =>
+    patchImportedOrders(context, actor, [{ id, changes }]),
+  patchRecords: patchImportedOrders,
 };

@@ -5,6 +5,7 @@
  */
 import { getLocalDate } from "@townkeep/domain/calendar.js";
 import { IMPORT_KEY_FIELDS } from "@townkeep/domain/importFields.js";
+import chunk from "lodash/chunk.js";
 import isEmpty from "lodash/isEmpty.js";
 import isEqual from "lodash/isEqual.js";
 import pickBy from "lodash/pickBy.js";
@@ -13,6 +14,7 @@ import { groupIntoMap } from "../../utils/groupIntoMap.js";
 import { getKeptLabel } from "../columns/keptColumns.js";
 import { createRowError, describeRowError, quoteCell } from "../errors.js";
 import { RECORD_KINDS } from "../kinds/recordKinds.js";
+import { addRowWarning } from "../warnings.js";
 import { findChanges, getFingerprint, measureMove } from "./compareValues.js";
 import { findLikelyMatches } from "./likelyMatches.js";
 import {
@@ -20,17 +22,12 @@ import {
   createLikelyMatchQuestion,
   FAR_MOVE_METERS,
 } from "./matchQuestions.js";
-import { generateUnmatchedRecords } from "./storedRecords.js";
+import { createKeyLookup, generateUnmatchedRecords } from "./storedRecords.js";
 
+const ROWS_PER_LOOKUP = 250;
 const FIRST_RATE_WARNING =
   "this sets a first rate. Any earlier work stays unpriced until you price it in the record's editor.";
 const FAR_MOVE_WARNING = `an existing record moves by more than ${FAR_MOVE_METERS} m. Check that this file does not use the same numbers for different things.`;
-
-// push would reserve 17 elements in each row's array.
-function addWarning(row, message) {
-  if (!row.warnings.includes(message))
-    row.warnings = row.warnings.concat(message);
-}
 
 function planSkip(row, error, { fields }) {
   return {
@@ -53,16 +50,17 @@ function omitIgnoredKeys(values, { ignoredKeyFields }) {
 function fitValues(row, base, { recordKind }) {
   return (
     recordKind.fitValues?.(row.values, base, (message) =>
-      addWarning(row, message),
+      addRowWarning(row, message),
     ) ?? row.values
   );
 }
 
 function planCreate(row, scope) {
-  const { recordKind, defaults } = scope;
+  const { recordKind, defaults, hasDefaults } = scope;
+  const values = fitValues(row, defaults, scope);
   // An ignored key can still give the record its name.
   const input = recordKind.buildInput(
-    Object.assign({}, defaults, fitValues(row, defaults, scope)),
+    hasDefaults ? Object.assign({}, defaults, values) : values,
   );
   return { row, outcome: "created", input: omitIgnoredKeys(input, scope) };
 }
@@ -103,9 +101,9 @@ function findRepeatedKeys(rows, keyFields) {
   return repeatedKeys;
 }
 
-/** Returns `planByKey(row)`, which must be called once for each of `rows`, in order. */
-function createKeyPlanner(rows, scope) {
-  const { db, orgId, recordKind, keyFields, fields, timeZone } = scope;
+/** One plan for each of `rows`: an update of the record that has its key, or else a new record. */
+function planByKeys(rows, scope) {
+  const { recordKind, keyFields, fields, timeZone } = scope;
   const repeatedKeys = findRepeatedKeys(rows, keyFields);
   const firstRowNumbers = new Map();
   const describeKey = (row, keyField) =>
@@ -132,7 +130,7 @@ function createKeyPlanner(rows, scope) {
     firstRowNumbers.set(identity, row.rowNumber);
   }
 
-  return (row) => {
+  function planRow(row, keyLookups) {
     const { values } = row;
     const rowKeyFields = keyFields.filter((keyField) => values[keyField]);
     for (const keyField of rowKeyFields) {
@@ -146,8 +144,7 @@ function createKeyPlanner(rows, scope) {
     }
 
     for (const keyField of rowKeyFields) {
-      const plans = recordKind
-        .listByKey(db, orgId, values[keyField], keyField)
+      const plans = keyLookups[keyField](values[keyField])
         .filter((stored) => isSameDay(values, stored))
         .map((stored) => planUpdate(row, stored, scope, keyField));
       if (plans.length === 0) continue;
@@ -163,7 +160,25 @@ function createKeyPlanner(rows, scope) {
       return plan;
     }
     return planCreate(row, scope);
-  };
+  }
+
+  return chunk(rows, ROWS_PER_LOOKUP).flatMap((batch) => {
+    const keyLookups = {};
+    for (const keyField of keyFields)
+      keyLookups[keyField] = createKeyLookup(
+        scope,
+        keyField,
+        batch.map(({ values }) => values?.[keyField]),
+      );
+    return batch.map((row) => {
+      if (row.problem) return { row, outcome: "skipped", problem: row.problem };
+      try {
+        return planRow(row, keyLookups);
+      } catch (error) {
+        return planSkip(row, error, scope);
+      }
+    });
+  });
 }
 
 /** In place: a row without a key is unchanged if a stored record has all its values. */
@@ -255,11 +270,11 @@ function checkPlan(plan, checkWrite, scope) {
   const { row, outcome, stored, changes } = plan;
   if (outcome !== "created" && outcome !== "updated") return plan;
   if (stored && measureMove(stored, row.values) > FAR_MOVE_METERS)
-    addWarning(row, FAR_MOVE_WARNING);
+    addRowWarning(row, FAR_MOVE_WARNING);
   if (changes?.hourlyRate && stored.hourlyRate === 0)
-    addWarning(row, FIRST_RATE_WARNING);
+    addRowWarning(row, FIRST_RATE_WARNING);
   try {
-    checkWrite?.(plan, (message) => addWarning(row, message));
+    checkWrite?.(plan, (message) => addRowWarning(row, message));
     return plan;
   } catch (error) {
     return planSkip(row, error, scope);
@@ -277,21 +292,14 @@ export function planRows(context, actor, rows, settings) {
     db: context.db,
     orgId: actor.orgId,
     recordKind,
+    hasDefaults: !isEmpty(settings.defaults),
     keyFields: IMPORT_KEY_FIELDS[kind].filter(
       (keyField) => !isIgnored(keyField),
     ),
     ignoredKeyFields: IMPORT_KEY_FIELDS[kind].filter(isIgnored),
   };
 
-  const planByKey = createKeyPlanner(rows, scope);
-  const plans = rows.map((row) => {
-    if (row.problem) return { row, outcome: "skipped", problem: row.problem };
-    try {
-      return planByKey(row);
-    } catch (error) {
-      return planSkip(row, error, scope);
-    }
-  });
+  const plans = planByKeys(rows, scope);
   assertKeyMatchesRelated(plans, scope);
   matchKeylessRows(plans, scope);
   applyLikelyMatches(plans, scope);

@@ -3,12 +3,20 @@ import { ApiError } from "@townkeep/domain/errors.js";
 import { IMPORT_KEY_FIELDS } from "@townkeep/domain/importFields.js";
 import noop from "lodash/noop.js";
 
+import { listKeyMatches } from "../../queries/imports/imports.js";
 import {
   getLastAuditSeq,
   iterateAuditedRecords,
 } from "../../queries/recordUsage.js";
 import { createRowError, describeRowError } from "../errors.js";
 import { RECORD_KINDS } from "../kinds/recordKinds.js";
+
+const STALE_MESSAGE =
+  "Someone saved this record while the file was being imported. Import the row again to update it.";
+
+function skipPlan(plan, problem) {
+  Object.assign(plan, { outcome: "skipped", problem });
+}
 
 /** `auditSeq` is the last audit entry from before the import read any stored record. */
 export function createStaleCheck(context, actor, { kind, fields, auditSeq }) {
@@ -20,21 +28,6 @@ export function createStaleCheck(context, actor, { kind, fields, auditSeq }) {
   const editedIds = new Set();
   let readSeq = auditSeq;
   let checkWrite;
-
-  const isKeyTaken = (input) =>
-    keyFields.some(
-      (keyField) =>
-        input[keyField] &&
-        recordKind.listByKey(db, orgId, input[keyField], keyField).length > 0,
-    );
-
-  function assertPlanCurrent(plan) {
-    if (plan.stored ? editedIds.has(plan.stored.id) : isKeyTaken(plan.input))
-      throw createRowError(
-        "Someone saved this record while the file was being imported. Import the row again to update it.",
-      );
-    if (plan.stored) checkWrite?.(plan, noop);
-  }
 
   return {
     /** Runs one step's `write`. Throws `stale` if a record that many plans depend on has been edited. */
@@ -52,16 +45,30 @@ export function createStaleCheck(context, actor, { kind, fields, auditSeq }) {
       readSeq = getLastAuditSeq(db);
     },
 
-    /** Whether `plan` still holds. If not, it becomes a skipped row. Call inside `runStep`. */
-    confirmPlan(plan) {
+    /** Whether the update `plan` still holds. If not, it becomes a skipped row. Call inside `runStep`. */
+    confirmUpdate(plan) {
       try {
-        assertPlanCurrent(plan);
+        if (editedIds.has(plan.stored.id)) throw createRowError(STALE_MESSAGE);
+        checkWrite?.(plan, noop);
         return true;
       } catch (error) {
-        plan.problem = describeRowError(error, fields);
-        plan.outcome = "skipped";
+        skipPlan(plan, describeRowError(error, fields));
         return false;
       }
+    },
+
+    /** Those of the new `plans` whose keys are still unused. The others become skipped rows. */
+    confirmCreates(plans) {
+      for (const keyField of keyFields) {
+        const matches = listKeyMatches(db, orgId, {
+          tableName: recordKind.tableName,
+          keyField,
+          keys: plans.map(({ input }) => input[keyField]),
+        });
+        for (const { keyIndex } of matches)
+          skipPlan(plans[keyIndex], STALE_MESSAGE);
+      }
+      return plans.filter(({ outcome }) => outcome === "created");
     },
   };
 }

@@ -55,7 +55,7 @@ export function summarizePlans(
   const [skippedPlans, usedPlans] = partition(plans, "problem");
   const records = usedPlans.map(({ row, input }) => input ?? row.values);
   for (const { row } of usedPlans) {
-    for (const message of row.warnings)
+    for (const message of row.warnings ?? [])
       warnings.addForRow(row.rowNumber, message);
   }
 

@@ -1,11 +1,10 @@
-import { randomUUID } from "node:crypto";
-
 import chunk from "lodash/chunk.js";
 import isEmpty from "lodash/isEmpty.js";
 import mapValues from "lodash/mapValues.js";
 import sortBy from "lodash/sortBy.js";
 
 import { getHistoryPosition } from "../../queries/imports/editHistory.js";
+import { createIdSequence } from "../idSequence.js";
 import { RECORD_KINDS } from "../kinds/recordKinds.js";
 import { writeProgress } from "../progress.js";
 import { createStaleCheck } from "./staleCheck.js";
@@ -13,11 +12,6 @@ import { createStaleCheck } from "./staleCheck.js";
 const NEW_RECORDS_PER_STEP = 1000;
 // A larger batch outlives V8's young generation, which makes its garbage costly to collect.
 const BATCH_SIZE = 250;
-
-// randomUUID returns a tree of joined strings, which takes eight times the memory of this copy.
-function createCompactId() {
-  return randomUUID().toLowerCase();
-}
 
 /** Inputs without the field come last. */
 function compareInputsBy(fieldName) {
@@ -29,6 +23,13 @@ function compareInputsBy(fieldName) {
 
 function getStoredValues(stored, changes) {
   return mapValues(changes, (value, fieldName) => stored[fieldName] ?? null);
+}
+
+function createPatchLoop({ patchRecord }) {
+  return (context, actor, updates) => {
+    for (const { id, changes } of updates)
+      patchRecord(context, actor, id, changes);
+  };
 }
 
 /**
@@ -44,8 +45,9 @@ export function* writePlans(baseContext, actor, plans, settings) {
     nameField,
     dateField,
     getFormerValues = getStoredValues,
+    patchRecords = createPatchLoop(recordKind),
   } = recordKind;
-  const { runStep, confirmPlan } = createStaleCheck(
+  const { runStep, confirmUpdate, confirmCreates } = createStaleCheck(
     baseContext,
     actor,
     settings,
@@ -54,6 +56,7 @@ export function* writePlans(baseContext, actor, plans, settings) {
     ({ outcome }) => outcome === "created" || outcome === "updated",
   );
   let processedCount = plans.length - writtenPlans.length;
+  const createId = createIdSequence();
 
   function writeStep(write) {
     const journal = {
@@ -65,7 +68,12 @@ export function* writePlans(baseContext, actor, plans, settings) {
       journal.created[otherTableName] ??= [];
       journal.created[otherTableName].push(id);
     }
-    runStep(() => write({ ...baseContext, noteCreated }, journal));
+    function allocateId(idTableName = tableName) {
+      const id = createId();
+      noteCreated(idTableName, id);
+      return id;
+    }
+    runStep(() => write({ ...baseContext, noteCreated, allocateId }, journal));
     saveJournal(journal);
     writeProgress(progress, { processedCount, totalCount: plans.length });
   }
@@ -79,7 +87,8 @@ export function* writePlans(baseContext, actor, plans, settings) {
     );
   });
 
-  // An update can reindex any number of orders, so the time is checked after each.
+  // An update through an operation can refresh many orders, so the time is checked after each.
+  const updateBatchSize = recordKind.patchRecords ? BATCH_SIZE : 1;
   const pendingUpdates = sortBy(
     writtenPlans.filter(({ stored }) => stored),
     // Neighboring records share their pages.
@@ -88,15 +97,22 @@ export function* writePlans(baseContext, actor, plans, settings) {
   while (pendingUpdates.length > 0)
     yield writeStep((context, journal) => {
       do {
-        const plan = pendingUpdates.pop();
-        processedCount += 1;
-        if (!confirmPlan(plan)) continue;
-        const { stored, changes } = plan;
-        recordKind.patchRecord(context, actor, stored.id, changes);
-        journal.updated.push({
-          id: stored.id,
-          formerValues: getFormerValues(stored, changes),
-        });
+        const batch = pendingUpdates.splice(-updateBatchSize).reverse();
+        processedCount += batch.length;
+        const confirmedPlans = batch.filter(confirmUpdate);
+        patchRecords(
+          context,
+          actor,
+          confirmedPlans.map(({ stored, changes }) => ({
+            id: stored.id,
+            changes,
+          })),
+        );
+        for (const { stored, changes } of confirmedPlans)
+          journal.updated.push({
+            id: stored.id,
+            formerValues: getFormerValues(stored, changes),
+          });
       } while (pendingUpdates.length > 0 && context.hasTimeLeft());
     });
 
@@ -109,17 +125,14 @@ export function* writePlans(baseContext, actor, plans, settings) {
   else if (indexesKeptValues) newPlans.sort(compareInputsBy(nameField));
   // Each batch goes through the whole index of values, which costs more than its garbage.
   const batchSize = indexesKeptValues ? NEW_RECORDS_PER_STEP : BATCH_SIZE;
-  // Ascending ids fill the indexes by id page after page, instead of all over.
-  const unusedIds = newPlans.map(createCompactId).sort().reverse();
   for (const stepPlans of chunk(newPlans, NEW_RECORDS_PER_STEP))
     yield writeStep((context) => {
-      for (const batch of chunk(stepPlans.filter(confirmPlan), batchSize)) {
-        const inputs = batch.map(({ input }) =>
-          Object.assign({ id: unusedIds.pop() }, input),
+      for (const batch of chunk(confirmCreates(stepPlans), batchSize))
+        recordKind.createRecords(
+          context,
+          actor,
+          batch.map(({ input }) => input),
         );
-        recordKind.createRecords(context, actor, inputs);
-        for (const { id } of inputs) context.noteCreated(tableName, id);
-      }
       processedCount += stepPlans.length;
     });
 }

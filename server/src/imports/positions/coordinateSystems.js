@@ -1,12 +1,14 @@
 import { createRequire } from "node:module";
 
 import attempt from "lodash/attempt.js";
-import proj4 from "proj4";
+import once from "lodash/once.js";
 
 import { MissingOptionError, quoteCell } from "../errors.js";
 import { findGeographicDefinition } from "./datumNames.js";
 
 const require = createRequire(import.meta.url);
+// Most files are in degrees, and loading proj4 takes longer than importing a small one.
+const loadProj4 = once(() => require("proj4"));
 
 const SUPPORTED_KINDS = [
   "CRS-PROJCRS",
@@ -62,6 +64,7 @@ function hasRotation(projString) {
  * rotations in the wrong unit (28992) or sign (2039), and each moves points by 100 m or more.
  */
 function createProjection({ proj4: projString, wkt }) {
+  const proj4 = loadProj4();
   const geographicCode = Number(WKT_GEOGRAPHIC_CODE.exec(wkt)?.[1]);
   if (INACCURATE_GEOGRAPHIC_CODES.has(geographicCode)) return undefined;
   if (SATELLITE_DATUM.test(projString) && !hasRotation(projString))
@@ -79,7 +82,7 @@ function isConvertible({ kind, proj4: projString }) {
   const methodName = /\+proj=(\S+)/.exec(projString)?.[1];
   return (
     SUPPORTED_KINDS.includes(kind) &&
-    Boolean(proj4.Proj.projections.get(methodName))
+    Boolean(loadProj4().Proj.projections.get(methodName))
   );
 }
 
@@ -88,6 +91,7 @@ function roundDegrees(degrees) {
 }
 
 function createSystem({ name, projection, bbox, enforceAxis }) {
+  const proj4 = loadProj4();
   const converter = proj4(projection, "WGS84");
   const [north, west, south, east] = bbox;
   return {
@@ -136,6 +140,7 @@ function loadEpsgSystem(epsg) {
 
 /** The projection of `wkt`, with the datum shift of the EPSG definition of its geographic system. */
 function createWktProjection(wkt, geographicDefinition) {
+  const proj4 = loadProj4();
   const datumProjection = createProjection(geographicDefinition);
   if (!datumProjection || MISREAD_WKT_METHOD.test(wkt)) return undefined;
   const shift = datumProjection.datum_params ?? [0, 0, 0];
@@ -152,7 +157,7 @@ function loadWktSystem(wkt) {
   // proj4 throws for damaged WKT, and for a method that it lacks.
   const projection =
     definition && attempt(createWktProjection, wkt, definition);
-  if (!(projection instanceof proj4.Proj))
+  if (!(projection instanceof loadProj4().Proj))
     throw new MissingOptionError(
       "epsg",
       `The file's own description of its grid, ${quoteCell(name)}, is not enough to convert it accurately. Give the grid's EPSG code, or export the file again in WGS 84 (EPSG 4326).`,

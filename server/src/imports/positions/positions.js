@@ -169,15 +169,18 @@ export function createPositionReader(
         `The position is outside the area of ${system.name}.`,
       );
     const [lng, lat] = point;
-    return shape === undefined ? { lat, lng } : { lat, lng, shape };
+    return { lat, lng, shape };
   }
 
   const fileCenter = findMedianPosition(points.map(system.toDegrees));
-  const listPositionWarnings = (values) =>
-    hasPosition(values) && getDistanceMeters(fileCenter, values) > NEARBY_METERS
-      ? [
-          `the position is more than ${NEARBY_METERS / 1000} km from most of the others. Check it for a missing minus sign or a swap.`,
-        ]
-      : [];
-  return { systemName: system.name, readPosition, listPositionWarnings };
+  function checkPosition(values, warn) {
+    if (
+      hasPosition(values) &&
+      getDistanceMeters(fileCenter, values) > NEARBY_METERS
+    )
+      warn(
+        `the position is more than ${NEARBY_METERS / 1000} km from most of the others. Check it for a missing minus sign or a swap.`,
+      );
+  }
+  return { systemName: system.name, readPosition, checkPosition };
 }

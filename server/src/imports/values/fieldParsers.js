@@ -8,10 +8,10 @@ import once from "lodash/once.js";
 import round from "lodash/round.js";
 import sumBy from "lodash/sumBy.js";
 
-import { memoizeBounded } from "../../utils/memoizeBounded.js";
 import { createRowError, quoteCell } from "../errors.js";
 import { isNullWord, parseNumberCell } from "./cells.js";
 import { findBooleanValue, findKnownValue, toChoiceKey } from "./choices.js";
+import { memoizeForField } from "./memoizeForField.js";
 import { createTimestampParser, isNullDate } from "./timestamps.js";
 
 export const NUMBER_TYPES = ["rate", "amount", "number", "hours"];
@@ -21,8 +21,6 @@ const WORD_TYPES = ["text", "identifier", "choice", "recordName"];
 
 // Excel shows a long number as 1.01004E+11, and saves it to CSV that way.
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d\d$/i;
-const FORMATTED_INTEGER = /^(\d+\.0+|[1-9]\d{0,2}([,. ]\d{3})+)$/;
-const THREE_DECIMALS = /[1-9][.,]\d{3}(?!\d)/;
 const RATE_UNITS =
   /^[A-Z]{3}(?![A-Za-z])|(?<![A-Za-z])[A-Z]{3}\b|(\/ ?|per )(hour|hr|h)$/g;
 const FORMULA_ERROR =
@@ -195,7 +193,7 @@ export function createCellParsers(
     const parseCell = chooseParser(field, fieldName);
     return (
       parseCell &&
-      memoizeBounded((cell) => {
+      memoizeForField(field, (cell) => {
         if (isPlaceholder(cell, field)) return {};
         return FORMULA_ERROR.test(cell)
           ? { error: "That is a spreadsheet's error. Correct the cell." }
@@ -225,27 +223,4 @@ export function parseCells(cells, fields, cellParsers) {
     if (value !== undefined) values[fieldName] = value;
   }
   return values;
-}
-
-/** Numbers that are read as written, but that a spreadsheet's display format may have changed. */
-export function listNumberWarnings(cells, values, fields, keyFields) {
-  const warnings = [];
-  for (const fieldName of Object.keys(cells)) {
-    const cell = cells[fieldName];
-    const { type, label } = fields[fieldName];
-    if (keyFields.includes(fieldName) && FORMATTED_INTEGER.test(cell))
-      warnings.push(
-        `the ${label.toLowerCase()} has a decimal or thousands separator, which is kept. If a spreadsheet added it, format the column as text.`,
-      );
-    if (
-      NUMBER_TYPES.includes(type) &&
-      isString(cell) &&
-      values[fieldName] < 10 &&
-      THREE_DECIMALS.test(cell)
-    )
-      warnings.push(
-        "a number such as 1.250 is read as 1.25. If it means 1250, write it without the separator.",
-      );
-  }
-  return warnings;
 }

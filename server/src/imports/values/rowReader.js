@@ -8,6 +8,7 @@ import {
 } from "@townkeep/domain/importFields.js";
 import mapValues from "lodash/mapValues.js";
 import memoize from "lodash/memoize.js";
+import noop from "lodash/noop.js";
 import pickBy from "lodash/pickBy.js";
 
 import { buildKeptFields, buildKeptSchemas } from "../columns/keptColumns.js";
@@ -15,15 +16,16 @@ import { compactObject } from "../compactObject.js";
 import { createRowError, describeRowError } from "../errors.js";
 import { RECORD_KINDS } from "../kinds/recordKinds.js";
 import { createPositionReader } from "../positions/positions.js";
+import { addRowWarning } from "../warnings.js";
 import { cleanCell, unescapeText } from "./cells.js";
 import { assertValuesKnown, listChoiceValues } from "./choices.js";
 import {
   createCellParsers,
   isPlaceholder,
-  listNumberWarnings,
   parseCells,
 } from "./fieldParsers.js";
 import { createValueValidator } from "./valueValidator.js";
+import { createFutureTimeFilter, createNumberCheck } from "./valueWarnings.js";
 
 const NAME_SOURCES = ["name", "firstName", "lastName", "address"];
 const POSITION_SAMPLE_SIZE = 1000;
@@ -128,22 +130,9 @@ function surveyCells(rows, defaultCells, settings) {
   return { fields, keptFields, valueLists, cellParsers };
 }
 
-/** A record is stored as no later than `now`, so a future time could never match it again. */
-function removeFutureTimes(values, fields, now) {
-  const fieldNames = Object.keys(values).filter(
-    (fieldName) =>
-      fields[fieldName]?.type === "timestamp" && values[fieldName] > now,
-  );
-  for (const fieldName of fieldNames) delete values[fieldName];
-  return fieldNames.map(
-    (fieldName) =>
-      `the date for “${fields[fieldName].label}” is in the future, so it is not used.`,
-  );
-}
-
 /**
- * Returns `{ rows, defaults, valueLists, keptFields, systemName }`. A row is `{ rowNumber, values,
- * warnings }`, where `values` has only the fields whose cells are filled, or `{ rowNumber, problem }`.
+ * Returns `{ rows, defaults, valueLists, keptFields, systemName }`. A row is `{ rowNumber, values }` with
+ * any `warnings`, where `values` has only the fields whose cells are filled, or `{ rowNumber, problem }`.
  */
 export function readRows(table, settings) {
   const { options, now } = settings;
@@ -159,27 +148,31 @@ export function readRows(table, settings) {
     defaultCells,
     settings,
   );
-  const { systemName, readPosition, listPositionWarnings } =
-    createPositionReader(
-      rows
-        .filter(({ cells }) => cells?.lat || cells?.position)
-        .slice(0, POSITION_SAMPLE_SIZE)
-        .map(({ cells }) => cells),
-      { ...settings, declaredEpsg: table.epsg },
-    );
+  const { systemName, readPosition, checkPosition } = createPositionReader(
+    rows
+      .filter(({ cells }) => cells?.lat || cells?.position)
+      .slice(0, POSITION_SAMPLE_SIZE)
+      .map(({ cells }) => cells),
+    { ...settings, declaredEpsg: table.epsg },
+  );
 
   const validateValues = createValueValidator(
     recordKind.valuesSchema.extend(buildKeptSchemas(keptFields)),
     fields,
   );
+  const removeFutureTimes = createFutureTimeFilter(fields, now);
+  const checkNumbers = createNumberCheck(fields, keyFields);
 
-  function readValues(cells, warnings = []) {
-    const values = Object.assign(
-      parseCells(cells, fields, cellParsers),
-      readPosition(cells),
-    );
-    if (!recordKind.hasShape && "shape" in values) delete values.shape;
-    warnings.push(...removeFutureTimes(values, fields, now));
+  function readValues(cells, warn) {
+    const values = parseCells(cells, fields, cellParsers);
+    const position = readPosition(cells);
+    if (position) {
+      values.lat = position.lat;
+      values.lng = position.lng;
+      if (recordKind.hasShape && position.shape !== undefined)
+        values.shape = position.shape;
+    }
+    removeFutureTimes(values, warn);
     return validateValues(recordKind.refineValues?.(values) ?? values);
   }
 
@@ -190,7 +183,7 @@ export function readRows(table, settings) {
         throw createRowError(
           `${keyField} identifies a record, so it cannot have a default.`,
         );
-      return readValues(defaultCells);
+      return readValues(defaultCells, noop);
     } catch (error) {
       throw createFieldError("defaults", describeRowError(error, fields));
     }
@@ -198,16 +191,12 @@ export function readRows(table, settings) {
 
   function readRow({ rowNumber, cells }) {
     try {
-      const warnings = [];
-      const values = readValues(cells, warnings);
-      return {
-        rowNumber,
-        values: compactObject(values),
-        warnings: warnings.concat(
-          listNumberWarnings(cells, values, fields, keyFields),
-          listPositionWarnings(values),
-        ),
-      };
+      const row = { rowNumber, values: undefined };
+      const warn = (message) => addRowWarning(row, message);
+      row.values = compactObject(readValues(cells, warn));
+      checkNumbers(cells, row.values, warn);
+      checkPosition(row.values, warn);
+      return row;
     } catch (error) {
       return { rowNumber, problem: describeRowError(error, fields) };
     }

@@ -5,7 +5,7 @@ import {
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import mapValues from "lodash/mapValues.js";
 
-import { memoizeBounded } from "../../utils/memoizeBounded.js";
+import { memoizeForField } from "./memoizeForField.js";
 
 /** Returns a function from a cell's value to the parsed value, or to undefined if it is invalid. */
 function createValueParser(field, fieldSchema) {
@@ -13,7 +13,7 @@ function createValueParser(field, fieldSchema) {
   if (field.type === "timestamp")
     return (timestamp) => (hasSupportedYear(timestamp) ? timestamp : undefined);
   const schema = getFilledSchema(fieldSchema);
-  return memoizeBounded((value) => schema.safeParse(value).data);
+  return memoizeForField(field, (value) => schema.safeParse(value).data);
 }
 
 /**

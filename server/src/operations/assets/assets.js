@@ -139,7 +139,8 @@ function refreshAssetOrders(context, { orgId, id }, changes) {
   refreshOrders(context, "search", seqs);
 }
 
-export function patchAsset(context, actor, id, patch) {
+/** Returns the names of the fields that a newer edit superseded. */
+export function applyAssetPatch(context, actor, id, patch) {
   const { db } = context;
   const { orgId } = actor;
   const record = requireRecord(findAsset(db, orgId, id));
@@ -148,7 +149,7 @@ export function patchAsset(context, actor, id, patch) {
     recordType: "asset",
     record: flattenAttributes({
       ...record,
-      shape: findAssetShape(db, orgId, id),
+      shape: "shape" in patch ? findAssetShape(db, orgId, id) : undefined,
       attributes: { ...blankAttributes, ...record.attributes },
     }),
     patch: buildFlatPatch(db, record, patch),
@@ -160,9 +161,14 @@ export function patchAsset(context, actor, id, patch) {
   if (changes.classId)
     changes.type = findAssetClass(db, orgId, changes.classId).type;
   assertTagUnused(db, orgId, { id, tag: changes.tag });
-  updateAsset(db, orgId, id, changes);
+  updateAsset(db, record, changes);
   refreshAssetOrders(context, record, changes);
-  return { ...findAsset(db, orgId, id), superseded };
+  return superseded;
+}
+
+export function patchAsset(context, actor, id, patch) {
+  const superseded = applyAssetPatch(context, actor, id, patch);
+  return { ...findAsset(context.db, actor.orgId, id), superseded };
 }
 
 /** `expected` maps an asset's id to its expected values. Stale assets are left unchanged and returned in `skipped`. */

@@ -24,6 +24,8 @@ const ASSET_COLUMNS = `
   created_at AS createdAt, updated_at AS updatedAt`;
 const SELECT_ASSET = `SELECT ${ASSET_COLUMNS} FROM assets`;
 
+const SEARCHED_FIELDS = ["name", "tag", "address", "attributes"];
+
 const mapAsset = createRowMapper({
   jsonFields: ["attributes"],
   booleanFields: ["archived"],
@@ -135,25 +137,25 @@ export function getAssetTotals(db, orgId, id) {
   return { workOrderCount, lifetimeCost: toAmount(cents) };
 }
 
+/** Adds `orgId` and `seq` to each of `assets`, and stores them. */
 export function insertAssets(db, orgId, assets) {
   const { seq: firstSeq } = allocateSeq(db, "assets", orgId);
-  const rows = assets.map((asset, index) =>
-    Object.assign({}, asset, {
-      orgId,
-      seq: firstSeq + index,
-      shape: asset.shape ?? undefined,
-    }),
-  );
-  insertRows(db, "assets", rows);
-  insertAssetValues(db, firstSeq, firstSeq + rows.length - 1);
-  for (const row of rows) indexAsset(db, row);
+  assets.forEach((asset, index) => {
+    asset.orgId = orgId;
+    asset.seq = firstSeq + index;
+  });
+  insertRows(db, "assets", assets);
+  insertAssetValues(db, firstSeq, firstSeq + assets.length - 1);
+  for (const asset of assets) indexAsset(db, asset);
 }
 
 export function insertAsset(db, orgId, asset) {
-  insertAssets(db, orgId, [asset]);
+  insertAssets(db, orgId, [{ ...asset }]);
 }
 
-export function updateAsset(db, orgId, id, changes) {
-  updateRow(db, "assets", { orgId, id }, changes);
-  indexAsset(db, findAsset(db, orgId, id));
+/** `asset` is the stored record. */
+export function updateAsset(db, asset, changes) {
+  updateRow(db, "assets", asset, changes);
+  if (SEARCHED_FIELDS.some((fieldName) => fieldName in changes))
+    indexAsset(db, { ...asset, ...changes });
 }

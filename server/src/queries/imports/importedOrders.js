@@ -1,6 +1,6 @@
 /** Work orders as imports see them: `id` and the values of the row that they came from. */
 import { selectPage } from "../../db/pagination.js";
-import { getStatement } from "../../db/statements.js";
+import { getStatement, selectRows } from "../../db/statements.js";
 
 const SELECT_IMPORTED_ORDER =
   "SELECT seq, id, imported_row_json -> 'values' AS valuesJson FROM work_orders";
@@ -13,9 +13,9 @@ function mapImportedOrder({ seq, id, valuesJson }) {
   return { seq, id, ...JSON.parse(valuesJson) };
 }
 
-export function listOrdersByExternalId(db, orgId, externalId) {
-  const sql = `${SELECT_IMPORTED_ORDER} WHERE org_id = ? AND external_id = ?`;
-  return getStatement(db, sql).all(orgId, externalId).map(mapImportedOrder);
+export function listImportedOrdersByIds(db, orgId, ids) {
+  const sql = `${SELECT_IMPORTED_ORDER} WHERE +org_id = ? AND id IN (SELECT value FROM json_each(?))`;
+  return selectRows(db, sql, orgId, JSON.stringify(ids)).map(mapImportedOrder);
 }
 
 export function listImportedOrders(db, orgId, page) {

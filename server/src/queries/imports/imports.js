@@ -1,7 +1,10 @@
+import snakeCase from "lodash/snakeCase.js";
+
 import {
   createRowMapper,
   getStatement,
   insertRow,
+  selectRows,
   updateRow,
 } from "../../db/statements.js";
 import { getLastAuditSeq } from "../recordUsage.js";
@@ -13,11 +16,19 @@ const IMPORT_COLUMNS = `
 
 const mapImport = createRowMapper({ jsonFields: ["undoResult"] });
 
-/** Several records can share a key, because their editors do not require a unique one. */
-export function listIdsByKey(db, orgId, { tableName, keyColumn, key }) {
-  const collation = keyColumn === "employee_id" ? "COLLATE NOCASE" : "";
-  const sql = `SELECT id FROM ${tableName} WHERE org_id = ? AND ${keyColumn} = ? ${collation}`;
-  return getStatement(db, sql).pluck().all(orgId, key);
+/**
+ * `{ keyIndex, id }` for each record that has one of `keys`. Several records can share a key,
+ * because their editors do not require a unique one.
+ */
+export function listKeyMatches(db, orgId, { tableName, keyField, keys }) {
+  const collation = keyField === "employeeId" ? "COLLATE NOCASE" : "";
+  return selectRows(
+    db,
+    `SELECT k.key AS keyIndex, r.id FROM json_each(?) k
+     CROSS JOIN ${tableName} r ON r.org_id = ? AND r.${snakeCase(keyField)} = k.value ${collation}`,
+    JSON.stringify(keys),
+    orgId,
+  );
 }
 
 /** The administrators who can sign in. */

@@ -181,23 +181,21 @@ export function findNextNewIssueId(db, orgId, { urgent, submittedAt, seq }) {
   );
 }
 
-/** Gives the report the organization's next number. */
+/** Adds `orgId`, `seq` and the organization's next `number` to each of `issues`, and stores them. */
 export function insertIssues(db, orgId, issues) {
   const { seq: firstSeq } = allocateSeq(db, "issues", orgId);
   const firstNumber = getNextNumbers(db, orgId).nextIssueNo;
-  const rows = issues.map((issue, index) =>
-    Object.assign({}, issue, {
-      orgId,
-      seq: firstSeq + index,
-      number: firstNumber + index,
-    }),
-  );
-  insertRows(db, "issues", rows);
-  for (const row of rows) indexIssue(db, row);
+  issues.forEach((issue, index) => {
+    issue.orgId = orgId;
+    issue.seq = firstSeq + index;
+    issue.number = firstNumber + index;
+  });
+  insertRows(db, "issues", issues);
+  for (const issue of issues) indexIssue(db, issue);
 }
 
 export function insertIssue(db, orgId, issue) {
-  insertIssues(db, orgId, [issue]);
+  insertIssues(db, orgId, [{ ...issue }]);
 }
 
 export function updateIssue(db, orgId, id, changes) {

@@ -1,5 +1,4 @@
 import { listOrderFields } from "@townkeep/domain/orderFields.js";
-import sortBy from "lodash/sortBy.js";
 
 import { allocateSeq } from "../../db/searchIndex.js";
 import { selectClusters, selectNearby } from "../../db/spatial.js";
@@ -25,7 +24,7 @@ import {
 } from "./orderFieldSql.js";
 import { buildWorkOrderFilter } from "./workOrderFilter.js";
 import { selectWorkOrderKeys } from "./workOrderKeys.js";
-import { indexOrderRange, indexWorkOrder } from "./workOrderSearch.js";
+import { indexOrderRange, indexOrders } from "./workOrderSearch.js";
 
 const STORED_FIELDS = listOrderFields((field, name) => isStoredField(name));
 
@@ -60,13 +59,18 @@ export function findWorkOrder(db, orgId, id) {
   return mapWorkOrder(getStatement(db, sql).get(orgId, id));
 }
 
+/** In the order of `seqs`. */
+export function listWorkOrdersBySeqs(db, seqs) {
+  const sql = `SELECT ${WORK_ORDER_COLUMNS} FROM json_each(?) keys CROSS JOIN work_orders r ON r.seq = keys.value ORDER BY keys.rowid`;
+  return selectRows(db, sql, JSON.stringify(seqs)).map(mapWorkOrder);
+}
+
 /** `query.now` dates the `overdue` filter. */
 export function listWorkOrders(db, orgId, query) {
   // The keys come first, so that a filter that needs sorting sorts index entries, not whole rows.
   const { items: keys, nextCursor } = selectWorkOrderKeys(db, orgId, query);
-  const sql = `SELECT ${WORK_ORDER_COLUMNS} FROM json_each(?) keys CROSS JOIN work_orders r ON r.seq = keys.value ORDER BY keys.rowid`;
-  const rows = selectRows(db, sql, JSON.stringify(keys.map(({ seq }) => seq)));
-  return { items: rows.map(mapWorkOrder), nextCursor };
+  const seqs = keys.map(({ seq }) => seq);
+  return { items: listWorkOrdersBySeqs(db, seqs), nextCursor };
 }
 
 export function listWorkOrderClusters(db, orgId, query) {
@@ -90,26 +94,26 @@ export function listNearbyUnfinishedOrders(db, orgId, position, radiusMeters) {
   );
 }
 
-/** Gives each of `workOrders` the organization's next number. */
+/** Adds `orgId`, `seq`, the organization's next `number` and `districtId` to each of `workOrders`, and stores them. */
 export function insertWorkOrders(db, orgId, workOrders) {
   const { seq: firstSeq } = allocateSeq(db, "work_orders", orgId);
   const firstNumber = getNextNumbers(db, orgId).nextWorkOrderNo;
-  const rows = workOrders.map((workOrder, index) => ({
-    reportedAt: workOrder.createdAt,
-    ...workOrder,
-    districtId: findDistrictIdAt(db, orgId, workOrder),
-    orgId,
-    seq: firstSeq + index,
-    number: firstNumber + index,
-  }));
-  insertRows(db, "work_orders", rows);
-  writeCostLedger(db, firstSeq, rows.at(-1).seq);
-  indexOrderRange(db, firstSeq, rows.at(-1).seq);
+  workOrders.forEach((workOrder, index) => {
+    workOrder.orgId = orgId;
+    workOrder.seq = firstSeq + index;
+    workOrder.number = firstNumber + index;
+    workOrder.districtId = findDistrictIdAt(db, orgId, workOrder);
+  });
+  insertRows(db, "work_orders", workOrders);
+  writeCostLedger(db, firstSeq, workOrders.at(-1).seq);
+  indexOrderRange(db, firstSeq, workOrders.at(-1).seq);
 }
 
 /** Returns the stored record. */
 export function insertWorkOrder(db, orgId, workOrder) {
-  insertWorkOrders(db, orgId, [workOrder]);
+  insertWorkOrders(db, orgId, [
+    { reportedAt: workOrder.createdAt, ...workOrder },
+  ]);
   return findWorkOrder(db, orgId, workOrder.id);
 }
 
@@ -118,21 +122,31 @@ export function updateWorkOrder(db, orgId, id, changes) {
   return updateWorkOrders(db, orgId, [id], changes)[0];
 }
 
-/** Indexes after all the updates and by ascending rowid, because FTS5 would otherwise write a segment for each order. */
+/** Each of `updates` is `{ id, changes }`. The orders share the statements that write their ledgers and search terms. */
+export function applyOrderUpdates(db, orgId, updates) {
+  const seqs = [];
+  const ledgerSeqs = [];
+  for (const { id, changes } of updates) {
+    updateRow(db, "work_orders", { orgId, id }, changes);
+    const isMoved = "lat" in changes || "lng" in changes;
+    if (isMoved) assignOrderDistrict(db, orgId, id);
+    const seq = getOrderSeq(db, orgId, id);
+    seqs.push(seq);
+    if (isMoved || LEDGER_ORDER_FIELDS.some((name) => name in changes))
+      ledgerSeqs.push(seq);
+  }
+  writeOrderLedgers(db, ledgerSeqs);
+  indexOrders(db, seqs);
+}
+
+/** Returns the stored records. */
 export function updateWorkOrders(db, orgId, ids, changes) {
-  for (const id of ids) updateRow(db, "work_orders", { orgId, id }, changes);
-  const changesAny = (fieldNames) => fieldNames.some((name) => name in changes);
-  const isMoved = changesAny(["lat", "lng"]);
-  if (isMoved) for (const id of ids) assignOrderDistrict(db, orgId, id);
-  if (isMoved || changesAny(LEDGER_ORDER_FIELDS))
-    writeOrderLedgers(
-      db,
-      ids.map((id) => getOrderSeq(db, orgId, id)),
-    );
-  const workOrders = ids.map((id) => findWorkOrder(db, orgId, id));
-  for (const workOrder of sortBy(workOrders, "seq"))
-    indexWorkOrder(db, workOrder);
-  return workOrders;
+  applyOrderUpdates(
+    db,
+    orgId,
+    ids.map((id) => ({ id, changes })),
+  );
+  return ids.map((id) => findWorkOrder(db, orgId, id));
 }
 
 /** Rewrites the order's ledger after a change to its records, and returns its total in cents. */
