@@ -36,6 +36,9 @@ export function createContext(services) {
     ...services,
     clock: watchClock(services.clock, handleClockJump),
     ...createWriteQueue(services.db),
+    /** The option of `taskRunner.runTask` that lets a task write. */
+    withWriteLock: (resume) =>
+      context.runExclusive(() => resume(context.clock.now())),
     /** Maps each job whose latest run failed to `{ since }`. */
     jobFailures: new Map(),
   };

@@ -199,7 +199,7 @@ for (const seed of SEEDS) {
           Math.max(...seqs),
         );
 
-      db.exec("BEGIN");
+      db.exec("BEGIN IMMEDIATE");
       db.exec(
         "CREATE VIRTUAL TABLE temp.search_terms USING fts5vocab (main, work_orders_search, instance)",
       );

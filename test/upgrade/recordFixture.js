@@ -12,6 +12,7 @@ import {
   DATABASE_FILE_NAME,
   PHOTOS_DIRECTORY_NAME,
 } from "@townkeep/server/src/dataDirectory.js";
+import { sumPastMonths } from "@townkeep/server/src/jobs/sumPastMonths.js";
 
 import { createTemporaryDirectory } from "../support/temporaryDirectory.js";
 import { createTestClock } from "../support/testClock.js";
@@ -174,6 +175,7 @@ const server = await startTestServer({
   environment: { DATA_DIR: dataDirectory },
 });
 const town = await createFullTown(server, clock);
+await sumPastMonths(server.context);
 const answers = await recordAnswers(server, town);
 assert.deepEqual(
   listEmptyTables(server.context.db),

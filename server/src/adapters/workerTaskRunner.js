@@ -13,7 +13,7 @@ const IDLE_TIMEOUT_MS = 60_000;
 /**
  * Runs long database work in worker threads, so that it never delays other requests. A task is a
  * module whose default export is `(db, input, { throwIfCancelled, runWithWriteLock }) => result`.
- * It is cancelled when the client of the request that started it leaves.
+ * It is cancelled when its `signal` aborts, which by default is when the client of its request leaves.
  */
 export function createWorkerTaskRunner(databasePath) {
   const pool = new Piscina({
@@ -64,25 +64,29 @@ export function createWorkerTaskRunner(databasePath) {
      * A task can write only with `withWriteLock(resume)`, which is called whenever it asks for the lock.
      * That must call `resume(now)` inside `context.runExclusive`, and return its result.
      */
-    async runTask(moduleUrl, input, { isBulk = false, withWriteLock } = {}) {
-      const signal = createRequestSignal();
+    async runTask(moduleUrl, input, options = {}) {
+      const { isBulk, withWriteLock, signal = createRequestSignal() } = options;
       // Shared memory, because a busy worker reads no messages.
       const cancelFlag = new Int32Array(
         new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT),
       );
-      signal.addEventListener("abort", () => Atomics.store(cancelFlag, 0, 1));
+      const cancel = () => Atomics.store(cancelFlag, 0, 1);
+      signal.addEventListener("abort", cancel);
       const job = { moduleUrl: String(moduleUrl), input, cancelFlag };
 
-      function runJob() {
+      async function runJob() {
         signal.throwIfAborted();
         return withWriteLock
           ? runWritingTask(job, withWriteLock)
           : pool.run(job);
       }
       // Bound, so that the write queue checks this request's session and not the previous one's.
-      const { result, apiError } = await (isBulk
+      const outcome = isBulk
         ? bulkQueue.add(AsyncResource.bind(runJob))
-        : runJob());
+        : runJob();
+      const { result, apiError } = await outcome.finally(() =>
+        signal.removeEventListener("abort", cancel),
+      );
       signal.throwIfAborted();
       if (apiError) throw new ApiError(apiError.code, apiError);
       return result;

@@ -15,14 +15,17 @@ const UNDO_UNFINISHED_TASK = new URL(
 const runWithoutWriteCheck = AsyncResource.bind((callback) => callback());
 
 /** The caller's session is checked at the first lock only: a task that has begun to write must finish or clean up. */
-function runWritingTask({ clock, taskRunner, runExclusive }, moduleUrl, input) {
+function runWritingTask(context, moduleUrl, input) {
   let lockCount = 0;
   function withWriteLock(resume) {
-    const runLocked = () => runExclusive(() => resume(clock.now()));
+    const runLocked = () => context.withWriteLock(resume);
     lockCount += 1;
     return lockCount === 1 ? runLocked() : runWithoutWriteCheck(runLocked);
   }
-  return taskRunner.runTask(moduleUrl, input, { isBulk: true, withWriteLock });
+  return context.taskRunner.runTask(moduleUrl, input, {
+    isBulk: true,
+    withWriteLock,
+  });
 }
 
 /** Removes what a kill, or a failure to clean up, has left of any import. */

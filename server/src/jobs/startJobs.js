@@ -11,6 +11,7 @@ import { continueScheduleTasks } from "./continueScheduleTasks.js";
 import { deliverAccountMail, deliverGeneralMail } from "./deliverMail.js";
 import { runNightlyBackup } from "./runNightlyBackup.js";
 import { runSchedules } from "./runSchedules.js";
+import { sumPastMonths } from "./sumPastMonths.js";
 import { sweepExpiredRecords } from "./sweepExpiredRecords.js";
 
 const JOBS = [
@@ -19,6 +20,7 @@ const JOBS = [
   { run: runSchedules, intervalMs: MINUTE_MS },
   { run: continueScheduleTasks, intervalMs: 250 },
   { run: continueOrderRefreshes, intervalMs: 1000 },
+  { run: sumPastMonths, intervalMs: 10_000 },
   { run: recoverImports, intervalMs: MINUTE_MS },
   { run: recordClockReading, intervalMs: CLOCK_READING_INTERVAL_MS },
   { run: sweepExpiredRecords, intervalMs: HOUR_MS },

@@ -99,9 +99,8 @@ export async function runSizedRead(context, { operation, args, isLarge }) {
 
 /** Runs `operation(context, ...args)` in one transaction, and resolves to its result after the commit. */
 export function runSizedWrite(context, { operation, args, isLarge }) {
-  const { clock, runExclusive, runTransaction, taskRunner } = context;
+  const { runTransaction, taskRunner, withWriteLock } = context;
   if (!isLarge) return runTransaction(() => operation(context, ...args));
   const input = { ...buildTaskInput(context, operation, args), isWrite: true };
-  const withWriteLock = (resume) => runExclusive(() => resume(clock.now()));
   return taskRunner.runTask(import.meta.url, input, { withWriteLock });
 }

@@ -17,6 +17,7 @@ import {
   getDurationMs,
   HOUR_MS,
 } from "@townkeep/domain/timeSpans.js";
+import { sumPastMonths } from "@townkeep/server/src/jobs/sumPastMonths.js";
 import { rebuildCostLedger } from "@townkeep/server/src/queries/costs/costLedger.js";
 import * as fc from "fast-check";
 import groupRecords from "lodash/groupBy.js";
@@ -57,6 +58,7 @@ const SEED = 20260131;
 // The window holds two month ends and the spring clock changes.
 const WINDOW_START = "2026-02-20T00:00:00.000Z";
 const WINDOW_DAY_COUNT = 45;
+const AFTER_MARCH = "2026-04-02T00:00:00.000Z";
 const TIME_ZONES = [
   "America/New_York",
   "Asia/Kathmandu",
@@ -66,7 +68,6 @@ const TIME_ZONES = [
 
 const POSITIONS = [TEST_POSITION, EAST_POSITION, { lat: 1, lng: 1 }];
 
-// With and without response, because a report then reads other orders from their lines.
 const REPORT_CHOICES = Object.keys(GROUPING_LABELS).flatMap((groupBy) => [
   { groupBy, measures: "cost,quantity" },
   { groupBy, measures: "cost,quantity,response" },
@@ -87,6 +88,7 @@ const stepArbitrary = fc.record({
     ...["moveEntry", "moveUse", "deleteEntry", "deleteUse", "invoice", "void"],
     ...["cancel", "changeTimeZone", "reclassifyAsset", "redistrict", "movePin"],
     ...["createOrder", "complete", "complete", "reopen", "invoice"],
+    "sumMonths",
   ),
   orderIndex: fc.nat(99),
   recordIndex: fc.nat(99),
@@ -214,6 +216,7 @@ async function applyStep(
       ),
     changeTimeZone: () =>
       setTimeZone(admin, pickByIndex(TIME_ZONES, recordIndex)),
+    sumMonths: () => sumPastMonths(server.context),
     void: () => admin.post(`/invoices/${invoices.shift()?.id}/void`),
   };
   // A step that breaks a rule, or names a missing record, must leave the totals intact too.
@@ -229,7 +232,8 @@ async function createOrderWithUnbilledWork(admin) {
   return order;
 }
 
-async function createHistory(timeZone, steps) {
+/** The past months are summed before `finalSteps`, which outdate the sums of some. */
+async function createHistory(timeZone, steps, finalSteps) {
   clock.set(WINDOW_START);
   const admin = await createAdmin(server, { timeZone, hourlyRate: 28.15 });
   const member = await admin.post("/members", {
@@ -266,6 +270,11 @@ async function createHistory(timeZone, steps) {
   };
   for (const step of steps) await applyStep(town, step);
   town.orders.push(await createOrderWithUnbilledWork(admin));
+  await setTimeZone(admin, timeZone);
+  if (clock.now() < AFTER_MARCH) clock.set(AFTER_MARCH);
+  clock.advance(DAY_MS);
+  await sumPastMonths(server.context);
+  for (const step of finalSteps) await applyStep(town, step);
   await setTimeZone(admin, timeZone);
   return {
     admin,
@@ -384,6 +393,7 @@ before(async () => {
     const { admin, orders } = await createHistory(
       timeZone,
       sample(stepArbitrary, 140),
+      sample(stepArbitrary, index % 2 === 0 ? 0 : 3),
     );
     const filterName = REPORT_FILTER_NAMES[index + 1];
     const ranges = [
@@ -391,7 +401,7 @@ before(async () => {
       { from: "2026-03-01", to: "2026-03-01" },
       { from: "2026-02-25", to: "2026-04-01", category: "road" },
       {
-        from: "2026-03-05",
+        from: "2026-03-01",
         to: "2026-03-31",
         [filterName]:
           orders.findLast((order) => order[filterName])?.[filterName] ?? "",
@@ -449,12 +459,12 @@ test("each order's stored totals equal the cost of its records", () => {
 test("the ledger equals one that is written afresh", () => {
   const { db } = server.context;
   const readLedger = () =>
-    ["cost_lines", "cost_subtotals"].map((tableName) =>
+    ["cost_lines", "ledger_orders", "cost_subtotals"].map((tableName) =>
       db.prepare(`SELECT * FROM ${tableName}`).all(),
     );
   const storedLedger = readLedger();
 
-  db.exec("BEGIN");
+  db.exec("BEGIN IMMEDIATE");
   rebuildCostLedger(db, () => {});
   const rebuiltLedger = readLedger();
   db.exec("ROLLBACK");

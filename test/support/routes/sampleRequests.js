@@ -163,7 +163,7 @@ export async function sendRequest(server, { token }, request) {
 /** Like sendRequest, but undoes the request's writes, whose transactions nest as savepoints. */
 export async function sendAndRollBack(server, client, request) {
   const { db } = server.context;
-  db.exec("BEGIN");
+  db.exec("BEGIN IMMEDIATE");
   try {
     return await sendRequest(server, client, request);
   } finally {

@@ -1,18 +1,16 @@
-/** Writes the cost ledger: `cost_lines`, their `cost_subtotals`, and each order's own totals. */
+/** Writes the cost ledger: `cost_lines`, `ledger_orders`, `cost_subtotals`, and each order's own totals. */
 import chunk from "lodash/chunk.js";
-import map from "lodash/map.js";
 
 import { getOrgSeq } from "../../db/searchIndex.js";
 import { getStatement } from "../../db/statements.js";
-import { getOrderFieldSql } from "../workOrders/orderFieldSql.js";
 import { COST_CENTS, INSERT_LINES } from "./costLineSql.js";
 import {
-  buildKeyLookup,
-  getKeyColumn,
   INSERT_KEYS,
+  KEY_COLUMNS,
   REPORTED_FIELD_NAMES,
 } from "./ledgerKeys.js";
-import { buildSumLines, SUBTOTAL_VALUES } from "./subtotalSql.js";
+import { INSERT_ORDERS, REVISE_MONTHS } from "./ledgerOrderSql.js";
+import { buildSumLines, SCOPES, SUBTOTAL_VALUES } from "./subtotalSql.js";
 
 const REBUILD_BATCH_SIZE = 10_000;
 
@@ -28,33 +26,22 @@ export const LEDGER_ORDER_FIELDS = [
 ];
 
 const IN_SEQ_RANGE = "work_order_seq BETWEEN @firstSeq AND @lastSeq";
-const SELECT_LINES = `SELECT * FROM cost_lines WHERE ${IN_SEQ_RANGE}`;
 
-/** The columns that are the same in all subtotals of the order `r`, and their values. */
-const ORDER_VALUES = {
-  org_seq: "@orgSeq",
-  work_order_seq: "r.seq",
-  first_date: "(SELECT min(date) FROM cost_lines WHERE work_order_seq = r.seq)",
-  last_date: "(SELECT max(date) FROM cost_lines WHERE work_order_seq = r.seq)",
-  last_work_date:
-    "(SELECT max(date) FROM cost_lines WHERE work_order_seq = r.seq AND counts_order)",
-  ...Object.fromEntries(
-    REPORTED_FIELD_NAMES.map((name) => [
-      getKeyColumn(name),
-      `coalesce(${buildKeyLookup(name, getOrderFieldSql(name))}, 0)`,
-    ]),
-  ),
-};
-const ORDER_COLUMNS = Object.keys(ORDER_VALUES).join(", ");
-const SELECT_ORDERS = `SELECT ${map(ORDER_VALUES, (sql, column) => `${sql} AS ${column}`).join(", ")} FROM work_orders r`;
-const SELECT_ORDER_SUBTOTALS = `SELECT ${ORDER_COLUMNS} FROM cost_subtotals WHERE scope = 'order'`;
+const ORDER_COLUMNS = `work_order_seq, first_date, last_date, ${KEY_COLUMNS.join(", ")}`;
+const MONTH_SEQ =
+  "(SELECT seq FROM ledger_months WHERE org_seq = @orgSeq AND start_date = date(last_date, 'start of month'))";
 
-function buildInsertSubtotals(scope, ordersSql) {
+function buildDeleteSubtotals(scope) {
   return `
-    INSERT INTO cost_subtotals (scope, scope_key, ${ORDER_COLUMNS}, ${SUBTOTAL_VALUES})
-    SELECT '${scope}', scope_key, ${ORDER_COLUMNS}, ${SUBTOTAL_VALUES}
-    FROM (${buildSumLines(scope, SELECT_LINES, "work_order_seq")})
-    CROSS JOIN (${ordersSql}) USING (work_order_seq)`;
+    DELETE FROM cost_subtotals WHERE scope = '${scope}' AND (month_seq, first_date, work_order_seq) IN (
+      SELECT ${MONTH_SEQ}, first_date, work_order_seq FROM ledger_orders WHERE ${IN_SEQ_RANGE})`;
+}
+
+function buildInsertSubtotals(scope) {
+  return `
+    INSERT INTO cost_subtotals (month_seq, scope, scope_key, ${ORDER_COLUMNS}, ${SUBTOTAL_VALUES})
+    SELECT ${MONTH_SEQ}, '${scope}', scope_key, ${ORDER_COLUMNS}, ${SUBTOTAL_VALUES}
+    FROM (${buildSumLines(scope, IN_SEQ_RANGE)})`;
 }
 
 const UPDATE_ORDER_TOTALS = `
@@ -67,13 +54,16 @@ const UPDATE_ORDER_TOTALS = `
     AND (cost_total_cents, work_orders.unbilled_cents) <> (totals.cost_cents, totals.unbilled_cents)`;
 
 const WRITE_STATEMENTS = [
+  // Once for the months of the former dates, and once for those of the new dates.
+  REVISE_MONTHS,
+  ...SCOPES.map(buildDeleteSubtotals),
   `DELETE FROM cost_lines WHERE ${IN_SEQ_RANGE}`,
-  `DELETE FROM cost_subtotals WHERE ${IN_SEQ_RANGE}`,
-  INSERT_LINES,
+  `DELETE FROM ledger_orders WHERE ${IN_SEQ_RANGE}`,
   INSERT_KEYS,
-  buildInsertSubtotals("order", SELECT_ORDERS),
-  buildInsertSubtotals("month", SELECT_ORDER_SUBTOTALS),
-  buildInsertSubtotals("assignee", SELECT_ORDER_SUBTOTALS),
+  INSERT_LINES,
+  INSERT_ORDERS,
+  REVISE_MONTHS,
+  ...SCOPES.map(buildInsertSubtotals),
   UPDATE_ORDER_TOTALS,
 ];
 

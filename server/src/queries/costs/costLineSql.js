@@ -2,6 +2,8 @@
 import { COST_KINDS } from "@townkeep/domain/orderCost.js";
 import snakeCase from "lodash/snakeCase.js";
 
+import { buildAssigneeKey } from "./ledgerKeys.js";
+
 /** The ledger's column for one of COST_KINDS: `labor_cents` for `laborCost`. */
 export function getCentsColumn({ field }) {
   return snakeCase(field).replace(/_cost$/, "_cents");
@@ -11,16 +13,12 @@ function buildEpochMs(timestampSql) {
   return `CAST(round(unixepoch(${timestampSql}, 'subsec') * 1000) AS INTEGER)`;
 }
 
-function buildLocalDate(timestampSql) {
+export function buildLocalDate(timestampSql) {
   return `date(local_unixepoch(unixepoch(${timestampSql}), @timeZone), 'unixepoch')`;
 }
 
 export const CENTS_COLUMNS = COST_KINDS.map(getCentsColumn);
 export const COST_CENTS = CENTS_COLUMNS.join(" + ");
-
-// An imported order can end before it begins. Like a cancelled one, it has no response figures.
-const IS_COMPLETED =
-  "w.status = 'completed' AND w.finished_at >= w.reported_at";
 
 /** The value of each column that a source leaves out. */
 const LINE_DEFAULTS = {
@@ -28,13 +26,10 @@ const LINE_DEFAULTS = {
   work_order_seq: "w.seq",
   record_seq: 0,
   assignee_key: "NULL",
-  counts_order: 1,
   unbilled: 0,
   ...Object.fromEntries(CENTS_COLUMNS.map((column) => [column, 0])),
   labor_ms: 0,
   quantity: "NULL",
-  on_time: "NULL",
-  response_seconds: "NULL",
 };
 
 /**
@@ -48,7 +43,7 @@ const LINE_SOURCES = [
     tableName: "log_entries",
     record_type: "'entry'",
     date: buildLocalDate("x.start_at"),
-    assignee_key: "x.member_id",
+    assignee_key: buildAssigneeKey("x.member_id"),
     labor_cents: "x.labor_cents",
     materials_cents: "x.materials_cents",
     quantity: "x.quantity",
@@ -58,14 +53,14 @@ const LINE_SOURCES = [
     tableName: "equipment_uses",
     record_type: "'use'",
     date: buildLocalDate("x.start_at"),
-    assignee_key: "'equipment'",
+    assignee_key: buildAssigneeKey("'equipment'"),
     equipment_cents: "x.cost_cents",
   },
   {
     tableName: "outside_costs",
     record_type: "'outside'",
     date: "x.date",
-    assignee_key: "'outside'",
+    assignee_key: buildAssigneeKey("'outside'"),
     outside_cents: "x.amount_cents",
   },
   {
@@ -73,7 +68,7 @@ const LINE_SOURCES = [
     condition: "w.imported",
     record_type: "'imported'",
     date: buildLocalDate("w.imported_row_json ->> 'costedAt'"),
-    assignee_key: "'imported'",
+    assignee_key: buildAssigneeKey("'imported'"),
     quantity: "w.imported_row_json ->> 'quantity'",
     labor_ms: "w.imported_row_json ->> 'laborMs'",
     ...Object.fromEntries(
@@ -82,21 +77,6 @@ const LINE_SOURCES = [
         `coalesce(w.imported_row_json ->> '$.cents.${kind.field}', 0)`,
       ]),
     ),
-  },
-  {
-    condition: IS_COMPLETED,
-    record_type: "'completion'",
-    date: buildLocalDate("w.finished_at"),
-    counts_order: 0,
-    response_seconds: "unixepoch(w.finished_at) - unixepoch(w.reported_at)",
-  },
-  {
-    // Reports leave out an 'openTarget' until its date is past.
-    condition: `w.target_date IS NOT NULL AND (w.finished_at IS NULL OR ${IS_COMPLETED})`,
-    record_type: "iif(w.finished_at IS NULL, 'openTarget', 'target')",
-    date: "w.target_date",
-    counts_order: 0,
-    on_time: `iif(w.finished_at IS NULL, 0, ${buildLocalDate("w.finished_at")} <= w.target_date)`,
   },
 ];
 

@@ -1,6 +1,6 @@
 /**
- * A subtotal has a key column for each order field by which reports group or filter. A key is an
- * integer, which SQLite reads and sorts faster than an id: 0 for null, an asset's `seq`, and for any
+ * The ledger has a key for each assignee, and for each order field by which reports group or filter. A key
+ * is an integer, which SQLite reads and sorts faster than an id: 0 for null, an asset's `seq`, and for any
  * other value its `number` in `ledger_keys`.
  */
 import { listOrderFields } from "@townkeep/domain/orderFields.js";
@@ -27,12 +27,24 @@ export function buildKeyLookup(fieldName, valueSql) {
     : `(SELECT number FROM ledger_keys WHERE field_value = ${valueSql})`;
 }
 
+export function buildAssigneeKey(valueSql) {
+  return buildKeyLookup("assigneeId", valueSql);
+}
+
+export const KEY_COLUMNS = REPORTED_FIELD_NAMES.map(getKeyColumn);
+
 const NUMBERED_FIELDS = REPORTED_FIELD_NAMES.filter(
   (name) => name !== "assetId",
 ).map(getOrderFieldSql);
 
+const IN_SEQ_RANGE = "r.seq BETWEEN @firstSeq AND @lastSeq";
+
 /** Numbers the new values of the orders from `@firstSeq` to `@lastSeq`. */
 export const INSERT_KEYS = `
   INSERT OR IGNORE INTO ledger_keys (field_value)
-  SELECT field.value FROM work_orders r CROSS JOIN json_each(json_array(${NUMBERED_FIELDS.join(", ")})) field
-  WHERE r.seq BETWEEN @firstSeq AND @lastSeq AND field.value IS NOT NULL`;
+  SELECT field.value FROM (
+    SELECT json_array(${NUMBERED_FIELDS.join(", ")}) AS values_json FROM work_orders r WHERE ${IN_SEQ_RANGE}
+    UNION SELECT r.assignee_ids_json FROM work_orders r WHERE ${IN_SEQ_RANGE}
+  ) CROSS JOIN json_each(values_json) field WHERE field.value IS NOT NULL
+  UNION ALL
+  SELECT x.member_id FROM work_orders r CROSS JOIN log_entries x ON x.work_order_id = r.id WHERE ${IN_SEQ_RANGE}`;

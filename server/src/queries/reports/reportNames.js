@@ -29,13 +29,12 @@ function buildSelectKeysAndNames(groupBy) {
       ASSET_NAME,
       "LEFT JOIN assets a ON a.seq = g.value",
     );
-  if (groupBy in FIELDS_BY_GROUPING)
-    return buildSelect(
-      "k.field_value",
-      buildRowName(groupBy, "k.field_value"),
-      "LEFT JOIN ledger_keys k ON k.number = g.value",
-    );
-  return buildSelect("g.value", buildRowName(groupBy, "g.value"));
+  if (groupBy === "month") return buildSelect("g.value", "NULL");
+  return buildSelect(
+    "k.field_value",
+    buildRowName(groupBy, "k.field_value"),
+    "LEFT JOIN ledger_keys k ON k.number = g.value",
+  );
 }
 
 export function assignKeysAndNames(db, groupBy, groups) {

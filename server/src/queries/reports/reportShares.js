@@ -1,29 +1,29 @@
 /**
- * The SQL of a report's "shares": what each order contributes in the report's dates. An order whose
- * lines all lie inside them is read as its stored subtotals. One that crosses a boundary is summed from its lines.
+ * The SQL of a report's "shares": what each order contributes in the report's dates. A "work" share has
+ * its costs, hours and quantity. A "response" share is its completion or its target date.
  */
-import { addDays } from "@townkeep/domain/calendar.js";
-import {
-  FIELDS_BY_GROUPING,
-  hasReportMeasure,
-} from "@townkeep/domain/reporting.js";
-import union from "lodash/union.js";
-import without from "lodash/without.js";
+import { FIELDS_BY_GROUPING } from "@townkeep/domain/reporting.js";
 
 import { buildKeyLookup, getKeyColumn, ORG_SEQ } from "../costs/ledgerKeys.js";
-import { buildSumLines } from "../costs/subtotalSql.js";
+import {
+  ASSIGNEE_KEY,
+  buildSumLines,
+  JOIN_ASSIGNEES,
+} from "../costs/subtotalSql.js";
 import {
   buildOrderFieldFilter,
   listFilteredFields,
 } from "../workOrders/orderFieldSql.js";
 
-const IS_INSIDE =
-  "s.first_date >= @from AND s.last_work_date <= @to AND s.last_date <= @maxLastDate";
+/** Whether the report reads the `monthly_sums` of the month `m`. The shares then omit what those include. */
+export const IS_SUMMED_MONTH = `(@readsMonthlySums AND m.summed_revision = m.revision
+  AND m.start_date >= @from AND m.end_date <= @to AND m.end_date < @today)`;
 
-// Without response figures, an order may be completed or due after the report's dates. This only bounds the scan.
-const SCANNED_LATER_DAYS = 60;
+// An order that begins later than this begins in a month that has no day before the report's dates.
+const PARTIAL_MONTH_END =
+  "date(@from, '-1 day', 'start of month', '+1 month', '-1 day')";
 
-/** The `scope` of the subtotals that a grouping reads, and their column that identifies its rows. */
+/** The `scope` of the subtotals that a grouping reads, and the shares' column that identifies its rows. */
 export function describeGrouping(groupBy) {
   const field = FIELDS_BY_GROUPING[groupBy];
   return field
@@ -31,21 +31,9 @@ export function describeGrouping(groupBy) {
     : { scope: groupBy, groupColumn: "scope_key" };
 }
 
-// Seeks from each stored key to the next, so that the dates are a range scan within each key.
-function buildScopeCondition(scope) {
-  if (scope === "order") return "s.scope = 'order' AND s.scope_key = ''";
-  return `s.scope = '${scope}' AND s.scope_key IN (
-    WITH RECURSIVE keys (key) AS (
-      SELECT ''
-      UNION ALL
-      SELECT (SELECT min(scope_key) FROM cost_subtotals WHERE org_seq = ${ORG_SEQ} AND scope = '${scope}' AND scope_key > key)
-      FROM keys WHERE key IS NOT NULL
-    ) SELECT key FROM keys)`;
-}
-
 function buildFilter(query) {
   return [
-    `s.org_seq = ${ORG_SEQ}`,
+    `m.org_seq = ${ORG_SEQ} AND m.end_date >= @from`,
     ...listFilteredFields(query).map(
       ({ name }) =>
         `s.${getKeyColumn(name)} = ${buildKeyLookup(name, `@${name}`)}`,
@@ -53,47 +41,50 @@ function buildFilter(query) {
   ].join(" AND ");
 }
 
-/** Two statements that share no order. They are grouped faster apart than together. */
-export function buildShareParts({ scope, groupColumn }, query) {
-  const orderColumns = without(
-    union(["last_date", "work_order_seq", "work_type_key"], [groupColumn]),
-    "scope_key",
-  ).join(", ");
-  const lastDate = hasReportMeasure(query, "response")
-    ? "s.last_date"
-    : "s.last_work_date";
-  const boundaryOrders = `
-    SELECT ${orderColumns} FROM cost_subtotals s
-    WHERE ${buildScopeCondition("order")} AND s.last_date >= @from AND NOT (${IS_INSIDE})
-      AND s.first_date <= @to AND ${lastDate} >= @from AND ${buildFilter(query)}`;
-  const boundaryLines = `
-    SELECT * FROM boundary_orders CROSS JOIN cost_lines l USING (work_order_seq)
-    WHERE l.date BETWEEN @from AND @to AND (l.record_type <> 'openTarget' OR l.date <= @lastPastDate)`;
+function buildSubtotalSource(scope, query) {
+  return `ledger_months m CROSS JOIN cost_subtotals s ON s.month_seq = m.seq AND s.scope = '${scope}'
+    WHERE ${buildFilter(query)}`;
+}
+
+/**
+ * Two statements that share no order: the stored subtotals of the orders whose lines all lie inside the
+ * report's dates, and new subtotals of those that cross a boundary.
+ */
+export function buildWorkShares(query) {
+  const { scope } = describeGrouping(query.groupBy);
   return [
-    `SELECT * FROM cost_subtotals s
-     WHERE ${buildScopeCondition(scope)} AND ${buildFilter(query)}
-       AND s.last_date >= @from AND ${IS_INSIDE}`,
-    // By assignee the lines are read twice, and SQLite evaluates a WITH clause once.
-    `WITH boundary_orders AS (${boundaryOrders}) ${buildSumLines(scope, boundaryLines, orderColumns)}`,
+    `SELECT s.* FROM ${buildSubtotalSource(scope, query)} AND m.start_date <= @to AND s.last_date <= @to
+       AND s.first_date BETWEEN @from AND iif(${IS_SUMMED_MONTH}, ${PARTIAL_MONTH_END}, @to)`,
+    `WITH boundary_orders AS MATERIALIZED (
+       SELECT work_order_seq FROM ${buildSubtotalSource("order", query)}
+         AND s.first_date <= iif(m.end_date > @to, @to, @from) AND s.last_date >= @from
+         AND (s.first_date < @from OR s.last_date > @to)
+     ) ${buildSumLines(scope, "work_order_seq IN boundary_orders AND date BETWEEN @from AND @to")}`,
   ];
 }
 
-/** Counts the orders that the shares count, in one scan. */
-export function buildOrderCount(query) {
-  return `SELECT count(*) FROM cost_subtotals s
-    WHERE ${buildScopeCondition("order")} AND ${buildFilter(query)} AND s.last_date >= @from
-      AND ((${IS_INSIDE}) OR (s.first_date <= @to AND EXISTS (
-        SELECT 1 FROM cost_lines l
-        WHERE l.work_order_seq = s.work_order_seq AND l.date BETWEEN @from AND @to AND l.counts_order)))`;
+export function buildResponseShares(query) {
+  const isByAssignee = query.groupBy === "assignee";
+  const buildSelect = (dateColumn, figures) => `
+    SELECT s.*, ${isByAssignee ? ASSIGNEE_KEY : "substr(m.start_date, 1, 7)"} AS scope_key, ${figures}
+    FROM ledger_months m CROSS JOIN ledger_orders s ON s.org_seq = m.org_seq
+      AND s.${dateColumn} BETWEEN max(m.start_date, @from) AND min(m.end_date, @to)
+    ${isByAssignee ? JOIN_ASSIGNEES : ""}
+    WHERE ${buildFilter(query)} AND m.start_date <= @to AND NOT ${IS_SUMMED_MONTH}`;
+  return [
+    buildSelect(
+      "completed_date",
+      "s.response_seconds AS seconds, NULL AS on_time",
+    ),
+    // An unfinished order is late only once its target date is past.
+    `${buildSelect("target_date", "NULL AS seconds, coalesce(s.completed_date <= s.target_date, 0) AS on_time")}
+       AND (s.completed_date IS NOT NULL OR s.target_date < @today)`,
+  ];
 }
 
-/** The parameters of the statements above. An unfinished order is late only once `today` is past its target date. */
+/** The parameters of the statements above, with which they select every share. */
 export function buildShareParams(orgId, query) {
   const { from, to, today } = query;
-  const lastPastDate = to < today ? to : addDays(today, -1);
-  const maxLastDate = hasReportMeasure(query, "response")
-    ? lastPastDate
-    : addDays(to, SCANNED_LATER_DAYS);
   const { params } = buildOrderFieldFilter(query);
-  return { ...params, orgId, from, to, lastPastDate, maxLastDate };
+  return { ...params, orgId, from, to, today, readsMonthlySums: 0 };
 }

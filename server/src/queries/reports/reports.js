@@ -1,7 +1,6 @@
 /** Chooses the rows of a report, and lists the orders behind one. */
 import {
   apportionHundredths,
-  FIELDS_BY_GROUPING,
   hasReportMeasure,
   splitIntoMonths,
 } from "@townkeep/domain/reporting.js";
@@ -20,15 +19,10 @@ import {
 } from "./reportNames.js";
 import {
   buildShareParams,
-  buildShareParts,
+  buildWorkShares,
   describeGrouping,
 } from "./reportShares.js";
-import {
-  addGroupSums,
-  createSums,
-  listGroupSums,
-  selectDistinctSums,
-} from "./reportSums.js";
+import { createSums, sumGroups } from "./reportSums.js";
 
 /** Sets `hourHundredths` on each of `shares`, so that they add up to `totalHundredths`, and returns that. */
 function assignHours(shares, totalHundredths) {
@@ -54,8 +48,7 @@ function hasRow({ count, dueCount, responseSeconds }, query) {
  */
 export function sumReport(db, { id: orgId }, query, requiredKeys = []) {
   const { groupBy } = query;
-  const groupSums = listGroupSums(db, orgId, query);
-  const total = addGroupSums(query, groupSums);
+  const { groups: groupSums, total } = sumGroups(db, orgId, query);
   assignKeysAndNames(db, groupBy, groupSums);
   const monthKeys =
     groupBy === "month" ? map(splitIntoMonths(query), "month") : [];
@@ -71,26 +64,18 @@ export function sumReport(db, { id: orgId }, query, requiredKeys = []) {
 
   if (hasReportMeasure(query, "quantity"))
     assignUnits(db, orgId, [...groups, total]);
-  if (groupBy in FIELDS_BY_GROUPING) return { groups, total };
-  const hasQuantity = total.unit !== undefined;
-  return {
-    groups,
-    total: {
-      ...total,
-      ...selectDistinctSums(db, orgId, query, { hasQuantity }),
-    },
-  };
+  return { groups, total };
 }
 
 /** Selects the `seq`, cents and `labor_ms` of each order that the row `@groupKey` counts. */
 function buildRowShares(query) {
   const grouping = describeGrouping(query.groupBy);
-  return buildShareParts(grouping, query)
+  return buildWorkShares(query)
     .map(
       (
         shares,
       ) => `SELECT work_order_seq AS seq, ${CENTS_COLUMNS.join(", ")}, labor_ms
-                   FROM (${shares}) WHERE ${grouping.groupColumn} = @groupKey AND counts_order`,
+                   FROM (${shares}) WHERE ${grouping.groupColumn} = @groupKey`,
     )
     .join(" UNION ALL ");
 }
