@@ -143,6 +143,20 @@ test("reopening an order recalls its mail", async () => {
   assert.deepEqual(await takeRecipients(), []);
 });
 
+test("a waiting mail goes to the corrected address", async () => {
+  const reporterContact = "helen.park@mail.example";
+  const { id } = await createAndDecideIssue("reject", { reason: "Private" });
+  await admin.patch(`/issues/${id}`, { reporterContact });
+  assert.deepEqual(await takeRecipients(), [reporterContact]);
+});
+
+test("a correction after delivery sends nothing", async () => {
+  const { id } = await createAndDecideIssue("reject", { reason: "Private" });
+  await takeAllMail();
+  await admin.patch(`/issues/${id}`, { reporterContact: "park@mail.example" });
+  assert.deepEqual(await takeRecipients(), []);
+});
+
 test("an outcome that was delivered is not mailed again", async () => {
   const { id } = await createAndDecideIssue("reject", { reason: "Private" });
   await takeAllMail();

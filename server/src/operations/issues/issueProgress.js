@@ -74,20 +74,24 @@ function mailOutcome(context, issue, recordId) {
   });
 }
 
+/** Returns the recalled mails. */
 function recallOutdatedMail(context, { orgId, id }, outcomeRecordId) {
   const { db } = context;
-  for (const { recordId, mailSeq } of deleteUnsentOutcomeMails(
-    db,
-    orgId,
-    id,
-    outcomeRecordId,
-  )) {
+  const mails = deleteUnsentOutcomeMails(db, orgId, id, outcomeRecordId);
+  for (const { recordId, mailSeq } of mails) {
     deleteQueuedMail(db, mailSeq);
     if (findWorkOrder(db, orgId, recordId)?.status !== "completed") continue;
     // The recalled mail may also have stood for the same person's other report.
     for (const other of listAllLinkedIssues(db, orgId, recordId))
       mailOutcome(context, other, recordId);
   }
+  return mails;
+}
+
+/** Replaces the unsent outcome mail of a corrected `issue`, which may have had the wrong recipient. */
+export function recomposeOutcomeMail(context, issue) {
+  for (const { recordId } of recallOutdatedMail(context, issue, null))
+    mailOutcome(context, issue, recordId);
 }
 
 /** The id of the rejected report or completed order that the reporter is to hear about, or null. */

@@ -17,6 +17,7 @@ import {
 } from "../../queries/issues/issues.js";
 import { clampTimestampToNow } from "../../utils/timestamps.js";
 import { sendIssueAlerts } from "./issueAlerts.js";
+import { recomposeOutcomeMail } from "./issueProgress.js";
 import { linkOwnUploads } from "../media.js";
 import { refreshReportedAt } from "../planning/orderTypes.js";
 import { createOnce } from "../shared/createOnce.js";
@@ -111,6 +112,8 @@ export function patchIssue(context, actor, id, { addPhotoKeys, ...patch }) {
   const issue = findIssue(db, orgId, id);
   if (changes.submittedAt && issue.workOrderId)
     refreshReportedAt(context, orgId, issue.workOrderId);
+  if (CORRECTABLE_FIELD_NAMES.some((name) => name in changes))
+    recomposeOutcomeMail(context, issue);
   if (changes.urgent) sendIssueAlerts(context, actor, issue);
   return { ...issue, superseded };
 }
