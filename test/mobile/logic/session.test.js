@@ -50,7 +50,7 @@ describe("on a shared phone", () => {
     const otherValues = [
       ...device.storage.values,
       ...device.storage.cacheValues,
-    ].filter(([key]) => !/:(outbox:|member:|signOut:|clockOffset)/.test(key));
+    ].filter(([key]) => !/:(outbox:|member:|signOut:|clock)/.test(key));
     expect(otherValues.map(([, json]) => JSON.parse(json))).toEqual([
       {
         serverUrl: "https://town.example",

@@ -18,6 +18,7 @@ import {
   admin,
   createAssignment,
   launchApp,
+  setAppTime,
   setConnected,
 } from "../support/app";
 import { createPickerResult, native } from "../support/nativeModules";
@@ -164,7 +165,7 @@ describe("the log form", () => {
   test("takes a night shift that has not begun as last night's", async () => {
     const [workOrder] = await launchWithStops({ Plowing: [] });
     setConnected(false);
-    jest.setSystemTime(Date.parse("2026-01-13T07:30:00-05:00"));
+    setAppTime("2026-01-13T07:30:00-05:00");
     await openLogForm("Plowing");
     await press(/Exact times/);
     await pickDateTime("Start time", "2001-01-15T22:00");

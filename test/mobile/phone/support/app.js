@@ -149,6 +149,11 @@ export function killApp() {
   jest.clearAllTimers();
 }
 
+/** Sets the app's clock, as a response does. The next response sets it again. */
+export function setAppTime(timestamp) {
+  runtime.clock.synchronize(timestamp, Date.now());
+}
+
 export function setConnected(isConnected) {
   const state = { isConnected, isInternetReachable: isConnected };
   api.switches.isOffline = !isConnected;
