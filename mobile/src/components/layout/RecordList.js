@@ -70,6 +70,7 @@ const RecordListItem = memo(function RecordListItem({
  * @param {object[]} [props.columns] See TableRow. An `isOptional` column needs a full-width window.
  * @param {object} [props.selection] From useSelection; needs `getItemLabel(item)`.
  * @param {{ name, select }} [props.sort] Lets the heading of a column with a `sortName` select it.
+ * @param {number} [props.initialCardCount] The cards that fill a phone's screen below `header`.
  */
 export default function RecordList({
   list,
@@ -81,6 +82,7 @@ export default function RecordList({
   selection,
   getItemLabel,
   sort,
+  initialCardCount = 6,
 }) {
   const { query, items } = list;
   const isWide = useIsWide();
@@ -167,7 +169,7 @@ export default function RecordList({
       ListFooterComponent={renderFooter()}
       onEndReached={handleEndReached}
       onEndReachedThreshold={1.5}
-      initialNumToRender={tableColumns ? 15 : 6}
+      initialNumToRender={tableColumns ? 15 : initialCardCount}
       maxToRenderPerBatch={tableColumns ? 10 : 4}
       windowSize={5}
       keyboardShouldPersistTaps="handled"

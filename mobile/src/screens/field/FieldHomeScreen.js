@@ -126,6 +126,7 @@ export default function FieldHomeScreen() {
           items: [...homeSort.sortOrders(unfinishedOrders), ...finishedOrders],
         }}
         header={header}
+        initialCardCount={2}
         empty={
           <EmptyCard
             icon="construct-outline"
