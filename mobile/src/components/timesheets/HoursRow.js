@@ -1,4 +1,3 @@
-import { StyleSheet } from "react-native";
 import {
   buildLine,
   convertToHours,
@@ -10,7 +9,7 @@ import { getWorkOrderName, joinFacts } from "../../utils/text";
 import { formatHours, getCodeLabel } from "../../utils/timesheets";
 import SyncTag from "../outbox/SyncTag";
 import ListRow from "../ui/ListRow";
-import Stack from "../ui/Stack";
+import Row from "../ui/Row";
 import Tag from "../ui/Tag";
 import Typography from "../ui/Typography";
 
@@ -52,16 +51,16 @@ export default function HoursRow({ record, onOpen }) {
       {...rowProps}
       onPress={route ? () => onOpen(...route) : undefined}
       trailing={
-        <Stack gap="xs" style={styles.trailing}>
-          <Typography variant="strong">{formatHours(hours)} h</Typography>
-          {record.overlaps ? <Tag label="Overlap" tone="red" /> : null}
-          <SyncTag syncState={record.syncState} />
-        </Stack>
+        <Typography variant="strong">{formatHours(hours)} h</Typography>
+      }
+      tags={
+        Boolean(record.overlaps || record.syncState) && (
+          <Row gap="xs" wrap>
+            {record.overlaps ? <Tag label="Overlap" tone="red" /> : null}
+            <SyncTag syncState={record.syncState} />
+          </Row>
+        )
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  trailing: { alignItems: "flex-end" },
-});

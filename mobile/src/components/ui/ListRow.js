@@ -7,7 +7,7 @@ import IconTile from "./IconTile";
 import Touchable from "./Touchable";
 import Typography from "./Typography";
 
-/** An icon or `leading` element, up to three lines, and a `trailing` element. A button with `onPress`. */
+/** An icon or `leading` element, up to three lines above any `tags`, and a `trailing` element. A button with `onPress`. */
 export default function ListRow({
   icon,
   tone,
@@ -15,6 +15,7 @@ export default function ListRow({
   overline,
   title,
   subtitle,
+  tags,
   trailing,
   numberOfLines,
   onPress,
@@ -35,6 +36,7 @@ export default function ListRow({
             {subtitle}
           </Typography>
         ) : null}
+        {tags}
       </View>
       {trailing}
     </>

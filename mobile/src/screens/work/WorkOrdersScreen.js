@@ -25,6 +25,7 @@ import {
   useAssignedWorkOrders,
   useWorkOrderList,
 } from "../../hooks/workOrders/useWorkOrders";
+import { searchWorkOrders } from "../../utils/workOrders/searchWorkOrders";
 import {
   FILTER_NAMES,
   NO_FILTERS,
@@ -56,8 +57,15 @@ export default function WorkOrdersScreen({ navigation, route }) {
   const serverList = useWorkOrderList(listQuery, { enabled: !isMap });
   const storedList = useAssignedWorkOrders();
   const usesStoredList =
-    !isOffice && !isFiltered && serverList.query.error?.isNetworkError;
-  const list = usesStoredList ? storedList : serverList;
+    !isOffice &&
+    FILTER_NAMES.every((name) => !filters[name]) &&
+    serverList.query.error?.isNetworkError;
+  const list = usesStoredList
+    ? {
+        ...storedList,
+        items: searchWorkOrders(storedList.items, filters.q ?? ""),
+      }
+    : serverList;
   const selection = useSelection(list.items);
 
   const addAction = isOffice

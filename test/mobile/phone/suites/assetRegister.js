@@ -145,7 +145,7 @@ describe("asset register in the office", () => {
       const light = await createAsset(admin);
       await openScreen(admin);
       await press("More actions");
-      await press("Select");
+      await press("Select several");
       await press(`Select ${light.name}`);
       await press("Change class");
       await press("Class: No class");

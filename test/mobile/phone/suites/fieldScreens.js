@@ -1,3 +1,5 @@
+import { screen } from "@testing-library/react-native";
+
 import {
   fillFields,
   findLabeled,
@@ -12,6 +14,7 @@ import {
   createAssignment,
   killApp,
   launchApp,
+  setConnected,
 } from "../support/app";
 import { createPickerResult, DENIED, native } from "../support/nativeModules";
 import { testScreen } from "../support/testScreen";
@@ -19,6 +22,7 @@ import { testScreen } from "../support/testScreen";
 const {
   allocateEquipment,
   createEquipment,
+  createWorkOrder,
   getWorkOrder,
   logWork,
   TEST_POSITION,
@@ -203,4 +207,16 @@ describe("field screens", () => {
     await press("Save report");
     await expectSavedIssue({ text: "Lamp 12 is out" });
   });
+});
+
+test("with no signal, a search finds the stored orders that match", async () => {
+  const { worker } = await createAssignment({ title: "Clear the culvert" });
+  await createWorkOrder(admin, { title: "Mow the green", assignees: [worker] });
+  await launchApp({ client: worker });
+  await findText(/Ready to work offline/);
+  killApp();
+  setConnected(false);
+  await launchApp({ path: "work-orders?q=culvert" });
+  await findText("Clear the culvert");
+  expect(screen.queryAllByText("Mow the green").length).toBe(0);
 });

@@ -101,7 +101,7 @@ export default function AssetsScreen({ navigation, route }) {
 
   const selectAction = !isWide &&
     !isMap && {
-      label: "Select",
+      label: "Select several",
       icon: "checkbox-outline",
       onPress: selection.begin,
     };
