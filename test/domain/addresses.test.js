@@ -92,3 +92,14 @@ test("a search with a house number excludes an address without one", () => {
 test("a landmark is found beside its street address", () => {
   assertFound("Riverside Park, 14 Elm St", "riverside park");
 });
+
+test("two addresses on one street each have the key of their own house number", () => {
+  assert.deepEqual(["14 Elm St", "16 Elm St"].map(listAddressKeys), [
+    ["elm", "14 elm"],
+    ["elm", "16 elm"],
+  ]);
+});
+
+test("a number that names a street is not indexed as a house number", () => {
+  assert.deepEqual(listAddressKeys("5 Avenue"), ["5"]);
+});

@@ -3,9 +3,9 @@
  * Each organization has its own terms and its own range of `seq` values, so a small one never
  * pays for a large one's rows.
  */
+import { memoizeBounded } from "@townkeep/domain/memoizeBounded.js";
 import { normalizeSearchText } from "@townkeep/domain/searchText.js";
 
-import { memoizeBounded } from "../utils/memoizeBounded.js";
 import { getStatement, selectRows } from "./statements.js";
 
 const SEQ_RANGE_SIZE = 2 ** 32;
@@ -14,16 +14,17 @@ const NAMESPACE_LENGTH = 4;
 // The underscores keep a tag apart from every word that a user can type. It is as long as the
 // longest indexed prefix, so that all tags share one entry in each prefix index.
 const TAG_PREFIX = "_filter_tag_";
+// The lookahead skips ASCII words and the single spaces between them, which need no change.
+const WORD_SEPARATOR = /(?! ?[a-z0-9])[^\p{Letter}\p{Number}\p{Mark}]+/gu;
 const MAX_SORTED_MATCHES = 1000;
 const MAX_DEFERRED_ENTRIES = 5000;
 const REBUILD_BATCH_SIZE = 20_000;
 
 const deferredEntriesByConnection = new WeakMap();
 
-function extractWords(text) {
-  return (
-    normalizeSearchText(text).match(/[\p{Letter}\p{Number}\p{Mark}]+/gu) ?? []
-  );
+/** The words of `text`, with one space between them. */
+function normalizeWords(text) {
+  return normalizeSearchText(text).replace(WORD_SEPARATOR, " ").trim();
 }
 
 /** The `seq` of the organization whose range holds a record's `seq`. */
@@ -72,28 +73,31 @@ export function allocateSeq(db, tableName, orgId) {
 
 const getInsertSql = memoizeBounded(
   (tableName) =>
-    `INSERT OR REPLACE INTO ${tableName}_search (rowid, terms) VALUES (?, ?)`,
+    `INSERT OR REPLACE INTO ${tableName}_search (rowid, terms) VALUES (?, replace(?, ' ', ' ' || ?))`,
 );
 
-/** Writes the last entry of each record, by ascending `seq`. */
+/** Writes the last entry of each record, by ascending `seq`. An entry's `text` has a space before each term. */
 function writeEntries(db, entries) {
   entries.sort((first, second) => first.seq - second.seq);
   entries.forEach(({ tableName, seq, text }, index) => {
     const next = entries[index + 1];
     if (next?.seq !== seq || next.tableName !== tableName)
-      getStatement(db, getInsertSql(tableName)).run(BigInt(seq), text);
+      getStatement(db, getInsertSql(tableName)).run(
+        BigInt(seq),
+        text,
+        getNamespace(seq),
+      );
   });
 }
 
 /** `tags` are `[fieldName, values]` pairs, which let the index intersect filters as well as words. */
 export function indexRecord(db, tableName, seq, { texts, tags = [] }) {
-  const separator = ` ${getNamespace(seq)}`;
-  const terms = extractWords(texts.join(" "));
+  const words = normalizeWords(texts.join(" "));
+  const terms = words ? ["", words] : [""];
   for (const [fieldName, values] of tags) {
     for (const value of values) terms.push(toTagTerm(fieldName, value));
   }
-  const text = terms.length > 0 ? separator + terms.join(separator) : "";
-  const entry = { tableName, seq, text };
+  const entry = { tableName, seq, text: terms.join(" ") };
   const deferredEntries = deferredEntriesByConnection.get(db);
   if (!deferredEntries) writeEntries(db, [entry]);
   else if (deferredEntries.push(entry) >= MAX_DEFERRED_ENTRIES)
@@ -158,9 +162,10 @@ export function buildMatchParams(db, orgId, text, tags = []) {
   const namespace = getNamespace(seqRange.minSeq);
   const quoteTerm = (term) => `"${namespace}${term}"`;
 
-  const wordTerms = extractWords(text ?? "").map(
-    (word) => `${quoteTerm(word)}*`,
-  );
+  const wordTerms = normalizeWords(text ?? "")
+    .split(" ")
+    .filter(Boolean)
+    .map((word) => `${quoteTerm(word)}*`);
   // Text made only of punctuation matches nothing, rather than everything.
   if (text && wordTerms.length === 0) wordTerms.push(quoteTerm(""));
   const tagTerms = tags.map(

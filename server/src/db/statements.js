@@ -1,8 +1,8 @@
 /** The few helpers over better-sqlite3 that every query module uses. */
+import { memoizeBounded } from "@townkeep/domain/memoizeBounded.js";
 import chunk from "lodash/chunk.js";
+import mapValues from "lodash/mapValues.js";
 import snakeCase from "lodash/snakeCase.js";
-
-import { memoizeBounded } from "../utils/memoizeBounded.js";
 
 // Combinations of filters and of edited fields make far more statements than memory should hold.
 const MAX_CACHED_STATEMENTS = 500;
@@ -87,13 +87,16 @@ export function createRowMapper({ jsonFields = [], booleanFields = [] }) {
   };
 }
 
-function runInsert(db, tableName, records) {
-  const columns = listColumns(records[0]);
-  const placeholders = `(${columns.map(() => "?").join(", ")})`;
+function runInsert(db, tableName, records, sharedValues = {}) {
+  const columns = [...listColumns(records[0]), ...listColumns(sharedValues)];
+  const placeholders = [
+    ...listDefinedFields(records[0]).map(() => "?"),
+    ...listDefinedFields(sharedValues).map((name) => `@${name}`),
+  ].join(", ");
   return getStatement(
     db,
-    `INSERT INTO ${tableName} (${columns.join(", ")}) VALUES ${records.map(() => placeholders).join(", ")}`,
-  ).run(...listColumnValues(records));
+    `INSERT INTO ${tableName} (${columns.join(", ")}) VALUES ${records.map(() => `(${placeholders})`).join(", ")}`,
+  ).run(...listColumnValues(records), mapValues(sharedValues, toColumnValue));
 }
 
 /** Inserts `record`, whose camelCase keys name the columns, and returns the new rowid. */
@@ -102,13 +105,16 @@ export function insertRow(db, tableName, record) {
 }
 
 /**
- * insertRow for each of `records`, in order. They must all define the same fields. Rows that share a
- * statement open and journal each index once.
+ * insertRow for each of `records`, in order. They must all define the same fields, and each row also gets
+ * `sharedValues`. Rows that share a statement bind those once, and open and journal each index once.
  */
-export function insertRows(db, tableName, records) {
+export function insertRows(db, tableName, records, sharedValues) {
   for (const batch of chunk(records, ROWS_PER_INSERT)) {
-    if (batch.length === ROWS_PER_INSERT) runInsert(db, tableName, batch);
-    else for (const record of batch) insertRow(db, tableName, record);
+    if (batch.length === ROWS_PER_INSERT)
+      runInsert(db, tableName, batch, sharedValues);
+    else
+      for (const record of batch)
+        runInsert(db, tableName, [record], sharedValues);
   }
 }
 

@@ -1,16 +1,34 @@
-import { getStatement, insertRow } from "../db/statements.js";
+import { getStatement } from "../db/statements.js";
 
 export function insertAuditEntry(
   db,
   orgId,
-  { before = null, after = null, ...entry },
+  {
+    actorId,
+    at,
+    recordType,
+    recordId,
+    workOrderId = null,
+    action,
+    before = null,
+    after = null,
+  },
 ) {
-  insertRow(db, "audit_log", {
-    ...entry,
+  getStatement(
+    db,
+    `INSERT INTO audit_log (org_id, actor_id, at, record_type, record_id, work_order_id, action, before_json, after_json)
+     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
+  ).run(
     orgId,
-    beforeJson: JSON.stringify(before),
-    afterJson: JSON.stringify(after),
-  });
+    actorId,
+    at,
+    recordType,
+    recordId,
+    workOrderId,
+    action,
+    JSON.stringify(before),
+    JSON.stringify(after),
+  );
 }
 
 /** Oldest first. */

@@ -20,9 +20,9 @@ import round from "lodash/round.js";
 import sum from "lodash/sum.js";
 import uniq from "lodash/uniq.js";
 
-import { recordAudit } from "../../operations/shared/recordAudit.js";
 import { createWorkType } from "../../operations/planning/workTypes.js";
 import { findAssetByTag } from "../../queries/assets/assets.js";
+import { insertAuditEntry } from "../../queries/auditLog.js";
 import {
   listImportedOrdersByIds,
   listStaffNames,
@@ -196,8 +196,7 @@ export function createImportedOrders(
   });
 }
 
-function recordOrderChange(context, actor, before, after) {
-  const { db, clock } = context;
+function recordOrderChange({ db, clock }, actor, before, after) {
   const { orgId, id } = before;
   for (const memberId of before.assigneeIds) {
     if (!after.assigneeIds.includes(memberId))
@@ -207,7 +206,10 @@ function recordOrderChange(context, actor, before, after) {
     (name) => !isEqual(before[name], after[name]),
   );
   if (isEmpty(changedNames)) return;
-  recordAudit(context, actor, {
+  // Not recordAudit, which would move the order's `updatedAt` again.
+  insertAuditEntry(db, orgId, {
+    actorId: actor.id,
+    at: clock.now(),
     recordType: "workOrder",
     recordId: id,
     workOrderId: id,

@@ -1,10 +1,10 @@
 /** Translates the distinct values of a status, role, class or similar column to ours. */
 import { createFieldError } from "@townkeep/domain/errors.js";
 import { formatNumber } from "@townkeep/domain/format.js";
+import { memoizeBounded } from "@townkeep/domain/memoizeBounded.js";
 import orderBy from "lodash/orderBy.js";
 import uniq from "lodash/uniq.js";
 
-import { memoizeBounded } from "../../utils/memoizeBounded.js";
 import { MissingOptionError, quoteCell } from "../errors.js";
 import { listWords, toSlug } from "./cells.js";
 

@@ -21,6 +21,7 @@ const WORD_TYPES = ["text", "identifier", "choice", "recordName"];
 
 // Excel shows a long number as 1.01004E+11, and saves it to CSV that way.
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d\d$/i;
+const WHOLE_NUMBER = /^\d+$/;
 const RATE_UNITS =
   /^[A-Z]{3}(?![A-Za-z])|(?<![A-Za-z])[A-Z]{3}\b|(\/ ?|per )(hour|hr|h)$/g;
 const FORMULA_ERROR =
@@ -173,13 +174,19 @@ export function createCellParsers(
     ...createDateParsers(listCellsOfTypes(DATE_TYPES), settings),
   };
 
+  function chooseDecimalMark(cells) {
+    // No mark changes a whole number, so the other columns need not be read.
+    if (cells.every((cell) => WHOLE_NUMBER.test(cell))) return ".";
+    return findDecimalMark(cells) ?? getFileDecimalMark();
+  }
+
   function chooseParser(field, fieldName) {
     if (isChoiceField(field))
       return createChoiceParser(field, valueLists[fieldName]);
     if (NUMBER_TYPES.includes(field.type))
       return createNumberParser(
         field,
-        findDecimalMark(listDistinctCells(fieldName)) ?? getFileDecimalMark(),
+        chooseDecimalMark(listDistinctCells(fieldName)),
       );
     if (field.type === "choice")
       return createSpellingParser([

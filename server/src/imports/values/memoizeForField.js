@@ -1,4 +1,4 @@
-import { memoizeBounded } from "../../utils/memoizeBounded.js";
+import { memoizeBounded } from "@townkeep/domain/memoizeBounded.js";
 
 // Their values seldom repeat, and parsing one costs no more than looking it up.
 const UNCACHED_TYPES = ["text", "email", "identifier", "urls", "position"];

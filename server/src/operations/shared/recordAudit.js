@@ -37,6 +37,6 @@ function touchAffectedOrders(context, orgId, entry, now) {
 export function recordAudit(context, actor, entry) {
   const { db, clock } = context;
   const now = clock.now();
-  insertAuditEntry(db, actor.orgId, { ...entry, actorId: actor.id, at: now });
+  insertAuditEntry(db, actor.orgId, { actorId: actor.id, at: now, ...entry });
   touchAffectedOrders(context, actor.orgId, entry, now);
 }
