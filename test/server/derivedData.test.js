@@ -178,6 +178,16 @@ for (const seed of SEEDS) {
       );
     });
 
+    test("no order is due before its day's earliest due date", () => {
+      assert.deepEqual(
+        selectRows(
+          `SELECT number FROM work_orders w JOIN work_order_days d ON d.org_id = w.org_id AND utc_date = date(created_at)
+           WHERE due_date < min_due_date`,
+        ),
+        [],
+      );
+    });
+
     test("the stored totals by status equal those of the orders", () => {
       assert.deepEqual(
         selectRows(

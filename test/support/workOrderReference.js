@@ -35,6 +35,7 @@ const PREDICATES = {
   assigneeId: (order, id) => order.assigneeIds.includes(id),
   assetId: (order, id) => order.assetId === id,
   scheduleId: (order, id) => order.scheduleId === id,
+  projectId: (order, id) => order.projectId === id,
   workTypeId: (order, id) => order.workTypeId === id,
   from: (order, date, { timeZone }) =>
     getLocalDate(order.createdAt, timeZone) >= date,

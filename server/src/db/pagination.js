@@ -27,28 +27,19 @@ export function decodeCursor(cursor, keyCount) {
 }
 
 /**
- * Reads one keyset page as `{ items, nextCursor }`.
+ * Reads the first `count` rows whose sort key values follow `after`, if that is given.
  * `conditions` are SQL fragments with named `params`; falsy entries are skipped.
  * `sortKeys` maps selected fields to their SQL expressions, and must identify a row uniquely.
  */
-export function selectPage(
+export function selectRowsAfter(
   db,
-  {
-    select,
-    conditions,
-    params,
-    sortKeys,
-    descending = false,
-    mapRow = (row) => row,
-  },
-  { limit, cursor },
+  { select, conditions, params, sortKeys, descending = false },
+  { after, count },
 ) {
-  const pageSize = limit ?? DEFAULT_PAGE_SIZE;
   const sortExpressions = Object.values(sortKeys);
   const clauses = conditions.filter(Boolean);
-  const keyValues = cursor ? decodeCursor(cursor, sortExpressions.length) : [];
-  if (cursor) {
-    const placeholders = keyValues.map(() => "?");
+  if (after) {
+    const placeholders = after.map(() => "?");
     // First in the list, so that SQLite seeks by the cursor rather than by a wider bound.
     clauses.unshift(
       `(${sortExpressions.join(", ")}) ${descending ? "<" : ">"} (${placeholders.join(", ")})`,
@@ -60,14 +51,30 @@ export function selectPage(
 
   // The unary plus stops SQLite from planning the statement again for each bound limit.
   const sql = `${select} WHERE ${clauses.join(" AND ")} ORDER BY ${ordering.join(", ")} LIMIT +?`;
-  const rows = selectRows(db, sql, params, ...keyValues, pageSize + 1);
+  return selectRows(db, sql, params, ...(after ?? []), count);
+}
 
-  const pageRows = rows.slice(0, pageSize);
+/** One keyset page of the rows of `readRows({ after, count })`, which are sorted by `keyFields`. */
+export function buildPage(readRows, keyFields, { limit, cursor }) {
+  const pageSize = limit ?? DEFAULT_PAGE_SIZE;
+  const rows = readRows({
+    after: cursor ? decodeCursor(cursor, keyFields.length) : null,
+    count: pageSize + 1,
+  });
+  const items = rows.slice(0, pageSize);
   const nextCursor =
     rows.length > pageSize
-      ? encodeCursor(
-          Object.keys(sortKeys).map((field) => pageRows.at(-1)[field]),
-        )
+      ? encodeCursor(keyFields.map((field) => items.at(-1)[field]))
       : null;
-  return { items: pageRows.map(mapRow), nextCursor };
+  return { items, nextCursor };
+}
+
+/** Reads one keyset page of a query of selectRowsAfter, as `{ items, nextCursor }`. */
+export function selectPage(db, { mapRow = (row) => row, ...query }, paging) {
+  const { items, nextCursor } = buildPage(
+    (range) => selectRowsAfter(db, query, range),
+    Object.keys(query.sortKeys),
+    paging,
+  );
+  return { items: items.map(mapRow), nextCursor };
 }

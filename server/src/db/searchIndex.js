@@ -16,7 +16,7 @@ const NAMESPACE_LENGTH = 4;
 const TAG_PREFIX = "_filter_tag_";
 // The lookahead skips ASCII words and the single spaces between them, which need no change.
 const WORD_SEPARATOR = /(?! ?[a-z0-9])[^\p{Letter}\p{Number}\p{Mark}]+/gu;
-const MAX_SORTED_MATCHES = 1000;
+export const MAX_SORTED_MATCHES = 1000;
 const MAX_DEFERRED_ENTRIES = 5000;
 const REBUILD_BATCH_SIZE = 20_000;
 
@@ -192,20 +192,10 @@ export function hasFewMatches(db, tableName, params) {
   return !getStatement(db, sql).get(params);
 }
 
-/**
- * `{ from, condition, params }` for the rows of the table (aliased `r`) that match `text`, if any,
- * or one of `alternatives`, each with the `text` and `tags` of buildMatchParams.
- */
-export function buildTextFilter(db, tableName, orgId, text, alternatives = []) {
+/** `{ from, condition, params }` for the rows of the table (aliased `r`) that match the `params` of buildMatchParams. */
+export function buildMatchFilter(db, tableName, params) {
   const from = `${tableName} r`;
-  if (!text) return { from };
-  const match = [{ text }, ...alternatives]
-    .map(
-      (search) =>
-        `(${buildMatchParams(db, orgId, search.text, search.tags).match})`,
-    )
-    .join(" OR ");
-  const params = { ...getSeqRange(db, orgId), match };
+  if (!params.match) return { from };
   const condition = `r.seq IN (${buildMatchSubquery(tableName)})`;
   // NOT INDEXED leaves only the lookup by seq, and the unary plus rules that lookup out.
   return hasFewMatches(db, tableName, params)

@@ -26,7 +26,7 @@ import { presentWorkOrders } from "../presenters/workOrders.js";
 import { listAssets } from "../queries/assets/assets.js";
 import { listEquipment } from "../queries/equipment.js";
 import { listInvoices } from "../queries/invoices/invoices.js";
-import { listIssues } from "../queries/issues/issues.js";
+import { listIssues } from "../queries/issues/issueLists.js";
 import { listMembers } from "../queries/accounts/members.js";
 import { isStoredField } from "../queries/workOrders/orderFieldSql.js";
 import { listWorkOrders } from "../queries/workOrders/workOrders.js";

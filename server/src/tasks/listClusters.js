@@ -1,5 +1,5 @@
 import { listAssetClusters } from "../queries/assets/assets.js";
-import { listIssueClusters } from "../queries/issues/issues.js";
+import { listIssueClusters } from "../queries/issues/issueLists.js";
 import { listWorkOrderClusters } from "../queries/workOrders/workOrders.js";
 
 const QUERIES_BY_LAYER = {

@@ -48,7 +48,10 @@ const random = seedrandom("work order list");
 const choose = (values) => values[Math.floor(random() * values.length)];
 
 /** Inserted directly, because this many requests would take seconds. */
-function insertRandomOrders(indexes, { assetId, scheduleId, workTypeId }) {
+function insertRandomOrders(
+  indexes,
+  { assetId, projectId, scheduleId, workTypeId },
+) {
   const [workerId, colleagueId] = [
     town.worker.member.id,
     town.colleague.member.id,
@@ -65,11 +68,13 @@ function insertRandomOrders(indexes, { assetId, scheduleId, workTypeId }) {
       description: choose(["", "Bring cones.", "Beside the school gate"]),
       address: choose([null, "12 Elm Street", "7 Elmwood Road"]),
       category: choose(Object.keys(CATEGORY_LABELS)),
-      priority: choose(Object.keys(PRIORITY_LABELS)),
+      // Mostly one priority, so that its matches too are more than the server sorts in memory.
+      priority: choose(["normal", choose(Object.keys(PRIORITY_LABELS))]),
       status,
       lat: 42 + random(),
       lng: -73 + random(),
       assetId: choose([null, null, assetId]),
+      projectId: choose([null, null, projectId]),
       scheduleId: choose([null, null, scheduleId]),
       workTypeId: index % 20 === 0 ? null : workTypeId,
       assigneeIds: choose([
@@ -80,6 +85,7 @@ function insertRandomOrders(indexes, { assetId, scheduleId, workTypeId }) {
       ]),
       dueDate: choose([
         null,
+        addDays(createdAt.slice(0, 10), choose([-3, 2, 10])),
         addDays(CALENDAR.today, choose([-9, -1, 0, 1, 6])),
       ]),
       finishedAt: ["completed", "cancelled"].includes(status)
@@ -126,12 +132,14 @@ before(async () => {
     name: "Upkeep",
     category: "road",
   });
+  const project = await town.admin.post("/projects", { name: "Flood" });
   // In batches, so that the client can drop its idle connections before the server resets them.
   for (const indexes of chunk(times(ORDER_COUNT), 50)) {
     await server.context.runTransaction(() =>
       orders.push(
         ...insertRandomOrders(indexes, {
           assetId: asset.id,
+          projectId: project.id,
           scheduleId: schedule.id,
           workTypeId: workType.id,
         }),
@@ -150,6 +158,7 @@ before(async () => {
     category: ["road", "common_space"],
     assigneeId: [town.worker.member.id, town.colleague.member.id],
     assetId: [asset.id],
+    projectId: [project.id],
     scheduleId: [schedule.id],
     workTypeId: [workType.id],
     from: ["2026-03-08", "2026-02-10"],
@@ -231,6 +240,9 @@ for (const sort of ["newest", "priority", "dueDate"]) {
         { sort, status: "completed", category: "road" },
         3,
       ));
+
+    test("neither skips nor repeats a match of a common word between pages", () =>
+      assertListMatchesReference(town.admin, { sort, q: "repair" }, 30));
   });
 }
 

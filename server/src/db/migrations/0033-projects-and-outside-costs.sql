@@ -14,7 +14,9 @@ CREATE INDEX projects_by_creation ON projects (org_id, created_at, id);
 
 ALTER TABLE work_orders ADD COLUMN project_id TEXT REFERENCES projects (id);
 
-CREATE INDEX work_orders_by_project ON work_orders (project_id, status, cost_total_cents) WHERE project_id IS NOT NULL;
+-- Holds what a project's totals and its sorted lists need, so that neither reads the rows.
+CREATE INDEX work_orders_by_project ON work_orders (project_id, status, cost_total_cents, org_id, priority_key, due_date_key)
+  WHERE project_id IS NOT NULL;
 
 ALTER TABLE organizations ADD COLUMN fringe_pct REAL;
 ALTER TABLE organizations ADD COLUMN overtime_fringe_pct REAL;

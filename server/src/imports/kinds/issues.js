@@ -9,9 +9,9 @@ import { mergePatch } from "../../operations/shared/mergePatch.js";
 import {
   findIssue,
   insertIssues,
-  listIssues,
   updateIssue,
 } from "../../queries/issues/issues.js";
+import { listIssues } from "../../queries/issues/issueLists.js";
 import { insertRecordIds } from "../../queries/recordIds.js";
 import { createMissingFieldError, createRowError } from "../errors.js";
 import {

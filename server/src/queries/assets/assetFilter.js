@@ -5,7 +5,7 @@ import {
 import { getAttributeSchema } from "@townkeep/domain/schemas/assetAttributes.js";
 import compact from "lodash/compact.js";
 
-import { buildTextFilter } from "../../db/searchIndex.js";
+import { buildMatchFilter, buildMatchParams } from "../../db/searchIndex.js";
 import { buildBoundsCondition } from "../../db/spatial.js";
 import { getStatement } from "../../db/statements.js";
 import { findAssetClass, listAllAssetClasses } from "./assetClasses.js";
@@ -61,7 +61,11 @@ function findFewCandidates(db, query, params) {
 /** `{ from, conditions, params, sortKeys }` for the assets (aliased `r`) that `query` selects. */
 export function buildAssetFilter(db, orgId, query) {
   const { type, classId, condition, attribute, replaceBy, bbox } = query;
-  const textFilter = buildTextFilter(db, "assets", orgId, query.q);
+  const textFilter = buildMatchFilter(
+    db,
+    "assets",
+    buildMatchParams(db, orgId, query.q),
+  );
   const params = {
     orgId,
     type,

@@ -8,7 +8,11 @@ import {
 import { parseOrderNumber } from "@townkeep/domain/searchText.js";
 
 import { buildAddressTag } from "../../db/addressIndex.js";
-import { buildTextFilter, indexRecord } from "../../db/searchIndex.js";
+import {
+  buildMatchParams,
+  getSeqRange,
+  indexRecord,
+} from "../../db/searchIndex.js";
 
 const IDENTIFYING_FIELDS = ["externalId", "clientReportId", "reporterContact"];
 
@@ -34,21 +38,23 @@ export function indexIssue(db, issue) {
   });
 }
 
-/** buildTextFilter for reports. */
-export function buildIssueTextFilter(db, orgId, text) {
-  if (!text) return buildTextFilter(db, "issues", orgId);
+/** buildMatchParams for reports, which `text` also finds by number, by phone and without its punctuation. */
+export function buildIssueMatchParams(db, orgId, text) {
+  if (!text) return buildMatchParams(db, orgId);
   const number = parseOrderNumber(text);
   const phoneKeys = listPhoneSearchKeys(text);
   const plainText = removePunctuation(text).trim();
-  return buildTextFilter(
-    db,
-    "issues",
-    orgId,
-    text,
-    [
-      plainText && plainText !== text && { text: plainText },
-      number && { tags: [["number", [number]]] },
-      phoneKeys.length > 0 && { tags: [["phone", phoneKeys]] },
-    ].filter(Boolean),
-  );
+  const match = [
+    { text },
+    plainText && plainText !== text && { text: plainText },
+    number && { tags: [["number", [number]]] },
+    phoneKeys.length > 0 && { tags: [["phone", phoneKeys]] },
+  ]
+    .filter(Boolean)
+    .map(
+      (search) =>
+        `(${buildMatchParams(db, orgId, search.text, search.tags).match})`,
+    )
+    .join(" OR ");
+  return { ...getSeqRange(db, orgId), match };
 }

@@ -1,24 +1,14 @@
 import { getBoundsAround } from "@townkeep/domain/geo.js";
 
-import { selectNumberFirstPage } from "../../db/numberFirstPage.js";
-import { selectPage } from "../../db/pagination.js";
 import { allocateSeq, rebuildSearchIndex } from "../../db/searchIndex.js";
-import {
-  buildBoundsCondition,
-  selectClusters,
-  selectNearby,
-} from "../../db/spatial.js";
+import { buildBoundsCondition, selectNearby } from "../../db/spatial.js";
 import {
   createRowMapper,
   getStatement,
   insertRows,
   updateRow,
 } from "../../db/statements.js";
-import {
-  buildIssueTextFilter,
-  indexIssue,
-  SEARCHED_FIELDS,
-} from "./issueSearch.js";
+import { indexIssue, SEARCHED_FIELDS } from "./issueSearch.js";
 import { getNextNumbers } from "../nextNumbers.js";
 
 export const ISSUE_COLUMNS = `
@@ -48,29 +38,6 @@ export const mapIssue = createRowMapper({
   booleanFields: ["urgent"],
 });
 
-function buildIssueFilter(db, orgId, query) {
-  const { state, notFixed, q, bbox, number, excludedNumber } = query;
-  const { from, condition, params } = buildIssueTextFilter(
-    db,
-    orgId,
-    number ? null : q,
-  );
-  return {
-    from,
-    conditions: [
-      "org_id = @orgId",
-      state && "state = @state",
-      notFixed && "not_fixed_at IS NOT NULL",
-      notFixed === false && "not_fixed_at IS NULL",
-      number && "number = @number",
-      excludedNumber && "number <> @excludedNumber",
-      bbox && buildBoundsCondition(bbox),
-      condition,
-    ],
-    params: { orgId, state, number, excludedNumber, ...params, ...bbox },
-  };
-}
-
 export function rebuildIssueSearch(db, onProgress) {
   const indexRow = (row) => indexIssue(db, mapIssue(row));
   rebuildSearchIndex(
@@ -94,47 +61,6 @@ export function findConvertedOrderId(db, orgId, issueId) {
   const sql =
     "SELECT id FROM work_orders INDEXED BY work_orders_by_source_issue WHERE org_id = ? AND source_issue_id = ?";
   return getStatement(db, sql).pluck().get(orgId, issueId);
-}
-
-function selectIssuePage(db, orgId, query) {
-  const filter = buildIssueFilter(db, orgId, query);
-  const select = `SELECT ${ISSUE_COLUMNS} FROM ${filter.from}`;
-  const sortKeys = {
-    inboxRank: "inbox_rank",
-    submittedAt: "submitted_at",
-    seq: "seq",
-  };
-  return selectPage(
-    db,
-    {
-      select,
-      ...filter,
-      sortKeys,
-      descending: true,
-      mapRow: mapIssue,
-    },
-    query,
-  );
-}
-
-/** The report whose number is `query.q` first, then urgent new reports, then the newest. */
-export function listIssues(db, orgId, query) {
-  return selectNumberFirstPage(query, (pageQuery) =>
-    selectIssuePage(db, orgId, pageQuery),
-  );
-}
-
-export function listIssueClusters(db, orgId, query) {
-  const filter = buildIssueFilter(db, orgId, query);
-  return selectClusters(
-    db,
-    {
-      tableName: "issues",
-      labelColumn: "address",
-      ...filter,
-    },
-    query,
-  );
 }
 
 export function listAllLinkedIssues(db, orgId, workOrderId) {

@@ -13,10 +13,19 @@ import { buildBoundsCondition } from "../../db/spatial.js";
 import { getStatement } from "../../db/statements.js";
 import { buildOrderFieldFilter, listFilteredFields } from "./orderFieldSql.js";
 import { findOrganization } from "../accounts/organizations.js";
+import {
+  buildPartitionTag,
+  FINISHED_PARTITION,
+  isFinishedPartition,
+  UNFINISHED_PARTITION,
+} from "./orderPartitions.js";
 import { chooseAccessPath, isNewestFirst } from "./workOrderAccessPaths.js";
 
-// The first character of priority_key for a completed or cancelled order.
-const FINISHED_KEY_PREFIX = "1";
+/** Selects the rows of work_order_days within a filter's creation dates. */
+export const CREATION_DAYS =
+  "org_id = @orgId AND utc_date BETWEEN substr(@createdFrom, 1, 10) AND substr(@createdBefore, 1, 10)";
+
+const ALL_CREATION_TIMES = { createdFrom: "0000", createdBefore: "9999" };
 
 function impliesUnfinished(query) {
   return (
@@ -34,16 +43,38 @@ function describeStatuses(query) {
   };
 }
 
-function getTags(query) {
-  const status =
-    query.status ?? (impliesUnfinished(query) && UNFINISHED_STATUSES);
-  const filters = { ...query, status };
-  const tags = listFilteredFields(filters).map(({ name }) => [
+/** Whether the `status` filter passes nearly all of `partition`, so that its tags would only slow the search. */
+export function passesMostOrders({ status }, partition) {
+  const commonStatuses = isFinishedPartition(partition)
+    ? ["completed"]
+    : UNFINISHED_STATUSES;
+  return !status || commonStatuses.every((common) => status.includes(common));
+}
+
+function listFieldTags(query) {
+  const tags = listFilteredFields(query).map(({ name }) => [
     name,
-    castArray(filters[name]),
+    castArray(query[name]),
   ]);
   if (query.coAssigneeId) tags.push(["assigneeId", [query.coAssigneeId]]);
   return tags;
+}
+
+/** buildMatchParams for at least the orders of `query` in `partition`. */
+export function buildPartitionMatch(db, orgId, query, partition) {
+  const status = passesMostOrders(query, partition) ? null : query.status;
+  const tags = listFieldTags({ ...query, status });
+  const hasOtherTerms = query.q || tags.length > 0;
+  // Nearly every order is finished, so that tag too would only slow a search for other terms.
+  if (partition !== FINISHED_PARTITION || !hasOtherTerms)
+    tags.push(buildPartitionTag(partition));
+  return buildMatchParams(db, orgId, query.q, tags);
+}
+
+function buildListMatch(db, orgId, query) {
+  return query.isUnfinishedOnly && passesMostOrders(query, UNFINISHED_PARTITION)
+    ? buildPartitionMatch(db, orgId, query, UNFINISHED_PARTITION)
+    : buildMatchParams(db, orgId, query.q, listFieldTags(query));
 }
 
 function getConditions(query) {
@@ -62,26 +93,29 @@ function getConditions(query) {
 }
 
 function getDateParams(db, orgId, query) {
-  if (!query.overdue && !query.from && !query.to) return {};
+  const params = { ...ALL_CREATION_TIMES };
+  if (!query.overdue && !query.from && !query.to) return params;
   const { timeZone } = findOrganization(db, orgId);
-  const today = getLocalDate(query.now, timeZone);
-  if (!query.from && !query.to) return { today };
+  params.today = getLocalDate(query.now, timeZone);
+  if (!query.from && !query.to) return params;
 
-  const createdFrom = query.from ? getDayStart(query.from, timeZone) : "0000";
-  const createdBefore = query.to ? getNextDayStart(query.to, timeZone) : "9999";
+  if (query.from) params.createdFrom = getDayStart(query.from, timeZone);
+  if (query.to) params.createdBefore = getNextDayStart(query.to, timeZone);
   const seqRange = getStatement(
     db,
-    `SELECT coalesce(min(first_seq), 0) AS minSeq, coalesce(max(last_seq), 0) AS maxSeq FROM work_order_days
-     WHERE org_id = ? AND utc_date BETWEEN substr(?, 1, 10) AND substr(?, 1, 10)`,
-  ).get(orgId, createdFrom, createdBefore);
-  return { today, createdFrom, createdBefore, ...seqRange };
+    `SELECT coalesce(min(first_seq), 0) AS minSeq, coalesce(max(last_seq), 0) AS maxSeq
+     FROM work_order_days WHERE ${CREATION_DAYS}`,
+  ).get({ ...params, orgId });
+  return { ...params, ...seqRange };
 }
 
 function getParams(db, orgId, query) {
   const params = {
+    dueFrom: null,
+    dueTo: null,
     ...query,
     ...query.bbox,
-    ...buildMatchParams(db, orgId, query.q, getTags(query)),
+    ...buildListMatch(db, orgId, query),
     ...getDateParams(db, orgId, query),
     orgId,
   };
@@ -90,39 +124,48 @@ function getParams(db, orgId, query) {
     const [cursorSeq] = decodeCursor(query.cursor, 1);
     params.maxSeq = Math.min(params.maxSeq, Number(cursorSeq));
   }
-  return params;
+  // selectMatchesAlongIndex narrows minSeq and maxSeq, which must not narrow the scanned index.
+  return { ...params, minEntrySeq: params.minSeq, maxEntrySeq: params.maxSeq };
 }
 
-// A finished order's key starts with 1, so these bounds skip one part of the index.
-function getStatusBounds(query, { statusKeyColumn }) {
-  return [
-    query.isUnfinishedOnly && `${statusKeyColumn} < '${FINISHED_KEY_PREFIX}'`,
-    query.isFinishedOnly && `${statusKeyColumn} > '${FINISHED_KEY_PREFIX}'`,
-  ];
-}
-
-function getSortKeys({ sort }, { priorityColumn, seqColumn: seq }) {
-  if (sort === "priority") return { priorityKey: priorityColumn, seq };
-  if (sort === "dueDate") return { dueDateKey: "r.due_date_key", seq };
-  return { seq };
-}
-
-/** Returns `{ from, conditions, params, sortKeys, descending }`, with work_orders aliased as `r`. */
-export function buildWorkOrderFilter(db, orgId, filters) {
+/**
+ * Returns `{ query, conditions, params }`, with work_orders aliased as `r`. The `conditions` apply
+ * every filter but the search text.
+ */
+export function describeFilter(db, orgId, filters) {
   const query = { ...filters, ...describeStatuses(filters) };
-  const params = getParams(db, orgId, query);
-  const path = chooseAccessPath(db, query, params);
   const fieldFilter = buildOrderFieldFilter(query);
   return {
-    from: path.from,
-    conditions: [
-      path.condition,
-      ...(path.statusKeyColumn ? getStatusBounds(query, path) : []),
-      ...getConditions(query),
-      ...fieldFilter.conditions,
-    ],
-    params: { ...params, ...fieldFilter.params },
-    sortKeys: getSortKeys(query, path),
+    query,
+    conditions: [...getConditions(query), ...fieldFilter.conditions],
+    params: { ...getParams(db, orgId, query), ...fieldFilter.params },
+  };
+}
+
+/** A query of selectRowsAfter for the `seq` of the orders of a filter, and their `sortKey` unless the newest are first. */
+export function buildKeyQuery({ query, conditions, params }, path) {
+  const sortKeys = isNewestFirst(query)
+    ? { seq: path.seqColumn }
+    : { sortKey: path.keyColumns[query.sort], seq: path.seqColumn };
+  const columns = Object.entries(sortKeys).map(
+    ([field, expression]) => `${expression} AS ${field}`,
+  );
+  return {
+    select: `SELECT ${columns.join(", ")} FROM ${path.from}`,
+    conditions: [...path.conditions, ...conditions],
+    params,
+    sortKeys,
     descending: isNewestFirst(query),
+  };
+}
+
+/** `{ from, conditions, params }` for all the orders of `filters` in any order, with work_orders aliased as `r`. */
+export function buildWorkOrderFilter(db, orgId, filters) {
+  const filter = describeFilter(db, orgId, filters);
+  const path = chooseAccessPath(db, filter);
+  return {
+    from: path.from,
+    conditions: [...path.conditions, ...filter.conditions],
+    params: filter.params,
   };
 }

@@ -1,15 +1,23 @@
 /** Which work orders a page of a list holds, and in what order. */
 import { selectNumberFirstPage } from "../../db/numberFirstPage.js";
-import { selectPage } from "../../db/pagination.js";
-import { buildWorkOrderFilter } from "./workOrderFilter.js";
+import { buildPage, selectPage } from "../../db/pagination.js";
+import { selectSortedKeys } from "./sortedOrderKeys.js";
+import { chooseAccessPath, usesSortIndex } from "./workOrderAccessPaths.js";
+import { buildKeyQuery, describeFilter } from "./workOrderFilter.js";
 
 function selectKeyPage(db, orgId, query) {
-  const filter = buildWorkOrderFilter(db, orgId, query);
-  const keyColumns = Object.entries(filter.sortKeys).map(
-    ([field, expression]) => `${expression} AS ${field}`,
+  const filter = describeFilter(db, orgId, query);
+  if (!usesSortIndex(query))
+    return selectPage(
+      db,
+      buildKeyQuery(filter, chooseAccessPath(db, filter)),
+      query,
+    );
+  return buildPage(
+    (range) => selectSortedKeys(db, filter, range),
+    ["sortKey", "seq"],
+    query,
   );
-  const select = `SELECT ${keyColumns.join(", ")} FROM ${filter.from}`;
-  return selectPage(db, { ...filter, select }, query);
 }
 
 /** A page of `{ seq }`. When `query.q` is an order's number, that order leads the first page. */

@@ -8,6 +8,7 @@ import {
   buildOrderFieldColumns,
   RECORD_NAME_COLUMNS,
 } from "./orderFieldSql.js";
+import { buildOrderPartitionTag } from "./orderPartitions.js";
 
 const FIELDS = listOrderFields();
 const NAME_FIELDS = FIELDS.filter(
@@ -15,7 +16,8 @@ const NAME_FIELDS = FIELDS.filter(
 ).map((field) => field.nameField);
 
 const INDEXED_COLUMNS = `
-  r.seq, r.address, ${buildOrderFieldColumns(FIELDS)}, ${RECORD_NAME_COLUMNS},
+  r.seq, r.address, r.priority_key AS priorityKey,
+  ${buildOrderFieldColumns(FIELDS)}, ${RECORD_NAME_COLUMNS},
   concat_ws(' ', r.number, r.title, r.description, r.address, (SELECT tag FROM assets WHERE id = r.asset_id),
             r.external_id, r.imported_row_json ->> '$.values.assignees', r.imported_row_json ->> '$.values.assetTag',
             (SELECT group_concat(notes, ' ') FROM log_entries WHERE work_order_id = r.id),
@@ -33,6 +35,7 @@ function indexRow(db, row) {
     tags: [
       ...FIELDS.map((field) => [field.name, listFieldValues(row, field)]),
       buildAddressTag(row.address),
+      buildOrderPartitionTag(row.priorityKey),
     ],
   });
 }

@@ -34,7 +34,8 @@ import {
   presentWorkOrderDetail,
   presentWorkOrders,
 } from "../../presenters/workOrders.js";
-import { findIssue, listIssues } from "../../queries/issues/issues.js";
+import { listIssues } from "../../queries/issues/issueLists.js";
+import { findIssue } from "../../queries/issues/issues.js";
 import { LIST_CLUSTERS_TASK } from "../../tasks/listClusters.js";
 import { sendCreateResult } from "../../utils/responses.js";
 
