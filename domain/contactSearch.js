@@ -17,26 +17,29 @@ export function removePunctuation(text) {
 
 // Two numbers may have only a space or a slash between them, so one can end with any group of digits.
 function listPhoneNumbers(text) {
-  return (text.match(DIGIT_SEQUENCE) ?? [])
-    .flatMap((sequence) =>
-      sequence
-        .match(/\d+/g)
-        .map((group, index, groups) => groups.slice(0, index + 1).join("")),
-    )
-    .filter((digits) => digits.length >= LOCAL_DIGIT_COUNT)
-    .map((digits) => digits.slice(-MAX_DIGIT_COUNT));
+  const phoneNumbers = [];
+  for (const sequence of text.match(DIGIT_SEQUENCE) ?? []) {
+    let digits = "";
+    for (const group of sequence.match(/\d+/g)) {
+      digits = (digits + group).slice(-MAX_DIGIT_COUNT);
+      if (digits.length >= LOCAL_DIGIT_COUNT) phoneNumbers.push(digits);
+    }
+  }
+  return phoneNumbers;
 }
 
 /** Further words to index for `text`, by which its parts are found whatever their punctuation. */
 export function listContactSpellings(text) {
-  return [
-    removePunctuation(text),
-    ...listPhoneNumbers(text).flatMap((digits) =>
-      [LINE_DIGIT_COUNT, LOCAL_DIGIT_COUNT, NATIONAL_DIGIT_COUNT].map(
-        (digitCount) => digits.slice(-digitCount),
-      ),
-    ),
-  ];
+  const spellings = [removePunctuation(text)];
+  for (const digits of listPhoneNumbers(text)) {
+    for (const digitCount of [
+      LINE_DIGIT_COUNT,
+      LOCAL_DIGIT_COUNT,
+      NATIONAL_DIGIT_COUNT,
+    ])
+      spellings.push(digits.slice(-digitCount));
+  }
+  return spellings;
 }
 
 /** The keys under which to index the phone numbers in `text`. */

@@ -15,6 +15,7 @@ WHERE numbered.seq = issues.seq;
 
 CREATE UNIQUE INDEX issues_by_number ON issues (org_id, number);
 CREATE INDEX issues_by_asset ON issues (asset_id, submitted_at) WHERE asset_id IS NOT NULL;
+DROP INDEX issues_by_age;
 CREATE INDEX issues_by_rank ON issues (org_id, inbox_rank, submitted_at);
 DROP INDEX issues_by_state;
 CREATE INDEX issues_by_state ON issues (org_id, state, inbox_rank, submitted_at);

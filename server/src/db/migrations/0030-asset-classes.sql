@@ -43,6 +43,7 @@ CREATE INDEX asset_values_by_class ON asset_values (org_seq, field_key, value, a
 
 -- queries/assets/assetValues.js handles inserted and deleted assets.
 CREATE TRIGGER assets_after_attributes_update AFTER UPDATE OF name, class_id, attributes_json ON assets
+WHEN old.attributes_json <> '{}' OR new.attributes_json <> '{}'
 BEGIN
   DELETE FROM asset_values
   WHERE (org_seq, field_key, value, asset_name, asset_seq) IN (

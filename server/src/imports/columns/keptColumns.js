@@ -83,7 +83,9 @@ export function findKeptColumns({
 
 /** The kind of field that holds every one of `cells` without loss. */
 function suggestFieldKind(cells) {
-  const texts = uniq(cells.map(String)).filter((text) => !isNullWord(text));
+  const texts = Array.from(new Set(cells), String).filter(
+    (text) => !isNullWord(text),
+  );
   if (texts.length === 0) return "text";
   const decimalMark = inferDecimalMark(texts);
   if (

@@ -33,7 +33,9 @@ export function decodeText(buffer, encoding) {
       `This file cannot be read as ${quoteCell(encoding)}, which is not a known encoding.`,
     );
 
-  const text = iconv.decode(buffer, encoding ?? "utf-8");
+  const text = encoding
+    ? iconv.decode(buffer, encoding)
+    : new TextDecoder().decode(buffer);
   if (WIDE_CHARACTERS.test(text))
     throw createEncodingError(
       `This file is not readable text as ${encoding ?? "UTF-8"}.`,

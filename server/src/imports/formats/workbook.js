@@ -2,6 +2,7 @@ import { read, SSF, utils } from "@e965/xlsx";
 import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
 import identity from "lodash/identity.js";
 import memoize from "lodash/memoize.js";
+import range from "lodash/range.js";
 
 import { createSheet } from "./sheet.js";
 import { assertWorkbookWithinLimits } from "./workbookLimits.js";
@@ -42,10 +43,9 @@ function readRows(worksheet, readCell) {
     (width, cells) => Math.max(width, cells.length),
     0,
   );
+  const columnIndexes = range(length);
   return Array.from(rows, (cells) =>
-    cells
-      ? Array.from({ length }, (value, index) => readCell(cells[index]))
-      : [],
+    cells ? columnIndexes.map((index) => readCell(cells[index])) : [],
   );
 }
 

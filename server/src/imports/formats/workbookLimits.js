@@ -1,4 +1,5 @@
 /** The workbook reader holds every sheet in memory as a full grid, so sizes are checked first. */
+import { memoizeBounded } from "@townkeep/domain/memoizeBounded.js";
 import sumBy from "lodash/sumBy.js";
 
 import { MAX_ROW_NUMBER } from "./sheet.js";
@@ -21,12 +22,12 @@ const OTHER_FORMAT_PART =
   /(meta-inf\/manifest\.xml|objectdata\.xml|\.iwa|index\.zip|workbook\.bin)$/i;
 
 /** "A" is 1 and "AA" is 27. */
-function toColumnNumber(letters) {
-  return [...letters].reduce(
+const toColumnNumber = memoizeBounded((letters) =>
+  [...letters].reduce(
     (number, letter) => number * 26 + Number.parseInt(letter, 36) - 9,
     0,
-  );
-}
+  ),
+);
 
 /** The number of cells from A1 to the farthest value in a part's XML; 0 if it is no worksheet. */
 async function measureGrid(xmlStream) {

@@ -10,7 +10,6 @@ import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import intersection from "lodash/intersection.js";
 import isEmpty from "lodash/isEmpty.js";
 import union from "lodash/union.js";
-import uniq from "lodash/uniq.js";
 
 import {
   createAssetClass,
@@ -82,7 +81,9 @@ function buildFieldEdits(assetClass, records, keptFields) {
   const storedFields = listAllFields(assetClass);
   const edits = {};
   for (const [fieldName, { label, type }] of Object.entries(keptFields)) {
-    const values = uniq(records.flatMap((record) => record[fieldName] ?? []));
+    const values = [
+      ...new Set(records.map((record) => record[fieldName])),
+    ].filter((value) => value !== undefined);
     if (values.length === 0) continue;
     const stored = storedFields.find(
       (field) => toChoiceKey(field.label) === toChoiceKey(label),

@@ -29,16 +29,13 @@ function pickAttributes(values, classFields) {
   return attributes;
 }
 
-function createRating({ clock, allocateId }, actor, assetId, condition) {
+function createRating({ allocateId }, { id: assetId, condition }) {
+  return { id: allocateId("condition_ratings"), assetId, condition };
+}
+
+function getRatingOrigin({ clock }, actor) {
   const now = clock.now();
-  return {
-    id: allocateId("condition_ratings"),
-    assetId,
-    condition,
-    at: now,
-    createdBy: actor.id,
-    createdAt: now,
-  };
+  return { at: now, createdBy: actor.id, createdAt: now };
 }
 
 /** Skips the checks of createAsset, which the plans have passed. */
@@ -68,11 +65,9 @@ export function createImportedAssets(context, actor, inputs) {
       installYear: values.installYear ?? null,
       condition: values.condition ?? null,
       archived: values.archived,
-      createdAt: now,
-      updatedAt: now,
     };
   });
-  insertAssets(db, orgId, assets);
+  insertAssets(db, orgId, assets, { createdAt: now, updatedAt: now });
   insertRecordIds(db, orgId, {
     ids: assets.map(({ id }) => id),
     recordType: "asset",
@@ -83,7 +78,8 @@ export function createImportedAssets(context, actor, inputs) {
     orgId,
     assets
       .filter(({ condition }) => condition)
-      .map(({ id, condition }) => createRating(context, actor, id, condition)),
+      .map((asset) => createRating(context, asset)),
+    getRatingOrigin(context, actor),
   );
 }
 
@@ -117,9 +113,8 @@ export function patchImportedAsset(
   if (className !== undefined) patch.classId = assetClass?.id ?? null;
   applyAssetPatch(context, actor, id, patch);
   if (condition)
-    insertConditionRating(
-      db,
-      orgId,
-      createRating(context, actor, id, condition),
-    );
+    insertConditionRating(db, orgId, {
+      ...createRating(context, { id, condition }),
+      ...getRatingOrigin(context, actor),
+    });
 }

@@ -183,9 +183,9 @@ export const assets = {
   patchRecord: patchImportedAsset,
 
   // Deleting the import's rating restores the condition. Leaving a class does not restore the type.
-  getFormerValues: (stored, changes) => ({
-    ...mapValues(changes, (value, fieldName) => stored[fieldName] ?? null),
-    condition: null,
-    type: stored.type,
-  }),
+  getFormerValues: (stored, changes) =>
+    Object.assign(
+      mapValues(changes, (value, fieldName) => stored[fieldName] ?? null),
+      { condition: null, type: stored.type },
+    ),
 };

@@ -136,14 +136,15 @@ export const issues = {
       lng: input.lng ?? null,
       reporterContact: input.reporterContact ?? null,
       photoUrls: input.photoUrls,
-      photoKeys: [],
       submittedAt: input.submittedAt ?? now,
+    }));
+    insertIssues(db, orgId, records, {
+      photoKeys: [],
       channel: "import",
       state: "new",
       createdBy,
       updatedAt: now,
-    }));
-    insertIssues(db, orgId, records);
+    });
     insertRecordIds(db, orgId, {
       ids: records.map(({ id }) => id),
       recordType: "issue",

@@ -23,7 +23,6 @@ const NULL_DATE =
 
 // Separators are replaced by spaces before these formats are tried.
 const UNAMBIGUOUS_FORMATS = [
-  "YYYY M D",
   "YYYYMMDD",
   "YYYY MMM D",
   "YYYY MMMM D",
@@ -33,32 +32,46 @@ const UNAMBIGUOUS_FORMATS = [
   "MMM D YYYY",
   "MMMM D YYYY",
 ];
-const FORMATS_BY_ORDER = {
-  dmy: ["D M YYYY", "D M YY"],
-  mdy: ["M D YYYY", "M D YY"],
+const SHORT_YEAR_FORMATS = { dmy: "D M YY", mdy: "M D YY" };
+// The commonest forms do not go through Moment, which takes 0.1 ms for each day of a town's history.
+const FULL_YEAR_PATTERNS = {
+  ymd: /^(?<year>\d{4}) (?<month>\d\d?) (?<day>[1-9]\d?)$/,
+  dmy: /^(?<day>\d\d?) (?<month>\d\d?) (?<year>\d{4})$/,
+  mdy: /^(?<month>\d\d?) (?<day>\d\d?) (?<year>\d{4})$/,
 };
 
+function formatIsoDate({ year, month, day }) {
+  const date = `${year}-${month.padStart(2, "0")}-${day.padStart(2, "0")}`;
+  return new Date(date).getUTCDate() === Number(day) ? date : null;
+}
+
+/** The ISO date that `text` means, or null. */
 function parseDate(text, dateOrder) {
-  const formats = NUMERIC_DATE.test(text)
-    ? FORMATS_BY_ORDER[dateOrder]
-    : UNAMBIGUOUS_FORMATS;
+  const needsOrder = NUMERIC_DATE.test(text);
   const bareText = text
     .replace(/(?<=\d)(st|nd|rd|th)\b/i, "")
     .replace(/[-/.,\s]+/g, " ")
     .trim()
     // Strict parsing rejects a leading zero under D and M, and requires it under a final YY.
     .replace(/\b0(?=\d )|(?<=^\d{4} \w+ )0/g, "");
+  const match =
+    FULL_YEAR_PATTERNS[needsOrder ? dateOrder : "ymd"].exec(bareText);
+  if (match) return formatIsoDate(match.groups);
+
+  const formats = needsOrder
+    ? [SHORT_YEAR_FORMATS[dateOrder]]
+    : UNAMBIGUOUS_FORMATS;
   // Given a list, Moment parses with every format, even after one has fitted.
   for (const format of formats) {
     const date = moment.utc(bareText, format, true);
-    if (date.isValid()) return date;
+    if (date.isValid()) return date.format(DATE_FORMAT);
   }
-  return moment.invalid();
+  return null;
 }
 
 function createDateOrderError(dateText) {
   const toChoice = (description, dateOrder) => ({
-    label: `${description}: ${parseDate(dateText, dateOrder).format("MMMM D, YYYY")}`,
+    label: `${description}: ${moment.utc(parseDate(dateText, dateOrder)).format("MMMM D, YYYY")}`,
     options: { dateOrder },
   });
   return new MissingOptionError(
@@ -123,10 +136,7 @@ export function createTimestampParser(
 ) {
   const order = dateOrder ?? inferDateOrder(cells, rememberedDateOrder);
   const zone = moment.tz.zone(timeZone);
-  const toIsoDate = memoize((text) => {
-    const date = parseDate(text, order);
-    return date.isValid() ? date.format(DATE_FORMAT) : null;
-  });
+  const toIsoDate = memoize((text) => parseDate(text, order));
   const convertLocalTime = (localMs) =>
     new Date(localMs + zone.parse(localMs) * MINUTE_MS).toJSON();
 
@@ -161,7 +171,5 @@ export function isDateCell(cell) {
   const text = String(cell).replace(WEEKDAY, "");
   if (text.length > MAX_TIMESTAMP_LENGTH || !/\d\D+\d/.test(text)) return false;
   const dateText = text.replace(TIME, "");
-  return Object.keys(FORMATS_BY_ORDER).some((order) =>
-    parseDate(dateText, order).isValid(),
-  );
+  return ["dmy", "mdy"].some((order) => parseDate(dateText, order));
 }

@@ -1,6 +1,7 @@
 import { assertExpected } from "@townkeep/domain/expectedValues.js";
 import { mergeFields } from "@townkeep/domain/fieldMerge.js";
 import { hasChecklistConflict } from "@townkeep/domain/listEdits.js";
+import difference from "lodash/difference.js";
 import isEmpty from "lodash/isEmpty.js";
 import isEqual from "lodash/isEqual.js";
 import omit from "lodash/omit.js";
@@ -33,10 +34,10 @@ export function mergePatch(
   { recordType, record, patch, workOrderId, unauditedFields = [] },
 ) {
   const { db, clock } = context;
-  const edits = omit(patch, ["updatedAt", "expected"]);
+  const { updatedAt, expected, ...edits } = patch;
   const { values, lists } = resolveListEdits(record, edits);
   assertExpected(record, narrowExpected(record, patch), values);
-  const editedAt = clampTimestampToNow(patch.updatedAt, clock);
+  const editedAt = clampTimestampToNow(updatedAt, clock);
 
   const { accepted, superseded } = mergeFields(
     getFieldTimes(db, actor.orgId, record.id),
@@ -51,15 +52,15 @@ export function mergePatch(
   );
   if (isEmpty(after)) return { changes: {}, superseded };
 
-  const auditedValues = omit(after, unauditedFields);
-  if (!isEmpty(auditedValues)) {
+  const auditedNames = difference(Object.keys(after), unauditedFields);
+  if (auditedNames.length > 0) {
     recordAudit(context, actor, {
       recordType,
       recordId: record.id,
       workOrderId,
       action: "update",
-      before: pick(record, Object.keys(auditedValues)),
-      after: auditedValues,
+      before: pick(record, auditedNames),
+      after: pick(after, auditedNames),
     });
   }
   return { changes: { ...after, updatedAt: clock.now() }, superseded };

@@ -137,14 +137,13 @@ export function getAssetTotals(db, orgId, id) {
   return { workOrderCount, lifetimeCost: toAmount(cents) };
 }
 
-/** Adds `orgId` and `seq` to each of `assets`, and stores them. */
-export function insertAssets(db, orgId, assets) {
+/** Adds `seq` to each of `assets`, and stores them. `sharedValues` are not indexed. */
+export function insertAssets(db, orgId, assets, sharedValues) {
   const { seq: firstSeq } = allocateSeq(db, "assets", orgId);
   assets.forEach((asset, index) => {
-    asset.orgId = orgId;
     asset.seq = firstSeq + index;
   });
-  insertRows(db, "assets", assets);
+  insertRows(db, "assets", assets, { orgId, ...sharedValues });
   insertAssetValues(db, firstSeq, firstSeq + assets.length - 1);
   for (const asset of assets) indexAsset(db, asset);
 }

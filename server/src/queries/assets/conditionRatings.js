@@ -44,12 +44,8 @@ export function refreshAssetCondition(db, assetId, now) {
 }
 
 /** The caller keeps the assets' `condition` equal to their latest rating. */
-export function insertRatingRows(db, orgId, ratings) {
-  insertRows(
-    db,
-    "condition_ratings",
-    ratings.map((rating) => ({ orgId, ...rating })),
-  );
+export function insertRatingRows(db, orgId, ratings, sharedValues) {
+  insertRows(db, "condition_ratings", ratings, { orgId, ...sharedValues });
 }
 
 export function insertConditionRating(db, orgId, rating) {

@@ -24,12 +24,12 @@ export const SEARCHED_FIELDS = [
 ];
 
 export function indexIssue(db, issue) {
-  const identifiers = IDENTIFYING_FIELDS.flatMap((name) => issue[name] ?? []);
+  const texts = SEARCHED_FIELDS.map((fieldName) => issue[fieldName]);
+  for (const fieldName of IDENTIFYING_FIELDS) {
+    if (issue[fieldName]) texts.push(...listContactSpellings(issue[fieldName]));
+  }
   indexRecord(db, "issues", issue.seq, {
-    texts: [
-      ...SEARCHED_FIELDS.map((fieldName) => issue[fieldName]),
-      ...identifiers.flatMap(listContactSpellings),
-    ],
+    texts,
     tags: [
       ["number", [issue.number]],
       ["phone", listPhoneKeys(issue.reporterContact ?? "")],

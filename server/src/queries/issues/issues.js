@@ -107,16 +107,15 @@ export function findNextNewIssueId(db, orgId, { urgent, submittedAt, seq }) {
   );
 }
 
-/** Adds `orgId`, `seq` and the organization's next `number` to each of `issues`, and stores them. */
-export function insertIssues(db, orgId, issues) {
+/** Adds `seq` and the organization's next `number` to each of `issues`, and stores them. `sharedValues` are not indexed. */
+export function insertIssues(db, orgId, issues, sharedValues) {
   const { seq: firstSeq } = allocateSeq(db, "issues", orgId);
   const firstNumber = getNextNumbers(db, orgId).nextIssueNo;
   issues.forEach((issue, index) => {
-    issue.orgId = orgId;
     issue.seq = firstSeq + index;
     issue.number = firstNumber + index;
   });
-  insertRows(db, "issues", issues);
+  insertRows(db, "issues", issues, { orgId, ...sharedValues });
   for (const issue of issues) indexIssue(db, issue);
 }
 
