@@ -20,7 +20,7 @@ import noop from "lodash/noop.js";
 import pino from "pino";
 
 // Migrating takes longer than all the rest of a start, and each test starts a server.
-const getEmptySnapshot = memoize(() => {
+export const getEmptySnapshot = memoize(() => {
   const db = openDatabase(":memory:");
   migrateDatabase(db);
   return db.serialize();

@@ -10,10 +10,10 @@ import {
   getWorkOrder,
   logWork,
 } from "../support/factories.js";
-import { startTestServer } from "../support/testServer.js";
+import { acquireSharedServer } from "../support/sharedServer.js";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 const { admin, supervisor, worker, colleague, organization } =
   await createTown(server);
 

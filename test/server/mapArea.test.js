@@ -9,10 +9,10 @@ import {
   createWorkOrder,
 } from "../support/factories.js";
 import { importFile } from "../support/imports.js";
-import { startTestServer } from "../support/testServer.js";
+import { acquireSharedServer } from "../support/sharedServer.js";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 
 const getArea = async (client) => (await client.get("/me/map")).area;
 

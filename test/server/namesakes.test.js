@@ -9,7 +9,7 @@ import {
   logWork,
 } from "../support/factories.js";
 import { parseCsv, pickColumns } from "../support/financeFactories.js";
-import { startTestServer } from "../support/testServer.js";
+import { acquireSharedServer } from "../support/sharedServer.js";
 
 const RANGE = { from: "2026-01-01", to: "2026-01-31" };
 const ASSET_LABELS = ["Bench (Elm Park)", "Bench (Mill Pond)"];
@@ -23,7 +23,7 @@ const listLabels = (records) =>
   records.flatMap(({ label }) => label ?? []).sort();
 
 before(async () => {
-  server = await startTestServer();
+  server = await acquireSharedServer();
   town = await createTown(server);
   const { admin, worker } = town;
   const { id, name, email } = worker.member;
@@ -42,7 +42,7 @@ before(async () => {
     });
   }
 });
-after(() => server.stop());
+after(() => server.release());
 
 test("a report tells two people of one name apart", async () => {
   const { rows } = await town.admin.get("/reports", {

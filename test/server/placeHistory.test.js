@@ -14,7 +14,7 @@ import {
   TEST_POSITION,
 } from "../support/factories.js";
 import { createPairedApp } from "../support/open311Client.js";
-import { startTestServer } from "../support/testServer.js";
+import { acquireSharedServer } from "../support/sharedServer.js";
 
 const CIRCLE = { ...TEST_POSITION, radius: 100 };
 const ADDRESS = { address: "14 Elm St" };
@@ -22,8 +22,8 @@ const JANUARY = { from: "2026-01-01", to: "2026-01-31" };
 const NO_PIN = { lat: null, lng: null };
 const DISTANT_POSITION = { lat: 43, lng: -73 };
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 
 let admin;
 beforeEach(async () => {

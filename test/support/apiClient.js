@@ -1,3 +1,5 @@
+import { sendHttpRequest } from "./sendHttpRequest.js";
+
 let clientCount = 0;
 
 // Each client gets its own forwarded address, so that tests do not share a rate limit.
@@ -16,24 +18,20 @@ export function createApiClient(serverUrl, token) {
 
   async function request(method, path, body) {
     const isJson = body !== undefined && !(body instanceof FormData);
-    const response = await fetch(`${serverUrl}${path}`, {
-      method,
-      redirect: "manual",
-      headers: {
-        "x-forwarded-for": address,
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(isJson && { "content-type": "application/json" }),
+    const { status, headers, bytes } = await sendHttpRequest(
+      `${serverUrl}${path}`,
+      {
+        method,
+        headers: {
+          "x-forwarded-for": address,
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...(isJson && { "content-type": "application/json" }),
+        },
+        body: isJson ? JSON.stringify(body) : body,
       },
-      body: isJson ? JSON.stringify(body) : body,
-    });
-    const hasJsonBody = response.headers.get("content-type")?.includes("json");
-    return {
-      status: response.status,
-      headers: response.headers,
-      body: hasJsonBody
-        ? await response.json()
-        : Buffer.from(await response.arrayBuffer()),
-    };
+    );
+    const hasJsonBody = headers.get("content-type")?.includes("json");
+    return { status, headers, body: hasJsonBody ? JSON.parse(bytes) : bytes };
   }
 
   return wrapRequest(request, token);

@@ -2,15 +2,15 @@ import { after, before, test } from "node:test";
 
 import { createAdmin } from "./factories.js";
 import { buildImportForm, importFile } from "./imports.js";
-import { startTestServer } from "./testServer.js";
+import { acquireSharedServer } from "./sharedServer.js";
 
-/** Starts one server for the test file. Returns a `test` that hands each test a new town. */
+/** Returns a `test` that hands each test a new town. */
 export function setUpImportTests() {
   let server;
   before(async () => {
-    server = await startTestServer();
+    server = await acquireSharedServer();
   });
-  after(() => server.stop());
+  after(() => server.release());
 
   return (title, run) =>
     test(title, async () => {

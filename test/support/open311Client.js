@@ -1,4 +1,5 @@
 import { TEST_POSITION } from "./factories.js";
+import { sendHttpRequest } from "./sendHttpRequest.js";
 
 /**
  * Pairs a public app with the organization of `admin`, and returns its Open311 client.
@@ -19,14 +20,17 @@ export function createOpen311Client({ endpoint, apiKey }) {
 
   async function request(path, body) {
     const method = body ? "POST" : "GET";
-    const response = await fetch(`${endpoint}${path}`, { method, body });
+    const response = await sendHttpRequest(`${endpoint}${path}`, {
+      method,
+      body,
+    });
     const contentType = response.headers.get("content-type");
     return {
       status: response.status,
       contentType,
-      body: await (contentType.includes("json")
-        ? response.json()
-        : response.text()),
+      body: contentType.includes("json")
+        ? JSON.parse(response.bytes)
+        : String(response.bytes),
     };
   }
 

@@ -1,5 +1,5 @@
 /**
- * Hashes each distinct password once, for the app's tests, which create thousands of accounts.
+ * Hashes each distinct password once, because the tests create thousands of accounts.
  * Sign-in still verifies a real hash. This must be loaded before the server.
  */
 const argon2 = require("@node-rs/argon2");

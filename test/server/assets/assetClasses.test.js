@@ -15,11 +15,11 @@ import {
   createWorkOrder,
 } from "../../support/factories.js";
 import { buildCounts, getCounts, importFile } from "../../support/imports.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
-const server = await startTestServer();
+const server = await acquireSharedServer();
 const admin = await createAdmin(server);
-after(server.stop);
+after(server.release);
 
 let classId;
 beforeEach(async () => {

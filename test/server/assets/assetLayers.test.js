@@ -12,7 +12,7 @@ import {
   zipFiles,
 } from "../../support/gisFiles.js";
 import { buildCounts, getCounts, importFile } from "../../support/imports.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
 const OUTLINE = [
   [10, 50],
@@ -30,8 +30,8 @@ const AREA = { type: "Polygon", coordinates: [OUTLINE, POND] };
 const LINE = { type: "LineString", coordinates: POND.slice(0, 2) };
 const POINT = { type: "Point", coordinates: [10.015, 50.01] };
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 
 function importShapes(admin, geometries) {
   const features = geometries.map((geometry, index) => ({

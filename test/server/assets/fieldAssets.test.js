@@ -16,11 +16,11 @@ import {
   logWork,
   TEST_POSITION,
 } from "../../support/factories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
-const server = await startTestServer();
+const server = await acquireSharedServer();
 const { admin, worker, colleague } = await createTown(server);
-after(server.stop);
+after(server.release);
 
 const { id: classId } = await createAssetClass(admin);
 const createHydrant = (name, degreesNorth) =>

@@ -18,10 +18,10 @@ import {
 } from "../../support/factories.js";
 import { parseCsv } from "../../support/financeFactories.js";
 import { createProject } from "../../support/projectFactories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 
 const RUN_COUNT = Number(process.env.CLAIM_RUNS ?? 8);
 const ORDER_COUNT = 3;

@@ -19,10 +19,10 @@ import {
   pickColumns,
 } from "../../support/financeFactories.js";
 import { createOutsideCost } from "../../support/projectFactories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 const { admin, supervisor, worker, organization } = await createTown(server);
 
 const getCostTotal = async (workOrder) =>

@@ -18,10 +18,10 @@ import {
   createOutsideCost,
   createProject,
 } from "../../support/projectFactories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 const { admin, worker, organization } = await createTown(server);
 
 const listOrderIds = async (query) =>

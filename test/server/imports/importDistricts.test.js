@@ -17,14 +17,14 @@ import {
   zipFiles,
 } from "../../support/gisFiles.js";
 import { buildCounts, getCounts, importFile } from "../../support/imports.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
 const WEST = buildArea("Ward 1", TEST_POSITION);
 const EAST = buildArea("Ward 2", EAST_POSITION);
 const [WEST_RING] = WEST.geometry.coordinates;
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 
 function importAreas(admin, areas, options) {
   const features = areas.map(({ name, geometry }) => ({

@@ -12,7 +12,7 @@ import {
   importFile,
   previewRecords,
 } from "../../support/imports.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
 const TRUCK = {
   name: "Café truck",
@@ -26,11 +26,11 @@ let server;
 let admin;
 
 before(async () => {
-  server = await startTestServer();
+  server = await acquireSharedServer();
   admin = await createAdmin(server, { timeZone: "America/New_York" });
 });
 
-after(() => server.stop());
+after(() => server.release());
 
 async function previewField(kind, fieldName, content, options) {
   return (await previewRecords(admin, kind, content, options)).map(

@@ -13,11 +13,11 @@ import {
   zipFiles,
 } from "../../support/gisFiles.js";
 import { buildImportForm, previewRecords } from "../../support/imports.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
-const server = await startTestServer();
+const server = await acquireSharedServer();
 const admin = await createAdmin(server);
-after(server.stop);
+after(server.release);
 
 async function previewAssets(content, options) {
   return previewRecords(admin, "assets", await content, options);

@@ -5,7 +5,7 @@ import { getDistanceMeters } from "@townkeep/domain/geo.js";
 
 import { createAdmin, createAsset } from "../../support/factories.js";
 import { importFile, previewRecords } from "../../support/imports.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
 const POSITION = { lat: 42.615, lng: -72.93 };
 
@@ -13,11 +13,11 @@ let server;
 let admin;
 
 before(async () => {
-  server = await startTestServer();
+  server = await acquireSharedServer();
   admin = await createAdmin(server);
 });
 
-after(() => server.stop());
+after(() => server.release());
 
 async function previewAsset(content, options) {
   return (await previewRecords(admin, "assets", content, options))[0];

@@ -5,10 +5,10 @@ import { createAdmin, logWork } from "../../support/factories.js";
 import { createInvoice } from "../../support/financeFactories.js";
 import { importFile } from "../../support/imports.js";
 import { createProject } from "../../support/projectFactories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 
 async function importCompletedOrder() {
   const admin = await createAdmin(server);

@@ -14,10 +14,10 @@ import {
   createInvoice,
   pickColumns,
 } from "../../support/financeFactories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 const admin = await createAdmin(server);
 
 async function createMemberId(jobTitle) {

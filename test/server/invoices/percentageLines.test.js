@@ -6,13 +6,13 @@ import {
   createCompletedOrder,
   createInvoice,
 } from "../../support/financeFactories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
 const OVERHEAD = { desc: "Overhead", percent: 10, percentOf: "subtotal" };
 const BENEFITS = { desc: "Benefits", percent: 35, percentOf: "labor" };
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 const admin = await createAdmin(server);
 
 /** Labor of 100 and a material of 50.05, followed by `addedLines`. */

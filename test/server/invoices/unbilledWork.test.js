@@ -15,10 +15,10 @@ import {
   createInvoice,
   parseCsv,
 } from "../../support/financeFactories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 const { admin, worker, colleague } = await createTown(server);
 
 /** Unless `entryFields` say otherwise, the invoice bills 100 of labor. */

@@ -9,10 +9,10 @@ import {
   logWork,
 } from "../../support/factories.js";
 import { createPairedApp } from "../../support/open311Client.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 const { admin, supervisor, worker } = await createTown(server);
 
 const decideIssue = ({ id }, action, body) =>

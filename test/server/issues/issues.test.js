@@ -8,10 +8,10 @@ import {
   createTown,
   uploadPhoto,
 } from "../../support/factories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 const { supervisor, worker, colleague } = await createTown(server);
 
 describe("creating a report", () => {

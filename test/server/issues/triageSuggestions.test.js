@@ -9,12 +9,12 @@ import {
   createWorkOrder,
   TEST_POSITION,
 } from "../../support/factories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
 const METERS_PER_DEGREE = 111_195;
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 
 let admin;
 beforeEach(async () => {

@@ -12,10 +12,10 @@ import {
   logWork,
   uploadPhoto,
 } from "../../support/factories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 const { admin, worker, colleague } = await createTown(server);
 
 async function uploadImage(client, image, fields) {

@@ -9,12 +9,12 @@ import {
   createWorkOrder,
   logWork,
 } from "../../support/factories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
 const DATE = "2126-03-04";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 
 const { admin, supervisor, worker, colleague } = await createTown(server);
 const assignOrder = (title, fields) =>

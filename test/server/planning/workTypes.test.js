@@ -13,10 +13,10 @@ import {
   logWork,
   TEST_POSITION,
 } from "../../support/factories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 const { admin, worker, organization } = await createTown(server);
 const potholeType = await createWorkType(admin, {
   name: "Pothole patching",

@@ -17,7 +17,7 @@ import {
   parseCsv,
   pickColumns,
 } from "../../support/financeFactories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
 const JANUARY = { from: "2026-01-01", to: "2026-01-31" };
 
@@ -25,12 +25,12 @@ let server;
 let admin;
 
 before(async () => {
-  server = await startTestServer();
+  server = await acquireSharedServer();
 });
 beforeEach(async () => {
   admin = await createAdmin(server);
 });
-after(() => server.stop());
+after(() => server.release());
 
 describe("the report CSV", () => {
   async function exportByAsset(assetName, measures = "cost") {

@@ -6,10 +6,10 @@ import {
   createWorkOrder,
   logWork,
 } from "../../support/factories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 const admin = await createAdmin(server);
 const workOrder = await createWorkOrder(admin);
 

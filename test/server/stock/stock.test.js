@@ -14,14 +14,14 @@ import {
   createStockItem,
   recordMovement,
 } from "../../support/stockFactories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
 const JUNE = "2025-06-10T13:00:00.000Z";
 const NOVEMBER = "2025-11-10T13:00:00.000Z";
 const DECEMBER = "2025-12-10T13:00:00.000Z";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 const admin = await createAdmin(server);
 const workOrder = await createWorkOrder(admin);
 

@@ -10,10 +10,10 @@ import {
   getWorkOrder,
   logWork,
 } from "../../support/factories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 const { admin, worker, colleague } = await createTown(server);
 
 const EIGHT_TO_ELEVEN = { start: "2026-01-12T08:00:00.000Z", hours: 3 };

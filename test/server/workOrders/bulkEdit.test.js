@@ -9,10 +9,10 @@ import {
   getWorkOrder,
 } from "../../support/factories.js";
 import { createCompletedOrder } from "../../support/financeFactories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 
-const server = await startTestServer();
-after(server.stop);
+const server = await acquireSharedServer();
+after(server.release);
 const admin = await createAdmin(server);
 
 const editOrders = (orders, fields) =>

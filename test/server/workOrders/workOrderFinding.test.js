@@ -8,7 +8,7 @@ import {
   logWork,
   TEST_POSITION,
 } from "../../support/factories.js";
-import { startTestServer } from "../../support/testServer.js";
+import { acquireSharedServer } from "../../support/sharedServer.js";
 import { fetchAllItems } from "../../support/workOrderReference.js";
 
 const NO_PIN = { lat: null, lng: null, address: "Mill Road" };
@@ -16,10 +16,10 @@ const NO_PIN = { lat: null, lng: null, address: "Mill Road" };
 let server;
 
 before(async () => {
-  server = await startTestServer();
+  server = await acquireSharedServer();
 });
 
-after(() => server.stop());
+after(() => server.release());
 
 async function listNumbers(client, query) {
   const items = await fetchAllItems(client, "/work-orders", query);

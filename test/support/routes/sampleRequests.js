@@ -3,6 +3,7 @@ import { createApiRouters } from "@townkeep/server/src/routes/index.js";
 import mapValues from "lodash/mapValues.js";
 
 import { buildUploadForm } from "../factories.js";
+import { sendHttpRequest } from "../sendHttpRequest.js";
 import { buildAccountRequests } from "./accountRequests.js";
 import { buildAssetRegisterRequests } from "./assetRequests.js";
 import { buildCommentRequests } from "./commentRequests.js";
@@ -124,8 +125,7 @@ function encodeBody({ body, file, form }) {
   if (form) return encodeParameters(form);
   if (file !== undefined)
     return buildUploadForm(file, mapValues(body, formatValue), "upload");
-  if (body === undefined) return undefined;
-  return new Blob([JSON.stringify(body)], { type: "application/json" });
+  return JSON.stringify(body);
 }
 
 function buildUrl(pathPattern, { params, query = {} }) {
@@ -139,7 +139,8 @@ function buildUrl(pathPattern, { params, query = {} }) {
 export async function sendRequest(server, { token }, request) {
   const [method, pathPattern] = request.route.split(" ");
   requestCount += 1;
-  const response = await fetch(
+  const body = encodeBody(request);
+  const response = await sendHttpRequest(
     `${server.url}${buildUrl(pathPattern, request)}`,
     {
       method,
@@ -147,11 +148,12 @@ export async function sendRequest(server, { token }, request) {
         ...(token && { authorization: `Bearer ${token}` }),
         // A different client address each time, so that no rate limit answers in the route's place.
         "x-forwarded-for": `127.2.0.${requestCount % 256}`,
+        ...(typeof body === "string" && { "content-type": "application/json" }),
       },
-      body: encodeBody(request),
+      body,
     },
   );
-  const text = await response.text();
+  const text = String(response.bytes);
   const isJson = response.headers.get("content-type")?.includes("json");
   return {
     status: response.status,
