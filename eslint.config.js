@@ -69,6 +69,7 @@ export default [
       "*.js",
       "{server,scripts,dev,bench,test}/**",
       "mobile/*.config.js",
+      "mobile/createMetroConfig.js",
       "mobile/plugins/**",
     ],
     languageOptions: { globals: globals.node },
@@ -109,7 +110,7 @@ export default [
         {
           name: "moment-timezone",
           message:
-            "It would join the first script. Import moment, to which store/loadTimeZones.js adds tz.",
+            "The data of all zones would join the first script. Import moment, to which store/loadTimeZones.js adds tz.",
         },
       ],
       "no-restricted-globals": [

@@ -20,7 +20,7 @@ export async function buildWebApp({ project, outputName }) {
   });
   await generateSW({
     globDirectory: stagingDirectory,
-    globPatterns: ["**/*.{html,js,css,ttf,png,ico,webmanifest}"],
+    globPatterns: ["**/*.{html,js,css,ttf,woff2,png,ico,webmanifest}"],
     // The default ignores node_modules, which is part of the bundled fonts' paths.
     globIgnores: [],
     swDest: path.join(stagingDirectory, "service-worker.js"),

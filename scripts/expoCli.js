@@ -18,6 +18,12 @@ const EXPO_ENVIRONMENT = {
   BROWSER: "none",
 };
 
+const WEB_EXPORT_ENVIRONMENT = {
+  TOWNKEEP_WEB_BASE_PATH: "/app",
+  // With live bindings, Metro's `inlineRequires` leaves every default import evaluated at the start.
+  EXPO_UNSTABLE_LIVE_BINDINGS: "0",
+};
+
 /**
  * Gives every project the page, manifest and icons that ship. Expo takes them only from a
  * directory inside the project, so each `command` gets a copy there. Returns the copy's path.
@@ -55,8 +61,7 @@ export async function exportBundle({ project, platform, outputDirectory }) {
     "--no-bytecode",
     "--source-maps",
   ];
-  const environment =
-    platform === "web" ? { TOWNKEEP_WEB_BASE_PATH: "/app" } : {};
+  const environment = platform === "web" ? WEB_EXPORT_ENVIRONMENT : {};
   const [exitCode] = await once(
     spawnExpo({
       project,

@@ -1,4 +1,5 @@
 import { create as createAxios } from "axios";
+import once from "lodash/once";
 
 import { toRequestError } from "./RequestError";
 
@@ -22,17 +23,20 @@ function buildAuthorizationHeader(token) {
  * `onExchange` receives `{ token, error, serverTime, sentAtMs }` after every request.
  */
 export function createHttpClient({ getCredentials, onExchange, adapter }) {
-  const instance = createAxios({
-    adapter,
-    validateStatus: null,
-    // The API has no cookies, and reading them blocks a browser's thread on every request.
-    withXSRFToken: false,
-  });
+  // Created for the first request, which follows the first screen.
+  const getInstance = once(() =>
+    createAxios({
+      adapter,
+      validateStatus: null,
+      // The API has no cookies, and reading them blocks a browser's thread on every request.
+      withXSRFToken: false,
+    }),
+  );
 
   async function request({ credentials, headers, ...config }) {
     const { serverUrl, token } = { ...getCredentials(), ...credentials };
     const sentAtMs = Date.now();
-    const response = await instance
+    const response = await getInstance()
       .request({
         timeout: config.method === "get" ? READ_TIMEOUT_MS : WRITE_TIMEOUT_MS,
         ...config,
@@ -65,7 +69,7 @@ export function createHttpClient({ getCredentials, onExchange, adapter }) {
     describeDownload(url, params) {
       const { serverUrl, token } = getCredentials();
       return {
-        uri: instance.getUri({ baseURL: serverUrl, url, params }),
+        uri: getInstance().getUri({ baseURL: serverUrl, url, params }),
         headers: buildAuthorizationHeader(token),
       };
     },
