@@ -126,7 +126,7 @@ export default function FieldHomeScreen() {
           items: [...homeSort.sortOrders(unfinishedOrders), ...finishedOrders],
         }}
         header={header}
-        initialCardCount={2}
+        initialCardCount={3}
         empty={
           <EmptyCard
             icon="construct-outline"
