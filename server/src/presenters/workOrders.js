@@ -56,16 +56,16 @@ export function presentWorkOrders(db, viewer, workOrders) {
   const hiddenCostsByOrder = sumHiddenCosts(
     db,
     viewer,
-    workOrders.map((workOrder) => workOrder.id),
+    workOrders.map((workOrder) => workOrder.seq),
   );
 
   for (const workOrder of workOrders) {
     workOrder.assignees = workOrder.assigneeIds.map((id) =>
       assigneesById.get(id),
     );
-    if (hiddenCostsByOrder.has(workOrder.id)) {
+    if (hiddenCostsByOrder.has(workOrder.seq)) {
       const { totalCents, unbilledCents, hasLabor, hasOutsideCosts } =
-        hiddenCostsByOrder.get(workOrder.id);
+        hiddenCostsByOrder.get(workOrder.seq);
       workOrder.costTotal = subtractCents(workOrder.costTotal, totalCents);
       workOrder.unbilledCost = subtractCents(
         workOrder.unbilledCost,

@@ -5,7 +5,10 @@ import { getSpanError } from "@townkeep/domain/timeSpans.js";
 
 import { sumHiddenCosts } from "../../queries/costs/hiddenCosts.js";
 import { findRecordId } from "../../queries/recordIds.js";
-import { recalculateCostTotal } from "../../queries/workOrders/workOrders.js";
+import {
+  getOrderSeq,
+  recalculateCostTotal,
+} from "../../queries/workOrders/workOrders.js";
 import { notifyUnbilledWork } from "../notifications.js";
 import { recordAudit } from "../shared/recordAudit.js";
 import { guardWorkWrite } from "./workGuard.js";
@@ -22,9 +25,10 @@ export function refreshCostTotal({ db, clock }, actor, workOrderId) {
     workOrderId,
     clock.now(),
   );
+  const seq = getOrderSeq(db, actor.orgId, workOrderId);
   // A limit on the sum would reveal the hidden part, by the amount at which it starts to refuse.
   const hiddenCents =
-    sumHiddenCosts(db, actor, [workOrderId]).get(workOrderId)?.totalCents ?? 0;
+    sumHiddenCosts(db, actor, [seq]).get(seq)?.totalCents ?? 0;
   assertWithinAmountLimit(totalCents - hiddenCents);
   assertWithinAmountLimit(hiddenCents);
 }

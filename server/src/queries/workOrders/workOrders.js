@@ -49,7 +49,7 @@ const mapWorkOrder = createRowMapper({
   ),
 });
 
-function getOrderSeq(db, orgId, id) {
+export function getOrderSeq(db, orgId, id) {
   const sql = "SELECT seq FROM work_orders WHERE org_id = ? AND id = ?";
   return getStatement(db, sql).pluck().get(orgId, id);
 }
