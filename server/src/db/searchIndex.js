@@ -153,11 +153,22 @@ export function rebuildSearchIndex(
   }
 }
 
+/** The FTS5 query for the terms that start with `prefix`. */
+export function toPrefixQuery(prefix) {
+  return `"${prefix}"*`;
+}
+
 /**
  * Returns `{ match, minSeq, maxSeq }`. `match` is an FTS5 query for records that have every word of
  * `text` as a prefix and one value of each of `tags`. It is empty when there is nothing to match.
  */
-export function buildMatchParams(db, orgId, text, tags = []) {
+export function buildMatchParams(
+  db,
+  orgId,
+  text,
+  tags = [],
+  buildPrefixQuery = toPrefixQuery,
+) {
   const seqRange = getSeqRange(db, orgId);
   const namespace = getNamespace(seqRange.minSeq);
   const quoteTerm = (term) => `"${namespace}${term}"`;
@@ -165,7 +176,7 @@ export function buildMatchParams(db, orgId, text, tags = []) {
   const wordTerms = normalizeWords(text ?? "")
     .split(" ")
     .filter(Boolean)
-    .map((word) => `${quoteTerm(word)}*`);
+    .map((word) => buildPrefixQuery(`${namespace}${word}`));
   // Text made only of punctuation matches nothing, rather than everything.
   if (text && wordTerms.length === 0) wordTerms.push(quoteTerm(""));
   const tagTerms = tags.map(

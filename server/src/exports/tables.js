@@ -60,6 +60,7 @@ export const OMITTED_TABLES = {
     "assets_search",
     "asset_values",
     "issues_search",
+    "issues_search_terms",
     "work_orders_search",
     "work_order_assignees",
     "work_order_counts",

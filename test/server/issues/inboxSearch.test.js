@@ -1,4 +1,3 @@
-/** A search of the inbox with more matches than the server sorts in memory. */
 import assert from "node:assert/strict";
 import { randomUUID } from "node:crypto";
 import { after, before, test } from "node:test";
@@ -10,14 +9,15 @@ import map from "lodash/map.js";
 import orderBy from "lodash/orderBy.js";
 import times from "lodash/times.js";
 
-import { createAdmin } from "../../support/factories.js";
+import { createAdmin, createIssue } from "../../support/factories.js";
 import { startTestServer } from "../../support/testServer.js";
 import { fetchAllItems } from "../../support/workOrderReference.js";
 
 const server = await startTestServer();
 after(server.stop);
 
-// The oldest are urgent and so lead the inbox, and every tenth is backdated, as by an import.
+// More potholes than the server sorts in memory. The oldest reports are urgent and so lead the inbox,
+// and every tenth is backdated, as by an import.
 const issues = times(MAX_SORTED_MATCHES * 1.5, (index) => {
   const hours = index % 10 === 0 ? -index : index;
   const submittedAt = addMilliseconds("2026-01-01T00:00:00Z", hours * HOUR_MS);
@@ -51,11 +51,11 @@ async function listMatchingIds(filters) {
   return map(await fetchAllItems(admin, "/issues", query), "id");
 }
 
-test("its pages have every match in the inbox's order", async () => {
+test("the pages of a common word have every match in the inbox's order", async () => {
   assert.deepEqual(await listMatchingIds(), map(expectedMatches, "id"));
 });
 
-test("it applies the state filter", async () => {
+test("a search for a common word applies the state filter", async () => {
   assert.deepEqual(
     await listMatchingIds({ state: "rejected" }),
     map(
@@ -64,3 +64,15 @@ test("it applies the state filter", async () => {
     ),
   );
 });
+
+for (const wordCount of [3, 15]) {
+  test(`a prefix finds each of ${wordCount} words that start with it`, async () => {
+    const client = await createAdmin(server);
+    const words = times(wordCount, (index) => `drain${"s".repeat(index)}`);
+    for (const text of [...words, "drape"]) await createIssue(client, { text });
+
+    const { items } = await client.get("/issues", { q: "drain" });
+
+    assert.deepEqual(map(items, "text").sort(), words);
+  });
+}

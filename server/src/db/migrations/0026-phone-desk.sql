@@ -27,4 +27,7 @@ ALTER TABLE organizations ADD COLUMN mail_every_report INTEGER NOT NULL DEFAULT 
 ALTER TABLE organizations ADD COLUMN field_can_create_orders INTEGER NOT NULL DEFAULT 0;
 ALTER TABLE organizations ADD COLUMN field_can_use_assets INTEGER NOT NULL DEFAULT 0;
 
+-- A view of the search index's terms, which stores nothing.
+CREATE VIRTUAL TABLE issues_search_terms USING fts5vocab (issues_search, instance);
+
 SELECT request_rebuild('issues_search');
