@@ -1,6 +1,7 @@
-import { startTransition, useCallback, useMemo, useState } from "react";
-import { useFocusEffect, useNavigation } from "@react-navigation/native";
+import { startTransition, useEffect, useMemo, useState } from "react";
+import { useNavigation } from "@react-navigation/native";
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
@@ -8,18 +9,23 @@ import {
 
 import { useRuntime } from "../services/RuntimeContext";
 import { REFRESH_INTERVAL_MS } from "../store/backgroundSync";
+import { scheduleAfterPaint } from "../utils/scheduleAfterPaint";
 
 const PAGES_PER_REFRESH_INTERVAL = 4;
 
 // useIsFocused would re-render the covered screen before the new one could be painted.
 function useDeferredIsFocused() {
-  const [isFocused, setIsFocused] = useState(useNavigation().isFocused);
-  useFocusEffect(
-    useCallback(() => {
-      startTransition(() => setIsFocused(true));
-      return () => startTransition(() => setIsFocused(false));
-    }, []),
-  );
+  const navigation = useNavigation();
+  const [isFocused, setIsFocused] = useState(navigation.isFocused);
+  useEffect(() => {
+    // Setting the same value would still render a component whose query has begun to fetch.
+    function updateFocus() {
+      if (navigation.isFocused() !== isFocused)
+        startTransition(() => setIsFocused(!isFocused));
+    }
+    updateFocus();
+    return navigation.addListener(isFocused ? "blur" : "focus", updateFocus);
+  }, [navigation, isFocused]);
   return isFocused;
 }
 
@@ -31,9 +37,32 @@ function useLiveOptions() {
   };
 }
 
+// Replaces `refetchOnMount`, whose requests would be sent, and answered, before the screen is painted.
+function useRefetchAfterPaint(queryKey, isActive) {
+  const { queryClient } = useRuntime();
+  const queryHash = hashKey(queryKey);
+  useEffect(() => {
+    const predicate = (query) => query.queryHash === queryHash;
+    if (!isActive || queryClient.isFetching({ predicate })) return undefined;
+    return scheduleAfterPaint(() =>
+      queryClient.refetchQueries({
+        predicate,
+        stale: true,
+        fetchStatus: "idle",
+      }),
+    );
+  }, [queryClient, queryHash, isActive]);
+}
+
 /** useQuery, kept current while its screen is shown. */
 export function useLiveQuery(options) {
-  return useQuery({ ...useLiveOptions(), ...options });
+  const liveOptions = useLiveOptions();
+  const query = useQuery({ ...liveOptions, refetchOnMount: false, ...options });
+  useRefetchAfterPaint(
+    options.queryKey,
+    liveOptions.subscribed && query.isEnabled,
+  );
+  return query;
 }
 
 /** Calls `api[methodName](argument)` under the key `[methodName, argument]`. */

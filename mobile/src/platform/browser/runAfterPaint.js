@@ -1,3 +1,5 @@
+import { scheduleAfterPaint } from "../../utils/scheduleAfterPaint";
+
 // Each of these runs the callback at once, so that no input overtakes it and no exit drops it.
 const FLUSHING_EVENT_TYPES = [
   "pointerdown",
@@ -22,6 +24,5 @@ export function runAfterPaint(callback) {
 
   for (const type of FLUSHING_EVENT_TYPES)
     window.addEventListener(type, runOnce, { capture: true, signal });
-  // A task that is queued from an animation frame runs after that frame is painted.
-  requestAnimationFrame(() => setTimeout(runOnce));
+  scheduleAfterPaint(runOnce);
 }
