@@ -30,6 +30,9 @@ export default function FormSheet({
     subjectId,
   });
 
+  // As in FormScreen, the fields mount in useForm's second render.
+  if (!form.formState.isReady) return null;
+
   function handleDismiss() {
     if (isDirty && !isConfirmingClose) {
       setIsConfirmingClose(true);

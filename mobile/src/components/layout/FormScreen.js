@@ -39,6 +39,9 @@ export default function FormScreen({
     isEnabled: !keepsDraft,
   });
 
+  // useForm renders a second time before the first paint, to set `isReady`. The fields wait for that render.
+  if (!form.formState.isReady) return null;
+
   // The button stays on screen during the closing transition.
   function handleSubmit() {
     if (!form.hasSaved()) form.submit();
