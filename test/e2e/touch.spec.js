@@ -1,9 +1,12 @@
-import { getWorkOrder } from "../support/factories.js";
+import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
+
+import { getWorkOrder, logWork } from "../support/factories.js";
 import {
   getButton,
   getCheckbox,
   getRadio,
   getSummary,
+  getText,
   openApp,
 } from "./support/actions.js";
 import { expect, PHONE_VIEWPORT, test } from "./support/fixtures.js";
@@ -63,4 +66,27 @@ test("a tap on Take photo opens the browser's picker", async ({ page }) => {
   expect(await (await chooser).element().getAttribute("accept")).toContain(
     "image/",
   );
+});
+
+test("an overlap that the device knows of moves no control after the form is drawn", async ({
+  page,
+  worker,
+  workOrder,
+}) => {
+  const start = addMilliseconds(new Date().toISOString(), -HOUR_MS);
+  await logWork(worker, workOrder, { start, hours: 1 });
+  await page.goto(`/app/work-orders/${workOrder.id}`);
+  await page.getByRole("list", { name: "Work log" }).waitFor();
+  const selector = '[aria-label="Who worked"]';
+  await page.evaluate((chipsSelector) => {
+    new MutationObserver(() => {
+      const chips = document.querySelector(chipsSelector);
+      window.initialY ??= chips?.getBoundingClientRect().y;
+    }).observe(document.body, { childList: true, subtree: true });
+  }, selector);
+  await getButton(page, "Log work").tap();
+  await getText(page, "already has time logged").waitFor();
+
+  const { y } = await page.locator(selector).boundingBox();
+  expect(y).toBe(await page.evaluate(() => window.initialY));
 });

@@ -10,7 +10,6 @@ import { useFormat } from "../../hooks/useFormat";
 import { useOverlaps } from "../../hooks/workLog/useOverlaps";
 import { useRuntime } from "../../services/RuntimeContext";
 import Banner from "../ui/Banner";
-import Deferred from "../ui/Deferred";
 import CutoffWarning from "./CutoffWarning";
 
 const FUTURE_TOLERANCE_MS = 5 * MINUTE_MS;
@@ -84,15 +83,13 @@ export default function SpanWarnings({
           message="This ends in the future. Check the date and times."
         />
       )}
-      <Deferred>
-        <OverlapWarning
-          members={members}
-          equipment={equipment}
-          workOrder={workOrder}
-          span={span}
-          excludeId={excludeId}
-        />
-      </Deferred>
+      <OverlapWarning
+        members={members}
+        equipment={equipment}
+        workOrder={workOrder}
+        span={span}
+        excludeId={excludeId}
+      />
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { useMemo } from "react";
-import { useQueries } from "@tanstack/react-query";
+import { useDeferredValue, useMemo } from "react";
+import { hashKey, useQueries } from "@tanstack/react-query";
 import { doSpansOverlap } from "@townkeep/domain/timeSpans.js";
 import sortBy from "lodash/sortBy";
 import uniqBy from "lodash/uniqBy";
@@ -44,19 +44,24 @@ export function useOverlaps(
   const { api } = useRuntime();
   const { methodName, subjectField } = SOURCES[listName];
   const localRecords = useLocalRecords(listName, workOrder);
+  const queries = subjects.map(({ id }) => {
+    const query = {
+      workOrderId: workOrder.id,
+      [subjectField]: id,
+      ...span,
+      excludeId,
+    };
+    return {
+      queryKey: [methodName, query],
+      queryFn: () => api[methodName](query),
+    };
+  });
+  // The device's own overlaps are shown at once, and the requests follow in a background render.
+  const queriesHash = hashKey(queries.map(({ queryKey }) => queryKey));
+  const deferredHash = useDeferredValue(queriesHash, null);
   const serverQueries = useQueries({
-    queries: subjects.map(({ id }) => {
-      const query = {
-        workOrderId: workOrder.id,
-        [subjectField]: id,
-        ...span,
-        excludeId,
-      };
-      return {
-        queryKey: [methodName, query],
-        queryFn: () => api[methodName](query),
-      };
-    }),
+    queries,
+    subscribed: deferredHash === queriesHash,
   });
 
   return subjects
