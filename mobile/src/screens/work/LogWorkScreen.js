@@ -4,6 +4,7 @@ import { getStatusActions } from "@townkeep/domain/lifecycle.js";
 import LogCrewChips from "../../components/crews/LogCrewChips";
 import ChipsField from "../../components/form/ChipsField";
 import DraftBanner from "../../components/form/DraftBanner";
+import BelowFold from "../../components/layout/BelowFold";
 import FormScreen from "../../components/layout/FormScreen";
 import PhotosField from "../../components/photos/PhotosField";
 import EquipmentPickerSheet from "../../components/records/EquipmentPickerSheet";
@@ -27,7 +28,6 @@ import {
   useCrewChoices,
   useEquipmentChoices,
 } from "../../hooks/workLog/useWorkChoices";
-import { useWorkOrder } from "../../hooks/workOrders/useWorkOrders";
 import { useRuntime } from "../../services/RuntimeContext";
 import { findNextOrder } from "../../store/findNextOrder";
 import { getShortOrderName } from "../../utils/text";
@@ -161,26 +161,27 @@ function CrewLogForm({ workOrder, onSaved, onDraftDiscarded }) {
           PickerSheet={EquipmentPickerSheet}
         />
       )}
-      <EntryDetailFields
-        form={form}
-        overtimeMultiplier={organization.overtimeMultiplier}
-      />
-      {hasFix && (
-        <IconCaption
-          icon="locate"
-          text="Your location is saved with this entry."
+      <BelowFold>
+        <EntryDetailFields
+          form={form}
+          overtimeMultiplier={organization.overtimeMultiplier}
         />
-      )}
+        {hasFix && (
+          <IconCaption
+            icon="locate"
+            text="Your location is saved with this entry."
+          />
+        )}
+      </BelowFold>
     </FormScreen>
   );
 }
 
 export default function LogWorkScreen({ navigation, route }) {
   const runtime = useRuntime();
-  const { query } = useWorkOrder(route.params.workOrderId);
   const [formVersion, setFormVersion] = useState(0);
 
-  function handleSaved(workOrder, { completesOrder }) {
+  function handleSaved(workOrder, query, { completesOrder }) {
     // A member who was taken off the order cannot see the saved entry on its page.
     if (query.error?.isRejection) {
       navigation.popTo("Tabs");
@@ -199,11 +200,11 @@ export default function LogWorkScreen({ navigation, route }) {
 
   return (
     <WorkOrderLoader id={route.params.workOrderId} title={TITLE}>
-      {(workOrder) => (
+      {(workOrder, query) => (
         <CrewLogForm
           key={formVersion}
           workOrder={workOrder}
-          onSaved={(result) => handleSaved(workOrder, result)}
+          onSaved={(result) => handleSaved(workOrder, query, result)}
           onDraftDiscarded={() => setFormVersion(formVersion + 1)}
         />
       )}

@@ -8,6 +8,7 @@ import ChecklistPanel from "../../components/checklists/ChecklistPanel";
 import NotFixedBanner from "../../components/comments/NotFixedBanner";
 import OrderComments from "../../components/comments/OrderComments";
 import JobReviewPanel from "../../components/fieldJobs/JobReviewPanel";
+import BelowFold from "../../components/layout/BelowFold";
 import Columns from "../../components/layout/Columns";
 import LoadingScreen from "../../components/layout/LoadingScreen";
 import ScrollScreen from "../../components/layout/ScrollScreen";
@@ -137,32 +138,34 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
         workOrder={workOrder}
         recordType="logEntry"
       />
-      <WorkRecordsPanel
-        title="Equipment use"
-        emptyMessage="No equipment is allocated."
-        workOrder={workOrder}
-        recordType="equipmentUse"
-      >
-        {acceptsAnyWork && (
-          <Button
-            label="Allocate equipment"
-            icon="bus-outline"
-            variant="tinted"
-            onPress={() =>
-              navigation.navigate("AllocateEquipment", { workOrderId: id })
-            }
-          />
+      <BelowFold>
+        <WorkRecordsPanel
+          title="Equipment use"
+          emptyMessage="No equipment is allocated."
+          workOrder={workOrder}
+          recordType="equipmentUse"
+        >
+          {acceptsAnyWork && (
+            <Button
+              label="Allocate equipment"
+              icon="bus-outline"
+              variant="tinted"
+              onPress={() =>
+                navigation.navigate("AllocateEquipment", { workOrderId: id })
+              }
+            />
+          )}
+        </WorkRecordsPanel>
+        {!hasChecklist && conditionCard}
+        <OutsideCostsPanel workOrder={workOrder} />
+        {workOrder.issues.length > 0 && (
+          <LinkedIssuesPanel issues={workOrder.issues} />
         )}
-      </WorkRecordsPanel>
-      {!hasChecklist && conditionCard}
-      <OutsideCostsPanel workOrder={workOrder} />
-      {workOrder.issues.length > 0 && (
-        <LinkedIssuesPanel issues={workOrder.issues} />
-      )}
+      </BelowFold>
     </>
   );
   const side = (
-    <>
+    <BelowFold>
       {isWide && costCard}
       <ImportedWorkPanel workOrder={workOrder} />
       <WorkOrderFacts workOrder={workOrder} />
@@ -171,7 +174,7 @@ const WorkOrderDetail = memo(function WorkOrderDetail({
         statusChanges={workOrder.statusChanges}
       />
       {workOrder.audit && <AuditPanel workOrder={workOrder} />}
-    </>
+    </BelowFold>
   );
 
   return (
