@@ -8,7 +8,8 @@ import { allowUnknownChoices } from "../../utils/edits/allowUnknownChoices";
 /**
  * react-hook-form, validated by a domain schema. `submit()` passes the parsed values to `save`
  * once at a time, unless `confirmSave` declines them, then its result to `onSaved`. A failure keeps the values and shows the
- * server's messages. `hasSaved()` is true from a successful save on.
+ * server's messages. `hasSaved()` is true from a successful save on. A form that saves to the outbox
+ * can turn off `refreshesQueries`, because the outbox refreshes them when it has sent the item.
  */
 export function useSchemaForm({
   schema,
@@ -16,6 +17,7 @@ export function useSchemaForm({
   confirmSave,
   save,
   onSaved,
+  refreshesQueries = true,
 }) {
   const { queryClient, feedback } = useRuntime();
   const form = useForm({
@@ -39,7 +41,7 @@ export function useSchemaForm({
       markSaved();
       feedback.blockRepeatTap();
       await onSaved?.(result);
-      queryClient.invalidateQueries();
+      if (refreshesQueries) queryClient.invalidateQueries();
     } catch (error) {
       // A conflict means that the screen shows outdated records.
       if (error.status === 409) queryClient.invalidateQueries();

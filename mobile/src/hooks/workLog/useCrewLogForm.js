@@ -142,6 +142,7 @@ export function useCrewLogForm({ workOrder, members, equipment, onSaved }) {
       !completesOrderRef.current || confirmCompletion(runtime, workOrder),
     save: queueLog,
     onSaved,
+    refreshesQueries: false,
   });
   useDraftWriter(draftName, form);
   const [spanVersion, setSpanVersion] = useState(0);
