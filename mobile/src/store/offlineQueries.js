@@ -15,7 +15,8 @@ import {
 import { getOwnHoursQuery, OWN_HOURS_KEY } from "./ownHoursQueries";
 
 const PICK_LIST_STALE_TIME_MS = 5 * 60_000;
-const DETAIL_FETCH_CONCURRENCY = 4;
+// The requests of a batch are started in one task, during which no tap is answered.
+const FETCH_BATCH_SIZE = 4;
 const SUMMARY_FIELDS = [
   "id",
   "number",
@@ -211,25 +212,24 @@ export async function prefetchOfflineQueries({ api, queryClient }, member) {
         ...getOwnHoursQuery(api),
         staleTime: PICK_LIST_STALE_TIME_MS,
       }),
-    ...pickListNames.map((name) =>
-      queryClient.fetchQuery({
-        ...getPickListQuery(api, name),
-        staleTime: PICK_LIST_STALE_TIME_MS,
-      }),
-    ),
   ]);
 
   const changedOrders = workOrders.filter(
     ({ id, updatedAt }) =>
       queryClient.getQueryData(getWorkOrderKey(id))?.updatedAt !== updatedAt,
   );
-  for (const batch of chunk(changedOrders, DETAIL_FETCH_CONCURRENCY)) {
-    await Promise.all(
-      batch.map(({ id }) =>
-        queryClient.fetchQuery({ ...getWorkOrderQuery(api, id), staleTime: 0 }),
-      ),
-    );
-  }
+  const queries = [
+    ...pickListNames.map((name) => ({
+      ...getPickListQuery(api, name),
+      staleTime: PICK_LIST_STALE_TIME_MS,
+    })),
+    ...changedOrders.map(({ id }) => ({
+      ...getWorkOrderQuery(api, id),
+      staleTime: 0,
+    })),
+  ];
+  for (const batch of chunk(queries, FETCH_BATCH_SIZE))
+    await Promise.all(batch.map((query) => queryClient.fetchQuery(query)));
 }
 
 /**
