@@ -21,16 +21,19 @@ const SEARCHES = {
   },
 };
 
-/**
- * The stored list `name` (a key of SEARCHES) as `{ query, items }`, filtered
- * by `searchText`. The server is searched only when the list is too long to store whole.
- */
-export function usePickList(name, { searchText = "", enabled = true } = {}) {
-  const { methodName, getText } = SEARCHES[name];
+/** The stored list `name` (a key of SEARCHES) as `{ query, items }`. */
+export function usePickList(name, { enabled = true } = {}) {
   const query = useLiveQuery({
     ...getPickListQuery(useRuntime().api, name),
     enabled,
   });
+  return { query, items: query.data?.items ?? [] };
+}
+
+/** usePickList, filtered by `searchText`. The server is searched only when the list is too long to store whole. */
+export function usePickListSearch(name, searchText) {
+  const { methodName, getText } = SEARCHES[name];
+  const { query, items } = usePickList(name);
   const isPartial = Boolean(query.data?.nextCursor);
   const search = useApiQuery(
     methodName,
@@ -38,14 +41,11 @@ export function usePickList(name, { searchText = "", enabled = true } = {}) {
     { enabled: isPartial && Boolean(searchText) },
   );
 
-  const storedItems = query.data?.items ?? [];
-  if (!searchText) return { query, items: storedItems };
+  if (!searchText) return { query, items };
   return {
     query,
     items:
       search.data?.items ??
-      storedItems.filter((item) =>
-        containsSearchText(getText(item), searchText),
-      ),
+      items.filter((item) => containsSearchText(getText(item), searchText)),
   };
 }

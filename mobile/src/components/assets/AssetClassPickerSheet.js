@@ -6,7 +6,7 @@ import {
 } from "@townkeep/domain/enums.js";
 
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
-import { usePickList } from "../../hooks/usePickList";
+import { usePickListSearch } from "../../hooks/usePickList";
 import OptionSheet from "../ui/OptionSheet";
 
 /** ListRow props for a class. */
@@ -23,7 +23,7 @@ export default function AssetClassPickerSheet({
   ...sheetProps
 }) {
   const [searchText, setSearchText] = useState("");
-  const { query, items } = usePickList("assetClasses", { searchText });
+  const { query, items } = usePickListSearch("assetClasses", searchText);
   return (
     <OptionSheet
       {...sheetProps}

@@ -4,7 +4,7 @@ import without from "lodash/without";
 import { useController } from "react-hook-form";
 
 import { useCrews } from "../../hooks/planning/useCrews";
-import { usePickList } from "../../hooks/usePickList";
+import { usePickListSearch } from "../../hooks/usePickList";
 import { useSession } from "../../hooks/useSession";
 import { getDisplayName } from "../../utils/text";
 import CrewChip from "../crews/CrewChip";
@@ -13,7 +13,7 @@ import OptionSheet from "../ui/OptionSheet";
 
 function useCoworkers(searchText) {
   const { member } = useSession();
-  const { query, items } = usePickList("coworkers", { searchText });
+  const { query, items } = usePickListSearch("coworkers", searchText);
   return { query, items: items.filter(({ id }) => id !== member.id) };
 }
 

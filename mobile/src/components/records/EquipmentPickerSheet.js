@@ -2,7 +2,7 @@ import { useState } from "react";
 import { EQUIPMENT_STATUS_LABELS } from "@townkeep/domain/enums.js";
 import { acceptsEarlierWork } from "@townkeep/domain/workWrites.js";
 
-import { usePickList } from "../../hooks/usePickList";
+import { usePickListSearch } from "../../hooks/usePickList";
 import { useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
 import { joinFacts } from "../../utils/text";
@@ -22,7 +22,7 @@ export default function EquipmentPickerSheet(sheetProps) {
   const { member } = useSession();
   const now = useRuntime().clock.now();
   const [searchText, setSearchText] = useState("");
-  const list = usePickList("equipment", { searchText });
+  const list = usePickListSearch("equipment", searchText);
   return (
     <OptionSheet
       {...sheetProps}

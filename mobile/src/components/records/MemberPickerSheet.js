@@ -1,7 +1,7 @@
 import { useState } from "react";
 import { getLabel, ROLE_LABELS } from "@townkeep/domain/enums.js";
 
-import { usePickList } from "../../hooks/usePickList";
+import { usePickListSearch } from "../../hooks/usePickList";
 import { getDisplayName, joinFacts } from "../../utils/text";
 import OptionSheet from "../ui/OptionSheet";
 
@@ -22,7 +22,7 @@ export default function MemberPickerSheet({
   ...sheetProps
 }) {
   const [searchText, setSearchText] = useState("");
-  const { query, items } = usePickList("members", { searchText });
+  const { query, items } = usePickListSearch("members", searchText);
   return (
     <OptionSheet
       {...sheetProps}

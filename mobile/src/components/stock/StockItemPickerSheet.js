@@ -1,7 +1,7 @@
 import { useState } from "react";
 
 import { useFormat } from "../../hooks/useFormat";
-import { usePickList } from "../../hooks/usePickList";
+import { usePickListSearch } from "../../hooks/usePickList";
 import { formatItemPrice } from "../../utils/stockFacts";
 import Button from "../ui/Button";
 import OptionSheet from "../ui/OptionSheet";
@@ -10,7 +10,7 @@ import OptionSheet from "../ui/OptionSheet";
 export default function StockItemPickerSheet({ otherAction, ...sheetProps }) {
   const format = useFormat();
   const [searchText, setSearchText] = useState("");
-  const { query, items } = usePickList("stockItems", { searchText });
+  const { query, items } = usePickListSearch("stockItems", searchText);
 
   function handleOtherPress() {
     sheetProps.onClose();

@@ -5,7 +5,7 @@ import { useFieldArray, useWatch } from "react-hook-form";
 import { useDebouncedValue } from "../../hooks/useDebouncedValue";
 import { useFormat } from "../../hooks/useFormat";
 import { useHasStockItems } from "../../hooks/workLog/useHasStockItems";
-import { usePickList } from "../../hooks/usePickList";
+import { usePickListSearch } from "../../hooks/usePickList";
 import { joinFacts } from "../../utils/text";
 import Field from "../form/Field";
 import FieldRow from "../form/FieldRow";
@@ -24,9 +24,10 @@ function MaterialSuggestions({ form, path }) {
   const { formatUnitPrice } = useFormat();
   const description =
     useWatch({ control: form.control, name: `${path}.desc` }) ?? "";
-  const { items } = usePickList("materials", {
-    searchText: useDebouncedValue(description),
-  });
+  const { items } = usePickListSearch(
+    "materials",
+    useDebouncedValue(description),
+  );
   const unitCost = useWatch({
     control: form.control,
     name: `${path}.unitCost`,

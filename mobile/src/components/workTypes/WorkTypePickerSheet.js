@@ -3,7 +3,7 @@ import { CATEGORY_LABELS, getLabel } from "@townkeep/domain/enums.js";
 import { formatCount } from "@townkeep/domain/format.js";
 
 import { CATEGORY_APPEARANCE } from "../../constants/appearance";
-import { usePickList } from "../../hooks/usePickList";
+import { usePickListSearch } from "../../hooks/usePickList";
 import { joinFacts } from "../../utils/text";
 import OptionSheet from "../ui/OptionSheet";
 
@@ -27,7 +27,7 @@ function describeWorkType(workType) {
 
 export default function WorkTypePickerSheet(sheetProps) {
   const [searchText, setSearchText] = useState("");
-  const { query, items } = usePickList("workTypes", { searchText });
+  const { query, items } = usePickListSearch("workTypes", searchText);
   return (
     <OptionSheet
       {...sheetProps}
