@@ -9,6 +9,7 @@ import { MAX_TITLE_LENGTH } from "@townkeep/domain/limits.js";
 import { createTextSchema } from "@townkeep/domain/schemas/fields.js";
 import mapValues from "lodash/mapValues.js";
 import pickBy from "lodash/pickBy.js";
+import sum from "lodash/sum.js";
 import uniq from "lodash/uniq.js";
 import uniqBy from "lodash/uniqBy.js";
 
@@ -81,9 +82,9 @@ export function findKeptColumns({
   );
 }
 
-/** The kind of field that holds every one of `cells` without loss. */
-function suggestFieldKind(cells) {
-  const texts = Array.from(new Set(cells), String).filter(
+/** The kind of field that holds every cell of the Map `cellCounts` without loss. */
+function suggestFieldKind(cellCounts) {
+  const texts = Array.from(cellCounts.keys(), String).filter(
     (text) => !isNullWord(text),
   );
   if (texts.length === 0) return "text";
@@ -100,13 +101,13 @@ function suggestFieldKind(cells) {
   const choiceCount = uniqBy(texts, toChoiceKey).length;
   const isChoice =
     choiceCount <= MAX_SUGGESTED_CHOICES &&
-    cells.length >= choiceCount * MIN_USES_PER_CHOICE &&
+    sum([...cellCounts.values()]) >= choiceCount * MIN_USES_PER_CHOICE &&
     texts.every((text) => text.length <= MAX_TITLE_LENGTH);
   return isChoice ? "choice" : "text";
 }
 
 /** A field like those of IMPORT_FIELDS for each kept column. Its `type` is a kind of class field. */
-export function buildKeptFields(keptColumns, listCells, { kind, fieldKinds }) {
+export function buildKeptFields(keptColumns, cellCounts, { kind, fieldKinds }) {
   return mapValues(keptColumns, ({ heading, storedFields }, fieldName) => {
     const field = { heading, label: getKeptLabel(fieldName) };
     if (kind !== "assets") return field;
@@ -121,7 +122,7 @@ export function buildKeptFields(keptColumns, listCells, { kind, fieldKinds }) {
           ? "text"
           : (storedKinds[0] ??
             chosenKind ??
-            suggestFieldKind(listCells(fieldName))),
+            suggestFieldKind(cellCounts[fieldName])),
       choices: storedFields.flatMap(({ choices }) => choices ?? []),
       isNew: storedFields.length === 0,
     };

@@ -111,7 +111,7 @@ function buildFieldEdits(assetClass, records, keptFields) {
 }
 
 function chooseClassType(name, [{ row, input, stored }]) {
-  const type = row.values.type ?? (stored ?? input).type;
+  const type = row.values.type ?? (stored ?? input).type ?? "other";
   return type === "other"
     ? (suggestEnumValue(name.split(" ").at(-1), ASSET_TYPE_LABELS) ?? type)
     : type;

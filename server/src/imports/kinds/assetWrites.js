@@ -19,6 +19,8 @@ import { insertRecordIds } from "../../queries/recordIds.js";
 import { getKeptLabel, listKeptFieldNames } from "../columns/keptColumns.js";
 import { indexClassFields } from "./assetClasses.js";
 
+export const FALLBACK_VALUES = { type: "other", archived: false };
+
 /** The kept ones among `values`, by the keys of `classFields`. */
 function pickAttributes(values, classFields) {
   const attributes = {};
@@ -55,7 +57,7 @@ export function createImportedAssets(context, actor, inputs) {
       name: values.name,
       tag: values.tag ?? null,
       classId: assetClass?.id ?? null,
-      type: assetClass?.type ?? values.type,
+      type: assetClass?.type ?? values.type ?? FALLBACK_VALUES.type,
       attributes: pickAttributes(values, getClassFields(assetClass)),
       lat: values.lat,
       lng: values.lng,
@@ -64,7 +66,7 @@ export function createImportedAssets(context, actor, inputs) {
       notes: values.notes ?? null,
       installYear: values.installYear ?? null,
       condition: values.condition ?? null,
-      archived: values.archived,
+      archived: values.archived ?? FALLBACK_VALUES.archived,
     };
   });
   insertAssets(db, orgId, assets, { createdAt: now, updatedAt: now });

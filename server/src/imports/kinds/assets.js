@@ -28,7 +28,11 @@ import {
   loadClassReferences,
   restoreClasses,
 } from "./assetClasses.js";
-import { createImportedAssets, patchImportedAsset } from "./assetWrites.js";
+import {
+  createImportedAssets,
+  FALLBACK_VALUES,
+  patchImportedAsset,
+} from "./assetWrites.js";
 import {
   ARCHIVED,
   GENERIC_KEY,
@@ -165,8 +169,9 @@ export const assets = {
       values.address?.slice(0, MAX_SHORT_TEXT_LENGTH) ??
       values.class;
     if (!name) throw createMissingFieldError("name", "Name: Enter a name.");
-    return { name, type: "other", archived: false, ...values };
+    return values.name ? values : { name, ...values };
   },
+  fallbackValues: FALLBACK_VALUES,
 
   listByIds,
 

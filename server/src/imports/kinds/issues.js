@@ -77,6 +77,8 @@ const headingPatterns = {
   },
 };
 
+const FALLBACK_VALUES = { category: "other", photoUrls: [] };
+
 export const issues = {
   tableName: "issues",
   headingPatterns,
@@ -117,8 +119,9 @@ export const issues = {
         "text",
         "Description: Describe the problem.",
       );
-    return { category: "other", text, photoUrls: [], ...values };
+    return values.text ? values : { text, ...values };
   },
+  fallbackValues: FALLBACK_VALUES,
 
   listByIds: (db, orgId, ids) => ids.map((id) => findIssue(db, orgId, id)),
   listPage: listIssues,
@@ -129,13 +132,13 @@ export const issues = {
     const records = inputs.map((input) => ({
       id: allocateId(),
       externalId: input.externalId ?? null,
-      category: input.category,
+      category: input.category ?? FALLBACK_VALUES.category,
       text: input.text,
       address: input.address ?? null,
       lat: input.lat ?? null,
       lng: input.lng ?? null,
       reporterContact: input.reporterContact ?? null,
-      photoUrls: input.photoUrls,
+      photoUrls: input.photoUrls ?? FALLBACK_VALUES.photoUrls,
       submittedAt: input.submittedAt ?? now,
     }));
     insertIssues(db, orgId, records, {

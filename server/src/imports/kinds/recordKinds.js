@@ -20,7 +20,8 @@
  * @property {Function} [createCellRefiner] `(options)` → a function that corrects a row's cells in place.
  * @property {Function} [refineValues] `(values)` → a row's values, before they are validated.
  * @property {Function} [fitValues] `(values, base, warn)` → the values that apply over a stored record or the defaults.
- * @property {Function} buildInput `(values)` → all values of a new record.
+ * @property {Function} buildInput `(values)` → the values of a new record, which may be `values` itself.
+ * @property {object} [fallbackValues] What `createRecords` stores for the fields that an input lacks, if not null.
  * @property {Function} listByIds `(db, orgId, ids)` → stored records, in any order.
  * @property {Function} listPage `(db, orgId, page)` → a page of all stored records.
  * @property {Function} [createPlanCheck] `(context, actor)` → `check(plan, warn)`, which throws what the write would throw.

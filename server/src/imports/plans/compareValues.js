@@ -22,13 +22,11 @@ function toComparable(fieldName, value) {
   return cleanCell(Array.isArray(value) ? value.join(" ") : value);
 }
 
+/** Equal for records that have the same values for `fieldNames`, and seldom for others. */
 export function getFingerprint(record, fieldNames) {
-  return JSON.stringify(
-    fieldNames.map((fieldName) => [
-      fieldName,
-      toComparable(fieldName, record[fieldName]),
-    ]),
-  );
+  return fieldNames
+    .map((fieldName) => toComparable(fieldName, record[fieldName]))
+    .join("\n");
 }
 
 /** Those of `values` that differ from `stored`, apart from the field `matchedKey`. */

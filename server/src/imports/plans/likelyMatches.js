@@ -50,9 +50,9 @@ export function findLikelyMatches(plans, storedRecords, { kind, isFileKnown }) {
   const { dateField } = RECORD_KINDS[kind];
   const { getName, getPlace, haveSimilarNames, haveOtherKeys } =
     createComparisons(kind);
-  const inputKeys = new Set(
-    plans.flatMap(({ input }) => [getName(input), getPlace(input)]),
-  );
+  const inputKeys = new Set();
+  for (const { input } of plans)
+    inputKeys.add(getName(input)).add(getPlace(input));
   inputKeys.delete(undefined);
   const candidates = new Set();
   for (const stored of storedRecords) {

@@ -23,8 +23,10 @@ export function createStaleCheck(context, actor, { kind, fields, auditSeq }) {
   const { db } = context;
   const { orgId } = actor;
   const recordKind = RECORD_KINDS[kind];
-  // Only imports store dated keys, and they run one at a time.
-  const keyFields = recordKind.isKeyDated ? [] : IMPORT_KEY_FIELDS[kind];
+  // Only imports store an `externalId`, and they run one at a time.
+  const keyFields = IMPORT_KEY_FIELDS[kind].filter(
+    (keyField) => keyField !== "externalId",
+  );
   const editedIds = new Set();
   let readSeq = auditSeq;
   let checkWrite;

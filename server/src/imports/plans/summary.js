@@ -75,7 +75,9 @@ export function summarizePlans(
         row: row.rowNumber,
         outcome,
         record: pick(
-          input ?? { ...stored, ...changes },
+          input
+            ? { ...RECORD_KINDS[kind].fallbackValues, ...input }
+            : { ...stored, ...changes },
           Object.keys(IMPORT_FIELDS[kind]),
         ),
       })),

@@ -1,7 +1,6 @@
 /** Translates the distinct values of a status, role, class or similar column to ours. */
 import { createFieldError } from "@townkeep/domain/errors.js";
 import { formatNumber } from "@townkeep/domain/format.js";
-import { memoizeBounded } from "@townkeep/domain/memoizeBounded.js";
 import orderBy from "lodash/orderBy.js";
 import uniq from "lodash/uniq.js";
 
@@ -97,14 +96,13 @@ export function indexAnswers(answers = {}) {
   );
 }
 
-function countValues(cells) {
+function countValues(cellCounts) {
   const entriesByKey = new Map();
-  const getKey = memoizeBounded(toChoiceKey);
-  for (const cell of cells) {
-    const key = getKey(cell);
+  for (const [cell, count] of cellCounts) {
+    const key = toChoiceKey(cell);
     if (!entriesByKey.has(key))
       entriesByKey.set(key, { value: String(cell), count: 0 });
-    entriesByKey.get(key).count += 1;
+    entriesByKey.get(key).count += count;
   }
   return orderBy([...entriesByKey.values()], "count", "desc");
 }
@@ -146,11 +144,14 @@ function createOmissionChoice(fieldName, { label }) {
 }
 
 /**
- * Each distinct value of `cells` as `{ value, count, result }`, commonest first. A `result` of null
+ * Each value of the Map `cellCounts` as `{ value, count, result }`, commonest first. A `result` of null
  * skips the row, and "" leaves the field empty. An `isUnknown` value has at most a `suggestion`.
  */
-export function listChoiceValues(cells, { field, answers, storedNames = [] }) {
-  const entries = countValues(cells);
+export function listChoiceValues(
+  cellCounts,
+  { field, answers, storedNames = [] },
+) {
+  const entries = countValues(cellCounts);
   if (entries.length > MAX_DISTINCT_VALUES)
     throw new MissingOptionError(
       "columns",
