@@ -18,17 +18,23 @@ import {
   admin,
   createAssignment,
   launchApp,
+  server,
   setAppTime,
   setConnected,
 } from "../support/app";
 import { createPickerResult, native } from "../support/nativeModules";
 
-const { createEquipment, createWorkOrder, getWorkOrder, logWork } =
-  globalThis.serverSide;
+const {
+  createEquipment,
+  createStaffClient,
+  createWorkOrder,
+  getWorkOrder,
+  logWork,
+} = globalThis.serverSide;
 
 /** Starts the worker's app on Home, with an order for each of `helperIdsByTitle`. */
 async function launchWithStops(helperIdsByTitle) {
-  const { worker } = await createAssignment();
+  const worker = await createStaffClient(server, admin);
   const stops = [];
   for (const [title, helperIds] of Object.entries(helperIdsByTitle))
     stops.push(
