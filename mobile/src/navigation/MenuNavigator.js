@@ -1,12 +1,15 @@
 import { useEffect } from "react";
 import { StyleSheet, View } from "react-native";
 import { createDrawerNavigator } from "@react-navigation/drawer";
+import { isOfficeMember } from "@townkeep/domain/permissions.js";
+import noop from "lodash/noop";
 
 import { palette } from "../constants/colors";
 import { sizes } from "../constants/spacing";
 import { usePersistentStorage } from "../hooks/usePersistentStorage";
 import { useIsWide } from "../hooks/useIsWide";
 import { useSession } from "../hooks/useSession";
+import { loadAllTimeZones } from "../store/loadTimeZones";
 import Menu from "./Menu";
 import { preloadScreens } from "./preloadScreens";
 import StackNavigator from "./StackNavigator";
@@ -21,6 +24,11 @@ export default function MenuNavigator() {
   useEffect(() => preloadScreens(), []);
   const isWide = useIsWide();
   const { member } = useSession();
+  const isOffice = Boolean(member) && isOfficeMember(member);
+  // The first office screen would otherwise wait for them. It tries again after a failure.
+  useEffect(() => {
+    if (isOffice) loadAllTimeZones().catch(noop);
+  }, [isOffice]);
   // On a phone this screen stays mounted after sign-out, until its closing transition ends.
   if (!member) return null;
 

@@ -1,11 +1,17 @@
 import { lazy, useState } from "react";
 
+import { loadAllTimeZones } from "../store/loadTimeZones";
+
 let loadedScreens = null;
 
 /** The screen that lazyScreens.js exports as `exportName`, loaded on its first render. */
 export function createLazyScreen(exportName) {
   const SuspendingScreen = lazy(async () => {
-    loadedScreens = await import("./lazyScreens");
+    // The organization's form lists every zone, and an invoice keeps the zone of its issue.
+    [loadedScreens] = await Promise.all([
+      import("./lazyScreens"),
+      loadAllTimeZones(),
+    ]);
     return { default: loadedScreens[exportName] };
   });
 

@@ -4,7 +4,7 @@ import noop from "lodash/noop";
 import pick from "lodash/pick";
 import { createStore } from "zustand";
 
-import { loadTimeZones } from "./loadTimeZones";
+import { loadOrganizationTimeZone } from "./loadTimeZones";
 import { createPendingSignOuts } from "./pendingSignOuts";
 import { SESSION_KEY } from "./storageKeys";
 
@@ -47,13 +47,10 @@ export function createSession({ store, api, storage, memberData }) {
 
   async function activateSession(session) {
     const current = store.getState();
-    if (session.member && session.member.id !== current.member?.id) {
-      await Promise.all([
-        loadTimeZones(),
-        memberData.load({ ...current, ...session }),
-      ]);
-    } else if (session.token) {
-      await loadTimeZones();
+    if (session.member) {
+      await loadOrganizationTimeZone(session.organization);
+      if (session.member.id !== current.member?.id)
+        await memberData.load({ ...current, ...session });
     }
     store.setState({ ...session, signOutMessage: null });
   }

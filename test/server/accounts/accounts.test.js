@@ -2,6 +2,7 @@ import assert from "node:assert/strict";
 import { after, describe, test } from "node:test";
 
 import { DAY_MS, HOUR_MS } from "@townkeep/domain/timeSpans.js";
+import moment from "moment-timezone";
 
 import {
   createAdmin,
@@ -192,6 +193,14 @@ describe("organizations", () => {
     await account.post("/organizations", ORGANIZATION);
     const { member, organization } = await account.get("/me");
     assert.deepEqual([member.role, organization.currency], ["admin", "EUR"]);
+  });
+
+  test("the profile has the offsets of the organization's time zone", async () => {
+    const admin = await createAdmin(server, { timeZone: "Europe/Berlin" });
+    const { organization } = await admin.get("/me");
+    assert.deepEqual(moment.tz.unpack(organization.packedTimeZone), {
+      ...moment.tz.zone("Europe/Berlin"),
+    });
   });
 
   test("a member cannot create a second organization", async () => {

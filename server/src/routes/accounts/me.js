@@ -4,6 +4,7 @@ import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import { Router } from "express";
 import pick from "lodash/pick.js";
 
+import { packTimeZone } from "../../presenters/timeZones.js";
 import { listCoworkers } from "../../queries/workOrders/fieldJobs.js";
 import { getFeatureUsage } from "../../queries/featureUsage.js";
 import { findMapArea } from "../../queries/mapArea.js";
@@ -18,10 +19,12 @@ export function createMeRouter({ db, settings }) {
 
   router.get("/", (req, res) => {
     const { orgId } = req.member;
+    const organization = findOrganization(db, orgId);
     res.json({
       member: req.member,
       organization: {
-        ...findOrganization(db, orgId),
+        ...organization,
+        packedTimeZone: packTimeZone(organization.timeZone),
         restores: listRestores(db, orgId),
       },
     });
