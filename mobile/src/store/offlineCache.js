@@ -9,6 +9,7 @@ import {
   FORMAT_1_CACHE_PREFIX,
   listKeys,
   QUERY_COPY_PREFIX,
+  readCachedValues,
   readEntries,
   removeKeys,
 } from "./storageKeys";
@@ -98,9 +99,9 @@ export function createOfflineCache({
     await removeKeys(cacheStorage, await cacheStorage.getAllKeys());
   }
 
-  function restoreQueries(entries) {
-    return entries
-      .map(([, storedQuery]) => decodeQuery(storedQuery))
+  function restoreQueries(storedQueries) {
+    return storedQueries
+      .map(decodeQuery)
       .filter(Boolean)
       .map(({ queryKey, data }) => [
         getCopyName(queryKey),
@@ -120,14 +121,15 @@ export function createOfflineCache({
 
     async load(memberId) {
       const prefix = `${QUERY_COPY_PREFIX}${memberId}_`;
-      const [format1Entries, entries] = await Promise.all([
+      const [format1Entries, storedQueries] = await Promise.all([
         readEntries(storage, `${FORMAT_1_CACHE_PREFIX}${memberId}:`),
-        readEntries(cacheStorage, prefix),
+        readCachedValues(cacheStorage, prefix),
       ]);
+      const format1Queries = format1Entries.map(([, value]) => value);
       // A null marks a copy as stored, but not yet in cacheStorage.
-      for (const [name] of restoreQueries(format1Entries))
+      for (const [name] of restoreQueries(format1Queries))
         storedDataByName.set(name, null);
-      for (const [name, data] of restoreQueries(entries))
+      for (const [name, data] of restoreQueries(storedQueries))
         storedDataByName.set(name, data);
       keyPrefix = prefix;
       publishState(false);

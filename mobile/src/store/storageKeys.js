@@ -26,11 +26,19 @@ export async function listKeys(storage, prefix) {
 export async function readEntries(storage, prefix) {
   const keys = await listKeys(storage, prefix);
   const entries = keys.length > 0 ? await storage.multiGet(keys) : [];
-  // Another browser tab can remove a key between the two reads, and a crash can truncate a file.
+  // Another browser tab can remove a key between the two reads, and a value can be corrupt.
   return entries
     .filter(([, json]) => json !== null)
     .map(([key, json]) => [key, attempt(JSON.parse, json)])
     .filter(([, value]) => !isError(value));
+}
+
+/** The parsed values in `cacheStorage` whose keys start with `prefix`. */
+export async function readCachedValues(cacheStorage, prefix) {
+  // A crash can truncate a file.
+  return (await cacheStorage.getValues(prefix))
+    .map((json) => attempt(JSON.parse, json))
+    .filter((value) => !isError(value));
 }
 
 export async function removeKeys(storage, keys) {

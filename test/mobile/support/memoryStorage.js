@@ -12,6 +12,10 @@ function createMethods(values, hasRoom) {
     getItem: async (key) => values.get(key) ?? null,
     getAllKeys: async () => [...values.keys()],
     multiGet: async (keys) => keys.map((key) => [key, values.get(key) ?? null]),
+    getValues: async (keyPrefix) =>
+      [...values]
+        .filter(([key]) => key.startsWith(keyPrefix))
+        .map(([, value]) => value),
     multiRemove: async (keys) => keys.forEach((key) => values.delete(key)),
     async multiSet(entries) {
       for (const [key, value] of entries) await setItem(key, value);

@@ -1,4 +1,11 @@
-import { createStore, delMany, get, getMany, keys, set } from "idb-keyval";
+import {
+  createStore,
+  delMany,
+  get,
+  keys,
+  promisifyRequest,
+  set,
+} from "idb-keyval";
 
 const store = createStore("townkeep-offline-copies", "copies");
 
@@ -9,8 +16,10 @@ export const cacheStorage = {
   setItem: (key, value) => set(key, value, store),
   multiRemove: (removedKeys) => delMany(removedKeys, store),
 
-  async multiGet(requestedKeys) {
-    const values = await getMany(requestedKeys, store);
-    return requestedKeys.map((key, index) => [key, values[index] ?? null]);
+  getValues(keyPrefix) {
+    const keyRange = IDBKeyRange.bound(keyPrefix, `${keyPrefix}\uffff`);
+    return store("readonly", (objectStore) =>
+      promisifyRequest(objectStore.getAll(keyRange)),
+    );
   },
 };

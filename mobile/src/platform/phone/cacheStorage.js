@@ -7,25 +7,24 @@ function getDirectory() {
   return directory;
 }
 
-async function readValue(directory, key) {
-  const file = new File(directory, key);
-  return file.exists ? file.text() : null;
-}
-
 /** A file per key, because Android's AsyncStorage cannot read a value of more than 2 MB. */
 export const cacheStorage = {
   getAllKeys: async () =>
     getDirectory()
       .list()
       .map((file) => file.name),
-  getItem: async (key) => readValue(getDirectory(), key),
   setItem: async (key, value) => new File(getDirectory(), key).write(value),
 
-  async multiGet(keys) {
-    const directory = getDirectory();
-    return Promise.all(
-      keys.map(async (key) => [key, await readValue(directory, key)]),
-    );
+  async getItem(key) {
+    const file = new File(getDirectory(), key);
+    return file.exists ? file.text() : null;
+  },
+
+  async getValues(keyPrefix) {
+    const files = getDirectory()
+      .list()
+      .filter((file) => file.name.startsWith(keyPrefix));
+    return Promise.all(files.map((file) => file.text()));
   },
 
   async multiRemove(keys) {
