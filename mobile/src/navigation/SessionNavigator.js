@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo } from "react";
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
@@ -27,9 +27,13 @@ const DOCUMENT_TITLE = {
 };
 
 export default function SessionNavigator() {
-  const sessionKind = getSessionKind(useSession());
+  const session = useSession();
+  const sessionKind = getSessionKind(session);
   const runtime = useRuntime();
-  const [linking] = useState(() => createLinking(runtime));
+  const linking = useMemo(
+    () => createLinking(runtime, session.member),
+    [runtime, session.member],
+  );
   const authDestinations = AUTH_DESTINATIONS.filter((destination) =>
     [undefined, sessionKind].includes(destination.sessionKind),
   );

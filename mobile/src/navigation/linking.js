@@ -1,7 +1,7 @@
 import { createURL } from "expo-linking";
 import partition from "lodash/partition";
 
-import { DESTINATIONS } from "./destinations";
+import { DESTINATIONS, listDestinations } from "./destinations";
 import { AUTH_DESTINATIONS } from "./destinations/auth";
 import { getInitialUrl } from "./getInitialUrl";
 
@@ -9,10 +9,13 @@ function toPathConfig(destinations) {
   return Object.fromEntries(destinations.map(({ name, path }) => [name, path]));
 }
 
-/** React Navigation's mapping between URLs and screens. */
-export function createLinking(runtime) {
+/**
+ * React Navigation's mapping between URLs and screens. It compiles every path at the start, so it
+ * gets only those of `member`. While `member` is null, a link may be for any role.
+ */
+export function createLinking(runtime, member) {
   const [tabDestinations, stackDestinations] = partition(
-    DESTINATIONS,
+    member ? listDestinations(member) : DESTINATIONS,
     "tabLabel",
   );
   const stackConfig = {
