@@ -1,11 +1,6 @@
 import { useEffect, useState } from "react";
-import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
-import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
-import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
-import { Inter_800ExtraBold } from "@expo-google-fonts/inter/800ExtraBold";
 import Ionicons from "@expo/vector-icons/Ionicons";
 import { QueryClientProvider } from "@tanstack/react-query";
-import { useFonts } from "expo-font";
 import {
   hide as hideSplashScreen,
   preventAutoHideAsync,
@@ -22,14 +17,6 @@ import SessionNavigator from "./src/navigation/SessionNavigator";
 import { RuntimeContext } from "./src/services/RuntimeContext";
 import { startBackgroundSync } from "./src/store/backgroundSync";
 import { watchSession } from "./src/store/watchSession";
-
-const FONTS = {
-  Inter_500Medium,
-  Inter_600SemiBold,
-  Inter_700Bold,
-  Inter_800ExtraBold,
-  ...Ionicons.font,
-};
 
 preventAutoHideAsync();
 // Off by default in browsers, where hidden screens would then keep taking keyboard focus.
@@ -61,9 +48,15 @@ function BackgroundSync({ runtime }) {
 /** The whole app, on the `runtime` from src/store/startRuntime.js. */
 export default function App({ runtime }) {
   const [restoration, setRestoration] = useState(null);
-  const [areFontsLoaded, fontError] = useFonts(FONTS);
-  const isReady =
-    Boolean(restoration) && (areFontsLoaded || Boolean(fontError));
+  const [areFontsSettled, setAreFontsSettled] = useState(false);
+  const isReady = Boolean(restoration) && areFontsSettled;
+
+  useEffect(() => {
+    Promise.allSettled([
+      runtime.services.loadTextFonts(),
+      Ionicons.loadFont(),
+    ]).then(() => setAreFontsSettled(true));
+  }, [runtime]);
 
   useEffect(() => {
     runtime.restoreDeviceState().then(
@@ -80,24 +73,28 @@ export default function App({ runtime }) {
     if (isReady) hideSplashScreen();
   }, [isReady]);
 
-  if (!isReady) return null;
-  if (restoration.error)
+  if (restoration?.error)
     return (
       <MessagePage
         title="Townkeep could not start"
         message={restoration.error.message}
       />
     );
+  // The providers mount at once, so that the insets are measured while the storage is read.
   return (
     <RuntimeContext value={runtime}>
       <QueryClientProvider client={runtime.queryClient}>
         <SafeAreaProvider>
-          <StatusBar style="dark" />
-          <ErrorBoundary>
-            <SessionNavigator />
-          </ErrorBoundary>
-          <FeedbackHost />
-          <BackgroundSync runtime={runtime} />
+          {isReady && (
+            <>
+              <StatusBar style="dark" />
+              <ErrorBoundary>
+                <SessionNavigator />
+              </ErrorBoundary>
+              <FeedbackHost />
+              <BackgroundSync runtime={runtime} />
+            </>
+          )}
         </SafeAreaProvider>
       </QueryClientProvider>
     </RuntimeContext>

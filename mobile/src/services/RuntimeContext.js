@@ -8,7 +8,8 @@
  * @property {string | null} [unsupportedReason] Shown in place of the app when it cannot run.
  * @property {object} storage AsyncStorage's interface.
  * @property {object} cacheStorage Room for offline copies of any size: AsyncStorage's `getAllKeys`,
- *   `getItem`, `multiGet`, `setItem` and `multiRemove`, for keys that are valid file names.
+ *   `getItem`, `setItem` and `multiRemove`, for keys that are valid file names, and `getValues(keyPrefix)`.
+ * @property {() => Promise} loadTextFonts Loads the families in constants/typography.js.
  * @property {() => string} createId A random UUID.
  * @property {(name: string, task: Function) => Promise} withLock Runs tasks of one name serially.
  * @property {object} network `subscribe(serverUrl, onChange)` reports the connectivity hint.

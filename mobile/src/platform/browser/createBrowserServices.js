@@ -9,6 +9,7 @@ import BrowserPhotoView from "./BrowserPhotoView";
 import BrowserPicker from "./BrowserPicker";
 import { cacheStorage } from "./cacheStorage";
 import { documents } from "./documents";
+import { loadTextFonts } from "./loadTextFonts";
 import { photoPicker } from "./photoPicker";
 import { photoStore } from "./photoStore";
 
@@ -35,6 +36,7 @@ export function createBrowserServices() {
     loadImageSource: async (download) => ({
       uri: await toDataUri(await fetchBlob(download)),
     }),
+    loadTextFonts,
     downloadThumbnail,
     cacheStorage,
     appLifecycle,

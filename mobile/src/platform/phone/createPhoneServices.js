@@ -1,10 +1,12 @@
 import { createKeyedLock } from "@townkeep/domain/keyedLock.js";
 import Constants from "expo-constants";
+import { loadAsync as loadFonts } from "expo-font";
 import { Image } from "expo-image";
 import noop from "lodash/noop";
 
 import { onForeground } from "../shared/onForeground";
 import { sharedServices } from "../shared/sharedServices";
+import { TEXT_FONTS } from "../shared/textFonts";
 import { cacheStorage } from "./cacheStorage";
 import ConfiguredMapView from "./ConfiguredMapView";
 import { createPhonePhotoPicker } from "./createPhonePhotoPicker";
@@ -30,6 +32,7 @@ export function createPhoneServices() {
       onUpdateReady: () => noop,
     },
     registerBackgroundTask,
+    loadTextFonts: () => loadFonts(TEXT_FONTS),
     // The native view sends the headers itself.
     loadImageSource: async (download) => download,
     clearPhotoCache: () => Image.clearDiskCache(),
