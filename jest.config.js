@@ -1,7 +1,23 @@
 const shared = {
   testEnvironment: "<rootDir>/test/mobile/support/environment.cjs",
   modulePathIgnorePatterns: ["<rootDir>/dist"],
+  // Otherwise each read of one of these calls into Node's `vm` module.
+  sandboxInjectedGlobals: [
+    "Array",
+    "Error",
+    "JSON",
+    "Math",
+    "Number",
+    "Object",
+    "Reflect",
+    "String",
+  ],
 };
+
+// Sucrase is ten times faster than Babel, and these packages need nothing from Expo's preset.
+// It would initialize the class fields that react-native-maps only declares.
+const SUCRASE_FILE_PATTERN =
+  "/node_modules/(react-native-(?!maps)|@react-navigation/).*\\.[jt]sx?$";
 
 function createTransform(platform) {
   const options = {
@@ -22,7 +38,13 @@ function createTransform(platform) {
     platform === "web"
       ? "babel-jest"
       : "<rootDir>/test/mobile/support/phoneTransformer.cjs";
-  return { "\\.[jt]sx?$": [transformer, options] };
+  return {
+    [SUCRASE_FILE_PATTERN]: [
+      "@sucrase/jest-plugin",
+      { jsxRuntime: "automatic", production: true },
+    ],
+    "\\.[jt]sx?$": [transformer, options],
+  };
 }
 
 function createPhoneProject(platform) {

@@ -10,6 +10,12 @@ import { Platform } from "react-native";
 
 const PresentedModalsContext = createContext(new Set());
 
+let openModalCount = 0;
+
+export function hasOpenModal() {
+  return openModalCount > 0;
+}
+
 /**
  * A Modal with UIKit's rule: a view controller presents one modal at a time, and is busy until
  * that modal's dismissal completes. Breaking the rule logs an error, which fails the test.
@@ -24,6 +30,12 @@ export default function FakeModal({
   const [childModals] = useState(() => new Set());
   // An unmounted Modal never receives onDismiss.
   const notifyDismissed = useEffectEvent(() => !visible && onDismiss?.());
+
+  useLayoutEffect(() => {
+    if (!visible) return undefined;
+    openModalCount += 1;
+    return () => (openModalCount -= 1);
+  }, [visible]);
 
   useLayoutEffect(() => {
     if (Platform.OS !== "ios" || !visible) return undefined;

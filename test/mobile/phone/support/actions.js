@@ -1,9 +1,15 @@
 /** What a user does on screen. Each action waits for its target, and reaches only the top modal. */
 import { Platform } from "react-native";
-import { act, fireEvent, screen, within } from "@testing-library/react-native";
+import { act, fireEvent, screen } from "@testing-library/react-native";
 import moment from "moment-timezone";
 
+import { hasOpenModal } from "./FakeModal";
 import { native } from "./nativeModules";
+import {
+  filterByLabel,
+  filterByText,
+  listVisibleElements,
+} from "./visibleElements";
 
 const isIos = Platform.OS === "ios";
 // Not the zone of the JavaScript engine, which on a phone can also disagree with the native picker.
@@ -33,9 +39,12 @@ export function listNativeViews(viewName) {
   return screen.UNSAFE_root.findAll(({ type }) => type === viewName);
 }
 
-function getTopLayer() {
-  const modal = listNativeViews("Modal").at(-1);
-  return modal ? within(modal) : screen;
+function listTopLayerElements() {
+  const elements = listVisibleElements(screen.UNSAFE_root);
+  if (!hasOpenModal()) return elements;
+  const modal = elements.findLast(({ type }) => type === "Modal");
+  // A modal that a covered screen has left open blocks everything.
+  return modal ? listVisibleElements(modal) : [];
 }
 
 function listRawTexts(node) {
@@ -50,9 +59,9 @@ async function findLast(listElements, description) {
   const element = await globalThis.serverSide
     .waitUntil(() => listElements().at(-1))
     .catch(() => {
-      const texts = getTopLayer()
-        .queryAllByText(/\w/)
-        .map(({ children }) => children.join(""));
+      const texts = filterByText(listTopLayerElements(), /\w/).map(
+        ({ children }) => children.join(""),
+      );
       throw new Error(
         `Found no ${description}. Visible text: ${texts.join(" | ")}`,
       );
@@ -67,12 +76,15 @@ export function findNativeView(viewName) {
 }
 
 export function findText(text) {
-  return findLast(() => screen.queryAllByText(text), `text ${text}`);
+  return findLast(
+    () => filterByText(listVisibleElements(screen.UNSAFE_root), text),
+    `text ${text}`,
+  );
 }
 
 export function findLabeled(label) {
   return findLast(
-    () => getTopLayer().queryAllByLabelText(label),
+    () => filterByLabel(listTopLayerElements(), label),
     `label ${label}`,
   );
 }
@@ -92,13 +104,11 @@ function listEnabledControls(elements) {
 /** Presses the last enabled control that has the accessibility label or text `name`. */
 export async function press(name) {
   function listControls() {
-    const layer = getTopLayer();
-    const labeledControls = listEnabledControls(
-      layer.queryAllByLabelText(name),
-    );
+    const elements = listTopLayerElements();
+    const labeledControls = listEnabledControls(filterByLabel(elements, name));
     return labeledControls.length > 0
       ? labeledControls
-      : listEnabledControls(layer.queryAllByText(name));
+      : listEnabledControls(filterByText(elements, name));
   }
   fireEvent.press(await findLast(listControls, `enabled control ${name}`));
   // No user presses twice within one turn of the event loop.
@@ -115,9 +125,9 @@ export async function pickOption(label, optionLabel) {
   if (isIos) await press(label);
   const picker = await findLast(
     () =>
-      getTopLayer()
-        .queryAllByLabelText(label)
-        .filter(({ props }) => props.items),
+      filterByLabel(listTopLayerElements(), label).filter(
+        ({ props }) => props.items,
+      ),
     `picker ${label}`,
   );
   const index = picker.props.items.findIndex(
