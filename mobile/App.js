@@ -67,7 +67,11 @@ export default function App({ runtime }) {
 
   useEffect(() => watchSession(runtime), [runtime]);
 
-  useEffect(() => offerUpdates(runtime), [runtime]);
+  // After the first screen, with which a browser's service workers would otherwise compete.
+  useEffect(
+    () => (isReady ? offerUpdates(runtime) : undefined),
+    [runtime, isReady],
+  );
 
   useEffect(() => {
     if (isReady) hideSplashScreen();
