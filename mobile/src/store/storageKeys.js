@@ -5,7 +5,7 @@ import isError from "lodash/isError";
 export const SESSION_KEY = "townkeep:session";
 export const SIGN_OUT_PREFIX = "townkeep:signOut:";
 export const CLOCK_OFFSET_KEY = "townkeep:clockOffset";
-export const CLOCK_READING_KEY = "townkeep:clockReading";
+export const CLOCK_READINGS_KEY = "townkeep:clockReadings";
 export const OPEN_PICKER_KEY = "townkeep:openPicker";
 export const LAUNCH_CODE_KEY = "townkeep:launchCode";
 export const OUTBOX_PREFIX = "townkeep:outbox:";

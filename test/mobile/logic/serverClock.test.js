@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS } from "@townkeep/domain/timeSpans.js";
+import { DAY_MS, HOUR_MS, MINUTE_MS } from "@townkeep/domain/timeSpans.js";
 import { createServerClock } from "@townkeep/mobile/src/store/serverClock";
 
 import { createMemoryStorage } from "../support/memoryStorage";
@@ -14,16 +14,48 @@ function shiftDeviceClock(durationMs) {
   jest.setSystemTime(Date.now() + durationMs);
 }
 
+async function restartClock() {
+  clock = createServerClock(storage);
+  await clock.restore();
+}
+
+beforeEach(() => {
+  jest.useFakeTimers({ now: Date.parse(START_TIME) });
+  storage = createMemoryStorage().methods;
+  clock = createServerClock(storage);
+  clock.synchronize(START_TIME, Date.now());
+});
+afterEach(() => jest.useRealTimers());
+
+describe("after the device's clock is set forward with no signal", () => {
+  beforeEach(() => {
+    shiftDeviceClock(DAY_MS);
+    clock.now();
+    jest.advanceTimersByTime(HOUR_MS);
+  });
+
+  test("its correction is followed", () => {
+    shiftDeviceClock(-DAY_MS);
+    expect(clock.now()).toBe(HOUR_LATER);
+  });
+
+  test("a correction that is a minute slow is followed", () => {
+    shiftDeviceClock(-DAY_MS - MINUTE_MS);
+    expect(clock.now()).toBe("2026-01-12T08:59:00.000Z");
+  });
+
+  test("its correction is followed after a restart", async () => {
+    shiftDeviceClock(-DAY_MS);
+    await restartClock();
+    expect(clock.now()).toBe(HOUR_LATER);
+  });
+});
+
 describe("after the device's clock is set back with no signal", () => {
   beforeEach(() => {
-    jest.useFakeTimers({ now: Date.parse(START_TIME) });
-    storage = createMemoryStorage().methods;
-    clock = createServerClock(storage);
-    clock.now();
     shiftDeviceClock(-DAY_MS);
     clock.now();
   });
-  afterEach(() => jest.useRealTimers());
 
   test("the time keeps running", () => {
     jest.advanceTimersByTime(HOUR_MS);
@@ -41,9 +73,8 @@ describe("after the device's clock is set back with no signal", () => {
   });
 
   test("a restart resumes from the stored time", async () => {
-    const restartedClock = createServerClock(storage);
-    await restartedClock.restore();
-    expect(restartedClock.now()).toBe(START_TIME);
+    await restartClock();
+    expect(clock.now()).toBe(START_TIME);
   });
 
   test("an earlier server time is still followed", () => {
