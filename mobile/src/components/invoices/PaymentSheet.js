@@ -1,9 +1,8 @@
 import { useRef } from "react";
 import { createPaymentFormSchema } from "@townkeep/domain/schemas/payments.js";
 
-import { useCreateOnce } from "../../hooks/forms/useCreateOnce";
+import { useCreateOnceForm } from "../../hooks/forms/useCreateOnceForm";
 import { useFormat } from "../../hooks/useFormat";
-import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
 import { describePayments } from "../../utils/finance/invoiceFacts";
 import DateField from "../form/DateField";
@@ -40,10 +39,10 @@ export default function PaymentSheet({ invoice, onClose }) {
     }
   }
 
-  const form = useSchemaForm({
+  const form = useCreateOnceForm({
     schema: createPaymentFormSchema(format.getToday()),
     defaultValues: { amount: "", date: format.getToday(), reference: "" },
-    save: useCreateOnce(createPayment),
+    create: createPayment,
     onSaved: onClose,
   });
   const { control } = form;

@@ -1,6 +1,7 @@
 import { formatCount } from "@townkeep/domain/format.js";
 import { rejectIssueSchema } from "@townkeep/domain/schemas/issues.js";
 import { OUTCOME_MAIL_DELAY_MINUTES } from "@townkeep/domain/triage.js";
+import sortBy from "lodash/sortBy";
 
 import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useSession } from "../../hooks/useSession";
@@ -15,7 +16,7 @@ const COMMON_REASONS = [
   "We found no problem on site.",
 ];
 
-export default function RejectIssueSheet({ issueCount, onReject, onClose }) {
+export default function RejectIssueSheet({ issueIds, onReject, onClose }) {
   const { organization } = useSession();
   const form = useSchemaForm({
     schema: rejectIssueSchema,
@@ -26,7 +27,8 @@ export default function RejectIssueSheet({ issueCount, onReject, onClose }) {
   return (
     <FormSheet
       form={form}
-      title={`Reject ${formatCount(issueCount, "report")}`}
+      subjectId={sortBy(issueIds).join()}
+      title={`Reject ${formatCount(issueIds.length, "report")}`}
       submitLabel="Reject"
       submitVariant="danger"
       onClose={onClose}

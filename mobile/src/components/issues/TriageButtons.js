@@ -59,7 +59,7 @@ export default function TriageButtons({ triage, batch }) {
       />
       {openSheet === "reject" && (
         <RejectIssueSheet
-          issueCount={issues.length}
+          issueIds={issues.map(({ id }) => id)}
           onReject={triage.rejectIssues}
           onClose={handleClose}
         />

@@ -1,7 +1,6 @@
 import { createStockMovementSchema } from "@townkeep/domain/schemas/stock.js";
 
-import { useCreateOnce } from "../../hooks/forms/useCreateOnce";
-import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
+import { useCreateOnceForm } from "../../hooks/forms/useCreateOnceForm";
 import { useRuntime } from "../../services/RuntimeContext";
 import FormSheet from "../form/FormSheet";
 import TextField from "../form/TextField";
@@ -24,10 +23,10 @@ const WORDING = {
 /** Records a delivery or a count, as `kind` says. */
 export default function MovementSheet({ item, kind, onClose }) {
   const { api } = useRuntime();
-  const form = useSchemaForm({
+  const form = useCreateOnceForm({
     schema: createStockMovementSchema,
     defaultValues: { stockItemId: item.id, kind, quantity: "", at: null },
-    save: useCreateOnce(api.createStockMovement),
+    create: api.createStockMovement,
     onSaved: onClose,
   });
 

@@ -11,6 +11,9 @@ import { useStoredDraft } from "./useDraft";
 
 export const FORM_DRAFT_PREFIX = "formDraft:";
 
+// Stored even if unchanged, because a form that opens later takes other defaults for them from the clock.
+const TIME_FIELD_NAMES = ["date", "start", "end"];
+
 function getUnsavedValues(form) {
   return omitBy(
     getChangedFields(form.formState.defaultValues, form.getValues()),
@@ -41,17 +44,21 @@ export function useInterruptedForm(
   }
 
   const storeDraft = useEffectEvent(() => {
-    const values = getUnsavedValues(form);
-    if (!isEnabled || form.hasSaved() || isEmpty(values)) return;
+    const changes = getUnsavedValues(form);
+    if (!isEnabled || form.hasSaved() || isEmpty(changes)) return;
+    const values = { ...pick(form.getValues(), TIME_FIELD_NAMES), ...changes };
     // With `original`, an edit that someone else makes meanwhile is still a conflict.
     const original = pick(form.getOriginal?.(), Object.keys(values));
-    setDraft({ ...values, origin: { routeName, params, title, original } });
+    const creation = form.getCreation?.();
+    const origin = { routeName, params, title, original, creation };
+    setDraft({ ...values, origin });
   });
 
   const restoreDraft = useEffectEvent(() => {
     if (!draft) return;
     const { origin, ...values } = draft;
     form.restoreOriginal?.(origin.original);
+    form.restoreCreation?.(origin.creation);
     form.reset({ ...form.getValues(), ...values }, { keepDefaultValues: true });
     setDraft(null);
   });

@@ -1,4 +1,4 @@
-import { useRef, useState } from "react";
+import { useRef } from "react";
 import isEmpty from "lodash/isEmpty";
 import isEqual from "lodash/isEqual";
 import omit from "lodash/omit";
@@ -9,6 +9,7 @@ import { buildPatch } from "../../utils/edits/buildPatch";
 import { describeSupersededFields } from "../../utils/edits/fieldLabels";
 import { getChangedFields } from "../../utils/edits/getChangedFields";
 import { useConflictForm } from "./useConflictForm";
+import { useCreation } from "./useCreation";
 
 /**
  * A form that calls `create(values)`, or `patch(id, changes)` with only the fields that differ
@@ -22,12 +23,11 @@ export function useRecordForm({
   patch,
   ...formOptions
 }) {
-  const { services, clock, feedback } = useRuntime();
-  const [id] = useState(() => record?.id ?? services.createId());
-  const attemptedValuesRef = useRef([]);
+  const { clock, feedback } = useRuntime();
+  const creation = useCreation();
   const unconfirmedChangesRef = useRef({});
 
-  async function saveChanges(changes) {
+  async function saveChanges(id, changes) {
     const savedRecord = await patch(id, { ...changes, updatedAt: clock.now() });
     if (savedRecord.superseded?.length > 0) {
       feedback.showToast(describeSupersededFields(savedRecord.superseded), {
@@ -40,20 +40,19 @@ export function useRecordForm({
   // If an earlier attempt arrived and its reply was lost, the server responds with that attempt's
   // record, so whatever was edited since must follow as a patch.
   async function createRecord(values) {
+    const { id, attemptedValues } = creation.getCreation();
     const laterEdits = Object.assign(
       {},
-      ...attemptedValuesRef.current.map((attempt) =>
-        getChangedFields(attempt, values),
-      ),
+      ...attemptedValues.map((attempt) => getChangedFields(attempt, values)),
     );
-    attemptedValuesRef.current.push(values);
+    attemptedValues.push(values);
     const createdRecord = await create({ ...values, id }).catch((error) => {
-      if (error.isRejection) attemptedValuesRef.current.pop();
+      if (error.isRejection) attemptedValues.pop();
       throw error;
     });
     return isEmpty(laterEdits)
       ? createdRecord
-      : { ...createdRecord, ...(await saveChanges(laterEdits)) };
+      : { ...createdRecord, ...(await saveChanges(id, laterEdits)) };
   }
 
   // The server may hold the changes of an attempt whose reply was lost. A field that was changed
@@ -66,21 +65,24 @@ export function useRecordForm({
       ...omit(unconfirmedChanges, Object.keys(changes)),
     };
     try {
-      return await saveChanges(buildPatch(base, values));
+      return await saveChanges(original.id, buildPatch(base, values));
     } catch (error) {
       const current = error.details?.current;
       if (
         current &&
         isEqual(current, pick(unconfirmedChanges, Object.keys(current)))
       )
-        return saveChanges(buildPatch({ ...base, ...current }, values));
+        return saveChanges(
+          original.id,
+          buildPatch({ ...base, ...current }, values),
+        );
       if (error.isRejection === false)
         unconfirmedChangesRef.current = { ...unconfirmedChanges, ...changes };
       throw error;
     }
   }
 
-  return useConflictForm({
+  const form = useConflictForm({
     defaultValues: emptyValues && {
       ...emptyValues,
       ...pick(record, Object.keys(emptyValues)),
@@ -90,4 +92,5 @@ export function useRecordForm({
     save: (values, original) =>
       original ? patchRecord(values, original) : createRecord(values),
   });
+  return { ...form, ...creation };
 }

@@ -1,10 +1,25 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "@testing-library/react-native";
+import { getLocalDate } from "@townkeep/domain/calendar.js";
+import { addMilliseconds, DAY_MS } from "@townkeep/domain/timeSpans.js";
 
-import { fillFields, findLabeled, findText, press } from "../support/actions";
-import { admin, killApp, launchApp, server } from "../support/app";
+import {
+  fillFields,
+  findLabeled,
+  findText,
+  press,
+  waitFor,
+} from "../support/actions";
+import {
+  admin,
+  api,
+  killApp,
+  launchApp,
+  server,
+  setConnected,
+} from "../support/app";
 
-const { createStaffClient, createWorkOrder, TEST_PASSWORD } =
+const { createIssue, createStaffClient, createWorkOrder, TEST_PASSWORD } =
   globalThis.serverSide;
 
 const TYPED_TEXT = "Dig permit 4471";
@@ -93,6 +108,56 @@ describe("a form whose session ends", () => {
     await press("Edit profile");
     await findText(/^What you entered/);
     expect(await findLabeled("Phone")).toHaveDisplayValue("555-0142");
+  });
+
+  test("keeps a date that was left at its default", async () => {
+    const { clock, db } = server.context;
+    const { now } = clock;
+    const client = await launchAsSupervisor("other-hours/new");
+    await press(client.member.name);
+    await press("Yard");
+    const today = getLocalDate(now(), admin.organization.timeZone);
+    await admin.post(`/members/${client.member.id}/sign-out`);
+    setConnected(false);
+    setConnected(true);
+    await findText("Forgot password?");
+    clock.now = () => addMilliseconds(now(), DAY_MS);
+    await reopenForm(client);
+    await press("Save");
+    const statement = db.prepare("SELECT date FROM other_hours").pluck();
+    await waitFor(() => expect(statement.get()).toBe(today));
+  });
+
+  test("creates no second record after a lost reply", async () => {
+    const client = await launchAsSupervisor("projects/new");
+    await fillFields({ Name: "Spring flood" });
+    api.switches.dropsReplies = true;
+    await press("Save");
+    await findText(/A connection is needed for this/);
+    api.switches.dropsReplies = false;
+    await revokeSession(client);
+    await reopenForm(client);
+    await press("Save");
+    await findText("Spring flood");
+    expect((await admin.get("/projects")).items.length).toBe(1);
+  });
+
+  test("does not give a rejection's reason to other reports", async () => {
+    const { id } = await createIssue(admin);
+    await createIssue(admin);
+    const client = await launchAsSupervisor("inbox");
+    await press("Select all");
+    await press("Reject");
+    await fillFields({ Reason: TYPED_TEXT });
+    await revokeSession(client, "Reject");
+    await admin.post(`/issues/${id}/reject`, { reason: "Private" });
+    await createIssue(admin);
+    await signIn(client);
+    await press("Finish it");
+    await press("Select all");
+    await press("Reject");
+    await findText("Reject 2 reports");
+    expect(await findLabeled("Reason")).toHaveDisplayValue("");
   });
 
   test("stores no password", async () => {

@@ -1,21 +1,21 @@
-import { useState } from "react";
 import { ApiError } from "@townkeep/domain/errors.js";
 import isEmpty from "lodash/isEmpty";
 import isNil from "lodash/isNil";
 import omitBy from "lodash/omitBy";
 
-import { useServices } from "../../services/RuntimeContext";
 import { getChangedFields } from "../../utils/edits/getChangedFields";
+import { useCreation } from "./useCreation";
+import { useSchemaForm } from "./useSchemaForm";
 
 /**
- * A form's `save` for a record that cannot be edited. Every attempt calls `create` with one id, so a
+ * useSchemaForm for a record that cannot be edited. Every attempt calls `create` with one id, so a
  * retry after a lost reply creates nothing. It throws if the stored record has other values.
  */
-export function useCreateOnce(create) {
-  const [id] = useState(useServices().createId);
+export function useCreateOnceForm({ create, ...formOptions }) {
+  const creation = useCreation();
 
-  return async (values) => {
-    const record = await create({ ...values, id });
+  async function save(values) {
+    const record = await create({ ...values, id: creation.getCreation().id });
     // The server fills in an empty value.
     const sentValues = omitBy(values, isNil);
     if (!isEmpty(getChangedFields(record, sentValues))) {
@@ -24,5 +24,7 @@ export function useCreateOnce(create) {
       throw new ApiError("stale", { message });
     }
     return record;
-  };
+  }
+
+  return { ...useSchemaForm({ ...formOptions, save }), ...creation };
 }
