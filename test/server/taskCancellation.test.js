@@ -65,6 +65,19 @@ test("a running task ends when its client leaves", async () => {
   await waitUntil(() => listSpooledNames().length === 0);
 });
 
+test("a waiting bulk task ends at once when its signal aborts", async (t) => {
+  const blocker = startSpinTask();
+  t.after(blocker.stop);
+  await blocker.started;
+  const controller = new AbortController();
+  const options = { isBulk: true, signal: controller.signal };
+  const outcome = taskRunner.runTask(SPIN_TASK, null, options);
+
+  controller.abort();
+
+  await assert.rejects(outcome, { name: "AbortError" });
+});
+
 test("an import that waits for a worker holds back no write", async () => {
   const blocker = startSpinTask();
   await blocker.started;

@@ -66,23 +66,32 @@ export function createWorkerTaskRunner(databasePath) {
      */
     async runTask(moduleUrl, input, options = {}) {
       const { isBulk, withWriteLock, signal = createRequestSignal() } = options;
+      signal.throwIfAborted();
       // Shared memory, because a busy worker reads no messages.
       const cancelFlag = new Int32Array(
         new SharedArrayBuffer(Int32Array.BYTES_PER_ELEMENT),
       );
-      const cancel = () => Atomics.store(cancelFlag, 0, 1);
+      // Not `signal` itself, with which p-queue would also give away the slot of a task that still runs.
+      const queueController = new AbortController();
+      let hasStarted = false;
+      function cancel() {
+        Atomics.store(cancelFlag, 0, 1);
+        if (!hasStarted) queueController.abort(signal.reason);
+      }
       signal.addEventListener("abort", cancel);
       const job = { moduleUrl: String(moduleUrl), input, cancelFlag };
 
       async function runJob() {
-        signal.throwIfAborted();
+        hasStarted = true;
         return withWriteLock
           ? runWritingTask(job, withWriteLock)
           : pool.run(job);
       }
       // Bound, so that the write queue checks this request's session and not the previous one's.
       const outcome = isBulk
-        ? bulkQueue.add(AsyncResource.bind(runJob))
+        ? bulkQueue.add(AsyncResource.bind(runJob), {
+            signal: queueController.signal,
+          })
         : runJob();
       const { result, apiError } = await outcome.finally(() =>
         signal.removeEventListener("abort", cancel),

@@ -63,6 +63,10 @@ export function backdateFutureTimes(db, { now, todayByOrgId }) {
     db,
     "UPDATE mail_queue SET next_attempt_at = @now WHERE created_at > @now",
   ).run({ now });
+  getStatement(
+    db,
+    "UPDATE ledger_months SET next_sum_at = @now WHERE next_sum_at > @now",
+  ).run({ now });
   const parameters = {
     now,
     hourAgo: addMilliseconds(now, -HOUR_MS),

@@ -4,10 +4,7 @@ import { after, before, beforeEach, test } from "node:test";
 
 import { DAY_MS } from "@townkeep/domain/timeSpans.js";
 import { sumPastMonths } from "@townkeep/server/src/jobs/sumPastMonths.js";
-import {
-  calculateMonthlySums,
-  saveMonthlySums,
-} from "@townkeep/server/src/queries/reports/monthlySums.js";
+import once from "lodash/once.js";
 
 import { createWorkType } from "../../support/dispatchFactories.js";
 import {
@@ -54,7 +51,7 @@ function sumMonthsAt(now) {
 }
 
 function findJanuary() {
-  const sql = `SELECT m.seq AS monthSeq, o.id AS orgId, m.revision, m.summed_revision = m.revision AS isSummed
+  const sql = `SELECT m.seq AS monthSeq, m.summed_revision = m.revision AS isSummed
                FROM ledger_months m JOIN organizations o ON o.seq = m.org_seq WHERE o.id = ? AND m.start_date = '2026-01-01'`;
   return server.context.db.prepare(sql).get(admin.organization.id);
 }
@@ -109,13 +106,20 @@ test("a cancellation removes the order from the summed month of its target date"
 });
 
 test("sums that were calculated before an entry and saved after it are not read", async () => {
-  const { db, runTransaction } = server.context;
-  const sums = calculateMonthlySums(db, { ...findJanuary(), ...JANUARY });
-  await logOneHour("2026-01-28T14:00:00.000Z");
-
-  await runTransaction(() => saveMonthlySums(db, sums, FEBRUARY_2));
-
+  const logLateEntry = once(() => logOneHour("2026-01-28T14:00:00.000Z"));
+  async function runTask(moduleUrl, input, options) {
+    const result = await server.context.taskRunner.runTask(
+      moduleUrl,
+      input,
+      options,
+    );
+    if (input.month.orgId === admin.organization.id) await logLateEntry();
+    return result;
+  }
   clock.set(FEBRUARY_2);
+
+  await sumPastMonths({ ...server.context, taskRunner: { runTask } });
+
   assert.equal((await getJanuaryTotal()).cost, 100);
 });
 
@@ -130,6 +134,16 @@ test("a changed month is summed again", async () => {
   await logOneHour("2026-01-29T13:00:00.000Z");
 
   clock.advance(DAY_MS);
+  await sumPastMonths(server.context);
+
+  assert.equal(findJanuary().isSummed, 1);
+});
+
+test("a month that was summed while the clock was ahead is summed again", async () => {
+  await sumMonthsAt("2026-02-20T15:00:00.000Z");
+  clock.set(FEBRUARY_2);
+  await logOneHour("2026-01-29T13:00:00.000Z");
+
   await sumPastMonths(server.context);
 
   assert.equal(findJanuary().isSummed, 1);

@@ -22,6 +22,7 @@ import {
 } from "./reportShares.js";
 
 const NO_FILTER = "";
+export const SUMMED_FILTER_NAMES = [NO_FILTER, ...REPORT_FILTER_NAMES];
 
 /** By kind, the SQL of the shares of the month `@monthSeq`, each with the `start_date` of the month in which it begins. */
 const MONTH_SHARE_BUILDERS = {
@@ -58,9 +59,14 @@ function sumShares(db, { shareKind, filterName }, query, params) {
   ).all(params);
 }
 
-/** The `sums` for saveMonthlySums. Call it in the transaction in which findUnsummedMonth gave `month`. */
-export function calculateMonthlySums(db, month, throwIfCancelled = noop) {
-  const { monthSeq, orgId, revision, from, to } = month;
+/** The `sums` for saveMonthlySums. `month` is from findUnsummedMonth, and `filterName` one of SUMMED_FILTER_NAMES. */
+export function calculateMonthlySums(
+  db,
+  month,
+  filterName,
+  throwIfCancelled = noop,
+) {
+  const { monthSeq, orgId, from, to } = month;
   const params = {
     ...buildShareParams(orgId, { from, to, today: addDays(to, 1) }),
     monthSeq,
@@ -69,20 +75,22 @@ export function calculateMonthlySums(db, month, throwIfCancelled = noop) {
     throwIfCancelled();
     const query = { groupBy, hasDefaultMeasures: true };
     return listShareKinds(query).flatMap((shareKind) =>
-      [NO_FILTER, ...REPORT_FILTER_NAMES].flatMap((filterName) =>
-        sumShares(db, { shareKind, filterName }, query, params),
-      ),
+      sumShares(db, { shareKind, filterName }, query, params),
     );
   });
-  return { monthSeq, revision, rows };
+  return { monthSeq, filterName, rows };
 }
 
-/** Reports ignore the sums if an order of the month was written after they were calculated. */
-export function saveMonthlySums(db, { monthSeq, revision, rows }, nextSumAt) {
-  getStatement(db, "DELETE FROM monthly_sums WHERE month_seq = ?").run(
-    monthSeq,
-  );
+export function saveMonthlySums(db, { monthSeq, filterName, rows }) {
+  getStatement(
+    db,
+    "DELETE FROM monthly_sums WHERE month_seq = ? AND filter_name = ?",
+  ).run(monthSeq, filterName);
   insertRows(db, "monthly_sums", rows);
+}
+
+/** Call it once every filter's sums are saved. Reports ignore them if the month has had a new `revision` meanwhile. */
+export function markMonthSummed(db, { monthSeq, revision }, nextSumAt) {
   getStatement(
     db,
     "UPDATE ledger_months SET summed_revision = ?, next_sum_at = ? WHERE seq = ?",
