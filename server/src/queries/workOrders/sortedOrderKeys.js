@@ -16,10 +16,12 @@ import {
   passesMostOrders,
 } from "./workOrderFilter.js";
 
-const MAX_SORTED_ROWS = 200;
-// Scanning this many index entries takes about as long as reading one row.
-const ENTRIES_PER_ROW = 15;
-const RETRY_GROWTH_FACTOR = 5;
+// Up to these counts, matches are read and sorted without trying a scan.
+const MAX_SORTED_LIST_ROWS = 500;
+const MAX_SORTED_PARTITION_ROWS = 200;
+// Scanning this many index entries takes about as long as reading and sorting one row.
+const ENTRIES_PER_ROW = 25;
+const RETRY_GROWTH_FACTOR = 3;
 
 const LISTED_PATH = {
   ...ORDER_COLUMNS,
@@ -79,7 +81,12 @@ function selectPartitionKeys(db, listFilter, scan, range) {
     passesMostOrders(query, partition);
   return isScanShort
     ? scanIfFilled(db, filter, scan, range)
-    : sortOrScan(db, filter, { ...scan, maxCount: MAX_SORTED_ROWS }, range);
+    : sortOrScan(
+        db,
+        filter,
+        { ...scan, maxCount: MAX_SORTED_PARTITION_ROWS },
+        range,
+      );
 }
 
 /** selectRowsAfter for the keys of `filter`, which comes from describeFilter. */
@@ -93,9 +100,9 @@ export function selectSortedKeys(db, filter, range) {
     !query.isFinishedOnly
   ) {
     const seqs = listLeadingMatches(db, "work_orders", params, {
-      maxCount: MAX_SORTED_ROWS,
+      maxCount: MAX_SORTED_LIST_ROWS,
     });
-    if (seqs.length <= MAX_SORTED_ROWS)
+    if (seqs.length <= MAX_SORTED_LIST_ROWS)
       return sortListedOrders(db, filter, seqs, range);
   }
 
