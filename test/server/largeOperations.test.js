@@ -360,29 +360,50 @@ describe("a large class with a schedule", () => {
   });
 });
 
-test("a new time zone queues many orders off the request thread", async (t) => {
-  const { id: orgId } = admin.organization;
-  const now = context.clock.now();
-  const orders = times(MAX_INLINE_LOOKUPS, () => ({
-    id: randomUUID(),
-    title: "Patch",
-    description: "",
-    category: "road",
-    priority: "normal",
-    status: "open",
-    assigneeIds: [],
-    createdBy: admin.member.id,
-    createdAt: now,
-    updatedAt: now,
-  }));
-  await context.runTransaction(() =>
-    insertWorkOrders(context.db, orgId, orders),
-  );
-  forbidRequestThreadInserts(t, "order_refreshes");
+describe("an organization with many orders", () => {
+  let owner;
+  let workTypeId;
 
-  const { timeZone } = await admin.patch(`/organizations/${orgId}`, {
-    timeZone: "Asia/Tokyo",
+  before(async () => {
+    owner = await createAdmin(server);
+    workTypeId = (
+      await owner.post("/work-types", { name: "Patching", category: "road" })
+    ).id;
+    const now = context.clock.now();
+    const orders = times(MAX_INLINE_LOOKUPS + 1, () => ({
+      id: randomUUID(),
+      title: "Patch",
+      description: "",
+      category: "road",
+      workTypeId,
+      priority: "normal",
+      status: "open",
+      assigneeIds: [],
+      createdBy: owner.member.id,
+      createdAt: now,
+      updatedAt: now,
+    }));
+    await context.runTransaction(() =>
+      insertWorkOrders(context.db, owner.organization.id, orders),
+    );
   });
 
-  assert.equal(timeZone, "Asia/Tokyo");
+  test("a new time zone queues them off the request thread", async (t) => {
+    forbidRequestThreadInserts(t, "order_refreshes");
+    const path = `/organizations/${owner.organization.id}`;
+    const { timeZone } = await owner.patch(path, { timeZone: "Asia/Tokyo" });
+    assert.equal(timeZone, "Asia/Tokyo");
+  });
+
+  test("a person's new name queues them off the request thread", async (t) => {
+    forbidRequestThreadInserts(t, "order_refreshes");
+    const path = `/members/${owner.member.id}`;
+    assert.equal((await owner.patch(path, { name: "Ann" })).name, "Ann");
+  });
+
+  test("a work type's new name queues them off the request thread", async (t) => {
+    forbidRequestThreadInserts(t, "order_refreshes");
+    const path = `/work-types/${workTypeId}`;
+    assert.equal((await owner.patch(path, { name: "Paving" })).name, "Paving");
+  });
 });

@@ -11,7 +11,11 @@ import { requirePermission } from "../middleware/requirePermission.js";
 import { createEquipment, patchEquipment } from "../operations/equipment.js";
 import { countRepriceableUses } from "../operations/costs/rates.js";
 import { findEquipment, listEquipment } from "../queries/equipment.js";
-import { MAX_INLINE_RECORDS, runSizedWrite } from "../tasks/runOperation.js";
+import {
+  hasManyOrders,
+  MAX_INLINE_RECORDS,
+  runSizedWrite,
+} from "../tasks/runOperation.js";
 import { sendCreateResult } from "../utils/responses.js";
 
 export function createEquipmentRouter(context) {
@@ -62,7 +66,9 @@ export function createEquipmentRouter(context) {
         await runSizedWrite(context, {
           operation: patchEquipment,
           args: [req.member, req.params.id, patch],
-          isLarge: repricedCount > MAX_INLINE_RECORDS,
+          isLarge:
+            repricedCount > MAX_INLINE_RECORDS ||
+            ("name" in patch && hasManyOrders(db, req.member.orgId)),
         }),
       );
     },

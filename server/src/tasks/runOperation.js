@@ -22,6 +22,7 @@ import {
   patchSchedule,
   previewSchedulePatch,
 } from "../operations/planning/schedules.js";
+import { patchWorkType } from "../operations/planning/workTypes.js";
 import {
   createMaterialMatch,
   deleteMaterialMatch,
@@ -32,6 +33,7 @@ import {
   presentScheduleDetail,
   presentSchedules,
 } from "../presenters/schedules.js";
+import { getWorkOrderTotals } from "../queries/workOrders/workOrderTotals.js";
 
 // Up to these sizes, an operation takes about 0.1 s, which is less than starting a worker.
 /** For records whose change also rewrites a ledger or the search index. */
@@ -40,6 +42,11 @@ export const MAX_INLINE_RECORDS = 50;
 export const MAX_INLINE_ROWS = 1000;
 /** For rows that cost about one index lookup each, such as the orders of a schedule's round. */
 export const MAX_INLINE_LOOKUPS = 5000;
+
+/** Whether a change that any of the organization's orders may have to follow, such as a new name, is large. */
+export function hasManyOrders(db, orgId) {
+  return getWorkOrderTotals(db, orgId, {}).count > MAX_INLINE_LOOKUPS;
+}
 
 // A function cannot cross threads, so a worker finds it here by its name.
 const OPERATIONS = {
@@ -59,6 +66,7 @@ const OPERATIONS = {
   patchOrganization,
   patchSchedule,
   patchWorkOrders,
+  patchWorkType,
   presentScheduleDetail,
   presentSchedules,
   previewSchedulePatch,

@@ -18,7 +18,11 @@ import { countRepriceableEntries } from "../../operations/costs/rates.js";
 import { presentMember } from "../../presenters/members.js";
 import { findMember, listMembers } from "../../queries/accounts/members.js";
 import { getMemberLabels } from "../../queries/namesakes.js";
-import { MAX_INLINE_RECORDS, runSizedWrite } from "../../tasks/runOperation.js";
+import {
+  hasManyOrders,
+  MAX_INLINE_RECORDS,
+  runSizedWrite,
+} from "../../tasks/runOperation.js";
 import { sendCreateResult } from "../../utils/responses.js";
 
 function requireSelfOrOffice(req, res, next) {
@@ -73,7 +77,9 @@ export function createMembersRouter(context) {
     const member = await runSizedWrite(context, {
       operation: patchMember,
       args: [req.member, req.params.id, patch],
-      isLarge: repricedCount > MAX_INLINE_RECORDS,
+      isLarge:
+        repricedCount > MAX_INLINE_RECORDS ||
+        ("name" in patch && hasManyOrders(db, req.member.orgId)),
     });
     res.json(presentRecord(member));
   });

@@ -13,8 +13,7 @@ import {
   patchOrganization,
 } from "../../operations/accounts/organizations.js";
 import { findOrganization } from "../../queries/accounts/organizations.js";
-import { getWorkOrderTotals } from "../../queries/workOrders/workOrderTotals.js";
-import { MAX_INLINE_LOOKUPS, runSizedWrite } from "../../tasks/runOperation.js";
+import { hasManyOrders, runSizedWrite } from "../../tasks/runOperation.js";
 import { sendCreateResult } from "../../utils/responses.js";
 
 function requireOwnOrganization(req, res, next) {
@@ -47,14 +46,11 @@ export function createOrganizationsRouter(context) {
     requireOwnOrganization,
     async (req, res) => {
       const patch = parseInput(patchOrganizationSchema, req.body);
-      const redatedCount = patch.timeZone
-        ? getWorkOrderTotals(db, req.member.orgId, {}).count
-        : 0;
       res.json(
         await runSizedWrite(context, {
           operation: patchOrganization,
           args: [req.member, patch],
-          isLarge: redatedCount > MAX_INLINE_LOOKUPS,
+          isLarge: "timeZone" in patch && hasManyOrders(db, req.member.orgId),
         }),
       );
     },

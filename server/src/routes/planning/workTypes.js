@@ -20,6 +20,7 @@ import {
   isWorkTypeInUse,
   listWorkTypes,
 } from "../../queries/planning/workTypes.js";
+import { hasManyOrders, runSizedWrite } from "../../tasks/runOperation.js";
 import { sendCreateResult } from "../../utils/responses.js";
 
 export function createWorkTypesRouter(context) {
@@ -62,10 +63,13 @@ export function createWorkTypesRouter(context) {
 
   router.patch("/:id", requireOffice, async (req, res) => {
     const patch = parseInput(patchWorkTypeSchema, req.body);
+    const changesOrders = "name" in patch || "unit" in patch;
     res.json(
-      await runTransaction(() =>
-        patchWorkType(context, req.member, req.params.id, patch),
-      ),
+      await runSizedWrite(context, {
+        operation: patchWorkType,
+        args: [req.member, req.params.id, patch],
+        isLarge: changesOrders && hasManyOrders(db, req.member.orgId),
+      }),
     );
   });
 
