@@ -12,8 +12,8 @@ export default defineConfig({
   // Node runs these sources as they are, so Babel need not transform them.
   build: { external: ["**/server/src/**", "**/domain/**"] },
   fullyParallel: true,
-  // `npm test` runs this beside the two other stages.
-  workers: 1,
+  // This is the longest stage of `npm test`, and one worker would leave a core idle at its end.
+  workers: 2,
   timeout: 120_000,
   expect: { timeout: 15_000 },
   forbidOnly: true,

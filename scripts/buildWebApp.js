@@ -9,7 +9,7 @@ import { exportBundle, REPOSITORY_ROOT } from "./expoCli.js";
 const MAX_PRECACHED_FILE_BYTES = 10 * 1024 * 1024;
 
 /** Exports the browser app of the workspace `project` to `dist/<outputName>`, with its service worker. */
-export async function buildWebApp({ project, outputName }) {
+export async function buildWebApp({ project, outputName, ...exportOptions }) {
   const outputDirectory = path.join(REPOSITORY_ROOT, "dist", outputName);
   // Built beside the target and then renamed, so that a running server never serves half a build.
   const stagingDirectory = `${outputDirectory}-staging`;
@@ -17,6 +17,7 @@ export async function buildWebApp({ project, outputName }) {
     project,
     platform: "web",
     outputDirectory: stagingDirectory,
+    ...exportOptions,
   });
   await generateSW({
     globDirectory: stagingDirectory,

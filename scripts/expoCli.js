@@ -36,9 +36,15 @@ function copyPublicFiles(projectRoot, command) {
 }
 
 /** Starts Expo's command line in the workspace `project`, and returns the child process. */
-export function spawnExpo({ project, args, environment, stdio = "inherit" }) {
+export function spawnExpo({
+  project,
+  args,
+  environment,
+  nodeOptions = [],
+  stdio = "inherit",
+}) {
   const projectRoot = path.join(REPOSITORY_ROOT, project);
-  return spawn(process.execPath, [EXPO_CLI_PATH, ...args], {
+  return spawn(process.execPath, [...nodeOptions, EXPO_CLI_PATH, ...args], {
     cwd: projectRoot,
     env: {
       ...process.env,
@@ -50,7 +56,13 @@ export function spawnExpo({ project, args, environment, stdio = "inherit" }) {
   });
 }
 
-export async function exportBundle({ project, platform, outputDirectory }) {
+export async function exportBundle({
+  project,
+  platform,
+  outputDirectory,
+  minify = true,
+  nodeOptions,
+}) {
   // Readable JavaScript rather than Hermes bytecode, so that a bundle's contents can be checked.
   const args = [
     "export",
@@ -59,7 +71,7 @@ export async function exportBundle({ project, platform, outputDirectory }) {
     "--output-dir",
     outputDirectory,
     "--no-bytecode",
-    "--source-maps",
+    minify ? "--source-maps" : "--no-minify",
   ];
   const environment = platform === "web" ? WEB_EXPORT_ENVIRONMENT : {};
   const [exitCode] = await once(
@@ -67,6 +79,7 @@ export async function exportBundle({ project, platform, outputDirectory }) {
       project,
       args,
       environment,
+      nodeOptions,
       stdio: ["ignore", "ignore", "inherit"],
     }),
     "exit",

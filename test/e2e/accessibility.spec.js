@@ -1,6 +1,7 @@
 import { readdirSync, readFileSync } from "node:fs";
 
 import { getLocalDate } from "@townkeep/domain/calendar.js";
+import memoize from "lodash/memoize.js";
 
 import { createAssetClass } from "../support/assetFactories.js";
 import { postComment, uploadPdf } from "../support/commentFactories.js";
@@ -24,7 +25,7 @@ import {
   createProject,
 } from "../support/projectFactories.js";
 import { enterOtherHours } from "../support/timesheetFactories.js";
-import { getButton, getTitle, openApp } from "./support/actions.js";
+import { BLANK_PATH, getButton, getTitle, openApp } from "./support/actions.js";
 import { auditPage } from "./support/audit.js";
 import { test as baseTest, expect } from "./support/fixtures.js";
 
@@ -187,11 +188,11 @@ async function createLongNamedTown(server) {
   return { admin, worker, resolvePath };
 }
 
+const getTown = memoize(createLongNamedTown);
+
+// Not a worker fixture, for which Playwright would start another process, server and browser.
 const test = baseTest.extend({
-  town: [
-    async ({ server }, provide) => provide(await createLongNamedTown(server)),
-    { scope: "worker" },
-  ],
+  town: async ({ server }, provide) => provide(await getTown(server)),
 });
 
 async function expectNoProblems(page) {
@@ -204,6 +205,8 @@ async function expectNoProblems(page) {
 }
 
 async function expectNoProblemsAtBothWidths(page) {
+  // A screen shows its title before its content, and some content loads without a spinner.
+  await page.waitForLoadState("networkidle");
   await expectNoProblems(page);
   await page.setViewportSize(SMALL_PHONE_VIEWPORT);
   await expect(page.getByRole("navigation", { name: "Menu" })).toBeHidden();
@@ -264,6 +267,7 @@ test.describe("with very long names, at desktop and phone width", () => {
 });
 
 test("the audit reports each kind of problem", async ({ page }) => {
+  await page.goto(BLANK_PATH);
   await page.setContent(
     '<button style="margin-left: 2000px">in_progress</button>',
   );

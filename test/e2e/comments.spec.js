@@ -19,6 +19,7 @@ test("a PDF attached offline reaches the office with its name and bytes", async 
   await openApp(page, worker, orderPath);
   await getButton(page, "More actions").click();
   await getText(page, "Write a comment").click();
+  await getButton(page, "Attach a PDF").waitFor();
   await context.setOffline(true);
   const fileChooser = page.waitForEvent("filechooser");
   await getButton(page, "Attach a PDF").click();

@@ -2,36 +2,34 @@ import { hash } from "node:crypto";
 import { cpSync, readFileSync, writeFileSync } from "node:fs";
 import path from "node:path";
 
-import { createWebAppRouter } from "@townkeep/server/src/routes/webApp.js";
 import pino from "pino";
 
-import { createWorkOrder, getWorkOrder } from "../support/factories.js";
+import {
+  createAdmin,
+  createStaffClient,
+  createWorkOrder,
+  getWorkOrder,
+} from "../support/factories.js";
 import { createTemporaryDirectory } from "../support/temporaryDirectory.js";
-import { createTestClock } from "../support/testClock.js";
-import { startTestServer } from "../support/testServer.js";
 import { getButton, getText, openApp } from "./support/actions.js";
+import { startAppServer } from "./support/appServer.js";
 import { test as appTest, expect, PHONE_VIEWPORT } from "./support/fixtures.js";
 
 const RELEASE_MARKER = '<meta name="release" content="next">';
 
-/** Serves a copy of the build, which a test may replace without affecting other tests. */
 const test = appTest.extend({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
-    async ({}, provide) => {
-      const appDirectory = createTemporaryDirectory();
-      cpSync(process.env.E2E_APP_DIRECTORY, appDirectory, { recursive: true });
-      const clock = createTestClock();
-      const server = await startTestServer({
-        clock,
-        webApp: createWebAppRouter(appDirectory),
-        log: pino({ level: "silent" }),
-      });
-      await provide({ ...server, clock, appDirectory });
-      await server.stop();
-    },
-    { scope: "worker" },
-  ],
+  /** Serves a copy of the build, which a test may replace without affecting other tests. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructured first parameter.
+  async releaseServer({}, provide) {
+    const appDirectory = createTemporaryDirectory();
+    cpSync(process.env.E2E_APP_DIRECTORY, appDirectory, { recursive: true });
+    const server = await startAppServer(appDirectory, {
+      log: pino({ level: "silent" }),
+    });
+    await provide(server);
+    await server.stop();
+  },
+  baseURL: ({ releaseServer }, provide) => provide(releaseServer.url),
 });
 
 test.use({ serviceWorkers: "allow", viewport: PHONE_VIEWPORT });
@@ -58,10 +56,10 @@ function returnToForeground(page) {
 
 test("an open browser changes to a new release and keeps its unsent work", async ({
   page,
-  server,
-  admin,
-  worker,
+  releaseServer: server,
 }) => {
+  const admin = await createAdmin(server);
+  const worker = await createStaffClient(server, admin);
   const workOrder = await createWorkOrder(admin, { assignees: [worker] });
   await openApp(page, worker, `work-orders/${workOrder.id}`);
   await page.waitForFunction(() => navigator.serviceWorker.controller);

@@ -53,22 +53,28 @@ test("a session of release 1 says to reload when the time zone script fails", as
   await expect(getText(page, "reload the page")).toBeVisible();
 });
 
-test("Latin text loads no complete font", async ({ page, worker }) => {
-  await openApp(page, worker);
-  await getText(page, "No work orders yet").waitFor();
-  await page.evaluate(() => document.fonts.ready);
+test.describe("with no font in the browser's cache", () => {
+  test.use({ needsNewContext: true });
 
-  expect(await countCompleteFontRequests(page)).toBe(0);
-});
+  test("Latin text loads no complete font", async ({ page, worker }) => {
+    await openApp(page, worker);
+    await getText(page, "No work orders yet").waitFor();
+    await page.evaluate(() => document.fonts.ready);
 
-test("a name outside the Latin subset loads its complete font", async ({
-  page,
-  server,
-  admin,
-}) => {
-  const worker = await createStaffClient(server, admin, { name: "Łucja Żak" });
+    expect(await countCompleteFontRequests(page)).toBe(0);
+  });
 
-  await openApp(page, worker);
+  test("a name outside the Latin subset loads its complete font", async ({
+    page,
+    server,
+    admin,
+  }) => {
+    const worker = await createStaffClient(server, admin, {
+      name: "Łucja Żak",
+    });
 
-  await expect.poll(() => countCompleteFontRequests(page)).toBe(1);
+    await openApp(page, worker);
+
+    await expect.poll(() => countCompleteFontRequests(page)).toBe(1);
+  });
 });

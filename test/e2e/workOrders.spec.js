@@ -98,6 +98,7 @@ test.describe("the editor", () => {
     await openApp(page, admin);
     await getButton(page, "New work order").click();
     await getField(page, "Title").fill("Fallen sign");
+    await page.waitForURL(/work-orders\/new$/);
     await page.goBack();
     await clickInDialog(page, "Keep editing");
 
@@ -290,6 +291,7 @@ test("the browser's Back retraces the screens that were opened", async ({
     await getMenuItem(page, title).click();
     await expect(getTitle(page)).toHaveText(title);
   }
+  await page.waitForURL(/staff$/);
   for (const title of titles.slice(0, -1).reverse()) {
     await page.goBack();
     await expect(getTitle(page)).toHaveText(title);

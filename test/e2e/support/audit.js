@@ -1,6 +1,21 @@
-import axeCore from "axe-core";
+import { createRequire } from "node:module";
 
-const WCAG_AA_TAGS = ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"];
+import { Router } from "express";
+
+const AXE_FILE_PATH = createRequire(import.meta.url).resolve(
+  "axe-core/axe.min.js",
+);
+const AXE_URL = "/axe.js";
+const AXE_OPTIONS = {
+  runOnly: ["wcag2a", "wcag2aa", "wcag21a", "wcag21aa"],
+  resultTypes: ["violations"],
+  selectors: false,
+};
+
+/** Serves axe beside the app, so that Chromium downloads and compiles it once for all pages. */
+export const axeRouter = Router().get(AXE_URL, (req, res) =>
+  res.sendFile(AXE_FILE_PATH, { maxAge: "1h", dotfiles: "allow" }),
+);
 
 /** Runs in the page. */
 function findLayoutProblems() {
@@ -46,11 +61,12 @@ function findLayoutProblems() {
 }
 
 export async function listWcagViolations(page) {
-  if (!(await page.evaluate(() => "axe" in window)))
-    await page.evaluate(axeCore.source);
   const violations = await page.evaluate(
-    async (options) => (await window.axe.run(options)).violations,
-    { runOnly: WCAG_AA_TAGS, resultTypes: ["violations"], selectors: false },
+    async ([url, options]) => {
+      await import(url);
+      return (await window.axe.run(options)).violations;
+    },
+    [AXE_URL, AXE_OPTIONS],
   );
   return violations.flatMap(({ id, nodes }) =>
     nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`),

@@ -1,15 +1,13 @@
 import "../../support/reusePasswordHashes.cjs";
 
 import { test as baseTest, expect } from "@playwright/test";
-import { createWebAppRouter } from "@townkeep/server/src/routes/webApp.js";
 
 import {
   createAdmin,
   createStaffClient,
   createWorkOrder,
 } from "../../support/factories.js";
-import { createTestClock } from "../../support/testClock.js";
-import { startTestServer } from "../../support/testServer.js";
+import { startAppServer } from "./appServer.js";
 import { createSharedPage, resetSharedPage } from "./sharedPage.js";
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
@@ -23,12 +21,8 @@ export const test = baseTest.extend({
   server: [
     // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from this pattern.
     async ({}, provide) => {
-      const clock = createTestClock();
-      const server = await startTestServer({
-        clock,
-        webApp: createWebAppRouter(process.env.E2E_APP_DIRECTORY),
-      });
-      await provide({ ...server, clock });
+      const server = await startAppServer(process.env.E2E_APP_DIRECTORY);
+      await provide(server);
       await server.stop();
     },
     { scope: "worker" },
