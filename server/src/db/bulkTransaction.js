@@ -1,7 +1,7 @@
 import { deferIndexing } from "./searchIndex.js";
 
 // With the worker's usual cache, a large write would spill and reread its index pages again and again.
-const PAGE_CACHE_KIB = 32 * 1024;
+const PAGE_CACHE_KIB = 16 * 1024;
 
 /** Runs `write` in one transaction, with `pragmas` and a larger page cache for its duration. */
 export function runBulkTransaction(db, write, pragmas) {

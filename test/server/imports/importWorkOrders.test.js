@@ -315,3 +315,52 @@ test("the town's own export does not double its orders", async ({
     0,
   );
 });
+
+test("a later file gives each of several orders its own changes", async ({
+  runImport,
+  listRecords,
+}) => {
+  const headings = "Number,Title,Labor cost";
+  await runImport("workOrders", [
+    headings,
+    "W-1,Patch,1.50",
+    "W-2,Sweep,2.50",
+    "W-3,Paint,3.50",
+  ]);
+
+  await runImport("workOrders", [
+    headings,
+    "W-3,Repaint,3.50",
+    "W-2,Sweep,2.50",
+    "W-1,Patch,9.50",
+  ]);
+
+  const orders = await listRecords("/work-orders");
+  assert.deepEqual(
+    orders
+      .map(({ externalId, title, costTotal }) => [externalId, title, costTotal])
+      .sort(),
+    [
+      ["W-1", "Patch", 9.5],
+      ["W-2", "Sweep", 2.5],
+      ["W-3", "Repaint", 3.5],
+    ],
+  );
+});
+
+test("a row whose date is not in the calendar is skipped", async ({
+  runImport,
+}) => {
+  const { problems } = await runImport("workOrders", [
+    "Number,Created",
+    "W-1,2/29/2024",
+    "W-2,2/29/2023",
+    "W-3,2023-04-31",
+    "W-4,2023-13-01",
+  ]);
+
+  assert.deepEqual(
+    problems.map(({ row }) => row),
+    [3, 4, 5],
+  );
+});

@@ -12,6 +12,7 @@ import pickBy from "lodash/pickBy.js";
 
 import { groupIntoMap } from "../../utils/groupIntoMap.js";
 import { getKeptLabel } from "../columns/keptColumns.js";
+import { compactObject } from "../compactObject.js";
 import { createRowError, describeRowError, quoteCell } from "../errors.js";
 import { RECORD_KINDS } from "../kinds/recordKinds.js";
 import { addRowWarning } from "../warnings.js";
@@ -60,7 +61,9 @@ function planCreate(row, scope) {
   const values = fitValues(row, defaults, scope);
   // An ignored key can still give the record its name.
   const input = recordKind.buildInput(
-    hasDefaults ? Object.assign({}, defaults, values) : values,
+    values === row.values && !hasDefaults
+      ? values
+      : compactObject(Object.assign({}, defaults, values)),
   );
   return { row, outcome: "created", input: omitIgnoredKeys(input, scope) };
 }

@@ -11,7 +11,7 @@ import sumBy from "lodash/sumBy.js";
 import { createRowError, quoteCell } from "../errors.js";
 import { isNullWord, parseNumberCell } from "./cells.js";
 import { findBooleanValue, findKnownValue, toChoiceKey } from "./choices.js";
-import { memoizeForField } from "./repeatedValues.js";
+import { memoizeForField } from "./memoizeForField.js";
 import { createTimestampParser, isNullDate } from "./timestamps.js";
 
 export const NUMBER_TYPES = ["rate", "amount", "number", "hours"];

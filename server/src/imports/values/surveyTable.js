@@ -4,22 +4,37 @@ import mapValues from "lodash/mapValues.js";
 import pick from "lodash/pick.js";
 import pickBy from "lodash/pickBy.js";
 
+import { hasDistinctValues } from "../columns/columnValues.js";
 import { buildKeptFields } from "../columns/keptColumns.js";
 import { createPositionReader } from "../positions/positions.js";
 import { createCellReader } from "./cellReader.js";
 import { assertValuesKnown, listChoiceValues } from "./choices.js";
 import { createCellParsers } from "./fieldParsers.js";
-import { hasRepeatedValues } from "./repeatedValues.js";
 
 const POSITION_FIELD_NAMES = ["lat", "lng", "position"];
 const POSITION_SAMPLE_SIZE = 1000;
+// A cell of these types is parsed without knowing all the others in its column.
+const UNCOUNTED_TYPES = ["text", "email", "identifier", "urls", "position"];
+
+function isCountedField({ type = "text" }) {
+  return !UNCOUNTED_TYPES.includes(type);
+}
+
+function markRepeatedValues(fields, columns) {
+  return mapValues(fields, (field, fieldName) => {
+    const column = columns[fieldName];
+    const hasRepeatedValues =
+      isCountedField(field) || Boolean(column && !hasDistinctValues(column));
+    return { ...field, hasRepeatedValues };
+  });
+}
 
 /** `cellCounts` has a Map for each field, from each distinct cell to its number of rows. */
 function scanTable(table, { mapping, keptColumns, options }) {
   const fields = IMPORT_FIELDS[options.kind];
   const countedColumns = pickBy(
     mapping,
-    (column, fieldName) => column && hasRepeatedValues(fields[fieldName]),
+    (column, fieldName) => column && isCountedField(fields[fieldName]),
   );
   const readCountedCells = createCellReader(
     { ...countedColumns, ...keptColumns },
@@ -63,7 +78,10 @@ export function surveyTable(table, defaultCells, settings) {
     settings,
   );
   const keptFields = buildKeptFields(keptColumns, cellCounts, options);
-  const fields = { ...IMPORT_FIELDS[options.kind], ...keptFields };
+  const fields = markRepeatedValues(
+    { ...IMPORT_FIELDS[options.kind], ...keptFields },
+    { ...mapping, ...keptColumns },
+  );
   const valueLists = mapValues(
     pickBy(
       fields,

@@ -5,7 +5,7 @@ import {
 import { parseInput } from "@townkeep/domain/schemas/parseInput.js";
 import mapValues from "lodash/mapValues.js";
 
-import { memoizeForField } from "./repeatedValues.js";
+import { memoizeForField } from "./memoizeForField.js";
 
 /** Returns a function from a cell's value to the parsed value, or to undefined if it is invalid. */
 function createValueParser(field, fieldSchema) {
