@@ -18,6 +18,8 @@ import { indexOrders } from "../../queries/workOrders/workOrderSearch.js";
 import { realignOrderDates } from "./orderDates.js";
 
 export const ORDERS_PER_REFRESH = 100;
+// The queue is emptied on the request thread, which each commit holds until the disk has flushed.
+const QUEUED_ORDERS_PER_TRANSACTION = 25;
 
 // Each takes `(db, seqs, now)`, and works from what is stored when it runs.
 const REFRESHERS = {
@@ -61,7 +63,7 @@ export function listQueuedRefreshKinds(db) {
 
 /** Refreshes as many queued orders as fit one short transaction. */
 export function performOrderRefreshes({ db, clock }, kind) {
-  const seqs = takeOrderRefreshes(db, kind, ORDERS_PER_REFRESH);
+  const seqs = takeOrderRefreshes(db, kind, QUEUED_ORDERS_PER_TRANSACTION);
   REFRESHERS[kind](db, seqs, clock.now());
 }
 
