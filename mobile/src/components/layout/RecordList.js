@@ -170,7 +170,7 @@ export default function RecordList({
       onEndReached={handleEndReached}
       onEndReachedThreshold={1.5}
       initialNumToRender={tableColumns ? 15 : initialCardCount}
-      maxToRenderPerBatch={tableColumns ? 10 : 2}
+      maxToRenderPerBatch={tableColumns ? 10 : 4}
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
