@@ -30,14 +30,15 @@ module.exports = function createMetroConfig(projectRoot) {
   config.resolver.assetExts.push("woff2");
   config.transformer.getTransformOptions = async (
     entryPaths,
-    { platform },
+    { platform, dev },
   ) => ({
     transform: {
       experimentalImportSupport: true,
       // Evaluates a module on its first use. In a browser, each StyleSheet.create compiles CSS.
-      inlineRequires: platform === "web" && {
-        blockList: buildInlineRequiresBlockList(),
-      },
+      inlineRequires: platform === "web" &&
+        !dev && {
+          blockList: buildInlineRequiresBlockList(),
+        },
     },
   });
   return config;
