@@ -3,6 +3,7 @@
  * read and sorted, and many are found by a scan of the sort's index.
  */
 import { selectRowsAfter } from "../../db/pagination.js";
+import { MAX_SORTED_MATCHES } from "../../db/searchIndex.js";
 import {
   buildListedRowsClause,
   listLeadingMatches,
@@ -19,9 +20,8 @@ import {
 // Up to these counts, matches are read and sorted without trying a scan.
 const MAX_SORTED_LIST_ROWS = 500;
 const MAX_SORTED_PARTITION_ROWS = 200;
-// Scanning this many index entries takes about as long as reading and sorting one row.
-const ENTRIES_PER_ROW = 25;
-const RETRY_GROWTH_FACTOR = 3;
+// Scanning this many index entries takes about as long as sorting MAX_SORTED_PARTITION_ROWS.
+export const MAX_FIRST_SCAN_ENTRIES = 5000;
 
 const LISTED_PATH = {
   ...ORDER_COLUMNS,
@@ -37,23 +37,14 @@ function sortListedOrders(db, filter, seqs, range) {
   );
 }
 
-/** Tries a sort of `maxCount` rows and then a scan of the same cost, and raises both limits until one suffices. */
+/** Sorts up to `maxCount` matches, and scans for more. Null if the scan exceeds `scan.maxEntryCount`. */
 function sortOrScan(db, filter, { maxCount, ...scan }, range) {
   const oldestSeqs = listLeadingMatches(db, "work_orders", filter.params, {
     maxCount,
   });
-  if (oldestSeqs.length <= maxCount)
-    return sortListedOrders(db, filter, oldestSeqs, range);
-  const maxEntryCount = maxCount * ENTRIES_PER_ROW;
-  return (
-    scanPartition(db, filter, { ...scan, oldestSeqs, maxEntryCount }, range) ??
-    sortOrScan(
-      db,
-      filter,
-      { ...scan, maxCount: maxCount * RETRY_GROWTH_FACTOR },
-      range,
-    )
-  );
+  return oldestSeqs.length <= maxCount
+    ? sortListedOrders(db, filter, oldestSeqs, range)
+    : scanPartition(db, filter, { ...scan, oldestSeqs }, range);
 }
 
 /** Scans if there are enough matches to fill `range`. Unfinished orders are mostly new, so the newest show that soonest. */
@@ -79,14 +70,16 @@ function selectPartitionKeys(db, listFilter, scan, range) {
     !path.needsSearchIndex &&
     !query.from &&
     passesMostOrders(query, partition);
-  return isScanShort
-    ? scanIfFilled(db, filter, scan, range)
-    : sortOrScan(
-        db,
-        filter,
-        { ...scan, maxCount: MAX_SORTED_PARTITION_ROWS },
-        range,
-      );
+  if (isScanShort) return scanIfFilled(db, filter, scan, range);
+
+  const selectWithin = (limits) =>
+    sortOrScan(db, filter, { ...scan, ...limits }, range);
+  return (
+    selectWithin({
+      maxCount: MAX_SORTED_PARTITION_ROWS,
+      maxEntryCount: MAX_FIRST_SCAN_ENTRIES,
+    }) ?? selectWithin({ maxCount: MAX_SORTED_MATCHES })
+  );
 }
 
 /** selectRowsAfter for the keys of `filter`, which comes from describeFilter. */
