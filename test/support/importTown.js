@@ -3,14 +3,15 @@ import { after, before, test } from "node:test";
 import { createAdmin } from "./factories.js";
 import { buildImportForm, importFile } from "./imports.js";
 import { acquireSharedServer } from "./sharedServer.js";
+import { startTestServer } from "./testServer.js";
 
 /** Returns a `test` that hands each test a new town. */
-export function setUpImportTests() {
+export function setUpImportTests({ needsOwnServer = false } = {}) {
   let server;
   before(async () => {
-    server = await acquireSharedServer();
+    server = await (needsOwnServer ? startTestServer() : acquireSharedServer());
   });
-  after(() => server.release());
+  after(() => (needsOwnServer ? server.stop() : server.release()));
 
   return (title, run) =>
     test(title, async () => {

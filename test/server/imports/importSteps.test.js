@@ -27,7 +27,8 @@ import { startServerProcess } from "../../support/serverProcess.js";
 import { createTemporaryDirectory } from "../../support/temporaryDirectory.js";
 import { startTestServer } from "../../support/testServer.js";
 
-const test = setUpImportTests();
+// These imports bypass the task queue, so recoverImports would undo them on a server that has run for a minute.
+const test = setUpImportTests({ needsOwnServer: true });
 
 // The first transaction stores classes and work types, and each later one an update or 1,000 new records.
 const ASSET_LINES = [
