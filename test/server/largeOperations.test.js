@@ -379,6 +379,8 @@ describe("an organization with many orders", () => {
       priority: "normal",
       status: "open",
       assigneeIds: [],
+      dueDate: "2026-05-01",
+      ...TEST_POSITION,
       createdBy: owner.member.id,
       createdAt: now,
       updatedAt: now,
@@ -387,6 +389,22 @@ describe("an organization with many orders", () => {
       insertWorkOrders(context.db, owner.organization.id, orders),
     );
   });
+
+  for (const [rangeName, query] of [
+    ["area", { bbox: "-180,-90,180,90" }],
+    ["due dates", { dueFrom: "2026-01-01" }],
+  ])
+    test(`a list of their ${rangeName} is read off the request thread`, async (t) => {
+      const runTask = t.mock.method(context.taskRunner, "runTask");
+
+      const { items } = await owner.get("/work-orders", query);
+
+      assert.equal(items[0].number, MAX_INLINE_LOOKUPS + 1);
+      const taskNames = runTask.mock.calls.map(
+        (call) => call.arguments[1].name,
+      );
+      assert.ok(taskNames.includes("listWorkOrderPage"));
+    });
 
   test("a new time zone queues them off the request thread", async (t) => {
     forbidRequestThreadInserts(t, "order_refreshes");

@@ -20,16 +20,14 @@ import { workOrderListQuerySchema } from "@townkeep/domain/schemas/workOrders.js
 import moment from "moment-timezone";
 
 import { getToday } from "../operations/shared/getToday.js";
-import { scopeWorkOrderQuery } from "../operations/workOrders/workOrderAccess.js";
 import { presentAssets } from "../presenters/assets.js";
-import { presentWorkOrders } from "../presenters/workOrders.js";
+import { listWorkOrderPage } from "../presenters/workOrderPage.js";
 import { listAssets } from "../queries/assets/assets.js";
 import { listEquipment } from "../queries/equipment.js";
 import { listInvoices } from "../queries/invoices/invoices.js";
 import { listIssues } from "../queries/issues/issueLists.js";
 import { listMembers } from "../queries/accounts/members.js";
 import { isStoredField } from "../queries/workOrders/orderFieldSql.js";
-import { listWorkOrders } from "../queries/workOrders/workOrders.js";
 import { extendAssetColumns } from "./assetColumns.js";
 
 // Spreadsheets recognize this form as a date in every locale, and none accepts a UTC offset.
@@ -63,16 +61,6 @@ function buildImportableColumns(kind) {
 function listAssetPage({ db }, viewer, query) {
   const { items, nextCursor } = listAssets(db, viewer.orgId, query);
   return { items: presentAssets(db, viewer, items), nextCursor };
-}
-
-function listWorkOrderPage(context, viewer, query) {
-  const { db } = context;
-  const { items, nextCursor } = listWorkOrders(
-    db,
-    viewer.orgId,
-    scopeWorkOrderQuery(context, viewer, query),
-  );
-  return { items: presentWorkOrders(db, viewer, items), nextCursor };
 }
 
 function formatOrderField(order, { name, kind, labels, nameField }) {

@@ -33,6 +33,7 @@ import {
   presentScheduleDetail,
   presentSchedules,
 } from "../presenters/schedules.js";
+import { listWorkOrderPage } from "../presenters/workOrderPage.js";
 import { getWorkOrderTotals } from "../queries/workOrders/workOrderTotals.js";
 
 // Up to these sizes, an operation takes about 0.1 s, which is less than starting a worker.
@@ -59,6 +60,7 @@ const OPERATIONS = {
   createSchedule,
   deleteMaterialMatch,
   endSchedule,
+  listWorkOrderPage,
   patchAssetClass,
   patchEquipment,
   patchInvoice,

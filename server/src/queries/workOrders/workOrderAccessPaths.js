@@ -9,6 +9,8 @@ import {
   buildMatchSubquery,
   hasFewMatches,
 } from "../../db/searchIndex.js";
+import { buildBoundsCondition } from "../../db/spatial.js";
+import { getStatement } from "../../db/statements.js";
 import { listFilteredFields } from "./orderFieldSql.js";
 import {
   FINISHED_PARTITION,
@@ -75,6 +77,8 @@ function createIndexPath(indexName, fields) {
 }
 
 const UNASSIGNED_PATH = createIndexPath("unassigned_orders");
+
+const POSITION_PATH = createIndexPath("work_orders_by_position");
 
 const PROJECT_PATH = createIndexPath("work_orders_by_project", {
   leadingField: "projectId",
@@ -164,10 +168,21 @@ function chooseSecondaryIndex(query) {
   if (query.assigneeId) return createAssigneePath(query);
   if (query.unassigned) return UNASSIGNED_PATH;
   if (!query.bbox) return DUE_RANGE_PATH;
-  return createIndexPath(
-    query.isUnfinishedOnly
-      ? "unfinished_orders_by_position"
-      : "work_orders_by_position",
+  return query.isUnfinishedOnly
+    ? createIndexPath("unfinished_orders_by_position")
+    : POSITION_PATH;
+}
+
+/** Whether a page of `query` reads a whole area or range of due dates, and that has more than `maxCount` orders. */
+export function readsLargeRange(db, orgId, query, maxCount) {
+  const { bbox, dueFrom = null, dueTo = null } = query;
+  if (!(bbox || dueFrom || dueTo) || usesSortIndex(query)) return false;
+  const select = bbox
+    ? `SELECT 1 FROM ${POSITION_PATH.from} WHERE r.org_id = @orgId AND ${buildBoundsCondition(bbox)}`
+    : `SELECT 1 FROM ${DUE_RANGE_PATH.from} WHERE r.org_id = @orgId`;
+  const params = { orgId, dueFrom, dueTo, ...bbox };
+  return Boolean(
+    getStatement(db, `${select} LIMIT 1 OFFSET +?`).get(params, maxCount),
   );
 }
 

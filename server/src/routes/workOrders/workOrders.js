@@ -26,13 +26,19 @@ import {
   createWorkOrder,
   patchWorkOrder,
 } from "../../operations/workOrders/workOrders.js";
+import { listWorkOrderPage } from "../../presenters/workOrderPage.js";
 import {
   presentWorkOrderDetail,
   presentWorkOrders,
 } from "../../presenters/workOrders.js";
-import { listWorkOrders } from "../../queries/workOrders/workOrders.js";
+import { readsLargeRange } from "../../queries/workOrders/workOrderAccessPaths.js";
 import { LIST_CLUSTERS_TASK } from "../../tasks/listClusters.js";
-import { MAX_INLINE_RECORDS, runSizedWrite } from "../../tasks/runOperation.js";
+import {
+  MAX_INLINE_LOOKUPS,
+  MAX_INLINE_RECORDS,
+  runSizedRead,
+  runSizedWrite,
+} from "../../tasks/runOperation.js";
 import { SUMMARIZE_WORK_ORDERS_TASK } from "../../tasks/summarizeWorkOrders.js";
 import { sendCreateResult } from "../../utils/responses.js";
 
@@ -41,14 +47,20 @@ export function createWorkOrdersRouter(context) {
   const router = Router();
   const requireOffice = requirePermission("manageWorkOrders");
 
-  router.get("/", (req, res) => {
-    const query = scopeWorkOrderQuery(
-      context,
-      req.member,
-      parseInput(workOrderListQuerySchema, req.query),
+  router.get("/", async (req, res) => {
+    const query = parseInput(workOrderListQuerySchema, req.query);
+    res.json(
+      await runSizedRead(context, {
+        operation: listWorkOrderPage,
+        args: [req.member, query],
+        isLarge: readsLargeRange(
+          db,
+          req.member.orgId,
+          query,
+          MAX_INLINE_LOOKUPS,
+        ),
+      }),
     );
-    const { items, nextCursor } = listWorkOrders(db, req.member.orgId, query);
-    res.json({ items: presentWorkOrders(db, req.member, items), nextCursor });
   });
 
   router.get("/summary", requireOffice, async (req, res) => {
