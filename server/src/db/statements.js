@@ -104,13 +104,22 @@ export function insertRow(db, tableName, record) {
   return runInsert(db, tableName, [record]).lastInsertRowid;
 }
 
+function haveSameFields(records) {
+  const fieldNames = listDefinedFields(records[0]);
+  return records.every(
+    (record) =>
+      Object.keys(record).length === fieldNames.length &&
+      fieldNames.every((name) => record[name] !== undefined),
+  );
+}
+
 /**
- * insertRow for each of `records`, in order. They must all define the same fields, and each row also gets
- * `sharedValues`. Rows that share a statement bind those once, and open and journal each index once.
+ * insertRow for each of `records`, in order. Each row also gets `sharedValues`. Records that define
+ * the same fields share a statement, which binds those once, and opens and journals each index once.
  */
 export function insertRows(db, tableName, records, sharedValues) {
   for (const batch of chunk(records, ROWS_PER_INSERT)) {
-    if (batch.length === ROWS_PER_INSERT)
+    if (batch.length === ROWS_PER_INSERT && haveSameFields(batch))
       runInsert(db, tableName, batch, sharedValues);
     else
       for (const record of batch)
