@@ -15,7 +15,7 @@ const UNDO_UNFINISHED_TASK = new URL(
 const runWithoutWriteCheck = AsyncResource.bind((callback) => callback());
 
 /** The caller's session is checked at the first lock only: a task that has begun to write must finish or clean up. */
-function runWritingTask(context, moduleUrl, input) {
+function runWritingTask(context, moduleUrl, input, signal) {
   let lockCount = 0;
   function withWriteLock(resume) {
     const runLocked = () => context.withWriteLock(resume);
@@ -25,13 +25,14 @@ function runWritingTask(context, moduleUrl, input) {
   return context.taskRunner.runTask(moduleUrl, input, {
     isBulk: true,
     withWriteLock,
+    signal,
   });
 }
 
 /** Removes what a kill, or a failure to clean up, has left of any import. */
-export async function recoverImports(context) {
+export async function recoverImports(context, signal) {
   for (const orgId of listOrgIdsWithUnfinishedImports(context.db))
-    await runWritingTask(context, UNDO_UNFINISHED_TASK, { orgId });
+    await runWritingTask(context, UNDO_UNFINISHED_TASK, { orgId }, signal);
 }
 
 export function createImportRunner(context) {
