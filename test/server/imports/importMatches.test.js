@@ -69,6 +69,16 @@ test("equipment gains its cost code", async ({ runImport, listRecords }) => {
   assert.equal((await listRecords("/equipment"))[0].costCode, "8720");
 });
 
+test("equipment without an identifier is added beside other such equipment", async ({
+  runImport,
+}) => {
+  await runImport("equipment", "Name,Rate\nChainsaw,4");
+
+  const result = await runImport("equipment", "Name,Rate\nTrailer,9");
+
+  assert.deepEqual(getCounts(result), buildCounts({ created: 1 }));
+});
+
 test("a material is matched by its name in any case", async ({
   runImport,
   listRecords,
@@ -129,6 +139,42 @@ test("rows whose numbers are ignored are added without them", async ({
     ["101", "102", "103", null, null, null],
   );
 });
+
+test("equipment whose numbers are ignored is added without them", async ({
+  runImport,
+  listRecords,
+}) => {
+  await runImport("equipment", "ID,Name\n1,Chainsaw");
+
+  await runImport("equipment", "ID,Name\n1,Trailer", { keyMatches: "ignore" });
+
+  assert.deepEqual(
+    (await listRecords("/equipment")).map(({ identifier }) => identifier),
+    ["1", ""],
+  );
+});
+
+for (const [kind, lines] of Object.entries({
+  issues: [
+    "Category,Address,Contact",
+    "Pothole,4 Elm St,",
+    "Pothole,4 Elm St,555-0100",
+  ],
+  workOrders: [
+    "Title,Created,Labor cost",
+    "Mowing,,50",
+    "Mowing,2020-05-14,50",
+  ],
+}))
+  test(`${kind} without keys import once when one row is a subset of another`, async ({
+    runImport,
+  }) => {
+    await runImport(kind, lines);
+
+    const result = await runImport(kind, lines);
+
+    assert.deepEqual(getCounts(result), buildCounts({ unchanged: 2 }));
+  });
 
 test("a renumbered layer is asked about", async ({ runImport }) => {
   await runImport("assets", buildLightLayer([0, 1, 2, 3, 4, 5]));

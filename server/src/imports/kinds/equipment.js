@@ -41,7 +41,7 @@ const headingPatterns = {
   costCode: { exact: [/^(cost|fema(cost)?|rate)code$/] },
 };
 
-const EQUIPMENT_DEFAULTS = createEquipmentSchema.omit({ name: true }).parse({});
+const FALLBACK_VALUES = createEquipmentSchema.omit({ name: true }).parse({});
 
 export const equipment = {
   tableName: "equipment",
@@ -58,15 +58,20 @@ export const equipment = {
   buildInput(values) {
     const name = values.name ?? values.identifier;
     if (!name) throw createMissingFieldError("name", "Name: Enter a name.");
-    return { ...EQUIPMENT_DEFAULTS, ...values, name };
+    return { ...values, name };
   },
+  fallbackValues: FALLBACK_VALUES,
 
   listByIds: (db, orgId, ids) => ids.map((id) => findEquipment(db, orgId, id)),
   listPage: listEquipment,
 
   createRecords(context, actor, inputs) {
     for (const input of inputs)
-      createEquipment(context, actor, { id: context.allocateId(), ...input });
+      createEquipment(context, actor, {
+        id: context.allocateId(),
+        ...FALLBACK_VALUES,
+        ...input,
+      });
   },
   patchRecord: patchEquipment,
 };

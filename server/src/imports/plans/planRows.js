@@ -8,6 +8,7 @@ import { IMPORT_KEY_FIELDS } from "@townkeep/domain/importFields.js";
 import chunk from "lodash/chunk.js";
 import isEmpty from "lodash/isEmpty.js";
 import isEqual from "lodash/isEqual.js";
+import orderBy from "lodash/orderBy.js";
 import pickBy from "lodash/pickBy.js";
 
 import { groupIntoMap } from "../../utils/groupIntoMap.js";
@@ -204,8 +205,10 @@ function matchKeylessRows(plans, scope) {
     fieldSets.set(fieldNames.join(), fieldNames);
     return getFingerprint(values, fieldNames);
   });
+  // Largest first, or a row with a subset of another row's values would match that row's record.
+  const sortedFieldSets = orderBy([...fieldSets.values()], "length", "desc");
   for (const stored of generateUnmatchedRecords(db, orgId, recordKind, plans)) {
-    const plan = [...fieldSets.values()]
+    const plan = sortedFieldSets
       .flatMap(
         (fieldNames) =>
           plansByFingerprint.get(getFingerprint(stored, fieldNames)) ?? [],
