@@ -4,6 +4,8 @@ import {
   getLocalDate,
 } from "@townkeep/domain/calendar.js";
 import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
+import { openDatabase } from "@townkeep/server/src/db/openDatabase.js";
+import { createWriteQueue } from "@townkeep/server/src/db/writeQueue.js";
 import { hashPassword } from "@townkeep/server/src/utils/passwords.js";
 import seedrandom from "seedrandom";
 
@@ -61,8 +63,7 @@ function createSeedTools(serverContext) {
   };
 }
 
-/** Fills an idle server with Alder Falls, dated from today. It is one transaction, so it is never half there. */
-export async function seedSampleTown(serverContext) {
+async function writeSampleTown(serverContext) {
   const { db } = serverContext;
   const passwordHash = await hashPassword(SAMPLE_PASSWORD);
   const tools = createSeedTools(serverContext);
@@ -91,4 +92,19 @@ export async function seedSampleTown(serverContext) {
   seedCouncilReports(town);
   seedTimesheets(town);
   db.exec("COMMIT");
+}
+
+/**
+ * Fills a running server with Alder Falls, dated from today, in one transaction. That has its own
+ * connection, because the server's jobs would read its uncommitted rows through `serverContext.db`.
+ */
+export function seedSampleTown(serverContext) {
+  return serverContext.runExclusive(async () => {
+    const db = openDatabase(serverContext.db.name);
+    try {
+      await writeSampleTown({ ...serverContext, db, ...createWriteQueue(db) });
+    } finally {
+      db.close();
+    }
+  });
 }

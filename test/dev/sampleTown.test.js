@@ -1,6 +1,8 @@
 import assert from "node:assert/strict";
 import { after, test } from "node:test";
 
+import { hasAnyOrganization } from "@townkeep/server/src/queries/accounts/organizations.js";
+
 import { SAMPLE_LOGINS, SAMPLE_PASSWORD } from "../../dev/seed/logins.js";
 import { seedSampleTown } from "../../dev/seed/seedSampleTown.js";
 import { startTestServer } from "../support/testServer.js";
@@ -20,7 +22,12 @@ const LIST_PATHS = [
 
 const server = await startTestServer();
 after(server.stop);
-await seedSampleTown(server.context);
+const readingsDuringSeed = new Set();
+const readInterval = setInterval(
+  () => readingsDuringSeed.add(hasAnyOrganization(server.context.db)),
+  10,
+);
+await seedSampleTown(server.context).finally(() => clearInterval(readInterval));
 
 function signIn(role) {
   return server.createClient().post("/auth/login", {
@@ -34,6 +41,10 @@ for (const role of Object.keys(SAMPLE_LOGINS)) {
     assert.equal((await signIn(role)).member.role, role);
   });
 }
+
+test("the server's jobs cannot read the sample town before its commit", () => {
+  assert.deepEqual([...readingsDuringSeed], [false]);
+});
 
 test("no list in the sample town is empty", async () => {
   const admin = server.createClient((await signIn("admin")).token);
