@@ -1,4 +1,4 @@
-import { createStaffClient } from "../support/factories.js";
+import { createStaffClient, logWork } from "../support/factories.js";
 import { getText, openApp } from "./support/actions.js";
 import { expect, PHONE_VIEWPORT, test } from "./support/fixtures.js";
 
@@ -33,6 +33,25 @@ test("a field worker's Home needs only the page's own scripts", async ({
   await openApp(page, worker);
 
   await expect(getText(page, "My work orders")).toBeVisible();
+});
+
+test("a field worker's times follow a new time zone without the script of all zones", async ({
+  context,
+  admin,
+  worker,
+  workOrder,
+}) => {
+  await logWork(worker, workOrder, { start: "2026-01-12T13:00:00.000Z" });
+  const page = await openPageWithoutChunks(context);
+  await openApp(page, worker, `work-orders/${workOrder.id}`);
+  await getText(page, "Jan 12, 2026, 8:00 AM").waitFor();
+
+  await admin.patch(`/organizations/${admin.organization.id}`, {
+    timeZone: "Europe/Berlin",
+  });
+  await page.reload();
+
+  await expect(getText(page, "Jan 12, 2026, 2:00 PM")).toBeVisible();
 });
 
 test("a session of release 1 says to reload when the time zone script fails", async ({
