@@ -9,8 +9,6 @@ import {
   buildMatchSubquery,
   hasFewMatches,
 } from "../../db/searchIndex.js";
-import { buildBoundsCondition } from "../../db/spatial.js";
-import { getStatement } from "../../db/statements.js";
 import { listFilteredFields } from "./orderFieldSql.js";
 import {
   FINISHED_PARTITION,
@@ -34,6 +32,8 @@ const SORT_INDEX_FIELDS = [
   "districtId",
   "scheduleId",
 ];
+// About 200 m of latitude, which exceeds any map cluster that the app lists.
+const MAX_NARROW_BBOX_DEGREES = 0.002;
 
 export const ORDER_COLUMNS = {
   seqColumn: "r.seq",
@@ -77,8 +77,6 @@ function createIndexPath(indexName, fields) {
 }
 
 const UNASSIGNED_PATH = createIndexPath("unassigned_orders");
-
-const POSITION_PATH = createIndexPath("work_orders_by_position");
 
 const PROJECT_PATH = createIndexPath("work_orders_by_project", {
   leadingField: "projectId",
@@ -139,6 +137,13 @@ export function usesSortIndex(query) {
   );
 }
 
+/** Whether each page of the list reads every order of a wide area or of a range of due dates. */
+export function readsWideRange(query) {
+  const { bbox, dueFrom, dueTo } = query;
+  if (bbox) return bbox.north - bbox.south > MAX_NARROW_BBOX_DEGREES;
+  return Boolean(dueFrom || dueTo) && !usesSortIndex(query);
+}
+
 function chooseSortIndex(query) {
   if (query.sort === "dueDate") return DUE_DATE_PATH;
   if (query.assigneeId) return ASSIGNEE_PATH;
@@ -168,21 +173,10 @@ function chooseSecondaryIndex(query) {
   if (query.assigneeId) return createAssigneePath(query);
   if (query.unassigned) return UNASSIGNED_PATH;
   if (!query.bbox) return DUE_RANGE_PATH;
-  return query.isUnfinishedOnly
-    ? createIndexPath("unfinished_orders_by_position")
-    : POSITION_PATH;
-}
-
-/** Whether a page of `query` reads a whole area or range of due dates, and that has more than `maxCount` orders. */
-export function readsLargeRange(db, orgId, query, maxCount) {
-  const { bbox, dueFrom = null, dueTo = null } = query;
-  if (!(bbox || dueFrom || dueTo) || usesSortIndex(query)) return false;
-  const select = bbox
-    ? `SELECT 1 FROM ${POSITION_PATH.from} WHERE r.org_id = @orgId AND ${buildBoundsCondition(bbox)}`
-    : `SELECT 1 FROM ${DUE_RANGE_PATH.from} WHERE r.org_id = @orgId`;
-  const params = { orgId, dueFrom, dueTo, ...bbox };
-  return Boolean(
-    getStatement(db, `${select} LIMIT 1 OFFSET +?`).get(params, maxCount),
+  return createIndexPath(
+    query.isUnfinishedOnly
+      ? "unfinished_orders_by_position"
+      : "work_orders_by_position",
   );
 }
 

@@ -31,10 +31,10 @@ import {
   presentWorkOrderDetail,
   presentWorkOrders,
 } from "../../presenters/workOrders.js";
-import { readsLargeRange } from "../../queries/workOrders/workOrderAccessPaths.js";
+import { readsWideRange } from "../../queries/workOrders/workOrderAccessPaths.js";
 import { LIST_CLUSTERS_TASK } from "../../tasks/listClusters.js";
 import {
-  MAX_INLINE_LOOKUPS,
+  hasManyOrders,
   MAX_INLINE_RECORDS,
   runSizedRead,
   runSizedWrite,
@@ -53,12 +53,7 @@ export function createWorkOrdersRouter(context) {
       await runSizedRead(context, {
         operation: listWorkOrderPage,
         args: [req.member, query],
-        isLarge: readsLargeRange(
-          db,
-          req.member.orgId,
-          query,
-          MAX_INLINE_LOOKUPS,
-        ),
+        isLarge: readsWideRange(query) && hasManyOrders(db, req.member.orgId),
       }),
     );
   });
