@@ -310,6 +310,23 @@ test("an interrupted undo is completed", async (town) => {
   assert.equal((await town.undoImport({ importId })).removed, 1002);
 });
 
+test("a recovery that is queued behind a bulk task ends when its signal aborts", async (town) => {
+  const { context } = town.server;
+  await interruptTask(1, (actions) =>
+    importInSteps(town, "assets", ASSET_LINES.slice(0, 2), actions),
+  );
+  const controller = new AbortController();
+  const bulkTask = recoverImports(context);
+  const queuedRecovery = recoverImports(context, controller.signal);
+
+  controller.abort();
+
+  await assert.rejects(Promise.race([queuedRecovery, bulkTask]), {
+    name: "AbortError",
+  });
+  await bulkTask;
+});
+
 testWithOwnServer(
   "a server removes an interrupted import before its first response",
   async (context) => {
