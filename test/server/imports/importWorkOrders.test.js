@@ -364,3 +364,30 @@ test("a row whose date is not in the calendar is skipped", async ({
     [3, 4, 5],
   );
 });
+
+test("an updated order keeps its links to records that were renamed", async ({
+  admin,
+  runImport,
+  listRecords,
+}) => {
+  const listLinkedIds = async () => {
+    const [order] = await listRecords("/work-orders");
+    return [order.workTypeId, order.assetId, ...order.assigneeIds];
+  };
+  const buildLines = (cost) => [
+    "Number,Work type,Asset tag,Assignees,Labor cost",
+    `W-1,Mowing,P-1,Zoe Ruiz,${cost}`,
+  ];
+  await runImport("members", "Name\nZoe Ruiz");
+  await runImport("assets", "Tag,Lat,Lng\nP-1,42.61,-72.93");
+  await runImport("workOrders", buildLines(50));
+  const linkedIds = await listLinkedIds();
+  const [workTypeId, assetId, memberId] = linkedIds;
+  await admin.patch(`/work-types/${workTypeId}`, { name: "Grass cutting" });
+  await admin.patch(`/assets/${assetId}`, { tag: "PARK-1" });
+  await admin.patch(`/members/${memberId}`, { name: "Zoe Park" });
+
+  await runImport("workOrders", buildLines(60));
+
+  assert.deepEqual(await listLinkedIds(), linkedIds);
+});

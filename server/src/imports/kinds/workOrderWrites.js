@@ -14,14 +14,16 @@ import { getTargetDate } from "@townkeep/domain/workTypes.js";
 import isEmpty from "lodash/isEmpty.js";
 import isEqual from "lodash/isEqual.js";
 import isNil from "lodash/isNil.js";
+import keyBy from "lodash/keyBy.js";
 import memoize from "lodash/memoize.js";
 import pick from "lodash/pick.js";
 import round from "lodash/round.js";
 import sum from "lodash/sum.js";
+import union from "lodash/union.js";
 import uniq from "lodash/uniq.js";
 
 import { createWorkType } from "../../operations/planning/workTypes.js";
-import { findAssetByTag } from "../../queries/assets/assets.js";
+import { findAsset, findAssetByTag } from "../../queries/assets/assets.js";
 import { insertAuditEntry } from "../../queries/auditLog.js";
 import {
   listImportedOrdersByIds,
@@ -35,7 +37,10 @@ import {
   insertWorkOrders,
   listWorkOrdersBySeqs,
 } from "../../queries/workOrders/workOrders.js";
-import { findWorkTypeByName } from "../../queries/planning/workTypes.js";
+import {
+  findWorkType,
+  findWorkTypeByName,
+} from "../../queries/planning/workTypes.js";
 import { groupIntoMap } from "../../utils/groupIntoMap.js";
 import { listWords } from "../values/cells.js";
 import { suggestEnumValue } from "../values/choices.js";
@@ -62,10 +67,8 @@ function toNameKey(name) {
 }
 
 /** Returns a function from a cell of names to the staff members that it names beyond doubt. */
-function createStaffFinder(db, orgId) {
-  const membersByName = groupIntoMap(listStaffNames(db, orgId), ({ name }) =>
-    toNameKey(name),
-  );
+function createStaffFinder(members) {
+  const membersByName = groupIntoMap(members, ({ name }) => toNameKey(name));
   function findMember(name) {
     const members = membersByName.get(toNameKey(name));
     return members?.length === 1 ? members[0] : undefined;
@@ -86,13 +89,16 @@ function createStaffFinder(db, orgId) {
 /** Returns a function from a row's values to the order's columns. One import shares it. */
 const getOrderBuilder = memoize(({ db, clock }, orgId) => {
   const { timeZone } = findOrganization(db, orgId);
-  const findStaff = createStaffFinder(db, orgId);
+  const members = listStaffNames(db, orgId);
+  const membersById = keyBy(members, "id");
+  const findStaff = createStaffFinder(members);
+  const findTypeById = memoize((id) => findWorkType(db, orgId, id));
   const findType = memoize(
     (name) => name && findWorkTypeByName(db, orgId, name),
   );
 
   // A `storedOrder` keeps its `createdAt`, and with its type its `targetDays`.
-  return (values, storedOrder) => {
+  return (values, storedOrder, keptLinks = {}) => {
     const createdAt =
       storedOrder?.createdAt ??
       values.createdAt ??
@@ -101,10 +107,18 @@ const getOrderBuilder = memoize(({ db, clock }, orgId) => {
     const finishedAt = isUnfinished(values)
       ? null
       : (values.finishedAt ?? createdAt);
-    const workType = findType(values.workType);
+    const workType = keptLinks.workTypeId
+      ? findTypeById(keptLinks.workTypeId)
+      : findType(values.workType);
     const keepsType = workType && storedOrder?.workTypeId === workType.id;
     const targetDays = (keepsType ? storedOrder : workType)?.targetDays ?? null;
-    const asset = values.assetTag && findAssetByTag(db, orgId, values.assetTag);
+    const asset = keptLinks.assetId
+      ? findAsset(db, orgId, keptLinks.assetId)
+      : values.assetTag && findAssetByTag(db, orgId, values.assetTag);
+    const assignees = union(
+      keptLinks.assigneeIds?.map((id) => membersById[id]),
+      findStaff(values.assignees),
+    );
     const position = hasPosition(values) ? values : asset;
     const quantity = values.quantity
       ? round(values.quantity, MAX_DECIMAL_PLACES)
@@ -124,7 +138,7 @@ const getOrderBuilder = memoize(({ db, clock }, orgId) => {
       lng: position?.lng ?? null,
       address: values.address ?? asset?.address ?? null,
       assetId: asset?.id ?? null,
-      assigneeIds: findStaff(values.assignees)
+      assigneeIds: assignees
         .filter(({ active }) => active || finishedAt)
         .map(({ id }) => id),
       dueDate: values.dueDate ?? null,
@@ -219,6 +233,15 @@ function recordOrderChange({ db, clock }, actor, before, after) {
   });
 }
 
+/** The links of `order` whose text `changes` leave alone. After a rename, that text no longer finds its record. */
+function pickKeptLinks(order, changes) {
+  return {
+    workTypeId: "workType" in changes ? null : order.workTypeId,
+    assetId: "assetTag" in changes ? null : order.assetId,
+    assigneeIds: "assignees" in changes ? [] : order.assigneeIds,
+  };
+}
+
 /** Each of `updates` is `{ id, changes }`, where `changes` are to the values of the order's row. */
 export function patchImportedOrders(context, actor, updates) {
   const { db } = context;
@@ -233,12 +256,14 @@ export function patchImportedOrders(context, actor, updates) {
 
   const columnUpdates = importedOrders.map(({ seq, id, ...values }, index) => {
     const before = formerOrders[index];
-    for (const [fieldName, value] of Object.entries(changesById.get(id))) {
+    const changes = changesById.get(id);
+    for (const [fieldName, value] of Object.entries(changes)) {
       if (isNil(value)) delete values[fieldName];
       else values[fieldName] = value;
     }
+    const columns = buildOrder(values, before, pickKeptLinks(before, changes));
     // An update rewrites the indexes of every column that it names. `before` shows no null `reportedAt`.
-    const changedColumns = Object.entries(buildOrder(values, before)).filter(
+    const changedColumns = Object.entries(columns).filter(
       ([name, value]) => name === "reportedAt" || !isEqual(value, before[name]),
     );
     return { id, changes: Object.fromEntries(changedColumns) };
