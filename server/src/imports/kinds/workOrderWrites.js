@@ -116,8 +116,8 @@ const getOrderBuilder = memoize(({ db, clock }, orgId) => {
       ? findAsset(db, orgId, keptLinks.assetId)
       : values.assetTag && findAssetByTag(db, orgId, values.assetTag);
     const assignees = union(
-      keptLinks.assigneeIds?.map((id) => membersById[id]),
       findStaff(values.assignees),
+      keptLinks.assigneeIds?.map((id) => membersById[id]),
     );
     const position = hasPosition(values) ? values : asset;
     const quantity = values.quantity
