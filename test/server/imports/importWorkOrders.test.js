@@ -391,3 +391,23 @@ test("an updated order keeps its links to records that were renamed", async ({
 
   assert.deepEqual(await listLinkedIds(), linkedIds);
 });
+
+test("an undo restores the link to a work type that was renamed meanwhile", async ({
+  admin,
+  runImport,
+  listRecords,
+}) => {
+  const buildLines = (workType) => [
+    "Number,Title,Work type",
+    `W-1,Elm Park,${workType}`,
+  ];
+  await runImport("workOrders", buildLines("Mowing"));
+  const [{ workTypeId }] = await listRecords("/work-orders");
+  const { importId } = await runImport("workOrders", buildLines("Pruning"));
+  await admin.patch(`/work-types/${workTypeId}`, { name: "Grass cutting" });
+
+  await admin.post(`/imports/${importId}/undo`);
+
+  const [order] = await listRecords("/work-orders");
+  assert.equal(order.workTypeId, workTypeId);
+});

@@ -4,7 +4,6 @@ import { MAX_SHORT_TEXT_LENGTH } from "@townkeep/domain/limits.js";
 import { patchAssetClassSchema } from "@townkeep/domain/schemas/assetClasses.js";
 import { patchAssetSchema } from "@townkeep/domain/schemas/assets.js";
 import isEqual from "lodash/isEqual.js";
-import mapValues from "lodash/mapValues.js";
 import memoize from "lodash/memoize.js";
 import pickBy from "lodash/pickBy.js";
 
@@ -188,9 +187,5 @@ export const assets = {
   patchRecord: patchImportedAsset,
 
   // Deleting the import's rating restores the condition. Leaving a class does not restore the type.
-  getFormerValues: (stored, changes) =>
-    Object.assign(
-      mapValues(changes, (value, fieldName) => stored[fieldName] ?? null),
-      { condition: null, type: stored.type },
-    ),
+  getExtraUndoValues: ({ stored }) => ({ condition: null, type: stored.type }),
 };

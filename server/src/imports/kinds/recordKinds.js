@@ -36,7 +36,7 @@
  *   `context.allocateId(tableName)`, where `tableName` defaults to the kind's own.
  * @property {Function} patchRecord `(context, actor, id, changes)`
  * @property {Function} [patchRecords] `(context, actor, updates)` is patchRecord for a batch of `{ id, changes }`.
- * @property {Function} [getFormerValues] `(stored, changes)` → the changes that undo `changes`.
+ * @property {Function} [getExtraUndoValues] `(plan, db)` → what an undo passes to patchRecord, besides the changed fields' former values.
  *
  * A kind whose file replaces all of its records has these in place of `tableName` and of all from `fitValues` on.
  * @property {Function} [planReplacement] `(context, actor, rows, settings)` → `{ plans, removed }`, where `removed` is a count.

@@ -16,6 +16,7 @@ import isEqual from "lodash/isEqual.js";
 import isNil from "lodash/isNil.js";
 import keyBy from "lodash/keyBy.js";
 import memoize from "lodash/memoize.js";
+import omit from "lodash/omit.js";
 import pick from "lodash/pick.js";
 import round from "lodash/round.js";
 import sum from "lodash/sum.js";
@@ -46,6 +47,11 @@ import { listWords } from "../values/cells.js";
 import { suggestEnumValue } from "../values/choices.js";
 
 const NAME_SEPARATOR = /[;\n|/&]| and /;
+const LINKS_BY_FIELD = {
+  workType: "workTypeId",
+  assetTag: "assetId",
+  assignees: "assigneeIds",
+};
 const AUDITED_FIELD_NAMES = [
   "title",
   "description",
@@ -235,11 +241,14 @@ function recordOrderChange({ db, clock }, actor, before, after) {
 
 /** The links of `order` whose text `changes` leave alone. After a rename, that text no longer finds its record. */
 function pickKeptLinks(order, changes) {
-  return {
-    workTypeId: "workType" in changes ? null : order.workTypeId,
-    assetId: "assetTag" in changes ? null : order.assetId,
-    assigneeIds: "assignees" in changes ? [] : order.assigneeIds,
-  };
+  return pick(order, Object.values(omit(LINKS_BY_FIELD, Object.keys(changes))));
+}
+
+/** `{ links }` if the plan changes any, so that an undo restores those too by id. */
+export function getFormerLinks({ stored, changes }, db) {
+  if (isEmpty(pick(LINKS_BY_FIELD, Object.keys(changes)))) return {};
+  const [order] = listWorkOrdersBySeqs(db, [stored.seq]);
+  return { links: pick(order, Object.values(LINKS_BY_FIELD)) };
 }
 
 /** Each of `updates` is `{ id, changes }`, where `changes` are to the values of the order's row. */
@@ -256,12 +265,16 @@ export function patchImportedOrders(context, actor, updates) {
 
   const columnUpdates = importedOrders.map(({ seq, id, ...values }, index) => {
     const before = formerOrders[index];
-    const changes = changesById.get(id);
+    const { links, ...changes } = changesById.get(id);
     for (const [fieldName, value] of Object.entries(changes)) {
       if (isNil(value)) delete values[fieldName];
       else values[fieldName] = value;
     }
-    const columns = buildOrder(values, before, pickKeptLinks(before, changes));
+    const columns = buildOrder(
+      values,
+      before,
+      links ?? pickKeptLinks(before, changes),
+    );
     // An update rewrites the indexes of every column that it names. `before` shows no null `reportedAt`.
     const changedColumns = Object.entries(columns).filter(
       ([name, value]) => name === "reportedAt" || !isEqual(value, before[name]),

@@ -35,6 +35,7 @@ import { headingPatterns } from "./workOrderHeadings.js";
 import {
   createImportedOrders,
   createWorkTypes,
+  getFormerLinks,
   patchImportedOrders,
 } from "./workOrderWrites.js";
 
@@ -201,4 +202,5 @@ export const workOrders = {
   patchRecord: (context, actor, id, changes) =>
     patchImportedOrders(context, actor, [{ id, changes }]),
   patchRecords: patchImportedOrders,
+  getExtraUndoValues: getFormerLinks,
 };

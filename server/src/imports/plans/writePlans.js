@@ -21,7 +21,7 @@ function compareInputsBy(fieldName) {
   };
 }
 
-function getStoredValues(stored, changes) {
+function getStoredValues({ stored, changes }) {
   return mapValues(changes, (value, fieldName) => stored[fieldName] ?? null);
 }
 
@@ -44,7 +44,7 @@ export function* writePlans(baseContext, actor, plans, settings) {
     tableName,
     nameField,
     dateField,
-    getFormerValues = getStoredValues,
+    getExtraUndoValues,
     patchRecords = createPatchLoop(recordKind),
   } = recordKind;
   const { runStep, confirmUpdate, confirmCreates } = createStaleCheck(
@@ -100,6 +100,14 @@ export function* writePlans(baseContext, actor, plans, settings) {
         const batch = pendingUpdates.splice(-updateBatchSize).reverse();
         processedCount += batch.length;
         const confirmedPlans = batch.filter(confirmUpdate);
+        for (const plan of confirmedPlans)
+          journal.updated.push({
+            id: plan.stored.id,
+            formerValues: {
+              ...getStoredValues(plan),
+              ...getExtraUndoValues?.(plan, context.db),
+            },
+          });
         patchRecords(
           context,
           actor,
@@ -108,11 +116,6 @@ export function* writePlans(baseContext, actor, plans, settings) {
             changes,
           })),
         );
-        for (const { stored, changes } of confirmedPlans)
-          journal.updated.push({
-            id: stored.id,
-            formerValues: getFormerValues(stored, changes),
-          });
       } while (pendingUpdates.length > 0 && context.hasTimeLeft());
     });
 
