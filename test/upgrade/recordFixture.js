@@ -12,6 +12,7 @@ import {
   DATABASE_FILE_NAME,
   PHOTOS_DIRECTORY_NAME,
 } from "@townkeep/server/src/dataDirectory.js";
+import { continueOrderRefreshes } from "@townkeep/server/src/jobs/continueOrderRefreshes.js";
 import { sumPastMonths } from "@townkeep/server/src/jobs/sumPastMonths.js";
 
 import { createTemporaryDirectory } from "../support/temporaryDirectory.js";
@@ -63,7 +64,11 @@ const ORDER_QUERIES = [
   BBOX,
 ];
 // These hold rows only while a round is being made, or after the clock was set back.
-const TRANSIENT_TABLES = ["backdated_times", "schedule_tasks"];
+const TRANSIENT_TABLES = [
+  "backdated_times",
+  "order_refreshes",
+  "schedule_tasks",
+];
 const COMMON_PATHS = [
   "/me",
   "/dashboard",
@@ -175,6 +180,7 @@ const server = await startTestServer({
   environment: { DATA_DIR: dataDirectory },
 });
 const town = await createFullTown(server, clock);
+await continueOrderRefreshes(server.context);
 await sumPastMonths(server.context);
 const answers = await recordAnswers(server, town);
 assert.deepEqual(
