@@ -411,3 +411,23 @@ test("an undo restores the link to a work type that was renamed meanwhile", asyn
   const [order] = await listRecords("/work-orders");
   assert.equal(order.workTypeId, workTypeId);
 });
+
+test("an undo restores the link to an asset that was removed and imported again", async ({
+  runImport,
+  undoImport,
+  listRecords,
+}) => {
+  const assetLines = ["Tag,Lat,Lng", "P-1,42.61,-72.93"];
+  const buildLines = (tag) => ["Number,Title,Asset tag", `W-1,Elm Park,${tag}`];
+  const assetImport = await runImport("assets", assetLines);
+  await runImport("workOrders", buildLines("P-1"));
+  const orderImport = await runImport("workOrders", buildLines("P-2"));
+  await undoImport(assetImport);
+  await runImport("assets", assetLines);
+
+  await undoImport(orderImport);
+
+  const [order] = await listRecords("/work-orders");
+  const [asset] = await listRecords("/assets");
+  assert.equal(order.assetId, asset.id);
+});

@@ -74,9 +74,10 @@ export const getOrderBuilder = memoize(({ db, clock }, orgId) => {
       : findType(values.workType);
     const keepsType = workType && storedOrder?.workTypeId === workType.id;
     const targetDays = (keepsType ? storedOrder : workType)?.targetDays ?? null;
-    const asset = keptLinks.assetId
-      ? findAsset(db, orgId, keptLinks.assetId)
-      : values.assetTag && findAssetByTag(db, orgId, values.assetTag);
+    // A former asset has a new id if its import was undone and repeated.
+    const asset =
+      (keptLinks.assetId && findAsset(db, orgId, keptLinks.assetId)) ??
+      (values.assetTag && findAssetByTag(db, orgId, values.assetTag));
     const assignees = union(
       findStaff(values.assignees),
       keptLinks.assigneeIds?.map((id) => membersById[id]),
