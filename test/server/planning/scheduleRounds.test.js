@@ -90,13 +90,16 @@ async function listNoticeCounts({ id }, kind) {
 }
 
 /** Runs `action` while every batch after a schedule's first fails halfway, as in a crash. */
-async function withInterruptedBatches(action) {
+async function withInterruptedBatches(
+  action,
+  createSchedule = () => scheduleClass(MULTI_BATCH_ASSET_COUNT),
+) {
   context.db.exec(`
     CREATE TEMP TRIGGER interrupt_batch BEFORE INSERT ON schedule_orders
     WHEN (SELECT count(*) FROM schedule_orders WHERE schedule_id = new.schedule_id) = 37
     BEGIN SELECT RAISE(ABORT, 'Interrupted'); END`);
   try {
-    const schedule = await scheduleClass(MULTI_BATCH_ASSET_COUNT);
+    const schedule = await createSchedule();
     await assert.rejects(continueScheduleTasks(context));
     await action(schedule);
     return schedule;
@@ -161,14 +164,22 @@ describe("a class schedule", () => {
       { defaults: { class: "Valve" } },
     );
     const { items } = await admin.get("/asset-classes", { q: "Valve" });
-    const schedule = await postSchedule({
-      assetClassId: items[0].id,
-      every: { count: 1, unit: "year" },
-      firstDueDate: today,
-    });
-    const { removed, kept } = await admin.post(`/imports/${importId}/undo`);
-    assert.equal(removed, schedule.pendingOrderCount);
-    assert.equal((await listOrders(schedule)).length, kept);
+    const schedule = await withInterruptedBatches(
+      async ({ pendingOrderCount }) => {
+        const { removed } = await admin.post(`/imports/${importId}/undo`);
+        assert.equal(removed, pendingOrderCount);
+      },
+      () =>
+        postSchedule({
+          assetClassId: items[0].id,
+          every: { count: 1, unit: "year" },
+          firstDueDate: today,
+        }),
+    );
+    assert.equal(
+      (await listOrders(schedule)).length,
+      MULTI_BATCH_ASSET_COUNT - schedule.pendingOrderCount,
+    );
   });
 
   test("refuses a class of more than 20,000 assets", async () => {
