@@ -1,11 +1,10 @@
 import {
-  estimateOrderCount,
   getPendingDueDates,
   queuePendingOrders,
 } from "../operations/planning/scheduleRuns.js";
 import { startScheduleTasks } from "../operations/planning/scheduleTasks.js";
 import { listAllActiveSchedules } from "../queries/planning/schedules.js";
-import { MAX_INLINE_LOOKUPS, runSizedWrite } from "../tasks/runOperation.js";
+import { plansManyOrders, runSizedWrite } from "../tasks/runOperation.js";
 
 /** Queues the due work orders of every schedule, and starts on them. */
 export async function runSchedules(context) {
@@ -18,7 +17,7 @@ export async function runSchedules(context) {
       await runSizedWrite(context, {
         operation: queuePendingOrders,
         args: [schedule],
-        isLarge: estimateOrderCount(context, schedule) > MAX_INLINE_LOOKUPS,
+        isLarge: plansManyOrders(context, schedule),
       });
       await startScheduleTasks(context, schedule);
     } catch (error) {

@@ -1,34 +1,16 @@
-import { getStatement } from "../db/statements.js";
+import { getStatement, insertRow } from "../db/statements.js";
 
 export function insertAuditEntry(
   db,
   orgId,
-  {
-    actorId,
-    at,
-    recordType,
-    recordId,
-    workOrderId = null,
-    action,
-    before = null,
-    after = null,
-  },
+  { before = null, after = null, ...entry },
 ) {
-  getStatement(
-    db,
-    `INSERT INTO audit_log (org_id, actor_id, at, record_type, record_id, work_order_id, action, before_json, after_json)
-     VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-  ).run(
+  insertRow(db, "audit_log", {
+    ...entry,
     orgId,
-    actorId,
-    at,
-    recordType,
-    recordId,
-    workOrderId,
-    action,
-    JSON.stringify(before),
-    JSON.stringify(after),
-  );
+    beforeJson: JSON.stringify(before),
+    afterJson: JSON.stringify(after),
+  });
 }
 
 /** Oldest first. */

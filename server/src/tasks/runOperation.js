@@ -13,6 +13,7 @@ import {
   patchInvoice,
 } from "../operations/invoices/invoices.js";
 import {
+  estimateOrderCount,
   queuePendingOrders,
   runScheduleNow,
 } from "../operations/planning/scheduleRuns.js";
@@ -47,6 +48,11 @@ export const MAX_INLINE_LOOKUPS = 5000;
 /** Whether a change that any of the organization's orders may have to follow, such as a new name, is large. */
 export function hasManyOrders(db, orgId) {
   return getWorkOrderTotals(db, orgId, {}).count > MAX_INLINE_LOOKUPS;
+}
+
+/** Whether a save or a run of `schedule` is large. */
+export function plansManyOrders(context, schedule) {
+  return estimateOrderCount(context, schedule) > MAX_INLINE_LOOKUPS;
 }
 
 // A function cannot cross threads, so a worker finds it here by its name.

@@ -16,14 +16,20 @@ export function useStoredDraft(draftName, isAlreadySaved) {
   return draft;
 }
 
+/** Returns `setDraft(value)`, which shows a failure to store it. Null removes the draft. */
+export function useDraftSetter(draftName) {
+  const { memberState, feedback } = useRuntime();
+  return (value) =>
+    memberState
+      .setValue(draftName, value)
+      .catch((error) => feedback.showToast(error.message));
+}
+
 /** Stores the form's values after every change, so that they outlive the app being ended. */
 export function useDraftWriter(draftName, { subscribe, hasSaved }) {
-  const { memberState, feedback } = useRuntime();
+  const setDraft = useDraftSetter(draftName);
   const writeDraft = useEffectEvent((values) => {
-    if (hasSaved()) return;
-    memberState
-      .setValue(draftName, { ...values })
-      .catch((error) => feedback.showToast(error.message));
+    if (!hasSaved()) setDraft({ ...values });
   });
   useEffect(
     () =>

@@ -7,7 +7,7 @@ import pick from "lodash/pick";
 import { useRuntime } from "../../services/RuntimeContext";
 import { getChangedFields } from "../../utils/edits/getChangedFields";
 import { useMemberValue } from "../useSession";
-import { useStoredDraft } from "./useDraft";
+import { useDraftSetter, useStoredDraft } from "./useDraft";
 
 export const FORM_DRAFT_PREFIX = "formDraft:";
 
@@ -30,18 +30,13 @@ export function useInterruptedForm(
   form,
   { title, subjectId, isEnabled = true },
 ) {
-  const { session, memberState, feedback } = useRuntime();
+  const { session } = useRuntime();
   const { name: routeName, params = {} } = useRoute();
   const draftName =
     FORM_DRAFT_PREFIX + JSON.stringify([routeName, params, title, subjectId]);
   const draft = useStoredDraft(draftName);
   const isStored = Boolean(useMemberValue(draftName));
-
-  function setDraft(value) {
-    memberState
-      .setValue(draftName, value)
-      .catch((error) => feedback.showToast(error.message));
-  }
+  const setDraft = useDraftSetter(draftName);
 
   const storeDraft = useEffectEvent(() => {
     const changes = getUnsavedValues(form);

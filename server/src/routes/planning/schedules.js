@@ -12,10 +12,7 @@ import {
 import { Router } from "express";
 
 import { requirePermission } from "../../middleware/requirePermission.js";
-import {
-  estimateOrderCount,
-  runScheduleNow,
-} from "../../operations/planning/scheduleRuns.js";
+import { runScheduleNow } from "../../operations/planning/scheduleRuns.js";
 import {
   applyScheduleDefaults,
   createSchedule,
@@ -40,6 +37,7 @@ import {
 } from "../../queries/planning/schedules.js";
 import {
   MAX_INLINE_LOOKUPS,
+  plansManyOrders,
   runSizedRead,
   runSizedWrite,
 } from "../../tasks/runOperation.js";
@@ -55,12 +53,13 @@ export function createSchedulesRouter(context) {
   const getSchedule = (orgId, id) => requireRecord(findSchedule(db, orgId, id));
   const hasLargeRound = (schedule) =>
     countCoveredAssets(db, schedule) > MAX_INLINE_LOOKUPS;
-  const plansManyOrders = (schedule) =>
-    estimateOrderCount(context, schedule) > MAX_INLINE_LOOKUPS;
 
   function isLargeEdit({ member, params }, patch) {
     const schedule = getSchedule(member.orgId, params.id);
-    return [schedule, { ...schedule, ...patch }].some(plansManyOrders);
+    return (
+      plansManyOrders(context, schedule) ||
+      plansManyOrders(context, { ...schedule, ...patch })
+    );
   }
 
   function getDetail(orgId, id) {
@@ -99,7 +98,7 @@ export function createSchedulesRouter(context) {
     const { record, created } = await runSizedWrite(context, {
       operation: createSchedule,
       args: [req.member, input],
-      isLarge: plansManyOrders({ ...input, orgId: req.member.orgId }),
+      isLarge: plansManyOrders(context, { ...input, orgId: req.member.orgId }),
     });
     await startScheduleTasks(context, record);
     sendCreateResult(res, {
@@ -156,7 +155,7 @@ export function createSchedulesRouter(context) {
       operation: endSchedule,
       args: [req.member, schedule.id, input],
       isLarge:
-        plansManyOrders(schedule) ||
+        plansManyOrders(context, schedule) ||
         countScheduleOrders(db, schedule) > MAX_INLINE_LOOKUPS,
     });
     await startScheduleTasks(context, schedule);
