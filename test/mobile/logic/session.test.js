@@ -50,7 +50,10 @@ describe("on a shared phone", () => {
     const otherValues = [
       ...device.storage.values,
       ...device.storage.cacheValues,
-    ].filter(([key]) => !/:(outbox:|member:|signOut:|clock)/.test(key));
+    ].filter(
+      ([key]) =>
+        !/:(outbox:|member:|signOut:|clockOffset|clockReadings)/.test(key),
+    );
     expect(otherValues.map(([, json]) => JSON.parse(json))).toEqual([
       {
         serverUrl: "https://town.example",

@@ -166,8 +166,9 @@ describe("a class schedule", () => {
     const { items } = await admin.get("/asset-classes", { q: "Valve" });
     const schedule = await withInterruptedBatches(
       async ({ pendingOrderCount }) => {
-        const { removed } = await admin.post(`/imports/${importId}/undo`);
+        const { removed, kept } = await admin.post(`/imports/${importId}/undo`);
         assert.equal(removed, pendingOrderCount);
+        assert.equal(kept, MULTI_BATCH_ASSET_COUNT - pendingOrderCount);
       },
       () =>
         postSchedule({

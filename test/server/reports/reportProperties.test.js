@@ -414,12 +414,12 @@ before(async () => {
       { from: "2026-01-01", to: "2026-12-31", coversAllWork: true },
       { from: "2026-03-01", to: "2026-03-01" },
       { from: "2026-02-25", to: "2026-04-01", category: "road" },
-      {
-        from: "2026-03-01",
+      ...["2026-03-01", "2026-03-05"].map((from) => ({
+        from,
         to: "2026-03-31",
         [filterName]:
           orders.findLast((order) => order[filterName])?.[filterName] ?? "",
-      },
+      })),
       ...sample(rangeArbitrary, 3),
     ];
     for (const { coversAllWork, ...range } of ranges) {
