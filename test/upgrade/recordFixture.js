@@ -63,7 +63,7 @@ const ORDER_QUERIES = [
   "sort=priority",
   BBOX,
 ];
-// These hold rows only while a round is being made, or after the clock was set back.
+// These hold rows only while a round is being made or orders are refreshed, or after the clock was set back.
 const TRANSIENT_TABLES = [
   "backdated_times",
   "order_refreshes",

@@ -33,6 +33,7 @@ export function decodeText(buffer, encoding) {
       `This file cannot be read as ${quoteCell(encoding)}, which is not a known encoding.`,
     );
 
+  // iconv-lite decodes UTF-8 six times as slowly, and with more memory.
   const text = encoding
     ? iconv.decode(buffer, encoding)
     : new TextDecoder().decode(buffer);

@@ -44,7 +44,7 @@ export function findUnsummedMonth(db, now) {
   ).get({ now });
 }
 
-function sumShares(db, { shareKind, filterName }, query, params) {
+function sumMonthShares(db, { shareKind, filterName }, query, params) {
   const { groupColumn } = describeGrouping(query.groupBy);
   const filterKey = filterName ? getKeyColumn(filterName) : "0";
   return getStatement(
@@ -75,7 +75,7 @@ export function calculateMonthlySums(
     throwIfCancelled();
     const query = { groupBy, hasDefaultMeasures: true };
     return listShareKinds(query).flatMap((shareKind) =>
-      sumShares(db, { shareKind, filterName }, query, params),
+      sumMonthShares(db, { shareKind, filterName }, query, params),
     );
   });
   return { monthSeq, filterName, rows };
