@@ -392,6 +392,26 @@ test("an updated order keeps its links to records that were renamed", async ({
   assert.deepEqual(await listLinkedIds(), linkedIds);
 });
 
+test("an updated order is not assigned to someone who took its assignee's former name", async ({
+  admin,
+  runImport,
+  listRecords,
+}) => {
+  const buildLines = (cost) => [
+    "Number,Title,Assignees,Labor cost",
+    `W-1,Elm Park,Zoe Ruiz,${cost}`,
+  ];
+  const assignee = await admin.post("/members", { name: "Zoe Ruiz" });
+  await runImport("workOrders", buildLines(50));
+  await admin.patch(`/members/${assignee.id}`, { name: "Zoe Park" });
+  await admin.post("/members", { name: "Zoe Ruiz" });
+
+  await runImport("workOrders", buildLines(60));
+
+  const [order] = await listRecords("/work-orders");
+  assert.deepEqual(order.assigneeIds, [assignee.id]);
+});
+
 test("an undo restores the link to a work type that was renamed meanwhile", async ({
   admin,
   runImport,

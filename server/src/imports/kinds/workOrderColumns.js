@@ -8,7 +8,6 @@ import { getTargetDate } from "@townkeep/domain/workTypes.js";
 import keyBy from "lodash/keyBy.js";
 import memoize from "lodash/memoize.js";
 import round from "lodash/round.js";
-import union from "lodash/union.js";
 import uniq from "lodash/uniq.js";
 
 import { findAsset, findAssetByTag } from "../../queries/assets/assets.js";
@@ -78,10 +77,9 @@ export const getOrderBuilder = memoize(({ db, clock }, orgId) => {
     const asset =
       (keptLinks.assetId && findAsset(db, orgId, keptLinks.assetId)) ??
       (values.assetTag && findAssetByTag(db, orgId, values.assetTag));
-    const assignees = union(
-      findStaff(values.assignees),
-      keptLinks.assigneeIds?.map((id) => membersById[id]),
-    );
+    const assignees = keptLinks.assigneeIds?.length
+      ? keptLinks.assigneeIds.map((id) => membersById[id])
+      : findStaff(values.assignees);
     const position = hasPosition(values) ? values : asset;
     const quantity = values.quantity
       ? round(values.quantity, MAX_DECIMAL_PLACES)
