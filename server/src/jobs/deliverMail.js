@@ -11,6 +11,7 @@ import {
 import { appendCodeLink } from "../mail/messages.js";
 import { MAIL_PRIORITIES } from "../operations/mail.js";
 import { issueCode } from "../operations/accounts/oneTimeCodes.js";
+import { deleteOutcomeMail } from "../queries/issues/outcomeMails.js";
 import {
   deleteQueuedMail,
   findNextDueMail,
@@ -63,13 +64,15 @@ function recordFailure({ db, clock }, mail, error) {
     MAX_RETRY_DELAY_MS,
   );
 
-  const wasQueued =
-    isUnknownMailbox(error) || isExpired
-      ? deleteQueuedMail(db, mail.seq)
-      : postponeQueuedMail(db, mail.seq, {
-          nextAttemptAt: addMilliseconds(now, delayMs),
-          lastError: describeDeliveryError(error),
-        });
+  const isUndeliverable = isUnknownMailbox(error) || isExpired;
+  // A reporter who was not reached is mailed again once their address is corrected.
+  if (isUndeliverable) deleteOutcomeMail(db, mail.seq);
+  const wasQueued = isUndeliverable
+    ? deleteQueuedMail(db, mail.seq)
+    : postponeQueuedMail(db, mail.seq, {
+        nextAttemptAt: addMilliseconds(now, delayMs),
+        lastError: describeDeliveryError(error),
+      });
   if (wasQueued) setInviteStatus(db, mail, "failed");
 }
 

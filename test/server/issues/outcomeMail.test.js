@@ -150,6 +150,41 @@ test("a waiting mail goes to the corrected address", async () => {
   assert.deepEqual(await takeRecipients(), [reporterContact]);
 });
 
+test("a malformed address is mailed once it is corrected", async () => {
+  const workOrder = await createAndDecideIssue("convert", {}, "helen@mail");
+  await completeWorkOrder(workOrder);
+  await takeAllMail();
+  await admin.patch(`/issues/${workOrder.sourceIssueId}`, {
+    reporterContact: REPORTER_EMAIL,
+  });
+  assert.deepEqual(await takeRecipients(), [REPORTER_EMAIL]);
+});
+
+test("an unknown mailbox is mailed once it is corrected", async () => {
+  const { id } = await createAndDecideIssue(
+    "reject",
+    { reason: "Private" },
+    "hlen@mail.example",
+  );
+  server.mail.rejectionCode = 550;
+  await takeAllMail();
+  server.mail.rejectionCode = null;
+  await admin.patch(`/issues/${id}`, { reporterContact: REPORTER_EMAIL });
+  assert.deepEqual(await takeRecipients(), [REPORTER_EMAIL]);
+});
+
+test("correcting the address of unfinished work sends nothing", async () => {
+  const { sourceIssueId } = await createAndDecideIssue(
+    "convert",
+    {},
+    "helen@mail",
+  );
+  await admin.patch(`/issues/${sourceIssueId}`, {
+    reporterContact: REPORTER_EMAIL,
+  });
+  assert.deepEqual(await takeRecipients(), []);
+});
+
 test("a correction after delivery sends nothing", async () => {
   const { id } = await createAndDecideIssue("reject", { reason: "Private" });
   await takeAllMail();

@@ -43,20 +43,22 @@ function appendFeedUpdate({ db, clock }, issue, workOrder) {
   updateIssue(db, orgId, issueId, { updatedAt: now, notFixedAt: null });
 }
 
-/** The first e-mail address in free text such as "Helen Park <helen@mail.example>". */
-function findEmailAddress(contact) {
-  return contact
-    .split(/\.?(?:[\s,;:<>()/]+|$)/)
-    .map((word) => emailSchema.safeParse(word).data)
-    .find(Boolean);
+/** The first e-mail address in free text such as "Helen Park <helen@mail.example>", or null. */
+function findReporterEmail({ reporterContact }) {
+  return (
+    reporterContact
+      ?.split(/\.?(?:[\s,;:<>()/]+|$)/)
+      .map((word) => emailSchema.safeParse(word).data)
+      .find(Boolean) ?? null
+  );
 }
 
 function mailOutcome(context, issue, recordId) {
   const { db } = context;
   const organization = findOrganization(db, issue.orgId);
-  if (!organization.notifyReporters || !issue.reporterContact) return;
+  if (!organization.notifyReporters) return;
 
-  const recipient = findEmailAddress(issue.reporterContact);
+  const recipient = findReporterEmail(issue);
   if (!recipient || hasOutcomeMail(db, issue.orgId, { recordId, recipient }))
     return;
 
@@ -88,16 +90,32 @@ function recallOutdatedMail(context, { orgId, id }, outcomeRecordId) {
   return mails;
 }
 
-/** Replaces the unsent outcome mail of a corrected `issue`, which may have had the wrong recipient. */
-export function recomposeOutcomeMail(context, issue) {
-  for (const { recordId } of recallOutdatedMail(context, issue, null))
-    mailOutcome(context, issue, recordId);
-}
-
 /** The id of the rejected report or completed order that the reporter is to hear about, or null. */
 function getOutcomeRecordId(issue, workOrder) {
   if (issue.state === "rejected") return issue.id;
   return workOrder?.status === "completed" ? workOrder.id : null;
+}
+
+/**
+ * Runs after `formerIssue` is corrected to `issue`, and replaces its unsent outcome mail. A new
+ * address is mailed the outcome, unless the former address was sent it.
+ */
+export function recomposeOutcomeMail(context, formerIssue, issue) {
+  const { db } = context;
+  const { orgId, workOrderId } = issue;
+  const recordId = getOutcomeRecordId(
+    issue,
+    findWorkOrder(db, orgId, workOrderId),
+  );
+  if (!recordId) return;
+
+  const recalledMails = recallOutdatedMail(context, issue, null);
+  const formerRecipient = findReporterEmail(formerIssue);
+  const wasMisaddressed =
+    formerRecipient !== findReporterEmail(issue) &&
+    !hasOutcomeMail(db, orgId, { recordId, recipient: formerRecipient });
+  if (recalledMails.length > 0 || wasMisaddressed)
+    mailOutcome(context, issue, recordId);
 }
 
 /** Runs after a report is triaged or its order changes status. `workOrder` is undefined when it has none. */

@@ -113,7 +113,7 @@ export function patchIssue(context, actor, id, { addPhotoKeys, ...patch }) {
   if (changes.submittedAt && issue.workOrderId)
     refreshReportedAt(context, orgId, issue.workOrderId);
   if (CORRECTABLE_FIELD_NAMES.some((name) => name in changes))
-    recomposeOutcomeMail(context, issue);
+    recomposeOutcomeMail(context, record, issue);
   if (changes.urgent) sendIssueAlerts(context, actor, issue);
   return { ...issue, superseded };
 }

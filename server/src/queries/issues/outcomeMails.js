@@ -10,6 +10,11 @@ export function insertOutcomeMail(db, orgId, outcomeMail) {
   insertRow(db, "outcome_mails", { ...outcomeMail, orgId });
 }
 
+/** Unscoped: deletes the record of the queued mail `mailSeq`, if it is an outcome mail. */
+export function deleteOutcomeMail(db, mailSeq) {
+  getStatement(db, "DELETE FROM outcome_mails WHERE mail_seq = ?").run(mailSeq);
+}
+
 /** Deletes the report's unsent mails about any record but `keptRecordId`; returns `[{ recordId, mailSeq }]`. */
 export function deleteUnsentOutcomeMails(db, orgId, issueId, keptRecordId) {
   return getStatement(
