@@ -9,7 +9,6 @@ import {
   normalizeAddressWord,
   STREET_TYPE_WORDS,
 } from "./addressWords.js";
-import { memoizeBounded } from "./memoizeBounded.js";
 import { normalizeSearchText } from "./searchText.js";
 
 const BLOCK_SIZE = 100;
@@ -27,7 +26,6 @@ const LEADING_NUMBER = new RegExp(
   `^${HOUSE_NUMBER}(?<block> (?:block|blk)(?: of)?)? (?<street>.+)$`,
 );
 const TRAILING_NUMBER = new RegExp(`^(?<street>.+) ${HOUSE_NUMBER}$`);
-const NUMBER_BEFORE_NAME = /^(\d{1,6}) ([a-z].{0,60})$/i;
 const WORD = /[\p{Letter}\p{Number}\p{Mark}]+/gu;
 
 function splitClauses(text) {
@@ -155,32 +153,12 @@ export function matchesAddress(address, searchText) {
   );
 }
 
-/** The streets of `address`, which starts with the number 1. Null unless that number is a single house. */
-const parseFirstHouse = memoizeBounded((address) => {
-  const streets = parseClauses(address).flat();
-  const isSingleHouse =
-    streets[0]?.hasLeadingNumber &&
-    streets[0].houseNumbers[0] === 1 &&
-    streets.every(({ houseNumbers }) => houseNumbers.length <= 1);
-  return isSingleHouse ? streets : null;
-});
-
-/** The `name` and `houseNumbers` of each street. Addresses that differ only in their house number are parsed once. */
-function listIndexedStreets(address) {
-  const [, number, streetText] = NUMBER_BEFORE_NAME.exec(address) ?? [];
-  const streets = number && parseFirstHouse(`1 ${streetText}`);
-  return streets
-    ? streets.with(0, { name: streets[0].name, houseNumbers: [Number(number)] })
-    : parseClauses(address).flat();
-}
-
 /** The keys under which to index a record with `address`. */
 export function listAddressKeys(address) {
-  const keys = [];
-  if (!address) return keys;
-  for (const street of listIndexedStreets(address))
-    keys.push(street.name, ...listHouseKeys(street));
-  return keys;
+  if (!address) return [];
+  return parseClauses(address)
+    .flat()
+    .flatMap((street) => [street.name, ...listHouseKeys(street)]);
 }
 
 /** Groups of keys. A record can match `searchText` only if it has one key of every group. */
