@@ -9,6 +9,7 @@ import { runSchedules } from "@townkeep/server/src/jobs/runSchedules.js";
 import { createLogEntry } from "@townkeep/server/src/operations/workLog/logEntries.js";
 import { changeStatus } from "@townkeep/server/src/operations/workOrders/statusChanges.js";
 import { insertAssets } from "@townkeep/server/src/queries/assets/assets.js";
+import { insertIssues } from "@townkeep/server/src/queries/issues/issues.js";
 import { updateSchedule } from "@townkeep/server/src/queries/planning/schedules.js";
 import { insertWorkOrders } from "@townkeep/server/src/queries/workOrders/workOrders.js";
 import {
@@ -358,6 +359,31 @@ describe("a large class with a schedule", () => {
     const { count } = await owner.get("/assets/summary", { type: "lighting" });
     assert.equal(count, assetCount);
   });
+});
+
+test("a list of the area of many reports is read off the request thread", async (t) => {
+  const now = context.clock.now();
+  const issues = times(MAX_INLINE_LOOKUPS + 1, () => ({ id: randomUUID() }));
+  await context.runTransaction(() =>
+    insertIssues(context.db, admin.organization.id, issues, {
+      category: "Pothole",
+      text: "Deep pothole",
+      photoUrls: [],
+      photoKeys: [],
+      ...TEST_POSITION,
+      channel: "phone",
+      state: "new",
+      submittedAt: now,
+      updatedAt: now,
+    }),
+  );
+  const runTask = t.mock.method(context.taskRunner, "runTask");
+
+  const { items } = await admin.get("/issues", { bbox: "-180,-90,180,90" });
+
+  assert.equal(items[0].number, MAX_INLINE_LOOKUPS + 1);
+  const taskNames = runTask.mock.calls.map((call) => call.arguments[1].name);
+  assert.ok(taskNames.includes("listIssuePage"));
 });
 
 describe("an organization with many orders", () => {

@@ -11,6 +11,7 @@ import omit from "lodash/omit.js";
 import sortBy from "lodash/sortBy.js";
 
 import { listNearbyAssets } from "../queries/assets/assets.js";
+import { listIssues } from "../queries/issues/issueLists.js";
 import { findNextNewIssueId } from "../queries/issues/issues.js";
 import {
   listWorkOrders,
@@ -27,6 +28,11 @@ export function presentIssue(viewer, issue) {
   return hasPermission(viewer, "triageIssues")
     ? issue
     : omit(issue, "reporterContact");
+}
+
+/** `{ items, nextCursor }` of the inbox. */
+export function listIssuePage({ db }, viewer, query) {
+  return listIssues(db, viewer.orgId, query);
 }
 
 function findNearestAsset(db, issue, category) {

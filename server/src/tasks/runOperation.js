@@ -30,11 +30,13 @@ import {
 } from "../operations/stock/matches.js";
 import { approvePeriod } from "../operations/timesheets/timesheetApprovals.js";
 import { patchWorkOrders } from "../operations/workOrders/workOrderBatches.js";
+import { listIssuePage } from "../presenters/issues.js";
 import {
   presentScheduleDetail,
   presentSchedules,
 } from "../presenters/schedules.js";
 import { listWorkOrderPage } from "../presenters/workOrderPage.js";
+import { getNextNumbers } from "../queries/nextNumbers.js";
 import { getWorkOrderTotals } from "../queries/workOrders/workOrderTotals.js";
 
 // Up to these sizes, an operation takes about 0.1 s, which is less than starting a worker.
@@ -48,6 +50,11 @@ export const MAX_INLINE_LOOKUPS = 5000;
 /** Whether a change that any of the organization's orders may have to follow, such as a new name, is large. */
 export function hasManyOrders(db, orgId) {
   return getWorkOrderTotals(db, orgId, {}).count > MAX_INLINE_LOOKUPS;
+}
+
+/** Whether a read of all the organization's reports is large. */
+export function hasManyIssues(db, orgId) {
+  return getNextNumbers(db, orgId).nextIssueNo > MAX_INLINE_LOOKUPS;
 }
 
 /** Whether a save or a run of `schedule` is large. */
@@ -66,6 +73,7 @@ const OPERATIONS = {
   createSchedule,
   deleteMaterialMatch,
   endSchedule,
+  listIssuePage,
   listWorkOrderPage,
   patchAssetClass,
   patchEquipment,

@@ -25,7 +25,11 @@ import {
   rejectIssue,
   restoreIssue,
 } from "../../operations/issues/triage.js";
-import { presentIssue, presentIssueDetail } from "../../presenters/issues.js";
+import {
+  listIssuePage,
+  presentIssue,
+  presentIssueDetail,
+} from "../../presenters/issues.js";
 import {
   listRelatedIssues,
   listRelatedOrders,
@@ -34,9 +38,9 @@ import {
   presentWorkOrderDetail,
   presentWorkOrders,
 } from "../../presenters/workOrders.js";
-import { listIssues } from "../../queries/issues/issueLists.js";
 import { findIssue } from "../../queries/issues/issues.js";
 import { LIST_CLUSTERS_TASK } from "../../tasks/listClusters.js";
+import { hasManyIssues, runSizedRead } from "../../tasks/runOperation.js";
 import { sendCreateResult } from "../../utils/responses.js";
 
 export function createIssuesRouter(context) {
@@ -60,13 +64,15 @@ export function createIssuesRouter(context) {
     res.json(presentIssue(req.member, issue));
   });
 
-  router.get("/", requireOffice, (req, res) => {
+  router.get("/", requireOffice, async (req, res) => {
+    const query = parseInput(issueListQuerySchema, req.query);
     res.json(
-      listIssues(
-        db,
-        req.member.orgId,
-        parseInput(issueListQuerySchema, req.query),
-      ),
+      await runSizedRead(context, {
+        operation: listIssuePage,
+        args: [req.member, query],
+        // Every report in the `bbox` is read before the page is sorted.
+        isLarge: query.bbox && hasManyIssues(db, req.member.orgId),
+      }),
     );
   });
 
