@@ -61,6 +61,7 @@ export function createPhotoCopies({ services, api, queryClient }) {
       photos.filter((photo) => !storedKeys.has(getStorageKey(photo))),
       "url",
     );
+    if (uploads.length > 0) store.setState({ isComplete: false });
     store.setState({ isComplete: await storePhotos(uploads) });
 
     // Another host can be slow or gone, so each link is tried once per start and not awaited.

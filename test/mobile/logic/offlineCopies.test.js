@@ -3,8 +3,14 @@ import { getOfflineReadiness } from "@townkeep/mobile/src/store/offlineReadiness
 
 import { setUpCrewFixture } from "../support/crewFixture";
 
-const { createWorkOrder, insertManyWorkOrders, logWork, TEST_POSITION } =
-  globalThis.serverSide;
+const {
+  createIssue,
+  createWorkOrder,
+  insertManyWorkOrders,
+  logWork,
+  TEST_POSITION,
+  uploadPhoto,
+} = globalThis.serverSide;
 
 const fixture = setUpCrewFixture();
 
@@ -74,6 +80,22 @@ test("the town's map area is known after an offline restart", async () => {
 
 test("a device that has stored every order is ready", () => {
   expect(getReadiness()).toBe("ready");
+});
+
+test("a device is not ready while a new report photo is downloading", async () => {
+  const { device, admin, order } = fixture;
+  const issue = await createIssue(admin, {
+    photoKeys: [await uploadPhoto(admin)],
+  });
+  await admin.post(`/issues/${issue.id}/duplicate`, { workOrderId: order.id });
+  let readinessDuringDownload;
+  device.downloadThumbnail = async () => {
+    readinessDuringDownload = getReadiness();
+    return "data:image/jpeg;base64,";
+  };
+  await refreshOnce();
+
+  expect(readinessDuringDownload).toBe("missingPhotos");
 });
 
 test("a device with no room for an order is not ready", async () => {

@@ -69,6 +69,7 @@ export function createTestDevice(server) {
       storage: guardMethods(process, storage.methods),
       cacheStorage: guardMethods(process, storage.cacheMethods),
       photoStore: guardMethods(process, createMemoryPhotoStore(photos)),
+      downloadThumbnail: () => device.downloadThumbnail(),
       createId: randomUUID,
       withLock: createKeyedLock(),
     });
@@ -107,6 +108,7 @@ export function createTestDevice(server) {
     getWorkOrder,
     saveLog,
     getItems: () => device.runtime.outbox.store.getState().items,
+    downloadThumbnail: () => Promise.reject(new Error("No thumbnail is set.")),
     getSession: () => device.runtime.session.store.getState(),
     flush: () => device.runtime.outbox.flush(),
     refresh: () => refreshOfflineData(device.runtime),

@@ -47,7 +47,6 @@ function SyncSummary() {
         ? "Connect once to fetch your work"
         : "Working without a signal";
     if (hasFetchFailed && !isReady) return "Not ready to work offline yet";
-    if (readiness === "missingPhotos") return "Fetching residents' photos…";
     return isReady
       ? "All work sent. Ready to work offline."
       : "Fetching your work…";
