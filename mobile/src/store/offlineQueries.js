@@ -22,6 +22,7 @@ const SUMMARY_FIELDS = [
   "number",
   "title",
   "category",
+  "workTypeId",
   "workTypeName",
   "priority",
   "status",

@@ -14,18 +14,22 @@ import WorkOrderCard from "../../components/workOrders/WorkOrderCard";
 import WorkOrderFilterBar from "../../components/workOrders/WorkOrderFilterBar";
 import WorkOrderList from "../../components/workOrders/WorkOrderList";
 import WorkOrderTotals from "../../components/workOrders/WorkOrderTotals";
+import { useFormat } from "../../hooks/useFormat";
 import { useIsWide } from "../../hooks/useIsWide";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
 import { useOrderSort } from "../../hooks/workOrders/useOrderSort";
 import { usePrintWorkOrderList } from "../../hooks/workOrders/useOrderPrinting";
 import { useSelection } from "../../hooks/useSelection";
-import { usePermission } from "../../hooks/useSession";
+import { usePermission, useSession } from "../../hooks/useSession";
 import { useTransferActions } from "../../hooks/useTransferActions";
 import {
   useAssignedWorkOrders,
   useWorkOrderList,
 } from "../../hooks/workOrders/useWorkOrders";
-import { searchWorkOrders } from "../../utils/workOrders/searchWorkOrders";
+import {
+  canFilterStoredOrders,
+  filterStoredOrders,
+} from "../../utils/workOrders/filterStoredOrders";
 import {
   FILTER_NAMES,
   NO_FILTERS,
@@ -45,6 +49,8 @@ export default function WorkOrdersScreen({ navigation, route }) {
   const isMap = params.view === "map";
   const isWide = useIsWide();
   const isOffice = usePermission("manageWorkOrders");
+  const { organization } = useSession();
+  const { getToday } = useFormat();
   const openWorkOrder = useOpenRecord("WorkOrderDetail");
   const sort = useOrderSort();
   const listQuery = { ...filters, sort: sort.name };
@@ -58,12 +64,15 @@ export default function WorkOrdersScreen({ navigation, route }) {
   const storedList = useAssignedWorkOrders();
   const usesStoredList =
     !isOffice &&
-    FILTER_NAMES.every((name) => !filters[name]) &&
+    canFilterStoredOrders(filters) &&
     serverList.query.error?.isNetworkError;
   const list = usesStoredList
     ? {
         ...storedList,
-        items: searchWorkOrders(storedList.items, filters.q ?? ""),
+        items: filterStoredOrders(storedList.items, filters, {
+          today: getToday(),
+          timeZone: organization.timeZone,
+        }),
       }
     : serverList;
   const selection = useSelection(list.items);

@@ -7,7 +7,12 @@ import {
   press,
   waitFor,
 } from "../support/actions";
-import { admin, launchApp } from "../support/app";
+import {
+  admin,
+  createAssignment,
+  launchApp,
+  setConnected,
+} from "../support/app";
 import { getCameraRegion, loadMap } from "../support/map";
 import { appConfig, getSharedFile } from "../support/nativeModules";
 
@@ -55,6 +60,19 @@ describe("the work order list", () => {
     await press("Apply filters");
     await findLabeled("Remove filter: Hydrant");
     await findText("Nothing matches");
+  });
+
+  test("filters a field worker's stored orders with no signal", async () => {
+    const { worker, workOrder } = await createAssignment();
+    await launchApp({ client: worker });
+    await findText(/Ready to work offline/);
+    setConnected(false);
+    await press("Work orders");
+    await press("On hold");
+    await findText("Nothing matches");
+    await press("Unfinished");
+    await press(workOrder.title);
+    await findText("Work order #1");
   });
 });
 
