@@ -17,7 +17,7 @@ const WORK_ORDERS = [
   {
     number: 2,
     status: "on_hold",
-    category: "park",
+    category: "lighting",
     dueDate: null,
     createdAt: "2026-01-13T05:00:00.000Z",
   },

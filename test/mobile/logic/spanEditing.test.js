@@ -1,12 +1,21 @@
 import { getDurationMs, HOUR_MS } from "@townkeep/domain/timeSpans.js";
 import {
   fromWallTimes,
+  getSpanEndingAt,
   inferStartDate,
   parseDurationMs,
   toWallTimes,
 } from "@townkeep/mobile/src/utils/workLog/spanEditing";
 
 const TIME_ZONE = "America/New_York";
+
+/** The date of times that are typed over the default hour of a form opened at `now`. */
+function inferDateAt(now, startTime, endTime) {
+  return inferStartDate(
+    { startTime, endTime },
+    { assumedSpan: getSpanEndingAt(now, HOUR_MS), timeZone: TIME_ZONE, now },
+  );
+}
 
 test.each([
   ["2026-01-10", 8],
@@ -40,12 +49,20 @@ test.each([
 ])(
   "22:00 to 06:00 typed %s is the night that has begun",
   (description, now, expectedDate) => {
-    const wallTimes = {
-      date: "2026-01-12",
-      startTime: "22:00",
-      endTime: "06:00",
-    };
-    expect(inferStartDate(wallTimes, TIME_ZONE, now)).toBe(expectedDate);
+    expect(inferDateAt(now, "22:00", "06:00")).toBe(expectedDate);
+  },
+);
+
+test.each([
+  ["00:05", "00:30", "2026-01-13"],
+  ["22:00", "23:45", "2026-01-12"],
+  ["22:00", "00:30", "2026-01-12"],
+])(
+  "%s to %s typed at 00:30 on January 13 starts on %s",
+  (startTime, endTime, expectedDate) => {
+    expect(inferDateAt("2026-01-13T05:30:00.000Z", startTime, endTime)).toBe(
+      expectedDate,
+    );
   },
 );
 

@@ -69,7 +69,11 @@ export function useCrewLogForm({ workOrder, members, equipment, onSaved }) {
   const { getToday } = useFormat();
   const { hasFix, getLatestPosition } = useLatestPosition();
   const completesOrderRef = useRef(false);
-  const todaysCrew = getTodaysCrew(memberState.getValue("crew"), getToday());
+  const todaysCrew = getTodaysCrew(
+    memberState.getValue("crew"),
+    getToday(),
+    clock.now(),
+  );
 
   const draftName = getLogDraftName(workOrder.id);
   const draft = useStoredDraft(draftName, ({ id }) =>

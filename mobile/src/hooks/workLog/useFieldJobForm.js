@@ -29,7 +29,11 @@ export function useFieldJobForm({ workTypes, asset, onSaved }) {
   const { getToday } = useFormat();
   const { hasFix, getLatestPosition } = useLatestPosition();
   const coworkers = usePickList("coworkers").items;
-  const todaysCrew = getTodaysCrew(memberState.getValue("crew"), getToday());
+  const todaysCrew = getTodaysCrew(
+    memberState.getValue("crew"),
+    getToday(),
+    runtime.clock.now(),
+  );
 
   const [defaultValues] = useState(() => ({
     workTypeId: workTypes.every(({ archived }) => archived)

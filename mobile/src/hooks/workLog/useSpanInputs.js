@@ -43,9 +43,10 @@ export function useSpanInputs({ control, initialSource, onSourceChange }) {
   const span = { start: start.field.value, end: end.field.value };
   const endsNow = SOURCES_ENDING_NOW.includes(initialSource);
   const [inputs, setInputs] = useState(() => toInputs(span, timeZone));
-  // Each is null once the user has typed it.
+  // Null once the user has typed a time.
   const [assumedEnd, setAssumedEnd] = useState(endsNow ? span.end : null);
-  const [assumedDate, setAssumedDate] = useState(endsNow ? inputs.date : null);
+  // The span from which the date of typed times is inferred. Null once the user has typed a date.
+  const [assumedSpan, setAssumedSpan] = useState(endsNow ? span : null);
 
   function setSpan(newSpan, typedInputs) {
     setInputs({ ...toInputs(newSpan, timeZone), ...typedInputs });
@@ -72,7 +73,7 @@ export function useSpanInputs({ control, initialSource, onSourceChange }) {
       getDurationMs({ start: assumedEnd, end: now }) <= MAX_SHIFT_GAP_MS;
     const newSpan = getSpanEndingAt(isSameShift ? now : assumedEnd, durationMs);
     setAssumedEnd(newSpan.end);
-    setAssumedDate(toWallTimes(newSpan, timeZone).date);
+    setAssumedSpan(newSpan);
     setSpan(newSpan, typedInputs);
   }
 
@@ -90,7 +91,7 @@ export function useSpanInputs({ control, initialSource, onSourceChange }) {
     const wallTimes = { ...inputs, ...typedInputs };
     onSourceChange?.("typed");
     setAssumedEnd(null);
-    if ("date" in typedInputs) setAssumedDate(null);
+    if ("date" in typedInputs) setAssumedSpan(null);
     if (
       !dateSchema.safeParse(wallTimes.date).success ||
       !wallTimes.startTime ||
@@ -100,12 +101,8 @@ export function useSpanInputs({ control, initialSource, onSourceChange }) {
       return;
     }
     const date =
-      assumedDate && !typedInputs.date
-        ? inferStartDate(
-            { ...wallTimes, date: assumedDate },
-            timeZone,
-            clock.now(),
-          )
+      assumedSpan && !typedInputs.date
+        ? inferStartDate(wallTimes, { assumedSpan, timeZone, now: clock.now() })
         : wallTimes.date;
     setSpan(fromWallTimes({ ...wallTimes, date }, timeZone), typedInputs);
   }

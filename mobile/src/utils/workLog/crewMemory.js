@@ -1,17 +1,21 @@
-/** Today's crew, which one stop hands to the next: `{ date, memberIds, equipmentIds, usedEquipmentIds }`. */
+/** Today's crew, which one stop hands to the next: `{ date, memberIds, equipmentIds, usedEquipmentIds, lastStopEnd }`. */
 import { isOfficeMember } from "@townkeep/domain/permissions.js";
+import { getDurationMs, HOUR_MS } from "@townkeep/domain/timeSpans.js";
 import difference from "lodash/difference";
 import intersection from "lodash/intersection";
 import union from "lodash/union";
 
 const EMPTY_CREW = { memberIds: [], equipmentIds: [], usedEquipmentIds: [] };
+const MAX_STOP_INTERVAL_MS = 6 * HOUR_MS;
 
-export function getTodaysCrew(storedCrew, today) {
-  return {
-    ...EMPTY_CREW,
-    ...(storedCrew?.date === today && storedCrew),
-    date: today,
-  };
+/** A crew lasts for its day, and past midnight while its shift goes on. */
+export function getTodaysCrew(storedCrew, today, now) {
+  const { date, lastStopEnd } = storedCrew ?? {};
+  const isCurrent =
+    date === today ||
+    (lastStopEnd &&
+      getDurationMs({ start: lastStopEnd, end: now }) <= MAX_STOP_INTERVAL_MS);
+  return { ...EMPTY_CREW, ...(isCurrent && storedCrew), date: today };
 }
 
 function isLoggingForOthers(member, { assigneeIds }) {

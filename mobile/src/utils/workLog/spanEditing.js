@@ -43,11 +43,19 @@ export function fromWallTimes({ date, startTime, endTime }, timeZone) {
   };
 }
 
-/** For a `date` that nobody typed: a night shift that has not begun yet was last night's. */
-export function inferStartDate(wallTimes, timeZone, now) {
-  const { date, startTime, endTime } = wallTimes;
-  const isFutureNight =
-    endTime < startTime && fromWallTimes(wallTimes, timeZone).start > now;
+/**
+ * The date of times that were typed over `assumedSpan`. A start after that span's midnight belongs
+ * to its second day, and a night shift that has not begun yet was last night's.
+ */
+export function inferStartDate(
+  { startTime, endTime },
+  { assumedSpan, timeZone, now },
+) {
+  const { date, endDate } = toWallTimes(assumedSpan, timeZone);
+  const getStart = (startDate) =>
+    fromWallTimes({ date: startDate, startTime, endTime }, timeZone).start;
+  if (getStart(endDate) <= assumedSpan.end) return endDate;
+  const isFutureNight = endTime < startTime && getStart(date) > now;
   return isFutureNight ? addDays(date, -1) : date;
 }
 
