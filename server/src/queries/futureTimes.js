@@ -16,6 +16,7 @@ const TIME_COLUMNS = {
   rate_history: { columnName: "replaced_at" },
   status_changes: { columnName: "changed_at" },
   condition_ratings: { columnName: "at" },
+  stock_movements: { columnName: "at" },
   timesheet_approvals: { columnName: "approved_at" },
   mail_queue: { columnName: "created_at" },
   field_times: { columnName: "updated_at", keySql: "record_id, field_name" },
@@ -59,9 +60,10 @@ function backdateColumn(db, tableName, column, parameters) {
 
 /** Returns the number of changed rows by table name. */
 export function backdateFutureTimes(db, { now, todayByOrgId }) {
+  // Older mail too may have had its retry scheduled while the clock was ahead.
   getStatement(
     db,
-    "UPDATE mail_queue SET next_attempt_at = @now WHERE created_at > @now",
+    "UPDATE mail_queue SET next_attempt_at = @now WHERE created_at > @now OR attempt_count > 0",
   ).run({ now });
   getStatement(
     db,

@@ -1,7 +1,11 @@
 import assert from "node:assert/strict";
 import { after, beforeEach, test } from "node:test";
 
-import { DAY_MS } from "@townkeep/domain/timeSpans.js";
+import {
+  addMilliseconds,
+  DAY_MS,
+  MINUTE_MS,
+} from "@townkeep/domain/timeSpans.js";
 import { runSchedules } from "@townkeep/server/src/jobs/runSchedules.js";
 
 import {
@@ -15,9 +19,14 @@ import {
   TEST_POSITION,
 } from "../../support/factories.js";
 import { createLogRecorder } from "../../support/logRecorder.js";
+import {
+  createStockItem,
+  recordMovement,
+} from "../../support/stockFactories.js";
 import { createTemporaryDirectory } from "../../support/temporaryDirectory.js";
 import { createTestClock } from "../../support/testClock.js";
 import { startTestServer } from "../../support/testServer.js";
+import { waitUntil } from "../../support/waitUntil.js";
 
 const WEEK_MS = 7 * DAY_MS;
 const PRESENT = "2026-03-02T15:00:00.000Z";
@@ -77,6 +86,43 @@ test("a status change outranks one from the future", async () => {
   await changeStatus(admin, workOrder, "in_progress");
 
   assert.equal((await getWorkOrder(admin, workOrder)).status, "in_progress");
+});
+
+test("a stock count outranks one from the future", async () => {
+  const item = await createStockItem(admin);
+  await runWithClockAhead(() => recordMovement(admin, item, "count", 100));
+
+  await recordMovement(admin, item, "count", 40);
+
+  assert.equal((await admin.get(`/stock-items/${item.id}`)).onHand, 40);
+});
+
+test("a stock count outranks one from a client whose clock is ahead", async () => {
+  const item = await createStockItem(admin);
+  const at = addMilliseconds(clock.now(), 30 * MINUTE_MS);
+  await recordMovement(admin, item, "count", 100, { at });
+
+  await recordMovement(admin, item, "count", 40);
+
+  assert.equal((await admin.get(`/stock-items/${item.id}`)).onHand, 40);
+});
+
+test("earlier mail whose retry was scheduled in the future is sent", async () => {
+  const waitForMailError = (text) =>
+    waitUntil(async () =>
+      (await admin.get("/server-status")).failingMail?.lastError.includes(text),
+    );
+  Object.assign(server.mail, { rejectionCode: 451, rejectionText: "First" });
+  await admin.post("/auth/forgot", { email: admin.email });
+  await waitForMailError("First");
+  server.mail.rejectionText = "Second";
+  clock.advance(DAY_MS);
+  await waitForMailError("Second");
+
+  server.mail.rejectionCode = null;
+  clock.advance(-DAY_MS);
+
+  assert.ok((await server.mail.takeMail(admin.email)).code);
 });
 
 test("a schedule resumes, and repeats no order from the future", async () => {

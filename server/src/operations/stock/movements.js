@@ -1,5 +1,6 @@
 import { createFieldError } from "@townkeep/domain/errors.js";
 import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
+import min from "lodash/min.js";
 
 import {
   deleteStockMovementRow,
@@ -26,7 +27,7 @@ export function createStockMovement(context, actor, input) {
     insertStockMovement(db, actor.orgId, {
       ...input,
       id,
-      at,
+      at: min([at, now]),
       createdBy: actor.id,
       createdAt: now,
     });
