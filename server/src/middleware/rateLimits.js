@@ -27,14 +27,17 @@ export function createRateLimit({ message, ...options }) {
   });
 }
 
-function limitPasswordFailures(limit, options) {
+function limitPasswordFailures(
+  limit,
+  { nextStep = "Try again later.", ...options },
+) {
   return createRateLimit({
     windowMs: PASSWORD_WINDOW_MS,
     limit,
     ...options,
     skipSuccessfulRequests: true,
     requestWasSuccessful: (req, res) => !res.locals.isWrongPassword,
-    message: `The limit of ${limit} failed attempts in 15 minutes was reached. Try again later.`,
+    message: `The limit of ${limit} failed attempts in 15 minutes was reached. ${nextStep}`,
   });
 }
 
@@ -50,9 +53,11 @@ export function limitFailedSignIns({ db, clock }) {
     return ageMs >= 0 && ageMs < PASSWORD_WINDOW_MS;
   }
 
+  const nextStep = "Try again later, or reset your password.";
   return [
-    limitPasswordFailures(100, { skip: hasNewPassword }),
+    limitPasswordFailures(100, { nextStep, skip: hasNewPassword }),
     limitPasswordFailures(10, {
+      nextStep,
       keyGenerator: (req) =>
         `${getAddressKey(req)} ${getEmailKey(req)} ${getPasswordChangedAt(req)}`,
     }),
