@@ -1,4 +1,5 @@
 import { CATEGORY_LABELS, getLabel } from "@townkeep/domain/enums.js";
+import { formatCount } from "@townkeep/domain/format.js";
 
 /** Joins the parts that are present with a middle dot. */
 export function joinFacts(...parts) {
@@ -31,6 +32,15 @@ export function getShortOrderName({ number, title }) {
 /** Undefined for a record that was found by its address. */
 export function describeDistance({ distanceMeters }) {
   return distanceMeters === undefined ? undefined : `${distanceMeters} m away`;
+}
+
+export function describeAssignments({ workOrderCount, scheduleCount }) {
+  return [
+    workOrderCount > 0 && formatCount(workOrderCount, "unfinished work order"),
+    scheduleCount > 0 && formatCount(scheduleCount, "schedule"),
+  ]
+    .filter(Boolean)
+    .join(" and ");
 }
 
 /** The type of an order, or else its category. */

@@ -1,17 +1,8 @@
 import { useNavigation } from "@react-navigation/native";
-import { formatCount } from "@townkeep/domain/format.js";
 
 import { useApiQuery } from "../../hooks/useApiQuery";
+import { describeAssignments } from "../../utils/text";
 import Banner from "../ui/Banner";
-
-function describeAssignments({ workOrderCount, scheduleCount }) {
-  return [
-    workOrderCount > 0 && formatCount(workOrderCount, "unfinished work order"),
-    scheduleCount > 0 && formatCount(scheduleCount, "schedule"),
-  ]
-    .filter(Boolean)
-    .join(" and ");
-}
 
 export default function DeactivatedAssigneeBanners() {
   const navigation = useNavigation();

@@ -1,7 +1,6 @@
 import { useRef } from "react";
 import { ROLE_LABELS } from "@townkeep/domain/enums.js";
 import { createFieldError } from "@townkeep/domain/errors.js";
-import { formatCount } from "@townkeep/domain/format.js";
 import {
   canSignOutMember,
   getEditableMemberFields,
@@ -30,7 +29,7 @@ import { useRecordForm } from "../../hooks/forms/useRecordForm";
 import { usePermission, useSession } from "../../hooks/useSession";
 import { useRuntime } from "../../services/RuntimeContext";
 import { synchronize } from "../../store/backgroundSync";
-import { toOptions } from "../../utils/text";
+import { describeAssignments, toOptions } from "../../utils/text";
 
 const ROLE_OPTIONS = toOptions(ROLE_LABELS);
 const EMPTY_MEMBER = {
@@ -54,7 +53,11 @@ function describeDeactivation({ workOrders, schedules }) {
   const effect =
     "They are signed out, and cannot be assigned. Their past work is kept, and you can activate them again.";
   if (workOrders.length + schedules.length === 0) return effect;
-  return `${effect} They are still on ${formatCount(workOrders.length, "unfinished work order")} and ${formatCount(schedules.length, "schedule")}, which you can reassign at the foot of this form.`;
+  const assignments = describeAssignments({
+    workOrderCount: workOrders.length,
+    scheduleCount: schedules.length,
+  });
+  return `${effect} They are still on ${assignments}, which you can reassign at the foot of this form.`;
 }
 
 function MemberForm({ title, member, onDone }) {
