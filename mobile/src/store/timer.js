@@ -12,7 +12,7 @@ import { LOG_DRAFT_DEFAULTS } from "./storedFormats";
 
 export const LOG_DRAFT_PREFIX = "logDraft:";
 
-/** A log entry draft holds the form's values, and its order's `workOrderId`, `number` and `title`. */
+/** A log entry draft holds the form's values, and its order's `workOrderId`, `number`, `title` and `assignees`. */
 export function getLogDraftName(workOrderId) {
   return `${LOG_DRAFT_PREFIX}${workOrderId}`;
 }
@@ -23,7 +23,7 @@ export function getFollowingDraft(draft) {
   if (!span) return null;
   return {
     ...LOG_DRAFT_DEFAULTS,
-    ...pick(draft, ["workOrderId", "number", "title"]),
+    ...pick(draft, ["workOrderId", "number", "title", "assignees"]),
     ...span,
     spanSource: "timer",
     nextSpans,
@@ -40,7 +40,7 @@ function getTimedSpan(startedAt, now) {
   return { start, end: addMilliseconds(start, minuteCount * MINUTE_MS) };
 }
 
-/** The member's one running timer, stored as `{ workOrderId, number, title, startedAt }`. */
+/** The member's one running timer, stored as `{ workOrderId, number, title, assignees, startedAt }`. */
 export function createTimer({ memberState, clock, confirm }) {
   async function shouldReplaceTimes(draft, span) {
     if (!draft?.end || draft.spanSource === "default") return true;
@@ -55,7 +55,7 @@ export function createTimer({ memberState, clock, confirm }) {
   }
 
   return {
-    async start({ id, number, title }) {
+    async start({ id, number, title, assignees }) {
       await memberState.refresh();
       if (memberState.getValue("timer"))
         throw new Error("A timer is already running. Stop that one first.");
@@ -63,6 +63,7 @@ export function createTimer({ memberState, clock, confirm }) {
         workOrderId: id,
         number,
         title,
+        assignees,
         startedAt: clock.now(),
       });
     },

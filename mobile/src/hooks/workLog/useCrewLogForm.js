@@ -82,7 +82,7 @@ export function useCrewLogForm({ workOrder, members, equipment, onSaved }) {
   const [defaultValues] = useState(() => ({
     id: services.createId(),
     workOrderId: workOrder.id,
-    ...pick(workOrder, ["number", "title"]),
+    ...pick(workOrder, ["number", "title", "assignees"]),
     ...getInitialCrew(todaysCrew, {
       member,
       workOrder,

@@ -3,7 +3,7 @@ import { overlayWorkOrderDetail } from "../../store/outbox/overlay";
 import { WORK_ORDER_DEFAULTS } from "../../store/storedFormats";
 import { getLogDraftName } from "../../store/timer";
 import { usePagedQuery } from "../useApiQuery";
-import { useMemberValue } from "../useSession";
+import { useMemberValue, useSession } from "../useSession";
 import { useOutboxItems, useWorkOrder } from "./useWorkOrders";
 
 const STUB_FIELDS = {
@@ -18,6 +18,7 @@ const STUB_FIELDS = {
  */
 export function useWorkOrderOrStub(id) {
   const { query, workOrder } = useWorkOrder(id);
+  const { member } = useSession();
   const outboxItems = useOutboxItems();
   const timer = useMemberValue("timer");
   // Not useMemberValue, which would re-render the form whenever a keystroke updates the draft.
@@ -51,7 +52,9 @@ export function useWorkOrderOrStub(id) {
     notificationReference,
   ].find((candidate) => candidate?.workOrderId === id);
   if (!reference) return { query };
-  const { number, title } = reference;
+  const { number, title, assignees = [] } = reference;
+  // The crew's hours can still be logged. The member is left out, so that no new work is offered.
+  const colleagues = assignees.filter((assignee) => assignee.id !== member.id);
   return {
     query,
     workOrder: overlayWorkOrderDetail(
@@ -60,6 +63,8 @@ export function useWorkOrderOrStub(id) {
         id,
         number,
         title,
+        assignees: colleagues,
+        assigneeIds: colleagues.map((colleague) => colleague.id),
         unassignedAt: unassignment?.createdAt,
       },
       outboxItems,
