@@ -1,6 +1,9 @@
 import { addDays } from "@townkeep/domain/calendar.js";
 import { isOfficeMember } from "@townkeep/domain/permissions.js";
-import { sumByDate } from "@townkeep/domain/timesheets/hourLines.js";
+import {
+  sumByDate,
+  sumFigures,
+} from "@townkeep/domain/timesheets/hourLines.js";
 import {
   findRangeAt,
   getPayPeriodAt,
@@ -45,15 +48,17 @@ export function presentOwnHours(db, member, date) {
 
   function presentPeriodAt(day) {
     const range = getPayPeriodAt(day, organization, approvals);
-    const { adjustmentLines } = getPeriodLines(db, organization, {
+    const { dayLines, adjustmentLines } = getPeriodLines(db, organization, {
       range,
       memberId,
       approvals,
       loggedLines: [],
     });
+    const approved = Boolean(findRangeAt(approvals, day));
     return {
       ...range,
-      approved: Boolean(findRangeAt(approvals, day)),
+      approved,
+      approvedFigures: approved ? sumFigures(dayLines) : null,
       adjustments: sumByDate(adjustmentLines),
     };
   }

@@ -70,7 +70,10 @@ export default function MyHoursScreen({ navigation }) {
   const { organization } = useSession();
   const [date, setDate] = usePeriodDate();
   const { query, isLoaded, period, records } = useOwnHours(date);
-  const figures = [sumRecords(records), ...period.adjustments];
+  const figures = [
+    period.approvedFigures ?? sumRecords(records),
+    ...period.adjustments,
+  ];
 
   return (
     <ScrollScreen
@@ -94,7 +97,7 @@ export default function MyHoursScreen({ navigation }) {
       {period.approved && (
         <Banner
           icon="lock-closed"
-          message="Only the office can change approved hours. Any that were added or corrected since are listed here, and paid with a later period."
+          message="Only the office can change approved hours. Any that were added or corrected since are listed here, but count in a later period’s total."
         />
       )}
       <AdjustmentsPanel rows={[period]} />

@@ -18,6 +18,7 @@ import WorkRecordActions from "../../components/workLog/WorkRecordActions";
 import WorkRecordLoader from "../../components/workLog/WorkRecordLoader";
 import { useAssertUnchanged } from "../../hooks/forms/useAssertUnchanged";
 import { useConflictForm } from "../../hooks/forms/useConflictForm";
+import { useIsApproved } from "../../hooks/timesheets/useOwnHours";
 import { useCrewChoices } from "../../hooks/workLog/useWorkChoices";
 import { useRuntime } from "../../services/RuntimeContext";
 import {
@@ -51,6 +52,7 @@ function CorrectionForm({ workOrder, entry, onSaved }) {
   const target = buildTarget(workOrder, "logEntry", entry.id, {
     memberName: entry.memberName,
   });
+  const isApproved = useIsApproved(entry.id);
   const isLastEntry =
     workOrder.status === "completed" && workOrder.logEntries.length === 1;
 
@@ -117,9 +119,10 @@ function CorrectionForm({ workOrder, entry, onSaved }) {
         form={form}
         overtimeMultiplier={entry.overtimeMultiplier}
       />
-      {isLastEntry ? (
+      {isLastEntry && !isApproved && (
         <Banner message="This is the completed work order's only entry. Reopen the work order to move or delete it." />
-      ) : (
+      )}
+      {!isLastEntry && !isApproved && (
         <WorkRecordActions
           form={form}
           target={target}

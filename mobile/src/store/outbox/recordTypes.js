@@ -92,7 +92,8 @@ export const RECORD_TYPES = {
         typeof entry.hourlyRate === "number"
           ? toAmount(calculateLaborCents(entry))
           : undefined,
-      materialsCost: toAmount(calculateMaterialsCents(entry.materials)),
+      // The entries that My hours stores have no `materials`.
+      materialsCost: toAmount(calculateMaterialsCents(entry.materials ?? [])),
     }),
     changeOrder: ({ status }) =>
       status === "open" ? { status: "in_progress" } : {},

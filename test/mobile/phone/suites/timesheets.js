@@ -224,6 +224,38 @@ testScreen("MyHours", "includes an unsent log entry", async (openScreen) => {
   await findText("Pending sync");
 });
 
+testScreen("MyHours", "includes an unsent correction", async (openScreen) => {
+  const { worker, workOrder } = await createAssignment();
+  await logWork(worker, workOrder, { start: new Date().toISOString() });
+  await launchApp({ client: worker });
+  await findText("All work sent. Ready to work offline.");
+  setConnected(false);
+  killApp();
+  await launchApp({ client: worker, path: `work-orders/${workOrder.id}` });
+  await press("Edit Ana Field, 2 h");
+  await fillFields({ Hours: "3" });
+  await press("Save");
+  await findLabeled("Edit Ana Field, 3 h");
+  killApp();
+  await openScreen(worker);
+
+  await findText("3 regular");
+});
+
+testScreen(
+  "MyHours",
+  "leaves late hours out of an approved period's total",
+  async (openScreen) => {
+    const { worker, workOrder } = await createWorkedWeek();
+    await approvePeriod(admin, WEEK);
+    await logWork(worker, workOrder, { start: "2026-01-14T13:00:00.000Z" });
+    await openScreen(worker, {}, WEEK_QUERY);
+    await findText("8 regular · 8 other");
+
+    expect(await findLabeled("Total hours")).toHaveTextContent("14Total");
+  },
+);
+
 testScreen(
   "EditOtherHours",
   "lets the office delete a worker's entry",
@@ -267,5 +299,22 @@ testScreen(
     await press("Save");
 
     await findText("Not saved. Ask the office to make this correction.");
+  },
+);
+
+testScreen(
+  "EditLogEntry",
+  "does not offer a worker the deletion of approved hours",
+  async (openScreen) => {
+    const { worker, workOrder } = await createAssignment();
+    const { from, to } = (await worker.get("/timesheets/mine")).periods[0];
+    const entry = await logWork(worker, workOrder, {
+      start: `${from}T13:00:00.000Z`,
+    });
+    await approvePeriod(admin, { from, to });
+    await openScreen(worker, entry);
+    await findText(/approved for payroll/);
+
+    expect(screen.queryByText("Delete entry")).toBeNull();
   },
 );
