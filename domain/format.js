@@ -85,11 +85,15 @@ export function formatAge(timestamp, now) {
   return moment.min(moment(timestamp), moment(now)).from(now);
 }
 
-/** Where an order is: its asset, with a tag that the name lacks, and its address. May be empty. */
+/** An asset's `name`, with a `tag` that the name lacks. */
+export function formatAssetName({ name, tag }) {
+  return tag && !name.includes(tag) ? `${name} (${tag})` : name;
+}
+
+/** Where an order is: its asset and its address. May be empty. */
 export function formatOrderLocation({ assetName, assetTag, address }) {
-  const needsTag = assetTag && !assetName.includes(assetTag);
   return [
-    needsTag ? `${assetName} (${assetTag})` : assetName,
+    formatAssetName({ name: assetName, tag: assetTag }),
     address !== assetName && address,
   ]
     .filter(Boolean)

@@ -1,3 +1,5 @@
+import { formatAssetName } from "@townkeep/domain/format.js";
+
 import { useApiQuery } from "./useApiQuery";
 
 /**
@@ -12,5 +14,6 @@ export function useRecordName(field, id) {
     { enabled: isRecord, refetchInterval: false },
   );
   if (!isRecord) return undefined;
+  if (record?.tag) return formatAssetName(record);
   return record?.name ?? record?.title ?? `One ${field.label.toLowerCase()}`;
 }

@@ -1,3 +1,5 @@
+import { formatAssetName } from "@townkeep/domain/format.js";
+
 import { findAsset } from "../queries/assets/assets.js";
 import { listWorkOrderAuditEntries } from "../queries/auditLog.js";
 import { findProjectName } from "../queries/costs/projects.js";
@@ -6,7 +8,7 @@ import { findWorkType } from "../queries/planning/workTypes.js";
 
 /** By id field: the name of a record that the app has no stored list of. */
 const NAME_LOOKUPS = {
-  assetId: (db, orgId, id) => findAsset(db, orgId, id)?.name,
+  assetId: (db, orgId, id) => formatAssetName(findAsset(db, orgId, id) ?? {}),
   projectId: findProjectName,
   workTypeId: (db, orgId, id) => findWorkType(db, orgId, id)?.name,
   workOrderId: (db, orgId, id) => `#${findWorkOrder(db, orgId, id).number}`,

@@ -1,5 +1,5 @@
 import { useRef } from "react";
-import { formatNumber } from "@townkeep/domain/format.js";
+import { formatAssetName, formatNumber } from "@townkeep/domain/format.js";
 import { getDistanceMeters, hasPosition } from "@townkeep/domain/geo.js";
 import { useController, useWatch } from "react-hook-form";
 
@@ -26,6 +26,7 @@ export default function AssetField({ form, suggestedAsset }) {
     enabled: Boolean(field.value),
     refetchInterval: false,
   });
+  const assetName = asset ? formatAssetName(asset) : "Chosen asset";
   const formerAssetsRef = useRef([]);
   const isSuggestion =
     Boolean(suggestedAsset) && suggestedAsset.id === field.value;
@@ -60,7 +61,7 @@ export default function AssetField({ form, suggestedAsset }) {
         label="Asset"
         icon="cube-outline"
         placeholder="No asset"
-        selectedName={field.value ? (asset?.name ?? "Chosen asset") : undefined}
+        selectedName={field.value ? assetName : undefined}
         hint={
           isSuggestion &&
           `Suggested: ${suggestedAsset.distanceMeters} m from the report.`

@@ -9,7 +9,7 @@ import upperFirst from "lodash/upperFirst";
 import { describeChecklistChange } from "./describeChecklistChange";
 import { getFieldLabel } from "./fieldLabels";
 import { formatFieldValue } from "./formatFieldValue";
-import { joinFacts } from "../text";
+import { getDisplayName, joinFacts } from "../text";
 
 const POSITION_FIELD_NAMES = ["lat", "lng"];
 
@@ -39,7 +39,7 @@ function isPhotoAddition(before, after) {
 /** The `namesById` for an order's audit entries. `records` are the staff and the equipment. */
 export function getAuditNames({ checklist, audit = [] }, records) {
   return new Map([
-    ...records.map(({ id, name }) => [id, name]),
+    ...records.map((record) => [record.id, getDisplayName(record)]),
     ...checklist.map(({ id, text }) => [id, text]),
     ...audit.flatMap(({ names = {} }) => Object.entries(names)),
   ]);

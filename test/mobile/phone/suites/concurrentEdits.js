@@ -319,6 +319,39 @@ describe("concurrent edits", () => {
   );
 
   testScreen(
+    "WorkOrderDetail",
+    "tells a former asset from a new one of the same name",
+    async (openScreen) => {
+      const formerAsset = await createAsset(admin, {
+        name: "Pole",
+        tag: "P-7",
+      });
+      const newAsset = await createAsset(admin, { name: "Pole", tag: "P-8" });
+      const workOrder = await createWorkOrder(admin, {
+        assetId: formerAsset.id,
+      });
+      await patchOrder(workOrder, { assetId: newAsset.id });
+      await openScreen(admin, workOrder);
+      await findText("Asset: Pole (P-7) → Pole (P-8)");
+    },
+  );
+
+  testScreen(
+    "WorkOrderDetail",
+    "tells a former assignee from a new one of the same name",
+    async (openScreen) => {
+      const formerMember = await admin.post("/members", { name: "Lee" });
+      const newMember = await admin.post("/members", { name: "Lee" });
+      const workOrder = await createWorkOrder(admin, {
+        assigneeIds: [formerMember.id],
+      });
+      await patchOrder(workOrder, { assigneeIds: [newMember.id] });
+      await openScreen(admin, workOrder);
+      await findText("Assignees: Lee (1) → Lee (2)");
+    },
+  );
+
+  testScreen(
     "EditSchedule",
     "says which orders a new date moves",
     async (openScreen) => {
