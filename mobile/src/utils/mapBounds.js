@@ -1,8 +1,11 @@
 import { getBoundsAround } from "@townkeep/domain/geo.js";
+import maxBy from "lodash/maxBy";
+import minBy from "lodash/minBy";
 
 const STREET_RADIUS_METERS = 160;
 const PADDING_FRACTION = 0.12;
 const MIN_PADDING_DEGREES = 0.0002;
+const MIN_POSITION_PADDING_DEGREES = 0.001;
 
 export const WORLD_BOUNDS = { west: -150, south: -50, east: 150, north: 65 };
 
@@ -39,4 +42,16 @@ export function mergeBounds(boundsList) {
     east: Math.max(merged.east, bounds.east),
     north: Math.max(merged.north, bounds.north),
   }));
+}
+
+/** Bounds that show each of `positions`, or undefined if it is empty. */
+export function getPaddedBounds(positions) {
+  if (positions.length === 0) return undefined;
+  const bounds = {
+    west: minBy(positions, "lng").lng,
+    south: minBy(positions, "lat").lat,
+    east: maxBy(positions, "lng").lng,
+    north: maxBy(positions, "lat").lat,
+  };
+  return padBounds(bounds, MIN_POSITION_PADDING_DEGREES);
 }

@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { formatCount } from "@townkeep/domain/format.js";
 import { hasPosition } from "@townkeep/domain/geo.js";
 import { convertEachIssueSchema } from "@townkeep/domain/schemas/issues.js";
@@ -10,6 +11,7 @@ import { usePickList } from "../../hooks/usePickList";
 import { usePinRule } from "../../hooks/location/usePinRule";
 import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
 import { useRuntime } from "../../services/RuntimeContext";
+import { getPaddedBounds } from "../../utils/mapBounds";
 import AssigneesField from "../form/AssigneesField";
 import DueDateField from "../form/DueDateField";
 import FormSheet from "../form/FormSheet";
@@ -28,6 +30,8 @@ function toMarker(issue) {
 export default function ConvertEachSheet({ issues, onConverted, onClose }) {
   const { api, feedback } = useRuntime();
   const pinRule = usePinRule();
+  const markers = issues.filter(hasPosition).map(toMarker);
+  const [bounds] = useState(() => getPaddedBounds(markers));
   const lastDispatch = useLastDispatch();
   const hasTargets = usePickList("workTypes").items.some(
     ({ archived, targetDays }) => !archived && targetDays !== null,
@@ -96,7 +100,8 @@ export default function ConvertEachSheet({ issues, onConverted, onClose }) {
       />
       <MapPanel
         height={160}
-        markers={issues.filter(hasPosition).map(toMarker)}
+        bounds={bounds}
+        markers={markers}
         onUnavailableChange={pinRule.onMapUnavailableChange}
       />
     </FormSheet>

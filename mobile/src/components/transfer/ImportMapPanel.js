@@ -2,27 +2,14 @@ import { useMemo, useState } from "react";
 import { CELL_DEGREES_AT_ZOOM_0 } from "@townkeep/domain/geo.js";
 import { formatCount, formatNumber } from "@townkeep/domain/format.js";
 import groupBy from "lodash/groupBy";
-import maxBy from "lodash/maxBy";
 import meanBy from "lodash/meanBy";
-import minBy from "lodash/minBy";
 
-import { padBounds } from "../../utils/mapBounds";
+import { getPaddedBounds } from "../../utils/mapBounds";
 import MapPanel from "../map/MapPanel";
 import Panel from "../ui/Panel";
 import Typography from "../ui/Typography";
 
 const MAP_HEIGHT = 280;
-const MIN_PADDING_DEGREES = 0.001;
-
-function getPaddedBounds(points) {
-  const bounds = {
-    west: minBy(points, "lng").lng,
-    south: minBy(points, "lat").lat,
-    east: maxBy(points, "lng").lng,
-    north: maxBy(points, "lat").lat,
-  };
-  return padBounds(bounds, MIN_PADDING_DEGREES);
-}
 
 function isInBounds({ lat, lng }, { west, south, east, north }) {
   const isInLongitude =

@@ -1,5 +1,6 @@
 import { findText, press, waitFor } from "../support/actions";
 import { admin } from "../support/app";
+import { findMap } from "../support/map";
 import { testScreen } from "../support/testScreen";
 
 const { changeStatus, createIssue, createWorkOrder, logWork, TEST_POSITION } =
@@ -23,6 +24,23 @@ describe("dispatching reports", () => {
       await findText("It has no address and no pin.");
       const assignment = { assigneeIds: [admin.member.id] };
       expect(await listOrders()).toMatchObject([assignment, assignment]);
+    },
+  );
+
+  testScreen(
+    "Inbox",
+    "centers the conversion's map on the selected reports",
+    async (openScreen) => {
+      await createWorkOrder(admin);
+      await createIssue(admin, { lat: 10, lng: 20 });
+      await createIssue(admin, { lat: 10.2, lng: 20 });
+      await openScreen(admin);
+      await press("Select all");
+      await press("Convert");
+      expect((await findMap()).props.initialRegion).toMatchObject({
+        latitude: expect.closeTo(10.1),
+        longitude: expect.closeTo(20),
+      });
     },
   );
 
