@@ -3,6 +3,7 @@ import { listFailedItems } from "@townkeep/domain/checklists.js";
 
 import { useChecklistAnswers } from "../../hooks/workOrders/useChecklistAnswers";
 import { useOpenRecord } from "../../hooks/useOpenRecord";
+import { useRuntime } from "../../services/RuntimeContext";
 import SyncTag from "../outbox/SyncTag";
 import Button from "../ui/Button";
 import Panel from "../ui/Panel";
@@ -10,14 +11,17 @@ import Row from "../ui/Row";
 import Stack from "../ui/Stack";
 import Tag from "../ui/Tag";
 import ChecklistRow from "./ChecklistRow";
-import FailureSheet from "./FailureSheet";
+import FailureSheet, { getFailureDraftName } from "./FailureSheet";
 
 export default function ChecklistPanel({ workOrder }) {
   const { checklist, failureReportId } = workOrder;
+  const { memberState } = useRuntime();
   const { saveResult, saveFailure, passRemaining } =
     useChecklistAnswers(workOrder);
   const openReport = useOpenRecord("IssueDetail");
-  const [failingItem, setFailingItem] = useState(null);
+  const [failingItem, setFailingItem] = useState(() =>
+    checklist.find((item) => memberState.getValue(getFailureDraftName(item))),
+  );
   const doneCount = checklist.filter((item) => item.done).length;
   const isAnswered = doneCount === checklist.length;
   const hasFailure = listFailedItems(checklist).length > 0;

@@ -1,3 +1,5 @@
+import { screen } from "@testing-library/react-native";
+
 import {
   fillFields,
   findText,
@@ -8,6 +10,7 @@ import {
 import {
   admin,
   createAssignment,
+  killApp,
   launchApp,
   server,
   setConnected,
@@ -61,7 +64,7 @@ async function openInspectionOffline() {
   return (await admin.get("/work-orders", { scheduleId })).items.at(-1);
 }
 
-async function failCaps() {
+async function describeCapsFailure() {
   native.imagePicker.launchCameraAsync.mockResolvedValue(
     await createPickerResult(),
   );
@@ -69,8 +72,17 @@ async function failCaps() {
   await fillFields({ "What is wrong?": "Seized" });
   await press("Take photo");
   await findText("1 of 10 photos");
+}
+
+async function failCaps() {
+  await describeCapsFailure();
   await press("Save failure");
   await findText("1 failed");
+}
+
+function restartOnOrder({ id }) {
+  killApp();
+  return launchApp({ path: `work-orders/${id}` });
 }
 
 function expectStoredOrder(workOrder, expected) {
@@ -130,6 +142,26 @@ describe("an inspection with no signal", () => {
         { text: "Caps: Seized", photoKeys: [expect.any(String)] },
       ]),
     );
+  });
+
+  test("restores an unsaved failure after the app is ended", async () => {
+    const workOrder = await openInspectionOffline();
+    await describeCapsFailure();
+    await restartOnOrder(workOrder);
+    await press("Save failure");
+
+    await expectStoredOrder(workOrder, {
+      checklist: [{ note: "Seized", photoKeys: [expect.any(String)] }, {}],
+    });
+  });
+
+  test("does not restore a failure that was saved", async () => {
+    const workOrder = await openInspectionOffline();
+    await failCaps();
+    await restartOnOrder(workOrder);
+
+    await findText("Seized");
+    expect(screen.queryByText("Fail this item")).toBeNull();
   });
 
   test("asks before a pass replaces a failure", async () => {
