@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { createFieldError } from "@townkeep/domain/errors.js";
 import { formatCount, formatNumber } from "@townkeep/domain/format.js";
 import { MAX_BATCH_SIZE } from "@townkeep/domain/limits.js";
 import { patchAssetSchema } from "@townkeep/domain/schemas/assets.js";
@@ -21,20 +22,33 @@ function ChangeClassSheet({ assets, countText, onSave, onClose }) {
   const form = useSchemaForm({
     schema: patchAssetSchema,
     defaultValues: { classId: null },
-    save: (changes) => onSave(loadedAssets, changes),
+    save({ classId }) {
+      if (!classId) throw createFieldError("classId", "Choose a class.");
+      return onSave(loadedAssets, { classId });
+    },
   });
+  const removeClass = useAction(() => onSave(loadedAssets, { classId: null }));
   return (
     <FormSheet
       title={`Change the class of ${countText}`}
       icon="shapes-outline"
       form={form}
-      submitLabel={form.watch("classId") ? "Save" : "Remove their class"}
+      submitLabel="Save"
       onClose={onClose}
     >
       <AssetClassSelect
         control={form.control}
+        placeholder="Choose one"
         hint="They take the class's type. No recorded value is lost."
       />
+      {loadedAssets.some(({ classId }) => classId) && (
+        <Button
+          label="Remove their class"
+          variant="dangerTinted"
+          isBusy={removeClass.isRunning}
+          onPress={removeClass.run}
+        />
+      )}
     </FormSheet>
   );
 }

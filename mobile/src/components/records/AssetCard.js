@@ -54,7 +54,14 @@ export default function AssetCard({ item: asset, onPress }) {
       leading={<IconTile icon={icon} tone={tone} size={48} />}
       title={title}
       facts={subtitle}
-      tags={<AssetTags asset={asset} />}
+      tags={
+        <>
+          <AssetTags asset={asset} />
+          {asset.replacementYear ? (
+            <Tag label={`Replace in ${asset.replacementYear}`} />
+          ) : null}
+        </>
+      }
       onPress={onPress}
     />
   );

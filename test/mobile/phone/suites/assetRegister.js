@@ -36,6 +36,14 @@ async function createHydrant(fields) {
   });
 }
 
+async function openChangeClassSheet(asset) {
+  await launchApp({ client: admin, path: "assets" });
+  await press("More actions");
+  await press("Select several");
+  await press(`Select ${asset.name}`);
+  await press("Change class");
+}
+
 const fetchAsset = ({ id }) => admin.get(`/assets/${id}`);
 
 describe("asset register in the office", () => {
@@ -137,24 +145,36 @@ describe("asset register in the office", () => {
     await findLabeled("Remove filter: Make: Clow");
   });
 
-  testScreen(
-    "Assets",
-    "changes the class of ticked assets",
-    async (openScreen) => {
-      const { classId } = await createHydrant();
-      const light = await createAsset(admin);
-      await openScreen(admin);
-      await press("More actions");
-      await press("Select several");
-      await press(`Select ${light.name}`);
-      await press("Change class");
-      await press("Class: No class");
-      await press("Hydrant");
-      await press("Save");
-      await findText("1 asset changed.");
-      expect(await fetchAsset(light)).toMatchObject({ classId, type: "other" });
-    },
-  );
+  testScreen("Assets", "changes the class of ticked assets", async () => {
+    const { classId } = await createHydrant();
+    const light = await createAsset(admin);
+    await openChangeClassSheet(light);
+    await press("Class: Choose one");
+    await press("Hydrant");
+    await press("Save");
+    await findText("1 asset changed.");
+    expect(await fetchAsset(light)).toMatchObject({ classId, type: "other" });
+  });
+
+  test("does not take an empty choice for removing the class", async () => {
+    await openChangeClassSheet(await createHydrant());
+    await press("Save");
+    await findText("Choose a class.");
+  });
+
+  test("removes the class of ticked assets", async () => {
+    const hydrant = await createHydrant();
+    await openChangeClassSheet(hydrant);
+    await press("Remove their class");
+    await findText("1 asset changed.");
+    expect((await fetchAsset(hydrant)).classId).toBeNull();
+  });
+
+  test("lists an asset with its replacement year", async () => {
+    await createHydrant({ installYear: 1970 });
+    await launchApp({ client: admin, path: "assets?replaceBy=2025" });
+    await findText("Replace in 2020");
+  });
 
   testScreen(
     "AssetDetail",
