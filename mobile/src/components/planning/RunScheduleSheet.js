@@ -1,9 +1,8 @@
-import { useState } from "react";
 import { formatCount } from "@townkeep/domain/format.js";
 import { runScheduleSchema } from "@townkeep/domain/schemas/schedules.js";
 
 import { useFormat } from "../../hooks/useFormat";
-import { useSchemaForm } from "../../hooks/forms/useSchemaForm";
+import { useCreateOnceForm } from "../../hooks/forms/useCreateOnceForm";
 import { useRuntime } from "../../services/RuntimeContext";
 import DateField from "../form/DateField";
 import FormSheet from "../form/FormSheet";
@@ -11,14 +10,21 @@ import ProjectField from "../projects/ProjectField";
 import Banner from "../ui/Banner";
 
 export default function RunScheduleSheet({ schedule, onClose }) {
-  const { api, services } = useRuntime();
+  const { api } = useRuntime();
   const today = useFormat().getToday();
-  // One id for the sheet, so that a retry after a lost reply makes no second set of orders.
-  const [runId] = useState(() => services.createId());
-  const form = useSchemaForm({
+
+  // Each order of a run has its due date and project. A class's orders may all still be queued.
+  async function createRun(run) {
+    const { items } = await api.runSchedule(schedule.id, run);
+    return items[0] ?? run;
+  }
+
+  const form = useCreateOnceForm({
     schema: runScheduleSchema,
-    defaultValues: { id: runId, dueDate: today, projectId: null },
-    save: (run) => api.runSchedule(schedule.id, run),
+    defaultValues: { dueDate: today, projectId: null },
+    create: createRun,
+    correctionHint:
+      "Close this, tick its work orders in the list and edit them.",
     onSaved: onClose,
   });
   const { round, ordersPerRound } = schedule;

@@ -9,9 +9,14 @@ import { useSchemaForm } from "./useSchemaForm";
 
 /**
  * useSchemaForm for a record that cannot be edited. Every attempt calls `create` with one id, so a
- * retry after a lost reply creates nothing. It throws if the stored record has other values.
+ * retry after a lost reply creates nothing. It throws if the stored record has other values, with
+ * `correctionHint` as the advice.
  */
-export function useCreateOnceForm({ create, ...formOptions }) {
+export function useCreateOnceForm({
+  create,
+  correctionHint = "Close this, remove that one and enter it again.",
+  ...formOptions
+}) {
   const creation = useCreation();
 
   async function save(values) {
@@ -19,8 +24,7 @@ export function useCreateOnceForm({ create, ...formOptions }) {
     // The server fills in an empty value.
     const sentValues = omitBy(values, isNil);
     if (!isEmpty(getChangedFields(record, sentValues))) {
-      const message =
-        "Your first try was saved after all, without your later changes. Close this, remove that one and enter it again.";
+      const message = `Your first try was saved after all, without your later changes. ${correctionHint}`;
       throw new ApiError("stale", { message });
     }
     return record;

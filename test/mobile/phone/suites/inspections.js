@@ -9,6 +9,7 @@ import {
 } from "../support/actions";
 import {
   admin,
+  api,
   createAssignment,
   killApp,
   launchApp,
@@ -201,6 +202,23 @@ describe("schedules", () => {
       await findText("0 of 3 done");
     },
   );
+
+  test("says that a run whose reply was lost lacks the project chosen since", async () => {
+    await admin.post("/projects", { name: "January storm" });
+    const { id } = await scheduleHydrants({ onDemand: true });
+    await launchApp({ client: admin, path: `schedules/${id}` });
+    await press("Run now");
+    await findText("No project");
+    api.switches.dropsReplies = true;
+    await press("Create 3 work orders");
+    await findText(/A connection is needed/);
+    api.switches.dropsReplies = false;
+    await press("Project: No project");
+    await press("January storm");
+    await press("Create 3 work orders");
+
+    await findText(/saved after all.*tick its work orders/);
+  });
 
   testScreen(
     "ScheduleDetail",
