@@ -1,7 +1,13 @@
 import { screen } from "@testing-library/react-native";
 
 import { findText, pickDateTime, press, waitFor } from "../support/actions";
-import { admin, createAssignment, killApp, server } from "../support/app";
+import {
+  admin,
+  createAssignment,
+  killApp,
+  launchApp,
+  server,
+} from "../support/app";
 import { testScreen } from "../support/testScreen";
 
 const {
@@ -39,6 +45,35 @@ describe("late work", () => {
 
       await findText("Your work on #1 is saved.");
       await expectCostTotal(workOrder, 0.5);
+    },
+  );
+
+  testScreen(
+    "LogWork",
+    "offers the timer's crew after all of them were taken off the order",
+    async (openScreen) => {
+      const { worker, workOrder } = await createAssignment();
+      const orderPath = `/work-orders/${workOrder.id}`;
+      const colleague = await admin.post("/members", {
+        name: "Tom Third",
+        hourlyRate: 60,
+      });
+      await admin.patch(orderPath, { addAssigneeIds: [colleague.id] });
+      await openScreen(worker, { workOrderId: workOrder.id });
+      await press("Start timer");
+      await findText("Stop timer");
+      killApp();
+      await admin.patch(orderPath, { assigneeIds: [] });
+      // This sync removes the device's copy of the order.
+      await launchApp();
+      await findText(/Ready to work offline/);
+      killApp();
+
+      await openScreen(worker, { workOrderId: workOrder.id });
+      await press("Tom Third");
+      await press("Save");
+
+      await expectCostTotal(workOrder, 1.5);
     },
   );
 
