@@ -74,6 +74,25 @@ test("25 reports, ticked one by one, reach four crews in at most 45 clicks", asy
   expect(Object.values(countBy(items, "dueDate"))).toEqual([25]);
 });
 
+test("a sheet that scrolls keeps the reason for a failed save in view", async ({
+  page,
+  context,
+  admin,
+}) => {
+  await Promise.all([createIssue(admin), createIssue(admin)]);
+  await page.setViewportSize({ width: 1280, height: 600 });
+  await openApp(page, admin, "inbox");
+  await getButton(page, "Select all").click();
+  await getButton(page, "Convert").click();
+  await context.setOffline(true);
+
+  await clickInDialog(page, "Create work orders");
+
+  await expect(
+    getText(page.getByRole("dialog"), "A connection is needed"),
+  ).toBeInViewport();
+});
+
 test("the table keeps its sort by due date after a reload", async ({
   page,
   admin,

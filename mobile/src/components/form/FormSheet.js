@@ -4,7 +4,9 @@ import { useFormState } from "react-hook-form";
 import { useInterruptedForm } from "../../hooks/forms/useInterruptedForm";
 import Banner from "../ui/Banner";
 import Button from "../ui/Button";
+import Row from "../ui/Row";
 import Sheet from "../ui/Sheet";
+import Stack from "../ui/Stack";
 import FormError from "./FormError";
 import RestoredFields from "./RestoredFields";
 import SubmitButton from "./SubmitButton";
@@ -41,19 +43,9 @@ export default function FormSheet({
     }
   }
 
+  // The banners are in the footer, because a long sheet scrolls its content out of view.
   const footer = (
-    <>
-      <Button label={cancelLabel} variant="quiet" onPress={onClose} />
-      <SubmitButton
-        form={form}
-        label={submitLabel}
-        variant={submitVariant}
-        grow
-      />
-    </>
-  );
-  return (
-    <Sheet footer={footer} {...sheetProps} onClose={handleDismiss}>
+    <Stack gap="sm" grow>
       {isConfirmingClose && (
         <Banner
           tone="amber"
@@ -61,8 +53,21 @@ export default function FormSheet({
           action={{ label: "Discard", onPress: onClose }}
         />
       )}
-      <RestoredFields isRestored={isRestored}>{children}</RestoredFields>
       <FormError control={form.control} isShortForm />
+      <Row wrap>
+        <Button label={cancelLabel} variant="quiet" onPress={onClose} />
+        <SubmitButton
+          form={form}
+          label={submitLabel}
+          variant={submitVariant}
+          grow
+        />
+      </Row>
+    </Stack>
+  );
+  return (
+    <Sheet footer={footer} {...sheetProps} onClose={handleDismiss}>
+      <RestoredFields isRestored={isRestored}>{children}</RestoredFields>
     </Sheet>
   );
 }
