@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { useNavigation } from "@react-navigation/native";
+import min from "lodash/min";
 
 import { useIsWide } from "../../hooks/useIsWide";
 import Button from "../ui/Button";
@@ -25,6 +26,7 @@ export default function TriageButtons({ triage, batch }) {
     navigation.navigate("ConvertIssue", {
       id,
       with: otherIds.join() || undefined,
+      reportedAt: min(issues.map((issue) => issue.submittedAt)),
     });
   }
 

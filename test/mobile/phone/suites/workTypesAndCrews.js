@@ -199,6 +199,23 @@ describe("work types and crews", () => {
   );
 
   testScreen(
+    "IssueDetail",
+    "counts the due date from the earliest of the reports that are converted together",
+    async (openScreen) => {
+      await createWorkType();
+      await createIssue(admin, { submittedAt: "2026-01-12T15:00:00Z" });
+      await createIssue(admin);
+      await openScreen(admin, await createIssue(admin));
+      await press("Select all 2");
+      await press("Convert");
+      await press("Create work order");
+      await waitForItems("/work-orders", [
+        { targetDate: "2026-01-15", dueDate: "2026-01-15" },
+      ]);
+    },
+  );
+
+  testScreen(
     "ConvertIssue",
     "remembers the last crew and date",
     async (openScreen) => {

@@ -2,6 +2,7 @@ import { CATEGORY_BY_ASSET_TYPE } from "@townkeep/domain/enums.js";
 import { formatCalendarDate, formatCount } from "@townkeep/domain/format.js";
 import { hasPosition } from "@townkeep/domain/geo.js";
 import { suggestWorkOrderFields } from "@townkeep/domain/issueConversion.js";
+import { timestampSchema } from "@townkeep/domain/schemas/fields.js";
 import {
   createWorkOrderSchema,
   pinnedWorkOrderSchema,
@@ -42,12 +43,18 @@ function LastDispatchBanner({ assigneeIds, dueDate }) {
   );
 }
 
-function ConversionForm({ issue, otherIssueIds, workTypes, navigation }) {
+/** `reportedAt` is when the earliest of the reports arrived, from which a type's due date is counted. */
+function ConversionForm({
+  issue,
+  otherIssueIds,
+  reportedAt,
+  workTypes,
+  navigation,
+}) {
   const { api, feedback } = useRuntime();
   const openNextIssue = useOpenNextIssue();
   const { timeZone } = useSession().organization;
   const lastDispatch = useLastDispatch();
-  const reportedAt = issue.submittedAt;
   const workType = suggestWorkType(issue, workTypes);
   const filledValues = omit(
     getWorkTypeValues(workType, { reportedAt, timeZone }),
@@ -138,6 +145,10 @@ export default function ConvertIssueScreen({ navigation, route }) {
         <ConversionForm
           issue={issue}
           otherIssueIds={route.params.with?.split(",") ?? []}
+          reportedAt={
+            timestampSchema.safeParse(route.params.reportedAt).data ??
+            issue.submittedAt
+          }
           workTypes={workTypes.items}
           navigation={navigation}
         />
