@@ -17,7 +17,7 @@ export default function SkippedIssuesPanel({ issues, onChange }) {
 
   return (
     <Panel
-      title={`${formatCount(issues.length, "report")} not converted`}
+      title={`${formatCount(issues.length, "report")} left out`}
       action={
         <Button label="Hide" variant="link" onPress={() => onChange([])} />
       }

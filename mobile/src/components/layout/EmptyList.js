@@ -4,6 +4,7 @@ import EmptyCard from "../ui/EmptyCard";
 /** A list's empty state: the first step when it has no records, or a way out of its filters. */
 export default function EmptyList({
   isFiltered,
+  filteredTitle = "Nothing matches",
   onClearFilters,
   addAction,
   importAction,
@@ -13,7 +14,7 @@ export default function EmptyList({
     return (
       <EmptyCard
         icon="search"
-        title="Nothing matches"
+        title={filteredTitle}
         message="Try other words, or fewer filters."
       >
         <Button

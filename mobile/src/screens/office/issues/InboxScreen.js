@@ -57,7 +57,7 @@ const COLUMNS = [
     render: getIssueCategoryLabel,
   },
   { title: "Location", flex: 1.5, render: getIssueLocation },
-  { title: "Age", width: 104, render: (issue) => <IssueAge issue={issue} /> },
+  { title: "Age", width: 116, render: (issue) => <IssueAge issue={issue} /> },
   {
     title: "Status",
     width: 96,
@@ -160,6 +160,7 @@ export default function InboxScreen({ navigation, route }) {
   const empty = (
     <EmptyList
       isFiltered={Boolean(q)}
+      filteredTitle={filters.state && `No ${state} reports match`}
       onClearFilters={() => navigation.setParams({ q: undefined })}
       icon="file-tray-outline"
       title={getEmptyTitle(state)}
