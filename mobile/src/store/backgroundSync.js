@@ -3,6 +3,7 @@ import noop from "lodash/noop";
 import { showBackgroundMessages } from "./backgroundTask";
 import {
   ASSIGNED_ORDERS_KEY,
+  getPickListQuery,
   prefetchFieldAssets,
   prefetchOfflineQueries,
 } from "./offlineQueries";
@@ -13,9 +14,18 @@ export const REFRESH_INTERVAL_MS = 25_000;
 /** Refreshes the profile and everything that must be available offline. Rejects without a connection. */
 export async function refreshOfflineData(runtime) {
   const { session, offlineCache, photoCopies, memberState, clock } = runtime;
+  const previousOrganization = session.store.getState().organization;
   await session.refreshProfile();
-  const { member } = session.store.getState();
+  const { member, organization } = session.store.getState();
   if (!member) return;
+  // The list is empty while `fieldCanCreateOrders` is off.
+  if (
+    organization.fieldCanCreateOrders &&
+    !previousOrganization?.fieldCanCreateOrders
+  )
+    runtime.queryClient.invalidateQueries(
+      getPickListQuery(runtime.api, "coworkers"),
+    );
   const previousOrders = runtime.queryClient.getQueryData(ASSIGNED_ORDERS_KEY);
   await prefetchOfflineQueries(runtime, member)
     .then(() => prefetchFieldAssets(runtime, previousOrders))
