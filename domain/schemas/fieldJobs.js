@@ -52,6 +52,7 @@ export const fieldJobFormSchema = z
     usesPosition: booleanSchema,
     address: workOrderFields.address,
     coworkerIds: workOrderFields.assigneeIds,
+    equipmentIds: z.array(idSchema),
   })
   .refine(
     ({ workTypeId, category }) => workTypeId !== NO_WORK_TYPE || category,

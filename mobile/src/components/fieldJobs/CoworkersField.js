@@ -30,10 +30,14 @@ function CoworkerPickerSheet(sheetProps) {
   );
 }
 
-/** Edits `coworkerIds`. The member's own crews, and the people in them, come first. */
+/**
+ * Edits `coworkerIds`. The member's own crews, and the people in them, come first. A crew's chip
+ * also sets `equipmentIds`.
+ */
 export default function CoworkersField({ control }) {
   const { member } = useSession();
   const { field } = useController({ control, name: "coworkerIds" });
+  const equipmentField = useController({ control, name: "equipmentIds" }).field;
   const coworkers = useCoworkers().items;
   const ownCrews = useCrews().filter(
     ({ activeMemberIds }) =>
@@ -42,15 +46,21 @@ export default function CoworkersField({ control }) {
   if (coworkers.length === 0) return null;
 
   const crewMemberIds = ownCrews.flatMap((crew) => crew.activeMemberIds);
-  const crewChips = ownCrews.map(({ id, name, activeMemberIds }) => {
-    const coworkerIds = without(activeMemberIds, member.id);
+  const crewChips = ownCrews.map((crew) => {
+    const coworkerIds = without(crew.activeMemberIds, member.id);
+
+    function handlePress() {
+      field.onChange(coworkerIds);
+      equipmentField.onChange(crew.equipmentIds);
+    }
+
     return (
       <CrewChip
-        key={id}
-        name={name}
+        key={crew.id}
+        name={crew.name}
         recordIds={coworkerIds}
         selectedIds={field.value}
-        onPress={() => field.onChange(coworkerIds)}
+        onPress={handlePress}
       />
     );
   });

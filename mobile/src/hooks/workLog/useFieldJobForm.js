@@ -44,6 +44,7 @@ export function useFieldJobForm({ workTypes, asset, onSaved }) {
     usesPosition: true,
     address: asset?.address ?? "",
     coworkerIds: todaysCrew.memberIds.filter((id) => id !== member.id),
+    equipmentIds: todaysCrew.equipmentIds,
   }));
 
   function findPosition(usesPosition, address) {
@@ -60,6 +61,7 @@ export function useFieldJobForm({ workTypes, asset, onSaved }) {
     workTypeId,
     usesPosition,
     coworkerIds,
+    equipmentIds,
     ...values
   }) {
     const position = await findPosition(usesPosition, values.address);
@@ -91,6 +93,7 @@ export function useFieldJobForm({ workTypes, asset, onSaved }) {
       .setValue("crew", {
         ...todaysCrew,
         memberIds: record.payload.assigneeIds,
+        equipmentIds,
       })
       .catch(noop);
     return record.recordId;

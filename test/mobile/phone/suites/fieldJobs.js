@@ -20,6 +20,7 @@ import { createPickerResult, DENIED, native } from "../support/nativeModules";
 import { testScreen } from "../support/testScreen";
 
 const {
+  createEquipment,
   createIssue,
   createStaffClient,
   createWorkOrder,
@@ -104,6 +105,29 @@ describe("jobs started in the field", () => {
       costTotal: 140,
     });
     expect(taps.length).toBeLessThanOrEqual(7);
+  });
+
+  test("a crew's chip brings its usual machines to the log form", async () => {
+    const worker = await createPermittedWorker();
+    const { id: equipmentId } = await createEquipment(admin);
+    await admin.post("/crews", {
+      name: "Night crew",
+      memberIds: [worker.member.id, admin.member.id],
+      equipmentIds: [equipmentId],
+    });
+    await createTreeWork();
+    await launchApp({ client: worker });
+
+    for (const name of [
+      "Start a job",
+      "Tree work",
+      "Night crew",
+      "Start job",
+      "Save",
+    ])
+      await press(name);
+
+    await expectOnlyOrder({ equipmentUses: [{ equipmentId }] });
   });
 
   test("a job is logged, discussed and completed offline, and arrives once after a restart", async () => {
