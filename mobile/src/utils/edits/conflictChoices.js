@@ -13,6 +13,7 @@ const LONG_TEXT_FIELD_NAMES = [
   "note",
   "notes",
   "paymentInstructions",
+  "text",
 ];
 
 /** The current text, followed by the lines that this user added or changed. */

@@ -16,6 +16,7 @@ const {
   changeStatus,
   createAsset,
   createEquipment,
+  createIssue,
   createWorkOrder,
   getWorkOrder,
   logWork,
@@ -75,6 +76,24 @@ describe("concurrent edits", () => {
       await press("Save");
       await press("Keep both");
       await findText("1 left to choose");
+    },
+  );
+
+  testScreen(
+    "CorrectIssue",
+    "keeps both clerks' additions to a report",
+    async (openScreen) => {
+      const issue = await createIssue(admin, { text: "Hole" });
+      await openScreen(admin, issue);
+      await fillFields({ "What is the problem?": "Hole\nDeep" });
+      await admin.patch(`/issues/${issue.id}`, { text: "Hole\nWide" });
+      await press("Save");
+      await press("Keep both");
+      await press("Save choice");
+      await findText(`Report #${issue.number} is corrected.`);
+      expect((await admin.get(`/issues/${issue.id}`)).text).toBe(
+        "Hole\nWide\nDeep",
+      );
     },
   );
 
