@@ -18,7 +18,11 @@ export default function CheckingTimeBanner({ workOrder }) {
       message="To complete this work order, log the time spent checking the work."
       action={{
         label: "Log checking time",
-        onPress: () => navigation.navigate("LogWork", { workOrderId: id }),
+        onPress: () =>
+          navigation.navigate("LogWork", {
+            workOrderId: id,
+            origin: "outsideCost",
+          }),
       }}
     />
   );

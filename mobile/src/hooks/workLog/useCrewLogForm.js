@@ -62,7 +62,13 @@ function resolveRecords(ids, records, fallback) {
  * The log entry form: it starts from the draft or today's crew, and saves to the outbox.
  * `form.submit({ completesOrder })` can also complete the order, and `onSaved` receives the same.
  */
-export function useCrewLogForm({ workOrder, members, equipment, onSaved }) {
+export function useCrewLogForm({
+  workOrder,
+  members,
+  equipment,
+  isCheckingTime,
+  onSaved,
+}) {
   const runtime = useRuntime();
   const { services, clock, memberState, outbox, timer } = runtime;
   const { member } = useSession();
@@ -89,6 +95,7 @@ export function useCrewLogForm({ workOrder, members, equipment, onSaved }) {
       members,
       equipment,
       timerStart: draft?.start,
+      isCheckingTime,
     }),
     ...LOG_DRAFT_DEFAULTS,
     ...draft,

@@ -34,7 +34,7 @@ import { getShortOrderName } from "../../utils/text";
 
 const TITLE = "Log work";
 
-function CrewLogForm({ workOrder, onSaved, onDraftDiscarded }) {
+function CrewLogForm({ workOrder, isCheckingTime, onSaved, onDraftDiscarded }) {
   const { member, organization } = useSession();
   const isWide = useIsWide();
   const timer = useMemberValue("timer");
@@ -55,6 +55,7 @@ function CrewLogForm({ workOrder, onSaved, onDraftDiscarded }) {
     workOrder,
     members: crewChoices.records,
     equipment: equipmentChoices.records,
+    isCheckingTime,
     onSaved,
   });
   const { control, setValue } = form;
@@ -204,6 +205,7 @@ export default function LogWorkScreen({ navigation, route }) {
         <CrewLogForm
           key={formVersion}
           workOrder={workOrder}
+          isCheckingTime={route.params.origin === "outsideCost"}
           onSaved={(result) => handleSaved(workOrder, query, result)}
           onDraftDiscarded={() => setFormVersion(formVersion + 1)}
         />

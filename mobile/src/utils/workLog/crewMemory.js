@@ -28,12 +28,14 @@ function isLoggingForOthers(member, { assigneeIds }) {
 
 /**
  * The `{ memberIds, equipmentIds }` that the log form opens with. `members` and `equipment` are its
- * choices. A machine that went out of service after `timerStart` stays in the crew.
+ * choices. A machine that went out of service after `timerStart` stays in the crew. The time spent
+ * checking a contractor's work is `member`'s own.
  */
 export function getInitialCrew(
   todaysCrew,
-  { member, workOrder, members, equipment, timerStart },
+  { member, workOrder, members, equipment, timerStart, isCheckingTime },
 ) {
+  if (isCheckingTime) return { memberIds: [member.id], equipmentIds: [] };
   if (isLoggingForOthers(member, workOrder)) {
     const inactiveIds = members
       .filter(({ active }) => active === false)

@@ -204,6 +204,18 @@ describe("outside costs", () => {
     },
   );
 
+  test("logs checking time for the person who checks, not the assignees", async () => {
+    const { workOrder } = await createAssignment();
+    await createOutsideCost(admin, workOrder);
+    await launchApp({ client: admin, path: `work-orders/${workOrder.id}` });
+    await press("Log checking time");
+    await press("Save and complete");
+
+    await expectOrder(workOrder, {
+      logEntries: [{ memberId: admin.member.id }],
+    });
+  });
+
   testScreen(
     "EditOutsideCost",
     "makes a credit without a minus key",
