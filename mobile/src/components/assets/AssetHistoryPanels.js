@@ -7,6 +7,7 @@ import {
 } from "@townkeep/domain/enums.js";
 import filter from "lodash/filter";
 import truncate from "lodash/truncate";
+import uniq from "lodash/uniq";
 
 import { useApiQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
@@ -80,7 +81,10 @@ function ReportRows({ report }) {
 function InspectionRows({ inspection, report }) {
   const { formatDate } = useFormat();
   const openWorkOrder = useOpenRecord("WorkOrderDetail");
-  const { at, inspectorName, condition, checklist } = inspection;
+  const { at, condition, checklist } = inspection;
+  const inspectorNames = uniq(
+    checklist.flatMap(({ doneByName }) => doneByName ?? []),
+  );
   return (
     <>
       <ListRow
@@ -88,7 +92,7 @@ function InspectionRows({ inspection, report }) {
         overline={formatDate(at)}
         subtitle={joinFacts(
           getWorkOrderName(inspection),
-          inspectorName,
+          inspectorNames.join(", "),
           condition &&
             `Rated ${getLabel(CONDITION_LABELS, condition).toLowerCase()}`,
         )}

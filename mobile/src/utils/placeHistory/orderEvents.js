@@ -13,15 +13,13 @@ import { getDurationMs } from "@townkeep/domain/timeSpans.js";
 import groupBy from "lodash/groupBy";
 import map from "lodash/map";
 import max from "lodash/max";
+import min from "lodash/min";
 import uniq from "lodash/uniq";
 
 import { STATUS_APPEARANCE } from "../../constants/appearance";
 import { getStatusChangeTitle } from "../workOrders/statusHistory";
 import { joinFacts } from "../text";
 import { describeLocation } from "./describeLocation";
-
-const joinNames = (records, fieldName) =>
-  uniq(map(records, fieldName)).join(", ");
 
 // The members of a crew have an entry each, with the same times.
 function listWorkEvents({ logEntries, unit }) {
@@ -32,7 +30,7 @@ function listWorkEvents({ logEntries, unit }) {
     tone: "brand",
     at: entries[0].start,
     title: `Worked ${formatDuration(getDurationMs(entries[0]))}`,
-    byName: joinNames(entries, "memberName"),
+    byName: uniq(map(entries, "memberName")).join(", "),
     details: entries.flatMap(({ notes, quantity, materials }) => [
       notes,
       quantity > 0 && `Quantity: ${formatQuantity({ quantity, unit })}`,
@@ -50,24 +48,25 @@ function describeAnswer({ result, text, note }) {
   );
 }
 
-// One event for each day, so that a failure is dated on the day that it was found.
+// One event for each day and person. One with failures has the time of the first, like their report.
 function listChecklistEvents({ checklist }, format) {
-  const itemsByDate = groupBy(
+  const visits = groupBy(
     checklist.filter(({ doneAt }) => doneAt),
-    ({ doneAt }) => format.formatDate(doneAt),
+    ({ doneAt, doneBy }) => `${format.formatDate(doneAt)} ${doneBy}`,
   );
-  return Object.values(itemsByDate).map((items) => {
-    const failedCount = listFailedItems(items).length;
+  return Object.values(visits).map((items) => {
+    const failedItems = listFailedItems(items);
+    const failedCount = failedItems.length;
     return {
       key: items[0].id,
       icon: failedCount > 0 ? "alert-circle" : "checkbox",
       tone: failedCount > 0 ? "red" : "green",
-      at: max(map(items, "doneAt")),
+      at: min(map(failedItems, "doneAt")) ?? max(map(items, "doneAt")),
       title: joinFacts(
         `Checked ${items.length} of ${checklist.length}`,
         failedCount > 0 && `${failedCount} failed`,
       ),
-      byName: joinNames(items, "doneByName"),
+      byName: items[0].doneByName,
       details: items.map(describeAnswer),
     };
   });

@@ -28,8 +28,7 @@ export function listPastWork(db, orgId, assetId) {
 export function listAssetInspections(db, orgId, assetId) {
   const orders = getStatement(
     db,
-    `SELECT r.id, r.number, r.title, r.status, max(c.done_at) AS at,
-            (SELECT name FROM members WHERE id = c.done_by) AS inspectorName
+    `SELECT r.id, r.number, r.title, r.status, max(c.done_at) AS at
      FROM work_orders r INDEXED BY work_orders_by_asset CROSS JOIN checklist_items c ON c.work_order_id = r.id
      WHERE r.org_id = ? AND r.asset_id = ? AND c.result IS NOT NULL
      GROUP BY r.seq ORDER BY at DESC LIMIT ${MAX_HISTORY_COUNT}`,

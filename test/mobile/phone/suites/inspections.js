@@ -178,6 +178,39 @@ describe("an inspection with no signal", () => {
   });
 });
 
+describe("an inspection that two people answered", () => {
+  async function createInspectedAsset() {
+    const asset = await createAsset(admin);
+    const { worker, workOrder } = await createAssignment({
+      assetId: asset.id,
+      checklist: ["Caps", "Flow"],
+    });
+    const [caps, flow] = workOrder.checklist;
+    await worker.patch(`/checklist-items/${caps.id}`, {
+      result: "fail",
+      note: "Seized",
+    });
+    await admin.patch(`/checklist-items/${flow.id}`, { result: "pass" });
+    return asset;
+  }
+
+  test("names both on the asset's page", async () => {
+    const { id } = await createInspectedAsset();
+    await launchApp({ client: admin, path: `assets/${id}` });
+    await findText(/Ana Field, Ruth Admin/);
+  });
+
+  test("lists each one's answers apart in the history of the place", async () => {
+    const { lat, lng } = await createInspectedAsset();
+    await launchApp({
+      client: admin,
+      path: `place-history?lat=${lat}&lng=${lng}&radius=10`,
+    });
+    await findText("Checked 1 of 2 · 1 failed");
+    await findText("Checked 1 of 2");
+  });
+});
+
 describe("schedules", () => {
   testScreen(
     "NewSchedule",
