@@ -4,6 +4,7 @@
  * An `isAlternative` field is another way to write other fields, so templates leave it out.
  * An enum's `fallback` stands for the values that it does not know. Without one, they are asked about.
  * Under an `isState` field, a word such as "Unknown" is asked about too, and is not an empty cell.
+ * A column of bare numbers, such as part numbers, is never guessed for a field that `excludesNumbers`.
  */
 import { CONDITION_LABELS } from "./assetClasses.js";
 import {
@@ -119,8 +120,8 @@ export const IMPORT_FIELDS = {
     position: { label: "Boundary", type: "position" },
   },
   stockItems: {
-    name: { label: "Name" },
-    unit: { label: "Unit" },
+    name: { label: "Name", excludesNumbers: true },
+    unit: { label: "Unit", excludesNumbers: true },
     unitCost: { label: "Unit cost", type: "amount" },
     reorderLevel: { label: "Reorder level", type: "number" },
     archived: { label: "Archived", type: "boolean" },

@@ -148,3 +148,34 @@ test("an undated number that was finished in another year is asked about", async
 
   assert.match(question.message, /different things/);
 });
+
+test("past orders without a date are said to count today", async ({
+  runPreview,
+}) => {
+  const { warnings } = await runPreview("workOrders", [
+    "WO,Status,Created,Labor cost",
+    "1,Completed,3/14/2019,100",
+    "2,Completed,,100",
+    "3,Open,,",
+  ]);
+
+  assert.match(warnings.join(), /^Row 3: .* as today’s work\.$/);
+});
+
+test("a material's part number is not its name", async ({ admin }) => {
+  const [{ name }] = await previewRecords(admin, "stockItems", [
+    "Item,Description,Cost",
+    "1001,Cold patch,14.50",
+  ]);
+
+  assert.equal(name, "Cold patch");
+});
+
+test("a count under Units is not a material's unit", async ({ admin }) => {
+  const [{ unit }] = await previewRecords(admin, "stockItems", [
+    "Name,Units,Cost",
+    "Cold patch,40,14.50",
+  ]);
+
+  assert.equal(unit, "each");
+});

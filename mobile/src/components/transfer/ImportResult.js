@@ -35,11 +35,13 @@ export default function ImportResult({ flow, onOpenList }) {
         </EmptyCard>
       </Stack>
       <OutcomeTiles counts={result} />
-      <LatestImportCard
-        kind={options.kind}
-        importId={result.importId}
-        onUndone={flow.reset}
-      />
+      {result.importId !== null && (
+        <LatestImportCard
+          kind={options.kind}
+          importId={result.importId}
+          onUndone={flow.reset}
+        />
+      )}
       {result.skipped > 0 && (
         <SkippedRowsPanel
           problems={result.problems}

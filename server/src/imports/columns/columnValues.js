@@ -23,6 +23,7 @@ const MONEY_UNIT =
   /^(in)?(|actual|total|costs?|dollars|each|per[a-z]+|(ex|in)c?l?(vat|tax))$/;
 const MONEY_WORD = /cost|price|total|amount|amt|charge|\p{Currency_Symbol}/iu;
 const CODE_OR_COUNT = /^([a-z]{1,2}-?)?\d+$/i;
+const BARE_NUMBER = /^[\d\s.,-]+$/;
 const JSON_TEXT = /^(\{\s*["}]|\[\s*[[{"\]])/;
 const CLOCK_TIME = /^\d{1,2}:\d\d(:\d\d)?\s*([ap]\.?m\.?)?$/i;
 const EMAIL_ADDRESS = /^[^\s@]+@[^\s@]+$/;
@@ -106,8 +107,9 @@ export function isEvidentAmount({ heading, samples }) {
 }
 
 /** Whether `column`, whose heading names `field` outright, could hold its values. */
-export function isCompatibleColumn(column, { type }) {
+export function isCompatibleColumn(column, { type, excludesNumbers }) {
   if (hasGeometry(column) || holdsPattern(column, JSON_TEXT)) return false;
+  if (excludesNumbers && holdsPattern(column, BARE_NUMBER)) return false;
   if (type === "rate") return hasUnit(column, HOURLY_UNIT);
   if (type === "amount") return hasUnit(column, MONEY_UNIT);
   if (column.samples.length === 0) return true;

@@ -1,4 +1,5 @@
 import { splitImportedCost } from "@townkeep/domain/importedWork.js";
+import { isUnfinished } from "@townkeep/domain/lifecycle.js";
 import {
   MAX_DECIMAL_VALUE,
   MAX_TITLE_LENGTH,
@@ -103,6 +104,14 @@ function hasCostOrHours(values) {
   );
 }
 
+function isUndatedPastWork(values) {
+  return (
+    !values.createdAt &&
+    !values.finishedAt &&
+    (!isUnfinished(values) || hasCostOrHours(values))
+  );
+}
+
 function createPlanCheck({ db }, { orgId }) {
   const hasAsset = memoize((tag) => Boolean(findAssetByTag(db, orgId, tag)));
   return ({ row, stored, input, changes }, warn) => {
@@ -128,6 +137,10 @@ function createPlanCheck({ db }, { orgId }) {
     if (input?.status === "open" && !row.values.status && hasCostOrHours(input))
       warn(
         "the order has hours or costs but no status or finishing date, so it arrives as open.",
+      );
+    if (input && isUndatedPastWork(input))
+      warn(
+        "the order has no creation or finishing date, so reports and budgets will count it as today’s work.",
       );
     if (values.totalCost && splitImportedCost(values).remainderCents !== 0)
       warn(

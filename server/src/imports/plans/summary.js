@@ -26,9 +26,9 @@ function buildMap(records) {
   };
 }
 
-// A shape is too long to show, so its type stands for it.
-function toShownValue(value) {
-  return isPlainObject(value) ? value.type : (value ?? null);
+// A shape is too long to show, so `shapeText` stands for it.
+function toShownValue(value, shapeText) {
+  return isPlainObject(value) ? shapeText : (value ?? null);
 }
 
 /** The first of `plans`, each as `{ row, name, changes }`, with the old value of each change beside the new. */
@@ -41,8 +41,8 @@ export function describeUpdates(plans, kind, fields) {
       changes: Object.entries(changes).map(([field, value]) => ({
         field,
         label: fields[field]?.label ?? upperFirst(field),
-        before: toShownValue(stored[field]),
-        after: toShownValue(value),
+        before: toShownValue(stored[field], "as stored"),
+        after: toShownValue(value, "as in this file"),
       })),
     }));
 }
