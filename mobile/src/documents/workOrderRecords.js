@@ -176,6 +176,22 @@ export function renderComments({ comments = [] }, context) {
   return renderNotes("Comments", notes, context);
 }
 
+// An imported order's `createdByName` is whoever imported it.
+function listImportedEvents({ createdAt, externalId, importedWork }) {
+  return [
+    {
+      at: createdAt,
+      title: "Created in another system",
+      note: externalId && `Old number ${externalId}`,
+    },
+    {
+      at: importedWork.finishedAt,
+      title: "Finished",
+      byName: importedWork.assignees,
+    },
+  ].filter(({ at }) => at);
+}
+
 function listHistoryEvents(workOrder, { format, namesById }) {
   const {
     createdAt,
@@ -189,6 +205,9 @@ function listHistoryEvents(workOrder, { format, namesById }) {
     title: scheduleId ? "Created by a schedule" : "Created",
     byName: createdByName,
   };
+  const firstEvents = workOrder.importedWork
+    ? listImportedEvents(workOrder)
+    : [creation];
   const changes = statusChanges.map((change) => ({
     ...change,
     title: joinFacts(getStatusChangeTitle(change), describeSyncState(change)),
@@ -197,7 +216,7 @@ function listHistoryEvents(workOrder, { format, namesById }) {
     ...entry,
     ...describeAuditEntry(entry, format, namesById),
   }));
-  return [creation, ...sortBy([...changes, ...edits], "at")];
+  return [...firstEvents, ...sortBy([...changes, ...edits], "at")];
 }
 
 export function renderHistory(workOrder, context) {

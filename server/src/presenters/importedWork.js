@@ -1,3 +1,4 @@
+import { isUnfinished } from "@townkeep/domain/lifecycle.js";
 import { toAmount } from "@townkeep/domain/money.js";
 import { hasPermission } from "@townkeep/domain/permissions.js";
 import mapValues from "lodash/mapValues.js";
@@ -12,6 +13,7 @@ export function presentImportedWork(db, viewer, workOrderId) {
   const work = {
     assignees,
     assetTag,
+    finishedAt: isUnfinished(values) ? null : (values.finishedAt ?? null),
     quantity,
     laborHours,
     ...mapValues(cents, toAmount),

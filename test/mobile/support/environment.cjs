@@ -18,6 +18,7 @@ module.exports = class ServerSideEnvironment extends TestEnvironment {
       ...require("../../support/districtFactories.js"),
       ...require("../../support/projectFactories.js"),
       ...require("../../support/bulkRecords.js"),
+      ...require("../../support/imports.js"),
       ...require("../../support/waitUntil.js"),
       ...require("../../support/signIn.js"),
       ...require("../../../server/src/backups/applyRestore.js"),

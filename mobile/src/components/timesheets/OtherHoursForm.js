@@ -1,5 +1,4 @@
 import { ApiError, createFieldError } from "@townkeep/domain/errors.js";
-import { formatCount } from "@townkeep/domain/format.js";
 import {
   listFormDates,
   otherHoursFormSchema,
@@ -75,11 +74,12 @@ function SaveSummary({ control }) {
   const dayCount = listFormDates(values).length;
   const memberCount = values.memberIds.length;
   if (dayCount * memberCount <= 1) return null;
+  const daysText = dayCount > 1 ? ` a day on ${dayCount} days` : "";
   const peopleText =
     memberCount > 1 ? `, for each of ${memberCount} people` : "";
   return (
     <Typography variant="secondary">
-      {`${formatHours(values.hours)} h a day on ${formatCount(dayCount, "day")}${peopleText}`}
+      {`${formatHours(values.hours)} h${daysText}${peopleText}`}
     </Typography>
   );
 }

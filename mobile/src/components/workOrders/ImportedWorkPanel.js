@@ -8,16 +8,23 @@ import Panel from "../ui/Panel";
 
 /** What an imported order brought from its old system. Nothing for any other order. */
 export default function ImportedWorkPanel({ workOrder }) {
-  const { formatMoney } = useFormat();
+  const { formatDate, formatMoney } = useFormat();
   const { importedWork, externalId, assetId } = workOrder;
   if (!importedWork) return null;
-  const { assignees, assetTag, laborHours } = importedWork;
+  const { assignees, assetTag, finishedAt, laborHours } = importedWork;
   const { costTotal } = calculateOrderCost({ importedWork });
 
   return (
     <Panel title="Imported">
       {externalId ? (
         <FactRow icon="barcode-outline" label="Old number" value={externalId} />
+      ) : null}
+      {finishedAt ? (
+        <FactRow
+          icon="calendar-outline"
+          label="Finished"
+          value={formatDate(finishedAt)}
+        />
       ) : null}
       {assignees ? (
         <FactRow

@@ -12,6 +12,7 @@ const {
   createIssue,
   createStaffClient,
   createWorkOrder,
+  importFile,
   logWork,
   uploadPhoto,
 } = globalThis.serverSide;
@@ -60,6 +61,25 @@ async function createWorkedOrder() {
 }
 
 describe("a printed work order", () => {
+  testScreen(
+    "WorkOrderDetail",
+    "has an imported order's old number, dates and crew",
+    async (openScreen) => {
+      await importFile(admin, "workOrders", [
+        "Number,Title,Created,Finished,Assignees",
+        "X-7,Old patch,2019-03-14,2019-03-20,Walt Gone",
+      ]);
+      const { items } = await admin.get("/work-orders", { q: "X-7" });
+      await openScreen(admin, items[0]);
+      expectInOrder(await printFromMenu(), [
+        "Created in another system",
+        "Old number X-7",
+        "Mar 20, 2019",
+        "Walt Gone",
+      ]);
+    },
+  );
+
   testScreen(
     "WorkOrderDetail",
     "has its costs, photos and history",

@@ -3,7 +3,7 @@ import { admin } from "../support/app";
 import { setPickedDocument } from "../support/nativeModules";
 import { testScreen } from "../support/testScreen";
 
-const { createAsset } = globalThis.serverSide;
+const { createAsset, importFile } = globalThis.serverSide;
 
 describe("import questions", () => {
   testScreen(
@@ -50,3 +50,18 @@ describe("import questions", () => {
     },
   );
 });
+
+testScreen(
+  "WorkOrderDetail",
+  "shows when an imported order was finished",
+  async (openScreen) => {
+    await importFile(admin, "workOrders", [
+      "Number,Title,Created,Finished",
+      "X-8,Old patch,2019-03-14,2019-03-20",
+    ]);
+    const { items } = await admin.get("/work-orders", { q: "X-8" });
+    await openScreen(admin, items[0]);
+
+    await findText("Mar 20, 2019");
+  },
+);
