@@ -32,7 +32,11 @@ export async function startMailCatcher(serverOptions) {
       );
     },
     async onData(stream, session, callback) {
-      const { subject, text, html, headers } = await simpleParser(stream);
+      // Parsing fails when the client is killed mid-message.
+      const mail = await simpleParser(stream).catch(() => null);
+      if (!mail) return;
+
+      const { subject, text, html, headers } = mail;
       const recipients = session.envelope.rcptTo.map(({ address }) => address);
       messages.push({
         to: recipients.join(),
