@@ -2,7 +2,9 @@ import assert from "node:assert/strict";
 import { after, before, test } from "node:test";
 
 import {
+  allocateEquipment,
   createAsset,
+  createEquipment,
   createTown,
   createWorkOrder,
   getWorkOrder,
@@ -71,6 +73,18 @@ test("the work log tells both apart", async () => {
 test("the staff list labels only the namesakes", async () => {
   const { items } = await town.admin.get("/members");
   assert.deepEqual(listLabels(items), memberLabels.toSorted());
+});
+
+test("an order tells two machines of one name apart", async () => {
+  for (const identifier of ["T-1", "T-2"]) {
+    const truck = await createEquipment(town.admin, { identifier });
+    await allocateEquipment(town.admin, workOrder, truck);
+  }
+  const { equipmentUses } = await getWorkOrder(town.admin, workOrder);
+  assert.deepEqual(equipmentUses.map((use) => use.equipmentLabel).sort(), [
+    "Dump truck (T-1)",
+    "Dump truck (T-2)",
+  ]);
 });
 
 test("a field worker's labels hold no contacts", async () => {

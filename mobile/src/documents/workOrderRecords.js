@@ -13,7 +13,7 @@ import { describeAuditEntry } from "../utils/edits/describeAuditEntry";
 import { describeOrderCost } from "../utils/workOrders/describeOrderCost";
 import { listPhotos } from "../utils/photos";
 import { getStatusChangeTitle } from "../utils/workOrders/statusHistory";
-import { joinFacts } from "../utils/text";
+import { getTimeRecordName, joinFacts } from "../utils/text";
 import { markup } from "./markup";
 import { renderTitledText } from "./orderParts";
 import {
@@ -28,7 +28,7 @@ const describeSyncState = ({ syncState }) => syncState && "Not sent yet";
 
 function describeTimeRecord(record) {
   return joinFacts(
-    record.memberLabel ?? record.memberName ?? record.equipmentName,
+    getTimeRecordName(record),
     record.overtime && `Overtime × ${formatNumber(record.overtimeMultiplier)}`,
     describeSyncState(record),
   );

@@ -53,6 +53,16 @@ export function getDisplayName({ label, name }) {
   return label ?? name;
 }
 
+/** The person of a log entry, or the machine of an equipment use. */
+export function getTimeRecordName(record) {
+  return (
+    record.memberLabel ??
+    record.memberName ??
+    record.equipmentLabel ??
+    record.equipmentName
+  );
+}
+
 export function getAssigneeNames({ assignees }) {
   return (
     assignees

@@ -15,7 +15,7 @@ import { sumHiddenCosts } from "../queries/costs/hiddenCosts.js";
 import { listAllLinkedIssues } from "../queries/issues/issues.js";
 import { listAllLogEntries } from "../queries/workLog/logEntries.js";
 import { getAssigneesById, findMember } from "../queries/accounts/members.js";
-import { getMemberLabels } from "../queries/namesakes.js";
+import { getEquipmentLabels, getMemberLabels } from "../queries/namesakes.js";
 import { listAllOutsideCosts } from "../queries/costs/outsideCosts.js";
 import { listOrderOverlaps } from "../queries/workLog/overlaps.js";
 import { listAllStatusChanges } from "../queries/workOrders/statusChanges.js";
@@ -81,7 +81,8 @@ export function presentWorkOrders(db, viewer, workOrders) {
 export function presentWorkOrderDetail(db, viewer, workOrder) {
   const { orgId, id, assetId, createdBy } = workOrder;
   const [summary] = presentWorkOrders(db, viewer, [workOrder]);
-  const labels = getVisibleLabels(db, viewer);
+  const memberLabels = getVisibleLabels(db, viewer);
+  const equipmentLabels = getEquipmentLabels(db, orgId);
   return {
     ...summary,
     createdByName: findMember(db, orgId, createdBy).name,
@@ -94,9 +95,12 @@ export function presentWorkOrderDetail(db, viewer, workOrder) {
     statusChanges: listAllStatusChanges(db, orgId, id),
     logEntries: listAllLogEntries(db, orgId, id).map((entry) => ({
       ...presentLogEntry(viewer, entry),
-      memberLabel: labels.get(entry.memberId),
+      memberLabel: memberLabels.get(entry.memberId),
     })),
-    equipmentUses: listAllEquipmentUses(db, orgId, id),
+    equipmentUses: listAllEquipmentUses(db, orgId, id).map((use) => ({
+      ...use,
+      equipmentLabel: equipmentLabels.get(use.equipmentId),
+    })),
     outsideCosts: hasPermission(viewer, "manageOutsideCosts")
       ? listAllOutsideCosts(db, orgId, id).map((cost) =>
           presentOutsideCost(db, orgId, cost),

@@ -10,6 +10,7 @@ import unionBy from "lodash/unionBy";
 
 import { useSession } from "../../hooks/useSession";
 import { RECORD_TYPES } from "../../store/outbox/recordTypes";
+import { getTimeRecordName } from "../../utils/text";
 import Incremental from "../ui/Incremental";
 import Panel from "../ui/Panel";
 import Stack from "../ui/Stack";
@@ -69,11 +70,7 @@ export default function WorkRecordsPanel({
               <WorkRecordRow
                 key={record.id}
                 record={record}
-                name={
-                  record.memberLabel ??
-                  record.memberName ??
-                  record.equipmentName
-                }
+                name={getTimeRecordName(record)}
                 cost={record.laborCost ?? record.cost}
                 isCounted={records.includes(record)}
                 onEdit={canEdit(record) ? openEditor : undefined}

@@ -4,6 +4,7 @@ import keyBy from "lodash/keyBy";
 import uniq from "lodash/uniq";
 
 import { useFormat } from "../../hooks/useFormat";
+import { getTimeRecordName } from "../../utils/text";
 import Banner from "../ui/Banner";
 
 const MAX_BANNERS = 3;
@@ -23,9 +24,7 @@ export default function OverlapFlags({ workOrder }) {
   function describeRecords(records) {
     const parts = Object.entries(groupBy(records, formatSpan)).map(
       ([times, spanRecords]) => {
-        const names = spanRecords.map(
-          (record) => record.memberName ?? record.equipmentName,
-        );
+        const names = spanRecords.map(getTimeRecordName);
         return `${uniq(names).join(", ")} (${times})`;
       },
     );
