@@ -1,5 +1,11 @@
 import { createIssue } from "../support/factories.js";
-import { getButton, getCheckbox, getText, openApp } from "./support/actions.js";
+import {
+  getButton,
+  getCheckbox,
+  getField,
+  getText,
+  openApp,
+} from "./support/actions.js";
 import { expect, test } from "./support/fixtures.js";
 
 const MAX_TAB_PRESSES = 60;
@@ -62,4 +68,16 @@ test("a dialog holds the focus, and returns it when Escape closes it", async ({
 
   await page.keyboard.press("Escape");
   await expect(opener).toBeFocused();
+});
+
+test("the frame of a focused date input has the focus ring", async ({
+  page,
+  admin,
+}) => {
+  await openApp(page, admin, "work-orders/new");
+  const input = getField(page, "Due date");
+
+  await input.focus();
+
+  await expect(input.locator("../..")).toHaveCSS("outline-style", "solid");
 });

@@ -58,5 +58,12 @@ export default function SelectControl({
 }
 
 const styles = StyleSheet.create({
-  button: { flex: 1, alignSelf: "stretch", justifyContent: "center" },
+  // The frame draws the focus ring.
+  button: {
+    flex: 1,
+    alignSelf: "stretch",
+    justifyContent: "center",
+    outlineStyle: "solid",
+    outlineWidth: 0,
+  },
 });

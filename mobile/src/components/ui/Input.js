@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { StyleSheet, TextInput } from "react-native";
 
 import { palette } from "../../constants/colors";
@@ -12,28 +11,13 @@ export default function Input({
   trailing,
   hasError,
   frameStyle,
-  onFocus,
-  onBlur,
   ...inputProps
 }) {
-  const [isFocused, setIsFocused] = useState(false);
-
-  function handleFocus(event) {
-    setIsFocused(true);
-    onFocus?.(event);
-  }
-
-  function handleBlur(event) {
-    setIsFocused(false);
-    onBlur?.(event);
-  }
-
   return (
     <InputFrame
       icon={icon}
       trailing={trailing}
       hasError={hasError}
-      isFocused={isFocused}
       isDisabled={inputProps.readOnly}
       style={frameStyle}
     >
@@ -44,8 +28,6 @@ export default function Input({
         // field is itself one, so the form would stay under the keyboard.
         scrollEnabled={false}
         {...inputProps}
-        onFocus={handleFocus}
-        onBlur={handleBlur}
         style={[styles.input, inputProps.multiline && styles.multiline]}
       />
     </InputFrame>

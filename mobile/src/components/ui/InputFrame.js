@@ -1,3 +1,4 @@
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { palette } from "../../constants/colors";
@@ -5,16 +6,16 @@ import { corners } from "../../constants/corners";
 import { sizes, space } from "../../constants/spacing";
 import Icon from "./Icon";
 
-/** The outline around any input. `trailing` is a button at its right edge. */
+/** The outline and focus ring of any input. `trailing` is a button at its right edge. */
 export default function InputFrame({
   icon,
   trailing,
   hasError = false,
-  isFocused = false,
   isDisabled = false,
   children,
   style,
 }) {
+  const [isFocused, setIsFocused] = useState(false);
   return (
     <View
       style={[
@@ -27,7 +28,13 @@ export default function InputFrame({
       ]}
     >
       {icon ? <Icon name={icon} color="textMuted" /> : null}
-      {children}
+      <View
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={styles.control}
+      >
+        {children}
+      </View>
       {trailing}
     </View>
   );
@@ -44,6 +51,12 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: palette.inputOutline,
     backgroundColor: palette.card,
+  },
+  control: {
+    flex: 1,
+    flexDirection: "row",
+    alignSelf: "stretch",
+    alignItems: "center",
   },
   withTrailing: { paddingRight: 2 },
   disabled: { borderColor: palette.handle, backgroundColor: palette.track },
