@@ -63,6 +63,23 @@ function createSeedTools(serverContext) {
   };
 }
 
+function markOldNotificationsRead(db, { admin, today }) {
+  db.prepare(
+    "UPDATE notifications SET read_at = created_at WHERE org_id = ? AND created_at < ?",
+  ).run(admin.orgId, addDays(today, -3));
+}
+
+/** Notifications are listed by `seq`, and the seed writes by subject rather than by date. */
+function sortNotifications(db) {
+  db.exec(`
+    UPDATE notifications SET seq = sorted.new_seq
+    FROM (
+      SELECT seq, max(seq) OVER () + row_number() OVER (ORDER BY created_at, seq) AS new_seq
+      FROM notifications
+    ) AS sorted
+    WHERE sorted.seq = notifications.seq`);
+}
+
 async function writeSampleTown(serverContext) {
   const { db } = serverContext;
   const passwordHash = await hashPassword(SAMPLE_PASSWORD);
@@ -77,9 +94,6 @@ async function writeSampleTown(serverContext) {
   seedImportedOrders(town);
   seedWorkOrders(town);
   seedStorm(town);
-  db.prepare(
-    "UPDATE notifications SET read_at = created_at WHERE org_id = ? AND created_at < ?",
-  ).run(town.admin.orgId, addDays(town.today, -3));
   await seedFinance(town);
   // Before the other recent orders, so that the list does not open on one round alone.
   seedInspections(town);
@@ -91,6 +105,8 @@ async function writeSampleTown(serverContext) {
   seedSchedules(town);
   seedCouncilReports(town);
   seedTimesheets(town);
+  markOldNotificationsRead(db, town);
+  sortNotifications(db);
   db.exec("COMMIT");
 }
 

@@ -52,6 +52,13 @@ test("no list in the sample town is empty", async () => {
     assert.notDeepEqual((await admin.get(path)).items, [], path);
 });
 
+test("the field worker's notifications are listed newest first", async () => {
+  const worker = server.createClient((await signIn("field")).token);
+  const { items } = await worker.get("/notifications");
+  const timestamps = items.map(({ createdAt }) => createdAt);
+  assert.deepEqual(timestamps, timestamps.toSorted().reverse());
+});
+
 test("less than a quarter of the unfinished work is overdue", async () => {
   const admin = server.createClient((await signIn("admin")).token);
   const { byStatus, overdue } = await admin.get("/dashboard");
