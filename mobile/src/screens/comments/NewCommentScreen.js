@@ -7,6 +7,7 @@ import CommentRow from "../../components/comments/CommentRow";
 import ThreadLoader from "../../components/comments/ThreadLoader";
 import DraftBanner from "../../components/form/DraftBanner";
 import FormScreen from "../../components/layout/FormScreen";
+import ListRow from "../../components/ui/ListRow";
 import Panel from "../../components/ui/Panel";
 import Stack from "../../components/ui/Stack";
 import { useDraftWriter, useStoredDraft } from "../../hooks/forms/useDraft";
@@ -43,13 +44,14 @@ function NewCommentForm({ navigation, thread, onDraftDiscarded }) {
   useDraftWriter(draftName, form);
 
   return (
-    <FormScreen
-      title={TITLE}
-      subtitle={thread.target.workOrderId && getItemOrderName(thread.target)}
-      form={form}
-      submitLabel="Post comment"
-      keepsDraft
-    >
+    <FormScreen title={TITLE} form={form} submitLabel="Post comment" keepsDraft>
+      {thread.target.workOrderId ? (
+        <ListRow
+          icon="construct-outline"
+          title={getItemOrderName(thread.target)}
+          numberOfLines={2}
+        />
+      ) : null}
       {draft && (
         <DraftBanner draftName={draftName} onDiscarded={onDraftDiscarded} />
       )}

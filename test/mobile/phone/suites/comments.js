@@ -47,6 +47,12 @@ async function typeFirstComment(text) {
 }
 
 describe("comments", () => {
+  testScreen("NewComment", "names its work order", async (openScreen) => {
+    const { worker, thread } = await createOrderThread();
+    await openScreen(worker, {}, thread);
+    await findText("#1 Patch pothole");
+  });
+
   testScreen(
     "NewComment",
     "sends an offline comment with its photo and PDF after a restart",

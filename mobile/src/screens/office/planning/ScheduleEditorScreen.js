@@ -11,6 +11,7 @@ import FormScreen from "../../../components/layout/FormScreen";
 import RecordLoader from "../../../components/layout/RecordLoader";
 import RecurrenceFields from "../../../components/planning/RecurrenceFields";
 import ScheduleLocationFields from "../../../components/planning/ScheduleLocationFields";
+import Banner from "../../../components/ui/Banner";
 import WorkDescriptionFields, {
   EMPTY_WORK_VALUES,
 } from "../../../components/workOrders/WorkDescriptionFields";
@@ -72,14 +73,10 @@ function ScheduleForm({ title, schedule, assetClassId, navigation }) {
   const { control } = form;
 
   return (
-    <FormScreen
-      title={title}
-      subtitle={
-        schedule &&
-        "New dates move its work orders. Other changes apply to later ones"
-      }
-      form={form}
-    >
+    <FormScreen title={title} form={form}>
+      {schedule && (
+        <Banner message="New dates move its work orders. Other changes apply to later ones." />
+      )}
       {schedule && (
         <CheckboxField
           control={control}
