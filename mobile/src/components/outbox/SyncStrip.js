@@ -1,5 +1,5 @@
-import { StyleSheet } from "react-native";
-import { useNavigation } from "@react-navigation/native";
+import { StyleSheet, View } from "react-native";
+import { useNavigation, useRoute } from "@react-navigation/native";
 import { formatCount } from "@townkeep/domain/format.js";
 
 import { tones } from "../../constants/colors";
@@ -20,6 +20,7 @@ const PENDING_DISPLAY_DELAY_MS = 2000;
 /** Says that the app is offline or holds unsent work, and when it last synced. */
 export default function SyncStrip() {
   const navigation = useNavigation();
+  const isLink = useRoute().name !== "UnsentWork";
   const { formatRecentTime } = useFormat();
   const isOffline = useIsOffline();
   const lastSyncedAt = useMemberValue("lastSyncedAt");
@@ -32,11 +33,9 @@ export default function SyncStrip() {
   if (!isOffline && !hasDelayedItems && attentionCount === 0) return null;
 
   const tone = attentionCount > 0 ? "red" : "amber";
-  return (
-    <Touchable
-      onPress={() => navigation.navigate("UnsentWork")}
-      style={[styles.strip, { backgroundColor: tones[tone].fill }]}
-    >
+  const style = [styles.strip, { backgroundColor: tones[tone].fill }];
+  const status = (
+    <>
       <Icon
         name={isOffline ? "cloud-offline-outline" : "cloud-upload-outline"}
         tone={tone}
@@ -57,6 +56,12 @@ export default function SyncStrip() {
             `Last synced ${formatRecentTime(lastSyncedAt)}`,
         )}
       </Typography>
+    </>
+  );
+  if (!isLink) return <View style={style}>{status}</View>;
+  return (
+    <Touchable onPress={() => navigation.navigate("UnsentWork")} style={style}>
+      {status}
       <Typography variant="strong" color="link">
         View
       </Typography>

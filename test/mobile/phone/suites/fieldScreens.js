@@ -200,6 +200,12 @@ describe("field screens", () => {
     await expectSavedIssue({ text: "Lamp is out" });
   });
 
+  testScreen("UnsentWork", "has no link to itself", async (openScreen) => {
+    await openScreen((await queueRejectedReport()).worker);
+    await findText("1 item needs attention");
+    expect(screen.queryAllByText("View").length).toBe(0);
+  });
+
   testScreen("EditProblem", "corrects a refused report", async (openScreen) => {
     const { worker, reportId } = await queueRejectedReport();
     await openScreen(worker, { id: reportId });
