@@ -178,6 +178,7 @@ async function createLongNamedTown(server) {
     "materials/:id": `materials/${stockItem.id}`,
     "invoices/:id": `invoices/${invoice.id}`,
     "invoices/:id/add": `invoices/${invoice.id}/add`,
+    "reports/orders": "reports/orders?rowKey=road",
     ":kind": "assets",
   };
   const resolvePath = (path) =>
@@ -233,6 +234,7 @@ test.describe("with very long names, at desktop and phone width", () => {
       ["report-a-problem", "my-hours"].includes(path) ? "worker" : "admin",
       path,
     ]),
+    ["admin", "place-history?lat=42.61&lng=-72.93&radius=50"],
     ["worker", "home"],
     ["worker", "work-orders?view=map"],
   ];
