@@ -34,6 +34,7 @@ async function startMailCatcher({ ports }, dataDirectory) {
     ip: "127.0.0.1",
     webIp: "127.0.0.1",
     mailDirectory,
+    // @maildev/api still prints its address: it calls console.info, which no option reaches.
     silent: true,
   });
   await catcher.start();
