@@ -95,7 +95,7 @@ export default function InvoiceLinesPanel({ invoice: { id, lines, status } }) {
         <Button
           label="Add a percentage"
           icon="add"
-          variant="quiet"
+          variant="tinted"
           onPress={() => setEdit({ isPercentage: true })}
         />
       )}

@@ -62,7 +62,10 @@ export function NearbyIssuesPanel({ issues, selectedIds, onChange }) {
     />
   );
   return (
-    <Panel title="Similar reports nearby" action={selectAllButton}>
+    <Panel
+      title="Similar reports nearby"
+      action={issues.length > 1 && selectAllButton}
+    >
       <Typography variant="secondary">
         Tick the ones about the same problem. Your decision then applies to them
         too.

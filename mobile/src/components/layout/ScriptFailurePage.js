@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { StyleSheet, View } from "react-native";
 
 import { useLocalAction } from "../../hooks/useAction";
 import { useServices } from "../../services/RuntimeContext";
@@ -25,7 +26,9 @@ export default function ScriptFailurePage({ children }) {
       message="Your unsent work is safe. Try again when you have a signal."
     >
       {isUnreachable && (
-        <Banner tone="amber" message="There is still no connection." />
+        <View style={styles.fullWidth}>
+          <Banner tone="amber" message="There is still no connection." />
+        </View>
       )}
       <Button
         label="Try again"
@@ -37,3 +40,7 @@ export default function ScriptFailurePage({ children }) {
     </MessagePage>
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidth: { width: "100%" },
+});

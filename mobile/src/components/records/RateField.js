@@ -20,7 +20,7 @@ export default function RateField({ control, record, isReadOnly = false }) {
         hint={
           isReadOnly
             ? "An administrator sets rates."
-            : "Time that is already logged keeps the rate it had."
+            : record && "Time that is already logged keeps the rate it had."
         }
       />
       {hasUnpricedWork && !isReadOnly && (

@@ -70,6 +70,9 @@ const styles = StyleSheet.create({
     justifyContent: "center",
     paddingVertical: space.xs,
     borderRadius: corners.tag,
+    // Separates flagged cells. A gap would narrow the touch target.
+    borderWidth: 1,
+    borderColor: palette.card,
   },
   hovered: { backgroundColor: palette.brandTint },
   line: { textAlign: "center" },

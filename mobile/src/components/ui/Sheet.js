@@ -140,7 +140,7 @@ const styles = StyleSheet.create({
     paddingRight: space.md,
     paddingVertical: space.sm,
   },
-  title: { flex: 1, marginVertical: space.sm },
+  title: { flex: 1, marginVertical: space.sm, marginRight: space.xs },
   content: { gap: space.lg, padding: space.gutter },
   footer: {
     flexShrink: 0,

@@ -39,15 +39,13 @@ function FieldAssetPage({ navigation, assetId }) {
       </AssetHeading>
       <ConditionPanel asset={asset} />
       <AssetFactsPanel asset={asset} />
+      <PastWorkPanel pastWork={asset.pastWork} />
     </>
   );
   const side = (
-    <>
-      <PastWorkPanel pastWork={asset.pastWork} />
-      <Card>
-        <LocationFacts record={asset} />
-      </Card>
-    </>
+    <Card>
+      <LocationFacts record={asset} />
+    </Card>
   );
   return (
     <ScrollScreen title={TITLE}>

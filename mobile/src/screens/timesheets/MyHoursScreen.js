@@ -105,7 +105,7 @@ export default function MyHoursScreen({ navigation }) {
         <EmptyCard
           icon="time-outline"
           title="No hours in this period"
-          message="Time that you log on work orders appears here. Use Add hours for yard time, training, standby and leave."
+          message="Time that you log on work orders appears here. Add yard time, training, standby and leave with the + button."
         />
       )}
       {listWeeks(period, organization)

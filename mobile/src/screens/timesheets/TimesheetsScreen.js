@@ -123,7 +123,7 @@ function Timesheet({ timesheet, navigation, onChangeDate }) {
         <EmptyCard
           icon="time-outline"
           title="No hours in this period"
-          message="Time logged on work orders appears here. Use Add hours for yard time, training, standby and leave."
+          message="Time logged on work orders appears here. Add yard time, training, standby and leave with the + button."
         />
       )}
       {isEditingPeriod && (

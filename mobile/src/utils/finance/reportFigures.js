@@ -151,4 +151,4 @@ export function listReportNotes({ total }, definition) {
 }
 
 export const REASSIGNING_MESSAGE =
-  "Older work orders are still following a new time zone, asset class or district, so these figures are not final.";
+  "Work orders are still being updated after a change of time zone, asset class or district, so these figures are not final.";
