@@ -7,7 +7,6 @@ import {
 } from "@townkeep/domain/enums.js";
 import filter from "lodash/filter";
 import truncate from "lodash/truncate";
-import uniq from "lodash/uniq";
 
 import { useApiQuery } from "../../hooks/useApiQuery";
 import { useFormat } from "../../hooks/useFormat";
@@ -81,10 +80,7 @@ function ReportRows({ report }) {
 function InspectionRows({ inspection, report }) {
   const { formatDate } = useFormat();
   const openWorkOrder = useOpenRecord("WorkOrderDetail");
-  const { at, condition, checklist } = inspection;
-  const inspectorNames = uniq(
-    checklist.flatMap(({ doneByName }) => doneByName ?? []),
-  );
+  const { at, inspectorName, condition, checklist } = inspection;
   return (
     <>
       <ListRow
@@ -92,7 +88,7 @@ function InspectionRows({ inspection, report }) {
         overline={formatDate(at)}
         subtitle={joinFacts(
           getWorkOrderName(inspection),
-          inspectorNames.join(", "),
+          inspectorName,
           condition &&
             `Rated ${getLabel(CONDITION_LABELS, condition).toLowerCase()}`,
         )}

@@ -1,3 +1,5 @@
+import uniq from "lodash/uniq.js";
+
 import { getStatement } from "../../db/statements.js";
 import { listAllChecklistItems } from "../workOrders/checklistItems.js";
 import { listOrderConditionRatings } from "./conditionRatings.js";
@@ -33,14 +35,19 @@ export function listAssetInspections(db, orgId, assetId) {
      WHERE r.org_id = ? AND r.asset_id = ? AND c.result IS NOT NULL
      GROUP BY r.seq ORDER BY at DESC LIMIT ${MAX_HISTORY_COUNT}`,
   ).all(orgId, assetId);
-  return orders.map((order) => ({
-    ...order,
-    checklist: listAllChecklistItems(db, orgId, order.id),
-    condition:
-      listOrderConditionRatings(db, orgId, order.id).findLast(
-        (rating) => rating.assetId === assetId,
-      )?.condition ?? null,
-  }));
+  return orders.map((order) => {
+    const checklist = listAllChecklistItems(db, orgId, order.id);
+    const inspectorNames = checklist.flatMap((item) => item.doneByName ?? []);
+    return {
+      ...order,
+      inspectorName: uniq(inspectorNames).join(", "),
+      checklist,
+      condition:
+        listOrderConditionRatings(db, orgId, order.id).findLast(
+          (rating) => rating.assetId === assetId,
+        )?.condition ?? null,
+    };
+  });
 }
 
 /** The asset's latest reports, each with the order that repairs it, if any. */
