@@ -214,7 +214,7 @@ export function validateLocation(record, context) {
     context.addIssue({
       code: "custom",
       path: ["address"],
-      message: "Enter an address or place a pin.",
+      message: "Enter an address or coordinates.",
     });
   }
 }

@@ -168,7 +168,7 @@ test("an edit applies to later orders only", async () => {
 
 test("a schedule needs assets or a pin", () =>
   assert.rejects(createScheduleOn("2027-01-10", { lat: null, lng: null }), {
-    fields: { address: "Enter an address or place a pin." },
+    fields: { address: "Enter an address or coordinates." },
   }));
 
 test("a schedule that never falls in its months is refused", () =>

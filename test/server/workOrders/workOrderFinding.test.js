@@ -124,14 +124,14 @@ describe("an order without a pin", () => {
 
   test("is refused without an address", async () => {
     await assert.rejects(createWorkOrder(admin, { ...NO_PIN, address: "" }), {
-      fields: { address: "Enter an address or place a pin." },
+      fields: { address: "Enter an address or coordinates." },
     });
   });
 
   test("cannot lose its address", async () => {
     const { id } = await createWorkOrder(admin, NO_PIN);
     await assert.rejects(admin.patch(`/work-orders/${id}`, { address: "" }), {
-      fields: { address: "Enter an address or place a pin." },
+      fields: { address: "Enter an address or coordinates." },
     });
   });
 
