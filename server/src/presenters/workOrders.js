@@ -42,17 +42,24 @@ function getVisibleLabels(db, viewer) {
   });
 }
 
-/** Adds `assignees`, and removes what a field worker may not see from the totals, in place. */
-export function presentWorkOrders(db, viewer, workOrders) {
-  const { orgId } = viewer;
+/** Adds `assignees` in place. `labels` are from getMemberLabels. */
+export function addAssignees(db, orgId, workOrders, labels) {
   const assigneesById = getAssigneesById(
     db,
     orgId,
     workOrders.flatMap((workOrder) => workOrder.assigneeIds),
   );
-  const labels = getVisibleLabels(db, viewer);
   for (const assignee of assigneesById.values())
     assignee.label = labels.get(assignee.id);
+  for (const workOrder of workOrders)
+    workOrder.assignees = workOrder.assigneeIds.map((id) =>
+      assigneesById.get(id),
+    );
+}
+
+/** Adds `assignees`, and removes what a field worker may not see from the totals, in place. */
+export function presentWorkOrders(db, viewer, workOrders) {
+  addAssignees(db, viewer.orgId, workOrders, getVisibleLabels(db, viewer));
   const hiddenCostsByOrder = sumHiddenCosts(
     db,
     viewer,
@@ -60,9 +67,6 @@ export function presentWorkOrders(db, viewer, workOrders) {
   );
 
   for (const workOrder of workOrders) {
-    workOrder.assignees = workOrder.assigneeIds.map((id) =>
-      assigneesById.get(id),
-    );
     if (hiddenCostsByOrder.has(workOrder.seq)) {
       const { totalCents, unbilledCents, hasLabor, hasOutsideCosts } =
         hiddenCostsByOrder.get(workOrder.seq);

@@ -1,9 +1,8 @@
-/** A day sheet's owner is a crew or a person, as `{ id, name, activeMemberIds, isCrew }`. */
+/** A day sheet's owner is a crew or a person, as `{ id, name, label, activeMemberIds, isCrew }`. */
 import chunk from "lodash/chunk";
 import sortBy from "lodash/sortBy";
 
 import { listOrderCrews } from "./crews";
-import { getDisplayName } from "../text";
 
 const FETCH_CONCURRENCY = 4;
 
@@ -31,7 +30,8 @@ export function listSheetOwners(crews, members) {
     .filter(({ active }) => active)
     .map((member) => ({
       id: member.id,
-      name: getDisplayName(member),
+      name: member.name,
+      label: member.label,
       activeMemberIds: [member.id],
       isDefault: !crewMemberIds.has(member.id),
     }));
@@ -50,8 +50,10 @@ export async function fetchDaySheets(api, owners, { date, scope, ownerIds }) {
       memberIds: owner.activeMemberIds.join(),
       ...DAY_SHEET_SCOPES[scope].getQuery(date),
     });
+    // Unlike `owner.label`, this assignee's label holds no contact.
+    const assignee = items[0]?.assignees.find(({ id }) => id === owner.id);
     return {
-      name: owner.name,
+      name: assignee?.label ?? owner.name,
       omittedCount,
       items: items.filter(
         (workOrder) =>

@@ -5,7 +5,8 @@ import { Router } from "express";
 import omit from "lodash/omit.js";
 
 import { requirePermission } from "../../middleware/requirePermission.js";
-import { presentWorkOrders } from "../../presenters/workOrders.js";
+import { addAssignees } from "../../presenters/workOrders.js";
+import { getMemberLabels } from "../../queries/namesakes.js";
 import { listAllChecklistItems } from "../../queries/workOrders/checklistItems.js";
 import { listDaySheetOrderIds } from "../../queries/planning/daySheets.js";
 import { listAllStatusChanges } from "../../queries/workOrders/statusChanges.js";
@@ -23,8 +24,11 @@ export function createDaySheetsRouter({ db }) {
       checklist: listAllChecklistItems(db, orgId, id),
       statusChanges: listAllStatusChanges(db, orgId, id),
     }));
+    // The sheets are handed to field workers.
+    const labels = getMemberLabels(db, orgId, { showsContacts: false });
+    addAssignees(db, orgId, workOrders, labels);
     res.json({
-      items: presentWorkOrders(db, req.member, workOrders),
+      items: workOrders,
       omittedCount: ids.length - workOrders.length,
     });
   });

@@ -192,6 +192,20 @@ describe("day sheets", () => {
     },
   );
 
+  testScreen(
+    "DaySheets",
+    "tells namesakes apart without their contacts",
+    async (openScreen) => {
+      const worker = await createStaffClient(server, admin);
+      await createStaffClient(server, admin);
+      await createWorkOrder(admin, { assignees: [worker] });
+      await openScreen(admin);
+      const html = await printDocument("Print day sheets");
+      expect(html).toContain("<h1>Ana Field (1)");
+      expect(html).not.toContain(worker.email);
+    },
+  );
+
   testScreen("DaySheets", "says when nobody has work", async (openScreen) => {
     await openScreen(admin);
     await press("Print day sheets");
