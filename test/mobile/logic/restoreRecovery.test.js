@@ -17,6 +17,7 @@ import { setUpCrewFixture } from "../support/crewFixture";
 
 const {
   applyRestore,
+  createEquipment,
   createStaffClient,
   createWorkOrder,
   getWorkOrder,
@@ -275,6 +276,29 @@ test("work whose order was made after the backup needs attention", async () => {
   expect(describeRejection(item, { hasOrderAccess: false }).cause).toContain(
     "restored from a backup that lacks this work order",
   );
+});
+
+test("a machine's hours are recovered when its operator is invited again", async () => {
+  const { device, order, server } = fixture;
+  const assignOrder = (office, { member }) =>
+    office.patch(`/work-orders/${order.id}`, { assigneeIds: [member.id] });
+  const truck = await createEquipment(fixture.admin);
+  backup = takeBackup();
+  const operator = await createStaffClient(server, fixture.admin);
+  await assignOrder(fixture.admin, operator);
+  await signInAndSend(operator);
+  await device.logWork(order, { equipment: [truck] });
+  await device.flush();
+
+  const admin = await restoreBackup(backup);
+  const { email } = operator;
+  const invitedOperator = await createStaffClient(server, admin, { email });
+  await assignOrder(admin, invitedOperator);
+  await signInAndSend(invitedOperator);
+
+  expect((await getWorkOrder(admin, order)).equipmentUses).toMatchObject([
+    { operatorId: invitedOperator.member.id },
+  ]);
 });
 
 describe("a worker hired after the backup", () => {

@@ -7,6 +7,7 @@ import { addMilliseconds } from "@townkeep/domain/timeSpans.js";
 import chunk from "lodash/chunk";
 import differenceBy from "lodash/differenceBy";
 import isMatch from "lodash/isMatch";
+import mapValues from "lodash/mapValues";
 
 import { MEMBER_STATE_PREFIX, readEntries, removeKeys } from "../storageKeys";
 import { readAcceptedItems, removeAcceptedItems } from "./acceptedItems";
@@ -56,13 +57,12 @@ function excludeRemovedPhotos(lostItems, allItems) {
 }
 
 function assignOwner(item, owner) {
-  const isOwnTime = item.payload.memberId === item.ownerId;
   return {
     ...item,
     ...owner,
-    payload: isOwnTime
-      ? { ...item.payload, memberId: owner.ownerId }
-      : item.payload,
+    payload: mapValues(item.payload, (value) =>
+      value === item.ownerId ? owner.ownerId : value,
+    ),
     predatesRestore:
       item.predatesRestore || (item.restoreId ?? null) !== owner.restoreId,
   };
