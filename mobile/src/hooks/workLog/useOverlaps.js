@@ -6,6 +6,7 @@ import uniqBy from "lodash/uniqBy";
 
 import { useRuntime } from "../../services/RuntimeContext";
 import { overlayWorkOrderDetail } from "../../store/outbox/overlay";
+import { listUnsentOrders } from "../../store/outbox/unsentOrders";
 import { useOutboxItems } from "../workOrders/useWorkOrders";
 
 const SOURCES = {
@@ -20,14 +21,12 @@ function useLocalRecords(listName, workOrder) {
   const { queryClient } = useRuntime();
   const outboxItems = useOutboxItems();
   return useMemo(() => {
-    const otherOrders = queryClient
+    const storedOrders = queryClient
       .getQueriesData({ queryKey: ["getWorkOrder"] })
-      .filter(
-        ([, storedOrder]) => storedOrder && storedOrder.id !== workOrder.id,
-      )
-      .map(([, storedOrder]) =>
-        overlayWorkOrderDetail(storedOrder, outboxItems),
-      );
+      .map(([, storedOrder]) => storedOrder);
+    const otherOrders = [...storedOrders, ...listUnsentOrders(outboxItems)]
+      .filter((order) => order && order.id !== workOrder.id)
+      .map((order) => overlayWorkOrderDetail(order, outboxItems));
     return [workOrder, ...otherOrders].flatMap((order) => order[listName]);
   }, [queryClient, outboxItems, listName, workOrder]);
 }

@@ -130,6 +130,21 @@ describe("jobs started in the field", () => {
     await expectOnlyOrder({ equipmentUses: [{ equipmentId }] });
   });
 
+  test("the log form warns of hours that overlap those of an unsent job", async () => {
+    await createTreeWork();
+    await launchThenDisconnect(await createPermittedWorker());
+    await startTreeWork();
+    await press("Save");
+    await findText("New job");
+    killApp();
+    await launchApp();
+
+    await startTreeWork();
+    await press("2 h");
+
+    await findText(/Ana Field already has time logged/);
+  });
+
   test("a job is logged, discussed and completed offline, and arrives once after a restart", async () => {
     native.imagePicker.launchCameraAsync.mockResolvedValue(
       await createPickerResult(),
