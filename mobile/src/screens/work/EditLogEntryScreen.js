@@ -24,6 +24,7 @@ import { useRuntime } from "../../services/RuntimeContext";
 import {
   buildTarget,
   getMemberPreview,
+  getMovePreview,
   getRecordUpdate,
 } from "../../utils/workLog/workRecords";
 
@@ -62,12 +63,10 @@ function CorrectionForm({ workOrder, entry, onSaved }) {
     const newMember = members.find(({ id }) => id === update.changes.memberId);
     return outbox.updateRecord(
       newMember
-        ? buildTarget(
-            workOrder,
-            "logEntry",
-            entry.id,
-            getMemberPreview(newMember),
-          )
+        ? buildTarget(workOrder, "logEntry", entry.id, {
+            ...getMovePreview(original),
+            ...getMemberPreview(newMember),
+          })
         : target,
       update,
     );

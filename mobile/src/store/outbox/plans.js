@@ -80,8 +80,16 @@ export function planUpdate(
     !recordItems.some((item) => item.action === "patch") &&
     !changes.workOrderId;
 
+  // Items that wait for a rejected job move with their record, or they would still wait for it.
+  const blockedItems = changes.workOrderId
+    ? listDependentItems(
+        items,
+        collectRecordIds(items.filter(isCreateItem).filter(needsAttention)),
+      )
+    : [];
   const isRejectedEdit = (item) =>
-    needsAttention(item) && ["create", "patch"].includes(item.action);
+    (needsAttention(item) || blockedItems.includes(item)) &&
+    ["create", "patch"].includes(item.action);
   const revisedItems = (
     canRewriteCreate ? [createItem] : recordItems.filter(isRejectedEdit)
   ).map((item) => reviseItem(item, changes, target.preview));

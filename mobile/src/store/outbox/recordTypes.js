@@ -87,12 +87,12 @@ export const RECORD_TYPES = {
     describe: describeWork,
     orderListName: "logEntries",
     deriveFields: (entry) => ({
-      // A field worker's device does not know a colleague's rate.
+      // A field worker's device does not know a colleague's rate, and the entries that My hours
+      // stores have no `overtimeMultiplier` or `materials`.
       laborCost:
-        typeof entry.hourlyRate === "number"
+        typeof entry.hourlyRate === "number" && entry.overtimeMultiplier
           ? toAmount(calculateLaborCents(entry))
           : undefined,
-      // The entries that My hours stores have no `materials`.
       materialsCost: toAmount(calculateMaterialsCents(entry.materials ?? [])),
     }),
     changeOrder: ({ status }) =>
@@ -157,7 +157,10 @@ export const RECORD_TYPES = {
       subtitle: joinFacts(preview.text, payload.note),
     }),
     orderListName: "checklist",
-    deriveFields: (item) => ({ result: resolveResult(item) }),
+    deriveFields: (item) => ({
+      result: resolveResult(item),
+      ...(!item.done && { doneAt: null, doneByName: null }),
+    }),
   },
 
   comment: {

@@ -22,11 +22,20 @@ export function buildTarget(workOrder, recordType, recordId, preview = {}) {
 
 /** The rate is null for a colleague whose rate this member may not see. */
 export function getMemberPreview(member) {
-  return { memberName: member.name, hourlyRate: member.hourlyRate ?? null };
+  return {
+    memberName: member.name,
+    memberLabel: member.label ?? null,
+    hourlyRate: member.hourlyRate ?? null,
+  };
 }
 
+/** `equipmentLabel` is cleared because a stored use has that of its former machine. */
 export function getEquipmentPreview(equipment) {
-  return { equipmentName: equipment.name, hourlyRate: equipment.hourlyRate };
+  return {
+    equipmentName: equipment.name,
+    equipmentLabel: null,
+    hourlyRate: equipment.hourlyRate,
+  };
 }
 
 export function buildStatusChange(
@@ -134,17 +143,21 @@ export function buildCrewRecords(runtime, workOrder, log) {
   ];
 }
 
-/** `record` lets the receiving order show it before the server has moved it. */
+/** Lets the receiving order or person show `record` before the server has moved it. */
+export function getMovePreview(record) {
+  return {
+    ...pick(record, ["memberName", "equipmentName"]),
+    movedRecord: omit(record, ["movedRecord", "syncState", "syncError"]),
+  };
+}
+
 export function moveRecord(
   outbox,
   { recordType, recordId, workOrderId },
   workOrder,
   record,
 ) {
-  const preview = record && {
-    ...pick(record, ["memberName", "equipmentName"]),
-    movedRecord: omit(record, ["movedRecord", "syncState", "syncError"]),
-  };
+  const preview = record && getMovePreview(record);
   const target = {
     ...buildTarget(workOrder, recordType, recordId, preview),
     sourceWorkOrderId: workOrderId,

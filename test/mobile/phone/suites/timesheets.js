@@ -35,6 +35,34 @@ async function createWorkedWeek() {
   return { worker, workOrder, leave: await enterOtherHours(worker) };
 }
 
+async function createSharedAssignment() {
+  const { worker, workOrder } = await createAssignment();
+  const colleague = await admin.post("/members", {
+    name: "Ben",
+    role: "field",
+  });
+  await admin.patch(`/work-orders/${workOrder.id}`, {
+    assigneeIds: [worker.member.id, colleague.id],
+  });
+  return { worker, colleague, workOrder };
+}
+
+async function openOrderOffline(worker, workOrder) {
+  await launchApp({ client: worker });
+  await findText("All work sent. Ready to work offline.");
+  setConnected(false);
+  killApp();
+  await launchApp({ client: worker, path: `work-orders/${workOrder.id}` });
+}
+
+async function reassignEntry(currentName, newName) {
+  await press(`Edit ${currentName}, 2 h`);
+  await findText("Who worked");
+  await press(newName);
+  await press("Save");
+  await findLabeled(`Edit ${newName}, 2 h`);
+}
+
 function expectOtherHours(range, expected) {
   return waitFor(async () => {
     const { rows } = await admin.get("/timesheets", range);
@@ -227,11 +255,7 @@ testScreen("MyHours", "includes an unsent log entry", async (openScreen) => {
 testScreen("MyHours", "includes an unsent correction", async (openScreen) => {
   const { worker, workOrder } = await createAssignment();
   await logWork(worker, workOrder, { start: new Date().toISOString() });
-  await launchApp({ client: worker });
-  await findText("All work sent. Ready to work offline.");
-  setConnected(false);
-  killApp();
-  await launchApp({ client: worker, path: `work-orders/${workOrder.id}` });
+  await openOrderOffline(worker, workOrder);
   await press("Edit Ana Field, 2 h");
   await fillFields({ Hours: "3" });
   await press("Save");
@@ -241,6 +265,43 @@ testScreen("MyHours", "includes an unsent correction", async (openScreen) => {
 
   await findText("3 regular");
 });
+
+testScreen(
+  "MyHours",
+  "includes a colleague's entry that an unsent correction gives to the worker",
+  async (openScreen) => {
+    const { worker, colleague, workOrder } = await createSharedAssignment();
+    await logWork(worker, workOrder, {
+      start: new Date().toISOString(),
+      memberId: colleague.id,
+    });
+    await openOrderOffline(worker, workOrder);
+    await reassignEntry("Ben", "Ana Field");
+    killApp();
+    await openScreen(worker);
+
+    await findText("2 regular");
+  },
+);
+
+testScreen(
+  "MyHours",
+  "includes overtime that unsent corrections give away and take back",
+  async (openScreen) => {
+    const { worker, workOrder } = await createSharedAssignment();
+    await logWork(worker, workOrder, {
+      start: new Date().toISOString(),
+      overtime: true,
+    });
+    await openOrderOffline(worker, workOrder);
+    await reassignEntry("Ana Field", "Ben");
+    await reassignEntry("Ben", "Ana Field");
+    killApp();
+    await openScreen(worker);
+
+    await findText("2 overtime");
+  },
+);
 
 testScreen(
   "MyHours",
