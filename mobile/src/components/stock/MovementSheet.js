@@ -1,4 +1,5 @@
 import { createStockMovementSchema } from "@townkeep/domain/schemas/stock.js";
+import { assertPastMovement } from "@townkeep/domain/stock.js";
 
 import { useCreateOnceForm } from "../../hooks/forms/useCreateOnceForm";
 import { useRuntime } from "../../services/RuntimeContext";
@@ -22,11 +23,14 @@ const WORDING = {
 
 /** Records a delivery or a count, as `kind` says. */
 export default function MovementSheet({ item, kind, onClose }) {
-  const { api } = useRuntime();
+  const { api, clock } = useRuntime();
   const form = useCreateOnceForm({
     schema: createStockMovementSchema,
     defaultValues: { stockItemId: item.id, kind, quantity: "", at: null },
-    create: api.createStockMovement,
+    create(movement) {
+      assertPastMovement(movement, clock.now());
+      return api.createStockMovement(movement);
+    },
     onSaved: onClose,
   });
 

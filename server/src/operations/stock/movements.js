@@ -1,12 +1,12 @@
-import { createFieldError } from "@townkeep/domain/errors.js";
+import { assertPastMovement } from "@townkeep/domain/stock.js";
 import { addMilliseconds, HOUR_MS } from "@townkeep/domain/timeSpans.js";
-import min from "lodash/min.js";
 
 import {
   deleteStockMovementRow,
   findStockMovement,
   insertStockMovement,
 } from "../../queries/stock/stockMovements.js";
+import { clampTimestampToNow } from "../../utils/timestamps.js";
 import { createOnce } from "../shared/createOnce.js";
 import { deleteOnce } from "../shared/deleteOnce.js";
 import { requireStockItem } from "./items.js";
@@ -20,14 +20,11 @@ export function createStockMovement(context, actor, input) {
   function create(id) {
     requireStockItem(context, actor, input.stockItemId);
     const now = clock.now();
-    const at = input.at ?? now;
-    // A count dated ahead would hide every use until then.
-    if (at > addMilliseconds(now, MAX_CLOCK_SKEW_MS))
-      throw createFieldError("at", "Choose a time that has already passed.");
+    assertPastMovement(input, addMilliseconds(now, MAX_CLOCK_SKEW_MS));
     insertStockMovement(db, actor.orgId, {
       ...input,
       id,
-      at: min([at, now]),
+      at: clampTimestampToNow(input.at, clock),
       createdBy: actor.id,
       createdAt: now,
     });

@@ -2,6 +2,7 @@ import {
   fillFields,
   findLabeled,
   findText,
+  pickDateTime,
   press,
   waitFor,
 } from "../support/actions";
@@ -10,6 +11,7 @@ import {
   createAssignment,
   killApp,
   launchApp,
+  setAppTime,
   setConnected,
 } from "../support/app";
 import { testScreen } from "../support/testScreen";
@@ -179,6 +181,22 @@ describe("the materials list", () => {
     await press("Save delivery");
     await findText("22 ton");
   });
+
+  testScreen(
+    "StockItemDetail",
+    "refuses a delivery dated a few minutes ahead",
+    async (openScreen) => {
+      await openScreen(admin, await createSalt());
+      await press("Record delivery");
+      await fillFields({ "Quantity (ton)": "22" });
+      setConnected(false);
+      setAppTime("2026-01-13T07:30:00-05:00");
+      await press("Earlier");
+      await pickDateTime("Time delivered", "2001-01-15T07:40");
+      await press("Save delivery");
+      await findText("Choose a time that has already passed.");
+    },
+  );
 
   testScreen("StockItemDetail", "removes a wrong count", async (openScreen) => {
     const item = await createSalt();
