@@ -1,5 +1,6 @@
 import { useEffect } from "react";
 import { failureSchema } from "@townkeep/domain/schemas/checklistItems.js";
+import union from "lodash/union";
 
 import {
   useDraftSetter,
@@ -39,8 +40,11 @@ export default function FailureSheet({ item, onSave, onClose }) {
   const { reset } = form;
   // The restored values count as changes, so dismissing the sheet still asks first.
   useEffect(() => {
-    if (draft) reset(draft, { keepDefaultValues: true });
-  }, [draft, reset]);
+    if (!draft) return;
+    // Saving removes the photos that the form lacks, and a colleague may have added one since.
+    const photoKeys = union(item.photoKeys, draft.photoKeys);
+    reset({ ...draft, photoKeys }, { keepDefaultValues: true });
+  }, [draft, item, reset]);
   useDraftWriter(draftName, form);
 
   return (

@@ -13,13 +13,15 @@ import {
   createAssignment,
   killApp,
   launchApp,
+  recreateActivity,
   server,
   setConnected,
 } from "../support/app";
 import { createPickerResult, native } from "../support/nativeModules";
 import { testScreen } from "../support/testScreen";
 
-const { createAsset, getWorkOrder, TEST_POSITION } = globalThis.serverSide;
+const { createAsset, getWorkOrder, TEST_POSITION, uploadPhoto } =
+  globalThis.serverSide;
 
 const PASS_TAPS = ["All pass", "Log work", "Save and complete"];
 
@@ -153,6 +155,30 @@ describe("an inspection with no signal", () => {
 
     await expectStoredOrder(workOrder, {
       checklist: [{ note: "Seized", photoKeys: [expect.any(String)] }, {}],
+    });
+  });
+
+  test("keeps the photo that a colleague added while a failure was unsaved", async () => {
+    const workOrder = await openInspectionOffline();
+    await describeCapsFailure();
+    const [caps] = (await getWorkOrder(admin, workOrder)).checklist;
+    const photoKey = await uploadPhoto(admin);
+    await admin.patch(`/checklist-items/${caps.id}`, {
+      result: "fail",
+      note: "Cracked",
+      addPhotoKeys: [photoKey],
+    });
+    setConnected(true);
+    await waitFor(() =>
+      screen.getByText("Cracked", { includeHiddenElements: true }),
+    );
+    recreateActivity();
+    await press(/^Hydrant 1/);
+    await findText("2 of 10 photos");
+    await press("Save failure");
+
+    await expectStoredOrder(workOrder, {
+      checklist: [{ photoKeys: [photoKey, expect.any(String)] }, {}],
     });
   });
 
