@@ -75,15 +75,20 @@ export function useCrewLogForm({
   const { getToday } = useFormat();
   const { hasFix, getLatestPosition } = useLatestPosition();
   const completesOrderRef = useRef(false);
-  const todaysCrew = getTodaysCrew(
-    memberState.getValue("crew"),
-    getToday(),
-    clock.now(),
-  );
 
   const draftName = getLogDraftName(workOrder.id);
   const draft = useStoredDraft(draftName, ({ id }) =>
     workOrder.logEntries.some((entry) => entry.id === id),
+  );
+  const runningTimer = memberState.getValue("timer");
+  const timerStart =
+    runningTimer?.workOrderId === workOrder.id
+      ? runningTimer.startedAt
+      : draft?.start;
+  const todaysCrew = getTodaysCrew(
+    memberState.getValue("crew"),
+    getToday(),
+    timerStart ?? clock.now(),
   );
   const [defaultValues] = useState(() => ({
     id: services.createId(),
@@ -94,7 +99,7 @@ export function useCrewLogForm({
       workOrder,
       members,
       equipment,
-      timerStart: draft?.start,
+      timerStart,
       isCheckingTime,
     }),
     ...LOG_DRAFT_DEFAULTS,

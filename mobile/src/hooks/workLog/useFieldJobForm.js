@@ -93,7 +93,10 @@ export function useFieldJobForm({ workTypes, asset, onSaved }) {
       .setValue("crew", {
         ...todaysCrew,
         memberIds: record.payload.assigneeIds,
-        equipmentIds,
+        // "Just me" also undoes the machines of a crew's chip, which this form does not show.
+        ...(coworkerIds.length > 0 && { equipmentIds }),
+        // Starting a job ends the previous stop, and keeps this crew past midnight.
+        lastStopEnd: record.payload.savedAt,
       })
       .catch(noop);
     return record.recordId;

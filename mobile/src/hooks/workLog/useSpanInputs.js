@@ -20,8 +20,14 @@ import {
 import { useSession } from "../useSession";
 
 const SOURCES_ENDING_NOW = ["default", "duration"];
-// A duration that was chosen longer ago than this belongs to an earlier shift.
+// An end that was assumed longer ago than this belongs to an earlier shift.
 const MAX_SHIFT_GAP_MS = 12 * HOUR_MS;
+
+function getLatestEnd(assumedEnd, now) {
+  const isSameShift =
+    getDurationMs({ start: assumedEnd, end: now }) <= MAX_SHIFT_GAP_MS;
+  return isSameShift ? now : assumedEnd;
+}
 
 function toInputs(span, timeZone) {
   return {
@@ -68,10 +74,10 @@ export function useSpanInputs({ control, initialSource, onSourceChange }) {
       );
       return;
     }
-    const now = clock.now();
-    const isSameShift =
-      getDurationMs({ start: assumedEnd, end: now }) <= MAX_SHIFT_GAP_MS;
-    const newSpan = getSpanEndingAt(isSameShift ? now : assumedEnd, durationMs);
+    const newSpan = getSpanEndingAt(
+      getLatestEnd(assumedEnd, clock.now()),
+      durationMs,
+    );
     setAssumedEnd(newSpan.end);
     setAssumedSpan(newSpan);
     setSpan(newSpan, typedInputs);
@@ -84,6 +90,16 @@ export function useSpanInputs({ control, initialSource, onSourceChange }) {
     } else {
       setIncomplete({ hours });
     }
+  }
+
+  function inferDate(wallTimes) {
+    const now = clock.now();
+    return inferStartDate(wallTimes, {
+      // Midnight may have passed since the form was opened.
+      assumedSpan: { ...assumedSpan, end: getLatestEnd(assumedSpan.end, now) },
+      timeZone,
+      now,
+    });
   }
 
   /** `typedInputs` holds one of `date`, `startTime` and `endTime`. */
@@ -101,9 +117,7 @@ export function useSpanInputs({ control, initialSource, onSourceChange }) {
       return;
     }
     const date =
-      assumedSpan && !typedInputs.date
-        ? inferStartDate(wallTimes, { assumedSpan, timeZone, now: clock.now() })
-        : wallTimes.date;
+      assumedSpan && !typedInputs.date ? inferDate(wallTimes) : wallTimes.date;
     setSpan(fromWallTimes({ ...wallTimes, date }, timeZone), typedInputs);
   }
 

@@ -8,13 +8,14 @@ import union from "lodash/union";
 const EMPTY_CREW = { memberIds: [], equipmentIds: [], usedEquipmentIds: [] };
 const MAX_STOP_INTERVAL_MS = 6 * HOUR_MS;
 
-/** A crew lasts for its day, and past midnight while its shift goes on. */
-export function getTodaysCrew(storedCrew, today, now) {
+/** A crew lasts for its day, and past midnight if `stopStart` is soon after its last stop. */
+export function getTodaysCrew(storedCrew, today, stopStart) {
   const { date, lastStopEnd } = storedCrew ?? {};
   const isCurrent =
     date === today ||
     (lastStopEnd &&
-      getDurationMs({ start: lastStopEnd, end: now }) <= MAX_STOP_INTERVAL_MS);
+      getDurationMs({ start: lastStopEnd, end: stopStart }) <=
+        MAX_STOP_INTERVAL_MS);
   return { ...EMPTY_CREW, ...(isCurrent && storedCrew), date: today };
 }
 

@@ -14,6 +14,7 @@ import {
   killApp,
   launchApp,
   server,
+  setAppTime,
   setConnected,
 } from "../support/app";
 import { createPickerResult, DENIED, native } from "../support/nativeModules";
@@ -48,6 +49,17 @@ function createTreeWork(fields) {
     category: "common_space",
     ...fields,
   });
+}
+
+async function createCrewWithTruck() {
+  const worker = await createPermittedWorker();
+  const { id: equipmentId } = await createEquipment(admin);
+  await admin.post("/crews", {
+    name: "Night crew",
+    memberIds: [worker.member.id, admin.member.id],
+    equipmentIds: [equipmentId],
+  });
+  return { worker, equipmentId };
 }
 
 async function launchThenDisconnect(worker) {
@@ -108,13 +120,7 @@ describe("jobs started in the field", () => {
   });
 
   test("a crew's chip brings its usual machines to the log form", async () => {
-    const worker = await createPermittedWorker();
-    const { id: equipmentId } = await createEquipment(admin);
-    await admin.post("/crews", {
-      name: "Night crew",
-      memberIds: [worker.member.id, admin.member.id],
-      equipmentIds: [equipmentId],
-    });
+    const { worker, equipmentId } = await createCrewWithTruck();
     await createTreeWork();
     await launchApp({ client: worker });
 
@@ -143,6 +149,41 @@ describe("jobs started in the field", () => {
     await press("2 h");
 
     await findText(/Ana Field already has time logged/);
+  });
+
+  test("Just me undoes the machines of a crew's chip", async () => {
+    const { worker } = await createCrewWithTruck();
+    await createTreeWork();
+    await launchApp({ client: worker });
+
+    for (const name of [
+      "Start a job",
+      "Tree work",
+      "Night crew",
+      "Just me",
+      "Start job",
+    ])
+      await press(name);
+
+    await findLabeled("Remove Ana Field");
+    expect(screen.queryByLabelText("Remove Dump truck")).toBeNull();
+  });
+
+  test("a job that is started before midnight keeps its crew after it", async () => {
+    const { worker } = await createCrewWithTruck();
+    await createTreeWork();
+    await launchThenDisconnect(worker);
+    setAppTime("2026-01-12T23:00:00-05:00");
+    for (const name of ["Start a job", "Tree work", "Night crew", "Start job"])
+      await press(name);
+    await findText("Who worked");
+    await press("Back");
+
+    setAppTime("2026-01-13T01:00:00-05:00");
+    await press(/^Tree work/);
+    await press("Log work");
+
+    await findLabeled("Remove Ruth Admin");
   });
 
   test("a job is logged, discussed and completed offline, and arrives once after a restart", async () => {
