@@ -57,9 +57,7 @@ export function addAssignees(db, orgId, workOrders, labels) {
     );
 }
 
-/** Adds `assignees`, and removes what a field worker may not see from the totals, in place. */
-export function presentWorkOrders(db, viewer, workOrders) {
-  addAssignees(db, viewer.orgId, workOrders, getVisibleLabels(db, viewer));
+function subtractHiddenCosts(db, viewer, workOrders) {
   const hiddenCostsByOrder = sumHiddenCosts(
     db,
     viewer,
@@ -79,16 +77,23 @@ export function presentWorkOrders(db, viewer, workOrders) {
       if (hasOutsideCosts) workOrder.costExcludesOutsideCosts = true;
     }
   }
+}
+
+/** Adds `assignees`, and removes what a field worker may not see from the totals, in place. */
+export function presentWorkOrders(db, viewer, workOrders) {
+  addAssignees(db, viewer.orgId, workOrders, getVisibleLabels(db, viewer));
+  subtractHiddenCosts(db, viewer, workOrders);
   return workOrders;
 }
 
 export function presentWorkOrderDetail(db, viewer, workOrder) {
   const { orgId, id, assetId, createdBy } = workOrder;
-  const [summary] = presentWorkOrders(db, viewer, [workOrder]);
   const memberLabels = getVisibleLabels(db, viewer);
   const equipmentLabels = getEquipmentLabels(db, orgId);
+  addAssignees(db, orgId, [workOrder], memberLabels);
+  subtractHiddenCosts(db, viewer, [workOrder]);
   return {
-    ...summary,
+    ...workOrder,
     createdByName: findMember(db, orgId, createdBy).name,
     asset: assetId ? findAsset(db, orgId, assetId) : null,
     checklist: listAllChecklistItems(db, orgId, id),
