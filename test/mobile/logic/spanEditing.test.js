@@ -67,6 +67,25 @@ test.each([
 );
 
 test.each([
+  ["07:00", "15:30", "2026-01-12"],
+  ["00:05", "07:00", "2026-01-13"],
+  ["07:00", "08:00", "2026-01-13"],
+])(
+  "%s to %s typed at 07:30 in a form opened at 20:00 on January 12 starts on %s",
+  (startTime, endTime, expectedDate) => {
+    const date = inferStartDate(
+      { startTime, endTime },
+      {
+        assumedSpan: getSpanEndingAt("2026-01-13T01:00:00.000Z", HOUR_MS),
+        timeZone: TIME_ZONE,
+        now: "2026-01-13T12:30:00.000Z",
+      },
+    );
+    expect(date).toBe(expectedDate);
+  },
+);
+
+test.each([
   "1.5",
   "1,5",
   "1:30",

@@ -12,6 +12,7 @@ import { useController } from "react-hook-form";
 import { useRuntime } from "../../services/RuntimeContext";
 import {
   fromWallTimes,
+  getLatestEnd,
   getSpanEndingAt,
   inferStartDate,
   parseDurationMs,
@@ -20,14 +21,6 @@ import {
 import { useSession } from "../useSession";
 
 const SOURCES_ENDING_NOW = ["default", "duration"];
-// An end that was assumed longer ago than this belongs to an earlier shift.
-const MAX_SHIFT_GAP_MS = 12 * HOUR_MS;
-
-function getLatestEnd(assumedEnd, now) {
-  const isSameShift =
-    getDurationMs({ start: assumedEnd, end: now }) <= MAX_SHIFT_GAP_MS;
-  return isSameShift ? now : assumedEnd;
-}
 
 function toInputs(span, timeZone) {
   return {
@@ -92,16 +85,6 @@ export function useSpanInputs({ control, initialSource, onSourceChange }) {
     }
   }
 
-  function inferDate(wallTimes) {
-    const now = clock.now();
-    return inferStartDate(wallTimes, {
-      // Midnight may have passed since the form was opened.
-      assumedSpan: { ...assumedSpan, end: getLatestEnd(assumedSpan.end, now) },
-      timeZone,
-      now,
-    });
-  }
-
   /** `typedInputs` holds one of `date`, `startTime` and `endTime`. */
   function setWallTime(typedInputs) {
     const wallTimes = { ...inputs, ...typedInputs };
@@ -117,7 +100,9 @@ export function useSpanInputs({ control, initialSource, onSourceChange }) {
       return;
     }
     const date =
-      assumedSpan && !typedInputs.date ? inferDate(wallTimes) : wallTimes.date;
+      assumedSpan && !typedInputs.date
+        ? inferStartDate(wallTimes, { assumedSpan, timeZone, now: clock.now() })
+        : wallTimes.date;
     setSpan(fromWallTimes({ ...wallTimes, date }, timeZone), typedInputs);
   }
 

@@ -3,6 +3,7 @@ import { addDays, DATE_FORMAT } from "@townkeep/domain/calendar.js";
 import { parseHours } from "@townkeep/domain/parseHours.js";
 import {
   addMilliseconds,
+  getDurationMs,
   HOUR_MS,
   MINUTE_MS,
 } from "@townkeep/domain/timeSpans.js";
@@ -11,6 +12,8 @@ import moment from "moment";
 export const TIME_FORMAT = "HH:mm";
 
 const MAX_TYPED_HOURS = 1000;
+// An end that was assumed longer ago than this belongs to an earlier shift.
+const MAX_SHIFT_GAP_MS = 12 * HOUR_MS;
 
 export function floorToMinute(timestamp) {
   return new Date(
@@ -21,6 +24,12 @@ export function floorToMinute(timestamp) {
 export function getSpanEndingAt(timestamp, durationMs) {
   const end = floorToMinute(timestamp);
   return { start: addMilliseconds(end, -durationMs), end };
+}
+
+export function getLatestEnd(assumedEnd, now) {
+  const isSameShift =
+    getDurationMs({ start: assumedEnd, end: now }) <= MAX_SHIFT_GAP_MS;
+  return isSameShift ? now : assumedEnd;
 }
 
 export function toWallTimes({ start, end }, timeZone) {
@@ -44,18 +53,26 @@ export function fromWallTimes({ date, startTime, endTime }, timeZone) {
 }
 
 /**
- * The date of times that were typed over `assumedSpan`. A start after that span's midnight belongs
- * to its second day, and a night shift that has not begun yet was last night's.
+ * The date of times that were typed over `assumedSpan`, perhaps hours after it was assumed. A start
+ * that has passed since midnight belongs to the second day, unless the end would then be further
+ * ahead than the first day's is behind. A night shift that has not begun yet was last night's.
  */
 export function inferStartDate(
   { startTime, endTime },
   { assumedSpan, timeZone, now },
 ) {
-  const { date, endDate } = toWallTimes(assumedSpan, timeZone);
-  const getStart = (startDate) =>
-    fromWallTimes({ date: startDate, startTime, endTime }, timeZone).start;
-  if (getStart(endDate) <= assumedSpan.end) return endDate;
-  const isFutureNight = endTime < startTime && getStart(date) > now;
+  const latestEnd = getLatestEnd(assumedSpan.end, now);
+  const { date, endDate } = toWallTimes(
+    { ...assumedSpan, end: latestEnd },
+    timeZone,
+  );
+  const [firstSpan, secondSpan] = [date, endDate].map((startDate) =>
+    fromWallTimes({ date: startDate, startTime, endTime }, timeZone),
+  );
+  const leadMs = getDurationMs({ start: latestEnd, end: secondSpan.end });
+  const lagMs = getDurationMs({ start: firstSpan.end, end: assumedSpan.end });
+  if (secondSpan.start <= latestEnd && leadMs <= lagMs) return endDate;
+  const isFutureNight = endTime < startTime && firstSpan.start > now;
   return isFutureNight ? addDays(date, -1) : date;
 }
 
