@@ -4,7 +4,6 @@ import { getStatusActions } from "@townkeep/domain/lifecycle.js";
 import LogCrewChips from "../../components/crews/LogCrewChips";
 import ChipsField from "../../components/form/ChipsField";
 import DraftBanner from "../../components/form/DraftBanner";
-import BelowFold from "../../components/layout/BelowFold";
 import FormScreen from "../../components/layout/FormScreen";
 import PhotosField from "../../components/photos/PhotosField";
 import EquipmentPickerSheet from "../../components/records/EquipmentPickerSheet";
@@ -162,18 +161,16 @@ function CrewLogForm({ workOrder, isCheckingTime, onSaved, onDraftDiscarded }) {
           PickerSheet={EquipmentPickerSheet}
         />
       )}
-      <BelowFold>
-        <EntryDetailFields
-          form={form}
-          overtimeMultiplier={organization.overtimeMultiplier}
+      <EntryDetailFields
+        form={form}
+        overtimeMultiplier={organization.overtimeMultiplier}
+      />
+      {hasFix && (
+        <IconCaption
+          icon="locate"
+          text="Your location is saved with this entry."
         />
-        {hasFix && (
-          <IconCaption
-            icon="locate"
-            text="Your location is saved with this entry."
-          />
-        )}
-      </BelowFold>
+      )}
     </FormScreen>
   );
 }
