@@ -3,6 +3,7 @@ import {
   fromWallTimes,
   getSpanEndingAt,
   inferStartDate,
+  moveToInferredDate,
   parseDurationMs,
   toWallTimes,
 } from "@townkeep/mobile/src/utils/workLog/spanEditing";
@@ -84,6 +85,15 @@ test.each([
     expect(date).toBe(expectedDate);
   },
 );
+
+test("last night's shift stays there when it is shortened to end before midnight", () => {
+  const now = "2026-01-13T13:00:00.000Z";
+  const span = getSpanEndingAt("2026-01-13T04:00:00.000Z", HOUR_MS);
+  const assumedSpan = getSpanEndingAt(now, HOUR_MS);
+  expect(
+    moveToInferredDate(span, { assumedSpan, timeZone: TIME_ZONE, now }),
+  ).toEqual(span);
+});
 
 test.each([
   "1.5",

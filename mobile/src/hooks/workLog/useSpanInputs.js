@@ -15,6 +15,7 @@ import {
   getLatestEnd,
   getSpanEndingAt,
   inferStartDate,
+  moveToInferredDate,
   parseDurationMs,
   toWallTimes,
 } from "../../utils/workLog/spanEditing";
@@ -61,8 +62,16 @@ export function useSpanInputs({ control, initialSource, onSourceChange }) {
   function setDuration(durationMs, typedInputs) {
     onSourceChange?.(assumedEnd ? "duration" : "typed");
     if (!assumedEnd) {
+      const typedSpan = {
+        start: span.start,
+        end: addMilliseconds(span.start, durationMs),
+      };
+      const now = clock.now();
+      // The typed start was dated with the former end.
       setSpan(
-        { start: span.start, end: addMilliseconds(span.start, durationMs) },
+        assumedSpan
+          ? moveToInferredDate(typedSpan, { assumedSpan, timeZone, now })
+          : typedSpan,
         typedInputs,
       );
       return;

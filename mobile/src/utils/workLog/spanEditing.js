@@ -76,6 +76,15 @@ export function inferStartDate(
   return isFutureNight ? addDays(date, -1) : date;
 }
 
+/** `span` on the date that inferStartDate gives its times, unless it would then start in the future. */
+export function moveToInferredDate(span, { assumedSpan, timeZone, now }) {
+  const wallTimes = toWallTimes(span, timeZone);
+  const date = inferStartDate(wallTimes, { assumedSpan, timeZone, now });
+  const { start } = fromWallTimes({ ...wallTimes, date }, timeZone);
+  if (start > now) return span;
+  return { start, end: addMilliseconds(start, getDurationMs(span)) };
+}
+
 /** Null unless parseHours reads `text` as a possible duration. */
 export function parseDurationMs(text) {
   const hours = parseHours(text);

@@ -46,20 +46,26 @@ describe("a night shift", () => {
     await findLabeled("Remove Ruth Admin");
   });
 
-  test("gets the new day's date in a form that was opened before midnight", async () => {
-    const workOrder = await openLogFormAt("2026-01-12T23:50:00-05:00");
+  test.each([
+    ["an end time", () => pickDateTime("End time", "2001-01-15T00:35")],
+    ["a duration", () => press("30 min")],
+  ])(
+    "gets the new day's date with %s, in a form that was opened before midnight",
+    async (name, enterEnd) => {
+      const workOrder = await openLogFormAt("2026-01-12T23:50:00-05:00");
 
-    setAppTime("2026-01-13T00:40:00-05:00");
-    await press(/Exact times/);
-    await pickDateTime("Start time", "2001-01-15T00:05");
-    await pickDateTime("End time", "2001-01-15T00:35");
-    await press("Save");
-    setConnected(true);
+      setAppTime("2026-01-13T00:40:00-05:00");
+      await press(/Exact times/);
+      await pickDateTime("Start time", "2001-01-15T00:05");
+      await enterEnd();
+      await press("Save");
+      setConnected(true);
 
-    await waitFor(async () =>
-      expect((await getWorkOrder(admin, workOrder)).logEntries).toMatchObject([
-        { start: "2026-01-13T05:05:00.000Z" },
-      ]),
-    );
-  });
+      await waitFor(async () =>
+        expect((await getWorkOrder(admin, workOrder)).logEntries).toMatchObject(
+          [{ start: "2026-01-13T05:05:00.000Z" }],
+        ),
+      );
+    },
+  );
 });
